@@ -1,0 +1,81 @@
+import type { ComponentType } from 'react';
+
+/** A file that the app can read: picked, downloaded or made here. Its name is only a label. */
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mime: string;
+  size: number;
+}
+
+export interface LocalImage extends LocalFile {
+  width: number;
+  height: number;
+}
+
+/** The app's private folder. Paths are relative to it, such as `uid/outbox/id`. */
+export interface Files {
+  read(uri: string): Promise<Uint8Array>;
+  /** Resolves to the file's uri. Makes its folders, and never leaves half a file. */
+  write(path: string, bytes: Uint8Array): Promise<string>;
+  /** The uri of the file at this path, or null. Keep paths, not uris: iOS moves the folder. */
+  find(path: string): Promise<string | null>;
+  /** Like `write`. A refused link rejects as `forbidden`, a broken connection as `offline`. */
+  download(url: string, path: string): Promise<string>;
+  /** The names inside a folder; none if it does not exist. */
+  list(folder: string): Promise<string[]>;
+  /** Removes a file or a whole folder, if it exists. */
+  remove(path: string): Promise<void>;
+  /** Removes the copies that picking, printing and sharing leave behind. */
+  clearTemporary(): Promise<void>;
+}
+
+/** A cancelled picker resolves to no files. A refused permission rejects as `denied`. */
+export interface Picker {
+  documents(options: { mimes: string[]; multiple: boolean }): Promise<LocalFile[]>;
+  photos(options: { limit: number }): Promise<LocalImage[]>;
+  camera(): Promise<LocalImage[]>;
+}
+
+export interface Images {
+  /** An upright copy with no metadata, at most `longEdge` pixels long and never enlarged. */
+  shrink(
+    image: LocalFile,
+    options: { longEdge: number; format: 'jpeg' | 'png'; quality: number }
+  ): Promise<LocalImage>;
+}
+
+/** Hands files to the world outside the app, each under its `name`. */
+export interface Sharing {
+  /** Opens the share sheet. Resolves to false if the user is known to have backed out. */
+  share(files: LocalFile[], text?: string): Promise<boolean>;
+  /** Saves where the user can find them. Resolves to that place in words, or null if cancelled. */
+  save(files: LocalFile[]): Promise<string | null>;
+  /** Opens a document in whichever app the system has for it. */
+  open(file: LocalFile): Promise<void>;
+}
+
+export interface PdfViewProps {
+  uri: string;
+  onPage(page: number, pageCount: number): void;
+  onError(): void;
+}
+
+export interface ScannerProps {
+  /** Fires for as long as a code is in view, so the same code can come many times. */
+  onCode(code: string): void;
+  onDenied(): void;
+}
+
+export interface Device {
+  files: Files;
+  pick: Picker;
+  images: Images;
+  sharing: Sharing;
+  /** Renders a page of HTML as an A4 PDF. */
+  printToPdf(html: string, name: string): Promise<LocalFile>;
+  /** Fills its parent with a zoomable, scrolling PDF. */
+  PdfView: ComponentType<PdfViewProps>;
+  /** Fills its parent with the camera, asking for permission first. */
+  Scanner: ComponentType<ScannerProps>;
+}
