@@ -1,0 +1,85 @@
+import { formatPrice } from '@/lib/money';
+import type { LabTest } from '@/lib/schemas/lab-test';
+import {
+  headingWords,
+  listProblems,
+  openTable,
+  type Problem,
+  quoted,
+  readRecords,
+  type Table,
+  type TableOptions,
+} from '@/lib/tables';
+
+import { deriveCode } from './derived-code';
+import { MENU_LAYOUT, type MenuField } from './layout';
+import { type MenuRow, readRow, type RowProblem } from './read-row';
+
+export type MenuTable = Table<MenuField>;
+
+export interface MenuFile {
+  tests: LabTest[];
+  problems: (Problem & Pick<RowProblem, 'code'>)[];
+}
+
+/** A test may be listed under several departments, but a code has one price and one name. */
+function settleRepeats(first: MenuRow, repeats: MenuRow[]) {
+  const { code, name, mrp } = first.test;
+  const rival = repeats.find(({ test }) => test.mrp !== mrp);
+  if (rival) {
+    const problems = [first, ...repeats].map(({ row, test }) => {
+      const other = test.mrp === mrp ? rival : first;
+      const prices = `${formatPrice(test.mrp)} here and ${formatPrice(other.test.mrp)} in row ${other.row}`;
+      return {
+        row,
+        code,
+        message: `${quoted(test.name)}: The code ${code} has two prices, ${prices}.`,
+      };
+    });
+    return { test: null, problems };
+  }
+  const message = `Row ${first.row} already uses the code ${code}, for ${quoted(name)}. That name is kept.`;
+  const problems = repeats
+    .filter(({ test }) => deriveCode(test.name) !== deriveCode(name))
+    .map(({ row, test }) => ({ row, code, message: `${quoted(test.name)}: ${message}` }));
+  return { test: first.test, problems };
+}
+
+/** The first step: the file's table with guessed columns, which the admin may correct. */
+export const openMenuFile = (
+  bytes: Uint8Array,
+  fileName: string,
+  options?: TableOptions
+): Promise<MenuTable> => openTable(bytes, fileName, MENU_LAYOUT, options);
+
+/** The second step. Throws an AppError if the name or the MRP has no column. */
+export function readMenuTable(table: MenuTable): MenuFile {
+  const turnaroundHeading = headingWords(table.headings[table.columns.turnaround ?? -1] ?? '');
+  const problems: RowProblem[] = [];
+  const byCode = new Map<string, { first: MenuRow; repeats: MenuRow[] }>();
+
+  for (const record of readRecords(table, MENU_LAYOUT)) {
+    const { code, name, mrp } = record.values;
+    // A department's heading or a page number, in a column of its own.
+    if (!code && !name && !mrp) continue;
+    const read = readRow(record, turnaroundHeading);
+    if ('message' in read) problems.push(read);
+    else if (byCode.has(read.test.code)) byCode.get(read.test.code)?.repeats.push(read);
+    else byCode.set(read.test.code, { first: read, repeats: [] });
+  }
+
+  const settled = [...byCode.values()].map(({ first, repeats }) => settleRepeats(first, repeats));
+  return {
+    tests: settled.flatMap(({ test }) => test ?? []),
+    problems: listProblems(table, problems.concat(settled.flatMap(code => code.problems))),
+  };
+}
+
+/** Both steps, with the guessed columns. Rejects with an AppError if the file cannot be read. */
+export async function readMenuFile(
+  bytes: Uint8Array,
+  fileName: string,
+  options?: TableOptions
+): Promise<MenuFile> {
+  return readMenuTable(await openMenuFile(bytes, fileName, options));
+}

@@ -1,0 +1,46 @@
+import type { Row } from './types';
+
+/** Text that a spreadsheet would run as a formula, or turn into a number and lose digits of. */
+export const NEEDS_APOSTROPHE = /^'*(?:[=+\-@\t\r]|0\d|\d{12})/;
+
+const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
+
+function cleanCell(raw: string): string {
+  const text = raw.replace(INVISIBLE, '').trim();
+  return text.startsWith("'") && NEEDS_APOSTROPHE.test(text) ? text.slice(1) : text;
+}
+
+/** The row with its cells tidied, or null if it holds nothing. */
+export function toRow(number: number, rawCells: string[]): Row | null {
+  const cells = rawCells.map(cleanCell);
+  return cells.some(Boolean) ? { number, cells } : null;
+}
+
+export const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
+
+/** A cell's text as a message shows it. */
+export function quoted(text: string): string {
+  const line = oneLine(text);
+  return `“${line.length > 60 ? `${line.slice(0, 59)}…` : line}”`;
+}
+
+const GARBLED = [
+  // Bytes that are no text in the encoding that was read.
+  /[\uFFFD\u0080-\u009F]/,
+  // UTF-8 that was opened as Windows-1252: accents, µ, Greek, quotes, ₹ and Indian scripts.
+  /[ÂÃÎ][\u00A0-\u00BF]|â[€‚‰]|à[¤-µ]/,
+  // What Excel's plain "CSV" leaves of Indian scripts and of ₹.
+  /\?{3}|^\?\?|^\? ?\d/,
+];
+
+export const isGarbled = (text: string): boolean => GARBLED.some(sign => sign.test(text));
+
+/** Why a code cannot be trusted, if a spreadsheet made a rounded number or a date of it. */
+export function spoiledCode(code: string): string | null {
+  if (!/^\d(?:[.,]\d+)?E\+\d+$|^(?:19|20)\d\d-[01]\d-[0-3]\d$/i.test(code)) return null;
+  return `A spreadsheet has changed this code to ${quoted(code)}. Format the column as Text and type the code again.`;
+}
+
+/** The cell's text, or nothing if it only says that there is no value. */
+export const given = (text: string): string =>
+  /^(?:[-–—.?]+|#?n[/.]?a\.?|null|nan|unknown)$/i.test(text) ? '' : text;

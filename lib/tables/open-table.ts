@@ -1,0 +1,83 @@
+import { oneLine } from './cells';
+import { findHeader, isAmount, missingColumns } from './columns';
+import { markShiftedRows, readDelimited } from './delimited';
+import { checkRowCount, checkTableSize } from './limits';
+import { emptyFile, lockedWorkbook, noRows, oldWorkbook } from './refusals';
+import type { Layout, Row, Table, TableOptions } from './types';
+import { readWorkbook } from './workbook';
+
+const ZIP = [0x50, 0x4b, 0x03, 0x04];
+/** Office's old container, which also wraps a new workbook that has a password. */
+const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
+
+const startsWith = (bytes: Uint8Array, signature: number[]) =>
+  signature.every((byte, index) => bytes[index] === byte);
+
+/** Printed lists repeat their headings on each page. */
+const repeats = (header: Row, row: Row) =>
+  header.cells.every((cell, index) => cell === (row.cells[index] ?? ''));
+
+function isTotal({ cells }: Row): boolean {
+  const [label = '', ...rest] = cells.filter(Boolean);
+  return /^(?:grand |sub-? ?)?total:?$/i.test(label) && rest.every(isAmount);
+}
+
+const rowsBelow = (header: Row | null, rows: Row[]) =>
+  rows.filter(
+    row => !isTotal(row) && (!header || (row.number > header.number && !repeats(header, row)))
+  );
+
+/** A name for every column that holds something, so that the user can choose among them. */
+function headingsOf(header: Row | null, rows: Row[]): string[] {
+  let width = 0;
+  for (const { cells } of header ? [header, ...rows] : rows) {
+    for (let index = width; index < cells.length; index++) if (cells[index]) width = index + 1;
+  }
+  return Array.from({ length: width }, (_, index) =>
+    oneLine(header?.cells[index] || `Column ${index + 1}`)
+  );
+}
+
+/**
+ * Finds the table in a CSV, TSV or XLSX file and guesses its columns. The content decides the
+ * format, because names are often wrong. Rejects with an AppError if there is no table to show.
+ */
+export async function openTable<Field extends string>(
+  bytes: Uint8Array,
+  fileName: string,
+  layout: Layout<Field>,
+  options: TableOptions = {}
+): Promise<Table<Field>> {
+  checkTableSize(bytes.length);
+  if (startsWith(bytes, COMPOUND_FILE)) {
+    throw /\.xls[xm]$/i.test(fileName) ? lockedWorkbook() : oldWorkbook();
+  }
+
+  const isWorkbook = startsWith(bytes, ZIP);
+  const score = (rows: Row[]) => findHeader(rows, layout).score;
+  const read = isWorkbook
+    ? await readWorkbook(bytes)
+    : [{ name: '', rows: readDelimited(bytes, options.encoding, score) }];
+
+  const sheets = read
+    .filter(({ rows }) => rows.length > 0)
+    .map(sheet => ({ ...sheet, header: findHeader(sheet.rows, layout) }));
+  const fitting = sheets.filter(({ header }) => !missingColumns(header.columns, layout).length);
+  const sheet = sheets.find(({ name }) => name === options.sheet) ?? fitting[0] ?? sheets[0];
+  if (!sheet) throw emptyFile();
+
+  const { row: header, columns } = sheet.header;
+  const rows = rowsBelow(header, sheet.rows);
+  const [firstRow] = rows;
+  if (!firstRow) throw noRows();
+  checkRowCount(rows.length);
+
+  return {
+    sheet: sheet.name,
+    sheets: sheets.map(({ name }) => name),
+    unreadSheets: fitting.filter(other => other !== sheet).map(({ name }) => name),
+    headings: headingsOf(header, rows),
+    columns,
+    rows: isWorkbook ? rows : markShiftedRows(rows, (header ?? firstRow).cells.length),
+  };
+}

@@ -1,0 +1,66 @@
+import { AppError } from '@/lib/errors';
+
+import { isGarbled, quoted } from './cells';
+import { fieldsOf, missingColumns } from './columns';
+import type { Layout, Problem, Table } from './types';
+
+export interface TableRecord<Field extends string> {
+  row: number;
+  /** Empty where the cell is, or where the field has no column. */
+  values: Record<Field, string>;
+  /** Why this row must be reported and not imported. */
+  fault: string | null;
+}
+
+const SHOWN_HEADINGS = 15;
+
+function checkColumns<Field extends string>(table: Table<Field>, layout: Layout<Field>): void {
+  const [field] = missingColumns(table.columns, layout);
+  if (!field) return;
+  const label = quoted(layout[field].label);
+  const found = table.headings.slice(0, SHOWN_HEADINGS).map(quoted).join(', ');
+  throw new AppError(
+    'invalid',
+    `It is not clear which column is ${label}. The file has ${found}. Give exactly one the heading ${label}.`,
+    field
+  );
+}
+
+function garbledFault(cells: string[]): string | null {
+  const garbled = cells.find(isGarbled);
+  if (!garbled) return null;
+  return `${quoted(garbled)} has garbled characters. Check it in the spreadsheet, then save the file as CSV UTF-8 or XLSX.`;
+}
+
+/** Each row's values by field. Throws an AppError if a required field has no column. */
+export function readRecords<Field extends string>(
+  table: Table<Field>,
+  layout: Layout<Field>
+): TableRecord<Field>[] {
+  checkColumns(table, layout);
+  const fields = fieldsOf(layout);
+  return table.rows.map(({ number, cells, fault }) => {
+    const values = {} as Record<Field, string>;
+    for (const field of fields) {
+      const index = table.columns[field];
+      values[field] = index === undefined ? '' : (cells[index] ?? '').normalize('NFC');
+    }
+    return { row: number, values, fault: fault ?? garbledFault(Object.values(values)) };
+  });
+}
+
+/** Whether to offer the user another encoding. */
+export const hasGarbledText = (table: Table<string>): boolean =>
+  table.rows.some(({ cells }) => cells.some(isGarbled));
+
+/** Everything to tell the user, in the file's order: sheets that were left out, then rows. */
+export function listProblems<RowProblem extends Problem>(
+  table: Table<string>,
+  rowProblems: RowProblem[]
+): (Problem | RowProblem)[] {
+  const leftOut = table.unreadSheets.map(name => ({
+    row: null,
+    message: `Only the sheet ${quoted(table.sheet)} was read. Import ${quoted(name)} separately if you need it.`,
+  }));
+  return [...leftOut, ...rowProblems].sort((a, b) => (a.row ?? 0) - (b.row ?? 0));
+}

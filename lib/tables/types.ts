@@ -1,0 +1,54 @@
+export interface Row {
+  /** The number that a spreadsheet shows beside this row, counting titles and empty rows. */
+  number: number;
+  cells: string[];
+  /** Why the cells may not be under their headings. */
+  fault?: string;
+}
+
+export interface Sheet {
+  name: string;
+  /** Only the rows that hold something. */
+  rows: Row[];
+}
+
+export interface ColumnRule {
+  /** The heading in files that the app writes, and the column's name in messages. */
+  label: string;
+  required?: boolean;
+  /** What people call it, likeliest first. Tried on a heading's lower-case words. */
+  headings: RegExp[];
+  /** Look-alike headings that mean something else. */
+  except?: RegExp;
+}
+
+/** The columns that an importer wants. Earlier fields choose their column first. */
+export type Layout<Field extends string> = Record<Field, ColumnRule>;
+
+/** Where each field is, as an index into a table's headings. */
+export type Columns<Field extends string> = Partial<Record<Field, number>>;
+
+export interface Table<Field extends string> {
+  /** The sheet that was read, and every sheet that could be. A text file is one unnamed sheet. */
+  sheet: string;
+  sheets: string[];
+  /** The other sheets that have the required columns too. */
+  unreadSheets: string[];
+  headings: string[];
+  /** The guess. To correct it, pass on a copy of the table with other columns. */
+  columns: Columns<Field>;
+  /** The rows below the headings. */
+  rows: Row[];
+}
+
+export interface TableOptions {
+  sheet?: string;
+  /** For text with no byte-order mark. Excel's plain "CSV" is Windows-1252. */
+  encoding?: 'utf-8' | 'windows-1252';
+}
+
+export interface Problem {
+  /** Null when it is about the whole file. */
+  row: number | null;
+  message: string;
+}

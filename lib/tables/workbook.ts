@@ -1,0 +1,91 @@
+import { strFromU8, strToU8, Unzip, UnzipInflate, unzipSync, zipSync } from 'fflate';
+import readXlsxFile from 'read-excel-file/universal';
+
+import { AppError } from '@/lib/errors';
+
+import { toRow } from './cells';
+import { checkUnpackedSize } from './limits';
+import { damagedWorkbook, notATable } from './refusals';
+import { checkSheetExtent, paddedWidths, withShownZeros } from './sheet-xml';
+import type { Sheet } from './types';
+
+/** Deflate expands about a thousandfold at most, so one step yields no more than 8 MB. */
+const STEP_BYTES = 8192;
+
+const isNeeded = (path: string) =>
+  /^xl\/(?:worksheets\/|_rels\/)?[^/]+\.xml(?:\.rels)?$/.test(path);
+
+/** Counts what really comes out of the archive, since the sizes that it states may be wrong. */
+function checkRealSize(bytes: Uint8Array): void {
+  let size = 0;
+  const archive = new Unzip(part => {
+    if (!isNeeded(part.name)) return;
+    part.ondata = (error, chunk) => {
+      if (error) throw error;
+      checkUnpackedSize((size += chunk.length));
+    };
+    part.start();
+  });
+  archive.register(UnzipInflate);
+  for (let at = 0; at < bytes.length; at += STEP_BYTES) {
+    archive.push(bytes.subarray(at, at + STEP_BYTES));
+  }
+}
+
+function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
+  checkRealSize(bytes);
+  let statedSize = 0;
+  return unzipSync(bytes, {
+    filter({ name, originalSize }) {
+      if (isNeeded(name)) checkUnpackedSize((statedSize += originalSize));
+      return isNeeded(name);
+    },
+  });
+}
+
+/**
+ * The workbook's checked parts, packed again without compression: the parser would inflate any
+ * large part in a Worker, which a phone does not have.
+ */
+function prepare(bytes: Uint8Array): Uint8Array {
+  const parts = unpack(bytes);
+  if (!parts['xl/workbook.xml']) throw notATable();
+
+  const styles = parts['xl/styles.xml'];
+  const widths = styles ? paddedWidths(strFromU8(styles)) : [];
+  for (const [path, part] of Object.entries(parts)) {
+    if (!path.includes('sheet')) continue;
+    const xml = strFromU8(part);
+    checkSheetExtent(xml);
+    if (widths.some(Boolean)) parts[path] = strToU8(withShownZeros(xml, widths));
+  }
+  return zipSync(parts, { level: 0 });
+}
+
+/** Whole numbers keep every digit; 0.30000000000000004 becomes the 0.3 that Excel shows. */
+const numberText = (stored: string) =>
+  /^\d+$/.test(stored) ? stored : String(Number(Number(stored).toPrecision(15)));
+
+/** "2026-03-14 09:30", or whichever half the cell holds. A workbook's times have no zone. */
+function dateText(date: Date): string {
+  const nearestSecond = new Date(Math.round(date.getTime() / 1000) * 1000);
+  // A phone number in a cell formatted as a date is past any calendar, and Excel shows it so.
+  if (!(nearestSecond.getUTCFullYear() <= 9999)) return '########';
+  const text = nearestSecond.toISOString().slice(0, 16).replace('T', ' ');
+  return nearestSecond.getUTCFullYear() <= 1904 ? text.slice(11) : text.replace(' 00:00', '');
+}
+
+const cellText = (value: unknown) =>
+  value instanceof Date ? dateText(value) : String(value ?? '');
+
+export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
+  try {
+    const sheets = await readXlsxFile(prepare(bytes), { parseNumber: numberText });
+    return sheets.map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.flatMap((cells, index) => toRow(index + 1, cells.map(cellText)) ?? []),
+    }));
+  } catch (error) {
+    throw error instanceof AppError ? error : Object.assign(damagedWorkbook(), { cause: error });
+  }
+}
