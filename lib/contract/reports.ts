@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import { mediaPathSchema } from '@/lib/media/paths';
+import { id, optionalText } from '@/lib/schemas/fields';
+
+import { action, ADMINS, defineCalls, STAFF } from './define';
+import { MAX_REASON } from './samples';
+
+export const reportCalls = defineCalls('reports', {
+  /** With a doubt, nothing was published: the agent must look, and send `confirmed`. */
+  publish: action(
+    STAFF,
+    z.object({
+      requestId: id,
+      sampleId: id,
+      path: mediaPathSchema,
+      seenVersion: z.number().int().nonnegative(),
+      reason: optionalText(MAX_REASON),
+      confirmed: z.boolean(),
+    })
+  ).returns<{ doubt: string | null }>(),
+
+  previewLetterhead: action(ADMINS, z.object({ imagePath: mediaPathSchema })).returns<{
+    previewPath: string;
+  }>(),
+
+  activateLetterhead: action(
+    ADMINS,
+    z.object({ imagePath: mediaPathSchema, previewPath: mediaPathSchema })
+  ).returns(),
+});

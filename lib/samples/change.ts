@@ -1,0 +1,58 @@
+import type { Notification } from '@/lib/schemas/notification';
+import type { OrderedTest, Registration, Sample } from '@/lib/schemas/sample';
+import { sampleSchema } from '@/lib/schemas/sample';
+import type { SampleEvent } from '@/lib/schemas/sample-event';
+
+import { lateAt } from './turnaround';
+
+/** What the account's users are told. `always` overrides their notification toggles. */
+export type News = Pick<Notification, 'kind' | 'title'> & { routine?: boolean; always?: boolean };
+
+/** One thing that happens to a sample: new values, the event to record and the news to send. */
+export interface Change {
+  set: Partial<Sample>;
+  event: Pick<SampleEvent, 'kind'> & Partial<SampleEvent>;
+  news?: News;
+}
+
+/** The request behind a change, who made it and when. */
+export type Act = Pick<SampleEvent, 'id' | 'actorId' | 'at'>;
+
+export interface Changed {
+  sample: Sample;
+  event: SampleEvent;
+  news?: News;
+}
+
+const TIMELINE_LENGTH = 100;
+
+function attention({ status, resolved, report }: Sample): Sample['attention'] {
+  if (status === 'on_hold') return 'on_hold';
+  if (status === 'rejected') return resolved ? null : 'rejected';
+  if (!report || report.withdrawnReason || report.sharedVersion === report.version) return null;
+  return report.sharedVersion === null ? 'unshared' : 'resend';
+}
+
+export function applyChange(before: Sample, change: Change, act: Act): Changed {
+  const after = { ...before, ...change.set };
+  const event = { reason: null, note: null, status: after.status, ...act, ...change.event };
+  const timeline = [...after.timeline, event].slice(-TIMELINE_LENGTH);
+  const derived = { lateAt: lateAt(after), attention: attention(after), updatedAt: act.at };
+  return { sample: { ...after, ...derived, timeline }, event, news: change.news };
+}
+
+export function registerSample(
+  fields: Registration & Pick<Sample, 'id'> & Partial<Pick<Sample, 'replaces'>>,
+  tests: OrderedTest[],
+  act: Act
+): Changed {
+  const sample = sampleSchema.parse({
+    ...fields,
+    tests,
+    testCodes: tests.map(test => test.code),
+    status: 'collected',
+    createdAt: act.at,
+    updatedAt: act.at,
+  });
+  return applyChange(sample, { set: {}, event: { kind: 'register', at: sample.collectedAt } }, act);
+}

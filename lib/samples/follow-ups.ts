@@ -1,0 +1,82 @@
+import { AppError } from '@/lib/errors';
+import { formatMobile, SEX_LABELS } from '@/lib/patient';
+import type { NotificationKind } from '@/lib/schemas/notification';
+import type { OrderedTest, Sample, SampleDetails } from '@/lib/schemas/sample';
+
+import type { Change } from './change';
+
+const DETAILS: Record<string, (sample: Sample) => string | null> = {
+  Name: sample => sample.patientName,
+  Age: sample => sample.patientAge,
+  Sex: sample => sample.patientSex && SEX_LABELS[sample.patientSex],
+  Mobile: sample => sample.patientMobile && formatMobile(sample.patientMobile),
+  Doctor: sample => sample.referringDoctor,
+  Tests: sample => sample.tests.map(test => `${test.name} (${test.code})`).join(', '),
+};
+
+export function editDetails(
+  sample: Sample,
+  details: SampleDetails,
+  tests: OrderedTest[]
+): Change | null {
+  const set = { ...details, tests, testCodes: tests.map(test => test.code) };
+  const edits = Object.entries(DETAILS)
+    .map(([label, read]) => ({
+      label,
+      from: read(sample) ?? '',
+      to: read({ ...sample, ...set }) ?? '',
+    }))
+    .filter(edit => edit.from !== edit.to);
+  return edits.length > 0 ? { set, event: { kind: 'edit', edits } } : null;
+}
+
+/** The new account starts afresh: it sees nothing that the first account's users did. */
+export function transferSample(sample: Sample, clientAccountId: string): Change | null {
+  if (sample.clientAccountId === clientAccountId) return null;
+  const firstAccountsOwn = ['share', 'download', 'resolve', 'replace', 'remind'];
+  return {
+    set: {
+      clientAccountId,
+      resolved: false,
+      replaces: null,
+      replacedBy: null,
+      report: sample.report && { ...sample.report, sharedVersion: null },
+      timeline: sample.timeline.filter(event => !firstAccountsOwn.includes(event.kind)),
+    },
+    event: { kind: 'transfer' },
+  };
+}
+
+function checkRejected(sample: Sample) {
+  if (sample.status !== 'rejected')
+    throw new AppError('invalid', `${sample.code} is not rejected.`);
+}
+
+export function resolveRejection(sample: Sample): Change | null {
+  checkRejected(sample);
+  return sample.resolved ? null : { set: { resolved: true }, event: { kind: 'resolve' } };
+}
+
+export function replaceSample(sample: Sample, replacement: Sample): Change {
+  checkRejected(sample);
+  if (sample.replacedBy) {
+    const message = `${sample.code} was already re-collected as ${sample.replacedBy.code}.`;
+    throw new AppError('conflict', message);
+  }
+  if (sample.clientAccountId !== replacement.clientAccountId) {
+    throw new AppError('invalid', `${sample.code} belongs to another account.`, 'clientAccountId');
+  }
+  const { id, code } = replacement;
+  return {
+    set: { resolved: true, replacedBy: { id, code } },
+    event: { kind: 'replace', note: code },
+  };
+}
+
+export function remindOfProblem(sample: Sample, kind: NotificationKind): Change {
+  if (sample.attention !== kind) {
+    throw new AppError('conflict', `${sample.code} no longer has this problem.`);
+  }
+  const title = `Reminder: sample ${kind === 'on_hold' ? 'on hold' : 'rejected'}`;
+  return { set: {}, event: { kind: 'remind' }, news: { kind, title } };
+}

@@ -1,0 +1,96 @@
+import { AppError } from '@/lib/errors';
+import type { Sample } from '@/lib/schemas/sample';
+import { STATUS_LABELS, type Status } from '@/lib/schemas/sample-event';
+
+import type { Change, News } from './change';
+
+interface MoveRule {
+  from: Status[];
+  needsReason: boolean;
+  /** The words on the Desk's button. */
+  verb: string;
+  set(sample: Sample, now: number): Partial<Sample>;
+  news: News;
+}
+
+export type Move = 'receive' | 'publish' | 'release' | 'hold' | 'reject';
+
+/** The workflow. The server's check and the Desk's buttons both come from this table. */
+export const MOVES: Record<Move, MoveRule> = {
+  receive: {
+    from: ['collected'],
+    needsReason: false,
+    verb: 'Mark received',
+    set: (_, now) => ({ status: 'received', receivedAt: now }),
+    news: { kind: 'received', title: 'Sample received', routine: true },
+  },
+  publish: {
+    from: ['received'],
+    needsReason: false,
+    verb: 'Publish report',
+    set: () => ({ status: 'report_ready' }),
+    news: { kind: 'report_ready', title: 'Report ready', routine: true },
+  },
+  release: {
+    from: ['on_hold'],
+    needsReason: false,
+    verb: 'Release hold',
+    set: ({ receivedAt, heldAt, pausedMs }, now) =>
+      receivedAt === null
+        ? { status: 'collected' }
+        : { status: 'received', pausedMs: pausedMs + now - (heldAt ?? now) },
+    news: { kind: 'on_hold', title: 'Hold released' },
+  },
+  hold: {
+    from: ['collected', 'received'],
+    needsReason: true,
+    verb: 'Put on hold',
+    set: (_, now) => ({ status: 'on_hold', heldAt: now }),
+    news: { kind: 'on_hold', title: 'Sample on hold' },
+  },
+  reject: {
+    from: ['collected', 'received', 'on_hold'],
+    needsReason: true,
+    verb: 'Reject',
+    set: () => ({ status: 'rejected' }),
+    news: { kind: 'rejected', title: 'Sample rejected' },
+  },
+};
+
+export const legalMoves = (status: Status): Move[] =>
+  (Object.keys(MOVES) as Move[]).filter(move => MOVES[move].from.includes(status));
+
+const statusWords = (sample: Sample) => `“${STATUS_LABELS[sample.status]}”`;
+
+export interface MoveRequest {
+  move: Move;
+  /** The status that the agent was looking at. */
+  seen: Status;
+  reason?: string | null;
+  note?: string | null;
+}
+
+export function moveSample(sample: Sample, request: MoveRequest, now: number): Change {
+  const { move, seen, note = null } = request;
+  const rule = MOVES[move];
+  if (sample.status !== seen) {
+    const message = `Someone else got there first: ${sample.code} is now ${statusWords(sample)}.`;
+    throw new AppError('conflict', message);
+  }
+  if (!rule.from.includes(sample.status)) {
+    const message = `“${rule.verb}” is not possible while ${sample.code} is ${statusWords(sample)}.`;
+    throw new AppError('invalid', message);
+  }
+  const reason = (rule.needsReason && request.reason?.trim()) || null;
+  if (rule.needsReason && !reason) throw new AppError('invalid', 'Give a reason.', 'reason');
+  return {
+    set: {
+      statusReason: reason,
+      statusNote: reason && note,
+      heldAt: null,
+      ...rule.set(sample, now),
+    },
+    event: { kind: move, reason, note },
+    news: rule.news,
+  };
+}

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import { time } from './fields';
+import type { NotifyPrefs } from './profile';
+
+export const NOTIFICATION_KINDS = ['received', 'report_ready', 'rejected', 'on_hold'] as const;
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+
+export const PREF_OF_KIND: Record<NotificationKind, keyof NotifyPrefs> = {
+  received: 'received',
+  report_ready: 'reportReady',
+  rejected: 'rejected',
+  on_hold: 'onHold',
+};
+
+/** It names the sample by code alone, since its words reach the lock screen. */
+export const notificationSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  sampleId: z.string(),
+  sampleCode: z.string().default(''),
+  kind: z.enum(NOTIFICATION_KINDS),
+  title: z.string(),
+  /** Routine news may share one banner; a problem or a correction stands alone. */
+  routine: z.boolean().default(false),
+  readAt: time.nullable(),
+  createdAt: time,
+  updatedAt: time.default(0),
+});
+
+export type Notification = z.infer<typeof notificationSchema>;

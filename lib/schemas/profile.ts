@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { time } from './fields';
+
+export const ROLES = ['client', 'agent', 'admin'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const notifyPrefsSchema = z.object({
+  received: z.boolean(),
+  reportReady: z.boolean(),
+  rejected: z.boolean(),
+  onHold: z.boolean(),
+});
+
+export const profileSchema = z.object({
+  id: z.string(),
+  clientAccountId: z.string().nullable(),
+  role: z.enum(ROLES),
+  displayName: z.string(),
+  email: z.string(),
+  pushToken: z.string().nullable(),
+  notifyPrefs: notifyPrefsSchema,
+  disabled: z.boolean(),
+  /** Any other lock-out. It is marked here because a user can always read their own profile. */
+  lockedBy: z.enum(['account', 'deletion']).nullable().default(null),
+  updatedAt: time.default(0),
+});
+
+export type Profile = z.infer<typeof profileSchema>;
+export type NotifyPrefs = Profile['notifyPrefs'];
+
+/** Who is acting: what a sign-in token claims, and what the profile must still say. */
+export type User = Pick<Profile, 'id' | 'role' | 'clientAccountId'>;
+
+export const isLockedOut = (profile: Profile): boolean =>
+  profile.disabled || profile.lockedBy !== null;
+
+export const sameAccess = (user: User, other: { role?: unknown; clientAccountId?: unknown }) =>
+  user.role === other.role && user.clientAccountId === (other.clientAccountId ?? null);
+
+/**
+ * The only copy of a user's name outside the profile. Records hold the user's id and screens look
+ * the name up here, so that a change or a deletion reaches every record at once.
+ */
+export const nameSchema = profileSchema.pick({
+  id: true,
+  displayName: true,
+  clientAccountId: true,
+  updatedAt: true,
+});
+
+export const FORMER_USER = 'Former user';

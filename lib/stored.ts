@@ -1,0 +1,21 @@
+import type { z } from 'zod';
+
+/** What the app's and the server's Firestore snapshots have in common. */
+export interface StoredDocument {
+  id: string;
+  data(): unknown;
+}
+
+function withMillis(value: unknown): unknown {
+  if (typeof value !== 'object' || value === null) return value;
+  if (Array.isArray(value)) return value.map(withMillis);
+  if ('toMillis' in value && typeof value.toMillis === 'function') return value.toMillis();
+  return Object.fromEntries(Object.entries(value).map(([key, field]) => [key, withMillis(field)]));
+}
+
+/** A document as its record: with its id, and with every timestamp in milliseconds. */
+export const readStored = <T>(schema: z.ZodType<T>, document: StoredDocument): T =>
+  schema.parse({ ...(withMillis(document.data()) as object), id: document.id });
+
+/** Times are named `at` or `somethingAt`, which is how they turn back into timestamps. */
+export const isTimeField = (field: string): boolean => field === 'at' || field.endsWith('At');

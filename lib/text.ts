@@ -1,0 +1,28 @@
+import { formatCount } from './money';
+
+/** "1 test", "1,842 tests" */
+export const countOf = (count: number, one: string, many = `${one}s`): string =>
+  `${formatCount(count)} ${count === 1 ? one : many}`;
+
+/** The parts that are there, joined for one line: "Serum · 6 h". */
+export const dotted = (...parts: (string | null | undefined | false)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+/** The words of a name for searching: any script, without case, Latin accents or apostrophes. */
+export const searchWords = (text: string): string[] =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]|['’‘`]|\u200c|\u200d/g, '')
+    .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+
+/** A file name that every system accepts. Sixty letters of any script stay under 255 bytes. */
+export function safeFileName(label: string, maxLetters = 60): string {
+  const words = label.replace(/['’]/g, '').match(/[\p{L}\p{M}\p{N}-]+/gu) ?? [];
+  return [...words.join(' ')].slice(0, maxLetters).join('').trim();
+}
+
+export function formatBytes(bytes: number): string {
+  const kilobytes = Math.ceil(bytes / 1024);
+  return kilobytes < 1000 ? `${kilobytes} KB` : `${Math.ceil(kilobytes / 102.4) / 10} MB`;
+}
