@@ -1,0 +1,71 @@
+import type { LabTest } from '@/lib/schemas/lab-test';
+
+import type { Field } from './entry';
+import type { Query } from './query';
+import type { Match, Ranked } from './rank';
+import { has, toWords, type Word } from './words';
+
+/** As for `text.slice(start, end)`. A hit's ranges are in order and never overlap. */
+export type TextRange = [start: number, end: number];
+
+export interface OtherName {
+  /** An alias is the laboratory's own; an everyday name comes from the vocabulary. */
+  kind: 'alias' | 'everyday';
+  text: string;
+  ranges: TextRange[];
+}
+
+export interface MenuHit {
+  test: LabTest;
+  nameRanges: TextRange[];
+  codeMatched: boolean;
+  /** The name that matched, where the test's own does not explain the hit. */
+  via?: OtherName;
+}
+
+/** One range for each run of marked words. */
+function toRanges(text: string, words: Word[], offset = 0): TextRange[] {
+  const ranges: TextRange[] = [];
+  for (const { start, end } of words) {
+    const last = ranges[ranges.length - 1];
+    if (last && /^[\s.-]?$/.test(text.slice(last[1] - offset, start))) last[1] = end + offset;
+    else ranges.push([start + offset, end + offset]);
+  }
+  return ranges;
+}
+
+function rangesIn(field: Field, matches: Match[]): TextRange[] {
+  const marked = field.words.filter((_, position) =>
+    matches.some(match => match.field === field && has(match.mask, position))
+  );
+  return toRanges(field.text, marked, field.offset);
+}
+
+function otherName(matches: Match[], query: Query): OtherName | undefined {
+  const evident = matches
+    .filter(({ field, reading }) => field.role !== 'alias' && !reading.phrase)
+    .reduce((mask, { reading }) => mask | reading.mask, 0);
+  const [match] = matches
+    .filter(({ reading }) => reading.mask & ~evident)
+    .sort((a, b) => a.reading.cost - b.reading.cost);
+  if (match?.field.role === 'alias') {
+    return { kind: 'alias', text: match.field.text, ranges: rangesIn(match.field, matches) };
+  }
+  if (!match?.reading.phrase) return undefined;
+  const { text, terms } = match.reading.phrase;
+  const wasTyped = ({ term }: Word) =>
+    terms.length === 1 || query.readings.has(term) || query.words.some(word => word.term === term);
+  return { kind: 'everyday', text, ranges: toRanges(text, toWords(text).filter(wasTyped)) };
+}
+
+export function toHit(
+  { entry, matches }: Pick<Ranked, 'entry' | 'matches'>,
+  query: Query,
+  codeMatched: boolean
+): MenuHit {
+  const nameRanges = entry.fields
+    .filter(({ role }) => role === 'title' || role === 'content')
+    .flatMap(field => rangesIn(field, matches));
+  const via = codeMatched ? undefined : otherName(matches, query);
+  return { test: entry.test, nameRanges, codeMatched, via };
+}

@@ -1,0 +1,57 @@
+import MiniSearch, { type SearchOptions } from 'minisearch';
+import SearchableMap from 'minisearch/SearchableMap';
+
+import { normalizeCode } from '@/lib/codes';
+import type { LabTest } from '@/lib/schemas/lab-test';
+
+import { type Entry, toEntry } from './entry';
+import { append } from './multimap';
+import { learn, type Lexicon, loadVocabulary } from './thesaurus';
+
+const bareCode = (code: string) => normalizeCode(code).replace(/[\s./_-]/g, '');
+
+/** The active tests of a menu, by term and by code. */
+export class MenuIndex {
+  readonly words: Lexicon = new SearchableMap();
+  private readonly entries: Entry[] = [];
+  private readonly codes = new SearchableMap<Entry[]>();
+  private readonly terms = new MiniSearch<{ id: number; terms: string }>({
+    fields: ['terms'],
+    tokenize: text => text.split(' '),
+    processTerm: term => term,
+  });
+
+  /** Fills the index in small steps, so that the caller decides when to pause. */
+  *fill(tests: readonly LabTest[]) {
+    yield* loadVocabulary();
+    for (const test of tests) if (test.active) yield this.add(toEntry(test));
+  }
+
+  private add(entry: Entry) {
+    const fields = entry.fields.filter(field => field.role !== 'sample');
+    const terms = new Set(fields.flatMap(field => field.spans.map(span => span.term)));
+    this.terms.add({ id: this.entries.length, terms: [...terms].join(' ') });
+    this.entries.push(entry);
+    append(this.codes, bareCode(entry.test.code), entry);
+    for (const field of fields) learn(this.words, field.words);
+  }
+
+  /** The tests that hold any of the terms, those with the most and the rarest first. */
+  withAny(terms: string[], options?: SearchOptions): Entry[] {
+    return this.terms.search(terms.join(' '), options).flatMap(({ id }) => this.entries[id] ?? []);
+  }
+
+  /** The tests with this code, punctuation aside, the exact one first. */
+  withCode(typed: string): Entry[] {
+    const code = normalizeCode(typed);
+    const isExact = (entry: Entry) => Number(normalizeCode(entry.test.code) === code);
+    return [...(this.codes.get(bareCode(code)) ?? [])].sort((a, b) => isExact(b) - isExact(a));
+  }
+
+  withCodeStart(typed: string): Entry[] {
+    const start = bareCode(typed);
+    if (start.length < 3) return [];
+    const found = [...this.codes.atPrefix(start)].sort(([a], [b]) => (a < b ? -1 : 1));
+    return found.flatMap(([, entries]) => entries);
+  }
+}
