@@ -30,7 +30,10 @@ export interface Files {
   clearTemporary(): Promise<void>;
 }
 
-/** A cancelled picker resolves to no files. A refused permission rejects as `denied`. */
+/**
+ * A cancelled picker resolves to no files. A refused permission rejects as `denied`. Open no picker
+ * or share sheet while a modal is closing: iOS shows it on that modal, and it vanishes with it.
+ */
 export interface Picker {
   documents(options: { mimes: string[]; multiple: boolean }): Promise<LocalFile[]>;
   photos(options: { limit: number }): Promise<LocalImage[]>;
@@ -72,7 +75,7 @@ export interface Device {
   pick: Picker;
   images: Images;
   sharing: Sharing;
-  /** Renders a page of HTML as an A4 PDF. */
+  /** Renders a page of HTML as an A4 PDF. The page sets its margins with an `@page` rule. */
   printToPdf(html: string, name: string): Promise<LocalFile>;
   /** Fills its parent with a zoomable, scrolling PDF. */
   PdfView: ComponentType<PdfViewProps>;

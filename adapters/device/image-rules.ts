@@ -1,5 +1,3 @@
-import { AppError } from '@/lib/errors';
-
 interface Size {
   width: number;
   height: number;
@@ -13,6 +11,3 @@ export function fitWithin({ width, height }: Size, longEdge: number): Size {
 
 export const renamedFor = (format: 'jpeg' | 'png', name: string): string =>
   `${name.replace(/\.[a-z]{3,4}$/i, '')}.${format === 'jpeg' ? 'jpg' : 'png'}`;
-
-export const unreadableImage = (name: string): AppError =>
-  new AppError('invalid', `${name} is not a picture that this phone can open. Try a JPEG or PNG.`);

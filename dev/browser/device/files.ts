@@ -1,4 +1,4 @@
-import { downloadError } from '@/adapters/device/download-error';
+import { downloadError } from '@/adapters/device/errors';
 import { AppError } from '@/lib/errors';
 import type { Files } from '@/ports/device';
 

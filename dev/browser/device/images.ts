@@ -1,4 +1,5 @@
-import { fitWithin, renamedFor, unreadableImage } from '@/adapters/device/image-rules';
+import { unreadableImage } from '@/adapters/device/errors';
+import { fitWithin, renamedFor } from '@/adapters/device/image-rules';
 import type { Images } from '@/ports/device';
 
 import { temporaryFile } from './temporary';

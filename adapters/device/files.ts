@@ -1,0 +1,77 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+
+import type { Files } from '@/ports/device';
+
+import { downloadError, storageError } from './errors';
+import { clearTemporary, discard, draftFile } from './temporary';
+import { pathOf, uriIn } from './uris';
+
+const uriAt = (path: string) => uriIn(Paths.document, `vialine/${path}`);
+const fileAt = (path: string) => new File(uriAt(path));
+const folderAt = (path: string) => new Directory(uriAt(path));
+
+async function makeHome() {
+  const home = folderAt('');
+  home.create({ idempotent: true });
+  // Android's manifest turns backups off. iOS has only this flag, which covers all that is inside.
+  if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(pathOf(home.uri));
+}
+
+/** Fills a draft and moves it into place, so that a crash or a full disk leaves no half file. */
+async function keep(path: string, fill: (draft: File) => void | Promise<void>): Promise<string> {
+  await makeHome();
+  const draft = draftFile();
+  try {
+    await fill(draft);
+    const file = fileAt(path);
+    folderAt(`${path}/..`).create({ intermediates: true, idempotent: true });
+    discard(file);
+    draft.move(file);
+    return file.uri;
+  } catch (error) {
+    discard(draft);
+    throw storageError(error, 'unexpected');
+  }
+}
+
+/**
+ * Not `File.downloadFileAsync`: on Android it gives up after ten silent seconds, and holds up every
+ * other Expo call until it ends. Not a background session: on iOS that waits for a network forever.
+ */
+async function downloadTo(draft: File, url: string) {
+  const sessionType = FileSystemSessionType.FOREGROUND;
+  const result = await createDownloadResumable(url, draft.uri, { sessionType })
+    .downloadAsync()
+    .catch(error => {
+      throw storageError(error, 'offline');
+    });
+  if (result?.status !== 200) throw downloadError(result?.status);
+}
+
+export const files: Files = {
+  read: async uri => new File(uri).bytes(),
+
+  write: (path, bytes) => keep(path, draft => draft.write(bytes)),
+
+  async find(path) {
+    const file = fileAt(path);
+    return file.exists ? file.uri : null;
+  },
+
+  download: (url, path) => keep(path, draft => downloadTo(draft, url)),
+
+  async list(path) {
+    const folder = folderAt(path);
+    return folder.exists ? folder.list().map(entry => entry.name) : [];
+  },
+
+  async remove(path) {
+    const folder = folderAt(path);
+    discard(folder.exists ? folder : fileAt(path));
+  },
+
+  clearTemporary,
+};

@@ -1,0 +1,8 @@
+import { File } from 'expo-file-system';
+
+import type { LocalFile } from '@/ports/device';
+
+/** Measures the file itself: the size that an Android provider reports can be missing or wrong. */
+export function localFile(uri: string, name: string, mime: string | undefined): LocalFile {
+  return { uri, name, mime: mime ?? 'application/octet-stream', size: new File(uri).size };
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+import { uriIn } from './uris';
+
+const OWN_FOLDER = 'Vialine';
+const LIBRARY_FOLDERS = ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
+
+function scratchFolder(...path: string[]): Directory {
+  const folder = new Directory(Paths.cache, OWN_FOLDER, ...path);
+  folder.create({ intermediates: true, idempotent: true });
+  return folder;
+}
+
+/** A place for a file that is not whole yet. */
+export const draftFile = (): File => new File(scratchFolder(), randomUUID());
+
+/** A place in a folder of its own, so that two files of one name stay apart. */
+export const temporaryFile = (name: string): File =>
+  new File(uriIn(scratchFolder(randomUUID()), name));
+
+export function discard(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+export async function clearTemporary(): Promise<void> {
+  for (const name of [OWN_FOLDER, ...LIBRARY_FOLDERS]) discard(new Directory(Paths.cache, name));
+  // expo-image keeps its own copy of every photo that it has shown.
+  await Image.clearDiskCache();
+}

@@ -1,0 +1,87 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { phoneDevice } from '@/adapters/device';
+
+import { put, startEachTestEmpty } from './file-system';
+
+const mockPermission = jest.fn();
+const mockPrint = jest.fn();
+
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  useCameraPermissions: mockPermission,
+}));
+jest.mock('expo-file-system', () => jest.requireActual('./file-system'));
+jest.mock('expo-intent-launcher', () => ({}));
+jest.mock('expo-print', () => ({ printToFileAsync: mockPrint }));
+jest.mock('react-native-blob-util', () => ({}));
+jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('react-native-share', () => ({}));
+
+const { PdfView, Scanner, printToPdf } = phoneDevice;
+const shown = type => waitFor(() => screen.UNSAFE_getByType(type), { timeout: 30_000 });
+
+startEachTestEmpty();
+
+test('printing makes an A4 PDF under the given name', async () => {
+  const uri = put('cache/Print/1.pdf', '%PDF');
+  mockPrint.mockResolvedValue({ uri });
+
+  const pdf = await printToPdf('<p>Quote</p>', 'Quote.pdf');
+
+  expect(pdf).toEqual({ uri, name: 'Quote.pdf', mime: 'application/pdf', size: 4 });
+  expect(mockPrint.mock.lastCall).toMatchObject([
+    { html: '<p>Quote</p>', width: 595, height: 842 },
+  ]);
+});
+
+describe('PdfView', () => {
+  test('reports the first page on loading, later pages, and a failure', async () => {
+    const [onPage, onError] = [jest.fn(), jest.fn()];
+    render(<PdfView uri="file:///report" onPage={onPage} onError={onError} />);
+    const pdf = await shown('Pdf');
+
+    fireEvent(pdf, 'loadComplete', 3, '/report');
+    expect(onPage).toHaveBeenLastCalledWith(1, 3);
+    fireEvent(pdf, 'pageChanged', 2, 3);
+    expect(onPage).toHaveBeenLastCalledWith(2, 3);
+    fireEvent(pdf, 'error', new Error('Load pdf failed'));
+    expect(onError).toHaveBeenCalledTimes(1);
+  });
+
+  test("a '%' in the name outlasts the library's decoding", async () => {
+    render(<PdfView uri="file:///a%252Fb%20100%25" onPage={jest.fn()} onError={jest.fn()} />);
+    const path = decodeURIComponent((await shown('Pdf')).props.source.uri);
+    expect(Platform.OS === 'ios' ? decodeURIComponent(path) : path).toBe('file:///a%2Fb 100%');
+  });
+});
+
+describe('Scanner', () => {
+  test('asks for the camera, and passes on what it reads', async () => {
+    mockPermission.mockReturnValue([{ granted: true }]);
+    const onCode = jest.fn();
+    render(<Scanner onCode={onCode} onDenied={jest.fn()} />);
+
+    fireEvent(await shown('CameraView'), 'barcodeScanned', { type: 'code128', data: 'LV-240183' });
+
+    expect(mockPermission).toHaveBeenCalledWith({ request: true });
+    expect(onCode).toHaveBeenCalledWith('LV-240183');
+  });
+
+  test('waits for the answer, and reports a refusal once', async () => {
+    mockPermission.mockReset().mockReturnValue([null]);
+    const onDenied = jest.fn();
+    const scanner = () => <Scanner onCode={jest.fn()} onDenied={() => onDenied()} />;
+    render(scanner());
+    await waitFor(() => expect(mockPermission).toHaveBeenCalled());
+    expect(onDenied).not.toHaveBeenCalled();
+
+    mockPermission.mockReturnValue([{ granted: false }]);
+    screen.rerender(scanner());
+    screen.rerender(scanner());
+
+    expect(onDenied).toHaveBeenCalledTimes(1);
+    expect(screen.toJSON()).toBeNull();
+  });
+});
