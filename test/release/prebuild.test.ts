@@ -1,0 +1,173 @@
+// Generates both native projects in a temporary folder and reads what a build would be given.
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import plist from '@expo/plist';
+import { XML } from 'expo/config-plugins';
+
+import { PALETTES } from '@/constants/colors';
+import { dependencies } from '@/package.json';
+
+const ROOT = join(__dirname, '../..');
+const APP_ID = 'org.example.lab';
+const MANIFEST = 'src/main/AndroidManifest.xml';
+
+let copy, manifest, application, info;
+
+const read = path => readFileSync(join(copy, path), 'utf8');
+const resource = path => `android/app/src/main/res/${path}`;
+const pngWidth = path => readFileSync(join(copy, path)).readUInt32BE(16);
+const manifestAt = async path =>
+  (await XML.readXMLAsync({ path, fallback: '<manifest/>' })).manifest;
+const permissionsOf = parsed =>
+  (parsed['uses-permission'] ?? []).map(({ $ }) => ({
+    name: $['android:name'].replace('android.permission.', ''),
+    upTo: $['android:maxSdkVersion'],
+    blocked: $['tools:node'] === 'remove',
+  }));
+
+beforeAll(async () => {
+  copy = mkdtempSync(join(tmpdir(), 'vialine-prebuild-'));
+  for (const path of ['app.config.ts', 'package.json', 'assets', 'constants', 'plugins']) {
+    cpSync(join(ROOT, path), join(copy, path), { recursive: true });
+  }
+  symlinkSync(join(ROOT, 'node_modules'), join(copy, 'node_modules'));
+  execFileSync(join(ROOT, 'node_modules/.bin/expo'), ['prebuild', '--no-install'], {
+    cwd: copy,
+    stdio: 'pipe',
+    env: {
+      ...process.env,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      VIALINE_APP_ID: APP_ID,
+      VIALINE_BUILD_NUMBER: '42',
+    },
+  });
+  manifest = await manifestAt(join(copy, 'android/app', MANIFEST));
+  application = manifest.application[0].$;
+  info = plist.parse(read('ios/Vialine/Info.plist'));
+});
+
+afterAll(() => rmSync(copy, { recursive: true }));
+
+describe('Android', () => {
+  test("is Vialine, under the laboratory's id, in the system's theme", () => {
+    expect(read(resource('values/strings.xml'))).toContain('"app_name">Vialine<');
+    expect(read(resource('values/strings.xml'))).toMatch(/user_interface_style".*>automatic</);
+    expect(read('android/app/build.gradle')).toContain(`applicationId '${APP_ID}'`);
+    expect(read('android/app/build.gradle')).toContain('versionCode 42');
+    expect(read(`android/app/${MANIFEST}`)).toContain('android:scheme="vialine"');
+  });
+
+  test('has its icons and splash', () => {
+    expect(read(resource('mipmap-anydpi-v26/ic_launcher.xml'))).toContain('<monochrome');
+    expect(pngWidth(resource('drawable-xxxhdpi/notification_icon.png'))).toBe(96);
+    expect(pngWidth(resource('drawable-night-xxxhdpi/splashscreen_logo.png'))).toBe(1152);
+    expect(read(resource('values/colors.xml'))).toContain(PALETTES.light['deep-mid']);
+    expect(read(resource('values-night/colors.xml'))).toContain(PALETTES.dark.page);
+  });
+
+  test('asks only for the permissions that it uses', () => {
+    const asked = permissionsOf(manifest).filter(({ blocked }) => !blocked);
+    expect(asked.map(({ name, upTo }) => (upTo ? `${name} up to ${upTo}` : name)).sort()).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'BLUETOOTH up to 30',
+      'CAMERA',
+      'DOWNLOAD_WITHOUT_NOTIFICATION up to 28',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'POST_NOTIFICATIONS',
+      'READ_EXTERNAL_STORAGE up to 28',
+      'RECEIVE_BOOT_COMPLETED',
+      'RECORD_AUDIO',
+      'VIBRATE',
+      'WAKE_LOCK',
+      'WRITE_EXTERNAL_STORAGE up to 28',
+    ]);
+  });
+
+  test("gains no permission when the build merges in its packages' manifests", async () => {
+    const manifests = await Promise.all(
+      Object.keys(dependencies).map(name =>
+        manifestAt(join(ROOT, 'node_modules', name, 'android', MANIFEST))
+      )
+    );
+    const merged = manifests.flatMap(permissionsOf).map(({ name }) => name);
+    const decided = permissionsOf(manifest).map(({ name }) => name);
+    expect(merged).toContain('CAMERA');
+    expect(merged.filter(name => !decided.includes(name))).toEqual([]);
+  });
+
+  test('keeps its data out of backups and transfers to a new phone', async () => {
+    expect(application['android:allowBackup']).toBe('false');
+    const path = join(copy, resource(`${application['android:dataExtractionRules'].slice(1)}.xml`));
+    const rules = (await XML.readXMLAsync({ path }))['data-extraction-rules'];
+    for (const way of ['cloud-backup', 'device-transfer']) {
+      expect(rules[way][0].exclude.map(({ $ }) => `${$.domain}/${$.path}`)).toEqual(
+        expect.arrayContaining(['root/.', 'file/.', 'database/.', 'sharedpref/.'])
+      );
+    }
+  });
+
+  test('allows no cleartext traffic', () => {
+    expect(application['android:usesCleartextTraffic']).toBe('false');
+  });
+
+  test('has room for the offline mirror', () => {
+    expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=64$/m);
+  });
+});
+
+describe('iOS', () => {
+  test("is Vialine, under the laboratory's id, in the system's theme, on iPad too", () => {
+    expect(info).toMatchObject({
+      CFBundleDisplayName: 'Vialine',
+      CFBundleVersion: '42',
+      UIUserInterfaceStyle: 'Automatic',
+    });
+    expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('vialine');
+    const project = read('ios/Vialine.xcodeproj/project.pbxproj');
+    expect(project).toContain(`PRODUCT_BUNDLE_IDENTIFIER = "${APP_ID}"`);
+    expect(project).toContain('TARGETED_DEVICE_FAMILY = "1,2"');
+  });
+
+  test('has its icon and splash', () => {
+    const images = 'ios/Vialine/Images.xcassets';
+    expect(pngWidth(`${images}/AppIcon.appiconset/App-Icon-1024x1024@1x.png`)).toBe(1024);
+    expect(pngWidth(`${images}/SplashScreenLogo.imageset/image@3x.png`)).toBe(336);
+  });
+
+  test('gives its own reason for each permission, and has no others', () => {
+    const reasons = Object.entries(info).filter(([key]) => key.endsWith('UsageDescription'));
+    expect(Object.fromEntries(reasons)).toEqual({
+      NSCameraUsageDescription: expect.stringMatching(/^Vialine .*barcodes/),
+      NSLocalNetworkUsageDescription: expect.stringMatching(/^Vialine .*call/),
+      NSMicrophoneUsageDescription: expect.stringMatching(/^Vialine .*calls/),
+      NSPhotoLibraryAddUsageDescription: expect.stringMatching(/^Vialine saves/),
+      NSPhotoLibraryUsageDescription: expect.stringMatching(/^Vialine attaches/),
+    });
+  });
+
+  test('runs in the background for calls and catching up, with no push service', () => {
+    expect(info.UIBackgroundModes).toEqual(['audio', 'fetch', 'processing']);
+    expect(info.BGTaskSchedulerPermittedIdentifiers).toEqual([
+      'com.expo.modules.backgroundtask.processing',
+    ]);
+    expect(plist.parse(read('ios/Vialine/Vialine.entitlements'))).toEqual({});
+  });
+
+  test('keeps its store out of backups, and its folder out of the Files app', () => {
+    expect(info.RCTAsyncStorageExcludeFromBackup).toBe(true);
+    expect(info.UIFileSharingEnabled).toBeUndefined();
+  });
+
+  test('allows cleartext traffic only on the local network, where Metro serves a debug build', () => {
+    expect(info.NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: true,
+    });
+  });
+});
