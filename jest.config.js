@@ -1,13 +1,21 @@
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
-const modulePathIgnorePatterns = ['<rootDir>/.work/'];
+const expoPreset = require('jest-expo/jest-preset');
+
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/.work/'],
+};
+
+/** Packages that ship as ES modules alone, which Jest must compile. */
+const ES_MODULES = '@exodus/bytes|@nkzw';
 
 const onNode = name => ({
+  ...shared,
   displayName: name,
   testEnvironment: 'node',
   testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
   setupFilesAfterEnv: ['<rootDir>/test/support/seeded-properties.ts'],
   transform: {
-    '\\.tsx?$': [
+    '\\.[jt]sx?$': [
       'babel-jest',
       {
         configFile: false,
@@ -18,19 +26,29 @@ const onNode = name => ({
       },
     ],
   },
-  moduleNameMapper,
-  modulePathIgnorePatterns,
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
 });
 
 const onPhone = platform => ({
+  ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
-  moduleNameMapper,
-  modulePathIgnorePatterns,
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', bundler: 'metro', platform },
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
+  },
+  transformIgnorePatterns: expoPreset.transformIgnorePatterns.map(pattern =>
+    pattern.replace('(?!(', `(?!(${ES_MODULES}|`)
+  ),
 });
 
 module.exports = {
-  projects: [onNode('lib'), onNode('server'), onPhone('ios'), onPhone('android')],
+  projects: [...['lib', 'server', 'release'].map(onNode), ...['ios', 'android'].map(onPhone)],
   testTimeout: 90_000,
 };
