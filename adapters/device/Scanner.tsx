@@ -1,5 +1,5 @@
 import { type BarcodeSettings, CameraView, useCameraPermissions } from 'expo-camera';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ScannerProps } from '@/ports/device';
@@ -12,11 +12,13 @@ const LABELS: BarcodeSettings = {
 export function Scanner({ onCode, onDenied }: ScannerProps) {
   const [permission] = useCameraPermissions({ request: true });
   const granted = permission?.granted;
-  const reportDenied = useEffectEvent(onDenied);
+  const reported = useRef(false);
 
   useEffect(() => {
-    if (granted === false) reportDenied();
-  }, [granted]);
+    if (granted !== false || reported.current) return;
+    reported.current = true;
+    onDenied();
+  }, [granted, onDenied]);
 
   if (!granted) return null;
   return (

@@ -1,8 +1,9 @@
 // <pdf-view src="…"> fires "pageturn" and "unreadable". A double click or a pinch zooms it.
-import styles from './pdf-view.css' with { type: 'css' };
 import { getDocument, GlobalWorkerOptions, PDFWorker, TextLayer } from './pdfjs/pdf.mjs';
 
 const MAX_ZOOM = 4;
+
+const styles = await new CSSStyleSheet().replace(await (await fetch('/pdf-view.css')).text());
 
 GlobalWorkerOptions.workerSrc = '/pdfjs/pdf.worker.mjs';
 // One worker serves every document, so that a saved report still opens offline.

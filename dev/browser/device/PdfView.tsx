@@ -1,4 +1,4 @@
-import { createElement, useEffect, useEffectEvent } from 'react';
+import { createElement, useEffect } from 'react';
 
 import type { PdfViewProps } from '@/ports/device';
 
@@ -6,14 +6,12 @@ import { element } from './dom';
 
 /** pdfjs cannot pass through Metro, so the viewer is a custom element served from dev/public. */
 export function PdfView({ uri, onPage, onError }: PdfViewProps) {
-  const failed = useEffectEvent(onError);
-
   useEffect(() => {
     const script = element('script', { type: 'module', src: '/pdf-view.js' });
-    script.addEventListener('error', () => failed());
+    script.addEventListener('error', () => onError());
     document.head.append(script);
     return () => script.remove();
-  }, []);
+  }, [onError]);
 
   return createElement('pdf-view', {
     key: uri,

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { PermissionsAndroid, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
