@@ -26,12 +26,16 @@ function resultRow(code: string, [name, unit, low, high]: Analyte): ResultRow {
   return [name, +value > +high ? `${value}  High` : value, unit, `${low} - ${high}`];
 }
 
+/** The sheet's font has Latin letters only. */
+const printable = (name: string) =>
+  /^[ -ÿ’]+$/.test(name) ? name.replaceAll('’', "'") : 'As registered';
+
 /** A believable report for a demo sample, with room left for stationery. */
 export const demoReport = (sample: DemoSample): Promise<Uint8Array> =>
   reportSheet({
     title: 'Laboratory report',
     details: [
-      ['Patient', `${sample.patientName}, ${sample.ageAndSex}`],
+      ['Patient', `${printable(sample.patientName)}, ${sample.ageAndSex}`],
       ['Sample', sample.code],
       ['Referred by', sample.doctor || 'Self'],
       ['Collected', inIndia.format(sample.collectedAt).replace(/\s/g, ' ')],

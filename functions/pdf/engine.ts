@@ -4,13 +4,11 @@ import { createContext, Script } from 'node:vm';
 
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 
-import { asRefusal, tooComplex } from './refusals';
+import { type Box, boxBetween } from './geometry';
+import { LIMITS, MB } from './limits';
+import { tooComplex } from './refusals';
 
 export type Engine = WrappedPdfiumModule;
-
-const MB = 1024 * 1024;
-const MAX_MEMORY = 256 * MB;
-const ALLOWED_MS = { atFirst: 4000, perMegabyte: 1000, perStep: 200 };
 
 let compiled: Promise<WebAssembly.Module> | undefined;
 
@@ -26,7 +24,7 @@ export async function startEngine(): Promise<Engine> {
       const grow = imports.env?.emscripten_resize_heap as (bytes: number) => boolean;
       const growWithinCap = (bytes: number) => {
         // An unsigned size arrives as a signed number.
-        if (bytes >>> 0 > MAX_MEMORY) throw tooComplex();
+        if (bytes >>> 0 > LIMITS.memoryMegabytes * MB) throw tooComplex();
         return grow(bytes);
       };
       const env = { ...imports.env, emscripten_resize_heap: growWithinCap };
@@ -47,17 +45,18 @@ const callStep = new Script('step()');
  * between them. `vm` is here for its timeout, which can stop a busy call into the engine.
  */
 export function timeAllowance(fileSize: number) {
-  let left = ALLOWED_MS.atFirst + (ALLOWED_MS.perMegabyte * fileSize) / MB;
+  const { atFirst, perMegabyte, perPage } = LIMITS.milliseconds;
+  let left = atFirst + (perMegabyte * fileSize) / MB;
   return async <T>(step: () => T): Promise<T> => {
     await setImmediate();
     const started = performance.now();
-    left = Math.max(left, 0) + ALLOWED_MS.perStep;
+    left = Math.max(left, 0) + perPage;
     stepContext.step = step;
     try {
       return callStep.runInContext(stepContext, { timeout: Math.ceil(left) }) as T;
     } catch (error) {
       const timedOut = (error as { code?: string }).code === 'ERR_SCRIPT_EXECUTION_TIMEOUT';
-      throw timedOut ? tooComplex() : asRefusal(error);
+      throw timedOut ? tooComplex() : error;
     } finally {
       stepContext.step = undefined;
       left -= performance.now() - started;
@@ -72,4 +71,10 @@ export function readOut({ pdfium }: Engine, size: number, fill: (address: number
   const bytes = Buffer.from(pdfium.HEAPU8.subarray(address, address + size));
   pdfium.wasmExports.free(address);
   return bytes;
+}
+
+export function readBox(engine: Engine, fill: (address: number) => unknown): Box {
+  const sides = readOut(engine, 16, fill);
+  const side = (index: number) => sides.readFloatLE(4 * index);
+  return boxBetween(side(0), side(1), side(2), side(3));
 }

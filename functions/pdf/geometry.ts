@@ -24,6 +24,14 @@ export const boxBetween = (x1: number, y1: number, x2: number, y2: number): Box 
   height: Math.abs(y2 - y1),
 });
 
+export const boxAround = (a: Box, b: Box): Box =>
+  boxBetween(
+    Math.min(a.x, b.x),
+    Math.min(a.y, b.y),
+    Math.max(a.x + a.width, b.x + b.width),
+    Math.max(a.y + a.height, b.y + b.height)
+  );
+
 export const overlap = (a: Box, b: Box): boolean =>
   a.x <= b.x + b.width && b.x <= a.x + a.width && a.y <= b.y + b.height && b.y <= a.y + a.height;
 

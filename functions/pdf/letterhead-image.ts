@@ -8,6 +8,7 @@ import { AppError } from '@/lib/errors';
 import { freeArea, plainRows, type Rows } from './free-area';
 import type { Box, Size } from './geometry';
 import { inkBox } from './ink';
+import { MB } from './limits';
 import { rememberByContent } from './remember';
 
 const MAX_MEGABYTES = 10;
@@ -18,6 +19,7 @@ const PRINT_SIZE = { width: 1654, height: 2800 };
 const SKETCH_WIDTH = 600;
 /** Wider for its height than any sheet of paper on its side. */
 const BANNER_SHAPE = 1.75;
+const TALLEST_SHAPE = 2;
 /** The least share of a full page's width, and of its height, that must be free. */
 const MIN_ROOM = 0.4;
 const SIGNATURES = { png: '89504e47', jpeg: 'ffd8ff' };
@@ -54,7 +56,7 @@ export const prepareLetterhead = rememberByContent(async (image): Promise<Letter
 
 /** The image as upright RGB pixels on white, no larger than print needs. */
 async function decode(image: Uint8Array) {
-  if (image.length > MAX_MEGABYTES * 1024 * 1024) {
+  if (image.length > MAX_MEGABYTES * MB) {
     throw new AppError('too_large', `A letterhead can be up to ${MAX_MEGABYTES} MB.`);
   }
   const start = Buffer.from(image.subarray(0, 4)).toString('hex');
@@ -76,6 +78,12 @@ async function decode(image: Uint8Array) {
     throw new AppError(
       'invalid',
       `This image is too small to print. A letterhead must be at least ${MIN_WIDTH} pixels wide.`
+    );
+  }
+  if (height > TALLEST_SHAPE * width) {
+    throw new AppError(
+      'invalid',
+      'This image is too narrow for a page. If it is a banner, turn it upright.'
     );
   }
   return source

@@ -1,59 +1,75 @@
-import { AnnotationFlags } from '@cantoo/pdf-lib';
+import { type Engine, readBox } from './engine';
+import { type Box, overlap } from './geometry';
 
-import { type Engine, readOut } from './engine';
-import { type Box, boxBetween } from './geometry';
+/** PDFium joins a word that wraps at a hyphen, and leaves this mark in the hyphen's place. */
+const WRAPPED_HYPHEN = '\u0002';
+const WORD_AND_SPACE = new RegExp(`([^\\s${WRAPPED_HYPHEN}]+${WRAPPED_HYPHEN}?)(\\s*)`, 'g');
 
-export const UNSEEN = AnnotationFlags.Hidden | AnnotationFlags.NoView;
+interface Word {
+  text: string;
+  space: string;
+  upright: boolean;
+  /** The boxes of its first and last letters. */
+  first: Box;
+  last: Box;
+}
 
 /** The part of a page that a reader is shown, in the page's own coordinates. */
-export function visibleBox(engine: Engine, page: number): Box {
-  const sides = readOut(engine, 16, address => engine.FPDF_GetPageBoundingBox(page, address));
-  const side = (index: number) => sides.readFloatLE(4 * index);
-  return boxBetween(side(0), side(1), side(2), side(3));
+export const visibleBox = (engine: Engine, page: number): Box =>
+  readBox(engine, out => engine.FPDF_GetPageBoundingBox(page, out));
+
+/**
+ * The text drawn on a page. Pieces that touch are one word in whatever order they were drawn, as
+ * when a template prints "LV-" and the number is filled in afterwards.
+ */
+export function pageText(engine: Engine, page: number): string {
+  const visible = visibleBox(engine, page);
+  const words = wordsOn(engine, page).filter(word => overlap(word.first, visible));
+  const next = continuations(words);
+  const tails = new Set(next.values());
+  const whole = (word: Word): string => {
+    const tail = next.get(word);
+    return word.text + (tail ? whole(tail) : word.space);
+  };
+  return words
+    .map(word => (tails.has(word) ? ' ' : whole(word)))
+    .join('')
+    .trim();
 }
 
-/** The text on a page and in its form fields and annotations, without what is hidden or cropped. */
-export function pageText(engine: Engine, form: number, page: number): string {
-  const parts = [drawnText(engine, page)];
-  for (let index = 0; index < engine.FPDFPage_GetAnnotCount(page); index++) {
-    const note = engine.FPDFPage_GetAnnot(page, index);
-    if (!(engine.FPDFAnnot_GetFlags(note) & UNSEEN)) {
-      parts.push(
-        readString(engine, (...out) => engine.FPDFAnnot_GetStringValue(note, 'Contents', ...out)),
-        readString(engine, (...out) => engine.FPDFAnnot_GetFormFieldValue(form, note, ...out)) ||
-          appearanceText(engine, note)
-      );
-    }
-    engine.FPDFPage_CloseAnnot(note);
-  }
-  return parts.filter(Boolean).join('\n');
-}
-
-function drawnText(engine: Engine, page: number): string {
-  const { x, y, width, height } = visibleBox(engine, page);
+function wordsOn(engine: Engine, page: number): Word[] {
   const letters = engine.FPDFText_LoadPage(page);
-  const copy = (address: number, count: number) =>
-    engine.FPDFText_GetBoundedText(letters, x, y + height, x + width, y, address, count);
-  const count = copy(0, 0);
-  const text = readOut(engine, 2 * count, address => copy(address, count)).toString('utf16le');
+  const boxAt = (at: number) =>
+    readBox(engine, out => engine.FPDFText_GetLooseCharBox(letters, at, out));
+  const all = Array.from({ length: engine.FPDFText_CountChars(letters) }, (_, at) =>
+    String.fromCharCode(engine.FPDFText_GetUnicode(letters, at))
+  );
+  const words = [...`${all.join('')}\n`.matchAll(WORD_AND_SPACE)].map(
+    ({ 1: text = '', 2: space = '', index }) => ({
+      // Some fonts call their hyphen a soft one.
+      text: text.replace(WRAPPED_HYPHEN, '-').replaceAll('\u00ad', '-'),
+      space: space.replaceAll('\r', ''),
+      upright: engine.FPDFText_GetCharAngle(letters, index) === 0,
+      first: boxAt(index),
+      last: boxAt(index + text.length - 1),
+    })
+  );
   engine.FPDFText_ClosePage(letters);
-  // PDFium joins a word that wraps at a hyphen, and leaves this mark in the hyphen's place.
-  return text.replaceAll('\u0002', '-').replaceAll('\r\n', '\n');
+  return words;
 }
 
-/** Stamps and signatures have no value: their words are only in how they are drawn. */
-function appearanceText(engine: Engine, note: number): string {
-  const drawing = engine.EPDFAnnot_ExportAppearanceAsDocument(note);
-  if (!drawing) return '';
-  const page = engine.FPDF_LoadPage(drawing, 0);
-  const text = drawnText(engine, page);
-  engine.FPDF_ClosePage(page);
-  engine.FPDF_CloseDocument(drawing);
-  return text;
-}
-
-/** Asked with no buffer, PDFium answers with a string's size in bytes, closing zero included. */
-function readString(engine: Engine, copy: (address: number, size: number) => number): string {
-  const size = copy(0, 0);
-  return readOut(engine, size, address => copy(address, size)).toString('utf16le', 0, size - 2);
+/** For each word, the one that starts where it ends, if any. */
+function continuations(words: Word[]): Map<Word, Word | undefined> {
+  const upright = words.filter(word => word.upright);
+  const startingAt: Record<number, Word[]> = {};
+  for (const word of upright) (startingAt[Math.round(word.first.x)] ??= []).push(word);
+  const after = ({ first, last }: Word) => {
+    const end = last.x + last.width;
+    const touches = ({ x, y }: Box) =>
+      x > first.x && Math.abs(x - end) < last.height / 10 && Math.abs(y - last.y) < last.height / 5;
+    return [-1, 0, 1]
+      .flatMap(step => startingAt[Math.round(end) + step] ?? [])
+      .find(word => touches(word.first));
+  };
+  return new Map(upright.map(word => [word, after(word)]));
 }

@@ -12,6 +12,12 @@ export interface Strip {
   picture: Box;
 }
 
+export interface Placement {
+  strips: Strip[];
+  /** Where the report may go. */
+  room: Box;
+}
+
 /**
  * Lays a letterhead on a page of any shape, measured from the top left. The artwork keeps its
  * proportions, and the plain rows between header and footer take up the difference in height.
@@ -19,7 +25,7 @@ export interface Strip {
 export function placeLetterhead(
   { layout, width, height, free, plain }: Omit<Letterhead, 'picture'>,
   page: Size
-): { strips: Strip[]; room: Box } {
+): Placement {
   const plainAbove = (y: number) =>
     plain.reduce((sum, rows) => sum + Math.min(Math.max(y - rows.y, 0), rows.height), 0);
   const give = plainAbove(height);

@@ -12,5 +12,7 @@ export const damaged = (cause?: unknown) =>
     { cause }
   );
 
-/** What a PDF library throws on a broken file, as a refusal that can be shown. */
-export const asRefusal = (error: unknown) => (error instanceof AppError ? error : damaged(error));
+/** Turns what a PDF library throws on a broken file into a refusal that can be shown. */
+export function refuse(error: unknown): never {
+  throw error instanceof AppError ? error : damaged(error);
+}

@@ -1,0 +1,67 @@
+import { AnnotationFlags } from '@cantoo/pdf-lib';
+
+import { type Engine, readBox, readOut } from './engine';
+import { type Box, overlap } from './geometry';
+import { pageText, visibleBox } from './page-text';
+
+export const UNSEEN = AnnotationFlags.Hidden | AnnotationFlags.NoView;
+/** PDFium's numbers for the kinds of annotation that put nothing on the page. */
+const INKLESS = { link: 2, popup: 16 };
+const FORM_FIELD = 20;
+
+export interface SeenAnnotation {
+  box: Box;
+  text: string;
+  /** Each viewer may draw it in its own way, anywhere in its box. */
+  leftToViewer: boolean;
+}
+
+/** The form fields, stamps and notes that a reader sees on a page. */
+export function readAnnotations(engine: Engine, form: number, page: number): SeenAnnotation[] {
+  const visible = visibleBox(engine, page);
+  const seen: SeenAnnotation[] = [];
+  for (let index = 0; index < engine.FPDFPage_GetAnnotCount(page); index++) {
+    const note = engine.FPDFPage_GetAnnot(page, index);
+    const kind = engine.FPDFAnnot_GetSubtype(note);
+    const box = readBox(engine, out => engine.FPDFAnnot_GetRect(note, out));
+    const shown =
+      note &&
+      box.width &&
+      box.height &&
+      overlap(box, visible) &&
+      !(engine.FPDFAnnot_GetFlags(note) & UNSEEN);
+    if (shown && !Object.values(INKLESS).includes(kind)) {
+      const leftToViewer = kind === FORM_FIELD || !engine.FPDFAnnot_HasKey(note, 'AP');
+      seen.push({ box, leftToViewer, text: annotationText(engine, form, note) });
+    }
+    engine.FPDFPage_CloseAnnot(note);
+  }
+  return seen;
+}
+
+function annotationText(engine: Engine, form: number, note: number): string {
+  const comment = readString(engine, (...out) =>
+    engine.FPDFAnnot_GetStringValue(note, 'Contents', ...out)
+  );
+  const value = readString(engine, (...out) =>
+    engine.FPDFAnnot_GetFormFieldValue(form, note, ...out)
+  );
+  return `${comment}\n${value || drawnText(engine, note)}`.trim();
+}
+
+/** Stamps and signatures have no value: their words are only in how they are drawn. */
+function drawnText(engine: Engine, note: number): string {
+  const drawing = engine.EPDFAnnot_ExportAppearanceAsDocument(note);
+  if (!drawing) return '';
+  const page = engine.FPDF_LoadPage(drawing, 0);
+  const text = pageText(engine, page);
+  engine.FPDF_ClosePage(page);
+  engine.FPDF_CloseDocument(drawing);
+  return text;
+}
+
+/** Asked with no buffer, PDFium answers with a string's size in bytes, closing zero included. */
+function readString(engine: Engine, copy: (address: number, size: number) => number): string {
+  const size = copy(0, 0);
+  return readOut(engine, size, address => copy(address, size)).toString('utf16le', 0, size - 2);
+}
