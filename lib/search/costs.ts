@@ -2,7 +2,7 @@
 export const COST = {
   // How a typed word was read.
   otherName: 0.3,
-  looseName: 0.8,
+  looseName: 0.45,
   prefix: 1,
   /** "ALT" is a test before it is the start of "Alternaria". */
   prefixOfWholeName: 3.5,
@@ -22,7 +22,9 @@ export const COST = {
 
   // What else the test's name says.
   untypedWordsAtMost: 3,
-  otherPackage: 1,
+  /** Only an aside matched, as in "Insulin (after glucose challenge)". */
+  noMainWord: 1.2,
+  unaskedPackage: 1,
   unusualSample: 0.04,
 };
 

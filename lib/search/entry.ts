@@ -1,12 +1,13 @@
 import type { LabTest } from '@/lib/schemas/lab-test';
 
+import { has } from './masks';
 import { type SampleKind, sampleKind } from './sample-kind';
-import { intendedTerm } from './spelling';
+import { intendedTerms } from './spelling';
 import { conceptsIn } from './thesaurus';
 import { SPECIMENS } from './vocabulary/general';
 import {
-  has,
   initialsOf,
+  sampleTerm,
   type Span,
   spansOf,
   termsOf,
@@ -28,6 +29,8 @@ export interface Field {
   spans: Span[];
   /** What it costs to leave each word untyped. */
   weights: number[];
+  /** Its terms, and those that its abbreviations stand for: "FT4" says "free". */
+  says: string[];
   routine: boolean;
 }
 
@@ -53,8 +56,7 @@ function toField(role: Field['role'], text: string, offset = 0): Field {
   const words = toWords(text);
   const spans = spansOf(words);
   for (const [position, word] of words.entries()) {
-    const term = intendedTerm(word);
-    if (term) spans.push({ term, mask: 1 << position });
+    for (const term of intendedTerms(word)) spans.push({ term, mask: 1 << position });
   }
   const concepts = conceptsIn(spans);
   const weights = words.map((word, position) => {
@@ -65,37 +67,43 @@ function toField(role: Field['role'], text: string, offset = 0): Field {
     const essential = weight === WEIGHT.detail && concepts.some(({ mask }) => has(mask, position));
     return essential ? WEIGHT.full : weight;
   });
+  const says = [...words.map(word => word.term), ...concepts.flatMap(({ phrase }) => phrase.means)];
   const routine = concepts.some(({ phrase }) => phrase.routine);
   spans.push(...concepts.map(({ term, mask }) => ({ term, mask })), ...initialsOf(words));
-  return { role, text, offset, words, wording: wording(words), spans, weights, routine };
+  return { role, text, offset, words, wording: wording(words), spans, weights, says, routine };
 }
 
-/** Where a name such as "Fever Panel: CBC, ESR, Widal" starts to list what it holds. */
-function contentsStart(name: string): number {
-  for (const { 0: opener, index } of name.matchAll(/[:([]|-\s|\s-|\binclud/gi)) {
-    const rest = name.slice(index);
-    const list = opener === '(' ? rest.replace(/\).*/, '') : rest;
-    const separators = list.split(/[,+]/).length - 1;
-    const announced = PACKAGE.test(name.slice(0, index));
-    if (announced ? separators > 0 : index > 0 && separators > 1 && !opener.includes('-'))
-      return index;
+/** Where a name such as "Fever Panel: CBC, ESR, Widal" lists what it holds. */
+function contentsOf(name: string): { start: number; list: string } {
+  for (const { 0: opener, index: start } of name.matchAll(/[:([]|-\s|\s-|\binclud/gi)) {
+    const rest = name.slice(start);
+    const list = /^\((?:[^()]|\([^()]*\))*\)/.exec(rest)?.[0] ?? rest;
+    const items = list.split(/[,+]/).length;
+    const announced = PACKAGE.test(name.slice(0, start));
+    if (announced ? items > 1 : start > 0 && items > 2 && !opener.includes('-'))
+      return { start, list };
   }
-  return name.length;
+  return { start: name.length, list: '' };
+}
+
+function sampleField({ sampleType }: LabTest): Field {
+  const specimens = toWords(sampleType).filter(word => SPECIMEN_TERMS.has(word.term));
+  const spans = specimens.map(word => ({ term: sampleTerm(word.term), mask: 0 }));
+  return { ...toField('sample', ''), spans };
 }
 
 export function toEntry(test: LabTest): Entry {
-  const split = contentsStart(test.name);
-  const title = toField('title', test.name.slice(0, split));
+  const { start, list } = contentsOf(test.name);
+  const title = toField('title', test.name.replace(list, ' '.repeat(list.length)));
   const names = [title, ...test.aliases.map(alias => toField('alias', alias))];
-  const contents = [...test.name.slice(split).matchAll(/[^,+]+/g)].map(item =>
-    toField('content', item[0], split + item.index)
+  const contents = [...list.matchAll(/[^,+]+/g)].map(item =>
+    toField('content', item[0], start + item.index)
   );
-  const specimen = toWords(test.sampleType).find(word => SPECIMEN_TERMS.has(word.term));
   return {
     test,
     kind: sampleKind(test),
     isPackage: contents.length > 0 || PACKAGE.test(title.text),
     names,
-    fields: [...names, ...contents, ...(specimen ? [toField('sample', specimen.term)] : [])],
+    fields: [...names, ...contents, sampleField(test)],
   };
 }

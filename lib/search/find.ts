@@ -1,13 +1,15 @@
+import { unique } from '@/lib/lists';
 import type { LabTest } from '@/lib/schemas/lab-test';
 
+import { COST } from './costs';
 import type { Entry } from './entry';
 import { type MenuHit, toHit } from './hit';
+import { has, maskOf } from './masks';
 import type { MenuIndex } from './menu-index';
 import { type Query, readQuery } from './query';
 import { bestFirst, rank, type Ranked } from './rank';
 import type { SampleKind } from './sample-kind';
-import { SPECIMENS } from './vocabulary/general';
-import { has, maskOf, termsOf, type Word } from './words';
+import { initialsTerm } from './words';
 
 export interface FindOptions {
   /** Only tests on this kind of sample. */
@@ -15,24 +17,27 @@ export interface FindOptions {
   limit?: number;
 }
 
-const SPECIMEN_TERMS = termsOf(SPECIMENS);
-
 const ofKind = (kind?: SampleKind) => (entry: Entry) => !kind || entry.kind === kind;
 
-const termsFor = ({ readings }: Query, words: number) =>
-  [...readings].filter(([, ways]) => ways.some(way => way.mask & words)).map(([term]) => term);
+const termsFor = ({ readings }: Query, words: number, under = Infinity) =>
+  [...readings]
+    .filter(([, ways]) => ways.some(way => way.mask & words && way.cost < under))
+    .map(([term]) => term);
 
-/** Every hit explains every required word, so the one likely to be rarest finds them all. */
-function narrowestWord({ words, required }: Query): number {
-  // A specimen may be in the sample type alone, which is not indexed.
-  const promise = (word: Word) => (SPECIMEN_TERMS.includes(word.term) ? 0 : word.typed.length);
-  const scores = words.map((word, position) => (has(required, position) ? promise(word) : -1));
-  return 1 << scores.indexOf(Math.max(...scores));
+/** Every hit explains every required word, so the longest alone finds all the candidates. */
+function candidateTerms(query: Query): string[] {
+  const required = query.words.map(({ typed }, at) => (has(query.required, at) ? typed : ''));
+  const longest = required.reduce((a, b) => (b.length > a.length ? b : a), '');
+  const word = 1 << required.indexOf(longest);
+  // One letter starts some word of most names. Keep to the names that begin with it.
+  return longest.length === 1
+    ? [initialsTerm(longest), ...termsFor(query, word, COST.prefix)]
+    : termsFor(query, word);
 }
 
 export function rankAll(index: MenuIndex, query: Query, kind?: SampleKind): Ranked[] {
   return index
-    .withAny(termsFor(query, narrowestWord(query)))
+    .withAny(candidateTerms(query))
     .filter(ofKind(kind))
     .flatMap(entry => rank(entry, query) ?? [])
     .sort(bestFirst);
@@ -50,7 +55,7 @@ export function find(
   const coded = index.withCode(text);
   // "Vit B1" names a test, so it is not the start of the code VITB12.
   const started = query.named ? [] : index.withCodeStart(text);
-  return [...new Set([...coded, ...matches.keys(), ...started])]
+  return unique([...coded, ...matches.keys(), ...started])
     .filter(ofKind(kind))
     .slice(0, limit)
     .map(entry => {
@@ -69,9 +74,11 @@ export function suggest(
   const telling = query.required & maskOf(query.words, word => word.stem.length > 1);
   const stems = query.words.filter((_, position) => has(telling, position)).map(word => word.stem);
   const unfinished = query.words.length > 1 ? index.withAny([query.wording], { prefix: true }) : [];
-  const sharing = index.withAny(termsFor(query, telling));
-  const similar = index.withAny(stems, { prefix: true, fuzzy: 0.3, maxFuzzy: 3 });
-  return [...new Set([...unfinished, ...sharing, ...similar])]
+  const sharing = index
+    .withAny(termsFor(query, telling))
+    .sort((a, b) => Number(a.isPackage) - Number(b.isPackage));
+  const similar = index.withAny(stems, { prefix: true, fuzzy: 0.3, maxFuzzy: 4 });
+  return unique([...unfinished, ...sharing, ...similar])
     .filter(ofKind(kind))
     .slice(0, limit)
     .map(entry => entry.test);

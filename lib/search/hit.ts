@@ -1,9 +1,10 @@
 import type { LabTest } from '@/lib/schemas/lab-test';
 
 import type { Field } from './entry';
+import { has, union } from './masks';
 import type { Query } from './query';
 import type { Match, Ranked } from './rank';
-import { has, toWords, type Word } from './words';
+import { toWords, type Word } from './words';
 
 /** As for `text.slice(start, end)`. A hit's ranges are in order and never overlap. */
 export type TextRange = [start: number, end: number];
@@ -41,10 +42,13 @@ function rangesIn(field: Field, matches: Match[]): TextRange[] {
   return toRanges(field.text, marked, field.offset);
 }
 
+/** Whether the test's own name shows why it matched. */
+const isEvident = ({ field, reading: { phrase } }: Match) =>
+  field.role !== 'alias' &&
+  (phrase?.terms ?? []).every(term => field.spans.some(span => span.term === term));
+
 function otherName(matches: Match[], query: Query): OtherName | undefined {
-  const evident = matches
-    .filter(({ field, reading }) => field.role !== 'alias' && !reading.phrase)
-    .reduce((mask, { reading }) => mask | reading.mask, 0);
+  const evident = union(matches.filter(isEvident).map(match => match.reading));
   const [match] = matches
     .filter(({ reading }) => reading.mask & ~evident)
     .sort((a, b) => a.reading.cost - b.reading.cost);
@@ -65,7 +69,8 @@ export function toHit(
 ): MenuHit {
   const nameRanges = entry.fields
     .filter(({ role }) => role === 'title' || role === 'content')
-    .flatMap(field => rangesIn(field, matches));
+    .flatMap(field => rangesIn(field, matches))
+    .sort(([a], [b]) => a - b);
   const via = codeMatched ? undefined : otherName(matches, query);
   return { test: entry.test, nameRanges, codeMatched, via };
 }

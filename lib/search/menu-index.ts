@@ -7,6 +7,7 @@ import type { LabTest } from '@/lib/schemas/lab-test';
 import { type Entry, toEntry } from './entry';
 import { append } from './multimap';
 import { learn, type Lexicon, loadVocabulary } from './thesaurus';
+import { initialsTerm, WEIGHT, weightOf } from './words';
 
 const bareCode = (code: string) => normalizeCode(code).replace(/[\s./_-]/g, '');
 
@@ -28,8 +29,12 @@ export class MenuIndex {
   }
 
   private add(entry: Entry) {
-    const fields = entry.fields.filter(field => field.role !== 'sample');
+    const { fields, names } = entry;
     const terms = new Set(fields.flatMap(field => field.spans.map(span => span.term)));
+    for (const { words } of names) {
+      const main = words.find(word => weightOf(word.term) === WEIGHT.full);
+      for (const word of [words[0], main]) if (word) terms.add(initialsTerm(word.typed.charAt(0)));
+    }
     this.terms.add({ id: this.entries.length, terms: [...terms].join(' ') });
     this.entries.push(entry);
     append(this.codes, bareCode(entry.test.code), entry);

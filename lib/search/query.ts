@@ -1,13 +1,12 @@
 import { COST } from './costs';
+import { beside, has, maskOf, sizeOf, sumOver, union } from './masks';
 import { append } from './multimap';
 import { completions, corrections, mistypedCompletions } from './spelling';
 import { conceptsIn, knownWords, type Lexicon, type Phrase, phrasesWith } from './thesaurus';
 import {
-  beside,
-  has,
   initialsTerm,
   isMarker,
-  maskOf,
+  sampleTerm,
   type Span,
   spansOf,
   toWords,
@@ -21,6 +20,8 @@ import {
 export interface Reading extends Span {
   cost: number;
   phrase?: Phrase;
+  /** How a phrase's cost falls on each typed word. */
+  shares?: number[];
 }
 
 export interface Query {
@@ -33,8 +34,9 @@ export interface Query {
   named: number;
 }
 
-const union = (spans: Span[]) => spans.reduce((all, { mask }) => all | mask, 0);
-const isOneWord = (mask: number) => (mask & (mask - 1)) === 0;
+const LONGEST_NAME = 300;
+
+const sum = (values: number[]) => sumOver(~0, values);
 
 /** The words as typed, run together, or corrected. */
 function wholeReadings(words: Word[], menuWords: Lexicon): Reading[] {
@@ -44,6 +46,7 @@ function wholeReadings(words: Word[], menuWords: Lexicon): Reading[] {
     for (const [term, slips] of corrections(word, menuWords)) {
       readings.push({ term, mask, cost: slips * COST.slip });
     }
+    readings.push({ term: sampleTerm(word.term), mask, cost: 0 });
     if (!knownWords.has(word.stem)) {
       readings.push({ term: initialsTerm(word.typed), mask, cost: COST.initials });
     }
@@ -62,26 +65,32 @@ function prefixReadings(word: Word, mask: number, named: number, menuWords: Lexi
 }
 
 /** Reads typed words as all or part of a phrase of the vocabulary. */
-function phraseReading(phrase: Phrase, byTerm: Map<string, Reading[]>): Reading | undefined {
-  const typed = maskOf(phrase.terms, term => byTerm.has(term));
-  let mask = 0;
-  let cost = phrase.loose ? COST.looseName : COST.otherName;
-  let leftOut = 0;
-  let telling = false;
-  for (const [position, term] of phrase.terms.entries()) {
-    const readings = byTerm.get(term);
-    const strays = phrase.terms.length > 1 && isMarker(term) && !has(beside(typed), position);
-    if (!readings?.[0] || strays) {
-      leftOut += weightOf(term);
-      continue;
-    }
-    mask |= union(readings);
-    cost += readings[0].cost;
-    telling ||= weightOf(term) === WEIGHT.full && !isMarker(term);
+function phraseReading(
+  phrase: Phrase,
+  byTerm: Map<string, Reading[]>,
+  { words, named }: Pick<Query, 'words' | 'named'>
+): Reading | undefined {
+  const { terms } = phrase;
+  const neighbours = terms.length > 1 ? beside(maskOf(terms, term => byTerm.has(term))) : 1;
+  const typed = terms.filter(
+    (term, at) => byTerm.has(term) && (has(neighbours, at) || !isMarker(term))
+  );
+  const leftOut = terms.filter(term => !typed.includes(term));
+  const parts = typed.flatMap(term => byTerm.get(term) ?? []);
+  const mask = union(parts);
+
+  let extra = phrase.loose ? COST.looseName : COST.otherName;
+  if (leftOut.length > 0) {
+    if (typed.every(term => isMarker(term) || weightOf(term) < WEIGHT.full)) return undefined;
+    // HBsAg is a test of its own, not most of "anti HBsAg".
+    if (leftOut.join() === 'antibody' && mask & named) return undefined;
+    extra += COST.partOfName + sum(leftOut.map(weightOf)) * COST.wordLeftOut;
   }
-  if (leftOut > 0 && !telling) return undefined;
-  if (leftOut > 0) cost += COST.partOfName + leftOut * COST.wordLeftOut;
-  return { term: phrase.concept, mask, cost, phrase };
+  const shares = words.map((_, at) => {
+    const part = parts.find(reading => has(reading.mask, at));
+    return part ? part.cost + extra / sizeOf(mask) : 0;
+  });
+  return { term: phrase.concept, mask, cost: sum(shares), phrase, shares };
 }
 
 /** Keeps each term's cheapest readings, so "cystatin c" cannot spend both words on "cystatin". */
@@ -94,11 +103,11 @@ function cheapestByTerm(readings: Reading[]) {
 }
 
 export function readQuery(text: string, menuWords: Lexicon): Query {
-  const words = toWords(text);
+  const words = toWords(text.slice(0, LONGEST_NAME));
   const whole = wholeReadings(words, menuWords);
   const concepts = conceptsIn(whole);
   const named = union(conceptsIn(whole.filter(({ cost }) => cost === 0)));
-  const inPhrase = union(concepts.filter(({ mask }) => !isOneWord(mask)));
+  const inPhrase = union(concepts.filter(({ mask }) => sizeOf(mask) > 1));
   // The S of "protein S" belongs to that name. It neither starts "serum" nor matches another S.
   const fixed = inPhrase & maskOf(words, word => isMarker(word.term));
   const prefixes = words.flatMap((word, position) =>
@@ -108,15 +117,17 @@ export function readQuery(text: string, menuWords: Lexicon): Query {
   const byTerm = cheapestByTerm([...whole, ...prefixes]);
   const readings = new Map<string, Reading[]>();
   for (const reading of [...byTerm.values()].flat()) {
-    if (!(isOneWord(reading.mask) && reading.mask & fixed)) append(readings, reading.term, reading);
+    if (sizeOf(reading.mask) > 1 || !(reading.mask & fixed))
+      append(readings, reading.term, reading);
   }
   for (const phrase of new Set([...byTerm.keys()].flatMap(phrasesWith))) {
-    const reading = phraseReading(phrase, byTerm);
+    const reading = phraseReading(phrase, byTerm, { words, named });
     if (reading) append(readings, reading.term, reading);
   }
 
-  const telling = inPhrase | maskOf(words, word => weightOf(word.term) === WEIGHT.full);
+  const heavierThan = (weight: number) => maskOf(words, word => weightOf(word.term) > weight);
+  const meaningful = heavierThan(WEIGHT.glue);
   const required =
-    telling || maskOf(words, (word, at) => at === 0 || weightOf(word.term) > WEIGHT.glue);
+    (inPhrase & meaningful) | heavierThan(WEIGHT.detail) || meaningful || heavierThan(0);
   return { words, wording: wording(words), readings, required, named };
 }

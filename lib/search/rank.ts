@@ -1,9 +1,10 @@
 import { BONUS, COST } from './costs';
 import type { Entry, Field } from './entry';
+import { has, sumOver, union } from './masks';
 import type { Query, Reading } from './query';
 import type { SampleKind } from './sample-kind';
 import { RIVALS } from './vocabulary/general';
-import { has, termsOf, WEIGHT, weightOf, type Word } from './words';
+import { termsOf, WEIGHT, weightOf, type Word } from './words';
 
 /** A reading of the query that a test bears out. */
 export interface Match {
@@ -19,7 +20,9 @@ export interface Ranked {
   matches: Match[];
 }
 
-const RIVAL_TERMS = new Map(Object.entries(RIVALS).map(([term, list]) => [term, termsOf(list)]));
+const RIVAL_TERMS = new Map(
+  Object.entries(RIVALS).map(([word, list]) => [termsOf(word)[0], termsOf(list)])
+);
 const BLOOD: SampleKind[] = ['Serum', 'Plasma', 'Whole blood'];
 
 const ELSEWHERE: Record<Field['role'], number> = {
@@ -40,74 +43,78 @@ function matchesOf(entry: Entry, query: Query): Match[] {
   return matches;
 }
 
-const sumOver = (mask: number, values: number[]) =>
-  values.reduce((sum, value, position) => (has(mask, position) ? sum + value : sum), 0);
-
-const countOf = (mask: number): number => (mask ? 1 + countOf(mask & (mask - 1)) : 0);
-
-function hasRival({ fields }: Entry, { term }: Word) {
-  const rivals = RIVAL_TERMS.get(term);
-  const says = (field: Field) => field.words.some(word => rivals?.includes(word.term));
-  return fields.some(field => field.role === 'title' && says(field));
-}
+const hasRival = ({ names: [title] }: Entry, { term }: Word) =>
+  RIVAL_TERMS.get(term)?.some(rival => title?.says.includes(rival));
 
 const isLetter = ({ typed }: Word) => typed.length === 1 && typed >= 'a';
 
-/** Judges a test as if the query were an attempt at one of its names. */
-function rankAs(name: Field, entry: Entry, query: Query, all: Match[]): Ranked | undefined {
-  const costPerWord = ({ reading, field }: Match) =>
-    reading.cost / countOf(reading.mask) + (field === name ? 0 : ELSEWHERE[field.role]);
-  const wordCosts = query.words.map((word, position) => {
+/** What each query word costs at best, when the query aims at `name`. */
+function cheapestPerWord(query: Query, matches: Match[], name: Field): number[] {
+  return query.words.map((word, position) => {
     let least = has(query.required, position) ? Infinity : weightOf(word.term) * COST.absent;
-    for (const match of all) {
-      if (has(match.reading.mask, position)) least = Math.min(least, costPerWord(match));
+    for (const { reading, field } of matches) {
+      if (!has(reading.mask, position)) continue;
+      const cost = reading.shares?.[position] ?? reading.cost;
+      least = Math.min(least, field === name ? cost : cost + ELSEWHERE[field.role]);
     }
     return least;
   });
+}
 
+/** "Coxsackie A" is not the start of "Coxsackie B Antibody". */
+function skipsALetter(query: Query, wordCosts: number[], name: Field, typed: number) {
+  const next = ~typed & (typed << 1);
+  return (
+    query.words.some(
+      (word, at) =>
+        at > 0 && isLetter(word) && !has(query.named, at) && (wordCosts[at] ?? 0) >= COST.prefix
+    ) && name.words.some((word, at) => has(next, at) && isLetter(word))
+  );
+}
+
+const asksForPackage = ({ words }: Field, typed: number) =>
+  words.some(({ term }, at) => has(typed, at) && (term === 'profile' || term === 'function'));
+
+/** The cost of what the name says beyond its typed words, less its bonuses. */
+function nameCost(name: Field, typed: number, entry: Entry, query: Query): number {
+  const untyped = sumOver(~typed, name.weights);
+  let cost = (COST.untypedWordsAtMost * untyped) / (COST.untypedWordsAtMost + untyped);
+  if (!name.weights.some((weight, at) => has(typed, at) && weight === WEIGHT.full)) {
+    cost += COST.noMainWord;
+  }
+  if (entry.isPackage && untyped >= WEIGHT.detail && !asksForPackage(name, typed)) {
+    cost += COST.unaskedPackage;
+  }
+  if (!BLOOD.includes(entry.kind)) cost += COST.unusualSample;
+  if (name.routine) cost -= BONUS.routine;
+  if (name.wording === query.wording) cost -= BONUS.sameWording;
+  if (name.role === 'title' && name.wording.startsWith(query.wording)) cost -= BONUS.sameStart;
+  return cost;
+}
+
+/** Judges a test as if the query were an attempt at one of its names. */
+function rankAs(name: Field, entry: Entry, query: Query, all: Match[]): Ranked | undefined {
+  const wordCosts = cheapestPerWord(query, all, name);
   // Beside the best matches, keep a second name for the same thing, as in "SGPT (ALT)".
-  const matches = all.filter(match => {
-    const { mask } = match.reading;
-    return costPerWord(match) * countOf(mask) < sumOver(mask, wordCosts) + COST.inAnotherName;
-  });
+  const matches = all.filter(
+    ({ reading }) => reading.cost < sumOver(reading.mask, wordCosts) + COST.inAnotherName
+  );
   const typed = matches.reduce(
     (mask, match) => (match.field === name ? mask | match.mask : mask),
     0
   );
   if (!typed && name.role === 'alias') return undefined;
-
-  // "Coxsackie A" is not the start of "Coxsackie B Antibody".
-  const letterGuessed = query.words.some(
-    (word, at) =>
-      at > 0 &&
-      isLetter(word) &&
-      !has(query.named, at) &&
-      sumOver(1 << at, wordCosts) >= COST.prefix
-  );
-  if (
-    letterGuessed &&
-    name.words.some((word, at) => isLetter(word) && has(~typed & (typed << 1), at))
-  ) {
-    return undefined;
-  }
-
-  const untyped = sumOver(~typed, name.weights);
-  let cost = sumOver(~0, wordCosts);
-  cost += (COST.untypedWordsAtMost * untyped) / (COST.untypedWordsAtMost + untyped);
-  if (entry.isPackage && untyped > WEIGHT.full) cost += COST.otherPackage;
-  if (!BLOOD.includes(entry.kind)) cost += COST.unusualSample;
-  if (name.routine) cost -= BONUS.routine;
-  if (name.wording === query.wording) cost -= BONUS.sameWording;
-  if (name.role === 'title' && name.wording.startsWith(query.wording)) cost -= BONUS.sameStart;
-  return { entry, cost, matches };
+  if (skipsALetter(query, wordCosts, name, typed)) return undefined;
+  return { entry, matches, cost: sumOver(~0, wordCosts) + nameCost(name, typed, entry, query) };
 }
 
 /** How well a test answers the query, or nothing if it leaves a telling word unexplained. */
 export function rank(entry: Entry, query: Query): Ranked | undefined {
   const matches = matchesOf(entry, query);
-  const absent = ~matches.reduce((mask, match) => mask | match.reading.mask, 0);
-  if (absent & query.required) return undefined;
-  if (query.words.some((word, at) => has(absent, at) && hasRival(entry, word))) return undefined;
+  const readings = matches.map(match => match.reading);
+  if (query.required & ~union(readings)) return undefined;
+  const said = union(readings.filter(({ phrase }) => !phrase?.loose));
+  if (query.words.some((word, at) => !has(said, at) && hasRival(entry, word))) return undefined;
 
   let best: Ranked | undefined;
   for (const name of entry.names) {

@@ -1,4 +1,5 @@
 import { normalizeCode } from '@/lib/codes';
+import { unique } from '@/lib/lists';
 import type { LabTest } from '@/lib/schemas/lab-test';
 
 import type { Entry } from './entry';
@@ -11,9 +12,10 @@ export type Resolution = { sure: true; test: LabTest } | { sure: false; candidat
 
 const CANDIDATES = 5;
 
+// By term for serum alone, or "S. Protein" would be "Protein S".
 const inAnyOrder = (words: Word[]) =>
   words
-    .map(word => word.stem)
+    .map(({ stem, term }) => (term === 'serum' ? term : stem))
     .sort()
     .join(' ');
 
@@ -22,7 +24,7 @@ function calledSo(index: MenuIndex, text: string): Entry[] {
   const query = readQuery(text, index.words);
   const found = rankAll(index, query).map(({ entry }) => entry);
   const written = normalizeCode(text);
-  const exact = [...new Set([...index.withCode(text), ...found])].filter(({ test }) =>
+  const exact = unique([...index.withCode(text), ...found]).filter(({ test }) =>
     [test.code, test.name, ...test.aliases].some(name => normalizeCode(name) === written)
   );
   if (exact.length > 0) return exact;

@@ -20,9 +20,18 @@ export function completions({ typed, stem, term }: Word, menuWords: Lexicon): Se
 const swapsOf = (word: string) =>
   [...word.slice(1)].map((next, at) => word.slice(0, at) + next + word[at] + word.slice(at + 2));
 
-/** Spellings within reach, with their term and distance. Two swapped letters are one slip. */
+const undoubled = (word: string) => word.replace(/(.)\1/g, '$1');
+
+/**
+ * Spellings within reach, with their term and count of slips. Two swapped letters are one slip,
+ * and so is doubling the wrong letter, as in "pottasium".
+ */
 function near(word: string, lexicon: Lexicon, reach: number) {
-  const found = lexicon.fuzzyGet(word, reach);
+  const found = lexicon.fuzzyGet(word, undoubled(word) === word ? reach : 2);
+  for (const [spelling, [term, slips]] of found) {
+    if (slips > 1 && undoubled(spelling) === undoubled(word)) found.set(spelling, [term, 1]);
+    else if (slips > reach) found.delete(spelling);
+  }
   for (const swapped of swapsOf(word)) {
     const term = lexicon.get(swapped);
     if (term) found.set(swapped, [term, 1]);
@@ -74,9 +83,8 @@ export function mistypedCompletions({ typed }: Word, menuWords: Lexicon): Set<st
   return new Set([...starts.fuzzyGet(typed, 1).values()].flatMap(([terms]) => terms));
 }
 
-/** The one known word that a menu's own unknown word is a slip away from. */
-export function intendedTerm({ stem }: Word): string | undefined {
-  if (stem.length < 6 || !canBeMistyped(stem) || knownWords.has(stem)) return undefined;
-  const terms = new Set([...near(stem, knownWords, 1).values()].map(([term]) => term));
-  return terms.size === 1 ? [...terms][0] : undefined;
+/** The known words that a menu's own unknown word is one slip away from. */
+export function intendedTerms({ stem }: Word): string[] {
+  if (stem.length < 6 || !canBeMistyped(stem) || knownWords.has(stem)) return [];
+  return [...near(stem, knownWords, 1).values()].map(([term]) => term);
 }

@@ -1,10 +1,10 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
+import { beside } from './masks';
 import { append } from './multimap';
 import { DEPARTMENTS } from './vocabulary';
 import { DETAIL, FILLER, LOOK_ALIKES, SAME_WORDS, SPECIMENS } from './vocabulary/general';
 import {
-  beside,
   isMarker,
   listed,
   type Span,
@@ -21,6 +21,8 @@ export interface Phrase {
   concept: string;
   text: string;
   terms: string[];
+  /** The terms of the line's first name. */
+  means: string[];
   /** Leads to the test without naming it, as "typhoid" leads to Widal. */
   loose: boolean;
   routine: boolean;
@@ -47,10 +49,11 @@ function addPhrase(phrase: Phrase) {
 
 function addLine(line: string, concept: string) {
   const routine = line.startsWith('*');
+  const means = toWords(line.replace(/[|<].*/, '')).map(word => word.term);
   for (const [side, texts] of line.replace('*', '').split('<').entries()) {
     for (const text of texts.split('|').map(part => part.trim())) {
       const words = toWords(text);
-      const phrase = { concept, text, routine, loose: side > 0 };
+      const phrase = { concept, text, means, routine, loose: side > 0 };
       const terms = words.map(word => word.term).filter(term => weightOf(term) > WEIGHT.glue);
       learn(knownWords, words);
       addPhrase({ ...phrase, terms });

@@ -92,16 +92,6 @@ export const weightOf = (term: string) => WEIGHTS.get(term) ?? WEIGHT.full;
 /** A lone letter or a number: the C of Protein C, the 2 of HSV 2. */
 export const isMarker = (term: string) => /^(?:[a-z]|\d+)$/.test(term);
 
-export const has = (mask: number, position: number) => (mask & (1 << position)) !== 0;
-
-export const maskOf = <Item>(items: Item[], wanted: (item: Item, position: number) => boolean) =>
-  items.reduce(
-    (mask, item, position) => (wanted(item, position) ? mask | (1 << position) : mask),
-    0
-  );
-
-export const beside = (mask: number) => (mask << 1) | (mask >> 1);
-
 /** Neighbours run together, so that "b 12" meets "B12" and "typhidot" meets "Typhi Dot". */
 function runsFrom(words: Word[], first: number): Span[] {
   const spans: Span[] = [];
@@ -136,6 +126,8 @@ export const spansOf = (words: Word[]): Span[] =>
     ...(isMarker(word.term) ? [] : markersAfter(words, word, position)),
   ]);
 
+// These terms have a sign of their own, so that no prefix or typo reaches them.
+export const sampleTerm = (specimen: string) => `@${specimen}`;
 export const initialsTerm = (letters: string) => `^${letters}`;
 
 /** The initials of the first three words of a name, the first four, and so on. */

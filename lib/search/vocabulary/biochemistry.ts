@@ -22,7 +22,7 @@ apolipoprotein B | apo B | apo B100
 apolipoprotein E | apo E
 lipoprotein a | Lp(a)
 
-*liver function tests | LFT | liver profile < jaundice profile
+*liver function tests | LFT | liver profile < liver | jaundice profile | SGOT SGPT | OT PT
 *ALT | SGPT | GPT | ALAT | alanine aminotransferase | alanine transaminase | glutamic pyruvic transaminase < liver enzymes
 *AST | SGOT | GOT | ASAT | aspartate aminotransferase | aspartate transaminase | glutamic oxaloacetic transaminase < liver enzymes
 *alkaline phosphatase | ALP | ALKP | SAP | alk phos | alk PO4
@@ -31,7 +31,8 @@ GGT | GGTP | gamma GT | gamma glutamyl transferase | gamma glutamyl transpeptida
 *bilirubin | SBR < TBIL | TSB | jaundice
 direct bilirubin | conjugated bilirubin | DBIL
 indirect bilirubin | unconjugated bilirubin | IBIL
-protein < TP
+protein < total protein | TP
+total protein < TP
 *albumin | ALB
 albumin globulin ratio | A/G ratio
 globulin
@@ -51,7 +52,7 @@ ascites albumin gradient | SAAG
 elastase
 calprotectin
 
-*renal function tests | kidney function tests | RFT | KFT | renal profile
+*renal function tests | kidney function tests | RFT | KFT | renal profile < kidney | urea creatinine
 *creatinine < Cr | SCr
 *urea < BUL
 urea nitrogen | BUN < urea
@@ -60,7 +61,7 @@ eGFR | GFR | glomerular filtration rate | estimated glomerular filtration rate
 creatinine clearance | CrCl | CCT
 cystatin C
 microalbumin | microalbuminuria | MAU
-albumin creatinine ratio | ACR | UACR | microalbumin creatinine ratio < microalbumin
+albumin creatinine ratio | ACR | UACR | microalbumin creatinine ratio
 protein creatinine ratio | UPCR | PC ratio | UPC
 *electrolytes | lytes | Na K Cl | sodium potassium chloride | ionogram < salts
 *sodium | Na | natrium

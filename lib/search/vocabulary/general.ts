@@ -34,7 +34,7 @@ export const FILLER = `
 export const DETAIL = `
   antibody antigen profile qualitative rapid card slide tube ifa activity spot fasting complete
   marker function ultra ultrasensitive generation microscopy sensitivity stain swab mutation gene
-  type fever infection enzyme drug monitoring
+  type fever infection enzyme drug monitoring serology
 `;
 
 /** Specimens other than blood. */
@@ -46,6 +46,8 @@ export const RIVALS: Record<string, string> = {
   antibody: 'antigen pcr culture',
   antigen: 'antibody igg igm iga pcr activity culture',
   activity: 'antigen',
+  dna: 'rna',
+  rna: 'dna',
   total: 'free direct ionised igm',
   fasting: 'pp random',
   spot: '24 fasting pp',

@@ -1,5 +1,5 @@
 export const HAEMATOLOGY = `
-*complete blood count | CBC | FBC | full blood count | haemogram | CBP | complete blood picture | complete haemogram < blood count | blood routine | cell count | CP
+*complete blood count | CBC | FBC | full blood count | haemogram | CBP | complete blood picture | complete haemogram < blood count | blood routine | cell count | CP | TC DC | TLC DLC
 *haemoglobin < anaemia
 *ESR | erythrocyte sedimentation rate | sed rate | sedimentation rate < Westergren | Wintrobe
 PCV | packed cell volume | haematocrit | HCT
@@ -19,7 +19,7 @@ RDW | red cell distribution width
 MPV | mean platelet volume
 immature platelet fraction | IPF
 *peripheral smear | PBS | PBF | GBP | general blood picture | peripheral blood smear < PS | blood smear | blood picture | cell morphology | RBC morphology
-*blood group | ABO | blood type | ABO Rh | blood group Rh < Rh factor | Rh type | BG
+*blood group | ABO | blood type | ABO Rh | blood group Rh | blood group Rh type < Rh factor | Rh type | BG
 cross match | crossmatching | compatibility
 direct Coombs | DCT | DAT | direct antiglobulin
 indirect Coombs | ICT | IAT | indirect antiglobulin

@@ -1,5 +1,5 @@
 export const HORMONES = `
-*thyroid profile | TFT | thyroid function tests | T3 T4 TSH
+*thyroid profile | TFT | thyroid function tests | T3 T4 TSH < thyroid
 free thyroid profile | FT3 FT4 TSH | free TFT | free thyroid function tests | FTFT | free T3 T4 TSH
 *TSH | thyroid stimulating hormone | thyrotropin | ultrasensitive TSH | uTSH | TSH 3rd generation
 T3 | triiodothyronine < TT3

@@ -12,8 +12,8 @@ line probe assay < LPA | Hain
 MOTT | NTM | non tuberculous mycobacteria | atypical mycobacteria
 drug sensitivity | DST
 leprosy | lepra | Hansen | slit skin smear
-*malaria parasite | MP | malaria smear | MP smear | PS for MP | malaria parasite smear < thick and thin smear | QBC
-malaria antigen | MP antigen | malaria rapid | MP card | malaria card | malaria RDT | malaria parasite antigen < Pf Pv | falciparum | vivax
+*malaria parasite | MP | malaria smear | MP smear | PS for MP | malaria parasite smear < malaria | thick and thin smear | QBC
+malaria antigen | MP antigen | malaria rapid | MP card | malaria card | malaria RDT | malaria parasite antigen < malaria | Pf Pv | falciparum | vivax
 malaria | Plasmodium
 filaria | microfilaria | MF | Wuchereria < elephantiasis
 KOH | KOH mount | potassium hydroxide | KOH preparation | fungal stain | fungal smear < fungus scraping
@@ -37,7 +37,7 @@ high vaginal swab | HVS | vaginal swab | vaginal
 BAL | bronchoalveolar lavage
 endotracheal | ET
 pus < wound
-PCR | polymerase chain reaction | RT-PCR | real time PCR | NAAT | DNA PCR | RNA PCR < DNA | RNA | molecular
+PCR | polymerase chain reaction | RT-PCR | real time PCR | NAAT < DNA | RNA | molecular
 viral load | quantitative PCR | DNA quantitative | RNA quantitative | DNA PCR quantitative | RNA PCR quantitative | qPCR < VL | PCR | DNA | RNA
 PUO | pyrexia of unknown origin | FUO | fever of unknown origin
 fever profile | febrile profile | pyrexia profile

@@ -1,5 +1,5 @@
 export const SEROLOGY = `
-*HIV | human immunodeficiency virus | retrovirus < AIDS | retro | tridot | ICTC
+*HIV | HIV 1 2 | human immunodeficiency virus | retrovirus < AIDS | retro | tridot | ICTC
 *HBsAg | hepatitis B surface antigen | Australia antigen | HBV surface antigen | Au antigen | hepatitis Bs antigen < hepatitis B | HBV
 anti HBs | HBsAb | hepatitis B surface antibody | HBV surface antibody | anti HBsAg | hepatitis B surface antigen antibody < hepatitis B immunity | hepatitis B vaccine titre
 HBeAg | hepatitis B e antigen | hepatitis B envelope antigen | hepatitis Be antigen

@@ -1,0 +1,15 @@
+// A mask is a set of word positions in a text, one bit a word.
+
+export const has = (mask: number, position: number) => (mask & (1 << position)) !== 0;
+
+export const sizeOf = (mask: number): number => (mask ? 1 + sizeOf(mask & (mask - 1)) : 0);
+
+export const beside = (mask: number) => (mask << 1) | (mask >> 1);
+
+export const union = (items: { mask: number }[]) => items.reduce((all, { mask }) => all | mask, 0);
+
+export const maskOf = <Item>(items: Item[], wanted: (item: Item) => boolean) =>
+  items.reduce((mask, item, position) => (wanted(item) ? mask | (1 << position) : mask), 0);
+
+export const sumOver = (mask: number, values: number[]) =>
+  values.reduce((sum, value, position) => (has(mask, position) ? sum + value : sum), 0);
