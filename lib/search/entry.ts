@@ -56,7 +56,7 @@ function toField(role: Field['role'], text: string, offset = 0): Field {
   const words = toWords(text);
   const spans = spansOf(words);
   for (const [position, word] of words.entries()) {
-    for (const term of intendedTerms(word)) spans.push({ term, mask: 1 << position });
+    for (const term of intendedTerms(word, text)) spans.push({ term, mask: 1 << position });
   }
   const concepts = conceptsIn(spans);
   const weights = words.map((word, position) => {

@@ -83,8 +83,10 @@ export function mistypedCompletions({ typed }: Word, menuWords: Lexicon): Set<st
   return new Set([...starts.fuzzyGet(typed, 1).values()].flatMap(([terms]) => terms));
 }
 
-/** The known words that a menu's own unknown word is one slip away from. */
-export function intendedTerms({ stem }: Word): string[] {
-  if (stem.length < 6 || !canBeMistyped(stem) || knownWords.has(stem)) return [];
+/** The known words that a menu meant by a word that it mistyped, or clipped as in "Alk.". */
+export function intendedTerms({ stem, end }: Word, text: string): string[] {
+  if (knownWords.has(stem)) return [];
+  if (text[end] === '.' && /^\D{3,}$/.test(stem)) return [...knownWords.atPrefix(stem).values()];
+  if (stem.length < 6 || !canBeMistyped(stem)) return [];
   return [...near(stem, knownWords, 1).values()].map(([term]) => term);
 }

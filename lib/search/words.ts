@@ -63,14 +63,18 @@ const termOf = (stem: string) => STANDS_FOR.get(stem) ?? stem;
 
 export const termsOf = (list: string) => listed(list).map(word => termOf(stemOf(word)));
 
+/** "S. Creatinine", "Sr Calcium" and "B. Urea" are how a prescription names the specimen. */
+function leadingSpecimen(text: string) {
+  if (/^\s*sr?[.\s]+[a-z]{2}/.test(text)) return 'serum';
+  return /^\s*b\.\s*[a-z]{2}/.test(text) ? 'blood' : undefined;
+}
+
 export function toWords(text: string): Word[] {
-  const found = [...plain(text).matchAll(WORD)].slice(0, MAX_WORDS);
-  return found.map(({ 0: written, index: start }, position) => {
+  const lower = plain(text);
+  return [...lower.matchAll(WORD)].slice(0, MAX_WORDS).map(({ 0: written, index: start }, at) => {
     const typed = written.replace(/['’]/, '');
     const stem = stemOf(typed);
-    // "S. Creatinine" and "Sr Calcium" are how a prescription says serum.
-    const saysSerum = position === 0 && /^sr?$/.test(typed) && found.length > 1;
-    const term = saysSerum ? 'serum' : termOf(stem);
+    const term = (at === 0 && leadingSpecimen(lower)) || termOf(stem);
     return { typed, stem, term, start, end: start + written.length };
   });
 }

@@ -1,7 +1,7 @@
 export const BIOCHEMISTRY = `
 *fasting glucose | FBS | FBG | FPG | BSF | BSL F | glucose F | FBSL | BS fasting | BSL fasting < diabetes | BSL
-*post prandial glucose | PPBS | PPBG | PPG | PPPG | BSPP | PLBS | PP2BS | PPS | BSL PP | 2 hour glucose < diabetes
-*random glucose | RBS | RBG | RPG | BSR | GRBS | glucose R | BSL R | BSL random < diabetes | CBG
+*PP glucose | post prandial glucose | PPBS | PPBG | PPG | PPPG | BS PP | PLBS | PP2BS | PPS | BSL PP | 2 hour glucose < diabetes
+*random glucose | RBS | RBG | RPG | BSR | GRBS | glucose R | BSL R | BSL random | BS random < diabetes | CBG
 glucose | GLU
 *HbA1c | A1c | glycated haemoglobin | glycosylated haemoglobin | glycohaemoglobin | glyco Hb | GHb | HbAIc | haemoglobin A1c < 3 month sugar | three month sugar | average sugar | 3 month average sugar | diabetes
 glucose tolerance | GTT | OGTT | oral glucose tolerance < sugar curve | gestational diabetes
@@ -61,7 +61,7 @@ eGFR | GFR | glomerular filtration rate | estimated glomerular filtration rate
 creatinine clearance | CrCl | CCT
 cystatin C
 microalbumin | microalbuminuria | MAU
-albumin creatinine ratio | ACR | UACR | microalbumin creatinine ratio
+albumin creatinine ratio | A/C ratio | ACR | UACR | microalbumin creatinine ratio
 protein creatinine ratio | UPCR | PC ratio | UPC
 *electrolytes | lytes | Na K Cl | sodium potassium chloride | ionogram < salts
 *sodium | Na | natrium

@@ -4,8 +4,10 @@ export const SAME_WORDS = `
   first 1st, second 2nd, third 3rd, fourth 4th, alpha α alfa, beta β ß, gamma γ, kappa κ, lambda λ,
   antibody anti ab abs autoantibody, antigen ag, vitamin vit, hepatitis hep, virus viral,
   profile panel package pkg checkup workup, screen screening, examination exam, generation gen,
-  quantitative quant qty quantitation quantification, qualitative qual, hour hr hrs hourly,
-  glucose sugar, pp postprandial prandial postlunch postmeal postfood afterfood aftermeal afterlunch,
+  quantitative quant qty qnty quantitation quantification, qualitative qual qlty,
+  hour hr hrs hourly,
+  glucose sugar, pp postprandial prandial postlunch postmeal postfood afterfood aftermeal afterlunch
+  afterbreakfast postbreakfast, alkaline alk,
   fasting emptystomach beforefood, spot random, renal kidney, liver hepatic, cardiac heart,
   lung pulmonary, stomach gastric, pancreas pancreatic, ovary ovarian, prostate prostatic,
   cervix cervical, vagina vaginal, urethra urethral, nose nasal, eye conjunctival,

@@ -3,12 +3,12 @@ export const HAEMATOLOGY = `
 *haemoglobin < anaemia
 *ESR | erythrocyte sedimentation rate | sed rate | sedimentation rate < Westergren | Wintrobe
 PCV | packed cell volume | haematocrit | HCT
-*leucocyte count | TLC | white cell count | white blood cell | total leucocyte | TWBC | WCC < total count | TC | WBC
+*leucocyte count | TLC | white cell count | white blood cell | total leucocyte | TWBC | WCC | WBC TC < total count | TC | WBC
 differential count | DLC | differential leucocyte count | DC | diff count
 erythrocyte count | red cell count | red blood cell count | TRBC
 erythrocyte | red cell | red blood cell
 *platelet count | platelets < PC
-absolute eosinophil count | AEC | eosinophil count | TEC < eosinophilia
+absolute eosinophil count | AEC | eosinophil count | TEC | TCE | circulating eosinophils < eosinophilia
 absolute neutrophil count | neutrophil count < ANC
 absolute lymphocyte count | ALC | lymphocyte count
 reticulocyte | retic

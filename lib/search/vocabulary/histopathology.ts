@@ -4,7 +4,7 @@ immunohistochemistry | IHC < immunostain
 FNAC | FNA | fine needle aspiration | fine needle aspiration cytology | FNAB < needle test | needle biopsy
 *Pap smear | Pap | Papanicolaou | cervical smear | cervical cytology < cervical cancer screen
 LBC | liquid based cytology | liquid based < ThinPrep | SurePath
-cytology | cytopathology < malignant cells
+cytology | cytopathology | malignant cells
 frozen section < intraoperative
 cell block
 second opinion | slide review

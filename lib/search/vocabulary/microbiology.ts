@@ -7,13 +7,13 @@ TB | tuberculosis | MTB | Mycobacterium tuberculosis | AFB | acid fast bacilli |
 AFB smear | AFB stain | ZN stain | Ziehl-Neelsen | acid fast stain | acid fast bacilli smear | ZN smear | AFB ZN | AFB smear ZN | AFB ZN stain < sputum AFB | TB smear | TB sputum | AFB
 GeneXpert | CBNAAT | Xpert | MTB RIF | gene expert < TrueNat | TB PCR
 IGRA | QuantiFERON | TB Gold | interferon gamma release | QFT | QuantiFERON TB Gold | gamma interferon | TB interferon gamma release < latent TB
-Mantoux | tuberculin | PPD < MT | TST | TB skin | Montoux
+Mantoux | tuberculin | PPD | Montoux < MT | TST | TB skin
 line probe assay < LPA | Hain
 MOTT | NTM | non tuberculous mycobacteria | atypical mycobacteria
 drug sensitivity | DST
 leprosy | lepra | Hansen | slit skin smear
 *malaria parasite | MP | malaria smear | MP smear | PS for MP | malaria parasite smear < malaria | thick and thin smear | QBC
-malaria antigen | MP antigen | malaria rapid | MP card | malaria card | malaria RDT | malaria parasite antigen < malaria | Pf Pv | falciparum | vivax
+malaria antigen | MP antigen | malaria rapid | MP card | malaria card | malaria RDT | malaria ICT | malaria parasite antigen < malaria | Pf Pv | falciparum | vivax
 malaria | Plasmodium
 filaria | microfilaria | MF | Wuchereria < elephantiasis
 KOH | KOH mount | potassium hydroxide | KOH preparation | fungal stain | fungal smear < fungus scraping
