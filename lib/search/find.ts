@@ -29,9 +29,14 @@ function candidateTerms(query: Query): string[] {
   const required = query.words.map(({ typed }, at) => (has(query.required, at) ? typed : ''));
   const longest = required.reduce((a, b) => (b.length > a.length ? b : a), '');
   const word = 1 << required.indexOf(longest);
-  // One letter starts some word of most names. Keep to the names that begin with it.
+  // One letter starts some word of most names.
+  // Keep to those that begin with it or hold a whole word.
   return longest.length === 1
-    ? [initialsTerm(longest), ...termsFor(query, word, COST.prefix)]
+    ? [
+        initialsTerm(longest),
+        ...query.words.map(({ term }) => term),
+        ...termsFor(query, word, COST.prefix),
+      ]
     : termsFor(query, word);
 }
 

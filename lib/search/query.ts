@@ -93,11 +93,14 @@ function phraseReading(
   return { term: phrase.concept, mask, cost: sum(shares), phrase, shares };
 }
 
-/** Keeps each term's cheapest readings, so "cystatin c" cannot spend both words on "cystatin". */
-function cheapestByTerm(readings: Reading[]) {
+/** Cheapest first. The C of "cystatin c" is not also read as the start of "cystatin". */
+function groupByTerm(readings: Reading[], words: Word[]) {
+  const letters = maskOf(words, word => word.typed.length === 1);
+  const isGuess = ({ mask, cost }: Reading) => cost > 0 && (mask & letters) !== 0;
+  readings.sort((a, b) => Number(isGuess(a)) - Number(isGuess(b)) || a.cost - b.cost);
   const byTerm = new Map<string, Reading[]>();
-  for (const reading of readings.sort((a, b) => a.cost - b.cost)) {
-    if (reading.cost === 0 || !byTerm.has(reading.term)) append(byTerm, reading.term, reading);
+  for (const reading of readings) {
+    if (!isGuess(reading) || !byTerm.has(reading.term)) append(byTerm, reading.term, reading);
   }
   return byTerm;
 }
@@ -114,7 +117,7 @@ export function readQuery(text: string, menuWords: Lexicon): Query {
     has(fixed, position) ? [] : prefixReadings(word, 1 << position, named, menuWords)
   );
 
-  const byTerm = cheapestByTerm([...whole, ...prefixes]);
+  const byTerm = groupByTerm([...whole, ...prefixes], words);
   const readings = new Map<string, Reading[]>();
   for (const reading of [...byTerm.values()].flat()) {
     if (sizeOf(reading.mask) > 1 || !(reading.mask & fixed))

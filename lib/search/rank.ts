@@ -68,7 +68,7 @@ function skipsALetter(query: Query, wordCosts: number[], name: Field, typed: num
     query.words.some(
       (word, at) =>
         at > 0 && isLetter(word) && !has(query.named, at) && (wordCosts[at] ?? 0) >= COST.prefix
-    ) && name.words.some((word, at) => has(next, at) && isLetter(word))
+    ) && name.words.some((word, at) => has(next, at) && typed >> at > 0 && isLetter(word))
   );
 }
 

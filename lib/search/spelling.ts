@@ -1,5 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
+import { unique } from '@/lib/lists';
+
 import { knownWords, type Lexicon } from './thesaurus';
 import type { Word } from './words';
 
@@ -59,7 +61,7 @@ export function corrections(word: Word, menuWords: Lexicon): Map<string, number>
   const real = known || menuWords.has(word.stem);
   const reach = word.typed.length >= (real ? 11 : 7) ? 2 : 1;
   for (const lexicon of known ? [menuWords] : [menuWords, knownWords]) {
-    for (const typed of new Set([word.typed, word.stem])) {
+    for (const typed of unique([word.typed, word.stem])) {
       for (const [meant, [term, slips]] of near(typed, lexicon, reach)) {
         if ((known && knownWords.has(meant)) || !couldBeSlip(typed, meant, slips)) continue;
         terms.set(term, Math.min(slips, terms.get(term) ?? slips));

@@ -3,6 +3,9 @@ import { namesOf, searchOf } from './menu';
 test.each([
   ['a prefix', 'fructosam', 'Fructosamine', 'Semen Fructose'],
   ['prefixes of several words', 'osm frag', 'Osmotic Fragility', 'Osmolality'],
+  ['a letter and a prefix of one word', 'd di', 'D-Dimer', 'Digoxin'],
+  ['one meaning typed twice', 'anti histone antib', 'Anti Histone Antibody', 'Histamine'],
+  ['a letter after a minor word', 'fever s', 'Fever Screen', 'Ferritin'],
   ['an abbreviation', 'TIBC', 'Total Iron Binding Capacity', 'Iron'],
   ['a name that the menu abbreviates', 'sex hormone bind', 'SHBG', 'Growth Hormone'],
   ['initials that no vocabulary lists', 'pdw', 'Platelet Distribution Width', 'Platelet Count'],
