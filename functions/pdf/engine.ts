@@ -46,11 +46,12 @@ const callStep = new Script('step()');
  */
 export function timeAllowance(fileSize: number) {
   const { atFirst, perMegabyte, perPage } = LIMITS.milliseconds;
-  let left = atFirst + (perMegabyte * fileSize) / MB;
+  const most = atFirst + (perMegabyte * fileSize) / MB;
+  let left = most;
   return async <T>(step: () => T): Promise<T> => {
     await setImmediate();
     const started = performance.now();
-    left = Math.max(left, 0) + perPage;
+    left = Math.min(Math.max(left, 0), most) + perPage;
     stepContext.step = step;
     try {
       return callStep.runInContext(stepContext, { timeout: Math.ceil(left) }) as T;

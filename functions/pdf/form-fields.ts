@@ -19,7 +19,7 @@ export const setting = (field: PDFDict, key: string): PDFObject | undefined =>
 
 /**
  * Whether an annotation is a form field whose look the file has settled. Those become part of the
- * page: every viewer shows them, nobody can retype them, and no signature is reported as broken.
+ * page, so that every viewer shows them and none reports a signature as broken.
  */
 export function isSettledField(note: PDFDict): boolean {
   if (entry(note, 'Subtype') !== PDFName.of('Widget')) return false;

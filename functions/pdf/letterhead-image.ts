@@ -4,14 +4,13 @@ import { deflate } from 'node:zlib';
 import sharp, { type Sharp } from 'sharp';
 
 import { AppError } from '@/lib/errors';
+import { checkFile } from '@/lib/media/file-types';
 
 import { freeArea, plainRows, type Rows } from './free-area';
 import type { Box, Size } from './geometry';
 import { inkBox } from './ink';
-import { MB } from './limits';
 import { rememberByContent } from './remember';
 
-const MAX_MEGABYTES = 10;
 const MAX_MEGAPIXELS = 40;
 const MIN_WIDTH = 200;
 /** A4 at 200 dots an inch: sharp in print, and light to send with every report. */
@@ -22,7 +21,6 @@ const BANNER_SHAPE = 1.75;
 const TALLEST_SHAPE = 2;
 /** The least share of a full page's width, and of its height, that must be free. */
 const MIN_ROOM = 0.4;
-const SIGNATURES = { png: '89504e47', jpeg: 'ffd8ff' };
 
 /** A letterhead, measured and compressed. Its size, `free` and `plain` share one unit. */
 export interface Letterhead extends Size {
@@ -56,13 +54,7 @@ export const prepareLetterhead = rememberByContent(async (image): Promise<Letter
 
 /** The image as upright RGB pixels on white, no larger than print needs. */
 async function decode(image: Uint8Array) {
-  if (image.length > MAX_MEGABYTES * MB) {
-    throw new AppError('too_large', `A letterhead can be up to ${MAX_MEGABYTES} MB.`);
-  }
-  const start = Buffer.from(image.subarray(0, 4)).toString('hex');
-  if (!Object.values(SIGNATURES).some(signature => start.startsWith(signature))) {
-    throw new AppError('invalid', 'A letterhead must be a PNG or JPEG image.');
-  }
+  checkFile('letterhead', image);
   const refuseDamaged = () => {
     throw new AppError('invalid', 'This image is damaged or incomplete. Save it again.');
   };

@@ -2,7 +2,6 @@ export const MB = 1024 * 1024;
 
 /** What one report may cost. docs/letterhead.md states these for the laboratory. */
 export const LIMITS = {
-  megabytes: 20,
   pages: 300,
   /** Any one picture in it. A phone could not show more. */
   megapixels: 100,

@@ -20,33 +20,35 @@ export interface SeenAnnotation {
 export function readAnnotations(engine: Engine, form: number, page: number): SeenAnnotation[] {
   const visible = visibleBox(engine, page);
   const seen: SeenAnnotation[] = [];
-  for (let index = 0; index < engine.FPDFPage_GetAnnotCount(page); index++) {
-    const note = engine.FPDFPage_GetAnnot(page, index);
+  for (const note of annotationsOn(engine, page)) {
     const kind = engine.FPDFAnnot_GetSubtype(note);
     const box = readBox(engine, out => engine.FPDFAnnot_GetRect(note, out));
-    const shown =
-      note &&
-      box.width &&
-      box.height &&
-      overlap(box, visible) &&
-      !(engine.FPDFAnnot_GetFlags(note) & UNSEEN);
-    if (shown && !Object.values(INKLESS).includes(kind)) {
-      const leftToViewer = kind === FORM_FIELD || !engine.FPDFAnnot_HasKey(note, 'AP');
-      seen.push({ box, leftToViewer, text: annotationText(engine, form, note) });
-    }
-    engine.FPDFPage_CloseAnnot(note);
+    if (Object.values(INKLESS).includes(kind) || engine.FPDFAnnot_GetFlags(note) & UNSEEN) continue;
+    if (!box.width || !box.height || !overlap(box, visible)) continue;
+    const leftToViewer = kind === FORM_FIELD || !engine.FPDFAnnot_HasKey(note, 'AP');
+    seen.push({ box, leftToViewer, text: annotationText(engine, form, note) });
   }
   return seen;
 }
+
+export function* annotationsOn(engine: Engine, page: number) {
+  for (let index = 0; index < engine.FPDFPage_GetAnnotCount(page); index++) {
+    const note = engine.FPDFPage_GetAnnot(page, index);
+    if (note) yield note;
+    engine.FPDFPage_CloseAnnot(note);
+  }
+}
+
+export const fieldValue = (engine: Engine, form: number, note: number): string =>
+  readString(engine, (...out) => engine.FPDFAnnot_GetFormFieldValue(form, note, ...out)) ||
+  // Merging files often leaves a field on its page but in no form.
+  readString(engine, (...out) => engine.FPDFAnnot_GetStringValue(note, 'V', ...out));
 
 function annotationText(engine: Engine, form: number, note: number): string {
   const comment = readString(engine, (...out) =>
     engine.FPDFAnnot_GetStringValue(note, 'Contents', ...out)
   );
-  const value = readString(engine, (...out) =>
-    engine.FPDFAnnot_GetFormFieldValue(form, note, ...out)
-  );
-  return `${comment}\n${value || drawnText(engine, note)}`.trim();
+  return `${comment}\n${fieldValue(engine, form, note) || drawnText(engine, note)}`.trim();
 }
 
 /** Stamps and signatures have no value: their words are only in how they are drawn. */

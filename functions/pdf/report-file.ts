@@ -1,4 +1,5 @@
 import { AppError } from '@/lib/errors';
+import { checkFile } from '@/lib/media/file-types';
 
 import { type Engine, readOut } from './engine';
 import { LIMITS, MB } from './limits';
@@ -9,17 +10,7 @@ const LOCKED = { byPassword: 4, byCertificate: 5 };
 
 /** Opens a report in the engine, or refuses it with the cause. */
 export function openFile(engine: Engine, pdf: Uint8Array) {
-  if (!pdf.length) throw new AppError('invalid', 'This file is empty. Choose the report again.');
-  if (pdf.length > LIMITS.megabytes * MB) {
-    throw new AppError('too_large', `A report can be up to ${LIMITS.megabytes} MB.`);
-  }
-  if (!Buffer.from(pdf.subarray(0, 1024)).includes('%PDF-')) {
-    throw new AppError(
-      'invalid',
-      'This file is not a PDF. It may be a photo or a document that was renamed; save it as a PDF.'
-    );
-  }
-
+  checkFile('report', pdf);
   const address = engine.pdfium.wasmExports.malloc(pdf.length);
   engine.pdfium.HEAPU8.set(pdf, address);
   const file = engine.FPDF_LoadMemDocument(address, pdf.length, '');

@@ -1,11 +1,12 @@
 import { PDFName } from '@cantoo/pdf-lib';
 
 import { pruneForm } from './carry-annotations';
-import { prepareLetterhead } from './letterhead-image';
+import { type Letterhead, prepareLetterhead } from './letterhead-image';
 import { dropUnusedObjects, openForEditing } from './objects';
 import { placeLetterhead } from './place-letterhead';
+import { refuse } from './refusals';
 import { stampPage } from './stamp-page';
-import { surveyReport } from './survey-report';
+import { type Survey, surveyReport } from './survey-report';
 
 /** What is true of the original alone: its signatures, its tags, any claim to PDF/A. */
 const OF_THE_ORIGINAL = ['Perms', 'DSS', 'StructTreeRoot', 'MarkInfo', 'Metadata'];
@@ -13,6 +14,10 @@ const OF_THE_ORIGINAL = ['Perms', 'DSS', 'StructTreeRoot', 'MarkInfo', 'Metadata
 /** A copy of a report on the laboratory's letterhead, which is a PNG or JPEG image. */
 export async function stampLetterhead(pdf: Uint8Array, image: Uint8Array): Promise<Uint8Array> {
   const [report, letterhead] = await Promise.all([surveyReport(pdf), prepareLetterhead(image)]);
+  return stamp(report, letterhead).catch(refuse);
+}
+
+async function stamp(report: Survey, letterhead: Letterhead): Promise<Uint8Array> {
   const copy = await openForEditing(report.unlocked);
   const { width, height, filter, bytes } = letterhead.picture;
   const picture = copy.context.register(
@@ -25,6 +30,7 @@ export async function stampLetterhead(pdf: Uint8Array, image: Uint8Array): Promi
       Filter: filter,
     })
   );
+  if (report.fieldsDrawn) copy.catalog.AcroForm()?.delete(PDFName.of('NeedAppearances'));
   report.pages.forEach((page, index) => {
     stampPage(copy.getPage(index).node, page, placeLetterhead(letterhead, page.view), picture);
   });

@@ -2,6 +2,7 @@ import { deflateSync } from 'node:zlib';
 
 import { type PDFObject, PDFStream } from '@cantoo/pdf-lib';
 
+import { drawFields } from './draw-fields';
 import { type Engine, startEngine, timeAllowance } from './engine';
 import { LIMITS, MB } from './limits';
 import { entry, openForEditing, toNumber } from './objects';
@@ -16,14 +17,22 @@ export interface SurveyedPage extends PageFacts {
   content: Uint8Array;
 }
 
+export interface Survey {
+  pages: SurveyedPage[];
+  unlocked: Uint8Array;
+  /** Whether every form field in `unlocked` has a drawing of its present value. */
+  fieldsDrawn: boolean;
+}
+
 /** Goes through a report once, for reading and stamping alike. */
 export const surveyReport = rememberByContent(async pdf =>
   survey(await startEngine(), pdf).catch(refuse)
 );
 
-async function survey(engine: Engine, pdf: Uint8Array) {
+async function survey(engine: Engine, pdf: Uint8Array): Promise<Survey> {
   const timed = timeAllowance(pdf.length);
   const { file, form, pageCount } = await timed(() => openFile(engine, pdf));
+  const fieldsDrawn = await timed(() => drawFields(engine, file, form));
   const unlocked = await timed(() => saveUnlocked(engine, file, pdf.length));
   const parsed = await openForEditing(unlocked);
   if (parsed.getPageCount() !== pageCount) throw damaged();
@@ -41,7 +50,7 @@ async function survey(engine: Engine, pdf: Uint8Array) {
     if (unpacked > LIMITS.drawingMegabytes * MB) throw tooComplex();
     pages.push({ ...facts, content: deflateSync(content) });
   }
-  return { pages, unlocked };
+  return { pages, unlocked, fieldsDrawn };
 }
 
 const isHugePicture = (object: PDFObject) =>

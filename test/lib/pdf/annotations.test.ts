@@ -1,4 +1,4 @@
-import { PDFBool, PDFDocument, PDFName, PDFString, rgb } from '@cantoo/pdf-lib';
+import { PDFBool, PDFDocument, PDFHexString, PDFName, PDFString, rgb } from '@cantoo/pdf-lib';
 
 import { readReport } from '@/functions/pdf/read-report';
 import { stampLetterhead } from '@/functions/pdf/stamp-letterhead';
@@ -66,6 +66,13 @@ test.each([
       addField(page, 'reactive', { FT: 'Btn', V: 'Yes', AS: 'Yes', Rect, AP: { N } });
     },
   ],
+  [
+    'a picture on a button',
+    (page, pdf) => {
+      addField(page, 'seal', { FT: 'Btn', Ff: 1 << 16, Rect, AP: stamp(pdf).AP });
+      leaveToViewer(page, { V: PDFString.of('') });
+    },
+  ],
   ['a field with no drawing', page => leaveToViewer(page)],
   [
     'a field whose drawing is out of date',
@@ -86,6 +93,23 @@ test.each([
   });
   expect(now.bottom).toBeLessThan(page.find(FOOTER).top);
 });
+
+test('a value that only some viewers would draw is drawn for all', async () => {
+  const pdf = await reportWith(page => addField(page, 'result', { FT: 'Tx', V: value, DA, Rect }));
+  const [plain] = await render(pdf);
+  const [page] = await render(await stampLetterhead(pdf, await fullPage()));
+  expect(plain.find(MAGENTA).count).toBe(0);
+  expect(page.find(MAGENTA).count).toBeGreaterThan(100);
+});
+
+test.each(['≤ 0.5', 'मीरा'])(
+  'the value %s, for which the server has no font, is kept whole',
+  async text => {
+    const V = PDFHexString.fromText(text);
+    const pdf = await reportWith(page => addField(page, 'result', { FT: 'Tx', V, DA, Rect }));
+    expect((await readReport(await stampLetterhead(pdf, await fullPage()))).text).toBe(text);
+  }
+);
 
 test('a signature keeps its words, and the copy does not claim to be signed', async () => {
   const copy = await stampLetterhead(await reportWith(sign), await fullPage());

@@ -46,7 +46,7 @@ const huge = () =>
     .toBuffer();
 
 test.each([
-  ['an empty file', () => new Uint8Array(), 'invalid', /PNG or JPEG/],
+  ['an empty file', () => new Uint8Array(), 'invalid', /empty/],
   ['a PDF', () => textPdf('Letterhead'), 'invalid', /PNG or JPEG/],
   ['half a PNG', async () => (await fullPage()).subarray(0, 4000), 'invalid', /damaged/],
   [
@@ -78,7 +78,7 @@ test.each([
     /upright/,
   ],
   ['a thumbnail', () => imageOf([60, 10], header).png().toBuffer(), 'invalid', /too small/],
-  ['over 10 MB', () => new Uint8Array(10 * MB + 1), 'too_large', /up to 10 MB/],
+  ['over 10 MB', async () => Buffer.concat([await banner()], 11 * MB), 'too_large', /up to 10 MB/],
   ['a small file of 42 megapixels', huge, 'too_large', /6000 × 7000.*40 megapixels/],
 ])('%s is refused with its cause', async (_, make, kind, cause) => {
   await expect(checkLetterhead(await make())).rejects.toMatchObject({

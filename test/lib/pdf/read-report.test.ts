@@ -81,8 +81,9 @@ describe('text', () => {
       addField(page, 'patient', { FT: 'Tx', Rect, V: PDFHexString.fromText('मीरा LV-1') });
       annotate(page, { Subtype: 'FreeText', Rect, Contents: PDFString.of('LV-2') });
       annotate(page, { Subtype: 'Stamp', Rect, AP: appearance(pdf, '1 1 1', 'LV-3') });
+      annotate(page, { Subtype: 'Widget', FT: 'Tx', Rect, V: PDFHexString.fromText('≤ LV-4') });
     });
-    expect(text).toBe('मीरा LV-1\nLV-2\nLV-3');
+    expect(text).toBe('मीरा LV-1\nLV-2\nLV-3\n≤ LV-4');
   });
 
   test('what lies off the page is left out, and a scan has none', async () => {
@@ -159,7 +160,7 @@ describe('refusals', () => {
   test.each([
     ['a PDF that needs a password', () => lockedPdf('LV-1', 'secret'), 'invalid', /password/],
     ['an empty file', () => new Uint8Array(), 'invalid', /empty/],
-    ['a photo renamed .pdf', photo, 'invalid', /not a PDF.*photo/],
+    ['a photo renamed .pdf', photo, 'invalid', /picture, not a PDF/],
     [
       'a file that only starts like a PDF',
       () => Buffer.from('%PDF-1.7\n%%EOF'),
