@@ -1,4 +1,5 @@
-import { oneLine } from '@/lib/tables';
+import { unique } from '@/lib/lists';
+import { given, oneLine } from '@/lib/tables';
 
 /** A quoted alias, or text up to a separator. The comma in "1,25-dihydroxy" is not one. */
 const ALIAS = /\s*"((?:[^"]|"")*)"|((?:\d,(?=\d)|[^,;|\n])+)/g;
@@ -7,10 +8,11 @@ export function splitAliases(cell: string): string[] {
   const aliases = [...cell.matchAll(ALIAS)].map(([, inQuotes, plain = '']) =>
     oneLine(inQuotes?.replace(/""/g, '"') ?? plain)
   );
-  return [...new Set(aliases)].filter(Boolean);
+  return unique(aliases).filter(Boolean);
 }
 
+/** Quotes also keep sodium's "NA" from reading as a blank. */
+const needsQuotes = (alias: string) => /[",;|\n]/.test(alias) || !given(alias);
+
 export const joinAliases = (aliases: string[]): string =>
-  aliases
-    .map(alias => (/[",;|\n]/.test(alias) ? `"${alias.replace(/"/g, '""')}"` : alias))
-    .join('; ');
+  aliases.map(alias => (needsQuotes(alias) ? `"${alias.replace(/"/g, '""')}"` : alias)).join('; ');

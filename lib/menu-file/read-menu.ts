@@ -1,7 +1,7 @@
 import { formatPrice } from '@/lib/money';
 import type { LabTest } from '@/lib/schemas/lab-test';
 import {
-  headingWords,
+  headingOf,
   listProblems,
   openTable,
   type Problem,
@@ -54,7 +54,7 @@ export const openMenuFile = (
 
 /** The second step. Throws an AppError if the name or the MRP has no column. */
 export function readMenuTable(table: MenuTable): MenuFile {
-  const turnaroundHeading = headingWords(table.headings[table.columns.turnaround ?? -1] ?? '');
+  const turnaroundHeading = headingOf(table, 'turnaround');
   const problems: RowProblem[] = [];
   const byCode = new Map<string, { first: MenuRow; repeats: MenuRow[] }>();
 

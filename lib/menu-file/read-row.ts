@@ -51,7 +51,7 @@ export function readRow(
   const checked = labTestSchema.safeParse({
     code,
     name,
-    aliases: splitAliases(values.aliases),
+    aliases: splitAliases(given(values.aliases)),
     sampleType: oneLine(given(values.sampleType)),
     mrp: parsed.price,
     turnaroundHours: parseTurnaround(values.turnaround, turnaroundHeading),

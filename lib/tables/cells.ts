@@ -26,7 +26,7 @@ export function quoted(text: string): string {
 
 const GARBLED = [
   // Bytes that are no text in the encoding that was read.
-  /[\uFFFD\u0080-\u009F]/,
+  /[\0\uFFFD\u0080-\u009F]/,
   // UTF-8 that was opened as Windows-1252: accents, µ, Greek, quotes, ₹ and Indian scripts.
   /[ÂÃÎ][\u00A0-\u00BF]|â[€‚‰]|à[¤-µ]/,
   // What Excel's plain "CSV" leaves of Indian scripts and of ₹.
@@ -41,6 +41,6 @@ export function spoiledCode(code: string): string | null {
   return `A spreadsheet has changed this code to ${quoted(code)}. Format the column as Text and type the code again.`;
 }
 
-/** The cell's text, or nothing if it only says that there is no value. */
+/** The cell's text, or nothing if it only says that there is no value. "Na" is sodium. */
 export const given = (text: string): string =>
-  /^(?:[-–—.?]+|#?n[/.]?a\.?|null|nan|unknown)$/i.test(text) ? '' : text;
+  /^(?:[-–—.?]+|#?n[/.]?a\.?|null|nan|unknown)$/i.test(text) && text !== 'Na' ? '' : text;

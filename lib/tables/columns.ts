@@ -1,5 +1,5 @@
 import { HEADER_SEARCH_ROWS } from './limits';
-import type { ColumnRule, Columns, Layout, Row } from './types';
+import type { ColumnRule, Columns, Layout, Row, Table } from './types';
 
 const LONGEST_HEADING = 80;
 
@@ -15,6 +15,10 @@ export const headingWords = (heading: string): string =>
     .replace(/['’]s\b|\(s\)/g, '')
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
+
+/** The words of a field's heading, which may name the unit of its cells. */
+export const headingOf = <Field extends string>(table: Table<Field>, field: Field): string =>
+  headingWords(table.headings[table.columns[field] ?? -1] ?? '');
 
 function chooseColumn(rule: ColumnRule, headings: string[]): number | undefined {
   for (const pattern of rule.headings) {

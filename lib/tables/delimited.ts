@@ -12,8 +12,8 @@ const SEPARATORS = [',', '\t', ';', '|'];
 const SAMPLE_LENGTH = 32_768;
 /** The most columns that a spreadsheet can have. */
 const MAX_CELLS_IN_ROW = 16_384;
-/** A PDF, a web page saved as ".xls", JSON or RTF, or the NUL that binary files are full of. */
-const OTHER_FORMAT = /^\s*(?:%PDF|<[!?a-z]|(?:\[\s*)?\{)|\0/i;
+/** A PDF, a web page saved as ".xls", JSON or RTF, or the early NUL of a binary file. */
+const OTHER_FORMAT = /^\s*(?:%PDF|<[!?a-z]|(?:\[\s*)?\{)|^[^]{0,15}\0/i;
 
 /** The separator under which the top of the file shows the most known headings. */
 function chooseSeparator(text: string, score: (rows: Row[]) => number): string {

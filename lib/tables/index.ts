@@ -1,5 +1,5 @@
 export { given, oneLine, quoted, spoiledCode } from './cells';
-export { fieldsOf, headingWords, missingColumns } from './columns';
+export { fieldsOf, headingOf, missingColumns } from './columns';
 export { checkTableSize, MAX_TABLE_BYTES, MAX_TABLE_ROWS } from './limits';
 export { openTable } from './open-table';
 export { hasGarbledText, listProblems, readRecords, type TableRecord } from './records';

@@ -1,7 +1,7 @@
 import { AppError } from '@/lib/errors';
 
 import { isGarbled, quoted } from './cells';
-import { fieldsOf, missingColumns } from './columns';
+import { fieldsOf, headingWords, missingColumns } from './columns';
 import type { Layout, Problem, Table } from './types';
 
 export interface TableRecord<Field extends string> {
@@ -26,6 +26,18 @@ function checkColumns<Field extends string>(table: Table<Field>, layout: Layout<
   );
 }
 
+/** The columns that each field is read from: its own, then any that continue it. */
+function sourcesOf<Field extends string>(table: Table<Field>, layout: Layout<Field>) {
+  const taken = new Set(Object.values(table.columns));
+  return fieldsOf(layout).map(field => {
+    const own = table.columns[field];
+    const further = table.headings.flatMap((heading, index) =>
+      !taken.has(index) && layout[field].continuedIn?.test(headingWords(heading)) ? [index] : []
+    );
+    return { field, indexes: own === undefined ? [] : [own, ...further] };
+  });
+}
+
 function garbledFault(cells: string[]): string | null {
   const garbled = cells.find(isGarbled);
   if (!garbled) return null;
@@ -38,12 +50,15 @@ export function readRecords<Field extends string>(
   layout: Layout<Field>
 ): TableRecord<Field>[] {
   checkColumns(table, layout);
-  const fields = fieldsOf(layout);
+  const sources = sourcesOf(table, layout);
   return table.rows.map(({ number, cells, fault }) => {
     const values = {} as Record<Field, string>;
-    for (const field of fields) {
-      const index = table.columns[field];
-      values[field] = index === undefined ? '' : (cells[index] ?? '').normalize('NFC');
+    for (const { field, indexes } of sources) {
+      values[field] = indexes
+        .map(index => cells[index])
+        .filter(Boolean)
+        .join('\n')
+        .normalize('NFC');
     }
     return { row: number, values, fault: fault ?? garbledFault(Object.values(values)) };
   });

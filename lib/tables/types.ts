@@ -20,6 +20,8 @@ export interface ColumnRule {
   headings: RegExp[];
   /** Look-alike headings that mean something else. */
   except?: RegExp;
+  /** Further columns that hold more of the same, such as "Test 2". Each adds a line. */
+  continuedIn?: RegExp;
 }
 
 /** The columns that an importer wants. Earlier fields choose their column first. */

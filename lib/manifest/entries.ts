@@ -1,0 +1,62 @@
+import { normalizeCode } from '@/lib/codes';
+import { fieldsOf, given, quoted, spoiledCode, type TableRecord } from '@/lib/tables';
+
+import { MANIFEST_LAYOUT, type ManifestField } from './layout';
+
+type Values = Record<ManifestField, string>;
+
+/** One sample as the file has it, which may be on a row for each of its tests. */
+export interface Entry {
+  /** Its first row. */
+  row: number;
+  values: Values;
+  /** Any of these withholds the whole sample, or it would be registered short of a test. */
+  faults: { row: number; message: string }[];
+}
+
+const DETAILS = fieldsOf(MANIFEST_LAYOUT).filter(field => field !== 'testCodes');
+
+function withoutBlanks(values: Values): Values {
+  const cleaned = { ...values };
+  // "Unknown" is a name that hospitals really use.
+  for (const field of DETAILS) if (field !== 'patientName') cleaned[field] = given(values[field]);
+  return cleaned;
+}
+
+/** Adds a further row's tests and details. Returns how it contradicts the entry, if it does. */
+function extend(entry: Entry, values: Values): string | null {
+  for (const field of DETAILS) {
+    entry.values[field] ||= values[field];
+    const [before, now] = [entry.values[field], values[field]];
+    if (now && normalizeCode(now) !== normalizeCode(before)) {
+      return `Row ${entry.row} has the same sample code, but ${quoted(before)} where this row has ${quoted(now)}.`;
+    }
+  }
+  entry.values.testCodes += `\n${values.testCodes}`;
+  return null;
+}
+
+export function gatherEntries(records: TableRecord<ManifestField>[]): Entry[] {
+  const entries: Entry[] = [];
+  const byCode = new Map<string, Entry>();
+  const byRow = new Map<number, Entry>();
+
+  for (const { row, values: written, fault } of records) {
+    const values = withoutBlanks(written);
+    const hasDetails = DETAILS.some(field => values[field]);
+    if (!hasDetails && !values.testCodes) continue;
+
+    // Merged cells leave a sample's further tests alone on the rows straight below it.
+    const code = normalizeCode(values.code);
+    const earlier = hasDetails ? byCode.get(code) : byRow.get(row - 1);
+    const entry = earlier ?? { row, values, faults: [] };
+    if (!earlier) entries.push(entry);
+    if (code) byCode.set(code, entry);
+    byRow.set(row, entry);
+
+    const message = fault ?? spoiledCode(code) ?? (earlier && extend(earlier, values));
+    const effect = earlier ? ` Row ${earlier.row} is left out with it.` : '';
+    if (message) entry.faults.push({ row, message: message + effect });
+  }
+  return entries;
+}

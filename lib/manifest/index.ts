@@ -1,0 +1,11 @@
+export { DATE_ORDERS, type DateOrder } from './dates';
+export { MANIFEST_LAYOUT, type ManifestField } from './layout';
+export type { DateQuestion, ManifestAnswers, ManifestQuestion, TestQuestion } from './questions';
+export {
+  type Manifest,
+  type ManifestContext,
+  type ManifestTable,
+  openManifest,
+  readManifest,
+} from './read-manifest';
+export { manifestTemplate } from './template';

@@ -1,0 +1,19 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import writeXlsxFile from 'write-excel-file/universal';
+
+export const FIRST_SHEET = 'xl/worksheets/sheet1.xml';
+
+export const lines = (...rows) => strToU8(rows.join('\n'));
+
+/** A workbook from `{ sheetName: rows }`. */
+export async function workbook(sheets) {
+  const list = Object.entries(sheets).map(([sheet, data]) => ({ sheet, data }));
+  const blob = await writeXlsxFile(list).toBlob();
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
+/** The workbook with the XML of its first sheet rewritten. */
+export function withSheetXml(bytes, rewrite) {
+  const parts = unzipSync(bytes);
+  return zipSync({ ...parts, [FIRST_SHEET]: strToU8(rewrite(strFromU8(parts[FIRST_SHEET]))) });
+}
