@@ -3,7 +3,7 @@ import type { z } from 'zod';
 /** What the app's and the server's Firestore snapshots have in common. */
 export interface StoredDocument {
   id: string;
-  data(): unknown;
+  data(options: { serverTimestamps: 'estimate' }): unknown;
 }
 
 function withMillis(value: unknown): unknown {
@@ -14,8 +14,10 @@ function withMillis(value: unknown): unknown {
 }
 
 /** A document as its record: with its id, and with every timestamp in milliseconds. */
-export const readStored = <T>(schema: z.ZodType<T>, document: StoredDocument): T =>
-  schema.parse({ ...(withMillis(document.data()) as object), id: document.id });
+export function readStored<T>(schema: z.ZodType<T>, document: StoredDocument): T {
+  const fields = withMillis(document.data({ serverTimestamps: 'estimate' })) as object;
+  return schema.parse({ ...fields, id: document.id });
+}
 
 /** Times are named `at` or `somethingAt`, which is how they turn back into timestamps. */
 export const isTimeField = (field: string): boolean => field === 'at' || field.endsWith('At');

@@ -60,3 +60,7 @@ export function parseClock(typed: string): { hours: number; minutes: number } | 
   if (hours < 1 || hours > 12) return null;
   return { hours: (hours % 12) + (half.toLowerCase() === 'p' ? 12 : 0), minutes };
 }
+
+/** "6 h", "1 day", or null where the laboratory has not said. */
+export const formatTurnaround = (hours: number | null): string | null =>
+  hours === null ? null : formatSpan(hours * HOUR);

@@ -28,7 +28,7 @@ export type Action<Input extends z.ZodType = z.ZodType, Result = unknown> = Sign
   Address;
 
 export const action = <Input extends z.ZodType>(roles: Role[], input: Input) => ({
-  returns: <Result = void>(): Signature<Input, Result> => ({ roles, input }),
+  returns: <Result = void>(): Signature<Input, NoInfer<Result>> => ({ roles, input }),
 });
 
 /** The actions of one Cloud Function, as both the app and the server see them. */

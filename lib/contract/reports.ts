@@ -11,7 +11,6 @@ export const reportCalls = defineCalls('reports', {
   publish: action(
     STAFF,
     z.object({
-      requestId: id,
       sampleId: id,
       path: mediaPathSchema,
       seenVersion: z.number().int().nonnegative(),

@@ -6,7 +6,7 @@ import type { SampleEvent } from '@/lib/schemas/sample-event';
 import { lateAt } from './turnaround';
 
 /** What the account's users are told. `always` overrides their notification toggles. */
-export type News = Pick<Notification, 'kind' | 'title'> & { routine?: boolean; always?: boolean };
+export type News = Pick<Notification, 'kind' | 'title'> & { always?: boolean };
 
 /** One thing that happens to a sample: new values, the event to record and the news to send. */
 export interface Change {

@@ -14,6 +14,9 @@ const DETAILS: Record<string, (sample: Sample) => string | null> = {
   Tests: sample => sample.tests.map(test => `${test.name} (${test.code})`).join(', '),
 };
 
+export const lastEditId = ({ timeline }: Sample): string | null =>
+  timeline.filter(event => event.kind === 'edit').pop()?.id ?? null;
+
 export function editDetails(
   sample: Sample,
   details: SampleDetails,

@@ -22,14 +22,14 @@ export const MOVES: Record<Move, MoveRule> = {
     needsReason: false,
     verb: 'Mark received',
     set: (_, now) => ({ status: 'received', receivedAt: now }),
-    news: { kind: 'received', title: 'Sample received', routine: true },
+    news: { kind: 'received', title: 'Sample received' },
   },
   publish: {
     from: ['received'],
     needsReason: false,
     verb: 'Publish report',
     set: () => ({ status: 'report_ready' }),
-    news: { kind: 'report_ready', title: 'Report ready', routine: true },
+    news: { kind: 'report_ready', title: 'Report ready' },
   },
   release: {
     from: ['on_hold'],

@@ -13,6 +13,8 @@ export interface Publication {
   confirmedByAgent: boolean;
 }
 
+export const WHY_CORRECTED = 'Say why the report is being corrected.';
+
 function checkVersion({ code, report }: Sample, seenVersion: number) {
   const version = report?.version ?? 0;
   if (version === seenVersion) return;
@@ -24,7 +26,7 @@ export function publishReport(sample: Sample, publication: Publication, now: num
   const { plainPath, letterheadPath, seenVersion, reason, confirmedByAgent } = publication;
   checkVersion(sample, seenVersion);
   if (sample.report && !reason) {
-    throw new AppError('invalid', 'Say why the report is being corrected.', 'reason');
+    throw new AppError('invalid', WHY_CORRECTED, 'reason');
   }
   const { set, event, news }: Change = sample.report
     ? {
@@ -75,3 +77,7 @@ export function recordHandover({ report, timeline }: Sample, handover: Handover)
   const sharedVersion = Math.max(version, report.sharedVersion ?? 0);
   return { set: { report: { ...report, sharedVersion } }, event: { kind, version } };
 }
+
+/** The files that the sample's account may open. */
+export const currentReportPaths = ({ report }: Sample): string[] =>
+  report && !report.withdrawnReason ? [report.plainPath, report.letterheadPath] : [];

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { time } from './fields';
 import type { NotifyPrefs } from './profile';
+import { sampleEventSchema } from './sample-event';
 
 export const NOTIFICATION_KINDS = ['received', 'report_ready', 'rejected', 'on_hold'] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
@@ -21,8 +22,8 @@ export const notificationSchema = z.object({
   sampleCode: z.string().default(''),
   kind: z.enum(NOTIFICATION_KINDS),
   title: z.string(),
-  /** Routine news may share one banner; a problem or a correction stands alone. */
-  routine: z.boolean().default(false),
+  /** Finer than `kind`: a released hold and a new one share a toggle, but are different news. */
+  eventKind: sampleEventSchema.shape.kind.optional(),
   readAt: time.nullable(),
   createdAt: time,
   updatedAt: time.default(0),

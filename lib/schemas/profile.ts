@@ -42,11 +42,10 @@ export const sameAccess = (user: User, other: { role?: unknown; clientAccountId?
  * The only copy of a user's name outside the profile. Records hold the user's id and screens look
  * the name up here, so that a change or a deletion reaches every record at once.
  */
-export const nameSchema = profileSchema.pick({
-  id: true,
-  displayName: true,
-  clientAccountId: true,
-  updatedAt: true,
-});
+export const nameSchema = profileSchema.pick({ id: true, displayName: true, updatedAt: true });
+
+/** A name is readable within its team; the staff's are readable by everyone. */
+export const STAFF_TEAM = 'staff';
+export const teamOf = (user: User): string => user.clientAccountId ?? STAFF_TEAM;
 
 export const FORMER_USER = 'Former user';

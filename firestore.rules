@@ -1,0 +1,176 @@
+rules_version = '2';
+
+// Only a document's owner writes it. Whatever has no single owner, or grants a role or a
+// commercial right, is written by functions alone, which these rules do not apply to.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function record(collection, id) {
+      return get(/databases/$(database)/documents/$(collection)/$(id)).data;
+    }
+
+    function role() { return request.auth.token.get('role', null); }
+    function accountId() { return request.auth.token.get('clientAccountId', null); }
+
+    // A token outlives a disabling by up to an hour, so its claims are checked against the records.
+    function inGoodStanding(profile) {
+      return profile.disabled == false
+        && profile.get('lockedBy', null) == null
+        && profile.role == role()
+        && profile.clientAccountId == accountId()
+        && (role() != 'client' || record('clientAccounts', accountId()).active == true);
+    }
+
+    function signedIn() {
+      return request.auth != null && inGoodStanding(record('users', request.auth.uid));
+    }
+
+    function isUser(id) { return signedIn() && request.auth.uid == id; }
+    function isStaff() { return signedIn() && role() in ['agent', 'admin']; }
+    function isAdmin() { return signedIn() && role() == 'admin'; }
+    function inAccount(id) { return signedIn() && role() == 'client' && accountId() == id; }
+    function staffOrOwnAccount() { return isStaff() || inAccount(resource.data.clientAccountId); }
+
+    function changed() { return request.resource.data.diff(resource.data).affectedKeys(); }
+
+    // Phones find changes by `updatedAt`, so a write may carry it, as the server's time alone.
+    function changesOnly(fields) {
+      return changed().hasOnly(fields.concat(['updatedAt']))
+        && (!('updatedAt' in changed()) || request.resource.data.updatedAt == request.time);
+    }
+
+    function isText(value, longest) {
+      return value is string && value.trim().size() > 0 && value.size() <= longest;
+    }
+
+    function isTextOrNull(value, longest) { return value == null || isText(value, longest); }
+
+    match /clientAccounts/{id} {
+      allow read: if isStaff() || inAccount(id);
+    }
+
+    match /users/{id} {
+      function validPrefs(prefs) {
+        return prefs.keys().hasOnly(['received', 'reportReady', 'rejected', 'onHold'])
+          && prefs.received is bool && prefs.reportReady is bool
+          && prefs.rejected is bool && prefs.onHold is bool;
+      }
+
+      // Always one's own: this is where a locked-out app learns why.
+      allow get: if request.auth != null && request.auth.uid == id;
+      allow read: if isStaff();
+      allow update: if isUser(id)
+        && changesOnly(['displayName', 'notifyPrefs', 'pushToken'])
+        && isText(request.resource.data.displayName, 80)
+        && isTextOrNull(request.resource.data.pushToken, 4096)
+        && validPrefs(request.resource.data.notifyPrefs);
+    }
+
+    match /names/{id} {
+      allow read: if isStaff() || (signedIn() && resource.data.team in ['staff', accountId()]);
+      allow update: if isUser(id)
+        && changesOnly(['displayName'])
+        && request.resource.data.displayName
+          == getAfter(/databases/$(database)/documents/users/$(id)).data.displayName;
+    }
+
+    match /samples/{id} {
+      allow read: if staffOrOwnAccount();
+
+      match /events/{eventId} {
+        allow read: if isStaff() || inAccount(record('samples', id).clientAccountId);
+      }
+    }
+
+    match /reports/{id} {
+      allow read: if staffOrOwnAccount();
+    }
+
+    match /letterheads/{id} {
+      allow read: if isStaff();
+    }
+
+    match /notifications/{id} {
+      allow read: if isUser(resource.data.userId);
+      allow update: if isUser(resource.data.userId)
+        && changesOnly(['readAt'])
+        && request.resource.data.readAt == request.time;
+    }
+
+    match /tombstones/{id} {
+      allow read: if inAccount(resource.data.clientAccountId);
+    }
+
+    match /tests/{id} {
+      allow read: if signedIn();
+    }
+
+    match /quotes/{id} {
+      function ownedBy(quote) { return inAccount(quote.clientAccountId) && isUser(quote.createdBy); }
+
+      function validQuote(quote) {
+        return isTextOrNull(quote.recipientName, 120)
+          && quote.items is list && quote.items.size() > 0 && quote.items.size() <= 200
+          && quote.discountPct is number && quote.discountPct >= 0
+          && quote.discountPct <= record('clientAccounts', accountId()).maxDiscountPct
+          && quote.subtotal is number && quote.subtotal >= 0 && quote.total is number
+          && math.abs(quote.total * 100.0 - quote.subtotal * (100.0 - quote.discountPct)) <= 1.0001;
+      }
+
+      allow read: if inAccount(resource.data.clientAccountId);
+      allow create: if ownedBy(request.resource.data)
+        && request.resource.data.keys().hasOnly(['clientAccountId', 'createdBy', 'recipientName',
+          'items', 'discountPct', 'subtotal', 'total', 'searchKeys', 'createdAt', 'updatedAt'])
+        && request.resource.data.createdAt == request.time
+        && request.resource.data.get('updatedAt', request.time) == request.time
+        && validQuote(request.resource.data);
+      allow update: if ownedBy(resource.data)
+        && changesOnly(['recipientName', 'items', 'discountPct', 'subtotal', 'total', 'searchKeys'])
+        && validQuote(request.resource.data);
+      allow delete: if ownedBy(resource.data);
+    }
+
+    match /messages/{id} {
+      // A finished upload of the sender's own, made for this account's thread.
+      function ownUpload(path, account) {
+        let file = record('media', path.split('/')[3]);
+        return file.path == path && file.state == 'ready' && file.purpose == 'chat'
+          && file.uploaderId == request.auth.uid && file.clientAccountId == account;
+      }
+
+      function validMessage(message) {
+        return message.keys().hasOnly(['clientAccountId', 'senderId', 'body', 'attachmentPath',
+            'attachmentKind', 'sampleCode', 'sentAt', 'readAt', 'updatedAt'])
+          && message.sentAt == request.time
+          && message.get('updatedAt', request.time) == request.time
+          && message.readAt == null
+          && isTextOrNull(message.body, 4000)
+          && isTextOrNull(message.sampleCode, 32)
+          && (message.attachmentPath == null
+            ? message.attachmentKind == null && (message.body != null || message.sampleCode != null)
+            : message.attachmentKind in ['image', 'document']
+              && ownUpload(message.attachmentPath, message.clientAccountId));
+      }
+
+      allow read: if staffOrOwnAccount();
+      allow create: if isUser(request.resource.data.senderId)
+        && (isStaff() || inAccount(request.resource.data.clientAccountId))
+        && validMessage(request.resource.data);
+    }
+
+    match /threads/{id} {
+      allow read: if staffOrOwnAccount();
+    }
+
+    match /calls/{id} {
+      allow read: if staffOrOwnAccount();
+    }
+
+    match /deletionRequests/{id} {
+      allow read: if isAdmin() || isUser(resource.data.userId);
+    }
+
+    match /auditLog/{id} {
+      allow read: if isAdmin();
+    }
+  }
+}

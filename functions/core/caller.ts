@@ -1,0 +1,31 @@
+import { AppError } from '@/lib/errors';
+import { isLockedOut, profileSchema, sameAccess, type Profile } from '@/lib/schemas/profile';
+import { readStored } from '@/lib/stored';
+
+import { db } from './firestore';
+
+export interface Claims {
+  id: string;
+  role?: unknown;
+  clientAccountId?: unknown;
+}
+
+/** A token outlives a disabling by up to an hour, so its claims are checked against the records. */
+export async function checkCaller(claims: Claims): Promise<Profile> {
+  const refs = [db.collection('users').doc(claims.id)];
+  if (typeof claims.clientAccountId === 'string') {
+    refs.push(db.collection('clientAccounts').doc(claims.clientAccountId));
+  }
+  const [user, account] = await db.getAll(...refs);
+  if (!user?.exists) throw new AppError('locked');
+  const profile = readStored(profileSchema, user);
+  const accountOpen = profile.role !== 'client' || account?.get('active') === true;
+  if (isLockedOut(profile) || !accountOpen || !sameAccess(profile, claims)) {
+    throw new AppError('locked');
+  }
+  return profile;
+}
+
+/** Staff work with every account, and a client with its own. */
+export const worksWith = (caller: Profile, clientAccountId: string | null): boolean =>
+  caller.role !== 'client' || caller.clientAccountId === clientAccountId;

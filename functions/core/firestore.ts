@@ -1,0 +1,48 @@
+import { getApps, initializeApp } from 'firebase-admin/app';
+import {
+  FieldValue,
+  getFirestore,
+  Timestamp,
+  type DocumentData,
+  type DocumentReference,
+} from 'firebase-admin/firestore';
+
+import { isTimeField } from '@/lib/stored';
+
+export const app = getApps()[0] ?? initializeApp();
+export const db = getFirestore(app);
+
+/** Every write that phones must hear of sets `updatedAt` to this. */
+export const serverTime = () => FieldValue.serverTimestamp();
+
+/** What a transaction, a batch and a bulk writer have in common. */
+export interface Writer {
+  set(ref: DocumentReference, data: DocumentData): unknown;
+  create(ref: DocumentReference, data: DocumentData): unknown;
+  update(ref: DocumentReference, data: DocumentData): unknown;
+  delete(ref: DocumentReference): unknown;
+}
+
+function withTimestamps(value: unknown, field = ''): unknown {
+  if (typeof value === 'number' && isTimeField(field)) return Timestamp.fromMillis(value);
+  if (Array.isArray(value)) return value.map(item => withTimestamps(item));
+  if (typeof value !== 'object' || value === null) return value;
+  return Object.fromEntries(
+    Object.entries(value).map(([key, item]) => [key, withTimestamps(item, key)])
+  );
+}
+
+/** A plain record as its document: the reverse of `readStored`. */
+export const toStored = <T extends { id: string }>({ id: _id, ...fields }: T) =>
+  withTimestamps(fields) as DocumentData;
+
+/** Tells an account's phones to drop a row that they can no longer read. */
+export function leaveTombstone(writer: Writer, row: DocumentReference, clientAccountId: string) {
+  const collection = row.parent.id;
+  writer.set(db.collection('tombstones').doc(`${collection}_${row.id}_${clientAccountId}`), {
+    collection,
+    rowId: row.id,
+    clientAccountId,
+    updatedAt: serverTime(),
+  });
+}

@@ -1,0 +1,35 @@
+import { nameKeys } from '@/lib/name-search';
+import type { Account } from '@/lib/schemas/account';
+import { teamOf, type Profile } from '@/lib/schemas/profile';
+
+import { db, serverTime, toStored, type Writer } from './firestore';
+
+export const newProfile = (
+  fields: Pick<Profile, 'id' | 'role' | 'clientAccountId' | 'displayName' | 'email'>
+): Profile => ({
+  pushToken: null,
+  notifyPrefs: { received: true, reportReady: true, rejected: true, onHold: true },
+  disabled: false,
+  lockedBy: null,
+  updatedAt: Date.now(),
+  ...fields,
+});
+
+/** Writes a profile together with the copy of its name that others may read. */
+export function writeProfile(writer: Writer, profile: Profile) {
+  const { id, displayName } = profile;
+  writer.set(db.collection('users').doc(id), { ...toStored(profile), updatedAt: serverTime() });
+  writer.set(db.collection('names').doc(id), {
+    displayName,
+    team: teamOf(profile),
+    updatedAt: serverTime(),
+  });
+}
+
+export function writeAccount(writer: Writer, account: Account) {
+  writer.set(db.collection('clientAccounts').doc(account.id), {
+    ...toStored(account),
+    searchKeys: nameKeys(account.name),
+    updatedAt: serverTime(),
+  });
+}

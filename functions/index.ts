@@ -1,0 +1,3 @@
+export { media } from './media';
+export { reports } from './reports';
+export { samples } from './samples';

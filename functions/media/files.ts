@@ -1,0 +1,123 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+import { z } from 'zod';
+
+import { db, toStored, type Writer } from '@/functions/core/firestore';
+import { AppError } from '@/lib/errors';
+import { partNumbers, partRange } from '@/lib/media/parts';
+import { LABORATORY, mediaPath, parseMediaPath, type Purpose } from '@/lib/media/paths';
+import { time } from '@/lib/schemas/fields';
+import { readStored } from '@/lib/stored';
+import { DAY } from '@/lib/time';
+
+import { blobs } from './blob-store';
+
+const fileSchema = z.object({
+  id: z.string(),
+  path: z.string(),
+  purpose: z.string(),
+  uploaderId: z.string(),
+  /** The account that may open it; with none, only staff may. */
+  clientAccountId: z.string().nullable(),
+  state: z.enum(['uploading', 'ready']),
+  size: z.number(),
+  sha256: z.string(),
+  mime: z.string(),
+  /** A file that no record has claimed by then is abandoned. */
+  expiresAt: time.nullable(),
+});
+
+export type StoredFile = z.infer<typeof fileSchema>;
+
+const UNCLAIMED_LIFE = 2 * DAY;
+const SWEPT_AT_ONCE = 5;
+
+export const fileRef = (path: string) => db.collection('media').doc(parseMediaPath(path).fileId);
+export const sha256Of = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
+export const fileGone = () => new AppError('not_found', 'This file is no longer available.');
+
+export function newFile(
+  path: string,
+  content: Pick<StoredFile, 'size' | 'sha256' | 'mime'>
+): StoredFile {
+  const { purpose, accountId, uploaderId, fileId } = parseMediaPath(path);
+  const { size, sha256, mime } = content;
+  return {
+    id: fileId,
+    path,
+    purpose,
+    uploaderId,
+    clientAccountId: purpose === 'chat' ? accountId : null,
+    state: 'uploading',
+    size,
+    sha256,
+    mime,
+    expiresAt: Date.now() + UNCLAIMED_LIFE,
+  };
+}
+
+/** The record at a path, or null if the path is unused. A removed file's path stays used. */
+export async function findFile(path: string): Promise<StoredFile | null> {
+  const record = await fileRef(path).get();
+  if (!record.exists) return null;
+  if (record.get('path') !== path || record.get('state') === 'removed') throw fileGone();
+  return readStored(fileSchema, record);
+}
+
+export async function readyFile(path: string): Promise<StoredFile> {
+  const file = await findFile(path);
+  if (file?.state !== 'ready' || (file.expiresAt ?? Infinity) < Date.now()) throw fileGone();
+  return file;
+}
+
+export async function readBytes(file: StoredFile): Promise<Buffer> {
+  const bytes = await blobs.read(file.id, partNumbers(file.size));
+  if (bytes.length !== file.size) throw fileGone();
+  return bytes;
+}
+
+export const writeBytes = (file: StoredFile, bytes: Uint8Array) =>
+  Promise.all(
+    partNumbers(file.size).map(part =>
+      blobs.writePart(file.id, part, bytes.subarray(...partRange(file.size, part)))
+    )
+  );
+
+/** Stores a file that the server made. Like an upload, it lasts only if a record claims it. */
+export async function storeFile(
+  purpose: Purpose,
+  uploaderId: string,
+  bytes: Uint8Array,
+  mime: string
+) {
+  const path = mediaPath({ purpose, accountId: LABORATORY, uploaderId, fileId: randomUUID() });
+  const file = newFile(path, { size: bytes.length, sha256: sha256Of(bytes), mime });
+  // Nobody knows the path until this returns, so the record can say "ready" from the start.
+  await fileRef(path).create(toStored({ ...file, state: 'ready' }));
+  await writeBytes(file, bytes);
+  return path;
+}
+
+/** Keeps a file for good, and says which account may open it. */
+export function claimFile(writer: Writer, path: string, clientAccountId: string | null) {
+  writer.update(fileRef(path), { expiresAt: null, clientAccountId });
+}
+
+/** Links stop at once. If this is cut short, the expiry lets a later sweep finish it. */
+export async function removeFile(path: string) {
+  const ref = fileRef(path);
+  await ref.update({ state: 'removed', expiresAt: new Date() });
+  await blobs.remove(ref.id);
+  await ref.set({ state: 'removed' });
+}
+
+export async function sweepAbandonedFiles() {
+  const expired = db.collection('media').where('expiresAt', '<', new Date()).limit(SWEPT_AT_ONCE);
+  for (const record of (await expired.get()).docs) {
+    await blobs.remove(record.id);
+    // An abandoned path is freed, so that a phone that was away for long can send its file again.
+    await (record.get('state') === 'removed'
+      ? record.ref.set({ state: 'removed' })
+      : record.ref.delete());
+  }
+}

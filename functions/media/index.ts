@@ -1,0 +1,55 @@
+import { onRequest } from 'firebase-functions/https';
+
+import { checkCaller, worksWith } from '@/functions/core/caller';
+import { serve, toHttpsError } from '@/functions/core/serve';
+import { mediaSigningKey, region } from '@/functions/core/settings';
+import { mediaCalls } from '@/lib/contract/media';
+import { AppError } from '@/lib/errors';
+import { parseMediaPath } from '@/lib/media/paths';
+
+import { fileGone, fileRef, readBytes, readyFile, removeFile } from './files';
+import { issueTicket, readTicket } from './tickets';
+import { receivePart, upload } from './upload';
+
+const actions = serve(mediaCalls, {
+  upload,
+
+  async link({ path }, caller) {
+    const { clientAccountId, size } = await readyFile(path);
+    if (!worksWith(caller, clientAccountId)) throw fileGone();
+    return { ticket: issueTicket({ method: 'GET', path, size, user: caller }) };
+  },
+
+  async remove({ path }, caller) {
+    if (parseMediaPath(path).uploaderId !== caller.id) throw new AppError('forbidden');
+    const record = await fileRef(path).get();
+    if (record.get('path') !== path) return;
+    if (record.get('expiresAt') === null) throw new AppError('forbidden');
+    await removeFile(path);
+  },
+});
+
+/** Calls and signed links share one function, so that opening a file meets one cold start. */
+export const media = onRequest(
+  { region, secrets: [mediaSigningKey], cors: true, memory: '1GiB', concurrency: 16 },
+  async (request, response) => {
+    if (request.method === 'POST') return actions(request, response);
+    response.set({ 'Cache-Control': 'private, no-store', 'X-Content-Type-Options': 'nosniff' });
+    try {
+      const grant = readTicket(request.query.ticket, request.method);
+      if (grant.method === 'PUT') {
+        await receivePart(grant, Number(request.query.part), request.rawBody ?? Buffer.of());
+        response.status(204).end();
+        return;
+      }
+      // Checked again on each use: the report may have been replaced, or the user locked out.
+      const [file, caller] = await Promise.all([readyFile(grant.path), checkCaller(grant.user)]);
+      if (!worksWith(caller, file.clientAccountId)) throw fileGone();
+      const bytes = await readBytes(file);
+      response.attachment().type(file.mime).set('Content-Length', String(file.size)).end(bytes);
+    } catch (error) {
+      const { httpErrorCode, details } = toHttpsError(error, {});
+      response.status(httpErrorCode.status).json({ details });
+    }
+  }
+);

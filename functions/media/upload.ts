@@ -1,0 +1,113 @@
+import { worksWith } from '@/functions/core/caller';
+import { db, toStored } from '@/functions/core/firestore';
+import type { Handler } from '@/functions/core/serve';
+import type { mediaCalls } from '@/lib/contract/media';
+import { AppError } from '@/lib/errors';
+import { checkFile, checkSize } from '@/lib/media/file-types';
+import { partNumbers, partRange } from '@/lib/media/parts';
+import { parseMediaPath } from '@/lib/media/paths';
+import type { Profile } from '@/lib/schemas/profile';
+
+import { blobs } from './blob-store';
+import {
+  fileGone,
+  fileRef,
+  findFile,
+  newFile,
+  readBytes,
+  sha256Of,
+  sweepAbandonedFiles,
+  writeBytes,
+  type StoredFile,
+} from './files';
+import { issueTicket } from './tickets';
+
+function checkUploader(path: string, caller: Profile) {
+  const { purpose, accountId, uploaderId } = parseMediaPath(path);
+  const allowed = {
+    chat: worksWith(caller, accountId),
+    report: caller.role !== 'client',
+    letterhead: caller.role === 'admin',
+  };
+  if (uploaderId !== caller.id || !allowed[purpose]) throw new AppError('forbidden');
+}
+
+/** Forgets an upload, so that the same path can start again. */
+async function discard(file: StoredFile) {
+  await blobs.remove(file.id);
+  await fileRef(file.path).delete();
+}
+
+async function begin(fresh: StoredFile): Promise<StoredFile> {
+  const [known] = await Promise.all([findFile(fresh.path), sweepAbandonedFiles()]);
+  if (known && (known.expiresAt ?? Infinity) > Date.now()) {
+    if (known.sha256 === fresh.sha256 && known.size === fresh.size) return known;
+    throw new AppError('conflict', 'Another file is already stored in this place.');
+  }
+  if (known) await discard(known);
+  await fileRef(fresh.path).create(toStored(fresh));
+  return fresh;
+}
+
+async function finish(file: StoredFile, inline: Buffer | null) {
+  const bytes = inline ?? (await readBytes(file));
+  let mime: string;
+  try {
+    if (bytes.length !== file.size || sha256Of(bytes) !== file.sha256) {
+      throw new AppError('unexpected', 'The file was damaged on its way. Try again.');
+    }
+    mime = checkFile(parseMediaPath(file.path).purpose, bytes);
+  } catch (error) {
+    await discard(file);
+    throw error;
+  }
+  if (inline) await writeBytes(file, inline);
+
+  const ref = fileRef(file.path);
+  const kept = await db.runTransaction(async tx => {
+    const record = await tx.get(ref);
+    if (!record.exists || record.get('state') === 'removed') return false;
+    tx.update(ref, { state: 'ready', mime });
+    return true;
+  });
+  if (!kept) await dropLateBytes(file.id);
+}
+
+/** A file can be removed while its bytes are still arriving; those must not stay behind. */
+async function dropLateBytes(fileId: string): Promise<never> {
+  await blobs.remove(fileId);
+  throw fileGone();
+}
+
+export const upload: Handler<typeof mediaCalls.upload> = async (input, caller) => {
+  const { path, size, base64 } = input;
+  checkUploader(path, caller);
+  checkSize(input);
+  const file = await begin(newFile(path, input));
+  if (file.state === 'uploading') {
+    const stored = base64 ? partNumbers(size) : await blobs.storedParts(file.id);
+    const missing = partNumbers(size).filter(part => !stored.includes(part));
+    if (missing.length > 0) {
+      return { missing, ticket: issueTicket({ method: 'PUT', path, size, user: caller }) };
+    }
+    await finish(file, base64 ? Buffer.from(base64, 'base64') : null);
+  }
+  return { missing: [], ticket: '' };
+};
+
+export async function receivePart(
+  grant: { path: string; size: number },
+  part: number,
+  bytes: Buffer
+) {
+  const { path, size } = grant;
+  const [start, end] = partRange(size, part);
+  if (!partNumbers(size).includes(part) || bytes.length !== end - start) {
+    throw new AppError('invalid', 'This part does not belong to the file.');
+  }
+  const ref = fileRef(path);
+  await blobs.writePart(ref.id, part, bytes);
+  // Checked after the write, so that no removal can slip in between the check and the bytes.
+  const record = await ref.get();
+  if (!record.exists || record.get('state') === 'removed') await dropLateBytes(ref.id);
+}

@@ -1,0 +1,14 @@
+import { serve } from '@/functions/core/serve';
+import { reportCalls } from '@/lib/contract/reports';
+
+// Every function starts from the same bundle, and only this one should load the PDF libraries.
+export const reports = serve(
+  reportCalls,
+  {
+    publish: async (...call) => (await import('./publish')).publish(...call),
+    previewLetterhead: async (...call) => (await import('./letterhead')).previewLetterhead(...call),
+    activateLetterhead: async (...call) =>
+      (await import('./letterhead')).activateLetterhead(...call),
+  },
+  { memory: '2GiB', concurrency: 4, timeoutSeconds: 120 }
+);

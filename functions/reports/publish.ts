@@ -1,0 +1,79 @@
+import { db, toStored, type Writer } from '@/functions/core/firestore';
+import type { Handler } from '@/functions/core/serve';
+import { fileRef, readBytes, storeFile } from '@/functions/media/files';
+import { readReport } from '@/functions/pdf/read-report';
+import { stampLetterhead } from '@/functions/pdf/stamp-letterhead';
+import { changeSample, hasHandled, sampleNotFound } from '@/functions/samples/change-samples';
+import { lookUpCodes, readSamples } from '@/functions/samples/records';
+import { updateReportAccess } from '@/functions/samples/report-access';
+import type { reportCalls } from '@/lib/contract/reports';
+import { MIME } from '@/lib/media/file-types';
+import { parseMediaPath } from '@/lib/media/paths';
+import { codeMentions, doubtAbout, registeredCodes } from '@/lib/samples/code-mentions';
+import { publishReport } from '@/lib/samples/report-changes';
+import { reportSchema } from '@/lib/schemas/report';
+import type { Sample } from '@/lib/schemas/sample';
+
+import { activeLetterhead } from './letterhead';
+import { alreadyUsed, ownUpload } from './own-upload';
+
+const MOST_CODE_LOOKUPS = 3000;
+
+async function findDoubt(text: string, code: string): Promise<string | null> {
+  if (!text.trim()) return `This PDF has no text to check for ${code}. It may be a scan.`;
+  const mentions = codeMentions(text, code);
+  if (mentions.flat().length > MOST_CODE_LOOKUPS) {
+    return 'This PDF holds too many numbers to check them all for other samples.';
+  }
+  const registered = await lookUpCodes(db, mentions.flat());
+  return doubtAbout(code, registeredCodes(mentions, new Set(registered.keys())));
+}
+
+export function writeReport(writer: Writer, before: Sample, after: Sample) {
+  const { id: sampleId, clientAccountId, report } = after;
+  const id = `${sampleId}_${report?.version}`;
+  const record = reportSchema.parse({ ...report, id, sampleId, clientAccountId });
+  writer.create(db.collection('reports').doc(id), toStored(record));
+  updateReportAccess(writer, before, after);
+}
+
+/** Nothing that a client can see changes before the one transaction at the end. */
+export const publish: Handler<typeof reportCalls.publish> = async (input, caller) => {
+  const { sampleId, path } = input;
+  // An upload is published once, so its id also tells a repeated request from a new one.
+  const requestId = parseMediaPath(path).fileId;
+  const sample = (await readSamples(db, [sampleId])).get(sampleId);
+  if (!sample) throw sampleNotFound();
+  if (hasHandled(sample, requestId)) return { doubt: null };
+
+  const draft = { ...input, plainPath: path, letterheadPath: path, confirmedByAgent: false };
+  // A dry run, to refuse before the slow work.
+  publishReport(sample, draft, Date.now());
+
+  const [pdf, letterhead] = await Promise.all([
+    ownUpload(path, 'report', caller).then(readBytes),
+    activeLetterhead(),
+  ]);
+  const doubt = await findDoubt((await readReport(pdf)).text, sample.code);
+  if (doubt && !input.confirmed) return { doubt };
+
+  const letterheadPath = letterhead
+    ? await storeFile('report', caller.id, await stampLetterhead(pdf, letterhead), MIME.pdf)
+    : path;
+  await changeSample(sampleId, {
+    requestId,
+    caller,
+    async decide(current, now, tx) {
+      // Checked again here, so that one upload can never become two patients' reports.
+      const upload = await tx.get(fileRef(path));
+      if (upload.get('state') !== 'ready' || !upload.get('expiresAt')) throw alreadyUsed();
+      return publishReport(
+        current,
+        { ...draft, letterheadPath, confirmedByAgent: doubt !== null },
+        now
+      );
+    },
+    alsoWrite: writeReport,
+  });
+  return { doubt: null };
+};

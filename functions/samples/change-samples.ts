@@ -1,0 +1,86 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { worksWith } from '@/functions/core/caller';
+import { db } from '@/functions/core/firestore';
+import { AppError } from '@/lib/errors';
+import { inGroupsOf, unique } from '@/lib/lists';
+import { applyChange, type Change, type Changed } from '@/lib/samples/change';
+import type { Profile } from '@/lib/schemas/profile';
+import type { Sample } from '@/lib/schemas/sample';
+
+import { notify, readAudience } from './notify';
+import { readSamples, writeChange } from './records';
+
+export const SAMPLES_PER_COMMIT = 100;
+
+export interface Plan {
+  requestId: string;
+  caller: Profile;
+  /** May read through the transaction. Null leaves the sample as it is; an AppError refuses it. */
+  decide(sample: Sample, now: number, tx: Transaction): Change | null | Promise<Change | null>;
+  /** Writes that must land together with the change. */
+  alsoWrite?(tx: Transaction, before: Sample, after: Sample): void;
+  /** Narrows who is notified. */
+  tells?(user: Profile): boolean;
+}
+
+export interface Result {
+  sample: Sample;
+  /** Whether this request changed the sample, now or on an earlier try. */
+  changed: boolean;
+  told: number;
+}
+
+export const sampleNotFound = () => new AppError('not_found', 'This sample could not be found.');
+
+export const hasHandled = (sample: Sample, requestId: string) =>
+  sample.timeline.some(event => event.id === requestId);
+
+async function changeGroup(tx: Transaction, ids: string[], plan: Plan) {
+  const samples = await readSamples(tx, ids);
+  const act = { id: plan.requestId, actorId: plan.caller.id, at: Date.now() };
+  const results = new Map<string, Result | AppError>();
+  const changes: (Changed & { before: Sample })[] = [];
+
+  for (const id of ids) {
+    try {
+      const sample = samples.get(id);
+      if (!sample || !worksWith(plan.caller, sample.clientAccountId)) throw sampleNotFound();
+      const repeat = hasHandled(sample, act.id);
+      const change = repeat ? null : await plan.decide(sample, act.at, tx);
+      if (change) changes.push({ ...applyChange(sample, change, act), before: sample });
+      else results.set(id, { sample, changed: repeat, told: 0 });
+    } catch (error) {
+      if (!(error instanceof AppError)) throw error;
+      results.set(id, error);
+    }
+  }
+
+  const audience = (await readAudience(tx, changes)).filter(user => plan.tells?.(user) ?? true);
+  for (const changed of changes) {
+    const { before, sample } = changed;
+    writeChange(tx, changed);
+    plan.alsoWrite?.(tx, before, sample);
+    results.set(sample.id, { sample, changed: true, told: notify(tx, changed, audience) });
+  }
+  return results;
+}
+
+/**
+ * The one way that a registered sample changes. The sample, its event and its notifications land
+ * in one transaction, and a refused sample does not hold back the others.
+ */
+export async function changeSamples(ids: string[], plan: Plan) {
+  const results = new Map<string, Result | AppError>();
+  for (const group of inGroupsOf(SAMPLES_PER_COMMIT, unique(ids))) {
+    const done = await db.runTransaction(tx => changeGroup(tx, group, plan));
+    done.forEach((result, id) => results.set(id, result));
+  }
+  return results;
+}
+
+export async function changeSample(id: string, plan: Plan): Promise<Result> {
+  const result = (await changeSamples([id], plan)).get(id) ?? sampleNotFound();
+  if (result instanceof AppError) throw result;
+  return result;
+}

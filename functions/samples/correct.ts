@@ -1,0 +1,54 @@
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
+import { db, leaveTombstone } from '@/functions/core/firestore';
+import type { Handler } from '@/functions/core/serve';
+import type { sampleCalls } from '@/lib/contract/samples';
+import { AppError } from '@/lib/errors';
+import { editDetails, lastEditId, transferSample } from '@/lib/samples/follow-ups';
+
+import { changeSample } from './change-samples';
+import { readAccounts, readMenu } from './order';
+import { sampleRef } from './records';
+import { updateReportAccess } from './report-access';
+
+export const edit: Handler<typeof sampleCalls.edit> = async (input, caller) => {
+  const { requestId, sampleId, details, seenEditId } = input;
+  const orderTests = await readMenu(details.testCodes);
+  await changeSample(sampleId, {
+    requestId,
+    caller,
+    decide(sample) {
+      if (lastEditId(sample) !== seenEditId) throw new AppError('conflict');
+      return editDetails(sample, details, orderTests(details.testCodes, sample.tests));
+    },
+  });
+};
+
+export const transfer: Handler<typeof sampleCalls.transfer> = async (input, caller) => {
+  const { requestId, sampleId, clientAccountId } = input;
+  const checkAccount = await readAccounts([clientAccountId]);
+  checkAccount(clientAccountId);
+  const ofSample = (collection: string) =>
+    db.collection(collection).where('sampleId', '==', sampleId);
+  let reports: QueryDocumentSnapshot[] = [];
+  let notifications: QueryDocumentSnapshot[] = [];
+
+  await changeSample(sampleId, {
+    requestId,
+    caller,
+    async decide(sample, _now, tx) {
+      reports = (await tx.get(ofSample('reports'))).docs;
+      notifications = (await tx.get(ofSample('notifications'))).docs;
+      return transferSample(sample, clientAccountId);
+    },
+    alsoWrite(tx, before, after) {
+      leaveTombstone(tx, sampleRef(sampleId), before.clientAccountId);
+      updateReportAccess(tx, before, after);
+      for (const report of reports) tx.update(report.ref, { clientAccountId });
+      for (const notification of notifications) {
+        tx.delete(notification.ref);
+        leaveTombstone(tx, notification.ref, before.clientAccountId);
+      }
+    },
+  });
+};

@@ -1,0 +1,66 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { db, serverTime, type Writer } from '@/functions/core/firestore';
+import type { Handler } from '@/functions/core/serve';
+import type { sampleCalls } from '@/lib/contract/samples';
+import { inGroupsOf, unique } from '@/lib/lists';
+import type { Changed } from '@/lib/samples/change';
+import { PREF_OF_KIND } from '@/lib/schemas/notification';
+import { isLockedOut, profileSchema, type Profile } from '@/lib/schemas/profile';
+import { readStored } from '@/lib/stored';
+
+const MOST_IN_VALUES = 30;
+const MARKED_AT_ONCE = 400;
+
+export async function readAudience(tx: Transaction, changes: Changed[]): Promise<Profile[]> {
+  const accountIds = unique(changes.filter(it => it.news).map(it => it.sample.clientAccountId));
+  const pages = await Promise.all(
+    inGroupsOf(MOST_IN_VALUES, accountIds).map(ids =>
+      tx.get(db.collection('users').where('clientAccountId', 'in', ids))
+    )
+  );
+  return pages
+    .flatMap(page => page.docs.map(user => readStored(profileSchema, user)))
+    .filter(user => !isLockedOut(user));
+}
+
+/** Notifies those of the audience who are on the sample's account and want this kind of news. */
+export function notify(writer: Writer, { sample, event, news }: Changed, audience: Profile[]) {
+  if (!news) return 0;
+  const told = audience.filter(
+    user =>
+      user.clientAccountId === sample.clientAccountId &&
+      (news.always || user.notifyPrefs[PREF_OF_KIND[news.kind]])
+  );
+  for (const user of told) {
+    writer.create(db.collection('notifications').doc(), {
+      userId: user.id,
+      sampleId: sample.id,
+      sampleCode: sample.code,
+      eventKind: event.kind,
+      kind: news.kind,
+      title: news.title,
+      readAt: null,
+      createdAt: serverTime(),
+      updatedAt: serverTime(),
+    });
+  }
+  return told.length;
+}
+
+export const markAllRead: Handler<typeof sampleCalls.markAllRead> = async (_, caller) => {
+  const unread = db
+    .collection('notifications')
+    .where('userId', '==', caller.id)
+    .where('readAt', '==', null)
+    .select()
+    .limit(MARKED_AT_ONCE);
+  for (let more = true; more;) {
+    const { docs } = await unread.get();
+    const batch = db.batch();
+    for (const { ref } of docs)
+      batch.update(ref, { readAt: serverTime(), updatedAt: serverTime() });
+    await batch.commit();
+    more = docs.length === MARKED_AT_ONCE;
+  }
+};

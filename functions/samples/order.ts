@@ -1,0 +1,36 @@
+import { db } from '@/functions/core/firestore';
+import { codeKey } from '@/lib/codes';
+import { AppError } from '@/lib/errors';
+import { unique } from '@/lib/lists';
+import { labTestSchema } from '@/lib/schemas/lab-test';
+import type { OrderedTest } from '@/lib/schemas/sample';
+
+/** Reads these tests from the menu, and gives a function that turns codes into a sample's tests. */
+export async function readMenu(codes: string[]) {
+  const refs = unique(codes).map(code => db.collection('tests').doc(codeKey(code)));
+  const offered = (await db.getAll(...refs))
+    .filter(document => document.get('active') === true)
+    .map(document => labTestSchema.parse(document.data()));
+
+  /** A test that the sample already has stays as it was ordered, even if the menu dropped it. */
+  return (wanted: string[], alreadyOrdered: OrderedTest[] = []): OrderedTest[] =>
+    unique(wanted).map(code => {
+      const test = [...alreadyOrdered, ...offered].find(it => it.code === code);
+      if (!test) throw new AppError('invalid', `${code} is not on the test menu.`, 'testCodes');
+      const { name, sampleType, turnaroundHours } = test;
+      return { code, name, sampleType, turnaroundHours };
+    });
+}
+
+/** Reads these accounts, and gives a function that refuses one that cannot take samples. */
+export async function readAccounts(ids: string[]) {
+  const accounts = await db.getAll(
+    ...unique(ids).map(id => db.collection('clientAccounts').doc(id))
+  );
+  return (id: string) => {
+    const account = accounts.find(it => it.id === id);
+    if (account?.get('active') === true) return;
+    const message = account?.exists ? 'This account is disabled.' : 'Choose an account.';
+    throw new AppError('invalid', message, 'clientAccountId');
+  };
+}

@@ -1,0 +1,68 @@
+import type { Notice } from '@/lib/notice';
+import type { Notification, NotificationKind } from '@/lib/schemas/notification';
+import { MINUTE } from '@/lib/time';
+import type { Tone } from '@/lib/tone';
+
+const TONES: Record<NotificationKind, Tone> = {
+  received: 'info',
+  report_ready: 'good',
+  rejected: 'bad',
+  on_hold: 'warning',
+};
+
+const TONE_EXCEPTIONS: Record<string, Tone> = {
+  release: 'info',
+  correct_report: 'warning',
+  withdraw_report: 'bad',
+};
+
+export const notificationTone = ({ kind, eventKind }: Notification): Tone =>
+  TONE_EXCEPTIONS[eventKind ?? ''] ?? TONES[kind];
+
+/** Only routine news is grouped; a problem or a correction always stands alone. */
+const GROUP_TITLES: Record<string, string> = {
+  receive: 'samples received',
+  publish: 'reports ready',
+};
+const GROUP_GAP = 2 * MINUTE;
+const CODES_SHOWN = 3;
+
+function noticeFor(first: Notification, codes: string[]): Notice {
+  const notice = { id: first.id, tone: notificationTone(first) };
+  if (codes.length === 1) {
+    return {
+      ...notice,
+      title: first.title,
+      body: first.sampleCode,
+      link: `/sample/${first.sampleId}`,
+    };
+  }
+  const more = codes.length > CODES_SHOWN ? ` and ${codes.length - CODES_SHOWN} more` : '';
+  return {
+    ...notice,
+    title: `${codes.length} ${GROUP_TITLES[first.eventKind ?? '']}`,
+    body: codes.slice(0, CODES_SHOWN).join(', ') + more,
+    link: '/client/notifications',
+  };
+}
+
+/**
+ * Turns new notifications, oldest first, into notices. A box scanned tube by tube keeps one notice
+ * id, so its banner counts up in place.
+ */
+export function createSampleNotices(): (fresh: Notification[]) => Notice[] {
+  const open = new Map<string, { first: Notification; lastAt: number; codes: string[] }>();
+  return fresh => {
+    const notices = new Map<string, Notice>();
+    for (const notification of fresh) {
+      const { eventKind = '', createdAt, sampleCode } = notification;
+      const known = open.get(eventKind);
+      const group =
+        known && createdAt - known.lastAt <= GROUP_GAP ? known : { first: notification, codes: [] };
+      const codes = [...group.codes, sampleCode];
+      if (eventKind in GROUP_TITLES) open.set(eventKind, { ...group, codes, lastAt: createdAt });
+      notices.set(group.first.id, noticeFor(group.first, codes));
+    }
+    return [...notices.values()];
+  };
+}
