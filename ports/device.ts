@@ -8,6 +8,9 @@ export interface LocalFile {
   size: number;
 }
 
+/** A file on its way out of the app, where its size does not matter. */
+export type NamedFile = Omit<LocalFile, 'size'>;
+
 export interface LocalImage extends LocalFile {
   width: number;
   height: number;
@@ -51,11 +54,11 @@ export interface Images {
 /** Hands files to the world outside the app, each under its `name`. */
 export interface Sharing {
   /** Opens the share sheet. Resolves to false if the user is known to have backed out. */
-  share(files: LocalFile[], text?: string): Promise<boolean>;
+  share(files: NamedFile[], text?: string): Promise<boolean>;
   /** Saves where the user can find them. Resolves to that place in words, or null if cancelled. */
-  save(files: LocalFile[]): Promise<string | null>;
+  save(files: NamedFile[]): Promise<string | null>;
   /** Opens a document in whichever app the system has for it. */
-  open(file: LocalFile): Promise<void>;
+  open(file: NamedFile): Promise<void>;
 }
 
 export interface PdfViewProps {

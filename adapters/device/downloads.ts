@@ -1,7 +1,7 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
-import type { LocalFile } from '@/ports/device';
+import type { NamedFile } from '@/ports/device';
 
 import { denied, storageError } from './errors';
 import { pathOf } from './uris';
@@ -10,7 +10,7 @@ const ANDROID_10 = 29;
 const FOLDER = 'Vialine';
 
 /** Needs no permission, and numbers a name that is taken. */
-async function addToMediaStore(files: LocalFile[]) {
+async function addToMediaStore(files: NamedFile[]) {
   for (const { uri, name, mime } of files) {
     const entry = { name, parentFolder: FOLDER, mimeType: mime };
     await BlobUtil.MediaCollection.copyToMediaStore(entry, 'Download', pathOf(uri));
@@ -37,7 +37,7 @@ async function freeName(folder: string, name: string): Promise<string> {
 }
 
 /** Before Android 10, `copyToMediaStore` overwrites a namesake and leaves the file unlisted. */
-async function copyToSharedStorage(files: LocalFile[]) {
+async function copyToSharedStorage(files: NamedFile[]) {
   await askForStorage();
   const folder = `${BlobUtil.fs.dirs.LegacyDownloadDir}/${FOLDER}`;
   if (!(await BlobUtil.fs.exists(folder))) await BlobUtil.fs.mkdir(folder);
@@ -51,7 +51,7 @@ async function copyToSharedStorage(files: LocalFile[]) {
 }
 
 /** Saves into Android's public Downloads folder, and resolves to that place in words. */
-export async function saveToDownloads(files: LocalFile[]): Promise<string> {
+export async function saveToDownloads(files: NamedFile[]): Promise<string> {
   const save = Number(Platform.Version) >= ANDROID_10 ? addToMediaStore : copyToSharedStorage;
   await save(files).catch(error => {
     throw storageError(error, 'unexpected');

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 
-import type { LocalFile } from '@/ports/device';
+import type { NamedFile } from '@/ports/device';
 
 import { storageError } from './errors';
 import { temporaryFile } from './temporary';
@@ -22,7 +22,7 @@ function fileNameFor(label: string): string {
  * Other apps show a file's name on disk, and Android's share provider serves only the cache, so
  * whatever leaves the app is first copied there under its label.
  */
-export function namedCopy(file: LocalFile): LocalFile {
+export function namedCopy(file: NamedFile): NamedFile {
   const name = fileNameFor(file.name);
   try {
     const copy = temporaryFile(name);

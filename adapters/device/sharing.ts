@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 
-import type { LocalFile, Sharing } from '@/ports/device';
+import type { NamedFile, Sharing } from '@/ports/device';
 
 import { saveToDownloads } from './downloads';
 import { namedCopy } from './named-copy';
@@ -14,13 +14,13 @@ import { pathOf } from './uris';
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 /** On Android `urls` offers only the apps that take several files, even when it holds one. */
-function attachmentsOf(files: LocalFile[]) {
+function attachmentsOf(files: NamedFile[]) {
   const [first, second] = files;
   if (second) return { urls: files.map(file => file.uri) };
   return first && { url: first.uri, type: first.mime };
 }
 
-async function saveToFiles(files: LocalFile[]): Promise<string | null> {
+async function saveToFiles(files: NamedFile[]): Promise<string | null> {
   try {
     await Share.open({ ...attachmentsOf(files), saveToFiles: true });
     return 'Files';
@@ -30,7 +30,7 @@ async function saveToFiles(files: LocalFile[]): Promise<string | null> {
   }
 }
 
-function view({ uri, mime }: LocalFile): Promise<unknown> {
+function view({ uri, mime }: NamedFile): Promise<unknown> {
   if (Platform.OS === 'ios') return BlobUtil.ios.openDocument(pathOf(uri));
   return startActivityAsync('android.intent.action.VIEW', {
     data: new File(uri).contentUri,

@@ -1,0 +1,101 @@
+import { Bytes } from 'firebase/firestore';
+import pLimit from 'p-limit';
+
+import { mediaCalls } from '@/lib/contract/media';
+import { AppError, toAppError } from '@/lib/errors';
+import { checkSize } from '@/lib/media/file-types';
+import { INLINE_BYTES, partRange } from '@/lib/media/parts';
+import type { MediaStore } from '@/ports/media-store';
+import type { Session } from '@/services/session/session';
+
+export interface MediaTransport {
+  /** The media function's address. */
+  url: string;
+  fetch(
+    url: string,
+    request: {
+      method: string;
+      headers: Record<string, string>;
+      body: Uint8Array<ArrayBuffer>;
+      signal: AbortSignal;
+    }
+  ): Promise<{ ok: boolean; json(): Promise<unknown> }>;
+  sha256(bytes: Uint8Array<ArrayBuffer>): Promise<ArrayBuffer>;
+}
+
+const PARTS_AT_ONCE = 3;
+/** Long enough for a part on a 2G link; a dead connection never answers at all. */
+const PART_TIMEOUT = 300_000;
+
+const toHex = (digest: ArrayBuffer) =>
+  Array.from(new Uint8Array(digest), byte => byte.toString(16).padStart(2, '0')).join('');
+
+async function sendPart(
+  transport: MediaTransport,
+  query: string,
+  body: Uint8Array<ArrayBuffer>,
+  signal?: AbortSignal
+) {
+  const request = new AbortController();
+  const abort = () => request.abort();
+  const timeout = setTimeout(abort, PART_TIMEOUT);
+  signal?.addEventListener('abort', abort);
+  const headers = { 'Content-Type': 'application/octet-stream' };
+  const response = await transport
+    .fetch(`${transport.url}?${query}`, { method: 'PUT', headers, body, signal: request.signal })
+    .catch(() => Promise.reject(new AppError('offline')))
+    .finally(() => {
+      clearTimeout(timeout);
+      signal?.removeEventListener('abort', abort);
+    });
+  if (!response.ok) throw toAppError(await response.json().catch(() => null));
+}
+
+/** The shipped MediaStore: files go to the media function in parts, and resume where they stopped. */
+export const functionMediaStore =
+  (transport: MediaTransport) =>
+  ({ call }: Pick<Session, 'call'>): MediaStore => ({
+    async put(path, bytes, mime, { onProgress, signal } = {}) {
+      const size = bytes.length;
+      checkSize({ size, mime });
+      const sha256 = toHex(await transport.sha256(bytes as Uint8Array<ArrayBuffer>));
+      const base64 = size <= INLINE_BYTES ? Bytes.fromUint8Array(bytes).toBase64() : null;
+      const partOf = (part: number) => bytes.subarray(...partRange(size, part));
+
+      while (!signal?.aborted) {
+        const { missing, ticket } = await call(mediaCalls.upload, {
+          path,
+          size,
+          sha256,
+          mime,
+          base64,
+        });
+        const sentBefore = missing.reduce((left, part) => left - partOf(part).length, size);
+        onProgress?.(sentBefore);
+        if (missing.length === 0) return;
+
+        let sent = sentBefore;
+        const failures: AppError[] = [];
+        const limit = pLimit(PARTS_AT_ONCE);
+        const send = async (part: number) => {
+          if (failures.length > 0 || signal?.aborted) return;
+          await sendPart(transport, `${ticket}&part=${part}`, new Uint8Array(partOf(part)), signal);
+          sent += partOf(part).length;
+          onProgress?.(sent);
+        };
+        await Promise.all(
+          missing.map(part =>
+            limit(() => send(part).catch(error => failures.push(toAppError(error))))
+          )
+        );
+        const [failure] = failures;
+        // A slow upload can outlast its ticket, and the next round gets a new one.
+        const ticketRanOut = failure?.kind === 'forbidden' && sent > sentBefore;
+        if (failure && !ticketRanOut) throw failure;
+      }
+      throw new AppError('offline', 'The upload was stopped.');
+    },
+
+    getUrl: async path => `${transport.url}?${(await call(mediaCalls.link, { path })).ticket}`,
+    remove: path => call(mediaCalls.remove, { path }),
+  });

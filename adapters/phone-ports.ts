@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fetch } from 'expo/fetch';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+import { getReactNativePersistence } from 'firebase/auth';
+
+import type { Settings } from '@/config/settings';
+import type { Ports } from '@/services/ports';
+
+import { phoneDevice } from './device';
+import { feedPush } from './feed-push';
+import { openFirebase } from './firebase';
+import { functionMediaStore } from './function-media-store';
+import { phoneNetwork } from './phone-network';
+import { createPhoneTray } from './phone-tray';
+
+export const phonePorts = ({ lab, firebase, mediaUrl }: Settings): Ports => ({
+  lab,
+  firebase: openFirebase(firebase, getReactNativePersistence(AsyncStorage)),
+  storage: AsyncStorage,
+  network: phoneNetwork,
+  device: phoneDevice,
+  tray: createPhoneTray(),
+  newId: randomUUID,
+  media: functionMediaStore({
+    url: mediaUrl,
+    fetch,
+    sha256: bytes => digest(CryptoDigestAlgorithm.SHA256, bytes),
+  }),
+  push: feedPush,
+});

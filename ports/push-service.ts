@@ -1,0 +1,24 @@
+import type { Notice } from '@/lib/notice';
+import type { NotificationKind } from '@/lib/schemas/notification';
+
+export type Permission = 'granted' | 'denied';
+
+export interface PushService {
+  /** Starts delivery and asks for permission, once. Calling it again only reports the answer. */
+  register(): Promise<Permission>;
+  /** Returns a function that stops the handler. */
+  onReceive(handler: (notice: Notice) => void): () => void;
+  /** Reminds a user, or with null the sample's whole account. Resolves to how many were told. */
+  send(userId: string | null, kind: NotificationKind, sampleId: string): Promise<number>;
+}
+
+/** The system's list of notifications. */
+export interface Tray {
+  /** Asks at most once while the app runs. */
+  permission(): Promise<Permission>;
+  /** A notice replaces an earlier one with its id. */
+  show(notice: Notice, userId: string): Promise<void>;
+  clear(): Promise<void>;
+  /** Also fires for the tap that started the app. */
+  onTap(handler: (tap: { link: string; userId: string }) => void): () => void;
+}

@@ -1,0 +1,64 @@
+import { toAppError } from '@/lib/errors';
+import { parseMediaPath } from '@/lib/media/paths';
+
+import { mediaOf, type Session } from './session/session';
+
+const FILES_KEPT = 400;
+
+/** Stored files, fetched once and kept on the phone. The least recently opened give way. */
+export const downloadsOf = (session: Session) =>
+  session.own('downloads', () => {
+    const { files } = session.ports.device;
+    const folder = `${session.user.id}/cache/media`;
+    const localPath = (path: string) => `${folder}/${parseMediaPath(path).fileId}`;
+    const running = new Map<string, Promise<string>>();
+    const recent = session.mirror.read<string[]>('kept/downloads').then(paths => new Set(paths));
+
+    async function noteUse(path: string) {
+      const paths = await recent;
+      paths.delete(path);
+      paths.add(path);
+      await Promise.all([...paths].slice(0, -FILES_KEPT).map(drop));
+    }
+
+    async function drop(path: string) {
+      await running.get(path)?.catch(() => {});
+      await files.remove(localPath(path));
+      (await recent).delete(path);
+    }
+
+    async function download(path: string) {
+      const attempt = async () =>
+        files.download(await mediaOf(session).getUrl(path), localPath(path));
+      const uri = await attempt().catch(error => {
+        // The link ran out before it was used, so it is renewed unseen.
+        if (toAppError(error).kind === 'forbidden') return attempt();
+        throw error;
+      });
+      // A sign-out may have wiped the folder while this was on its way.
+      if (session.ended) await files.remove(folder);
+      await session.mirror.write('kept/downloads', [...(await recent).add(path)]).catch(() => {});
+      return uri;
+    }
+
+    return {
+      /** The uri of the phone's copy of a stored file. */
+      async open(path: string): Promise<string> {
+        if (!running.has(path)) {
+          const opening = files.find(localPath(path)).then(uri => uri ?? download(path));
+          running.set(
+            path,
+            opening.finally(() => running.delete(path))
+          );
+        }
+        const uri = await (running.get(path) as Promise<string>);
+        await noteUse(path);
+        return uri;
+      },
+
+      drop,
+
+      /** The stored paths that the phone has copies of. */
+      paths: async () => [...(await recent)],
+    };
+  });

@@ -1,0 +1,87 @@
+import { backoff } from '@/lib/backoff';
+import { AppError, toAppError } from '@/lib/errors';
+import type { Row } from '@/lib/row-set';
+import { createSignal } from '@/lib/signal';
+
+import type { LiveStore } from './live-store';
+
+interface Reading<State> {
+  /** Whether the store lacks something that only the server has. */
+  needsFetch(): boolean;
+  /** Resolves to a step that puts the answer into the store. */
+  fetch(): Promise<() => void>;
+  state(error: AppError | null): State;
+  same(a: State, b: State): boolean;
+}
+
+/** Something on screen that reads a store: it fetches what is missing, and retries by itself. */
+export function createReader<T extends Row, State>(store: LiveStore<T>, reading: Reading<State>) {
+  const { offline } = store.session.connection;
+  let error: AppError | null = null;
+  let failures = 0;
+  let fetching = false;
+  let watchers = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const current = () => {
+    const stuck = store.opened && reading.needsFetch();
+    return reading.state(
+      stuck ? (error ?? (offline.get() ? new AppError('offline') : null)) : null
+    );
+  };
+  const state = createSignal(current());
+
+  async function fetchMissing() {
+    const { generation } = store;
+    fetching = true;
+    try {
+      const apply = await reading.fetch();
+      if (generation === store.generation) apply();
+      [error, failures] = [null, 0];
+    } catch (thrown) {
+      error = toAppError(thrown);
+      if (watchers > 0) retryTimer = setTimeout(tryAgain, backoff(++failures));
+    }
+    fetching = false;
+    store.commit();
+  }
+
+  function update() {
+    const ready = watchers > 0 && store.opened && !store.session.ended;
+    if (ready && !fetching && !retryTimer && reading.needsFetch()) fetchMissing();
+    const next = current();
+    if (!reading.same(state.get(), next)) state.set(next);
+  }
+
+  function tryAgain() {
+    clearTimeout(retryTimer);
+    retryTimer = undefined;
+    update();
+  }
+
+  return {
+    get: state.get,
+    update,
+
+    retry() {
+      error = null;
+      if (offline.get()) store.session.connection.reconnect();
+      tryAgain();
+    },
+
+    subscribe(listener: () => void) {
+      watchers++;
+      const stops = [
+        store.hold(),
+        store.updated.subscribe(() => update()),
+        offline.subscribe(() => tryAgain()),
+        state.subscribe(listener),
+      ];
+      tryAgain();
+      return () => {
+        if (--watchers === 0) clearTimeout(retryTimer);
+        stops.forEach(stop => stop());
+      };
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import { getDocsFromServer, type QuerySnapshot } from 'firebase/firestore';
+import type { z } from 'zod';
+
+import type { Notice } from '@/lib/notice';
+import type { Filter } from '@/lib/query';
+import { readStored } from '@/lib/stored';
+import { buildQuery } from '@/services/live/build-query';
+import { listen } from '@/services/live/listen';
+import type { Session } from '@/services/session/session';
+
+/** Rows that a user should hear about. A row is news again each time its time field moves. */
+export interface Feed<T = unknown> {
+  collection: string;
+  where: Filter[];
+  schema: z.ZodType<T>;
+  timeField: string;
+  /** Gets each piece of news once, oldest first. */
+  toNotices(fresh: T[]): Notice[];
+}
+
+/** Everything up to `since` was announced, and so were the rows in `recent`, which came after. */
+interface Announced {
+  since: number;
+  recent: Record<string, number>;
+}
+
+const MOST_AT_ONCE = 200;
+/** Writes do not commit in the exact order of their times. */
+const OVERLAP = 10_000;
+
+/** Reads a feed, live or once, and remembers across restarts what it has announced. */
+export function openFeed<T>(
+  session: Session,
+  feed: Feed<T>,
+  announce: (notice: Notice) => Promise<void>
+) {
+  const { collection, where, timeField } = feed;
+  const entry = `kept/announced/${collection}` as const;
+  let announced: Announced | null = null;
+  let stopListening = () => {};
+  const loaded = session.mirror.read<Announced>(entry).then(saved => (announced = saved));
+
+  // With nothing remembered, only the newest row is read: it marks where news begins.
+  const query = () =>
+    buildQuery(session.db, {
+      collection,
+      where: announced ? [...where, [timeField, '>', announced.since]] : where,
+      orderBy: [[timeField, 'desc']],
+      limit: announced ? MOST_AT_ONCE : 1,
+    });
+
+  async function take({ docs }: QuerySnapshot) {
+    const rows = docs.map(record => ({ record, at: record.get(timeField).toMillis() as number }));
+    const newest = rows[0]?.at ?? 0;
+    const { since, recent } = announced ?? { since: newest, recent: {} };
+    const fresh = rows.filter(({ record, at }) => at > (recent[record.id] ?? since)).reverse();
+    if (announced && fresh.length === 0) return;
+
+    const floor = Math.max(since, newest - OVERLAP);
+    const known = [...Object.entries(recent), ...fresh.map(it => [it.record.id, it.at] as const)];
+    announced = { since: floor, recent: Object.fromEntries(known.filter(([, at]) => at > floor)) };
+    await session.mirror.write(entry, announced).catch(() => {});
+    if (session.ended) return;
+    const notices = feed.toNotices(fresh.map(({ record }) => readStored(feed.schema, record)));
+    await Promise.allSettled(notices.map(announce));
+  }
+
+  function follow() {
+    if (session.ended) return;
+    const findingStart = !announced;
+    stopListening();
+    stopListening = listen(session, query(), snapshot => {
+      take(snapshot);
+      if (findingStart) follow();
+    });
+  }
+
+  return {
+    follow: () => loaded.then(follow),
+    catchUp: () => loaded.then(() => getDocsFromServer(query())).then(take),
+    stop: () => stopListening(),
+  };
+}

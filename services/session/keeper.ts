@@ -1,0 +1,106 @@
+import { onAuthStateChanged, signOut } from 'firebase/auth';
+import { doc } from 'firebase/firestore';
+
+import { isLockedOut, profileSchema, sameAccess, type Profile } from '@/lib/schemas/profile';
+import type { Credentials } from '@/lib/schemas/sign-in';
+import { createSignal } from '@/lib/signal';
+import { readStored } from '@/lib/stored';
+import { listen } from '@/services/live/listen';
+import type { Ports } from '@/services/ports';
+
+import { createSession, type Session } from './session';
+import { authenticate } from './sign-in';
+
+/** Why the app signed a user out without being asked. */
+export type Ending = 'locked' | 'deleted' | 'changed' | 'expired';
+
+export type SessionState =
+  | { status: 'restoring'; session: null }
+  | { status: 'signed_out'; session: null; ending: Ending | null }
+  | { status: 'signed_in'; session: Session };
+
+const PROFILE_KEY = 'vialine/v1/profile';
+
+function endingFor(profile: Profile | null, session: Session): Ending | null {
+  if (!profile || profile.lockedBy === 'deletion') return 'deleted';
+  if (isLockedOut(profile)) return 'locked';
+  return sameAccess(session.user, profile) ? null : 'changed';
+}
+
+/** Opens, restores and ends sessions. */
+export function createSessionKeeper(ports: Ports) {
+  const { storage, firebase, device, tray } = ports;
+  const state = createSignal<SessionState>({ status: 'restoring', session: null });
+  let wiping: Promise<unknown> = Promise.resolve();
+
+  // On a full phone this fails, and the only cost is a sign-in after the next restart.
+  const remember = (profile: Profile) =>
+    storage.multiSet([[PROFILE_KEY, JSON.stringify(profile)]]).catch(() => {});
+
+  async function wipe(session: Session, keepUnsent: boolean) {
+    const { id } = session.user;
+    await Promise.allSettled([
+      signOut(firebase.auth),
+      session.mirror.wipe({ keepUnsent }),
+      device.files.remove(keepUnsent ? `${id}/cache` : id),
+      device.files.clearTemporary(),
+      tray.clear(),
+    ]);
+    // Last, so that a wipe that was cut short runs again at the next start.
+    await storage.multiRemove([PROFILE_KEY]);
+  }
+
+  function end(session: Session | null, ending: Ending | null) {
+    if (session && !session.ended) {
+      session.end();
+      state.set({ status: 'signed_out', session: null, ending });
+      wiping = wipe(session, ending !== null && ending !== 'deleted');
+    }
+    return wiping;
+  }
+
+  function open(profile: Profile) {
+    const session = createSession(ports, profile);
+    session.own('sign-in watch', () => ({
+      stop: onAuthStateChanged(firebase.auth, user => {
+        if (user?.uid !== profile.id) end(session, 'expired');
+      }),
+    }));
+    session.own('profile watch', () => ({
+      stop: listen(session, doc(firebase.db, 'users', profile.id), record => {
+        const latest = record.exists() ? readStored(profileSchema, record) : null;
+        const ending = endingFor(latest, session);
+        if (!latest || ending) return void end(session, ending);
+        session.profile.set(latest);
+        remember(latest);
+      }),
+    }));
+    state.set({ status: 'signed_in', session });
+  }
+
+  // Firebase checks a stored sign-in over the network before it reports it. The mirror must not
+  // wait for that, so the session opens on the remembered profile and ends if Firebase disagrees.
+  const restored = storage
+    .multiGet([PROFILE_KEY])
+    .then(([entry]) => open(profileSchema.parse(JSON.parse(entry?.[1] ?? 'null'))))
+    .catch(() => state.set({ status: 'signed_out', session: null, ending: null }));
+
+  return {
+    state,
+    restored,
+
+    async signIn(credentials: Credentials) {
+      await restored;
+      await end(state.get().session, null);
+      const profile = await authenticate(firebase, credentials);
+      await remember(profile);
+      open(profile);
+    },
+
+    async signOut() {
+      await end(state.get().session, null);
+    },
+  };
+}
+
+export type SessionKeeper = ReturnType<typeof createSessionKeeper>;

@@ -1,0 +1,67 @@
+import type { Firestore } from 'firebase/firestore';
+
+import type { Call } from '@/lib/contract/define';
+import type { Profile, User } from '@/lib/schemas/profile';
+import { createSignal } from '@/lib/signal';
+import { createCall } from '@/services/call';
+import { createMirror, type Mirror } from '@/services/mirror';
+import type { Ports } from '@/services/ports';
+
+import { createConnection, type Connection } from './connection';
+
+/** What a service may do when its session ends, or before the user chooses to end it. */
+interface Service {
+  stop?(): void;
+  /** How many of the user's items have not reached the laboratory yet. */
+  unsentCount?(): number;
+}
+
+/** One user's time in the app. Every service hangs off it, so that none outlives a sign-out. */
+export interface Session {
+  user: User;
+  profile: ReturnType<typeof createSignal<Profile>>;
+  ports: Ports;
+  db: Firestore;
+  call: Call;
+  mirror: Mirror;
+  connection: Connection;
+  /** The session's one service of this name, made on first use and stopped with the session. */
+  own<T extends object>(name: string, create: () => T & Service): T;
+  unsentCount(): number;
+  ended: boolean;
+  end(): void;
+}
+
+export function createSession(ports: Ports, profile: Profile): Session {
+  const { id, role, clientAccountId } = profile;
+  const { db, functions } = ports.firebase;
+  const mirror = createMirror(ports.storage, id);
+  const services = new Map<string, Service>();
+
+  const session: Session = {
+    user: { id, role, clientAccountId },
+    profile: createSignal(profile),
+    ports,
+    db,
+    mirror,
+    call: createCall(functions),
+    connection: createConnection(ports.network, db, mirror),
+    own<T extends object>(name: string, create: () => T) {
+      if (!services.has(name)) services.set(name, create());
+      return services.get(name) as T;
+    },
+    unsentCount: () =>
+      [...services.values()].reduce((sum, it) => sum + (it.unsentCount?.() ?? 0), 0),
+    ended: false,
+    end() {
+      session.ended = true;
+      services.forEach(service => service.stop?.());
+      session.connection.stop();
+    },
+  };
+  return session;
+}
+
+export const mediaOf = (session: Session) =>
+  session.own('media', () => session.ports.media(session));
+export const pushOf = (session: Session) => session.own('push', () => session.ports.push(session));

@@ -1,0 +1,54 @@
+import { sendPasswordResetEmail, signInWithEmailAndPassword, signOut } from 'firebase/auth';
+import { doc, getDocFromServer } from 'firebase/firestore';
+
+import { AppError, toAppError } from '@/lib/errors';
+import { isLockedOut, profileSchema, sameAccess, type Profile } from '@/lib/schemas/profile';
+import type { Credentials } from '@/lib/schemas/sign-in';
+import { readStored } from '@/lib/stored';
+import type { Ports } from '@/services/ports';
+
+const WRONG = 'Wrong email or password.';
+
+const AUTH_WORDING: Record<string, string> = {
+  'auth/invalid-credential': WRONG,
+  'auth/invalid-email': WRONG,
+  'auth/user-not-found': WRONG,
+  'auth/wrong-password': WRONG,
+  'auth/too-many-requests': 'Too many tries. Wait a few minutes, or reset your password.',
+};
+
+const codeOf = (error: unknown) => (error as { code?: string }).code ?? '';
+
+function explain(error: unknown): AppError {
+  const wording = AUTH_WORDING[codeOf(error)];
+  return wording ? new AppError('invalid', wording) : toAppError(error);
+}
+
+/** Signs in, and stays signed in only as a user whom the laboratory has issued and not locked out. */
+export async function authenticate(
+  { auth, db }: Ports['firebase'],
+  { email, password }: Credentials
+): Promise<Profile> {
+  try {
+    const { user } = await signInWithEmailAndPassword(auth, email, password);
+    const record = await getDocFromServer(doc(db, 'users', user.uid));
+    const profile = record.exists() ? readStored(profileSchema, record) : null;
+    const { claims } = await user.getIdTokenResult();
+    const claimed = { role: claims.role, clientAccountId: claims.clientAccountId };
+    if (!profile || isLockedOut(profile) || !sameAccess(profile, claimed))
+      throw new AppError('locked');
+    return profile;
+  } catch (error) {
+    await signOut(auth);
+    throw explain(error);
+  }
+}
+
+/** Says nothing about whether the address has an account. */
+export async function emailPasswordLink({ auth }: Ports['firebase'], email: string) {
+  try {
+    await sendPasswordResetEmail(auth, email);
+  } catch (error) {
+    if (codeOf(error) !== 'auth/user-not-found') throw explain(error);
+  }
+}
