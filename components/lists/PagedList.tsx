@@ -1,0 +1,62 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Missing, type EmptyProps } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { useAction } from '@/hooks/useAction';
+import type { LiveList } from '@/hooks/useLive';
+import type { Row } from '@/lib/row-set';
+
+interface Props<Item> extends FlashListProps<Item> {
+  list: LiveList<Row>;
+  empty: EmptyProps;
+}
+
+export const Gap = () => <View className="h-3" />;
+
+const CONTENT = { padding: 16 };
+/** New rows show at the top, but never shift a list that the user has scrolled. */
+const STEADY = { autoscrollToTopThreshold: 24 };
+
+function More({ list }: { list: LiveList<Row> }) {
+  if (list.rows.length === 0 || list.complete) return null;
+  return (
+    <View className="items-center pt-3">
+      {list.error && (
+        <Text variant="caption" className="text-center">
+          {list.error.kind === 'offline'
+            ? 'This is all that is saved on this phone.'
+            : list.error.message}
+        </Text>
+      )}
+      <Button
+        variant="quiet"
+        label={list.error ? 'Retry' : 'Show more'}
+        busy={list.loading}
+        onPress={list.error ? list.retry : list.loadMore}
+      />
+    </View>
+  );
+}
+
+/** A live list in each of its states, with paging and pull to refresh. */
+export function PagedList<Item extends { id: string }>({ list, empty, ...props }: Props<Item>) {
+  const refresh = useAction(list.refresh);
+  return (
+    <FlashList
+      keyExtractor={item => item.id}
+      contentContainerStyle={CONTENT}
+      ItemSeparatorComponent={Gap}
+      ListEmptyComponent={<Missing state={list} {...empty} />}
+      ListFooterComponent={<More list={list} />}
+      maintainVisibleContentPosition={STEADY}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1}
+      refreshing={refresh.busy}
+      onRefresh={refresh.run}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { Modal, ScrollView, View } from 'react-native';
+
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useSignal } from '@/hooks/useSignal';
+
+export function ConfirmDialog() {
+  const question = useSignal(useFeedback().question);
+  if (!question) return null;
+  const { title, message, verb, cancel = 'Cancel', danger, answer } = question;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => answer(false)}
+    >
+      <View className="flex-1 items-center justify-center bg-scrim/60 px-4 py-12">
+        <View className="max-h-full w-full max-w-[360px] gap-5 rounded-3xl border border-hairline bg-surface p-5">
+          <ScrollView contentContainerClassName="gap-2">
+            <IconTile
+              icon={danger ? 'warning-outline' : 'help-circle-outline'}
+              tone={danger ? 'bad' : 'info'}
+            />
+            <Text variant="title" role="heading" className="mt-1">
+              {title}
+            </Text>
+            <Text color="muted">{message}</Text>
+          </ScrollView>
+          <ButtonRow>
+            <Button
+              label={cancel}
+              variant="secondary"
+              className="flex-1"
+              onPress={() => answer(false)}
+            />
+            <Button
+              label={verb}
+              variant={danger ? 'danger' : 'primary'}
+              className="flex-1"
+              onPress={() => answer(true)}
+            />
+          </ButtonRow>
+        </View>
+      </View>
+    </Modal>
+  );
+}

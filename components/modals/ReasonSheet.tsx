@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+
+import { FormChoice } from '@/components/form/FormChoice';
+import { FormInput } from '@/components/form/FormInput';
+import { Button } from '@/components/ui/Button';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
+import { useSubmit } from '@/hooks/useSubmit';
+import { OTHER_REASON, reasonFormSchema, type GivenReason } from '@/lib/schemas/reason-form';
+
+import { Sheet } from './Sheet';
+
+interface Props {
+  title: string;
+  subtitle: string;
+  verb: string;
+  reasons: string[];
+  danger?: boolean;
+  takesNote?: boolean;
+  onGiven(given: GivenReason, requestId: string): Promise<unknown>;
+  onClose(): void;
+}
+
+export function ReasonSheet({
+  verb,
+  reasons,
+  danger,
+  takesNote,
+  onGiven,
+  onClose,
+  ...heading
+}: Props) {
+  const form = useForm({
+    resolver: zodResolver(reasonFormSchema),
+    defaultValues: { typed: '', note: '' },
+  });
+  const { choice, typed, note } = useWatch({ control: form.control });
+  const { submit, busy } = useSubmit(form, (given, requestId) =>
+    onGiven(given, requestId).then(onClose)
+  );
+  const options = [...reasons, OTHER_REASON].map(reason => ({ value: reason, label: reason }));
+  return (
+    <Sheet
+      {...heading}
+      onClose={useCloseGuard(Boolean(typed || note), onClose)}
+      footer={
+        <Button label={verb} variant={danger ? 'danger' : 'primary'} busy={busy} onPress={submit} />
+      }
+    >
+      <FormProvider {...form}>
+        <FormChoice name="choice" label="Reason" options={options} />
+        {choice === OTHER_REASON && (
+          <FormInput name="typed" label="Your reason" autoFocus returnKeyType="done" />
+        )}
+        {takesNote && <FormInput name="note" label="Note to the client (optional)" multiline />}
+      </FormProvider>
+    </Sheet>
+  );
+}

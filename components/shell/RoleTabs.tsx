@@ -1,0 +1,74 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { Tabs } from 'expo-router';
+import { Pressable, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Column } from '@/components/ui/Column';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+
+import { NAVIGATOR_DEFAULTS } from './CrashScreen';
+
+type Outlined<Name> = Name extends `${infer Filled extends IconName}-outline` ? Filled : never;
+
+export interface Tab {
+  /** Its route file. */
+  name: string;
+  label: string;
+  icon: Outlined<IconName>;
+  unread?: number;
+  /** Not for this user: neither the tab nor a link opens it. */
+  hidden?: boolean;
+}
+
+function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: Tab[] }) {
+  const current = state.routes[state.index]?.name;
+  return (
+    <View className="border-t border-hairline bg-surface" style={{ paddingBottom: insets.bottom }}>
+      <Column role="tablist" testID="tab-bar" className="flex-row">
+        {tabs.map(({ name, label, icon, unread = 0 }) => {
+          const active = name === current;
+          return (
+            <Pressable
+              key={name}
+              role="tab"
+              aria-selected={active}
+              aria-label={unread > 0 ? `${label}, ${unread} waiting` : label}
+              onPress={() => navigation.navigate(name)}
+              className="flex-1 items-center gap-0.5 py-2 active:opacity-60"
+            >
+              <View
+                className={`h-8 w-14 items-center justify-center rounded-2xl ${active ? 'bg-tint' : 'bg-surface'}`}
+              >
+                <Icon
+                  name={active ? icon : `${icon}-outline`}
+                  color={active ? 'action' : 'muted'}
+                  size={22}
+                />
+                <Badge count={unread} className="absolute -top-1 left-8" />
+              </View>
+              <Text variant="label" color={active ? 'action' : 'muted'} maxFontSizeMultiplier={1.1}>
+                {label}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </Column>
+    </View>
+  );
+}
+
+export function RoleTabs({ tabs }: { tabs: Tab[] }) {
+  return (
+    <Tabs
+      {...NAVIGATOR_DEFAULTS}
+      tabBar={props => <TabBar {...props} tabs={tabs.filter(tab => !tab.hidden)} />}
+    >
+      {tabs.map(({ name, label, hidden }) => (
+        <Tabs.Protected key={name} guard={!hidden}>
+          <Tabs.Screen name={name} options={{ title: label }} />
+        </Tabs.Protected>
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+
+import { useColors } from '@/hooks/useColors';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const VARIANTS = {
+  primary: { box: 'border-action bg-action', color: 'on-action' },
+  secondary: { box: 'border-edge bg-surface', color: 'action' },
+  caution: { box: 'border-bad-edge bg-surface', color: 'bad' },
+  danger: { box: 'border-alert bg-alert', color: 'on-deep' },
+  quiet: { box: 'border-transparent', color: 'action' },
+} as const;
+
+export interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  busy?: boolean;
+  disabled?: boolean;
+  className?: string;
+}
+
+export function Button(props: ButtonProps) {
+  const { label, onPress, variant = 'primary', icon, busy, disabled, className = '' } = props;
+  const { box, color } = VARIANTS[variant];
+  const colors = useColors();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      className={`min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-2xl border px-4 py-2 active:opacity-70 ${box} ${disabled ? 'opacity-40' : ''} ${className}`}
+    >
+      {busy ? (
+        <ActivityIndicator color={colors[color]} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} color={color} size={18} />
+      )}
+      <Text variant="strong" color={color} className="shrink text-center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** Buttons side by side, each with `grow`. They stack where the words would not fit. */
+export function ButtonRow({ children }: { children: ReactNode }) {
+  return <View className="flex-row flex-wrap gap-2">{children}</View>;
+}

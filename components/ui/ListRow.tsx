@@ -1,0 +1,56 @@
+import { Children, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { Tone } from '@/lib/tone';
+
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+interface Props {
+  icon?: IconName;
+  tone?: Tone;
+  title: string;
+  detail?: string | null;
+  /** What sits at the right. A row that opens something has an arrow by default. */
+  end?: ReactNode;
+  onPress?(): void;
+  disabled?: boolean;
+}
+
+const ROW = 'min-h-11 flex-row items-center gap-3 py-2';
+
+export function ListRow({ icon, tone, title, detail, end, onPress, disabled }: Props) {
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View className="flex-1">
+        <Text variant="strong">{title}</Text>
+        {detail ? <Text variant="caption">{detail}</Text> : null}
+      </View>
+      {end ?? (onPress && <Icon name="chevron-forward" color="muted" size={18} />)}
+    </>
+  );
+  if (!onPress) return <View className={ROW}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`${ROW} active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+/** Rows inside a card, with a hairline between them. */
+export function Rows({ children }: { children: ReactNode }) {
+  return (
+    <View className="-my-2">
+      {Children.map(Children.toArray(children), (row, index) => (
+        <View className={index > 0 ? 'border-t border-hairline' : ''}>{row}</View>
+      ))}
+    </View>
+  );
+}

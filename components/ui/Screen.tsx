@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column } from './Column';
+import { Header, type HeaderProps } from './Header';
+import { OfflineBar } from './OfflineBar';
+
+interface Props extends HeaderProps {
+  /** For content that scrolls by itself, such as a list or a PDF. */
+  fill?: boolean;
+  /** The main action, under the thumb and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+const FIELD_CLEARANCE = 40;
+
+export function Screen({ fill, footer, children, ...header }: Props) {
+  const insets = useSafeAreaInsets();
+  const bottom = header.tab ? 0 : insets.bottom;
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const foot = (
+    <View
+      className={footer ? 'border-t border-hairline bg-surface' : ''}
+      style={{ paddingBottom: bottom }}
+      onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {footer ? <Column className="gap-2 px-4 py-3">{footer}</Column> : null}
+    </View>
+  );
+
+  return (
+    <View
+      className="flex-1 bg-page"
+      style={{ paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      <Header {...header} />
+      <OfflineBar />
+      {fill ? (
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          style={{ flex: 1 }}
+        >
+          <Column className="flex-1">{children}</Column>
+          {foot}
+        </KeyboardAvoidingView>
+      ) : (
+        <>
+          <KeyboardAwareScrollView
+            style={{ flex: 1 }}
+            tabIndex={0}
+            bottomOffset={footerHeight + FIELD_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+          >
+            <Column className="gap-3 p-4">{children}</Column>
+          </KeyboardAwareScrollView>
+          <KeyboardStickyView offset={{ opened: bottom }}>{foot}</KeyboardStickyView>
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+
+import { useSession } from '@/contexts/AppContext';
+import { FORMER_USER } from '@/lib/schemas/profile';
+import { accountsByName, accountsOf, ownAccountOf } from '@/services/accounts';
+import { namesOf } from '@/services/names';
+
+import { useDebounced } from './useDebounced';
+import { useLiveList, useLiveRow } from './useLive';
+import { useSignal } from './useSignal';
+
+export const useProfile = () => useSignal(useSession().profile);
+
+export const useIsStaff = () => useSession().user.role !== 'client';
+
+/** A client's own account: null for staff, and until it has loaded. */
+export const useOwnAccount = () => useSignal(ownAccountOf(useSession())).value;
+
+/** Any account, for staff. */
+export const useAccount = (id: string | null) => useLiveRow(accountsOf(useSession()), id);
+
+export function useAccountSearch(typed: string) {
+  const query = useDebounced(typed);
+  return useLiveList(
+    accountsOf(useSession()),
+    useMemo(() => accountsByName(query), [query])
+  );
+}
+
+/** A colleague's or staff member's name: empty while it loads. */
+export function useName(userId: string | null): string {
+  const { row, loading, error } = useLiveRow(namesOf(useSession()), userId);
+  return row?.displayName ?? (loading || error || !userId ? '' : FORMER_USER);
+}

@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useSession } from '@/contexts/AppContext';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import type { Sample } from '@/lib/schemas/sample';
+import { dropStaleReports, reportVersions, saveReports, shareReports } from '@/services/reports';
+
+import { useAction } from './useAction';
+import { useKept } from './useKept';
+
+/** Whether the user last chose reports without the letterhead. */
+export const usePlainReports = () => useKept('plain-reports', false);
+
+export function useReportCleanup() {
+  const session = useSession();
+  useEffect(
+    () => (session.user.role === 'client' ? dropStaleReports(session) : undefined),
+    [session]
+  );
+}
+
+export function useHandover(samples: Sample[], onShared?: () => void) {
+  const session = useSession();
+  const { toast } = useFeedback();
+  const [plain] = usePlainReports();
+  return {
+    share: useAction(async () => {
+      if (await shareReports(session, samples, plain)) onShared?.();
+    }),
+    save: useAction(async () => {
+      const place = await saveReports(session, samples, plain);
+      if (place) toast({ title: `Saved to ${place}` });
+    }),
+  };
+}
+
+export function useReportVersions({ id, report }: Sample) {
+  const session = useSession();
+  return useQuery({
+    queryKey: ['report versions', id, report?.version],
+    queryFn: () => reportVersions(session, id),
+    enabled: report !== null,
+  });
+}

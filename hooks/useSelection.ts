@@ -1,0 +1,17 @@
+import { useCallback, useState } from 'react';
+
+/** The rows ticked in a list. One that leaves the list, or stops qualifying, drops out. */
+export function useSelection<T extends { id: string }>(rows: T[], qualifies: (row: T) => boolean) {
+  const [ids, setIds] = useState<string[]>([]);
+  const toggle = useCallback(
+    (id: string) =>
+      setIds(known => (known.includes(id) ? known.filter(it => it !== id) : [...known, id])),
+    []
+  );
+  return {
+    chosen: rows.filter(row => ids.includes(row.id) && qualifies(row)),
+    qualifies,
+    toggle,
+    clear: () => setIds([]),
+  };
+}

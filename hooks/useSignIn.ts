@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useApp, useSessionState } from '@/contexts/AppContext';
+import { AppError } from '@/lib/errors';
+import { credentialsSchema } from '@/lib/schemas/sign-in';
+import type { Tone } from '@/lib/tone';
+import type { Ending } from '@/services/session/keeper';
+import { emailPasswordLink } from '@/services/session/sign-in';
+
+import { useAction } from './useAction';
+
+interface Message {
+  tone: Tone;
+  title: string;
+  unreachable?: boolean;
+}
+
+const ENDINGS: Record<Ending, Message> = {
+  locked: { tone: 'bad', title: new AppError('locked').message },
+  deleted: {
+    tone: 'info',
+    title: 'Your account was deleted, and its data was removed from this phone.',
+  },
+  changed: { tone: 'info', title: 'Your access has changed. Sign in again.' },
+  expired: { tone: 'info', title: 'You were signed out. Sign in again.' },
+};
+
+export function useSignIn() {
+  const { keeper, ports } = useApp();
+  const state = useSessionState();
+  const [message, setMessage] = useState(
+    state.status === 'signed_out' && state.ending ? ENDINGS[state.ending] : null
+  );
+  const form = useForm({
+    resolver: zodResolver(credentialsSchema),
+    defaultValues: { email: '', password: '' },
+  });
+
+  const explain = ({ message: title, kind }: AppError) =>
+    setMessage({
+      title,
+      tone: kind === 'offline' ? 'warning' : 'bad',
+      unreachable: kind === 'offline',
+    });
+
+  const signIn = useAction(keeper.signIn, explain);
+
+  const reset = useAction(async () => {
+    if (!(await form.trigger('email', { shouldFocus: true }))) return;
+    const email = form.getValues('email').trim();
+    await emailPasswordLink(ports.firebase, email);
+    setMessage({
+      tone: 'good',
+      title: `If ${email} has an account, a link to set a new password is on its way.`,
+    });
+  }, explain);
+
+  const submit = () => {
+    setMessage(null);
+    form.handleSubmit(credentials => signIn.run(credentials))();
+  };
+
+  return { form, message, submit, busy: signIn.busy, reset };
+}

@@ -1,0 +1,17 @@
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+
+import { useAction } from './useAction';
+import { useShowError } from './useShowError';
+
+/** Submits a valid form. A refusal that names one of its fields is shown beside that field. */
+export function useSubmit<Fields extends FieldValues, Parsed>(
+  form: UseFormReturn<Fields, unknown, Parsed>,
+  save: (values: Parsed, requestId: string) => Promise<unknown>
+) {
+  const showError = useShowError();
+  const { run, busy } = useAction(save, error => {
+    if (!error.field || !(error.field in form.getValues())) return showError(error);
+    form.setError(error.field as Path<Fields>, { message: error.message }, { shouldFocus: true });
+  });
+  return { submit: () => form.handleSubmit(values => run(values))(), busy };
+}
