@@ -1,0 +1,57 @@
+import { Stack } from 'expo-router';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+
+import { FeedbackLayer } from '@/components/modals/FeedbackLayer';
+import { CrashScreen, NAVIGATOR_DEFAULTS } from '@/components/shell/CrashScreen';
+import { Providers } from '@/components/shell/Providers';
+import { WhileSignedIn } from '@/components/shell/WhileSignedIn';
+import { useSessionState } from '@/contexts/AppContext';
+import { useAppFonts } from '@/hooks/useAppFonts';
+import { useNotificationTaps } from '@/hooks/useNotificationTaps';
+import type { Role } from '@/lib/schemas/profile';
+
+preventAutoHideAsync();
+
+export const ErrorBoundary = CrashScreen;
+
+/** One guard for each role's folder. The rules and functions stand behind it. */
+function Routes({ role }: { role?: Role }) {
+  useNotificationTaps();
+  const guards = {
+    'sign-in': !role,
+    client: role === 'client',
+    staff: role === 'agent' || role === 'admin',
+    admin: role === 'admin',
+    '(shared)': Boolean(role),
+  };
+  return (
+    <Stack {...NAVIGATOR_DEFAULTS}>
+      <Stack.Screen name="index" />
+      {Object.entries(guards).map(([name, guard]) => (
+        <Stack.Protected key={name} guard={guard}>
+          <Stack.Screen name={name} />
+        </Stack.Protected>
+      ))}
+    </Stack>
+  );
+}
+
+export default function RootLayout() {
+  const { status, session } = useSessionState();
+  const ready = useAppFonts() && status !== 'restoring';
+  useEffect(() => {
+    if (ready) hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <Providers>
+      <StatusBar style="auto" />
+      <Routes role={session?.user.role} />
+      {session && <WhileSignedIn />}
+      <FeedbackLayer />
+    </Providers>
+  );
+}

@@ -1,0 +1,79 @@
+import { View } from 'react-native';
+
+import { UploadProgress } from '@/components/reports/UploadProgress';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { PdfPane } from '@/components/ui/PdfPane';
+import { Screen } from '@/components/ui/Screen';
+import { Missing } from '@/components/ui/States';
+import { queryState } from '@/hooks/query-state';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useActiveLetterhead, useLetterheadDraft } from '@/hooks/useLetterhead';
+import { useMediaFile } from '@/hooks/useMediaFile';
+import { useOffline } from '@/hooks/useOffline';
+
+export default function Letterhead() {
+  const active = useActiveLetterhead();
+  const { draft, choose, activate, progress } = useLetterheadDraft();
+  const shown = draft ?? active.data;
+  const preview = useMediaFile(shown?.previewPath ?? null);
+  const offline = useOffline();
+  useLeaveGuard(draft !== null);
+
+  return (
+    <Screen
+      fill
+      title="Letterhead"
+      subtitle={shown && 'As it looks on a report'}
+      end={
+        shown &&
+        (draft ? (
+          <Chip label="Not saved" tone="warning" />
+        ) : (
+          <Chip label="In use" tone="good" icon="checkmark-circle" />
+        ))
+      }
+      footer={
+        <>
+          {progress !== null && (
+            <UploadProgress fraction={progress} afterwards="Making a preview" />
+          )}
+          <ButtonRow>
+            <Button
+              label={shown ? 'Change image' : 'Choose image'}
+              icon="image-outline"
+              variant={shown ? 'secondary' : 'primary'}
+              className="grow"
+              disabled={offline || activate.busy}
+              busy={choose.busy}
+              onPress={choose.run}
+            />
+            {draft && (
+              <Button
+                label="Use this"
+                icon="checkmark"
+                className="grow"
+                disabled={offline || choose.busy}
+                busy={activate.busy}
+                onPress={activate.run}
+              />
+            )}
+          </ButtonRow>
+        </>
+      }
+    >
+      {shown ? (
+        <PdfPane {...preview} />
+      ) : (
+        <View className="p-4">
+          <Missing
+            state={queryState(active)}
+            icon="image-outline"
+            title="No letterhead yet"
+            message="Choose a PNG or JPEG: a wide banner for the top of each page, or your whole sheet of stationery."
+          />
+        </View>
+      )}
+    </Screen>
+  );
+}

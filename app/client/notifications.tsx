@@ -1,0 +1,45 @@
+import { PagedList } from '@/components/lists/PagedList';
+import { NotificationCard } from '@/components/notifications/NotificationCard';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { useMarkAllRead, useNotifications, useUnreadNotifications } from '@/hooks/useNotifications';
+import { useOffline } from '@/hooks/useOffline';
+import { formatCount } from '@/lib/money';
+
+export default function Notifications() {
+  const list = useNotifications();
+  const unread = useUnreadNotifications();
+  const markAll = useMarkAllRead();
+  const offline = useOffline();
+  return (
+    <Screen
+      fill
+      title="Notifications"
+      subtitle={unread > 0 ? `${formatCount(unread)} unread` : 'Nothing unread'}
+      footer={
+        unread > 0 && (
+          <Button
+            label="Mark all read"
+            icon="checkmark-done"
+            variant="secondary"
+            disabled={offline}
+            busy={markAll.busy}
+            onPress={markAll.run}
+          />
+        )
+      }
+    >
+      <PagedList
+        list={list}
+        data={list.rows}
+        renderItem={({ item }) => <NotificationCard notification={item} />}
+        empty={{
+          icon: 'notifications-outline',
+          title: 'No notifications yet',
+          message:
+            'You will hear when a sample is received, held or rejected, and when its report is ready.',
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+
+import { Card } from '@/components/ui/Card';
+import { ListRow, Rows } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { usePorts } from '@/contexts/AppContext';
+
+export default function Admin() {
+  return (
+    <Screen tab title="Admin" subtitle={usePorts().lab.name}>
+      <Card>
+        <Rows>
+          <ListRow
+            icon="document-text-outline"
+            title="Letterhead"
+            detail="Stamped on each report as it is published"
+            onPress={() => router.push('/admin/letterhead')}
+          />
+        </Rows>
+      </Card>
+    </Screen>
+  );
+}

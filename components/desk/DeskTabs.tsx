@@ -1,0 +1,42 @@
+import { FilterTabs } from '@/components/lists/FilterTabs';
+import type { EmptyProps } from '@/components/ui/States';
+import { useSampleCount } from '@/hooks/useSamples';
+
+const clear = (title: string, message: string): EmptyProps => ({
+  icon: 'checkmark-done-outline',
+  tone: 'good',
+  title,
+  message,
+});
+
+export const EMPTY_QUEUES = {
+  justHandled: {
+    icon: 'barcode-outline',
+    title: 'No samples yet',
+    message: 'Register the first one with the plus button, or import a manifest.',
+  },
+  awaited: clear('Nothing awaited', 'Every registered sample has arrived.'),
+  inLab: clear(
+    'Nothing in the lab',
+    'Received samples wait here for their reports, soonest due first.'
+  ),
+  onHold: clear('Nothing on hold', 'Samples wait here until their hold is released.'),
+  overdue: clear('Nothing overdue', 'Every sample in the lab is within its time.'),
+} satisfies Record<string, EmptyProps>;
+
+export type DeskTab = keyof typeof EMPTY_QUEUES;
+
+export function DeskTabs(props: { value: DeskTab; onChange(tab: DeskTab): void }) {
+  return (
+    <FilterTabs<DeskTab>
+      options={[
+        { value: 'justHandled', label: 'Find' },
+        { value: 'awaited', label: 'Awaited', count: useSampleCount('awaited') },
+        { value: 'inLab', label: 'In lab', count: useSampleCount('inLab') },
+        { value: 'overdue', label: 'Overdue', count: useSampleCount('overdue') },
+        { value: 'onHold', label: 'On hold', count: useSampleCount('onHold') },
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useUnreadNotifications } from '@/hooks/useNotifications';
+
+export function Bell() {
+  return (
+    <IconButton
+      icon="notifications-outline"
+      label="Notifications"
+      unread={useUnreadNotifications()}
+      onPress={() => router.push('/client/notifications')}
+    />
+  );
+}

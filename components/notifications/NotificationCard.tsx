@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+
+import { STATUS_LOOK } from '@/components/samples/status-look';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { useOpenNotification } from '@/hooks/useNotifications';
+import { useNow } from '@/hooks/useNow';
+import { useSample } from '@/hooks/useSamples';
+import { notificationTone } from '@/lib/samples/notices';
+import type { Notification } from '@/lib/schemas/notification';
+import { dotted } from '@/lib/text';
+import { formatMoment } from '@/lib/time';
+
+const ICON_EXCEPTIONS: Record<string, IconName> = {
+  release: 'play-circle',
+  correct_report: 'refresh-circle',
+  withdraw_report: 'arrow-undo-circle',
+};
+
+export function NotificationCard({ notification }: { notification: Notification }) {
+  const { kind, eventKind = '', title, sampleId, sampleCode, readAt, createdAt } = notification;
+  const sample = useSample(sampleId).row;
+  return (
+    <Card onPress={useOpenNotification(notification)} className="flex-row items-center gap-3">
+      <IconTile
+        icon={ICON_EXCEPTIONS[eventKind] ?? STATUS_LOOK[kind].icon}
+        tone={notificationTone(notification)}
+      />
+      <View className="flex-1">
+        <Text variant={readAt ? 'body' : 'strong'}>{title}</Text>
+        <Text variant="caption" color="ink">
+          {dotted(sampleCode, sample?.patientName)}
+        </Text>
+        <Text variant="caption">{formatMoment(createdAt, useNow())}</Text>
+      </View>
+      {readAt === null && <Chip label="New" tone="info" />}
+    </Card>
+  );
+}

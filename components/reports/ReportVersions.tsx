@@ -1,0 +1,52 @@
+import { useState } from 'react';
+
+import { Sheet } from '@/components/modals/Sheet';
+import { Card } from '@/components/ui/Card';
+import { ListRow, Rows } from '@/components/ui/ListRow';
+import { PdfPane } from '@/components/ui/PdfPane';
+import { useMediaFile } from '@/hooks/useMediaFile';
+import { useNow } from '@/hooks/useNow';
+import { useReportVersions } from '@/hooks/useReports';
+import { currentReportPaths } from '@/lib/samples/report-changes';
+import type { Report } from '@/lib/schemas/report';
+import type { Sample } from '@/lib/schemas/sample';
+import { formatMoment } from '@/lib/time';
+
+function VersionSheet({ report, onClose }: { report: Report; onClose(): void }) {
+  return (
+    <Sheet
+      fill
+      title={`Version ${report.version}`}
+      subtitle="The client can no longer open this"
+      onClose={onClose}
+    >
+      <PdfPane {...useMediaFile(report.plainPath)} />
+    </Sheet>
+  );
+}
+
+/** Replaced and withdrawn versions, which are kept for staff alone. */
+export function ReportVersions({ sample }: { sample: Sample }) {
+  const { data = [] } = useReportVersions(sample);
+  const [open, setOpen] = useState<Report | null>(null);
+  const now = useNow();
+  const earlier = data.filter(report => !currentReportPaths(sample).includes(report.plainPath));
+  if (earlier.length === 0) return null;
+  return (
+    <Card title="Earlier reports">
+      <Rows>
+        {earlier.map(report => (
+          <ListRow
+            key={report.id}
+            icon="document-outline"
+            tone="neutral"
+            title={`Version ${report.version}`}
+            detail={formatMoment(report.publishedAt, now)}
+            onPress={() => setOpen(report)}
+          />
+        ))}
+      </Rows>
+      {open && <VersionSheet report={open} onClose={() => setOpen(null)} />}
+    </Card>
+  );
+}

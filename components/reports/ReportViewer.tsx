@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { ProblemCallout } from '@/components/samples/ProblemCallout';
+import { sampleHeading } from '@/components/samples/WithSample';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { PdfPane } from '@/components/ui/PdfPane';
+import { Screen } from '@/components/ui/Screen';
+import { EmptyState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { useMediaFile } from '@/hooks/useMediaFile';
+import { useNow } from '@/hooks/useNow';
+import { useOffline } from '@/hooks/useOffline';
+import { useHandover, usePlainReports } from '@/hooks/useReports';
+import type { LatestReport } from '@/lib/schemas/report';
+import type { Sample } from '@/lib/schemas/sample';
+import { dotted } from '@/lib/text';
+import { formatWhen } from '@/lib/time';
+import { reportPath } from '@/services/reports';
+
+import { LetterheadToggle } from './LetterheadToggle';
+import { SendSheet } from './SendSheet';
+
+function CurrentReport({ sample, report }: { sample: Sample; report: LatestReport }) {
+  const [plain, , choiceKnown] = usePlainReports();
+  const file = useMediaFile(choiceKnown ? reportPath(report, plain) : null);
+  const { save } = useHandover([sample]);
+  const [sending, setSending] = useState(false);
+  const blocked = useOffline() || !file.uri;
+  const stamped = report.letterheadPath !== report.plainPath;
+  return (
+    <Screen
+      fill
+      title={sample.patientName}
+      subtitle={dotted(sample.code, `Published ${formatWhen(report.publishedAt, useNow())}`)}
+      end={
+        <Chip label={`Version ${report.version}`} tone={report.version > 1 ? 'warning' : 'good'} />
+      }
+      tools={
+        stamped ? (
+          <LetterheadToggle />
+        ) : (
+          <Text variant="caption">This report was published without a letterhead.</Text>
+        )
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            label="Download"
+            icon="download-outline"
+            variant="secondary"
+            className="grow"
+            disabled={blocked}
+            busy={save.busy}
+            onPress={save.run}
+          />
+          <Button
+            label="Send to patient"
+            icon="paper-plane"
+            className="grow-[3]"
+            disabled={blocked}
+            onPress={() => setSending(true)}
+          />
+        </ButtonRow>
+      }
+    >
+      {sample.attention === 'resend' && (
+        <View className="bg-well px-4 pt-4">
+          <ProblemCallout sample={sample} />
+        </View>
+      )}
+      <PdfPane {...file} />
+      {sending && (
+        <SendSheet sample={sample} version={report.version} onClose={() => setSending(false)} />
+      )}
+    </Screen>
+  );
+}
+
+export function ReportViewer({ sample }: { sample: Sample }) {
+  const { report } = sample;
+  // Keyed by version, so that a correction also closes a Send that was begun on the old one.
+  if (report && !report.withdrawnReason)
+    return <CurrentReport key={report.version} sample={sample} report={report} />;
+  return (
+    <Screen {...sampleHeading(sample)}>
+      <ProblemCallout sample={sample} />
+      <EmptyState
+        icon="document-text-outline"
+        title="No report to show"
+        message="It will open here as soon as the laboratory publishes it."
+      />
+    </Screen>
+  );
+}

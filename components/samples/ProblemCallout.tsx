@@ -1,0 +1,73 @@
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Text } from '@/components/ui/Text';
+import { useOffline } from '@/hooks/useOffline';
+import { useIsStaff } from '@/hooks/usePeople';
+import { useResolve } from '@/hooks/useSampleActions';
+import { headline } from '@/lib/samples/describe';
+import { adviceFor } from '@/lib/samples/reasons';
+import type { Sample } from '@/lib/schemas/sample';
+
+function Reason({ sample }: { sample: Sample }) {
+  return (
+    <>
+      <Text variant="strong">{sample.statusReason}</Text>
+      {sample.statusNote ? <Text className="-mt-1.5">{sample.statusNote}</Text> : null}
+    </>
+  );
+}
+
+function Rejection({ sample }: { sample: Sample }) {
+  const resolve = useResolve(sample);
+  return (
+    <Callout tone="bad" title="A new sample is needed">
+      <Reason sample={sample} />
+      <Text color="muted">{adviceFor('reject', sample.statusReason)}</Text>
+      <Button
+        label="Mark as dealt with"
+        icon="checkmark"
+        variant="secondary"
+        disabled={useOffline()}
+        busy={resolve.busy}
+        onPress={resolve.run}
+      />
+    </Callout>
+  );
+}
+
+/** What is wrong with a sample, if anything, and what to do next. */
+export function ProblemCallout({ sample }: { sample: Sample }) {
+  const isStaff = useIsStaff();
+  const { attention, report } = sample;
+  if (attention === 'rejected') return <Rejection sample={sample} />;
+  if (attention === 'on_hold') {
+    return (
+      <Callout
+        tone="warning"
+        icon="pause-circle"
+        title={isStaff ? 'Waiting for the client' : 'The lab needs an answer'}
+      >
+        <Reason sample={sample} />
+        {!isStaff && <Text color="muted">{adviceFor('hold', sample.statusReason)}</Text>}
+      </Callout>
+    );
+  }
+  if (report?.withdrawnReason) {
+    return (
+      <Callout tone="bad" title="This report was withdrawn">
+        <Text variant="strong">{report.withdrawnReason}</Text>
+        <Text color="muted">
+          A corrected one is coming.
+          {report.sharedVersion
+            ? ` Version ${report.sharedVersion} was shared: tell the patient not to use it.`
+            : ''}
+        </Text>
+      </Callout>
+    );
+  }
+  return (
+    attention === 'resend' && (
+      <Callout tone="warning" title={headline(sample, sample.updatedAt).text} />
+    )
+  );
+}

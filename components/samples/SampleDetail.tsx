@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+
+import { MoveButtons } from '@/components/desk/MoveButtons';
+import { StaffTools } from '@/components/desk/StaffTools';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { useAnnounce } from '@/hooks/useAnnounce';
+import { useIsStaff } from '@/hooks/usePeople';
+import type { Sample } from '@/lib/schemas/sample';
+import { STATUS_LABELS } from '@/lib/schemas/sample-event';
+
+import { ProblemCallout } from './ProblemCallout';
+import { SampleFacts } from './SampleFacts';
+import { StatusChip } from './StatusChip';
+import { Timeline } from './Timeline';
+import { sampleHeading } from './WithSample';
+
+function ClientButtons({ sample }: { sample: Sample }) {
+  const ready = sample.status === 'report_ready';
+  return (
+    <Button
+      label="View report"
+      icon="document-text-outline"
+      variant={ready ? 'primary' : 'secondary'}
+      disabled={!ready}
+      onPress={() => router.push(`/report/${sample.id}`)}
+    />
+  );
+}
+
+export function SampleDetail({ sample }: { sample: Sample }) {
+  const isStaff = useIsStaff();
+  useAnnounce(`${sample.code}: ${STATUS_LABELS[sample.status]}`);
+  return (
+    <Screen
+      {...sampleHeading(sample)}
+      end={<StatusChip status={sample.status} />}
+      footer={isStaff ? <MoveButtons sample={sample} /> : <ClientButtons sample={sample} />}
+    >
+      <ProblemCallout sample={sample} />
+      <Timeline sample={sample} />
+      <SampleFacts sample={sample} />
+      {isStaff && <StaffTools sample={sample} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+
+import { Card } from '@/components/ui/Card';
+import { ListRow, Rows } from '@/components/ui/ListRow';
+import { formatMobile } from '@/lib/patient';
+import type { Sample } from '@/lib/schemas/sample';
+import { dotted } from '@/lib/text';
+import { formatTurnaround } from '@/lib/time';
+
+export function SampleFacts({ sample }: { sample: Sample }) {
+  const { tests, patientMobile, referringDoctor, replaces, replacedBy } = sample;
+  const links = [
+    { other: replaces, detail: 'The rejected sample that this one replaces' },
+    { other: replacedBy, detail: 'The new sample that replaces this one' },
+  ];
+  return (
+    <>
+      <Card title="Tests">
+        <Rows>
+          {tests.map(({ code, name, sampleType, turnaroundHours }) => (
+            <ListRow
+              key={code}
+              icon="flask-outline"
+              title={name}
+              detail={dotted(sampleType, formatTurnaround(turnaroundHours))}
+            />
+          ))}
+        </Rows>
+      </Card>
+      <Card title="Details">
+        <Rows>
+          <ListRow
+            icon="call-outline"
+            title={patientMobile ? formatMobile(patientMobile) : 'Not recorded'}
+            detail="Patient's mobile"
+          />
+          {referringDoctor !== null && (
+            <ListRow icon="medkit-outline" title={referringDoctor} detail="Referring doctor" />
+          )}
+          {links.map(
+            ({ other, detail }) =>
+              other && (
+                <ListRow
+                  key={other.id}
+                  icon="repeat"
+                  title={other.code}
+                  detail={detail}
+                  onPress={() => router.push(`/sample/${other.id}`)}
+                />
+              )
+          )}
+        </Rows>
+      </Card>
+    </>
+  );
+}
