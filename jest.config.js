@@ -13,6 +13,7 @@ const onNode = name => ({
   displayName: name,
   testEnvironment: 'node',
   testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
+  setupFiles: ['<rootDir>/test/support/point-at-emulators.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/support/seeded-properties.ts'],
   transform: {
     '\\.[jt]sx?$': [

@@ -1,5 +1,5 @@
 // <pdf-view src="…"> fires "pageturn" and "unreadable". A double click or a pinch zooms it.
-// eslint-disable-next-line import/no-unresolved -- copied here when the dev server starts
+ 
 import { getDocument, GlobalWorkerOptions, PDFWorker, TextLayer } from './pdfjs/pdf.mjs';
 
 const MAX_ZOOM = 4;

@@ -1,4 +1,4 @@
-import type { LocalFile } from '@/ports/device';
+import type { NamedFile } from '@/ports/device';
 
 export function element<Tag extends keyof HTMLElementTagNameMap>(
   tag: Tag,
@@ -10,5 +10,5 @@ export function element<Tag extends keyof HTMLElementTagNameMap>(
   return node;
 }
 
-export const downloadLink = (file: LocalFile): HTMLAnchorElement =>
+export const downloadLink = (file: NamedFile): HTMLAnchorElement =>
   element('a', { href: file.uri, download: file.name }, file.name);

@@ -3,11 +3,13 @@ import type { Device } from '@/ports/device';
 import { temporaryFile } from './temporary';
 
 /** A page cannot print to a file by itself, so the dev tools' Chromium does it. */
-export const printToPdf: Device['printToPdf'] = async (html, name) => {
-  const response = await fetch(`${process.env.EXPO_PUBLIC_DEV_TOOLS_URL}/print`, {
-    method: 'POST',
-    body: html,
-  });
-  if (!response.ok) throw new Error(`The dev tools could not print: ${await response.text()}`);
-  return temporaryFile(new Blob([await response.blob()], { type: 'application/pdf' }), name);
-};
+export const printThrough =
+  (toolsUrl: string): Device['printToPdf'] =>
+  async (html, name) => {
+    const response = await fetch(`${toolsUrl}/print`, {
+      method: 'POST',
+      body: html,
+    });
+    if (!response.ok) throw new Error(`The dev tools could not print: ${await response.text()}`);
+    return temporaryFile(new Blob([await response.blob()], { type: 'application/pdf' }), name);
+  };

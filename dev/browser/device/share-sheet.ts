@@ -1,5 +1,5 @@
 import { type ColorRole, PALETTES } from '@/constants/colors';
-import type { LocalFile } from '@/ports/device';
+import type { NamedFile } from '@/ports/device';
 
 import { downloadLink, element } from './dom';
 
@@ -27,7 +27,7 @@ const STYLE = `
   }`;
 
 /** Stands in for the system's share sheet, showing what the chosen app would be handed. */
-export function showShareSheet(files: LocalFile[], text?: string): Promise<boolean> {
+export function showShareSheet(files: NamedFile[], text?: string): Promise<boolean> {
   const sheet = element(
     'dialog',
     { className: 'share-sheet', role: 'dialog', ariaLabel: 'Share sheet' },

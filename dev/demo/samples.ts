@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+
+import { addSample, addSamples, type Step, type Story } from '@/dev/lab/samples';
+import { move } from '@/functions/samples/move';
+import { REASONS } from '@/lib/samples/reasons';
+import type { Profile } from '@/lib/schemas/profile';
+import { HOUR } from '@/lib/time';
+
+import { demoPatient } from './patients';
+import type { DemoPeople } from './people';
+
+const hoursAgo = (hours: number) => Math.round(Date.now() - hours * HOUR);
+
+function stepsAtAge(hours: number, n: number, client: Profile): Step[] {
+  const receive: Step = { do: 'receive', after: 100 + ((n * 13) % 90) };
+  const reasonFrom = (reasons: object) => Object.keys(reasons)[n % Object.keys(reasons).length];
+  if (n % 23 === 7) {
+    const reject: Step = { do: 'reject', after: 20, reason: reasonFrom(REASONS.reject) };
+    return hours < 48
+      ? [receive, reject]
+      : [receive, reject, { do: 'resolve', actorId: client.id }];
+  }
+  if (hours < 7 || n === 10) return [];
+  if (n === 4) return [receive, { do: 'hold', after: 15, reason: reasonFrom(REASONS.hold) }];
+  if (hours < 9) return [receive];
+  const published: Step[] = [receive, { do: 'publish', after: 200 + ((n * 29) % 150) }];
+  return hours < 13 ? published : [...published, { do: 'share', after: 35, actorId: client.id }];
+}
+
+const history = (client: Profile, prefix: string, lastNumber: number, count: number): Story[] =>
+  Array.from({ length: count }, (_, n) => ({
+    ...demoPatient(lastNumber - n),
+    clientAccountId: client.clientAccountId ?? '',
+    code: `${prefix}${lastNumber - n}`,
+    collectedAt: hoursAgo(6 + n * 2.1),
+    steps: stepsAtAge(6 + n * 2.1, n, client),
+  }));
+
+/** Ten days of work. Resolves to a sample that is still on its way, for a newcomer to move. */
+export async function seedSamples({
+  lakeview,
+  client,
+  hospitalClient,
+  labClient,
+  agent,
+}: DemoPeople) {
+  await addSamples([
+    ...history(client, 'LV-', 240179, 110),
+    ...history(hospitalClient, 'CH-', 77412, 70),
+    ...history(labClient, 'ND/27/', 1340, 36),
+  ]);
+
+  const today = (code: string, patientName: string, hours: number, story: Partial<Story>) =>
+    addSample({
+      clientAccountId: lakeview.id,
+      code,
+      patientName,
+      collectedAt: hoursAgo(hours),
+      ...story,
+    });
+  const [held, , received, awaited] = await Promise.all([
+    today('LV-240183', 'Mira Rao', 4.1, { steps: [{ do: 'receive', after: 217 }] }),
+    today('LV-240182', 'Joseph Mathew', 4.3, {
+      patientAge: '58',
+      patientSex: 'M',
+      testCodes: ['CBC', 'ESR'],
+      steps: [
+        { do: 'receive', after: 95 },
+        { do: 'publish', after: 145 },
+      ],
+    }),
+    today('LV-240181', 'Farah Siddiqui', 4.5, {
+      patientAge: '27',
+      testCodes: ['TFT', 'VITD', 'CBC', 'LFT'],
+    }),
+    today('LV-240180', 'Arjun Nair', 4.8, { patientAge: '9', patientSex: 'M', testCodes: ['NS1'] }),
+  ]);
+
+  // These go through the server's own code, so that the client has notifications waiting.
+  const request = { requestId: randomUUID(), reason: null, note: null };
+  await move(
+    { ...request, move: 'receive', samples: [{ id: received.id, seen: 'collected' }] },
+    agent
+  );
+  await move(
+    {
+      ...request,
+      move: 'hold',
+      samples: [{ id: held.id, seen: 'received' }],
+      reason: 'Paperwork incomplete',
+      note: 'Fasting status not stated. Was the patient fasting for 10 to 12 hours?',
+    },
+    agent
+  );
+  return awaited;
+}

@@ -1,0 +1,15 @@
+import { addLetterhead } from '@/dev/lab/letterhead';
+import { addTests } from '@/dev/lab/menu';
+import { reportFor } from '@/dev/lab/samples';
+
+import { DEMO_MENU } from './menu';
+import { seedPeople } from './people';
+import { seedSamples } from './samples';
+
+/** Fills the emulators with a demo laboratory, and makes a report for its one awaited sample. */
+export async function seedDemoLab() {
+  const people = await seedPeople();
+  await Promise.all([addTests(DEMO_MENU), addLetterhead(people.admin)]);
+  const awaited = await seedSamples(people);
+  return { people, code: awaited.code, pdf: await reportFor(awaited) };
+}

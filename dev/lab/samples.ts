@@ -1,0 +1,135 @@
+import { randomUUID } from 'node:crypto';
+
+import { DEMO_MENU } from '@/dev/demo/menu';
+import { demoReport } from '@/dev/demo/report-pdf';
+import { db, toStored } from '@/functions/core/firestore';
+import { storeFile } from '@/functions/media/files';
+import { stampLetterhead } from '@/functions/pdf/stamp-letterhead';
+import { activeLetterhead } from '@/functions/reports/letterhead';
+import { writeReport } from '@/functions/reports/publish';
+import { codeRef, sampleRef, storedSample } from '@/functions/samples/records';
+import { inGroupsOf } from '@/lib/lists';
+import { MIME } from '@/lib/media/file-types';
+import { ageAndSex } from '@/lib/patient';
+import { applyChange, registerSample, type Change } from '@/lib/samples/change';
+import { resolveRejection } from '@/lib/samples/follow-ups';
+import { moveSample, type Move } from '@/lib/samples/moves';
+import { publishReport, recordHandover } from '@/lib/samples/report-changes';
+import type { Registration, Sample } from '@/lib/schemas/sample';
+import { HOUR, MINUTE } from '@/lib/time';
+
+export interface Step {
+  do: Move | 'share' | 'resolve';
+  /** Minutes after the step before. */
+  after?: number;
+  reason?: string;
+  note?: string;
+  actorId?: string;
+}
+
+/** A sample and what has happened to it so far. */
+export type Story = Partial<Registration> & {
+  clientAccountId: string;
+  steps?: (Step | Step['do'])[];
+};
+
+const SEED_ACTOR = 'seed';
+
+export const reportFor = (sample: Sample) =>
+  demoReport({
+    ...sample,
+    ageAndSex: ageAndSex(sample),
+    doctor: sample.referringDoctor ?? 'Self',
+    testNames: sample.tests.map(test => test.name),
+  });
+
+async function changeFor(
+  sample: Sample,
+  step: Step,
+  at: number,
+  letterhead: Buffer | null
+): Promise<Change | null> {
+  const { reason, note, actorId = SEED_ACTOR } = step;
+  if (step.do === 'resolve') return resolveRejection(sample);
+  if (step.do === 'share') return recordHandover(sample, { kind: 'share', version: 1, actorId });
+  if (step.do !== 'publish') {
+    const usual = step.do === 'hold' ? 'Paperwork incomplete' : 'Haemolysed';
+    return moveSample(
+      sample,
+      { move: step.do, seen: sample.status, reason: reason ?? usual, note },
+      at
+    );
+  }
+  const store = (pdf: Uint8Array) => storeFile('report', actorId, pdf, MIME.pdf);
+  const pdf = await reportFor(sample);
+  const plainPath = await store(pdf);
+  const letterheadPath = letterhead
+    ? await store(await stampLetterhead(pdf, letterhead))
+    : plainPath;
+  return publishReport(
+    sample,
+    { plainPath, letterheadPath, seenVersion: 0, reason: null, confirmedByAgent: false },
+    at
+  );
+}
+
+async function tell({ steps = [], ...fields }: Story, letterhead: Buffer | null): Promise<Sample> {
+  const id = randomUUID();
+  const registration = {
+    id,
+    code: `LV-${parseInt(id.slice(0, 8), 16)}`,
+    patientName: 'Mira Rao',
+    patientAge: '34',
+    patientSex: 'F' as const,
+    patientMobile: '+919876543210',
+    referringDoctor: null,
+    testCodes: ['LIP', 'A1C'],
+    collectedAt: Date.now() - HOUR,
+    ...fields,
+  };
+  const tests = registration.testCodes.flatMap(code =>
+    DEMO_MENU.filter(test => test.code === code)
+  );
+  let at = registration.collectedAt;
+  let { sample } = registerSample(registration, tests, {
+    id: randomUUID(),
+    actorId: SEED_ACTOR,
+    at,
+  });
+  for (const step of steps.map((it): Step => (typeof it === 'string' ? { do: it } : it))) {
+    at = Math.min(Date.now(), at + (step.after ?? 5) * MINUTE);
+    const change = await changeFor(sample, step, at, letterhead);
+    const act = { id: randomUUID(), actorId: step.actorId ?? SEED_ACTOR, at };
+    if (change) ({ sample } = applyChange(sample, change, act));
+  }
+  return sample;
+}
+
+/**
+ * Writes samples with a past, by the same rules as the server. Their times lie in the past too, so
+ * a phone that is already listening does not hear of them: add them before it signs in.
+ */
+export async function addSamples(stories: Story[]): Promise<Sample[]> {
+  const letterhead = await activeLetterhead();
+  const added: Sample[] = [];
+  for (const group of inGroupsOf(50, stories)) {
+    const batch = db.batch();
+    for (const sample of await Promise.all(group.map(story => tell(story, letterhead)))) {
+      const ref = sampleRef(sample.id);
+      batch.create(ref, storedSample(sample));
+      batch.create(codeRef(sample.code), { sampleId: sample.id });
+      for (const event of sample.timeline) {
+        batch.create(ref.collection('events').doc(event.id), {
+          ...toStored(event),
+          sampleId: sample.id,
+        });
+      }
+      if (sample.report) writeReport(batch, sample, sample);
+      added.push(sample);
+    }
+    await batch.commit();
+  }
+  return added;
+}
+
+export const addSample = async (story: Story) => (await addSamples([story]))[0] as Sample;

@@ -1,0 +1,15 @@
+import { feedPush } from '@/adapters/feed-push';
+import { functionMediaStore } from '@/adapters/function-media-store';
+import type { Settings } from '@/config/settings';
+
+/** The ports that a browser and Node can both build from standard web APIs. */
+export const webPorts = ({ lab, mediaUrl }: Settings) => ({
+  lab,
+  newId: () => crypto.randomUUID(),
+  media: functionMediaStore({
+    url: mediaUrl,
+    fetch: (url, request) => fetch(url, request),
+    sha256: bytes => crypto.subtle.digest('SHA-256', bytes),
+  }),
+  push: feedPush,
+});

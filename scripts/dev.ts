@@ -1,0 +1,71 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { DEV_PORT, LOOPBACK } from '@/dev/addresses';
+import { LOGINS, PASSWORD } from '@/dev/logins';
+import { sleep } from '@/lib/backoff';
+
+import { localPorts } from './support/emulator-env';
+import { startEmulators, warmFunctions } from './support/emulators';
+import { EXPO_ENV, main, ROOT, run } from './support/processes';
+import { copyPdfViewer, serveTools } from './support/web-app';
+
+const { values, positionals } = parseArgs({
+  options: { phone: { type: 'boolean' } },
+  allowPositionals: true,
+});
+const host = (values.phone && positionals[0]) || LOOPBACK;
+const ports = localPorts(DEV_PORT);
+const address = `http://${host}:${ports.app}`;
+
+async function seed() {
+  // Loaded only now, since the Admin SDK reads the emulators' addresses as it starts.
+  const { seedDemoLab } = await import('@/dev/demo/seed');
+  const { code, pdf } = await seedDemoLab();
+  mkdirSync(join(ROOT, 'dev/public/demo'), { recursive: true });
+  writeFileSync(join(ROOT, `dev/public/demo/${code}.pdf`), pdf);
+}
+
+function serveApp() {
+  const project = values.phone ? ['dev/phone', '--dev-client'] : ['dev', '--web'];
+  const reach = host === LOOPBACK ? '--localhost' : '--lan';
+  return run('expo', ['start', ...project, reach, '--port', String(ports.app)], {
+    env: {
+      ...EXPO_ENV,
+      BROWSER: 'none',
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
+      NODE_OPTIONS: '--dns-result-order=ipv4first',
+    },
+    stdio: ['ignore', values.phone ? 'inherit' : 'ignore', 'inherit'],
+  });
+}
+
+/** Metro bundles on the first request, which this makes so that the developer's is quick. */
+async function firstBundle(): Promise<void> {
+  const page = await fetch(address).catch(() => null);
+  if (!page) return sleep(500).then(firstBundle);
+  const bundle = /src="([^"]+\.bundle[^"]*)"/.exec(await page.text())?.[1];
+  if (bundle) await (await fetch(address + bundle)).arrayBuffer();
+}
+
+main(async () => {
+  await startEmulators(ports, { host, watch: true });
+  copyPdfViewer();
+  await serveTools(ports);
+  console.log('Seeding the demo lab and bundling the app…');
+  const serving = serveApp();
+  await Promise.race([serving, Promise.all([seed(), warmFunctions(ports, host), firstBundle()])]);
+
+  const page = values.phone
+    ? `Point the development build at ${address}`
+    : `Open ${address}/phones.html`;
+  const logins = Object.values(LOGINS).map(email => `  ${email}`);
+  console.log(
+    ['', `Vialine is running. ${page}`, '', `Test logins (password ${PASSWORD}):`, ...logins].join(
+      '\n'
+    )
+  );
+  console.log('\nCtrl-C stops everything.');
+  await serving;
+});

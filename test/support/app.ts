@@ -1,0 +1,88 @@
+import { deleteApp } from 'firebase/app';
+import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
+
+import { openFirebase } from '@/adapters/firebase';
+import { LOOPBACK } from '@/dev/addresses';
+import { connectEmulators, emulatedSettings } from '@/dev/emulated';
+import { PASSWORD } from '@/dev/logins';
+import { webPorts } from '@/dev/web-ports';
+import { sleep } from '@/lib/backoff';
+import { createSessionKeeper } from '@/services/session/keeper';
+
+import { newHandset } from './handset';
+import { PORTS } from './lab';
+
+setLogLevel('silent');
+
+export const SETTINGS = emulatedSettings(LOOPBACK, PORTS);
+const closers = new Set<() => Promise<void>>();
+
+export function newFirebase(local = PORTS) {
+  const opened = openFirebase(SETTINGS.firebase, inMemoryPersistence, crypto.randomUUID());
+  closers.add(() => deleteApp(opened.db.app).catch(() => {}));
+  return connectEmulators(opened, LOOPBACK, local);
+}
+
+/**
+ * The app's services without its screens, signed in on the emulators. Pass an earlier app's
+ * `handset` to restart on the same phone, a `link` to go through it, or ports to replace.
+ */
+export async function openApp(user, { handset = newHandset(), link, ...overrides } = {}) {
+  const local = link?.ports ?? PORTS;
+  const firebase = newFirebase(local);
+  const ports = {
+    ...webPorts(emulatedSettings(LOOPBACK, local)),
+    ...handset,
+    firebase,
+    ...overrides,
+  };
+  const restarting = user && handset.storage.entries.get('vialine/v1/profile')?.includes(user.id);
+  // Stands in for the sign-in that Firebase keeps on a phone.
+  if (restarting) await signInWithEmailAndPassword(firebase.auth, user.email, PASSWORD);
+
+  const keeper = createSessionKeeper(ports);
+  const kill = async () => {
+    keeper.state.get().session?.end();
+    await deleteApp(firebase.db.app).catch(() => {});
+  };
+  closers.add(kill);
+  await keeper.restored;
+  if (user && !restarting) await keeper.signIn({ email: user.email, password: PASSWORD });
+  const { session } = keeper.state.get();
+  return { keeper, ports, handset, session, call: session?.call, db: firebase.db, kill };
+}
+
+export async function closeApps() {
+  for (const close of [...closers].reverse()) await close();
+  closers.clear();
+}
+
+/** Resolves with a signal's or a live reader's value, once it passes the check. */
+export const until = (signal, check) =>
+  new Promise((resolve, reject) => {
+    const look = () => {
+      if (!check(signal.get())) return;
+      resolve(signal.get());
+      clearTimeout(timer);
+      queueMicrotask(() => stop());
+    };
+    const timer = setTimeout(() => reject(new Error(`Never happened: ${check}`)), 30_000);
+    let unsubscribe = signal.subscribe(look);
+    const stop = () => {
+      unsubscribe();
+      unsubscribe = () => {};
+    };
+    look();
+  });
+
+/** Repeats a check that throws, such as an `expect`, until it passes. */
+export async function eventually(check, patience = 30_000) {
+  for (const deadline = Date.now() + patience; ; await sleep(25)) {
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() > deadline) throw error;
+    }
+  }
+}

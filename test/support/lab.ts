@@ -1,0 +1,27 @@
+import { LOOPBACK, PROJECT_ID, TEST_PORT } from '@/dev/addresses';
+import { seedPeople } from '@/dev/demo/people';
+import { addTests } from '@/dev/lab/menu';
+import { localPorts } from '@/scripts/support/emulator-env';
+
+export const PORTS = localPorts(TEST_PORT);
+
+export async function emptyLab() {
+  const clear = async (port, what) => {
+    const url = `http://${LOOPBACK}:${port}/emulator/v1/projects/${PROJECT_ID}/${what}`;
+    // Refused while a transaction that the last test left behind still holds a lock.
+    for (let tries = 0; tries < 10; tries++)
+      if ((await fetch(url, { method: 'DELETE' })).ok) return;
+    throw new Error(`The emulator did not clear its ${what}.`);
+  };
+  await Promise.all([
+    clear(PORTS.firestore, 'databases/(default)/documents'),
+    clear(PORTS.auth, 'accounts'),
+  ]);
+}
+
+/** Three accounts, their users, an agent, an admin and ten everyday tests; nothing else. */
+export async function freshLab() {
+  await emptyLab();
+  const [people] = await Promise.all([seedPeople(), addTests()]);
+  return people;
+}

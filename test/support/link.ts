@@ -1,0 +1,60 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+
+import { LOOPBACK } from '@/dev/addresses';
+
+import { PORTS } from './lab';
+
+/**
+ * A phone's connection to the emulators, as a relay on loopback that can be slowed or cut. Its
+ * ports mirror the lab's, twenty higher, so a browser that opens `ports.app` uses it throughout.
+ */
+export async function openLink({ roundTrip = 0 } = {}) {
+  const sockets = new Set();
+  const link = {
+    ports: Object.fromEntries(Object.entries(PORTS).map(([name, port]) => [name, port + 20])),
+    roundTrip,
+    up: true,
+    /** Bytes that have crossed, by service. */
+    sent: { app: 0, auth: 0, firestore: 0, functions: 0 },
+    received: { app: 0, auth: 0, firestore: 0, functions: 0 },
+    cut() {
+      link.up = false;
+      sockets.forEach(socket => socket.destroy());
+    },
+    mend: () => void (link.up = true),
+    async close() {
+      link.cut();
+      await Promise.all(relays.map(relay => new Promise(closed => relay.close(closed))));
+    },
+  };
+
+  function relayFor(service) {
+    // The app itself is on the phone, so its files are never slowed or cut off.
+    const remote = service !== 'app';
+    const carry = (from, to, counter) => {
+      const later = step =>
+        remote && link.roundTrip ? setTimeout(step, link.roundTrip / 2) : step();
+      sockets.add(from);
+      from.on('data', bytes => {
+        counter[service] += bytes.length;
+        later(() => to.write(bytes));
+      });
+      from.on('error', () => to.destroy());
+      from.on('close', () => {
+        sockets.delete(from);
+        later(() => to.end());
+      });
+    };
+    return createServer({ noDelay: true }, phone => {
+      if (remote && !link.up) return phone.destroy();
+      const server = connect({ port: PORTS[service], host: LOOPBACK, noDelay: true });
+      carry(phone, server, link.sent);
+      carry(server, phone, link.received);
+    }).listen(link.ports[service], LOOPBACK);
+  }
+
+  const relays = Object.keys(link.sent).map(relayFor);
+  await Promise.all(relays.map(relay => once(relay, 'listening')));
+  return link;
+}

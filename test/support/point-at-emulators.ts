@@ -1,0 +1,4 @@
+import { TEST_PORT } from '@/dev/addresses';
+import { localPorts, pointAtEmulators } from '@/scripts/support/emulator-env';
+
+pointAtEmulators(localPorts(TEST_PORT));
