@@ -104,6 +104,10 @@ service cloud.firestore {
       allow read: if signedIn();
     }
 
+    match /menu/{id} {
+      allow read: if signedIn();
+    }
+
     match /quotes/{id} {
       function ownedBy(quote) { return inAccount(quote.clientAccountId) && isUser(quote.createdBy); }
 

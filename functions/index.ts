@@ -1,3 +1,6 @@
-export { media } from './media';
-export { reports } from './reports';
-export { samples } from './samples';
+export * from './chat';
+export * from './media';
+export * from './menu';
+export * from './people';
+export * from './reports';
+export * from './samples';

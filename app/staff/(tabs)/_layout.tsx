@@ -4,8 +4,11 @@ import { useSession } from '@/contexts/AppContext';
 export default function StaffTabs() {
   const isAdmin = useSession().user.role === 'admin';
   const tabs: Tab[] = [
+    { name: 'inbox', label: 'Inbox', icon: 'file-tray-full' },
     { name: 'desk', label: 'Desk', icon: 'barcode' },
+    { name: 'accounts', label: 'Accounts', icon: 'business' },
     { name: 'admin', label: 'Admin', icon: 'shield-checkmark', hidden: !isAdmin },
+    { name: 'profile', label: 'Profile', icon: 'person' },
   ];
   return <RoleTabs tabs={tabs} />;
 }

@@ -11,6 +11,12 @@ export default function Admin() {
       <Card>
         <Rows>
           <ListRow
+            icon="list-outline"
+            title="Test menu"
+            detail="Tests, prices and imports"
+            onPress={() => router.push('/admin/menu')}
+          />
+          <ListRow
             icon="document-text-outline"
             title="Letterhead"
             detail="Stamped on each report as it is published"
