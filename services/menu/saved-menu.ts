@@ -1,0 +1,36 @@
+import { inGroupsOf } from '@/lib/lists';
+import type { LabTest } from '@/lib/schemas/lab-test';
+import type { Mirror } from '@/services/mirror';
+
+import type { Cursor } from './pages';
+
+const SHELF_SIZE = 500;
+
+/** The menu on the phone, in shelves, so that a new page or price rewrites only its own. */
+export function savedMenu(mirror: Mirror) {
+  let onDisk: LabTest[][] = [];
+
+  return {
+    async load() {
+      const head = await mirror.read<{ cursor: Cursor; shelves: number }>('kept/menu');
+      if (!head) return null;
+      const shelves = await Promise.all(
+        Array.from({ length: head.shelves }, (_, at) => mirror.read<LabTest[]>(`kept/menu/${at}`))
+      );
+      if (!shelves.every(shelf => shelf !== null)) return null;
+      onDisk = shelves;
+      return { cursor: head.cursor, tests: shelves.flat() };
+    },
+
+    /** The cursor goes last, so a save that is cut short only has a page read again. */
+    async save(tests: LabTest[], cursor: Cursor) {
+      const shelves = inGroupsOf(SHELF_SIZE, tests);
+      for (const [at, shelf] of shelves.entries()) {
+        if (shelf.every((test, place) => test === onDisk[at]?.[place])) continue;
+        await mirror.write(`kept/menu/${at}`, shelf);
+        onDisk[at] = shelf;
+      }
+      await mirror.write('kept/menu', { cursor, shelves: shelves.length });
+    },
+  };
+}
