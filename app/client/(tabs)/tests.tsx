@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+
+import { MenuTools } from '@/components/menu/MenuTools';
+import { TestChoices } from '@/components/menu/TestChoices';
+import { QuoteBar } from '@/components/quotes/QuoteBar';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { useSession } from '@/contexts/AppContext';
+import { useMenuList } from '@/hooks/menu/useMenuList';
+import { useQuoteInProgress } from '@/hooks/menu/useQuoteInProgress';
+
+export default function Tests() {
+  const { clientAccountId } = useSession().user;
+  const list = useMenuList();
+  const quote = useQuoteInProgress();
+
+  function askTheLab() {
+    const draft = encodeURIComponent(`Do you offer “${list.query}”? I cannot find it in the menu.`);
+    router.push(`/thread/${clientAccountId}?draft=${draft}`);
+  }
+
+  return (
+    <Screen tab fill title="Test menu" subtitle={list.summary} tools={<MenuTools list={list} />}>
+      <TestChoices
+        list={list}
+        purpose="quote"
+        chosen={quote.codes}
+        onToggle={quote.toggle}
+        whenNoMatch={<Button label="Ask the lab" icon="chatbubbles-outline" onPress={askTheLab} />}
+      />
+      <QuoteBar count={quote.items.length} subtotal={quote.subtotal} />
+    </Screen>
+  );
+}

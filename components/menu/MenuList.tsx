@@ -1,0 +1,89 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Gap } from '@/components/lists/PagedList';
+import { Button } from '@/components/ui/Button';
+import { EmptyState, type EmptyProps } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import type { MenuListState } from '@/hooks/menu/useMenuList';
+import { useAnnounce } from '@/hooks/useAnnounce';
+import type { Listing, MenuLine } from '@/lib/menu/lines';
+
+import { MenuOnItsWay } from './MenuOnItsWay';
+
+interface Props {
+  list: MenuListState;
+  renderTest(listing: Listing): ReactElement;
+  /** What to do about a menu with no tests. */
+  whenEmpty?: string;
+  /** A way forward from a search with no match. */
+  whenNoMatch?: ReactNode;
+}
+
+const CONTENT = { padding: 16 };
+/** The best hit belongs at the top, wherever the row that was there has gone. */
+const UNANCHORED = { disabled: true };
+
+export function MenuList({
+  list,
+  renderTest,
+  whenEmpty = 'Tests appear here once the laboratory adds its menu.',
+  whenNoMatch,
+}: Props) {
+  const { query, kind } = list;
+  const scroller = useRef<FlashListRef<MenuLine>>(null);
+  useEffect(() => {
+    scroller.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, kind]);
+  useAnnounce(list.summary ?? '');
+
+  const empty: EmptyProps = query
+    ? { icon: 'search-outline', title: 'No test found', message: 'Try another name or its code.' }
+    : { icon: 'list-outline', title: 'No tests yet', message: whenEmpty };
+  const waysForward = (
+    <View className="items-center gap-2 pt-4">
+      {kind && (
+        <Button
+          label="Search all samples"
+          icon="search"
+          variant="secondary"
+          onPress={() => list.setKind(undefined)}
+        />
+      )}
+      {whenNoMatch}
+    </View>
+  );
+
+  return (
+    <FlashList
+      ref={scroller}
+      data={list.lines}
+      keyExtractor={line => line.id}
+      getItemType={line => ('heading' in line ? 'heading' : 'test')}
+      renderItem={({ item }) =>
+        'heading' in item ? (
+          <Text variant="heading" role="heading">
+            {item.heading}
+          </Text>
+        ) : (
+          renderTest(item)
+        )
+      }
+      contentContainerStyle={CONTENT}
+      ItemSeparatorComponent={Gap}
+      ListEmptyComponent={
+        list.waiting ? (
+          <MenuOnItsWay />
+        ) : (
+          <EmptyState {...empty}>{list.noMatch && waysForward}</EmptyState>
+        )
+      }
+      ListFooterComponent={list.noMatch && list.lines.length > 0 ? waysForward : null}
+      maintainVisibleContentPosition={UNANCHORED}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={list.showMore}
+      onEndReachedThreshold={1}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { lightTap } from '@/components/ui/haptics';
+import { IconButton } from '@/components/ui/IconButton';
+import { useMenu } from '@/hooks/menu/useMenu';
+import type { MenuListState } from '@/hooks/menu/useMenuList';
+import type { Listing } from '@/lib/menu/lines';
+import type { LabTest } from '@/lib/schemas/lab-test';
+
+import { MenuList } from './MenuList';
+import { TestCard } from './TestCard';
+import { TestSheet } from './TestSheet';
+
+export interface Choosing {
+  /** The codes of the chosen tests. */
+  chosen: string[];
+  onToggle(test: LabTest): void;
+}
+
+interface Props extends Choosing {
+  list: MenuListState;
+  /** What the tests are chosen for. */
+  purpose: 'quote' | 'sample';
+  whenNoMatch?: ReactNode;
+}
+
+/** The menu to choose from. A row opens its test's sheet. */
+export function TestChoices({ list, chosen, onToggle, purpose, whenNoMatch }: Props) {
+  const [openCode, setOpenCode] = useState('');
+  const opened = useMenu().menu.get(openCode);
+  const isChosen = (test: LabTest) => chosen.includes(test.code);
+
+  function toggle(test: LabTest) {
+    lightTap();
+    if (!isChosen(test)) list.noteUse(test.code);
+    onToggle(test);
+  }
+
+  // Looking up a price or a tube is a use too.
+  function open({ code }: LabTest) {
+    Keyboard.dismiss();
+    list.noteUse(code);
+    setOpenCode(code);
+  }
+
+  function renderTest(listing: Listing) {
+    const { test } = listing;
+    const look = isChosen(test)
+      ? ({ icon: 'checkmark', variant: 'filled', label: `Remove ${test.name}` } as const)
+      : ({ icon: 'add', label: `Add ${test.name}` } as const);
+    const end = <IconButton {...look} onPress={() => toggle(test)} />;
+    return <TestCard listing={listing} onPress={() => open(test)} end={end} />;
+  }
+
+  return (
+    <>
+      <MenuList list={list} renderTest={renderTest} whenNoMatch={whenNoMatch} />
+      {opened?.active && (
+        <TestSheet
+          test={opened}
+          onClose={() => setOpenCode('')}
+          footer={
+            <Button
+              label={`${isChosen(opened) ? 'Remove from' : 'Add to'} ${purpose}`}
+              variant={isChosen(opened) ? 'secondary' : 'primary'}
+              onPress={() => {
+                onToggle(opened);
+                setOpenCode('');
+              }}
+            />
+          }
+        />
+      )}
+    </>
+  );
+}

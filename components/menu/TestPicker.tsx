@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+
+import { Sheet } from '@/components/modals/Sheet';
+import { Button } from '@/components/ui/Button';
+import { useMenuList } from '@/hooks/menu/useMenuList';
+import { countOf } from '@/lib/text';
+
+import { MenuTools } from './MenuTools';
+import { TestChoices, type Choosing } from './TestChoices';
+
+export function TestPicker({ onClose, ...choosing }: Choosing & { onClose(): void }) {
+  const list = useMenuList();
+  return (
+    <Sheet
+      fill
+      title="Choose tests"
+      subtitle={`${countOf(choosing.chosen.length, 'test')} chosen`}
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
+      <View className="gap-2 border-b border-hairline px-4 pb-2">
+        <MenuTools list={list} />
+      </View>
+      <View className="flex-1 bg-page">
+        <TestChoices list={list} purpose="sample" {...choosing} />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+
+import { useSession } from '@/contexts/AppContext';
+import { useOffline } from '@/hooks/useOffline';
+import { useSignal } from '@/hooks/useSignal';
+import { AppError } from '@/lib/errors';
+import type { Menu, MenuScope } from '@/lib/menu/menu';
+import { searchIndexOf } from '@/services/menu/search-index';
+import { menuOf } from '@/services/menu/sync';
+
+const NO_TESTS: Menu = new Map();
+
+/** The whole menu, live. It is empty while `loading`, and only then can there be an `error`. */
+export function useMenu() {
+  const sync = menuOf(useSession());
+  const { opened, menu, current, progress, error } = useSignal(sync);
+  const offline = useOffline();
+  const failure = opened && offline ? new AppError('offline') : error;
+  return {
+    menu: menu ?? NO_TESTS,
+    loading: !menu,
+    error: menu ? null : failure,
+    current: current && !offline,
+    progress,
+    retry: sync.retry,
+  };
+}
+
+/** The menu's search, or null until it is first built. */
+export function useMenuSearch(scope: MenuScope = 'active') {
+  const index = searchIndexOf(useSession(), scope);
+  const { menu, loading } = useMenu();
+  useEffect(() => {
+    if (!loading) index.cover(menu);
+  }, [index, menu, loading]);
+  return useSignal(index);
+}

@@ -1,0 +1,59 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+
+import { browseLines, searchLines } from '@/lib/menu/lines';
+import { arrange, type MenuScope } from '@/lib/menu/menu';
+import { formatCount } from '@/lib/money';
+import { SAMPLE_KINDS, type SampleKind } from '@/lib/search';
+import { countOf } from '@/lib/text';
+
+import { useMenu, useMenuSearch } from './useMenu';
+import { useTestUsage } from './useTestUsage';
+
+const HITS_AT_A_TIME = 50;
+
+/** A list of the menu, narrowed by what is typed and by kind of sample. */
+export function useMenuList(scope: MenuScope = 'active') {
+  const { menu, loading } = useMenu();
+  const search = useMenuSearch(scope);
+  const [typed, setTyped] = useState('');
+  const [kind, setKind] = useState<SampleKind>();
+  // A slow phone shows each letter first, and its results when it can.
+  const query = useDeferredValue(typed.trim());
+  const [extended, setExtended] = useState({ query, limit: HITS_AT_A_TIME });
+  const limit = extended.query === query ? extended.limit : HITS_AT_A_TIME;
+  const { usage, noteUse } = useTestUsage(query);
+
+  const { all, byKind } = useMemo(() => arrange(menu, scope), [menu, scope]);
+  const browsed = useMemo(() => {
+    const tests = kind ? (byKind.get(kind) ?? []) : all;
+    return { count: tests.length, lines: browseLines(tests, usage) };
+  }, [all, byKind, kind, usage]);
+  const found = useMemo(
+    () => (query && search ? searchLines(search, query, { menu, scope, kind, limit }) : null),
+    [search, query, menu, scope, kind, limit]
+  );
+
+  const shown = query ? found : browsed;
+  const hasMore = found?.count === limit;
+  const share =
+    shown && (query || kind) ? `${formatCount(shown.count)}${hasMore ? '+' : ''} of ` : '';
+  return {
+    typed,
+    setTyped,
+    query,
+    kind,
+    setKind,
+    kinds: SAMPLE_KINDS.filter(it => byKind.has(it) || it === kind),
+    lines: shown?.lines ?? [],
+    /** The menu or its index is on its way. */
+    waiting: loading || !shown,
+    noMatch: found?.count === 0,
+    summary: loading ? null : share + countOf(all.length, 'test'),
+    noteUse,
+    showMore() {
+      if (hasMore) setExtended({ query, limit: limit + HITS_AT_A_TIME });
+    },
+  };
+}
+
+export type MenuListState = ReturnType<typeof useMenuList>;
