@@ -1,15 +1,22 @@
 import { AppError } from '@/lib/errors';
 import { formatBytes } from '@/lib/text';
 
+import { contentType, type ContentType } from './content-type';
 import type { Purpose } from './paths';
 
 export const MIME = {
   jpg: 'image/jpeg',
   png: 'image/png',
   pdf: 'application/pdf',
+  doc: 'application/msword',
+  docx: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+  xls: 'application/vnd.ms-excel',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  csv: 'text/csv',
 } as const;
 
 type Extension = keyof typeof MIME;
+const EXTENSIONS = Object.keys(MIME) as Extension[];
 
 const MB = 1024 * 1024;
 export const MAX_IMAGE_BYTES = 10 * MB;
@@ -18,19 +25,23 @@ export const MAX_DOCUMENT_BYTES = 20 * MB;
 const ACCEPTED: Record<Purpose, { types: Extension[]; inWords: string }> = {
   report: { types: ['pdf'], inWords: 'a PDF' },
   letterhead: { types: ['png', 'jpg'], inWords: 'a PNG or JPEG image' },
-  chat: { types: ['jpg', 'png', 'pdf'], inWords: 'a photo or a PDF' },
+  chat: { types: EXTENSIONS, inWords: 'a photo or a PDF, Word, Excel or CSV file' },
 };
 
-function typeOfContent(bytes: Uint8Array): Extension | null {
-  const head = String.fromCharCode(...bytes.subarray(0, 1024));
-  if (head.startsWith('\xff\xd8\xff')) return 'jpg';
-  if (head.startsWith('\x89PNG\r\n')) return 'png';
-  return head.includes('%PDF-') ? 'pdf' : null;
-}
+const REFUSED_AS: Partial<Record<ContentType, string>> = {
+  jpg: 'a picture',
+  png: 'a picture',
+  zip: 'a ZIP archive',
+  program: 'a program',
+  markup: 'a web page',
+};
+
+export const isImage = (mime: string) => mime.startsWith('image/');
+export const extensionOf = (mime: string) => EXTENSIONS.find(it => MIME[it] === mime);
 
 export function checkSize({ size, mime }: { size: number; mime: string }, name = 'This file') {
   if (size === 0) throw new AppError('invalid', `${name} is empty.`);
-  const [kind, limit] = mime.startsWith('image/')
+  const [kind, limit] = isImage(mime)
     ? ['Images', MAX_IMAGE_BYTES]
     : ['Documents', MAX_DOCUMENT_BYTES];
   if (size > limit) {
@@ -41,11 +52,14 @@ export function checkSize({ size, mime }: { size: number; mime: string }, name =
 
 /** Checks a file by its content, whatever it is called, and gives its real MIME type. */
 export function checkFile(purpose: Purpose, bytes: Uint8Array, name = 'This file'): string {
-  const type = typeOfContent(bytes);
-  const mime = type ? MIME[type] : '';
-  checkSize({ size: bytes.length, mime }, name);
   const { types, inWords } = ACCEPTED[purpose];
-  if (type && types.includes(type)) return mime;
-  const really = mime.startsWith('image/') ? 'a picture, ' : '';
-  throw new AppError('invalid', `${name} is ${really}not ${inWords}.`);
+  const found = contentType(bytes);
+  const type = types.find(it => it === found);
+  checkSize({ size: bytes.length, mime: type ? MIME[type] : '' }, name);
+  if (type) return MIME[type];
+  if (found === 'locked') {
+    throw new AppError('invalid', `${name} has a password. Save a copy without one.`);
+  }
+  const really = found && REFUSED_AS[found];
+  throw new AppError('invalid', `${name} is ${really ? `${really}, ` : ''}not ${inWords}.`);
 }
