@@ -134,30 +134,61 @@ service cloud.firestore {
     }
 
     match /messages/{id} {
+      function fileAt(path) { return record('media', path.split('/')[3]); }
+
       // A finished upload of the sender's own, made for this account's thread.
-      function ownUpload(path, account) {
-        let file = record('media', path.split('/')[3]);
+      function ownUpload(path, kind) {
+        let file = fileAt(path);
         return file.path == path && file.state == 'ready' && file.purpose == 'chat'
-          && file.uploaderId == request.auth.uid && file.clientAccountId == account;
+          && file.uploaderId == request.auth.uid
+          && file.clientAccountId == request.resource.data.clientAccountId
+          && (file.expiresAt == null || file.expiresAt > request.time)
+          && kind == (file.mime.matches('image/.*') ? 'image' : 'document');
+      }
+
+      function validThumbnail(thumbnail) {
+        return thumbnail == null || (thumbnail.keys().hasOnly(['path', 'width', 'height'])
+          && thumbnail.width is int && thumbnail.width > 0
+          && thumbnail.height is int && thumbnail.height > 0
+          && ownUpload(thumbnail.path, 'image'));
+      }
+
+      function describes(attachment, file) {
+        return attachment == null || (attachment.keys().hasOnly(['name', 'size', 'mime', 'thumbnail'])
+          && isText(attachment.name, 255)
+          && attachment.size == file.size && attachment.mime == file.mime
+          && validThumbnail(attachment.thumbnail));
       }
 
       function validMessage(message) {
+        let side = role() == 'client' ? 'client' : 'support';
+        let attachment = message.get('attachment', null);
         return message.keys().hasOnly(['clientAccountId', 'senderId', 'body', 'attachmentPath',
-            'attachmentKind', 'sampleCode', 'sentAt', 'readAt', 'updatedAt'])
+            'attachmentKind', 'sampleCode', 'sentAt', 'readAt',
+            'side', 'attachment', 'removed', 'updatedAt'])
           && message.sentAt == request.time
           && message.get('updatedAt', request.time) == request.time
-          && message.readAt == null
+          && message.get('side', side) == side
+          && message.readAt == null && message.get('removed', null) == null
           && isTextOrNull(message.body, 4000)
           && isTextOrNull(message.sampleCode, 32)
           && (message.attachmentPath == null
-            ? message.attachmentKind == null && (message.body != null || message.sampleCode != null)
-            : message.attachmentKind in ['image', 'document']
-              && ownUpload(message.attachmentPath, message.clientAccountId));
+            ? message.attachmentKind == null && attachment == null
+              && (message.body != null || message.sampleCode != null)
+            : ownUpload(message.attachmentPath, message.attachmentKind)
+              && describes(attachment, fileAt(message.attachmentPath)));
+      }
+
+      function mayWriteTo(account) {
+        return role() == 'client'
+          ? account == accountId()
+          : exists(/databases/$(database)/documents/clientAccounts/$(account));
       }
 
       allow read: if staffOrOwnAccount();
       allow create: if isUser(request.resource.data.senderId)
-        && (isStaff() || inAccount(request.resource.data.clientAccountId))
+        && id.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}')
+        && mayWriteTo(request.resource.data.clientAccountId)
         && validMessage(request.resource.data);
     }
 

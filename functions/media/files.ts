@@ -103,10 +103,17 @@ export function claimFile(writer: Writer, path: string, clientAccountId: string 
   writer.update(fileRef(path), { expiresAt: null, clientAccountId });
 }
 
+const withdrawn = () => ({ state: 'removed', expiresAt: new Date() });
+
+/** Stops a file's links in the commit that drops its record. `removeFile` or a sweep erases it. */
+export function withdrawFile(writer: Writer, path: string) {
+  writer.set(fileRef(path), withdrawn());
+}
+
 /** Links stop at once. If this is cut short, the expiry lets a later sweep finish it. */
 export async function removeFile(path: string) {
   const ref = fileRef(path);
-  await ref.update({ state: 'removed', expiresAt: new Date() });
+  await ref.set(withdrawn());
   await blobs.remove(ref.id);
   await ref.set({ state: 'removed' });
 }

@@ -1,0 +1,25 @@
+import { worksWith } from '@/functions/core/caller';
+import { db, serverTime } from '@/functions/core/firestore';
+import type { Handler } from '@/functions/core/serve';
+import { sideOf, unreadBy } from '@/lib/chat/sides';
+import type { chatCalls } from '@/lib/contract/chat';
+import { AppError } from '@/lib/errors';
+import { passesAll, type Filter } from '@/lib/query';
+
+import { messageRef, refreshThread } from './threads';
+
+export const markRead: Handler<typeof chatCalls.markRead> = async (input, caller) => {
+  const { clientAccountId, messageIds } = input;
+  if (!worksWith(caller, clientAccountId)) throw new AppError('not_found');
+  const unread: Filter[] = [
+    ['clientAccountId', '==', clientAccountId],
+    ...unreadBy(sideOf(caller)),
+  ];
+  await db.runTransaction(async tx => {
+    for (const message of await tx.getAll(...messageIds.map(messageRef))) {
+      if (!passesAll(message.data() ?? {}, unread)) continue;
+      tx.update(message.ref, { readAt: serverTime(), updatedAt: serverTime() });
+    }
+  });
+  await refreshThread(clientAccountId);
+};

@@ -1,0 +1,45 @@
+import { db, serverTime, type Writer } from '@/functions/core/firestore';
+import type { Handler } from '@/functions/core/serve';
+import { removeFile, withdrawFile } from '@/functions/media/files';
+import type { chatCalls } from '@/lib/contract/chat';
+import { AppError } from '@/lib/errors';
+import { filesOf, messageSchema, type Message, type Removal } from '@/lib/schemas/message';
+import { readStored } from '@/lib/stored';
+
+import { messageRef, refreshThread } from './threads';
+
+const EMPTIED: Record<Removal, Partial<Message>> = {
+  message: {
+    body: null,
+    sampleCode: null,
+    attachmentPath: null,
+    attachmentKind: null,
+    attachment: null,
+  },
+};
+
+function removeFrom(writer: Writer, message: Message, removed: Removal) {
+  // Phones drop their copies of these.
+  const removedPaths = filesOf(message);
+  removedPaths.forEach(path => withdrawFile(writer, path));
+  writer.update(messageRef(message.id), {
+    ...EMPTIED[removed],
+    removed,
+    removedPaths,
+    updatedAt: serverTime(),
+  });
+}
+
+export const unsend: Handler<typeof chatCalls.unsend> = async ({ messageId }, caller) => {
+  const unsent = await db.runTransaction(async tx => {
+    const record = await tx.get(messageRef(messageId));
+    // A phone that cancels a message cannot know whether it had arrived.
+    if (!record.exists) return null;
+    const message = readStored(messageSchema, record);
+    if (message.senderId !== caller.id) throw new AppError('forbidden');
+    if (message.removed !== 'message') removeFrom(tx, message, 'message');
+    return message;
+  });
+  if (!unsent) return;
+  await Promise.all([refreshThread(unsent.clientAccountId), ...filesOf(unsent).map(removeFile)]);
+};

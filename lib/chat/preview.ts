@@ -1,0 +1,13 @@
+import type { Message, Removal } from '@/lib/schemas/message';
+import { dotted } from '@/lib/text';
+
+export const REMOVAL_LABELS: Record<Removal, string> = { message: 'Message unsent' };
+
+const PREVIEW_LETTERS = 140;
+
+/** A message in one line, for the Inbox. */
+export function previewOf({ removed, sampleCode, attachmentKind, attachment, body }: Message) {
+  const file = attachmentKind === 'image' ? 'Photo' : attachment?.name;
+  const line = dotted(removed && REMOVAL_LABELS[removed], sampleCode, file, body);
+  return [...line.replace(/\s+/g, ' ')].slice(0, PREVIEW_LETTERS).join('');
+}

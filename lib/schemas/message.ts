@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import { optionalText, time } from './fields';
+
+export const sideSchema = z.enum(['client', 'support']);
+export type Side = z.infer<typeof sideSchema>;
+
+/** What the server can take out of a message. */
+export const REMOVALS = ['message'] as const;
+export type Removal = (typeof REMOVALS)[number];
+
+export const messageBodySchema = optionalText(4000);
+
+const attachmentSchema = z.object({
+  name: z.string(),
+  size: z.number(),
+  mime: z.string(),
+  thumbnail: z.object({ path: z.string(), width: z.number(), height: z.number() }).nullable(),
+});
+
+export const messageSchema = z.object({
+  id: z.string(),
+  clientAccountId: z.string(),
+  senderId: z.string(),
+  body: z.string().nullable(),
+  attachmentPath: z.string().nullable(),
+  attachmentKind: z.enum(['image', 'document']).nullable(),
+  sampleCode: z.string().nullable(),
+  sentAt: time,
+  readAt: time.nullable(),
+  // A sender may leave the rest out, and the server then fills them in.
+  side: sideSchema.nullable().default(null),
+  attachment: attachmentSchema.nullable().default(null),
+  removed: z.enum(REMOVALS).nullable().default(null),
+  updatedAt: time.default(0),
+});
+
+export type Message = z.infer<typeof messageSchema>;
+export type Attachment = z.infer<typeof attachmentSchema>;
+
+/** Every stored file that a message points at. */
+export const filesOf = ({ attachmentPath, attachment }: Message): string[] =>
+  [attachment?.thumbnail?.path, attachmentPath].flatMap(path => path ?? []);
