@@ -27,14 +27,18 @@ export const downloadsOf = (session: Session) =>
       (await recent).delete(path);
     }
 
-    async function download(path: string) {
+    function download(path: string) {
       const attempt = async () =>
         files.download(await mediaOf(session).getUrl(path), localPath(path));
-      const uri = await attempt().catch(error => {
+      return attempt().catch(error => {
         // The link ran out before it was used, so it is renewed unseen.
         if (toAppError(error).kind === 'forbidden') return attempt();
         throw error;
       });
+    }
+
+    async function add(path: string, arriving: Promise<string>) {
+      const uri = await arriving;
       // A sign-out may have wiped the folder while this was on its way.
       if (session.ended) await files.remove(folder);
       await session.mirror.write('kept/downloads', [...(await recent).add(path)]).catch(() => {});
@@ -44,17 +48,20 @@ export const downloadsOf = (session: Session) =>
     return {
       /** The uri of the phone's copy of a stored file. */
       async open(path: string): Promise<string> {
-        if (!running.has(path)) {
-          const opening = files.find(localPath(path)).then(uri => uri ?? download(path));
-          running.set(
-            path,
-            opening.finally(() => running.delete(path))
-          );
-        }
-        const uri = await (running.get(path) as Promise<string>);
+        const opening =
+          running.get(path) ??
+          files
+            .find(localPath(path))
+            .then(uri => uri ?? add(path, download(path)))
+            .finally(() => running.delete(path));
+        running.set(path, opening);
+        const uri = await opening;
         await noteUse(path);
         return uri;
       },
+
+      /** Keeps a file that this phone is sending, so that it never has to fetch it. */
+      keep: (path: string, bytes: Uint8Array) => add(path, files.write(localPath(path), bytes)),
 
       drop,
 

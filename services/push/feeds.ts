@@ -1,3 +1,4 @@
+import { messageFeed } from '@/services/chat/feed';
 import { notificationFeed } from '@/services/notifications';
 import type { Session } from '@/services/session/session';
 
@@ -5,4 +6,6 @@ import type { Feed } from './feed';
 
 /** Everything that this user is told about. */
 export const feedsFor = (session: Session): Feed[] =>
-  session.user.role === 'client' ? [notificationFeed(session)] : [];
+  session.user.role === 'client'
+    ? [notificationFeed(session), messageFeed(session)]
+    : [messageFeed(session)];

@@ -1,0 +1,66 @@
+import { doc, getDocFromServer, runTransaction, serverTimestamp } from 'firebase/firestore';
+
+import { chatCalls } from '@/lib/contract/chat';
+import { AppError, toAppError } from '@/lib/errors';
+import { MIME } from '@/lib/media/file-types';
+import { filesOf, type Message } from '@/lib/schemas/message';
+import { downloadsOf } from '@/services/downloads';
+import type { Attempt, OutboxKind } from '@/services/outbox/outbox';
+import { mediaOf, type Session } from '@/services/session/session';
+
+import { messagesOf } from './stores';
+
+async function upload(session: Session, message: Message, attempt: Attempt) {
+  const { readFile, signal, onProgress } = attempt;
+  for (const [index, path] of filesOf(message).entries()) {
+    const main = path === message.attachmentPath && message.attachment;
+    const [mime, options] = main ? [main.mime, { signal, onProgress }] : [MIME.jpg, { signal }];
+    await mediaOf(session).put(path, await readFile(index), mime, options);
+  }
+}
+
+/** Offline, a plain write would wait inside Firestore, beyond cancelling. A transaction fails. */
+function create({ db }: Session, { id, ...fields }: Message) {
+  const stamped = { ...fields, sentAt: serverTimestamp(), updatedAt: serverTimestamp() };
+  return runTransaction(db, async tx => void tx.set(doc(db, 'messages', id), stamped), {
+    maxAttempts: 1,
+  });
+}
+
+/** Holds the message's place at the thread's end until the listener brings the server's copy. */
+function showAsSent(session: Session, message: Message) {
+  const store = messagesOf(session, message.clientAccountId);
+  const sentAt = store.rows.all().reduce((at, row) => Math.max(at, row.sentAt + 1), Date.now());
+  store.rows.put({ ...message, sentAt, updatedAt: 0 });
+  store.commit();
+}
+
+/** The rules refuse a second create as they do a bad one, and a read of what is not there. */
+const isStored = ({ db }: Session, { id }: Message) =>
+  getDocFromServer(doc(db, 'messages', id)).then(
+    record => record.exists(),
+    error => (toAppError(error).kind === 'forbidden' ? false : Promise.reject(error))
+  );
+
+export const MESSAGES: OutboxKind<Message> = {
+  name: 'messages',
+  laneOf: message => message.clientAccountId,
+
+  async send(session, message, attempt) {
+    try {
+      await upload(session, message, attempt);
+      if (attempt.signal.aborted) throw new AppError('offline');
+      await create(session, message);
+      showAsSent(session, message);
+    } catch (error) {
+      if (toAppError(error).retryable || !(await isStored(session, message))) throw error;
+    }
+  },
+
+  async takeBack(session, message) {
+    const paths = filesOf(message);
+    await Promise.all(paths.map(downloadsOf(session).drop));
+    await session.call(chatCalls.unsend, { messageId: message.id });
+    await Promise.all(paths.map(path => mediaOf(session).remove(path)));
+  },
+};

@@ -1,0 +1,38 @@
+import { parseMediaPath } from '@/lib/media/paths';
+import type { Filter } from '@/lib/query';
+import { REMOVALS } from '@/lib/schemas/message';
+import { downloadsOf } from '@/services/downloads';
+import { followChanges } from '@/services/live/follow-changes';
+import { accountScope } from '@/services/samples';
+import type { Session } from '@/services/session/session';
+
+import { messagesOf } from './stores';
+
+const CURSOR = 'kept/chat-removals';
+
+function follow(session: Session, cursor: number | null) {
+  const downloads = downloadsOf(session);
+  const where: Filter[] = [...accountScope(session), ['removed', 'in', [...REMOVALS]]];
+  return followChanges(session, { collection: 'messages', where }, cursor, {
+    onCursor: reached => void session.mirror.write(CURSOR, reached).catch(() => {}),
+    async onChanges(messages, gap) {
+      // Holding a thread for a moment brings its mirror up to date.
+      for (const message of messages) messagesOf(session, message.get('clientAccountId')).hold()();
+      const paths: string[] = gap
+        ? (await downloads.paths()).filter(path => parseMediaPath(path).purpose === 'chat')
+        : messages.flatMap(message => message.get('removedPaths'));
+      await Promise.allSettled(paths.map(downloads.drop));
+    },
+  });
+}
+
+/** Drops this phone's copy of whatever is removed from a thread, whether it is open or not. */
+export const followRemovals = (session: Session) =>
+  session.own('chat removals', () => {
+    let stop = () => {};
+    const start = (cursor: number | null) => {
+      if (!session.ended) stop = follow(session, cursor);
+    };
+    session.mirror.read<number>(CURSOR).then(start, () => start(0));
+    return { stop: () => stop() };
+  });

@@ -1,0 +1,62 @@
+import { sideOf } from '@/lib/chat/sides';
+import { parseInput } from '@/lib/contract/define';
+import { filesOf, messageBodySchema, type Message } from '@/lib/schemas/message';
+import { downloadsOf } from '@/services/downloads';
+import { outboxOf } from '@/services/outbox/outbox';
+import type { Session } from '@/services/session/session';
+import { newMediaPath } from '@/services/uploads';
+
+import type { PreparedFile } from './attachments';
+import { MESSAGES } from './deliver';
+
+export interface Draft {
+  text: string;
+  sampleCode: string | null;
+}
+
+export const messageOutbox = (session: Session) => outboxOf(session, MESSAGES);
+
+function attachmentFields(file: PreparedFile | undefined, newPath: () => string) {
+  if (!file) return { attachmentPath: null, attachmentKind: null, attachment: null };
+  const { name, size, mime, thumbnail: small } = file;
+  const thumbnail = small && { path: newPath(), width: small.width, height: small.height };
+  return {
+    attachmentPath: newPath(),
+    attachmentKind: thumbnail ? 'image' : 'document',
+    attachment: { name, size, mime, thumbnail },
+  } as const;
+}
+
+/** Puts a message in the outbox. It needs no network, and resolves once the message is safe. */
+export async function sendMessage(
+  session: Session,
+  clientAccountId: string,
+  { text, sampleCode = null }: Partial<Draft>,
+  file?: PreparedFile
+): Promise<Message> {
+  const { user, ports } = session;
+  const message: Message = {
+    id: ports.newId(),
+    clientAccountId,
+    senderId: user.id,
+    side: sideOf(user),
+    body: parseInput(messageBodySchema, text),
+    sampleCode,
+    ...attachmentFields(file, () => newMediaPath(session, 'chat', clientAccountId)),
+    removed: null,
+    sentAt: Date.now(),
+    readAt: null,
+    updatedAt: 0,
+  };
+
+  const contents: Uint8Array[] = [];
+  for (const path of filesOf(message)) {
+    const source = path === message.attachmentPath ? file : file?.thumbnail;
+    if (!source) continue;
+    const bytes = await ports.device.files.read(source.uri);
+    await downloadsOf(session).keep(path, bytes);
+    contents.push(bytes);
+  }
+  await messageOutbox(session).add(message, contents);
+  return message;
+}

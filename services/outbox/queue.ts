@@ -1,0 +1,74 @@
+import pLimit from 'p-limit';
+
+import { AppError } from '@/lib/errors';
+import { createSignal } from '@/lib/signal';
+import type { Session } from '@/services/session/session';
+
+/** Something that a user wrote, under the id that it will have on the server. */
+export interface Payload {
+  id: string;
+}
+
+export interface Queued<T> {
+  payload: T;
+  /** Why it was refused. It then waits for the user to retry or discard it. */
+  failure: string | null;
+}
+
+/** An outbox's items and their files, as the phone stores them. */
+export function openQueue<T extends Payload>(session: Session, name: string) {
+  const { files } = session.ports.device;
+  const entry = `unsent/${name}` as const;
+  const folder = `${session.user.id}/${entry}`;
+  const items = createSignal<Queued<T>[]>([]);
+  const inTurn = pLimit(1);
+
+  const loaded = session.mirror.read<Queued<T>[]>(entry).then(saved => items.set(saved ?? []));
+  // If the stored items cannot be read, nothing is written over them.
+  const change = (work: () => Promise<unknown>) => inTurn(() => loaded.then(work));
+  const without = (id: string) => items.get().filter(item => item.payload.id !== id);
+
+  async function save(next: Queued<T>[]) {
+    if (session.ended) return;
+    await session.mirror.write(entry, next);
+    items.set(next);
+  }
+
+  /** Also clears what a crash or a full phone left behind. */
+  async function remove(id: string) {
+    await save(without(id));
+    for (const owner of await files.list(folder)) {
+      const wanted = session.ended || items.get().some(item => item.payload.id === owner);
+      if (!wanted) await files.remove(`${folder}/${owner}`);
+    }
+  }
+
+  return {
+    items,
+
+    add: (payload: T, attached: Uint8Array[]) =>
+      change(async () => {
+        for (const [index, bytes] of attached.entries()) {
+          await files.write(`${folder}/${payload.id}/${index}`, bytes);
+        }
+        await save([...items.get(), { payload, failure: null }]);
+      }),
+
+    remove: (id: string) => change(() => remove(id)),
+
+    // On a full phone these two hold only until a restart, and sending again is harmless.
+    markSent: (id: string) => change(() => remove(id).catch(() => items.set(without(id)))),
+
+    setFailure: (id: string, failure: string | null) =>
+      change(() => {
+        const next = items.get().map(it => (it.payload.id === id ? { ...it, failure } : it));
+        return save(next).catch(() => items.set(next));
+      }),
+
+    async readFile(id: string, index: number) {
+      const uri = await files.find(`${folder}/${id}/${index}`);
+      if (!uri) throw new AppError('not_found', 'The file is no longer on this phone.');
+      return files.read(uri);
+    },
+  };
+}
