@@ -1,10 +1,11 @@
 import { RoleTabs, type Tab } from '@/components/shell/RoleTabs';
+import { useUnreadMessages } from '@/hooks/chat/useThreads';
 
 export default function ClientTabs() {
   const tabs: Tab[] = [
     { name: 'samples', label: 'Samples', icon: 'flask' },
     { name: 'tests', label: 'Tests', icon: 'search' },
-    { name: 'chat', label: 'Chat', icon: 'chatbubbles' },
+    { name: 'chat', label: 'Chat', icon: 'chatbubbles', unread: useUnreadMessages() },
     { name: 'profile', label: 'Profile', icon: 'person' },
   ];
   return <RoleTabs tabs={tabs} />;

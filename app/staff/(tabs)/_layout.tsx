@@ -1,10 +1,11 @@
 import { RoleTabs, type Tab } from '@/components/shell/RoleTabs';
 import { useSession } from '@/contexts/AppContext';
+import { useThreadCount } from '@/hooks/chat/useThreads';
 
 export default function StaffTabs() {
   const isAdmin = useSession().user.role === 'admin';
   const tabs: Tab[] = [
-    { name: 'inbox', label: 'Inbox', icon: 'file-tray-full' },
+    { name: 'inbox', label: 'Inbox', icon: 'file-tray-full', unread: useThreadCount('unread') },
     { name: 'desk', label: 'Desk', icon: 'barcode' },
     { name: 'accounts', label: 'Accounts', icon: 'business' },
     { name: 'admin', label: 'Admin', icon: 'shield-checkmark', hidden: !isAdmin },

@@ -1,0 +1,5 @@
+import { ThreadScreen } from '@/components/chat/ThreadScreen';
+
+export default function Chat() {
+  return <ThreadScreen tab />;
+}

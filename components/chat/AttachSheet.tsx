@@ -1,0 +1,125 @@
+import { useState } from 'react';
+
+import { Sheet } from '@/components/modals/Sheet';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow, Rows } from '@/components/ui/ListRow';
+import { Skeleton } from '@/components/ui/States';
+import type { DraftControl } from '@/hooks/chat/useDraft';
+import { usePickedFiles, type FileSource } from '@/hooks/chat/usePickedFiles';
+import { MAX_DOCUMENT_BYTES, MAX_IMAGE_BYTES } from '@/lib/media/file-types';
+import { countOf, formatBytes } from '@/lib/text';
+
+import { DraftField } from './DraftField';
+import { FilePreview } from './FilePreview';
+import { SamplePicker } from './SamplePicker';
+
+export type AttachMenu = 'photo' | 'other';
+
+interface Choice {
+  source: FileSource | 'sample';
+  icon: IconName;
+  title: string;
+  detail: string;
+}
+
+const MENUS: Record<AttachMenu, Choice[]> = {
+  photo: [
+    {
+      source: 'camera',
+      icon: 'camera-outline',
+      title: 'Take a photo',
+      detail: 'A requisition, a label or a tube',
+    },
+    {
+      source: 'photos',
+      icon: 'images-outline',
+      title: 'Choose photos',
+      detail: `Several at once, up to ${formatBytes(MAX_IMAGE_BYTES)} each`,
+    },
+  ],
+  other: [
+    {
+      source: 'documents',
+      icon: 'document-text-outline',
+      title: 'Document',
+      detail: `PDF, Word, Excel or CSV, up to ${formatBytes(MAX_DOCUMENT_BYTES)}`,
+    },
+    {
+      source: 'sample',
+      icon: 'flask-outline',
+      title: 'Sample',
+      detail: 'Shows its patient and live status',
+    },
+  ],
+};
+
+interface Props {
+  menu: AttachMenu;
+  draft: DraftControl;
+  onClose(): void;
+}
+
+/** One sheet from the choice to the preview: iOS cannot open a sheet while another is closing. */
+export function AttachSheet({ menu, draft, onClose }: Props) {
+  const { files, pick, remove } = usePickedFiles();
+  const [findingSample, setFindingSample] = useState(false);
+
+  function attachSample(sampleCode: string) {
+    draft.change({ sampleCode });
+    onClose();
+  }
+
+  /** The caption goes with the first. If the phone fills up midway, the rest stay here. */
+  async function sendFiles() {
+    for (const file of files) {
+      await draft.send(file);
+      remove(file);
+    }
+    onClose();
+  }
+
+  if (findingSample) {
+    return (
+      <Sheet fill title="Attach a sample" onClose={onClose}>
+        <SamplePicker onPick={attachSample} />
+      </Sheet>
+    );
+  }
+  if (files.length > 0) {
+    const title = `Send ${countOf(files.length, menu === 'photo' ? 'photo' : 'file')}`;
+    return (
+      <Sheet
+        title={title}
+        subtitle="Check that it is the right patient’s."
+        onClose={onClose}
+        footer={<DraftField draft={draft} label="Caption" sendLabel={title} onSend={sendFiles} />}
+      >
+        {files.map(file => (
+          <FilePreview
+            key={file.uri}
+            file={file}
+            alone={files.length === 1}
+            onRemove={() => remove(file)}
+          />
+        ))}
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title="Attach" onClose={onClose}>
+      {pick.busy ? (
+        <Skeleton cards={1} />
+      ) : (
+        <Rows>
+          {MENUS[menu].map(({ source, ...row }) => (
+            <ListRow
+              key={source}
+              {...row}
+              onPress={() => (source === 'sample' ? setFindingSample(true) : pick.run(source))}
+            />
+          ))}
+        </Rows>
+      )}
+    </Sheet>
+  );
+}

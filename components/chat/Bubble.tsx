@@ -1,0 +1,72 @@
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useSession } from '@/contexts/AppContext';
+import { useName } from '@/hooks/usePeople';
+import { REMOVAL_LABELS } from '@/lib/chat/preview';
+import { isQueued, type Line } from '@/lib/chat/transcript';
+import type { Message } from '@/lib/schemas/message';
+import { dotted } from '@/lib/text';
+
+import { BubbleFile } from './BubbleFile';
+import { Failure, Stamp } from './DeliveryState';
+import { LinkedText } from './LinkedText';
+import { SampleLink } from './SampleTag';
+
+function Sender({ senderId, side }: Message) {
+  const name = useName(senderId);
+  // Never empty, so that the bubble keeps its height while the name loads.
+  return (
+    <Text variant="label" color="action" numberOfLines={1} className="px-1.5 pt-0.5">
+      {dotted(name, side === 'support' && 'Support') || ' '}
+    </Text>
+  );
+}
+
+const OWN = 'self-end rounded-br-md border-edge bg-tint';
+const OTHERS = 'self-start rounded-bl-md border-hairline bg-surface';
+
+export function Bubble({ line, onMenu }: { line: Line; onMenu(): void }) {
+  const { message, failure, startsRun } = line;
+  const { sampleCode, attachment, body, removed } = message;
+  const own = message.senderId === useSession().user.id;
+  const unsent = removed === 'message';
+  return (
+    // A long press is the short way to the menu. Screen readers reach it through the stamp.
+    <Pressable
+      testID="bubble"
+      accessible={false}
+      tabIndex={-1}
+      onLongPress={unsent ? undefined : onMenu}
+      className={`max-w-[85%] gap-1 rounded-2xl border p-1.5 ${own ? OWN : OTHERS} ${attachment || sampleCode ? 'w-72' : ''}`}
+    >
+      {!own && startsRun && <Sender {...message} />}
+      {sampleCode ? <SampleLink code={sampleCode} onLongPress={onMenu} /> : null}
+      {attachment && (
+        <BubbleFile
+          message={message}
+          attachment={attachment}
+          queued={isQueued(line)}
+          sending={line.delivery === 'pending'}
+          onLongPress={onMenu}
+        />
+      )}
+      {removed && (
+        <View className="flex-row items-center gap-1.5 px-1.5 pt-0.5">
+          <Icon name="ban-outline" color="muted" size={15} />
+          <Text color="muted" className="shrink">
+            {REMOVAL_LABELS[removed]}
+          </Text>
+        </View>
+      )}
+      {body ? <LinkedText text={body} className="px-1.5 pt-0.5" /> : null}
+      <Stamp
+        at={message.sentAt}
+        delivery={own && !unsent ? line.delivery : null}
+        onPress={unsent ? undefined : onMenu}
+      />
+      {failure ? <Failure message={message} reason={failure} /> : null}
+    </Pressable>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useDraft } from '@/hooks/chat/useDraft';
+
+import { AttachSheet, type AttachMenu } from './AttachSheet';
+import { DraftField } from './DraftField';
+
+export function Composer({ accountId }: { accountId: string }) {
+  const draft = useDraft(accountId);
+  const [menu, setMenu] = useState<AttachMenu | null>(null);
+  return (
+    <>
+      <DraftField
+        draft={draft}
+        label="Message"
+        sendLabel="Send"
+        onSend={draft.text.trim() || draft.sampleCode ? draft.send : null}
+        start={
+          <>
+            <IconButton
+              icon="camera-outline"
+              label="Add a photo"
+              onPress={() => setMenu('photo')}
+            />
+            <IconButton
+              icon="attach"
+              label="Attach a document or sample"
+              onPress={() => setMenu('other')}
+            />
+          </>
+        }
+      />
+      {menu && <AttachSheet menu={menu} draft={draft} onClose={() => setMenu(null)} />}
+    </>
+  );
+}

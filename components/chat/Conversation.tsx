@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Missing } from '@/components/ui/States';
+import { useTranscript } from '@/hooks/chat/useTranscript';
+import { useAnnounce } from '@/hooks/useAnnounce';
+import { useIsStaff } from '@/hooks/usePeople';
+import { previewOf } from '@/lib/chat/preview';
+
+import { MessageList } from './MessageList';
+import { MessageMenu } from './MessageMenu';
+
+const BONES = ['h-16 w-3/5', 'h-12 w-1/2 self-end', 'h-24 w-2/3 self-end', 'h-16 w-3/5'];
+
+function BlankBubbles() {
+  return (
+    <View role="progressbar" aria-label="Loading" className="flex-1 justify-end gap-3 p-4">
+      {BONES.map((shape, index) => (
+        <View key={index} className={`rounded-2xl bg-well ${shape}`} />
+      ))}
+    </View>
+  );
+}
+
+export function Conversation({ accountId }: { accountId: string }) {
+  const transcript = useTranscript(accountId);
+  const { lines, history, startId } = transcript;
+  const [menuId, setMenuId] = useState<string | null>(null);
+  const chosen = lines.find(line => line.message.id === menuId);
+  const [newest] = history.rows;
+  useAnnounce(newest ? previewOf(newest) : '');
+  const hint = useIsStaff()
+    ? 'Everyone at this account will see what you write.'
+    : 'Ask about a sample, a test or a report. You can send photos and documents too.';
+
+  if (lines.length === 0) {
+    if (history.loading) return <BlankBubbles />;
+    return (
+      <ScrollView>
+        <Missing
+          state={history}
+          icon="chatbubbles-outline"
+          title="No messages yet"
+          message={hint}
+        />
+      </ScrollView>
+    );
+  }
+  return (
+    <>
+      <MessageList key={startId} {...transcript} onMenu={setMenuId} />
+      {chosen && <MessageMenu line={chosen} onClose={() => setMenuId(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { Pressable, View } from 'react-native';
+
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text, type TextColor } from '@/components/ui/Text';
+import { useQueuedMessage } from '@/hooks/chat/useMessageActions';
+import type { Delivery } from '@/lib/chat/transcript';
+import type { Message } from '@/lib/schemas/message';
+import { dotted } from '@/lib/text';
+import { formatClock } from '@/lib/time';
+
+const LOOKS: Record<Delivery, { word: string; icon: IconName; color: TextColor }> = {
+  pending: { word: 'Pending', icon: 'time-outline', color: 'muted' },
+  sent: { word: 'Sent', icon: 'checkmark', color: 'muted' },
+  read: { word: 'Read', icon: 'checkmark-done', color: 'action' },
+  failed: { word: 'Not sent', icon: 'alert-circle', color: 'bad' },
+};
+
+interface StampProps {
+  at: number;
+  /** Only a sender is told how far its message has got. */
+  delivery: Delivery | null;
+  onPress?(): void;
+}
+
+export function Stamp({ at, delivery, onPress }: StampProps) {
+  const look = delivery && LOOKS[delivery];
+  const words = dotted(formatClock(at), look?.word);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${words}, message options`}
+      hitSlop={{ top: 6, bottom: 20, left: 12, right: 12 }}
+      disabled={!onPress}
+      onPress={onPress}
+      className="max-w-full flex-row items-center gap-1 self-end px-1.5 active:opacity-60"
+    >
+      <Text variant="caption" className="shrink">
+        {words}
+      </Text>
+      {look && <Icon name={look.icon} color={look.color} size={15} />}
+    </Pressable>
+  );
+}
+
+export function Failure({ message, reason }: { message: Message; reason: string }) {
+  const { retry, discard } = useQueuedMessage(message);
+  return (
+    <View className="gap-2">
+      <Text role="alert" variant="label" color="bad" className="px-1.5">
+        {reason}
+      </Text>
+      <ButtonRow>
+        <Button label="Discard" variant="caution" className="grow" onPress={discard} />
+        <Button label="Retry" icon="refresh" variant="secondary" className="grow" onPress={retry} />
+      </ButtonRow>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { openAttachment } from '@/hooks/chat/useMessageActions';
+import { useSentBy } from '@/hooks/chat/useThreads';
+import type { Message } from '@/lib/schemas/message';
+import { dotted } from '@/lib/text';
+
+import { fileFacts, fileIcon, Thumbnail } from './FileParts';
+
+export function FileCard({ message }: { message: Message }) {
+  const { attachment, sampleCode } = message;
+  const sentBy = useSentBy(message);
+  if (!attachment) return null;
+  return (
+    <Card onPress={() => openAttachment(message)} className="flex-row items-center gap-3">
+      {attachment.thumbnail ? (
+        <Thumbnail path={attachment.thumbnail.path} aspectRatio={1} className="w-14" />
+      ) : (
+        <IconTile icon={fileIcon(attachment.mime)} large />
+      )}
+      <View className="flex-1">
+        <Text variant="strong">{attachment.name}</Text>
+        <Text variant="caption">{dotted(fileFacts(attachment), sampleCode)}</Text>
+        <Text variant="caption">{sentBy}</Text>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { PdfPane } from '@/components/ui/PdfPane';
+import { MIME } from '@/lib/media/file-types';
+import type { PreparedFile } from '@/services/chat/attachments';
+
+import { FileLabel, Picture } from './FileParts';
+
+interface Props {
+  file: PreparedFile;
+  /** A PDF's pages are drawn only then: several viewers at once are too much for a cheap phone. */
+  alone: boolean;
+  onRemove(): void;
+}
+
+export function FilePreview({ file, alone, onRemove }: Props) {
+  return (
+    <View className="overflow-hidden rounded-2xl border border-edge">
+      {file.thumbnail && (
+        <View className={`bg-well ${alone ? 'h-72' : 'h-44'}`}>
+          <Picture uri={alone ? file.uri : file.thumbnail.uri} contentFit="contain" />
+        </View>
+      )}
+      {alone && file.mime === MIME.pdf && (
+        <View className="h-80">
+          <PdfPane uri={file.uri} />
+        </View>
+      )}
+      <View className="flex-row items-center p-2">
+        <FileLabel file={file} />
+        <IconButton icon="close" label={`Remove ${file.name}`} variant="bare" onPress={onRemove} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { Sheet } from '@/components/modals/Sheet';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useSession } from '@/contexts/AppContext';
+import { useMessageActions, useQueuedMessage } from '@/hooks/chat/useMessageActions';
+import { useNow } from '@/hooks/useNow';
+import { previewOf } from '@/lib/chat/preview';
+import { isQueued, type Line } from '@/lib/chat/transcript';
+import { dotted } from '@/lib/text';
+import { formatMoment, formatWhen } from '@/lib/time';
+
+export function MessageMenu({ line, onClose }: { line: Line; onClose(): void }) {
+  const { message } = line;
+  const { body, sentAt, readAt } = message;
+  const own = message.senderId === useSession().user.id;
+  const { copy, unsend } = useMessageActions(message, onClose);
+  const { discard } = useQueuedMessage(message);
+  const now = useNow();
+  return (
+    <Sheet
+      title="Message options"
+      subtitle={dotted(
+        formatMoment(sentAt, now),
+        readAt !== null && `Read ${formatWhen(readAt, now)}`
+      )}
+      onClose={onClose}
+    >
+      <Text numberOfLines={2}>{previewOf(message)}</Text>
+      {body ? (
+        <Button
+          label="Copy text"
+          icon="copy-outline"
+          variant="secondary"
+          onPress={() => copy.run(body)}
+        />
+      ) : null}
+      {isQueued(line) && (
+        <Button label="Discard" icon="trash-outline" variant="caution" onPress={discard} />
+      )}
+      {own && !isQueued(line) && (
+        <Button
+          label="Unsend message"
+          icon="arrow-undo-outline"
+          variant="caution"
+          busy={unsend.busy}
+          onPress={unsend.run}
+        />
+      )}
+    </Sheet>
+  );
+}

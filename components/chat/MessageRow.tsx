@@ -1,0 +1,44 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
+import { useNow } from '@/hooks/useNow';
+import type { Line } from '@/lib/chat/transcript';
+import { formatDay } from '@/lib/time';
+
+import { Bubble } from './Bubble';
+
+function DaySeparator({ at }: { at: number }) {
+  return (
+    <View className="items-center">
+      <Chip label={formatDay(at, useNow())} />
+    </View>
+  );
+}
+
+function UnreadDivider() {
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="h-px flex-1 bg-action/40" />
+      <Text variant="label" color="action">
+        Unread messages
+      </Text>
+      <View className="h-px flex-1 bg-action/40" />
+    </View>
+  );
+}
+
+interface Props extends Line {
+  onMenu(messageId: string): void;
+}
+
+export const MessageRow = memo(function MessageRow({ onMenu, ...line }: Props) {
+  return (
+    <View className={`gap-3 px-4 ${line.startsRun ? 'pt-3' : 'pt-1'}`}>
+      {line.startsDay && <DaySeparator at={line.message.sentAt} />}
+      {line.startsUnread && <UnreadDivider />}
+      <Bubble line={line} onMenu={() => onMenu(line.message.id)} />
+    </View>
+  );
+});

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { PagedList } from '@/components/lists/PagedList';
+import { SearchBar } from '@/components/lists/SearchBar';
+import { StatusChip } from '@/components/samples/StatusChip';
+import { ListRow } from '@/components/ui/ListRow';
+import { useThreadSamples } from '@/hooks/chat/useThreadSamples';
+
+export function SamplePicker({ onPick }: { onPick(code: string): void }) {
+  const [typed, setTyped] = useState('');
+  const list = useThreadSamples(typed);
+  return (
+    <>
+      <View className="px-4">
+        <SearchBar label="Patient name or sample code" value={typed} onChangeText={setTyped} />
+      </View>
+      <PagedList
+        list={list}
+        data={list.rows}
+        ItemSeparatorComponent={null}
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.patientName}
+            detail={item.code}
+            end={<StatusChip status={item.status} />}
+            onPress={() => onPick(item.code)}
+          />
+        )}
+        empty={{
+          icon: 'flask-outline',
+          title: 'No sample found',
+          message: 'Only this account’s samples can be attached.',
+        }}
+      />
+    </>
+  );
+}

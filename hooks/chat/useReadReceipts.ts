@@ -1,0 +1,20 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useSession } from '@/contexts/AppContext';
+import { useOffline } from '@/hooks/useOffline';
+import { chatCalls } from '@/lib/contract/chat';
+
+/** Tells the server that these unread messages are on screen, as soon as it can be reached. */
+export function useReadReceipts(clientAccountId: string, ids: string[]) {
+  const { call } = useSession();
+  const offline = useOffline();
+  const { mutate } = useMutation({
+    mutationFn: (messageIds: string[]) => call(chatCalls.markRead, { clientAccountId, messageIds }),
+    retry: 3,
+  });
+  const listed = ids.join();
+  useEffect(() => {
+    if (listed && !offline) mutate(listed.split(','));
+  }, [listed, offline, mutate]);
+}

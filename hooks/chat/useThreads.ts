@@ -1,0 +1,40 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { useSession } from '@/contexts/AppContext';
+import { useLiveCount, useLiveList, useLiveRow } from '@/hooks/useLive';
+import { useNow } from '@/hooks/useNow';
+import { useName } from '@/hooks/usePeople';
+import { FILES, INBOX_VIEWS, type InboxViewName } from '@/lib/chat/views';
+import type { Message } from '@/lib/schemas/message';
+import { dotted } from '@/lib/text';
+import { formatMoment } from '@/lib/time';
+import { messagesOf, threadsOf } from '@/services/chat/stores';
+
+/** The account whose thread this route shows. A client has only its own, whatever a link says. */
+export function useThreadId(): string {
+  const { accountId } = useLocalSearchParams<{ accountId: string }>();
+  return useSession().user.clientAccountId ?? accountId;
+}
+
+export const useThread = (accountId: string | null) =>
+  useLiveRow(threadsOf(useSession()), accountId);
+
+export const useInbox = (name: InboxViewName) =>
+  useLiveList(threadsOf(useSession()), INBOX_VIEWS[name]);
+
+export const useThreadCount = (name: InboxViewName) =>
+  useLiveCount(threadsOf(useSession()), INBOX_VIEWS[name]);
+
+/** How many of the laboratory's messages nobody at a client's account has read. */
+export const useUnreadMessages = () =>
+  useThread(useSession().user.clientAccountId).row?.unread.client.count ?? 0;
+
+export const useThreadFiles = (accountId: string) =>
+  useLiveList(messagesOf(useSession(), accountId), FILES);
+
+export const useMessage = (accountId: string, id: string) =>
+  useLiveRow(messagesOf(useSession(), accountId), id);
+
+/** "Priya Sharma · Today, 8:05 am" */
+export const useSentBy = ({ senderId, sentAt }: Message) =>
+  dotted(useName(senderId), formatMoment(sentAt, useNow()));

@@ -1,0 +1,27 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { useSession } from '@/contexts/AppContext';
+import { openThreadOf } from '@/services/chat/feed';
+
+/** Since when the user has been looking at this thread, or null while it is out of sight. */
+export function useVisit(accountId: string): number | null {
+  const session = useSession();
+  const [since, setSince] = useState<number | null>(null);
+  useFocusEffect(
+    useCallback(() => {
+      const show = (visible: boolean) => {
+        openThreadOf(session).accountId = visible ? accountId : null;
+        setSince(visible ? Date.now() : null);
+      };
+      show(AppState.currentState === 'active');
+      const watch = AppState.addEventListener('change', state => show(state === 'active'));
+      return () => {
+        watch.remove();
+        show(false);
+      };
+    }, [session, accountId])
+  );
+  return since;
+}
