@@ -24,10 +24,11 @@ export function readAgeAndSex(
     ? splitCell(cells.patientAge)
     : { age: cells.patientAge, sex: '' };
   const [, unit] = /\bage (?:in )?(months|weeks|days)$/.exec(ageHeading) ?? [];
+  const amount = age.normalize('NFKC').replace(',', '.');
   const typedSex = sex || cells.patientSex;
   const patientSex = parseSex(typedSex);
   return {
-    patientAge: unit && /\d$/.test(age) ? `${age} ${unit}` : age,
+    patientAge: unit && /\d$/.test(amount) ? `${amount} ${unit}` : amount,
     patientSex,
     problem: typedSex && !patientSex ? `Sex ${quoted(typedSex)}: Write F, M or Other.` : null,
   };

@@ -16,11 +16,21 @@ export interface Entry {
 
 const DETAILS = fieldsOf(MANIFEST_LAYOUT).filter(field => field !== 'testCodes');
 
-function withoutBlanks(values: Values): Values {
+/** A code or phone number that a spreadsheet wrote as an amount: "9,87,65,43,210.00". */
+const plainDigits = (text: string) =>
+  /^(?:\d{4,}|\d{1,3}(?:,\d{2,3})+,\d{3})(?:\.0+)?$/.test(text)
+    ? text.replace(/,|\.0+$/g, '')
+    : text;
+
+function tidy(values: Values): Values {
   const cleaned = { ...values };
   // "Unknown" is a name that hospitals really use.
   for (const field of DETAILS) if (field !== 'patientName') cleaned[field] = given(values[field]);
-  return cleaned;
+  return {
+    ...cleaned,
+    code: plainDigits(cleaned.code),
+    patientMobile: plainDigits(cleaned.patientMobile),
+  };
 }
 
 /** Adds a further row's tests and details. Returns how it contradicts the entry, if it does. */
@@ -42,7 +52,7 @@ export function gatherEntries(records: TableRecord<ManifestField>[]): Entry[] {
   const byRow = new Map<number, Entry>();
 
   for (const { row, values: written, fault } of records) {
-    const values = withoutBlanks(written);
+    const values = tidy(written);
     const hasDetails = DETAILS.some(field => values[field]);
     if (!hasDetails && !values.testCodes) continue;
 

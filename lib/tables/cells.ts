@@ -4,9 +4,12 @@ import type { Row } from './types';
 export const NEEDS_APOSTROPHE = /^'*(?:[=+\-@\t\r]|0\d|\d{12})/;
 
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
+/** A failed formula. A workbook's own come back empty too. */
+const ERROR_VALUE = /^#(?:N\/A|NAME\?|(?:DIV\/0|REF|VALUE|NUM|NULL|ERROR)!)$/;
 
 function cleanCell(raw: string): string {
   const text = raw.replace(INVISIBLE, '').trim();
+  if (ERROR_VALUE.test(text)) return '';
   return text.startsWith("'") && NEEDS_APOSTROPHE.test(text) ? text.slice(1) : text;
 }
 
@@ -26,7 +29,7 @@ export function quoted(text: string): string {
 
 const GARBLED = [
   // Bytes that are no text in the encoding that was read.
-  /[\0\uFFFD\u0080-\u009F]/,
+  /[\0-\u0008\u000E-\u001F\u007F-\u009F\uFFFD]/,
   // UTF-8 that was opened as Windows-1252: accents, µ, Greek, quotes, ₹ and Indian scripts.
   /[ÂÃÎ][\u00A0-\u00BF]|â[€‚‰]|à[¤-µ]/,
   // What Excel's plain "CSV" leaves of Indian scripts and of ₹.
@@ -43,4 +46,4 @@ export function spoiledCode(code: string): string | null {
 
 /** The cell's text, or nothing if it only says that there is no value. "Na" is sodium. */
 export const given = (text: string): string =>
-  /^(?:[-–—.?]+|#?n[/.]?a\.?|null|nan|unknown)$/i.test(text) && text !== 'Na' ? '' : text;
+  /^(?:[-–—.?]+|n[/.]?a\.?|null|nan|unknown)$/i.test(text) && text !== 'Na' ? '' : text;

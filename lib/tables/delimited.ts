@@ -10,8 +10,8 @@ import type { Row, TableOptions } from './types';
 
 const SEPARATORS = [',', '\t', ';', '|'];
 const SAMPLE_LENGTH = 32_768;
-/** The most columns that a spreadsheet can have. */
-const MAX_CELLS_IN_ROW = 16_384;
+/** No spreadsheet is larger, even counting its empty cells. */
+const GRID = { rows: 1_048_576, columns: 16_384 };
 /** A PDF, a web page saved as ".xls", JSON or RTF, or the early NUL of a binary file. */
 const OTHER_FORMAT = /^\s*(?:%PDF|<[!?a-z]|(?:\[\s*)?\{)|^[^]{0,15}\0/i;
 
@@ -30,7 +30,8 @@ function chooseSeparator(text: string, score: (rows: Row[]) => number): string {
 
 /** People type `a, "b, c"`, but a quote only opens a cell straight after the separator. */
 function closeUpQuotes(text: string, separator: string): string {
-  const quotedCell = new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*)*")`, 'gm');
+  // Unbounded, the repeat would overflow the stack on a file full of quotes.
+  const quotedCell = new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*){0,2000}")`, 'gm');
   return text.replace(quotedCell, '$1$2');
 }
 
@@ -46,12 +47,12 @@ export function readDelimited(
   const delimiter = chooseSeparator(text, score);
   const rows: Row[] = [];
   let number = 0;
-  Papa.parse<string[]>(closeUpQuotes(text, delimiter), {
+  Papa.parse<string[]>(closeUpQuotes(text.trimEnd(), delimiter), {
     delimiter,
     newline: '\n',
     step({ data, errors }) {
       number += 1;
-      if (data.length > MAX_CELLS_IN_ROW) throw notATable();
+      if (number > GRID.rows || data.length > GRID.columns) throw notATable();
       // An open quote swallows the rows after it, so none of them can be trusted.
       if (errors.length > 0) {
         throw new AppError(

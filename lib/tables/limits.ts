@@ -7,6 +7,8 @@ export const MAX_TABLE_BYTES = 10 * MB;
 export const MAX_TABLE_ROWS = 20_000;
 /** Room for a full table of 20 columns; a workbook of 10 MB can unpack to gigabytes. */
 export const MAX_UNPACKED_BYTES = 40 * MB;
+/** More than any field takes, and few enough that no parser is slow on it. */
+export const MAX_CELL_LENGTH = 4000;
 /** How many filled rows are searched for the headings. */
 export const HEADER_SEARCH_ROWS = 50;
 

@@ -2,6 +2,7 @@ import { AppError } from '@/lib/errors';
 
 import { isGarbled, quoted } from './cells';
 import { fieldsOf, headingWords, missingColumns } from './columns';
+import { MAX_CELL_LENGTH } from './limits';
 import type { Layout, Problem, Table } from './types';
 
 export interface TableRecord<Field extends string> {
@@ -38,7 +39,9 @@ function sourcesOf<Field extends string>(table: Table<Field>, layout: Layout<Fie
   });
 }
 
-function garbledFault(cells: string[]): string | null {
+function textFault(cells: string[]): string | null {
+  const overlong = cells.find(cell => cell.length > MAX_CELL_LENGTH);
+  if (overlong) return `${quoted(overlong)} is far too long for one cell.`;
   const garbled = cells.find(isGarbled);
   if (!garbled) return null;
   return `${quoted(garbled)} has garbled characters. Check it in the spreadsheet, then save the file as CSV UTF-8 or XLSX.`;
@@ -58,9 +61,10 @@ export function readRecords<Field extends string>(
         .map(index => cells[index])
         .filter(Boolean)
         .join('\n')
-        .normalize('NFC');
+        .normalize('NFC')
+        .slice(0, MAX_CELL_LENGTH + 1);
     }
-    return { row: number, values, fault: fault ?? garbledFault(Object.values(values)) };
+    return { row: number, values, fault: fault ?? textFault(Object.values(values)) };
   });
 }
 

@@ -120,6 +120,18 @@ describe('a manifest', () => {
     expect(samples[0].registration).toMatchObject({ patientName: 'सीता', patientAge, patientSex });
   });
 
+  it('undoes a spreadsheet’s number formats', async () => {
+    const { samples } = await read([
+      'Code;Name;Test;Mobile;Age',
+      '240183.0;Asha;CBC;9,87,65,43,210.00;2,5',
+    ]);
+    expect(samples[0].registration).toMatchObject({
+      code: '240183',
+      patientMobile: '+919876543210',
+      patientAge: '2.5',
+    });
+  });
+
   it('reports each bad cell by row, and keeps the good rows', async () => {
     const manifest = await read([
       'Code,Name,Tests,Sex,Mobile,Date',

@@ -47,6 +47,19 @@ describe('a text table as people save it', () => {
     expect((await records(file)).map(({ row }) => row)).toEqual([4, 6]);
   });
 
+  it('takes a failed formula for an empty cell', async () => {
+    expect(await read(lines('Name,Price', '#N/A,1', 'Urea,#REF!'))).toEqual([
+      ['', '1'],
+      ['Urea', ''],
+    ]);
+  });
+
+  it('reports a cell that is far too long', async () => {
+    expect(await read(lines('Name,Price', `${'x'.repeat(4001)},1`))).toEqual([
+      expect.stringMatching(/^“x{59}…” is far too long/),
+    ]);
+  });
+
   it('keeps the first row of a file with no headings', async () => {
     const table = await open(lines('Urea,120', 'Uric acid,150'));
     expect(table).toMatchObject({ headings: ['Column 1', 'Column 2'], columns: {} });
@@ -91,13 +104,18 @@ describe('garbled text', () => {
     expect(hasGarbledText(await open(western, options))).toBe(false);
   });
 
-  it.each(['Coombsâ€™ test', 'SjÃ¶gren', '5 Âµg', 'à¤°à¤¾à¤®', '??? ?????', 'Ur\0ea'])(
-    'includes %j, which an earlier save spoiled',
-    async name => {
-      const file = lines('Name,Price', 'Urea,120', `${name},1`);
-      expect((await read(file))[1]).toMatch(/garbled/);
-    }
-  );
+  it.each([
+    'Coombsâ€™ test',
+    'SjÃ¶gren',
+    '5 Âµg',
+    'à¤°à¤¾à¤®',
+    '??? ?????',
+    'Ur\0ea',
+    '\x1b[1mUrea',
+  ])('includes %j, which an earlier save spoiled', async name => {
+    const file = lines('Name,Price', 'Urea,120', `${name},1`);
+    expect((await read(file))[1]).toMatch(/garbled/);
+  });
 
   it.each(['Sjögren', 'राम कुमार', 'JOÃO', 'Fasting?'])('does not include %j', async name => {
     expect(await read(lines('Name,Price', `${name},1`))).toEqual([[name, '1']]);
@@ -119,6 +137,12 @@ describe('refusals', () => {
     ['a web page', lines('<html><table><tr><td>Name'), /not a CSV/],
     ['a photo', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 16), /not a CSV/],
     ['one endless row', lines('a,'.repeat(20_000)), /not a CSV/],
+    [
+      'more lines than a sheet has',
+      lines(`Name,Price${'\n'.repeat(1_100_000)}Urea,1`),
+      /not a CSV/,
+    ],
+    ['nothing but quotes', lines('Name,Price', '"'.repeat(9_000_001)), /Row 2 has a quot/],
     ['an open quote', lines('Name,Price', 'Urea,1', '"Iron,2', 'Zinc,3'), /Row 3 has a quot/],
     ['one row too many', rows(20_001), /more than 20,000 rows/],
     ['far too many rows', rows(500_000), /more than 20,000 rows/],
