@@ -1,4 +1,6 @@
-import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import type { FieldError, FieldErrors, FieldValues, Path, UseFormReturn } from 'react-hook-form';
+
+import { AppError } from '@/lib/errors';
 
 import { useAction } from './useAction';
 import { useShowError } from './useShowError';
@@ -13,5 +15,10 @@ export function useSubmit<Fields extends FieldValues, Parsed>(
     if (!error.field || !(error.field in form.getValues())) return showError(error);
     form.setError(error.field as Path<Fields>, { message: error.message }, { shouldFocus: true });
   });
-  return { submit: () => form.handleSubmit(values => run(values))(), busy };
+  // A control that takes no focus, such as a picker, can be scrolled out of sight with its error.
+  const pointOut = (errors: FieldErrors<Fields>) => {
+    const wrong = Object.values(errors) as FieldError[];
+    if (!wrong.some(({ ref }) => ref?.focus)) showError(new AppError('invalid', wrong[0]?.message));
+  };
+  return { submit: () => form.handleSubmit(values => run(values), pointOut)(), busy };
 }

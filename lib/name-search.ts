@@ -27,16 +27,20 @@ export function nameKeys(name: string): string[] {
   ]);
 }
 
+const longestFirst = (query: string) =>
+  searchWords(query).sort((a, b) => [...b].length - [...a].length);
+
 /** The key to ask for. Two words narrow a common name far better than either alone. */
 export function nameKeyFor(query: string): string {
-  const [first = '', second = ''] = searchWords(query).sort(
-    (a, b) => [...b].length - [...a].length
-  );
+  const [first = '', second = ''] = longestFirst(query);
   return [...second].length >= PAIR_STEM ? pairKey(first, second) : start(first, LONGEST_KEY);
 }
 
-/** Whether each typed word starts a word of the name, in any order. */
+/** Whether each typed word starts a different word of the name, in any order. */
 export function nameMatches(name: string, query: string): boolean {
-  const words = searchWords(name);
-  return searchWords(query).every(typed => words.some(word => word.startsWith(typed)));
+  const unused = searchWords(name);
+  return longestFirst(query).every(typed => {
+    const at = unused.findIndex(word => word.startsWith(typed));
+    return at >= 0 && unused.splice(at, 1).length > 0;
+  });
 }

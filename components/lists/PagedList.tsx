@@ -15,9 +15,15 @@ interface Props<Item> extends FlashListProps<Item> {
 
 export const Gap = () => <View className="h-3" />;
 
-const CONTENT = { padding: 16 };
-/** New rows show at the top, but never shift a list that the user has scrolled. */
-const STEADY = { autoscrollToTopThreshold: 24 };
+/** What every list of cards has in common. */
+export const LIST_LOOK = {
+  keyExtractor: (item: { id: string }) => item.id,
+  contentContainerStyle: { padding: 16 },
+  ItemSeparatorComponent: Gap,
+  keyboardShouldPersistTaps: 'handled',
+  // New rows show at the top, but never shift a list that the user has scrolled.
+  maintainVisibleContentPosition: { autoscrollToTopThreshold: 24 },
+} as const;
 
 function More({ list }: { list: LiveList<Row> }) {
   if (list.rows.length === 0 || list.complete) return null;
@@ -45,13 +51,9 @@ export function PagedList<Item extends { id: string }>({ list, empty, ...props }
   const refresh = useAction(list.refresh);
   return (
     <FlashList
-      keyExtractor={item => item.id}
-      contentContainerStyle={CONTENT}
-      ItemSeparatorComponent={Gap}
+      {...LIST_LOOK}
       ListEmptyComponent={<Missing state={list} {...empty} />}
       ListFooterComponent={<More list={list} />}
-      maintainVisibleContentPosition={STEADY}
-      keyboardShouldPersistTaps="handled"
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
       refreshing={refresh.busy}

@@ -6,6 +6,7 @@ export const reports = serve(
   reportCalls,
   {
     publish: async (...call) => (await import('./publish')).publish(...call),
+    match: async (...call) => (await import('./match')).match(...call),
     previewLetterhead: async (...call) => (await import('./letterhead')).previewLetterhead(...call),
     activateLetterhead: async (...call) =>
       (await import('./letterhead')).activateLetterhead(...call),

@@ -4,30 +4,18 @@ import { fileRef, readBytes, storeFile } from '@/functions/media/files';
 import { readReport } from '@/functions/pdf/read-report';
 import { stampLetterhead } from '@/functions/pdf/stamp-letterhead';
 import { changeSample, hasHandled, sampleNotFound } from '@/functions/samples/change-samples';
-import { lookUpCodes, readSamples } from '@/functions/samples/records';
+import { readSamples } from '@/functions/samples/records';
 import { updateReportAccess } from '@/functions/samples/report-access';
 import type { reportCalls } from '@/lib/contract/reports';
 import { MIME } from '@/lib/media/file-types';
 import { parseMediaPath } from '@/lib/media/paths';
-import { codeMentions, doubtAbout, registeredCodes } from '@/lib/samples/code-mentions';
 import { publishReport } from '@/lib/samples/report-changes';
 import { reportSchema } from '@/lib/schemas/report';
 import type { Sample } from '@/lib/schemas/sample';
 
 import { activeLetterhead } from './letterhead';
+import { findDoubt } from './match';
 import { alreadyUsed, ownUpload } from './own-upload';
-
-const MOST_CODE_LOOKUPS = 3000;
-
-async function findDoubt(text: string, code: string): Promise<string | null> {
-  if (!text.trim()) return `This PDF has no text to check for ${code}. It may be a scan.`;
-  const mentions = codeMentions(text, code);
-  if (mentions.flat().length > MOST_CODE_LOOKUPS) {
-    return 'This PDF holds too many numbers to check them all for other samples.';
-  }
-  const registered = await lookUpCodes(db, mentions.flat());
-  return doubtAbout(code, registeredCodes(mentions, new Set(registered.keys())));
-}
 
 export function writeReport(writer: Writer, before: Sample, after: Sample) {
   const { id: sampleId, clientAccountId, report } = after;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { mediaPathSchema } from '@/lib/media/paths';
+import type { ReportMatch } from '@/lib/samples/report-batch';
 import { id, optionalText } from '@/lib/schemas/fields';
 
 import { action, ADMINS, defineCalls, STAFF } from './define';
@@ -18,6 +19,12 @@ export const reportCalls = defineCalls('reports', {
       confirmed: z.boolean(),
     })
   ).returns<{ doubt: string | null }>(),
+
+  /** The samples that an uploaded PDF names, in its text and in its file name. */
+  match: action(
+    STAFF,
+    z.object({ path: mediaPathSchema, fileName: z.string().max(300) })
+  ).returns<ReportMatch>(),
 
   previewLetterhead: action(ADMINS, z.object({ imagePath: mediaPathSchema })).returns<{
     previewPath: string;

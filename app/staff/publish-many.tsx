@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+
+import { LIST_LOOK } from '@/components/lists/PagedList';
+import { BatchFileCard } from '@/components/reports/BatchFileCard';
+import { BatchFileSheet } from '@/components/reports/BatchFileSheet';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { EmptyState } from '@/components/ui/States';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useOffline } from '@/hooks/useOffline';
+import { useReportBatch } from '@/hooks/useReportBatch';
+import { countOf, dotted } from '@/lib/text';
+import { isReady, MAX_BATCH_FILES, type BatchFile } from '@/services/report-batch';
+
+const needsLook = (entry: BatchFile) =>
+  entry.stage === 'waiting' && (!isReady(entry) || entry.error !== null);
+
+export default function PublishMany() {
+  const { batch, files, add, publish } = useReportBatch();
+  const [openId, setOpenId] = useState('');
+  const open = files.find(entry => entry.id === openId);
+  const ready = files.filter(isReady).length;
+  const published = files.filter(entry => entry.stage === 'published').length;
+  const settled = published + files.filter(entry => entry.stage === 'waiting').length;
+  const unsure = files.filter(needsLook);
+  const busy = add.busy || publish.busy;
+  const blocked = useOffline() || busy;
+  useLeaveGuard(ready > 0 || settled < files.length);
+
+  return (
+    <Screen
+      fill
+      title="Publish many reports"
+      subtitle={dotted(
+        ready > 0 && `${ready} matched`,
+        published > 0 && `${published} published`,
+        unsure.length > 0 && `${unsure.length} to look at`
+      )}
+      footer={
+        <>
+          {settled < files.length && (
+            <ProgressBar label="Files done" fraction={settled / files.length} />
+          )}
+          <ButtonRow>
+            <Button
+              label="Choose PDFs"
+              icon="documents-outline"
+              variant={ready ? 'secondary' : 'primary'}
+              className="grow"
+              disabled={blocked}
+              onPress={add.run}
+            />
+            {(ready > 0 || publish.busy) && (
+              <Button
+                label={publish.busy ? 'Publishing' : `Publish ${countOf(ready, 'report')}`}
+                className="grow"
+                disabled={blocked && !publish.busy}
+                busy={publish.busy}
+                onPress={publish.run}
+              />
+            )}
+          </ButtonRow>
+        </>
+      }
+    >
+      <FlashList
+        {...LIST_LOOK}
+        data={[...unsure, ...files.filter(entry => !needsLook(entry))]}
+        renderItem={({ item }) => <BatchFileCard entry={item} onPress={() => setOpenId(item.id)} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="documents-outline"
+            title={`Choose up to ${MAX_BATCH_FILES} PDFs`}
+            message="Each is matched to its sample by the code in its name or text. You review the matches before anything is published."
+          />
+        }
+      />
+      {open && <BatchFileSheet entry={open} batch={batch} onClose={() => setOpenId('')} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+
+import { CodeEntry } from '@/components/desk/CodeEntry';
+import { ScanRow } from '@/components/desk/ScanRow';
+import { LIST_LOOK } from '@/components/lists/PagedList';
+import { Viewfinder } from '@/components/samples/ScanButton';
+import { Button } from '@/components/ui/Button';
+import { lightTap, warningBuzz } from '@/components/ui/haptics';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { EmptyState } from '@/components/ui/States';
+import { useAnnounce } from '@/hooks/useAnnounce';
+import { useKept } from '@/hooks/useKept';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useScanLog } from '@/hooks/useScanLog';
+import { dotted } from '@/lib/text';
+
+export default function Receive() {
+  const { scans, add, addFromCamera, retry } = useScanLog(answers =>
+    answers.every(answer => answer.outcome === 'received') ? lightTap() : warningBuzz()
+  );
+  const [camera, setCamera, choiceKnown] = useKept('receive-by-camera', true);
+  const filming = useIsFocused() && choiceKnown && camera;
+  const count = (...outcomes: string[]) =>
+    scans.filter(scan => outcomes.includes(scan.answer.outcome)).length;
+  const problems = count('unknown', 'on_hold', 'rejected');
+  const tally = dotted(
+    `${count('received', 'already')} in the lab`,
+    problems > 0 && `${problems} to set aside`
+  );
+  useAnnounce(tally);
+  useLeaveGuard(count('checking', 'failed') > 0);
+
+  return (
+    <Screen
+      fill
+      title="Receive a box"
+      subtitle={scans.length > 0 ? tally : 'Each code is received at once'}
+      end={
+        <IconButton
+          icon="camera"
+          label={camera ? 'Turn the camera off' : 'Turn the camera on'}
+          variant={camera ? 'filled' : 'tile'}
+          onPress={() => setCamera(!camera)}
+        />
+      }
+      tools={filming && <Viewfinder onCode={addFromCamera} />}
+      footer={
+        <>
+          {count('failed') > 0 && (
+            <Button
+              label={`Retry ${count('failed')} not sent`}
+              icon="refresh"
+              variant="caution"
+              onPress={retry}
+            />
+          )}
+          <CodeEntry onCodes={add} />
+        </>
+      }
+    >
+      <FlashList
+        {...LIST_LOOK}
+        data={scans}
+        renderItem={({ item }) => <ScanRow {...item} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="barcode-outline"
+            title="Scan the first tube"
+            message="Point the camera at its label, or enter codes below."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { db } from '@/functions/core/firestore';
+import type { Handler } from '@/functions/core/serve';
+import { readBytes } from '@/functions/media/files';
+import { readReport } from '@/functions/pdf/read-report';
+import { lookUpCodes, readSamples } from '@/functions/samples/records';
+import type { reportCalls } from '@/lib/contract/reports';
+import { codeMentions, doubtAbout, registeredCodes } from '@/lib/samples/code-mentions';
+
+import { ownUpload } from './own-upload';
+
+const MOST_CODE_LOOKUPS = 3000;
+
+/** The registered codes in a text, with their sample ids; null if there are too many to check. */
+async function codesIn(text: string, expectedCode?: string) {
+  const mentions = codeMentions(text, expectedCode);
+  if (mentions.flat().length > MOST_CODE_LOOKUPS) return null;
+  const registered = await lookUpCodes(db, mentions.flat());
+  const codes = registeredCodes(mentions, new Set(registered.keys()));
+  return { codes, ids: codes.flatMap(code => registered.get(code) ?? []) };
+}
+
+/** Why an agent must vouch for this report, or null if its text names this sample and no other. */
+export async function findDoubt(text: string, code: string): Promise<string | null> {
+  if (!text.trim()) return `This PDF has no text to check for ${code}. It may be a scan.`;
+  const found = await codesIn(text, code);
+  return found
+    ? doubtAbout(code, found.codes)
+    : 'This PDF holds too many numbers to check them all for other samples.';
+}
+
+const MOST_CANDIDATES = 5;
+
+export const match: Handler<typeof reportCalls.match> = async ({ path, fileName }, caller) => {
+  const { text } = await readReport(await readBytes(await ownUpload(path, 'report', caller)));
+  const stem = fileName.replace(/\.pdf$/i, '');
+  const inName = await codesIn(stem, /\d+/.exec(stem)?.[0]);
+  const inText = await codesIn(text, inName?.codes[0]);
+  const ids = [...(inName?.ids ?? []), ...(inText?.ids ?? [])].slice(0, MOST_CANDIDATES);
+  const samples = [...(await readSamples(db, ids)).values()];
+  return {
+    samples: samples.map(sample => ({ ...sample, timeline: [] })),
+    codesInText: inText?.codes ?? [],
+  };
+};

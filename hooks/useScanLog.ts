@@ -1,0 +1,23 @@
+import { useState } from 'react';
+
+import { useSession } from '@/contexts/AppContext';
+import { createScanLog } from '@/services/scan-log';
+
+import { useSignal } from './useSignal';
+
+/** A camera reports a label many times a second, so it counts again only after being out of view. */
+const OUT_OF_VIEW = 3000;
+
+export function useScanLog(onAnswers: Parameters<typeof createScanLog>[1]) {
+  const session = useSession();
+  const [log] = useState(() => createScanLog(session, onAnswers));
+  const [lastSeen] = useState(() => new Map<string, number>());
+  return {
+    ...log,
+    scans: useSignal(log.scans),
+    addFromCamera(code: string) {
+      if (Date.now() - (lastSeen.get(code) ?? 0) > OUT_OF_VIEW) log.add(code);
+      lastSeen.set(code, Date.now());
+    },
+  };
+}

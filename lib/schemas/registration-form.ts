@@ -1,0 +1,27 @@
+import { set } from 'date-fns/set';
+import { z } from 'zod';
+
+import { parseClock } from '@/lib/time';
+
+import { registrationSchema, type Sample } from './sample';
+
+/** On the form, the collection time is a day from a calendar and a typed time of day. */
+export const registrationFormSchema = registrationSchema.extend({
+  collectedAt: z
+    .object({ day: z.number(), clock: z.string() })
+    .transform(({ day, clock }) => {
+      const time = parseClock(clock);
+      return time ? set(day, time).getTime() : NaN;
+    })
+    .pipe(registrationSchema.shape.collectedAt),
+});
+
+/** A sample's details as a form holds them, or with no sample, an empty form. */
+export const detailsOf = (sample?: Sample) => ({
+  patientName: sample?.patientName ?? '',
+  patientAge: sample?.patientAge ?? '',
+  patientSex: sample?.patientSex ?? null,
+  patientMobile: sample?.patientMobile ?? '',
+  referringDoctor: sample?.referringDoctor ?? '',
+  testCodes: sample?.testCodes ?? [],
+});
