@@ -50,6 +50,9 @@ const onPhone = platform => ({
 });
 
 module.exports = {
-  projects: [...['lib', 'server', 'release'].map(onNode), ...['ios', 'android'].map(onPhone)],
+  projects: [
+    ...['lib', 'server', 'release', 'indexes'].map(onNode),
+    ...['ios', 'android'].map(onPhone),
+  ],
   testTimeout: 90_000,
 };

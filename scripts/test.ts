@@ -9,4 +9,6 @@ main(async () => {
   // These share one set of emulators, so they take turns.
   await jest('server', '--runInBand');
   await run('playwright', ['test', '--project=flows']);
+  // Last, since it looks at every query that the others made.
+  await jest('indexes');
 });

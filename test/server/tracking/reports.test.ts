@@ -1,0 +1,188 @@
+import { addLetterhead } from '@/dev/lab/letterhead';
+import { addSample } from '@/dev/lab/samples';
+import { db } from '@/functions/core/firestore';
+import { readReport } from '@/functions/pdf/read-report';
+import { sampleCalls } from '@/lib/contract/samples';
+import { downloadsOf } from '@/services/downloads';
+import { openRow } from '@/services/live/live-row';
+import { createReportBatch } from '@/services/report-batch';
+import { dropStaleReports, reportVersions, shareReports } from '@/services/reports';
+import { samplesOf } from '@/services/samples';
+import { mediaOf } from '@/services/session/session';
+import { closeApps, eventually, openApp, until } from '@/test/support/app';
+import { freshLab } from '@/test/support/lab';
+import { lockedPdf, photo, textPdf } from '@/test/support/pdfs';
+import { deskOf, eventsOf, notificationsFor, request, storedSample } from '@/test/support/tracking';
+
+let lab, agent, client, desk;
+beforeAll(async () => {
+  lab = await freshLab();
+  [agent, client] = await Promise.all([openApp(lab.agent), openApp(lab.client)]);
+  desk = deskOf(agent);
+});
+afterAll(closeApps);
+
+const received = code => addSample({ clientAccountId: lab.lakeview.id, code, steps: ['receive'] });
+const linkFor = ({ session }, path) => mediaOf(session).getUrl(path);
+const bytesAt = async link => Buffer.from(await (await fetch(await link)).arrayBuffer());
+
+async function ready(code) {
+  const sample = await received(code);
+  await desk.publish(sample, await textPdf(`Sample ${code}`));
+  return storedSample(sample.id);
+}
+
+test('with no letterhead, the upload itself is published, once', async () => {
+  const [sample, pdf] = [await received('P-1'), await textPdf('Sample P-1')];
+  const path = await desk.upload(pdf);
+  for (const _retry of [1, 2]) expect(await desk.publish(sample, path)).toEqual({ doubt: null });
+  expect((await storedSample(sample.id)).report).toMatchObject({
+    version: 1,
+    plainPath: path,
+    letterheadPath: path,
+  });
+  expect((await eventsOf(sample)).slice(2)).toMatchObject([
+    { status: 'report_ready', confirmedByAgent: false },
+  ]);
+  await expect(desk.publish(await received('P-2'), path, { confirmed: true })).rejects.toThrow(
+    'already in use'
+  );
+});
+
+test('the plain copy is byte for byte the upload, beside a stamped one', async () => {
+  await addLetterhead(lab.admin);
+  const [sample, pdf] = [await received('P-3'), await lockedPdf('Sample P-3')];
+  await desk.publish(sample, pdf);
+  const { report } = await storedSample(sample.id);
+  expect((await bytesAt(linkFor(client, report.plainPath))).equals(pdf)).toBe(true);
+  const stamped = await bytesAt(linkFor(client, report.letterheadPath));
+  expect(stamped.length).toBeGreaterThan(pdf.length);
+  expect((await readReport(stamped)).text).toMatch('P-3');
+  await expect(linkFor(await openApp(lab.hospitalClient), report.plainPath)).rejects.toMatchObject({
+    kind: 'not_found',
+  });
+});
+
+test("another sample's code needs the agent's word, which the event records", async () => {
+  const [sample] = await Promise.all([received('LV-12'), received('LV-123')]);
+  const path = await desk.upload(await textPdf('Sample LV-123'));
+  expect(await desk.publish(sample, path)).toEqual({
+    doubt: 'This PDF mentions LV-123, not LV-12.',
+  });
+  expect(await storedSample(sample.id)).toEqual(sample);
+  await desk.publish(sample, path, { confirmed: true });
+  expect((await eventsOf(sample)).pop()).toMatchObject({ kind: 'publish', confirmedByAgent: true });
+});
+
+test.each([
+  ['password', () => lockedPdf('Sample', 'secret')],
+  ['empty', () => new Uint8Array()],
+  ['a picture, not a PDF', photo],
+])('a file refused for "%s" leaves the sample as it was', async (cause, make) => {
+  const sample = await received(`F-${cause.length}`);
+  await expect(desk.publish(sample, await make(), { confirmed: true })).rejects.toThrow(cause);
+  expect(await storedSample(sample.id)).toEqual(sample);
+});
+
+test('a correction needs a reason, is always announced, and leaves version 1 to staff', async () => {
+  await db.doc(`users/${lab.colleague.id}`).update({ 'notifyPrefs.reportReady': false });
+  const sample = await ready('C-1');
+  const oldLink = await linkFor(client, sample.report.letterheadPath);
+  const path = await desk.upload(await textPdf('Sample C-1, corrected'));
+  await expect(desk.publish(sample, path)).rejects.toMatchObject({ field: 'reason' });
+  await desk.publish(sample, path, { reason: 'Unit was wrong' });
+
+  expect((await reportVersions(agent.session, sample.id)).map(it => it.version)).toEqual([2, 1]);
+  expect((await fetch(oldLink)).status).toBe(404);
+  expect((await fetch(await linkFor(agent, sample.report.plainPath))).status).toBe(200);
+  const told = (await notificationsFor(lab.colleague)).filter(it => it.sampleId === sample.id);
+  expect(told).toMatchObject([{ kind: 'report_ready', title: 'Report corrected' }]);
+  await expect(desk.publish(sample, await textPdf('C-1'), { reason: 'Late' })).rejects.toThrow(
+    'now has version 2'
+  );
+});
+
+test('a withdrawn report cannot be opened or shared, and leaves the phone', async () => {
+  const sample = await ready('W-1');
+  const { session, handset } = client;
+  const share = (handset.device.sharing = { share: jest.fn(async () => true) }).share;
+  await until(openRow(samplesOf(session), sample.id), state => state.row);
+  dropStaleReports(session);
+
+  await shareReports(session, [sample], false);
+  expect(share).toHaveBeenCalledWith(
+    [expect.objectContaining({ name: 'Mira Rao W-1.pdf' })],
+    '+91 98765 43210'
+  );
+  await eventually(async () =>
+    expect((await eventsOf(sample)).pop()).toMatchObject({
+      kind: 'share',
+      version: 1,
+      actorId: lab.client.id,
+    })
+  );
+
+  const link = await linkFor(client, sample.report.plainPath);
+  await agent.call(
+    sampleCalls.withdrawReport,
+    request({ sampleId: sample.id, version: 1, reason: 'Wrong patient' })
+  );
+  expect((await fetch(link)).status).toBe(404);
+  await expect(shareReports(session, [sample], false)).rejects.toThrow('has just changed');
+  await eventually(async () => expect(await downloadsOf(session).paths()).toEqual([]));
+  expect([share.mock.calls.length, handset.device.files.contents.size]).toEqual([1, 0]);
+});
+
+test("a sample moved to another account leaves the first one's phones, links and notifications", async () => {
+  const sample = await ready('M-1');
+  const onPhone = openRow(samplesOf(client.session), sample.id);
+  await until(onPhone, state => state.row);
+  const link = await linkFor(client, sample.report.plainPath);
+
+  await agent.call(
+    sampleCalls.transfer,
+    request({ sampleId: sample.id, clientAccountId: lab.hospital.id })
+  );
+  await until(onPhone, state => !state.row && !state.loading);
+  expect((await fetch(link)).status).toBe(404);
+  expect((await notificationsFor(lab.client)).filter(it => it.sampleId === sample.id)).toEqual([]);
+  expect(
+    (await fetch(await linkFor(await openApp(lab.hospitalClient), sample.report.plainPath))).status
+  ).toBe(200);
+});
+
+test('of a batch, only sure matches are published, and a bad file stops nothing', async () => {
+  const samples = await Promise.all(['K-12', 'K-123', 'K-7', 'K-8', 'K-9'].map(received));
+  const pdfs = {
+    'one.pdf': textPdf('Sample K-123'),
+    'K-12.pdf': textPdf('A report with no code'),
+    'K-7.pdf': textPdf('Sample K-8'),
+    'locked.pdf': lockedPdf('K-9', 'secret'),
+    'stray.pdf': textPdf('Sample Z-1'),
+  };
+  const files = await Promise.all(
+    Object.entries(pdfs).map(async ([name, pdf]) => ({
+      name,
+      mime: 'application/pdf',
+      size: (await pdf).length,
+      uri: await agent.handset.device.files.write(name, await pdf),
+    }))
+  );
+  const batch = createReportBatch(agent.session);
+  const publishedCodes = async () => {
+    await batch.publishReady();
+    return (await Promise.all(samples.map(it => storedSample(it.id))))
+      .filter(it => it.report)
+      .map(it => it.code);
+  };
+
+  await batch.add(files);
+  expect(await publishedCodes()).toEqual(['K-123']);
+  const [, nameOnly, two, locked] = batch.files.get();
+  expect([two.verdict.held, locked.error.message]).toEqual([
+    'It names K-7 and K-8.',
+    expect.stringMatching('password'),
+  ]);
+  batch.vouch(nameOnly.id, nameOnly.match.samples[0]);
+  expect(await publishedCodes()).toEqual(['K-12', 'K-123']);
+});

@@ -1,0 +1,40 @@
+import { expect } from '@playwright/test';
+
+import { button, field, tab, text } from './browser';
+
+export const card = (page, code) => page.getByRole('button', { name: new RegExp(`^${code} `) });
+export const trayOf = page =>
+  page.evaluate(() => window.tray.map(({ title, body }) => `${title}: ${body}`));
+
+export async function findAtDesk(page, code) {
+  await tab(page, 'Desk').click();
+  await field(page, 'Sample code or patient name').fill(code);
+  await expect(text(page, 'Just handled')).toBeHidden();
+  await expect(card(page, '[A-Z]+-\\d+')).toHaveCount(1);
+  await expect(card(page, code)).toBeVisible();
+}
+
+/** Taps a button that asks for a reason, and gives one. */
+export async function giveReason(page, verb, reason, note) {
+  await button(page, verb).click();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('radio', { name: reason }).click();
+  if (note) await field(sheet, 'Note to the client (optional)').fill(note);
+  await button(sheet, verb).click();
+  await expect(sheet).toBeHidden();
+}
+
+export async function dismissBanners(page) {
+  while ((await button(page, 'Dismiss').count()) > 0) {
+    await button(page, 'Dismiss')
+      .first()
+      .click({ timeout: 1000 })
+      .catch(() => {});
+  }
+}
+
+export async function openShareSheet(page) {
+  await button(page, 'Send to patient').click();
+  await button(page, 'Choose an app').click();
+  return page.getByRole('dialog', { name: 'Share sheet' });
+}

@@ -1,0 +1,61 @@
+import { db } from '@/functions/core/firestore';
+import { reportCalls } from '@/lib/contract/reports';
+import { sampleCalls } from '@/lib/contract/samples';
+import { sampleSchema } from '@/lib/schemas/sample';
+import { readStored } from '@/lib/stored';
+import { mediaOf } from '@/services/session/session';
+import { newMediaPath } from '@/services/uploads';
+
+export const request = fields => ({ requestId: crypto.randomUUID(), ...fields });
+
+export const entryFor = (account, code, fields = {}) => ({
+  clientAccountId: account.id,
+  code,
+  patientName: 'Mira Rao',
+  testCodes: ['LIP', 'A1C'],
+  collectedAt: Date.now() - 60_000,
+  ...fields,
+});
+
+export const storedSample = async id =>
+  readStored(sampleSchema, await db.doc(`samples/${id}`).get());
+
+const rows = async query => (await query.get()).docs.map(it => it.data());
+export const eventsOf = ({ id }) => rows(db.collection(`samples/${id}/events`).orderBy('at'));
+export const notificationsFor = async ({ id }) =>
+  (await rows(db.collection('notifications').where('userId', '==', id))).sort(
+    (a, b) => a.createdAt - b.createdAt
+  );
+
+/** An agent's work, done through the functions as the app does it. */
+export const deskOf = ({ call, session }) => ({
+  register: (...samples) => call(sampleCalls.register, request({ samples })),
+
+  move: (move, samples, fields = {}) =>
+    call(
+      sampleCalls.move,
+      request({
+        move,
+        samples: [samples].flat().map(({ id, status }) => ({ id, seen: status })),
+        ...fields,
+      })
+    ),
+
+  async upload(pdf) {
+    const path = newMediaPath(session, 'report');
+    await mediaOf(session).put(path, pdf, 'application/pdf');
+    return path;
+  },
+
+  async publish(sample, pdf, fields = {}) {
+    const path = typeof pdf === 'string' ? pdf : await this.upload(pdf);
+    const seenVersion = sample.report?.version ?? 0;
+    return call(reportCalls.publish, {
+      sampleId: sample.id,
+      path,
+      seenVersion,
+      confirmed: false,
+      ...fields,
+    });
+  },
+});
