@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
@@ -8,12 +9,16 @@ import type { Menu, MenuScope } from '@/lib/menu/menu';
 import { searchIndexOf } from '@/services/menu/search-index';
 import { menuOf } from '@/services/menu/sync';
 
+import { useHeld } from './useHeld';
+
 const NO_TESTS: Menu = new Map();
 
 /** The whole menu, live. It is empty while `loading`, and only then can there be an `error`. */
 export function useMenu() {
   const sync = menuOf(useSession());
-  const { opened, menu, current, progress, error } = useSignal(sync);
+  const { opened, menu: latest, current, progress, error } = useSignal(sync);
+  // A screen out of sight sorts and indexes nothing, so it never slows the one in front.
+  const menu = useHeld(latest, useIsFocused() && latest);
   const offline = useOffline();
   const failure = opened && offline ? new AppError('offline') : error;
   return {

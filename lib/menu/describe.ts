@@ -1,6 +1,14 @@
 import { formatPrice } from '@/lib/money';
 import type { LabTest } from '@/lib/schemas/lab-test';
+import { dotted } from '@/lib/text';
 import { formatTurnaround } from '@/lib/time';
+
+/** "Serum · 6 h" */
+export const sampleAndTurnaround = (test: LabTest): string =>
+  dotted(
+    test.sampleType || 'Sample unknown',
+    formatTurnaround(test.turnaroundHours) ?? 'Turnaround unknown'
+  );
 
 const DETAILS: Record<string, (test: LabTest) => string> = {
   MRP: test => formatPrice(test.mrp),

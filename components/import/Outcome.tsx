@@ -1,0 +1,56 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+
+import { Sheet } from '@/components/modals/Sheet';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import type { Problem } from '@/lib/tables';
+import { countOf } from '@/lib/text';
+import type { Tone } from '@/lib/tone';
+
+interface Props<Item> {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  detail: string;
+  items: Item[];
+  renderItem(item: Item): ReactElement;
+}
+
+const CONTENT = { paddingHorizontal: 16, paddingBottom: 16 };
+
+/** One line of an import's preview. It opens the rows that it counts. */
+export function Outcome<Item>({ items, renderItem, ...row }: Props<Item>) {
+  const [open, setOpen] = useState(false);
+  if (items.length === 0) return <ListRow {...row} tone="neutral" />;
+  return (
+    <>
+      <ListRow {...row} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet fill title={row.title} subtitle={row.detail} onClose={() => setOpen(false)}>
+          <FlashList
+            tabIndex={0}
+            data={items}
+            renderItem={({ item }) => renderItem(item)}
+            contentContainerStyle={CONTENT}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function Problems({ problems }: { problems: Problem[] }) {
+  return (
+    <Outcome
+      icon="alert-circle-outline"
+      tone="bad"
+      title={countOf(problems.length, 'problem')}
+      detail="Left out until you correct the file"
+      items={problems}
+      renderItem={({ row, message }) => (
+        <ListRow title={row ? `Row ${row}` : 'This file'} detail={message} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+import { Segmented } from '@/components/ui/Segmented';
+import { useMenuImport } from '@/hooks/menu/useMenuImport';
+import type { OpenedTable } from '@/hooks/menu/useTableFile';
+import type { MenuField } from '@/lib/menu-file';
+import { countOf } from '@/lib/text';
+
+import { MenuOnItsWay } from './MenuOnItsWay';
+import { PlanSummary } from './PlanSummary';
+import { TestProgress } from './TestProgress';
+
+interface Props {
+  opened: OpenedTable<MenuField>;
+  onColumns(): void;
+  onDone(): void;
+}
+
+const IF_ABSENT = [
+  { value: false, label: 'Keep' },
+  { value: true, label: 'Deactivate' },
+];
+
+export function ImportPreview({ opened, onColumns, onDone }: Props) {
+  const importing = useMenuImport(opened, onDone);
+  const { plan, changeCount, apply, progress, failure } = importing;
+  return (
+    <Screen
+      title="Preview the import"
+      subtitle={opened.file.name}
+      footer={
+        <ButtonRow>
+          <Button
+            label="Columns"
+            variant="secondary"
+            className="grow"
+            disabled={apply.busy}
+            onPress={onColumns}
+          />
+          <Button
+            label={changeCount ? `Apply ${countOf(changeCount, 'change')}` : 'Nothing to apply'}
+            className="grow"
+            disabled={!importing.canApply && !apply.busy}
+            busy={apply.busy}
+            onPress={apply.run}
+          />
+        </ButtonRow>
+      }
+    >
+      {failure && (
+        <Callout tone="bad" title="The import stopped">
+          {`${failure.message} What was saved is kept, and what is left is shown below.`}
+        </Callout>
+      )}
+      {progress && <TestProgress title="Importing" note="Keep Vialine open." {...progress} />}
+      {!progress && !plan && <MenuOnItsWay />}
+      {plan && <PlanSummary plan={plan} problems={importing.problems} />}
+      {plan && plan.absent.length > 0 && (
+        <Card title={`${countOf(plan.absent.length, 'test')} not in the file`}>
+          <Segmented
+            label="Tests not in the file"
+            options={IF_ABSENT}
+            value={importing.deactivateAbsent}
+            onChange={importing.setDeactivateAbsent}
+          />
+        </Card>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { Outcome, Problems } from '@/components/import/Outcome';
+import { Card } from '@/components/ui/Card';
+import { ListRow, Rows } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { describeChanges, sampleAndTurnaround } from '@/lib/menu/describe';
+import type { MenuChange, MenuPlan } from '@/lib/menu-file';
+import { formatCount, formatPrice } from '@/lib/money';
+import type { LabTest } from '@/lib/schemas/lab-test';
+import type { Problem } from '@/lib/tables';
+import { dotted } from '@/lib/text';
+
+const renderTest = (test: LabTest) => (
+  <ListRow
+    title={test.name}
+    detail={dotted(test.code, sampleAndTurnaround(test))}
+    end={<Text variant="strong">{formatPrice(test.mrp)}</Text>}
+  />
+);
+
+const renderChange = ({ before, after }: MenuChange) => (
+  <ListRow
+    title={dotted(after.name, after.code)}
+    detail={describeChanges(before, after).join('\n')}
+  />
+);
+
+export function PlanSummary({ plan, problems }: { plan: MenuPlan; problems: Problem[] }) {
+  const { added, changed, unchanged, absent } = plan;
+  return (
+    <Card title="What this file will do">
+      <Rows>
+        <Outcome
+          icon="add"
+          tone="good"
+          title={`${formatCount(added.length)} new`}
+          detail="Added to the menu"
+          items={added}
+          renderItem={renderTest}
+        />
+        <Outcome
+          icon="swap-horizontal"
+          tone="info"
+          title={`${formatCount(changed.length)} changed`}
+          detail="Given a new price or other details"
+          items={changed}
+          renderItem={renderChange}
+        />
+        <Outcome
+          icon="checkmark"
+          tone="neutral"
+          title={`${formatCount(unchanged.length)} unchanged`}
+          detail="Already as the file has them"
+          items={unchanged}
+          renderItem={renderTest}
+        />
+        <Outcome
+          icon="help"
+          tone="warning"
+          title={`${formatCount(absent.length)} absent`}
+          detail="On the menu, but not in the file"
+          items={absent}
+          renderItem={renderTest}
+        />
+        <Problems problems={problems} />
+      </Rows>
+    </Card>
+  );
+}

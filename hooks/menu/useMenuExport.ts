@@ -1,0 +1,24 @@
+import { format } from 'date-fns/format';
+
+import { useSession } from '@/contexts/AppContext';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useAction } from '@/hooks/useAction';
+import { arrange } from '@/lib/menu/menu';
+import { writeMenuFile } from '@/lib/menu-file';
+
+import { useMenu } from './useMenu';
+
+export function useMenuExport() {
+  const { user, ports } = useSession();
+  const { toast } = useFeedback();
+  const { menu } = useMenu();
+  const action = useAction(async () => {
+    const { files, sharing } = ports.device;
+    const bytes = writeMenuFile(arrange(menu, 'all').all);
+    const uri = await files.write(`${user.id}/cache/menu.csv`, bytes);
+    const name = `Test menu ${format(Date.now(), 'yyyy-MM-dd')}.csv`;
+    const place = await sharing.save([{ uri, name, mime: 'text/csv' }]);
+    if (place) toast({ title: `Saved to ${place}`, body: name });
+  });
+  return { ...action, possible: menu.size > 0 };
+}

@@ -1,0 +1,56 @@
+import { useMemo, useState } from 'react';
+
+import { useSession } from '@/contexts/AppContext';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useAction } from '@/hooks/useAction';
+import type { AppError } from '@/lib/errors';
+import { planMenuImport, readMenuTable, testsToWrite, type MenuField } from '@/lib/menu-file';
+import { countOf } from '@/lib/text';
+import { importTests } from '@/services/menu/import-tests';
+
+import { useMenu } from './useMenu';
+import type { OpenedTable } from './useTableFile';
+
+/** What a table would do to the live menu. After a failure, that is what is left to do. */
+export function useMenuImport({ file, table }: OpenedTable<MenuField>, onDone: () => void) {
+  const session = useSession();
+  const { toast } = useFeedback();
+  const { menu, loading, current } = useMenu();
+  const [deactivateAbsent, setDeactivateAbsent] = useState(false);
+  const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
+  const [failure, setFailure] = useState<AppError | null>(null);
+
+  const read = useMemo(() => readMenuTable(table), [table]);
+  const plan = useMemo(
+    () => (loading || progress ? null : planMenuImport([...menu.values()], read)),
+    [loading, progress, menu, read]
+  );
+  const changes = plan ? testsToWrite(plan, { deactivateAbsent }) : [];
+
+  const apply = useAction(
+    async () => {
+      const total = changes.length;
+      setFailure(null);
+      await importTests(session, file.name, changes, done => setProgress({ done, total }));
+      toast({ title: 'Menu imported', body: `${countOf(total, 'change')} from ${file.name}` });
+      onDone();
+    },
+    error => {
+      setProgress(null);
+      setFailure(error);
+    }
+  );
+
+  return {
+    plan,
+    problems: read.problems,
+    deactivateAbsent,
+    setDeactivateAbsent,
+    changeCount: progress?.total ?? changes.length,
+    /** A plan against an older menu could undo someone's edit. */
+    canApply: current && changes.length > 0,
+    apply,
+    progress,
+    failure,
+  };
+}
