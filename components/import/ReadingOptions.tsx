@@ -42,8 +42,8 @@ export function ReadingOptions({ opened: { table, options }, onChange }: Props) 
       />
       <Text variant="caption" color={garbled ? 'warning' : 'good'}>
         {garbled
-          ? 'Read this way, some text is garbled. No garbled text is imported.'
-          : 'Read this way, no text looks garbled.'}
+          ? 'Some rows are garbled and would be left out. Try the other choice.'
+          : 'No row looks garbled now.'}
       </Text>
     </Card>
   );

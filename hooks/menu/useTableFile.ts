@@ -49,5 +49,5 @@ export function useTableFile<Field extends string>(layout: Layout<Field>) {
     setOpened({ ...opened, table: { ...opened.table, columns } });
   }
 
-  return { opened, refusal, choose, reopen: reopen.run, setColumn };
+  return { opened, refusal, choose, reopen, setColumn };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useState } from 'react';
+import { useState, useTransition } from 'react';
 
 import { ColumnMapping } from '@/components/import/ColumnMapping';
 import { ReadingOptions } from '@/components/import/ReadingOptions';
@@ -18,6 +18,7 @@ import { countOf, dotted, formatBytes } from '@/lib/text';
 export default function ImportMenu() {
   const { opened, refusal, choose, reopen, setColumn } = useTableFile(MENU_LAYOUT);
   const [previewing, setPreviewing] = useState(false);
+  const [planning, startPlanning] = useTransition();
   const navigation = useNavigation();
   const leave = useLeaveGuard(opened !== null);
 
@@ -46,7 +47,8 @@ export default function ImportMenu() {
               label="Preview"
               className="grow"
               disabled={missingColumns(opened.table.columns, MENU_LAYOUT).length > 0}
-              onPress={() => setPreviewing(true)}
+              busy={planning || reopen.busy}
+              onPress={() => startPlanning(() => setPreviewing(true))}
             />
           )}
         </ButtonRow>
@@ -59,7 +61,7 @@ export default function ImportMenu() {
       )}
       {opened ? (
         <>
-          <ReadingOptions opened={opened} onChange={reopen} />
+          <ReadingOptions opened={opened} onChange={reopen.run} />
           <ColumnMapping layout={MENU_LAYOUT} table={opened.table} onChange={setColumn} />
         </>
       ) : (
