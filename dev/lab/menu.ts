@@ -14,3 +14,13 @@ export async function addTests(tests: LabTest[] = EVERYDAY_TESTS) {
     await db.runTransaction(tx => writeTests(tx, batch));
   }
 }
+
+/** A menu repeated to a size, each copy with its own codes and a number in its names. */
+export const grownTo = (size: number, menu: LabTest[] = DEMO_MENU): LabTest[] =>
+  Array.from({ length: Math.ceil(size / menu.length) }, (_, copy) =>
+    menu.map(test =>
+      copy ? { ...test, code: `${test.code}/${copy}`, name: `${test.name} ${700 + copy}` } : test
+    )
+  )
+    .flat()
+    .slice(0, size);

@@ -1,0 +1,45 @@
+import { DEMO_MENU } from '@/dev/demo/menu';
+import { browseLines, searchLines } from '@/lib/menu/lines';
+import { arrange } from '@/lib/menu/menu';
+import { withUse } from '@/lib/menu/usage';
+import { createMenuSearch, sampleKind } from '@/lib/search';
+
+const menuWith = (code = '', change = {}) =>
+  new Map(DEMO_MENU.map(test => [test.code, test.code === code ? { ...test, ...change } : test]));
+const shown = lines => lines.map(line => line.heading ?? line.test.code);
+
+describe('with no query', () => {
+  const { all, byKind } = arrange(menuWith('ESR', { active: false }), 'active');
+
+  test('active tests are listed from A to Z, each under its kind of sample', () => {
+    const names = all.map(test => test.name.toLowerCase());
+    expect(names).toEqual([...names].sort());
+    expect(shown(browseLines(all, []))).toEqual(all.map(test => test.code));
+    expect(all.filter(test => !test.active)).toEqual([]);
+    expect(byKind.get('Urine')).toEqual(all.filter(test => sampleKind(test) === 'Urine'));
+  });
+
+  test('recent and most used tests come first, unless they are inactive', () => {
+    const uses = 'LFT LFT LFT RFT RFT NS1 CBC LIP TFT CBC ESR'.split(' ');
+    const lines = browseLines(all, uses.reduce(withUse, []));
+    expect(shown(lines).slice(0, 8).join()).toBe('Recent,CBC,TFT,LIP,Most used,LFT,RFT,A to Z');
+    expect(new Set(lines.map(line => line.id)).size).toBe(all.length + 8);
+  });
+});
+
+describe('with a query', () => {
+  const search = createMenuSearch(DEMO_MENU);
+  const find = (query, menu) => searchLines(search, query, { menu, scope: 'active' });
+
+  test('a new price or a deactivation shows before the index is rebuilt', () => {
+    expect(find('cbc', menuWith('CBC', { mrp: 1 })).lines[0].test.mrp).toBe(1);
+    expect(shown(find('cbc', menuWith('CBC', { active: false })).lines)).not.toContain('CBC');
+  });
+
+  test('close tests are offered under a warning, and are not counted as hits', () => {
+    const { count, lines } = find('vitamin b13', menuWith());
+    expect(count).toBe(0);
+    expect(lines[0].heading).toMatch(/^No exact match/);
+    expect(lines[1].test.name).toMatch(/Vitamin/);
+  });
+});

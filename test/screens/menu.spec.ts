@@ -1,0 +1,105 @@
+import { DEMO_MENU } from '@/dev/demo/menu';
+import { addTests } from '@/dev/lab/menu';
+import { db } from '@/functions/core/firestore';
+import { button, expect, field, pick, tab, test, text } from '@/test/support/e2e';
+import { shoot } from '@/test/support/shoot';
+
+const LONG_NAME = 'Anti-Neutrophil Cytoplasmic Antibodies by Immunofluorescence';
+const LONG = { ...DEMO_MENU[0], code: 'IMM/0042', name: LONG_NAME, mrp: 123456.5, sampleType: '' };
+
+const RATES = `Rate list from April
+Test Code,Investigation,B2B Rate,Patient Price,Specimen,TAT
+CBC,Complete Blood Count,180,Rs. 375/-,EDTA whole blood,Same day
+LIP,Lipid Profile,300,Rs. 720/-,Serum,
+SE/01,Selenium,900,"2,400",Serum,3-5 days
+SJO,Sjögren Panel,1500,3200,Serum,2 days
+ZN,Zinc,500,call,Serum,2 days`;
+
+const search = (page, query) => field(page, 'Test name, code or alias').fill(query);
+
+test('the Tests tab', async ({ lab, phone }) => {
+  await addTests([...DEMO_MENU, LONG]);
+  const page = await phone(lab.client);
+  await page.context().setOffline(true);
+  await tab(page, 'Tests').click();
+  await shoot(page, 'menu-error');
+  await page.context().setOffline(false);
+  await expect(text(page, /^\d+ tests$/)).toBeVisible();
+  await search(page, 'IMM/0042');
+  await button(page, `Add ${LONG_NAME}`).click();
+  await search(page, 'sugar fastng');
+  await button(page, /^Add Glucose/)
+    .first()
+    .click();
+  await shoot(page, 'menu-search');
+  await button(page, /^Glucose/)
+    .first()
+    .click();
+  await shoot(page, 'menu-sheet');
+  await button(page, 'Close').click();
+  await search(page, 'ca 12');
+  await shoot(page, 'menu-suggestions');
+  await search(page, 'zzzqqq');
+  await shoot(page, 'menu-no-match');
+  await search(page, '');
+  await page.context().setOffline(true);
+  await shoot(page, 'menu-offline', { sizes: true });
+  await button(page, /View quote/).click();
+  await shoot(page, 'menu-quote', { sizes: true });
+});
+
+test('an empty menu and a first sync', async ({ lab, phone }) => {
+  const page = await phone(lab.client);
+  // The count is asked for just before the first page.
+  await page.route(/runAggregationQuery/, async route => {
+    await page.route(/Listen/, () => {});
+    await route.continue();
+  });
+  await tab(page, 'Tests').click();
+  await expect(text(page, /^0 of 10 tests/)).toBeVisible();
+  await shoot(page, 'menu-first-sync');
+
+  await db.recursiveDelete(db.collection('tests'));
+  const other = await phone(lab.colleague);
+  await tab(other, 'Tests').click();
+  await expect(text(other, 'No tests yet')).toBeVisible();
+  await shoot(other, 'menu-empty');
+});
+
+test("the admin's menu", async ({ lab, phone }) => {
+  await addTests([{ ...LONG, active: false }]);
+  const page = await phone(lab.admin);
+  await tab(page, 'Admin').click();
+  await button(page, /^Test menu/).click();
+  await expect(text(page, 'Inactive')).toBeVisible();
+  await shoot(page, 'menu-admin', { sizes: true });
+  await button(page, /^Lipid/).click();
+  await shoot(page, 'menu-edit', { sizes: true });
+  await button(page, 'Back').click();
+  await button(page, 'New test').click();
+  await button(page, 'Save test').click();
+  await shoot(page, 'menu-new');
+  await button(page, 'Back').click();
+
+  await button(page, 'Import').click();
+  await pick(button(page, 'Choose file'), { name: 'empty.csv', bytes: '' });
+  await shoot(page, 'menu-import-refused');
+  await pick(button(page, 'Choose file'), {
+    name: 'Rates.csv',
+    bytes: Buffer.from(RATES, 'latin1'),
+  });
+  await shoot(page, 'menu-import-columns');
+  await button(page, /^MRP:/).click();
+  await shoot(page, 'menu-import-column');
+  await button(page, 'Close').click();
+  await button(page, 'Preview').click();
+  await shoot(page, 'menu-import-preview', { sizes: true });
+  for (const outcome of ['changed', 'problems']) {
+    await button(page, new RegExp(`^2 ${outcome}`)).click();
+    await shoot(page, `menu-import-${outcome}`);
+    await button(page, 'Close').click();
+  }
+  await page.route(/\/menu$/, () => {});
+  await button(page, /^Apply/).click();
+  await shoot(page, 'menu-import-progress');
+});

@@ -1,0 +1,13 @@
+import { menuCalls } from '@/lib/contract/menu';
+import { closeApps } from '@/test/support/app';
+import { everyCaller, whoMayCall } from '@/test/support/callers';
+import { freshLab } from '@/test/support/lab';
+
+afterAll(closeApps);
+
+test('who may call menu', async () => {
+  expect(await whoMayCall(await everyCaller(await freshLab()), menuCalls)).toEqual({
+    saveTest: ['admin'],
+    importTests: ['admin'],
+  });
+});
