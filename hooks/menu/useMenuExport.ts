@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useAction } from '@/hooks/useAction';
+import { MIME } from '@/lib/media/file-types';
 import { arrange } from '@/lib/menu/menu';
 import { writeMenuFile } from '@/lib/menu-file';
 
@@ -17,7 +18,7 @@ export function useMenuExport() {
     const bytes = writeMenuFile(arrange(menu, 'all').all);
     const uri = await files.write(`${user.id}/cache/menu.csv`, bytes);
     const name = `Test menu ${format(Date.now(), 'yyyy-MM-dd')}.csv`;
-    const place = await sharing.save([{ uri, name, mime: 'text/csv' }]);
+    const place = await sharing.save([{ uri, name, mime: MIME.csv }]);
     if (place) toast({ title: `Saved to ${place}`, body: name });
   });
   return { ...action, possible: menu.size > 0 };

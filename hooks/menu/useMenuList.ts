@@ -9,7 +9,7 @@ import { countOf } from '@/lib/text';
 import { useMenu, useMenuSearch } from './useMenu';
 import { useTestUsage } from './useTestUsage';
 
-const HITS_AT_A_TIME = 50;
+const AT_A_TIME = 50;
 
 /** A list of the menu, narrowed by what is typed and by kind of sample. */
 export function useMenuList(scope: MenuScope = 'active') {
@@ -19,24 +19,23 @@ export function useMenuList(scope: MenuScope = 'active') {
   const [kind, setKind] = useState<SampleKind>();
   // A slow phone shows each letter first, and its results when it can.
   const query = useDeferredValue(typed.trim());
-  const [extended, setExtended] = useState({ query, limit: HITS_AT_A_TIME });
-  const limit = extended.query === query ? extended.limit : HITS_AT_A_TIME;
+  const [extended, setExtended] = useState({ query, limit: AT_A_TIME });
+  const limit = extended.query === query ? extended.limit : AT_A_TIME;
   const { usage, noteUse } = useTestUsage(query);
 
   const { all, byKind } = useMemo(() => arrange(menu, scope), [menu, scope]);
   const browsed = useMemo(() => {
     const tests = kind ? (byKind.get(kind) ?? []) : all;
-    return { count: tests.length, lines: browseLines(tests, usage) };
-  }, [all, byKind, kind, usage]);
+    return { count: tests.length, lines: browseLines(tests, usage, limit) };
+  }, [all, byKind, kind, usage, limit]);
   const found = useMemo(
     () => (query && search ? searchLines(search, query, { menu, scope, kind, limit }) : null),
     [search, query, menu, scope, kind, limit]
   );
 
   const shown = query ? found : browsed;
-  const hasMore = found?.count === limit;
-  const share =
-    shown && (query || kind) ? `${formatCount(shown.count)}${hasMore ? '+' : ''} of ` : '';
+  const orMore = found?.count === limit ? '+' : '';
+  const share = shown && (query || kind) ? `${formatCount(shown.count)}${orMore} of ` : '';
   return {
     typed,
     setTyped,
@@ -51,7 +50,7 @@ export function useMenuList(scope: MenuScope = 'active') {
     summary: loading ? null : share + countOf(all.length, 'test'),
     noteUse,
     showMore() {
-      if (hasMore) setExtended({ query, limit: limit + HITS_AT_A_TIME });
+      if (shown && shown.count >= limit) setExtended({ query, limit: limit + AT_A_TIME });
     },
   };
 }

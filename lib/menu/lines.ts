@@ -16,8 +16,8 @@ function section(heading: string, listings: Listing[]): MenuLine[] {
 
 const unmarked = (test: LabTest): Listing => ({ test });
 
-/** Those of the tests that are recent or most used, then all of them in their order. */
-export function browseLines(tests: LabTest[], usage: Usage): MenuLine[] {
+/** Those of the tests that are recent or most used, then the first `limit` of them all. */
+export function browseLines(tests: LabTest[], usage: Usage, limit?: number): MenuLine[] {
   const codes = new Set(usage.map(use => use.code));
   const used = new Map(tests.filter(it => codes.has(it.code)).map(it => [it.code, unmarked(it)]));
   const { recent, mostUsed } = shortlists(usage.filter(use => used.has(use.code)));
@@ -25,7 +25,7 @@ export function browseLines(tests: LabTest[], usage: Usage): MenuLine[] {
   return [
     ...section('Recent', listed(recent)),
     ...section('Most used', listed(mostUsed)),
-    ...section(used.size > 0 ? 'A to Z' : '', tests.map(unmarked)),
+    ...section(used.size > 0 ? 'A to Z' : '', tests.slice(0, limit).map(unmarked)),
   ];
 }
 

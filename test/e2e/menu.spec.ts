@@ -31,6 +31,11 @@ test('a client searches, gathers a quote, and has both after a restart with no s
   await addTests([RFT, GLUCOSE]);
   const page = await phone(lab.client);
   await tab(page, 'Tests').click();
+  await button(page, /^Add /).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(button(page, /^Add Zinc/)).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [0] });
   await search(page, 'KFT');
   await button(page, `Add ${RFT.name}`).click();
   await search(page, 'sugar fastng');

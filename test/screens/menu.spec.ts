@@ -37,7 +37,7 @@ test('the Tests tab', async ({ lab, phone }) => {
     .click();
   await shoot(page, 'menu-sheet');
   await button(page, 'Close').click();
-  await search(page, 'ca 12');
+  await search(page, 'vitamin b13');
   await shoot(page, 'menu-suggestions');
   await search(page, 'zzzqqq');
   await shoot(page, 'menu-no-match');
@@ -75,11 +75,11 @@ test("the admin's menu", async ({ lab, phone }) => {
   await shoot(page, 'menu-admin', { sizes: true });
   await button(page, /^Lipid/).click();
   await shoot(page, 'menu-edit', { sizes: true });
-  await button(page, 'Back').click();
+  await button(page, 'Close').click();
   await button(page, 'New test').click();
   await button(page, 'Save test').click();
   await shoot(page, 'menu-new');
-  await button(page, 'Back').click();
+  await button(page, 'Close').click();
 
   await button(page, 'Import').click();
   await pick(button(page, 'Choose file'), { name: 'empty.csv', bytes: '' });

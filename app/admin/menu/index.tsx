@@ -1,24 +1,21 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { MenuList } from '@/components/menu/MenuList';
 import { MenuTools } from '@/components/menu/MenuTools';
 import { TestCard } from '@/components/menu/TestCard';
+import { TestForm } from '@/components/menu/TestForm';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useMenuExport } from '@/hooks/menu/useMenuExport';
 import { useMenuList } from '@/hooks/menu/useMenuList';
-import type { Listing } from '@/lib/menu/lines';
-
-function renderTest(listing: Listing) {
-  const params = { code: listing.test.code };
-  const edit = () => router.push({ pathname: '/admin/menu/edit', params });
-  return <TestCard listing={listing} onPress={edit} />;
-}
+import type { LabTest } from '@/lib/schemas/lab-test';
 
 export default function AdminMenu() {
   const list = useMenuList('all');
   const exporting = useMenuExport();
+  const [form, setForm] = useState<{ seen: LabTest | null }>();
   return (
     <Screen
       fill
@@ -29,7 +26,7 @@ export default function AdminMenu() {
           icon="add"
           label="New test"
           variant="filled"
-          onPress={() => router.push('/admin/menu/new')}
+          onPress={() => setForm({ seen: null })}
         />
       }
       tools={<MenuTools list={list} />}
@@ -55,9 +52,12 @@ export default function AdminMenu() {
     >
       <MenuList
         list={list}
-        renderTest={renderTest}
+        renderTest={listing => (
+          <TestCard listing={listing} onPress={() => setForm({ seen: listing.test })} />
+        )}
         whenEmpty="Import your price list, or add a test with +."
       />
+      {form && <TestForm {...form} onClose={() => setForm(undefined)} />}
     </Screen>
   );
 }
