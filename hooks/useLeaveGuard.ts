@@ -1,5 +1,6 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useNavigationContainerRef } from 'expo-router';
+import { useEffect, useState } from 'react';
 
 import { useFeedback, type Question } from '@/contexts/FeedbackContext';
 
@@ -13,18 +14,18 @@ const DISCARD: Question = {
 
 /** Asks before a screen with unsaved input is left. Returns a way to leave unasked, once saved. */
 export function useLeaveGuard(unsaved: boolean) {
-  const navigation = useNavigation();
+  const root = useNavigationContainerRef();
   const { confirm } = useFeedback();
-  const saved = useRef(false);
+  const [exit, setExit] = useState<{ leave(): void } | null>(null);
 
-  usePreventRemove(unsaved, async ({ data }) => {
-    if (saved.current || (await confirm(DISCARD))) navigation.dispatch(data.action);
+  usePreventRemove(unsaved && !exit, async ({ data }) => {
+    if (await confirm(DISCARD)) setExit({ leave: () => root.dispatch(data.action) });
   });
 
-  return (leave: () => void) => {
-    saved.current = true;
-    leave();
-  };
+  // Only after a render without the guard, which would otherwise stop this too.
+  useEffect(() => void exit?.leave(), [exit]);
+
+  return (leave: () => void) => setExit({ leave });
 }
 
 /** The same question for a sheet: wraps the function that closes it. */

@@ -8,6 +8,8 @@ import { Text } from '@/components/ui/Text';
 
 const TOOLS: { label: string; icon: IconName; href: Href }[] = [
   { label: 'Receive a box', icon: 'scan-outline', href: '/staff/receive' },
+  { label: 'Add manifest', icon: 'grid-outline', href: '/staff/manifest' },
+  { label: 'Publish many', icon: 'documents-outline', href: '/staff/publish-many' },
 ];
 
 /** The ways to work on many samples at once. */

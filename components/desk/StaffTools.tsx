@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { AccountPicker } from '@/components/accounts/AccountPicker';
 import { ReasonSheet } from '@/components/modals/ReasonSheet';
 import { ReportVersions } from '@/components/reports/ReportVersions';
+import { chatAbout } from '@/components/samples/chat-about';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { useAccount } from '@/hooks/usePeople';
@@ -23,6 +24,11 @@ export function StaffTools({ sample }: { sample: Sample }) {
     <>
       <Card title={account?.name ?? 'Account'}>
         <Rows>
+          <ListRow
+            icon="chatbubble-ellipses-outline"
+            title="Chat about this sample"
+            onPress={() => chatAbout(sample)}
+          />
           {(attention === 'on_hold' || attention === 'rejected') && (
             <ListRow
               icon="notifications-outline"

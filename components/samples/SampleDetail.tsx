@@ -9,22 +9,43 @@ import { useIsStaff } from '@/hooks/usePeople';
 import type { Sample } from '@/lib/schemas/sample';
 import { STATUS_LABELS } from '@/lib/schemas/sample-event';
 
+import { chatAbout } from './chat-about';
 import { ProblemCallout } from './ProblemCallout';
 import { SampleFacts } from './SampleFacts';
 import { StatusChip } from './StatusChip';
 import { Timeline } from './Timeline';
 import { sampleHeading } from './WithSample';
 
+const NEW_DRAW = 'We will draw a new sample for this patient. When can it be picked up?';
+
 function ClientButtons({ sample }: { sample: Sample }) {
   const ready = sample.status === 'report_ready';
+  const rejected = sample.attention === 'rejected';
   return (
-    <Button
-      label="View report"
-      icon="document-text-outline"
-      variant={ready ? 'primary' : 'secondary'}
-      disabled={!ready}
-      onPress={() => router.push(`/report/${sample.id}`)}
-    />
+    <>
+      {rejected && (
+        <Button
+          label="Arrange a new draw"
+          icon="repeat"
+          onPress={() => chatAbout(sample, NEW_DRAW)}
+        />
+      )}
+      <Button
+        label="Chat about this sample"
+        icon="chatbubble-ellipses"
+        variant={sample.attention === 'on_hold' ? 'primary' : 'secondary'}
+        onPress={() => chatAbout(sample)}
+      />
+      {!rejected && (
+        <Button
+          label="View report"
+          icon="document-text-outline"
+          variant={ready ? 'primary' : 'secondary'}
+          disabled={!ready}
+          onPress={() => router.push(`/report/${sample.id}`)}
+        />
+      )}
+    </>
   );
 }
 

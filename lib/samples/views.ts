@@ -7,8 +7,15 @@ import type { Sample } from '@/lib/schemas/sample';
 
 import { sampleKeysFor, sampleMatches } from './search';
 
-const NEWEST: Order[] = [['collectedAt', 'desc']];
-const SOONEST_LATE: Order[] = [['lateAt', 'asc']];
+// A whole box can share one time, and then goes by its codes.
+const NEWEST: Order[] = [
+  ['collectedAt', 'desc'],
+  ['code', 'desc'],
+];
+const SOONEST_LATE: Order[] = [
+  ['lateAt', 'asc'],
+  ['code', 'asc'],
+];
 
 const newest = (...where: Filter[]): View<Sample> => ({ where, orderBy: NEWEST });
 const queue = (status: Sample['status']): View<Sample> => ({

@@ -1,7 +1,8 @@
 import { set } from 'date-fns/set';
+import { startOfDay } from 'date-fns/startOfDay';
 import { z } from 'zod';
 
-import { parseClock } from '@/lib/time';
+import { formatClock, parseClock } from '@/lib/time';
 
 import { registrationSchema, type Sample } from './sample';
 
@@ -14,6 +15,11 @@ export const registrationFormSchema = registrationSchema.extend({
       return time ? set(day, time).getTime() : NaN;
     })
     .pipe(registrationSchema.shape.collectedAt),
+});
+
+export const collectedJustNow = () => ({
+  day: startOfDay(Date.now()).getTime(),
+  clock: formatClock(Date.now()),
 });
 
 /** A sample's details as a form holds them, or with no sample, an empty form. */

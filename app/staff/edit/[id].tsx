@@ -1,0 +1,45 @@
+import { FormProvider } from 'react-hook-form';
+
+import { PatientFields } from '@/components/desk/PatientFields';
+import { TestsField } from '@/components/desk/TestsField';
+import { WithSample } from '@/components/samples/WithSample';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { goBack } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { useCorrection } from '@/hooks/useSampleForms';
+import type { Sample } from '@/lib/schemas/sample';
+
+function CorrectDetails({ sample }: { sample: Sample }) {
+  const { form, save } = useCorrection(sample, goBack);
+  return (
+    <FormProvider {...form}>
+      <Screen
+        title="Correct details"
+        subtitle={`${sample.code} · The timeline keeps the old values`}
+        footer={
+          <Button
+            label="Save"
+            icon="checkmark"
+            disabled={!form.formState.isDirty}
+            busy={save.busy}
+            onPress={save.submit}
+          />
+        }
+      >
+        {sample.report && (
+          <Callout
+            tone="warning"
+            title="This does not change the published PDF. Correct the report too if it is wrong."
+          />
+        )}
+        <PatientFields />
+        <TestsField ordered={sample.tests} />
+      </Screen>
+    </FormProvider>
+  );
+}
+
+export default function EditRoute() {
+  return <WithSample screen={CorrectDetails} />;
+}

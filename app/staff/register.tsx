@@ -1,0 +1,1 @@
+export { RegisterSample as default } from '@/components/desk/RegisterSample';

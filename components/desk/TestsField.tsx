@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { Field } from '@/components/form/Field';
+import { TestPicker } from '@/components/menu/TestPicker';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import type { OrderedTest } from '@/lib/schemas/sample';
+import { dotted } from '@/lib/text';
+
+/** `ordered` are the tests that the form starts with, which the menu may have dropped since. */
+export function TestsField({ ordered = [] }: { ordered?: OrderedTest[] }) {
+  const { field, fieldState } = useController<{ testCodes: string[] }, 'testCodes'>({
+    name: 'testCodes',
+  });
+  const codes = field.value;
+  const [known, setKnown] = useState(ordered);
+  const [picking, setPicking] = useState(false);
+
+  function toggle(test: OrderedTest) {
+    setKnown([...known, test]);
+    field.onChange(
+      codes.includes(test.code) ? codes.filter(code => code !== test.code) : [...codes, test.code]
+    );
+  }
+
+  return (
+    <Card>
+      <Field label="Tests" error={fieldState.error?.message}>
+        {codes
+          .flatMap(code => known.find(test => test.code === code) ?? [])
+          .map(test => (
+            <ListRow
+              key={test.code}
+              title={test.name}
+              detail={dotted(test.code, test.sampleType)}
+              end={
+                <IconButton
+                  icon="trash-outline"
+                  label={`Remove ${test.name}`}
+                  variant="bare"
+                  onPress={() => toggle(test)}
+                />
+              }
+            />
+          ))}
+        <Button label="Add tests" icon="add" variant="secondary" onPress={() => setPicking(true)} />
+      </Field>
+      {picking && <TestPicker chosen={codes} onToggle={toggle} onClose={() => setPicking(false)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,10 @@
+import { router } from 'expo-router';
+
+import type { Sample } from '@/lib/schemas/sample';
+
+/** Opens the account's thread with this sample attached, and perhaps some words to start from. */
+export const chatAbout = ({ clientAccountId, code }: Sample, draft?: string) =>
+  router.push({
+    pathname: '/thread/[accountId]',
+    params: { accountId: clientAccountId, sample: code, draft },
+  });

@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useSession } from '@/contexts/AppContext';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { fromRefusal } from '@/lib/contract/define';
+import { sampleCalls } from '@/lib/contract/samples';
+import { AppError } from '@/lib/errors';
+import { lastEditId } from '@/lib/samples/follow-ups';
+import {
+  collectedJustNow,
+  detailsOf,
+  registrationFormSchema,
+} from '@/lib/schemas/registration-form';
+import { sampleDetailsSchema, type Registration, type Sample } from '@/lib/schemas/sample';
+
+import { useLeaveGuard } from './useLeaveGuard';
+import { useSubmit } from './useSubmit';
+
+export function useRegistration(replacing?: Sample) {
+  const { call } = useSession();
+  const { toast } = useFeedback();
+  const [defaultValues] = useState(() => ({
+    ...detailsOf(replacing),
+    clientAccountId: replacing?.clientAccountId ?? '',
+    replacesId: replacing?.id ?? null,
+    code: '',
+    collectedAt: collectedJustNow(),
+  }));
+  const form = useForm({ resolver: zodResolver(registrationFormSchema), defaultValues });
+  const leave = useLeaveGuard(form.formState.isDirty);
+
+  async function register(entry: Registration, requestId: string) {
+    const [answer] = await call(sampleCalls.register, { requestId, samples: [entry] });
+    if (answer?.outcome === 'refused') throw fromRefusal(answer.refusal);
+    if (answer?.outcome !== 'registered') {
+      throw new AppError(
+        'conflict',
+        `${entry.code} is already registered for this patient.`,
+        'code'
+      );
+    }
+    toast({ id: 'registered', title: `${entry.code} registered` });
+    return answer.sampleId;
+  }
+
+  return {
+    form,
+    andOpen: useSubmit(form, async (entry, requestId) => {
+      const sampleId = await register(entry, requestId);
+      leave(() => router.replace(`/sample/${sampleId}`));
+    }),
+    // The next tube in the box comes from the same account, at about the same time.
+    andNext: useSubmit(form, async (entry, requestId) => {
+      await register(entry, requestId);
+      form.reset({ ...form.getValues(), ...detailsOf(), code: '' }, { keepFieldsRef: true });
+      form.setFocus('code');
+    }),
+  };
+}
+
+export function useCorrection(sample: Sample, onSaved: () => void) {
+  const { call } = useSession();
+  const { toast } = useFeedback();
+  const [seenEditId] = useState(lastEditId(sample));
+  const form = useForm({
+    resolver: zodResolver(sampleDetailsSchema),
+    defaultValues: detailsOf(sample),
+  });
+  const leave = useLeaveGuard(form.formState.isDirty);
+  const save = useSubmit(form, async (details, requestId) => {
+    await call(sampleCalls.edit, { requestId, sampleId: sample.id, details, seenEditId });
+    toast({ title: 'Details corrected' });
+    leave(onSaved);
+  });
+  return { form, save };
+}
