@@ -1,28 +1,112 @@
+import { DEMO_MENU } from '@/dev/demo/menu';
 import { seedSamples } from '@/dev/demo/samples';
 import { addLetterhead } from '@/dev/lab/letterhead';
-import { button, expect, tab, test, text } from '@/test/support/e2e';
+import { addSample, reportFor } from '@/dev/lab/samples';
+import { sampleCalls } from '@/lib/contract/samples';
+import { closeApps, openApp } from '@/test/support/app';
+import { card, dismissBanners } from '@/test/support/desk-steps';
+import { button, expect, field, signIn, tab, test, text } from '@/test/support/e2e';
+import { openLink } from '@/test/support/link';
 import { shoot } from '@/test/support/shoot';
+import { deskOf, request } from '@/test/support/tracking';
 
-test('tracking', async ({ lab, phone }) => {
+const shown = (page, words) => expect(text(page, words).first()).toBeVisible();
+
+test('Sign-in, and Samples before it has any', async ({ lab, phone }) => {
+  const link = await openLink();
+  const page = await phone(null, {
+    baseURL: `http://127.0.0.1:${link.ports.app}`,
+    notifications: 'denied',
+  });
+  await shoot(page, 'sign-in', { sizes: true });
+  await signIn(page, lab.client.email, 'wrong');
+  await shown(page, /Wrong/);
+  await shoot(page, 'sign-in-error');
+  await signIn(page, lab.client.email);
+  await shown(page, 'No samples yet');
+  await shoot(page, 'samples-empty');
+  await button(page, 'Notifications').click();
+  await shown(page, 'No notifications yet');
+  await shoot(page, 'notifications-empty');
+  await button(page, 'Back').click();
+  link.roundTrip = 20_000;
+  await tab(page, 'Ready').click();
+  await shoot(page, 'samples-loading');
+  await link.close();
+  await shown(page, 'Offline');
+  await shoot(page, 'samples-error');
+});
+
+test("a client's day", async ({ lab, phone }) => {
   await addLetterhead(lab.admin);
   await seedSamples(lab);
-  await shoot(await phone(), 'sign-in');
   const page = await phone(lab.client);
-  await expect(text(page, 'LV-240183')).toBeVisible();
-  await shoot(page, 'samples');
-  await text(page, 'LV-240183').click();
-  await shoot(page, 'sample-on-hold');
-  await button(page, 'Back').click();
-  await text(page, 'LV-240182').click();
+  const visit = async (control, name, words, options) => {
+    await control.click();
+    await shown(page, words);
+    await shoot(page, name, options);
+  };
+  const back = () => button(page, 'Back').click();
+
+  await shown(page, 'LV-240183');
+  await shoot(page, 'samples', { sizes: true });
+  await visit(card(page, 'LV-240183'), 'sample-on-hold', 'Timeline', { sizes: true });
+  await back();
+  await visit(button(page, /^Notifications/), 'notifications', 'Sample on hold');
+  await back();
+  await visit(button(page, '1 rejected'), 'to-do', /^LV-/);
+  await visit(card(page, 'LV-\\d+'), 'sample-rejected', 'Timeline');
+  await page.goto('/');
+  await button(page, 'Filter by date').click();
+  await page.getByRole('checkbox').first().click();
+  await visit(page.getByRole('checkbox', { disabled: false }).last(), 'samples-dates', 'Any date', {
+    sizes: true,
+  });
+  await button(page, 'Any date').click();
+  await field(page, 'Patient name or sample code').fill('nobody');
+  await shown(page, 'No sample found');
+  await shoot(page, 'samples-no-match');
+  await tab(page, 'Ready').click();
+  await button(page, 'Share or save several').click();
+  await visit(page.getByRole('checkbox').first(), 'several-reports', '1 chosen');
+  await back();
+  await card(page, 'LV-240182').click();
+  await visit(button(page, 'View report'), 'report', 'Laboratory report', { sizes: true });
+  await visit(button(page, 'Send to patient'), 'report-send', 'Choose an app');
+  await page.goto('/');
+  await shown(page, 'LV-240183');
+  await page.context().setOffline(true);
+  await shown(page, 'Offline');
+  await shoot(page, 'samples-offline');
+});
+
+test('a long name with twelve tests, whose report is withdrawn and corrected', async ({
+  lab,
+  phone,
+}) => {
+  const sample = await addSample({
+    clientAccountId: lab.lakeview.id,
+    patientName: 'B/O Venkatanarasimharajuvaripeta Lakshmi Sai Annapurna Reddy',
+    testCodes: DEMO_MENU.slice(0, 12).map(it => it.code),
+    steps: ['receive', 'publish', { do: 'share', actorId: lab.colleague.id }],
+  });
+  const [page, agent] = await Promise.all([phone(lab.client), openApp(lab.agent)]);
+  await shown(page, sample.code);
+  await shoot(page, 'samples-long', { sizes: true });
+  await card(page, sample.code).click();
+  await shoot(page, 'sample-long', { sizes: true });
   await button(page, 'View report').click();
-  await expect(text(page, /Page 1 of/).first()).toBeVisible();
-  await shoot(page, 'report');
-  await button(page, 'Send to patient').click();
-  await shoot(page, 'report-send');
-  const desk = await phone(lab.admin);
-  await shoot(desk, 'desk');
-  await tab(desk, 'In lab').click();
-  await shoot(desk, 'desk-queue');
-  await button(desk, 'Reject').first().click();
-  await shoot(desk, 'desk-reject');
+  await agent.call(
+    sampleCalls.withdrawReport,
+    request({ sampleId: sample.id, version: 1, reason: 'Wrong result' })
+  );
+  await shown(page, 'Report withdrawn');
+  await shoot(page, 'banner');
+  await dismissBanners(page);
+  await shoot(page, 'report-withdrawn');
+  await deskOf(agent).publish(sample, await reportFor(sample), { reason: 'A unit was wrong' });
+  await shown(page, 'Laboratory report');
+  await dismissBanners(page);
+  await shoot(page, 'report-corrected');
+  await closeApps();
 });

@@ -1,0 +1,44 @@
+import { execFile } from 'node:child_process';
+import { readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+
+import { EXPO_ENV, ROOT } from '@/scripts/support/processes';
+
+import { RELEASE_SETTINGS } from './release-settings';
+
+/** Exports an Expo project as a release build would, and describes each platform's bundle. */
+export async function exportApp(platforms, project = ROOT) {
+  const out = join(project, '.work/export');
+  const args = [
+    'export',
+    ...platforms.flatMap(it => ['--platform', it]),
+    '--source-maps',
+    '--output-dir',
+    out,
+  ];
+  await promisify(execFile)(join(ROOT, 'node_modules/.bin/expo'), args, {
+    cwd: project,
+    env: {
+      ...process.env,
+      ...EXPO_ENV,
+      ...RELEASE_SETTINGS,
+      NODE_ENV: 'production',
+      JEST_WORKER_ID: undefined,
+      EXPO_NO_DOTENV: '1',
+    },
+  });
+  const read = file => readFileSync(join(out, file));
+  const { fileMetadata } = JSON.parse(read('metadata.json'));
+  return platforms.map(platform => {
+    const { bundle, assets } = fileMetadata[platform];
+    return {
+      bytecode: read(bundle),
+      sources: JSON.parse(read(`${bundle}.map`)).sources,
+      assetBytes: [...new Set(assets.map(it => it.path))].reduce(
+        (sum, path) => sum + statSync(join(out, path)).size,
+        0
+      ),
+    };
+  });
+}
