@@ -48,7 +48,8 @@ async function sendPart(
       clearTimeout(timeout);
       signal?.removeEventListener('abort', abort);
     });
-  if (!response.ok) throw toAppError(await response.json().catch(() => null));
+  // An answer that is not the function's own came from a gateway that could not reach it.
+  if (!response.ok) throw await response.json().then(toAppError, () => new AppError('offline'));
 }
 
 /** The shipped MediaStore: files go to the media function in parts, and resume where they stopped. */
@@ -62,6 +63,8 @@ export const functionMediaStore =
       const base64 = size <= INLINE_BYTES ? Bytes.fromUint8Array(bytes).toBase64() : null;
       const partOf = (part: number) => bytes.subarray(...partRange(size, part));
 
+      // What the server had before this round. A round that adds nothing ends the upload.
+      let confirmed = -1;
       while (!signal?.aborted) {
         const { missing, ticket } = await call(mediaCalls.upload, {
           path,
@@ -70,11 +73,12 @@ export const functionMediaStore =
           mime,
           base64,
         });
-        const sentBefore = missing.reduce((left, part) => left - partOf(part).length, size);
-        onProgress?.(sentBefore);
+        let sent = missing.reduce((left, part) => left - partOf(part).length, size);
+        onProgress?.(sent);
         if (missing.length === 0) return;
+        if (sent <= confirmed) throw new AppError('offline');
+        confirmed = sent;
 
-        let sent = sentBefore;
         const failures: AppError[] = [];
         const limit = pLimit(PARTS_AT_ONCE);
         const send = async (part: number) => {
@@ -88,10 +92,9 @@ export const functionMediaStore =
             limit(() => send(part).catch(error => failures.push(toAppError(error))))
           )
         );
-        const [failure] = failures;
         // A slow upload can outlast its ticket, and the next round gets a new one.
-        const ticketRanOut = failure?.kind === 'forbidden' && sent > sentBefore;
-        if (failure && !ticketRanOut) throw failure;
+        const failure = failures.find(({ kind }) => kind !== 'forbidden');
+        if (failure) throw failure;
       }
       throw new AppError('offline', 'The upload was stopped.');
     },

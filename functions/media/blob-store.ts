@@ -1,6 +1,6 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
-
 import { db } from '@/functions/core/firestore';
+
+import { createOnce } from './create-once';
 
 /** Where the bytes of files live. A laboratory with a bucket of its own replaces this one object. */
 export interface BlobStore {
@@ -16,13 +16,7 @@ const chunks = (fileId: string) => db.collection('media').doc(fileId).collection
 // Chunks are written and removed singly: a commit of several would pass Firestore's size limit.
 export const blobs: BlobStore = {
   async writePart(fileId, part, bytes) {
-    try {
-      await chunks(fileId)
-        .doc(String(part))
-        .create({ bytes: Buffer.from(bytes) });
-    } catch (error) {
-      if ((error as { code?: number }).code !== GrpcStatus.ALREADY_EXISTS) throw error;
-    }
+    await createOnce(chunks(fileId).doc(String(part)), { bytes: Buffer.from(bytes) });
   },
 
   async storedParts(fileId) {

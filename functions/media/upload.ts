@@ -9,6 +9,7 @@ import { parseMediaPath } from '@/lib/media/paths';
 import type { Profile } from '@/lib/schemas/profile';
 
 import { blobs } from './blob-store';
+import { createOnce } from './create-once';
 import {
   fileGone,
   fileRef,
@@ -45,8 +46,7 @@ async function begin(fresh: StoredFile): Promise<StoredFile> {
     throw new AppError('conflict', 'Another file is already stored in this place.');
   }
   if (known) await discard(known);
-  await fileRef(fresh.path).create(toStored(fresh));
-  return fresh;
+  return (await createOnce(fileRef(fresh.path), toStored(fresh))) ? fresh : begin(fresh);
 }
 
 async function finish(file: StoredFile, inline: Buffer | null) {

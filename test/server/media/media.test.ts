@@ -1,0 +1,180 @@
+import { functionMediaStore } from '@/adapters/function-media-store';
+import { addClient } from '@/dev/lab/people';
+import { db } from '@/functions/core/firestore';
+import { claimFile, fileRef, sha256Of } from '@/functions/media/files';
+import { mediaCalls } from '@/lib/contract/media';
+import { MIME } from '@/lib/media/file-types';
+import { downloadsOf } from '@/services/downloads';
+import { mediaOf } from '@/services/session/session';
+import { newMediaPath } from '@/services/uploads';
+import { closeApps, openApp, SETTINGS } from '@/test/support/app';
+import { freshLab } from '@/test/support/lab';
+
+import { chunksOf, KB, kindOf, MB, pdfOfSize } from './files';
+
+let lab, app, media, path;
+const newPath = () => newMediaPath(app.session, 'chat', lab.lakeview.id);
+beforeAll(async () => {
+  lab = await freshLab();
+  app = await openApp(lab.client);
+  media = mediaOf(app.session);
+});
+beforeEach(() => void (path = newPath()));
+afterAll(closeApps);
+
+/** The shipped store, with `send` standing between each part and the server. */
+function storeWith(send) {
+  let count = 0;
+  return functionMediaStore({
+    url: SETTINGS.mediaUrl,
+    fetch: async (url, request) => send(++count, url, request) ?? fetch(url, request),
+    sha256: bytes => crypto.subtle.digest('SHA-256', bytes),
+  })(app.session);
+}
+const cutAfter = parts => storeWith(count => (count > parts ? Promise.reject() : null));
+const downloaded = async ({ session, handset } = app) =>
+  sha256Of(await handset.device.files.read(await downloadsOf(session).open(path)));
+const expire = () => fileRef(path).update({ expiresAt: new Date(Date.now() - 1000) });
+const claim = () => db.runTransaction(async tx => claimFile(tx, path, lab.lakeview.id));
+
+describe('an upload', () => {
+  const bytes = pdfOfSize(2 * MB);
+
+  test('stays unseen when cut, and resumes with only its missing parts', async () => {
+    expect(await kindOf(cutAfter(6).put(path, bytes, MIME.pdf))).toBe('offline');
+    expect(await kindOf(media.getUrl(path))).toBe('not_found');
+    const send = jest.fn();
+    await storeWith(send).put(path, bytes, MIME.pdf);
+    expect(send).toHaveBeenCalledTimes(2);
+    expect(await downloaded()).toBe(sha256Of(bytes));
+  });
+
+  test('is thrown away if a byte changed on the way, and can start again', async () => {
+    const garbling = storeWith((count, _, { body }) => void (body[99] ^= Number(count === 2)));
+    await expect(garbling.put(path, bytes, MIME.pdf)).rejects.toThrow('damaged on its way');
+    expect(await chunksOf(path)).toEqual([]);
+    await media.put(path, bytes, MIME.pdf);
+    expect(await downloaded()).toBe(sha256Of(bytes));
+  });
+
+  test('gets a new ticket when its own runs out', async () => {
+    const lapsing = storeWith((count, url, request) =>
+      count === 5 ? fetch(url.replace('&part', 'x&part'), request) : null
+    );
+    await lapsing.put(path, bytes, MIME.pdf);
+    expect(await downloaded()).toBe(sha256Of(bytes));
+  });
+
+  test('counts a gateway’s error page as a lost connection', async () => {
+    const gateway = storeWith(() => new Response('<h1>Bad gateway</h1>', { status: 502 }));
+    expect(await kindOf(gateway.put(path, bytes, MIME.pdf))).toBe('offline');
+  });
+
+  test('does not loop when its parts are acknowledged but never arrive', async () => {
+    const portal = storeWith(count => (count < 50 ? new Response('Sign in to Wi-Fi') : null));
+    expect(await kindOf(portal.put(path, bytes, MIME.pdf))).toBe('offline');
+  });
+
+  test('survives a retry that overtakes it', async () => {
+    const small = pdfOfSize(300 * KB);
+    await Promise.all([1, 2, 3].map(() => media.put(path, small, MIME.pdf)));
+    expect(await downloaded()).toBe(sha256Of(small));
+  });
+
+  test('leaves no bytes when it is removed while parts are arriving', async () => {
+    const removing = storeWith((count, url, request) =>
+      count === 8 ? media.remove(path).then(() => fetch(url, request)) : null
+    );
+    expect(await kindOf(removing.put(path, bytes, MIME.pdf))).toBe('not_found');
+    expect(await chunksOf(path)).toEqual([]);
+    expect(await kindOf(media.put(path, bytes, MIME.pdf))).toBe('not_found');
+  });
+
+  test('is cleared by a later one once abandoned, and can be sent again', async () => {
+    await kindOf(cutAfter(3).put(path, bytes, MIME.pdf));
+    expect(await chunksOf(path)).toHaveLength(3);
+    await expire();
+    await media.put(newPath(), pdfOfSize(KB), MIME.pdf);
+    expect(await chunksOf(path)).toEqual([]);
+    await media.put(path, bytes, MIME.pdf);
+    expect(await downloaded()).toBe(sha256Of(bytes));
+  });
+
+  test('starts afresh when it comes back after its own expiry', async () => {
+    const small = pdfOfSize(KB);
+    await media.put(path, small, MIME.pdf);
+    await expire();
+    expect(await kindOf(media.getUrl(path))).toBe('not_found');
+    await media.put(path, small, MIME.pdf);
+    expect(await downloaded()).toBe(sha256Of(small));
+  });
+
+  test('is checked by the server, whatever the phone claims', async () => {
+    const claimed = { path, size: 25 * MB, sha256: sha256Of(bytes), mime: MIME.pdf };
+    expect(await kindOf(app.call(mediaCalls.upload, claimed))).toBe('too_large');
+    const photo = new Uint8Array(10 * MB + 1);
+    photo.set([0xff, 0xd8, 0xff]);
+    await expect(media.put(path, photo, MIME.pdf)).rejects.toThrow('Images can be up to 10 MB');
+    const short = storeWith((_, url, request) => fetch(url, { ...request, body: 'short' }));
+    expect(await kindOf(short.put(path, bytes, MIME.pdf))).toBe('invalid');
+    expect(await chunksOf(path)).toEqual([]);
+  });
+});
+
+describe('access', () => {
+  const bytes = pdfOfSize(KB);
+  beforeEach(() => media.put(path, bytes, 'text/html'));
+
+  test('a client uploads only chat files, as itself, for its own account', async () => {
+    const refused = [
+      newMediaPath(app.session, 'chat', lab.hospital.id),
+      newMediaPath(app.session, 'report'),
+      newMediaPath(app.session, 'letterhead'),
+      newPath().replace(lab.client.id, lab.colleague.id),
+    ];
+    for (const at of refused)
+      expect(await kindOf(media.put(at, bytes, MIME.pdf))).toBe('forbidden');
+  });
+
+  test('the account and staff may open a file, and only its uploader remove it', async () => {
+    const results = [];
+    for (const user of [lab.colleague, lab.agent, lab.hospitalClient]) {
+      const theirs = mediaOf((await openApp(user)).session);
+      results.push([await kindOf(theirs.getUrl(path)), await kindOf(theirs.remove(path))]);
+    }
+    expect(results).toEqual([
+      ['done', 'forbidden'],
+      ['done', 'forbidden'],
+      ['not_found', 'forbidden'],
+    ]);
+    await claim();
+    expect(await kindOf(media.remove(path))).toBe('forbidden');
+  });
+
+  test('a link serves the real type privately, and dies with the file', async () => {
+    const url = await media.getUrl(path);
+    expect(Object.fromEntries((await fetch(url)).headers)).toMatchObject({
+      'content-type': MIME.pdf,
+      'content-disposition': 'attachment',
+      'cache-control': 'private, no-store',
+      'x-content-type-options': 'nosniff',
+    });
+    await media.remove(path);
+    expect((await fetch(url)).status).toBe(404);
+  });
+
+  test('a link dies when its user is disabled', async () => {
+    const user = await addClient(lab.lakeview);
+    const url = await mediaOf((await openApp(user)).session).getUrl(path);
+    await db.doc(`users/${user.id}`).update({ disabled: true });
+    expect((await fetch(url)).status).toBe(403);
+  });
+
+  test('a download renews a lapsed link unseen, and happens once', async () => {
+    const getUrl = jest.fn(media.getUrl).mockResolvedValueOnce(`${await media.getUrl(path)}x`);
+    const other = await openApp(lab.client, { media: () => ({ getUrl }) });
+    const hashes = await Promise.all([downloaded(other), downloaded(other)]);
+    expect([...hashes, await downloaded(other)]).toEqual(Array(3).fill(sha256Of(bytes)));
+    expect(getUrl).toHaveBeenCalledTimes(2);
+  });
+});
