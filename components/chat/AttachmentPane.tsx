@@ -1,11 +1,11 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { PdfPane } from '@/components/ui/PdfPane';
 import { EmptyState, ErrorState } from '@/components/ui/States';
 import { usePorts } from '@/contexts/AppContext';
-import { useAction } from '@/hooks/useAction';
 import type { useMediaFile } from '@/hooks/useMediaFile';
+import { useShowError } from '@/hooks/useShowError';
 import { isImage, MIME } from '@/lib/media/file-types';
 import type { Attachment } from '@/lib/schemas/message';
 
@@ -15,23 +15,19 @@ import { PhotoPane } from './PhotoPane';
 /** Hands a document to the system's viewer as soon as it is on the phone. */
 function OtherApp({ uri, attachment }: { uri: string | null; attachment: Attachment }) {
   const { sharing } = usePorts().device;
-  const open = useAction(async () => uri && sharing.open({ ...attachment, uri }));
-  const onArrived = useEffectEvent(open.run);
-  useEffect(() => {
-    if (uri) onArrived();
-  }, [uri]);
+  const showError = useShowError();
+  const { name, mime } = attachment;
+  const open = useCallback(() => {
+    if (uri) sharing.open({ uri, name, mime }).catch(showError);
+  }, [sharing, uri, name, mime, showError]);
+  useEffect(open, [open]);
   return (
     <EmptyState
-      icon={fileIcon(attachment.mime)}
+      icon={fileIcon(mime)}
       title={fileFacts(attachment)}
       message="This kind of file opens in another app."
     >
-      <Button
-        label={uri ? 'Open' : 'Downloading'}
-        icon="open-outline"
-        busy={!uri}
-        onPress={open.run}
-      />
+      <Button label={uri ? 'Open' : 'Downloading'} icon="open-outline" busy={!uri} onPress={open} />
     </EmptyState>
   );
 }

@@ -24,7 +24,7 @@ function BlankBubbles() {
 
 export function Conversation({ accountId }: { accountId: string }) {
   const transcript = useTranscript(accountId);
-  const { lines, history, startId } = transcript;
+  const { lines, history, reachingBack, startId } = transcript;
   const [menuId, setMenuId] = useState<string | null>(null);
   const chosen = lines.find(line => line.message.id === menuId);
   const [newest] = history.rows;
@@ -33,8 +33,8 @@ export function Conversation({ accountId }: { accountId: string }) {
     ? 'Everyone at this account will see what you write.'
     : 'Ask about a sample, a test or a report. You can send photos and documents too.';
 
+  if (reachingBack || (history.loading && lines.length === 0)) return <BlankBubbles />;
   if (lines.length === 0) {
-    if (history.loading) return <BlankBubbles />;
     return (
       <ScrollView>
         <Missing

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { View, type NativeScrollEvent } from 'react-native';
+import { View, type LayoutChangeEvent, type NativeScrollEvent } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -55,13 +55,20 @@ export function MessageList({ lines, history, startId, unseen, onVisible, onMenu
     if (justWritten) toLatest();
   }, [justWritten]);
 
+  // When the keyboard takes its share of the screen, the newest message stays in view.
+  const height = useRef(0);
+  function holdEnd({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height > 0 && layout.height < height.current && !away) toLatest();
+    height.current = layout.height;
+  }
+
   const renderItem = useCallback(
     ({ item }: { item: Line }) => <MessageRow {...item} onMenu={onMenu} />,
     [onMenu]
   );
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={holdEnd}>
       <FlashList
         ref={list}
         testID="messages"

@@ -21,6 +21,7 @@ export function useTranscript(accountId: string) {
   const history = useLiveList(messagesOf(session, accountId), HISTORY);
   const outbox = useSignal(messageOutbox(session));
   const visit = useVisit(accountId);
+  const [visibleIds, onVisible] = useState<string[]>([]);
   const { rows, complete, error, loadMore } = history;
   const unread = rows.filter(message => passesAll(message, unreadBy(side)));
 
@@ -42,10 +43,10 @@ export function useTranscript(accountId: string) {
     (divider?.visit !== visit || first.sentAt < divider.sentAt)
   ) {
     setDivider({ id: first.id, sentAt: first.sentAt, visit });
+    onVisible([]);
   }
   const firstUnreadId = divider?.visit === visit ? divider.id : null;
 
-  const [visibleIds, onVisible] = useState<string[]>([]);
   const seen = unread.map(({ id }) => id).filter(id => visit && visibleIds.includes(id));
   useReadReceipts(accountId, seen);
 
@@ -54,7 +55,8 @@ export function useTranscript(accountId: string) {
     return transcript({ stored: rows, queued, complete, firstUnreadId });
   }, [accountId, rows, outbox, complete, firstUnreadId]);
 
-  return { history, lines, onVisible, startId: divider?.id, unseen: unread.length - seen.length };
+  const unseen = unread.length - seen.length;
+  return { history, lines, reachingBack, startId: divider?.id, unseen, onVisible };
 }
 
 export type Transcript = ReturnType<typeof useTranscript>;

@@ -9,7 +9,7 @@ const SAFE_LINK = /^(https?|mailto):/i;
 
 /** An international number, an Indian mobile, or a landline with its area code. */
 const PHONE =
-  /((?<![\w/+-]|\d\.)(?:\+91(?:[ -]?\d){10}|\+\d(?:[ -]?\d){7,13}|0[1-9](?:[ -]?\d){9}|[6-9]\d{4}[ -]?\d{5})(?![\w-]|\.\d))/;
+  /((?<![\w+-]|\d\.)(?:\+91(?:[ -]?\d){10}|\+\d(?:[ -]?\d){7,13}|0[1-9](?:[ -]?\d){9}|[6-9]\d{4}[ -]?\d{5})(?![\w-]|\.\d))/;
 
 const withPhones = (text: string): TextRun[] =>
   text

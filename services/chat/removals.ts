@@ -9,6 +9,7 @@ import type { Session } from '@/services/session/session';
 import { messagesOf } from './stores';
 
 const CURSOR = 'kept/chat-removals';
+const BRIEFLY = 5000;
 
 function follow(session: Session, cursor: number | null) {
   const downloads = downloadsOf(session);
@@ -17,7 +18,9 @@ function follow(session: Session, cursor: number | null) {
     onCursor: reached => void session.mirror.write(CURSOR, reached).catch(() => {}),
     async onChanges(messages, gap) {
       // Holding a thread for a moment brings its mirror up to date.
-      for (const message of messages) messagesOf(session, message.get('clientAccountId')).hold()();
+      for (const message of messages) {
+        setTimeout(messagesOf(session, message.get('clientAccountId')).hold(), BRIEFLY);
+      }
       const paths: string[] = gap
         ? (await downloads.paths()).filter(path => parseMediaPath(path).purpose === 'chat')
         : messages.flatMap(message => message.get('removedPaths'));

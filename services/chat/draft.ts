@@ -1,0 +1,35 @@
+import { sampleCodeSchema } from '@/lib/schemas/sample';
+import { keptValue } from '@/services/kept-value';
+import type { Session } from '@/services/session/session';
+
+import type { PreparedFile } from './attachments';
+import { sendMessage, type Draft } from './send';
+
+/** What the user has written in a thread and not yet sent. It survives a restart. */
+export const draftOf = (session: Session, accountId: string) =>
+  session.own(`draft/${accountId}`, () => {
+    const kept = keptValue<Draft>(session, `draft/${accountId}`, { text: '', sampleCode: null });
+    const current = () => kept.get().value;
+    const change = (fields: Partial<Draft>) => kept.set({ ...current(), ...fields });
+    return {
+      get: kept.get,
+      subscribe: kept.subscribe,
+      change,
+
+      /** Adds what another screen suggests to whatever is already written. */
+      prefill(words = '', code?: string) {
+        const { text, sampleCode } = current();
+        return change({
+          text: text.includes(words) ? text : `${text}\n${words}`.trimStart(),
+          sampleCode: sampleCodeSchema.safeParse(code).data ?? sampleCode,
+        });
+      },
+
+      /** Empties the draft only once its message is safe, and keeps what was typed meanwhile. */
+      async send(file?: PreparedFile) {
+        const sent = current();
+        await sendMessage(session, accountId, sent, file);
+        change({ text: current().text.replace(sent.text, ''), sampleCode: null }).catch(() => {});
+      },
+    };
+  });
