@@ -2,6 +2,7 @@ import { addLetterhead } from '@/dev/lab/letterhead';
 import { addTests } from '@/dev/lab/menu';
 import { reportFor } from '@/dev/lab/samples';
 
+import { seedChats } from './chat';
 import { DEMO_MENU } from './menu';
 import { seedPeople } from './people';
 import { seedSamples } from './samples';
@@ -11,5 +12,6 @@ export async function seedDemoLab() {
   const people = await seedPeople();
   await Promise.all([addTests(DEMO_MENU), addLetterhead(people.admin)]);
   const awaited = await seedSamples(people);
+  await seedChats(people);
   return { people, code: awaited.code, pdf: await reportFor(awaited) };
 }

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+
+import sharp from 'sharp';
+
+import { messageRef, refreshThread } from '@/functions/chat/threads';
+import { db, toStored } from '@/functions/core/firestore';
+import { claimFile, storeFile } from '@/functions/media/files';
+import { sideOf } from '@/lib/chat/sides';
+import { inGroupsOf } from '@/lib/lists';
+import { checkFile, isImage, MIME } from '@/lib/media/file-types';
+import { filesOf, type Message } from '@/lib/schemas/message';
+import type { User } from '@/lib/schemas/profile';
+import { MINUTE } from '@/lib/time';
+import { THUMBNAIL } from '@/services/chat/attachments';
+
+export interface Said {
+  from: User;
+  text?: string;
+  sampleCode?: string;
+  file?: { name: string; bytes: Uint8Array };
+  minutesAgo?: number;
+  unread?: boolean;
+}
+
+/** What a phone's image library does, on Node. */
+export const shrunk = (image: Uint8Array, to: { longEdge: number; quality: number }) =>
+  sharp(image)
+    .resize(to.longEdge, to.longEdge, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: to.quality * 100 })
+    .toBuffer({ resolveWithObject: true });
+
+async function storeThumbnail(senderId: string, photo: Uint8Array) {
+  const { data, info } = await shrunk(photo, THUMBNAIL);
+  const path = await storeFile('chat', senderId, data, MIME.jpg);
+  return { path, width: info.width, height: info.height };
+}
+
+async function attach({ from, file }: Said) {
+  if (!file) return { attachmentPath: null, attachmentKind: null, attachment: null };
+  const { name, bytes } = file;
+  const mime = checkFile('chat', bytes);
+  const thumbnail = isImage(mime) ? await storeThumbnail(from.id, bytes) : null;
+  return {
+    attachmentPath: await storeFile('chat', from.id, bytes, mime),
+    attachmentKind: thumbnail ? 'image' : 'document',
+    attachment: { name, size: bytes.length, mime, thumbnail },
+  } as const;
+}
+
+async function messageOf(clientAccountId: string, said: Said, latestAt: number): Promise<Message> {
+  const { from, text, sampleCode, minutesAgo = 1, unread } = said;
+  const sentAt = latestAt - minutesAgo * MINUTE;
+  return {
+    id: randomUUID(),
+    clientAccountId,
+    senderId: from.id,
+    side: sideOf(from),
+    body: text ?? null,
+    sampleCode: sampleCode ?? null,
+    ...(await attach(said)),
+    removed: null,
+    sentAt,
+    readAt: unread ? null : sentAt + MINUTE,
+    updatedAt: sentAt,
+  };
+}
+
+/** Writes a past conversation, oldest first. Add it before a phone signs in, as with samples. */
+export async function addMessages(accountId: string, conversation: Said[]): Promise<Message[]> {
+  const start = Date.now() - conversation.length;
+  const messages = await Promise.all(
+    conversation.map((said, index) => messageOf(accountId, said, start + index))
+  );
+  for (const group of inGroupsOf(500, messages)) {
+    const batch = db.batch();
+    for (const message of group) {
+      batch.create(messageRef(message.id), toStored(message));
+      for (const path of filesOf(message)) claimFile(batch, path, accountId);
+    }
+    await batch.commit();
+  }
+  await refreshThread(accountId);
+  return messages;
+}
