@@ -1,0 +1,96 @@
+import fc from 'fast-check';
+
+import { attachmentName } from '@/lib/chat/attachment-name';
+import { textRuns } from '@/lib/chat/links';
+import { previewOf } from '@/lib/chat/preview';
+import { transcript } from '@/lib/chat/transcript';
+import { MIME } from '@/lib/media/file-types';
+import { DAY } from '@/lib/time';
+
+describe('links', () => {
+  const linksIn = text => textRuns(text).flatMap(run => run.href ?? []);
+
+  test.each([
+    ['See example.com/rates.', ['https://example.com/rates']],
+    ['(https://example.com/9876543210)', ['https://example.com/9876543210']],
+    ['Write to desk@example.com', ['mailto:desk@example.com']],
+    ['Ring 98765 43210 or 080-5550-0100.', ['tel:9876543210', 'tel:08055500100']],
+    ['+91 98765 43210 2 tubes', ['tel:+919876543210']],
+    ['Mob.9876543210/9876543211', ['tel:9876543210', 'tel:9876543211']],
+    ['+971 50 123 4567', ['tel:+971501234567']],
+    ['LV-9876543210 and 987654321012 on 08-01-2027 10:30, Hb 9.8', []],
+    ['javascript:alert(1) file:///etc/hosts intent://scan', []],
+  ])('%s', (text, links) => expect(linksIn(text)).toEqual(links));
+
+  test('no text is lost or added', () => {
+    const word = fc.oneof(fc.string(), fc.webUrl(), fc.constant('98765 43210'));
+    fc.assert(
+      fc.property(fc.array(word), words => {
+        const runs = textRuns(words.join(' '));
+        expect(runs.map(run => run.text).join('')).toBe(words.join(' '));
+      })
+    );
+  });
+});
+
+describe('an attachment’s name', () => {
+  test.each([
+    ['Mira Rao.PDF', 'pdf', 'Mira Rao.pdf'],
+    ['DOC-20270108-0004', 'docx', 'DOC-20270108-0004.docx'],
+    ['rates.xls', 'csv', 'rates.csv'],
+    ['camp 8.1.2027', 'csv', 'camp 8.1.2027.csv'],
+    ['setup.apk', 'pdf', 'setup.apk.pdf'],
+    ['a\n\u202eb.pdf', 'pdf', 'ab.pdf'],
+    ['.pdf', 'pdf', 'Attachment.pdf'],
+    ['🧪'.repeat(200), 'pdf', `${'🧪'.repeat(120)}.pdf`],
+  ])('ends as its content says (%#)', (picked, type, name) => {
+    expect(attachmentName(picked, MIME[type])).toBe(name);
+  });
+
+  test('a text file is not passed off as a CSV', () => {
+    expect(() => attachmentName('notes.txt', MIME.csv)).toThrow('notes.txt is plain text');
+  });
+});
+
+test('a preview is one short line, and never half a character', () => {
+  const photo = { sampleCode: 'LV-1', attachmentKind: 'image', attachment: { name: 'a.jpg' } };
+  expect(previewOf({ ...photo, body: 'The\n\nform' })).toBe('LV-1 · Photo · The form');
+  expect(previewOf({ body: `a${'🧪'.repeat(500)}` })).toBe(`a${'🧪'.repeat(139)}`);
+});
+
+describe('a transcript', () => {
+  const message = (id, senderId, day, readAt = null) => ({
+    id,
+    senderId,
+    sentAt: day * DAY,
+    readAt,
+  });
+  const parts = { queued: [], complete: true, firstUnreadId: null };
+
+  test('shows each message once, with its state and headings', () => {
+    const [a, b, c, d, e] = [
+      message('a', 'priya', 1, 5),
+      message('b', 'anita', 1),
+      message('c', 'priya', 2),
+      message('d', 'priya', 2),
+      message('e', 'priya', 2),
+    ];
+    const queued = [c, d, e].map(payload => ({ payload, failure: payload === d ? 'No' : null }));
+    const lines = transcript({ ...parts, stored: [c, b, a], queued, firstUnreadId: 'b' });
+    const where = flag => lines.flatMap(line => (line[flag] ? line.message.id : [])).join('');
+    expect(lines.map(line => line.delivery)).toEqual(['read', 'sent', 'sent', 'failed', 'pending']);
+    expect(['startsDay', 'startsUnread', 'startsRun'].map(where)).toEqual(['ac', 'b', 'abc']);
+  });
+
+  test('an earlier page changes no row below the oldest', () => {
+    const said = fc.array(fc.tuple(fc.constantFrom('priya', 'anita'), fc.nat(2)), { minLength: 2 });
+    fc.assert(
+      fc.property(said, fc.nat(), (rows, cut) => {
+        const stored = rows.map(([sender, day], index) => message(String(index), sender, day));
+        const page = stored.slice(0, 2 + (cut % (stored.length - 1)));
+        const shown = transcript({ ...parts, stored: page, complete: false }).slice(1);
+        expect(transcript({ ...parts, stored }).slice(-shown.length)).toEqual(shown);
+      })
+    );
+  });
+});

@@ -1,0 +1,124 @@
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+
+import { addMessages } from '@/dev/lab/chat';
+import { toStored } from '@/functions/core/firestore';
+import { fileRef, newFile } from '@/functions/media/files';
+import { chatCalls } from '@/lib/contract/chat';
+import { MIME } from '@/lib/media/file-types';
+import { plainMessage } from '@/test/server/chat/helpers';
+import { closeApps } from '@/test/support/app';
+import { ACCOUNT, everyCaller, EVERYONE, STAFF, whoMay, whoMayCall } from '@/test/support/callers';
+import { freshLab } from '@/test/support/lab';
+
+let lab, callers, paths;
+beforeAll(async () => {
+  lab = await freshLab();
+  const [message] = await addMessages(lab.lakeview.id, [{ from: lab.client, text: 'Hello' }]);
+  paths = { messages: `messages/${message.id}`, threads: `threads/${lab.lakeview.id}` };
+  callers = await everyCaller(lab);
+});
+afterAll(closeApps);
+
+const send = ({ db, user }, fields) =>
+  setDoc(
+    doc(collection(db, 'messages')),
+    plainMessage(
+      { id: user?.id ?? 'nobody', clientAccountId: lab.lakeview.id },
+      { body: 'Hello', ...fields }
+    )
+  );
+
+/** The names of the messages that the rules let their sender create. */
+const accepted = (messages, caller = callers.owner) =>
+  whoMay(messages, fields => send(caller, fields));
+
+async function upload({ account = lab.lakeview, user = lab.client, ...fields } = {}) {
+  const path = `chat/${account.id}/${user.id}/${crypto.randomUUID()}`;
+  const file = newFile(path, { size: 9, sha256: '', mime: MIME.jpg });
+  await fileRef(path).set(toStored({ ...file, state: 'ready', ...fields }));
+  return path;
+}
+
+test('who may call chat', async () => {
+  expect(await whoMayCall(callers, chatCalls)).toEqual({ markRead: EVERYONE, unsend: EVERYONE });
+});
+
+test.each(['messages', 'threads'])('%s are read by the account and staff', async name => {
+  const ofAccount = db =>
+    query(collection(db, name), where('clientAccountId', '==', lab.lakeview.id));
+  const readers = [...ACCOUNT, ...STAFF];
+  expect(await whoMay(callers, ({ db }) => getDoc(doc(db, paths[name])))).toEqual(readers);
+  expect(await whoMay(callers, ({ db }) => getDocs(ofAccount(db)))).toEqual(readers);
+  expect(await whoMay(callers, ({ db }) => getDocs(collection(db, name)))).toEqual(STAFF);
+});
+
+test.each(['messages', 'threads'])('%s are changed and deleted by nobody', async name => {
+  const tick = ({ db }) => updateDoc(doc(db, paths[name]), { readAt: serverTimestamp() });
+  expect(await whoMay(callers, tick)).toEqual([]);
+  expect(await whoMay(callers, ({ db }) => deleteDoc(doc(db, paths[name])))).toEqual([]);
+});
+
+test('the account and staff write to a thread, each as itself', async () => {
+  expect(await whoMay(callers, send)).toEqual([...ACCOUNT, ...STAFF]);
+  expect(await whoMay(callers, it => send(it, { senderId: lab.client.id }))).toEqual(['owner']);
+  const byAgent = { asClient: { side: 'client' }, noAccount: { clientAccountId: 'nowhere' } };
+  expect(await accepted(byAgent, callers.agent)).toEqual([]);
+});
+
+test('a message has its own fields only, and none that the server sets', async () => {
+  expect(
+    await accepted({
+      longest: { body: 'अ'.repeat(4000) },
+      sampleAlone: { body: null, sampleCode: 'LV-1' },
+      tooLong: { body: 'a'.repeat(4001) },
+      blank: { body: '  ' },
+      empty: { body: null },
+      backdated: { sentAt: new Date(0) },
+      hidden: { updatedAt: new Date(0) },
+      read: { readAt: serverTimestamp() },
+      removed: { removed: 'message' },
+      asSupport: { side: 'support' },
+      extra: { removedPaths: [] },
+    })
+  ).toEqual(['longest', 'sampleAlone']);
+});
+
+test('a message points only at a file that its sender uploaded for that account', async () => {
+  const bare = async file => ({ attachmentPath: await upload(file), attachmentKind: 'image' });
+  const described = async (fields, small) => ({
+    ...(await bare()),
+    attachment: {
+      name: 'a.jpg',
+      size: 9,
+      mime: MIME.jpg,
+      thumbnail: { path: await upload(small), width: 4, height: 3 },
+      ...fields,
+    },
+  });
+  expect(
+    await accepted({
+      bare: await bare(),
+      described: await described(),
+      colleagues: await bare({ user: lab.colleague }),
+      otherAccounts: await bare({ account: lab.hospital }),
+      unfinished: await bare({ state: 'uploading' }),
+      expired: await bare({ expiresAt: 1 }),
+      report: await bare({ purpose: 'report' }),
+      wrongKind: await bare({ mime: MIME.pdf }),
+      wrongSize: await described({ size: 1 }),
+      wrongType: await described({ mime: 'text/html' }),
+      colleaguesThumbnail: await described({}, { user: lab.colleague }),
+    })
+  ).toEqual(['bare', 'described']);
+});

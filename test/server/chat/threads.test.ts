@@ -1,0 +1,156 @@
+import { addDoc, collection } from 'firebase/firestore';
+
+import { addMessages } from '@/dev/lab/chat';
+import { takeIn } from '@/functions/chat/take-in';
+import { messageRef } from '@/functions/chat/threads';
+import { fileRef } from '@/functions/media/files';
+import { FILES, INBOX_VIEWS } from '@/lib/chat/views';
+import { chatCalls } from '@/lib/contract/chat';
+import { MIME } from '@/lib/media/file-types';
+import { openThreadOf } from '@/services/chat/feed';
+import { followRemovals } from '@/services/chat/removals';
+import { messagesOf, threadsOf } from '@/services/chat/stores';
+import { downloadsOf } from '@/services/downloads';
+import { openList } from '@/services/live/live-list';
+import { mediaOf, pushOf } from '@/services/session/session';
+import { newMediaPath } from '@/services/uploads';
+import { chunksOf, KB, kindOf, pdfOfSize } from '@/test/server/media/files';
+import { closeApps, eventually, openApp, until } from '@/test/support/app';
+import { freshLab } from '@/test/support/lab';
+
+import { history, picked, plainMessage, say, storedMessages, storedThread } from './helpers';
+
+let lab, account, client, agent;
+beforeEach(async () => {
+  lab = await freshLab();
+  account = lab.lakeview.id;
+  [client, agent] = await Promise.all([openApp(lab.client), openApp(lab.agent)]);
+});
+afterEach(closeApps);
+
+const read = (app, messages, clientAccountId = account) =>
+  app.call(chatCalls.markRead, { clientAccountId, messageIds: messages.map(it => it.id) });
+const unsend = (app, { id }) => app.call(chatCalls.unsend, { messageId: id });
+const ticks = async () => (await storedMessages(account)).map(it => it.readAt !== null);
+const threadBecomes = fields =>
+  eventually(async () => expect(await storedThread(account)).toMatchObject(fields));
+const stored = ({ handset }) => JSON.stringify([...handset.storage.entries]);
+
+test('only the other side’s look ticks a message, and only the ones that it saw', async () => {
+  const messages = [await say(client, account, 'One'), await say(client, account, 'Two')];
+  const outsider = await openApp(lab.hospitalClient);
+  await read(await openApp(lab.colleague), messages);
+  await read(outsider, messages, lab.hospital.id);
+  expect(await kindOf(read(outsider, messages))).toBe('not_found');
+  expect(await ticks()).toEqual([false, false]);
+
+  await read(agent, messages.slice(1));
+  expect(await ticks()).toEqual([false, true]);
+  await threadBecomes({ unread: { support: { count: 1 }, client: { count: 0 } } });
+});
+
+test('counts stay right when triggers repeat and two agents read at once', async () => {
+  const admin = await openApp(lab.admin);
+  const messages = [];
+  for (const text of 'abcde') messages.push(await say(client, account, text));
+  const events = await Promise.all(messages.map(({ id }) => messageRef(id).get()));
+  await Promise.all([
+    read(agent, messages.slice(0, 2)),
+    read(admin, messages.slice(1, 3)),
+    takeIn(events[4]),
+  ]);
+  for (const event of events.reverse()) await takeIn(event);
+  expect(await storedThread(account)).toMatchObject({
+    preview: 'e',
+    unread: { support: { count: 2 } },
+  });
+});
+
+test('a client waits from its first unanswered message, and an unsent reply is none', async () => {
+  const [first] = await addMessages(account, [
+    { from: lab.client, text: 'Anyone?', minutesAgo: 40 },
+    { from: lab.client, text: 'Hello?', minutesAgo: 5 },
+  ]);
+  await threadBecomes({ askedAt: first.sentAt, awaitingReply: true, awaitingRead: false });
+  const reply = await say(agent, account, 'Yes');
+  await threadBecomes({ askedAt: null, awaitingReply: false, unread: { client: { count: 1 } } });
+  await unsend(agent, reply);
+  await threadBecomes({ askedAt: first.sentAt, unread: { client: { count: 0 } } });
+});
+
+test('the Inbox puts unread threads first, newest on top, and follows them live', async () => {
+  const said = (from, minutesAgo, unread) => [{ from, text: from.email, minutesAgo, unread }];
+  await addMessages(account, said(lab.agent, 1, true));
+  const old = await addMessages(lab.hospital.id, said(lab.hospitalClient, 20, true));
+  await addMessages(lab.northside.id, said(lab.labClient, 30, true));
+  const shows = (view, ...accounts) =>
+    until(
+      openList(threadsOf(agent.session), INBOX_VIEWS[view]),
+      ({ rows }) => rows.map(it => it.id).join() === accounts.map(it => it.id).join()
+    );
+
+  await shows('all', lab.hospital, lab.northside, lab.lakeview);
+  await read(agent, old, lab.hospital.id);
+  await shows('all', lab.northside, lab.lakeview, lab.hospital);
+  await shows('unread', lab.northside);
+  const { rows } = await shows('awaitingReply', lab.northside, lab.hospital);
+  expect(rows.map(it => it.unread.support.count)).toEqual([1, 0]);
+});
+
+test('a message of the required fields alone is completed, counted and delivered', async () => {
+  const thread = history(agent, account);
+  await until(thread, ({ complete }) => complete);
+  const attachmentPath = newMediaPath(client.session, 'chat', account);
+  await mediaOf(client.session).put(attachmentPath, pdfOfSize(KB), MIME.pdf);
+  await addDoc(
+    collection(client.db, 'messages'),
+    plainMessage(lab.client, { attachmentPath, attachmentKind: 'document' })
+  );
+  const { rows } = await until(thread, state => state.rows[0]?.side === 'client');
+  expect(rows[0].attachment).toMatchObject({ name: 'Attachment.pdf', size: KB });
+  await threadBecomes({ preview: 'Attachment.pdf', unread: { support: { count: 1 } } });
+  expect((await fileRef(attachmentPath).get()).get('expiresAt')).toBeNull();
+});
+
+test('an unsend takes the words and the file from the server and from other phones', async () => {
+  const file = await picked(client, 'Wrong patient.pdf', pdfOfSize(KB));
+  const message = await say(client, account, 'Wrong words', file);
+  const { attachmentPath } = message;
+  const created = await messageRef(message.id).get();
+  followRemovals(agent.session);
+  await until(openList(messagesOf(agent.session, account), FILES), ({ rows }) => rows.length === 1);
+  await downloadsOf(agent.session).open(attachmentPath);
+  const url = await mediaOf(agent.session).getUrl(attachmentPath);
+  await eventually(() => expect(stored(agent)).toMatch(/(?=.*Wrong)(?=.*chat-removals)/y));
+  expect(await kindOf(unsend(agent, message))).toBe('forbidden');
+  await agent.kill();
+
+  await unsend(client, message);
+  await unsend(client, message);
+  await takeIn(created);
+  expect(JSON.stringify((await messageRef(message.id).get()).data())).not.toContain('Wrong');
+  await threadBecomes({ preview: 'Message unsent', awaitingRead: false, awaitingReply: false });
+  expect(await chunksOf(attachmentPath)).toEqual([]);
+  expect((await fetch(url)).status).toBe(404);
+
+  followRemovals((await openApp(lab.agent, { handset: agent.handset })).session);
+  await eventually(() => expect(agent.handset.device.files.contents.size).toBe(0));
+  await eventually(() => expect(stored(agent)).not.toContain('Wrong'));
+});
+
+test('a message is announced once, without its text, and not in the open thread', async () => {
+  const { shown } = agent.handset.tray;
+  await pushOf(agent.session).catchUp();
+  await say(client, account, 'Mira Rao is anaemic');
+  await say(agent, account, 'Noted');
+  await pushOf(agent.session).catchUp();
+  await pushOf(agent.session).catchUp();
+  expect(shown).toMatchObject([{ title: 'New message from a client', link: `/thread/${account}` }]);
+  expect(JSON.stringify(shown)).not.toMatch(/Mira|anaemic/);
+
+  openThreadOf(agent.session).accountId = account;
+  await say(client, account, 'Thanks');
+  await say(await openApp(lab.hospitalClient), lab.hospital.id, 'Hello');
+  await pushOf(agent.session).catchUp();
+  expect(shown.slice(1)).toMatchObject([{ link: `/thread/${lab.hospital.id}` }]);
+});
