@@ -204,6 +204,11 @@ service cloud.firestore {
       allow read: if isAdmin() || isUser(resource.data.userId);
     }
 
+    // Empty documents. A phone that can no longer sign in asks here whether its user was deleted.
+    match /formerUsers/{id} {
+      allow get: if true;
+    }
+
     match /auditLog/{id} {
       allow read: if isAdmin();
     }

@@ -8,7 +8,7 @@ import { claimFile, storeFile } from '@/functions/media/files';
 import { sideOf } from '@/lib/chat/sides';
 import { inGroupsOf } from '@/lib/lists';
 import { checkFile, isImage, MIME } from '@/lib/media/file-types';
-import { filesOf, type Message } from '@/lib/schemas/message';
+import { filesOf, NO_FILE, type Message } from '@/lib/schemas/message';
 import type { User } from '@/lib/schemas/profile';
 import { MINUTE } from '@/lib/time';
 import { THUMBNAIL } from '@/services/chat/attachments';
@@ -36,7 +36,7 @@ async function storeThumbnail(senderId: string, photo: Uint8Array) {
 }
 
 async function attach({ from, file }: Said) {
-  if (!file) return { attachmentPath: null, attachmentKind: null, attachment: null };
+  if (!file) return NO_FILE;
   const { name, bytes } = file;
   const mime = checkFile('chat', bytes);
   const thumbnail = isImage(mime) ? await storeThumbnail(from.id, bytes) : null;

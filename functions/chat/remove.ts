@@ -3,22 +3,18 @@ import type { Handler } from '@/functions/core/serve';
 import { removeFile, withdrawFile } from '@/functions/media/files';
 import type { chatCalls } from '@/lib/contract/chat';
 import { AppError } from '@/lib/errors';
-import { filesOf, messageSchema, type Message, type Removal } from '@/lib/schemas/message';
+import { filesOf, messageSchema, NO_FILE, type Message, type Removal } from '@/lib/schemas/message';
 import { readStored } from '@/lib/stored';
 
 import { messageRef, refreshThread } from './threads';
 
 const EMPTIED: Record<Removal, Partial<Message>> = {
-  message: {
-    body: null,
-    sampleCode: null,
-    attachmentPath: null,
-    attachmentKind: null,
-    attachment: null,
-  },
+  attachment: NO_FILE,
+  message: { ...NO_FILE, body: null, sampleCode: null },
 };
 
-function removeFrom(writer: Writer, message: Message, removed: Removal) {
+/** Empties a message and stops its files' links. Follow the commit with `refreshThread`. */
+export function removeFrom(writer: Writer, message: Message, removed: Removal) {
   // Phones drop their copies of these.
   const removedPaths = filesOf(message);
   removedPaths.forEach(path => withdrawFile(writer, path));

@@ -30,7 +30,7 @@ const complete = (ref: DocumentReference) =>
     if (lacksFields(record)) {
       const sender = await tx.get(db.collection('users').doc(message.senderId));
       tx.update(ref, {
-        side: sideOf({ role: sender.get('role') }),
+        side: message.side ?? sideOf({ role: sender.get('role') }),
         attachment: message.attachment ?? ready.map(describe)[0] ?? null,
         removed: message.removed,
         updatedAt: serverTime(),

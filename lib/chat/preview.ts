@@ -1,7 +1,10 @@
 import type { Message, Removal } from '@/lib/schemas/message';
 import { dotted } from '@/lib/text';
 
-export const REMOVAL_LABELS: Record<Removal, string> = { message: 'Message unsent' };
+export const REMOVAL_LABELS: Record<Removal, string> = {
+  message: 'Message unsent',
+  attachment: 'Attachment removed',
+};
 
 const PREVIEW_LETTERS = 140;
 

@@ -6,7 +6,7 @@ export const sideSchema = z.enum(['client', 'support']);
 export type Side = z.infer<typeof sideSchema>;
 
 /** What the server can take out of a message. */
-export const REMOVALS = ['message'] as const;
+export const REMOVALS = ['message', 'attachment'] as const;
 export type Removal = (typeof REMOVALS)[number];
 
 export const messageBodySchema = optionalText(4000);
@@ -37,6 +37,8 @@ export const messageSchema = z.object({
 
 export type Message = z.infer<typeof messageSchema>;
 export type Attachment = z.infer<typeof attachmentSchema>;
+
+export const NO_FILE = { attachmentPath: null, attachmentKind: null, attachment: null };
 
 /** Every stored file that a message points at. */
 export const filesOf = ({ attachmentPath, attachment }: Message): string[] =>

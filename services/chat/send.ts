@@ -1,6 +1,6 @@
 import { sideOf } from '@/lib/chat/sides';
 import { parseInput } from '@/lib/contract/define';
-import { filesOf, messageBodySchema, type Message } from '@/lib/schemas/message';
+import { filesOf, messageBodySchema, NO_FILE, type Message } from '@/lib/schemas/message';
 import { downloadsOf } from '@/services/downloads';
 import { outboxOf } from '@/services/outbox/outbox';
 import type { Session } from '@/services/session/session';
@@ -17,7 +17,7 @@ export interface Draft {
 export const messageOutbox = (session: Session) => outboxOf(session, MESSAGES);
 
 function attachmentFields(file: PreparedFile | undefined, newPath: () => string) {
-  if (!file) return { attachmentPath: null, attachmentKind: null, attachment: null };
+  if (!file) return NO_FILE;
   const { name, size, mime, thumbnail: small } = file;
   const thumbnail = small && { path: newPath(), width: small.width, height: small.height };
   return {
