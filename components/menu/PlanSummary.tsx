@@ -1,7 +1,6 @@
 import { Outcome, Problems } from '@/components/import/Outcome';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
 import { describeChanges, sampleAndTurnaround } from '@/lib/menu/describe';
 import type { MenuChange, MenuPlan } from '@/lib/menu-file';
 import { formatCount, formatPrice } from '@/lib/money';
@@ -9,12 +8,12 @@ import type { LabTest } from '@/lib/schemas/lab-test';
 import type { Problem } from '@/lib/tables';
 import { dotted } from '@/lib/text';
 
+import { WithPrice } from './WithPrice';
+
 const renderTest = (test: LabTest) => (
-  <ListRow
-    title={test.name}
-    detail={dotted(test.code, sampleAndTurnaround(test))}
-    end={<Text variant="strong">{formatPrice(test.mrp)}</Text>}
-  />
+  <WithPrice price={formatPrice(test.mrp)}>
+    <ListRow title={test.name} detail={dotted(test.code, sampleAndTurnaround(test))} />
+  </WithPrice>
 );
 
 const renderChange = ({ before, after }: MenuChange) => (

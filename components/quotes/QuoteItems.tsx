@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 
+import { WithPrice } from '@/components/menu/WithPrice';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow, Rows } from '@/components/ui/ListRow';
+import { Rows } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { formatMoney } from '@/lib/money';
 import type { QuoteItem } from '@/lib/quotes/items';
@@ -17,24 +18,20 @@ export function QuoteItems({ items, onRemove }: Props) {
     <Card>
       <Rows>
         {items.map(({ testCode, name, mrp }) => (
-          <ListRow
-            key={testCode}
-            title={name}
-            detail={testCode}
-            end={
-              <View className="-mr-3 flex-row items-center">
-                <Text variant="strong" maxFontSizeMultiplier={1.4}>
-                  {formatMoney(mrp)}
-                </Text>
-                <IconButton
-                  icon="close-circle-outline"
-                  variant="bare"
-                  label={`Remove ${name}`}
-                  onPress={() => onRemove(testCode)}
-                />
-              </View>
-            }
-          />
+          <View key={testCode} className="-mr-3 flex-row items-center py-2">
+            <View className="flex-1">
+              <WithPrice price={formatMoney(mrp)}>
+                <Text variant="strong">{name}</Text>
+                <Text variant="caption">{testCode}</Text>
+              </WithPrice>
+            </View>
+            <IconButton
+              icon="close-circle-outline"
+              variant="bare"
+              label={`Remove ${name}`}
+              onPress={() => onRemove(testCode)}
+            />
+          </View>
         ))}
       </Rows>
     </Card>
