@@ -11,27 +11,21 @@ import { useUpload } from './useUpload';
 
 export function usePublish(sample: Sample, onPublished: () => void) {
   const { call } = useSession();
-  const { confirm, toast } = useFeedback();
+  const { toast } = useFeedback();
   const upload = useUpload('report', [MIME.pdf]);
   // As it was when the agent came here, so that a colleague's report is never replaced unseen.
   const [seenVersion] = useState(sample.report?.version ?? 0);
+  const [doubts, setDoubts] = useState<Record<string, string>>({});
+  const doubt = doubts[upload.picked?.path ?? ''] ?? null;
 
-  const vouch = (doubt: string) =>
-    confirm({
-      title: `Is this ${sample.patientName}'s report?`,
-      message: `${doubt} Check the name on it before you publish.`,
-      verb: 'Yes, publish',
-      danger: true,
-    });
-
+  /** Publishing a file again, with its doubt on screen, is the agent's word for it. */
   async function publish(reason: string | null) {
     if (!upload.picked) return;
     await upload.send(upload.picked);
     const { path } = upload.picked;
-    const request = { sampleId: sample.id, path, seenVersion, reason };
-    const { doubt } = await call(reportCalls.publish, { ...request, confirmed: false });
-    if (doubt && !(await vouch(doubt))) return;
-    if (doubt) await call(reportCalls.publish, { ...request, confirmed: true });
+    const request = { sampleId: sample.id, path, seenVersion, reason, confirmed: doubt !== null };
+    const answer = await call(reportCalls.publish, request);
+    if (answer.doubt) return setDoubts({ [path]: answer.doubt });
     toast({
       title: seenVersion ? 'Corrected report published' : 'Report published',
       body: sample.code,
@@ -39,5 +33,5 @@ export function usePublish(sample: Sample, onPublished: () => void) {
     onPublished();
   }
 
-  return { upload, pick: useAction(upload.pick), publish, correcting: seenVersion > 0 };
+  return { upload, pick: useAction(upload.pick), publish, doubt, correcting: seenVersion > 0 };
 }

@@ -25,7 +25,7 @@ export default function Letterhead() {
       fill
       title="Letterhead"
       subtitle={shown && 'As it looks on a report'}
-      end={
+      chip={
         shown &&
         (draft ? (
           <Chip label="Not saved" tone="warning" />

@@ -38,7 +38,7 @@ export function Input({
         aria-label={label}
         placeholderTextColor={colors.muted}
         textAlignVertical={props.multiline ? 'top' : 'center'}
-        className={`min-w-0 flex-1 py-3 font-body text-[14px] text-ink web:outline-none web:placeholder:text-muted ${className}`}
+        className={`min-w-0 flex-1 py-3 font-body text-[14px] text-ink web:outline-none web:placeholder:text-muted web:placeholder-shown:text-muted ${className}`}
         onFocus={event => {
           setFocused(true);
           onFocus?.(event);

@@ -27,7 +27,7 @@ const reasonSchema = (needed: boolean) =>
   z.object({ reason: optionalText(MAX_REASON).refine(reason => reason || !needed, WHY_CORRECTED) });
 
 export function PublishReport({ sample }: { sample: Sample }) {
-  const { upload, pick, publish, correcting } = usePublish(sample, () => leave(goBack));
+  const { upload, pick, publish, correcting, doubt } = usePublish(sample, () => leave(goBack));
   const { picked } = upload;
   const leave = useLeaveGuard(picked !== null);
   const form = useForm({ resolver: zodResolver(reasonSchema(correcting)) });
@@ -36,6 +36,12 @@ export function PublishReport({ sample }: { sample: Sample }) {
 
   const footer = picked ? (
     <FormProvider {...form}>
+      {doubt !== null && (
+        <Callout
+          tone="bad"
+          title={`Is this ${sample.patientName}'s report?`}
+        >{`${doubt} Check the name on it above.`}</Callout>
+      )}
       {correcting && (
         <FormInput
           name="reason"
@@ -63,7 +69,8 @@ export function PublishReport({ sample }: { sample: Sample }) {
           onPress={pick.run}
         />
         <Button
-          label={correcting ? 'Publish correction' : 'Publish'}
+          label={doubt ? 'Yes, publish' : correcting ? 'Publish correction' : 'Publish'}
+          variant={doubt ? 'danger' : 'primary'}
           icon="cloud-upload"
           className="grow-[3]"
           disabled={offline}

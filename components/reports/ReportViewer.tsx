@@ -34,7 +34,7 @@ function CurrentReport({ sample, report }: { sample: Sample; report: LatestRepor
       fill
       title={sample.patientName}
       subtitle={dotted(sample.code, `Published ${formatWhen(report.publishedAt, useNow())}`)}
-      end={
+      chip={
         <Chip label={`Version ${report.version}`} tone={report.version > 1 ? 'warning' : 'good'} />
       }
       tools={

@@ -55,7 +55,7 @@ export function SampleDetail({ sample }: { sample: Sample }) {
   return (
     <Screen
       {...sampleHeading(sample)}
-      end={<StatusChip status={sample.status} />}
+      chip={<StatusChip status={sample.status} />}
       footer={isStaff ? <MoveButtons sample={sample} /> : <ClientButtons sample={sample} />}
     >
       <ProblemCallout sample={sample} />

@@ -53,7 +53,7 @@ export function SignInForm() {
         <Button
           label="Forgot password"
           variant="quiet"
-          className="-my-2 -mr-4 self-end"
+          className="-my-2 -mr-3 self-end"
           busy={reset.busy}
           onPress={reset.run}
         />

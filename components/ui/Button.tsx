@@ -35,7 +35,7 @@ export function Button(props: ButtonProps) {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-2xl border px-4 py-2 active:opacity-70 ${box} ${disabled ? 'opacity-40' : ''} ${className}`}
+      className={`min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-2xl border px-3 py-2 active:opacity-70 ${box} ${disabled ? 'opacity-40' : ''} ${className}`}
     >
       {busy ? (
         <ActivityIndicator color={colors[color]} aria-hidden />

@@ -93,8 +93,7 @@ test('a report is published, shown both ways, downloaded and sent @check5 @check
     bytes: await textPdf('Results for LV-10'),
   });
   await button(admin, 'Publish').click();
-  await expect(admin.getByRole('dialog')).toContainText('This PDF does not mention LV-1.');
-  await button(admin, 'Cancel').click();
+  await expect(admin.getByRole('alert')).toContainText('This PDF does not mention LV-1.');
   await pick(button(admin, 'Change'), { name: 'right.pdf', bytes: pdf });
   await button(admin, 'Publish').click();
 
