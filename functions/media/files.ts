@@ -70,9 +70,9 @@ export async function readyFile(path: string): Promise<StoredFile> {
   return file;
 }
 
-export async function readBytes(file: StoredFile): Promise<Buffer> {
-  const bytes = await blobs.read(file.id, partNumbers(file.size));
-  if (bytes.length !== file.size) throw fileGone();
+export async function readBytes({ path, size }: Pick<StoredFile, 'path' | 'size'>) {
+  const bytes = await blobs.read(fileRef(path).id, partNumbers(size));
+  if (bytes.length !== size) throw fileGone();
   return bytes;
 }
 

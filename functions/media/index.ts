@@ -43,9 +43,12 @@ export const media = onRequest(
         return;
       }
       // Checked again on each use: the report may have been replaced, or the user locked out.
-      const [file, caller] = await Promise.all([readyFile(grant.path), checkCaller(grant.user)]);
+      const [file, caller, bytes] = await Promise.all([
+        readyFile(grant.path),
+        checkCaller(grant.user),
+        readBytes(grant),
+      ]);
       if (!worksWith(caller, file.clientAccountId)) throw fileGone();
-      const bytes = await readBytes(file);
       response.attachment().type(file.mime).set('Content-Length', String(file.size)).end(bytes);
     } catch (error) {
       const { httpErrorCode, details } = toHttpsError(error, {});

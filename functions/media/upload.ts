@@ -83,10 +83,11 @@ export const upload: Handler<typeof mediaCalls.upload> = async (input, caller) =
   const { path, size, base64 } = input;
   checkUploader(path, caller);
   checkSize(input);
-  const file = await begin(newFile(path, input));
+  const fresh = newFile(path, input);
+  const file = await begin(fresh);
   if (file.state === 'uploading') {
-    const stored = base64 ? partNumbers(size) : await blobs.storedParts(file.id);
-    const missing = partNumbers(size).filter(part => !stored.includes(part));
+    const stored = file === fresh ? [] : await blobs.storedParts(file.id);
+    const missing = base64 ? [] : partNumbers(size).filter(part => !stored.includes(part));
     if (missing.length > 0) {
       return { missing, ticket: issueTicket({ method: 'PUT', path, size, user: caller }) };
     }
