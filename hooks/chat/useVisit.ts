@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useSession } from '@/contexts/AppContext';
-import { openThreadOf } from '@/services/chat/feed';
+import { threadsInView } from '@/services/chat/feed';
 
 /** Since when the user has been looking at this thread, or null while it is out of sight. */
 export function useVisit(accountId: string): number | null {
@@ -11,8 +11,10 @@ export function useVisit(accountId: string): number | null {
   const [since, setSince] = useState<number | null>(null);
   useFocusEffect(
     useCallback(() => {
+      const thread = { accountId };
       const show = (visible: boolean) => {
-        openThreadOf(session).accountId = visible ? accountId : null;
+        if (visible) threadsInView(session).add(thread);
+        else threadsInView(session).delete(thread);
         setSince(visible ? Date.now() : null);
       };
       show(AppState.currentState === 'active');

@@ -6,9 +6,9 @@ import type { Feed } from '@/services/push/feed';
 import { accountScope } from '@/services/samples';
 import type { Session } from '@/services/session/session';
 
-/** The account whose thread the user is looking at. Its messages raise no notice. */
-export const openThreadOf = (session: Session) =>
-  session.own<{ accountId: string | null }>('open thread', () => ({ accountId: null }));
+/** The threads in view, whose messages raise no notice. Two overlap as one opens over another. */
+export const threadsInView = (session: Session) =>
+  session.own('threads in view', () => new Set<{ accountId: string }>());
 
 const noticeOf = ({ clientAccountId, side, sentAt }: Message): Notice => ({
   // A flurry of messages rings once a minute.
@@ -25,7 +25,8 @@ export const messageFeed = (session: Session): Feed<Message> => ({
   schema: messageSchema,
   timeField: 'sentAt',
   toNotices(fresh) {
-    const unseen = fresh.filter(it => it.clientAccountId !== openThreadOf(session).accountId);
+    const inView = [...threadsInView(session)].map(thread => thread.accountId);
+    const unseen = fresh.filter(message => !inView.includes(message.clientAccountId));
     const newestByThread = new Map(unseen.map(message => [message.clientAccountId, message]));
     return [...newestByThread.values()].map(noticeOf);
   },

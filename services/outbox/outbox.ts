@@ -1,5 +1,5 @@
 import { backoff } from '@/lib/backoff';
-import { toAppError } from '@/lib/errors';
+import { toAppError, type ErrorKind } from '@/lib/errors';
 import { createSignal } from '@/lib/signal';
 import type { Session } from '@/services/session/session';
 
@@ -24,7 +24,8 @@ export interface OutboxKind<T> {
   takeBack?(session: Session, payload: T): Promise<unknown>;
 }
 
-/** A lost connection is waited out for ever. An unexplained failure gets this many tries. */
+/** A weak network can also fail to renew the token. A real sign-out stops the outbox anyway. */
+const WAITED_OUT: ErrorKind[] = ['offline', 'signed_out'];
 const UNEXPLAINED_TRIES = 5;
 
 function createOutbox<T extends Payload>(session: Session, kind: OutboxKind<T>) {
@@ -61,8 +62,8 @@ function createOutbox<T extends Payload>(session: Session, kind: OutboxKind<T>) 
       } catch (thrown) {
         if (signal.aborted) return;
         const error = toAppError(thrown);
-        if (error.kind !== 'offline') unexplained++;
-        if (!error.retryable || unexplained === UNEXPLAINED_TRIES) {
+        const passing = WAITED_OUT.includes(error.kind);
+        if (!passing && (!error.retryable || ++unexplained === UNEXPLAINED_TRIES)) {
           return queue.setFailure(id, error.message);
         }
         // One dropped request is common on a weak network, so the first retry does not wait.

@@ -84,7 +84,13 @@ test('a 25 MB PDF is refused, and a 2 MB photo reaches the agent @check9', async
   await button(client, /^Attach/).click();
   const list = { name: 'camp.csv', mime: 'application/vnd.ms-excel', bytes: 'Name,Age\nMira,34' };
   await pick(button(client, /^Document/), list);
+  const error = { status: 'NOT_FOUND', details: { kind: 'not_found', message: 'It is gone.' } };
+  await client.route(/media$/, route => route.fulfill({ status: 404, json: { error } }), {
+    times: 1,
+  });
   await button(client, 'Send 1 file').click();
+  await expect(bubble(client, 'camp.csv')).toContainText(/Not sent.*It is gone/);
+  await button(client, 'Retry').click();
   await button(agent, 'Files in this chat').click();
   const opened = agent.waitForEvent('download');
   await button(agent, /^camp.csv CSV/).click();

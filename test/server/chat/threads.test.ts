@@ -7,7 +7,7 @@ import { fileRef } from '@/functions/media/files';
 import { FILES, INBOX_VIEWS } from '@/lib/chat/views';
 import { chatCalls } from '@/lib/contract/chat';
 import { MIME } from '@/lib/media/file-types';
-import { openThreadOf } from '@/services/chat/feed';
+import { threadsInView } from '@/services/chat/feed';
 import { followRemovals } from '@/services/chat/removals';
 import { messagesOf, threadsOf } from '@/services/chat/stores';
 import { downloadsOf } from '@/services/downloads';
@@ -148,7 +148,7 @@ test('a message is announced once, without its text, and not in the open thread'
   expect(shown).toMatchObject([{ title: 'New message from a client', link: `/thread/${account}` }]);
   expect(JSON.stringify(shown)).not.toMatch(/Mira|anaemic/);
 
-  openThreadOf(agent.session).accountId = account;
+  threadsInView(agent.session).add({ accountId: account });
   await say(client, account, 'Thanks');
   await say(await openApp(lab.hospitalClient), lab.hospital.id, 'Hello');
   await pushOf(agent.session).catchUp();
