@@ -103,3 +103,15 @@ test("the admin's menu", async ({ lab, phone }) => {
   await button(page, /^Apply/).click();
   await shoot(page, 'menu-import-progress');
 });
+
+test("the Desk's test picker", async ({ lab, phone }) => {
+  await addTests(DEMO_MENU);
+  const page = await phone(lab.agent);
+  await page.goto('/staff/register');
+  await button(page, 'Add tests').click();
+  await search(page, 'kft');
+  await button(page, /^Add Renal/)
+    .first()
+    .click();
+  await shoot(page, 'menu-picker', { sizes: true });
+});
