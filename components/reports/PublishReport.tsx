@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { FormInput } from '@/components/form/FormInput';
 import { sampleHeading } from '@/components/samples/WithSample';
 import { Button, ButtonRow } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { goBack } from '@/components/ui/Header';
 import { PdfPane } from '@/components/ui/PdfPane';
 import { Screen } from '@/components/ui/Screen';
