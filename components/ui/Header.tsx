@@ -25,7 +25,7 @@ const LONG_TITLE = 24;
 /** A screen that a notification opened has nothing behind it, so Back leads home. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
-export function Header({ title, subtitle, tab, start, end, tools }: HeaderProps) {
+export function Header({ title, subtitle, tab, start, end, chip, tools }: HeaderProps) {
   const { top } = useSafeAreaInsets();
   // A title can be a patient's name, which is never cut short.
   const long = title.length > LONG_TITLE;

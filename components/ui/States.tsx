@@ -29,7 +29,7 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyProps)
       <Text color="muted" className="max-w-80 text-center">
         {message}
       </Text>
-      {children ? <View className="mt-3 gap-2">{children}</View> : null}
+      {children ? <View className="mt-3 min-w-40 gap-2">{children}</View> : null}
     </View>
   );
 }
