@@ -5,6 +5,7 @@ export default function ClientTabs() {
   const tabs: Tab[] = [
     { name: 'samples', label: 'Samples', icon: 'flask' },
     { name: 'tests', label: 'Tests', icon: 'search' },
+    { name: 'quotes', label: 'Quotes', icon: 'receipt' },
     { name: 'chat', label: 'Chat', icon: 'chatbubbles', unread: useUnreadMessages() },
     { name: 'profile', label: 'Profile', icon: 'person' },
   ];
