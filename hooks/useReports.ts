@@ -1,24 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import type { Sample } from '@/lib/schemas/sample';
-import { dropStaleReports, reportVersions, saveReports, shareReports } from '@/services/reports';
+import { saveReports, shareReports } from '@/services/report-handover';
+import { reportVersions } from '@/services/reports';
 
 import { useAction } from './useAction';
 import { useKept } from './useKept';
 
 /** Whether the user last chose reports without the letterhead. */
 export const usePlainReports = () => useKept('plain-reports', false);
-
-export function useReportCleanup() {
-  const session = useSession();
-  useEffect(
-    () => (session.user.role === 'client' ? dropStaleReports(session) : undefined),
-    [session]
-  );
-}
 
 export function useHandover(samples: Sample[], onShared?: () => void) {
   const session = useSession();

@@ -11,7 +11,7 @@ import { useSamples } from '@/hooks/useSamples';
 import { useSelection } from '@/hooks/useSelection';
 import { currentReportPaths } from '@/lib/samples/report-changes';
 import { countOf, dotted } from '@/lib/text';
-import { MAX_REPORTS_AT_ONCE } from '@/services/reports';
+import { MAX_REPORTS_AT_ONCE } from '@/services/report-handover';
 
 export default function SeveralReports() {
   const list = useSamples('ready');

@@ -17,7 +17,7 @@ import type { LatestReport } from '@/lib/schemas/report';
 import type { Sample } from '@/lib/schemas/sample';
 import { dotted } from '@/lib/text';
 import { formatWhen } from '@/lib/time';
-import { reportPath } from '@/services/reports';
+import { reportPath } from '@/services/report-handover';
 
 import { LetterheadToggle } from './LetterheadToggle';
 import { SendSheet } from './SendSheet';

@@ -1,11 +1,11 @@
 import { useChatUpkeep } from '@/hooks/chat/useChatUpkeep';
 import { useBanners } from '@/hooks/useBanners';
-import { useReportCleanup } from '@/hooks/useReports';
+import { useClientUpkeep } from '@/hooks/useClientUpkeep';
 
 /** What runs for as long as someone is signed in, whichever screen is open. */
 export function WhileSignedIn() {
   useBanners();
   useChatUpkeep();
-  useReportCleanup();
+  useClientUpkeep();
   return null;
 }
