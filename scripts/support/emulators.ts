@@ -20,10 +20,17 @@ interface Options {
   functionsEntry?: string;
 }
 
+function writeVariables(file: string, variables: Record<string, string>) {
+  const lines = Object.entries(variables).map(([name, value]) => `${name}=${value}\n`);
+  writeFileSync(join(ROOT, 'functions', file), lines.join(''));
+}
+
 function writeSettings(ports: LocalPorts, host: string): string {
   const secret = () => randomBytes(32).toString('hex');
-  writeFileSync(join(ROOT, 'functions/.env.local'), `REGION=${REGION}\n`);
-  writeFileSync(join(ROOT, 'functions/.secret.local'), `MEDIA_SIGNING_KEY=${secret()}\n`);
+  const { ICE_SERVER_URLS = '', TURN_SECRET = secret() } = process.env;
+  writeVariables('.env.local', { REGION, ICE_SERVER_URLS });
+  // The emulator asks Google for any secret that is missing here.
+  writeVariables('.secret.local', { MEDIA_SIGNING_KEY: secret(), TURN_SECRET });
 
   const internal = (port: number) => ({ host: LOOPBACK, port });
   const config = {
