@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getAuth } from 'firebase-admin/auth';
 
+import { PROJECT_ID } from '@/dev/addresses';
 import { PASSWORD } from '@/dev/logins';
 import { app, db } from '@/functions/core/firestore';
 import { newProfile, writeAccount, writeProfile } from '@/functions/core/people';
@@ -48,3 +49,15 @@ export async function addUser(role: Role, fields: Partial<Profile> = {}): Promis
 
 export const addClient = (account: Account, fields: Partial<Profile> = {}) =>
   addUser('client', { clientAccountId: account.id, ...fields });
+
+/** Opens the link in the newest password email to an address, which the Auth emulator keeps. */
+export async function setPasswordFromEmail(email: string, password = PASSWORD) {
+  const inbox = `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/emulator/v1/projects/${PROJECT_ID}/oobCodes`;
+  const { oobCodes }: { oobCodes: { email: string; oobLink: string }[] } = await (
+    await fetch(inbox)
+  ).json();
+  const link = oobCodes.findLast(sent => sent.email === email)?.oobLink;
+  if (!link || !(await fetch(`${link}&newPassword=${password}`)).ok) {
+    throw new Error(`${email} has no working password link.`);
+  }
+}

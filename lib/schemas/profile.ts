@@ -1,9 +1,17 @@
 import { z } from 'zod';
 
-import { time } from './fields';
+import { requiredText, time } from './fields';
 
 export const ROLES = ['client', 'agent', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
+
+export const ROLE_LABELS: Record<Role, string> = {
+  client: 'Client user',
+  agent: 'Support agent',
+  admin: 'Lab admin',
+};
+
+export const displayName = requiredText(80, 'Enter a name.');
 
 export const notifyPrefsSchema = z.object({
   received: z.boolean(),
@@ -29,6 +37,13 @@ export const profileSchema = z.object({
 export type Profile = z.infer<typeof profileSchema>;
 export type NotifyPrefs = Profile['notifyPrefs'];
 
+export const NOTIFY_PREFS: { pref: keyof NotifyPrefs; label: string }[] = [
+  { pref: 'received', label: 'Sample received' },
+  { pref: 'reportReady', label: 'Report ready' },
+  { pref: 'rejected', label: 'Sample rejected' },
+  { pref: 'onHold', label: 'Sample on hold' },
+];
+
 /** Who is acting: what a sign-in token claims, and what the profile must still say. */
 export type User = Pick<Profile, 'id' | 'role' | 'clientAccountId'>;
 
@@ -42,7 +57,11 @@ export const sameAccess = (user: User, other: { role?: unknown; clientAccountId?
  * The only copy of a user's name outside the profile. Records hold the user's id and screens look
  * the name up here, so that a change or a deletion reaches every record at once.
  */
-export const nameSchema = profileSchema.pick({ id: true, displayName: true, updatedAt: true });
+export const nameSchema = profileSchema
+  .pick({ id: true, displayName: true, updatedAt: true })
+  .extend({ team: z.string(), former: z.boolean().default(false) });
+
+export type Name = z.infer<typeof nameSchema>;
 
 /** A name is readable within its team; the staff's are readable by everyone. */
 export const STAFF_TEAM = 'staff';

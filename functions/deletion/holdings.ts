@@ -1,0 +1,49 @@
+import type { Query } from 'firebase-admin/firestore';
+
+import { db } from '@/functions/core/firestore';
+import type { Handler } from '@/functions/core/serve';
+import { existing, users } from '@/functions/people/records';
+import type { deletionCalls } from '@/lib/contract/deletion';
+import { AppError } from '@/lib/errors';
+import { profileSchema } from '@/lib/schemas/profile';
+
+/** Where a user's data lies. Each query is by their id, so none reads more in a larger laboratory. */
+export function heldOf(userId: string) {
+  const own = (collection: string, field: string) =>
+    db.collection(collection).where(field, '==', userId);
+  const messages = own('messages', 'senderId');
+  const media = own('media', 'uploaderId');
+  return {
+    messages,
+    attachments: messages.where('attachmentKind', 'in', ['image', 'document']),
+    chatFiles: media.where('purpose', '==', 'chat'),
+    unfinishedUploads: media.where('state', '==', 'uploading'),
+    threads: own('threads', 'lastSenderId'),
+    notifications: own('notifications', 'userId'),
+    quotes: own('quotes', 'createdBy'),
+    calls: own('calls', 'startedBy'),
+    requests: own('deletionRequests', 'userId'),
+  };
+}
+
+const count = async (query: Query) => (await query.count().get()).data().count;
+
+export const countHoldings: Handler<typeof deletionCalls.countHoldings> = async (
+  { userId },
+  caller
+) => {
+  if (userId !== caller.id && caller.role !== 'admin') throw new AppError('forbidden');
+  const { clientAccountId } = existing(profileSchema, await users.doc(userId).get());
+  const held = heldOf(userId);
+  const [attachments, storedFiles, notifications, messages, quotes, samples] = await Promise.all([
+    count(held.attachments),
+    count(held.chatFiles),
+    count(held.notifications),
+    count(held.messages),
+    count(held.quotes),
+    clientAccountId
+      ? count(db.collection('samples').where('clientAccountId', '==', clientAccountId))
+      : null,
+  ]);
+  return { attachments, storedFiles, notifications, messages, quotes, samples };
+};

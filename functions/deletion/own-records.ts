@@ -1,0 +1,33 @@
+import type { DocumentData, Query } from 'firebase-admin/firestore';
+
+import type { Handler } from '@/functions/core/serve';
+import type { deletionCalls } from '@/lib/contract/deletion';
+
+import { heldOf } from './holdings';
+
+async function inOrder<Row>(rows: Query, timeField: string, pick: (stored: DocumentData) => Row) {
+  const { docs } = await rows.get();
+  return docs
+    .map(row => ({ ...pick(row.data()), at: Number(row.get(timeField).toMillis()) }))
+    .sort((a, b) => a.at - b.at);
+}
+
+export const copyOwnRecords: Handler<typeof deletionCalls.copyOwnRecords> = async (_, caller) => {
+  const held = heldOf(caller.id);
+  const [messages, notifications, quotes, calls] = await Promise.all([
+    inOrder(held.messages, 'sentAt', ({ body, sampleCode, attachment }) => ({
+      body,
+      sampleCode,
+      file: attachment?.name ?? null,
+    })),
+    inOrder(held.notifications, 'createdAt', ({ title, sampleCode }) => ({ title, sampleCode })),
+    inOrder(held.quotes, 'createdAt', ({ recipientName, items, total }) => ({
+      recipientName,
+      tests: items.map((item: { name: string }) => item.name),
+      total,
+    })),
+    inOrder(held.calls, 'startedAt', ({ durationSec }) => ({ durationSec })),
+  ]);
+  const notUnsent = messages.filter(it => it.body ?? it.sampleCode ?? it.file);
+  return { messages: notUnsent, notifications, quotes, calls };
+};

@@ -1,0 +1,65 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { db, serverTime } from '@/functions/core/firestore';
+import type { Handler } from '@/functions/core/serve';
+import { keepAnAdmin, readUser, users } from '@/functions/people/records';
+import type { deletionCalls } from '@/lib/contract/deletion';
+import { DELETION_STEPS } from '@/lib/schemas/deletion-request';
+import type { Profile } from '@/lib/schemas/profile';
+
+import { countHoldings } from './holdings';
+import { auditDeletion, checkWaiting, closedBy, readRequest, requests } from './requests';
+import { STEPS } from './steps';
+
+/** Well inside the 70 seconds that a phone waits for an answer. */
+const TIME_FOR_ONE_CALL = 40_000;
+
+const lockOut = (id: string, caller: Profile) =>
+  db.runTransaction(async tx => {
+    const request = await readRequest(tx, id);
+    const { userId } = request;
+    if (request.startedAt !== null) return userId;
+    checkWaiting(request);
+    await keepAnAdmin(tx, await readUser(tx, userId), caller);
+    const holdings = await countHoldings({ userId }, caller);
+
+    tx.update(users.doc(userId), { lockedBy: 'deletion', updatedAt: serverTime() });
+    tx.set(db.collection('formerUsers').doc(userId), {});
+    tx.update(requests.doc(id), { holdings, startedAt: serverTime(), updatedAt: serverTime() });
+    auditDeletion(tx, caller, userId, 'Started a deletion');
+    return userId;
+  });
+
+const finish = (id: string, caller: Profile) =>
+  db.runTransaction(async tx => {
+    const { status, userId } = await readRequest(tx, id);
+    if (status === 'done') return;
+    tx.update(requests.doc(id), { status: 'done', ...closedBy(caller) });
+    auditDeletion(tx, caller, userId, 'Finished a deletion');
+  });
+
+/**
+ * No run trusts what an earlier one did: each step looks for what is still there. The request is
+ * done only after a whole pass over every step has found nothing.
+ */
+export const processDeletion: Handler<typeof deletionCalls.processDeletion> = async (
+  { id },
+  caller
+) => {
+  const deadline = Date.now() + TIME_FOR_ONE_CALL;
+  const userId = await lockOut(id, caller);
+
+  for (let clean = false; !clean;) {
+    clean = true;
+    for (const step of DELETION_STEPS) {
+      for (let found; (found = await STEPS[step](userId)) > 0;) {
+        clean = false;
+        const cleared = FieldValue.increment(found);
+        await requests.doc(id).update({ step, cleared, updatedAt: serverTime() });
+        if (Date.now() > deadline) return { done: false };
+      }
+    }
+  }
+  await finish(id, caller);
+  return { done: true };
+};

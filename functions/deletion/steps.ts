@@ -1,0 +1,97 @@
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
+import { removeFrom } from '@/functions/chat/remove';
+import { refreshThread } from '@/functions/chat/threads';
+import { db, serverTime } from '@/functions/core/firestore';
+import { removeFile, sweepAbandonedFiles } from '@/functions/media/files';
+import { names, users } from '@/functions/people/records';
+import { findSignIn, removeSignIn } from '@/functions/people/sign-ins';
+import { inGroupsOf, unique } from '@/lib/lists';
+import type { DeletionStep } from '@/lib/schemas/deletion-request';
+import { filesOf, messageSchema } from '@/lib/schemas/message';
+import { FORMER_USER, profileSchema, teamOf } from '@/lib/schemas/profile';
+import { readStored } from '@/lib/stored';
+
+import { heldOf } from './holdings';
+
+const AT_ONCE = 25;
+const ROWS_IN_A_COMMIT = 400;
+
+async function removeFiles(files: Query) {
+  const { docs } = await files.limit(AT_ONCE).get();
+  await Promise.all(docs.map(file => removeFile(file.get('path'))));
+  return docs.length;
+}
+
+async function previewWasStale(thread: QueryDocumentSnapshot) {
+  await refreshThread(thread.id);
+  return (await thread.ref.get()).get('preview') !== thread.get('preview');
+}
+
+/** Each step removes a portion of what it finds and says how much, so 0 means that none is left. */
+export const STEPS: Record<DeletionStep, (userId: string) => Promise<number>> = {
+  async signIn(uid) {
+    if (!(await findSignIn({ uid }))) return 0;
+    await removeSignIn(uid);
+    return 1;
+  },
+
+  async attachments(userId) {
+    const stripped = await db.runTransaction(async tx => {
+      const { docs } = await tx.get(heldOf(userId).attachments.limit(AT_ONCE));
+      const messages = docs.map(it => readStored(messageSchema, it));
+      for (const message of messages) removeFrom(tx, message, 'attachment');
+      return messages;
+    });
+    await Promise.all([
+      ...unique(stripped.map(it => it.clientAccountId)).map(id => refreshThread(id)),
+      ...stripped.flatMap(filesOf).map(removeFile),
+    ]);
+    return stripped.length;
+  },
+
+  // If the step above was cut short, a file's name may still be in a thread's summary.
+  async previews(userId) {
+    const stale: boolean[] = [];
+    for (const threads of inGroupsOf(AT_ONCE, (await heldOf(userId).threads.get()).docs)) {
+      stale.push(...(await Promise.all(threads.map(previewWasStale))));
+    }
+    return stale.filter(Boolean).length;
+  },
+
+  files: userId => removeFiles(heldOf(userId).chatFiles),
+
+  uploads: userId => removeFiles(heldOf(userId).unfinishedUploads),
+
+  // A removal that was cut short leaves bytes that no longer say whose they were, so all such go.
+  async leftovers() {
+    const halfRemoved = db.collection('media').where('state', '==', 'removed').orderBy('expiresAt');
+    const { size } = await halfRemoved.limit(1).get();
+    if (size > 0) await sweepAbandonedFiles();
+    return size;
+  },
+
+  async notifications(userId) {
+    const { docs } = await heldOf(userId).notifications.select().limit(ROWS_IN_A_COMMIT).get();
+    if (docs.length > 0)
+      await docs.reduce((batch, it) => batch.delete(it.ref), db.batch()).commit();
+    return docs.length;
+  },
+
+  // An admin's own words for an earlier refusal may name the user.
+  async refusals(userId) {
+    const worded = (await heldOf(userId).requests.get()).docs.filter(it => it.get('reason'));
+    await Promise.all(worded.map(it => it.ref.update({ reason: null, updatedAt: serverTime() })));
+    return worded.length;
+  },
+
+  // Last, so that a request that stopped part-way still shows whose it is.
+  async profile(userId) {
+    const record = await users.doc(userId).get();
+    if (!record.exists) return 0;
+    const team = teamOf(readStored(profileSchema, record));
+    const former = { displayName: FORMER_USER, team, former: true, updatedAt: serverTime() };
+    await db.batch().delete(record.ref).set(names.doc(userId), former).commit();
+    return 1;
+  },
+};

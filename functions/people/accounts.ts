@@ -1,0 +1,87 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { audit } from '@/functions/core/audit';
+import { db, serverTime } from '@/functions/core/firestore';
+import { writeAccount } from '@/functions/core/people';
+import type { Handler } from '@/functions/core/serve';
+import type { peopleCalls } from '@/lib/contract/people';
+import { AppError } from '@/lib/errors';
+import { ACCOUNT_TYPE_LABELS } from '@/lib/schemas/account';
+import type { Profile } from '@/lib/schemas/profile';
+
+import { accounts, readAccount, users } from './records';
+
+type Calls = typeof peopleCalls;
+
+/** Runs a change, which returns its acts for the audit log. */
+const changeAccount = (
+  accountId: string,
+  caller: Profile,
+  change: (tx: Transaction) => Promise<(string | false)[]>
+) =>
+  db.runTransaction(async tx => {
+    for (const summary of await change(tx)) {
+      if (summary)
+        audit(tx, { actorId: caller.id, subject: 'account', targetId: accountId, summary });
+    }
+  });
+
+function allowedCap(caller: Profile, current: number, asked?: number | null): number {
+  const cap = asked ?? current;
+  if (cap === current || caller.role === 'admin') return cap;
+  throw new AppError('forbidden', 'Only an admin sets the discount cap.');
+}
+
+/** With two accounts of one name, a sample would sooner or later be registered to the wrong one. */
+async function checkNameFree(tx: Transaction, name: string) {
+  if ((await tx.get(accounts.where('name', '==', name).limit(1))).empty) return;
+  throw new AppError('conflict', 'Another account has this name. Add the branch or town.', 'name');
+}
+
+export const issueAccount: Handler<Calls['issueAccount']> = ({ accountId: id, ...given }, caller) =>
+  changeAccount(id, caller, async tx => {
+    const maxDiscountPct = allowedCap(caller, 0, given.maxDiscountPct);
+    if ((await tx.get(accounts.doc(id))).exists) return [];
+    await checkNameFree(tx, given.name);
+    const now = Date.now();
+    writeAccount(tx, {
+      ...given,
+      id,
+      maxDiscountPct,
+      active: true,
+      createdAt: now,
+      updatedAt: now,
+    });
+    return [`Issued an account with a ${maxDiscountPct}% discount cap`];
+  });
+
+export const editAccount: Handler<Calls['editAccount']> = ({ accountId, ...given }, caller) =>
+  changeAccount(accountId, caller, async tx => {
+    const { name, type } = given;
+    const account = await readAccount(tx, accountId);
+    const maxDiscountPct = allowedCap(caller, account.maxDiscountPct, given.maxDiscountPct);
+    if (name !== account.name) await checkNameFree(tx, name);
+    writeAccount(tx, { ...account, name, type, maxDiscountPct });
+    return [
+      name !== account.name && 'Renamed an account',
+      type !== account.type &&
+        `Changed an account’s type to ${ACCOUNT_TYPE_LABELS[type].toLowerCase()}`,
+      maxDiscountPct !== account.maxDiscountPct &&
+        `Changed the discount cap from ${account.maxDiscountPct}% to ${maxDiscountPct}%`,
+    ];
+  });
+
+export const setAccountActive: Handler<Calls['setAccountActive']> = (
+  { accountId, active },
+  caller
+) =>
+  changeAccount(accountId, caller, async tx => {
+    const account = await readAccount(tx, accountId);
+    if (account.active === active) return [];
+    const members = await tx.get(users.where('clientAccountId', '==', accountId));
+    writeAccount(tx, { ...account, active });
+    for (const member of members.docs.filter(it => it.get('lockedBy') !== 'deletion')) {
+      tx.update(member.ref, { lockedBy: active ? null : 'account', updatedAt: serverTime() });
+    }
+    return [active ? 'Enabled an account' : 'Disabled an account'];
+  });

@@ -1,0 +1,49 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { audit } from '@/functions/core/audit';
+import { db } from '@/functions/core/firestore';
+import { writeProfile } from '@/functions/core/people';
+import { AppError } from '@/lib/errors';
+import { ROLE_LABELS, type Profile } from '@/lib/schemas/profile';
+
+import { names, readAccount, users } from './records';
+import { emailTaken, removeSignIn, syncSignIn } from './sign-ins';
+
+export async function checkEmailFree(tx: Transaction, email: string) {
+  if (!(await tx.get(users.where('email', '==', email).limit(1))).empty) throw emailTaken();
+}
+
+const auditId = (userId: string) => `issued-${userId}`;
+
+async function undo(userId: string) {
+  await db
+    .batch()
+    .delete(users.doc(userId))
+    .delete(names.doc(userId))
+    .delete(db.collection('auditLog').doc(auditId(userId)))
+    .commit();
+  await removeSignIn(userId);
+}
+
+/** Makes a whole user or none. The profile comes first, since it reserves the email address. */
+export async function createUser(profile: Profile, actorId: string) {
+  const { id, email, role, clientAccountId } = profile;
+  const isNew = await db.runTransaction(async tx => {
+    if ((await tx.get(names.doc(id))).exists) return false;
+    await checkEmailFree(tx, email);
+    if (clientAccountId && !(await readAccount(tx, clientAccountId)).active) {
+      throw new AppError('conflict', 'Enable this account before you add a user to it.');
+    }
+    writeProfile(tx, profile);
+    const summary = `Issued a ${ROLE_LABELS[role].toLowerCase()}`;
+    audit(tx, { actorId, subject: 'user', targetId: id, summary }, auditId(id));
+    return true;
+  });
+
+  try {
+    await syncSignIn(id);
+  } catch (error) {
+    if (isNew) await undo(id);
+    throw error;
+  }
+}

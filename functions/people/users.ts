@@ -1,0 +1,94 @@
+import { hash } from 'node:crypto';
+
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { audit } from '@/functions/core/audit';
+import { db } from '@/functions/core/firestore';
+import { newProfile, writeProfile } from '@/functions/core/people';
+import type { Handler } from '@/functions/core/serve';
+import type { peopleCalls } from '@/lib/contract/people';
+import { AppError } from '@/lib/errors';
+import { isLockedOut, ROLE_LABELS, type Profile, type Role } from '@/lib/schemas/profile';
+
+import { checkEmailFree, createUser } from './create-user';
+import { keepAnAdmin, readUser } from './records';
+import { syncSignIn } from './sign-ins';
+
+type Calls = typeof peopleCalls;
+
+function checkManages(caller: Profile, role: Role) {
+  if (role === 'client' || caller.role === 'admin') return;
+  throw new AppError('forbidden', 'Only an admin manages staff.');
+}
+
+/** Runs a change, which returns its acts for the audit log, and brings the sign-in into step. */
+async function changeUser(
+  userId: string,
+  caller: Profile,
+  change: (tx: Transaction, user: Profile) => Promise<string[]>
+) {
+  const before = await db.runTransaction(async tx => {
+    const user = await readUser(tx, userId);
+    checkManages(caller, user.role);
+    if (user.lockedBy === 'deletion') throw new AppError('conflict', 'This user is being deleted.');
+    for (const summary of await change(tx, user)) {
+      audit(tx, { actorId: caller.id, subject: 'user', targetId: userId, summary });
+    }
+    return user;
+  });
+  await syncSignIn(userId);
+  return before;
+}
+
+export const issueUser: Handler<Calls['issueUser']> = async ({ requestId, ...fields }, caller) => {
+  checkManages(caller, fields.role);
+  // A retry gets the same id, and yet no caller can choose one.
+  const userId = hash('sha256', `${caller.id}/${requestId}`).slice(0, 32);
+  await createUser(newProfile({ id: userId, ...fields }), caller.id);
+  return { userId };
+};
+
+export const editUser: Handler<Calls['editUser']> = async ({ userId, ...edited }, caller) => {
+  await changeUser(userId, caller, async (tx, user) => {
+    const acts: string[] = [];
+    if (edited.displayName !== user.displayName) acts.push('Changed a user’s name');
+    if (edited.email !== user.email) {
+      await keepAnAdmin(tx, user, caller);
+      await checkEmailFree(tx, edited.email);
+      acts.push('Changed a user’s email');
+    }
+    if (edited.role !== user.role) {
+      if ([edited.role, user.role].includes('client')) {
+        throw new AppError('forbidden', 'A client user cannot become staff, nor staff a client.');
+      }
+      await keepAnAdmin(tx, user, caller);
+      acts.push(`Changed a role to ${ROLE_LABELS[edited.role].toLowerCase()}`);
+    }
+    writeProfile(tx, { ...user, ...edited });
+    return acts;
+  });
+};
+
+export const setUserDisabled: Handler<Calls['setUserDisabled']> = async (
+  { userId, disabled },
+  caller
+) => {
+  await changeUser(userId, caller, async (tx, user) => {
+    if (user.disabled === disabled) return [];
+    if (disabled) await keepAnAdmin(tx, user, caller);
+    writeProfile(tx, { ...user, disabled });
+    return [disabled ? 'Disabled a user' : 'Enabled a user'];
+  });
+};
+
+export const preparePasswordEmail: Handler<Calls['preparePasswordEmail']> = async (
+  { userId },
+  caller
+) => {
+  const { email } = await changeUser(userId, caller, async (_tx, user) => {
+    if (isLockedOut(user))
+      throw new AppError('conflict', 'Enable this user and their account first.');
+    return ['Asked for a password email'];
+  });
+  return { email };
+};

@@ -1,0 +1,66 @@
+import type { DeletionRequest, DeletionStep, Holdings } from '@/lib/schemas/deletion-request';
+import { FORMER_USER } from '@/lib/schemas/profile';
+import { countOf } from '@/lib/text';
+
+export const REQUESTED_VIA: Record<DeletionRequest['via'], string> = {
+  app: 'Requested',
+  phone: 'Requested by phone',
+  email: 'Requested by email',
+};
+
+export const REFUSAL_REASONS = [
+  'We could not confirm who asked',
+  'The law requires us to keep this data for now',
+  'It is needed for an open dispute',
+];
+
+export const STEP_LABELS: Record<DeletionStep, string> = {
+  signIn: 'Removing the sign-in',
+  attachments: 'Clearing attachments from chat',
+  previews: 'Clearing file names from the Inbox',
+  files: 'Removing files and thumbnails',
+  uploads: 'Removing unfinished uploads',
+  leftovers: 'Erasing half-removed files',
+  notifications: 'Removing notifications',
+  refusals: 'Clearing earlier requests',
+  profile: 'Checking that nothing is left',
+};
+
+export interface Holding {
+  kind: 'profile' | 'files' | 'notifications' | 'samples' | 'messages' | 'quotes';
+  title: string;
+  detail: string;
+}
+
+export const whatGoes = ({ attachments, notifications }: Holdings): Holding[] => [
+  { kind: 'profile', title: 'Profile and sign-in', detail: 'Name, email, password and settings' },
+  {
+    kind: 'files',
+    title: countOf(attachments, 'photo or document', 'photos and documents'),
+    detail: 'Sent in chat, and any unfinished uploads',
+  },
+  {
+    kind: 'notifications',
+    title: countOf(notifications, 'notification'),
+    detail: 'And the app’s copies on the phone',
+  },
+];
+
+export function whatStays({ samples, messages, quotes }: Holdings): Holding[] {
+  const kept: Holding[] = [
+    {
+      kind: 'samples',
+      title: samples ? `${countOf(samples, 'sample')}, with reports` : 'Samples and reports',
+      detail: 'The laboratory must retain them',
+    },
+    {
+      kind: 'messages',
+      title: `The text of ${countOf(messages, 'message')}`,
+      detail: `For the record, from “${FORMER_USER}”`,
+    },
+  ];
+  const detail = 'The account’s own, with no author’s name';
+  return samples === null
+    ? kept
+    : [...kept, { kind: 'quotes', title: countOf(quotes, 'quote'), detail }];
+}

@@ -1,0 +1,25 @@
+import { factTable, html, htmlPage, printedTime, type Lab } from '@/lib/html';
+import type { DeletionRequest } from '@/lib/schemas/deletion-request';
+
+import { REQUESTED_VIA, whatGoes, whatStays, type Holding } from './describe';
+import { dueAt } from './stage';
+
+const section = (heading: string, holdings: Holding[]) =>
+  html`<h2>${heading}</h2>
+    ${factTable(holdings.map(it => [it.title, it.detail]))}`;
+
+/** Proof of a finished deletion. It names the admin, and nothing of the user who asked. */
+export function receiptPage(lab: Lab, request: DeletionRequest, admin: string): string {
+  const { id, via, requestedAt, closedAt, holdings } = request;
+  const facts = factTable([
+    ['Reference', id],
+    [REQUESTED_VIA[via], printedTime(requestedAt)],
+    ['Due by', printedTime(dueAt(request))],
+    ['Finished', closedAt && printedTime(closedAt)],
+    ['Processed by', admin],
+  ]);
+  const body = html`<p>A final check found nothing left of what is listed as removed.</p>
+    ${facts}
+    ${holdings && [section('Removed', whatGoes(holdings)), section('Kept', whatStays(holdings))]}`;
+  return htmlPage({ lab, title: 'Data deletion receipt', body });
+}
