@@ -30,9 +30,9 @@ const ENDINGS: Record<Ending, Message> = {
 export function useSignIn() {
   const { keeper, ports } = useApp();
   const state = useSessionState();
-  const [message, setMessage] = useState(
-    state.status === 'signed_out' && state.ending ? ENDINGS[state.ending] : null
-  );
+  // Why the session ended can be learnt late. It shows until the user does something here.
+  const ending = state.status === 'signed_out' && state.ending ? ENDINGS[state.ending] : null;
+  const [message = ending, setMessage] = useState<Message | null>();
   const form = useForm({
     resolver: zodResolver(credentialsSchema),
     defaultValues: { email: '', password: '' },

@@ -1,10 +1,12 @@
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { doc } from 'firebase/firestore';
 
+import { unique } from '@/lib/lists';
 import { isLockedOut, profileSchema, sameAccess, type Profile } from '@/lib/schemas/profile';
 import type { Credentials } from '@/lib/schemas/sign-in';
 import { createSignal } from '@/lib/signal';
 import { readStored } from '@/lib/stored';
+import { eraseIfDeleted, usersWithUnsent } from '@/services/deletion/left-behind';
 import { listen } from '@/services/live/listen';
 import type { Ports } from '@/services/ports';
 
@@ -24,14 +26,16 @@ const PROFILE_KEY = 'vialine/v1/profile';
 function endingFor(profile: Profile | null, session: Session): Ending | null {
   if (!profile || profile.lockedBy === 'deletion') return 'deleted';
   if (isLockedOut(profile)) return 'locked';
-  return sameAccess(session.user, profile) ? null : 'changed';
+  const same = sameAccess(session.user, profile) && profile.email === session.profile.get().email;
+  return same ? null : 'changed';
 }
 
 /** Opens, restores and ends sessions. */
 export function createSessionKeeper(ports: Ports) {
-  const { storage, firebase, device, tray } = ports;
+  const { storage, firebase, device, tray, network } = ports;
   const state = createSignal<SessionState>({ status: 'restoring', session: null });
   let wiping: Promise<unknown> = Promise.resolve();
+  let forcedOut: string[] = [];
 
   // On a full phone this fails, and the only cost is a sign-in after the next restart.
   const remember = (profile: Profile) =>
@@ -54,9 +58,27 @@ export function createSessionKeeper(ports: Ports) {
     if (session && !session.ended) {
       session.end();
       state.set({ status: 'signed_out', session: null, ending });
-      wiping = wipe(session, ending !== null && ending !== 'deleted');
+      const mayReturn = ending !== null && ending !== 'deleted';
+      wiping = wipe(session, mayReturn);
+      forcedOut = mayReturn ? [session.user.id] : [];
+      eraseDeletedUsers();
     }
     return wiping;
+  }
+
+  // To a phone that was offline at the time, a deletion looks like any other forced sign-out.
+  async function eraseDeletedUsers() {
+    try {
+      await Promise.all([restored, wiping]);
+      for (const id of unique([...forcedOut, ...(await usersWithUnsent(ports))])) {
+        if (id === state.get().session?.user.id || !(await eraseIfDeleted(ports, id))) continue;
+        forcedOut = [];
+        if (!state.get().session)
+          state.set({ status: 'signed_out', session: null, ending: 'deleted' });
+      }
+    } catch {
+      // Asked again when the network returns or the app is opened.
+    }
   }
 
   function open(profile: Profile) {
@@ -84,6 +106,9 @@ export function createSessionKeeper(ports: Ports) {
     .multiGet([PROFILE_KEY])
     .then(([entry]) => open(profileSchema.parse(JSON.parse(entry?.[1] ?? 'null'))))
     .catch(() => state.set({ status: 'signed_out', session: null, ending: null }));
+
+  network.watch(connected => connected && eraseDeletedUsers());
+  network.onWake(eraseDeletedUsers);
 
   return {
     state,
