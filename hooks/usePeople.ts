@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
-import { FORMER_USER } from '@/lib/schemas/profile';
+import { FORMER_USER, STAFF_TEAM } from '@/lib/schemas/profile';
 import { accountsByName, accountsOf, ownAccountOf } from '@/services/accounts';
 import { namesOf } from '@/services/names';
 
@@ -31,4 +31,11 @@ export function useAccountSearch(typed: string) {
 export function useName(userId: string | null): string {
   const { row, loading, error } = useLiveRow(namesOf(useSession()), userId);
   return row?.displayName ?? (loading || error || !userId ? '' : FORMER_USER);
+}
+
+/** For staff: the name of a user's account, or that they are staff too. Empty while it loads. */
+export function useTeamName(userId: string): string {
+  const team = useLiveRow(namesOf(useSession()), userId).row?.team ?? null;
+  const account = useAccount(team === STAFF_TEAM ? null : team).row;
+  return team === STAFF_TEAM ? 'Laboratory staff' : (account?.name ?? '');
 }

@@ -1,4 +1,6 @@
-import { nameSchema, STAFF_TEAM } from '@/lib/schemas/profile';
+import { nameMatches } from '@/lib/name-search';
+import type { View } from '@/lib/row-set';
+import { nameSchema, STAFF_TEAM, type Name } from '@/lib/schemas/profile';
 
 import { liveStore } from './live/live-store';
 import type { Session } from './session/session';
@@ -13,3 +15,16 @@ export function namesOf(session: Session) {
     keep: 500,
   });
 }
+
+/**
+ * Users A to Z, by any words of the name or else by id. Users write their own names, which
+ * therefore carry no search keys, so the phone does the matching.
+ */
+export const usersByName = (query: string, withStaff: boolean, alsoId?: string): View<Name> => ({
+  orderBy: [['displayName', 'asc']],
+  pageSize: 200,
+  matches: ({ id, displayName, team, former }) =>
+    !former &&
+    (withStaff || team !== STAFF_TEAM) &&
+    (id === alsoId || nameMatches(displayName, query)),
+});

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { PagedList } from '@/components/lists/PagedList';
 import { SearchBar } from '@/components/lists/SearchBar';
 import { Sheet } from '@/components/modals/Sheet';
-import { ListRow } from '@/components/ui/ListRow';
 import { useAccountSearch } from '@/hooks/usePeople';
-import { ACCOUNT_TYPE_LABELS, type Account } from '@/lib/schemas/account';
-import { dotted } from '@/lib/text';
+import type { Account } from '@/lib/schemas/account';
+
+import { AccountRow } from './AccountRow';
 
 interface Props {
   title: string;
@@ -30,13 +30,7 @@ export function AccountPicker({ title, except, onPick, onClose }: Props) {
         data={list.rows.filter(account => account.id !== except)}
         ItemSeparatorComponent={null}
         renderItem={({ item }) => (
-          <ListRow
-            icon="business-outline"
-            title={item.name}
-            detail={dotted(ACCOUNT_TYPE_LABELS[item.type], !item.active && 'Disabled')}
-            disabled={!item.active}
-            onPress={() => onPick(item)}
-          />
+          <AccountRow account={item} disabled={!item.active} onPress={() => onPick(item)} />
         )}
         empty={{
           icon: 'business-outline',

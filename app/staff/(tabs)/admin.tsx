@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import { FirstSteps } from '@/components/admin/FirstSteps';
+import { QueueLink } from '@/components/deletion/QueueLink';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -8,7 +10,25 @@ import { usePorts } from '@/contexts/AppContext';
 export default function Admin() {
   return (
     <Screen tab title="Admin" subtitle={usePorts().lab.name}>
-      <Card>
+      <FirstSteps />
+      <Card title="People">
+        <Rows>
+          <QueueLink />
+          <ListRow
+            icon="people-outline"
+            title="Staff"
+            detail="Support agents and admins"
+            onPress={() => router.push('/admin/staff')}
+          />
+          <ListRow
+            icon="time-outline"
+            title="Audit log"
+            detail="Who changed what, and when"
+            onPress={() => router.push('/admin/audit')}
+          />
+        </Rows>
+      </Card>
+      <Card title="Laboratory">
         <Rows>
           <ListRow
             icon="list-outline"

@@ -1,0 +1,57 @@
+import { CurrentHoldings } from '@/components/deletion/Holdings';
+import { RequestChip } from '@/components/deletion/RequestChip';
+import { RequestTimeline } from '@/components/deletion/RequestTimeline';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListRow, Rows } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { useSession } from '@/contexts/AppContext';
+import { useOwnRequest } from '@/hooks/deletion/useDeletionRequests';
+import { useOwnDataActions } from '@/hooks/deletion/useOwnDataActions';
+import { useOffline } from '@/hooks/useOffline';
+
+export default function YourData() {
+  const { request, loading } = useOwnRequest();
+  const { saveCopy, ask, withdraw } = useOwnDataActions();
+  const offline = useOffline();
+  return (
+    <Screen
+      title="Your data"
+      subtitle={request ? 'Deletion request' : 'What deletion removes, and what it keeps'}
+      chip={request && <RequestChip request={request} />}
+      footer={
+        request?.status === 'pending' ? (
+          <Button
+            label="Withdraw request"
+            variant="secondary"
+            disabled={offline}
+            busy={withdraw.busy}
+            onPress={() => withdraw.run(request.id)}
+          />
+        ) : (
+          <Button
+            label="Request data deletion"
+            variant="caution"
+            disabled={offline || loading}
+            busy={ask.busy}
+            onPress={ask.run}
+          />
+        )
+      }
+    >
+      {request && <RequestTimeline request={request} />}
+      <Card>
+        <Rows>
+          <ListRow
+            icon="download-outline"
+            title="Save a copy first"
+            detail={saveCopy.busy ? 'Gathering your data…' : 'Your data, as one readable page'}
+            disabled={offline || saveCopy.busy}
+            onPress={saveCopy.run}
+          />
+        </Rows>
+      </Card>
+      <CurrentHoldings userId={useSession().user.id} />
+    </Screen>
+  );
+}

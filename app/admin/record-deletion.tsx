@@ -1,0 +1,24 @@
+import { FormProvider } from 'react-hook-form';
+
+import { RecordFields } from '@/components/deletion/RecordFields';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+import { useRecordForm } from '@/hooks/deletion/useRecordForm';
+
+export default function RecordDeletion() {
+  const { form, submit, busy } = useRecordForm();
+  return (
+    <Screen
+      title="Record a request"
+      subtitle="For a user who asked outside the app"
+      footer={<Button label="Add to the queue" busy={busy} onPress={submit} />}
+    >
+      <FormProvider {...form}>
+        <Card>
+          <RecordFields />
+        </Card>
+      </FormProvider>
+    </Screen>
+  );
+}

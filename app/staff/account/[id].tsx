@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { AccountDetail } from '@/components/accounts/AccountDetail';
+import { Screen } from '@/components/ui/Screen';
+import { Missing } from '@/components/ui/States';
+import { useAccount } from '@/hooks/usePeople';
+
+export default function AccountRoute() {
+  const state = useAccount(useLocalSearchParams<{ id: string }>().id);
+  if (state.row) return <AccountDetail account={state.row} />;
+  return (
+    <Screen title="Account">
+      <Missing
+        state={state}
+        icon="business-outline"
+        title="Account not found"
+        message="Search for it under Accounts."
+      />
+    </Screen>
+  );
+}

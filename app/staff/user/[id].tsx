@@ -1,0 +1,22 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { UserDetail } from '@/components/accounts/UserDetail';
+import { Screen } from '@/components/ui/Screen';
+import { Missing } from '@/components/ui/States';
+import { useUser } from '@/hooks/people/useUsers';
+import { queryState } from '@/hooks/query-state';
+
+export default function UserRoute() {
+  const user = useUser(useLocalSearchParams<{ id: string }>().id);
+  if (user.data) return <UserDetail user={user.data} />;
+  return (
+    <Screen title="User">
+      <Missing
+        state={queryState(user)}
+        icon="person-outline"
+        title="User not found"
+        message="Their data may have been deleted."
+      />
+    </Screen>
+  );
+}

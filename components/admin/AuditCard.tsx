@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { useNow } from '@/hooks/useNow';
+import { useAccount, useName } from '@/hooks/usePeople';
+import type { AuditEntry } from '@/lib/schemas/audit-entry';
+import { dotted } from '@/lib/text';
+import { formatMoment } from '@/lib/time';
+
+const ICONS: Record<AuditEntry['subject'], IconName> = {
+  account: 'business-outline',
+  user: 'person-outline',
+  menu: 'list-outline',
+  letterhead: 'document-text-outline',
+  deletion: 'trash-outline',
+};
+
+export function AuditCard({ entry }: { entry: AuditEntry }) {
+  const { subject, targetId, actorId, summary, updatedAt } = entry;
+  const account = useAccount(subject === 'account' ? targetId : null).row;
+  const user = useName(subject === 'user' || subject === 'deletion' ? targetId : null);
+  const actor = useName(actorId);
+  const target = account?.name ?? user;
+  return (
+    <Card className="flex-row items-center gap-3">
+      <IconTile icon={ICONS[subject]} />
+      <View className="flex-1">
+        <Text variant="strong">{summary}</Text>
+        {target ? (
+          <Text variant="caption" color="ink">
+            {target}
+          </Text>
+        ) : null}
+        <Text variant="caption">
+          {dotted(actor && `By ${actor}`, formatMoment(updatedAt, useNow()))}
+        </Text>
+      </View>
+    </Card>
+  );
+}

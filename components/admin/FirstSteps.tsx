@@ -1,0 +1,68 @@
+import { router, type Href } from 'expo-router';
+
+import { Card } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow, Rows } from '@/components/ui/ListRow';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useMenu } from '@/hooks/menu/useMenu';
+import { useActiveLetterhead } from '@/hooks/useLetterhead';
+import { useAccountSearch } from '@/hooks/usePeople';
+
+interface FirstStep {
+  icon: IconName;
+  title: string;
+  detail: string;
+  link: Href;
+  done: boolean;
+}
+
+/** Leads a new laboratory's admin through what must exist before the first sample. */
+export function FirstSteps() {
+  const letterhead = useActiveLetterhead();
+  const { menu, loading } = useMenu();
+  const accounts = useAccountSearch('');
+  const steps: FirstStep[] = [
+    {
+      icon: 'document-text-outline',
+      title: 'Upload your letterhead',
+      detail: 'It is stamped on every report',
+      link: '/admin/letterhead',
+      done: Boolean(letterhead.data),
+    },
+    {
+      icon: 'list-outline',
+      title: 'Import your test menu',
+      detail: 'From the price list that you already have',
+      link: '/admin/menu',
+      done: menu.size > 0,
+    },
+    {
+      icon: 'business-outline',
+      title: 'Issue your first account',
+      detail: 'Its users set their own passwords',
+      link: '/staff/accounts',
+      done: accounts.rows.length > 0,
+    },
+  ];
+  const known = letterhead.isSuccess && !loading && (accounts.complete || accounts.rows.length > 0);
+  const finished = steps.filter(step => step.done).length;
+  if (!known || finished === steps.length) return null;
+
+  return (
+    <Card title="Set up your laboratory">
+      <ProgressBar fraction={finished / steps.length} label="Setting up" />
+      <Rows>
+        {steps.map(({ icon, title, detail, link, done }, index) => (
+          <ListRow
+            key={title}
+            icon={done ? 'checkmark' : icon}
+            tone={done ? 'good' : 'info'}
+            title={`${index + 1}. ${title}`}
+            detail={done ? 'Done' : detail}
+            onPress={() => router.navigate(link)}
+          />
+        ))}
+      </Rows>
+    </Card>
+  );
+}

@@ -1,0 +1,90 @@
+import { startOfDay } from 'date-fns/startOfDay';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { UserList } from '@/components/accounts/UserList';
+import { Calendar } from '@/components/form/Calendar';
+import { FormChoice } from '@/components/form/FormChoice';
+import { PickerField } from '@/components/form/PickerField';
+import { SearchBar } from '@/components/lists/SearchBar';
+import { Sheet } from '@/components/modals/Sheet';
+import { useNow } from '@/hooks/useNow';
+import { useName } from '@/hooks/usePeople';
+import { DAYS_TO_PROCESS } from '@/lib/deletion/stage';
+import { formatDay } from '@/lib/time';
+
+const CHANNELS = [
+  { value: 'phone', label: 'By phone' },
+  { value: 'email', label: 'By email' },
+];
+
+/** A form field whose value is chosen in a sheet. */
+function usePicked<Value>(name: string) {
+  const { field, fieldState } = useController({ name });
+  const [open, setOpen] = useState(false);
+  return {
+    value: field.value as Value,
+    open,
+    field: { error: fieldState.error?.message, onPress: () => setOpen(true) },
+    close: () => setOpen(false),
+    pick(value: Value) {
+      field.onChange(value);
+      setOpen(false);
+    },
+  };
+}
+
+function WhoAsked() {
+  const { value = null, open, field, close, pick } = usePicked<string | undefined>('userId');
+  const [typed, setTyped] = useState('');
+  return (
+    <>
+      <PickerField
+        {...field}
+        label="Who asked"
+        hint="Make sure that it really came from them."
+        placeholder="Choose a user"
+        value={useName(value)}
+      />
+      {open && (
+        <Sheet fill title="Who asked" onClose={close}>
+          <View className="px-4">
+            <SearchBar label="Name or email" value={typed} onChangeText={setTyped} />
+          </View>
+          <UserList typed={typed} onPick={pick} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function WhenItCame() {
+  const { value, open, field, close, pick } = usePicked<number>('requestedAt');
+  return (
+    <>
+      <PickerField
+        {...field}
+        label="When it came"
+        hint={`The ${DAYS_TO_PROCESS} days count from then.`}
+        placeholder="Choose a day"
+        value={formatDay(value, useNow())}
+      />
+      {open && (
+        <Sheet title="When it came" onClose={close}>
+          <Calendar first={startOfDay(value).getTime()} onPick={pick} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function RecordFields() {
+  return (
+    <>
+      <WhoAsked />
+      <FormChoice name="via" label="How it came" options={CHANNELS} />
+      <WhenItCame />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useNow } from '@/hooks/useNow';
+import { useName, useTeamName } from '@/hooks/usePeople';
+import { deadline, isOverdue } from '@/lib/deletion/stage';
+import type { DeletionRequest } from '@/lib/schemas/deletion-request';
+import { formatMoment } from '@/lib/time';
+
+import { RequestChip } from './RequestChip';
+
+export function RequestCard({ request }: { request: DeletionRequest }) {
+  const { id, userId, closedAt } = request;
+  const now = useNow();
+  return (
+    <Card className="gap-1" onPress={() => router.push(`/admin/deletion/${id}`)}>
+      <View className="flex-row items-start gap-3">
+        <Text variant="heading" className="flex-1">
+          {useName(userId)}
+        </Text>
+        <RequestChip request={request} />
+      </View>
+      <Text color="muted">{useTeamName(userId)}</Text>
+      <Text variant="label" color={isOverdue(request, now) ? 'bad' : 'muted'}>
+        {closedAt ? formatMoment(closedAt, now) : deadline(request, now)}
+      </Text>
+    </Card>
+  );
+}

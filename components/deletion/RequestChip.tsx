@@ -1,0 +1,20 @@
+import { Chip } from '@/components/ui/Chip';
+import type { IconName } from '@/components/ui/Icon';
+import { useNow } from '@/hooks/useNow';
+import { isOverdue, stageOf, type Stage } from '@/lib/deletion/stage';
+import type { DeletionRequest } from '@/lib/schemas/deletion-request';
+import type { Tone } from '@/lib/tone';
+
+export const STAGE_LOOK: Record<Stage | 'overdue', { label: string; tone: Tone; icon: IconName }> =
+  {
+    waiting: { label: 'Pending', tone: 'warning', icon: 'time' },
+    overdue: { label: 'Overdue', tone: 'bad', icon: 'alert-circle' },
+    started: { label: 'Started', tone: 'info', icon: 'sync' },
+    done: { label: 'Done', tone: 'good', icon: 'checkmark-circle' },
+    refused: { label: 'Refused', tone: 'bad', icon: 'close-circle' },
+    withdrawn: { label: 'Withdrawn', tone: 'neutral', icon: 'arrow-undo' },
+  };
+
+export function RequestChip({ request }: { request: DeletionRequest }) {
+  return <Chip {...STAGE_LOOK[isOverdue(request, useNow()) ? 'overdue' : stageOf(request)]} />;
+}

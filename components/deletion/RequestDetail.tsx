@@ -1,0 +1,96 @@
+import { useState } from 'react';
+
+import { ReasonSheet } from '@/components/modals/ReasonSheet';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useSession } from '@/contexts/AppContext';
+import { useRequestActions } from '@/hooks/deletion/useRequestActions';
+import { useOffline } from '@/hooks/useOffline';
+import { useName } from '@/hooks/usePeople';
+import { REFUSAL_REASONS, STEP_LABELS } from '@/lib/deletion/describe';
+import { progressOf, stageOf } from '@/lib/deletion/stage';
+import type { DeletionRequest } from '@/lib/schemas/deletion-request';
+
+import { Asker } from './Asker';
+import { CurrentHoldings, HoldingCards } from './Holdings';
+import { RequestChip } from './RequestChip';
+import { RequestTimeline } from './RequestTimeline';
+
+export function RequestDetail({ request }: { request: DeletionRequest }) {
+  const { userId, holdings, step } = request;
+  const [refusing, setRefusing] = useState(false);
+  const { process, refuse, share } = useRequestActions(request);
+  const offline = useOffline();
+  const isOwn = useSession().user.id === userId;
+  const stage = stageOf(request);
+
+  const processButton = (label: string) => (
+    <Button
+      label={label}
+      variant="danger"
+      className="grow"
+      disabled={offline || isOwn}
+      busy={process.busy}
+      onPress={process.run}
+    />
+  );
+  const footers = {
+    waiting: (
+      <ButtonRow>
+        <Button
+          label="Refuse"
+          variant="secondary"
+          className="grow"
+          disabled={offline || process.busy}
+          onPress={() => setRefusing(true)}
+        />
+        {processButton('Delete data')}
+      </ButtonRow>
+    ),
+    started: (
+      <>
+        <Text variant="label" aria-live="polite">
+          {process.busy ? STEP_LABELS[step ?? 'signIn'] : 'Partly done. It is safe to run again.'}
+        </Text>
+        <ProgressBar fraction={progressOf(request)} label="Deletion" />
+        {processButton('Finish deleting')}
+      </>
+    ),
+    done: (
+      <Button label="Share receipt" icon="share-outline" busy={share.busy} onPress={share.run} />
+    ),
+    refused: null,
+    withdrawn: null,
+  };
+
+  return (
+    <Screen
+      title="Deletion request"
+      subtitle={useName(userId)}
+      chip={<RequestChip request={request} />}
+      footer={footers[stage]}
+    >
+      {isOwn && stage === 'waiting' && (
+        <Callout tone="info" title="This is your own request, so another admin must process it." />
+      )}
+      {stage !== 'done' && <Asker userId={userId} />}
+      <RequestTimeline request={request} />
+      {stage === 'waiting' && <CurrentHoldings userId={userId} />}
+      {holdings && <HoldingCards holdings={holdings} done={stage === 'done'} />}
+      {refusing && (
+        <ReasonSheet
+          danger
+          title="Refuse this request"
+          subtitle="The user sees your reason, and can ask again."
+          verb="Refuse request"
+          reasons={REFUSAL_REASONS}
+          onGiven={refuse}
+          onClose={() => setRefusing(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { Card } from '@/components/ui/Card';
+import { Step } from '@/components/ui/Step';
+import { Text } from '@/components/ui/Text';
+import { useNow } from '@/hooks/useNow';
+import { useName } from '@/hooks/usePeople';
+import { REQUESTED_VIA } from '@/lib/deletion/describe';
+import { deadline, stageOf } from '@/lib/deletion/stage';
+import type { DeletionRequest } from '@/lib/schemas/deletion-request';
+import { dotted } from '@/lib/text';
+import { formatMoment } from '@/lib/time';
+
+import { STAGE_LOOK } from './RequestChip';
+
+export function RequestTimeline({ request }: { request: DeletionRequest }) {
+  const { status, via, requestedAt, startedAt, closedAt, closedBy, reason } = request;
+  const now = useNow();
+  const closer = useName(closedBy);
+  const { label, ...look } = STAGE_LOOK[stageOf(request)];
+  return (
+    <Card className="">
+      <Step
+        icon="checkmark"
+        tone="info"
+        title={REQUESTED_VIA[via]}
+        detail={formatMoment(requestedAt, now)}
+      />
+      {startedAt !== null && (
+        <Step
+          icon="lock-closed"
+          tone="info"
+          title="Locked out"
+          detail={formatMoment(startedAt, now)}
+        />
+      )}
+      {status === 'pending' ? (
+        <Step
+          last
+          {...look}
+          title={startedAt ? 'Not finished yet' : 'With the laboratory'}
+          detail={deadline(request, now)}
+        />
+      ) : (
+        <Step
+          last
+          {...look}
+          title={label}
+          detail={dotted(closedAt !== null && formatMoment(closedAt, now), closer)}
+        >
+          {reason ? <Text className="mt-1">{reason}</Text> : null}
+        </Step>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useSession } from '@/contexts/AppContext';
+import { useLiveCount, useLiveList, useLiveRow } from '@/hooks/useLive';
+import { deletionCalls } from '@/lib/contract/deletion';
+import type { View } from '@/lib/row-set';
+import type { DeletionRequest } from '@/lib/schemas/deletion-request';
+import { ownRequestsOf, requestsOf } from '@/services/deletion/requests';
+
+export type Queue = 'pending' | 'history';
+
+const VIEWS: Record<Queue | 'latest', View<DeletionRequest>> = {
+  pending: { where: [['status', '==', 'pending']], orderBy: [['requestedAt', 'asc']] },
+  history: { where: [['status', 'in', ['done', 'refused']]], orderBy: [['closedAt', 'desc']] },
+  latest: { orderBy: [['requestedAt', 'desc']] },
+};
+
+export const useDeletionQueue = (queue: Queue) =>
+  useLiveList(requestsOf(useSession()), VIEWS[queue]);
+
+export const useDeletionRequest = (id: string) => useLiveRow(requestsOf(useSession()), id);
+
+/** How many requests wait for this user to process them. */
+export function usePendingDeletions(): number {
+  const session = useSession();
+  const count = useLiveCount(requestsOf(session), VIEWS.pending);
+  return session.user.role === 'admin' ? count : 0;
+}
+
+/** The user's pending request, or else their latest, unless they withdrew it. */
+export function useOwnRequest() {
+  const list = useLiveList(ownRequestsOf(useSession()), VIEWS.latest);
+  const request = list.rows.find(it => it.status === 'pending') ?? list.rows[0];
+  return { ...list, request: request?.withdrawn ? undefined : request };
+}
+
+export function useHoldings(userId: string) {
+  const { call } = useSession();
+  return useQuery({
+    queryKey: ['holdings', userId],
+    queryFn: () => call(deletionCalls.countHoldings, { userId }),
+  });
+}

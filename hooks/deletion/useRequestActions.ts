@@ -1,0 +1,34 @@
+import { useSession } from '@/contexts/AppContext';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useRefreshUsers } from '@/hooks/people/useUsers';
+import { useAction } from '@/hooks/useAction';
+import { useName } from '@/hooks/usePeople';
+import { deletionCalls } from '@/lib/contract/deletion';
+import type { DeletionRequest } from '@/lib/schemas/deletion-request';
+import { shareReceipt } from '@/services/deletion/documents';
+import { processToTheEnd } from '@/services/deletion/requests';
+
+/** What an admin can do with a request. */
+export function useRequestActions(request: DeletionRequest) {
+  const { id, userId, startedAt, closedBy } = request;
+  const session = useSession();
+  const { toast, confirm } = useFeedback();
+  const refresh = useRefreshUsers();
+  const admin = useName(closedBy);
+  const question = {
+    title: `Delete the data of ${useName(userId) || 'this user'}?`,
+    message: 'They are signed out at once and cannot sign in again. This cannot be undone.',
+    verb: 'Delete',
+    danger: true,
+  };
+  return {
+    process: useAction(async () => {
+      if (startedAt === null && !(await confirm(question))) return;
+      await processToTheEnd(session, id).finally(refresh);
+      toast({ title: 'Data deleted' });
+    }),
+    refuse: ({ reason }: { reason: string }) =>
+      session.call(deletionCalls.refuseDeletion, { id, reason }),
+    share: useAction(() => shareReceipt(session, request, admin)),
+  };
+}

@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { useApp, useSession } from '@/contexts/AppContext';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useAction } from '@/hooks/useAction';
+import { useProfile } from '@/hooks/usePeople';
+import { useShowError } from '@/hooks/useShowError';
+import { useSubmit } from '@/hooks/useSubmit';
+import { userFields } from '@/lib/contract/people';
+import type { NotifyPrefs } from '@/lib/schemas/profile';
+import { countOf } from '@/lib/text';
+import { rename, setNotifyPref } from '@/services/people/own-profile';
+import { emailPasswordLink } from '@/services/session/sign-in';
+
+import { linkSent } from './useUserActions';
+
+export function useNameForm(onSaved: () => void) {
+  const session = useSession();
+  const form = useForm({
+    resolver: zodResolver(userFields.pick({ displayName: true })),
+    defaultValues: { displayName: useProfile().displayName },
+  });
+  return { form, ...useSubmit(form, it => rename(session, it.displayName).then(onSaved)) };
+}
+
+/** The profile shows a change at once, and goes back by itself if the server refuses. */
+export function useSetNotifyPref() {
+  const session = useSession();
+  const showError = useShowError();
+  return (pref: keyof NotifyPrefs, on: boolean) =>
+    void setNotifyPref(session, pref, on).catch(showError);
+}
+
+export function useChangePassword() {
+  const { firebase } = useSession().ports;
+  const { email } = useProfile();
+  const { toast } = useFeedback();
+  return useAction(async () => {
+    await emailPasswordLink(firebase, email);
+    toast(linkSent(email));
+  });
+}
+
+export function useSignOut() {
+  const { keeper } = useApp();
+  const session = useSession();
+  const { confirm } = useFeedback();
+  return useAction(async () => {
+    const unsent = session.unsentCount();
+    const question = {
+      title: `Sign out with ${countOf(unsent, 'unsent item')}?`,
+      message: 'What has not reached the laboratory yet will be erased from this phone.',
+      verb: 'Sign out',
+      cancel: 'Stay',
+      danger: true,
+    };
+    if (unsent === 0 || (await confirm(question))) await keeper.signOut();
+  });
+}

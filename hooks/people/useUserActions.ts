@@ -1,0 +1,85 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { useSession } from '@/contexts/AppContext';
+import { useFeedback, type Toast } from '@/contexts/FeedbackContext';
+import { useAction } from '@/hooks/useAction';
+import { useSubmit } from '@/hooks/useSubmit';
+import { peopleCalls, userFields } from '@/lib/contract/people';
+import type { Profile } from '@/lib/schemas/profile';
+import { emailPasswordLink } from '@/services/session/sign-in';
+
+import { useRefreshUsers } from './useUsers';
+
+export const linkSent = (email: string): Toast => ({
+  title: 'Password email sent',
+  body: `The link is on its way to ${email}.`,
+});
+
+const LINK_NOT_SENT: Toast = {
+  tone: 'warning',
+  title: 'Saved, but no email went out',
+  body: 'Open the user and tap Send password email.',
+};
+
+/** Edits a user or, with none, issues one. Either way a new address is sent a password link. */
+export function useUserForm(
+  clientAccountId: string | null,
+  user: Profile | undefined,
+  onSaved: () => void
+) {
+  const { call, ports } = useSession();
+  const { toast } = useFeedback();
+  const refresh = useRefreshUsers();
+  const form = useForm({
+    resolver: zodResolver(userFields),
+    defaultValues: {
+      displayName: user?.displayName ?? '',
+      email: user?.email ?? '',
+      role: user?.role ?? (clientAccountId ? 'client' : 'agent'),
+    },
+  });
+
+  const saving = useSubmit(form, async (fields, requestId) => {
+    const { email } = fields;
+    await (user
+      ? call(peopleCalls.editUser, { ...fields, userId: user.id })
+      : call(peopleCalls.issueUser, { ...fields, clientAccountId, requestId }));
+    const sendLink = () =>
+      emailPasswordLink(ports.firebase, email).then(
+        () => linkSent(email),
+        () => LINK_NOT_SENT
+      );
+    toast(email === user?.email ? { title: 'User saved' } : await sendLink());
+    await refresh();
+    onSaved();
+  });
+
+  return { form, ...saving };
+}
+
+export function useUserActions({ id: userId, displayName }: Profile) {
+  const { call, ports } = useSession();
+  const { toast, confirm } = useFeedback();
+  const refresh = useRefreshUsers();
+  const question = {
+    title: `Disable ${displayName}?`,
+    message: 'They are signed out at once. Nothing is deleted, and you can enable them again.',
+    verb: 'Disable',
+    danger: true,
+  };
+  return {
+    sendLink: useAction(async () => {
+      const { email } = await call(peopleCalls.preparePasswordEmail, { userId });
+      await emailPasswordLink(ports.firebase, email);
+      toast(linkSent(email));
+    }),
+
+    setDisabled: useAction(async (disabled: boolean) => {
+      if (disabled && !(await confirm(question))) return;
+      await call(peopleCalls.setUserDisabled, { userId, disabled });
+      await refresh();
+      toast({ title: disabled ? 'User disabled' : 'User enabled' });
+    }),
+  };
+}

@@ -1,0 +1,28 @@
+import { deletionCalls } from '@/lib/contract/deletion';
+import { dataCopyPage } from '@/lib/deletion/data-copy';
+import { receiptPage } from '@/lib/deletion/receipt';
+import type { DeletionRequest } from '@/lib/schemas/deletion-request';
+import { ownAccountOf } from '@/services/accounts';
+import type { Session } from '@/services/session/session';
+
+/** A web page, since years of notifications would be a PDF too long for a phone to print. */
+export async function saveDataCopy(session: Session) {
+  const { lab, device } = session.ports;
+  const records = await session.call(deletionCalls.copyOwnRecords, {});
+  const page = dataCopyPage({
+    lab,
+    records,
+    profile: session.profile.get(),
+    account: ownAccountOf(session).get().value,
+    now: Date.now(),
+  });
+  const path = `${session.user.id}/cache/data-copy`;
+  const uri = await device.files.write(path, new TextEncoder().encode(page));
+  return device.sharing.save([{ uri, name: 'My Vialine data.html', mime: 'text/html' }]);
+}
+
+export async function shareReceipt({ ports }: Session, request: DeletionRequest, admin: string) {
+  const { lab, device } = ports;
+  const pdf = await device.printToPdf(receiptPage(lab, request, admin), 'Deletion receipt.pdf');
+  await device.sharing.share([pdf]);
+}

@@ -1,0 +1,19 @@
+import { doc, serverTimestamp, updateDoc, writeBatch } from 'firebase/firestore';
+
+import type { NotifyPrefs } from '@/lib/schemas/profile';
+import type { Session } from '@/services/session/session';
+
+/** The profile and the copy that others read change together. */
+export function rename({ db, user }: Session, displayName: string) {
+  const change = { displayName, updatedAt: serverTimestamp() };
+  return writeBatch(db)
+    .update(doc(db, 'users', user.id), change)
+    .update(doc(db, 'names', user.id), change)
+    .commit();
+}
+
+export const setNotifyPref = ({ db, user }: Session, pref: keyof NotifyPrefs, on: boolean) =>
+  updateDoc(doc(db, 'users', user.id), {
+    [`notifyPrefs.${pref}`]: on,
+    updatedAt: serverTimestamp(),
+  });
