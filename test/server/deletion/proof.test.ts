@@ -1,0 +1,183 @@
+import { getAuth } from 'firebase-admin/auth';
+import { WriteBatch } from 'firebase-admin/firestore';
+
+import { addFile, addFootprint, tracesOf, withoutTriggers } from '@/dev/lab/deletion';
+import { addClient } from '@/dev/lab/people';
+import { addSample } from '@/dev/lab/samples';
+import { app, db } from '@/functions/core/firestore';
+import { processDeletion } from '@/functions/deletion/process';
+import { openRequest, refuseDeletion } from '@/functions/deletion/requests';
+import { STEPS } from '@/functions/deletion/steps';
+import { readBytes, readyFile } from '@/functions/media/files';
+import { DELETION_STEPS } from '@/lib/schemas/deletion-request';
+import { freshLab, PORTS } from '@/test/support/lab';
+
+import { everything, tracesIn } from './sweep';
+
+let lab;
+beforeEach(async () => {
+  lab = await freshLab();
+});
+afterEach(() => jest.restoreAllMocks());
+
+const ask = user => openRequest({ userId: user.id, via: 'app', requestedAt: Date.now() }, user);
+const stored = async ({ id }) => (await db.doc(`deletionRequests/${id}`).get()).data();
+
+async function askAfterARefusal(user) {
+  await refuseDeletion({ ...(await ask(user)), reason: `Ring ${user.displayName}` }, lab.admin);
+  return ask(user);
+}
+
+test('a heavy user leaves no trace, though each step fails in turn, and all else is unchanged', async () => {
+  const { client, colleague, agent, admin, lakeview } = lab;
+  await addSample({
+    clientAccountId: lakeview.id,
+    steps: ['receive', { do: 'publish', actorId: agent.id }, { do: 'share', actorId: client.id }],
+  });
+  await db.doc('quotes/q').set({ createdBy: client.id, clientAccountId: lakeview.id, total: 720 });
+  await withoutTriggers(PORTS, async () => {
+    await addFootprint(colleague, lakeview.id);
+    await addFootprint(client, lakeview.id, { messages: 2000, notifications: 2000, files: 200 });
+  });
+  const request = await askAfterARefusal(client);
+  const before = await everything();
+  expect(tracesIn(before, client)).toEqual(Object.keys(tracesOf(client)));
+
+  for (const step of DELETION_STEPS) {
+    const real = STEPS[step];
+    jest.spyOn(STEPS, step).mockImplementationOnce(async userId => {
+      await real(userId);
+      throw new Error(step);
+    });
+    await expect(processDeletion(request, admin)).rejects.toThrow(step);
+    expect(await stored(request)).toMatchObject({ status: 'pending' });
+  }
+  expect(await processDeletion(request, admin)).toEqual({ done: true });
+
+  const after = await everything();
+  expect(tracesIn(after, client)).toEqual([]);
+  expect(await stored(request)).toMatchObject({
+    status: 'done',
+    closedBy: admin.id,
+    holdings: {
+      attachments: 200,
+      storedFiles: 301,
+      notifications: 2000,
+      messages: 2000,
+      quotes: 1,
+      samples: 1,
+    },
+  });
+
+  const changed = [...before].filter(([path, text]) => after.get(path) !== text);
+  const tally = {};
+  for (const [path, text] of changed) {
+    expect(path + text).toContain(client.id);
+    const kind = `${path.split('/').at(-2)} ${after.has(path) ? 'changed' : 'gone'}`;
+    tally[kind] = (tally[kind] ?? 0) + 1;
+    if (!path.startsWith('messages/')) continue;
+    const { body, sampleCode, senderId, sentAt, readAt } = JSON.parse(text);
+    const kept = { body, sampleCode, senderId, sentAt, readAt };
+    expect(JSON.parse(after.get(path))).toMatchObject({ ...kept, removed: 'attachment' });
+  }
+  expect(tally).toEqual({
+    'auth gone': 1,
+    'users gone': 1,
+    'notifications gone': 2000,
+    'chunks gone': 301,
+    'media changed': 301,
+    'messages changed': 200,
+    'threads changed': 1,
+    'names changed': 1,
+    'deletionRequests changed': 2,
+  });
+});
+
+/** As if the server died: after this many writes, every further one fails. */
+function dieAfter(writes) {
+  const running = [];
+  for (const [owner, method] of [
+    [WriteBatch.prototype, 'commit'],
+    [db, 'runTransaction'],
+    [getAuth(app), 'deleteUser'],
+  ]) {
+    const real = owner[method];
+    jest.spyOn(owner, method).mockImplementation(function (...args) {
+      if (running.length >= writes) return Promise.reject(new Error('died'));
+      running.push(real.apply(this, args));
+      return running.at(-1);
+    });
+  }
+  return () => Promise.allSettled(running).then(() => jest.restoreAllMocks());
+}
+
+test('a deletion that dies after any one of its writes is finished by the next run', async () => {
+  const deleted = [];
+  for (let writes = 1, died = true; died; writes++) {
+    const user = await addClient(lab.lakeview, { displayName: `Leaver ${writes}.` });
+    await addFootprint(user, lab.lakeview.id, { messages: 1, files: 1, notifications: 1 });
+    const request = await askAfterARefusal(user);
+
+    const revive = dieAfter(writes);
+    died = await processDeletion(request, lab.admin).then(
+      () => false,
+      () => true
+    );
+    await revive();
+    expect((await stored(request)).status).toBe(died ? 'pending' : 'done');
+    expect((await db.doc(`users/${user.id}`).get()).get('lockedBy')).not.toBeNull();
+
+    await processDeletion(request, lab.admin);
+    expect((await stored(request)).holdings).toMatchObject({ attachments: 1, notifications: 1 });
+    const { preview } = (await db.doc(`threads/${lab.lakeview.id}`).get()).data();
+    expect(preview).toContain('Attachment removed');
+    expect((await db.collectionGroup('chunks').get()).size).toBe(0);
+    deleted.push(user);
+  }
+  const swept = await everything();
+  expect(deleted.flatMap(user => tracesIn(swept, user))).toEqual([]);
+  expect(deleted.length).toBeGreaterThan(DELETION_STEPS.length);
+});
+
+test('the final check finds what arrived after its step had run', async () => {
+  const { client, admin, lakeview } = lab;
+  const removeProfile = STEPS.profile;
+  jest.spyOn(STEPS, 'profile').mockImplementationOnce(async userId => {
+    await addFootprint(client, lakeview.id);
+    return removeProfile(userId);
+  });
+  await processDeletion(await ask(client), admin);
+  expect(tracesIn(await everything(), client)).toEqual([]);
+});
+
+test('an agent’s reports stay whole, and two admins at once finish the deletion once', async () => {
+  const { agent, admin, lakeview, hospital } = lab;
+  const sample = await addSample({
+    clientAccountId: lakeview.id,
+    steps: ['receive', { do: 'publish', actorId: agent.id }],
+  });
+  const report = async () => readBytes(await readyFile(sample.report.plainPath));
+  const published = await report();
+  await addFootprint(agent, lakeview.id);
+  await addFootprint(agent, hospital.id);
+  await addFile(agent, 'lab', 'report', { state: 'uploading' });
+
+  const request = await ask(agent);
+  await Promise.all([processDeletion(request, admin), processDeletion(request, admin)]);
+
+  expect(tracesIn(await everything(), agent)).toEqual([]);
+  expect(await report()).toEqual(published);
+  const log = await db.collection('auditLog').orderBy('updatedAt').get();
+  expect(log.docs.map(it => it.get('summary'))).toEqual([
+    'Asked for deletion',
+    'Started a deletion',
+    'Finished a deletion',
+  ]);
+});
+
+test('a call that runs out of time says so, and leaves the request pending', async () => {
+  const request = await ask(lab.client);
+  jest.spyOn(Date, 'now').mockReturnValueOnce(0);
+  expect(await processDeletion(request, lab.admin)).toEqual({ done: false });
+  expect(await stored(request)).toMatchObject({ status: 'pending', step: 'signIn', cleared: 1 });
+});

@@ -1,0 +1,30 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
+import { PROJECT_ID } from '@/dev/addresses';
+import { setPasswordFromEmail } from '@/dev/lab/people';
+import { createFirstAdmin } from '@/functions/people/first-admin';
+import { emailPasswordLink } from '@/services/session/sign-in';
+import { closeApps, newFirebase, openApp } from '@/test/support/app';
+import { emptyLab } from '@/test/support/lab';
+
+afterAll(closeApps);
+
+test('the script makes one first admin, who sets their own password', async () => {
+  const email = 'owner@lab.example';
+  await emptyLab();
+  await expect(createFirstAdmin('owner', 'Owner')).rejects.toThrow('email address');
+  // Jest has its own copy of the environment, and only that copy points at the emulators.
+  await promisify(execFile)(
+    'node_modules/.bin/tsx',
+    ['scripts/first-admin.ts', PROJECT_ID, email, 'Rekha', 'Iyer'],
+    { env: process.env }
+  );
+
+  await emailPasswordLink(newFirebase(), email);
+  await setPasswordFromEmail(email);
+  await createFirstAdmin(email, 'Again');
+  await expect(createFirstAdmin('other@lab.example', 'Other')).rejects.toThrow('has an admin');
+  const { session } = await openApp({ email });
+  expect(session.profile.get()).toMatchObject({ role: 'admin', displayName: 'Rekha Iyer' });
+});

@@ -1,0 +1,144 @@
+import { createUserWithEmailAndPassword } from 'firebase/auth';
+import { getAuth } from 'firebase-admin/auth';
+
+import { addUser, setPasswordFromEmail } from '@/dev/lab/people';
+import { PASSWORD } from '@/dev/logins';
+import { app, db } from '@/functions/core/firestore';
+import * as server from '@/functions/people/users';
+import { peopleCalls } from '@/lib/contract/people';
+import { emailPasswordLink } from '@/services/session/sign-in';
+import { everything } from '@/test/server/deletion/sweep';
+import { closeApps, newFirebase, openApp, until } from '@/test/support/app';
+import { freshLab } from '@/test/support/lab';
+
+const { issueUser, editUser, setUserDisabled, preparePasswordEmail } = peopleCalls;
+const auth = getAuth(app);
+const email = 'meena@lakeview.example';
+
+let lab, agent, admin;
+beforeEach(async () => {
+  lab = await freshLab();
+  [agent, admin] = await Promise.all([openApp(lab.agent), openApp(lab.admin)]);
+});
+afterEach(closeApps);
+
+const meena = fields => ({
+  requestId: crypto.randomUUID(),
+  displayName: 'Meena Nair',
+  email,
+  role: 'client',
+  clientAccountId: lab.lakeview.id,
+  ...fields,
+});
+const edited = (user, fields) => ({ ...user, userId: user.id, ...fields });
+const refusedAs = (kind, call) => expect(call).rejects.toMatchObject({ kind });
+
+async function signInByLink() {
+  await emailPasswordLink(agent.ports.firebase, email);
+  await setPasswordFromEmail(email);
+  return (await openApp({ email })).session.user;
+}
+
+test('an address is never handed to whoever made a bare sign-in with it', async () => {
+  const bare = await createUserWithEmailAndPassword(newFirebase().auth, email, PASSWORD);
+  await refusedAs('locked', openApp({ email }));
+
+  const input = meena({ email: ' Meena@Lakeview.example ' });
+  const { userId } = await agent.call(issueUser, input);
+  expect(await agent.call(issueUser, input)).toEqual({ userId });
+
+  await expect(openApp({ email })).rejects.toThrow('Wrong email or password.');
+  await expect(auth.getUser(bare.user.uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+  expect(await signInByLink()).toEqual({
+    id: userId,
+    role: 'client',
+    clientAccountId: lab.lakeview.id,
+  });
+});
+
+test('an address belongs to one user, even when two issue it at once', async () => {
+  const results = await Promise.allSettled([agent, admin].map(it => it.call(issueUser, meena())));
+  expect(results.flatMap(it => it.reason?.field ?? [])).toEqual(['email']);
+  expect(results.flatMap(it => it.value?.userId ?? [])).toEqual([(await signInByLink()).id]);
+  await refusedAs('conflict', agent.call(editUser, edited(lab.client, { email })));
+});
+
+test('a failure halfway through issuing leaves nothing, and the retry works', async () => {
+  const [before, input] = [await everything(), meena()];
+  for (const method of ['getUsers', 'createUser', 'setCustomUserClaims']) {
+    jest.spyOn(auth, method).mockRejectedValueOnce(new Error('down'));
+    await expect(server.issueUser(input, lab.agent)).rejects.toThrow('down');
+    expect(await everything()).toEqual(before);
+  }
+  const { userId } = await server.issueUser(input, lab.agent);
+
+  // A server that died outright leaves a profile alone, which the next password email completes.
+  await auth.deleteUser(userId);
+  expect(await agent.call(preparePasswordEmail, { userId })).toEqual({ email });
+  expect((await signInByLink()).id).toBe(userId);
+});
+
+test('a user is disabled, enabled and given a new address, and the log names nobody', async () => {
+  const userId = lab.client.id;
+  const { keeper } = await openApp(lab.client);
+  await agent.call(setUserDisabled, { userId, disabled: true });
+  await until(keeper.state, state => state.ending === 'locked');
+  await expect(openApp(lab.client)).rejects.toThrow('Account disabled; contact the laboratory');
+  expect((await auth.getUser(userId)).disabled).toBe(true);
+  await refusedAs('conflict', agent.call(preparePasswordEmail, { userId }));
+
+  await agent.call(setUserDisabled, { userId, disabled: false });
+  const back = await openApp(lab.client);
+  await agent.call(editUser, edited(lab.client, { email, displayName: 'Meena Nair' }));
+  await until(back.keeper.state, state => state.ending === 'changed');
+  await expect(openApp({ email })).rejects.toThrow('Wrong email or password.');
+  expect((await signInByLink()).id).toBe(userId);
+
+  const log = await db.collection('auditLog').get();
+  expect(log.docs.map(it => it.get('summary')).sort()).toEqual([
+    'Changed a user’s email',
+    'Changed a user’s name',
+    'Disabled a user',
+    'Enabled a user',
+  ]);
+  expect(log.docs[0].data()).toMatchObject({ actorId: lab.agent.id, targetId: userId });
+});
+
+test('only an admin manages staff, and a new role holds from the next sign-in', async () => {
+  const promotion = edited(lab.agent, { role: 'admin' });
+  await refusedAs(
+    'forbidden',
+    agent.call(issueUser, meena({ role: 'agent', clientAccountId: null }))
+  );
+  await refusedAs('forbidden', agent.call(editUser, promotion));
+  await refusedAs('forbidden', agent.call(editUser, edited(lab.client, { role: 'admin' })));
+  await refusedAs('forbidden', agent.call(editUser, edited(lab.admin, { email })));
+  await refusedAs(
+    'forbidden',
+    agent.call(setUserDisabled, { userId: lab.admin.id, disabled: true })
+  );
+  await refusedAs('invalid', admin.call(issueUser, meena({ role: 'admin' })));
+
+  await admin.call(editUser, promotion);
+  await until(agent.keeper.state, state => state.ending === 'changed');
+  expect((await openApp(lab.agent)).session.user.role).toBe('admin');
+});
+
+test('the last admin stays, even when two act on each other at once', async () => {
+  const demotion = edited(lab.admin, { role: 'agent' });
+  await refusedAs('conflict', admin.call(editUser, demotion));
+  await refusedAs(
+    'conflict',
+    admin.call(setUserDisabled, { userId: lab.admin.id, disabled: true })
+  );
+
+  // Past the wrapper's check of the caller, as two calls that arrive together would be.
+  const second = await addUser('admin');
+  const results = await Promise.allSettled([
+    server.setUserDisabled({ userId: second.id, disabled: true }, lab.admin),
+    server.editUser(editUser.input.parse(demotion), second),
+  ]);
+  expect(results.flatMap(it => it.reason?.kind ?? [])).toEqual(['conflict']);
+  const winner = results[0].reason ? second : lab.admin;
+  expect((await openApp(winner)).session.user.role).toBe('admin');
+});
