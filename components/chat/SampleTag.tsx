@@ -6,44 +6,46 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useThreadSample } from '@/hooks/chat/useThreadSamples';
 
-function Facts({ code, found }: { code: string; found: ReturnType<typeof useThreadSample> }) {
-  const { sample, settled } = found;
+interface IdentityProps extends ReturnType<typeof useThreadSample> {
+  code: string;
+  lines?: number;
+}
+
+function Identity({ code, sample, settled, lines }: IdentityProps) {
   return (
-    <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 py-2">
-      <View className="shrink">
-        <Text variant="label" color="action">
-          {code}
-        </Text>
-        <Text variant={sample ? 'strong' : 'body'} color={sample ? 'ink' : 'muted'}>
-          {sample?.patientName ?? (settled ? 'Not a sample of this account' : 'Sample')}
-        </Text>
-      </View>
-      {sample && <StatusChip status={sample.status} />}
+    <View className="shrink">
+      <Text variant="label" color="action">
+        {code}
+      </Text>
+      <Text variant="strong" color={sample ? 'ink' : 'muted'} numberOfLines={lines}>
+        {sample?.patientName ?? (settled ? 'Not a sample of this account' : 'Sample')}
+      </Text>
     </View>
   );
 }
 
 /** A message's sample, with its live status. */
 export function SampleLink({ code, onLongPress }: { code: string; onLongPress(): void }) {
-  const found = useThreadSample(code);
+  const { sample, settled } = useThreadSample(code);
   return (
     <Pressable
       role="button"
-      disabled={!found.sample}
-      onPress={() => router.push(`/sample/${found.sample?.id}`)}
+      disabled={!sample}
+      onPress={() => router.push(`/sample/${sample?.id}`)}
       onLongPress={onLongPress}
-      className="flex-row rounded-xl border border-hairline bg-surface px-2.5 active:opacity-70"
+      className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 rounded-xl border border-hairline bg-surface px-2.5 py-2 active:opacity-70"
     >
-      <Facts code={code} found={found} />
+      <Identity code={code} sample={sample} settled={settled} />
+      {sample && <StatusChip status={sample.status} />}
     </Pressable>
   );
 }
 
-/** The sample that the next message will carry. */
+/** The sample that the next message will carry. It stays low, to leave room above the keyboard. */
 export function AttachedSample({ code, onRemove }: { code: string; onRemove(): void }) {
   return (
-    <View className="flex-row items-center rounded-xl border border-edge bg-page pl-3">
-      <Facts code={code} found={useThreadSample(code)} />
+    <View className="flex-row items-center justify-between rounded-xl border border-edge bg-page py-1 pl-3">
+      <Identity code={code} {...useThreadSample(code)} lines={1} />
       <IconButton icon="close" label="Remove the sample" variant="bare" onPress={onRemove} />
     </View>
   );
