@@ -3,6 +3,7 @@ import { addDoc, collection } from 'firebase/firestore';
 import { addMessages } from '@/dev/lab/chat';
 import { takeIn } from '@/functions/chat/take-in';
 import { messageRef } from '@/functions/chat/threads';
+import { db, serverTime } from '@/functions/core/firestore';
 import { fileRef } from '@/functions/media/files';
 import { FILES, INBOX_VIEWS } from '@/lib/chat/views';
 import { chatCalls } from '@/lib/contract/chat';
@@ -136,6 +137,25 @@ test('an unsend takes the words and the file from the server and from other phon
   followRemovals((await openApp(lab.agent, { handset: agent.handset })).session);
   await eventually(() => expect(agent.handset.device.files.contents.size).toBe(0));
   await eventually(() => expect(stored(agent)).not.toContain('Wrong'));
+});
+
+test('a phone that missed too many removals to list drops every chat file', async () => {
+  const message = await say(client, account, 'Old', await picked(client, 'a.pdf', pdfOfSize(KB)));
+  followRemovals(client.session);
+  await eventually(() => expect(stored(client)).toContain('chat-removals'));
+  await client.kill();
+
+  await unsend(await openApp(lab.client), message);
+  const unsent = (await messageRef(message.id).get()).data();
+  const later = db.batch();
+  for (let n = 0; n < 300; n++)
+    later.set(messageRef(`m${n}`), { ...unsent, removedPaths: [], updatedAt: serverTime() });
+  await later.commit();
+
+  const { session } = await openApp(lab.client, { handset: client.handset });
+  expect(await downloadsOf(session).paths()).toEqual([message.attachmentPath]);
+  followRemovals(session);
+  await eventually(async () => expect(await downloadsOf(session).paths()).toEqual([]));
 });
 
 test('a message is announced once, without its text, and not in the open thread', async () => {
