@@ -59,7 +59,7 @@ export async function closeApps() {
 }
 
 /** Resolves with a signal's or a live reader's value, once it passes the check. */
-export const until = (signal, check) =>
+export const until = (signal, check, patience = 30_000) =>
   new Promise((resolve, reject) => {
     const look = () => {
       if (!check(signal.get())) return;
@@ -67,7 +67,7 @@ export const until = (signal, check) =>
       clearTimeout(timer);
       queueMicrotask(() => stop());
     };
-    const timer = setTimeout(() => reject(new Error(`Never happened: ${check}`)), 30_000);
+    const timer = setTimeout(() => reject(new Error(`Never happened: ${check}`)), patience);
     let unsubscribe = signal.subscribe(look);
     const stop = () => {
       unsubscribe();
