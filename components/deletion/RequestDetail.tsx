@@ -22,19 +22,19 @@ import { RequestTimeline } from './RequestTimeline';
 export function RequestDetail({ request }: { request: DeletionRequest }) {
   const { userId, holdings, step } = request;
   const [refusing, setRefusing] = useState(false);
-  const { process, refuse, share } = useRequestActions(request);
+  const { erase, refuse, share } = useRequestActions(request);
   const offline = useOffline();
   const isOwn = useSession().user.id === userId;
   const stage = stageOf(request);
 
-  const processButton = (label: string) => (
+  const eraseButton = (label: string) => (
     <Button
       label={label}
       variant="danger"
       className="grow"
       disabled={offline || isOwn}
-      busy={process.busy}
-      onPress={process.run}
+      busy={erase.busy}
+      onPress={erase.run}
     />
   );
   const footers = {
@@ -44,19 +44,19 @@ export function RequestDetail({ request }: { request: DeletionRequest }) {
           label="Refuse"
           variant="secondary"
           className="grow"
-          disabled={offline || process.busy}
+          disabled={offline || erase.busy}
           onPress={() => setRefusing(true)}
         />
-        {processButton('Delete data')}
+        {eraseButton('Delete data')}
       </ButtonRow>
     ),
     started: (
       <>
         <Text variant="label" aria-live="polite">
-          {process.busy ? STEP_LABELS[step ?? 'signIn'] : 'Partly done. It is safe to run again.'}
+          {erase.busy ? STEP_LABELS[step ?? 'signIn'] : 'Partly done. It is safe to run again.'}
         </Text>
         <ProgressBar fraction={progressOf(request)} label="Deletion" />
-        {processButton('Finish deleting')}
+        {eraseButton('Finish deleting')}
       </>
     ),
     done: (

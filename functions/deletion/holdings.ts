@@ -35,9 +35,8 @@ export const countHoldings: Handler<typeof deletionCalls.countHoldings> = async 
   if (userId !== caller.id && caller.role !== 'admin') throw new AppError('forbidden');
   const { clientAccountId } = existing(profileSchema, await users.doc(userId).get());
   const held = heldOf(userId);
-  const [attachments, storedFiles, notifications, messages, quotes, samples] = await Promise.all([
+  const [attachments, notifications, messages, quotes, samples] = await Promise.all([
     count(held.attachments),
-    count(held.chatFiles),
     count(held.notifications),
     count(held.messages),
     count(held.quotes),
@@ -45,5 +44,5 @@ export const countHoldings: Handler<typeof deletionCalls.countHoldings> = async 
       ? count(db.collection('samples').where('clientAccountId', '==', clientAccountId))
       : null,
   ]);
-  return { attachments, storedFiles, notifications, messages, quotes, samples };
+  return { attachments, notifications, messages, quotes, samples };
 };

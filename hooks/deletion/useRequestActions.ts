@@ -22,7 +22,7 @@ export function useRequestActions(request: DeletionRequest) {
     danger: true,
   };
   return {
-    process: useAction(async () => {
+    erase: useAction(async () => {
       if (startedAt === null && !(await confirm(question))) return;
       await processToTheEnd(session, id).finally(refresh);
       toast({ title: 'Data deleted' });

@@ -5,8 +5,6 @@ import { time } from './fields';
 /** How much the laboratory holds of one user's. */
 const holdingsSchema = z.object({
   attachments: z.number(),
-  /** The attachments' own files, their thumbnails, and uploads that no message came to carry. */
-  storedFiles: z.number(),
   notifications: z.number(),
   messages: z.number(),
   quotes: z.number(),

@@ -61,7 +61,6 @@ test('a heavy user leaves no trace, though each step fails in turn, and all else
     closedBy: admin.id,
     holdings: {
       attachments: 200,
-      storedFiles: 301,
       notifications: 2000,
       messages: 2000,
       quotes: 1,

@@ -94,7 +94,6 @@ test('counts and the copy hold a user’s own records, and no colleague’s', as
   const count = (app, { id }) => app.call(deletionCalls.countHoldings, { userId: id });
   const holdings = {
     attachments: 1,
-    storedFiles: 2,
     notifications: 4,
     messages: 2,
     quotes: 1,
