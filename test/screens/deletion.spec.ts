@@ -1,0 +1,74 @@
+import { seedDeletionRequests } from '@/dev/demo/deletion';
+import { addFootprint } from '@/dev/lab/deletion';
+import { db, serverTime } from '@/functions/core/firestore';
+import { countHoldings } from '@/functions/deletion/holdings';
+import { openRequest } from '@/functions/deletion/requests';
+import { DAY } from '@/lib/time';
+import { button, expect, tab, test, text } from '@/test/support/e2e';
+import { shoot } from '@/test/support/shoot';
+
+test('deletion', async ({ lab, phone }) => {
+  await addFootprint(lab.client, lab.lakeview.id, { messages: 31, files: 23, notifications: 412 });
+  const [client, admin] = await Promise.all([phone(lab.client), phone(lab.admin)]);
+  await admin.goto('/admin/deletions');
+  await expect(text(admin, 'No pending requests')).toBeVisible();
+  await shoot(admin, 'deletions-empty');
+
+  await tab(client, 'Profile').click();
+  await client.context().setOffline(true);
+  await button(client, /^Your data/).click();
+  await shoot(client, 'your-data-loading');
+  await expect(text(client, 'No connection')).toBeVisible();
+  await shoot(client, 'your-data-offline');
+  await client.context().setOffline(false);
+  await button(client, 'Retry').click();
+  await expect(text(client, '412 notifications')).toBeVisible();
+  await shoot(client, 'your-data', { sizes: true });
+  await button(client, 'Request data deletion').click();
+  await shoot(client, 'your-data-confirm');
+  await button(client, 'Request').click();
+  await expect(button(client, 'Withdraw request')).toBeVisible();
+  await shoot(client, 'your-data-pending');
+
+  await seedDeletionRequests(lab);
+  const userId = lab.labClient.id;
+  const late = await openRequest(
+    { userId, via: 'phone', requestedAt: Date.now() - 32 * DAY },
+    lab.admin
+  );
+  await shoot(admin, 'deletions', { sizes: true });
+  await button(admin, 'Record a request').click();
+  await button(admin, 'Add to the queue').click();
+  await shoot(admin, 'deletion-record');
+  await button(admin, /^When it came/).click();
+  await shoot(admin, 'deletion-record-day');
+
+  await admin.goto('/admin/deletions');
+  await button(admin, /^Priya Sharma/).click();
+  await button(admin, 'Refuse').click();
+  await admin.getByRole('radio').first().click();
+  await shoot(admin, 'deletion-refuse');
+  await button(admin, 'Refuse request').click();
+  await expect(button(client, 'Request data deletion')).toBeVisible();
+  await shoot(client, 'your-data-refused');
+
+  await button(admin, 'Back').click();
+  await button(admin, /^Vikram Sethi/).click();
+  await expect(text(admin, 'Will be removed')).toBeVisible();
+  await shoot(admin, 'deletion', { sizes: true });
+  await db.doc(`deletionRequests/${late.id}`).update({
+    holdings: await countHoldings({ userId }, lab.admin),
+    cleared: 1,
+    startedAt: serverTime(),
+    updatedAt: serverTime(),
+  });
+  await shoot(admin, 'deletion-stopped');
+  await button(admin, 'Finish deleting').click();
+  await expect(button(admin, 'Share receipt')).toBeVisible();
+  await admin.reload();
+  await expect(button(admin, 'Share receipt')).toBeVisible();
+  await shoot(admin, 'deletion-done');
+  await admin.goto('/admin/deletions');
+  await tab(admin, 'History').click();
+  await shoot(admin, 'deletions-history');
+});
