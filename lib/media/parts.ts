@@ -6,7 +6,7 @@ export const INLINE_BYTES = 256 * KB;
 const LARGEST_PART = 900 * KB;
 
 /** About eight parts a file, so that a cut on a weak network costs little of it. */
-export const partSize = (size: number): number =>
+const partSize = (size: number): number =>
   Math.min(LARGEST_PART, Math.max(INLINE_BYTES, Math.ceil(size / 8)));
 
 export const partNumbers = (size: number): number[] =>
