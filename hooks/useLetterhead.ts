@@ -27,7 +27,7 @@ export function useLetterheadDraft() {
     upload.clear();
     const image = await upload.pick();
     if (!image) return;
-    await upload.send(image);
+    await image.sent();
     const imagePath = image.path;
     setDraft({ imagePath, ...(await call(reportCalls.previewLetterhead, { imagePath })) });
   });

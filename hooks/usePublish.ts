@@ -21,7 +21,7 @@ export function usePublish(sample: Sample, onPublished: () => void) {
   /** Publishing a file again, with its doubt on screen, is the agent's word for it. */
   async function publish(reason: string | null) {
     if (!upload.picked) return;
-    await upload.send(upload.picked);
+    await upload.picked.sent();
     const { path } = upload.picked;
     const request = { sampleId: sample.id, path, seenVersion, reason, confirmed: doubt !== null };
     const answer = await call(reportCalls.publish, request);

@@ -1,9 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import type { Sample } from '@/lib/schemas/sample';
-import { saveReports, shareReports } from '@/services/report-handover';
+import { downloadsOf } from '@/services/downloads';
+import { reportPath, saveReports, shareReports } from '@/services/report-handover';
 import { reportVersions } from '@/services/reports';
 
 import { useAction } from './useAction';
@@ -11,6 +13,15 @@ import { useKept } from './useKept';
 
 /** Whether the user last chose reports without the letterhead. */
 export const usePlainReports = () => useKept('plain-reports', false);
+
+export function usePreparedReport({ report }: Sample) {
+  const session = useSession();
+  const [plain, , choiceKnown] = usePlainReports();
+  const path = choiceKnown && report && !report.withdrawnReason && reportPath(report, plain);
+  useEffect(() => {
+    if (path) downloadsOf(session).prepare(path);
+  }, [session, path]);
+}
 
 export function useHandover(samples: Sample[], onShared?: () => void) {
   const session = useSession();

@@ -1,31 +1,51 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import type { Purpose } from '@/lib/media/paths';
 import type { LocalFile } from '@/ports/device';
-import { newMediaPath, readChecked, uploadFile } from '@/services/uploads';
+import { mediaOf } from '@/services/session/session';
+import { newMediaPath, readChecked } from '@/services/uploads';
 
-/** One file that the user picks for the laboratory. Sending it again resumes the same upload. */
+interface Upload extends LocalFile {
+  path: string;
+  /** Resolves once the file is there, resuming the upload if it had failed. */
+  sent(): Promise<void>;
+  stop(): void;
+}
+
+/** One file for the laboratory. It starts to upload once picked, while the user looks it over. */
 export function useUpload(purpose: Purpose, mimes: string[]) {
   const session = useSession();
-  const [picked, setPicked] = useState<(LocalFile & { path: string }) | null>(null);
+  const [picked, setPicked] = useState<Upload | null>(null);
   const [fraction, setFraction] = useState(0);
-  return {
-    picked,
-    fraction,
-    clear: () => setPicked(null),
+  useEffect(() => picked?.stop, [picked]);
 
-    async pick() {
-      const [file] = await session.ports.device.pick.documents({ mimes, multiple: false });
-      if (!file) return null;
-      const { bytes } = await readChecked(session, purpose, file);
-      const chosen = { ...file, size: bytes.length, path: newMediaPath(session, purpose) };
-      setPicked(chosen);
-      setFraction(0);
-      return chosen;
-    },
+  async function pick() {
+    const [file] = await session.ports.device.pick.documents({ mimes, multiple: false });
+    if (!file) return null;
+    const { bytes, mime } = await readChecked(session, purpose, file);
+    const path = newMediaPath(session, purpose);
+    const stopper = new AbortController();
+    const put = () =>
+      mediaOf(session).put(path, bytes, mime, {
+        signal: stopper.signal,
+        onProgress: sent => setFraction(sent / bytes.length),
+      });
 
-    send: (file: LocalFile & { path: string }) =>
-      uploadFile(session, file.path, file, { onProgress: sent => setFraction(sent / file.size) }),
-  };
+    setFraction(0);
+    const firstTry = put().then(
+      () => true,
+      () => false
+    );
+    const upload: Upload = {
+      ...file,
+      path,
+      sent: async () => void ((await firstTry) || (await put())),
+      stop: () => stopper.abort(),
+    };
+    setPicked(upload);
+    return upload;
+  }
+
+  return { picked, fraction, pick, clear: () => setPicked(null) };
 }

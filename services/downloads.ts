@@ -14,6 +14,8 @@ export const downloadsOf = (session: Session) =>
     const running = new Map<string, Promise<string>>();
     const recent = session.mirror.read<string[]>('kept/downloads').then(paths => new Set(paths));
 
+    let prepared: { path: string; url: Promise<string | null> } | undefined;
+
     async function noteUse(path: string) {
       const paths = await recent;
       paths.delete(path);
@@ -27,10 +29,10 @@ export const downloadsOf = (session: Session) =>
       (await recent).delete(path);
     }
 
-    function download(path: string) {
-      const attempt = async () =>
-        files.download(await mediaOf(session).getUrl(path), localPath(path));
-      return attempt().catch(error => {
+    async function download(path: string) {
+      const attempt = async (url?: string | null) =>
+        files.download(url ?? (await mediaOf(session).getUrl(path)), localPath(path));
+      return attempt(prepared?.path === path ? await prepared.url : null).catch(error => {
         // The link ran out before it was used, so it is renewed unseen.
         if (toAppError(error).kind === 'forbidden') return attempt();
         throw error;
@@ -58,6 +60,18 @@ export const downloadsOf = (session: Session) =>
         const uri = await opening;
         await noteUse(path);
         return uri;
+      },
+
+      /** Gets the link for a file that is about to be opened, which saves that a round trip. */
+      async prepare(path: string) {
+        if ((await recent).has(path)) return;
+        prepared = {
+          path,
+          url: mediaOf(session)
+            .getUrl(path)
+            .catch(() => null),
+        };
+        await prepared.url;
       },
 
       /** Keeps a file that this phone is sending, so that it never has to fetch it. */

@@ -101,7 +101,7 @@ export function PublishReport({ sample }: { sample: Sample }) {
         <EmptyState
           icon="cloud-upload-outline"
           title={correcting ? 'Publish a corrected report' : 'Publish the report'}
-          message="Choose a PDF of up to 20 MB. You will see it here, under the patient's name, before anything is sent."
+          message="Choose a PDF of up to 20 MB. You will see it here, under the patient's name, before it is published."
         />
       )}
     </Screen>

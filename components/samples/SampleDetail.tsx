@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { useIsStaff } from '@/hooks/usePeople';
+import { usePreparedReport } from '@/hooks/useReports';
 import type { Sample } from '@/lib/schemas/sample';
 import { STATUS_LABELS } from '@/lib/schemas/sample-event';
 
@@ -19,6 +20,7 @@ import { sampleHeading } from './WithSample';
 const NEW_DRAW = 'We will draw a new sample for this patient. When can it be picked up?';
 
 function ClientButtons({ sample }: { sample: Sample }) {
+  usePreparedReport(sample);
   const ready = sample.status === 'report_ready';
   const rejected = sample.attention === 'rejected';
   return (
