@@ -3,6 +3,7 @@ import { addTests } from '@/dev/lab/menu';
 import { reportFor } from '@/dev/lab/samples';
 
 import { seedChats } from './chat';
+import { seedDeletionRequests } from './deletion';
 import { DEMO_MENU } from './menu';
 import { seedPeople } from './people';
 import { seedSamples } from './samples';
@@ -12,6 +13,6 @@ export async function seedDemoLab() {
   const people = await seedPeople();
   await Promise.all([addTests(DEMO_MENU), addLetterhead(people.admin)]);
   const awaited = await seedSamples(people);
-  await seedChats(people);
+  await Promise.all([seedChats(people), seedDeletionRequests(people)]);
   return { people, code: awaited.code, pdf: await reportFor(awaited) };
 }

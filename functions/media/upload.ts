@@ -1,4 +1,4 @@
-import { worksWith } from '@/functions/core/caller';
+import { checkCaller, worksWith } from '@/functions/core/caller';
 import { db, toStored } from '@/functions/core/firestore';
 import type { Handler } from '@/functions/core/serve';
 import type { mediaCalls } from '@/lib/contract/media';
@@ -85,6 +85,8 @@ export const upload: Handler<typeof mediaCalls.upload> = async (input, caller) =
   checkSize(input);
   const fresh = newFile(path, input);
   const file = await begin(fresh);
+  // A deletion that locked the user out meanwhile may already have looked for their files.
+  if (file === fresh && file.purpose === 'chat') await checkCaller(caller);
   if (file.state === 'uploading') {
     const stored = file === fresh ? [] : await blobs.storedParts(file.id);
     const missing = base64 ? [] : partNumbers(size).filter(part => !stored.includes(part));

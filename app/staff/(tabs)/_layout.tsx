@@ -1,6 +1,7 @@
 import { RoleTabs, type Tab } from '@/components/shell/RoleTabs';
 import { useSession } from '@/contexts/AppContext';
 import { useThreadCount } from '@/hooks/chat/useThreads';
+import { usePendingDeletions } from '@/hooks/deletion/useDeletionRequests';
 
 export default function StaffTabs() {
   const isAdmin = useSession().user.role === 'admin';
@@ -8,7 +9,13 @@ export default function StaffTabs() {
     { name: 'inbox', label: 'Inbox', icon: 'file-tray-full', unread: useThreadCount('unread') },
     { name: 'desk', label: 'Desk', icon: 'barcode' },
     { name: 'accounts', label: 'Accounts', icon: 'business' },
-    { name: 'admin', label: 'Admin', icon: 'shield-checkmark', hidden: !isAdmin },
+    {
+      name: 'admin',
+      label: 'Admin',
+      icon: 'shield-checkmark',
+      hidden: !isAdmin,
+      unread: usePendingDeletions(),
+    },
     { name: 'profile', label: 'Profile', icon: 'person' },
   ];
   return <RoleTabs tabs={tabs} />;

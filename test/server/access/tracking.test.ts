@@ -29,6 +29,7 @@ test('who may call samples', async () => {
 test('who may call reports', async () => {
   expect(await whoMayCall(callers, reportCalls)).toEqual({
     publish: STAFF,
+    match: STAFF,
     previewLetterhead: ['admin'],
     activateLetterhead: ['admin'],
   });
