@@ -22,7 +22,11 @@ export default {
         Object.keys(PALETTES.light).map(role => [role, `rgb(var(--${role}) / <alpha-value>)`])
       ),
     },
-    extend: { fontFamily: FONTS },
+    extend: {
+      fontFamily: FONTS,
+      // On a phone, NativeWind's own `border-hairline` would draw all four sides.
+      borderWidth: { hairline: '' },
+    },
   },
   plugins: [
     plugin(({ addBase }) =>
