@@ -1,4 +1,4 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
@@ -6,21 +6,17 @@ import { Text } from '@/components/ui/Text';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useSignal } from '@/hooks/useSignal';
 
+import { Overlay } from './Overlay';
+
 export function ConfirmDialog() {
   const question = useSignal(useFeedback().question);
   if (!question) return null;
   const { title, message, verb, cancel = 'Cancel', danger, answer } = question;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <Overlay topmost label={title} onClose={() => answer(false)}>
       <View className="flex-1 items-center justify-center bg-scrim/60 px-4 py-12">
         <View className="max-h-full w-full max-w-[360px] gap-5 rounded-3xl border border-hairline bg-surface p-5">
-          <ScrollView contentContainerClassName="gap-2">
+          <ScrollView className="grow-0" contentContainerClassName="gap-2">
             <IconTile
               icon={danger ? 'warning-outline' : 'help-circle-outline'}
               tone={danger ? 'bad' : 'info'}
@@ -46,6 +42,6 @@ export function ConfirmDialog() {
           </ButtonRow>
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }

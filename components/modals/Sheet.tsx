@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 
 import { FeedbackLayer } from './FeedbackLayer';
+import { Overlay } from './Overlay';
 
 interface Props {
   title: string;
@@ -29,14 +31,10 @@ const RISE = { from: { transform: [{ translateY: 64 }] }, to: { transform: [{ tr
 export function Sheet({ title, subtitle, onClose, fill, footer, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const still = useReducedMotion();
+  // A notification can open another screen. The sheet then waits with its own.
+  if (!useIsFocused()) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <View className="flex-1 overflow-hidden bg-scrim/60">
         <KeyboardAvoidingView
           behavior="padding"
@@ -77,6 +75,7 @@ export function Sheet({ title, subtitle, onClose, fill, footer, children }: Prop
                 <ScrollView
                   tabIndex={0}
                   keyboardShouldPersistTaps="handled"
+                  className="grow-0"
                   contentContainerClassName="gap-3 px-4 pb-4 pt-2"
                 >
                   {children}
@@ -90,6 +89,6 @@ export function Sheet({ title, subtitle, onClose, fill, footer, children }: Prop
         </KeyboardAvoidingView>
       </View>
       <FeedbackLayer />
-    </Modal>
+    </Overlay>
   );
 }
