@@ -43,6 +43,7 @@ function Document({ uri }: { uri: string }) {
 function BlankPage() {
   return (
     <View
+      accessible
       role="progressbar"
       aria-label="Loading the document"
       className="m-4 flex-1 gap-4 bg-surface p-6"

@@ -5,6 +5,7 @@ export function ProgressBar({ fraction, label }: { fraction: number; label: stri
   const percent = Math.round(Math.min(1, fraction) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

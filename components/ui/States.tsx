@@ -55,7 +55,7 @@ export function Bone({ className }: { className: string }) {
 /** Cards in the shape of the content that is on its way. */
 export function Skeleton({ cards = 4, lines = 2 }: { cards?: number; lines?: number }) {
   return (
-    <View role="progressbar" aria-label="Loading" className="gap-3">
+    <View accessible role="progressbar" aria-label="Loading" className="gap-3">
       {Array.from({ length: cards }, (_, card) => (
         <Card key={card}>
           <View className="flex-row items-center justify-between">
