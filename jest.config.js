@@ -36,7 +36,7 @@ const onPhone = platform => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
   transform: {
-    '\\.[jt]sx?$': [
+    '\\.m?[jt]sx?$': [
       'babel-jest',
       {
         caller: { name: 'metro', bundler: 'metro', platform },
@@ -45,7 +45,7 @@ const onPhone = platform => ({
     ],
   },
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map(pattern =>
-    pattern.replace('(?!(', `(?!(${ES_MODULES}|`)
+    pattern.replace('(?!(', `(?!(${ES_MODULES}|@?firebase|`)
   ),
 });
 

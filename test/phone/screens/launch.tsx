@@ -1,0 +1,66 @@
+import './native-parts';
+
+import { randomUUID } from 'node:crypto';
+
+import { act, renderRouter } from 'expo-router/testing-library';
+import { getReactNativePersistence } from 'firebase/auth';
+import { disableNetwork } from 'firebase/firestore';
+
+import { feedPush } from '@/adapters/feed-push';
+import { openFirebase } from '@/adapters/firebase';
+import { readSettings } from '@/config/settings';
+import { AppContext } from '@/contexts/AppContext';
+import { createMirror } from '@/services/mirror';
+import { createSessionKeeper } from '@/services/session/keeper';
+import { newHandset } from '@/test/support/handset';
+import { RELEASE_SETTINGS } from '@/test/support/release-settings';
+
+import { fillMirror } from './yesterday';
+
+const SETTINGS = readSettings(RELEASE_SETTINGS);
+
+globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
+
+/** Firebase's own React Native persistence, over a store that holds this user's sign-in. */
+function keptSignIn(user) {
+  const stsTokenManager = { refreshToken: 'kept', accessToken: 'old', expirationTime: 1 };
+  const kept = user && { uid: user.id, emailVerified: false, isAnonymous: false, stsTokenManager };
+  return getReactNativePersistence({
+    getItem: async key => (kept && key.includes('authUser') ? JSON.stringify(kept) : null),
+    setItem: async () => {},
+    removeItem: async () => {},
+  });
+}
+
+/** Lets storage answer, and the screens draw what it said. */
+export const settle = () => act(() => jest.advanceTimersByTimeAsync(100));
+
+/** Starts the real routes with no network, on a phone that this user, if any, used yesterday. */
+export async function launch(user, { link = '/', ...overrides } = {}) {
+  jest.useFakeTimers();
+  const handset = newHandset();
+  handset.network.setConnected(false);
+  if (user) {
+    await handset.storage.multiSet([['vialine/v1/profile', JSON.stringify(user)]]);
+    await fillMirror(createMirror(handset.storage, user.id));
+  }
+  const firebase = openFirebase(SETTINGS.firebase, keptSignIn(user), randomUUID());
+  disableNetwork(firebase.db);
+
+  const ports = {
+    ...handset,
+    lab: SETTINGS.lab,
+    firebase,
+    newId: randomUUID,
+    push: feedPush,
+    ...overrides,
+  };
+  const app = { ports, keeper: createSessionKeeper(ports) };
+  renderRouter('./app', {
+    initialUrl: link,
+    wrapper: ({ children }) => <AppContext value={app}>{children}</AppContext>,
+  });
+  await settle();
+  await settle();
+  return app;
+}

@@ -1,0 +1,135 @@
+import './native-parts';
+
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { memoryTray } from '@/test/support/handset';
+
+import { launch, settle } from './launch';
+import { PEOPLE } from './yesterday';
+
+const { client, agent, admin } = PEOPLE;
+
+let mockCrashing = false;
+jest.mock('@/components/samples/SampleDetail', () => {
+  const { SampleDetail } = jest.requireActual('@/components/samples/SampleDetail');
+  return {
+    SampleDetail(props) {
+      if (mockCrashing) throw new Error('A fault in one screen');
+      return SampleDetail(props);
+    },
+  };
+});
+
+async function press(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}
+
+/** A tray whose notification was tapped before the app had started. */
+const tappedFor = ({ id }) => ({
+  ...memoryTray(),
+  onTap(handler) {
+    handler({ link: '/sample/s2', userId: id });
+    return () => {};
+  },
+});
+
+const errors = jest.spyOn(console, 'error').mockImplementation(() => {});
+afterEach(() => expect(errors.mock.calls.splice(0)).toEqual([]));
+
+test('Sign-in says that there is no network, and keeps what was typed', async () => {
+  await launch(null);
+  fireEvent.changeText(screen.getByLabelText('Email'), client.email);
+  fireEvent.changeText(screen.getByLabelText('Password'), 'a long password');
+  await press('Sign in');
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(client.email);
+});
+
+test.each([
+  ['nobody', '/sample/s1', '/sign-in'],
+  ['client', '/staff/desk', '/client/samples'],
+  ['agent', '/client/samples', '/staff/inbox'],
+  ['agent', '/admin/letterhead', '/staff/inbox'],
+  ['agent', '/staff/admin', '/staff/inbox'],
+  ['admin', '/admin/letterhead', '/admin/letterhead'],
+])('for %s, a link to %s opens %s', async (role, link, opened) => {
+  await launch(PEOPLE[role], { link });
+  expect(screen).toHavePathname(opened);
+});
+
+test("a client's samples, menu and chat open from the mirror", async () => {
+  await launch(client);
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+  await press(/Mira Rao/);
+  expect(screen).toHavePathname('/sample/s1');
+  await press('Back');
+  await press('Tests', 'tab');
+  expect(screen.getByText('Thyroid Stimulating Hormone')).toBeOnTheScreen();
+  await press('Chat', 'tab');
+  expect(screen.getByText('Is fasting needed?')).toBeOnTheScreen();
+});
+
+test("an agent's inbox, thread and desk open from the mirror", async () => {
+  await launch(agent);
+  expect(screen.queryByRole('tab', { name: 'Admin' })).toBeNull();
+  await press(/Lakeview/);
+  expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+  await press('Back');
+  await press('Desk', 'tab');
+  expect(screen.getByText(/Mira Rao/)).toBeOnTheScreen();
+});
+
+test('a swipe or Back out of a half-filled form asks first', async () => {
+  await launch(admin);
+  act(() => router.push('/staff/register'));
+  await settle();
+  fireEvent.changeText(screen.getByLabelText(/^Patient.*name/i), 'Tara Shah');
+  await settle();
+  for (const [answer, path] of [
+    ['Stay', '/staff/register'],
+    ['Leave', '/staff/inbox'],
+  ]) {
+    act(() => router.back());
+    await press(answer);
+    expect(screen).toHavePathname(path);
+  }
+});
+
+test('a notification that starts the app opens its sample, with home behind it', async () => {
+  await launch(client, { tray: tappedFor(client) });
+  expect(screen).toHavePathname('/sample/s2');
+  await press('Back');
+  expect(screen).toHavePathname('/client/samples');
+});
+
+test("another user's notification opens nothing", async () => {
+  await launch(client, { tray: tappedFor(agent) });
+  expect(screen).toHavePathname('/client/samples');
+});
+
+test('a sheet gives way to a screen that opens over its own, and then comes back', async () => {
+  await launch(agent);
+  await press('Start a chat');
+  act(() => router.push('/sample/s2'));
+  await settle();
+  expect(screen.queryByText('Start a chat with', { includeHiddenElements: true })).toBeNull();
+  await press('Back');
+  expect(screen.getByText('Start a chat with')).toBeOnTheScreen();
+});
+
+test('a screen that crashes offers another try and a way back', async () => {
+  await launch(client);
+  mockCrashing = true;
+  await press(/Mira Rao/);
+  await press('Go back');
+  expect(screen).toHavePathname('/client/samples');
+
+  await press(/Omar Ali/);
+  expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
+  mockCrashing = false;
+  await press('Try again');
+  expect(screen.getByText('Omar Ali')).toBeOnTheScreen();
+  errors.mockClear();
+});
