@@ -8,6 +8,13 @@ beforeAll(async () => {
   bundles = { ios, android };
 }, 900_000);
 
+test('an export with a setting missing is refused, and names it', async () => {
+  const settings = { EXPO_PUBLIC_LAB_NAME: '' };
+  await expect(exportApp(['android'], { settings })).rejects.toThrow(
+    'EXPO_PUBLIC_LAB_NAME is missing'
+  );
+});
+
 describe.each(['ios', 'android'])('the %s export', platform => {
   test("holds the phone's adapters, and nothing from dev, tests or the server", () => {
     const own = bundles[platform].sources.filter(source => !source.includes('node_modules'));
@@ -15,6 +22,10 @@ describe.each(['ios', 'android'])('the %s export', platform => {
     expect(own.filter(source => /^\/?(dev|test|bench|scripts|functions)\//.test(source))).toEqual(
       []
     );
+  });
+
+  test('holds the compiled stylesheet', () => {
+    expect(bundles[platform].bytecode.includes('--on-action')).toBe(true);
   });
 
   test('holds no test login or emulator address', () => {

@@ -8,7 +8,7 @@ import { EXPO_ENV, ROOT } from '@/scripts/support/processes';
 import { RELEASE_SETTINGS } from './release-settings';
 
 /** Exports an Expo project as a release build would, and describes each platform's bundle. */
-export async function exportApp(platforms, project = ROOT) {
+export async function exportApp(platforms, { project = ROOT, settings = {} } = {}) {
   const out = join(project, '.work/export');
   const args = [
     'export',
@@ -23,6 +23,7 @@ export async function exportApp(platforms, project = ROOT) {
       ...process.env,
       ...EXPO_ENV,
       ...RELEASE_SETTINGS,
+      ...settings,
       NODE_ENV: 'production',
       JEST_WORKER_ID: undefined,
       EXPO_NO_DOTENV: '1',
