@@ -18,7 +18,10 @@ export function receiptPage(lab: Lab, request: DeletionRequest, admin: string): 
     ['Finished', closedAt && printedTime(closedAt)],
     ['Processed by', admin],
   ]);
-  const body = html`<p>A final check found nothing left of what is listed as removed.</p>
+  const body = html`<p>
+      A final check of the laboratory’s records found nothing left of what is listed as removed. A
+      phone erases its own copies when it next connects.
+    </p>
     ${facts}
     ${holdings && [section('Removed', whatGoes(holdings)), section('Kept', whatStays(holdings))]}`;
   return htmlPage({ lab, title: 'Data deletion receipt', body });
