@@ -35,7 +35,7 @@ export const HandledRow = memo(function HandledRow({ sample }: { sample: Sample 
       <ListRow
         title={sample.code}
         detail={dotted(sample.patientName, formatWhen(sample.updatedAt, useNow()))}
-        end={<StatusChip status={sample.status} />}
+        end={<StatusChip key={sample.id} status={sample.status} />}
         onPress={() => open(sample)}
       />
     </Card>

@@ -47,7 +47,7 @@ export function SampleSummary({ sample, accountName, start }: Props) {
         <Text variant="label" color="action" className="grow">
           {sample.code}
         </Text>
-        <StatusChip status={sample.status} />
+        <StatusChip key={sample.id} status={sample.status} />
       </View>
       <Text variant="heading">
         {sample.patientName}{' '}
