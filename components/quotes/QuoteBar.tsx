@@ -3,14 +3,21 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useMenu } from '@/hooks/menu/useMenu';
+import { useQuoteInProgress } from '@/hooks/quotes/useQuoteInProgress';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { formatMoney } from '@/lib/money';
+import { repriced } from '@/lib/quotes/items';
+import { quoteTotals } from '@/lib/quotes/totals';
 import { countOf, dotted } from '@/lib/text';
 
-export function QuoteBar({ count, subtotal }: { count: number; subtotal: number }) {
-  const summary = dotted(countOf(count, 'test'), formatMoney(subtotal));
+/** The way back to the quote in progress. */
+export function QuoteBar() {
+  const [{ items }] = useQuoteInProgress();
+  const { subtotal } = quoteTotals(repriced(items, useMenu().menu), 0);
+  const summary = dotted(countOf(items.length, 'test'), formatMoney(subtotal));
   useAnnounce(`Quote: ${summary}`);
-  if (count === 0) return null;
+  if (items.length === 0) return null;
   return (
     <Pressable
       role="button"

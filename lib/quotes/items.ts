@@ -1,21 +1,45 @@
+import { AppError } from '@/lib/errors';
 import type { Menu } from '@/lib/menu/menu';
-import { toPaise, toRupees } from '@/lib/money';
+import { formatPrice } from '@/lib/money';
 import type { LabTest } from '@/lib/schemas/lab-test';
+import type { QuoteItem } from '@/lib/schemas/quote';
 
-export interface QuoteItem {
-  testCode: string;
-  name: string;
-  mrp: number;
-}
+/** As in firestore.rules. */
+export const MOST_ITEMS = 200;
 
 export const toItem = ({ code, name, mrp }: LabTest): QuoteItem => ({ testCode: code, name, mrp });
 
-export const subtotalOf = (items: QuoteItem[]): number =>
-  toRupees(items.reduce((paise, item) => paise + toPaise(item.mrp), 0));
+export const withoutTest = (items: QuoteItem[], code: string): QuoteItem[] =>
+  items.filter(item => item.testCode !== code);
+
+/** Adds the test, or removes it if it is there: a quote never holds one twice. */
+export function toggled(items: QuoteItem[], test: LabTest): QuoteItem[] {
+  const others = withoutTest(items, test.code);
+  if (others.length < items.length) return others;
+  if (items.length >= MOST_ITEMS) {
+    throw new AppError('too_large', `A quote holds at most ${MOST_ITEMS} tests.`);
+  }
+  return [...items, toItem(test)];
+}
 
 /** The items with the names and prices that the menu has now. */
 export const repriced = (items: QuoteItem[], menu: Menu): QuoteItem[] =>
   items.map(item => {
     const test = menu.get(item.testCode);
     return test ? toItem(test) : item;
+  });
+
+/** A test is never deleted, so one that the menu lacks has only not reached this phone yet. */
+export const isWithdrawn = (item: QuoteItem, menu: Menu): boolean =>
+  menu.get(item.testCode)?.active === false;
+
+/** A line for each way in which today's menu differs from these items. */
+export const changesSince = (items: QuoteItem[], menu: Menu): string[] =>
+  items.flatMap(item => {
+    if (isWithdrawn(item, menu)) return `${item.name} is no longer offered`;
+    const { name, mrp } = menu.get(item.testCode) ?? item;
+    return [
+      name === item.name ? [] : `${item.name} is now called ${name}`,
+      mrp === item.mrp ? [] : `${name}: ${formatPrice(item.mrp)} → ${formatPrice(mrp)}`,
+    ].flat();
   });

@@ -7,12 +7,14 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useSession } from '@/contexts/AppContext';
 import { useMenuList } from '@/hooks/menu/useMenuList';
-import { useQuoteInProgress } from '@/hooks/menu/useQuoteInProgress';
+import { useChoosing } from '@/hooks/quotes/useChoosing';
+import { useQuoteInProgress } from '@/hooks/quotes/useQuoteInProgress';
 
 export default function Tests() {
   const { clientAccountId } = useSession().user;
   const list = useMenuList();
-  const quote = useQuoteInProgress();
+  const [draft, keep] = useQuoteInProgress();
+  const choosing = useChoosing(draft.items, items => keep({ ...draft, items }));
 
   function askTheLab() {
     const draft = encodeURIComponent(`Do you offer “${list.query}”? I cannot find it in the menu.`);
@@ -24,11 +26,10 @@ export default function Tests() {
       <TestChoices
         list={list}
         purpose="quote"
-        chosen={quote.codes}
-        onToggle={quote.toggle}
+        {...choosing}
         whenNoMatch={<Button label="Ask the lab" icon="chatbubbles-outline" onPress={askTheLab} />}
       />
-      <QuoteBar count={quote.items.length} subtotal={quote.subtotal} />
+      <QuoteBar />
     </Screen>
   );
 }

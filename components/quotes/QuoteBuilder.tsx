@@ -1,0 +1,116 @@
+import { useState, type ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { FormInput } from '@/components/form/FormInput';
+import { TestPicker } from '@/components/menu/TestPicker';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useFeedback, type Question } from '@/contexts/FeedbackContext';
+import { useQuoteForm, type QuoteSource } from '@/hooks/quotes/useQuoteForm';
+import { useOwnAccount } from '@/hooks/usePeople';
+import { describeCap, EMPTY_DRAFT } from '@/lib/quotes/draft';
+import { countOf } from '@/lib/text';
+
+import { CollectionPlan } from './CollectionPlan';
+import { QuoteItems } from './QuoteItems';
+import { QuoteTotals } from './QuoteTotals';
+
+const CLEAR: Question = {
+  title: 'Clear this quote?',
+  message: 'Its recipient, tests and discount will be removed.',
+  verb: 'Clear',
+  danger: true,
+};
+
+interface Props extends QuoteSource {
+  title: string;
+  notice?: ReactNode;
+}
+
+export function QuoteBuilder({ title, notice, ...source }: Props) {
+  const cap = useOwnAccount()?.maxDiscountPct ?? 0;
+  const { form, items, discountPct, choosing, remove, save, share } = useQuoteForm(source, cap);
+  const { confirm } = useFeedback();
+  const [picking, setPicking] = useState(false);
+  const pick = () => setPicking(true);
+  const askToClear = async () => (await confirm(CLEAR)) && form.reset(EMPTY_DRAFT);
+  const empty = items.length === 0;
+
+  return (
+    <Screen
+      title={title}
+      subtitle={countOf(items.length, 'test')}
+      end={!empty && <IconButton icon="add" label="Add tests" onPress={pick} />}
+      footer={
+        <ButtonRow>
+          <Button
+            label="Save"
+            icon="bookmark-outline"
+            variant="secondary"
+            className="grow"
+            busy={save.busy}
+            disabled={empty || share.busy}
+            onPress={save.submit}
+          />
+          <Button
+            label="Share"
+            icon="share-social"
+            className="grow"
+            busy={share.busy}
+            disabled={empty || save.busy}
+            onPress={share.submit}
+          />
+        </ButtonRow>
+      }
+    >
+      <FormProvider {...form}>
+        {notice}
+        <Card>
+          <FormInput
+            name="recipientName"
+            label="Recipient (optional)"
+            autoCapitalize="words"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
+        </Card>
+        {empty ? (
+          <Card title="No tests in this quote">
+            <Text color="muted">Choose them here, or tap + beside a test in the menu.</Text>
+            <Button label="Add tests" icon="add" variant="secondary" onPress={pick} />
+          </Card>
+        ) : (
+          <QuoteItems items={items} onRemove={remove} />
+        )}
+        <Card>
+          <FormInput
+            name="discountPct"
+            label="Discount"
+            hint={cap > 0 ? `Up to ${cap}% for this account` : describeCap(cap)}
+            placeholder="0"
+            inputMode="decimal"
+            autoComplete="off"
+            returnKeyType="done"
+            end={
+              <Text color="muted" className="pr-3">
+                %
+              </Text>
+            }
+          />
+        </Card>
+      </FormProvider>
+      {!empty && (
+        <>
+          <QuoteTotals items={items} discountPct={discountPct} />
+          <CollectionPlan items={items} />
+          {source.keep && <Button label="Clear quote" variant="quiet" onPress={askToClear} />}
+        </>
+      )}
+      {picking && <TestPicker purpose="quote" {...choosing} onClose={() => setPicking(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useAnnounce } from '@/hooks/useAnnounce';
+import { describeTotals } from '@/lib/quotes/totals';
+import type { QuoteItem } from '@/lib/schemas/quote';
+
+const LINE = 'flex-row flex-wrap items-center justify-between gap-x-3';
+
+interface Props {
+  items: QuoteItem[];
+  /** With null there is no total, so that a wrong one is never read out to a patient. */
+  discountPct: number | null;
+}
+
+export function QuoteTotals({ items, discountPct }: Props) {
+  const { steps, total } = describeTotals(items, discountPct ?? 0);
+  const valid = discountPct !== null;
+  const outcome = valid ? total : 'Check the discount';
+  useAnnounce(`Total: ${outcome}`);
+  return (
+    <Card className="gap-2">
+      {(valid ? steps : steps.slice(0, 1)).map(({ label, amount }) => (
+        <View key={label} accessible className={LINE}>
+          <Text>{label}</Text>
+          <Text>{amount}</Text>
+        </View>
+      ))}
+      <View accessible className={`${LINE} border-t border-hairline pt-2`}>
+        <Text variant="title">Total</Text>
+        <Text variant={valid ? 'title' : 'strong'} color={valid ? 'ink' : 'muted'}>
+          {outcome}
+        </Text>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import { useSession } from '@/contexts/AppContext';
+import { useFeedback, type Question } from '@/contexts/FeedbackContext';
+import { useAction } from '@/hooks/useAction';
+import type { QuoteChange } from '@/lib/quotes/unsent';
+import type { Quote } from '@/lib/schemas/quote';
+import { deleteQuote, quoteOutbox } from '@/services/quotes/changes';
+
+import { useShareQuote } from './useShareQuote';
+
+const DELETE: Question = {
+  title: 'Delete this quote?',
+  message: 'It will be gone for your colleagues too.',
+  verb: 'Delete',
+  danger: true,
+};
+
+const DISCARD: Question = {
+  title: 'Discard your change?',
+  message: 'The quote goes back to how it was last saved.',
+  verb: 'Discard',
+  danger: true,
+};
+
+export function useQuoteActions(quote: Quote, onDeleted: () => void) {
+  const session = useSession();
+  const { confirm, toast } = useFeedback();
+  const share = useShareQuote();
+  return {
+    share: useAction(() => share(quote)),
+    remove: useAction(async () => {
+      if (!(await confirm(DELETE))) return;
+      await deleteQuote(session, quote);
+      onDeleted();
+      toast({ title: 'Quote deleted' });
+    }),
+  };
+}
+
+/** What can be done with a change that the server refused, short of editing the quote. */
+export function useRefusedChange(change: QuoteChange) {
+  const outbox = quoteOutbox(useSession());
+  const { confirm } = useFeedback();
+  return {
+    retry: useAction(() => outbox.retry(change)),
+    discard: useAction(async () => (await confirm(DISCARD)) && outbox.discard(change)),
+  };
+}

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { useSession } from '@/contexts/AppContext';
+import { useMenu } from '@/hooks/menu/useMenu';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSubmit } from '@/hooks/useSubmit';
+import { AppError } from '@/lib/errors';
+import { discountSchema, draftSchema, EMPTY_DRAFT, type QuoteDraft } from '@/lib/quotes/draft';
+import { isWithdrawn, repriced, withoutTest } from '@/lib/quotes/items';
+import type { Quote, QuoteContent, QuoteItem } from '@/lib/schemas/quote';
+import { saveQuote } from '@/services/quotes/changes';
+
+import { useChoosing } from './useChoosing';
+import { useShareQuote } from './useShareQuote';
+
+export interface QuoteSource {
+  initial: QuoteDraft;
+  /** The quote being edited, whose prices are kept. A new one follows the menu. */
+  saved?: Quote;
+  /** Stores each change. Without it, leaving with changes asks first. */
+  keep?(draft: QuoteDraft): void;
+}
+
+export function useQuoteForm({ initial, saved, keep }: QuoteSource, cap: number) {
+  const session = useSession();
+  const { menu } = useMenu();
+  const share = useShareQuote();
+  const form = useForm<QuoteDraft, unknown, QuoteContent>({
+    resolver: zodResolver(draftSchema(cap)),
+    defaultValues: initial,
+    mode: 'onChange',
+  });
+  const { control, subscribe, trigger } = form;
+  const leave = useLeaveGuard(form.formState.isDirty && !keep);
+
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => keep?.(values) }),
+    [subscribe, keep]
+  );
+  useEffect(() => void trigger('discountPct'), [trigger, cap]);
+
+  const [chosen, typedDiscount] = useWatch({ control, name: ['items', 'discountPct'] });
+  const items = saved ? chosen : repriced(chosen, menu);
+  const setItems = (next: QuoteItem[]) => form.setValue('items', next, { shouldDirty: true });
+
+  async function save(content: QuoteContent, andThen?: (quote: Quote) => Promise<void>) {
+    if (!saved && items.some(item => isWithdrawn(item, menu))) {
+      throw new AppError('invalid', 'Remove the tests that are no longer offered.');
+    }
+    const quote = await saveQuote(session, { ...content, items }, saved);
+    keep?.(EMPTY_DRAFT);
+    try {
+      await andThen?.(quote);
+    } finally {
+      const show = saved ? router.dismissTo : router.replace;
+      leave(() => show(`/client/quote/${quote.id}`));
+    }
+  }
+
+  return {
+    form,
+    items,
+    /** Null while what is typed is not allowed. */
+    discountPct: discountSchema(cap).safeParse(typedDiscount).data ?? null,
+    choosing: useChoosing(items, setItems),
+    remove: (code: string) => setItems(withoutTest(items, code)),
+    save: useSubmit(form, content => save(content)),
+    // Sharing saves first, so that every quote handed out can be found again.
+    share: useSubmit(form, content => save(content, share)),
+  };
+}

@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+
+import { useSession } from '@/contexts/AppContext';
+import { useDebounced } from '@/hooks/useDebounced';
+import { useLiveList, useLiveRow } from '@/hooks/useLive';
+import { useSignal } from '@/hooks/useSignal';
+import { quotesMatching } from '@/lib/quotes/search';
+import { withUnsent } from '@/lib/quotes/unsent';
+import { quoteOutbox } from '@/services/quotes/changes';
+import { quotesOf } from '@/services/quotes/store';
+
+const useUnsent = () => useSignal(quoteOutbox(useSession()));
+
+/** The account's quotes that match what is typed, with this phone's unsent changes. */
+export function useQuotes(typed: string) {
+  const query = useDebounced(typed.trim());
+  const view = useMemo(() => quotesMatching(query), [query]);
+  const list = useLiveList(quotesOf(useSession()), view);
+  const unsent = useUnsent();
+  const quotes = useMemo(
+    () => withUnsent(list.rows, unsent).filter(quote => view.matches?.(quote) ?? true),
+    [list.rows, unsent, view]
+  );
+  return { list, quotes, query };
+}
+
+export function useQuote(id: string) {
+  const state = useLiveRow(quotesOf(useSession()), id);
+  const shown = withUnsent(state.row ? [state.row] : [], useUnsent());
+  return { ...state, quote: shown.find(quote => quote.id === id) };
+}
+
+export const useRefusedQuoteCount = () => useUnsent().filter(item => item.failure).length;

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import { optionalText } from '@/lib/schemas/fields';
+import type { QuoteContent, QuoteItem } from '@/lib/schemas/quote';
+
+/** A quote as it is typed. */
+export interface QuoteDraft {
+  recipientName: string;
+  items: QuoteItem[];
+  discountPct: string;
+}
+
+export const EMPTY_DRAFT: QuoteDraft = { recipientName: '', items: [], discountPct: '' };
+
+export const toDraft = ({ recipientName, items, discountPct }: QuoteContent): QuoteDraft => ({
+  recipientName: recipientName ?? '',
+  items,
+  discountPct: discountPct ? String(discountPct) : '',
+});
+
+export const describeCap = (cap: number): string =>
+  cap > 0 ? `This account can give at most ${cap}%.` : 'This account cannot give a discount.';
+
+/** Reads "10", "10%", "7.5" and "7,5". Nothing typed is no discount. */
+export const discountSchema = (cap: number) =>
+  z
+    .string()
+    .trim()
+    .regex(/^((\d+[.,]?|\d*[.,]\d+)\s*%?)?$/, `Enter a number from 0 to ${cap}.`)
+    .refine(typed => !/[.,]\d{3}/.test(typed), 'Use at most two decimal places.')
+    .transform(typed => Number(typed.replace(',', '.').replace('%', '')))
+    .refine(percent => percent <= cap, describeCap(cap));
+
+export const draftSchema = (cap: number) =>
+  z.object({
+    recipientName: z.string().pipe(optionalText(120) as z.ZodType<string | null, string>),
+    items: z.array(z.custom<QuoteItem>()).min(1, 'Add a test first.'),
+    discountPct: discountSchema(cap),
+  });

@@ -1,0 +1,28 @@
+import { unique } from '@/lib/lists';
+import { nameKeyFor, nameKeys, nameMatches, spellings } from '@/lib/name-search';
+import type { View } from '@/lib/row-set';
+import type { Quote, QuoteContent } from '@/lib/schemas/quote';
+
+/** More than 200 ordinary tests need, and well within Firestore's index entries for a document. */
+const MOST_KEYS = 10_000;
+
+const NEWEST_FIRST: View<Quote> = { orderBy: [['createdAt', 'desc']] };
+
+const namesIn = ({ recipientName, items }: QuoteContent) => [
+  spellings(recipientName ?? ''),
+  ...items.map(item => `${item.testCode} ${item.name}`),
+];
+
+export const quoteKeys = (quote: QuoteContent): string[] =>
+  unique(namesIn(quote).flatMap(nameKeys)).slice(0, MOST_KEYS);
+
+/** Newest first, narrowed by the recipient's name or by one test's name or code. */
+export function quotesMatching(query: string): View<Quote> {
+  const key = nameKeyFor(query);
+  if (!key) return NEWEST_FIRST;
+  return {
+    ...NEWEST_FIRST,
+    where: [['searchKeys', 'array-contains', key]],
+    matches: quote => namesIn(quote).some(name => nameMatches(name, query)),
+  };
+}

@@ -1,0 +1,78 @@
+import {
+  doc,
+  runTransaction,
+  serverTimestamp,
+  type DocumentReference,
+  type Transaction,
+} from 'firebase/firestore';
+
+import { AppError, toAppError } from '@/lib/errors';
+import { describeCap } from '@/lib/quotes/draft';
+import { storedFields } from '@/lib/quotes/stored-fields';
+import type { QuoteChange } from '@/lib/quotes/unsent';
+import type { Quote } from '@/lib/schemas/quote';
+import type { OutboxKind } from '@/services/outbox/outbox';
+import type { Session } from '@/services/session/session';
+
+import { quotesOf } from './store';
+
+type Write = (tx: Transaction, ref: DocumentReference, quote: Quote) => unknown;
+
+/** Offline, a plain write would wait inside Firestore, beyond cancelling. A transaction fails. */
+const ONCE = { maxAttempts: 1 };
+const MICROSECOND = 0.001;
+
+const create: Write = (tx, ref, quote) =>
+  tx.set(ref, {
+    ...storedFields(quote),
+    clientAccountId: quote.clientAccountId,
+    createdBy: quote.createdBy,
+    createdAt: serverTimestamp(),
+    updatedAt: serverTimestamp(),
+  });
+
+const update: Write = (tx, ref, quote) =>
+  tx.update(ref, { ...storedFields(quote), updatedAt: serverTimestamp() });
+
+/** Resolves to whether the rules let the write through. */
+const tryTo = (write: Write, { db }: Session, quote: Quote) =>
+  runTransaction(db, async tx => void write(tx, doc(db, 'quotes', quote.id), quote), ONCE).then(
+    () => true,
+    error => (toAppError(error).kind === 'forbidden' ? false : Promise.reject(error))
+  );
+
+/** From the server, since the account's listener can be behind. Rejects for a locked-out user. */
+const readAccount = ({ db }: Session, { clientAccountId }: Quote) =>
+  runTransaction(db, tx => tx.get(doc(db, 'clientAccounts', clientAccountId)), ONCE);
+
+async function save(session: Session, quote: Quote) {
+  const { rows } = quotesOf(session);
+  const known = rows.get(quote.id);
+  // A new quote is there already if an answer was lost, and an old one is gone if another phone
+  // deleted it. The rules refuse both as they do a bad quote.
+  const [likely, otherwise] = known ? [update, create] : [create, update];
+  if (!(await tryTo(likely, session, quote)) && !(await tryTo(otherwise, session, quote))) {
+    const cap: number = (await readAccount(session, quote)).get('maxDiscountPct');
+    if (quote.discountPct <= cap) throw new AppError('forbidden');
+    throw new AppError('invalid', `The discount limit has changed. ${describeCap(cap)}`);
+  }
+  // Just new enough to show until the listener brings the server's copy.
+  rows.put({ ...quote, updatedAt: (known?.updatedAt ?? 0) + MICROSECOND });
+}
+
+async function remove(session: Session, quote: Quote) {
+  const deleted = await tryTo((tx, ref) => tx.delete(ref), session, quote);
+  // A creator in good standing is refused only what is gone already.
+  if (!deleted) await readAccount(session, quote);
+  quotesOf(session).rows.remove(quote.id, Infinity);
+}
+
+export const QUOTE_CHANGES: OutboxKind<QuoteChange> = {
+  name: 'quotes',
+  laneOf: change => change.quote.id,
+
+  async send(session, { action, quote }) {
+    await (action === 'save' ? save : remove)(session, quote);
+    quotesOf(session).commit();
+  },
+};

@@ -1,0 +1,130 @@
+import { readFile } from 'node:fs/promises';
+
+import { extractText } from 'unpdf';
+
+import { DEMO_MENU } from '@/dev/demo/menu';
+import { addTests } from '@/dev/lab/menu';
+import { addQuotes } from '@/dev/lab/quotes';
+import { db } from '@/functions/core/firestore';
+import { toItem } from '@/lib/quotes/items';
+import { button, expect, field, tab, test, text } from '@/test/support/e2e';
+import { PORTS } from '@/test/support/lab';
+
+const demoTest = code => DEMO_MENU.find(it => it.code === code);
+
+/** Taps Share, and resolves to the text of each page of the PDF that the share sheet holds. */
+async function sharedPages(page) {
+  await button(page, 'Share').click();
+  const sheet = page.getByRole('dialog', { name: 'Share sheet' });
+  const [file] = await Promise.all([
+    page.waitForEvent('download'),
+    sheet.getByRole('link', { name: /^Quote .*\.pdf/ }).click(),
+  ]);
+  await button(sheet, 'Done').click();
+  return (await extractText(new Uint8Array(await readFile(await file.path())))).text;
+}
+
+test('a quote is totalled, capped, shared, duplicated and deleted @check7', async ({
+  lab,
+  phone,
+}) => {
+  const [page, colleague] = await Promise.all([phone(lab.client), phone(lab.colleague)]);
+  await tab(colleague, 'Quotes').click();
+  await tab(page, 'Tests').click();
+  await button(page, 'Add Lipid Profile').click();
+  await button(page, 'Add HbA1c').click();
+  await button(page, /View quote/).click();
+  await field(page, 'Recipient (optional)').fill('<b>A & B</b>');
+  await field(page, 'Discount').fill('16');
+  await expect(text(page, 'This account can give at most 15%.')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(field(page, 'Discount')).toBeFocused();
+  await field(page, 'Discount').fill('10%');
+  await expect(text(page, 'Subtotal₹800.00')).toBeVisible();
+  await page.reload();
+  await expect(text(page, 'Total₹720.00')).toBeVisible();
+
+  const pages = await sharedPages(page);
+  expect(pages).toHaveLength(1);
+  for (const words of ['<b>A & B</b>', lab.lakeview.name, '₹720.00', 'Serum', 'within 6 h']) {
+    expect(pages[0]).toContain(words);
+  }
+  await expect(text(page, 'Saved')).toBeVisible();
+
+  await addTests([
+    { ...demoTest('LIP'), mrp: 600 },
+    { ...demoTest('A1C'), active: false },
+  ]);
+  await expect(text(page, 'No longer offered')).toBeVisible();
+  await button(page, 'Edit').click();
+  await button(page, 'Add tests').click();
+  await button(page, 'Add ESR').click();
+  await button(page, 'Done').click();
+  await button(page, 'Back').click();
+  await button(page, 'Stay').click();
+  await button(page, 'Save').click();
+
+  await button(colleague, /A & B.*₹810\.00.*Priya Sharma/).click();
+  await expect(button(colleague, /^(Edit|Duplicate|Delete quote)$/)).toHaveText(['Duplicate']);
+  await button(colleague, 'Duplicate').click();
+  await expect(text(colleague, /₹500 → ₹600\s+HbA1c is no longer offered/)).toBeVisible();
+  await field(colleague, 'Recipient (optional)').fill('Dev');
+  await button(colleague, 'Save').click();
+  await expect(text(colleague, 'Saved')).toBeVisible();
+  await button(colleague, 'Back').click();
+  await button(colleague, 'Back').click();
+  await expect(button(colleague, /% off/)).toHaveCount(2);
+
+  await button(page, 'Delete quote').click();
+  await button(page, 'Delete').click();
+  await expect(button(colleague, /% off/)).toHaveText([/^Dev₹630\.00/]);
+  await tab(page, 'Quotes').click();
+  await expect(button(page, /% off|View quote/)).toHaveText([/^Dev/]);
+});
+
+test('with no server a quote is saved and shared, and comes back if the cap was lowered', async ({
+  lab,
+  phone,
+}) => {
+  const sixty = DEMO_MENU.slice(0, 60);
+  await addTests(sixty);
+  await addQuotes(lab.client, [{}, { recipientName: 'Camp', items: sixty.map(toItem) }]);
+  const page = await phone(lab.client);
+  await tab(page, 'Quotes').click();
+  await button(page, 'New quote').click();
+  await field(page, 'Recipient (optional)').fill('In progress');
+  await button(page, 'Back').click();
+  await field(page, 'Recipient or test').fill('cam');
+  await expect(button(page, /^No recipient/)).toBeHidden();
+  await button(page, /^Camp/).click();
+  await expect(text(page, 'What to collect')).toBeVisible();
+
+  // Not `setOffline`, which would also cut off the browser's stand-in for the phone's printer.
+  const firestore = url => url.port === String(PORTS.firestore);
+  await page.route(firestore, route => route.abort());
+  await button(page, 'Edit').click();
+  await field(page, 'Discount').fill('7,5');
+  const pages = await sharedPages(page);
+  await expect(text(page, 'Pending')).toBeVisible();
+  const priced = pages.filter(words => words.includes('₹'));
+  expect(priced.length).toBeGreaterThan(1);
+  for (const words of priced) expect(words).toContain('Test Code MRP');
+  expect(priced.at(-1)).toMatch(/^60 .*Discount \(7\.5%\).*Total/ms);
+
+  await db.doc(`clientAccounts/${lab.lakeview.id}`).update({ maxDiscountPct: 5 });
+  await page.unroute(firestore);
+  await page.goto('/');
+  await text(page, 'A quote needs your attention').click();
+  await expect(text(page, 'Not saved')).toBeVisible();
+  await button(page, 'Fix quote').click();
+  await expect(text(page, 'This account can give at most 5%.')).toBeVisible();
+  await field(page, 'Discount').fill('5');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Saved')).toBeVisible();
+  await expect(text(page, 'Discount (5%)')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await tab(page, 'Quotes').click();
+  await button(page, 'New quote').click();
+  await expect(field(page, 'Recipient (optional)')).toHaveValue('In progress');
+});

@@ -1,0 +1,62 @@
+import { seedQuotes } from '@/dev/demo/quotes';
+import { addTests, EVERYDAY_TESTS } from '@/dev/lab/menu';
+import { db } from '@/functions/core/firestore';
+import { button, expect, field, tab, test, text } from '@/test/support/e2e';
+import { shoot } from '@/test/support/shoot';
+
+const LONG_NAME = 'Venkata Satyanarayana Subrahmanyam Chandrasekhar Raghavendran';
+
+test('a first quote', async ({ lab, phone }) => {
+  const page = await phone(lab.client);
+  await expect(text(page, lab.lakeview.name)).toBeVisible();
+  await page.context().setOffline(true);
+  await tab(page, 'Quotes').click();
+  await shoot(page, 'quotes-error');
+  await page.context().setOffline(false);
+  await expect(text(page, 'No quotes yet')).toBeVisible();
+  await shoot(page, 'quotes-empty');
+  await button(page, 'Make a quote').click();
+  await shoot(page, 'quote-builder-empty');
+  await button(page, 'Add tests').click();
+  for (const name of ['Lipid Profile', 'HbA1c', 'Glucose, Fasting']) {
+    await button(page, `Add ${name}`).click();
+  }
+  await button(page, 'Done').click();
+  await field(page, 'Recipient (optional)').fill('Mira Rao');
+  await field(page, 'Discount').fill('20');
+  await shoot(page, 'quote-over-cap');
+  await field(page, 'Discount').fill('10');
+  await shoot(page, 'quote-builder', { sizes: true });
+  await button(page, 'Save').click();
+  await expect(text(page, 'Saved')).toBeVisible();
+  await shoot(page, 'quote-saved', { sizes: true });
+});
+
+test('saved quotes', async ({ lab, phone }) => {
+  await seedQuotes(lab);
+  await addTests(EVERYDAY_TESTS.map(it => ({ ...it, active: it.code !== 'TFT' })));
+  const page = await phone(lab.client);
+  await tab(page, 'Quotes').click();
+  await expect(text(page, /^Imran Khan/).first()).toBeVisible();
+  await shoot(page, 'quotes', { sizes: true });
+  await field(page, 'Recipient or test').fill('camp');
+  await expect(button(page, /^Mira Rao/)).toBeHidden();
+  await button(page, /^Sunrise/).click();
+  await button(page, 'Duplicate').click();
+  await shoot(page, 'quote-duplicate');
+
+  await page.context().setOffline(true);
+  await field(page, 'Recipient (optional)').fill(LONG_NAME);
+  await button(page, 'Save').click();
+  await expect(text(page, 'Pending')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await button(page, 'Clear search').click();
+  await shoot(page, 'quotes-offline');
+  await button(page, new RegExp(`^${LONG_NAME}`)).click();
+  await db.doc(`clientAccounts/${lab.lakeview.id}`).update({ maxDiscountPct: 10 });
+  await page.context().setOffline(false);
+  await expect(text(page, 'Not saved')).toBeVisible();
+  await expect(text(page, 'A quote needs your attention')).toBeHidden();
+  await shoot(page, 'quote-refused');
+});

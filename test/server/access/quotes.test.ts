@@ -1,0 +1,91 @@
+import {
+  addDoc,
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+
+import { addQuotes } from '@/dev/lab/quotes';
+import { MOST_ITEMS } from '@/lib/quotes/items';
+import { storedFields } from '@/lib/quotes/stored-fields';
+import { CONTENT, plainQuote } from '@/test/server/quotes/helpers';
+import { closeApps } from '@/test/support/app';
+import { ACCOUNT, everyCaller, whoMay } from '@/test/support/callers';
+import { freshLab } from '@/test/support/lab';
+
+let lab, callers;
+beforeAll(async () => {
+  lab = await freshLab();
+  callers = await everyCaller(lab);
+});
+afterAll(closeApps);
+
+const ownersQuote = async db => doc(db, 'quotes', (await addQuotes(lab.client, [CONTENT]))[0].id);
+const create = ({ db, user }, fields) =>
+  addDoc(
+    collection(db, 'quotes'),
+    plainQuote({ id: user?.id ?? 'nobody', clientAccountId: lab.lakeview.id }, fields)
+  );
+const change = async ({ db }, fields) => updateDoc(await ownersQuote(db), fields);
+const dearest = count => Array(count).fill({ testCode: 'X', name: 'X', mrp: 99_999_999.99 });
+
+test('the account reads and makes quotes, and only the creator changes or deletes one', async () => {
+  const ofLakeview = where('clientAccountId', '==', lab.lakeview.id);
+  const who = operation => whoMay(callers, operation);
+  expect({
+    get: await who(async ({ db }) => getDoc(await ownersQuote(db))),
+    list: await who(({ db }) => getDocs(query(collection(db, 'quotes'), ofLakeview))),
+    create: await who(caller => create(caller)),
+    createAsOwner: await who(caller => create(caller, { createdBy: lab.client.id })),
+    change: await who(caller => change(caller, { recipientName: 'Dev' })),
+    delete: await who(async ({ db }) => deleteDoc(await ownersQuote(db))),
+  }).toEqual({
+    get: ACCOUNT,
+    list: ACCOUNT,
+    create: ACCOUNT,
+    createAsOwner: ['owner'],
+    change: ['owner'],
+    delete: ['owner'],
+  });
+});
+
+test('nobody raises a discount cap directly', async () => {
+  const raise = ({ db }) =>
+    updateDoc(doc(db, 'clientAccounts', lab.lakeview.id), { maxDiscountPct: 30 });
+  expect(await whoMay(callers, raise)).toEqual([]);
+});
+
+test.each(Object.entries({ create, change }))('what the creator may %s', async (_, write) => {
+  const good = {
+    atTheCap: { discountPct: 15, total: 680 },
+    aPaisaOver: { total: 720.01 },
+    aPaisaUnder: { total: 719.99 },
+    roundedUp: { subtotal: 103.5, discountPct: 5, total: 98.33 },
+    noRecipient: { recipientName: null, updatedAt: serverTimestamp() },
+    largest: storedFields({ ...CONTENT, items: dearest(MOST_ITEMS), discountPct: 14.99 }),
+  };
+  const bad = {
+    overTheCap: { discountPct: 15.01, total: 679.92 },
+    negative: { discountPct: -10, total: 880 },
+    inWords: { discountPct: '10' },
+    notANumber: { total: NaN },
+    twoPaiseOver: { total: 720.02 },
+    twoPaiseUnder: { total: 719.98 },
+    noItems: { items: [] },
+    tooManyItems: { items: dearest(MOST_ITEMS + 1) },
+    longRecipient: { recipientName: 'a'.repeat(121) },
+    otherAccount: { clientAccountId: lab.hospital.id },
+    otherCreator: { createdBy: lab.colleague.id },
+    backdated: { createdAt: new Date(0) },
+    ownClock: { updatedAt: new Date(0) },
+    extraField: { maxDiscountPct: 30 },
+  };
+  const accepted = await whoMay({ ...good, ...bad }, fields => write(callers.owner, fields));
+  expect(accepted).toEqual(Object.keys(good));
+});

@@ -1,0 +1,26 @@
+import { serverTimestamp } from 'firebase/firestore';
+
+import { demoItems } from '@/dev/lab/quotes';
+import { quotesMatching } from '@/lib/quotes/search';
+import { openList } from '@/services/live/live-list';
+import { quotesOf } from '@/services/quotes/store';
+
+export const CONTENT = {
+  recipientName: 'Mira Rao',
+  items: demoItems('LIP', 'A1C'),
+  discountPct: 10,
+};
+
+/** A quote of the required fields alone. */
+export const plainQuote = (creator, fields) => ({
+  clientAccountId: creator.clientAccountId,
+  createdBy: creator.id,
+  ...CONTENT,
+  subtotal: 800,
+  total: 720,
+  createdAt: serverTimestamp(),
+  ...fields,
+});
+
+export const quoteList = ({ session }, query = '') =>
+  openList(quotesOf(session), quotesMatching(query));

@@ -1,0 +1,118 @@
+import { addDoc, collection } from 'firebase/firestore';
+
+import { addQuotes, demoItems } from '@/dev/lab/quotes';
+import { db } from '@/functions/core/firestore';
+import { announceDeletion } from '@/functions/quotes/announce-deletion';
+import { deleteQuote, quoteOutbox, saveQuote } from '@/services/quotes/changes';
+import { QUOTE_CHANGES } from '@/services/quotes/deliver';
+import { closeApps, eventually, openApp, until } from '@/test/support/app';
+import { freshLab } from '@/test/support/lab';
+import { openLink } from '@/test/support/link';
+
+import { CONTENT, plainQuote, quoteList } from './helpers';
+
+let lab, link, app;
+beforeEach(async () => {
+  [lab, link] = await Promise.all([freshLab(), openLink()]);
+  app = await openApp(lab.client, { link });
+});
+afterEach(async () => {
+  await closeApps();
+  await link.close();
+});
+
+const save = (fields, saved) => saveQuote(app.session, { ...CONTENT, ...fields }, saved);
+const stored = async () => (await db.collection('quotes').get()).docs.map(it => it.data());
+const settled = () => until(quoteOutbox(app.session), items => items.every(it => it.failure));
+const listed = (list, names) =>
+  until(list, it => !it.loading && `${it.rows.map(row => row.recipientName)}` === `${names}`);
+
+async function restart() {
+  await app.kill();
+  app = await openApp(lab.client, { handset: app.handset });
+}
+
+test('saved, edited and deleted offline, then killed: the last word on each arrives', async () => {
+  const [old] = await addQuotes(lab.client, [{}]);
+  link.cut();
+  await save({ recipientName: 'Dev', discountPct: 5 }, await save());
+  await deleteQuote(app.session, await save());
+  await deleteQuote(app.session, old);
+  await eventually(() => expect(app.session.unsentCount()).toBe(3));
+
+  await restart();
+  await until(quoteOutbox(app.session), items => items.length > 0);
+  expect(await settled()).toEqual([]);
+  expect(await stored()).toMatchObject([
+    { recipientName: 'Dev', items: CONTENT.items, subtotal: 800, total: 760 },
+  ]);
+});
+
+test('a cap lowered meanwhile sends the quote back to be fixed, and holds up no other', async () => {
+  link.cut();
+  const quote = await save();
+  await save({ discountPct: 5 });
+  await db.doc(`clientAccounts/${lab.lakeview.id}`).update({ maxDiscountPct: 5 });
+  link.mend();
+  expect(await settled()).toMatchObject([
+    { payload: { quote }, failure: expect.stringContaining('at most 5%') },
+  ]);
+  expect(await stored()).toHaveLength(1);
+
+  await save({ discountPct: 5 }, quote);
+  expect(await settled()).toEqual([]);
+  expect(await stored()).toMatchObject([{ total: 760 }, { total: 760 }]);
+});
+
+test('every change is safe to repeat, and an edit outlives a deletion on another phone', async () => {
+  const quote = await save();
+  await settled();
+  const [{ createdAt }] = await stored();
+  const { session } = await openApp(lab.client);
+  await QUOTE_CHANGES.send(session, { action: 'save', quote });
+  expect(await stored()).toMatchObject([{ createdAt }]);
+  await QUOTE_CHANGES.send(session, { action: 'delete', quote });
+  await QUOTE_CHANGES.send(session, { action: 'delete', quote });
+  expect(await stored()).toEqual([]);
+
+  await save({ recipientName: 'Dev' }, quote);
+  await settled();
+  await announceDeletion(quote.id, lab.lakeview.id);
+  const [{ recipientName, updatedAt }] = await stored();
+  const later = await db.collection('tombstones').where('updatedAt', '>', updatedAt).get();
+  expect([recipientName, later.size]).toEqual(['Dev', 0]);
+});
+
+test('a colleague hears of a new, changed and deleted quote, even with the app closed', async () => {
+  const [old] = await addQuotes(lab.client, [{ recipientName: 'Old' }]);
+  const colleague = await openApp(lab.colleague);
+  const list = quoteList(colleague);
+  await listed(list, ['Old']);
+  const quote = await save();
+  await listed(list, ['Mira Rao', 'Old']);
+  await save({ recipientName: 'Dev' }, quote);
+  await listed(list, ['Dev', 'Old']);
+  await deleteQuote(app.session, quote);
+  await listed(list, ['Old']);
+
+  const mirrored = () => colleague.session.mirror.read('cache/quotes');
+  await eventually(async () => expect((await mirrored()).rows).toMatchObject([{ id: old.id }]));
+  await colleague.kill();
+  await deleteQuote(app.session, old);
+  await listed(quoteList(await openApp(lab.colleague, { handset: colleague.handset })), []);
+});
+
+test('search reaches the whole history, and odd quotes do not stop the list', async () => {
+  const oldest = { recipientName: "Anil D'Souza", items: demoItems('NS1') };
+  await addQuotes(lab.colleague, [...Array(70).fill({}), oldest]);
+  await addQuotes(lab.hospitalClient, [oldest]);
+  for (const query of ['souza an', 'dengue', 'ns1']) {
+    await listed(quoteList(await openApp(lab.client), query), [oldest.recipientName]);
+  }
+
+  await addDoc(collection(app.db, 'quotes'), plainQuote(lab.client));
+  await addDoc(collection(app.db, 'quotes'), plainQuote(lab.client, { items: ['nonsense'] }));
+  const { rows } = await until(quoteList(app), ({ loading }) => !loading);
+  expect(rows).toHaveLength(30);
+  expect(rows.slice(0, 2)).toMatchObject([{ items: [] }, CONTENT]);
+});
