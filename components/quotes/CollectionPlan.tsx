@@ -18,9 +18,9 @@ export function CollectionPlan({ items }: { items: QuoteItem[] }) {
     <>
       <Card title="What to collect">
         <Rows>
-          {samples.map(({ sampleType, tubes, tests, preparations }) => (
-            <View key={sampleType} className="gap-1 py-2">
-              <Text variant="strong">{dotted(sampleType, tubes)}</Text>
+          {samples.map(({ sampleType, tube, tests, preparations }) => (
+            <View key={dotted(sampleType, tube)} className="gap-1 py-2">
+              <Text variant="strong">{dotted(sampleType, tube)}</Text>
               <Text variant="caption">{tests}</Text>
               {preparations.map(line => (
                 <View key={line} className="flex-row gap-1.5">

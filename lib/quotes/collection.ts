@@ -1,4 +1,3 @@
-import { unique } from '@/lib/lists';
 import type { Menu } from '@/lib/menu/menu';
 import { turnaround } from '@/lib/samples/turnaround';
 import type { LabTest } from '@/lib/schemas/lab-test';
@@ -12,11 +11,18 @@ const UNKNOWN = { sampleType: '', turnaroundHours: null };
 
 const namesOf = (tests: Needs[]) => tests.map(test => test.name).join(' · ');
 
-function groupedBy(field: 'sampleType' | 'preparation', tests: Needs[]) {
+function groupedBy(field: 'sampleType' | 'tube' | 'preparation', tests: Needs[]) {
   const groups = new Map<string, Needs[]>();
   for (const test of tests) append(groups, (test[field] ?? '').toLowerCase(), test);
   return [...groups.values()].map(group => ({ wording: group[0]?.[field], group }));
 }
+
+/** An instruction names its tests, unless it is for all of them. */
+const describePreparations = (tests: Needs[]): string[] =>
+  groupedBy('preparation', tests).flatMap(({ wording, group }) => {
+    if (!wording) return [];
+    return group.length < tests.length ? `${namesOf(group)}: ${wording}` : wording;
+  });
 
 function describeReady(tests: Needs[]): string {
   const untimed = tests.filter(test => !test.turnaroundHours);
@@ -34,16 +40,13 @@ export function collectionPlan(items: QuoteItem[], menu: Menu) {
     ...(menu.get(testCode) ?? UNKNOWN),
     name,
   }));
-  return {
-    samples: groupedBy('sampleType', tests).map(({ wording, group }) => ({
-      sampleType: wording || 'Ask the laboratory',
-      tubes: unique(group.flatMap(test => test.tube ?? [])).join(' · '),
+  const samples = groupedBy('sampleType', tests).flatMap(type =>
+    groupedBy('tube', type.group).map(({ wording: tube, group }) => ({
+      sampleType: type.wording || 'Ask the laboratory',
+      tube,
       tests: namesOf(group),
-      preparations: groupedBy('preparation', group).flatMap(it => {
-        if (!it.wording) return [];
-        return it.group.length < group.length ? `${namesOf(it.group)}: ${it.wording}` : it.wording;
-      }),
-    })),
-    ready: describeReady(tests),
-  };
+      preparations: describePreparations(group),
+    }))
+  );
+  return { samples, ready: describeReady(tests) };
 }

@@ -14,14 +14,15 @@ const { ink, muted } = PALETTES.light;
 
 const STYLE = `
   @page { @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 9pt system-ui, sans-serif; color: ${muted}; } }
-  td { white-space: normal; }
+  table { font-size: 10pt; }
+  th, td { padding-top: 3.5pt; padding-bottom: 3.5pt; white-space: normal; }
   small { font-size: 9pt; font-weight: 400; color: ${muted}; }
-  .facts th, .collect th { width: 26%; overflow-wrap: anywhere; }
+  .facts th, .collect th { width: 28%; overflow-wrap: anywhere; }
   .collect th { color: ${ink}; }
-  .collect p { margin: 3pt 0 0; font-size: 10pt; }
+  .collect p { margin: 3pt 0 0; }
   .number { width: 24pt; color: ${muted}; white-space: nowrap; }
   .code { width: 20%; }
-  .amount { width: 1%; padding-right: 0; text-align: right; white-space: nowrap; }
+  .amount { width: 1%; padding-left: 8pt; padding-right: 0; text-align: right; white-space: nowrap; }
   .together { break-inside: avoid; }
   .sum > * { border: 0; padding-bottom: 0; text-align: right; }
   .total > * { font-size: 14pt; font-weight: 700; color: ${ink}; }`;
@@ -76,11 +77,12 @@ export function quotePage(quote: Quote, { lab, accountName, menu }: Context): st
     ['Prepared for', quote.recipientName && html`<bdi>${quote.recipientName}</bdi>`],
     ['Prepared by', accountName],
     ['Date', format(quote.createdAt, 'd MMMM yyyy')],
+    ['Results', ready],
   ]);
   const sampleRows = samples.map(
-    ({ sampleType, tubes, tests, preparations }) =>
+    ({ sampleType, tube, tests, preparations }) =>
       html`<tr>
-        <th>${sampleType}<br /><small>${tubes}</small></th>
+        <th>${sampleType}<br /><small>${tube}</small></th>
         <td>${tests}${preparations.map(line => html`<p><b>Preparation.</b> ${line}</p>`)}</td>
       </tr>`
   );
@@ -90,12 +92,7 @@ export function quotePage(quote: Quote, { lab, accountName, menu }: Context): st
     <h2>What to collect</h2>
     <table class="collect">
       ${sampleRows}
-    </table>
-    <div class="together">
-      <h2>Results</h2>
-      ${ready}
-      <p><small>This is a quote, not a bill or a receipt.</small></p>
-    </div>`;
+    </table>`;
   return htmlPage({ lab, title: 'Quote', body, style: STYLE });
 }
 

@@ -49,16 +49,18 @@ test("a duplicate takes today's prices, and says what changed", () => {
   ]);
 });
 
-test('tests are grouped by sample type, and the slowest says when all are ready', () => {
-  expect(collectionPlan(ITEMS, MENU)).toEqual({
+test('tests are grouped by sample type and tube, and the slowest says when all are ready', () => {
+  const tests = [LIPID, URINE, ZINC, labTest('UREA', 'Urea', { tube: 'Red top' })];
+  expect(collectionPlan(tests.map(toItem), menuOf(...tests))).toEqual({
     samples: [
       {
         sampleType: 'Serum',
-        tubes: 'Red top · Blue top',
-        tests: 'Lipid Profile · Zinc',
+        tube: 'Red top',
+        tests: 'Lipid Profile · Urea',
         preparations: ['Lipid Profile: Fast overnight.'],
       },
-      { sampleType: 'Urine', tubes: '', tests: 'Urine Culture', preparations: ['Midstream.'] },
+      { sampleType: 'Serum', tube: 'Blue top', tests: 'Zinc', preparations: [] },
+      { sampleType: 'Urine', tests: 'Urine Culture', preparations: ['Midstream.'] },
     ],
     ready: 'All results are expected within 2 days of the samples reaching the laboratory.',
   });
