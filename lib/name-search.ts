@@ -18,6 +18,10 @@ const pairKey = (...words: string[]) =>
     .sort()
     .join('+');
 
+/** D'Souza is typed as "dsouza", "d souza" and "souza". */
+export const spellings = (name: string) =>
+  [name, ...(name.match(/\S+['’]\S+/g) ?? []).map(word => word.replace(/['’]/g, ' '))].join(' ');
+
 export function nameKeys(name: string): string[] {
   const words = searchWords(name);
   const paired = words.filter(word => [...word].length >= PAIR_STEM).slice(0, MOST_WORDS);

@@ -8,7 +8,12 @@ import { countOf } from '@/lib/text';
 import { MenuTools } from './MenuTools';
 import { TestChoices, type Choosing } from './TestChoices';
 
-export function TestPicker({ onClose, ...choosing }: Choosing & { onClose(): void }) {
+interface Props extends Choosing {
+  purpose?: 'quote' | 'sample';
+  onClose(): void;
+}
+
+export function TestPicker({ purpose = 'sample', onClose, ...choosing }: Props) {
   const list = useMenuList();
   return (
     <Sheet
@@ -22,7 +27,7 @@ export function TestPicker({ onClose, ...choosing }: Choosing & { onClose(): voi
         <MenuTools list={list} />
       </View>
       <View className="flex-1 bg-page">
-        <TestChoices list={list} purpose="sample" {...choosing} />
+        <TestChoices list={list} purpose={purpose} {...choosing} />
       </View>
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import { unique } from '@/lib/lists';
-import { nameKeyFor, nameKeys, nameMatches, prefixes } from '@/lib/name-search';
+import { nameKeyFor, nameKeys, nameMatches, prefixes, spellings } from '@/lib/name-search';
 import type { Sample } from '@/lib/schemas/sample';
 import { searchWords } from '@/lib/text';
 
@@ -12,10 +12,6 @@ function codeKeys(code: string): string[] {
   const letters = compact(code);
   return [...prefixes(letters), ...[...letters].map((_, from) => letters.slice(from))];
 }
-
-/** D'Souza is typed as "dsouza", "d souza" and "souza". */
-const spellings = (name: string) =>
-  [name, ...(name.match(/\S+['’]\S+/g) ?? []).map(word => word.replace(/['’]/g, ' '))].join(' ');
 
 export const sampleKeys = ({ code, patientName }: Findable): string[] =>
   unique([...nameKeys(spellings(patientName)), ...codeKeys(code)]);
