@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Rows } from '@/components/ui/ListRow';
+import { Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useMenu } from '@/hooks/menu/useMenu';
 import { collectionPlan } from '@/lib/quotes/collection';
 import type { QuoteItem } from '@/lib/schemas/quote';
 import { dotted } from '@/lib/text';
-import { Skeleton } from '@/components/ui/States';
 
 export function CollectionPlan({ items }: { items: QuoteItem[] }) {
   const { menu, loading, error } = useMenu();
