@@ -1,4 +1,5 @@
 import { useChatUpkeep } from '@/hooks/chat/useChatUpkeep';
+import { useQuoteUpkeep } from '@/hooks/quotes/useQuoteUpkeep';
 import { useBanners } from '@/hooks/useBanners';
 import { useClientUpkeep } from '@/hooks/useClientUpkeep';
 
@@ -7,5 +8,6 @@ export function WhileSignedIn() {
   useBanners();
   useChatUpkeep();
   useClientUpkeep();
+  useQuoteUpkeep();
   return null;
 }

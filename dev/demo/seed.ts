@@ -6,6 +6,7 @@ import { seedChats } from './chat';
 import { seedDeletionRequests } from './deletion';
 import { DEMO_MENU } from './menu';
 import { seedPeople } from './people';
+import { seedQuotes } from './quotes';
 import { seedSamples } from './samples';
 
 /** Fills the emulators with a demo laboratory, and makes a report for its one awaited sample. */
@@ -13,6 +14,6 @@ export async function seedDemoLab() {
   const people = await seedPeople();
   await Promise.all([addTests(DEMO_MENU), addLetterhead(people.admin)]);
   const awaited = await seedSamples(people);
-  await Promise.all([seedChats(people), seedDeletionRequests(people)]);
+  await Promise.all([seedChats(people), seedQuotes(people), seedDeletionRequests(people)]);
   return { people, code: awaited.code, pdf: await reportFor(awaited) };
 }

@@ -1,11 +1,12 @@
 import { RoleTabs, type Tab } from '@/components/shell/RoleTabs';
 import { useUnreadMessages } from '@/hooks/chat/useThreads';
+import { useRefusedQuoteCount } from '@/hooks/quotes/useQuotes';
 
 export default function ClientTabs() {
   const tabs: Tab[] = [
     { name: 'samples', label: 'Samples', icon: 'flask' },
     { name: 'tests', label: 'Tests', icon: 'search' },
-    { name: 'quotes', label: 'Quotes', icon: 'receipt' },
+    { name: 'quotes', label: 'Quotes', icon: 'receipt', unread: useRefusedQuoteCount() },
     { name: 'chat', label: 'Chat', icon: 'chatbubbles', unread: useUnreadMessages() },
     { name: 'profile', label: 'Profile', icon: 'person' },
   ];
