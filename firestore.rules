@@ -198,6 +198,26 @@ service cloud.firestore {
 
     match /calls/{id} {
       allow read: if staffOrOwnAccount();
+
+      // These hold network addresses, so only the two people on the call see them.
+      match /signals/{name} {
+        function authors(call) { return {'offer': call.startedBy, 'answer': call.get('answeredBy', null)}; }
+
+        function isOpen(call) {
+          return call.state in ['connecting', 'ringing', 'active'] && call.expiresAt > request.time;
+        }
+
+        function validHandshake(handshake) {
+          return handshake.keys().hasOnly(['sdp', 'candidates'])
+            && isText(handshake.sdp, 20000)
+            && handshake.candidates is list && handshake.candidates.size() <= 100;
+        }
+
+        allow get: if signedIn() && request.auth.uid in authors(record('calls', id)).values();
+        allow create, update: if isUser(authors(record('calls', id)).get(name, null))
+          && isOpen(record('calls', id))
+          && validHandshake(request.resource.data);
+      }
     }
 
     match /deletionRequests/{id} {

@@ -32,7 +32,7 @@ export const unsend: Handler<typeof chatCalls.unsend> = async ({ messageId }, ca
     // A phone that cancels a message cannot know whether it had arrived.
     if (!record.exists) return null;
     const message = readStored(messageSchema, record);
-    if (message.senderId !== caller.id) throw new AppError('forbidden');
+    if (message.senderId !== caller.id || message.call) throw new AppError('forbidden');
     if (message.removed !== 'message') removeFrom(tx, message, 'message');
     return message;
   });

@@ -1,6 +1,7 @@
 import type { DocumentSnapshot, Query, Timestamp } from 'firebase-admin/firestore';
 
 import { db, serverTime, toStored } from '@/functions/core/firestore';
+import { isMissed } from '@/lib/calls/describe';
 import { previewOf } from '@/lib/chat/preview';
 import { unreadBy } from '@/lib/chat/sides';
 import { messageSchema, type Side } from '@/lib/schemas/message';
@@ -24,9 +25,19 @@ async function unreadOf(messages: Query, reader: Side) {
   return { count: first ? (await unread.count().get()).data().count : 0, firstAt: sentAt(first) };
 }
 
+/** A call that the client missed has answered nothing. */
+async function lastReply(
+  replies: Query,
+  before?: Timestamp
+): Promise<DocumentSnapshot | undefined> {
+  const reply = await firstOf(before ? replies.where('sentAt', '<', before) : replies, 'desc');
+  const call = reply?.get('call');
+  return call && isMissed(call) ? lastReply(replies, reply?.get('sentAt')) : reply;
+}
+
 async function firstUnanswered(messages: Query) {
   const from = (side: Side) => messages.where('side', '==', side).where('removed', '==', null);
-  const reply = await firstOf(from('support'), 'desc');
+  const reply = await lastReply(from('support'));
   return firstOf(from('client').where('sentAt', '>', reply?.get('sentAt') ?? new Date(0)), 'asc');
 }
 

@@ -6,3 +6,10 @@ export const region = defineString('REGION', {
 });
 
 export const mediaSigningKey = defineSecret('MEDIA_SIGNING_KEY');
+
+export const iceServerUrls = defineString('ICE_SERVER_URLS', {
+  default: '',
+  description: 'The turn: and turns: addresses of your relay for calls, separated by commas.',
+});
+
+export const turnSecret = defineSecret('TURN_SECRET');

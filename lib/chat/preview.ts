@@ -1,3 +1,4 @@
+import { describeCall } from '@/lib/calls/describe';
 import type { Message, Removal } from '@/lib/schemas/message';
 import { dotted } from '@/lib/text';
 
@@ -9,7 +10,15 @@ export const REMOVAL_LABELS: Record<Removal, string> = {
 const PREVIEW_LETTERS = 140;
 
 /** A message in one line, for the Inbox. */
-export function previewOf({ removed, sampleCode, attachmentKind, attachment, body }: Message) {
+export function previewOf({
+  removed,
+  sampleCode,
+  attachmentKind,
+  attachment,
+  body,
+  call,
+}: Message) {
+  if (call) return describeCall(call, !call.fromClient);
   const file = attachmentKind === 'image' ? 'Photo' : attachment?.name;
   const line = dotted(removed && REMOVAL_LABELS[removed], sampleCode, file, body);
   return [...line.replace(/\s+/g, ' ')].slice(0, PREVIEW_LETTERS).join('');

@@ -45,7 +45,7 @@ export function transcript({ stored, queued, complete, firstUnreadId }: Parts): 
       failure,
       startsDay,
       startsUnread,
-      startsRun: startsDay || startsUnread || newSender,
+      startsRun: startsDay || startsUnread || newSender || before?.call !== undefined,
     };
   });
 }

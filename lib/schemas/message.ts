@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { callSummarySchema } from './call';
 import { optionalText, time } from './fields';
 
 export const sideSchema = z.enum(['client', 'support']);
@@ -33,6 +34,8 @@ export const messageSchema = z.object({
   attachment: attachmentSchema.nullable().default(null),
   removed: z.enum(REMOVALS).nullable().default(null),
   updatedAt: time.default(0),
+  /** Only in the message that the server writes when a call is over. */
+  call: callSummarySchema.optional(),
 });
 
 export type Message = z.infer<typeof messageSchema>;

@@ -1,0 +1,43 @@
+import { worksWith } from '@/functions/core/caller';
+import { db, toStored } from '@/functions/core/firestore';
+import type { Handler } from '@/functions/core/serve';
+import { applyMove, expire, newCall, OPEN_STATES } from '@/lib/calls/moves';
+import type { voiceCalls } from '@/lib/contract/calls';
+import { AppError } from '@/lib/errors';
+import { callSchema, type CallRecord } from '@/lib/schemas/call';
+import type { User } from '@/lib/schemas/profile';
+import { readStored } from '@/lib/stored';
+
+import { iceServersFor } from './ice-servers';
+import { callRef, changeCall } from './records';
+
+/** Closes everyone's abandoned calls, and any of this user's that still rings. */
+async function clearTheLine(user: User) {
+  const clear = (call: CallRecord, now: number) =>
+    call.startedBy === user.id && !call.answeredBy
+      ? applyMove(call, 'hangUp', user, now)
+      : expire(call, now);
+  const open = await db.collection('calls').where('state', 'in', OPEN_STATES).get();
+  const stale = open.docs
+    .map(record => readStored(callSchema, record))
+    .filter(call => clear(call, Date.now()) !== call);
+  await Promise.all(stale.map(call => changeCall(call.id, clear)));
+}
+
+export const place: Handler<typeof voiceCalls.place> = async (input, caller) => {
+  const { callId, clientAccountId } = input;
+  if (!worksWith(caller, clientAccountId)) throw new AppError('not_found');
+  const [account, earlier] = await db.getAll(
+    db.collection('clientAccounts').doc(clientAccountId),
+    callRef(callId)
+  );
+  if (!account?.exists) throw new AppError('not_found');
+  if (!account.get('active')) {
+    throw new AppError('conflict', 'This account is disabled, so nobody there can answer.');
+  }
+  if (earlier?.exists) throw new AppError('conflict', 'This call has already been placed.');
+
+  await clearTheLine(caller);
+  await callRef(callId).create(toStored(newCall(callId, clientAccountId, caller, Date.now())));
+  return { iceServers: iceServersFor(callId), offer: null };
+};

@@ -1,0 +1,49 @@
+import { db, serverTime, toStored, type Writer } from '@/functions/core/firestore';
+import { isMissed } from '@/lib/calls/describe';
+import { AppError } from '@/lib/errors';
+import { callSchema, callSummarySchema, type CallRecord } from '@/lib/schemas/call';
+import { NO_FILE } from '@/lib/schemas/message';
+import { readStored } from '@/lib/stored';
+
+export const callRef = (id: string) => db.collection('calls').doc(id);
+
+export const signalRef = (callId: string, name: 'offer' | 'answer') =>
+  callRef(callId).collection('signals').doc(name);
+
+function addToThread(writer: Writer, record: CallRecord) {
+  const call = callSummarySchema.parse(record);
+  const missed = isMissed(call);
+  // A missed call is its caller's unread message. One that support took is support's reply.
+  const takenBySupport = call.fromClient && !missed;
+  writer.create(db.collection('messages').doc(), {
+    ...NO_FILE,
+    clientAccountId: record.clientAccountId,
+    senderId: takenBySupport ? record.answeredBy : record.startedBy,
+    side: call.fromClient && missed ? 'client' : 'support',
+    call,
+    body: null,
+    sampleCode: null,
+    removed: null,
+    sentAt: serverTime(),
+    readAt: missed ? null : serverTime(),
+    updatedAt: serverTime(),
+  });
+}
+
+/** Changes a call. The commit that closes it also puts it in the thread and removes its signalling. */
+export const changeCall = (id: string, change: (call: CallRecord, now: number) => CallRecord) =>
+  db.runTransaction(async tx => {
+    const record = await tx.get(callRef(id));
+    if (!record.exists) throw new AppError('not_found');
+    const before = readStored(callSchema, record);
+    const call = change(before, Date.now());
+    if (call === before) return { call, changed: false };
+
+    tx.set(record.ref, toStored(call));
+    if (call.outcome) {
+      addToThread(tx, call);
+      tx.delete(signalRef(id, 'offer'));
+      tx.delete(signalRef(id, 'answer'));
+    }
+    return { call, changed: true };
+  });

@@ -1,0 +1,100 @@
+import type { CallRecord, Outcome } from '@/lib/schemas/call';
+import type { User } from '@/lib/schemas/profile';
+
+export const RING_TIME = 45_000;
+/** An answered call lasts this long after either end last said that it was there. */
+export const LEASE = 60_000;
+
+export const OPEN_STATES: CallRecord['state'][] = ['connecting', 'ringing', 'active'];
+const FAILURES: Outcome[] = ['unanswered', 'declined', 'unconnected'];
+
+/** What an app can tell the server about a call, besides placing and accepting it. */
+export const REPORTS = ['ready', 'rung', 'decline', 'alive', 'hangUp', 'noSound', 'lost'] as const;
+export type Report = (typeof REPORTS)[number];
+export type Move = Report | 'accept';
+
+export const isOpen = (call: CallRecord) => OPEN_STATES.includes(call.state);
+
+export const isOn = (call: CallRecord, { id }: User) =>
+  call.startedBy === id || call.answeredBy === id;
+
+export const ringsFor = (call: CallRecord, user: User) =>
+  call.state === 'ringing' &&
+  !call.declinedBy.includes(user.id) &&
+  (call.fromClient ? user.role !== 'client' : user.clientAccountId === call.clientAccountId);
+
+const close = (call: CallRecord, outcome: Outcome, at: number): CallRecord => {
+  const failed = FAILURES.includes(outcome);
+  const talked = failed ? 0 : Math.max(0, at - (call.answeredAt ?? at));
+  const durationSec = Math.round(talked / 1000);
+  return { ...call, state: failed ? 'failed' : 'ended', outcome, durationSec };
+};
+
+/** Closes a call whose time has run out. An abandoned one lasted until it was last heard of. */
+export function expire(call: CallRecord, now: number): CallRecord {
+  if (!isOpen(call) || now < call.expiresAt) return call;
+  return close(call, call.state === 'active' ? 'dropped' : 'unanswered', call.expiresAt - LEASE);
+}
+
+function byCallee(call: CallRecord, move: Move, { id }: User, now: number): CallRecord {
+  switch (move) {
+    case 'rung':
+      return call.rung.includes(id) ? call : { ...call, rung: [...call.rung, id] };
+    case 'accept':
+      return { ...call, state: 'active', answeredBy: id, answeredAt: now, expiresAt: now + LEASE };
+    case 'decline': {
+      const declined = { ...call, declinedBy: [...call.declinedBy, id] };
+      const nobodyLeft = call.rung.every(other => declined.declinedBy.includes(other));
+      return nobodyLeft ? close(declined, 'declined', now) : declined;
+    }
+    default:
+      return call;
+  }
+}
+
+function byParty(call: CallRecord, move: Move, now: number): CallRecord {
+  const answered = call.state === 'active';
+  switch (move) {
+    case 'ready':
+      if (call.state !== 'connecting') return call;
+      return { ...call, state: 'ringing', expiresAt: now + RING_TIME };
+    case 'alive':
+      return answered ? { ...call, expiresAt: now + LEASE } : call;
+    case 'hangUp':
+      return close(call, answered ? 'completed' : 'cancelled', now);
+    case 'lost':
+      return close(call, answered ? 'dropped' : 'cancelled', now);
+    case 'noSound':
+      return close(call, 'unconnected', now);
+    default:
+      return call;
+  }
+}
+
+/** The call after a user's move. One that is late, repeated or not theirs to make changes nothing. */
+export function applyMove(stored: CallRecord, move: Move, user: User, now: number): CallRecord {
+  const call = expire(stored, now);
+  if (ringsFor(call, user)) return byCallee(call, move, user, now);
+  return isOpen(call) && isOn(call, user) ? byParty(call, move, now) : call;
+}
+
+export const newCall = (
+  id: string,
+  clientAccountId: string,
+  caller: User,
+  now: number
+): CallRecord => ({
+  id,
+  clientAccountId,
+  startedBy: caller.id,
+  state: 'connecting',
+  startedAt: now,
+  durationSec: 0,
+  fromClient: caller.role === 'client',
+  rung: [],
+  declinedBy: [],
+  answeredBy: null,
+  answeredAt: null,
+  expiresAt: now + RING_TIME,
+  outcome: null,
+});

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { time } from './fields';
+
+export const outcomeSchema = z.enum([
+  'completed',
+  'dropped',
+  'cancelled',
+  'unanswered',
+  'declined',
+  'unconnected',
+]);
+
+export const callSchema = z.object({
+  id: z.string(),
+  clientAccountId: z.string(),
+  startedBy: z.string(),
+  state: z.enum(['connecting', 'ringing', 'active', 'ended', 'failed']),
+  startedAt: time,
+  durationSec: z.number(),
+  fromClient: z.boolean().default(true),
+  /** The users whose apps have rung, and those who then declined. */
+  rung: z.array(z.string()).default([]),
+  declinedBy: z.array(z.string()).default([]),
+  answeredBy: z.string().nullable().default(null),
+  answeredAt: time.nullable().default(null),
+  /** An open call counts as over after this, whatever its state says. */
+  expiresAt: time.default(0),
+  outcome: outcomeSchema.nullable().default(null),
+});
+
+/** What a thread keeps of a call. */
+export const callSummarySchema = callSchema
+  .pick({ startedBy: true, fromClient: true, durationSec: true })
+  .extend({ outcome: outcomeSchema });
+
+/** All that one end has to tell the other. Each replaces the last, so none can come out of order. */
+export const handshakeSchema = z.object({
+  sdp: z.string(),
+  candidates: z.array(z.string()),
+});
+
+export type CallRecord = z.infer<typeof callSchema>;
+export type CallSummary = z.infer<typeof callSummarySchema>;
+export type Outcome = z.infer<typeof outcomeSchema>;
+export type Handshake = z.infer<typeof handshakeSchema>;
+
+export interface IceServer {
+  urls: string[];
+  username: string;
+  credential: string;
+}

@@ -1,0 +1,97 @@
+import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
+
+import { voiceCalls } from '@/lib/contract/calls';
+import { createCall } from '@/services/call';
+import { age, lastCall, storedCalls } from '@/test/server/calls/helpers';
+import { closeApps } from '@/test/support/app';
+import { everyCaller, EVERYONE, whoMay, whoMayCall } from '@/test/support/callers';
+import { freshLab } from '@/test/support/lab';
+
+const HANDSHAKE = { sdp: 'v=0', candidates: [] };
+
+let lab, callers, callId;
+beforeAll(async () => {
+  lab = await freshLab();
+  callers = await everyCaller(lab);
+});
+afterAll(closeApps);
+
+const ask = (name, action, input) =>
+  createCall(callers[name].functions)(voiceCalls[action], { callId, ...input });
+const refusal = (...request) => ask(...request).catch(error => error.kind);
+const signal = (db, name) => doc(db, 'calls', callId, 'signals', name);
+const readers = name => whoMay(callers, ({ db }) => getDoc(signal(db, name)));
+const writers = name => whoMay(callers, ({ db }) => setDoc(signal(db, name), HANDSHAKE));
+
+async function ring() {
+  callId = crypto.randomUUID();
+  await ask('owner', 'place', { clientAccountId: lab.lakeview.id });
+  await ask('owner', 'report', { event: 'ready' });
+}
+
+test('who may call calls', async () => {
+  expect(await whoMayCall(callers, voiceCalls)).toEqual({
+    place: EVERYONE,
+    accept: EVERYONE,
+    report: EVERYONE,
+  });
+});
+
+test('signalling is read by the two people on the call, and each writes their own', async () => {
+  await ring();
+  expect(await readers('offer')).toEqual(['owner']);
+  expect(await writers('offer')).toEqual(['owner']);
+  expect(await writers('answer')).toEqual([]);
+
+  expect((await ask('agent', 'accept')).offer).toEqual(HANDSHAKE);
+  expect(await writers('answer')).toEqual(['agent']);
+  expect(await writers('offer')).toEqual(['owner']);
+  expect(await writers('other')).toEqual([]);
+  for (const name of ['offer', 'answer']) expect(await readers(name)).toEqual(['owner', 'agent']);
+  for (const forbidden of [
+    ({ db }) => getDocs(collection(db, 'calls', callId, 'signals')),
+    ({ db }) => deleteDoc(signal(db, 'offer')),
+    ({ db }) => updateDoc(doc(db, 'calls', callId), { state: 'ended' }),
+  ]) {
+    expect(await whoMay(callers, forbidden)).toEqual([]);
+  }
+
+  const shapes = {
+    plain: {},
+    extraField: { note: 'x' },
+    noDescription: { sdp: null },
+    longDescription: { sdp: 'x'.repeat(20_001) },
+    manyAddresses: { candidates: Array(101).fill('x') },
+  };
+  const write = fields => setDoc(signal(callers.owner.db, 'offer'), { ...HANDSHAKE, ...fields });
+  expect(await whoMay(shapes, write)).toEqual(['plain']);
+
+  await age(60);
+  expect(await writers('offer')).toEqual([]);
+  await age(-60);
+  await ask('agent', 'report', { event: 'hangUp' });
+  expect(await writers('offer')).toEqual([]);
+});
+
+test('nobody places, takes or ends a call that is not theirs', async () => {
+  await ring();
+  const to = clientAccountId => ({ callId: 'new', clientAccountId });
+  expect(await refusal('otherAccount', 'place', to(lab.lakeview.id))).toBe('not_found');
+  expect(await refusal('agent', 'place', to('nowhere'))).toBe('not_found');
+  expect(await refusal('agent', 'place', to(lab.northside.id))).toBe('conflict');
+  expect(await refusal('agent', 'place', { clientAccountId: lab.lakeview.id })).toBe('conflict');
+  expect(await refusal('otherAccount', 'accept')).toBe('not_found');
+  expect(await refusal('otherAccount', 'report', { event: 'hangUp' })).toBe('not_found');
+  for (const name of ['owner', 'colleague']) expect(await refusal(name, 'accept')).toBe('conflict');
+
+  await ask('agent', 'accept');
+  for (const name of ['colleague', 'admin']) await ask(name, 'report', { event: 'hangUp' });
+  expect(await lastCall()).toMatchObject({ state: 'active', answeredBy: lab.agent.id });
+});
+
+test('a user rings with one call at a time', async () => {
+  await ring();
+  await ring();
+  expect((await storedCalls()).slice(-2).map(call => call.state)).toEqual(['ended', 'ringing']);
+  await ask('owner', 'report', { event: 'hangUp' });
+});
