@@ -6,6 +6,7 @@ import { getReactNativePersistence } from 'firebase/auth';
 import type { Settings } from '@/config/settings';
 import type { Ports } from '@/services/ports';
 
+import { phoneCallAudio, ringPhone } from './calls';
 import { phoneDevice } from './device';
 import { feedPush } from './feed-push';
 import { openFirebase } from './firebase';
@@ -27,4 +28,6 @@ export const phonePorts = ({ lab, firebase, mediaUrl }: Settings): Ports => ({
     sha256: bytes => digest(CryptoDigestAlgorithm.SHA256, bytes),
   }),
   push: feedPush,
+  callAudio: phoneCallAudio,
+  ring: ringPhone,
 });

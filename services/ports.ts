@@ -2,6 +2,7 @@ import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 
+import type { CallAudio, Ring } from '@/ports/call-audio';
 import type { Device } from '@/ports/device';
 import type { MediaStore } from '@/ports/media-store';
 import type { Network } from '@/ports/network';
@@ -22,4 +23,7 @@ export interface Ports {
   newId(): string;
   media(session: Session): MediaStore;
   push(session: Session): PushService;
+  /** A new one for each call, so that nothing carries over from the last. */
+  callAudio(): CallAudio;
+  ring: Ring;
 }

@@ -8,6 +8,7 @@ import { LOGINS, PASSWORD } from '@/dev/logins';
 import { webPorts } from '@/dev/web-ports';
 import { start } from '@/start';
 
+import { browserCallAudio, ringBrowser } from './call-audio';
 import { createBrowserDevice } from './device';
 import { storageOf } from './storage';
 import { createBrowserTray } from './tray';
@@ -29,6 +30,8 @@ const keeper = start({
   network: phoneNetwork,
   device: createBrowserDevice(phoneName, `http://${hostname}:${local.tools}`),
   tray: createBrowserTray(),
+  callAudio: browserCallAudio,
+  ring: ringBrowser,
 });
 
 const email = (LOGINS as Record<string, string>)[phoneName];

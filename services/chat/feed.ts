@@ -10,11 +10,11 @@ import type { Session } from '@/services/session/session';
 export const threadsInView = (session: Session) =>
   session.own('threads in view', () => new Set<{ accountId: string }>());
 
-const noticeOf = ({ clientAccountId, side, sentAt }: Message): Notice => ({
+const noticeOf = ({ clientAccountId, side, sentAt, call }: Message): Notice => ({
   // A flurry of messages rings once a minute.
   id: `chat-${clientAccountId}-${Math.floor(sentAt / MINUTE)}`,
-  title: side === 'client' ? 'New message from a client' : 'New message from the laboratory',
-  body: 'Open the chat to read it.',
+  title: `${call ? 'Missed call' : 'New message'} from ${side === 'client' ? 'a client' : 'the laboratory'}`,
+  body: call ? 'Open the chat to call back.' : 'Open the chat to read it.',
   tone: 'info',
   link: `/thread/${clientAccountId}`,
 });

@@ -1,0 +1,28 @@
+import InCallManager from 'react-native-incall-manager';
+import * as native from 'react-native-webrtc';
+
+import type { CallPlatform } from './webrtc-audio';
+
+// react-native-webrtc follows the web's API under types of its own, hence the casts.
+export const phonePlatform: CallPlatform = {
+  openMicrophone: async () =>
+    (await native.mediaDevices.getUserMedia({ audio: true })) as unknown as MediaStream,
+  // Stopping a track only silences it here.
+  closeMicrophone: microphone => (microphone as unknown as native.MediaStream).release(),
+  newPeer: iceServers =>
+    new native.RTCPeerConnection({ iceServers }) as unknown as RTCPeerConnection,
+
+  // An audio call starts on the earpiece, and turns the screen off at the ear.
+  startRouting: () => InCallManager.start({ media: 'audio' }),
+  stopRouting: () => InCallManager.stop(),
+
+  setSpeaker(on) {
+    // @ts-expect-error The types lack the documented null: the earpiece, or a headset if one is in.
+    InCallManager.setForceSpeakerphoneOn(on || null);
+    // iOS would go on blanking the screen under a passing hand.
+    if (on) InCallManager.stopProximitySensor();
+    else InCallManager.startProximitySensor();
+  },
+
+  setRingback: on => (on ? InCallManager.startRingback('_DTMF_') : InCallManager.stopRingback()),
+};

@@ -1,0 +1,46 @@
+import { denied } from '@/adapters/device/errors';
+import { sleep } from '@/lib/backoff';
+import type { CallAudio } from '@/ports/call-audio';
+
+const STEP = 20;
+const IDLE = { microphone: 'off', route: 'none' };
+
+/** A call with no sound: timers take it through the states, and `device` shows what a phone would do. */
+export function timerCallAudio({ allowed = true } = {}): CallAudio & { device: typeof IDLE } {
+  const device = { ...IDLE };
+  let stopped = false;
+  const started = () => device.microphone !== 'off';
+
+  return {
+    device,
+
+    async start() {
+      await sleep(STEP);
+      if (!allowed) throw denied('the microphone', 'make and take calls');
+      if (!stopped) Object.assign(device, { microphone: 'on', route: 'earpiece' });
+    },
+
+    connect(link) {
+      if (!started()) return;
+      if (link.outgoing) link.send({ sdp: 'offer', candidates: [] });
+      link.onReceive(async () => {
+        if (!link.outgoing) link.send({ sdp: 'answer', candidates: [] });
+        await sleep(STEP);
+        if (!stopped) link.onSound(true);
+      });
+    },
+
+    mute(on) {
+      if (started()) device.microphone = on ? 'muted' : 'on';
+    },
+
+    setSpeaker(on) {
+      if (started()) device.route = on ? 'speaker' : 'earpiece';
+    },
+
+    stop() {
+      stopped = true;
+      Object.assign(device, IDLE);
+    },
+  };
+}

@@ -1,0 +1,132 @@
+import { doc } from 'firebase/firestore';
+
+import { LEASE, RING_TIME, type Report } from '@/lib/calls/moves';
+import { firstView, type CallView, type Phase } from '@/lib/calls/view';
+import { voiceCalls, type Admission } from '@/lib/contract/calls';
+import { toAppError } from '@/lib/errors';
+import { callSchema, type CallRecord, type Handshake } from '@/lib/schemas/call';
+import { createEmitter, createSignal } from '@/lib/signal';
+import { readStored } from '@/lib/stored';
+import { listen } from '@/services/live/listen';
+import type { Session } from '@/services/session/session';
+
+import { noteJoined, report } from './reports';
+import { openSignalling } from './signalling';
+
+/** How long a phase may last. The server ends the ringing, unless the phone cannot hear it. */
+const PATIENCE: Partial<Record<Phase, number>> = {
+  connecting: 20_000,
+  ringing: RING_TIME + 10_000,
+  reconnecting: 25_000,
+};
+
+export type Target = Pick<CallRecord, 'id' | 'clientAccountId' | 'startedBy'>;
+
+/** This phone's end of one call: placed if the user started it, and otherwise accepted. */
+export function joinCall(session: Session, { id: callId, clientAccountId, startedBy }: Target) {
+  const outgoing = startedBy === session.user.id;
+  const view = createSignal(firstView(clientAccountId, outgoing ? null : startedBy));
+  const audio = session.ports.callAudio();
+  const signalling = openSignalling(session, callId, outgoing);
+  const received = createEmitter<[Handshake]>();
+  const cleanUps = [audio.stop];
+  let deadline: ReturnType<typeof setTimeout> | undefined;
+  let admitted = false;
+
+  const show = (change: Partial<CallView>) => view.set({ ...view.get(), ...change });
+  const tell = (event: Report) => void report(session, callId, event);
+  const isOver = () => view.get().phase === 'ended';
+
+  function enter(phase: Phase, change?: Partial<CallView>) {
+    clearTimeout(deadline);
+    if (PATIENCE[phase]) deadline = setTimeout(giveUp, PATIENCE[phase]);
+    show({ phase, ...change });
+  }
+
+  function end(ending: CallView['ending'], event?: Report) {
+    if (isOver()) return;
+    // Until it is admitted, the call may be going on at another phone of the same user's.
+    if (event) tell(admitted || outgoing ? event : 'decline');
+    cleanUps.forEach(cleanUp => cleanUp());
+    noteJoined(session, null);
+    enter('ended', { ending, endedAt: Date.now() });
+  }
+
+  function giveUp() {
+    if (view.get().connectedAt) end('dropped', 'lost');
+    else end('unconnected', 'noSound');
+  }
+
+  function onSound(flowing: boolean) {
+    const { phase, connectedAt } = view.get();
+    if (flowing) enter('active', { connectedAt: connectedAt ?? Date.now() });
+    else if (phase === 'active') enter('reconnecting');
+  }
+
+  function onRecord({ state, outcome, answeredBy }: CallRecord) {
+    const { phase, peerId } = view.get();
+    if (outcome) return end(outcome);
+    if (peerId) return;
+    if (answeredBy) enter(phase === 'ringing' ? 'connecting' : phase, { peerId: answeredBy });
+    else if (state === 'ringing' && phase === 'connecting') enter('ringing');
+  }
+
+  function connect({ iceServers, offer }: Admission) {
+    // Nobody is rung until there is an offer to answer.
+    let announced = !outgoing;
+    const onSent = () => {
+      if (!announced) tell('ready');
+      announced = true;
+    };
+    // The rules refuse a handshake once the call is over, which its record is about to say.
+    const send = (handshake: Handshake) => void signalling.send(handshake).then(onSent, () => {});
+    audio.connect({ outgoing, iceServers, send, onReceive: received.subscribe, onSound });
+    if (offer) received.emit(offer);
+
+    const heartbeat = setInterval(() => tell('alive'), LEASE / 3);
+    cleanUps.push(
+      () => clearInterval(heartbeat),
+      signalling.follow(received.emit),
+      listen(session, doc(session.db, 'calls', callId), record => {
+        if (record.exists()) onRecord(readStored(callSchema, record));
+      })
+    );
+  }
+
+  async function begin() {
+    // The microphone comes first, so that a phone that cannot speak takes nobody's call.
+    await audio.start();
+    if (isOver()) return;
+    // Either may have been tapped meanwhile.
+    if (view.get().muted) audio.mute(true);
+    if (view.get().speaker) audio.setSpeaker(true);
+    enter('connecting');
+
+    const admission = await (outgoing
+      ? session.call(voiceCalls.place, { callId, clientAccountId })
+      : session.call(voiceCalls.accept, { callId }));
+    if (isOver()) return tell(outgoing ? 'hangUp' : 'noSound');
+    admitted = true;
+    connect(admission);
+    noteJoined(session, callId);
+  }
+
+  begin().catch(error => end(toAppError(error), 'noSound'));
+
+  return {
+    view,
+    isOver,
+    hangUp: () => end(view.get().connectedAt ? 'completed' : 'cancelled', 'hangUp'),
+    minimise: (minimised: boolean) => show({ minimised }),
+    mute(muted: boolean) {
+      audio.mute(muted);
+      show({ muted });
+    },
+    setSpeaker(speaker: boolean) {
+      audio.setSpeaker(speaker);
+      show({ speaker });
+    },
+  };
+}
+
+export type JoinedCall = ReturnType<typeof joinCall>;

@@ -1,0 +1,34 @@
+import { backoff, sleep } from '@/lib/backoff';
+import type { Report } from '@/lib/calls/moves';
+import { voiceCalls } from '@/lib/contract/calls';
+import { toAppError } from '@/lib/errors';
+import type { Session } from '@/services/session/session';
+
+const TRIES = 6;
+const JOINED_CALL = 'cache/joined-call';
+
+/** Tells the server, through a short drop too. It never fails: a call that hears nothing expires. */
+export async function report(session: Session, callId: string, event: Report) {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await session.call(voiceCalls.report, { callId, event });
+    } catch (error) {
+      if (!toAppError(error).retryable || tries === TRIES) return;
+    }
+    await sleep(backoff(tries));
+    if (session.ended) return;
+  }
+}
+
+/** Notes which call this phone is on, in case the app is killed during it. */
+export function noteJoined(session: Session, callId: string | null) {
+  if (!session.ended) session.mirror.write(JOINED_CALL, callId).catch(() => {});
+}
+
+/** Ends the call that the app was killed in, so that its user can be rung again at once. */
+export async function endInterruptedCall(session: Session) {
+  const callId = await session.mirror.read<string>(JOINED_CALL).catch(() => null);
+  if (!callId) return;
+  noteJoined(session, null);
+  await report(session, callId, 'lost');
+}

@@ -1,0 +1,239 @@
+import { addMessages } from '@/dev/lab/chat';
+import { timerCallAudio } from '@/dev/local/call-audio';
+import { db } from '@/functions/core/firestore';
+import { processDeletion } from '@/functions/deletion/process';
+import { openRequest } from '@/functions/deletion/requests';
+import { voiceCalls } from '@/lib/contract/calls';
+import { chatCalls } from '@/lib/contract/chat';
+import { lineOf } from '@/services/calls/line';
+import { everything, tracesIn } from '@/test/server/deletion/sweep';
+import { closeApps, eventually, openApp, until } from '@/test/support/app';
+import { newHandset } from '@/test/support/handset';
+import { freshLab } from '@/test/support/lab';
+
+import { age, lastCall, signalCount, storedCalls } from './helpers';
+
+let lab;
+beforeEach(async () => {
+  lab = await freshLab();
+});
+afterEach(() => {
+  jest.restoreAllMocks();
+  return closeApps();
+});
+
+async function openPhone(user, { allowed, ...options } = {}) {
+  const phone = {
+    ringing: false,
+    joined: () => phone.current.get(),
+    reaches: phase => until(phone.joined().view, view => view.phase === phase),
+    rings: () => until(phone.incoming, Boolean),
+    fallsSilent: () => until(phone.incoming, call => !call),
+  };
+  const app = await openApp(user, {
+    callAudio() {
+      phone.audio = timerCallAudio({ allowed });
+      jest.spyOn(phone.audio, 'connect');
+      return phone.audio;
+    },
+    ring() {
+      phone.ringing = true;
+      return () => (phone.ringing = false);
+    },
+    ...options,
+  });
+  return Object.assign(phone, app, lineOf(app.session));
+}
+
+const phones = (...names) => Promise.all(names.map(name => openPhone(lab[name])));
+const everyOne = (list, step) => Promise.all(list.map(step));
+const callIs = fields => eventually(async () => expect(await lastCall()).toMatchObject(fields));
+const threadIs = fields =>
+  eventually(async () =>
+    expect((await db.doc(`threads/${lab.lakeview.id}`).get()).data()).toMatchObject(fields)
+  );
+
+async function talk(caller, callee) {
+  caller.place(lab.lakeview.id);
+  callee.accept(await callee.rings());
+  await everyOne([caller, callee], it => it.reaches('active'));
+}
+
+/** A ringing call whose caller's app will never be heard from again. */
+async function ringAndDie() {
+  const { call } = await openApp(lab.client);
+  const callId = crypto.randomUUID();
+  await call(voiceCalls.place, { callId, clientAccountId: lab.lakeview.id });
+  await call(voiceCalls.report, { callId, event: 'ready' });
+  return callId;
+}
+
+test('all staff ring, one gets the call, and both ends hanging up leaves one entry', async () => {
+  const [client, colleague, ...staff] = await phones(
+    'client',
+    'colleague',
+    'agent',
+    'agent',
+    'admin'
+  );
+  client.place(lab.lakeview.id);
+  const [ringing] = await everyOne(staff, it => it.rings());
+  await client.reaches('ringing');
+  expect([colleague, ...staff].map(it => it.ringing)).toEqual([false, true, true, true]);
+
+  staff.forEach(it => it.accept(ringing));
+  const views = await everyOne(staff, it =>
+    until(it.joined().view, view => view.phase !== 'connecting')
+  );
+  expect(views.map(view => view.ending?.message ?? view.phase).sort()).toEqual([
+    'This call was answered on another phone.',
+    'This call was answered on another phone.',
+    'active',
+  ]);
+  await client.reaches('active');
+  expect(await signalCount(ringing)).toBe(2);
+
+  await age(30);
+  [client, ...staff].forEach(it => it.joined().hangUp());
+  await threadIs({
+    preview: expect.stringMatching(/^Call · 00:[345]\d$/),
+    awaitingRead: false,
+    awaitingReply: false,
+  });
+  await callIs({ state: 'ended', outcome: 'completed' });
+  expect(await signalCount(ringing)).toBe(0);
+  for (const it of [client, ...staff]) expect(it.audio.device.microphone).toBe('off');
+  expect((await db.collection('messages').get()).size).toBe(1);
+});
+
+test('a missed call is unread, and only a call that was taken counts as a reply', async () => {
+  await addMessages(lab.lakeview.id, [{ from: lab.client, text: 'Is it ready?' }]);
+  const [client, colleague, agent] = await phones('client', 'colleague', 'agent');
+  agent.place(lab.lakeview.id);
+  await everyOne([client, colleague], it => it.rings());
+  agent.joined().hangUp();
+  await everyOne([client, colleague], it => it.fallsSilent());
+  await callIs({ state: 'ended', outcome: 'cancelled', durationSec: 0 });
+  await threadIs({
+    preview: 'Call not answered',
+    unread: { client: { count: 1 } },
+    awaitingReply: true,
+  });
+
+  const [entry] = (await db.collection('messages').where('side', '==', 'support').get()).docs;
+  await expect(agent.call(chatCalls.unsend, { messageId: entry.id })).rejects.toMatchObject({
+    kind: 'forbidden',
+  });
+
+  await talk(agent, colleague);
+  await client.fallsSilent();
+  colleague.joined().hangUp();
+  await threadIs({ awaitingReply: false, unread: { client: { count: 1 } } });
+});
+
+test('a decline or a denied microphone leaves the call to the others, until none is left', async () => {
+  const [client, agent] = await phones('client', 'agent');
+  const admin = await openPhone(lab.admin, { allowed: false });
+  admin.place(lab.lakeview.id);
+  expect((await admin.reaches('ended')).ending.kind).toBe('denied');
+  expect(await storedCalls()).toEqual([]);
+
+  client.place(lab.lakeview.id);
+  await callIs({ rung: [expect.anything(), expect.anything()] });
+  admin.accept(await admin.rings());
+  await callIs({ state: 'ringing', declinedBy: [lab.admin.id] });
+  agent.decline(await agent.rings());
+  expect(agent.ringing).toBe(false);
+  expect((await client.reaches('ended')).ending).toBe('declined');
+});
+
+test('someone on a call is not rung on any phone until it is over', async () => {
+  const [client, other, agent, tablet, admin] = await phones(
+    'client',
+    'hospitalClient',
+    'agent',
+    'agent',
+    'admin'
+  );
+  await talk(client, agent);
+  await admin.fallsSilent();
+  other.place(lab.hospital.id);
+  await callIs({ startedBy: lab.hospitalClient.id, rung: [lab.admin.id] });
+  expect([agent.ringing, tablet.ringing]).toEqual([false, false]);
+
+  await client.keeper.signOut();
+  expect(client.audio.device.microphone).toBe('off');
+  expect((await agent.reaches('ended')).ending).toBe('completed');
+  await everyOne([agent, tablet], it => it.rings());
+});
+
+test('with every app dead, the server fails an unanswered call by itself', async () => {
+  const callId = await ringAndDie();
+  await age(45);
+  await callIs({ state: 'failed', outcome: 'unanswered' });
+  await threadIs({ preview: 'Missed call', unread: { support: { count: 1 } } });
+  const { call } = await openApp(lab.agent);
+  await expect(call(voiceCalls.accept, { callId })).rejects.toThrow('no longer ringing');
+});
+
+test('a call whose apps both died is closed by the next call, or when either starts again', async () => {
+  const callId = await ringAndDie();
+  await (await openApp(lab.agent)).call(voiceCalls.accept, { callId });
+  await age(600);
+  const [colleague, agent] = await phones('colleague', 'agent');
+  await talk(colleague, agent);
+  expect((await storedCalls())[0]).toMatchObject({ outcome: 'dropped', durationSec: 0 });
+
+  const handset = newHandset();
+  handset.storage.entries = new Map(agent.handset.storage.entries);
+  await openPhone(lab.agent, { handset });
+  expect((await colleague.reaches('ended')).ending).toBe('dropped');
+});
+
+test('a short drop reconnects, a long one ends the call, and so does never connecting', async () => {
+  const timers = jest.spyOn(global, 'setTimeout');
+  const runOutOfPatience = wait => timers.mock.calls.findLast(([, ms]) => ms === wait)[0]();
+  const [client, agent] = await phones('client', 'agent');
+  await talk(client, agent);
+  const { connectedAt } = client.joined().view.get();
+  const [{ onSound }] = client.audio.connect.mock.lastCall;
+  onSound(false);
+  await client.reaches('reconnecting');
+  onSound(true);
+  expect(await client.reaches('active')).toMatchObject({ connectedAt });
+  onSound(false);
+  runOutOfPatience(25_000);
+  expect((await agent.reaches('ended')).ending).toBe('dropped');
+
+  client.place(lab.lakeview.id);
+  agent.accept(await agent.rings());
+  agent.audio.connect.mockImplementation(() => {});
+  await until(client.joined().view, view => view.peerId);
+  await eventually(() => expect(agent.audio.connect).toHaveBeenCalled());
+  runOutOfPatience(20_000);
+  for (const it of [client, agent]) expect((await it.reaches('ended')).ending).toBe('unconnected');
+  await callIs({ state: 'failed', durationSec: 0 });
+});
+
+test('hanging up while the call is being placed rings nobody', async () => {
+  const [client] = await phones('client');
+  jest.spyOn(client.session, 'call').mockImplementationOnce((...request) => {
+    client.joined().hangUp();
+    return client.call(...request);
+  });
+  client.place(lab.lakeview.id);
+  await callIs({ outcome: 'cancelled', rung: [] });
+  expect(client.audio.connect).not.toHaveBeenCalled();
+});
+
+test('a user who is deleted during a call loses the microphone and leaves no trace', async () => {
+  const [client, agent] = await phones('client', 'agent');
+  await talk(client, agent);
+  const asked = { userId: lab.client.id, via: 'app', requestedAt: Date.now() };
+  await processDeletion(await openRequest(asked, lab.client), lab.admin);
+  await client.reaches('ended');
+  expect(client.audio.device.microphone).toBe('off');
+  agent.joined().hangUp();
+  await threadIs({ awaitingReply: false });
+  expect(tracesIn(await everything(), lab.client)).toEqual([]);
+});
