@@ -3,6 +3,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
+import { CallLayer } from '@/components/calls/CallLayer';
 import { FeedbackLayer } from '@/components/modals/FeedbackLayer';
 import { CrashScreen, NAVIGATOR_DEFAULTS } from '@/components/shell/CrashScreen';
 import { Providers } from '@/components/shell/Providers';
@@ -51,6 +52,7 @@ export default function RootLayout() {
       <StatusBar style="auto" />
       <Routes role={session?.user.role} />
       {session && <WhileSignedIn />}
+      {session && <CallLayer />}
       <FeedbackLayer />
     </Providers>
   );

@@ -34,6 +34,7 @@ const light = {
   'deep-end': '#0e7490',
   'on-deep': '#ffffff',
   alert: '#b91c1c',
+  answer: '#16a34a',
   scrim: '#020617',
 };
 

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { CallEntry } from '@/components/calls/CallEntry';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
@@ -34,11 +35,16 @@ interface Props extends Line {
 }
 
 export const MessageRow = memo(function MessageRow({ onMenu, ...line }: Props) {
+  const { id, clientAccountId, sentAt, call } = line.message;
   return (
     <View className={`gap-3 px-4 ${line.startsRun ? 'pt-3' : 'pt-1'}`}>
-      {line.startsDay && <DaySeparator at={line.message.sentAt} />}
+      {line.startsDay && <DaySeparator at={sentAt} />}
       {line.startsUnread && <UnreadDivider />}
-      <Bubble line={line} onMenu={() => onMenu(line.message.id)} />
+      {call ? (
+        <CallEntry call={call} accountId={clientAccountId} at={sentAt} />
+      ) : (
+        <Bubble line={line} onMenu={() => onMenu(id)} />
+      )}
     </View>
   );
 });

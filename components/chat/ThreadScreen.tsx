@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { CallButton } from '@/components/calls/CallButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Screen } from '@/components/ui/Screen';
@@ -27,11 +28,14 @@ function Thread({ accountId, ...header }: Props) {
       fill
       start={<IconTile icon="headset" />}
       end={
-        <IconButton
-          icon="folder-open-outline"
-          label="Files in this chat"
-          onPress={() => router.push(`/thread/${accountId}/files`)}
-        />
+        <>
+          <IconButton
+            icon="folder-open-outline"
+            label="Files in this chat"
+            onPress={() => router.push(`/thread/${accountId}/files`)}
+          />
+          <CallButton accountId={accountId} />
+        </>
       }
       footer={<Composer accountId={accountId} />}
     >

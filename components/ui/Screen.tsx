@@ -7,6 +7,8 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CallBar } from '@/components/calls/CallBar';
+
 import { Column } from './Column';
 import { Header, type HeaderProps } from './Header';
 import { OfflineBar } from './OfflineBar';
@@ -42,6 +44,7 @@ export function Screen({ fill, footer, children, ...header }: Props) {
       style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <Header {...header} />
+      <CallBar />
       <OfflineBar />
       {fill ? (
         <KeyboardAvoidingView

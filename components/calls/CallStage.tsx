@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useAnnounce } from '@/hooks/useAnnounce';
+import { useAccount, useIsStaff, useName } from '@/hooks/usePeople';
+
+interface Props {
+  clientAccountId: string;
+  peerId: string | null;
+  status: string;
+  /** In the top corner. */
+  corner?: ReactNode;
+  /** Under the status. */
+  detail?: ReactNode;
+  /** The controls, which stay under the thumb while the rest scrolls. */
+  children: ReactNode;
+}
+
+const LONG_TITLE = 24;
+/** A shorter screen, or one with larger text, gives the picture's room to the words. */
+const ROOM_FOR_PICTURE = 640;
+
+function Title({ children }: { children: string }) {
+  const variant = children.length > LONG_TITLE ? 'title' : 'display';
+  return (
+    <Text
+      role="heading"
+      variant={variant}
+      color="on-deep"
+      className="text-center"
+      maxFontSizeMultiplier={1.4}
+    >
+      {children}
+    </Text>
+  );
+}
+
+function AccountTitle({ id }: { id: string }) {
+  return <Title>{useAccount(id).row?.name ?? 'Client'}</Title>;
+}
+
+/** The layout of every call screen: who is at the other end, how the call stands, what to do. */
+export function CallStage({ clientAccountId, peerId, status, corner, detail, children }: Props) {
+  const { top, bottom } = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const staff = useIsStaff();
+  const name = useName(peerId);
+  useAnnounce(status);
+  return (
+    <View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
+      <View className="h-14 items-start px-4 pt-3">{corner}</View>
+      <ScrollView
+        tabIndex={0}
+        contentContainerClassName="w-full max-w-md items-center gap-2 self-center px-6 pb-4"
+      >
+        {height / fontScale >= ROOM_FOR_PICTURE && (
+          <View
+            className="mb-4 rounded-full bg-on-deep/10 p-[18px]"
+            style={{ marginTop: (height - ROOM_FOR_PICTURE) / 3 }}
+          >
+            <View className="h-32 w-32 items-center justify-center rounded-full bg-on-deep/10">
+              <Icon name={staff ? 'business' : 'headset'} color="on-deep" size={56} />
+            </View>
+          </View>
+        )}
+        {staff ? <AccountTitle id={clientAccountId} /> : <Title>Lab support</Title>}
+        {name ? (
+          <Text variant="heading" color="on-deep" className="text-center">
+            {name}
+          </Text>
+        ) : null}
+        <Text color="on-deep" className="text-center">
+          {status}
+        </Text>
+        {detail}
+      </ScrollView>
+      <View className="w-full max-w-md self-center px-4 pb-4">{children}</View>
+    </View>
+  );
+}
