@@ -16,7 +16,7 @@ export function ConfirmDialog() {
     <Overlay topmost label={title} onClose={() => answer(false)}>
       <View className="flex-1 items-center justify-center bg-scrim/60 px-4 py-12">
         <View className="max-h-full w-full max-w-[360px] gap-5 rounded-3xl border border-hairline bg-surface p-5">
-          <ScrollView className="grow-0" contentContainerClassName="gap-2">
+          <ScrollView contentContainerClassName="gap-2">
             <IconTile
               icon={danger ? 'warning-outline' : 'help-circle-outline'}
               tone={danger ? 'bad' : 'info'}

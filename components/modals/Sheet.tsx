@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 
 import { FeedbackLayer } from './FeedbackLayer';
 import { Overlay } from './Overlay';
+import { SheetScroll } from './SheetScroll';
 
 interface Props {
   title: string;
@@ -72,14 +73,7 @@ export function Sheet({ title, subtitle, onClose, fill, footer, children }: Prop
               {fill ? (
                 <View className="flex-1">{children}</View>
               ) : (
-                <ScrollView
-                  tabIndex={0}
-                  keyboardShouldPersistTaps="handled"
-                  className="grow-0"
-                  contentContainerClassName="gap-3 px-4 pb-4 pt-2"
-                >
-                  {children}
-                </ScrollView>
+                <SheetScroll>{children}</SheetScroll>
               )}
               {footer ? (
                 <View className="gap-2 border-t border-hairline px-4 py-3">{footer}</View>
