@@ -1,2 +1,4 @@
+@config './tailwind.config.ts';
+
 @tailwind base;
 @tailwind utilities;

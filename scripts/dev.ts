@@ -28,9 +28,11 @@ async function seed() {
 }
 
 function serveApp() {
-  const project = values.phone ? ['dev/phone', '--dev-client'] : ['dev', '--web'];
+  const [project, target] = values.phone ? ['dev/phone', '--dev-client'] : ['dev', '--web'];
   const reach = host === LOOPBACK ? '--localhost' : '--lan';
-  return run('expo', ['start', ...project, reach, '--port', String(ports.app)], {
+  return run('expo', ['start', target, reach, '--port', String(ports.app)], {
+    // From any other folder, NativeWind leaves the styles out of a phone's bundle.
+    cwd: join(ROOT, project),
     env: {
       ...EXPO_ENV,
       BROWSER: 'none',
@@ -43,10 +45,19 @@ function serveApp() {
 
 /** Metro bundles on the first request, which this makes so that the developer's is quick. */
 async function firstBundle(): Promise<void> {
-  const page = await fetch(address).catch(() => null);
+  const page = await fetch(values.phone ? `${address}/status` : address).catch(() => null);
   if (!page) return sleep(500).then(firstBundle);
   const bundle = /src="([^"]+\.bundle[^"]*)"/.exec(await page.text())?.[1];
   if (bundle) await (await fetch(address + bundle)).arrayBuffer();
+}
+
+function phoneSteps() {
+  const step = `In a debug build's Dev Menu, set the bundler to ${host}:${ports.app}`;
+  if (host !== LOOPBACK) return step;
+  const forwards = [ports.app, ports.auth, ports.firestore, ports.functions].map(
+    port => `  adb reverse tcp:${port} tcp:${port}`
+  );
+  return [step, '', 'For Android, first run:', ...forwards].join('\n');
 }
 
 main(async () => {
@@ -57,9 +68,7 @@ main(async () => {
   const serving = serveApp();
   await Promise.race([serving, Promise.all([seed(), warmFunctions(ports, host), firstBundle()])]);
 
-  const page = values.phone
-    ? `Point the development build at ${address}`
-    : `Open ${address}/phones.html`;
+  const page = values.phone ? phoneSteps() : `Open ${address}/phones.html`;
   const logins = Object.values(LOGINS).map(email => `  ${email}`);
   console.log(
     ['', `Vialine is running. ${page}`, '', `Test logins (password ${PASSWORD}):`, ...logins].join(
