@@ -13,6 +13,8 @@ export function useClientUpkeep() {
   const session = useSession();
   useEffect(() => {
     if (session.user.role !== 'client') return;
+    // The copies that the last run shared could be of a report that has been recalled since.
+    session.ports.device.files.clearTemporary().catch(() => {});
     handoverOutbox(session);
     const stopDropping = dropStaleReports(session);
     const menuTimer = setTimeout(() => menuOf(session), MENU_DELAY);

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
@@ -27,12 +27,18 @@ export function useHandover(samples: Sample[], onShared?: () => void) {
   const session = useSession();
   const { toast } = useFeedback();
   const [plain] = usePlainReports();
+  const onScreen = useRef(false);
+  useEffect(() => {
+    onScreen.current = true;
+    return () => void (onScreen.current = false);
+  }, []);
+  const handing = { samples, plain, stillWanted: () => onScreen.current };
   return {
     share: useAction(async () => {
-      if (await shareReports(session, samples, plain)) onShared?.();
+      if (await shareReports(session, handing)) onShared?.();
     }),
     save: useAction(async () => {
-      const place = await saveReports(session, samples, plain);
+      const place = await saveReports(session, handing);
       if (place) toast({ title: `Saved to ${place}` });
     }),
   };

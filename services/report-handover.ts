@@ -24,22 +24,37 @@ export const reportPath = (
   plain: boolean
 ) => (plain ? report.plainPath : report.letterheadPath);
 
-async function reportFile(session: Session, sample: Sample, plain: boolean): Promise<NamedFile> {
-  const { id, code, report } = sample;
-  if (!report) throw new AppError('not_found');
-  const path = reportPath(report, plain);
-  // The mirror can be behind, and a withdrawn report must never leave the app on its word.
-  const latest = readStored(sampleSchema, await getDocFromServer(doc(session.db, 'samples', id)));
-  if (!currentReportPaths(latest).includes(path)) {
-    throw new AppError('conflict', `The report for ${code} has just changed. Look at it again.`);
-  }
-  const uri = await downloadsOf(session).open(path);
-  return { uri, name: reportFileName(latest, report.version, plain), mime: MIME.pdf };
+export interface Handing {
+  samples: Sample[];
+  plain: boolean;
+  /** False once the user has left: a late share sheet would open over another patient's screen. */
+  stillWanted(): boolean;
 }
 
-function reportFiles(session: Session, samples: Sample[], plain: boolean) {
+async function reportFile(session: Session, sample: Sample, plain: boolean): Promise<NamedFile> {
+  const { report } = sample;
+  if (!report) throw new AppError('not_found');
+  const uri = await downloadsOf(session).open(reportPath(report, plain));
+  return { uri, name: reportFileName(sample, report.version, plain), mime: MIME.pdf };
+}
+
+const whatTheUserSaw = (sample: Sample) =>
+  [...currentReportPaths(sample), sample.patientName, sample.patientMobile].join();
+
+/** The mirror can be behind, and no withdrawn report or old number may go out on its word. */
+async function checkUnchanged({ db }: Session, sample: Sample) {
+  const latest = readStored(sampleSchema, await getDocFromServer(doc(db, 'samples', sample.id)));
+  if (whatTheUserSaw(latest) !== whatTheUserSaw(sample)) {
+    throw new AppError('conflict', `${sample.code} has just changed. Look at it again.`);
+  }
+}
+
+async function reportFiles(session: Session, { samples, plain, stillWanted }: Handing) {
   const limit = pLimit(DOWNLOADS_AT_ONCE);
-  return Promise.all(samples.map(sample => limit(() => reportFile(session, sample, plain))));
+  const files = await Promise.all(samples.map(it => limit(() => reportFile(session, it, plain))));
+  // After the downloads, which can take minutes.
+  await Promise.all(samples.map(sample => checkUnchanged(session, sample)));
+  return stillWanted() ? files : null;
 }
 
 type Handover = Omit<z.input<typeof sampleCalls.recordHandover.input>, 'requestId'> & {
@@ -62,20 +77,20 @@ async function recordHandover(session: Session, kind: Handover['kind'], handed: 
 }
 
 /** Opens the share sheet. One report's text is its patient's mobile number. */
-export async function shareReports(session: Session, samples: Sample[], plain: boolean) {
+export async function shareReports(session: Session, handing: Handing) {
+  const { samples } = handing;
   const mobile = samples.length === 1 && samples[0]?.patientMobile;
-  const files = await reportFiles(session, samples, plain);
-  const shared = await session.ports.device.sharing.share(
-    files,
-    mobile ? formatMobile(mobile) : undefined
-  );
+  const files = await reportFiles(session, handing);
+  const text = mobile ? formatMobile(mobile) : undefined;
+  const shared = files !== null && (await session.ports.device.sharing.share(files, text));
   if (shared) await recordHandover(session, 'share', samples);
   return shared;
 }
 
 /** Resolves to where they were saved, or null if the user backed out. */
-export async function saveReports(session: Session, samples: Sample[], plain: boolean) {
-  const place = await session.ports.device.sharing.save(await reportFiles(session, samples, plain));
-  if (place) await recordHandover(session, 'download', samples);
+export async function saveReports(session: Session, handing: Handing) {
+  const files = await reportFiles(session, handing);
+  const place = files && (await session.ports.device.sharing.save(files));
+  if (place) await recordHandover(session, 'download', handing.samples);
   return place;
 }

@@ -5,8 +5,8 @@ import type { Tone } from '@/lib/tone';
 /** The lists that ask a client to act, most pressing first. */
 export const TO_DO_LISTS = {
   resend: {
-    title: 'Corrected since shared',
-    short: 'to send again',
+    title: 'Recalled after sharing',
+    short: 'recalled',
     tone: 'warning',
     icon: 'refresh-circle',
   },

@@ -4,7 +4,12 @@ import { readBytes } from '@/functions/media/files';
 import { readReport } from '@/functions/pdf/read-report';
 import { lookUpCodes, readSamples } from '@/functions/samples/records';
 import type { reportCalls } from '@/lib/contract/reports';
-import { codeMentions, doubtAbout, registeredCodes } from '@/lib/samples/code-mentions';
+import {
+  codeMentions,
+  couldBeAResult,
+  doubtAbout,
+  registeredCodes,
+} from '@/lib/samples/code-mentions';
 
 import { ownUpload } from './own-upload';
 
@@ -23,6 +28,9 @@ async function codesIn(text: string, expectedCode?: string) {
 export async function findDoubt(text: string, code: string): Promise<string | null> {
   if (!text.trim()) return `This PDF has no text to check for ${code}. It may be a scan.`;
   const found = await codesIn(text, code);
+  if (found?.codes.join() === code && couldBeAResult(code, text)) {
+    return `This PDF holds the number ${code}, but does not call it a sample code.`;
+  }
   return found
     ? doubtAbout(code, found.codes)
     : 'This PDF holds too many numbers to check them all for other samples.';

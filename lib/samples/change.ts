@@ -29,7 +29,8 @@ const TIMELINE_LENGTH = 100;
 function attention({ status, resolved, report }: Sample): Sample['attention'] {
   if (status === 'on_hold') return 'on_hold';
   if (status === 'rejected') return resolved ? null : 'rejected';
-  if (!report || report.withdrawnReason || report.sharedVersion === report.version) return null;
+  if (report?.withdrawnReason) return report.sharedVersion === null ? null : 'resend';
+  if (!report || report.sharedVersion === report.version) return null;
   return report.sharedVersion === null ? 'unshared' : 'resend';
 }
 

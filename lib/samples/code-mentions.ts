@@ -58,6 +58,14 @@ export function registeredCodes(mentions: Mention[], registered: Set<string>): s
   );
 }
 
+/** A code of digits alone could be a result, such as a platelet count, unless it is labelled. */
+export const couldBeAResult = (code: string, text: string): boolean =>
+  /^\d+$/.test(code) &&
+  !new RegExp(
+    `\\b(sample|specimen|accession|barcode|code|s?id|no|number)\\W{0,8}${code}\\b`,
+    'i'
+  ).test(text);
+
 /** Why an agent must vouch for this report, or null if it names this sample and no other. */
 export function doubtAbout(code: string, codesInReport: string[]): string | null {
   const others = codesInReport.filter(found => found !== code);

@@ -74,7 +74,9 @@ export function recordHandover({ report, timeline }: Sample, handover: Handover)
     event => event.kind === kind && event.version === version && event.actorId === actorId
   );
   if (known) return null;
-  const sharedVersion = Math.max(version, report.sharedVersion ?? 0);
+  // A download does not reach the patient who was sent an earlier version.
+  const settles = kind === 'share' || !timeline.some(event => event.kind === 'share');
+  const sharedVersion = Math.max(settles ? version : 0, report.sharedVersion ?? 0);
   return { set: { report: { ...report, sharedVersion } }, event: { kind, version } };
 }
 

@@ -1,4 +1,9 @@
-import { codeMentions, doubtAbout, registeredCodes } from '@/lib/samples/code-mentions';
+import {
+  codeMentions,
+  couldBeAResult,
+  doubtAbout,
+  registeredCodes,
+} from '@/lib/samples/code-mentions';
 import { headline } from '@/lib/samples/describe';
 import { judgeFile } from '@/lib/samples/report-batch';
 import { currentReportPaths, recordHandover, withdrawReport } from '@/lib/samples/report-changes';
@@ -18,6 +23,11 @@ test.each([
   ['Platelets 240183.5', []],
 ])('%s names %j', (text, codes) => {
   expect(registeredCodes(codeMentions(text), REGISTERED)).toEqual(codes);
+});
+
+test('a code of digits alone proves nothing without a label', () => {
+  const texts = ['Platelets 250000', 'Folic acid 250000', 'Lab No. : 250000', 'Sample ID\n250000'];
+  expect(texts.map(text => couldBeAResult('250000', text))).toEqual([true, true, false, false]);
 });
 
 test('only a report that names this sample alone goes without a doubt', () => {
@@ -43,7 +53,10 @@ test('a shared report that is corrected asks to be sent again, until it is', () 
   const second = published(withdrawn);
   expect(currentReportPaths(second)).toEqual(['plain-2', 'stamped-2']);
   expect(headline(second, MORNING).text).toBe('Version 1 was shared; send the corrected report');
-  expect(share(second, 1).attention).toBe('resend');
+  const downloaded = changed(second, recordHandover(second, { kind: 'download', version: 2 }));
+  expect([withdrawn, downloaded, share(second, 1)].map(it => it.attention)).toEqual(
+    Array(3).fill('resend')
+  );
   expect(share(second, 2).attention).toBeNull();
 });
 
