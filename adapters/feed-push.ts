@@ -27,7 +27,11 @@ export const feedPush = (session: Session) =>
       onReceive: received.subscribe,
       send: (userId, kind, sampleId) =>
         session.call(sampleCalls.remind, { requestId: newId(), userId, kind, sampleId }),
-      catchUp: () => Promise.all(feeds.map(feed => feed.catchUp())),
+      async catchUp() {
+        // Firestore would otherwise answer from a listener whose connection died unseen.
+        await session.connection.reconnect();
+        await Promise.all(feeds.map(feed => feed.catchUp()));
+      },
       stop: () => feeds.forEach(feed => feed.stop()),
     };
   });

@@ -1,8 +1,8 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
 import { passesAll, type Filter } from '@/lib/query';
-import type { Row, View } from '@/lib/row-set';
+import { filtersOf, type Row, type View } from '@/lib/row-set';
 import { openList } from '@/services/live/live-list';
 import { countRows, openRow } from '@/services/live/live-row';
 import type { LiveStore } from '@/services/live/live-store';
@@ -33,15 +33,16 @@ const isBrandNew = (row: Row) => 'createdAt' in row && row.createdAt === row.upd
 /** How many rows a view has on the server. It is counted again only when a change can alter it. */
 export function useLiveCount<T extends Row>(store: LiveStore<T>, view: View<T>): number {
   const offline = useOffline();
-  const { where = [], orderBy, upTo } = view;
-  const bound = upTo === undefined ? [] : [[orderBy[0]?.[0], '<=', upTo]];
-  const key = JSON.stringify([...where, ...bound]);
+  const key = JSON.stringify(filtersOf(view));
   const filters = useMemo((): Filter[] => JSON.parse(key), [key]);
+  const queryKey = useMemo(() => ['count', store.source.name, key], [store, key]);
+  const client = useQueryClient();
 
   const { data, refetch } = useQuery({
-    queryKey: ['count', store.source.name, key],
+    queryKey,
     queryFn: () => countRows(store, filters),
     enabled: !offline,
+    retry: true,
     placeholderData: keepPreviousData,
   });
 
@@ -57,7 +58,8 @@ export function useLiveCount<T extends Row>(store: LiveStore<T>, view: View<T>):
       if (after && counted === passesAll(after, filters)) return;
       timer ??= setTimeout(() => {
         timer = undefined;
-        refetch();
+        // A count that is already on its way began before this change.
+        client.cancelQueries({ queryKey }).then(() => refetch());
       }, RECOUNT_DELAY);
     });
     return () => {
@@ -65,7 +67,7 @@ export function useLiveCount<T extends Row>(store: LiveStore<T>, view: View<T>):
       stop();
       release();
     };
-  }, [store, filters, refetch]);
+  }, [store, filters, client, queryKey, refetch]);
 
   // Until the server answers, the rows on the phone give the best figure there is.
   return useSignal({

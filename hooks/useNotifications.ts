@@ -1,13 +1,14 @@
-import { router } from 'expo-router';
+import { useEffect } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { sampleCalls } from '@/lib/contract/samples';
 import type { View } from '@/lib/row-set';
 import type { Notification } from '@/lib/schemas/notification';
-import { markRead, notificationsOf } from '@/services/notifications';
+import { markNewsRead, notificationsOf } from '@/services/notifications';
 
 import { useAction } from './useAction';
 import { useLiveCount, useLiveList } from './useLive';
+import { useOffline } from './useOffline';
 
 const NEWEST: View<Notification> = { orderBy: [['createdAt', 'desc']] };
 const UNREAD: View<Notification> = { ...NEWEST, where: [['readAt', '==', null]] };
@@ -20,11 +21,12 @@ export function useMarkAllRead() {
   return useAction(() => call(sampleCalls.markAllRead, {}));
 }
 
-export function useOpenNotification({ id, sampleId, readAt }: Notification) {
+/** Opening a sample reads the news of it, whether by its notification, its banner or its row. */
+export function useMarkNewsRead(sampleId: string) {
   const session = useSession();
-  return () => {
-    // If this never arrives, the notification only stays unread.
-    if (readAt === null) markRead(session, id).catch(() => {});
-    router.push(`/sample/${sampleId}`);
-  };
+  const offline = useOffline();
+  useEffect(() => {
+    // If this never arrives, the notifications only stay unread.
+    if (!offline) markNewsRead(session, sampleId).catch(() => {});
+  }, [session, sampleId, offline]);
 }

@@ -68,7 +68,7 @@ export function useStaffActions(sample: Sample) {
   const transfer = useAction(async (account: Account, requestId) => {
     const agreed = await confirm({
       title: `Move ${code} to ${account.name}?`,
-      message: 'The first account will lose this sample, its report and its notifications.',
+      message: `The first account will lose this sample, its report and its notifications.${report?.sharedVersion ? ' It has already downloaded or shared the report, so speak to them too.' : ''}`,
       verb: 'Move',
     });
     if (!agreed) return;
@@ -76,11 +76,11 @@ export function useStaffActions(sample: Sample) {
     toast({ title: `${code} moved to ${account.name}` });
   });
 
-  async function withdraw({ reason }: { reason: string }, requestId: string) {
+  async function withdraw(version: number, reason: string, requestId: string) {
     await session.call(sampleCalls.withdrawReport, {
       requestId,
       sampleId,
-      version: report?.version ?? 0,
+      version,
       reason,
     });
     toast({ title: `Report for ${code} withdrawn` });

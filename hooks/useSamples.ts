@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
+import { unique } from '@/lib/lists';
 import {
   collectedIn,
   SAMPLE_VIEWS,
@@ -30,11 +31,19 @@ export function useSamples(name: SampleViewName, typed = '', period: Period | nu
   const now = useNow();
   const settled = useDebounced(typed.trim());
   const query = typed.trim() && settled;
-  const view = useMemo(() => {
-    if (query) return sampleSearch(query);
-    return period ? collectedIn(SAMPLE_VIEWS[name](now), period) : SAMPLE_VIEWS[name](now);
-  }, [name, query, period, now]);
-  return { ...useLiveList(samplesOf(useSession()), view), query };
+  const search = useMemo(() => (query ? sampleSearch(query) : null), [query]);
+  const named = useMemo(
+    () => (period ? collectedIn(SAMPLE_VIEWS[name](now), period) : SAMPLE_VIEWS[name](now)),
+    [name, period, now]
+  );
+  const list = useLiveList(samplesOf(useSession()), search ?? named);
+  // LV-12 comes before LV-123, however much older it is.
+  const exact = useSampleByCode(query).row;
+  const rows = useMemo(
+    () => (exact ? unique([exact, ...list.rows]) : list.rows),
+    [exact, list.rows]
+  );
+  return { ...list, rows, query };
 }
 
 export const useSampleCount = (name: SampleViewName) =>

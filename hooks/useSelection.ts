@@ -8,8 +8,10 @@ export function useSelection<T extends { id: string }>(rows: T[], qualifies: (ro
       setIds(known => (known.includes(id) ? known.filter(it => it !== id) : [...known, id])),
     []
   );
+  const chosen = rows.filter(row => ids.includes(row.id) && qualifies(row));
+  if (chosen.length < ids.length) setIds(chosen.map(row => row.id));
   return {
-    chosen: rows.filter(row => ids.includes(row.id) && qualifies(row)),
+    chosen,
     qualifies,
     toggle,
     clear: () => setIds([]),

@@ -20,6 +20,8 @@ export interface View<T> {
   matches?(row: T): boolean;
   /** Ends an ascending list at this value of its first field. It can move without a new fetch. */
   upTo?: number;
+  /** Known to have no rows, so the server is not asked. */
+  empty?: boolean;
   pageSize?: number;
 }
 
@@ -41,6 +43,10 @@ const EXTENTS_SAVED = 20;
 
 export const viewKey = ({ where = [], orderBy }: Pick<Extent, 'where' | 'orderBy'>): string =>
   JSON.stringify([where, orderBy]);
+
+/** Everything that decides whether a row is in a view, for counting it on the server. */
+export const filtersOf = <T>({ where = [], orderBy: [first], upTo }: View<T>): Filter[] =>
+  first && upTo !== undefined ? [...where, [first[0], '<=', upTo]] : where;
 
 /** The rows that the phone knows of, and how much of each view they cover. */
 export class RowSet<T extends Row> {
@@ -74,7 +80,9 @@ export class RowSet<T extends Row> {
 
   isComplete(view: View<T>): boolean {
     const extent = this.extent(view);
-    return Boolean(extent?.complete) || Number(extent?.last?.[0]) > (view.upTo ?? Infinity);
+    return (
+      Boolean(view.empty || extent?.complete) || Number(extent?.last?.[0]) > (view.upTo ?? Infinity)
+    );
   }
 
   /** A view's rows in order: as far as its pages reach, or with `all`, every one that is known. */

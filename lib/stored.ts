@@ -13,11 +13,18 @@ function withMillis(value: unknown): unknown {
   return Object.fromEntries(Object.entries(value).map(([key, field]) => [key, withMillis(field)]));
 }
 
+const fieldsOf = (document: StoredDocument) => ({
+  ...(withMillis(document.data({ serverTimestamps: 'estimate' })) as object),
+  id: document.id,
+});
+
 /** A document as its record: with its id, and with every timestamp in milliseconds. */
-export function readStored<T>(schema: z.ZodType<T>, document: StoredDocument): T {
-  const fields = withMillis(document.data({ serverTimestamps: 'estimate' })) as object;
-  return schema.parse({ ...fields, id: document.id });
-}
+export const readStored = <T>(schema: z.ZodType<T>, document: StoredDocument): T =>
+  schema.parse(fieldsOf(document));
+
+/** Leaves out a document that this version cannot read, so that it takes no other with it. */
+export const readKnown = <T>(schema: z.ZodType<T>, documents: StoredDocument[]): T[] =>
+  documents.flatMap(document => schema.safeParse(fieldsOf(document)).data ?? []);
 
 /** Times are named `at` or `somethingAt`, which is how they turn back into timestamps. */
 export const isTimeField = (field: string): boolean => field === 'at' || field.endsWith('At');

@@ -1,8 +1,10 @@
-import { doc, serverTimestamp, updateDoc } from 'firebase/firestore';
+import { getDocsFromServer, serverTimestamp, updateDoc } from 'firebase/firestore';
 
+import type { Filter } from '@/lib/query';
 import { createSampleNotices } from '@/lib/samples/notices';
 import { notificationSchema, type Notification } from '@/lib/schemas/notification';
 
+import { buildQuery } from './live/build-query';
 import { liveStore } from './live/live-store';
 import type { Feed } from './push/feed';
 import type { Session } from './session/session';
@@ -17,18 +19,23 @@ export const notificationsOf = (session: Session) =>
     tombstones: true,
   });
 
-export const markRead = ({ db }: Session, id: string) =>
-  updateDoc(doc(db, 'notifications', id), {
-    readAt: serverTimestamp(),
-    updatedAt: serverTimestamp(),
-  });
+const unreadBy = ({ user }: Session): Filter[] => [
+  ['userId', '==', user.id],
+  ['readAt', '==', null],
+];
 
-export const notificationFeed = ({ user }: Session): Feed<Notification> => ({
+export async function markNewsRead(session: Session, sampleId: string) {
+  const where: Filter[] = [...unreadBy(session), ['sampleId', '==', sampleId]];
+  const { docs } = await getDocsFromServer(
+    buildQuery(session.db, { collection: 'notifications', where })
+  );
+  const read = { readAt: serverTimestamp(), updatedAt: serverTimestamp() };
+  await Promise.all(docs.map(({ ref }) => updateDoc(ref, read)));
+}
+
+export const notificationFeed = (session: Session): Feed<Notification> => ({
   collection: 'notifications',
-  where: [
-    ['userId', '==', user.id],
-    ['readAt', '==', null],
-  ],
+  where: unreadBy(session),
   schema: notificationSchema,
   timeField: 'createdAt',
   toNotices: createSampleNotices(),

@@ -33,6 +33,8 @@ const isMatched = (entry: BatchFile): entry is BatchFile & MatchedFile => entry.
 export const isReady = ({ stage, verdict }: BatchFile) =>
   stage === 'waiting' && Boolean(verdict?.sample);
 
+export const canRetry = ({ match, error }: BatchFile) => !match && error?.retryable === true;
+
 /** PDFs on their way to being reports. Each file succeeds or fails by itself. */
 export function createReportBatch(session: Session) {
   const files = createSignal<BatchFile[]>([]);
@@ -82,7 +84,7 @@ export function createReportBatch(session: Session) {
 
   return {
     files,
-    retry: match,
+    retryFailed: () => Promise.all(files.get().filter(canRetry).map(match)),
     vouch: (id: string, sample: Sample) => update(id, { vouchedFor: sample, error: null }),
     remove: (id: string) => show(files.get().filter(entry => entry.id !== id)),
     publishReady: () => Promise.all(files.get().filter(isReady).map(publish)),

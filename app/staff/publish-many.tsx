@@ -12,7 +12,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOffline } from '@/hooks/useOffline';
 import { useReportBatch } from '@/hooks/useReportBatch';
 import { countOf, dotted } from '@/lib/text';
-import { isReady, MAX_BATCH_FILES, type BatchFile } from '@/services/report-batch';
+import { canRetry, isReady, MAX_BATCH_FILES, type BatchFile } from '@/services/report-batch';
 
 const needsLook = (entry: BatchFile) =>
   entry.stage === 'waiting' && (!isReady(entry) || entry.error !== null);
@@ -27,7 +27,8 @@ export default function PublishMany() {
   const unsure = files.filter(needsLook);
   const busy = add.busy || publish.busy;
   const blocked = useOffline() || busy;
-  useLeaveGuard(ready > 0 || settled < files.length);
+  const unsent = files.filter(canRetry).length;
+  useLeaveGuard(ready + unsent > 0 || settled < files.length);
 
   return (
     <Screen
@@ -42,6 +43,14 @@ export default function PublishMany() {
         <>
           {settled < files.length && (
             <ProgressBar label="Files done" fraction={settled / files.length} />
+          )}
+          {unsent > 0 && (
+            <Button
+              label={`Retry ${unsent} not sent`}
+              icon="refresh"
+              variant="caution"
+              onPress={batch.retryFailed}
+            />
           )}
           <ButtonRow>
             <Button

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { SampleSummary } from '@/components/samples/SampleSummary';
 import { StatusChip } from '@/components/samples/StatusChip';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { useDebounced } from '@/hooks/useDebounced';
 import { useNow } from '@/hooks/useNow';
 import { useAccount } from '@/hooks/usePeople';
 import type { Sample } from '@/lib/schemas/sample';
@@ -17,14 +18,25 @@ import { MoveButtons } from './MoveButtons';
 const open = (sample: Sample) => router.push(`/sample/${sample.id}`);
 
 /** A sample with its moves. */
-export const DeskCard = memo(function DeskCard({ sample }: { sample: Sample }) {
+export const DeskCard = memo(function DeskCard({
+  sample,
+  index,
+}: {
+  sample: Sample;
+  index: number;
+}) {
+  // A card that has just slid under the agent's finger must not take the tap meant for another.
+  const place = `${index} ${sample.id}`;
+  const atRest = useDebounced(place, 700) === place;
   const account = useAccount(sample.clientAccountId).row;
   return (
     <Card className="gap-2">
       <Pressable role="button" onPress={() => open(sample)} className="mb-1 active:opacity-60">
         <SampleSummary sample={sample} accountName={account?.name} />
       </Pressable>
-      <MoveButtons sample={sample} />
+      <View className="gap-2" pointerEvents={atRest ? 'auto' : 'none'}>
+        <MoveButtons sample={sample} />
+      </View>
     </Card>
   );
 });

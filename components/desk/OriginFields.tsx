@@ -1,3 +1,4 @@
+import { set } from 'date-fns/set';
 import { useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
@@ -13,7 +14,7 @@ import { ScanButton } from '@/components/samples/ScanButton';
 import { Card } from '@/components/ui/Card';
 import { useNow } from '@/hooks/useNow';
 import { useAccount } from '@/hooks/usePeople';
-import { formatDay } from '@/lib/time';
+import { formatClock, formatDay, parseClock } from '@/lib/time';
 
 export function AccountField() {
   const { field, fieldState } = useController({ name: 'clientAccountId' });
@@ -49,6 +50,7 @@ export function CollectedField() {
     'collectedAt'
   >({ name: 'collectedAt' });
   const { ref, value, onChange } = field;
+  const time = parseClock(value.clock);
   const [picking, setPicking] = useState(false);
   const close = () => setPicking(false);
   return (
@@ -66,6 +68,8 @@ export function CollectedField() {
           label="Time"
           value={value.clock}
           onChangeText={clock => onChange({ ...value, clock })}
+          // Shown as it was understood, so that a bare "2:30" is seen to mean the morning.
+          onBlur={() => time && onChange({ ...value, clock: formatClock(+set(value.day, time)) })}
           invalid={fieldState.invalid}
           keyboardType="numbers-and-punctuation"
           autoCapitalize="none"

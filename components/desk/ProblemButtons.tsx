@@ -7,7 +7,7 @@ import { useMoveSamples } from '@/hooks/useSampleActions';
 import { legalMoves, MOVES } from '@/lib/samples/moves';
 import { REASONS, type ProblemMove } from '@/lib/samples/reasons';
 import type { Sample } from '@/lib/schemas/sample';
-import { countOf, dotted } from '@/lib/text';
+import { dotted } from '@/lib/text';
 
 const LOOK = {
   hold: { icon: 'pause-circle-outline', variant: 'secondary' },
@@ -33,7 +33,7 @@ function ProblemSheet({
     <ReasonSheet
       takesNote
       title={verb}
-      subtitle={only ? dotted(only.code, only.patientName) : countOf(samples.length, 'sample')}
+      subtitle={only ? dotted(only.code, only.patientName) : samples.map(it => it.code).join(', ')}
       verb={verb}
       danger={move === 'reject'}
       reasons={Object.keys(REASONS[move])}

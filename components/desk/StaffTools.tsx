@@ -18,8 +18,10 @@ export function StaffTools({ sample }: { sample: Sample }) {
   const { id, report, attention } = sample;
   const account = useAccount(sample.clientAccountId).row;
   const { remind, transfer, withdraw } = useStaffActions(sample);
-  const [sheet, setSheet] = useState<'transfer' | 'withdraw' | null>(null);
-  const close = () => setSheet(null);
+  const [transferring, setTransferring] = useState(false);
+  // The version at the tap, so that a colleague's correction is never withdrawn unseen.
+  const [withdrawing, setWithdrawing] = useState<number | null>(null);
+  const close = () => setTransferring(false);
   return (
     <>
       <Card title={account?.name ?? 'Account'}>
@@ -49,7 +51,7 @@ export function StaffTools({ sample }: { sample: Sample }) {
             title="Move to another account"
             detail="If it was registered to the wrong one"
             disabled={transfer.busy}
-            onPress={() => setSheet('transfer')}
+            onPress={() => setTransferring(true)}
           />
           {report && (
             <ListRow
@@ -65,13 +67,13 @@ export function StaffTools({ sample }: { sample: Sample }) {
               tone="bad"
               title="Withdraw the report"
               detail="The client loses it at once"
-              onPress={() => setSheet('withdraw')}
+              onPress={() => setWithdrawing(report.version)}
             />
           )}
         </Rows>
       </Card>
       <ReportVersions sample={sample} />
-      {sheet === 'transfer' && (
+      {transferring && (
         <AccountPicker
           title="Move to"
           except={sample.clientAccountId}
@@ -79,15 +81,15 @@ export function StaffTools({ sample }: { sample: Sample }) {
           onClose={close}
         />
       )}
-      {sheet === 'withdraw' && (
+      {withdrawing !== null && (
         <ReasonSheet
           danger
           title="Withdraw the report"
           subtitle="The client will read the reason, and that a corrected report is coming"
           verb="Withdraw"
           reasons={WITHDRAWAL_REASONS}
-          onGiven={withdraw}
-          onClose={close}
+          onGiven={({ reason }, requestId) => withdraw(withdrawing, reason, requestId)}
+          onClose={() => setWithdrawing(null)}
         />
       )}
     </>

@@ -26,7 +26,7 @@ export const LIST_LOOK = {
 } as const;
 
 function More({ list }: { list: LiveList<Row> }) {
-  if (list.rows.length === 0 || list.complete) return null;
+  if (list.complete || (list.rows.length === 0 && (list.loading || list.error))) return null;
   return (
     <View className="items-center pt-3">
       {list.error && (
@@ -38,7 +38,7 @@ function More({ list }: { list: LiveList<Row> }) {
       )}
       <Button
         variant="quiet"
-        label={list.error ? 'Retry' : 'Show more'}
+        label={list.error ? 'Retry' : list.rows.length > 0 ? 'Show more' : 'Search further back'}
         busy={list.loading}
         onPress={list.error ? list.retry : list.loadMore}
       />
@@ -54,7 +54,7 @@ export function PagedList<Item extends { id: string }>({ list, empty, ...props }
       {...LIST_LOOK}
       ListEmptyComponent={<Missing state={list} {...empty} />}
       ListFooterComponent={<More list={list} />}
-      onEndReached={list.loadMore}
+      onEndReached={list.rows.length > 0 ? list.loadMore : null}
       onEndReachedThreshold={1}
       refreshing={refresh.busy}
       onRefresh={refresh.run}

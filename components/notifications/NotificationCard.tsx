@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { STATUS_LOOK } from '@/components/samples/status-look';
@@ -6,7 +7,6 @@ import { Chip } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { useOpenNotification } from '@/hooks/useNotifications';
 import { useNow } from '@/hooks/useNow';
 import { useSample } from '@/hooks/useSamples';
 import { notificationTone } from '@/lib/samples/notices';
@@ -24,7 +24,10 @@ export function NotificationCard({ notification }: { notification: Notification 
   const { kind, eventKind = '', title, sampleId, sampleCode, readAt, createdAt } = notification;
   const sample = useSample(sampleId).row;
   return (
-    <Card onPress={useOpenNotification(notification)} className="flex-row items-center gap-3">
+    <Card
+      onPress={() => router.push(`/sample/${sampleId}`)}
+      className="flex-row items-center gap-3"
+    >
       <IconTile
         icon={ICON_EXCEPTIONS[eventKind] ?? STATUS_LOOK[kind].icon}
         tone={notificationTone(notification)}

@@ -35,9 +35,7 @@ export function BatchFileSheet({ entry, batch, onClose }: Props) {
               onPress={closing(() => batch.vouch(id, sample))}
             />
           ))}
-          {!match && error?.retryable && (
-            <Button label="Retry" icon="refresh" onPress={closing(() => batch.retry(entry))} />
-          )}
+
           <Button
             label="Remove from this batch"
             variant="caution"

@@ -5,6 +5,7 @@ import { StaffTools } from '@/components/desk/StaffTools';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useAnnounce } from '@/hooks/useAnnounce';
+import { useMarkNewsRead } from '@/hooks/useNotifications';
 import { useIsStaff } from '@/hooks/usePeople';
 import { usePreparedReport } from '@/hooks/useReports';
 import type { Sample } from '@/lib/schemas/sample';
@@ -21,6 +22,7 @@ const NEW_DRAW = 'We will draw a new sample for this patient. When can it be pic
 
 function ClientButtons({ sample }: { sample: Sample }) {
   usePreparedReport(sample);
+  useMarkNewsRead(sample.id);
   const ready = sample.status === 'report_ready';
   const rejected = sample.attention === 'rejected';
   return (

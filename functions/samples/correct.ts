@@ -1,6 +1,6 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import { db, leaveTombstone } from '@/functions/core/firestore';
+import { db, leaveTombstone, serverTime } from '@/functions/core/firestore';
 import type { Handler } from '@/functions/core/serve';
 import type { sampleCalls } from '@/lib/contract/samples';
 import { AppError } from '@/lib/errors';
@@ -44,6 +44,12 @@ export const transfer: Handler<typeof sampleCalls.transfer> = async (input, call
     alsoWrite(tx, before, after) {
       leaveTombstone(tx, sampleRef(sampleId), before.clientAccountId);
       updateReportAccess(tx, before, after);
+      for (const [link, backLink] of [
+        [before.replaces, 'replacedBy'],
+        [before.replacedBy, 'replaces'],
+      ] as const) {
+        if (link) tx.update(sampleRef(link.id), { [backLink]: null, updatedAt: serverTime() });
+      }
       for (const report of reports) tx.update(report.ref, { clientAccountId });
       for (const notification of notifications) {
         tx.delete(notification.ref);

@@ -33,7 +33,7 @@ export const samples = serve(
       const { told } = await changeSample(sampleId, {
         requestId,
         caller,
-        decide: sample => remindOfProblem(sample, kind),
+        decide: (sample, now) => remindOfProblem(sample, kind, now),
         tells: user => userId === null || user.id === userId,
       });
       return told;

@@ -2,6 +2,8 @@ import { AppError } from '@/lib/errors';
 import { formatMobile, SEX_LABELS } from '@/lib/patient';
 import type { NotificationKind } from '@/lib/schemas/notification';
 import type { OrderedTest, Sample, SampleDetails } from '@/lib/schemas/sample';
+import { STATUS_LABELS } from '@/lib/schemas/sample-event';
+import { MINUTE } from '@/lib/time';
 
 import type { Change } from './change';
 
@@ -47,6 +49,13 @@ export function transferSample(sample: Sample, clientAccountId: string): Change 
       timeline: sample.timeline.filter(event => !firstAccountsOwn.includes(event.kind)),
     },
     event: { kind: 'transfer' },
+    news:
+      sample.status === 'collected'
+        ? undefined
+        : {
+            kind: sample.status,
+            title: `Moved to your account: ${STATUS_LABELS[sample.status].toLowerCase()}`,
+          },
   };
 }
 
@@ -76,7 +85,12 @@ export function replaceSample(sample: Sample, replacement: Sample): Change {
   };
 }
 
-export function remindOfProblem(sample: Sample, kind: NotificationKind): Change {
+const REMINDER_GAP = 5 * MINUTE;
+
+export function remindOfProblem(sample: Sample, kind: NotificationKind, now: number): Change {
+  if (sample.timeline.some(event => event.kind === 'remind' && now - event.at < REMINDER_GAP)) {
+    throw new AppError('conflict', 'The client was reminded a moment ago.');
+  }
   if (sample.attention !== kind) {
     throw new AppError('conflict', `${sample.code} no longer has this problem.`);
   }

@@ -3,7 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Filter, Order } from '@/lib/query';
 import type { View } from '@/lib/row-set';
-import type { Sample } from '@/lib/schemas/sample';
+import { sampleCodeSchema, type Sample } from '@/lib/schemas/sample';
 
 import { sampleKeysFor, sampleMatches } from './search';
 
@@ -68,7 +68,7 @@ export const sampleSearch = (query: string): View<Sample> => ({
   matches: sample => sampleMatches(sample, query),
 });
 
-export const sampleWithCode = (code: string): View<Sample> => ({
-  where: [['code', '==', code]],
-  orderBy: [],
-});
+export function sampleWithCode(typed: string): View<Sample> {
+  const code = sampleCodeSchema.safeParse(typed).data ?? null;
+  return { where: [['code', '==', code]], orderBy: [], empty: code === null };
+}

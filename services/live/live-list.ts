@@ -2,13 +2,15 @@ import { getDocsFromServer } from 'firebase/firestore';
 
 import type { AppError } from '@/lib/errors';
 import type { Row, View } from '@/lib/row-set';
-import { readStored } from '@/lib/stored';
+import { readKnown } from '@/lib/stored';
 
 import { buildQuery } from './build-query';
 import type { LiveStore } from './live-store';
 import { createReader } from './reader';
 
 const PAGE_SIZE = 30;
+/** A search that has found nothing in this many pages waits to be asked for more. */
+const PAGES_UNASKED = 3;
 
 export interface ListState<T> {
   rows: T[];
@@ -26,9 +28,11 @@ export function openList<T extends Row>(store: LiveStore<T>, view: View<T>) {
   const limit = view.pageSize ?? PAGE_SIZE;
   // A page can add no row to a search, so the goal is a number of rows, not of pages.
   let wanted = 1;
+  let pagesLeft = PAGES_UNASKED;
 
   const needsFetch = () =>
-    !rows.isComplete(view) && (!rows.extent(view) || rows.select(view).length < wanted);
+    !rows.isComplete(view) &&
+    (!rows.extent(view) || (pagesLeft > 0 && rows.select(view).length < wanted));
 
   async function fetchPage(fromStart: boolean) {
     const page = await getDocsFromServer(
@@ -40,9 +44,11 @@ export function openList<T extends Row>(store: LiveStore<T>, view: View<T>) {
         limit,
       })
     );
-    const found = page.docs
-      .filter(it => !it.metadata.hasPendingWrites)
-      .map(it => readStored(source.schema, it));
+    const found = readKnown(
+      source.schema,
+      page.docs.filter(it => !it.metadata.hasPendingWrites)
+    );
+    if (view.matches) pagesLeft--;
     return () => rows.addPage(view, found, page.size < limit);
   }
 
@@ -68,6 +74,7 @@ export function openList<T extends Row>(store: LiveStore<T>, view: View<T>) {
 
     loadMore() {
       wanted = rows.select(view).length + 1;
+      pagesLeft = PAGES_UNASKED;
       reader.update();
     },
 

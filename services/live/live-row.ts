@@ -22,6 +22,7 @@ export function openRow<T extends Row>(store: LiveStore<T>, id: string | null) {
   const { session, source, rows } = store;
   const rowId = idSchema.safeParse(id).data ?? '';
   let missing = !rowId;
+  let shown = { row: null as T | null, generation: store.generation };
   const needsFetch = () => !missing && !rows.get(rowId);
 
   return createReader<T, RowState<T>>(store, {
@@ -38,7 +39,13 @@ export function openRow<T extends Row>(store: LiveStore<T>, id: string | null) {
         else missing = true;
       };
     },
-    state: error => ({ row: rows.get(rowId) ?? null, loading: !error && needsFetch(), error }),
+    state(error) {
+      // When the store starts afresh, a form on this row stays up until the row is fetched again.
+      if (!needsFetch() || shown.generation === store.generation) {
+        shown = { row: rows.get(rowId) ?? null, generation: store.generation };
+      }
+      return { row: shown.row, loading: !error && needsFetch(), error };
+    },
     same: (a, b) => a.row === b.row && a.loading === b.loading && a.error?.kind === b.error?.kind,
   });
 }

@@ -1,12 +1,13 @@
 import { RowSet, type Row, type SavedRows } from '@/lib/row-set';
 import { createEmitter } from '@/lib/signal';
-import { readStored } from '@/lib/stored';
+import { readKnown } from '@/lib/stored';
 import type { Session } from '@/services/session/session';
 
 import { followChanges } from './follow-changes';
 import type { Source } from './types';
 
-const SAVE_DELAY = 300;
+/** A save rewrites every row, so a larger mirror gathers changes for longer. */
+const saveDelay = (rowCount: number) => 200 + Math.min(5000, rowCount * 8);
 const LINGER = 60_000;
 
 interface Cursors {
@@ -73,7 +74,7 @@ export class LiveStore<T extends Row> {
       if (this.cursors.changes === null) return;
       const saved = { ...this.rows.save(this.source.keep), cursors: this.cursors };
       this.session.mirror.write(`cache/${this.source.name}`, saved).catch(() => {});
-    }, SAVE_DELAY);
+    }, saveDelay(this.rows.all().length));
   }
 
   stop() {
@@ -106,7 +107,7 @@ export class LiveStore<T extends Row> {
         onCursor: this.advance('changes'),
         onChanges: (documents, gap) => {
           if (gap) this.startAfresh();
-          for (const row of documents.map(it => readStored(source.schema, it))) {
+          for (const row of readKnown(source.schema, documents)) {
             const before = rows.get(row.id);
             if (rows.put(row)) this.changed.emit(before, row);
           }

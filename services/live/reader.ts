@@ -43,7 +43,8 @@ export function createReader<T extends Row, State>(store: LiveStore<T>, reading:
       if (watchers > 0) retryTimer = setTimeout(tryAgain, backoff(++failures));
     }
     fetching = false;
-    store.commit();
+    if (error) update();
+    else store.commit();
   }
 
   function update() {

@@ -24,7 +24,6 @@ interface Announced {
   recent: Record<string, number>;
 }
 
-const MOST_AT_ONCE = 200;
 /** Writes do not commit in the exact order of their times. */
 const OVERLAP = 10_000;
 
@@ -46,7 +45,7 @@ export function openFeed<T>(
       collection,
       where: announced ? [...where, [timeField, '>', announced.since]] : where,
       orderBy: [[timeField, 'desc']],
-      limit: announced ? MOST_AT_ONCE : 1,
+      limit: announced ? undefined : 1,
     });
 
   async function take({ docs }: QuerySnapshot) {

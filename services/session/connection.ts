@@ -26,7 +26,7 @@ export function createConnection(network: Network, db: Firestore, mirror: Mirror
   const update = () => offline.set(!connected || failing.size > 0);
 
   // Firestore waits up to a minute between its own tries; a restart makes it try now.
-  const reconnect = () => void disableNetwork(db).then(() => enableNetwork(db));
+  const reconnect = () => disableNetwork(db).then(() => enableNetwork(db));
 
   mirror.read<number>('cache/last-online').then(
     at => lastOnlineAt.set(lastOnlineAt.get() ?? at),

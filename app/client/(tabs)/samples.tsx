@@ -64,6 +64,7 @@ export default function Samples() {
       <SampleList
         key={query ? 'search' : tab}
         list={list}
+        undated={query !== ''}
         empty={query ? noMatch(query) : period ? NONE_IN_PERIOD : EMPTY_TABS[tab]}
         header={
           query ? null : (

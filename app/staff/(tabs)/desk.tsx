@@ -19,7 +19,9 @@ import { formatCount } from '@/lib/money';
 import { legalMoves } from '@/lib/samples/moves';
 import type { Sample } from '@/lib/schemas/sample';
 
-const withMoves = ({ item }: { item: Sample }) => <DeskCard sample={item} />;
+const withMoves = ({ item, index }: { item: Sample; index: number }) => (
+  <DeskCard sample={item} index={index} />
+);
 const inBrief = ({ item }: { item: Sample }) => <HandledRow sample={item} />;
 
 export default function Desk() {

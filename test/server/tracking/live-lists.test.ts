@@ -1,9 +1,11 @@
 import { demoPatient } from '@/dev/demo/patients';
 import { addSamples } from '@/dev/lab/samples';
 import { sampleCalls } from '@/lib/contract/samples';
+import { filtersOf } from '@/lib/row-set';
 import { collectedIn, SAMPLE_VIEWS, sampleSearch, sampleWithCode } from '@/lib/samples/views';
 import { HOUR } from '@/lib/time';
 import { openList } from '@/services/live/live-list';
+import { countRows } from '@/services/live/live-row';
 import { samplesOf } from '@/services/samples';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
@@ -78,6 +80,10 @@ test('every list can be asked for by a client and by staff', async () => {
     ...[...views, justHandled(), receivedToday(Date.now())].map(view => show(agent, view)),
   ];
   expect((await Promise.all(lists.map(settled))).filter(state => state.error)).toEqual([]);
+
+  const countsFor = ({ session }) =>
+    Promise.all(views.map(view => countRows(samplesOf(session), filtersOf(view))));
+  expect(await countsFor(client)).toEqual(await countsFor(agent));
 });
 
 test('with Wi-Fi up and the server unreachable, a restart shows the mirror, then catches up', async () => {
@@ -123,4 +129,12 @@ test('after more changes than it can follow, a phone starts afresh and shows not
 
   const list = show(await openApp(lab.client, { handset: first.handset }));
   expect((await until(list, hasStatus(stale, 'received'))).rows).toHaveLength(30);
+});
+
+test('a search among hundreds of near misses stops, and goes further only when asked', async () => {
+  await addSamples(Array(100).fill({ clientAccountId: lab.northside.id, patientName: 'Mira Rao' }));
+  const list = show(await openApp(lab.labClient), sampleSearch('mina rai'));
+  expect(await settled(list)).toMatchObject({ rows: [], complete: false });
+  list.loadMore();
+  expect(await settled(list)).toMatchObject({ rows: [], complete: true });
 });
