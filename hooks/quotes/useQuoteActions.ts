@@ -21,7 +21,7 @@ const DISCARD: Question = {
   danger: true,
 };
 
-export function useQuoteActions(quote: Quote, onDeleted: () => void) {
+export function useQuoteActions(quote: Quote, leave: () => void) {
   const session = useSession();
   const { confirm, toast } = useFeedback();
   const share = useShareQuote();
@@ -29,8 +29,9 @@ export function useQuoteActions(quote: Quote, onDeleted: () => void) {
     share: useAction(() => share(quote)),
     remove: useAction(async () => {
       if (!(await confirm(DELETE))) return;
+      // First, or the screen would say "not found" on its way out.
+      leave();
       await deleteQuote(session, quote);
-      onDeleted();
       toast({ title: 'Quote deleted' });
     }),
   };
