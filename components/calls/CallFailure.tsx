@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
 import { useSession } from '@/contexts/AppContext';
 import { useLine } from '@/hooks/calls/useLine';
 import { usePlaceCall } from '@/hooks/calls/usePlaceCall';
@@ -62,11 +61,7 @@ export function CallFailure({ call: { clientAccountId, peerId }, failure }: Prop
       peerId={peerId}
       status={status}
       corner={<CornerButton label="Close" icon="close" onPress={dismiss} />}
-      detail={
-        <Text role="alert" variant="strong" color="on-deep" className="mt-2 text-center">
-          {message}
-        </Text>
-      }
+      problem={message}
     >
       <Card className="gap-2">
         {denied && <Button label="Open settings" icon="settings-outline" onPress={openSettings} />}

@@ -1,18 +1,27 @@
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
+import { Overlay } from '@/components/modals/Overlay';
+import { DeepBackground } from '@/components/ui/DeepBackground';
 import { useCurrentCall, useLine } from '@/hooks/calls/useLine';
 import { useSignal } from '@/hooks/useSignal';
 import { wasHungUp } from '@/lib/calls/view';
 
 import { CallFailure } from './CallFailure';
-import { Cover } from './Cover';
 import { InCall } from './InCall';
 import { IncomingCall } from './IncomingCall';
 
 /** How long "Call ended" stays on screen. */
 const LINGER = 1500;
 
-/** Rings and shows a call on top of whichever screen is open. */
+function Cover({ onBack, children }: { onBack(): void; children: ReactNode }) {
+  return (
+    <Overlay topmost label="Call" onClose={onBack}>
+      <DeepBackground>{children}</DeepBackground>
+    </Overlay>
+  );
+}
+
+/** Rings and shows a call over whatever is open, and leaves that as it was. */
 export function CallLayer() {
   const line = useLine();
   const incoming = useSignal(line.incoming);

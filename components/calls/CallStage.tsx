@@ -11,6 +11,8 @@ interface Props {
   clientAccountId: string;
   peerId: string | null;
   status: string;
+  /** Why the call failed. */
+  problem?: string;
   /** In the top corner. */
   corner?: ReactNode;
   /** Under the status. */
@@ -21,7 +23,8 @@ interface Props {
 
 const LONG_TITLE = 24;
 /** A shorter screen, or one with larger text, gives the picture's room to the words. */
-const ROOM_FOR_PICTURE = 640;
+const ROOM_FOR_PICTURE = 600;
+const ROOM_FOR_PROBLEM = 160;
 
 function Title({ children }: { children: string }) {
   const variant = children.length > LONG_TITLE ? 'title' : 'display';
@@ -43,23 +46,25 @@ function AccountTitle({ id }: { id: string }) {
 }
 
 /** The layout of every call screen: who is at the other end, how the call stands, what to do. */
-export function CallStage({ clientAccountId, peerId, status, corner, detail, children }: Props) {
+export function CallStage(props: Props) {
+  const { clientAccountId, peerId, status, problem, corner, detail, children } = props;
   const { top, bottom } = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const staff = useIsStaff();
   const name = useName(peerId);
+  const spare = height / fontScale - ROOM_FOR_PICTURE - (problem ? ROOM_FOR_PROBLEM : 0);
   useAnnounce(status);
   return (
     <View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
       <View className="h-14 items-start px-4 pt-3">{corner}</View>
       <ScrollView
         tabIndex={0}
-        contentContainerClassName="w-full max-w-md items-center gap-2 self-center px-6 pb-4"
+        contentContainerClassName="w-full max-w-md items-center gap-2 self-center px-6 py-4"
       >
-        {height / fontScale >= ROOM_FOR_PICTURE && (
+        {spare >= 0 && (
           <View
             className="mb-4 rounded-full bg-on-deep/10 p-[18px]"
-            style={{ marginTop: (height - ROOM_FOR_PICTURE) / 3 }}
+            style={{ marginTop: spare / 4 }}
           >
             <View className="h-32 w-32 items-center justify-center rounded-full bg-on-deep/10">
               <Icon name={staff ? 'business' : 'headset'} color="on-deep" size={56} />
@@ -72,8 +77,13 @@ export function CallStage({ clientAccountId, peerId, status, corner, detail, chi
             {name}
           </Text>
         ) : null}
+        {problem ? (
+          <Text role="alert" variant="title" color="on-deep" className="mt-3 text-center">
+            {status}
+          </Text>
+        ) : null}
         <Text color="on-deep" className="text-center">
-          {status}
+          {problem ?? status}
         </Text>
         {detail}
       </ScrollView>
