@@ -14,7 +14,12 @@ const BONES = ['h-16 w-3/5', 'h-12 w-1/2 self-end', 'h-24 w-2/3 self-end', 'h-16
 
 function BlankBubbles() {
   return (
-    <View role="progressbar" aria-label="Loading" className="flex-1 justify-end gap-3 p-4">
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      className="flex-1 justify-end gap-3 p-4"
+    >
       {BONES.map((shape, index) => (
         <View key={index} className={`rounded-2xl bg-well ${shape}`} />
       ))}

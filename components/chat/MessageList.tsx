@@ -14,7 +14,7 @@ const FROM_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThresho
 const SEEN = { viewAreaCoveragePercentThreshold: 20, minimumViewTime: 250 };
 
 const idOf = (line: Line) => line.message.id;
-const kindOf = (line: Line) => line.message.attachmentKind ?? 'text';
+const kindOf = ({ message }: Line) => (message.call ? 'call' : (message.attachmentKind ?? 'text'));
 const isAway = ({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent) =>
   contentSize.height - contentOffset.y >
   layoutMeasurement.height * (1 + FROM_THE_END.autoscrollToBottomThreshold);
@@ -72,6 +72,7 @@ export function MessageList({ lines, history, startId, unseen, onVisible, onMenu
       <FlashList
         ref={list}
         testID="messages"
+        tabIndex={0}
         data={lines}
         keyExtractor={idOf}
         getItemType={kindOf}

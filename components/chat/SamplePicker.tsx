@@ -23,7 +23,7 @@ export function SamplePicker({ onPick }: { onPick(code: string): void }) {
           <ListRow
             title={item.patientName}
             detail={item.code}
-            end={<StatusChip status={item.status} />}
+            end={<StatusChip key={item.id} status={item.status} />}
             onPress={() => onPick(item.code)}
           />
         )}
