@@ -89,7 +89,8 @@ const config: ExpoConfig = {
         BLUETOOTH: 30,
       },
     ],
-    'expo-router',
+    // A release would otherwise open the router's developer page at vialine://_sitemap.
+    ['expo-router', { sitemap: false }],
     'expo-background-task',
     'expo-camera',
     'expo-image-picker',
