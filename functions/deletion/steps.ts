@@ -43,10 +43,8 @@ export const STEPS: Record<DeletionStep, (userId: string) => Promise<number>> = 
       for (const message of messages) removeFrom(tx, message, 'attachment');
       return messages;
     });
-    await Promise.all([
-      ...unique(stripped.map(it => it.clientAccountId)).map(id => refreshThread(id)),
-      ...stripped.flatMap(filesOf).map(removeFile),
-    ]);
+    await Promise.all(stripped.flatMap(filesOf).map(removeFile));
+    for (const id of unique(stripped.map(it => it.clientAccountId))) await refreshThread(id);
     return stripped.length;
   },
 

@@ -97,6 +97,7 @@ test('the whole life of an account, from its issue to its user’s deletion', as
   await openYourData(meena);
   await requestDeletion(meena);
 
+  await expect(tab(admin, 'Admin, 1 waiting')).toBeVisible();
   await openQueue(admin);
   await button(admin, /Meena Nair.*Pending/).click();
   await expect(text(admin, 'The account’s last user')).toBeVisible();

@@ -14,6 +14,8 @@ import { freshLab, PORTS } from '@/test/support/lab';
 
 import { everything, tracesIn } from './sweep';
 
+jest.setTimeout(240_000);
+
 let lab;
 beforeEach(async () => {
   lab = await freshLab();
@@ -28,6 +30,104 @@ async function askAfterARefusal(user) {
   return ask(user);
 }
 
+test('the sweep sees into a collection that nothing names, under a missing document', async () => {
+  await db
+    .doc('unknown/gone/deeper/one')
+    .set({ bytes: Buffer.from(tracesOf(lab.client).fileBytes) });
+  expect(tracesIn(await everything(), lab.client)).toContain('fileBytes');
+});
+
+test('the final check finds what arrived after its step had run', async () => {
+  const { client, admin, lakeview } = lab;
+  const removeProfile = STEPS.profile;
+  jest.spyOn(STEPS, 'profile').mockImplementationOnce(async userId => {
+    await addFootprint(client, lakeview.id);
+    return removeProfile(userId);
+  });
+  await processDeletion(await ask(client), admin);
+  expect(tracesIn(await everything(), client)).toEqual([]);
+});
+
+test('an agent’s reports stay whole, and two admins at once finish the deletion once', async () => {
+  const { agent, admin, lakeview, hospital } = lab;
+  const sample = await addSample({
+    clientAccountId: lakeview.id,
+    steps: ['receive', { do: 'publish', actorId: agent.id }],
+  });
+  const report = async () => readBytes(await readyFile(sample.report.plainPath));
+  const published = await report();
+  await addFootprint(agent, lakeview.id);
+  await addFootprint(agent, hospital.id);
+  await addFile(agent, 'lab', 'report', { state: 'uploading' });
+
+  const request = await ask(agent);
+  await Promise.all([processDeletion(request, admin), processDeletion(request, admin)]);
+
+  expect(tracesIn(await everything(), agent)).toEqual([]);
+  expect(await report()).toEqual(published);
+  const log = await db.collection('auditLog').orderBy('updatedAt').get();
+  expect(log.docs.map(it => it.get('summary'))).toEqual([
+    'Asked for deletion',
+    'Started a deletion',
+    'Finished a deletion',
+  ]);
+});
+
+test('a call that runs out of time says so, and leaves the request pending', async () => {
+  const request = await ask(lab.client);
+  jest.spyOn(Date, 'now').mockReturnValueOnce(0);
+  expect(await processDeletion(request, lab.admin)).toEqual({ done: false });
+  expect(await stored(request)).toMatchObject({ status: 'pending', step: 'signIn', cleared: 1 });
+});
+
+/** As if the server died: after this many writes, every further one fails. */
+function dieAfter(writes) {
+  const running = [];
+  for (const [owner, method] of [
+    [WriteBatch.prototype, 'commit'],
+    [db, 'runTransaction'],
+    [getAuth(app), 'deleteUser'],
+  ]) {
+    const real = owner[method];
+    jest.spyOn(owner, method).mockImplementation(function (...args) {
+      if (running.length >= writes) return Promise.reject(new Error('died'));
+      running.push(real.apply(this, args));
+      return running.at(-1);
+    });
+  }
+  return () => Promise.allSettled(running).then(() => jest.restoreAllMocks());
+}
+
+test('a deletion that dies after any one of its writes is finished by the next run', () =>
+  withoutTriggers(PORTS, async () => {
+    const deleted = [];
+    for (let writes = 1, died = true; died; writes++) {
+      const user = await addClient(lab.lakeview, { displayName: `Leaver ${writes}.` });
+      await addFootprint(user, lab.lakeview.id, { messages: 1, files: 1, notifications: 1 });
+      const request = await askAfterARefusal(user);
+
+      const revive = dieAfter(writes);
+      died = await processDeletion(request, lab.admin).then(
+        () => false,
+        () => true
+      );
+      await revive();
+      expect((await stored(request)).status).toBe(died ? 'pending' : 'done');
+      expect((await db.doc(`users/${user.id}`).get()).get('lockedBy')).not.toBeNull();
+
+      await processDeletion(request, lab.admin);
+      expect((await stored(request)).holdings).toMatchObject({ attachments: 1, notifications: 1 });
+      const { preview } = (await db.doc(`threads/${lab.lakeview.id}`).get()).data();
+      expect(preview).toContain('Attachment removed');
+      expect((await db.collectionGroup('chunks').get()).size).toBe(0);
+      deleted.push(user);
+    }
+    const swept = await everything();
+    expect(deleted.flatMap(user => tracesIn(swept, user))).toEqual([]);
+    expect(deleted.length).toBeGreaterThan(DELETION_STEPS.length);
+  }));
+
+// Last, because the emulator stays slow for a while after holding this much.
 test('a heavy user leaves no trace, though each step fails in turn, and all else is unchanged', async () => {
   const { client, colleague, agent, admin, lakeview } = lab;
   await addSample({
@@ -90,93 +190,4 @@ test('a heavy user leaves no trace, though each step fails in turn, and all else
     'names changed': 1,
     'deletionRequests changed': 2,
   });
-});
-
-/** As if the server died: after this many writes, every further one fails. */
-function dieAfter(writes) {
-  const running = [];
-  for (const [owner, method] of [
-    [WriteBatch.prototype, 'commit'],
-    [db, 'runTransaction'],
-    [getAuth(app), 'deleteUser'],
-  ]) {
-    const real = owner[method];
-    jest.spyOn(owner, method).mockImplementation(function (...args) {
-      if (running.length >= writes) return Promise.reject(new Error('died'));
-      running.push(real.apply(this, args));
-      return running.at(-1);
-    });
-  }
-  return () => Promise.allSettled(running).then(() => jest.restoreAllMocks());
-}
-
-test('a deletion that dies after any one of its writes is finished by the next run', async () => {
-  const deleted = [];
-  for (let writes = 1, died = true; died; writes++) {
-    const user = await addClient(lab.lakeview, { displayName: `Leaver ${writes}.` });
-    await addFootprint(user, lab.lakeview.id, { messages: 1, files: 1, notifications: 1 });
-    const request = await askAfterARefusal(user);
-
-    const revive = dieAfter(writes);
-    died = await processDeletion(request, lab.admin).then(
-      () => false,
-      () => true
-    );
-    await revive();
-    expect((await stored(request)).status).toBe(died ? 'pending' : 'done');
-    expect((await db.doc(`users/${user.id}`).get()).get('lockedBy')).not.toBeNull();
-
-    await processDeletion(request, lab.admin);
-    expect((await stored(request)).holdings).toMatchObject({ attachments: 1, notifications: 1 });
-    const { preview } = (await db.doc(`threads/${lab.lakeview.id}`).get()).data();
-    expect(preview).toContain('Attachment removed');
-    expect((await db.collectionGroup('chunks').get()).size).toBe(0);
-    deleted.push(user);
-  }
-  const swept = await everything();
-  expect(deleted.flatMap(user => tracesIn(swept, user))).toEqual([]);
-  expect(deleted.length).toBeGreaterThan(DELETION_STEPS.length);
-});
-
-test('the final check finds what arrived after its step had run', async () => {
-  const { client, admin, lakeview } = lab;
-  const removeProfile = STEPS.profile;
-  jest.spyOn(STEPS, 'profile').mockImplementationOnce(async userId => {
-    await addFootprint(client, lakeview.id);
-    return removeProfile(userId);
-  });
-  await processDeletion(await ask(client), admin);
-  expect(tracesIn(await everything(), client)).toEqual([]);
-});
-
-test('an agent’s reports stay whole, and two admins at once finish the deletion once', async () => {
-  const { agent, admin, lakeview, hospital } = lab;
-  const sample = await addSample({
-    clientAccountId: lakeview.id,
-    steps: ['receive', { do: 'publish', actorId: agent.id }],
-  });
-  const report = async () => readBytes(await readyFile(sample.report.plainPath));
-  const published = await report();
-  await addFootprint(agent, lakeview.id);
-  await addFootprint(agent, hospital.id);
-  await addFile(agent, 'lab', 'report', { state: 'uploading' });
-
-  const request = await ask(agent);
-  await Promise.all([processDeletion(request, admin), processDeletion(request, admin)]);
-
-  expect(tracesIn(await everything(), agent)).toEqual([]);
-  expect(await report()).toEqual(published);
-  const log = await db.collection('auditLog').orderBy('updatedAt').get();
-  expect(log.docs.map(it => it.get('summary'))).toEqual([
-    'Asked for deletion',
-    'Started a deletion',
-    'Finished a deletion',
-  ]);
-});
-
-test('a call that runs out of time says so, and leaves the request pending', async () => {
-  const request = await ask(lab.client);
-  jest.spyOn(Date, 'now').mockReturnValueOnce(0);
-  expect(await processDeletion(request, lab.admin)).toEqual({ done: false });
-  expect(await stored(request)).toMatchObject({ status: 'pending', step: 'signIn', cleared: 1 });
 });

@@ -1,27 +1,40 @@
 import { getAuth } from 'firebase-admin/auth';
 
+import { LOOPBACK, PROJECT_ID } from '@/dev/addresses';
 import { tracesOf } from '@/dev/lab/deletion';
 import { app, db } from '@/functions/core/firestore';
-import { inGroupsOf } from '@/lib/lists';
+import { unique } from '@/lib/lists';
+import { PORTS } from '@/test/support/lab';
 
 const asText = data =>
   JSON.stringify(data, (_, value) =>
     value?.type === 'Buffer' ? Buffer.from(value.data).toString('latin1') : value
   );
 
-/** Every sign-in and every document as text, by path. Collections are found by listing, at any depth. */
+/** Lists the whole database in one query. Asking each document for its children takes minutes. */
+async function collectionsAtAnyDepth() {
+  const root = `http://${LOOPBACK}:${PORTS.firestore}/v1/projects/${PROJECT_ID}/databases/(default)`;
+  const response = await fetch(`${root}/documents:runQuery`, {
+    method: 'POST',
+    // How the Admin SDK identifies itself to the emulator.
+    headers: { Authorization: 'Bearer owner', 'Content-Type': 'application/json' },
+    body: JSON.stringify({
+      structuredQuery: {
+        from: [{ allDescendants: true }],
+        select: { fields: [{ fieldPath: '__name__' }] },
+      },
+    }),
+  });
+  return unique((await response.json()).flatMap(it => it.document?.name.split('/').at(-2) ?? []));
+}
+
+/** Every sign-in and every document as text, by path, also under a document that is gone. */
 export async function everything() {
   const found = new Map();
-  async function sweep(parent) {
-    for (const collection of await parent.listCollections()) {
-      for (const document of (await collection.get()).docs)
-        found.set(document.ref.path, asText(document.data()));
-      // This lists documents that are gone too, if anything still lies under them.
-      for (const group of inGroupsOf(50, await collection.listDocuments()))
-        await Promise.all(group.map(sweep));
-    }
+  for (const collection of await collectionsAtAnyDepth()) {
+    const { docs } = await db.collectionGroup(collection).get();
+    for (const document of docs) found.set(document.ref.path, asText(document.data()));
   }
-  await sweep(db);
   for (const user of (await getAuth(app).listUsers()).users) {
     const { email, disabled, customClaims, passwordHash } = user;
     found.set(`auth/${user.uid}`, asText({ email, disabled, customClaims, passwordHash }));
