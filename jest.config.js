@@ -8,6 +8,14 @@ const shared = {
 /** Packages that ship as ES modules alone, which Jest must compile. */
 const ES_MODULES = '@exodus/bytes|@nkzw';
 
+const FOR_NODE = [
+  'babel-jest',
+  {
+    configFile: false,
+    presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'],
+  },
+];
+
 const onNode = name => ({
   ...shared,
   displayName: name,
@@ -15,18 +23,7 @@ const onNode = name => ({
   testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
   setupFiles: ['<rootDir>/test/support/point-at-emulators.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/support/seeded-properties.ts'],
-  transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        configFile: false,
-        presets: [
-          ['@babel/preset-env', { targets: { node: 'current' } }],
-          '@babel/preset-typescript',
-        ],
-      },
-    ],
-  },
+  transform: { '\\.[jt]sx?$': FOR_NODE },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
 });
 
@@ -36,7 +33,9 @@ const onPhone = platform => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
   transform: {
-    '\\.m?[jt]sx?$': [
+    // Large, and plain JavaScript, which the app's own presets take far longer over.
+    '/node_modules/@?firebase/.+js$': FOR_NODE,
+    '\\.[jt]sx?$': [
       'babel-jest',
       {
         caller: { name: 'metro', bundler: 'metro', platform },
