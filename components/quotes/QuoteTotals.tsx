@@ -6,7 +6,7 @@ import { useAnnounce } from '@/hooks/useAnnounce';
 import { describeTotals } from '@/lib/quotes/totals';
 import type { QuoteItem } from '@/lib/schemas/quote';
 
-const LINE = 'flex-row flex-wrap items-center justify-between gap-x-3';
+const LINE = 'flex-row flex-wrap items-center gap-x-3';
 
 interface Props {
   items: QuoteItem[];
@@ -24,12 +24,16 @@ export function QuoteTotals({ items, discountPct }: Props) {
       {(valid ? steps : steps.slice(0, 1)).map(({ label, amount }) => (
         <View key={label} accessible className={LINE}>
           <Text>{label}</Text>
-          <Text>{amount}</Text>
+          <Text className="ml-auto">{amount}</Text>
         </View>
       ))}
       <View accessible className={`${LINE} border-t border-hairline pt-2`}>
         <Text variant="title">Total</Text>
-        <Text variant={valid ? 'title' : 'strong'} color={valid ? 'ink' : 'muted'}>
+        <Text
+          variant={valid ? 'title' : 'strong'}
+          color={valid ? 'ink' : 'muted'}
+          className="ml-auto"
+        >
           {outcome}
         </Text>
       </View>

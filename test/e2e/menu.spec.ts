@@ -106,6 +106,8 @@ test("an admin's new test, new price and deactivation reach a client live", asyn
   await expect(text(client, 'No test found')).toBeVisible();
   await button(client, /View quote/).click();
   await expect(text(client, 'No longer offered')).toBeVisible();
+  await button(client, 'Save').click();
+  await expect(text(client, 'Remove the tests that are no longer offered.')).toBeVisible();
 });
 
 test('an admin corrects, previews and applies an import, and its export changes nothing', async ({

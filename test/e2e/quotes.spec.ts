@@ -128,3 +128,37 @@ test('with no server a quote is saved and shared, and comes back if the cap was 
   await button(page, 'New quote').click();
   await expect(field(page, 'Recipient (optional)')).toHaveValue('In progress');
 });
+
+test('a refused edit can be discarded, or tried again under a raised cap', async ({
+  lab,
+  phone,
+}) => {
+  const setCap = cap => db.doc(`clientAccounts/${lab.lakeview.id}`).update({ maxDiscountPct: cap });
+  await addQuotes(lab.client, [{ recipientName: 'Dev' }, { recipientName: 'Mira' }]);
+  const page = await phone(lab.client);
+  await tab(page, 'Quotes').click();
+  await expect(button(page, /^Dev/)).toBeVisible();
+  await page.context().setOffline(true);
+  for (const name of [/^Dev/, /^Mira/]) {
+    await button(page, name).click();
+    await button(page, 'Edit').click();
+    await field(page, 'Discount').fill('10');
+    await button(page, 'Save').click();
+    await expect(button(page, 'Edit')).toBeVisible();
+    await button(page, 'Back').click();
+  }
+  await setCap(5);
+  await page.context().setOffline(false);
+  await expect(tab(page, 'Quotes, 2 waiting')).toBeVisible();
+
+  await button(page, /^Dev/).click();
+  await button(page, 'Discard change').click();
+  await button(page, 'Discard').click();
+  await expect(text(page, 'Total₹880.00')).toBeVisible();
+  await button(page, 'Back').click();
+  await setCap(10);
+  await button(page, /^Mira/).click();
+  await button(page, 'Try again').click();
+  await expect(text(page, 'Saved')).toBeVisible();
+  await expect(text(page, 'Total₹792.00')).toBeVisible();
+});
