@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useSession } from '@/contexts/AppContext';
@@ -33,19 +33,13 @@ export function useQuoteForm({ initial, saved, keep }: QuoteSource, cap: number)
     defaultValues: initial,
     mode: 'onChange',
   });
-  const { control, trigger } = form;
+  const { control, getValues, trigger, watch } = form;
   const leave = useLeaveGuard(form.formState.isDirty && !keep);
 
-  const [recipientName, chosen, typedDiscount] = useWatch({
-    control,
-    name: ['recipientName', 'items', 'discountPct'],
-  });
-  const onChange = useEffectEvent((draft: QuoteDraft) => keep?.(draft));
-  useEffect(() => {
-    onChange({ recipientName, items: chosen, discountPct: typedDiscount });
-  }, [recipientName, chosen, typedDiscount]);
+  useEffect(() => watch(() => keep?.(getValues())).unsubscribe, [watch, getValues, keep]);
   useEffect(() => void trigger('discountPct'), [trigger, cap]);
 
+  const [chosen, typedDiscount] = useWatch({ control, name: ['items', 'discountPct'] });
   const items = saved ? chosen : repriced(chosen, menu);
   const setItems = (next: QuoteItem[]) => form.setValue('items', next, { shouldDirty: true });
 

@@ -60,7 +60,7 @@ test('a client searches, gathers a quote, and has both after a restart with no s
 
   await button(page, /2 tests · ₹580.50/).click();
   await button(page, `Remove ${GLUCOSE.name}`).click();
-  await button(page, 'Add tests').click();
+  await button(page, 'Back').click();
   await expect(text(page, '1 test · ₹500.00')).toBeVisible();
 
   await search(page, 'zzz & qqq');
