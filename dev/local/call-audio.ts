@@ -22,11 +22,12 @@ export function timerCallAudio({ allowed = true } = {}): CallAudio & { device: t
 
     connect(link) {
       if (!started()) return;
-      if (link.outgoing) link.send({ sdp: 'offer', candidates: [] });
-      link.onReceive(async () => {
-        if (!link.outgoing) link.send({ sdp: 'answer', candidates: [] });
+      const send = (sdp: string) => link.send({ sdp, candidates: ['here'] });
+      if (link.outgoing) send('offer');
+      link.onReceive(async ({ candidates }) => {
+        if (!link.outgoing) send('answer');
         await sleep(STEP);
-        if (!stopped) link.onSound(true);
+        if (!stopped && candidates.length > 0) link.onSound(true);
       });
     },
 

@@ -1,31 +1,48 @@
 import { worksWith } from '@/functions/core/caller';
 import type { Handler } from '@/functions/core/serve';
-import { applyMove, type Move } from '@/lib/calls/moves';
+import { applyMove, ringsFor, type Move } from '@/lib/calls/moves';
 import type { voiceCalls } from '@/lib/contract/calls';
 import { AppError } from '@/lib/errors';
-import { handshakeSchema } from '@/lib/schemas/call';
+import { handshakeSchema, type CallRecord, type Handshake } from '@/lib/schemas/call';
 import type { Profile } from '@/lib/schemas/profile';
 
 import { iceServersFor } from './ice-servers';
 import { changeCall, signalRef } from './records';
 
-const makeMove = (callId: string, move: Move, user: Profile) =>
-  changeCall(callId, (call, now) => {
+const tooLate = ({ state }: CallRecord) =>
+  new AppError(
+    'conflict',
+    state === 'active'
+      ? 'This call was answered on another phone.'
+      : 'This call is no longer ringing.'
+  );
+
+const makeMove = (callId: string, move: Move, user: Profile, answer?: Handshake) =>
+  changeCall(callId, (call, now, writer) => {
     if (!worksWith(user, call.clientAccountId)) throw new AppError('not_found');
-    return applyMove(call, move, user, now);
+    const moved = applyMove(call, move, user, now);
+    if (answer && moved.answeredBy !== call.answeredBy)
+      writer.set(signalRef(callId, 'answer'), answer);
+    return moved;
   });
 
-export const accept: Handler<typeof voiceCalls.accept> = async ({ callId }, user) => {
+const offerOf = async (callId: string) =>
+  handshakeSchema.safeParse((await signalRef(callId, 'offer').get()).data()).data ?? null;
+
+export const ring: Handler<typeof voiceCalls.ring> = async ({ callId }, user) => {
+  const [{ call }, offer] = await Promise.all([makeMove(callId, 'rung', user), offerOf(callId)]);
+  if (!ringsFor(call, user)) throw tooLate(call);
+  // Without the caller's addresses, a phone that loses the call cannot disturb the one that wins it.
+  return { iceServers: iceServersFor(callId), offer: offer && { ...offer, candidates: [] } };
+};
+
+export const accept: Handler<typeof voiceCalls.accept> = async ({ callId, answer }, user) => {
   const [{ call, changed }, offer] = await Promise.all([
-    makeMove(callId, 'accept', user),
-    signalRef(callId, 'offer').get(),
+    makeMove(callId, 'accept', user, answer),
+    offerOf(callId),
   ]);
-  if (call.state !== 'active') throw new AppError('conflict', 'This call is no longer ringing.');
-  if (!changed) throw new AppError('conflict', 'This call was answered on another phone.');
-  return {
-    iceServers: iceServersFor(callId),
-    offer: handshakeSchema.safeParse(offer.data()).data ?? null,
-  };
+  if (!changed || call.state !== 'active') throw tooLate(call);
+  return offer;
 };
 
 export const report: Handler<typeof voiceCalls.report> = async ({ callId, event }, user) => {

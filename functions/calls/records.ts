@@ -31,12 +31,15 @@ function addToThread(writer: Writer, record: CallRecord) {
 }
 
 /** Changes a call. The commit that closes it also puts it in the thread and removes its signalling. */
-export const changeCall = (id: string, change: (call: CallRecord, now: number) => CallRecord) =>
+export const changeCall = (
+  id: string,
+  change: (call: CallRecord, now: number, writer: Writer) => CallRecord
+) =>
   db.runTransaction(async tx => {
     const record = await tx.get(callRef(id));
     if (!record.exists) throw new AppError('not_found');
     const before = readStored(callSchema, record);
-    const call = change(before, Date.now());
+    const call = change(before, Date.now(), tx);
     if (call === before) return { call, changed: false };
 
     tx.set(record.ref, toStored(call));

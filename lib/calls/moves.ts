@@ -8,10 +8,10 @@ export const LEASE = 60_000;
 export const OPEN_STATES: CallRecord['state'][] = ['connecting', 'ringing', 'active'];
 const FAILURES: Outcome[] = ['unanswered', 'declined', 'unconnected'];
 
-/** What an app can tell the server about a call, besides placing and accepting it. */
-export const REPORTS = ['ready', 'rung', 'decline', 'alive', 'hangUp', 'noSound', 'lost'] as const;
+/** What an app can tell the server about a call without needing anything back. */
+export const REPORTS = ['ready', 'decline', 'alive', 'hangUp', 'noSound', 'lost'] as const;
 export type Report = (typeof REPORTS)[number];
-export type Move = Report | 'accept';
+export type Move = Report | 'rung' | 'accept';
 
 export const isOpen = (call: CallRecord) => OPEN_STATES.includes(call.state);
 

@@ -1,22 +1,28 @@
 import { z } from 'zod';
 
 import { REPORTS } from '@/lib/calls/moves';
-import type { Handshake, IceServer } from '@/lib/schemas/call';
+import { handshakeSchema, type Handshake, type IceServer } from '@/lib/schemas/call';
 import { id } from '@/lib/schemas/fields';
 
 import { action, defineCalls, EVERYONE } from './define';
 
-/** What an end needs to connect. The caller's offer comes along, which saves a round trip. */
-export interface Admission {
+/** What an end needs to make its offer or its answer. */
+export interface CallSetup {
   iceServers: IceServer[];
   offer: Handshake | null;
 }
 
 export const voiceCalls = defineCalls('calls', {
-  place: action(EVERYONE, z.object({ callId: id, clientAccountId: id })).returns<Admission>(),
+  place: action(EVERYONE, z.object({ callId: id, clientAccountId: id })).returns<CallSetup>(),
 
-  /** Succeeds for the first to ask, and for nobody after. */
-  accept: action(EVERYONE, z.object({ callId: id })).returns<Admission>(),
+  /** Says that this user's phone is ringing. */
+  ring: action(EVERYONE, z.object({ callId: id })).returns<CallSetup>(),
+
+  /** Succeeds for the first to ask, who gets the offer with the caller's addresses. */
+  accept: action(
+    EVERYONE,
+    z.object({ callId: id, answer: handshakeSchema })
+  ).returns<Handshake | null>(),
 
   /** Safe to repeat. */
   report: action(EVERYONE, z.object({ callId: id, event: z.enum(REPORTS) })).returns(),

@@ -36,8 +36,8 @@ export const callSummarySchema = callSchema
 
 /** All that one end has to tell the other. Each replaces the last, so none can come out of order. */
 export const handshakeSchema = z.object({
-  sdp: z.string(),
-  candidates: z.array(z.string()),
+  sdp: z.string().max(20_000),
+  candidates: z.array(z.string().max(1000)).max(100),
 });
 
 export type CallRecord = z.infer<typeof callSchema>;

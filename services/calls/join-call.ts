@@ -2,7 +2,7 @@ import { doc } from 'firebase/firestore';
 
 import { LEASE, RING_TIME, type Report } from '@/lib/calls/moves';
 import { firstView, type CallView, type Phase } from '@/lib/calls/view';
-import { voiceCalls, type Admission } from '@/lib/contract/calls';
+import { voiceCalls, type CallSetup } from '@/lib/contract/calls';
 import { toAppError } from '@/lib/errors';
 import { callSchema, type CallRecord, type Handshake } from '@/lib/schemas/call';
 import { createEmitter, createSignal } from '@/lib/signal';
@@ -23,7 +23,8 @@ const PATIENCE: Partial<Record<Phase, number>> = {
 export type Target = Pick<CallRecord, 'id' | 'clientAccountId' | 'startedBy'>;
 
 /** This phone's end of one call: placed if the user started it, and otherwise accepted. */
-export function joinCall(session: Session, { id: callId, clientAccountId, startedBy }: Target) {
+export function joinCall(session: Session, target: Target, prepare: () => Promise<CallSetup>) {
+  const { id: callId, clientAccountId, startedBy } = target;
   const outgoing = startedBy === session.user.id;
   const view = createSignal(firstView(clientAccountId, outgoing ? null : startedBy));
   const audio = session.ports.callAudio();
@@ -31,7 +32,7 @@ export function joinCall(session: Session, { id: callId, clientAccountId, starte
   const received = createEmitter<[Handshake]>();
   const cleanUps = [audio.stop];
   let deadline: ReturnType<typeof setTimeout> | undefined;
-  let admitted = false;
+  let accepted = false;
 
   const show = (change: Partial<CallView>) => view.set({ ...view.get(), ...change });
   const tell = (event: Report) => void report(session, callId, event);
@@ -45,8 +46,8 @@ export function joinCall(session: Session, { id: callId, clientAccountId, starte
 
   function end(ending: CallView['ending'], event?: Report) {
     if (isOver()) return;
-    // Until it is admitted, the call may be going on at another phone of the same user's.
-    if (event) tell(admitted || outgoing ? event : 'decline');
+    // Until the server gives it to this phone, the call may be going on at the user's other one.
+    if (event) tell(accepted || outgoing ? event : 'decline');
     cleanUps.forEach(cleanUp => cleanUp());
     noteJoined(session, null);
     enter('ended', { ending, endedAt: Date.now() });
@@ -71,18 +72,26 @@ export function joinCall(session: Session, { id: callId, clientAccountId, starte
     else if (state === 'ringing' && phase === 'connecting') enter('ringing');
   }
 
-  function connect({ iceServers, offer }: Admission) {
-    // Nobody is rung until there is an offer to answer.
-    let announced = !outgoing;
-    const onSent = () => {
-      if (!announced) tell('ready');
-      announced = true;
-    };
-    // The rules refuse a handshake once the call is over, which its record is about to say.
-    const send = (handshake: Handshake) => void signalling.send(handshake).then(onSent, () => {});
-    audio.connect({ outgoing, iceServers, send, onReceive: received.subscribe, onSound });
-    if (offer) received.emit(offer);
+  const fail = (error: unknown) => end(toAppError(error), 'noSound');
 
+  /** Nobody is rung until there is an offer to answer. */
+  async function sendOffer(offer: Handshake) {
+    await signalling.write(offer);
+    tell(isOver() ? 'hangUp' : 'ready');
+  }
+
+  /** The answer travels with the request for the call, which saves a round trip. */
+  async function sendAnswer(answer: Handshake) {
+    const offer = await session.call(voiceCalls.accept, { callId, answer });
+    accepted = true;
+    if (isOver()) tell('noSound');
+    else if (offer) received.emit(offer);
+  }
+
+  async function sendFirst(handshake: Handshake) {
+    if (!isOver()) await (outgoing ? sendOffer : sendAnswer)(handshake).catch(fail);
+    if (isOver()) return false;
+    noteJoined(session, callId);
     const heartbeat = setInterval(() => tell('alive'), LEASE / 3);
     cleanUps.push(
       () => clearInterval(heartbeat),
@@ -91,6 +100,7 @@ export function joinCall(session: Session, { id: callId, clientAccountId, starte
         if (record.exists()) onRecord(readStored(callSchema, record));
       })
     );
+    return true;
   }
 
   async function begin() {
@@ -102,16 +112,14 @@ export function joinCall(session: Session, { id: callId, clientAccountId, starte
     if (view.get().speaker) audio.setSpeaker(true);
     enter('connecting');
 
-    const admission = await (outgoing
-      ? session.call(voiceCalls.place, { callId, clientAccountId })
-      : session.call(voiceCalls.accept, { callId }));
-    if (isOver()) return tell(outgoing ? 'hangUp' : 'noSound');
-    admitted = true;
-    connect(admission);
-    noteJoined(session, callId);
+    const { iceServers, offer } = await prepare();
+    if (isOver()) return tell(outgoing ? 'hangUp' : 'decline');
+    const send = signalling.sender(sendFirst);
+    audio.connect({ outgoing, iceServers, send, onReceive: received.subscribe, onSound });
+    if (offer) received.emit(offer);
   }
 
-  begin().catch(error => end(toAppError(error), 'noSound'));
+  begin().catch(fail);
 
   return {
     view,

@@ -1,4 +1,5 @@
 import { isOn, OPEN_STATES, ringsFor } from '@/lib/calls/moves';
+import { voiceCalls, type CallSetup } from '@/lib/contract/calls';
 import { callSchema, type CallRecord } from '@/lib/schemas/call';
 import { createSignal } from '@/lib/signal';
 import { readStored } from '@/lib/stored';
@@ -19,7 +20,10 @@ function createLine(session: Session) {
   const handled = new Set<string>();
   let open: CallRecord[] = [];
   let stopRinging: (() => void) | undefined;
+  /** Fetched while the phone rings, so that Accept does not wait for it. */
+  let setup: Promise<CallSetup | null> | undefined;
 
+  const fetchSetup = ({ id }: CallRecord) => session.call(voiceCalls.ring, { callId: id });
   const isBusy = () => current.get()?.isOver() === false;
 
   function callToRing() {
@@ -35,12 +39,12 @@ function createLine(session: Session) {
     stopRinging?.();
     stopRinging = call && ports.ring();
     incoming.set(call ?? null);
-    if (call) report(session, call.id, 'rung');
+    setup = call && fetchSetup(call).catch(() => null);
   }
 
-  function join(target: Target) {
+  function join(target: Target, prepare: () => Promise<CallSetup>) {
     if (isBusy()) return;
-    const call = joinCall(session, target);
+    const call = joinCall(session, target, prepare);
     handled.add(target.id);
     current.set(call);
     call.view.subscribe(updateRinging);
@@ -61,9 +65,18 @@ function createLine(session: Session) {
   return {
     incoming,
     current,
-    accept: join,
-    place: (clientAccountId: string) =>
-      join({ id: ports.newId(), clientAccountId, startedBy: user.id }),
+
+    place(clientAccountId: string) {
+      const callId = ports.newId();
+      join({ id: callId, clientAccountId, startedBy: user.id }, () =>
+        session.call(voiceCalls.place, { callId, clientAccountId })
+      );
+    },
+
+    accept(call: CallRecord) {
+      const fetched = call.id === incoming.get()?.id ? setup : null;
+      join(call, async () => (await fetched) ?? fetchSetup(call));
+    },
 
     decline({ id }: CallRecord) {
       handled.add(id);

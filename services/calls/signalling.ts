@@ -9,13 +9,24 @@ import type { Session } from '@/services/session/session';
 export function openSignalling(session: Session, callId: string, outgoing: boolean) {
   const signalOf = (caller: boolean) =>
     doc(session.db, 'calls', callId, 'signals', caller ? 'offer' : 'answer');
-  const oneAtATime = pLimit(1);
+  const write = (handshake: Handshake) => setDoc(signalOf(outgoing), handshake);
 
   return {
-    /** Addresses are found in bursts, so a handshake that is still waiting gives way to a newer one. */
-    send(handshake: Handshake) {
-      oneAtATime.clearQueue();
-      return oneAtATime(() => setDoc(signalOf(outgoing), handshake));
+    write,
+
+    /** The first handshake asks to join the call. Later ones are written only if it succeeds. */
+    sender(sendFirst: (handshake: Handshake) => Promise<boolean>) {
+      const oneAtATime = pLimit(1);
+      let admitted: boolean | undefined;
+      return (handshake: Handshake) => {
+        // Addresses are found in bursts, so a handshake that still waits gives way to a newer one.
+        oneAtATime.clearQueue();
+        oneAtATime(async () => {
+          // The rules refuse a write once the call is over, which its record is about to say.
+          if (admitted) await write(handshake).catch(() => {});
+          admitted ??= await sendFirst(handshake);
+        });
+      };
     },
 
     follow: (onHandshake: (handshake: Handshake) => void) =>

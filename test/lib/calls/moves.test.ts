@@ -59,7 +59,7 @@ test('an abandoned call lasted until it was last heard of', () => {
 
 test('in any order of moves, one person of the other side answers and the end is final', () => {
   const step = fc.tuple(
-    fc.constantFrom('ready', 'accept', 'accept', ...REPORTS),
+    fc.constantFrom('rung', 'accept', 'accept', ...REPORTS),
     fc.constantFrom(client, colleague, stranger, agent, admin),
     fc.nat(8000)
   );

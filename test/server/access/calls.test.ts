@@ -7,7 +7,7 @@ import { closeApps } from '@/test/support/app';
 import { everyCaller, EVERYONE, whoMay, whoMayCall } from '@/test/support/callers';
 import { freshLab } from '@/test/support/lab';
 
-const HANDSHAKE = { sdp: 'v=0', candidates: [] };
+const HANDSHAKE = { sdp: 'v=0', candidates: ['address'] };
 
 let lab, callers, callId;
 beforeAll(async () => {
@@ -17,7 +17,7 @@ beforeAll(async () => {
 afterAll(closeApps);
 
 const ask = (name, action, input) =>
-  createCall(callers[name].functions)(voiceCalls[action], { callId, ...input });
+  createCall(callers[name].functions)(voiceCalls[action], { callId, answer: HANDSHAKE, ...input });
 const refusal = (...request) => ask(...request).catch(error => error.kind);
 const signal = (db, name) => doc(db, 'calls', callId, 'signals', name);
 const readers = name => whoMay(callers, ({ db }) => getDoc(signal(db, name)));
@@ -32,6 +32,7 @@ async function ring() {
 test('who may call calls', async () => {
   expect(await whoMayCall(callers, voiceCalls)).toEqual({
     place: EVERYONE,
+    ring: EVERYONE,
     accept: EVERYONE,
     report: EVERYONE,
   });
@@ -43,7 +44,8 @@ test('signalling is read by the two people on the call, and each writes their ow
   expect(await writers('offer')).toEqual(['owner']);
   expect(await writers('answer')).toEqual([]);
 
-  expect((await ask('agent', 'accept')).offer).toEqual(HANDSHAKE);
+  expect((await ask('admin', 'ring')).offer).toEqual({ sdp: 'v=0', candidates: [] });
+  expect(await ask('agent', 'accept')).toEqual(HANDSHAKE);
   expect(await writers('answer')).toEqual(['agent']);
   expect(await writers('offer')).toEqual(['owner']);
   expect(await writers('other')).toEqual([]);
@@ -80,9 +82,11 @@ test('nobody places, takes or ends a call that is not theirs', async () => {
   expect(await refusal('agent', 'place', to('nowhere'))).toBe('not_found');
   expect(await refusal('agent', 'place', to(lab.northside.id))).toBe('conflict');
   expect(await refusal('agent', 'place', { clientAccountId: lab.lakeview.id })).toBe('conflict');
-  expect(await refusal('otherAccount', 'accept')).toBe('not_found');
   expect(await refusal('otherAccount', 'report', { event: 'hangUp' })).toBe('not_found');
-  for (const name of ['owner', 'colleague']) expect(await refusal(name, 'accept')).toBe('conflict');
+  for (const action of ['ring', 'accept']) {
+    expect(await refusal('otherAccount', action)).toBe('not_found');
+    for (const name of ['owner', 'colleague']) expect(await refusal(name, action)).toBe('conflict');
+  }
 
   await ask('agent', 'accept');
   for (const name of ['colleague', 'admin']) await ask(name, 'report', { event: 'hangUp' });

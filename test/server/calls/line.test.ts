@@ -13,6 +13,8 @@ import { freshLab } from '@/test/support/lab';
 
 import { age, lastCall, signalCount, storedCalls } from './helpers';
 
+const answer = { sdp: 'answer', candidates: [] };
+
 let lab;
 beforeEach(async () => {
   lab = await freshLab();
@@ -173,12 +175,12 @@ test('with every app dead, the server fails an unanswered call by itself', async
   await callIs({ state: 'failed', outcome: 'unanswered' });
   await threadIs({ preview: 'Missed call', unread: { support: { count: 1 } } });
   const { call } = await openApp(lab.agent);
-  await expect(call(voiceCalls.accept, { callId })).rejects.toThrow('no longer ringing');
+  await expect(call(voiceCalls.accept, { callId, answer })).rejects.toThrow('no longer ringing');
 });
 
 test('a call whose apps both died is closed by the next call, or when either starts again', async () => {
   const callId = await ringAndDie();
-  await (await openApp(lab.agent)).call(voiceCalls.accept, { callId });
+  await (await openApp(lab.agent)).call(voiceCalls.accept, { callId, answer });
   await age(600);
   const [colleague, agent] = await phones('colleague', 'agent');
   await talk(colleague, agent);
@@ -206,10 +208,10 @@ test('a short drop reconnects, a long one ends the call, and so does never conne
   expect((await agent.reaches('ended')).ending).toBe('dropped');
 
   client.place(lab.lakeview.id);
+  client.audio.connect.mockImplementation(link => link.send({ ...answer, sdp: 'offer' }));
   agent.accept(await agent.rings());
-  agent.audio.connect.mockImplementation(() => {});
+  agent.audio.connect.mockImplementation(link => link.send(answer));
   await until(client.joined().view, view => view.peerId);
-  await eventually(() => expect(agent.audio.connect).toHaveBeenCalled());
   runOutOfPatience(20_000);
   for (const it of [client, agent]) expect((await it.reaches('ended')).ending).toBe('unconnected');
   await callIs({ state: 'failed', durationSec: 0 });
