@@ -1,16 +1,12 @@
-import { onDocumentCreated } from 'firebase-functions/firestore';
-
 import { serve } from '@/functions/core/serve';
-import { region, turnSecret } from '@/functions/core/settings';
-import { voiceCalls } from '@/lib/contract/calls';
+import { turnSecret } from '@/functions/core/settings';
+import { ringerCalls, voiceCalls } from '@/lib/contract/calls';
 
 import { accept, report, ring } from './move';
 import { place } from './place';
-import { failIfUnanswered } from './time-out';
+import { ringOut } from './ring-out';
 
 export const calls = serve(voiceCalls, { place, ring, accept, report }, { secrets: [turnSecret] });
 
-export const callPlaced = onDocumentCreated(
-  { document: 'calls/{id}', region, timeoutSeconds: 120 },
-  ({ params }) => failIfUnanswered(params.id)
-);
+// A function of its own, so that no Accept queues behind its long requests.
+export const ringer = serve(ringerCalls, { ringOut }, { timeoutSeconds: 90 });

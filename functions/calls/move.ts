@@ -17,7 +17,7 @@ const tooLate = ({ state }: CallRecord) =>
       : 'This call is no longer ringing.'
   );
 
-const makeMove = (callId: string, move: Move, user: Profile, answer?: Handshake) =>
+export const makeMove = (callId: string, move: Move, user: Profile, answer?: Handshake) =>
   changeCall(callId, (call, now, writer) => {
     if (!worksWith(user, call.clientAccountId)) throw new AppError('not_found');
     const moved = applyMove(call, move, user, now);

@@ -9,9 +9,9 @@ export const OPEN_STATES: CallRecord['state'][] = ['connecting', 'ringing', 'act
 const FAILURES: Outcome[] = ['unanswered', 'declined', 'unconnected'];
 
 /** What an app can tell the server about a call without needing anything back. */
-export const REPORTS = ['ready', 'decline', 'alive', 'hangUp', 'noSound', 'lost'] as const;
+export const REPORTS = ['decline', 'alive', 'hangUp', 'noSound', 'lost'] as const;
 export type Report = (typeof REPORTS)[number];
-export type Move = Report | 'rung' | 'accept';
+export type Move = Report | 'ready' | 'rung' | 'accept';
 
 export const isOpen = (call: CallRecord) => OPEN_STATES.includes(call.state);
 

@@ -27,3 +27,8 @@ export const voiceCalls = defineCalls('calls', {
   /** Safe to repeat. */
   report: action(EVERYONE, z.object({ callId: id, event: z.enum(REPORTS) })).returns(),
 });
+
+export const ringerCalls = defineCalls('ringer', {
+  /** Rings the other side, and returns when the ringing is over. Safe to repeat. */
+  ringOut: action(EVERYONE, z.object({ callId: id })).returns(),
+});

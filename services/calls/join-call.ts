@@ -10,7 +10,7 @@ import { readStored } from '@/lib/stored';
 import { listen } from '@/services/live/listen';
 import type { Session } from '@/services/session/session';
 
-import { noteJoined, report } from './reports';
+import { noteJoined, report, ringOut } from './reports';
 import { openSignalling } from './signalling';
 
 /** How long a phase may last. The server ends the ringing, unless the phone cannot hear it. */
@@ -77,7 +77,7 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
   /** Nobody is rung until there is an offer to answer. */
   async function sendOffer(offer: Handshake) {
     await signalling.write(offer);
-    tell(isOver() ? 'hangUp' : 'ready');
+    if (!isOver()) ringOut(session, callId);
   }
 
   /** The answer travels with the request for the call, which saves a round trip. */

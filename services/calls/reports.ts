@@ -1,6 +1,6 @@
 import { backoff, sleep } from '@/lib/backoff';
 import type { Report } from '@/lib/calls/moves';
-import { voiceCalls } from '@/lib/contract/calls';
+import { ringerCalls, voiceCalls } from '@/lib/contract/calls';
 import { toAppError } from '@/lib/errors';
 import type { Session } from '@/services/session/session';
 
@@ -8,10 +8,10 @@ const TRIES = 6;
 const JOINED_CALL = 'cache/joined-call';
 
 /** Tells the server, through a short drop too. It never fails: a call that hears nothing expires. */
-export async function report(session: Session, callId: string, event: Report) {
+async function persist(session: Session, request: () => Promise<void>) {
   for (let tries = 1; ; tries++) {
     try {
-      return await session.call(voiceCalls.report, { callId, event });
+      return await request();
     } catch (error) {
       if (!toAppError(error).retryable || tries === TRIES) return;
     }
@@ -19,6 +19,12 @@ export async function report(session: Session, callId: string, event: Report) {
     if (session.ended) return;
   }
 }
+
+export const report = (session: Session, callId: string, event: Report) =>
+  persist(session, () => session.call(voiceCalls.report, { callId, event }));
+
+export const ringOut = (session: Session, callId: string) =>
+  persist(session, () => session.call(ringerCalls.ringOut, { callId }));
 
 /** Notes which call this phone is on, in case the app is killed during it. */
 export function noteJoined(session: Session, callId: string | null) {

@@ -1,8 +1,8 @@
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
 
-import { voiceCalls } from '@/lib/contract/calls';
+import { ringerCalls, voiceCalls } from '@/lib/contract/calls';
 import { createCall } from '@/services/call';
-import { age, lastCall, storedCalls } from '@/test/server/calls/helpers';
+import { age, lastCall, startRinging, storedCalls } from '@/test/server/calls/helpers';
 import { closeApps } from '@/test/support/app';
 import { everyCaller, EVERYONE, whoMay, whoMayCall } from '@/test/support/callers';
 import { freshLab } from '@/test/support/lab';
@@ -24,17 +24,16 @@ const readers = name => whoMay(callers, ({ db }) => getDoc(signal(db, name)));
 const writers = name => whoMay(callers, ({ db }) => setDoc(signal(db, name), HANDSHAKE));
 
 async function ring() {
-  callId = crypto.randomUUID();
-  await ask('owner', 'place', { clientAccountId: lab.lakeview.id });
-  await ask('owner', 'report', { event: 'ready' });
+  callId = await startRinging(createCall(callers.owner.functions), lab.lakeview.id);
 }
 
 test('who may call calls', async () => {
-  expect(await whoMayCall(callers, voiceCalls)).toEqual({
+  expect(await whoMayCall(callers, { ...voiceCalls, ...ringerCalls })).toEqual({
     place: EVERYONE,
     ring: EVERYONE,
     accept: EVERYONE,
     report: EVERYONE,
+    ringOut: EVERYONE,
   });
 });
 

@@ -1,5 +1,7 @@
 import { callRef } from '@/functions/calls/records';
 import { db } from '@/functions/core/firestore';
+import { sleep } from '@/lib/backoff';
+import { ringerCalls, voiceCalls } from '@/lib/contract/calls';
 import { callSchema } from '@/lib/schemas/call';
 import { readStored } from '@/lib/stored';
 
@@ -10,6 +12,15 @@ export const storedCalls = async () =>
   );
 
 export const lastCall = async () => (await storedCalls()).at(-1);
+
+/** Starts a call ringing with no app behind it, as if the caller's had died. */
+export async function startRinging(call, clientAccountId) {
+  const callId = crypto.randomUUID();
+  await call(voiceCalls.place, { callId, clientAccountId });
+  call(ringerCalls.ringOut, { callId }).catch(() => {});
+  while ((await callRef(callId).get()).get('state') === 'connecting') await sleep(25);
+  return callId;
+}
 
 /** Moves the last call's times back, as if this many seconds had passed. */
 export async function age(seconds) {

@@ -11,7 +11,7 @@ import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import { newHandset } from '@/test/support/handset';
 import { freshLab } from '@/test/support/lab';
 
-import { age, lastCall, signalCount, storedCalls } from './helpers';
+import { age, lastCall, signalCount, startRinging, storedCalls } from './helpers';
 
 const answer = { sdp: 'answer', candidates: [] };
 
@@ -61,14 +61,7 @@ async function talk(caller, callee) {
   await everyOne([caller, callee], it => it.reaches('active'));
 }
 
-/** A ringing call whose caller's app will never be heard from again. */
-async function ringAndDie() {
-  const { call } = await openApp(lab.client);
-  const callId = crypto.randomUUID();
-  await call(voiceCalls.place, { callId, clientAccountId: lab.lakeview.id });
-  await call(voiceCalls.report, { callId, event: 'ready' });
-  return callId;
-}
+const ringAndDie = async () => startRinging((await openApp(lab.client)).call, lab.lakeview.id);
 
 test('all staff ring, one gets the call, and both ends hanging up leaves one entry', async () => {
   const [client, colleague, ...staff] = await phones(

@@ -1,14 +1,17 @@
+import type { Handler } from '@/functions/core/serve';
 import { expire } from '@/lib/calls/moves';
+import type { ringerCalls } from '@/lib/contract/calls';
 import { callSchema } from '@/lib/schemas/call';
 import { readStored } from '@/lib/stored';
 
+import { makeMove } from './move';
 import { callRef, changeCall } from './records';
 
 /** A timer can fire a moment early, when the call would not have expired yet. */
 const MARGIN = 50;
 
-/** Resolves to true when a call's time to be answered runs out, or to false once it stops waiting. */
-const ringsOut = (callId: string) =>
+/** Resolves to true when a call's time to be answered runs out, or to false once it stops ringing. */
+const goesUnanswered = (callId: string) =>
   new Promise<boolean>((resolve, reject) => {
     let timer: ReturnType<typeof setTimeout>;
     const finish = (expired: boolean) => {
@@ -17,13 +20,14 @@ const ringsOut = (callId: string) =>
     };
     const stopListening = callRef(callId).onSnapshot(call => {
       clearTimeout(timer);
-      if (!['connecting', 'ringing'].includes(call.get('state'))) return finish(false);
+      if (call.get('state') !== 'ringing') return finish(false);
       const { expiresAt } = readStored(callSchema, call);
       timer = setTimeout(() => finish(true), expiresAt - Date.now() + MARGIN);
     }, reject);
   });
 
-/** Stays with a new call while it rings, so that it fails on time even if every app has died. */
-export async function failIfUnanswered(callId: string) {
-  if (await ringsOut(callId)) await changeCall(callId, expire);
-}
+/** The request that starts the ringing sees it through, so it ends on time even if the app dies. */
+export const ringOut: Handler<typeof ringerCalls.ringOut> = async ({ callId }, user) => {
+  const { changed } = await makeMove(callId, 'ready', user);
+  if (changed && (await goesUnanswered(callId))) await changeCall(callId, expire);
+};
