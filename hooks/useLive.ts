@@ -26,8 +26,6 @@ export function useLiveRow<T extends Row>(store: LiveStore<T>, id: string | null
   return { ...useSignal(reader), retry: reader.retry };
 }
 
-export type LiveRow<T extends Row> = ReturnType<typeof useLiveRow<T>>;
-
 const isBrandNew = (row: Row) => 'createdAt' in row && row.createdAt === row.updatedAt;
 
 /** How many rows a view has on the server. It is counted again only when a change can alter it. */

@@ -33,7 +33,7 @@ export class AppError extends Error {
   }
 }
 
-export const isErrorKind = (value: unknown): value is ErrorKind =>
+const isErrorKind = (value: unknown): value is ErrorKind =>
   typeof value === 'string' && Object.keys(WORDING).includes(value);
 
 const KIND_OF_FIREBASE_CODE: Record<string, ErrorKind> = {

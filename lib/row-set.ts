@@ -41,7 +41,7 @@ export interface SavedRows<T> {
 
 const EXTENTS_SAVED = 20;
 
-export const viewKey = ({ where = [], orderBy }: Pick<Extent, 'where' | 'orderBy'>): string =>
+const viewKey = ({ where = [], orderBy }: Pick<Extent, 'where' | 'orderBy'>): string =>
   JSON.stringify([where, orderBy]);
 
 /** Everything that decides whether a row is in a view, for counting it on the server. */

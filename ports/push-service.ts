@@ -1,7 +1,7 @@
 import type { Notice } from '@/lib/notice';
 import type { NotificationKind } from '@/lib/schemas/notification';
 
-export type Permission = 'granted' | 'denied';
+type Permission = 'granted' | 'denied';
 
 export interface PushService {
   /** Starts delivery and asks for permission, once. Calling it again only reports the answer. */

@@ -1,11 +1,10 @@
+import { HandoverButtons } from '@/components/reports/HandoverButtons';
 import { LetterheadToggle } from '@/components/reports/LetterheadToggle';
 import { SampleChoices } from '@/components/samples/SampleChoices';
 import { EMPTY_TABS } from '@/components/samples/SampleTabs';
-import { Button, ButtonRow } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useFeedback } from '@/contexts/FeedbackContext';
-import { useOffline } from '@/hooks/useOffline';
 import { useHandover } from '@/hooks/useReports';
 import { useSamples } from '@/hooks/useSamples';
 import { useSelection } from '@/hooks/useSelection';
@@ -17,10 +16,9 @@ export default function SeveralReports() {
   const list = useSamples('ready');
   const selection = useSelection(list.rows, sample => currentReportPaths(sample).length > 0);
   const { chosen } = selection;
-  const { share, save } = useHandover(chosen, selection.clear);
+  const { share } = useHandover(chosen, selection.clear);
   const { confirm } = useFeedback();
   const tooMany = chosen.length > MAX_REPORTS_AT_ONCE;
-  const blocked = useOffline() || chosen.length === 0 || tooMany;
 
   async function checkAndShare() {
     const agreed = await confirm({
@@ -44,25 +42,14 @@ export default function SeveralReports() {
               Choose at most {MAX_REPORTS_AT_ONCE} at a time.
             </Text>
           )}
-          <ButtonRow>
-            <Button
-              label="Download"
-              icon="download-outline"
-              variant="secondary"
-              className="grow"
-              disabled={blocked}
-              busy={save.busy}
-              onPress={save.run}
-            />
-            <Button
-              label="Share"
-              icon="share-social"
-              className="grow"
-              disabled={blocked}
-              busy={share.busy}
-              onPress={checkAndShare}
-            />
-          </ButtonRow>
+          <HandoverButtons
+            samples={chosen}
+            label="Share"
+            icon="share-social"
+            disabled={chosen.length === 0 || tooMany}
+            busy={share.busy}
+            onPress={checkAndShare}
+          />
         </>
       }
     >

@@ -4,9 +4,9 @@ import { FormProvider, useForm } from 'react-hook-form';
 
 import { AccountField, CollectedField } from '@/components/desk/OriginFields';
 import { ColumnMapping } from '@/components/import/ColumnMapping';
+import { FileButtons } from '@/components/import/FileButtons';
 import { ReadingOptions } from '@/components/import/ReadingOptions';
 import { ManifestPreview } from '@/components/manifest/ManifestPreview';
-import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -17,12 +17,12 @@ import { useShareTemplate, type Box } from '@/hooks/useManifest';
 import { useSubmit } from '@/hooks/useSubmit';
 import { MANIFEST_LAYOUT } from '@/lib/manifest';
 import { collectedJustNow, registrationFormSchema } from '@/lib/schemas/registration-form';
-import { missingColumns } from '@/lib/tables';
 
 const boxSchema = registrationFormSchema.pick({ clientAccountId: true, collectedAt: true });
 
 export default function AddManifest() {
-  const { opened, refusal, choose, reopen, setColumn } = useTableFile(MANIFEST_LAYOUT);
+  const file = useTableFile(MANIFEST_LAYOUT);
+  const { opened, refusal, reopen, setColumn } = file;
   const form = useForm({
     resolver: zodResolver(boxSchema),
     defaultValues: { clientAccountId: '', collectedAt: collectedJustNow() },
@@ -37,26 +37,7 @@ export default function AddManifest() {
     <Screen
       title="Add a manifest"
       subtitle={opened?.file.name ?? 'Register a box from a CSV or XLSX file'}
-      footer={
-        <ButtonRow>
-          <Button
-            label={opened ? 'Change file' : 'Choose file'}
-            icon="document-outline"
-            variant={opened ? 'secondary' : 'primary'}
-            className="grow"
-            busy={choose.busy}
-            onPress={choose.run}
-          />
-          {opened && (
-            <Button
-              label="Preview"
-              className="grow"
-              disabled={missingColumns(opened.table.columns, MANIFEST_LAYOUT).length > 0}
-              onPress={preview.submit}
-            />
-          )}
-        </ButtonRow>
-      }
+      footer={<FileButtons file={file} layout={MANIFEST_LAYOUT} onPreview={preview.submit} />}
     >
       {refusal && (
         <Callout tone="bad" title="This could not be read">

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { ProblemCallout } from '@/components/samples/ProblemCallout';
 import { sampleHeading } from '@/components/samples/WithSample';
-import { Button, ButtonRow } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { PdfPane } from '@/components/ui/PdfPane';
 import { Screen } from '@/components/ui/Screen';
@@ -11,23 +10,21 @@ import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useMediaFile } from '@/hooks/useMediaFile';
 import { useNow } from '@/hooks/useNow';
-import { useOffline } from '@/hooks/useOffline';
-import { useHandover, usePlainReports } from '@/hooks/useReports';
+import { usePlainReports } from '@/hooks/useReports';
 import type { LatestReport } from '@/lib/schemas/report';
 import type { Sample } from '@/lib/schemas/sample';
 import { dotted } from '@/lib/text';
 import { formatWhen } from '@/lib/time';
 import { reportPath } from '@/services/report-handover';
 
+import { HandoverButtons } from './HandoverButtons';
 import { LetterheadToggle } from './LetterheadToggle';
 import { SendSheet } from './SendSheet';
 
 function CurrentReport({ sample, report }: { sample: Sample; report: LatestReport }) {
   const [plain, , choiceKnown] = usePlainReports();
   const file = useMediaFile(choiceKnown ? reportPath(report, plain) : null);
-  const { save } = useHandover([sample]);
   const [sending, setSending] = useState(false);
-  const blocked = useOffline() || !file.uri;
   const stamped = report.letterheadPath !== report.plainPath;
   return (
     <Screen
@@ -45,24 +42,13 @@ function CurrentReport({ sample, report }: { sample: Sample; report: LatestRepor
         )
       }
       footer={
-        <ButtonRow>
-          <Button
-            label="Download"
-            icon="download-outline"
-            variant="secondary"
-            className="grow"
-            disabled={blocked}
-            busy={save.busy}
-            onPress={save.run}
-          />
-          <Button
-            label="Send to patient"
-            icon="paper-plane"
-            className="grow-[3]"
-            disabled={blocked}
-            onPress={() => setSending(true)}
-          />
-        </ButtonRow>
+        <HandoverButtons
+          samples={[sample]}
+          label="Send to patient"
+          icon="paper-plane"
+          disabled={!file.uri}
+          onPress={() => setSending(true)}
+        />
       }
     >
       {sample.attention === 'resend' && (

@@ -1,11 +1,5 @@
-export { DATE_ORDERS, type DateOrder } from './dates';
+export { DATE_ORDERS } from './dates';
 export { MANIFEST_LAYOUT, type ManifestField } from './layout';
 export type { DateQuestion, ManifestAnswers, ManifestQuestion, TestQuestion } from './questions';
-export {
-  type Manifest,
-  type ManifestContext,
-  type ManifestTable,
-  openManifest,
-  readManifest,
-} from './read-manifest';
+export { type Manifest, type ManifestTable, openManifest, readManifest } from './read-manifest';
 export { manifestTemplate } from './template';

@@ -33,5 +33,3 @@ export const letterheadSchema = z.object({
   previewPath: z.string(),
   activeFrom: time,
 });
-
-export type Letterhead = z.infer<typeof letterheadSchema>;

@@ -58,7 +58,7 @@ export type Sample = z.infer<typeof sampleSchema>;
 export type OrderedTest = Sample['tests'][number];
 
 export const MAX_CODE_LENGTH = 32;
-export const MAX_TESTS = 60;
+const MAX_TESTS = 60;
 
 export const sampleCodeSchema = z
   .string('Enter the sample code.')
@@ -105,4 +105,3 @@ export const registrationSchema = sampleDetailsSchema.extend({
 
 export type SampleDetails = z.output<typeof sampleDetailsSchema>;
 export type Registration = z.output<typeof registrationSchema>;
-export type RegistrationInput = z.input<typeof registrationSchema>;

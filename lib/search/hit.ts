@@ -9,7 +9,7 @@ import { toWords, type Word } from './words';
 /** As for `text.slice(start, end)`. A hit's ranges are in order and never overlap. */
 export type TextRange = [start: number, end: number];
 
-export interface OtherName {
+interface OtherName {
   /** An alias is the laboratory's own; an everyday name comes from the vocabulary. */
   kind: 'alias' | 'everyday';
   text: string;

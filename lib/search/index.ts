@@ -6,7 +6,7 @@ import { MenuIndex } from './menu-index';
 import { type Resolution, resolve } from './resolve';
 
 export type { FindOptions } from './find';
-export type { MenuHit, OtherName, TextRange } from './hit';
+export type { MenuHit, TextRange } from './hit';
 export type { Resolution } from './resolve';
 export { SAMPLE_KINDS, type SampleKind, sampleKind } from './sample-kind';
 

@@ -42,7 +42,7 @@ export async function run(...program: Parameters<typeof launch>) {
   if (code !== 0) throw new SetupError(`${program[0]} failed.`);
 }
 
-export async function stopAll() {
+async function stopAll() {
   await Promise.all(
     [...running].map(async child => {
       const force = setTimeout(() => child.pid && process.kill(-child.pid, 'SIGKILL'), 15_000);

@@ -21,7 +21,7 @@ export async function pdfOf(...pages: Draw[]) {
   return pdf.save({ updateFieldAppearances: false });
 }
 
-export const writes =
+const writes =
   (text: string): Draw =>
   page =>
     page.drawText(text, { x: 60, y: 600, size: 12 });

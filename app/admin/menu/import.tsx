@@ -2,9 +2,9 @@ import { useNavigation } from 'expo-router';
 import { useState, useTransition } from 'react';
 
 import { ColumnMapping } from '@/components/import/ColumnMapping';
+import { FileButtons } from '@/components/import/FileButtons';
 import { ReadingOptions } from '@/components/import/ReadingOptions';
 import { ImportPreview } from '@/components/menu/ImportPreview';
-import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { goBack } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -12,11 +12,12 @@ import { EmptyState } from '@/components/ui/States';
 import { useTableFile } from '@/hooks/menu/useTableFile';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { MENU_LAYOUT } from '@/lib/menu-file';
-import { MAX_TABLE_BYTES, MAX_TABLE_ROWS, missingColumns } from '@/lib/tables';
+import { MAX_TABLE_BYTES, MAX_TABLE_ROWS } from '@/lib/tables';
 import { countOf, dotted, formatBytes } from '@/lib/text';
 
 export default function ImportMenu() {
-  const { opened, refusal, choose, reopen, setColumn } = useTableFile(MENU_LAYOUT);
+  const file = useTableFile(MENU_LAYOUT);
+  const { opened, refusal, reopen, setColumn } = file;
   const [previewing, setPreviewing] = useState(false);
   const [planning, startPlanning] = useTransition();
   const navigation = useNavigation();
@@ -33,25 +34,7 @@ export default function ImportMenu() {
       title="Import a price list"
       subtitle={opened && dotted(opened.file.name, countOf(opened.table.rows.length, 'row'))}
       footer={
-        <ButtonRow>
-          <Button
-            label={opened ? 'Change file' : 'Choose file'}
-            icon="document-outline"
-            variant={opened ? 'secondary' : 'primary'}
-            className="grow"
-            busy={choose.busy}
-            onPress={choose.run}
-          />
-          {opened && (
-            <Button
-              label="Preview"
-              className="grow"
-              disabled={missingColumns(opened.table.columns, MENU_LAYOUT).length > 0}
-              busy={planning || reopen.busy}
-              onPress={() => startPlanning(() => setPreviewing(true))}
-            />
-          )}
-        </ButtonRow>
+        <FileButtons file={file} layout={MENU_LAYOUT} onPreview={() => setPreviewing(true)} />
       }
     >
       {refusal && (

@@ -1,6 +1,6 @@
 import { createMenuSearch } from '@/lib/search';
 
-export const menuOf = (...tests) =>
+const menuOf = (...tests) =>
   tests.map((test, number) => ({
     code: `Z${900 + number}`,
     aliases: [],

@@ -1,0 +1,34 @@
+import { Button, ButtonRow } from '@/components/ui/Button';
+import type { useTableFile } from '@/hooks/menu/useTableFile';
+import { missingColumns, type Layout } from '@/lib/tables';
+
+interface Props<Field extends string> {
+  file: ReturnType<typeof useTableFile<Field>>;
+  layout: Layout<Field>;
+  onPreview(): void;
+}
+
+export function FileButtons<Field extends string>({ file, layout, onPreview }: Props<Field>) {
+  const { opened, choose, reopen } = file;
+  return (
+    <ButtonRow>
+      <Button
+        label={opened ? 'Change file' : 'Choose file'}
+        icon="document-outline"
+        variant={opened ? 'secondary' : 'primary'}
+        className="grow"
+        busy={choose.busy}
+        onPress={choose.run}
+      />
+      {opened && (
+        <Button
+          label="Preview"
+          className="grow"
+          disabled={missingColumns(opened.table.columns, layout).length > 0}
+          busy={reopen.busy}
+          onPress={onPreview}
+        />
+      )}
+    </ButtonRow>
+  );
+}
