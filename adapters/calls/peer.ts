@@ -6,7 +6,11 @@ import type { CallLink } from '@/ports/call-audio';
 const RESTART_EVERY = 5000;
 
 /** Connects to the other end, and again after a change of network. Returns how to hang up. */
-export function runPeer(peer: RTCPeerConnection, link: CallLink): () => void {
+export function runPeer(
+  peer: RTCPeerConnection,
+  link: CallLink,
+  isPaused: () => boolean
+): () => void {
   let mine: Handshake = { sdp: '', candidates: [] };
   let theirs = mine;
 
@@ -48,7 +52,11 @@ export function runPeer(peer: RTCPeerConnection, link: CallLink): () => void {
     mine = { ...mine, candidates: [...mine.candidates, candidate.candidate] };
     link.send(mine);
   };
-  peer.onconnectionstatechange = () => link.onSound(peer.connectionState === 'connected');
+  peer.onconnectionstatechange = () => {
+    link.onSound(peer.connectionState === 'connected');
+    // This is all that a paused app hears of a hang-up, and it must not keep the microphone.
+    if (['failed', 'closed'].includes(peer.connectionState) && isPaused()) link.onLost();
+  };
   link.onReceive(handshake => inTurn(() => receive(handshake)));
   if (link.outgoing) inTurn(offer);
 

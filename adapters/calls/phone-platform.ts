@@ -1,3 +1,4 @@
+import { AppState, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import * as native from 'react-native-webrtc';
 
@@ -25,4 +26,5 @@ export const phonePlatform: CallPlatform = {
   },
 
   setRingback: on => (on ? InCallManager.startRingback('_DTMF_') : InCallManager.stopRingback()),
+  isPaused: () => Platform.OS === 'android' && AppState.currentState !== 'active',
 };

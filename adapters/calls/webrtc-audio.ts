@@ -16,6 +16,8 @@ export interface CallPlatform {
   setSpeaker(on: boolean): void;
   /** The tone that a caller hears while waiting. */
   setRingback(on: boolean): void;
+  /** Whether the system has stopped the app's timers, and with them its listeners. */
+  isPaused(): boolean;
 }
 
 /** A browser's name for a refused permission, and react-native-webrtc's. */
@@ -46,7 +48,7 @@ export function webRtcAudio(loadPlatform: () => Promise<CallPlatform>): CallAudi
       const { platform, microphone } = held;
       const peer = platform.newPeer(link.iceServers);
       microphone.getTracks().forEach(track => peer.addTrack(track, microphone));
-      closePeer = runPeer(peer, link);
+      closePeer = runPeer(peer, link, platform.isPaused);
       if (!link.outgoing) return;
       platform.setRingback(true);
       link.onReceive(() => platform.setRingback(false));

@@ -55,6 +55,7 @@ function browserPlatform(): CallPlatform {
     },
     setSpeaker,
     setRingback,
+    isPaused: () => false,
   };
 }
 

@@ -22,10 +22,10 @@ export function timerCallAudio({ allowed = true } = {}): CallAudio & { device: t
 
     connect(link) {
       if (!started()) return;
-      const send = (sdp: string) => link.send({ sdp, candidates: ['here'] });
-      if (link.outgoing) send('offer');
+      const mine = { sdp: crypto.randomUUID(), candidates: ['here'] };
+      if (link.outgoing) link.send(mine);
       link.onReceive(async ({ candidates }) => {
-        if (!link.outgoing) send('answer');
+        if (!link.outgoing) link.send(mine);
         await sleep(STEP);
         if (!stopped && candidates.length > 0) link.onSound(true);
       });

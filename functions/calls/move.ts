@@ -26,11 +26,14 @@ export const makeMove = (callId: string, move: Move, user: Profile, answer?: Han
     return moved;
   });
 
-const offerOf = async (callId: string) =>
-  handshakeSchema.safeParse((await signalRef(callId, 'offer').get()).data()).data ?? null;
+const handshakeOf = async (...signal: Parameters<typeof signalRef>) =>
+  handshakeSchema.safeParse((await signalRef(...signal).get()).data()).data ?? null;
 
 export const ring: Handler<typeof voiceCalls.ring> = async ({ callId }, user) => {
-  const [{ call }, offer] = await Promise.all([makeMove(callId, 'rung', user), offerOf(callId)]);
+  const [{ call }, offer] = await Promise.all([
+    makeMove(callId, 'rung', user),
+    handshakeOf(callId, 'offer'),
+  ]);
   if (!ringsFor(call, user)) throw tooLate(call);
   // Without the caller's addresses, a phone that loses the call cannot disturb the one that wins it.
   return { iceServers: iceServersFor(callId), offer: offer && { ...offer, candidates: [] } };
@@ -39,9 +42,11 @@ export const ring: Handler<typeof voiceCalls.ring> = async ({ callId }, user) =>
 export const accept: Handler<typeof voiceCalls.accept> = async ({ callId, answer }, user) => {
   const [{ call, changed }, offer] = await Promise.all([
     makeMove(callId, 'accept', user, answer),
-    offerOf(callId),
+    handshakeOf(callId, 'offer'),
   ]);
-  if (!changed || call.state !== 'active') throw tooLate(call);
+  if (call.state !== 'active' || call.answeredBy !== user.id) throw tooLate(call);
+  // The same answer means the same phone, asking again.
+  if (!changed && (await handshakeOf(callId, 'answer'))?.sdp !== answer.sdp) throw tooLate(call);
   return offer;
 };
 

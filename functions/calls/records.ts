@@ -44,7 +44,7 @@ export const changeCall = (
 
     tx.set(record.ref, toStored(call));
     if (call.outcome) {
-      addToThread(tx, call);
+      if (call.outcome !== 'crossed') addToThread(tx, call);
       tx.delete(signalRef(id, 'offer'));
       tx.delete(signalRef(id, 'answer'));
     }

@@ -9,7 +9,7 @@ export const OPEN_STATES: CallRecord['state'][] = ['connecting', 'ringing', 'act
 const FAILURES: Outcome[] = ['unanswered', 'declined', 'unconnected'];
 
 /** What an app can tell the server about a call without needing anything back. */
-export const REPORTS = ['decline', 'alive', 'hangUp', 'noSound', 'lost'] as const;
+export const REPORTS = ['decline', 'alive', 'hangUp', 'giveWay', 'noSound', 'lost'] as const;
 export type Report = (typeof REPORTS)[number];
 export type Move = Report | 'ready' | 'rung' | 'accept';
 
@@ -22,6 +22,13 @@ export const ringsFor = (call: CallRecord, user: User) =>
   call.state === 'ringing' &&
   !call.declinedBy.includes(user.id) &&
   (call.fromClient ? user.role !== 'client' : user.clientAccountId === call.clientAccountId);
+
+/** Of two people calling each other, the later takes the earlier one's call, unless they declined it. */
+export const givesWayTo = (mine: CallRecord, theirs: CallRecord) =>
+  !mine.answeredBy &&
+  mine.clientAccountId === theirs.clientAccountId &&
+  (mine.declinedBy.includes(theirs.startedBy) ||
+    (mine.startedAt === theirs.startedAt ? mine.fromClient : mine.startedAt > theirs.startedAt));
 
 const close = (call: CallRecord, outcome: Outcome, at: number): CallRecord => {
   const failed = FAILURES.includes(outcome);
@@ -62,6 +69,8 @@ function byParty(call: CallRecord, move: Move, now: number): CallRecord {
       return answered ? { ...call, expiresAt: now + LEASE } : call;
     case 'hangUp':
       return close(call, answered ? 'completed' : 'cancelled', now);
+    case 'giveWay':
+      return close(call, answered ? 'unconnected' : 'crossed', now);
     case 'lost':
       return close(call, answered ? 'dropped' : 'cancelled', now);
     case 'noSound':

@@ -41,5 +41,7 @@ export const firstView = (clientAccountId: string, peerId: string | null): CallV
 });
 
 /** Whether someone chose to end it, which needs no explanation. */
-export const wasHungUp = (ending: CallView['ending']): ending is 'completed' | 'cancelled' =>
-  ending === 'completed' || ending === 'cancelled';
+export const wasHungUp = (
+  ending: CallView['ending']
+): ending is 'completed' | 'cancelled' | 'crossed' =>
+  ending === 'completed' || ending === 'cancelled' || ending === 'crossed';

@@ -18,7 +18,7 @@ export const voiceCalls = defineCalls('calls', {
   /** Says that this user's phone is ringing. */
   ring: action(EVERYONE, z.object({ callId: id })).returns<CallSetup>(),
 
-  /** Succeeds for the first to ask, who gets the offer with the caller's addresses. */
+  /** The first phone to ask gets the offer with the caller's addresses. Safe for it to repeat. */
   accept: action(
     EVERYONE,
     z.object({ callId: id, answer: handshakeSchema })

@@ -6,6 +6,8 @@ export const outcomeSchema = z.enum([
   'completed',
   'dropped',
   'cancelled',
+  // Given up for a call that was coming the other way.
+  'crossed',
   'unanswered',
   'declined',
   'unconnected',

@@ -10,7 +10,7 @@ import { readStored } from '@/lib/stored';
 import { listen } from '@/services/live/listen';
 import type { Session } from '@/services/session/session';
 
-import { noteJoined, report, ringOut } from './reports';
+import { noteJoined, persist, report, ringOut } from './reports';
 import { openSignalling } from './signalling';
 
 /** How long a phase may last. The server ends the ringing, unless the phone cannot hear it. */
@@ -82,7 +82,8 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
 
   /** The answer travels with the request for the call, which saves a round trip. */
   async function sendAnswer(answer: Handshake) {
-    const offer = await session.call(voiceCalls.accept, { callId, answer });
+    const accept = () => session.call(voiceCalls.accept, { callId, answer });
+    const offer = await persist(accept, () => !isOver());
     accepted = true;
     if (isOver()) tell('noSound');
     else if (offer) received.emit(offer);
@@ -115,15 +116,24 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
     const { iceServers, offer } = await prepare();
     if (isOver()) return tell(outgoing ? 'hangUp' : 'decline');
     const send = signalling.sender(sendFirst);
-    audio.connect({ outgoing, iceServers, send, onReceive: received.subscribe, onSound });
+    audio.connect({
+      outgoing,
+      iceServers,
+      send,
+      onReceive: received.subscribe,
+      onSound,
+      onLost: giveUp,
+    });
     if (offer) received.emit(offer);
   }
 
   begin().catch(fail);
 
   return {
+    callId,
     view,
     isOver,
+    giveWay: () => end('cancelled', 'giveWay'),
     hangUp: () => end(view.get().connectedAt ? 'completed' : 'cancelled', 'hangUp'),
     minimise: (minimised: boolean) => show({ minimised }),
     mute(muted: boolean) {

@@ -1,4 +1,4 @@
-import { isOn, OPEN_STATES, ringsFor } from '@/lib/calls/moves';
+import { givesWayTo, isOn, OPEN_STATES, RING_TIME, ringsFor, type Report } from '@/lib/calls/moves';
 import { voiceCalls, type CallSetup } from '@/lib/contract/calls';
 import { callSchema, type CallRecord } from '@/lib/schemas/call';
 import { createSignal } from '@/lib/signal';
@@ -12,7 +12,7 @@ import { joinCall, type JoinedCall, type Target } from './join-call';
 import { endInterruptedCall, report } from './reports';
 
 function createLine(session: Session) {
-  const { user, ports, connection } = session;
+  const { user, ports } = session;
   const incoming = createSignal<CallRecord | null>(null);
   /** It stays after it has ended, until the user has seen why. */
   const current = createSignal<JoinedCall | null>(null);
@@ -25,21 +25,33 @@ function createLine(session: Session) {
 
   const fetchSetup = ({ id }: CallRecord) => session.call(voiceCalls.ring, { callId: id });
   const isBusy = () => current.get()?.isOver() === false;
-
-  function callToRing() {
-    const others = open.filter(call => !handled.has(call.id));
-    const busyElsewhere = others.some(call => isOn(call, user));
-    if (session.ended || connection.offline.get() || isBusy() || busyElsewhere) return undefined;
-    return others.find(call => ringsFor(call, user));
-  }
+  const others = () => open.filter(call => !handled.has(call.id));
+  const waiting = () => others().filter(call => ringsFor(call, user));
 
   function updateRinging() {
-    const call = callToRing();
+    const busyElsewhere = others().some(call => isOn(call, user));
+    const call = session.ended || isBusy() || busyElsewhere ? undefined : waiting()[0];
     if (call?.id === incoming.get()?.id) return;
     stopRinging?.();
-    stopRinging = call && ports.ring();
+    stopRinging = call && ring(call);
     incoming.set(call ?? null);
-    setup = call && fetchSetup(call).catch(() => null);
+  }
+
+  function ring(call: CallRecord) {
+    setup = fetchSetup(call).catch(() => null);
+    const stopTone = ports.ring();
+    // In case the server has not ended it, or cannot be heard. Any report closes an expired call.
+    const limit = setTimeout(() => silence(call, 'alive'), RING_TIME);
+    return () => {
+      clearTimeout(limit);
+      stopTone();
+    };
+  }
+
+  function silence({ id }: CallRecord, event: Report) {
+    handled.add(id);
+    report(session, id, event);
+    updateRinging();
   }
 
   function join(target: Target, prepare: () => Promise<CallSetup>) {
@@ -51,37 +63,47 @@ function createLine(session: Session) {
     updateRinging();
   }
 
+  function accept(call: CallRecord) {
+    const fetched = call.id === incoming.get()?.id ? setup : null;
+    join(call, async () => (await fetched) ?? fetchSetup(call));
+  }
+
+  /** Two people who call each other at once would both be busy. */
+  function uncross() {
+    const joined = current.get();
+    const mine = open.find(call => call.id === joined?.callId && call.startedBy === user.id);
+    const theirs = mine && waiting().find(call => givesWayTo(mine, call));
+    if (!joined || joined.isOver() || !theirs) return;
+    const { muted, speaker } = joined.view.get();
+    handled.add(theirs.id);
+    joined.giveWay();
+    accept(theirs);
+    current.get()?.mute(muted);
+    current.get()?.setSpeaker(speaker);
+  }
+
   const openCalls = buildQuery(session.db, {
     collection: 'calls',
     where: [...accountScope(session), ['state', 'in', OPEN_STATES]],
   });
   const stopListening = listen(session, openCalls, ({ docs }) => {
     open = docs.map(it => readStored(callSchema, it)).sort((a, b) => a.startedAt - b.startedAt);
+    uncross();
     updateRinging();
   });
-  connection.offline.subscribe(updateRinging);
   endInterruptedCall(session);
 
   return {
     incoming,
     current,
+    accept,
+    decline: (call: CallRecord) => silence(call, 'decline'),
 
     place(clientAccountId: string) {
       const callId = ports.newId();
       join({ id: callId, clientAccountId, startedBy: user.id }, () =>
         session.call(voiceCalls.place, { callId, clientAccountId })
       );
-    },
-
-    accept(call: CallRecord) {
-      const fetched = call.id === incoming.get()?.id ? setup : null;
-      join(call, async () => (await fetched) ?? fetchSetup(call));
-    },
-
-    decline({ id }: CallRecord) {
-      handled.add(id);
-      report(session, id, 'decline');
-      updateRinging();
     },
 
     dismiss() {

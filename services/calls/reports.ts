@@ -7,24 +7,28 @@ import type { Session } from '@/services/session/session';
 const TRIES = 6;
 const JOINED_CALL = 'cache/joined-call';
 
-/** Tells the server, through a short drop too. It never fails: a call that hears nothing expires. */
-async function persist(session: Session, request: () => Promise<void>) {
+/** Repeats a request through a short drop, for as long as it is wanted. */
+export async function persist<T>(request: () => Promise<T>, wanted: () => boolean): Promise<T> {
   for (let tries = 1; ; tries++) {
     try {
       return await request();
     } catch (error) {
-      if (!toAppError(error).retryable || tries === TRIES) return;
+      if (!toAppError(error).retryable || tries === TRIES) throw error;
+      await sleep(backoff(tries));
+      if (!wanted()) throw error;
     }
-    await sleep(backoff(tries));
-    if (session.ended) return;
   }
 }
 
+/** It never fails: a call that the server hears nothing of expires. */
+const tell = (session: Session, request: () => Promise<void>) =>
+  persist(request, () => !session.ended).catch(() => {});
+
 export const report = (session: Session, callId: string, event: Report) =>
-  persist(session, () => session.call(voiceCalls.report, { callId, event }));
+  tell(session, () => session.call(voiceCalls.report, { callId, event }));
 
 export const ringOut = (session: Session, callId: string) =>
-  persist(session, () => session.call(ringerCalls.ringOut, { callId }));
+  tell(session, () => session.call(ringerCalls.ringOut, { callId }));
 
 /** Notes which call this phone is on, in case the app is killed during it. */
 export function noteJoined(session: Session, callId: string | null) {

@@ -1,5 +1,5 @@
 // InCallManager's own JavaScript runs here, so these are the calls that reach its native side.
-import { NativeModules, Platform } from 'react-native';
+import { AppState, NativeModules, Platform } from 'react-native';
 
 import { phoneCallAudio, ringPhone } from '@/adapters/calls';
 import { sleep } from '@/lib/backoff';
@@ -50,7 +50,14 @@ async function calling(iceServers = []) {
   jest.useFakeTimers();
   const audio = phoneCallAudio();
   const { emit, subscribe } = createEmitter();
-  const link = { outgoing: true, iceServers, send: jest.fn(), onReceive: subscribe };
+  const link = {
+    outgoing: true,
+    iceServers,
+    send: jest.fn(),
+    onReceive: subscribe,
+    onSound: jest.fn(),
+    onLost: jest.fn(),
+  };
   await audio.start();
   taken();
   audio.connect(link);
@@ -116,6 +123,18 @@ test('after a drop the caller offers again, once for each answer', async () => {
   await jest.advanceTimersByTimeAsync(15_000);
   expect(peer.createOffer).toHaveBeenLastCalledWith({ iceRestart: true });
   expect(link.send.mock.calls.map(([it]) => it.sdp)).toEqual(['offer 1', 'offer 2']);
+  audio.stop();
+});
+
+test('a failed connection ends the call at once where the app is paused, which is on Android', async () => {
+  const { audio, link } = await calling();
+  peer.connectionState = 'failed';
+  AppState.currentState = 'active';
+  peer.onconnectionstatechange();
+  expect(link.onLost).not.toHaveBeenCalled();
+  AppState.currentState = 'background';
+  peer.onconnectionstatechange();
+  expect(link.onLost).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
   audio.stop();
 });
 

@@ -1,10 +1,13 @@
 import { addMessages } from '@/dev/lab/chat';
 import { timerCallAudio } from '@/dev/local/call-audio';
-import { db } from '@/functions/core/firestore';
+import { callRef } from '@/functions/calls/records';
+import { db, toStored } from '@/functions/core/firestore';
 import { processDeletion } from '@/functions/deletion/process';
 import { openRequest } from '@/functions/deletion/requests';
+import { newCall } from '@/lib/calls/moves';
 import { voiceCalls } from '@/lib/contract/calls';
 import { chatCalls } from '@/lib/contract/chat';
+import { AppError } from '@/lib/errors';
 import { lineOf } from '@/services/calls/line';
 import { everything, tracesIn } from '@/test/server/deletion/sweep';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
@@ -231,4 +234,45 @@ test('a user who is deleted during a call loses the microphone and leaves no tra
   agent.joined().hangUp();
   await threadIs({ awaitingReply: false });
   expect(tracesIn(await everything(), lab.client)).toEqual([]);
+});
+
+test('two people who call each other at once are connected, with no missed call', async () => {
+  const both = await phones('client', 'agent');
+  for (const it of both) it.place(lab.lakeview.id);
+  for (const it of both) it.joined().mute(true);
+  await eventually(() =>
+    expect(both.map(it => it.joined().view.get().phase)).toEqual(['active', 'active'])
+  );
+  for (const it of both) expect(it.audio.device.microphone).toBe('muted');
+  await eventually(async () =>
+    expect((await storedCalls()).map(call => call.state).sort()).toEqual(['active', 'ended'])
+  );
+  expect((await db.collection('messages').get()).size).toBe(0);
+});
+
+test('Accept gets through a lost request and then a lost reply', async () => {
+  const [client, agent] = await phones('client', 'agent');
+  let tries = 0;
+  jest.spyOn(agent.session, 'call').mockImplementation(async (action, input) => {
+    if (action !== voiceCalls.accept || ++tries === 3) return agent.call(action, input);
+    if (tries === 2) await agent.call(action, input);
+    throw new AppError('offline');
+  });
+  await talk(client, agent);
+  expect(tries).toBe(3);
+});
+
+test('a phone rings on through a slow network, and stops by itself after 45 s', async () => {
+  const timers = jest.spyOn(global, 'setTimeout');
+  const [agent] = await phones('agent');
+  const unwatched = newCall('unwatched', lab.lakeview.id, lab.client, Date.now());
+  await callRef(unwatched.id).set(toStored({ ...unwatched, state: 'ringing' }));
+  await callIs({ rung: [lab.agent.id] });
+  agent.session.connection.offline.set(true);
+  expect(agent.ringing).toBe(true);
+
+  await age(45);
+  timers.mock.calls.findLast(([, ms]) => ms === 45_000)[0]();
+  expect(agent.ringing).toBe(false);
+  await callIs({ outcome: 'unanswered' });
 });
