@@ -1,9 +1,10 @@
 import { backoff } from '@/lib/backoff';
 import { toAppError, type ErrorKind } from '@/lib/errors';
 import { createSignal } from '@/lib/signal';
+import { MINUTE } from '@/lib/time';
 import type { Session } from '@/services/session/session';
 
-import { openQueue, type Payload } from './queue';
+import { openQueue, type Payload, type Queued } from './queue';
 
 export interface Attempt {
   /** One of the files that the item was added with. */
@@ -20,22 +21,25 @@ export interface OutboxKind<T> {
   laneOf(payload: T): string;
   /** Must be safe to repeat: an answer can be lost after the server has done the work. */
   send(session: Session, payload: T, attempt: Attempt): Promise<void>;
-  /** Takes back whatever of a discarded item has reached the server. */
+  /** Takes back whatever of a discarded item has reached the server. Repeated until it succeeds. */
   takeBack?(session: Session, payload: T): Promise<unknown>;
 }
 
 /** A weak network can also fail to renew the token. A real sign-out stops the outbox anyway. */
 const WAITED_OUT: ErrorKind[] = ['offline', 'signed_out'];
 const UNEXPLAINED_TRIES = 5;
+/** A try can read and hash a 20 MB file, and a reconnect ends the wait anyway. */
+const OFFLINE_WAIT = 10 * MINUTE;
 
 function createOutbox<T extends Payload>(session: Session, kind: OutboxKind<T>) {
   const { offline } = session.connection;
   const queue = openQueue<T>(session, kind.name);
+  const waiting = createSignal<Queued<T>[]>([]);
   const progress = createSignal<Record<string, number>>({});
-  const lanes = new Map<string, { id: string; stopper: AbortController; done: Promise<void> }>();
+  const lanes = new Map<string, { id: string; stopper: AbortController }>();
 
   /** Ends early when the connection comes back. */
-  const pause = (ms: number, signal: AbortSignal) =>
+  const pause = (failures: number, signal: AbortSignal) =>
     new Promise<void>(resolve => {
       const end = () => {
         clearTimeout(timer);
@@ -43,12 +47,13 @@ function createOutbox<T extends Payload>(session: Session, kind: OutboxKind<T>) 
         signal.removeEventListener('abort', end);
         resolve();
       };
-      const timer = setTimeout(end, ms);
+      const timer = setTimeout(end, offline.get() ? OFFLINE_WAIT : backoff(failures));
       const unsubscribe = offline.subscribe(() => offline.get() || end());
       signal.addEventListener('abort', end);
     });
 
-  async function deliver(payload: T, signal: AbortSignal) {
+  async function carryOut(item: Queued<T>, signal: AbortSignal) {
+    const { payload, discarded } = item;
     const { id } = payload;
     const attempt: Attempt = {
       signal,
@@ -57,39 +62,52 @@ function createOutbox<T extends Payload>(session: Session, kind: OutboxKind<T>) 
     };
     for (let failures = 0, unexplained = 0; !signal.aborted; failures++) {
       try {
-        await kind.send(session, payload, attempt);
-        return await queue.markSent(id);
+        await (discarded
+          ? kind.takeBack?.(session, payload)
+          : kind.send(session, payload, attempt));
+        return await queue.markDone(item);
       } catch (thrown) {
         if (signal.aborted) return;
         const error = toAppError(thrown);
-        const passing = WAITED_OUT.includes(error.kind);
-        if (!passing && (!error.retryable || ++unexplained === UNEXPLAINED_TRIES)) {
+        const keepTrying = discarded || WAITED_OUT.includes(error.kind);
+        if (!keepTrying && (!error.retryable || ++unexplained === UNEXPLAINED_TRIES)) {
           return queue.setFailure(id, error.message);
         }
         // One dropped request is common on a weak network, so the first retry does not wait.
-        if (failures > 0) await pause(backoff(failures - 1), signal);
+        if (failures > 0) await pause(failures - 1, signal);
       }
     }
   }
 
+  function sendingOf(payload: T) {
+    const busy = lanes.get(kind.laneOf(payload));
+    return busy?.id === payload.id ? busy.stopper : null;
+  }
+
   function fillLanes() {
     if (session.ended) return;
-    for (const { payload, failure } of queue.items.get()) {
-      const lane = kind.laneOf(payload);
-      if (failure !== null || lanes.has(lane)) continue;
+    for (const item of queue.items.get()) {
+      const { payload, failure, discarded } = item;
+      // A take-back follows its own item's last try, and holds up nothing else.
+      const lane = discarded ? `discarded/${payload.id}` : kind.laneOf(payload);
+      const held = discarded ? sendingOf(payload) : failure !== null;
+      if (held || lanes.has(lane)) continue;
       const stopper = new AbortController();
-      const done = deliver(payload, stopper.signal).then(() => {
+      lanes.set(lane, { id: payload.id, stopper });
+      carryOut(item, stopper.signal).then(() => {
         lanes.delete(lane);
         fillLanes();
       });
-      lanes.set(lane, { id: payload.id, stopper, done });
     }
   }
-  queue.items.subscribe(fillLanes);
+  queue.items.subscribe(() => {
+    fillLanes();
+    waiting.set(queue.items.get().filter(item => !item.discarded));
+  });
 
   return {
-    get: queue.items.get,
-    subscribe: queue.items.subscribe,
+    get: waiting.get,
+    subscribe: waiting.subscribe,
     /** Bytes sent so far, by item. */
     progress,
 
@@ -98,16 +116,13 @@ function createOutbox<T extends Payload>(session: Session, kind: OutboxKind<T>) 
 
     retry: ({ id }: T) => queue.setFailure(id, null),
 
+    /** Resolves once the discard is safe on the phone. The server hears of it when it can. */
     async discard(payload: T) {
-      await queue.remove(payload.id);
-      const sending = [...lanes.values()].find(({ id }) => id === payload.id);
-      sending?.stopper.abort();
-      await sending?.done;
-      // Offline this fails: an upload then expires, and an item that had arrived shows as sent.
-      await kind.takeBack?.(session, payload).catch(() => {});
+      await queue.markDiscarded(payload);
+      sendingOf(payload)?.abort();
     },
 
-    unsentCount: () => queue.items.get().length,
+    unsentCount: () => waiting.get().length,
     stop: () => lanes.forEach(({ stopper }) => stopper.abort()),
   };
 }

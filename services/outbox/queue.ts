@@ -13,6 +13,8 @@ export interface Queued<T> {
   payload: T;
   /** Why it was refused. It then waits for the user to retry or discard it. */
   failure: string | null;
+  /** The user gave it up. It stays until whatever reached the server has been taken back. */
+  discarded?: true;
 }
 
 /** An outbox's items and their files, as the phone stores them. */
@@ -26,7 +28,6 @@ export function openQueue<T extends Payload>(session: Session, name: string) {
   const loaded = session.mirror.read<Queued<T>[]>(entry).then(saved => items.set(saved ?? []));
   // If the stored items cannot be read, nothing is written over them.
   const change = (work: () => Promise<unknown>) => inTurn(() => loaded.then(work));
-  const without = (id: string) => items.get().filter(item => item.payload.id !== id);
 
   async function save(next: Queued<T>[]) {
     if (session.ended) return;
@@ -35,10 +36,10 @@ export function openQueue<T extends Payload>(session: Session, name: string) {
   }
 
   /** Also clears what a crash or a full phone left behind. */
-  async function remove(id: string) {
-    await save(without(id));
+  async function saveAndSweep(next: Queued<T>[]) {
+    await save(next);
     for (const owner of await files.list(folder)) {
-      const wanted = session.ended || items.get().some(item => item.payload.id === owner);
+      const wanted = session.ended || next.some(it => it.payload.id === owner && !it.discarded);
       if (!wanted) await files.remove(`${folder}/${owner}`);
     }
   }
@@ -54,10 +55,20 @@ export function openQueue<T extends Payload>(session: Session, name: string) {
         await save([...items.get(), { payload, failure: null }]);
       }),
 
-    remove: (id: string) => change(() => remove(id)),
+    /** Also for an item that left the queue a moment ago. */
+    markDiscarded: (payload: T) =>
+      change(() => {
+        const others = items.get().filter(it => it.payload.id !== payload.id);
+        return saveAndSweep([...others, { payload, failure: null, discarded: true }]);
+      }),
 
-    // On a full phone these two hold only until a restart, and sending again is harmless.
-    markSent: (id: string) => change(() => remove(id).catch(() => items.set(without(id)))),
+    // On a full phone these two hold only until a restart, and doing the work again is harmless.
+    markDone: (item: Queued<T>) =>
+      change(() => {
+        // Not by id: one that was discarded while it was being sent must stay.
+        const next = items.get().filter(it => it !== item);
+        return saveAndSweep(next).catch(() => items.set(next));
+      }),
 
     setFailure: (id: string, failure: string | null) =>
       change(() => {

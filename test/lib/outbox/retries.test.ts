@@ -1,3 +1,4 @@
+import { sleep } from '@/lib/backoff';
 import { AppError } from '@/lib/errors';
 import { createSignal } from '@/lib/signal';
 import { HOUR } from '@/lib/time';
@@ -7,9 +8,7 @@ import { newHandset } from '@/test/support/handset';
 
 jest.useFakeTimers();
 
-/** An outbox with one item, after an hour in which every try has failed this way. */
-async function failingWith(kind) {
-  const [handset, offline] = [newHandset(), createSignal(true)];
+function start(handset, offline, kind) {
   const session = {
     user: { id: 'priya' },
     ports: handset,
@@ -17,11 +16,22 @@ async function failingWith(kind) {
     connection: { offline },
     own: (_, create) => create(),
   };
+  const outbox = outboxOf(session, { name: 'notes', laneOf: () => 'all', ...kind });
+  function kill() {
+    session.ended = true;
+    outbox.stop();
+  }
+  return { outbox, kill };
+}
+
+/** An outbox with one item, after an hour offline in which every try has failed this way. */
+async function failingWith(kind, takeBack) {
+  const [handset, offline] = [newHandset(), createSignal(true)];
   const send = jest.fn().mockRejectedValue(new AppError(kind));
-  const outbox = outboxOf(session, { name: 'notes', laneOf: () => 'all', send });
-  await outbox.add({ id: 'a' });
+  const { outbox, kill } = start(handset, offline, { send, takeBack });
+  await outbox.add({ id: 'a' }, [new Uint8Array(1)]);
   await jest.advanceTimersByTimeAsync(HOUR);
-  return { outbox, send, offline, handset };
+  return { outbox, kill, send, offline, handset };
 }
 
 test.each(['offline', 'signed_out'])(
@@ -50,4 +60,40 @@ test('a discard that cannot be stored says so, since a restart would send the it
   handset.storage.capacity = 0;
   await expect(outbox.discard({ id: 'a' })).rejects.toThrow('out of space');
   expect(outbox.unsentCount()).toBe(1);
+});
+
+test('tries are rare while the phone knows that it is offline', async () => {
+  const { send } = await failingWith('offline');
+  expect(send.mock.calls.length).toBeLessThan(10);
+});
+
+test('a discarded item is taken back through failures and a restart, out of sight', async () => {
+  const takeBack = jest.fn().mockRejectedValue(new AppError('unexpected'));
+  const { outbox, kill, send, offline, handset } = await failingWith('offline', takeBack);
+  await outbox.discard({ id: 'a' });
+  expect([outbox.get(), outbox.unsentCount()]).toEqual([[], 0]);
+  expect(handset.device.files.contents.size).toBe(0);
+  send.mockReset();
+  await outbox.add({ id: 'b' });
+  await jest.advanceTimersByTimeAsync(HOUR);
+  kill();
+
+  takeBack.mockReset();
+  start(handset, offline, { send, takeBack });
+  await jest.advanceTimersByTimeAsync(HOUR);
+  const idsGivenTo = ({ mock }) => mock.calls.map(([, { id }]) => id);
+  expect([idsGivenTo(takeBack), idsGivenTo(send)]).toEqual([['a'], ['b']]);
+  expect(await createMirror(handset.storage, 'priya').read('unsent/notes')).toEqual([]);
+});
+
+test('an item discarded while it is being sent is taken back after that try', async () => {
+  const takeBack = jest.fn();
+  const send = () => sleep(2 * HOUR);
+  const { outbox } = start(newHandset(), createSignal(false), { send, takeBack });
+  await outbox.add({ id: 'a' });
+  await outbox.discard({ id: 'a' });
+  await jest.advanceTimersByTimeAsync(HOUR);
+  expect(takeBack).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(HOUR);
+  expect(takeBack).toHaveBeenCalledTimes(1);
 });
