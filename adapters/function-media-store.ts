@@ -24,7 +24,7 @@ export interface MediaTransport {
 }
 
 const PARTS_AT_ONCE = 3;
-/** Long enough for a part on a 2G link; a dead connection never answers at all. */
+/** Long enough for a lone part on a 2G link; a dead connection never answers at all. */
 const PART_TIMEOUT = 300_000;
 
 const toHex = (digest: ArrayBuffer) =>
@@ -55,50 +55,60 @@ async function sendPart(
 /** The shipped MediaStore: files go to the media function in parts, and resume where they stopped. */
 export const functionMediaStore =
   (transport: MediaTransport) =>
-  ({ call }: Pick<Session, 'call'>): MediaStore => ({
-    async put(path, bytes, mime, { onProgress, signal } = {}) {
-      const size = bytes.length;
-      checkSize({ size, mime });
-      const sha256 = toHex(await transport.sha256(bytes as Uint8Array<ArrayBuffer>));
-      const base64 = size <= INLINE_BYTES ? Bytes.fromUint8Array(bytes).toBase64() : null;
-      const partOf = (part: number) => bytes.subarray(...partRange(size, part));
+  ({ call }: Pick<Session, 'call'>): MediaStore => {
+    /** Uploads that have failed. Parts that share a slow link can all time out, so these go singly. */
+    const struggling = new Set<string>();
+    return {
+      async put(path, bytes, mime, { onProgress, signal } = {}) {
+        const size = bytes.length;
+        checkSize({ size, mime });
+        const sha256 = toHex(await transport.sha256(bytes as Uint8Array<ArrayBuffer>));
+        const base64 = size <= INLINE_BYTES ? Bytes.fromUint8Array(bytes).toBase64() : null;
+        const partOf = (part: number) => bytes.subarray(...partRange(size, part));
 
-      // What the server had before this round. A round that adds nothing ends the upload.
-      let confirmed = -1;
-      while (!signal?.aborted) {
-        const { missing, ticket } = await call(mediaCalls.upload, {
-          path,
-          size,
-          sha256,
-          mime,
-          base64,
-        });
-        let sent = missing.reduce((left, part) => left - partOf(part).length, size);
-        onProgress?.(sent);
-        if (missing.length === 0) return;
-        if (sent <= confirmed) throw new AppError('offline');
-        confirmed = sent;
-
-        const failures: AppError[] = [];
-        const limit = pLimit(PARTS_AT_ONCE);
-        const send = async (part: number) => {
-          if (failures.length > 0 || signal?.aborted) return;
-          await sendPart(transport, `${ticket}&part=${part}`, new Uint8Array(partOf(part)), signal);
-          sent += partOf(part).length;
+        // What the server had before this round. A round that adds nothing ends the upload.
+        let confirmed = -1;
+        while (!signal?.aborted) {
+          const { missing, ticket } = await call(mediaCalls.upload, {
+            path,
+            size,
+            sha256,
+            mime,
+            base64,
+          });
+          let sent = missing.reduce((left, part) => left - partOf(part).length, size);
           onProgress?.(sent);
-        };
-        await Promise.all(
-          missing.map(part =>
-            limit(() => send(part).catch(error => failures.push(toAppError(error))))
-          )
-        );
-        // A slow upload can outlast its ticket, and the next round gets a new one.
-        const failure = failures.find(({ kind }) => kind !== 'forbidden');
-        if (failure) throw failure;
-      }
-      throw new AppError('offline', 'The upload was stopped.');
-    },
+          if (missing.length === 0) return;
+          if (sent <= confirmed) throw new AppError('offline');
+          confirmed = sent;
 
-    getUrl: async path => `${transport.url}?${(await call(mediaCalls.link, { path })).ticket}`,
-    remove: path => call(mediaCalls.remove, { path }),
-  });
+          const failures: AppError[] = [];
+          const limit = pLimit(struggling.has(path) ? 1 : PARTS_AT_ONCE);
+          const send = async (part: number) => {
+            if (failures.length > 0 || signal?.aborted) return;
+            await sendPart(
+              transport,
+              `${ticket}&part=${part}`,
+              new Uint8Array(partOf(part)),
+              signal
+            );
+            sent += partOf(part).length;
+            onProgress?.(sent);
+          };
+          await Promise.all(
+            missing.map(part =>
+              limit(() => send(part).catch(error => failures.push(toAppError(error))))
+            )
+          );
+          if (failures.length > 0) struggling.add(path);
+          // A slow upload can outlast its ticket, and the next round gets a new one.
+          const failure = failures.find(({ kind }) => kind !== 'forbidden');
+          if (failure) throw failure;
+        }
+        throw new AppError('offline', 'The upload was stopped.');
+      },
+
+      getUrl: async path => `${transport.url}?${(await call(mediaCalls.link, { path })).ticket}`,
+      remove: path => call(mediaCalls.remove, { path }),
+    };
+  };

@@ -49,6 +49,26 @@ describe('an upload', () => {
     expect(await downloaded()).toBe(sha256Of(bytes));
   });
 
+  test('sends one part at a time after a failure, and so gets through a slow link', async () => {
+    let onTheLink = 0;
+    const slow = storeWith(async (_, url, request) => {
+      const answer = ++onTheLink > 1 ? Promise.reject() : fetch(url, request);
+      return answer.finally(() => onTheLink--);
+    });
+    expect(await kindOf(slow.put(path, bytes, MIME.pdf))).toBe('offline');
+    await slow.put(path, bytes, MIME.pdf);
+    expect(await downloaded()).toBe(sha256Of(bytes));
+  });
+
+  test.each([
+    [48, 0],
+    [49, 1],
+  ])('of %i KB takes %i parts, since a call has little time', async (size, parts) => {
+    const send = jest.fn();
+    await storeWith(send).put(path, pdfOfSize(size * KB), MIME.pdf);
+    expect(send).toHaveBeenCalledTimes(parts);
+  });
+
   test('is thrown away if a byte changed on the way, and can start again', async () => {
     const garbling = storeWith((count, _, { body }) => void (body[99] ^= Number(count === 2)));
     await expect(garbling.put(path, bytes, MIME.pdf)).rejects.toThrow('damaged on its way');
