@@ -8,13 +8,13 @@ import { dropStaleReports } from '@/services/reports';
 /** Late enough not to slow Samples, and soon enough that the menu is there when the network goes. */
 const MENU_DELAY = 15_000;
 
-/** A client's background work, which must not wait for its screen to be opened. */
+/** Background work that must not wait for its screen to be opened. Staff need only the clearing. */
 export function useClientUpkeep() {
   const session = useSession();
   useEffect(() => {
-    if (session.user.role !== 'client') return;
-    // The copies that the last run shared could be of a report that has been recalled since.
+    // The last run's copies could be of a file that has been recalled or unsent since.
     session.ports.device.files.clearTemporary().catch(() => {});
+    if (session.user.role !== 'client') return;
     handoverOutbox(session);
     const stopDropping = dropStaleReports(session);
     const menuTimer = setTimeout(() => menuOf(session), MENU_DELAY);

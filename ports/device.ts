@@ -27,7 +27,7 @@ export interface Files {
   download(url: string, path: string): Promise<string>;
   /** The names inside a folder; none if it does not exist. */
   list(folder: string): Promise<string[]>;
-  /** Removes a file or a whole folder, if it exists. */
+  /** Removes a whole folder, or a file with the copies that `Sharing` made of it, if it exists. */
   remove(path: string): Promise<void>;
   /** Removes the copies that picking, printing and sharing leave behind. */
   clearTemporary(): Promise<void>;

@@ -6,7 +6,7 @@ import BlobUtil from 'react-native-blob-util';
 import type { Files } from '@/ports/device';
 
 import { downloadError, storageError } from './errors';
-import { clearTemporary, discard, draftFile } from './temporary';
+import { clearTemporary, copiesOf, discard, draftFile } from './temporary';
 import { pathOf, uriIn } from './uris';
 
 const uriAt = (path: string) => uriIn(Paths.document, `vialine/${path}`);
@@ -70,7 +70,10 @@ export const files: Files = {
 
   async remove(path) {
     const folder = folderAt(path);
-    discard(folder.exists ? folder : fileAt(path));
+    if (folder.exists) return folder.delete();
+    const file = fileAt(path);
+    discard(copiesOf(file));
+    discard(file);
   },
 
   clearTemporary,

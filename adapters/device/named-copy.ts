@@ -3,7 +3,7 @@ import { File } from 'expo-file-system';
 import type { NamedFile } from '@/ports/device';
 
 import { storageError } from './errors';
-import { temporaryFile } from './temporary';
+import { placeForCopy } from './temporary';
 
 const UNSAFE = /[\p{Cc}\p{Cs}"*/:<>?\\|]+/gu;
 /** File systems allow 255 bytes. This leaves room for a " (2)". */
@@ -25,8 +25,9 @@ function fileNameFor(label: string): string {
 export function namedCopy(file: NamedFile): NamedFile {
   const name = fileNameFor(file.name);
   try {
-    const copy = temporaryFile(name);
-    new File(file.uri).copy(copy);
+    const source = new File(file.uri);
+    const copy = placeForCopy(source, name);
+    source.copy(copy);
     return { ...file, uri: copy.uri, name };
   } catch (error) {
     throw storageError(error, 'unexpected');

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import { files } from '@/adapters/device/files';
+import { namedCopy } from '@/adapters/device/named-copy';
 
 import { everyFile, File, Paths, put, startEachTestEmpty, textAt } from './file-system';
 
@@ -65,6 +66,17 @@ describe('kept files', () => {
     await files.write('abc/reports/1', bytes('theirs'));
     await files.remove('ab');
     expect(await files.list('')).toEqual(['abc']);
+  });
+
+  test('removing a file takes the copies made for other apps, and no others', async () => {
+    for (const name of ['wrong', 'wrong', 'right']) {
+      namedCopy({ uri: await files.write(`uid/${name}`, bytes(name)), name: `${name}.pdf` });
+    }
+    await files.remove('uid/wrong');
+    expect(everyFile().sort()).toEqual([
+      expect.stringMatching(/^cache.*right\.pdf$/),
+      'files/vialine/uid/right',
+    ]);
   });
 
   test('a full disk is named, and the earlier file stays whole', async () => {

@@ -92,7 +92,7 @@ describe('share', () => {
     await fc.assert(
       fc.asyncProperty(fc.string({ unit, size: 'medium' }), async label => {
         await sharing.share([kept(`${label}1.pdf`)]);
-        expect(offered().url).toMatch(/\/cache\/Vialine\/[^/]+\/[^/]+\.pdf$/);
+        expect(offered().url).toMatch(/\/cache\/Vialine\/copies\/result\/[^/]+\/[^/]+\.pdf$/);
         expect(textAt(offered().url)).toBe('result');
       })
     );
