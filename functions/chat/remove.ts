@@ -10,7 +10,8 @@ import { messageRef, refreshThread } from './threads';
 
 const EMPTIED: Record<Removal, Partial<Message>> = {
   attachment: NO_FILE,
-  message: { ...NO_FILE, body: null, sampleCode: null },
+  // With no side, it counts neither as unread, nor as a question, nor as a reply.
+  message: { ...NO_FILE, body: null, sampleCode: null, side: null },
 };
 
 /** Empties a message and stops its files' links. Follow the commit with `refreshThread`. */

@@ -36,7 +36,7 @@ async function lastReply(
 }
 
 async function firstUnanswered(messages: Query) {
-  const from = (side: Side) => messages.where('side', '==', side).where('removed', '==', null);
+  const from = (side: Side) => messages.where('side', '==', side);
   const reply = await lastReply(from('support'));
   return firstOf(from('client').where('sentAt', '>', reply?.get('sentAt') ?? new Date(0)), 'asc');
 }

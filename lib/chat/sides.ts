@@ -5,9 +5,8 @@ import type { Role } from '@/lib/schemas/profile';
 export const sideOf = ({ role }: { role: Role }): Side =>
   role === 'client' ? 'client' : 'support';
 
-/** The messages that a side has yet to read. */
+/** The messages that a side has yet to read. An unsent one has no side, and so is left out. */
 export const unreadBy = (reader: Side): Filter[] => [
   ['side', '==', reader === 'client' ? 'support' : 'client'],
-  ['removed', '==', null],
   ['readAt', '==', null],
 ];

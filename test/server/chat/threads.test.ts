@@ -1,8 +1,9 @@
 import { addDoc, collection } from 'firebase/firestore';
 
 import { addMessages } from '@/dev/lab/chat';
+import { removeFrom } from '@/functions/chat/remove';
 import { takeIn } from '@/functions/chat/take-in';
-import { messageRef } from '@/functions/chat/threads';
+import { messageRef, refreshThread } from '@/functions/chat/threads';
 import { db, serverTime } from '@/functions/core/firestore';
 import { fileRef } from '@/functions/media/files';
 import { FILES, INBOX_VIEWS } from '@/lib/chat/views';
@@ -77,6 +78,20 @@ test('a client waits from its first unanswered message, and an unsent reply is n
   await threadBecomes({ askedAt: null, awaitingReply: false, unread: { client: { count: 1 } } });
   await unsend(agent, reply);
   await threadBecomes({ askedAt: first.sentAt, unread: { client: { count: 0 } } });
+});
+
+test('a message that lost only its file still counts as unread, a question or a reply', async () => {
+  async function sendAndLoseFile(app) {
+    const message = await say(app, account, 'See this', await picked(app, 'a.pdf', pdfOfSize(KB)));
+    await db.runTransaction(async tx => removeFrom(tx, message, 'attachment'));
+    await refreshThread(account);
+    return message;
+  }
+  const question = await sendAndLoseFile(client);
+  await threadBecomes({ awaitingRead: true, awaitingReply: true });
+  await read(agent, [question]);
+  await sendAndLoseFile(agent);
+  await threadBecomes({ awaitingRead: false, awaitingReply: false });
 });
 
 test('the Inbox puts unread threads first, newest on top, and follows them live', async () => {
