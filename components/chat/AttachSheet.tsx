@@ -63,6 +63,7 @@ interface Props {
 export function AttachSheet({ menu, draft, onClose }: Props) {
   const { files, pick, remove } = usePickedFiles();
   const [findingSample, setFindingSample] = useState(false);
+  const [sending, setSending] = useState(false);
 
   function attachSample(sampleCode: string) {
     draft.change({ sampleCode });
@@ -71,9 +72,14 @@ export function AttachSheet({ menu, draft, onClose }: Props) {
 
   /** The caption goes with the first. If the phone fills up midway, the rest stay here. */
   async function sendFiles() {
-    for (const file of files) {
-      await draft.send(file);
-      remove(file);
+    setSending(true);
+    try {
+      for (const file of files) {
+        await draft.send(file);
+        remove(file);
+      }
+    } finally {
+      setSending(false);
     }
     onClose();
   }
@@ -99,6 +105,7 @@ export function AttachSheet({ menu, draft, onClose }: Props) {
             key={file.uri}
             file={file}
             alone={files.length === 1}
+            sending={sending}
             onRemove={() => remove(file)}
           />
         ))}

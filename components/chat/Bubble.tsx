@@ -33,13 +33,15 @@ export function Bubble({ line, onMenu }: { line: Line; onMenu(): void }) {
   const own = message.senderId === useSession().user.id;
   const unsent = removed === 'message';
   return (
-    // A long press is the short way to the menu. Screen readers reach it through the stamp.
+    // The whole bubble opens the menu: the stamp, which screen readers use, is small for a thumb.
     <Pressable
       testID="bubble"
       accessible={false}
       tabIndex={-1}
-      onLongPress={unsent ? undefined : onMenu}
-      className={`max-w-[85%] gap-1 rounded-2xl border p-1.5 ${own ? OWN : OTHERS} ${attachment || sampleCode ? 'w-72' : ''}`}
+      disabled={unsent}
+      onPress={onMenu}
+      onLongPress={onMenu}
+      className={`max-w-[85%] gap-1 rounded-2xl border p-1.5 active:opacity-80 ${own ? OWN : OTHERS} ${attachment || sampleCode ? 'w-72' : ''}`}
     >
       {!own && startsRun && <Sender {...message} />}
       {sampleCode ? <SampleLink code={sampleCode} onLongPress={onMenu} /> : null}

@@ -30,7 +30,6 @@ export function Stamp({ at, delivery, onPress }: StampProps) {
     <Pressable
       role="button"
       aria-label={`${words}, message options`}
-      hitSlop={{ top: 6, bottom: 20, left: 12, right: 12 }}
       disabled={!onPress}
       onPress={onPress}
       className="max-w-full flex-row items-center gap-1 self-end px-1.5 active:opacity-60"

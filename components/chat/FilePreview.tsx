@@ -11,10 +11,12 @@ interface Props {
   file: PreparedFile;
   /** A PDF's pages are drawn only then: several viewers at once are too much for a cheap phone. */
   alone: boolean;
+  /** It is then too late to remove it here. Its bubble can cancel it. */
+  sending: boolean;
   onRemove(): void;
 }
 
-export function FilePreview({ file, alone, onRemove }: Props) {
+export function FilePreview({ file, alone, sending, onRemove }: Props) {
   return (
     <View className="overflow-hidden rounded-2xl border border-edge">
       {file.thumbnail && (
@@ -29,7 +31,13 @@ export function FilePreview({ file, alone, onRemove }: Props) {
       )}
       <View className="flex-row items-center p-2">
         <FileLabel file={file} />
-        <IconButton icon="close" label={`Remove ${file.name}`} variant="bare" onPress={onRemove} />
+        <IconButton
+          icon="close"
+          label={`Remove ${file.name}`}
+          variant="bare"
+          disabled={sending}
+          onPress={onRemove}
+        />
       </View>
     </View>
   );
