@@ -12,7 +12,7 @@ import { messagesOf } from '@/services/chat/stores';
 
 import { useReadReceipts } from './useReadReceipts';
 import { useThread } from './useThreads';
-import { useVisit } from './useVisit';
+import { useBacklogEnd, useVisit } from './useVisit';
 
 /** A thread as its screen shows it. Whatever the screen reports to `onVisible` counts as read. */
 export function useTranscript(accountId: string) {
@@ -21,6 +21,7 @@ export function useTranscript(accountId: string) {
   const history = useLiveList(messagesOf(session, accountId), HISTORY);
   const outbox = useSignal(messageOutbox(session));
   const visit = useVisit(accountId);
+  const backlogEnd = useBacklogEnd(accountId, visit);
   const [visibleIds, onVisible] = useState<string[]>([]);
   const { rows, complete, error, loadMore } = history;
   const unread = rows.filter(message => passesAll(message, unreadBy(side)));
@@ -35,7 +36,7 @@ export function useTranscript(accountId: string) {
 
   // The divider stays put while the messages under it are read.
   const [divider, setDivider] = useState<{ id: string; sentAt: number; visit: number }>();
-  const first = unread.filter(message => message.sentAt <= (visit ?? 0)).at(-1);
+  const first = unread.filter(message => message.sentAt <= backlogEnd).at(-1);
   if (
     visit &&
     first &&
@@ -43,7 +44,8 @@ export function useTranscript(accountId: string) {
     (divider?.visit !== visit || first.sentAt < divider.sentAt)
   ) {
     setDivider({ id: first.id, sentAt: first.sentAt, visit });
-    onVisible([]);
+    // Only a new start makes the list draw afresh, and so report its rows again.
+    if (first.id !== divider?.id) onVisible([]);
   }
   const firstUnreadId = divider?.visit === visit ? divider.id : null;
 

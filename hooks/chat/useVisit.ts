@@ -1,9 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useSession } from '@/contexts/AppContext';
+import { useOffline } from '@/hooks/useOffline';
 import { threadsInView } from '@/services/chat/feed';
+import { lastSentAt } from '@/services/chat/stores';
 
 /** Since when the user has been looking at this thread, or null while it is out of sight. */
 export function useVisit(accountId: string): number | null {
@@ -26,4 +29,21 @@ export function useVisit(accountId: string): number | null {
     }, [session, accountId])
   );
   return since;
+}
+
+/**
+ * Messages sent up to this time were waiting when the visit began, and later ones came during it.
+ * The phone's clock may be wrong, so the server is asked. Until it answers, all count as waiting.
+ */
+export function useBacklogEnd(accountId: string, visit: number | null): number {
+  const session = useSession();
+  const offline = useOffline();
+  const { data } = useQuery({
+    queryKey: ['backlog end', accountId, visit],
+    queryFn: () => lastSentAt(session, accountId),
+    enabled: visit !== null && !offline,
+    retry: true,
+    staleTime: Infinity,
+  });
+  return data ?? Infinity;
 }

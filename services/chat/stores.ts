@@ -1,5 +1,10 @@
+import { getDocsFromServer } from 'firebase/firestore';
+
+import { HISTORY } from '@/lib/chat/views';
 import { messageSchema } from '@/lib/schemas/message';
 import { threadSchema } from '@/lib/schemas/thread';
+import { readKnown } from '@/lib/stored';
+import { buildQuery } from '@/services/live/build-query';
 import { liveStore } from '@/services/live/live-store';
 import { accountScope } from '@/services/samples';
 import type { Session } from '@/services/session/session';
@@ -13,6 +18,14 @@ export const messagesOf = (session: Session, accountId: string) =>
     // Staff keep many threads, and a client one.
     keep: session.user.role === 'client' ? 500 : 60,
   });
+
+/** When a thread's newest message was sent, as the server has it now. */
+export async function lastSentAt(session: Session, accountId: string): Promise<number> {
+  const { collection, scope } = messagesOf(session, accountId).source;
+  const newest = { collection, where: scope, orderBy: HISTORY.orderBy, limit: 1 };
+  const { docs } = await getDocsFromServer(buildQuery(session.db, newest));
+  return readKnown(messageSchema, docs)[0]?.sentAt ?? 0;
+}
 
 export const threadsOf = (session: Session) =>
   liveStore(session, {

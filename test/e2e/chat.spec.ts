@@ -4,6 +4,7 @@ import { addMessages } from '@/dev/lab/chat';
 import { addSample } from '@/dev/lab/samples';
 import { db } from '@/functions/core/firestore';
 import { readBytes, readyFile } from '@/functions/media/files';
+import { HOUR } from '@/lib/time';
 import { storedMessages, storedTexts } from '@/test/server/chat/helpers';
 import { MB, pdfOfSize } from '@/test/server/media/files';
 import { button, expect, field, pick, tab, test, text } from '@/test/support/e2e';
@@ -53,7 +54,15 @@ test('a 25 MB PDF is refused, and a 2 MB photo reaches the agent @check9', async
   await button(client, 'Add a photo').click();
   await pick(button(client, /Choose photos/), { name: 'Form.jpeg', mime: 'image/jpeg', bytes });
   await field(client, 'Caption').fill('Mira’s requisition');
+  // The phone's storage is held back, to look at the preview while it is being sent.
+  await client.evaluate(() => {
+    const held = new Promise(resolve => (window.releaseStorage = resolve));
+    const open = caches.open.bind(caches);
+    caches.open = name => held.then(() => open(name));
+  });
   await button(client, 'Send 1 photo').click();
+  await expect(button(client, 'Remove Form.jpg')).toBeDisabled();
+  await client.evaluate(() => window.releaseStorage());
   await expect(bubble(client, 'Mira’s requisition')).toContainText('Sent');
 
   await expect(tab(agent, 'Inbox, 1 waiting')).toBeVisible();
@@ -193,4 +202,47 @@ test('a long thread opens at its first unread message and pages without a jump',
   // As when the keyboard opens.
   await page.setViewportSize({ width: 390, height: 500 });
   await expect(text(page, 'Note 99')).toBeInViewport();
+});
+
+test('a wrong clock moves no divider, and a message seen offline is read on return', async ({
+  lab,
+  phone,
+}) => {
+  const reply = words =>
+    addMessages(lab.lakeview.id, [{ from: lab.agent, text: words, minutesAgo: 0, unread: true }]);
+  const lastIsRead = async () => (await storedMessages(lab.lakeview.id)).at(-1).readAt !== null;
+  await addMessages(lab.lakeview.id, [{ from: lab.client, text: 'Hi', minutesAgo: 5 }]);
+  const page = await phone(lab.client);
+  const shiftClock = by =>
+    page.evaluate(ms => {
+      const { now } = Date;
+      Date.now = () => now() + ms;
+    }, by);
+
+  await shiftClock(HOUR / 4);
+  await tab(page, 'Chat').click();
+  const { width, height } = await bubble(page, 'Hi').boundingBox();
+  expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
+  await text(page, 'Hi').click();
+  await button(page, 'Close').click();
+  await send(page, 'Anyone?');
+  await expect(bubble(page, 'Anyone?')).toContainText('Sent');
+  await reply('Live');
+  await expect.poll(lastIsRead).toBe(true);
+  await expect(text(page, 'Unread messages')).toBeHidden();
+
+  await tab(page, 'Samples').click();
+  await shiftClock(-HOUR / 2);
+  await reply('While away');
+  await expect(tab(page, 'Chat, 1 waiting')).toBeVisible();
+  await expect(page.getByTestId('bubble').filter({ hasText: 'While away' })).toBeAttached();
+  await page.context().setOffline(true);
+  await tab(page, 'Chat, 1 waiting').click();
+  await expect(text(page, 'Unread messages')).toBeVisible();
+  // Long enough on screen to count as seen.
+  await page.waitForTimeout(500);
+  await tab(page, 'Samples').click();
+  await page.context().setOffline(false);
+  await tab(page, 'Chat, 1 waiting').click();
+  await expect.poll(lastIsRead).toBe(true);
 });
