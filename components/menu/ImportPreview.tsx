@@ -56,7 +56,7 @@ export function ImportPreview({ opened, onColumns, onDone }: Props) {
       )}
       {progress && <TestProgress title="Importing" note="Keep Vialine open." {...progress} />}
       {!progress && !plan && <MenuOnItsWay />}
-      {plan && <PlanSummary plan={plan} problems={importing.problems} />}
+      {plan && <PlanSummary plan={plan} />}
       {plan && plan.absent.length > 0 && (
         <Card title={`${countOf(plan.absent.length, 'test')} not in the file`}>
           <Segmented

@@ -5,7 +5,6 @@ import { describeChanges, sampleAndTurnaround } from '@/lib/menu/describe';
 import type { MenuChange, MenuPlan } from '@/lib/menu-file';
 import { formatCount, formatPrice } from '@/lib/money';
 import type { LabTest } from '@/lib/schemas/lab-test';
-import type { Problem } from '@/lib/tables';
 import { dotted } from '@/lib/text';
 
 import { WithPrice } from './WithPrice';
@@ -23,8 +22,8 @@ const renderChange = ({ before, after }: MenuChange) => (
   />
 );
 
-export function PlanSummary({ plan, problems }: { plan: MenuPlan; problems: Problem[] }) {
-  const { added, changed, unchanged, absent } = plan;
+export function PlanSummary({ plan }: { plan: MenuPlan }) {
+  const { added, changed, unchanged, absent, problems } = plan;
   return (
     <Card title="What this file will do">
       <Rows>

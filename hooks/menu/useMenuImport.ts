@@ -43,7 +43,6 @@ export function useMenuImport({ file, table }: OpenedTable<MenuField>, onDone: (
 
   return {
     plan,
-    problems: read.problems,
     deactivateAbsent,
     setDeactivateAbsent,
     changeCount: progress?.total ?? changes.length,

@@ -1,5 +1,5 @@
 import { unique } from '@/lib/lists';
-import { given, oneLine } from '@/lib/tables';
+import { named, oneLine } from '@/lib/tables';
 
 /** A quoted alias, or text up to a separator. The comma in "1,25-dihydroxy" is not one. */
 const ALIAS = /\s*"((?:[^"]|"")*)"|((?:\d,(?=\d)|[^,;|\n])+)/g;
@@ -12,7 +12,7 @@ export function splitAliases(cell: string): string[] {
 }
 
 /** Quotes also keep sodium's "NA" from reading as a blank. */
-const needsQuotes = (alias: string) => /[",;|\n]/.test(alias) || !given(alias);
+const needsQuotes = (alias: string) => /[",;|\n]/.test(alias) || !named(alias);
 
 export const joinAliases = (aliases: string[]): string =>
   aliases.map(alias => (needsQuotes(alias) ? `"${alias.replace(/"/g, '""')}"` : alias)).join('; ');

@@ -12,7 +12,13 @@ export type MenuField =
   | 'active';
 
 const TEST = '(test|investigation|product|item|service|parameter|assay|profile|package)s?';
-const TUBE = /\b(tubes?|vials?|containers?|vacutainers?)\b/;
+const MONEY = '(price|rate|cost|charge|fee|amount|amt|tariff)s?';
+const PATIENT = '(patients?|retail|public|walk ?in)';
+const NOT_MRP =
+  '(b ?2 ?b|l ?2 ?l|lab to lab|client|trade|net|dealer|franchisee?|partner|wholesale|transfer|purchase|offer|special|discount(ed)?|margin|commission|cghs|old|previous|cost price)';
+/** "Lab Rate" is a trade price, but "Lab MRP" is not. */
+const TRADE_BUYER =
+  '(lab|laboratory|cent(re|er)|collection|[ps]?cc|ref|referr(al|er|ing)|doctor|dr|hospital|clinic|corporate|institution(al)?|agent|distributor|vendor|outsourced?|contract)s?';
 
 export const MENU_LAYOUT: Layout<MenuField> = {
   code: {
@@ -39,24 +45,24 @@ export const MENU_LAYOUT: Layout<MenuField> = {
     headings: [
       /^(new|revised|current) mrp\b/,
       /\bm ?r ?p\b|\bmax(imum)? retail\b/,
-      /\b(patient|retail|list|public|walk ?in) (price|rate|charge|fee)s?\b|\bb2c\b/,
+      new RegExp(
+        `\\b(${PATIENT}|list|selling) ${MONEY}\\b|\\b${MONEY} (to |for )?${PATIENT}\\b|\\bb2c\\b`
+      ),
       /^(new|revised|current) (price|rate)\b/,
-      /\b(test)?(price|rate)s?\b/,
-      /\b(cost|charge|fee|amount|amt|tariff)s?\b|^(rs|inr|rupees)$/,
+      // These say nothing of who pays, so between two of them the admin chooses.
+      new RegExp(`\\b(test)?${MONEY}\\b|^(rs|inr|rupees)$`),
     ],
     // What a client pays the laboratory must never be quoted to a patient.
-    except:
-      /\b(b ?2 ?b|l ?2 ?l|lab to lab|client|trade|net|dealer|franchisee?|partner|wholesale|transfer|purchase|offer|special|discount(ed)?|margin|cghs|old|previous|cost price)\b/,
+    except: new RegExp(`\\b${NOT_MRP}\\b|^(?!.*\\b(mrp|${PATIENT})\\b).*\\b${TRADE_BUYER}\\b`),
   },
   sampleType: {
     label: 'Sample type',
     headings: [
       /^(sample|specimen) ?types?\b|^type of (sample|specimen)/,
       /\b(sample|specimen)s?\b/,
-      // Many lists name only the tube, which then says what to draw.
-      TUBE,
     ],
-    except: /^(sample|specimen) (volume|quantity|qty|temp\w*|stability|storage|report|id|no)\b/,
+    except:
+      /^(sample|specimen) (volume|quantity|qty|temp\w*|stability|storage|report|id|no|tube|vial|container)\b/,
   },
   turnaround: {
     label: 'Turnaround',
@@ -70,7 +76,7 @@ export const MENU_LAYOUT: Layout<MenuField> = {
     label: 'Aliases',
     headings: [/\balias(es)?\b|\bsynonyms?\b|\bknown as\b/, /\b(other|short|alternat\w+) names?\b/],
   },
-  tube: { label: 'Tube', headings: [TUBE] },
+  tube: { label: 'Tube', headings: [/\b(tubes?|vials?|containers?|vacutainers?)\b/] },
   preparation: {
     label: 'Preparation',
     headings: [/\bprep(aration)?s?\b/, /\binstructions?\b|\bpre ?(test|requisites?)\b/],

@@ -1,24 +1,14 @@
 import type { LabTest } from '@/lib/schemas/lab-test';
-import { oneLine } from '@/lib/tables';
+import { inRowOrder, type Problem, quoted } from '@/lib/tables';
 
-import { deriveCode } from './derived-code';
+import { createMatcher } from './match';
+import { differences, merge } from './merge';
 import type { MenuFile } from './read-menu';
-
-const COMPARED = [
-  'name',
-  'mrp',
-  'sampleType',
-  'turnaroundHours',
-  'aliases',
-  'tube',
-  'preparation',
-  'active',
-] as const satisfies (keyof LabTest)[];
 
 export interface MenuChange {
   before: LabTest;
   after: LabTest;
-  fields: (typeof COMPARED)[number][];
+  fields: ReturnType<typeof differences>;
 }
 
 export interface MenuPlan {
@@ -27,70 +17,47 @@ export interface MenuPlan {
   unchanged: LabTest[];
   /** Active tests that the file does not mention, not even in a row with a problem. */
   absent: LabTest[];
-}
-
-/** What the file does not know stays as it is stored. */
-function merge(stored: LabTest, read: LabTest): LabTest {
-  const tube = read.tube ?? stored.tube;
-  const preparation = read.preparation ?? stored.preparation;
-  return {
-    ...read,
-    code: stored.code,
-    aliases: read.aliases.length > 0 ? read.aliases : stored.aliases,
-    sampleType: read.sampleType || stored.sampleType,
-    turnaroundHours: read.turnaroundHours ?? stored.turnaroundHours,
-    ...(tube && { tube }),
-    ...(preparation && { preparation }),
-  };
-}
-
-/** Spacing alone is no change, nor is absent in place of null. */
-const comparable = (value: LabTest[keyof LabTest]) =>
-  [value ?? '']
-    .flat()
-    .map(part => oneLine(String(part)).normalize('NFC'))
-    .join('\n');
-
-/**
- * Stored tests by the code that this file would give them. A row without a code is the stored
- * test of the same name, if there is just one and no other row names it by its code.
- */
-function indexByFileCode(stored: LabTest[], file: MenuFile, mentioned: Set<string | undefined>) {
-  const index = new Map<string, LabTest | null>();
-  for (const test of stored.filter(({ code }) => !mentioned.has(code))) {
-    const derived = deriveCode(test.name);
-    index.set(derived, index.has(derived) ? null : test);
-  }
-  for (const { code, name } of file.tests) {
-    if (index.has(code) && code !== deriveCode(name)) index.delete(code);
-  }
-  for (const test of stored) index.set(test.code, test);
-  return index;
+  /** The file's own, and rows left out because it is unclear which test they are. */
+  problems: Problem[];
 }
 
 /** What importing a file would do to the stored menu, inactive tests included. */
 export function planMenuImport(stored: LabTest[], file: MenuFile): MenuPlan {
-  const mentioned = new Set([...file.tests, ...file.problems].map(({ code }) => code));
-  const storedAs = indexByFileCode(stored, file, mentioned);
-  const present = new Set([...mentioned].map(code => storedAs.get(code ?? '')));
-  const absent = stored.filter(test => test.active && !present.has(test));
+  const { namesakes, match, forerunner } = createMatcher(stored, file.rows);
+  const uncoded = file.rows.filter(row => !row.states.code).map(row => row.test);
+  const byName = [...uncoded, ...file.problems].flatMap(({ code = '' }) => namesakes(code));
+  const mentioned = new Set([...file.tests, ...file.problems, ...byName].map(({ code }) => code));
 
-  const plan: MenuPlan = { added: [], changed: [], unchanged: [], absent };
-  for (const read of file.tests) {
-    const before = storedAs.get(read.code);
-    if (!before) {
-      plan.added.push(read);
+  const added: LabTest[] = [];
+  const updates: Omit<MenuChange, 'fields'>[] = [];
+  const problems: Problem[] = [...file.problems];
+  for (const row of file.rows) {
+    const { before, doubt } = match(row);
+    if (doubt) {
+      problems.push({ row: row.row, message: `${quoted(row.test.name)}: ${doubt}` });
       continue;
     }
-    const after = merge(before, read);
-    const fields = COMPARED.filter(
-      field =>
-        before[field] !== after[field] && comparable(before[field]) !== comparable(after[field])
-    );
-    if (fields.length > 0) plan.changed.push({ before, after, fields });
-    else plan.unchanged.push(before);
+    const earlier = forerunner(row);
+    const source = before ?? earlier;
+    const after = source ? { ...merge(source, row), code: (before ?? row.test).code } : row.test;
+    if (before) updates.push({ before, after });
+    else added.push(after);
+
+    // A stored code cannot change, so the test moves to the laboratory's code and retires its old one.
+    if (after.active && earlier?.active && !mentioned.has(earlier.code)) {
+      mentioned.add(earlier.code);
+      updates.push({ before: earlier, after: { ...earlier, active: false } });
+    }
   }
-  return plan;
+
+  const compared = updates.map(it => ({ ...it, fields: differences(it.before, it.after) }));
+  return {
+    added,
+    changed: compared.filter(({ fields }) => fields.length > 0),
+    unchanged: compared.filter(({ fields }) => fields.length === 0).map(({ before }) => before),
+    absent: stored.filter(test => test.active && !mentioned.has(test.code)),
+    problems: inRowOrder(problems),
+  };
 }
 
 /** The whole tests to store. Writing some and planning again ends in the same menu. */

@@ -1,3 +1,4 @@
+import { normalizeCode } from '@/lib/codes';
 import { formatPrice } from '@/lib/money';
 import type { LabTest } from '@/lib/schemas/lab-test';
 import {
@@ -20,11 +21,23 @@ export type MenuTable = Table<MenuField>;
 export interface MenuFile {
   tests: LabTest[];
   problems: (Problem & Pick<RowProblem, 'code'>)[];
+  /** The row behind each test, from which an import is planned. */
+  rows: MenuRow[];
 }
 
-/** A test may be listed under several departments, but a code has one price and one name. */
+/** Why a later row with the same code is not a plain repeat. */
+function clashWith({ row, test: first }: MenuRow, later: LabTest): string | null {
+  if (deriveCode(later.name) !== deriveCode(first.name)) {
+    return `Row ${row} already uses the code ${first.code}, for ${quoted(first.name)}. That name is kept.`;
+  }
+  const [one, other] = [first.sampleType, later.sampleType].map(normalizeCode);
+  if (!one || !other || one === other) return null;
+  return `Row ${row} has this test with the sample ${quoted(first.sampleType)}, which is kept. Give this one its own code.`;
+}
+
+/** A test may be listed under several departments, but a code has one price, name and sample. */
 function settleRepeats(first: MenuRow, repeats: MenuRow[]) {
-  const { code, name, mrp } = first.test;
+  const { code, mrp } = first.test;
   const rival = repeats.find(({ test }) => test.mrp !== mrp);
   if (rival) {
     const problems = [first, ...repeats].map(({ row, test }) => {
@@ -36,13 +49,13 @@ function settleRepeats(first: MenuRow, repeats: MenuRow[]) {
         message: `${quoted(test.name)}: The code ${code} has two prices, ${prices}.`,
       };
     });
-    return { test: null, problems };
+    return { kept: null, problems };
   }
-  const message = `Row ${first.row} already uses the code ${code}, for ${quoted(name)}. That name is kept.`;
-  const problems = repeats
-    .filter(({ test }) => deriveCode(test.name) !== deriveCode(name))
-    .map(({ row, test }) => ({ row, code, message: `${quoted(test.name)}: ${message}` }));
-  return { test: first.test, problems };
+  const problems = repeats.flatMap(({ row, test }) => {
+    const clash = clashWith(first, test);
+    return clash ? { row, code, message: `${quoted(test.name)}: ${clash}` } : [];
+  });
+  return { kept: first, problems };
 }
 
 /** The first step: the file's table with guessed columns, which the admin may correct. */
@@ -54,7 +67,11 @@ export const openMenuFile = (
 
 /** The second step. Throws an AppError if the name or the MRP has no column. */
 export function readMenuTable(table: MenuTable): MenuFile {
-  const turnaroundHeading = headingOf(table, 'turnaround');
+  const headings = {
+    sampleType: headingOf(table, 'sampleType'),
+    turnaround: headingOf(table, 'turnaround'),
+    aliases: headingOf(table, 'aliases'),
+  };
   const problems: RowProblem[] = [];
   const byCode = new Map<string, { first: MenuRow; repeats: MenuRow[] }>();
 
@@ -62,15 +79,17 @@ export function readMenuTable(table: MenuTable): MenuFile {
     const { code, name, mrp } = record.values;
     // A department's heading or a page number, in a column of its own.
     if (!code && !name && !mrp) continue;
-    const read = readRow(record, turnaroundHeading);
+    const read = readRow(record, headings);
     if ('message' in read) problems.push(read);
     else if (byCode.has(read.test.code)) byCode.get(read.test.code)?.repeats.push(read);
     else byCode.set(read.test.code, { first: read, repeats: [] });
   }
 
   const settled = [...byCode.values()].map(({ first, repeats }) => settleRepeats(first, repeats));
+  const rows = settled.flatMap(({ kept }) => kept ?? []);
   return {
-    tests: settled.flatMap(({ test }) => test ?? []),
+    tests: rows.map(({ test }) => test),
+    rows,
     problems: listProblems(table, problems.concat(settled.flatMap(code => code.problems))),
   };
 }

@@ -1,6 +1,6 @@
 import { normalizeCode } from '@/lib/codes';
 import { type LabTest, labTestSchema } from '@/lib/schemas/lab-test';
-import { given, oneLine, quoted, spoiledCode, type TableRecord } from '@/lib/tables';
+import { given, named, oneLine, quoted, spoiledCode, type TableRecord } from '@/lib/tables';
 
 import { splitAliases } from './aliases';
 import { deriveCode } from './derived-code';
@@ -11,6 +11,8 @@ import { parseTurnaround } from './turnaround';
 export interface MenuRow {
   row: number;
   test: LabTest;
+  /** What the row itself says. The rest of `test` is a default, which is fit only for a new test. */
+  states: Record<'code' | 'sampleType' | 'active' | 'everyAlias', boolean>;
 }
 
 export interface RowProblem {
@@ -25,7 +27,7 @@ const NO = /^(?:n|no|false|0|inactive|disabled|discontinued)$/i;
 
 export function readRow(
   { row, values, fault }: TableRecord<MenuField>,
-  turnaroundHeading: string
+  headings: Record<'sampleType' | 'turnaround' | 'aliases', string>
 ): MenuRow | RowProblem {
   const name = oneLine(values.name);
   // "NA" is sodium, so only a code without a letter or digit counts as left blank.
@@ -46,20 +48,28 @@ export function readRow(
     return about(`Under Active, write Yes or No, not ${quoted(values.active)}.`);
   }
 
-  const tube = oneLine(given(values.tube));
+  const sampleType = named(oneLine(values.sampleType));
+  const tube = named(oneLine(values.tube));
   const preparation = given(values.preparation);
   const checked = labTestSchema.safeParse({
     code,
     name,
-    aliases: splitAliases(given(values.aliases)),
-    sampleType: oneLine(given(values.sampleType)),
+    aliases: splitAliases(named(values.aliases)),
+    // Many lists name only the tube, which then says what to draw.
+    sampleType: sampleType || (headings.sampleType ? '' : tube),
     mrp: parsed.price,
-    turnaroundHours: parseTurnaround(values.turnaround, turnaroundHeading),
+    turnaroundHours: parseTurnaround(values.turnaround, headings.turnaround),
     active,
     ...(tube && { tube }),
     ...(preparation && { preparation }),
   });
-  if (checked.success) return { row, test: checked.data };
+  const states = {
+    code: ownCode !== '',
+    sampleType: sampleType !== '',
+    active: values.active !== '',
+    everyAlias: headings.aliases === MENU_LAYOUT.aliases.label.toLowerCase(),
+  };
+  if (checked.success) return { row, test: checked.data, states };
   // Length is the one rule of the schema that has not been checked above.
   const field = checked.error.issues[0]?.path[0] as MenuField;
   return about(`The text under ${MENU_LAYOUT[field].label} is too long.`);

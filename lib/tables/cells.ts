@@ -44,6 +44,12 @@ export function spoiledCode(code: string): string | null {
   return `A spreadsheet has changed this code to ${quoted(code)}. Format the column as Text and type the code again.`;
 }
 
+const NO_VALUE =
+  /^(?:[-–—.?]+|n[/.]?a|null|nan|unknown|tbd|to be (?:decided|confirmed|updated)|not (?:available|applicable|known|given|specified|mentioned))\.?$/i;
+
 /** The cell's text, or nothing if it only says that there is no value. "Na" is sodium. */
-export const given = (text: string): string =>
-  /^(?:[-–—.?]+|n[/.]?a\.?|null|nan|unknown)$/i.test(text) && text !== 'Na' ? '' : text;
+export const given = (text: string): string => (NO_VALUE.test(text) && text !== 'Na' ? '' : text);
+
+/** `given` for a cell that names something. "None" is a preparation and 0 an age, but neither is a tube. */
+export const named = (text: string): string =>
+  /^(?:nil|none|0)\.?$/i.test(text) ? '' : given(text);

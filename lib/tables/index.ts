@@ -1,7 +1,7 @@
-export { given, oneLine, quoted, spoiledCode } from './cells';
+export { given, named, oneLine, quoted, spoiledCode } from './cells';
 export { fieldsOf, headingOf, missingColumns } from './columns';
 export { checkTableSize, MAX_TABLE_BYTES, MAX_TABLE_ROWS } from './limits';
 export { openTable } from './open-table';
-export { hasGarbledText, listProblems, readRecords, type TableRecord } from './records';
+export { hasGarbledText, inRowOrder, listProblems, readRecords, type TableRecord } from './records';
 export type { Columns, Layout, Problem, Table, TableOptions } from './types';
 export { writeTable } from './write-table';

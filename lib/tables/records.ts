@@ -72,6 +72,9 @@ export function readRecords<Field extends string>(
 export const hasGarbledText = (table: Table<string>): boolean =>
   table.rows.some(({ cells }) => cells.some(isGarbled));
 
+export const inRowOrder = <T extends Problem>(problems: T[]): T[] =>
+  [...problems].sort((a, b) => (a.row ?? 0) - (b.row ?? 0));
+
 /** Everything to tell the user, in the file's order: sheets that were left out, then rows. */
 export function listProblems<RowProblem extends Problem>(
   table: Table<string>,
@@ -81,5 +84,5 @@ export function listProblems<RowProblem extends Problem>(
     row: null,
     message: `Only the sheet ${quoted(table.sheet)} was read. Import ${quoted(name)} separately if you need it.`,
   }));
-  return [...leftOut, ...rowProblems].sort((a, b) => (a.row ?? 0) - (b.row ?? 0));
+  return inRowOrder([...leftOut, ...rowProblems]);
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 
 import { planMenuImport, readMenuFile, testsToWrite, writeMenuFile } from '@/lib/menu-file';
+import { differences } from '@/lib/menu-file/merge';
 import { labTestSchema } from '@/lib/schemas/lab-test';
 
 import { lines } from '../tables/files';
@@ -57,11 +58,11 @@ describe('the plan of an import', () => {
     ];
     const plan = await planOf(
       stored,
-      'Code,Test,MRP',
-      'U,Urea,130',
-      'I,Iron,100',
-      'T,TSH,300',
-      'C,Copper,100'
+      'Code,Test,MRP,Active',
+      'U,Urea,130,',
+      'I,Iron,100,',
+      'T,TSH,300,',
+      'C,Copper,100,Yes'
     );
     expect(plan).toMatchObject({
       added: [{ code: 'T' }],
@@ -88,10 +89,96 @@ describe('the plan of an import', () => {
     expect(plan.changed[0].after).toStrictEqual({ ...stored, mrp: 130 });
   });
 
+  it.each(['Nil', 'None', 'TBD', '0', 'Not available'])('takes %j for no value', async cell => {
+    const stored = labTest('U', 'Urea', { aliases: ['BUN'], tube: 'Red' });
+    const plan = await planOf(
+      [stored],
+      'Test,MRP,Sample,Tube,Aliases',
+      `Urea,100,${cell},${cell},${cell}`
+    );
+    expect(plan.unchanged).toEqual([stored]);
+  });
+
+  it.each(['Vial', 'Sample container'])('keeps a stored sample type beside a %s', async tube => {
+    const stored = [labTest('U', 'Urea'), labTest('I', 'Iron', { sampleType: 'Red', tube: 'Red' })];
+    const plan = await planOf(
+      stored,
+      `Test,MRP,${tube}`,
+      'Urea,100,Gold',
+      'Iron,100,Gold',
+      'ESR,90,Black'
+    );
+    expect(testsToWrite(plan, { deactivateAbsent: false })).toMatchObject([
+      { name: 'ESR', sampleType: 'Black' },
+      { name: 'Urea', sampleType: 'Serum', tube: 'Gold' },
+      { name: 'Iron', sampleType: 'Gold' },
+    ]);
+  });
+
+  it('leaves a withdrawn test withdrawn, and adds a short name to its aliases', async () => {
+    const stored = labTest('U', 'Urea', { aliases: ['BUN'], active: false });
+    const after = async heading =>
+      (await planOf([stored], `Test,MRP,${heading}`, 'Urea,100,UR')).changed[0].after;
+    expect(await after('Short name')).toEqual({ ...stored, aliases: ['BUN', 'UR'] });
+    expect(await after('Aliases')).toEqual({ ...stored, aliases: ['UR'] });
+  });
+
+  it.each(['101,TSH,150', '101,Urine routine,150', ',PT,150'])(
+    'reports %s, whose code another test has',
+    async row => {
+      const stored = [
+        labTest('101', 'Urine culture', { sampleType: 'Urine', aliases: ['urine c/s'] }),
+        labTest('PT', 'Pregnancy Test'),
+      ];
+      expect(await planOf(stored, 'Code,Test,MRP', row)).toMatchObject({
+        added: [],
+        changed: [],
+        problems: [{ row: 2, message: expect.stringContaining('The menu uses the code') }],
+      });
+    }
+  );
+
+  it('renames a test to an alias, and finds a name that is another test’s code', async () => {
+    const stored = [
+      labTest('R', 'Renal Function Tests', { aliases: ['KFT'] }),
+      labTest('PT', 'Pregnancy Test'),
+      labTest('C1', 'PT'),
+    ];
+    expect(await planOf(stored, 'Code,Test,MRP', 'R,KFT,100', ',PT,150')).toMatchObject({
+      changed: [
+        { after: { name: 'KFT', sampleType: 'Serum' } },
+        { after: { code: 'C1', mrp: 150 } },
+      ],
+      problems: [],
+    });
+  });
+
+  it('moves a test from a code made from its name to the laboratory’s own', async () => {
+    const stored = [
+      labTest('LIPID-PROFILE', 'Lipid Profile', { aliases: ['Fats'] }),
+      labTest('CALCIUM', 'Calcium'),
+    ];
+    const plan = await planOf(
+      stored,
+      'Code,Test,MRP,Sample',
+      'L1,Lipid Profile,800,',
+      'U7,Calcium,90,Urine'
+    );
+    const menu = write(stored, testsToWrite(plan, { deactivateAbsent: false }));
+    expect(menu).toMatchObject([
+      { code: 'LIPID-PROFILE', active: false },
+      { code: 'CALCIUM', active: true },
+      { code: 'L1', mrp: 800, aliases: ['Fats'], active: true },
+      { code: 'U7', turnaroundHours: null },
+    ]);
+    const uncodedAgain = await planOf(menu, 'Test,MRP', 'Lipid Profile,900');
+    expect(uncodedAgain.changed).toMatchObject([{ after: { code: 'L1' } }]);
+  });
+
   it('does not call a test absent because its row has a problem', async () => {
     const stored = [labTest('U', 'Urea'), labTest('I', 'Iron')];
     const plan = await planOf(stored, 'Code,Test,MRP', 'U,Urea,call', ',Iron,');
-    expect(plan).toEqual({ added: [], changed: [], unchanged: [], absent: [] });
+    expect(plan).toMatchObject({ added: [], changed: [], unchanged: [], absent: [] });
   });
 
   it('matches a row without a code to the one stored test of that name', async () => {
@@ -99,7 +186,9 @@ describe('the plan of an import', () => {
     const plan = await planOf(stored, 'Test,MRP', 'Urea,130', 'Iron,200');
     expect(plan).toMatchObject({
       changed: [{ after: { code: 'B1', mrp: 130 } }],
-      added: [{ code: 'IRON' }],
+      added: [],
+      absent: [],
+      problems: [{ row: 3, message: expect.stringContaining('several tests of this name') }],
     });
   });
 
@@ -110,15 +199,17 @@ describe('the plan of an import', () => {
 
   it('ends in the same menu when cut off and run again, and then changes nothing', () => {
     const overlapping = menus(fc.constantFrom(...'ABCDEF'), fc.constantFrom(...'ABCD'));
-    fc.assert(
-      fc.property(
+    return fc.assert(
+      fc.asyncProperty(
         overlapping,
         overlapping,
         fc.nat(8),
         fc.boolean(),
-        (stored, tests, cut, deactivateAbsent) => {
-          const writes = menu =>
-            testsToWrite(planMenuImport(menu, { tests, problems: [] }), { deactivateAbsent });
+        fc.subarray([...'ABCDEF']),
+        async (stored, tests, cut, deactivateAbsent, uncoded) => {
+          const listed = tests.map(it => (uncoded.includes(it.code) ? { ...it, code: '' } : it));
+          const file = await readMenuFile(writeMenuFile(listed), 'menu.csv');
+          const writes = menu => testsToWrite(planMenuImport(menu, file), { deactivateAbsent });
           const whole = write(stored, writes(stored));
           const partial = write(stored, writes(stored).slice(0, cut));
           expect(write(partial, writes(partial))).toEqual(whole);
@@ -139,9 +230,9 @@ describe('an exported menu', () => {
 
         const file = await readMenuFile(bytes, 'menu.csv');
         expect(file.problems).toEqual([]);
-        // In both directions, so that a value lost on the way cannot pass as unknown.
         expect(planMenuImport(menu, file).unchanged).toEqual(menu);
-        expect(planMenuImport(file.tests, { tests: menu, problems: [] }).changed).toEqual([]);
+        // A plan would pass a value lost on the way as unknown.
+        expect(menu.flatMap((test, at) => differences(test, file.tests[at]))).toEqual([]);
       })
     ));
 });

@@ -60,6 +60,7 @@ describe('a laboratory’s own price list', () => {
   ])('is read from %s', async (format, bytes) => {
     expect(await readMenuFile(await bytes(), `rates.${format}`)).toStrictEqual({
       problems: [],
+      rows: expect.any(Array),
       tests: [
         {
           code: '0071',
@@ -91,13 +92,23 @@ describe('a laboratory’s own price list', () => {
     'Net Price,Price',
     'Price (B2B),Price (B2C)',
     'Rate,Patient Rate',
-    'Cost,Price',
+    'Lab Rate,Patient Amount',
+    'Centre Rate,Patient Cost',
+    'Referral Rate,Test Cost',
+    'CC Rate,Amount',
+    'Doctor Price,Amount',
+    'Rate,Cost to Patient',
+    'Lab Rate,Lab MRP',
     'Old MRP,MRP',
     'MRP,Revised MRP',
     'Offer Price,Charges in Rs.',
   ])('takes the second of %s as the MRP', async prices => {
     expect((await read(`Test,${prices}`, 'Urea,60,120')).tests[0].mrp).toBe(120);
   });
+
+  it.each(['Cost,Price', 'Zone Rate,Amount', 'Rate,Rs'])('leaves %s to the admin', prices =>
+    expect(read(`Test,${prices}`, 'TSH,120,300')).rejects.toThrow(/which column is “MRP”/)
+  );
 
   it('never guesses that a trade price is the MRP, but lets the admin say so', async () => {
     const table = await openMenuFile(lines('Code,Test,Trade Price', 'U,Urea,60'), 'menu.csv');
@@ -159,6 +170,16 @@ describe('problems', () => {
       problemAt(2, /₹200 here and ₹250 in row 4/),
       problemAt(4, /₹250 here and ₹200 in row 2/),
     ]);
+  });
+
+  it('name a second sample type under one name', async () => {
+    const file = await read(
+      'Test,MRP,Sample',
+      'Calcium,150,Serum',
+      'Calcium,150,SERUM',
+      'Calcium,150,Urine'
+    );
+    expect(file.problems).toMatchObject([problemAt(4, /Row 2 .* sample “Serum”/)]);
   });
 
   it('pass over a plain repeat, but not a second name', async () => {
