@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Sheet } from '@/components/modals/Sheet';
 import { Button } from '@/components/ui/Button';
 import { useMenuList } from '@/hooks/menu/useMenuList';
-import { countOf } from '@/lib/text';
+import { countOf, dotted } from '@/lib/text';
 
 import { MenuTools } from './MenuTools';
 import { TestChoices, type Choosing } from './TestChoices';
@@ -19,7 +19,7 @@ export function TestPicker({ purpose = 'sample', onClose, ...choosing }: Props) 
     <Sheet
       fill
       title="Choose tests"
-      subtitle={`${countOf(choosing.chosen.length, 'test')} chosen`}
+      subtitle={dotted(list.notice, `${countOf(choosing.chosen.length, 'test')} chosen`)}
       onClose={onClose}
       footer={<Button label="Done" onPress={onClose} />}
     >

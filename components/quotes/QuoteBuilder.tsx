@@ -9,10 +9,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useFeedback, type Question } from '@/contexts/FeedbackContext';
+import { useMenu } from '@/hooks/menu/useMenu';
 import { useQuoteForm, type QuoteSource } from '@/hooks/quotes/useQuoteForm';
 import { useOwnAccount } from '@/hooks/usePeople';
+import { UPDATING_PRICES } from '@/lib/menu/describe';
 import { describeCap, EMPTY_DRAFT } from '@/lib/quotes/draft';
-import { countOf } from '@/lib/text';
+import { countOf, dotted } from '@/lib/text';
 
 import { CollectionPlan } from './CollectionPlan';
 import { QuoteItems } from './QuoteItems';
@@ -33,17 +35,22 @@ interface Props extends QuoteSource {
 export function QuoteBuilder({ title, notice, ...source }: Props) {
   const cap = useOwnAccount()?.maxDiscountPct ?? 0;
   const { form, items, discountPct, choosing, remove, save, share } = useQuoteForm(source, cap);
+  const { updating } = useMenu();
   const { confirm } = useFeedback();
   const [picking, setPicking] = useState(false);
   const pick = () => setPicking(true);
   const askToClear = async () => (await confirm(CLEAR)) && form.reset(EMPTY_DRAFT);
   const empty = items.length === 0;
+  // In a saved quote, a test keeps the price at which it was picked.
+  const holdPicking = updating && source.saved !== undefined;
 
   return (
     <Screen
       title={title}
-      subtitle={countOf(items.length, 'test')}
-      end={!empty && <IconButton icon="add" label="Add tests" onPress={pick} />}
+      subtitle={dotted(updating && UPDATING_PRICES, countOf(items.length, 'test'))}
+      end={
+        !empty && <IconButton icon="add" label="Add tests" disabled={holdPicking} onPress={pick} />
+      }
       footer={
         <ButtonRow>
           <Button
@@ -52,7 +59,7 @@ export function QuoteBuilder({ title, notice, ...source }: Props) {
             variant="secondary"
             className="grow"
             busy={save.busy}
-            disabled={empty || share.busy}
+            disabled={empty || updating || share.busy}
             onPress={save.submit}
           />
           <Button
@@ -60,7 +67,7 @@ export function QuoteBuilder({ title, notice, ...source }: Props) {
             icon="share-social"
             className="grow"
             busy={share.busy}
-            disabled={empty || save.busy}
+            disabled={empty || updating || save.busy}
             onPress={share.submit}
           />
         </ButtonRow>
@@ -81,7 +88,13 @@ export function QuoteBuilder({ title, notice, ...source }: Props) {
         {empty ? (
           <Card title="No tests in this quote">
             <Text color="muted">Choose them here, or tap + beside a test in the menu.</Text>
-            <Button label="Add tests" icon="add" variant="secondary" onPress={pick} />
+            <Button
+              label="Add tests"
+              icon="add"
+              variant="secondary"
+              disabled={holdPicking}
+              onPress={pick}
+            />
           </Card>
         ) : (
           <QuoteItems items={items} onRemove={remove} />

@@ -26,6 +26,8 @@ export function useMenu() {
     loading: !menu,
     error: menu ? null : failure,
     current: current && !offline,
+    /** Online, with prices that may be about to change. Offline, the last ones have to serve. */
+    updating: menu !== null && !current && !offline,
     progress,
     retry: sync.retry,
   };

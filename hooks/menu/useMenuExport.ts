@@ -12,7 +12,7 @@ import { useMenu } from './useMenu';
 export function useMenuExport() {
   const { user, ports } = useSession();
   const { toast } = useFeedback();
-  const { menu } = useMenu();
+  const { menu, updating } = useMenu();
   const action = useAction(async () => {
     const { files, sharing } = ports.device;
     const bytes = writeMenuFile(arrange(menu, 'all').all);
@@ -21,5 +21,5 @@ export function useMenuExport() {
     const place = await sharing.save([{ uri, name, mime: MIME.csv }]);
     if (place) toast({ title: `Saved to ${place}`, body: name });
   });
-  return { ...action, possible: menu.size > 0 };
+  return { ...action, possible: menu.size > 0 && !updating };
 }

@@ -1,10 +1,11 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 
+import { UPDATING_PRICES } from '@/lib/menu/describe';
 import { browseLines, searchLines } from '@/lib/menu/lines';
 import { arrange, type MenuScope } from '@/lib/menu/menu';
 import { formatCount } from '@/lib/money';
 import { SAMPLE_KINDS, type SampleKind } from '@/lib/search';
-import { countOf } from '@/lib/text';
+import { countOf, dotted } from '@/lib/text';
 
 import { useMenu, useMenuSearch } from './useMenu';
 import { useTestUsage } from './useTestUsage';
@@ -13,7 +14,7 @@ const AT_A_TIME = 50;
 
 /** A list of the menu, narrowed by what is typed and by kind of sample. */
 export function useMenuList(scope: MenuScope = 'active') {
-  const { menu, loading } = useMenu();
+  const { menu, loading, updating } = useMenu();
   const search = useMenuSearch(scope);
   const [typed, setTyped] = useState('');
   const [kind, setKind] = useState<SampleKind>();
@@ -36,6 +37,7 @@ export function useMenuList(scope: MenuScope = 'active') {
   const shown = query ? found : browsed;
   const orMore = found?.count === limit ? '+' : '';
   const share = shown && (query || kind) ? `${formatCount(shown.count)}${orMore} of ` : '';
+  const notice = updating && UPDATING_PRICES;
   return {
     typed,
     setTyped,
@@ -47,7 +49,8 @@ export function useMenuList(scope: MenuScope = 'active') {
     /** The menu or its index is on its way. */
     waiting: loading || !shown,
     noMatch: found?.count === 0,
-    summary: loading ? null : share + countOf(all.length, 'test'),
+    notice,
+    summary: loading ? null : dotted(notice, share + countOf(all.length, 'test')),
     noteUse,
     showMore() {
       if (shown && shown.count >= limit) setExtended({ query, limit: limit + AT_A_TIME });

@@ -3,6 +3,8 @@ import type { LabTest } from '@/lib/schemas/lab-test';
 import { dotted } from '@/lib/text';
 import { formatTurnaround } from '@/lib/time';
 
+export const UPDATING_PRICES = 'Updating prices…';
+
 /** "Serum · 6 h" */
 export const sampleAndTurnaround = (test: LabTest): string =>
   dotted(

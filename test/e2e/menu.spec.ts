@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { DEMO_MENU } from '@/dev/demo/menu';
 import { addTests } from '@/dev/lab/menu';
+import { db } from '@/functions/core/firestore';
+import { MENU_SUMMARY } from '@/lib/menu/menu';
 import { button, expect, field, pick, tab, test, text } from '@/test/support/e2e';
 
 const demoTest = code => DEMO_MENU.find(it => it.code === code);
@@ -108,6 +110,16 @@ test("an admin's new test, new price and deactivation reach a client live", asyn
   await expect(text(client, 'No longer offered')).toBeVisible();
   await button(client, 'Save').click();
   await expect(text(client, 'Remove the tests that are no longer offered.')).toBeVisible();
+
+  // A page that cannot be read keeps both phones online and behind, until it goes.
+  const unreadable = db.doc('tests/unreadable');
+  await unreadable.set({ revision: 1000 });
+  await db.doc(MENU_SUMMARY).set({ revision: 1000 });
+  const held = [button(client, 'Save'), button(client, 'Share'), button(admin, 'Export')];
+  for (const page of [client, admin]) await expect(text(page, /^Updating prices/)).toBeVisible();
+  for (const action of held) await expect(action).toBeDisabled();
+  await unreadable.delete();
+  for (const action of held) await expect(action).toBeEnabled();
 });
 
 test('an admin corrects, previews and applies an import, and its export changes nothing', async ({
