@@ -21,10 +21,13 @@ export function heldOf(userId: string) {
     threads: own('threads', 'lastSenderId'),
     notifications: own('notifications', 'userId'),
     quotes: own('quotes', 'createdBy'),
-    calls: own('calls', 'startedBy'),
+    calls: [own('calls', 'startedBy'), own('calls', 'answeredBy')],
     requests: own('deletionRequests', 'userId'),
   };
 }
+
+export const readAll = async (queries: Query[]) =>
+  (await Promise.all(queries.map(query => query.get()))).flatMap(({ docs }) => docs);
 
 const count = async (query: Query) => (await query.count().get()).data().count;
 

@@ -3,11 +3,14 @@ import type { DocumentData, Query } from 'firebase-admin/firestore';
 import type { Handler } from '@/functions/core/serve';
 import type { deletionCalls } from '@/lib/contract/deletion';
 
-import { heldOf } from './holdings';
+import { heldOf, readAll } from './holdings';
 
-async function inOrder<Row>(rows: Query, timeField: string, pick: (stored: DocumentData) => Row) {
-  const { docs } = await rows.get();
-  return docs
+async function inOrder<Row>(
+  rows: Query | Query[],
+  timeField: string,
+  pick: (stored: DocumentData) => Row
+) {
+  return (await readAll([rows].flat()))
     .map(row => ({ ...pick(row.data()), at: Number(row.get(timeField).toMillis()) }))
     .sort((a, b) => a.at - b.at);
 }

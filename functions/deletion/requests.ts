@@ -47,12 +47,17 @@ export const openRequest = (
   db.runTransaction(async tx => {
     await readUser(tx, userId);
     const [pending] = (await tx.get(heldOf(userId).requests.where('status', '==', 'pending'))).docs;
-    if (pending) return { id: pending.id };
-
-    const { id } = requests.doc();
-    // A phone's clock that runs ahead must not put the deadline off.
+    const ref = pending?.ref ?? requests.doc();
+    const { id } = ref;
+    // A phone's clock that runs ahead must not put the deadline off, and nor must asking again.
     const asked = { id, userId, via, requestedAt: Math.min(requestedAt, Date.now()) };
-    tx.create(requests.doc(id), { ...toStored(asked), status: 'pending', updatedAt: serverTime() });
+    if (pending && pending.get('requestedAt').toMillis() <= asked.requestedAt) return { id };
+
+    tx.set(
+      ref,
+      { ...toStored(asked), status: 'pending', updatedAt: serverTime() },
+      { merge: true }
+    );
     const summary =
       via === 'app' ? 'Asked for deletion' : `Recorded a deletion request made by ${via}`;
     auditDeletion(tx, caller, userId, summary);

@@ -1,18 +1,20 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
+import { changeCall } from '@/functions/calls/records';
 import { removeFrom } from '@/functions/chat/remove';
 import { refreshThread } from '@/functions/chat/threads';
 import { db, serverTime } from '@/functions/core/firestore';
 import { removeFile, sweepAbandonedFiles } from '@/functions/media/files';
 import { names, users } from '@/functions/people/records';
 import { findSignIn, removeSignIn } from '@/functions/people/sign-ins';
+import { expire, OPEN_STATES } from '@/lib/calls/moves';
 import { inGroupsOf, unique } from '@/lib/lists';
 import type { DeletionStep } from '@/lib/schemas/deletion-request';
 import { filesOf, messageSchema } from '@/lib/schemas/message';
 import { FORMER_USER, profileSchema, teamOf } from '@/lib/schemas/profile';
 import { readStored } from '@/lib/stored';
 
-import { heldOf } from './holdings';
+import { heldOf, readAll } from './holdings';
 
 const AT_ONCE = 25;
 const ROWS_IN_A_COMMIT = 400;
@@ -34,6 +36,15 @@ export const STEPS: Record<DeletionStep, (userId: string) => Promise<number>> = 
     if (!(await findSignIn({ uid }))) return 0;
     await removeSignIn(uid);
     return 1;
+  },
+
+  // An open call's signalling holds network addresses, and goes when the call closes.
+  async calls(userId) {
+    const open = await readAll(
+      heldOf(userId).calls.map(it => it.where('state', 'in', OPEN_STATES))
+    );
+    await Promise.all(open.map(({ id }) => changeCall(id, call => expire(call, Infinity))));
+    return open.length;
   },
 
   async attachments(userId) {

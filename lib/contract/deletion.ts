@@ -21,7 +21,7 @@ export const deletionCalls = defineCalls('people', {
   countHoldings: action(EVERYONE, z.object({ userId: id })).returns<Holdings>(),
   copyOwnRecords: action(EVERYONE, z.object({})).returns<OwnRecords>(),
 
-  /** A user has one pending request at most: asking again changes nothing. */
+  /** A user has one pending request at most, dated by the earliest time that they asked. */
   requestDeletion: action(EVERYONE, z.object({})).returns<{ id: string }>(),
   withdrawDeletion: action(EVERYONE, request).returns(),
 

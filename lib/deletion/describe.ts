@@ -16,6 +16,7 @@ export const REFUSAL_REASONS = [
 
 export const STEP_LABELS: Record<DeletionStep, string> = {
   signIn: 'Removing the sign-in',
+  calls: 'Ending open calls',
   attachments: 'Clearing attachments from chat',
   previews: 'Clearing file names from the Inbox',
   files: 'Removing files and thumbnails',

@@ -17,6 +17,7 @@ export type Holdings = z.infer<typeof holdingsSchema>;
 /** What follows the lock-out, in order. */
 export const DELETION_STEPS = [
   'signIn',
+  'calls',
   'attachments',
   'previews',
   'files',

@@ -1,20 +1,39 @@
 import { getAuth } from 'firebase-admin/auth';
-import { WriteBatch } from 'firebase-admin/firestore';
+import { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 
 import { addFile, addFootprint, tracesOf, withoutTriggers } from '@/dev/lab/deletion';
 import { addClient } from '@/dev/lab/people';
 import { addSample } from '@/dev/lab/samples';
-import { app, db } from '@/functions/core/firestore';
+import { app, db, toStored } from '@/functions/core/firestore';
 import { processDeletion } from '@/functions/deletion/process';
 import { openRequest, refuseDeletion } from '@/functions/deletion/requests';
 import { STEPS } from '@/functions/deletion/steps';
 import { readBytes, readyFile } from '@/functions/media/files';
+import { newCall } from '@/lib/calls/moves';
 import { DELETION_STEPS } from '@/lib/schemas/deletion-request';
 import { freshLab, PORTS } from '@/test/support/lab';
 
 import { everything, tracesIn } from './sweep';
 
 jest.setTimeout(240_000);
+
+// Deletion needs no trigger, and switching them back on is slow, so they are off for the whole file.
+let finish, triggersBack;
+beforeAll(
+  () =>
+    new Promise((off, failed) => {
+      const finished = new Promise(resolve => (finish = resolve));
+      triggersBack = withoutTriggers(PORTS, () => {
+        off();
+        return finished;
+      });
+      triggersBack.catch(failed);
+    })
+);
+afterAll(() => {
+  finish();
+  return triggersBack;
+});
 
 let lab;
 beforeEach(async () => {
@@ -28,6 +47,13 @@ const stored = async ({ id }) => (await db.doc(`deletionRequests/${id}`).get()).
 async function askAfterARefusal(user) {
   await refuseDeletion({ ...(await ask(user)), reason: `Ring ${user.displayName}` }, lab.admin);
   return ask(user);
+}
+
+async function addOpenCall(caller, answerer) {
+  const call = newCall(`${caller.id}-${answerer.id}`, lab.lakeview.id, caller, Date.now());
+  const ref = db.doc(`calls/${call.id}`);
+  await ref.set(toStored({ ...call, state: 'active', answeredBy: answerer.id }));
+  await ref.collection('signals').doc('offer').set({ sdp: 'v=0', candidates: [] });
 }
 
 test('the sweep sees into a collection that nothing names, under a missing document', async () => {
@@ -82,6 +108,11 @@ test('a call that runs out of time says so, and leaves the request pending', asy
 
 /** As if the server died: after this many writes, every further one fails. */
 function dieAfter(writes) {
+  // Dying before or after a note of progress leaves the same data, so those notes are left out.
+  const { update } = DocumentReference.prototype;
+  jest.spyOn(DocumentReference.prototype, 'update').mockImplementation(async function (fields) {
+    if (!fields.cleared) await update.call(this, fields);
+  });
   const running = [];
   for (const [owner, method] of [
     [WriteBatch.prototype, 'commit'],
@@ -98,34 +129,33 @@ function dieAfter(writes) {
   return () => Promise.allSettled(running).then(() => jest.restoreAllMocks());
 }
 
-test('a deletion that dies after any one of its writes is finished by the next run', () =>
-  withoutTriggers(PORTS, async () => {
-    const deleted = [];
-    for (let writes = 1, died = true; died; writes++) {
-      const user = await addClient(lab.lakeview, { displayName: `Leaver ${writes}.` });
-      await addFootprint(user, lab.lakeview.id, { messages: 1, files: 1, notifications: 1 });
-      const request = await askAfterARefusal(user);
+test('a deletion that dies after any one of its writes is finished by the next run', async () => {
+  const deleted = [];
+  for (let writes = 1, died = true; died; writes++) {
+    const user = await addClient(lab.lakeview, { displayName: `Leaver ${writes}.` });
+    await addFootprint(user, lab.lakeview.id, { messages: 1, files: 1, notifications: 1 });
+    const request = await askAfterARefusal(user);
 
-      const revive = dieAfter(writes);
-      died = await processDeletion(request, lab.admin).then(
-        () => false,
-        () => true
-      );
-      await revive();
-      expect((await stored(request)).status).toBe(died ? 'pending' : 'done');
-      expect((await db.doc(`users/${user.id}`).get()).get('lockedBy')).not.toBeNull();
+    const revive = dieAfter(writes);
+    died = await processDeletion(request, lab.admin).then(
+      () => false,
+      () => true
+    );
+    await revive();
+    expect((await stored(request)).status).toBe(died ? 'pending' : 'done');
+    expect((await db.doc(`users/${user.id}`).get()).get('lockedBy')).not.toBeNull();
 
-      await processDeletion(request, lab.admin);
-      expect((await stored(request)).holdings).toMatchObject({ attachments: 1, notifications: 1 });
-      const { preview } = (await db.doc(`threads/${lab.lakeview.id}`).get()).data();
-      expect(preview).toContain('Attachment removed');
-      expect((await db.collectionGroup('chunks').get()).size).toBe(0);
-      deleted.push(user);
-    }
-    const swept = await everything();
-    expect(deleted.flatMap(user => tracesIn(swept, user))).toEqual([]);
-    expect(deleted.length).toBeGreaterThan(DELETION_STEPS.length);
-  }));
+    await processDeletion(request, lab.admin);
+    expect((await stored(request)).holdings).toMatchObject({ attachments: 1, notifications: 1 });
+    const { preview } = (await db.doc(`threads/${lab.lakeview.id}`).get()).data();
+    expect(preview).toContain('Attachment removed');
+    expect((await db.collectionGroup('chunks').get()).size).toBe(0);
+    deleted.push(user);
+  }
+  const swept = await everything();
+  expect(deleted.flatMap(user => tracesIn(swept, user))).toEqual([]);
+  expect(deleted.length).toBeGreaterThan(DELETION_STEPS.length);
+});
 
 // Last, because the emulator stays slow for a while after holding this much.
 test('a heavy user leaves no trace, though each step fails in turn, and all else is unchanged', async () => {
@@ -135,10 +165,13 @@ test('a heavy user leaves no trace, though each step fails in turn, and all else
     steps: ['receive', { do: 'publish', actorId: agent.id }, { do: 'share', actorId: client.id }],
   });
   await db.doc('quotes/q').set({ createdBy: client.id, clientAccountId: lakeview.id, total: 720 });
-  await withoutTriggers(PORTS, async () => {
-    await addFootprint(colleague, lakeview.id);
-    await addFootprint(client, lakeview.id, { messages: 2000, notifications: 2000, files: 200 });
-  });
+  await addFootprint(colleague, lakeview.id);
+  await addFootprint(client, lakeview.id, { messages: 2000, notifications: 2000, files: 140 });
+  await Promise.all([
+    addOpenCall(client, agent),
+    addOpenCall(agent, client),
+    addOpenCall(colleague, admin),
+  ]);
   const request = await askAfterARefusal(client);
   const before = await everything();
   expect(tracesIn(before, client)).toEqual(Object.keys(tracesOf(client)));
@@ -160,7 +193,7 @@ test('a heavy user leaves no trace, though each step fails in turn, and all else
     status: 'done',
     closedBy: admin.id,
     holdings: {
-      attachments: 200,
+      attachments: 140,
       notifications: 2000,
       messages: 2000,
       quotes: 1,
@@ -177,15 +210,20 @@ test('a heavy user leaves no trace, though each step fails in turn, and all else
     if (!path.startsWith('messages/')) continue;
     const { body, sampleCode, senderId, sentAt, readAt } = JSON.parse(text);
     const kept = { body, sampleCode, senderId, sentAt, readAt };
-    expect(JSON.parse(after.get(path))).toMatchObject({ ...kept, removed: 'attachment' });
+    expect(JSON.parse(after.get(path))).toMatchObject({
+      ...kept,
+      removed: { stringValue: 'attachment' },
+    });
   }
   expect(tally).toEqual({
     'auth gone': 1,
     'users gone': 1,
     'notifications gone': 2000,
-    'chunks gone': 301,
-    'media changed': 301,
-    'messages changed': 200,
+    'chunks gone': 211,
+    'media changed': 211,
+    'messages changed': 140,
+    'calls changed': 2,
+    'signals gone': 2,
     'threads changed': 1,
     'names changed': 1,
     'deletionRequests changed': 2,

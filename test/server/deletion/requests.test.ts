@@ -56,7 +56,7 @@ test('once processing has started, nothing lets the user back in', async () => {
   expect((await profile.get()).get('lockedBy')).toBe('deletion');
 });
 
-test('a recorded request counts from the day it came, and never from the future', async () => {
+test('a recorded request counts from the first day it came, and never from the future', async () => {
   const record = async ({ id }, requestedAt) =>
     (
       await stored(await admin.call(recordDeletion, { userId: id, via: 'phone', requestedAt }))
@@ -64,6 +64,8 @@ test('a recorded request counts from the day it came, and never from the future'
   const lastWeek = Date.now() - 7 * DAY;
   expect(await record(lab.client, lastWeek)).toBe(lastWeek);
   expect(await record(lab.agent, Date.now() + DAY)).toBeLessThanOrEqual(Date.now());
+  expect(await record(lab.agent, lastWeek)).toBe(lastWeek);
+  expect(await record(lab.agent, lastWeek + DAY)).toBe(lastWeek);
   await refusedAs('not_found', record({ id: 'nobody' }, lastWeek));
 });
 
@@ -90,6 +92,9 @@ test('counts and the copy hold a user’s own records, and no colleague’s', as
     total: 300,
   });
   await db.doc('calls/c').set({ startedBy: lab.client.id, startedAt: at, durationSec: 75 });
+  await db
+    .doc('calls/d')
+    .set({ answeredBy: lab.client.id, startedAt: new Date(1), durationSec: 9 });
 
   const count = (app, { id }) => app.call(deletionCalls.countHoldings, { userId: id });
   const holdings = {
@@ -110,6 +115,9 @@ test('counts and the copy hold a user’s own records, and no colleague’s', as
     ],
     notifications: Array(4).fill({ title: 'Sample received' }),
     quotes: [{ tests: ['CBC'], total: 300 }],
-    calls: [{ at: at.getTime(), durationSec: 75 }],
+    calls: [
+      { at: 1, durationSec: 9 },
+      { at: at.getTime(), durationSec: 75 },
+    ],
   });
 });
