@@ -16,6 +16,8 @@ service cloud.firestore {
       return profile.disabled == false
         && profile.get('lockedBy', null) == null
         && profile.role == role()
+        && (!('email' in request.auth.token)
+          || request.auth.token.email.lower() == profile.email.lower())
         && profile.clientAccountId == accountId()
         && (role() != 'client' || record('clientAccounts', accountId()).active == true);
     }

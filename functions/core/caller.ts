@@ -1,14 +1,10 @@
 import { AppError } from '@/lib/errors';
-import { isLockedOut, profileSchema, sameAccess, type Profile } from '@/lib/schemas/profile';
+import { admits, profileSchema, type Claimed, type Profile } from '@/lib/schemas/profile';
 import { readStored } from '@/lib/stored';
 
 import { db } from './firestore';
 
-export interface Claims {
-  id: string;
-  role?: unknown;
-  clientAccountId?: unknown;
-}
+export type Claims = Claimed & { id: string };
 
 /** A token outlives a disabling by up to an hour, so its claims are checked against the records. */
 export async function checkCaller(claims: Claims): Promise<Profile> {
@@ -20,9 +16,7 @@ export async function checkCaller(claims: Claims): Promise<Profile> {
   if (!user?.exists) throw new AppError('locked');
   const profile = readStored(profileSchema, user);
   const accountOpen = profile.role !== 'client' || account?.get('active') === true;
-  if (isLockedOut(profile) || !accountOpen || !sameAccess(profile, claims)) {
-    throw new AppError('locked');
-  }
+  if (!accountOpen || !admits(profile, claims)) throw new AppError('locked');
   return profile;
 }
 

@@ -56,8 +56,8 @@ export function serve<Calls extends Record<string, Action>>(
   return onCall({ region, ...options }, async ({ auth, data }) => {
     try {
       if (!auth) throw new AppError('signed_out');
-      const { role, clientAccountId } = auth.token;
-      const caller = await checkCaller({ id: auth.uid, role, clientAccountId });
+      const { role, clientAccountId, email } = auth.token;
+      const caller = await checkCaller({ id: auth.uid, role, clientAccountId, email });
       const request = parseInput(envelope, data);
       const name: keyof Calls = request.action;
       const action = calls[name] as Calls[keyof Calls];

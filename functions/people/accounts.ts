@@ -57,8 +57,8 @@ export const issueAccount: Handler<Calls['issueAccount']> = ({ accountId: id, ..
 
 export const editAccount: Handler<Calls['editAccount']> = ({ accountId, ...given }, caller) =>
   changeAccount(accountId, caller, async tx => {
-    const { name, type } = given;
     const account = await readAccount(tx, accountId);
+    const { name, type } = { ...account, ...given };
     const maxDiscountPct = allowedCap(caller, account.maxDiscountPct, given.maxDiscountPct);
     if (name !== account.name) await checkNameFree(tx, name);
     writeAccount(tx, { ...account, name, type, maxDiscountPct });

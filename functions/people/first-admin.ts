@@ -1,21 +1,42 @@
 import { randomUUID } from 'node:crypto';
 
-import { newProfile } from '@/functions/core/people';
+import { audit } from '@/functions/core/audit';
+import { db } from '@/functions/core/firestore';
+import { newProfile, writeProfile } from '@/functions/core/people';
 import { parseInput } from '@/lib/contract/define';
 import { userFields } from '@/lib/contract/people';
 import { AppError } from '@/lib/errors';
+import type { Profile } from '@/lib/schemas/profile';
 
-import { createUser } from './create-user';
-import { users } from './records';
-import { syncSignIn } from './sign-ins';
+import { checkEmailFree, createUser } from './create-user';
+import { readUser, users } from './records';
+import { findSignIn, syncSignIn } from './sign-ins';
 
-/** Run again with the same address, it mends that admin's sign-in and makes nothing new. */
+const hasSignedIn = async (uid: string) =>
+  Boolean((await findSignIn({ uid }))?.metadata.lastRefreshTime);
+
+async function correct(id: string, fields: Pick<Profile, 'email' | 'displayName'>) {
+  await db.runTransaction(async tx => {
+    await checkEmailFree(tx, fields.email);
+    writeProfile(tx, { ...(await readUser(tx, id)), ...fields });
+    const summary = 'Corrected the first admin’s email';
+    audit(tx, { actorId: id, subject: 'user', targetId: id, summary });
+  });
+  await syncSignIn(id);
+}
+
+/**
+ * Run again with the same address, it mends that admin's sign-in. With another, it corrects the
+ * address of an only admin who has never signed in.
+ */
 export async function createFirstAdmin(email: string, displayName: string) {
   const fields = parseInput(userFields, { email, displayName, role: 'admin' });
   const admins = await users.where('role', '==', 'admin').get();
   const same = admins.docs.find(admin => admin.get('email') === fields.email);
   if (same) return syncSignIn(same.id);
-  if (!admins.empty) {
+  const [first, second] = admins.docs;
+  if (first) {
+    if (!second && !(await hasSignedIn(first.id))) return correct(first.id, fields);
     throw new AppError('conflict', 'This project has an admin, who can add others in the app.');
   }
   const id = randomUUID();

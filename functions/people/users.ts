@@ -48,8 +48,9 @@ export const issueUser: Handler<Calls['issueUser']> = async ({ requestId, ...fie
   return { userId };
 };
 
-export const editUser: Handler<Calls['editUser']> = async ({ userId, ...edited }, caller) => {
+export const editUser: Handler<Calls['editUser']> = async ({ userId, ...edits }, caller) => {
   await changeUser(userId, caller, async (tx, user) => {
+    const edited = { ...user, ...edits };
     const acts: string[] = [];
     if (edited.displayName !== user.displayName) acts.push('Changed a user’s name');
     if (edited.email !== user.email) {
@@ -64,7 +65,7 @@ export const editUser: Handler<Calls['editUser']> = async ({ userId, ...edited }
       await keepAnAdmin(tx, user, caller);
       acts.push(`Changed a role to ${ROLE_LABELS[edited.role].toLowerCase()}`);
     }
-    writeProfile(tx, { ...user, ...edited });
+    writeProfile(tx, edited);
     return acts;
   });
 };

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useSession } from '@/contexts/AppContext';
@@ -8,12 +9,14 @@ import { useAction } from '@/hooks/useAction';
 import { useSubmit } from '@/hooks/useSubmit';
 import { peopleCalls } from '@/lib/contract/people';
 import { accountFormSchema } from '@/lib/people/account-form';
+import { editsTo } from '@/lib/people/edits';
 import type { Account } from '@/lib/schemas/account';
 
 import { useRefreshUsers } from './useUsers';
 
 /** Edits an account or, with none, issues one and opens it. */
-export function useAccountForm(account: Account | undefined, onSaved: () => void) {
+export function useAccountForm(live: Account | undefined, onSaved: () => void) {
+  const [account] = useState(live);
   const { call, user } = useSession();
   const { toast } = useFeedback();
   const setsCap = user.role === 'admin';
@@ -28,8 +31,9 @@ export function useAccountForm(account: Account | undefined, onSaved: () => void
 
   const saving = useSubmit(form, async (fields, requestId) => {
     const accountId = account?.id ?? requestId;
-    const input = { ...fields, accountId, maxDiscountPct: setsCap ? fields.maxDiscountPct : null };
-    await (account ? call(peopleCalls.editAccount, input) : call(peopleCalls.issueAccount, input));
+    await (account
+      ? call(peopleCalls.editAccount, { ...editsTo(account, fields), accountId })
+      : call(peopleCalls.issueAccount, { ...fields, accountId }));
     onSaved();
     toast({ title: account ? 'Account saved' : 'Account issued' });
     if (!account) router.push(`/staff/account/${accountId}`);

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useSession } from '@/contexts/AppContext';
@@ -6,6 +7,7 @@ import { useFeedback, type Toast } from '@/contexts/FeedbackContext';
 import { useAction } from '@/hooks/useAction';
 import { useSubmit } from '@/hooks/useSubmit';
 import { peopleCalls, userFields } from '@/lib/contract/people';
+import { editsTo } from '@/lib/people/edits';
 import type { Profile } from '@/lib/schemas/profile';
 import { emailPasswordLink } from '@/services/session/sign-in';
 
@@ -25,9 +27,10 @@ const LINK_NOT_SENT: Toast = {
 /** Edits a user or, with none, issues one. Either way a new address is sent a password link. */
 export function useUserForm(
   clientAccountId: string | null,
-  user: Profile | undefined,
+  live: Profile | undefined,
   onSaved: () => void
 ) {
+  const [user] = useState(live);
   const { call, ports } = useSession();
   const { toast } = useFeedback();
   const refresh = useRefreshUsers();
@@ -43,7 +46,7 @@ export function useUserForm(
   const saving = useSubmit(form, async (fields, requestId) => {
     const { email } = fields;
     await (user
-      ? call(peopleCalls.editUser, { ...fields, userId: user.id })
+      ? call(peopleCalls.editUser, { ...editsTo(user, fields), userId: user.id })
       : call(peopleCalls.issueUser, { ...fields, clientAccountId, requestId }));
     const sendLink = () =>
       emailPasswordLink(ports.firebase, email).then(

@@ -24,10 +24,10 @@ export const accountFields = z.object({
 
 export const userFields = z.object({ displayName, email, role: z.enum(ROLES, 'Choose a role.') });
 
-/** Agents manage client users. Staff are managed by admins alone. */
+/** Agents manage client users, and admins alone staff. An edit sends only what it changes. */
 export const peopleCalls = defineCalls('people', {
   issueAccount: action(STAFF, accountFields.extend({ accountId: z.uuid() })).returns(),
-  editAccount: action(STAFF, accountFields.extend({ accountId: id })).returns(),
+  editAccount: action(STAFF, accountFields.partial().extend({ accountId: id })).returns(),
   setAccountActive: action(STAFF, z.object({ accountId: id, active: z.boolean() })).returns(),
 
   issueUser: action(
@@ -39,7 +39,7 @@ export const peopleCalls = defineCalls('people', {
         'A client user belongs to an account, and staff to none.'
       )
   ).returns<{ userId: string }>(),
-  editUser: action(STAFF, userFields.extend({ userId: id })).returns(),
+  editUser: action(STAFF, userFields.partial().extend({ userId: id })).returns(),
   setUserDisabled: action(STAFF, z.object({ userId: id, disabled: z.boolean() })).returns(),
 
   /** Readies the sign-in and logs the act. Only Firebase's app SDK can send the email itself. */

@@ -50,8 +50,16 @@ export type User = Pick<Profile, 'id' | 'role' | 'clientAccountId'>;
 export const isLockedOut = (profile: Profile): boolean =>
   profile.disabled || profile.lockedBy !== null;
 
-export const sameAccess = (user: User, other: { role?: unknown; clientAccountId?: unknown }) =>
+export type Claimed = Partial<Record<'role' | 'clientAccountId' | 'email', unknown>>;
+
+export const sameAccess = (user: User, other: Claimed) =>
   user.role === other.role && user.clientAccountId === (other.clientAccountId ?? null);
+
+/** Whether a token still speaks for this profile: its role, account and any email must be today's. */
+export const admits = (profile: Profile, claims: Claimed): boolean =>
+  !isLockedOut(profile) &&
+  sameAccess(profile, claims) &&
+  String(claims.email ?? profile.email).toLowerCase() === profile.email.toLowerCase();
 
 /**
  * The only copy of a user's name outside the profile. Records hold the user's id and screens look

@@ -2,7 +2,7 @@ import { sendPasswordResetEmail, signInWithEmailAndPassword, signOut } from 'fir
 import { doc, getDocFromServer } from 'firebase/firestore';
 
 import { AppError, toAppError } from '@/lib/errors';
-import { isLockedOut, profileSchema, sameAccess, type Profile } from '@/lib/schemas/profile';
+import { admits, profileSchema, type Profile } from '@/lib/schemas/profile';
 import type { Credentials } from '@/lib/schemas/sign-in';
 import { readStored } from '@/lib/stored';
 import type { Ports } from '@/services/ports';
@@ -33,9 +33,8 @@ export async function authenticate(
     const { user } = await signInWithEmailAndPassword(auth, email, password);
     const record = await getDocFromServer(doc(db, 'users', user.uid));
     const profile = record.exists() ? readStored(profileSchema, record) : null;
-    const { claims } = await user.getIdTokenResult();
-    const claimed = { role: claims.role, clientAccountId: claims.clientAccountId };
-    if (!profile || isLockedOut(profile) || !sameAccess(profile, claimed))
+    const { role, clientAccountId } = (await user.getIdTokenResult()).claims;
+    if (!profile || !admits(profile, { role, clientAccountId, email: user.email }))
       throw new AppError('locked');
     return profile;
   } catch (error) {

@@ -24,10 +24,11 @@ test('an agent issues and edits an account, and only an admin sets its cap', asy
   await expect(agent.call(editAccount, { ...hill, name: lab.hospital.name })).rejects.toMatchObject(
     { field: 'name' }
   );
-  await agent.call(editAccount, { ...hill, name: 'Ridge Clinic' });
+  await agent.call(editAccount, { accountId: hill.accountId, name: 'Ridge Clinic' });
 
   expect((await db.doc(`clientAccounts/${hill.accountId}`).get()).data()).toMatchObject({
     name: 'Ridge Clinic',
+    type: 'hospital',
     maxDiscountPct: 12.5,
     active: true,
     searchKeys: expect.arrayContaining(['ridge']),

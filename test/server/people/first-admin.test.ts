@@ -10,10 +10,11 @@ import { emptyLab } from '@/test/support/lab';
 
 afterAll(closeApps);
 
-test('the script makes one first admin, who sets their own password', async () => {
+test('the script makes one first admin, also after a typo, who sets their own password', async () => {
   const email = 'owner@lab.example';
   await emptyLab();
   await expect(createFirstAdmin('owner', 'Owner')).rejects.toThrow('email address');
+  await createFirstAdmin('onwer@lab.example', 'Mistyped');
   // Jest has its own copy of the environment, and only that copy points at the emulators.
   await promisify(execFile)(
     'node_modules/.bin/tsx',

@@ -1,4 +1,10 @@
-import { createUserWithEmailAndPassword } from 'firebase/auth';
+import {
+  createUserWithEmailAndPassword,
+  signInWithCustomToken,
+  signInWithEmailAndPassword,
+} from 'firebase/auth';
+import { doc, getDocFromServer } from 'firebase/firestore';
+import { httpsCallable } from 'firebase/functions';
 import { getAuth } from 'firebase-admin/auth';
 
 import { addUser, setPasswordFromEmail } from '@/dev/lab/people';
@@ -6,6 +12,7 @@ import { PASSWORD } from '@/dev/logins';
 import { app, db } from '@/functions/core/firestore';
 import * as server from '@/functions/people/users';
 import { peopleCalls } from '@/lib/contract/people';
+import { editsTo } from '@/lib/people/edits';
 import { emailPasswordLink } from '@/services/session/sign-in';
 import { everything } from '@/test/server/deletion/sweep';
 import { closeApps, newFirebase, openApp, until } from '@/test/support/app';
@@ -30,7 +37,7 @@ const meena = fields => ({
   clientAccountId: lab.lakeview.id,
   ...fields,
 });
-const edited = (user, fields) => ({ ...user, userId: user.id, ...fields });
+const edited = (user, fields) => ({ userId: user.id, ...editsTo(user, { ...user, ...fields }) });
 const refusedAs = (kind, call) => expect(call).rejects.toMatchObject({ kind });
 
 async function signInByLink() {
@@ -76,6 +83,46 @@ test('a failure halfway through issuing leaves nothing, and the retry works', as
   await auth.deleteUser(userId);
   expect(await agent.call(preparePasswordEmail, { userId })).toEqual({ email });
   expect((await signInByLink()).id).toBe(userId);
+});
+
+test('a retry that overtakes the first call keeps the user that it made', async () => {
+  const [input, create] = [meena(), Object.getPrototypeOf(auth).createUser.bind(auth)];
+  jest.spyOn(auth, 'createUser').mockImplementationOnce(async fields => {
+    await server.issueUser(input, lab.agent);
+    return create(fields);
+  });
+  const { userId } = await server.issueUser(input, lab.agent);
+  expect((await signInByLink()).id).toBe(userId);
+});
+
+test('a form opened before another’s edit does not undo it', async () => {
+  const seen = await addUser('admin');
+  await admin.call(editUser, edited(seen, { role: 'agent', email }));
+  await admin.call(editUser, edited(seen, { displayName: 'Meena Nair' }));
+  const stored = await db.doc(`users/${seen.id}`).get();
+  expect(stored.data()).toMatchObject({ role: 'agent', email, displayName: 'Meena Nair' });
+});
+
+test('an old address gets nothing, even while Auth has it, but a token with none passes', async () => {
+  const old = newFirebase();
+  await signInWithEmailAndPassword(old.auth, lab.client.email, PASSWORD);
+  await db.doc(`users/${lab.client.id}`).update({ email });
+
+  const read = () => getDocFromServer(doc(old.db, 'clientAccounts', lab.lakeview.id));
+  await expect(read()).rejects.toMatchObject({ code: 'permission-denied' });
+  const call = () =>
+    httpsCallable(old.functions, 'people')({ action: 'copyOwnRecords', input: {} });
+  await expect(call()).rejects.toMatchObject({ code: 'functions/permission-denied' });
+  await refusedAs('locked', openApp(lab.client));
+
+  const { id, role, clientAccountId } = lab.client;
+  await Promise.all([old.auth.signOut(), auth.deleteUser(id)]);
+  await signInWithCustomToken(
+    old.auth,
+    await auth.createCustomToken(id, { role, clientAccountId })
+  );
+  expect((await read()).exists()).toBe(true);
+  expect((await call()).data).toMatchObject({ messages: [] });
 });
 
 test('a user is disabled, enabled and given a new address, and the log names nobody', async () => {
