@@ -1,3 +1,5 @@
+import { useTransition } from 'react';
+
 import { Button, ButtonRow } from '@/components/ui/Button';
 import type { useTableFile } from '@/hooks/menu/useTableFile';
 import { missingColumns, type Layout } from '@/lib/tables';
@@ -10,6 +12,8 @@ interface Props<Field extends string> {
 
 export function FileButtons<Field extends string>({ file, layout, onPreview }: Props<Field>) {
   const { opened, choose, reopen } = file;
+  // Working out a preview of 20,000 rows takes long enough to need a busy button.
+  const [planning, startPlanning] = useTransition();
   return (
     <ButtonRow>
       <Button
@@ -25,8 +29,8 @@ export function FileButtons<Field extends string>({ file, layout, onPreview }: P
           label="Preview"
           className="grow"
           disabled={missingColumns(opened.table.columns, layout).length > 0}
-          busy={reopen.busy}
-          onPress={onPreview}
+          busy={planning || reopen.busy}
+          onPress={() => startPlanning(onPreview)}
         />
       )}
     </ButtonRow>

@@ -80,19 +80,15 @@ export async function whoMay(callers, operation) {
 export async function whoMayCall(callers, calls) {
   const unchecked = { safeParse: () => ({ success: true }) };
   const matrix = {};
-  for (const [name, action] of Object.entries(calls)) {
-    const kinds = await Promise.all(
-      Object.values(callers).map(({ functions }) =>
-        createCall(functions)({ ...action, input: unchecked }, 'nonsense').catch(
-          error => error.kind
-        )
-      )
-    );
-    const unexpected = kinds.find(
-      kind => !['invalid', 'forbidden', 'locked', 'signed_out'].includes(kind)
-    );
-    if (unexpected) throw new Error(`${name} answered ${unexpected}`);
-    matrix[name] = Object.keys(callers).filter((_, index) => kinds[index] === 'invalid');
+  for (const [actionName, action] of Object.entries(calls)) {
+    matrix[actionName] = [];
+    // In turn, since the emulator starts a process for each call that overlaps another.
+    for (const [name, { functions }] of Object.entries(callers)) {
+      const call = createCall(functions)({ ...action, input: unchecked }, 'nonsense');
+      const kind = await call.catch(error => error.kind);
+      expect(['invalid', 'forbidden', 'locked', 'signed_out']).toContain(kind);
+      if (kind === 'invalid') matrix[actionName].push(name);
+    }
   }
   return matrix;
 }

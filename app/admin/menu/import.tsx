@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useState, useTransition } from 'react';
+import { useState } from 'react';
 
 import { ColumnMapping } from '@/components/import/ColumnMapping';
 import { FileButtons } from '@/components/import/FileButtons';
@@ -19,7 +19,6 @@ export default function ImportMenu() {
   const file = useTableFile(MENU_LAYOUT);
   const { opened, refusal, reopen, setColumn } = file;
   const [previewing, setPreviewing] = useState(false);
-  const [planning, startPlanning] = useTransition();
   const navigation = useNavigation();
   const leave = useLeaveGuard(opened !== null);
 
