@@ -66,5 +66,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  // pdf.js is copied there only when the app is served.
+  { files: ['dev/public/*.js'], rules: { 'import/no-unresolved': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

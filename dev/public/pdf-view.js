@@ -1,5 +1,5 @@
 // <pdf-view src="…"> fires "pageturn" and "unreadable". A double click or a pinch zooms it.
- 
+
 import { getDocument, GlobalWorkerOptions, PDFWorker, TextLayer } from './pdfjs/pdf.mjs';
 
 const MAX_ZOOM = 4;

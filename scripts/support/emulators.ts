@@ -27,7 +27,8 @@ function writeVariables(file: string, variables: Record<string, string>) {
 
 function writeSettings(ports: LocalPorts, host: string): string {
   const secret = () => randomBytes(32).toString('hex');
-  const { ICE_SERVER_URLS = '', TURN_SECRET = secret() } = process.env;
+  const ICE_SERVER_URLS = process.env.ICE_SERVER_URLS ?? '';
+  const TURN_SECRET = process.env.TURN_SECRET ?? secret();
   writeVariables('.env.local', { REGION, ICE_SERVER_URLS });
   // The emulator asks Google for any secret that is missing here.
   writeVariables('.secret.local', { MEDIA_SIGNING_KEY: secret(), TURN_SECRET });
