@@ -55,6 +55,7 @@ export class RowSet<T extends Row> {
 
   get = (id: string): T | undefined => this.rows.get(id);
   all = (): T[] => [...this.rows.values()];
+  isBlank = (): boolean => this.rows.size + this.extents.size === 0;
   extent = (view: View<T>): Extent | undefined => this.extents.get(viewKey(view));
 
   /** Keeps whichever copy is newer, and says whether that was this one. */

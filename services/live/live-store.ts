@@ -88,6 +88,8 @@ export class LiveStore<T extends Row> {
   }
 
   private advance = (which: keyof Cursors) => (cursor: number) => {
+    // What was fetched before the first cursor may have changed in between, unheard.
+    if (this.cursors[which] === null && !this.rows.isBlank()) this.startAfresh();
     this.cursors[which] = cursor;
     this.commit();
   };

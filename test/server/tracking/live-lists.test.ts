@@ -131,6 +131,15 @@ test('after more changes than it can follow, a phone starts afresh and shows not
   expect((await until(list, hasStatus(stale, 'received'))).rows).toHaveLength(30);
 });
 
+test('a change between a first page and the first cursor is not missed', async () => {
+  const { session } = await openApp(lab.hospitalClient);
+  const list = openList(samplesOf(session), SAMPLE_VIEWS.all());
+  await list.refresh();
+  await desk.register(entryFor(lab.hospital, 'CH-1'));
+  const { rows } = await until(list, state => state.rows.some(it => it.code === 'CH-1'));
+  expect(rows[0].code).toBe('CH-1');
+});
+
 test('a search among hundreds of near misses stops, and goes further only when asked', async () => {
   await addSamples(Array(100).fill({ clientAccountId: lab.northside.id, patientName: 'Mira Rao' }));
   const list = show(await openApp(lab.labClient), sampleSearch('mina rai'));
