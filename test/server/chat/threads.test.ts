@@ -99,10 +99,16 @@ test('the Inbox puts unread threads first, newest on top, and follows them live'
   await addMessages(account, said(lab.agent, 1, true));
   const old = await addMessages(lab.hospital.id, said(lab.hospitalClient, 20, true));
   await addMessages(lab.northside.id, said(lab.labClient, 30, true));
+  // A trigger left running by the test before can still write that lab's thread.
+  const ofThisLab = ({ id }) => [account, lab.hospital.id, lab.northside.id].includes(id);
   const shows = (view, ...accounts) =>
     until(
       openList(threadsOf(agent.session), INBOX_VIEWS[view]),
-      ({ rows }) => rows.map(it => it.id).join() === accounts.map(it => it.id).join()
+      ({ rows }) =>
+        rows
+          .filter(ofThisLab)
+          .map(it => it.id)
+          .join() === accounts.map(it => it.id).join()
     );
 
   await shows('all', lab.hospital, lab.northside, lab.lakeview);
