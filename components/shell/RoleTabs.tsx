@@ -25,7 +25,7 @@ function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs:
   const current = state.routes[state.index]?.name;
   return (
     <View className="border-t border-hairline bg-surface" style={{ paddingBottom: insets.bottom }}>
-      <Column role="tablist" testID="tab-bar" className="flex-row">
+      <Column role="tablist" className="flex-row">
         {tabs.map(({ name, label, icon, unread = 0 }) => {
           const active = name === current;
           return (

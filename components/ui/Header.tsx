@@ -32,7 +32,7 @@ export function Header({ title, subtitle, tab, start, end, chip, tools }: Header
   return (
     <View className="border-b border-hairline bg-surface" style={{ paddingTop: top }}>
       <Column className="gap-2 px-4 pb-2 pt-3">
-        <View testID="title-bar" className="mb-1 min-h-11 flex-row items-center gap-3">
+        <View className="mb-1 min-h-11 flex-row items-center gap-3">
           {tab ? start : <IconButton icon="arrow-back" label="Back" onPress={goBack} />}
           <View className="flex-1">
             <Text variant={long ? 'heading' : 'title'} role="heading" maxFontSizeMultiplier={1.4}>

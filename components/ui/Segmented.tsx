@@ -17,7 +17,6 @@ interface Props<Value> {
 export function Segmented<Value>({ label, options, value, onChange }: Props<Value>) {
   return (
     <View
-      testID="segmented"
       role="radiogroup"
       aria-label={label}
       className="flex-row flex-wrap rounded-2xl border border-edge bg-page p-0.5"

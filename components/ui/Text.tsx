@@ -32,5 +32,12 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color, className = '', ...props }: TextProps) {
   const ink = COLORS[color ?? (variant === 'caption' ? 'muted' : 'ink')];
-  return <NativeText className={`${VARIANTS[variant]} ${ink} ${className}`} {...props} />;
+  const limit = props.maxFontSizeMultiplier;
+  return (
+    <NativeText
+      testID={limit ? `grows-to-${limit}` : undefined}
+      className={`${VARIANTS[variant]} ${ink} ${className}`}
+      {...props}
+    />
+  );
 }

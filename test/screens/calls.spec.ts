@@ -12,34 +12,34 @@ test('calls', async ({ lab, phone }) => {
     displayName: 'Venkatanarasimha Rajuvaripeta Subrahmanyam Chandrasekharan Jr',
   });
   const [client, agent] = await Promise.all([phone(user), phone(lab.agent)]);
-  const shootAt = async (page, words, name, options) => {
+  const shootAt = async (page, words, name) => {
     await expect(text(page, words).first()).toBeVisible();
-    await shoot(page, name, options);
+    await shoot(page, name);
   };
   await client.evaluate(installEar);
   await client.evaluate(() => (window.ear.denied = true));
   await tab(client, 'Chat').click();
   await button(client, 'Call').click();
-  await shootAt(client, 'Microphone needed', 'call-denied', { sizes: true });
+  await shootAt(client, 'Microphone needed', 'call-denied');
 
   await client.evaluate(() => (window.ear.denied = false));
   await button(client, 'Call again').click();
   await shootAt(client, /^Ringing/, 'call-ringing');
-  await shootAt(agent, 'Incoming call', 'call-incoming', { sizes: true });
+  await shootAt(agent, 'Incoming call', 'call-incoming');
   await age(45);
   await shootAt(client, 'No answer', 'call-unanswered');
 
   await button(client, 'Call again').click();
   await button(agent, 'Accept').click();
-  await shootAt(client, /^Connected/, 'call', { sizes: true });
+  await shootAt(client, /^Connected/, 'call');
   await client.getByRole('switch', { name: 'Mute' }).click();
   await shoot(client, 'call-muted');
   await button(client, 'Minimise call').click();
-  await shootAt(client, 'Return to call', 'call-bar', { sizes: true });
+  await shootAt(client, 'Return to call', 'call-bar');
 
   await client.close();
   await shootAt(agent, /^Reconnecting/, 'call-reconnecting');
   await button(agent, 'End').click();
   await button(agent, /^Sri Venkateswara/).click();
-  await shootAt(agent, 'Call back', 'call-in-thread', { sizes: true });
+  await shootAt(agent, 'Call back', 'call-in-thread');
 });

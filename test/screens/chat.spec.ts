@@ -18,7 +18,7 @@ test('a client’s chat', async ({ lab, phone }) => {
   await tab(page, 'Chat, 1 waiting').click();
   await expect(text(page, 'Unread messages')).toBeVisible();
   await expect(button(page, 'Open Requisition.jpg').locator('img')).toBeVisible();
-  await shoot(page, 'chat', { sizes: true });
+  await shoot(page, 'chat');
 
   await button(page, 'Open Requisition.jpg').click();
   await expect(button(page, 'Share')).toBeEnabled();
@@ -38,7 +38,7 @@ test('a client’s chat', async ({ lab, phone }) => {
   await expect(button(page.getByRole('dialog'), /LV-240184/)).toBeVisible();
   await shoot(page, 'chat-attach-sample');
   await button(page.getByRole('dialog'), /LV-240184/).click();
-  await shoot(page, 'chat-draft', { sizes: true });
+  await shoot(page, 'chat-draft');
 
   await button(page, /^Attach/).click();
   await pick(button(page, /^Document/), {
@@ -75,7 +75,7 @@ test('a client’s chat', async ({ lab, phone }) => {
   await expect(text(page, '1.3 MB of 2 MB')).toBeVisible();
   await page.context().setOffline(true);
   await expect(text(page, 'Offline').last()).toBeVisible();
-  await shoot(page, 'chat-offline', { sizes: true });
+  await shoot(page, 'chat-offline');
 });
 
 test('chat with nothing to show', async ({ lab, phone }) => {
@@ -107,7 +107,7 @@ test('the Inbox', async ({ lab, phone }) => {
   await seedChats(lab);
   const desk = await phone(lab.agent);
   await expect(text(desk, 'City Hospital')).toBeVisible();
-  await shoot(desk, 'inbox', { sizes: true });
+  await shoot(desk, 'inbox');
   await text(desk, LONG_ACCOUNT).click();
   await field(desk, 'Message').fill('Wrong chat');
   await button(desk, 'Send').click();
@@ -115,5 +115,5 @@ test('the Inbox', async ({ lab, phone }) => {
   await button(desk, 'Unsend message').click();
   await button(desk, 'Unsend').click();
   await expect(desk.getByRole('dialog')).toHaveCount(0);
-  await shoot(desk, 'chat-agent', { sizes: true });
+  await shoot(desk, 'chat-agent');
 });

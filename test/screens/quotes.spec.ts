@@ -26,10 +26,10 @@ test('a first quote', async ({ lab, phone }) => {
   await field(page, 'Discount').fill('20');
   await shoot(page, 'quote-over-cap');
   await field(page, 'Discount').fill('10');
-  await shoot(page, 'quote-builder', { sizes: true });
+  await shoot(page, 'quote-builder');
   await button(page, 'Save').click();
   await expect(text(page, 'Saved')).toBeVisible();
-  await shoot(page, 'quote-saved', { sizes: true });
+  await shoot(page, 'quote-saved');
 });
 
 test('saved quotes', async ({ lab, phone }) => {
@@ -38,7 +38,7 @@ test('saved quotes', async ({ lab, phone }) => {
   const page = await phone(lab.client);
   await tab(page, 'Quotes').click();
   await expect(text(page, /^Imran Khan/).first()).toBeVisible();
-  await shoot(page, 'quotes', { sizes: true });
+  await shoot(page, 'quotes');
   await field(page, 'Recipient or test').fill('camp');
   await expect(button(page, /^Mira Rao/)).toBeHidden();
   await button(page, /^Sunrise/).click();

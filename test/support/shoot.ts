@@ -1,29 +1,31 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-const PHONE = { width: 390, height: 844 };
+const OTHER_SIZES = { small: { width: 320, height: 568 }, tablet: { width: 820, height: 1180 } };
 
-/** A browser has no text size setting, so this doubles every size that the app's text has. */
+/** A browser has no text size setting, so this doubles every text, up to any limit that it has. */
 const LARGE_TEXT = [
-  [12, 17],
-  [14, 20],
-  [15, 21],
-  [18, 24],
-]
-  .map(
-    ([size, line]) =>
-      `.text-\\[${size}px\\] { font-size: calc(${size}px * var(--text, 2)) !important; line-height: calc(${line}px * var(--text, 2)) !important }`
-  )
-  .join('\n');
-/** The places where the app limits text growth with `maxFontSizeMultiplier`. */
-const LIMITS =
-  '[data-testid=tab-bar] { --text: 1.1 } [data-testid=title-bar], [data-testid=segmented] { --text: 1.4 }';
+  ...[12, 14, 15, 18, 28].map(
+    size => `.text-\\[${size}px\\] { font-size: calc(${size}px * var(--text, 2)) !important }`
+  ),
+  ...[17, 20, 21, 24, 36].map(
+    line => `.leading-\\[${line}px\\] { line-height: calc(${line}px * var(--text, 2)) !important }`
+  ),
+  ...[1.1, 1.2, 1.4].map(limit => `[data-testid="grows-to-${limit}"] { --text: ${limit} }`),
+].join('\n');
+
+async function seriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html.slice(0, 200)}`);
+}
 
 /**
- * Saves screens/NAME.light.png and .dark.png, and fails on a serious accessibility violation.
- * With `sizes`, also at 320 wide, with doubled text, and on a tablet.
+ * Saves screens/NAME.VARIANT.png in both themes, with doubled text, at 320 wide and on a tablet.
+ * It fails on a serious accessibility violation.
  */
-export async function shoot(page, name, { sizes = false } = {}) {
+export async function shoot(page, name) {
   const save = async variant => {
     await page.waitForTimeout(250);
     await page.screenshot({ path: `screens/${name}.${variant}.png` });
@@ -33,22 +35,16 @@ export async function shoot(page, name, { sizes = false } = {}) {
     await page.emulateMedia({ colorScheme });
     await save(colorScheme);
   }
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const serious = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html.slice(0, 200)}`);
-  expect.soft(serious, `accessibility of ${name}`).toEqual([]);
-  if (!sizes) return;
+  expect.soft(await seriousViolations(page), `accessibility of ${name}`).toEqual([]);
 
-  const style = await page.addStyleTag({ content: LARGE_TEXT + LIMITS });
+  const style = await page.addStyleTag({ content: LARGE_TEXT });
   await save('large-text');
   await style.evaluate(node => node.remove());
-  for (const [variant, width, height] of [
-    ['small', 320, 568],
-    ['tablet', 820, 1180],
-  ]) {
-    await page.setViewportSize({ width, height });
+
+  const phone = page.viewportSize();
+  for (const [variant, size] of Object.entries(OTHER_SIZES)) {
+    await page.setViewportSize(size);
     await save(variant);
   }
-  await page.setViewportSize(PHONE);
+  await page.setViewportSize(phone);
 }
