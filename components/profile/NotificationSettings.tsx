@@ -1,5 +1,6 @@
 import { openSettings } from 'expo-linking';
 
+import { SwitchRow } from '@/components/form/SwitchRow';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { useSetNotifyPref } from '@/hooks/people/useOwnProfile';
@@ -7,8 +8,6 @@ import { usePushPermission } from '@/hooks/useBanners';
 import { useOffline } from '@/hooks/useOffline';
 import { useProfile } from '@/hooks/usePeople';
 import { NOTIFY_PREFS } from '@/lib/schemas/profile';
-
-import { SwitchRow } from './SwitchRow';
 
 export function NotificationSettings() {
   const { role, notifyPrefs } = useProfile();
