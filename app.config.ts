@@ -56,7 +56,10 @@ const config: ExpoConfig = {
     },
     permissions: androidPermissions(
       'ACCESS_NETWORK_STATE',
+      'BLUETOOTH_CONNECT',
       'CAMERA',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_MICROPHONE',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
@@ -77,6 +80,7 @@ const config: ExpoConfig = {
     // The first plugin's changes are applied last, so these have the final word over the libraries'.
     './plugins/without-remote-push.ts',
     './plugins/without-device-transfer.ts',
+    './plugins/with-call-service.ts',
     ['./plugins/with-async-storage-size.ts', { megabytes: 64 }],
     [
       './plugins/with-old-android-permissions.ts',

@@ -9,8 +9,6 @@ export interface CallLink {
   onReceive(listener: (handshake: Handshake) => void): void;
   /** Told whenever sound starts or stops getting through. */
   onSound(flowing: boolean): void;
-  /** Told when sound has stopped and nothing can bring it back. */
-  onLost(): void;
 }
 
 /** The sound of one call. Before `start` has finished and after `stop`, the rest does nothing. */

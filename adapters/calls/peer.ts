@@ -6,11 +6,7 @@ import type { CallLink } from '@/ports/call-audio';
 const RESTART_EVERY = 5000;
 
 /** Connects to the other end, and again after a change of network. Returns how to hang up. */
-export function runPeer(
-  peer: RTCPeerConnection,
-  link: CallLink,
-  isPaused: () => boolean
-): () => void {
+export function runPeer(peer: RTCPeerConnection, link: CallLink): () => void {
   let mine: Handshake = { sdp: '', candidates: [] };
   let theirs = mine;
 
@@ -52,11 +48,7 @@ export function runPeer(
     mine = { ...mine, candidates: [...mine.candidates, candidate.candidate] };
     link.send(mine);
   };
-  peer.onconnectionstatechange = () => {
-    link.onSound(peer.connectionState === 'connected');
-    // This is all that a paused app hears of a hang-up, and it must not keep the microphone.
-    if (['failed', 'closed'].includes(peer.connectionState) && isPaused()) link.onLost();
-  };
+  peer.onconnectionstatechange = () => link.onSound(peer.connectionState === 'connected');
   link.onReceive(handshake => inTurn(() => receive(handshake)));
   if (link.outgoing) inTurn(offer);
 

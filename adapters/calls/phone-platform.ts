@@ -1,21 +1,30 @@
-import { AppState, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import * as native from 'react-native-webrtc';
 
+import { askForHeadsets, keepCallGoing } from './android';
 import type { CallPlatform } from './webrtc-audio';
 
 // react-native-webrtc follows the web's API under types of its own, hence the casts.
 export const phonePlatform: CallPlatform = {
-  openMicrophone: async () =>
-    (await native.mediaDevices.getUserMedia({ audio: true })) as unknown as MediaStream,
+  async openMicrophone() {
+    const microphone = await native.mediaDevices.getUserMedia({ audio: true });
+    await askForHeadsets();
+    return microphone as unknown as MediaStream;
+  },
   // Stopping a track only silences it here.
   closeMicrophone: microphone => (microphone as unknown as native.MediaStream).release(),
   newPeer: iceServers =>
     new native.RTCPeerConnection({ iceServers }) as unknown as RTCPeerConnection,
 
-  // An audio call starts on the earpiece, and turns the screen off at the ear.
-  startRouting: () => InCallManager.start({ media: 'audio' }),
-  stopRouting: () => InCallManager.stop(),
+  takeOverSound() {
+    // An audio call starts on the earpiece, and turns the screen off at the ear.
+    InCallManager.start({ media: 'audio' });
+    const letGo = keepCallGoing();
+    return () => {
+      InCallManager.stop();
+      letGo();
+    };
+  },
 
   setSpeaker(on) {
     // @ts-expect-error The types lack the documented null: the earpiece, or a headset if one is in.
@@ -26,5 +35,4 @@ export const phonePlatform: CallPlatform = {
   },
 
   setRingback: on => (on ? InCallManager.startRingback('_DTMF_') : InCallManager.stopRingback()),
-  isPaused: () => Platform.OS === 'android' && AppState.currentState !== 'active',
 };

@@ -10,14 +10,11 @@ export interface CallPlatform {
   openMicrophone(): Promise<MediaStream>;
   closeMicrophone(microphone: MediaStream): void;
   newPeer(iceServers: IceServer[]): RTCPeerConnection;
-  /** Takes over the device's sound, on the earpiece. */
-  startRouting(): void;
-  stopRouting(): void;
+  /** Routes the device's sound to the earpiece, until the returned function is called. */
+  takeOverSound(): () => void;
   setSpeaker(on: boolean): void;
   /** The tone that a caller hears while waiting. */
   setRingback(on: boolean): void;
-  /** Whether the system has stopped the app's timers, and with them its listeners. */
-  isPaused(): boolean;
 }
 
 /** A browser's name for a refused permission, and react-native-webrtc's. */
@@ -30,7 +27,7 @@ function explain({ name }: Error): never {
 }
 
 export function webRtcAudio(loadPlatform: () => Promise<CallPlatform>): CallAudio {
-  let held: { platform: CallPlatform; microphone: MediaStream } | undefined;
+  let held: { platform: CallPlatform; microphone: MediaStream; giveBackSound(): void } | undefined;
   let closePeer: (() => void) | undefined;
   let stopped = false;
 
@@ -39,8 +36,7 @@ export function webRtcAudio(loadPlatform: () => Promise<CallPlatform>): CallAudi
       const platform = await loadPlatform();
       const microphone = await platform.openMicrophone().catch(explain);
       if (stopped) return platform.closeMicrophone(microphone);
-      held = { platform, microphone };
-      platform.startRouting();
+      held = { platform, microphone, giveBackSound: platform.takeOverSound() };
     },
 
     connect(link) {
@@ -48,7 +44,7 @@ export function webRtcAudio(loadPlatform: () => Promise<CallPlatform>): CallAudi
       const { platform, microphone } = held;
       const peer = platform.newPeer(link.iceServers);
       microphone.getTracks().forEach(track => peer.addTrack(track, microphone));
-      closePeer = runPeer(peer, link, platform.isPaused);
+      closePeer = runPeer(peer, link);
       if (!link.outgoing) return;
       platform.setRingback(true);
       link.onReceive(() => platform.setRingback(false));
@@ -61,7 +57,7 @@ export function webRtcAudio(loadPlatform: () => Promise<CallPlatform>): CallAudi
       stopped = true;
       closePeer?.();
       held?.platform.closeMicrophone(held.microphone);
-      held?.platform.stopRouting();
+      held?.giveBackSound();
       held = closePeer = undefined;
     },
   };

@@ -45,17 +45,16 @@ function browserPlatform(): CallPlatform {
       peer.ontrack = ({ track }) => (output.srcObject = new MediaStream([track]));
       return peer;
     },
-    startRouting() {
+    takeOverSound() {
       setSpeaker(false);
       document.body.append(output);
-    },
-    stopRouting() {
-      setRingback(false);
-      output.remove();
+      return () => {
+        setRingback(false);
+        output.remove();
+      };
     },
     setSpeaker,
     setRingback,
-    isPaused: () => false,
   };
 }
 

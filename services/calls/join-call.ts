@@ -116,14 +116,7 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
     const { iceServers, offer } = await prepare();
     if (isOver()) return tell(outgoing ? 'hangUp' : 'decline');
     const send = signalling.sender(sendFirst);
-    audio.connect({
-      outgoing,
-      iceServers,
-      send,
-      onReceive: received.subscribe,
-      onSound,
-      onLost: giveUp,
-    });
+    audio.connect({ outgoing, iceServers, send, onReceive: received.subscribe, onSound });
     if (offer) received.emit(offer);
   }
 

@@ -75,8 +75,11 @@ describe('Android', () => {
     expect(asked.map(({ name, upTo }) => (upTo ? `${name} up to ${upTo}` : name)).sort()).toEqual([
       'ACCESS_NETWORK_STATE',
       'BLUETOOTH up to 30',
+      'BLUETOOTH_CONNECT',
       'CAMERA',
       'DOWNLOAD_WITHOUT_NOTIFICATION up to 28',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_MICROPHONE',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
@@ -110,6 +113,18 @@ describe('Android', () => {
         expect.arrayContaining(['root/.', 'file/.', 'database/.', 'sharedpref/.'])
       );
     }
+  });
+
+  test("lets the library's service hold the microphone during a call", async () => {
+    const library = await manifestAt(
+      join(ROOT, 'node_modules/react-native-background-actions/android', MANIFEST)
+    );
+    expect(manifest.application[0].service.map(({ $ }) => $)).toEqual([
+      {
+        'android:name': library.$.package + library.application[0].service[0].$['android:name'],
+        'android:foregroundServiceType': 'microphone',
+      },
+    ]);
   });
 
   test('allows no cleartext traffic', () => {
