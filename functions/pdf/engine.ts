@@ -8,7 +8,15 @@ import { type Box, boxBetween } from './geometry';
 import { LIMITS, MB } from './limits';
 import { tooComplex } from './refusals';
 
-export type Engine = WrappedPdfiumModule;
+type PerLetter = 'FPDFText_GetUnicode' | 'FPDFText_GetCharAngle' | 'FPDFText_GetLooseCharBox';
+
+export type Engine = WrappedPdfiumModule & {
+  /** What is called for every letter, without the wrapper, which costs more than the call. */
+  direct: Record<PerLetter, (...numbers: number[]) => number>;
+  boxAddress: number;
+};
+
+const BOX_BYTES = 16;
 
 let compiled: Promise<WebAssembly.Module> | undefined;
 
@@ -19,6 +27,7 @@ let compiled: Promise<WebAssembly.Module> | undefined;
 export async function startEngine(): Promise<Engine> {
   compiled ??= readFile(require.resolve('@embedpdf/pdfium/pdfium.wasm')).then(WebAssembly.compile);
   const code = await compiled;
+  let direct = {};
   const engine = await init({
     instantiateWasm(imports, ready) {
       const grow = imports.env?.emscripten_resize_heap as (bytes: number) => boolean;
@@ -29,12 +38,14 @@ export async function startEngine(): Promise<Engine> {
       };
       const env = { ...imports.env, emscripten_resize_heap: growWithinCap };
       const instance = new WebAssembly.Instance(code, { ...imports, env });
+      direct = instance.exports;
       ready(instance);
       return instance.exports;
     },
   });
   engine.PDFiumExt_Init();
-  return engine;
+  const boxAddress = engine.pdfium.wasmExports.malloc(BOX_BYTES);
+  return Object.assign(engine, { direct: direct as Engine['direct'], boxAddress });
 }
 
 const stepContext = createContext();
@@ -74,8 +85,10 @@ export function readOut({ pdfium }: Engine, size: number, fill: (address: number
   return bytes;
 }
 
-export function readBox(engine: Engine, fill: (address: number) => unknown): Box {
-  const sides = readOut(engine, 16, fill);
-  const side = (index: number) => sides.readFloatLE(4 * index);
-  return boxBetween(side(0), side(1), side(2), side(3));
+export function readBox({ pdfium, boxAddress }: Engine, fill: (address: number) => unknown): Box {
+  // A call that fails must not leave the box before it to be read again.
+  pdfium.HEAPU8.fill(0, boxAddress, boxAddress + BOX_BYTES);
+  fill(boxAddress);
+  const [sides, at] = [pdfium.HEAPF32, boxAddress / 4];
+  return boxBetween(sides[at]!, sides[at + 1]!, sides[at + 2]!, sides[at + 3]!);
 }

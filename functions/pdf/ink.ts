@@ -20,16 +20,19 @@ export function paperShade({ pixels }: Shades): number {
 export function inkBox(picture: Shades): Box | undefined {
   const { pixels, width, height } = picture;
   const palestInk = paperShade(picture) - NOISE;
-  let [left, top, right, bottom] = [width, height, 0, 0];
-  for (let y = 0; y < height; y++) {
-    let [start, end] = [0, width];
-    while (start < end && pixels[y * width + start]! >= palestInk) start++;
-    while (start < end && pixels[y * width + end - 1]! >= palestInk) end--;
-    if (start === end) continue;
-    left = Math.min(left, start);
-    right = Math.max(right, end);
-    top = Math.min(top, y);
-    bottom = y + 1;
+  const isPaper = (at: number) => pixels[at]! >= palestInk;
+  let first = 0;
+  let last = width * height - 1;
+  while (first <= last && isPaper(first)) first++;
+  if (first > last) return undefined;
+  while (isPaper(last)) last--;
+  const [top, bottom] = [Math.floor(first / width), Math.floor(last / width) + 1];
+  let left = width;
+  let right = 0;
+  // Each row is searched only as far in as ink has already been found.
+  for (let row = top * width; row < bottom * width; row += width) {
+    for (let x = 0; x < left; x++) if (!isPaper(row + x)) left = x;
+    for (let x = width; x > right; x--) if (!isPaper(row + x - 1)) right = x;
   }
-  return bottom ? boxBetween(left, top, right, bottom) : undefined;
+  return boxBetween(left, top, right, bottom);
 }

@@ -3,6 +3,8 @@ import { type Box, overlap } from './geometry';
 
 /** PDFium joins a word that wraps at a hyphen, and leaves this mark in the hyphen's place. */
 const WRAPPED_HYPHEN = '\u0002';
+/** Some fonts call their hyphen a soft one. */
+const HYPHENS = new RegExp(`[${WRAPPED_HYPHEN}\u00ad]`, 'g');
 const WORD_AND_SPACE = new RegExp(`([^\\s${WRAPPED_HYPHEN}]+${WRAPPED_HYPHEN}?)(\\s*)`, 'g');
 
 interface Word {
@@ -34,22 +36,24 @@ export function pageText(engine: Engine, page: number): string {
   return words
     .map(word => (tails.has(word) ? ' ' : whole(word)))
     .join('')
+    .replace(HYPHENS, '-')
+    .replaceAll('\r', '')
     .trim();
 }
 
 function wordsOn(engine: Engine, page: number): Word[] {
+  const { FPDFText_GetUnicode, FPDFText_GetCharAngle, FPDFText_GetLooseCharBox } = engine.direct;
   const letters = engine.FPDFText_LoadPage(page);
-  const boxAt = (at: number) =>
-    readBox(engine, out => engine.FPDFText_GetLooseCharBox(letters, at, out));
-  const all = Array.from({ length: engine.FPDFText_CountChars(letters) }, (_, at) =>
-    String.fromCharCode(engine.FPDFText_GetUnicode(letters, at))
-  );
-  const words = [...`${all.join('')}\n`.matchAll(WORD_AND_SPACE)].map(
+  const boxAt = (at: number) => readBox(engine, out => FPDFText_GetLooseCharBox(letters, at, out));
+  let all = '';
+  for (let at = 0, count = engine.FPDFText_CountChars(letters); at < count; at++) {
+    all += String.fromCharCode(FPDFText_GetUnicode(letters, at));
+  }
+  const words = [...`${all}\n`.matchAll(WORD_AND_SPACE)].map(
     ({ 1: text = '', 2: space = '', index }) => ({
-      // Some fonts call their hyphen a soft one.
-      text: text.replace(WRAPPED_HYPHEN, '-').replaceAll('\u00ad', '-'),
-      space: space.replaceAll('\r', ''),
-      upright: engine.FPDFText_GetCharAngle(letters, index) === 0,
+      text,
+      space,
+      upright: FPDFText_GetCharAngle(letters, index) === 0,
       first: boxAt(index),
       last: boxAt(index + text.length - 1),
     })
@@ -58,18 +62,20 @@ function wordsOn(engine: Engine, page: number): Word[] {
   return words;
 }
 
-/** For each word, the one that starts where it ends, if any. */
-function continuations(words: Word[]): Map<Word, Word | undefined> {
+/** For each word that has one, the word that starts where it ends. */
+function continuations(words: Word[]): Map<Word, Word> {
   const upright = words.filter(word => word.upright);
   const startingAt: Record<number, Word[]> = {};
   for (const word of upright) (startingAt[Math.round(word.first.x)] ??= []).push(word);
-  const after = ({ first, last }: Word) => {
+  const next = new Map<Word, Word>();
+  for (const word of upright) {
+    const { first, last } = word;
     const end = last.x + last.width;
-    const touches = ({ x, y }: Box) =>
+    const touches = ({ first: { x, y } }: Word) =>
       x > first.x && Math.abs(x - end) < last.height / 10 && Math.abs(y - last.y) < last.height / 5;
-    return [-1, 0, 1]
-      .flatMap(step => startingAt[Math.round(end) + step] ?? [])
-      .find(word => touches(word.first));
-  };
-  return new Map(upright.map(word => [word, after(word)]));
+    const near = (step: number) => startingAt[Math.round(end) + step]?.find(touches);
+    const tail = near(-1) ?? near(0) ?? near(1);
+    if (tail) next.set(word, tail);
+  }
+  return next;
 }

@@ -1,7 +1,8 @@
 import { surveyReport } from './survey-report';
 
-/** A report's length and the text that its reader sees. A file that cannot serve is refused. */
-export async function readReport(pdf: Uint8Array): Promise<{ pageCount: number; text: string }> {
-  const { pages } = await surveyReport(pdf);
-  return { pageCount: pages.length, text: pages.map(page => page.text).join('\n') };
+/** A report with its length and the text that its reader sees. A file that cannot serve is refused. */
+export async function readReport(pdf: Uint8Array) {
+  const survey = await surveyReport(pdf);
+  const text = survey.pages.map(page => page.text).join('\n');
+  return { survey, pageCount: survey.pages.length, text };
 }

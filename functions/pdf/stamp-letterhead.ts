@@ -2,7 +2,7 @@ import { PDFName } from '@cantoo/pdf-lib';
 
 import { pruneForm } from './carry-annotations';
 import { type Letterhead, prepareLetterhead } from './letterhead-image';
-import { dropUnusedObjects, openForEditing } from './objects';
+import { dropUnusedObjects } from './objects';
 import { placeLetterhead } from './place-letterhead';
 import { refuse } from './refusals';
 import { stampPage } from './stamp-page';
@@ -14,11 +14,15 @@ const OF_THE_ORIGINAL = ['Perms', 'DSS', 'StructTreeRoot', 'MarkInfo', 'Metadata
 /** A copy of a report on the laboratory's letterhead, which is a PNG or JPEG image. */
 export async function stampLetterhead(pdf: Uint8Array, image: Uint8Array): Promise<Uint8Array> {
   const [report, letterhead] = await Promise.all([surveyReport(pdf), prepareLetterhead(image)]);
-  return stamp(report, letterhead).catch(refuse);
+  return stampSurveyed(report, letterhead);
 }
 
+/** This edits the survey's document, so a survey is stamped only once. */
+export const stampSurveyed = (report: Survey, letterhead: Letterhead): Promise<Uint8Array> =>
+  stamp(report, letterhead).catch(refuse);
+
 async function stamp(report: Survey, letterhead: Letterhead): Promise<Uint8Array> {
-  const copy = await openForEditing(report.unlocked);
+  const copy = report.parsed;
   const { width, height, filter, bytes } = letterhead.picture;
   const picture = copy.context.register(
     copy.context.stream(bytes, {

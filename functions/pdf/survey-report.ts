@@ -1,6 +1,6 @@
 import { deflateSync } from 'node:zlib';
 
-import { type PDFObject, PDFStream } from '@cantoo/pdf-lib';
+import { type PDFDocument, type PDFObject, PDFStream } from '@cantoo/pdf-lib';
 
 import { drawFields } from './draw-fields';
 import { type Engine, startEngine, timeAllowance } from './engine';
@@ -8,7 +8,6 @@ import { LIMITS, MB } from './limits';
 import { entry, openForEditing, toNumber } from './objects';
 import { pageContent } from './page-content';
 import { damaged, refuse, tooComplex } from './refusals';
-import { rememberByContent } from './remember';
 import { openFile, saveUnlocked } from './report-file';
 import { type PageFacts, surveyPage } from './survey-page';
 
@@ -19,15 +18,14 @@ export interface SurveyedPage extends PageFacts {
 
 export interface Survey {
   pages: SurveyedPage[];
-  unlocked: Uint8Array;
-  /** Whether every form field in `unlocked` has a drawing of its present value. */
+  parsed: PDFDocument;
+  /** Whether every form field in `parsed` has a drawing of its present value. */
   fieldsDrawn: boolean;
 }
 
 /** Goes through a report once, for reading and stamping alike. */
-export const surveyReport = rememberByContent(async pdf =>
-  survey(await startEngine(), pdf).catch(refuse)
-);
+export const surveyReport = async (pdf: Uint8Array) =>
+  survey(await startEngine(), pdf).catch(refuse);
 
 async function survey(engine: Engine, pdf: Uint8Array): Promise<Survey> {
   const timed = timeAllowance(pdf.length);
@@ -50,7 +48,7 @@ async function survey(engine: Engine, pdf: Uint8Array): Promise<Survey> {
     if (unpacked > LIMITS.drawingMegabytes * MB) throw tooComplex();
     pages.push({ ...facts, content: deflateSync(content) });
   }
-  return { pages, unlocked, fieldsDrawn };
+  return { pages, parsed, fieldsDrawn };
 }
 
 const isHugePicture = (object: PDFObject) =>

@@ -1,8 +1,9 @@
 import { db, toStored, type Writer } from '@/functions/core/firestore';
 import type { Handler } from '@/functions/core/serve';
 import { fileRef, readBytes, storeFile } from '@/functions/media/files';
+import { prepareLetterhead } from '@/functions/pdf/letterhead-image';
 import { readReport } from '@/functions/pdf/read-report';
-import { stampLetterhead } from '@/functions/pdf/stamp-letterhead';
+import { stampSurveyed } from '@/functions/pdf/stamp-letterhead';
 import { changeSample, hasHandled, sampleNotFound } from '@/functions/samples/change-samples';
 import { readSamples } from '@/functions/samples/records';
 import { updateReportAccess } from '@/functions/samples/report-access';
@@ -42,11 +43,17 @@ export const publish: Handler<typeof reportCalls.publish> = async (input, caller
     ownUpload(path, 'report', caller).then(readBytes),
     activeLetterhead(),
   ]);
-  const doubt = await findDoubt((await readReport(pdf)).text, sample.code);
+  const { survey, text } = await readReport(pdf);
+  const doubt = await findDoubt(text, sample.code);
   if (doubt && !input.confirmed) return { doubt };
 
   const letterheadPath = letterhead
-    ? await storeFile('report', caller.id, await stampLetterhead(pdf, letterhead), MIME.pdf)
+    ? await storeFile(
+        'report',
+        caller.id,
+        await stampSurveyed(survey, await prepareLetterhead(letterhead)),
+        MIME.pdf
+      )
     : path;
   await changeSample(sampleId, {
     requestId,
