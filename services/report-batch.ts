@@ -1,7 +1,9 @@
 import pLimit from 'p-limit';
 
-import { reportCalls } from '@/lib/contract/reports';
+import { fromRefusal } from '@/lib/contract/define';
+import { reportCalls, REPORTS_PER_CALL } from '@/lib/contract/reports';
 import { AppError, toAppError } from '@/lib/errors';
+import { inGroupsOf } from '@/lib/lists';
 import {
   judgeFile,
   type MatchedFile,
@@ -38,7 +40,8 @@ export const canRetry = ({ match, error }: BatchFile) => !match && error?.retrya
 /** PDFs on their way to being reports. Each file succeeds or fails by itself. */
 export function createReportBatch(session: Session) {
   const files = createSignal<BatchFile[]>([]);
-  const limit = pLimit(FILES_AT_ONCE);
+  // Only a file that is being sent is in memory, and the next is sent while the server reads it.
+  const [sending, reading] = [pLimit(FILES_AT_ONCE), pLimit(FILES_AT_ONCE)];
 
   function show(entries: BatchFile[]) {
     const matched = entries.filter(isMatched);
@@ -52,42 +55,46 @@ export function createReportBatch(session: Session) {
   const update = (id: string, fields: Partial<BatchFile>) =>
     show(files.get().map(entry => (entry.id === id ? { ...entry, ...fields } : entry)));
 
-  async function attempt(
-    { id }: BatchFile,
-    stage: BatchFile['stage'],
-    work: () => Promise<Partial<BatchFile>>
-  ) {
-    update(id, { stage, error: null });
-    const outcome = await limit(work).catch(error => ({ error: toAppError(error) }));
-    update(id, { stage: 'waiting', ...outcome });
+  async function match({ id, file }: BatchFile) {
+    update(id, { stage: 'matching', error: null });
+    try {
+      await sending(uploadFile, session, id, file);
+      const request = { path: id, fileName: file.name };
+      const found = await reading(() => session.call(reportCalls.match, request));
+      update(id, { stage: 'waiting', match: found });
+    } catch (error) {
+      update(id, { stage: 'waiting', error: toAppError(error) });
+    }
   }
 
-  const match = (entry: BatchFile) =>
-    attempt(entry, 'matching', async () => {
-      await uploadFile(session, entry.id, entry.file);
-      return {
-        match: await session.call(reportCalls.match, { path: entry.id, fileName: entry.file.name }),
-      };
+  async function publish(group: BatchFile[]) {
+    const reports = group.map(({ id, verdict, vouchedFor }) => ({
+      sampleId: verdict?.sample?.id ?? '',
+      path: id,
+      seenVersion: 0,
+      confirmed: vouchedFor !== null,
+    }));
+    const errors = await session.call(reportCalls.publishMany, { reports }).then(
+      refusals => refusals.map(refusal => refusal && fromRefusal(refusal)),
+      error => group.map(() => toAppError(error))
+    );
+    group.forEach(({ id }, index) => {
+      const error = errors[index] ?? null;
+      update(id, { stage: error ? 'waiting' : 'published', error });
     });
-
-  const publish = (entry: BatchFile) =>
-    attempt(entry, 'publishing', async () => {
-      const { doubt } = await session.call(reportCalls.publish, {
-        sampleId: entry.verdict?.sample?.id ?? '',
-        path: entry.id,
-        seenVersion: 0,
-        confirmed: entry.vouchedFor !== null,
-      });
-      if (doubt) throw new AppError('conflict', doubt);
-      return { stage: 'published' };
-    });
+  }
 
   return {
     files,
     retryFailed: () => Promise.all(files.get().filter(canRetry).map(match)),
     vouch: (id: string, sample: Sample) => update(id, { vouchedFor: sample, error: null }),
     remove: (id: string) => show(files.get().filter(entry => entry.id !== id)),
-    publishReady: () => Promise.all(files.get().filter(isReady).map(publish)),
+
+    async publishReady() {
+      const ready = files.get().filter(isReady);
+      show(files.get().map(it => (isReady(it) ? { ...it, stage: 'publishing', error: null } : it)));
+      for (const group of inGroupsOf(REPORTS_PER_CALL, ready)) await publish(group);
+    },
 
     async add(picked: LocalFile[]) {
       if (files.get().length + picked.length > MAX_BATCH_FILES) {

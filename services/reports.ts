@@ -1,5 +1,6 @@
 import { getDocsFromServer } from 'firebase/firestore';
 
+import { reportCalls, type PublishRequest } from '@/lib/contract/reports';
 import { parseMediaPath } from '@/lib/media/paths';
 import { currentReportPaths } from '@/lib/samples/report-changes';
 import { letterheadSchema, reportSchema } from '@/lib/schemas/report';
@@ -9,6 +10,32 @@ import { downloadsOf } from './downloads';
 import { buildQuery } from './live/build-query';
 import { samplesOf } from './samples';
 import type { Session } from './session/session';
+
+interface Upload {
+  path: string;
+  /** Whether the file arrived without a retry. */
+  firstTry: Promise<boolean>;
+  sent(): Promise<void>;
+}
+
+/** Has the server read and stamp an upload while the agent looks at it, so that the tap is quick. */
+export function draftReport({ call }: Session, { path, firstTry, sent }: Upload) {
+  let tapped = false;
+  const prepared = firstTry
+    .then(arrived => (arrived && !tapped ? call(reportCalls.prepare, { path }) : undefined))
+    // Publishing does whatever is left undone, and says why if it cannot.
+    .catch(() => {});
+  return {
+    prepared,
+    async publish(request: Omit<PublishRequest, 'path'>) {
+      tapped = true;
+      await prepared.then(sent);
+      return call(reportCalls.publish, { ...request, path });
+    },
+  };
+}
+
+export type ReportDraft = ReturnType<typeof draftReport>;
 
 /** Drops a client's copy of any report that is no longer current, for as long as this runs. */
 export function dropStaleReports(session: Session): () => void {

@@ -5,7 +5,7 @@ import { demoReport } from '@/dev/demo/report-pdf';
 import { db, toStored } from '@/functions/core/firestore';
 import { storeFile } from '@/functions/media/files';
 import { stampLetterhead } from '@/functions/pdf/stamp-letterhead';
-import { activeLetterhead } from '@/functions/reports/letterhead';
+import { activeLetterheadPath, letterheadAt } from '@/functions/reports/letterhead';
 import { writeReport } from '@/functions/reports/publish';
 import { codeRef, sampleRef, storedSample } from '@/functions/samples/records';
 import { inGroupsOf } from '@/lib/lists';
@@ -110,7 +110,8 @@ async function tell({ steps = [], ...fields }: Story, letterhead: Buffer | null)
  * a phone that is already listening does not hear of them: add them before it signs in.
  */
 export async function addSamples(stories: Story[]): Promise<Sample[]> {
-  const letterhead = await activeLetterhead();
+  const imagePath = await activeLetterheadPath();
+  const letterhead = imagePath ? await letterheadAt(imagePath) : null;
   const added: Sample[] = [];
   for (const group of inGroupsOf(50, stories)) {
     const batch = db.batch();

@@ -5,7 +5,9 @@ import { reportCalls } from '@/lib/contract/reports';
 export const reports = serve(
   reportCalls,
   {
+    prepare: async (...call) => (await import('./prepare')).prepare(...call),
     publish: async (...call) => (await import('./publish')).publish(...call),
+    publishMany: async (...call) => (await import('./publish')).publishMany(...call),
     match: async (...call) => (await import('./match')).match(...call),
     previewLetterhead: async (...call) => (await import('./letterhead')).previewLetterhead(...call),
     activateLetterhead: async (...call) =>

@@ -11,13 +11,15 @@ import { parseMediaPath } from '@/lib/media/paths';
 
 import { ownUpload } from './own-upload';
 
+export async function activeLetterheadPath(): Promise<string | null> {
+  const { docs } = await db.collection('letterheads').orderBy('activeFrom', 'desc').limit(1).get();
+  return docs[0]?.get('imagePath') ?? null;
+}
+
 /** A path never holds another file, so the last image can stay in memory. */
 let lastUsed: { path: string; image: Buffer } | null = null;
 
-export async function activeLetterhead(): Promise<Buffer | null> {
-  const { docs } = await db.collection('letterheads').orderBy('activeFrom', 'desc').limit(1).get();
-  const path: string | undefined = docs[0]?.get('imagePath');
-  if (!path) return null;
+export async function letterheadAt(path: string): Promise<Buffer> {
   if (lastUsed?.path !== path) lastUsed = { path, image: await readBytes(await readyFile(path)) };
   return lastUsed.image;
 }

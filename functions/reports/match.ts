@@ -1,7 +1,5 @@
 import { db } from '@/functions/core/firestore';
 import type { Handler } from '@/functions/core/serve';
-import { readBytes } from '@/functions/media/files';
-import { readReport } from '@/functions/pdf/read-report';
 import { lookUpCodes, readSamples } from '@/functions/samples/records';
 import type { reportCalls } from '@/lib/contract/reports';
 import {
@@ -11,7 +9,7 @@ import {
   registeredCodes,
 } from '@/lib/samples/code-mentions';
 
-import { ownUpload } from './own-upload';
+import { findUpload, prepareUpload } from './prepare';
 
 const MOST_CODE_LOOKUPS = 3000;
 
@@ -39,7 +37,8 @@ export async function findDoubt(text: string, code: string): Promise<string | nu
 const MOST_CANDIDATES = 5;
 
 export const match: Handler<typeof reportCalls.match> = async ({ path, fileName }, caller) => {
-  const { text } = await readReport(await readBytes(await ownUpload(path, 'report', caller)));
+  const { text, keep } = await prepareUpload(await findUpload(path), caller);
+  await keep();
   const stem = fileName.replace(/\.pdf$/i, '');
   const inName = await codesIn(stem, /\d+/.exec(stem)?.[0]);
   const inText = await codesIn(text, inName?.codes[0]);

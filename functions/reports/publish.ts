@@ -1,22 +1,22 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { db, toStored, type Writer } from '@/functions/core/firestore';
-import type { Handler } from '@/functions/core/serve';
-import { fileRef, readBytes, storeFile } from '@/functions/media/files';
-import { prepareLetterhead } from '@/functions/pdf/letterhead-image';
-import { readReport } from '@/functions/pdf/read-report';
-import { stampSurveyed } from '@/functions/pdf/stamp-letterhead';
+import { toHttpsError, type Handler } from '@/functions/core/serve';
+import { fileGone, fileRef } from '@/functions/media/files';
 import { changeSample, hasHandled, sampleNotFound } from '@/functions/samples/change-samples';
 import { readSamples } from '@/functions/samples/records';
 import { updateReportAccess } from '@/functions/samples/report-access';
+import { toRefusal, type Refusal } from '@/lib/contract/define';
 import type { reportCalls } from '@/lib/contract/reports';
-import { MIME } from '@/lib/media/file-types';
+import { AppError } from '@/lib/errors';
 import { parseMediaPath } from '@/lib/media/paths';
 import { publishReport } from '@/lib/samples/report-changes';
 import { reportSchema } from '@/lib/schemas/report';
 import type { Sample } from '@/lib/schemas/sample';
 
-import { activeLetterhead } from './letterhead';
 import { findDoubt } from './match';
-import { alreadyUsed, ownUpload } from './own-upload';
+import { alreadyUsed } from './own-upload';
+import { findUpload, forgetPrepared, prepareUpload } from './prepare';
 
 export function writeReport(writer: Writer, before: Sample, after: Sample) {
   const { id: sampleId, clientAccountId, report } = after;
@@ -26,12 +26,20 @@ export function writeReport(writer: Writer, before: Sample, after: Sample) {
   updateReportAccess(writer, before, after);
 }
 
+/** Read in the transaction, so that one upload can never become two patients' reports. */
+async function checkUnclaimed(tx: Transaction, path: string) {
+  const [upload] = await tx.getAll(fileRef(path), { fieldMask: ['state', 'expiresAt'] });
+  if (upload?.get('state') !== 'ready' || !upload.get('expiresAt')) throw alreadyUsed();
+  if (upload.get('expiresAt').toMillis() < Date.now()) throw fileGone();
+}
+
 /** Nothing that a client can see changes before the one transaction at the end. */
 export const publish: Handler<typeof reportCalls.publish> = async (input, caller) => {
   const { sampleId, path } = input;
   // An upload is published once, so its id also tells a repeated request from a new one.
   const requestId = parseMediaPath(path).fileId;
-  const sample = (await readSamples(db, [sampleId])).get(sampleId);
+  const [samples, upload] = await Promise.all([readSamples(db, [sampleId]), findUpload(path)]);
+  const sample = samples.get(sampleId);
   if (!sample) throw sampleNotFound();
   if (hasHandled(sample, requestId)) return { doubt: null };
 
@@ -39,36 +47,36 @@ export const publish: Handler<typeof reportCalls.publish> = async (input, caller
   // A dry run, to refuse before the slow work.
   publishReport(sample, draft, Date.now());
 
-  const [pdf, letterhead] = await Promise.all([
-    ownUpload(path, 'report', caller).then(readBytes),
-    activeLetterhead(),
-  ]);
-  const { survey, text } = await readReport(pdf);
-  const doubt = await findDoubt(text, sample.code);
-  if (doubt && !input.confirmed) return { doubt };
-
-  const letterheadPath = letterhead
-    ? await storeFile(
-        'report',
-        caller.id,
-        await stampSurveyed(survey, await prepareLetterhead(letterhead)),
-        MIME.pdf
-      )
-    : path;
-  await changeSample(sampleId, {
+  const { text, letterheadPath, keep } = await prepareUpload(upload, caller);
+  let doubt: string | null = null;
+  const { changed } = await changeSample(sampleId, {
     requestId,
     caller,
     async decide(current, now, tx) {
-      // Checked again here, so that one upload can never become two patients' reports.
-      const upload = await tx.get(fileRef(path));
-      if (upload.get('state') !== 'ready' || !upload.get('expiresAt')) throw alreadyUsed();
+      [doubt] = await Promise.all([findDoubt(text, current.code), checkUnclaimed(tx, path)]);
+      if (doubt && !input.confirmed) return null;
       return publishReport(
         current,
         { ...draft, letterheadPath, confirmedByAgent: doubt !== null },
         now
       );
     },
-    alsoWrite: writeReport,
+    alsoWrite(tx, before, after) {
+      writeReport(tx, before, after);
+      forgetPrepared(tx, path);
+    },
   });
-  return { doubt: null };
+  if (changed) return { doubt: null };
+  await keep();
+  return { doubt };
 };
+
+export const publishMany: Handler<typeof reportCalls.publishMany> = ({ reports }, caller) =>
+  Promise.all(
+    reports.map(report =>
+      publish(report, caller).then(
+        ({ doubt }) => (doubt ? toRefusal(new AppError('conflict', doubt)) : null),
+        error => toHttpsError(error, { userId: caller.id }).details as Refusal
+      )
+    )
+  );

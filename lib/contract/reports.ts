@@ -4,23 +4,35 @@ import { mediaPathSchema } from '@/lib/media/paths';
 import type { ReportMatch } from '@/lib/samples/report-batch';
 import { id, optionalText } from '@/lib/schemas/fields';
 
-import { action, ADMINS, defineCalls, STAFF } from './define';
+import { action, ADMINS, defineCalls, STAFF, type Refusal } from './define';
 import { MAX_REASON } from './samples';
 
-export const reportCalls = defineCalls('reports', {
-  /** With a doubt, nothing was published: the agent must look, and send `confirmed`. */
-  publish: action(
-    STAFF,
-    z.object({
-      sampleId: id,
-      path: mediaPathSchema,
-      seenVersion: z.number().int().nonnegative(),
-      reason: optionalText(MAX_REASON),
-      confirmed: z.boolean(),
-    })
-  ).returns<{ doubt: string | null }>(),
+export const REPORTS_PER_CALL = 25;
 
-  /** The samples that an uploaded PDF names, in its text and in its file name. */
+const publication = z.object({
+  sampleId: id,
+  path: mediaPathSchema,
+  seenVersion: z.number().int().nonnegative(),
+  reason: optionalText(MAX_REASON),
+  confirmed: z.boolean(),
+});
+
+export type PublishRequest = z.input<typeof publication>;
+
+export const reportCalls = defineCalls('reports', {
+  /** Reads and stamps an upload ahead of `publish`, which otherwise does so itself. */
+  prepare: action(STAFF, z.object({ path: mediaPathSchema })).returns(),
+
+  /** With a doubt, nothing was published: the agent must look, and send `confirmed`. */
+  publish: action(STAFF, publication).returns<{ doubt: string | null }>(),
+
+  /** Each is published or refused by itself. A doubt is a refusal. */
+  publishMany: action(
+    STAFF,
+    z.object({ reports: z.array(publication).max(REPORTS_PER_CALL) })
+  ).returns<(Refusal | null)[]>(),
+
+  /** The samples that an uploaded PDF names, in its text and in its file name. Prepares it too. */
   match: action(
     STAFF,
     z.object({ path: mediaPathSchema, fileName: z.string().max(300) })

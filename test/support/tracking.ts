@@ -3,6 +3,7 @@ import { reportCalls } from '@/lib/contract/reports';
 import { sampleCalls } from '@/lib/contract/samples';
 import { sampleSchema } from '@/lib/schemas/sample';
 import { readStored } from '@/lib/stored';
+import { draftReport } from '@/services/reports';
 import { mediaOf } from '@/services/session/session';
 import { newMediaPath } from '@/services/uploads';
 
@@ -41,8 +42,22 @@ export const deskOf = ({ call, session }) => ({
       })
     ),
 
-  async upload(pdf) {
+  /** A PDF on the phone, as the picker gives it. */
+  save: async (name, pdf) => ({
+    name,
+    mime: 'application/pdf',
+    size: pdf.length,
+    uri: await session.ports.device.files.write(name, pdf),
+  }),
+
+  /** What the Publish screen starts once a PDF is picked. */
+  pick(pdf) {
     const path = newMediaPath(session, 'report');
+    const sending = this.upload(pdf, path);
+    return draftReport(session, { path, firstTry: sending.then(Boolean), sent: () => sending });
+  },
+
+  async upload(pdf, path = newMediaPath(session, 'report')) {
     await mediaOf(session).put(path, pdf, 'application/pdf');
     return path;
   },

@@ -28,7 +28,9 @@ test('who may call samples', async () => {
 
 test('who may call reports', async () => {
   expect(await whoMayCall(callers, reportCalls)).toEqual({
+    prepare: STAFF,
     publish: STAFF,
+    publishMany: STAFF,
     match: STAFF,
     previewLetterhead: ['admin'],
     activateLetterhead: ['admin'],

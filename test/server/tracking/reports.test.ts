@@ -1,8 +1,11 @@
 import { addLetterhead } from '@/dev/lab/letterhead';
 import { addSample } from '@/dev/lab/samples';
 import { db } from '@/functions/core/firestore';
+import { fileRef, sweepAbandonedFiles } from '@/functions/media/files';
 import { readReport } from '@/functions/pdf/read-report';
+import { reportCalls } from '@/lib/contract/reports';
 import { sampleCalls } from '@/lib/contract/samples';
+import { DAY } from '@/lib/time';
 import { downloadsOf } from '@/services/downloads';
 import { openRow } from '@/services/live/live-row';
 import { createReportBatch } from '@/services/report-batch';
@@ -83,6 +86,79 @@ test.each([
   const sample = await received(`F-${cause.length}`);
   await expect(desk.publish(sample, await make(), { confirmed: true })).rejects.toThrow(cause);
   expect(await storedSample(sample.id)).toEqual(sample);
+});
+
+describe('an upload that is prepared before the tap', () => {
+  const first = ({ id }) => ({ sampleId: id, seenVersion: 0, confirmed: false });
+  const noteOn = async path => (await fileRef(path).get()).get('prepared');
+  async function prepared(...pages) {
+    const path = await desk.upload(await textPdf(...pages));
+    await agent.call(reportCalls.prepare, { path });
+    return { path, copy: (await noteOn(path)).letterheadPath };
+  }
+
+  test('shows a client nothing until its copy is published, and then keeps no text', async () => {
+    const [sample, { path, copy }] = [await received('E-1'), await prepared('Sample E-1')];
+    await expect(linkFor(client, copy)).rejects.toMatchObject({ kind: 'not_found' });
+    for (const _retry of [1, 2]) expect(await desk.publish(sample, path)).toEqual({ doubt: null });
+    expect((await storedSample(sample.id)).report.letterheadPath).toBe(copy);
+    expect((await readReport(await bytesAt(linkFor(client, copy)))).text).toBe('Sample E-1');
+    expect(await noteOn(path)).toBeUndefined();
+  });
+
+  test('is checked on every page against the samples that there are at the tap', async () => {
+    const [sample, { path }] = [await received('E-2'), await prepared('E-2', 'E-2', 'E-3')];
+    await received('E-3');
+    expect(await desk.publish(sample, path)).toEqual({ doubt: 'This PDF also mentions E-3.' });
+    expect(await storedSample(sample.id)).toEqual(sample);
+  });
+
+  test('is stamped again if the letterhead has changed', async () => {
+    const [sample, { path, copy }] = [await received('E-4'), await prepared('Sample E-4')];
+    await addLetterhead(lab.admin);
+    await desk.publish(sample, path);
+    expect([path, copy]).not.toContain((await storedSample(sample.id)).report.letterheadPath);
+  });
+
+  test("becomes one patient's report, and only by the hand that uploaded it", async () => {
+    const samples = await Promise.all(['E-5', 'E-6'].map(received));
+    const { path } = await prepared('A report with no code');
+    const reports = samples.map(sample => ({ ...first(sample), path, confirmed: true }));
+    await expect(
+      (await openApp(lab.admin)).call(reportCalls.publish, reports[0])
+    ).rejects.toMatchObject({ kind: 'not_found' });
+    const refusals = await agent.call(reportCalls.publishMany, { reports });
+    expect(refusals.filter(Boolean)).toMatchObject([{ message: expect.stringMatching('in use') }]);
+    const after = await Promise.all(samples.map(it => storedSample(it.id)));
+    expect(after.map(it => it.report === null)).toEqual(refusals.map(Boolean));
+  });
+
+  test('is refused once abandoned, and swept with its copy', async () => {
+    const [sample, { path, copy }] = [await received('E-7'), await prepared('Sample E-7')];
+    for (const record of await db.getAll(fileRef(path), fileRef(copy))) {
+      await record.ref.update({
+        expiresAt: new Date(record.get('expiresAt').toMillis() - 3 * DAY),
+      });
+    }
+    await expect(desk.publish(sample, path)).rejects.toMatchObject({ kind: 'not_found' });
+    await sweepAbandonedFiles();
+    expect((await db.getAll(fileRef(path), fileRef(copy))).filter(it => it.exists)).toEqual([]);
+  });
+
+  test.each([
+    ['at once', false],
+    ['after a look', true],
+  ])('is published or refused by a tap %s', async (_, looks) => {
+    const sample = await received(`T-${Number(looks)}`);
+    async function tap(pdf) {
+      const draft = desk.pick(await pdf);
+      if (looks) await draft.prepared;
+      return draft.publish(first(sample));
+    }
+    await expect(tap(lockedPdf(sample.code, 'secret'))).rejects.toThrow('password');
+    expect(await tap(textPdf(sample.code))).toEqual({ doubt: null });
+    expect((await storedSample(sample.id)).status).toBe('report_ready');
+  });
 });
 
 test('a correction needs a reason, is always announced, and leaves version 1 to staff', async () => {
@@ -166,12 +242,7 @@ test('of a batch, only sure matches are published, and a bad file stops nothing'
     'stray.pdf': textPdf('Sample Z-1'),
   };
   const files = await Promise.all(
-    Object.entries(pdfs).map(async ([name, pdf]) => ({
-      name,
-      mime: 'application/pdf',
-      size: (await pdf).length,
-      uri: await agent.handset.device.files.write(name, await pdf),
-    }))
+    Object.entries(pdfs).map(async ([name, pdf]) => desk.save(name, await pdf))
   );
   const batch = createReportBatch(agent.session);
   const publishedCodes = async () => {
