@@ -79,7 +79,12 @@ service cloud.firestore {
       allow read: if staffOrOwnAccount();
 
       match /events/{eventId} {
-        allow read: if isStaff() || inAccount(record('samples', id).clientAccountId);
+        // A moved sample's events tell what its first account did.
+        function alwaysOwn(sample) {
+          return inAccount(sample.clientAccountId) && !sample.get('transferred', false);
+        }
+
+        allow read: if isStaff() || alwaysOwn(record('samples', id));
       }
     }
 

@@ -35,18 +35,24 @@ export function editDetails(
   return edits.length > 0 ? { set, event: { kind: 'edit', edits } } : null;
 }
 
-/** The new account starts afresh: it sees nothing that the first account's users did. */
+/**
+ * The new account starts afresh. It sees nothing that the first account's users did, and no detail
+ * that was corrected, which may be another patient's.
+ */
 export function transferSample(sample: Sample, clientAccountId: string): Change | null {
   if (sample.clientAccountId === clientAccountId) return null;
   const firstAccountsOwn = ['share', 'download', 'resolve', 'replace', 'remind'];
   return {
     set: {
       clientAccountId,
+      transferred: true,
       resolved: false,
       replaces: null,
       replacedBy: null,
       report: sample.report && { ...sample.report, sharedVersion: null },
-      timeline: sample.timeline.filter(event => !firstAccountsOwn.includes(event.kind)),
+      timeline: sample.timeline
+        .filter(event => !firstAccountsOwn.includes(event.kind))
+        .map(({ edits: _edits, ...event }) => event),
     },
     event: { kind: 'transfer' },
     news:

@@ -45,6 +45,8 @@ export const sampleSchema = z.object({
   resolved: z.boolean().default(false),
   replaces: orNull(sampleLink),
   replacedBy: orNull(sampleLink),
+  /** It came from another account, so the rules leave its full record of events to staff. */
+  transferred: z.boolean().default(false),
   /** The latest events again, so that Sample Detail opens at once and offline. */
   timeline: z.array(sampleEventSchema).default([]),
   // The server works these two out from the rest, so that queries can use them.

@@ -1,3 +1,5 @@
+import { collection, doc, getDoc, getDocs } from 'firebase/firestore';
+
 import { addSample, addSamples } from '@/dev/lab/samples';
 import { db } from '@/functions/core/firestore';
 import { sampleCalls } from '@/lib/contract/samples';
@@ -194,6 +196,24 @@ test('a correction records the old and new values, and never undoes an unseen on
   ]);
   expect((await storedSample(sample.id)).lateAt).toBe(sample.receivedAt + 4 * 3_600_000);
   await expect(edit({ patientAge: '43' })).rejects.toMatchObject({ kind: 'conflict' });
+});
+
+test('the account that a sample is moved to learns nothing of what was corrected before', async () => {
+  const sample = await sampleThat('receive');
+  const details = { ...detailsOf(sample), patientName: 'Bina Sen' };
+  await agent.call(sampleCalls.edit, request({ sampleId: sample.id, seenEditId: null, details }));
+  await agent.call(
+    sampleCalls.transfer,
+    request({ sampleId: sample.id, clientAccountId: lab.hospital.id })
+  );
+
+  const hospital = await openApp(lab.hospitalClient);
+  const seen = JSON.stringify((await getDoc(doc(hospital.db, 'samples', sample.id))).data());
+  expect(seen).toContain('Bina Sen');
+  expect(seen).not.toMatch(/mira/i);
+  const eventsFor = app => getDocs(collection(app.db, 'samples', sample.id, 'events'));
+  await expect(eventsFor(hospital)).rejects.toMatchObject({ code: 'permission-denied' });
+  expect((await eventsFor(agent)).size).toBe(4);
 });
 
 test('a client marks its own rejection dealt with, and no one else’s', async () => {
