@@ -1,5 +1,7 @@
+import { unique } from '@/lib/lists';
 import type { Notice } from '@/lib/notice';
 import type { Notification, NotificationKind } from '@/lib/schemas/notification';
+import { countOf } from '@/lib/text';
 import { MINUTE } from '@/lib/time';
 import type { Tone } from '@/lib/tone';
 
@@ -19,13 +21,28 @@ const TONE_EXCEPTIONS: Record<string, Tone> = {
 export const notificationTone = ({ kind, eventKind }: Notification): Tone =>
   TONE_EXCEPTIONS[eventKind ?? ''] ?? TONES[kind];
 
-/** Only routine news is grouped; a problem or a correction always stands alone. */
+/** Only routine news is grouped; a problem or a correction stands alone. */
 const GROUP_TITLES: Record<string, string> = {
   receive: 'samples received',
   publish: 'reports ready',
 };
 const GROUP_GAP = 2 * MINUTE;
 const CODES_SHOWN = 3;
+/** More banners than this at once, as after days away, would bury each other. */
+const MOST_NOTICES = 6;
+
+const isRoutine = ({ eventKind }: Notification) => (eventKind ?? '') in GROUP_TITLES;
+
+function aboutSeveral(codes: string[]): Pick<Notice, 'body' | 'link'> {
+  const more = codes.length > CODES_SHOWN ? ` and ${codes.length - CODES_SHOWN} more` : '';
+  return { body: codes.slice(0, CODES_SHOWN).join(', ') + more, link: '/client/notifications' };
+}
+
+function digestOf(news: Notification[], subject: string, tone: Tone): Notice[] {
+  const codes = unique(news.map(it => it.sampleCode));
+  const title = `${subject} ${countOf(codes.length, 'sample')}`;
+  return news.slice(0, 1).map(({ id }) => ({ id, tone, title, ...aboutSeveral(codes) }));
+}
 
 function noticeFor(first: Notification, codes: string[]): Notice {
   const notice = { id: first.id, tone: notificationTone(first) };
@@ -37,13 +54,19 @@ function noticeFor(first: Notification, codes: string[]): Notice {
       link: `/sample/${first.sampleId}`,
     };
   }
-  const more = codes.length > CODES_SHOWN ? ` and ${codes.length - CODES_SHOWN} more` : '';
-  return {
-    ...notice,
-    title: `${codes.length} ${GROUP_TITLES[first.eventKind ?? '']}`,
-    body: codes.slice(0, CODES_SHOWN).join(', ') + more,
-    link: '/client/notifications',
-  };
+  const title = `${codes.length} ${GROUP_TITLES[first.eventKind ?? '']}`;
+  return { ...notice, title, ...aboutSeveral(codes) };
+}
+
+/** One notice for all that is routine. The rest share another only if they too are many. */
+function summarise(fresh: Notification[]): Notice[] {
+  const pressing = fresh.filter(it => !isRoutine(it));
+  return [
+    ...(pressing.length > MOST_NOTICES
+      ? digestOf(pressing, 'Problems or corrections on', 'warning')
+      : pressing.map(it => noticeFor(it, [it.sampleCode]))),
+    ...digestOf(fresh.filter(isRoutine), 'Progress on', 'info'),
+  ];
 }
 
 /**
@@ -60,9 +83,9 @@ export function createSampleNotices(): (fresh: Notification[]) => Notice[] {
       const group =
         known && createdAt - known.lastAt <= GROUP_GAP ? known : { first: notification, codes: [] };
       const codes = [...group.codes, sampleCode];
-      if (eventKind in GROUP_TITLES) open.set(eventKind, { ...group, codes, lastAt: createdAt });
+      if (isRoutine(notification)) open.set(eventKind, { ...group, codes, lastAt: createdAt });
       notices.set(group.first.id, noticeFor(group.first, codes));
     }
-    return [...notices.values()];
+    return notices.size > MOST_NOTICES ? summarise(fresh) : [...notices.values()];
   };
 }

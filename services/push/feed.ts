@@ -3,7 +3,7 @@ import type { z } from 'zod';
 
 import type { Notice } from '@/lib/notice';
 import type { Filter } from '@/lib/query';
-import { readStored } from '@/lib/stored';
+import { readKnown } from '@/lib/stored';
 import { buildQuery } from '@/services/live/build-query';
 import { listen } from '@/services/live/listen';
 import type { Session } from '@/services/session/session';
@@ -26,6 +26,8 @@ interface Announced {
 
 /** Writes do not commit in the exact order of their times. */
 const OVERLAP = 10_000;
+/** After a long absence, older news is left to its list. */
+const MOST_READ = 500;
 
 /** Reads a feed, live or once, and remembers across restarts what it has announced. */
 export function openFeed<T>(
@@ -45,7 +47,7 @@ export function openFeed<T>(
       collection,
       where: announced ? [...where, [timeField, '>', announced.since]] : where,
       orderBy: [[timeField, 'desc']],
-      limit: announced ? undefined : 1,
+      limit: announced ? MOST_READ : 1,
     });
 
   async function take({ docs }: QuerySnapshot) {
@@ -60,7 +62,12 @@ export function openFeed<T>(
     announced = { since: floor, recent: Object.fromEntries(known.filter(([, at]) => at > floor)) };
     await session.mirror.write(entry, announced).catch(() => {});
     if (session.ended) return;
-    const notices = feed.toNotices(fresh.map(({ record }) => readStored(feed.schema, record)));
+    const notices = feed.toNotices(
+      readKnown(
+        feed.schema,
+        fresh.map(({ record }) => record)
+      )
+    );
     await Promise.allSettled(notices.map(announce));
   }
 

@@ -35,6 +35,22 @@ test('problems and corrections stand alone', () => {
   );
 });
 
+test("a week's news is a few notices, with what is pressing first", () => {
+  const titles = fresh => createSampleNotices()(fresh).map(it => it.title);
+  const many = (length, kind) =>
+    Array.from({ length }, (_, n) => news(length + n, kind, n * 5 * MINUTE));
+  const reports = many(400, 'publish');
+  expect(titles([...reports, news(1, 'withdraw_report')])).toEqual([
+    'withdraw_report',
+    'Progress on 400 samples',
+  ]);
+  expect(titles([...reports, ...many(50, 'hold')])).toEqual([
+    'Problems or corrections on 50 samples',
+    'Progress on 400 samples',
+  ]);
+  expect(titles(many(50, 'hold'))).toEqual(['Problems or corrections on 50 samples']);
+});
+
 test('a later box starts a new notice', () => {
   expect(createSampleNotices()([news(1), news(2, 'receive', 10 * MINUTE)])).toHaveLength(2);
 });
