@@ -39,12 +39,14 @@ const isErrorKind = (value: unknown): value is ErrorKind =>
 const KIND_OF_FIREBASE_CODE: Record<string, ErrorKind> = {
   unavailable: 'offline',
   'deadline-exceeded': 'offline',
+  'resource-exhausted': 'offline',
   'permission-denied': 'forbidden',
   unauthenticated: 'signed_out',
   // The functions SDK reports a request that never arrived as "internal".
   'functions/internal': 'offline',
   'functions/unavailable': 'offline',
   'functions/deadline-exceeded': 'offline',
+  'functions/resource-exhausted': 'offline',
   'functions/unauthenticated': 'signed_out',
   'auth/network-request-failed': 'offline',
   'auth/timeout': 'offline',

@@ -1,4 +1,4 @@
-/** The part of AsyncStorage that the mirror uses. `multiSet` is all or nothing. */
+/** The part of AsyncStorage that the mirror uses. */
 export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;

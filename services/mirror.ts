@@ -62,7 +62,9 @@ export function createMirror(storage: KeyValueStore, userId: string) {
       inTurn(async (): Promise<T | null> => {
         const keys = await partKeys(name);
         if (keys.length === 0) return null;
-        return JSON.parse((await storage.multiGet(keys)).map(([, text]) => text).join(''));
+        const text = (await storage.multiGet(keys)).map(([, part]) => part).join('');
+        // On iOS, an app that is killed while an entry shrinks can be left with no value for it.
+        return text ? JSON.parse(text) : null;
       }),
 
     write(name: EntryName, value: unknown): Promise<void> {

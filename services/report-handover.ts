@@ -65,7 +65,8 @@ type Handover = Omit<z.input<typeof sampleCalls.recordHandover.input>, 'requestI
 export const handoverOutbox = (session: Session) =>
   outboxOf<Handover>(session, {
     name: 'handovers',
-    laneOf: () => 'all',
+    laneOf: ({ id }) => id,
+    keepsTrying: true,
     send: ({ call }, { id, ...handover }) =>
       call(sampleCalls.recordHandover, { ...handover, requestId: id }),
   });

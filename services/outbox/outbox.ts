@@ -21,6 +21,8 @@ export interface OutboxKind<T> {
   laneOf(payload: T): string;
   /** Must be safe to repeat: an answer can be lost after the server has done the work. */
   send(session: Session, payload: T, attempt: Attempt): Promise<void>;
+  /** For items that no screen shows: nobody could retry one, so none is ever given up. */
+  keepsTrying?: true;
   /** Takes back whatever of a discarded item has reached the server. Repeated until it succeeds. */
   takeBack?(session: Session, payload: T): Promise<unknown>;
 }
@@ -69,7 +71,7 @@ function createOutbox<T extends Payload>(session: Session, kind: OutboxKind<T>) 
       } catch (thrown) {
         if (signal.aborted) return;
         const error = toAppError(thrown);
-        const keepTrying = discarded || WAITED_OUT.includes(error.kind);
+        const keepTrying = discarded || kind.keepsTrying || WAITED_OUT.includes(error.kind);
         if (!keepTrying && (!error.retryable || ++unexplained === UNEXPLAINED_TRIES)) {
           return queue.setFailure(id, error.message);
         }
@@ -90,7 +92,7 @@ function createOutbox<T extends Payload>(session: Session, kind: OutboxKind<T>) 
       const { payload, failure, discarded } = item;
       // A take-back follows its own item's last try, and holds up nothing else.
       const lane = discarded ? `discarded/${payload.id}` : kind.laneOf(payload);
-      const held = discarded ? sendingOf(payload) : failure !== null;
+      const held = discarded ? sendingOf(payload) : failure !== null && !kind.keepsTrying;
       if (held || lanes.has(lane)) continue;
       const stopper = new AbortController();
       lanes.set(lane, { id: payload.id, stopper });

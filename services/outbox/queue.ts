@@ -25,9 +25,11 @@ export function openQueue<T extends Payload>(session: Session, name: string) {
   const items = createSignal<Queued<T>[]>([]);
   const inTurn = pLimit(1);
 
-  const loaded = session.mirror.read<Queued<T>[]>(entry).then(saved => items.set(saved ?? []));
-  // If the stored items cannot be read, nothing is written over them.
-  const change = (work: () => Promise<unknown>) => inTurn(() => loaded.then(work));
+  const load = async () => items.set((await session.mirror.read<Queued<T>[]>(entry)) ?? []);
+  let loaded = load();
+  // Until the stored items can be read, nothing is written over them.
+  const change = (work: () => Promise<unknown>) =>
+    inTurn(() => (loaded = loaded.catch(load)).then(work));
 
   async function save(next: Queued<T>[]) {
     if (session.ended) return;
@@ -51,6 +53,11 @@ export function openQueue<T extends Payload>(session: Session, name: string) {
       change(async () => {
         for (const [index, bytes] of attached.entries()) {
           await files.write(`${folder}/${payload.id}/${index}`, bytes);
+        }
+        if (session.ended) {
+          // The sign-out's wipe may have run before these were written.
+          await files.remove(`${folder}/${payload.id}`);
+          throw new AppError('signed_out');
         }
         await save([...items.get(), { payload, failure: null }]);
       }),

@@ -24,6 +24,11 @@ test('format 1 is what phones hold', async () => {
   expect(await mirror.read('kept/draft')).toEqual({ text: 'hello' });
 });
 
+test('an entry whose value was lost as it was emptied reads as absent', async () => {
+  await storage.multiSet([['vialine/v1/u1/unsent/messages', '1']]);
+  expect(await mirror.read('unsent/messages')).toBeNull();
+});
+
 test('on a full phone the cache gives way, and the menu and outbox never do', async () => {
   await mirror.write('cache/samples', 'x'.repeat(600));
   await mirror.write('kept/menu', 'menu');

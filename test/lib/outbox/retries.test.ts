@@ -55,6 +55,35 @@ test.each([
   expect(outbox.get()).toMatchObject([{ failure: new AppError(kind).message }]);
 });
 
+test('an item that no screen shows is never given up, even if it was stored as failed', async () => {
+  const { kill, send, offline, handset } = await failingWith('unexpected');
+  kill();
+  const { outbox } = start(handset, offline, { send, keepsTrying: true });
+  await jest.advanceTimersByTimeAsync(3 * HOUR);
+  send.mockResolvedValue();
+  await jest.advanceTimersByTimeAsync(HOUR);
+  expect(outbox.get()).toEqual([]);
+});
+
+test('an item that a sign-out overtakes is refused, and leaves no file', async () => {
+  const handset = newHandset();
+  const { outbox, kill } = start(handset, createSignal(false), {});
+  const adding = outbox.add({ id: 'a' }, [new Uint8Array(1)]);
+  kill();
+  await expect(adding).rejects.toMatchObject({ kind: 'signed_out' });
+  expect(handset.device.files.contents.size).toBe(0);
+});
+
+test('stored items that could not be read at first are read again, and go first', async () => {
+  const { kill, send, handset } = await failingWith('offline');
+  kill();
+  send.mockReset();
+  jest.spyOn(handset.storage, 'multiGet').mockRejectedValueOnce(new Error('busy'));
+  await start(handset, createSignal(false), { send }).outbox.add({ id: 'b' });
+  await jest.advanceTimersByTimeAsync(HOUR);
+  expect(send.mock.calls.map(([, { id }]) => id)).toEqual(['a', 'b']);
+});
+
 test('a discard that cannot be stored says so, since a restart would send the item', async () => {
   const { outbox, handset } = await failingWith('offline');
   handset.storage.capacity = 0;
