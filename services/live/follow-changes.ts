@@ -9,7 +9,7 @@ import { listen } from './listen';
 const WINDOW = 300;
 
 /** A write can commit a moment after a later-stamped one, so the cursor trails a little. */
-const SETTLE = 2000;
+const OVERLAP = 2000;
 
 const changedAt = (document?: QueryDocumentSnapshot): number =>
   document?.get('updatedAt')?.toMillis() ?? 0;
@@ -32,7 +32,7 @@ export function followChanges(
   { onChanges, onCursor }: Handlers
 ): () => void {
   const newestFirst: QuerySpec = { collection, where, orderBy: [['updatedAt', 'desc']] };
-  const settling = new Set<ReturnType<typeof setTimeout>>();
+
   let stop: () => void;
 
   function follow(since: number) {
@@ -51,12 +51,8 @@ export function followChanges(
       const oldest = changedAt(documents[documents.length - 1]);
       onChanges(fresh, snapshot.size === WINDOW && oldest > newest);
 
-      const reached = (newest = Math.max(newest, changedAt(documents[0])));
-      const timer = setTimeout(() => {
-        settling.delete(timer);
-        onCursor(reached);
-      }, SETTLE);
-      settling.add(timer);
+      newest = Math.max(newest, changedAt(documents[0]));
+      onCursor(Math.max(since, newest - OVERLAP));
     });
   }
 
@@ -72,8 +68,5 @@ export function followChanges(
     follow(cursor);
   }
 
-  return () => {
-    stop();
-    settling.forEach(timer => clearTimeout(timer));
-  };
+  return () => stop();
 }

@@ -1,6 +1,6 @@
 import { getDocsFromServer } from 'firebase/firestore';
 
-import type { AppError } from '@/lib/errors';
+import { AppError } from '@/lib/errors';
 import type { Row, View } from '@/lib/row-set';
 import { readKnown } from '@/lib/stored';
 
@@ -48,6 +48,9 @@ export function openList<T extends Row>(store: LiveStore<T>, view: View<T>) {
       source.schema,
       page.docs.filter(it => !it.metadata.hasPendingWrites)
     );
+    // With no row to go on from, the same page would be fetched for ever.
+    if (found.length === 0 && page.size === limit)
+      throw new AppError('invalid', 'Update Vialine to see these.');
     if (view.matches) pagesLeft--;
     return () => rows.addPage(view, found, page.size < limit);
   }

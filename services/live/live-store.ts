@@ -31,6 +31,8 @@ export class LiveStore<T extends Row> {
   generation = 0;
 
   private cursors: Cursors = { changes: null, removals: null };
+  /** A change came that this version cannot read. The cursor stays, for a later one to read it. */
+  private outdated = false;
   private holders = 0;
   private listeners: (() => void)[] = [];
   private saveTimer?: ReturnType<typeof setTimeout>;
@@ -90,7 +92,7 @@ export class LiveStore<T extends Row> {
   private advance = (which: keyof Cursors) => (cursor: number) => {
     // What was fetched before the first cursor may have changed in between, unheard.
     if (this.cursors[which] === null && !this.rows.isBlank()) this.startAfresh();
-    this.cursors[which] = cursor;
+    if (!this.outdated) this.cursors[which] = cursor;
     this.commit();
   };
 
@@ -109,9 +111,13 @@ export class LiveStore<T extends Row> {
         onCursor: this.advance('changes'),
         onChanges: (documents, gap) => {
           if (gap) this.startAfresh();
-          for (const row of readKnown(source.schema, documents)) {
-            const before = rows.get(row.id);
-            if (rows.put(row)) this.changed.emit(before, row);
+          for (const document of documents) {
+            const before = rows.get(document.id);
+            const [row] = readKnown(source.schema, [document]);
+            this.outdated ||= !row;
+            // The old copy of such a row could show a report that has been withdrawn.
+            if (row ? rows.put(row) : rows.remove(document.id, Infinity))
+              this.changed.emit(before, row);
           }
           this.commit();
         },

@@ -1,5 +1,6 @@
 import { demoPatient } from '@/dev/demo/patients';
 import { addSamples } from '@/dev/lab/samples';
+import { db } from '@/functions/core/firestore';
 import { sampleCalls } from '@/lib/contract/samples';
 import { filtersOf } from '@/lib/row-set';
 import { collectedIn, SAMPLE_VIEWS, sampleSearch, sampleWithCode } from '@/lib/samples/views';
@@ -39,10 +40,9 @@ function show({ session }, view = SAMPLE_VIEWS.all()) {
 const settled = list => until(list, state => !state.loading);
 const hasStatus = (sample, status) => state =>
   state.rows.find(it => it.id === sample.id)?.status === status;
-const saved = ({ session }, count) =>
-  eventually(async () =>
-    expect((await session.mirror.read('cache/samples')).rows.length).toBeGreaterThanOrEqual(count)
-  );
+const hasFirstPage = state => state.rows.length >= 30;
+const saved = ({ session }, holds) =>
+  eventually(async () => expect(holds(await session.mirror.read('cache/samples'))).toBe(true));
 
 test('pages reach every sample once, and the oldest page stays live', async () => {
   const list = show(await openApp(lab.client));
@@ -89,7 +89,7 @@ test('every list can be asked for by a client and by staff', async () => {
 test('with Wi-Fi up and the server unreachable, a restart shows the mirror, then catches up', async () => {
   const first = await openApp(lab.client);
   const { rows } = await settled(show(first));
-  await saved(first, 30);
+  await saved(first, hasFirstPage);
   await first.kill();
   await desk.move('receive', rows[0]);
   await agent.call(
@@ -119,7 +119,7 @@ test('with Wi-Fi up and the server unreachable, a restart shows the mirror, then
 test('after more changes than it can follow, a phone starts afresh and shows nothing stale', async () => {
   const first = await openApp(lab.client);
   const stale = (await settled(show(first))).rows[5];
-  await saved(first, 30);
+  await saved(first, hasFirstPage);
   await first.kill();
   await desk.move('receive', stale);
   const old = { collectedAt: Date.now() - 500 * HOUR };
@@ -131,6 +131,24 @@ test('after more changes than it can follow, a phone starts afresh and shows not
   expect((await until(list, hasStatus(stale, 'received'))).rows).toHaveLength(30);
 });
 
+test('a change that commits after a later-stamped one is heard after a restart', async () => {
+  const [early, late] = await addSamples(Array(2).fill({ clientAccountId: lab.northside.id }));
+  const first = await openApp(lab.labClient);
+  await until(show(first), hasStatus(late, 'collected'));
+  const stamp = Date.now() + 1000;
+  const receive = ({ id }, at) =>
+    db.doc(`samples/${id}`).update({ status: 'received', updatedAt: new Date(at) });
+  await receive(early, stamp);
+  await saved(first, hasStatus(early, 'received'));
+  await first.kill();
+
+  await receive(late, stamp - 50);
+  await until(
+    show(await openApp(lab.labClient, { handset: first.handset })),
+    hasStatus(late, 'received')
+  );
+});
+
 test('a change between a first page and the first cursor is not missed', async () => {
   const { session } = await openApp(lab.hospitalClient);
   const list = openList(samplesOf(session), SAMPLE_VIEWS.all());
@@ -138,6 +156,30 @@ test('a change between a first page and the first cursor is not missed', async (
   await desk.register(entryFor(lab.hospital, 'CH-1'));
   const { rows } = await until(list, state => state.rows.some(it => it.code === 'CH-1'));
   expect(rows[0].code).toBe('CH-1');
+});
+
+test('a row that this version cannot read is not shown stale, and a later version gets it', async () => {
+  const [sample, other] = await addSamples(Array(2).fill({ clientAccountId: lab.hospital.id }));
+  const first = await openApp(lab.hospitalClient);
+  const list = show(first);
+  await until(list, hasStatus(sample, 'collected'));
+  const change = ({ id }, status, ahead) =>
+    db
+      .doc(`samples/${id}`)
+      .update({ status, ...(ahead && { updatedAt: new Date(Date.now() + ahead) }) });
+  await change(sample, 'archived', 1000);
+  await change(other, 'received', HOUR);
+  const { rows } = await until(list, hasStatus(other, 'received'));
+  expect(rows.map(it => it.id)).not.toContain(sample.id);
+  await saved(first, hasStatus(other, 'received'));
+  await first.kill();
+
+  // With its time unchanged, it is as if the app had learnt the status.
+  await change(sample, 'received');
+  await until(
+    show(await openApp(lab.hospitalClient, { handset: first.handset })),
+    hasStatus(sample, 'received')
+  );
 });
 
 test('a search among hundreds of near misses stops, and goes further only when asked', async () => {
