@@ -1,9 +1,10 @@
 import type { Firestore } from 'firebase/firestore';
 
 import type { Call } from '@/lib/contract/define';
+import { AppError } from '@/lib/errors';
 import type { Profile, User } from '@/lib/schemas/profile';
 import { createSignal } from '@/lib/signal';
-import { createCall } from '@/services/call';
+import { createCall } from '@/services/call-function';
 import { createMirror, type Mirror } from '@/services/mirror';
 import type { Ports } from '@/services/ports';
 
@@ -34,7 +35,8 @@ export interface Session {
 
 export function createSession(ports: Ports, profile: Profile): Session {
   const { id, role, clientAccountId } = profile;
-  const { db, functions } = ports.firebase;
+  const { auth, db, functions } = ports.firebase;
+  const call = createCall(functions);
   const mirror = createMirror(ports.storage, id);
   const services = new Map<string, Service>();
 
@@ -44,7 +46,11 @@ export function createSession(ports: Ports, profile: Profile): Session {
     ports,
     db,
     mirror,
-    call: createCall(functions),
+    async call(action, input) {
+      // What is left of a batch must not go on in the name of whoever signs in next.
+      if (session.ended && auth.currentUser?.uid !== id) throw new AppError('signed_out');
+      return call(action, input);
+    },
     connection: createConnection(ports.network, db, mirror),
     own<T extends object>(name: string, create: () => T) {
       if (!services.has(name)) services.set(name, create());

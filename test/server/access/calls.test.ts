@@ -1,7 +1,7 @@
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
 
 import { ringerCalls, voiceCalls } from '@/lib/contract/calls';
-import { createCall } from '@/services/call';
+import { createCall } from '@/services/call-function';
 import { age, lastCall, startRinging, storedCalls } from '@/test/server/calls/helpers';
 import { closeApps } from '@/test/support/app';
 import { everyCaller, EVERYONE, whoMay, whoMayCall } from '@/test/support/callers';

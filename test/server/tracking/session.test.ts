@@ -3,6 +3,7 @@ import { createUserWithEmailAndPassword } from 'firebase/auth';
 import { addAccount, addClient } from '@/dev/lab/people';
 import { PASSWORD } from '@/dev/logins';
 import { db } from '@/functions/core/firestore';
+import { sampleCalls } from '@/lib/contract/samples';
 import { closeApps, newFirebase, openApp, until } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
 import { openLink } from '@/test/support/link';
@@ -53,6 +54,12 @@ test('signing out leaves nothing on the phone', async () => {
   const { keeper, left } = await phoneWithData(lab.client);
   await keeper.signOut();
   expect(left()).toEqual({ entries: [], files: [], notices: [] });
+});
+
+test("what is left of one user's work is not done in the name of the next", async () => {
+  const { keeper, call } = await openApp(lab.client);
+  await keeper.signIn({ email: lab.hospitalClient.email, password: PASSWORD });
+  await expect(call(sampleCalls.markAllRead, {})).rejects.toMatchObject({ kind: 'signed_out' });
 });
 
 test.each([{ disabled: true }, { lockedBy: 'account' }])(
