@@ -1,61 +1,42 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 
-import { AccountField, CollectedField } from '@/components/desk/OriginFields';
-import { ColumnMapping } from '@/components/import/ColumnMapping';
+import { AccountField } from '@/components/accounts/AccountField';
+import { CollectedField } from '@/components/desk/CollectedField';
 import { FileButtons } from '@/components/import/FileButtons';
-import { ReadingOptions } from '@/components/import/ReadingOptions';
+import { FileReading } from '@/components/import/FileReading';
 import { ManifestPreview } from '@/components/manifest/ManifestPreview';
-import { Callout } from '@/components/ui/Callout';
+import { ManifestResult } from '@/components/manifest/ManifestResult';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useTableFile } from '@/hooks/menu/useTableFile';
-import { useShareTemplate, type Box } from '@/hooks/useManifest';
-import { useSubmit } from '@/hooks/useSubmit';
-import { MANIFEST_LAYOUT } from '@/lib/manifest';
-import { collectedJustNow, registrationFormSchema } from '@/lib/schemas/registration-form';
-
-const boxSchema = registrationFormSchema.pick({ clientAccountId: true, collectedAt: true });
+import { useManifest, useShareTemplate } from '@/hooks/desk/useManifest';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
 export default function AddManifest() {
-  const file = useTableFile(MANIFEST_LAYOUT);
-  const { opened, refusal, reopen, setColumn } = file;
-  const form = useForm({
-    resolver: zodResolver(boxSchema),
-    defaultValues: { clientAccountId: '', collectedAt: collectedJustNow() },
-  });
-  const [box, setBox] = useState<Box | null>(null);
-  const preview = useSubmit(form, async values => setBox(values));
+  const adding = useManifest();
+  const { file, form, box, preview, result } = adding;
   const template = useShareTemplate();
+  useLeaveGuard(file.opened !== null && !result);
 
-  if (opened && box)
-    return <ManifestPreview opened={opened} box={box} onChange={() => setBox(null)} />;
+  if (result) return <ManifestResult {...result} />;
+  if (box) return <ManifestPreview {...adding} />;
   return (
     <Screen
       title="Add a manifest"
-      subtitle={opened?.file.name ?? 'Register a box from a CSV or XLSX file'}
-      footer={<FileButtons file={file} layout={MANIFEST_LAYOUT} onPreview={preview.submit} />}
+      subtitle={file.summary ?? 'Register a box from a CSV or XLSX file'}
+      footer={<FileButtons file={file} onPreview={preview} />}
     >
-      {refusal && (
-        <Callout tone="bad" title="This could not be read">
-          {refusal.message}
-        </Callout>
-      )}
+      {!file.opened && <FileReading file={file} />}
       <FormProvider {...form}>
-        <Card>
+        <Card title="The box">
           <AccountField />
           <CollectedField />
           <Text variant="caption">This day and time go to any row that has none of its own.</Text>
         </Card>
       </FormProvider>
-      {opened ? (
-        <>
-          <ReadingOptions opened={opened} onChange={reopen.run} />
-          <ColumnMapping layout={MANIFEST_LAYOUT} table={opened.table} onChange={setColumn} />
-        </>
+      {file.opened ? (
+        <FileReading file={file} />
       ) : (
         <Card className="py-2">
           <ListRow

@@ -8,9 +8,9 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
+import { useReportBatch } from '@/hooks/desk/useReportBatch';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOffline } from '@/hooks/useOffline';
-import { useReportBatch } from '@/hooks/useReportBatch';
 import { countOf, dotted } from '@/lib/text';
 import { canRetry, isReady, MAX_BATCH_FILES, type BatchFile } from '@/services/report-batch';
 

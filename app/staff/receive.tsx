@@ -10,10 +10,10 @@ import { lightTap, warningBuzz } from '@/components/ui/haptics';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
+import { useScanLog } from '@/hooks/desk/useScanLog';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { useKept } from '@/hooks/useKept';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useScanLog } from '@/hooks/useScanLog';
 import { dotted } from '@/lib/text';
 
 export default function Receive() {

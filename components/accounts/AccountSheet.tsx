@@ -1,11 +1,10 @@
 import { FormChoice } from '@/components/form/FormChoice';
 import { FormInput } from '@/components/form/FormInput';
+import { FormSheet } from '@/components/modals/FormSheet';
 import { Text } from '@/components/ui/Text';
 import { useAccountForm } from '@/hooks/people/useAccountActions';
 import { HIGHEST_DISCOUNT_CAP } from '@/lib/contract/people';
 import { ACCOUNT_TYPE_LABELS, ACCOUNT_TYPES, type Account } from '@/lib/schemas/account';
-
-import { FormSheet } from './FormSheet';
 
 const TYPES = ACCOUNT_TYPES.map(value => ({ value, label: ACCOUNT_TYPE_LABELS[value] }));
 

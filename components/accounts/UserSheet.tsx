@@ -1,11 +1,10 @@
 import { FormChoice } from '@/components/form/FormChoice';
 import { FormInput } from '@/components/form/FormInput';
+import { FormSheet } from '@/components/modals/FormSheet';
 import { Text } from '@/components/ui/Text';
 import { useUserForm } from '@/hooks/people/useUserActions';
 import { STAFF } from '@/lib/contract/define';
 import { ROLE_LABELS, type Profile } from '@/lib/schemas/profile';
-
-import { FormSheet } from './FormSheet';
 
 const STAFF_ROLES = STAFF.map(value => ({ value, label: ROLE_LABELS[value] }));
 

@@ -1,6 +1,5 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { UserList } from '@/components/accounts/UserList';
@@ -11,6 +10,7 @@ import { SearchBar } from '@/components/lists/SearchBar';
 import { Sheet } from '@/components/modals/Sheet';
 import { useNow } from '@/hooks/useNow';
 import { useName } from '@/hooks/usePeople';
+import { usePicked } from '@/hooks/usePicked';
 import { DAYS_TO_PROCESS } from '@/lib/deletion/stage';
 import { formatDay } from '@/lib/time';
 
@@ -19,29 +19,13 @@ const CHANNELS = [
   { value: 'email', label: 'By email' },
 ];
 
-/** A form field whose value is chosen in a sheet. */
-function usePicked<Value>(name: string) {
-  const { field, fieldState } = useController({ name });
-  const [open, setOpen] = useState(false);
-  return {
-    value: field.value as Value,
-    open,
-    field: { error: fieldState.error?.message, onPress: () => setOpen(true) },
-    close: () => setOpen(false),
-    pick(value: Value) {
-      field.onChange(value);
-      setOpen(false);
-    },
-  };
-}
-
 function WhoAsked() {
-  const { value = null, open, field, close, pick } = usePicked<string | undefined>('userId');
+  const { value = null, open, picker, close, pick } = usePicked<string | undefined>('userId');
   const [typed, setTyped] = useState('');
   return (
     <>
       <PickerField
-        {...field}
+        {...picker}
         label="Who asked"
         hint="Make sure that it really came from them."
         placeholder="Choose a user"
@@ -60,11 +44,11 @@ function WhoAsked() {
 }
 
 function WhenItCame() {
-  const { value, open, field, close, pick } = usePicked<number>('requestedAt');
+  const { value, open, picker, close, pick } = usePicked<number>('requestedAt');
   return (
     <>
       <PickerField
-        {...field}
+        {...picker}
         label="When it came"
         hint={`The ${DAYS_TO_PROCESS} days count from then.`}
         placeholder="Choose a day"

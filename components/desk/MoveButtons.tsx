@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
+import { useMoveSamples } from '@/hooks/desk/useSampleActions';
 import { useAction } from '@/hooks/useAction';
 import { useOffline } from '@/hooks/useOffline';
-import { useMoveSamples } from '@/hooks/useSampleActions';
 import { legalMoves, MOVES } from '@/lib/samples/moves';
 import type { Sample } from '@/lib/schemas/sample';
 

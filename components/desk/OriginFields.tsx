@@ -1,96 +1,11 @@
-import { set } from 'date-fns/set';
-import { useState } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
-import { View } from 'react-native';
+import { useFormContext } from 'react-hook-form';
 
-import { AccountPicker } from '@/components/accounts/AccountPicker';
-import { Calendar } from '@/components/form/Calendar';
-import { Field } from '@/components/form/Field';
+import { AccountField } from '@/components/accounts/AccountField';
 import { FormInput } from '@/components/form/FormInput';
-import { Input } from '@/components/form/Input';
-import { PickerField } from '@/components/form/PickerField';
-import { Sheet } from '@/components/modals/Sheet';
 import { ScanButton } from '@/components/samples/ScanButton';
 import { Card } from '@/components/ui/Card';
-import { useNow } from '@/hooks/useNow';
-import { useAccount } from '@/hooks/usePeople';
-import { formatClock, formatDay, parseClock } from '@/lib/time';
 
-export function AccountField() {
-  const { field, fieldState } = useController({ name: 'clientAccountId' });
-  const account = useAccount(field.value).row;
-  const [picking, setPicking] = useState(false);
-  const close = () => setPicking(false);
-  return (
-    <>
-      <PickerField
-        label="Account"
-        placeholder="Who sent it"
-        value={account?.name}
-        error={fieldState.error?.message}
-        onPress={() => setPicking(true)}
-      />
-      {picking && (
-        <AccountPicker
-          title="Who sent it?"
-          onClose={close}
-          onPick={({ id }) => {
-            field.onChange(id);
-            close();
-          }}
-        />
-      )}
-    </>
-  );
-}
-
-export function CollectedField() {
-  const { field, fieldState } = useController<
-    { collectedAt: { day: number; clock: string } },
-    'collectedAt'
-  >({ name: 'collectedAt' });
-  const { ref, value, onChange } = field;
-  const time = parseClock(value.clock);
-  const [picking, setPicking] = useState(false);
-  const close = () => setPicking(false);
-  return (
-    <View className="flex-row gap-3">
-      <PickerField
-        label="Collected on"
-        placeholder="Day"
-        value={formatDay(value.day, useNow())}
-        className="flex-1"
-        onPress={() => setPicking(true)}
-      />
-      <Field label="Time" error={fieldState.error?.message} className="flex-1">
-        <Input
-          ref={ref}
-          label="Time"
-          value={value.clock}
-          onChangeText={clock => onChange({ ...value, clock })}
-          // Shown as it was understood, so that a bare "2:30" is seen to mean the morning.
-          onBlur={() => time && onChange({ ...value, clock: formatClock(+set(value.day, time)) })}
-          invalid={fieldState.invalid}
-          keyboardType="numbers-and-punctuation"
-          autoCapitalize="none"
-          autoCorrect={false}
-          selectTextOnFocus
-        />
-      </Field>
-      {picking && (
-        <Sheet title="Collected on" onClose={close}>
-          <Calendar
-            first={value.day}
-            onPick={day => {
-              onChange({ ...value, day });
-              close();
-            }}
-          />
-        </Sheet>
-      )}
-    </View>
-  );
-}
+import { CollectedField } from './CollectedField';
 
 /** Where a sample came from, the code on its tube, and when it was drawn. */
 export function OriginFields() {

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { ReasonSheet } from '@/components/modals/ReasonSheet';
 import { Button, ButtonRow } from '@/components/ui/Button';
+import { useMoveSamples } from '@/hooks/desk/useSampleActions';
 import { useOffline } from '@/hooks/useOffline';
-import { useMoveSamples } from '@/hooks/useSampleActions';
 import { legalMoves, MOVES } from '@/lib/samples/moves';
 import { REASONS, type ProblemMove } from '@/lib/samples/reasons';
 import type { Sample } from '@/lib/schemas/sample';

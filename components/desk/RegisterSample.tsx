@@ -2,7 +2,7 @@ import { FormProvider } from 'react-hook-form';
 
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useRegistration } from '@/hooks/useSampleForms';
+import { useRegistration } from '@/hooks/desk/useSampleForms';
 import type { Sample } from '@/lib/schemas/sample';
 
 import { OriginFields } from './OriginFields';

@@ -7,8 +7,8 @@ import { ReportVersions } from '@/components/reports/ReportVersions';
 import { chatAbout } from '@/components/samples/chat-about';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
+import { useStaffActions } from '@/hooks/desk/useSampleActions';
 import { useAccount } from '@/hooks/usePeople';
-import { useStaffActions } from '@/hooks/useSampleActions';
 import type { Sample } from '@/lib/schemas/sample';
 
 const WITHDRAWAL_REASONS = ['Wrong patient', 'Wrong result', 'Report incomplete'];

@@ -1,17 +1,16 @@
 import { useTransition } from 'react';
 
 import { Button, ButtonRow } from '@/components/ui/Button';
-import type { useTableFile } from '@/hooks/menu/useTableFile';
-import { missingColumns, type Layout } from '@/lib/tables';
+import type { TableFile } from '@/hooks/useTableFile';
+import { missingColumns } from '@/lib/tables';
 
 interface Props<Field extends string> {
-  file: ReturnType<typeof useTableFile<Field>>;
-  layout: Layout<Field>;
+  file: TableFile<Field>;
   onPreview(): void;
 }
 
-export function FileButtons<Field extends string>({ file, layout, onPreview }: Props<Field>) {
-  const { opened, choose, reopen } = file;
+export function FileButtons<Field extends string>({ file, onPreview }: Props<Field>) {
+  const { layout, opened, choose, reopen } = file;
   // Working out a preview of 20,000 rows takes long enough to need a busy button.
   const [planning, startPlanning] = useTransition();
   return (

@@ -4,7 +4,7 @@ import { FilterTabs } from '@/components/lists/FilterTabs';
 import { Card } from '@/components/ui/Card';
 import { Segmented, type Option } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
-import type { OpenedTable } from '@/hooks/menu/useTableFile';
+import type { OpenedTable } from '@/hooks/useTableFile';
 import { hasGarbledText, type TableOptions } from '@/lib/tables';
 
 interface Props {

@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { useMenuImport } from '@/hooks/menu/useMenuImport';
-import type { OpenedTable } from '@/hooks/menu/useTableFile';
+import type { OpenedTable } from '@/hooks/useTableFile';
 import type { MenuField } from '@/lib/menu-file';
 import { countOf } from '@/lib/text';
 
@@ -14,7 +14,7 @@ import { TestProgress } from './TestProgress';
 
 interface Props {
   opened: OpenedTable<MenuField>;
-  onColumns(): void;
+  onPrevious(): void;
   onDone(): void;
 }
 
@@ -23,7 +23,7 @@ const IF_ABSENT = [
   { value: true, label: 'Deactivate' },
 ];
 
-export function ImportPreview({ opened, onColumns, onDone }: Props) {
+export function ImportPreview({ opened, onPrevious, onDone }: Props) {
   const importing = useMenuImport(opened, onDone);
   const { plan, changeCount, apply, progress, failure } = importing;
   return (
@@ -33,11 +33,11 @@ export function ImportPreview({ opened, onColumns, onDone }: Props) {
       footer={
         <ButtonRow>
           <Button
-            label="Columns"
+            label="Previous"
             variant="secondary"
             className="grow"
             disabled={apply.busy}
-            onPress={onColumns}
+            onPress={onPrevious}
           />
           <Button
             label={changeCount ? `Apply ${countOf(changeCount, 'change')}` : 'Nothing to apply'}

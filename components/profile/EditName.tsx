@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { FormSheet } from '@/components/accounts/FormSheet';
 import { FormInput } from '@/components/form/FormInput';
+import { FormSheet } from '@/components/modals/FormSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useNameForm } from '@/hooks/people/useOwnProfile';
 import { useOffline } from '@/hooks/useOffline';

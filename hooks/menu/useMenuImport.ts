@@ -3,13 +3,13 @@ import { useMemo, useState } from 'react';
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useAction } from '@/hooks/useAction';
+import type { OpenedTable } from '@/hooks/useTableFile';
 import type { AppError } from '@/lib/errors';
 import { planMenuImport, readMenuTable, testsToWrite, type MenuField } from '@/lib/menu-file';
 import { countOf } from '@/lib/text';
 import { importTests } from '@/services/menu/import-tests';
 
 import { useMenu } from './useMenu';
-import type { OpenedTable } from './useTableFile';
 
 /** What a table would do to the live menu. After a failure, that is what is left to do. */
 export function useMenuImport({ file, table }: OpenedTable<MenuField>, onDone: () => void) {

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { goBack } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { useCorrection } from '@/hooks/useSampleForms';
+import { useCorrection } from '@/hooks/desk/useSampleForms';
 import type { Sample } from '@/lib/schemas/sample';
 
 function CorrectDetails({ sample }: { sample: Sample }) {

@@ -5,6 +5,8 @@ import { useForm } from 'react-hook-form';
 
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSubmit } from '@/hooks/useSubmit';
 import { fromRefusal } from '@/lib/contract/define';
 import { sampleCalls } from '@/lib/contract/samples';
 import { AppError } from '@/lib/errors';
@@ -15,9 +17,6 @@ import {
   registrationFormSchema,
 } from '@/lib/schemas/registration-form';
 import { sampleDetailsSchema, type Registration, type Sample } from '@/lib/schemas/sample';
-
-import { useLeaveGuard } from './useLeaveGuard';
-import { useSubmit } from './useSubmit';
 
 export function useRegistration(replacing?: Sample) {
   const { call } = useSession();

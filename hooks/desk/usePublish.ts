@@ -2,12 +2,11 @@ import { useState } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
+import { useAction } from '@/hooks/useAction';
+import { useUpload } from '@/hooks/useUpload';
 import { reportCalls } from '@/lib/contract/reports';
 import { MIME } from '@/lib/media/file-types';
 import type { Sample } from '@/lib/schemas/sample';
-
-import { useAction } from './useAction';
-import { useUpload } from './useUpload';
 
 export function usePublish(sample: Sample, onPublished: () => void) {
   const { call } = useSession();

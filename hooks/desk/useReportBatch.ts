@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
+import { useAction } from '@/hooks/useAction';
+import { useSignal } from '@/hooks/useSignal';
 import { MIME } from '@/lib/media/file-types';
 import { createReportBatch } from '@/services/report-batch';
-
-import { useAction } from './useAction';
-import { useSignal } from './useSignal';
 
 export function useReportBatch() {
   const session = useSession();

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { usePorts } from '@/contexts/AppContext';
-import { useAction } from '@/hooks/useAction';
 import type { AppError } from '@/lib/errors';
 import {
   checkTableSize,
@@ -10,7 +9,10 @@ import {
   type Table,
   type TableOptions,
 } from '@/lib/tables';
+import { countOf, dotted } from '@/lib/text';
 import type { LocalFile } from '@/ports/device';
+
+import { useAction } from './useAction';
 
 export interface OpenedTable<Field extends string> {
   file: LocalFile;
@@ -49,5 +51,8 @@ export function useTableFile<Field extends string>(layout: Layout<Field>) {
     setOpened({ ...opened, table: { ...opened.table, columns } });
   }
 
-  return { opened, refusal, choose, reopen, setColumn };
+  const summary = opened && dotted(opened.file.name, countOf(opened.table.rows.length, 'row'));
+  return { layout, opened, summary, refusal, choose, reopen, setColumn };
 }
+
+export type TableFile<Field extends string> = ReturnType<typeof useTableFile<Field>>;
