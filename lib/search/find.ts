@@ -1,28 +1,20 @@
 import { unique } from '@/lib/lists';
-import type { LabTest } from '@/lib/schemas/lab-test';
 
 import { COST } from './costs';
-import type { Entry } from './entry';
+import { ofKind } from './entry';
 import { type MenuHit, toHit } from './hit';
-import { has, maskOf } from './masks';
+import { has } from './masks';
 import type { MenuIndex } from './menu-index';
-import { type Query, readQuery } from './query';
-import { bestFirst, rank, type Ranked } from './rank';
+import { type Query, readQuery, termsFor } from './query';
+import { bestOf, rank, type Ranked } from './rank';
 import type { SampleKind } from './sample-kind';
-import { initialsTerm } from './words';
+import { initialsTerm } from './spans';
 
 export interface FindOptions {
   /** Only tests on this kind of sample. */
   kind?: SampleKind;
   limit?: number;
 }
-
-const ofKind = (kind?: SampleKind) => (entry: Entry) => !kind || entry.kind === kind;
-
-const termsFor = ({ readings }: Query, words: number, under = Infinity) =>
-  [...readings]
-    .filter(([, ways]) => ways.some(way => way.mask & words && way.cost < under))
-    .map(([term]) => term);
 
 /** Every hit explains every required word, so the longest alone finds all the candidates. */
 function candidateTerms(query: Query): string[] {
@@ -40,12 +32,13 @@ function candidateTerms(query: Query): string[] {
     : termsFor(query, word);
 }
 
+/** Every test that the words match, in no order. */
 export function rankAll(index: MenuIndex, query: Query, kind?: SampleKind): Ranked[] {
   return index
     .withAny(candidateTerms(query))
     .filter(ofKind(kind))
-    .flatMap(entry => rank(entry, query) ?? [])
-    .sort(bestFirst);
+    .map(entry => rank(entry, query))
+    .filter(ranked => ranked !== undefined);
 }
 
 /** The test with that code, then those that the words match, then codes that start so. */
@@ -54,12 +47,12 @@ export function find(
   text: string,
   { kind, limit = 50 }: FindOptions = {}
 ): MenuHit[] {
-  const query = readQuery(text, index.words);
-  const ranked = rankAll(index, query, kind).slice(0, limit);
+  const query = readQuery(text, index);
+  const ranked = bestOf(rankAll(index, query, kind), limit);
   const matches = new Map(ranked.map(found => [found.entry, found.matches]));
   const coded = index.withCode(text);
   // "Vit B1" names a test, so it is not the start of the code VITB12.
-  const started = query.named ? [] : index.withCodeStart(text);
+  const started = query.named || ranked.length === limit ? [] : index.withCodeStart(text);
   return unique([...coded, ...matches.keys(), ...started])
     .filter(ofKind(kind))
     .slice(0, limit)
@@ -67,24 +60,4 @@ export function find(
       const codeMatched = coded.includes(entry) || !matches.has(entry);
       return toHit({ entry, matches: matches.get(entry) ?? [] }, query, codeMatched);
     });
-}
-
-/** Tests that share a telling word with the query, then those spelt roughly like one. */
-export function suggest(
-  index: MenuIndex,
-  text: string,
-  { kind, limit = 5 }: FindOptions = {}
-): LabTest[] {
-  const query = readQuery(text, index.words);
-  const telling = query.required & maskOf(query.words, word => word.stem.length > 1);
-  const stems = query.words.filter((_, position) => has(telling, position)).map(word => word.stem);
-  const unfinished = query.words.length > 1 ? index.withAny([query.wording], { prefix: true }) : [];
-  const sharing = index
-    .withAny(termsFor(query, telling))
-    .sort((a, b) => Number(a.isPackage) - Number(b.isPackage));
-  const similar = index.withAny(stems, { prefix: true, fuzzy: 0.3, maxFuzzy: 4 });
-  return unique([...unfinished, ...sharing, ...similar])
-    .filter(ofKind(kind))
-    .slice(0, limit)
-    .map(entry => entry.test);
 }

@@ -1,9 +1,9 @@
 import type { LabTest } from '@/lib/schemas/lab-test';
 
-import type { Field } from './entry';
-import { has, union } from './masks';
+import type { Field } from './field';
+import { has } from './masks';
 import type { Query } from './query';
-import type { Match, Ranked } from './rank';
+import { explainedBy, type Match, type Ranked } from './rank';
 import { toWords, type Word } from './words';
 
 /** As for `text.slice(start, end)`. A hit's ranges are in order and never overlap. */
@@ -44,11 +44,10 @@ function rangesIn(field: Field, matches: Match[]): TextRange[] {
 
 /** Whether the test's own name shows why it matched. */
 const isEvident = ({ field, reading: { phrase } }: Match) =>
-  field.role !== 'alias' &&
-  (phrase?.terms ?? []).every(term => field.spans.some(span => span.term === term));
+  field.role !== 'alias' && (phrase?.terms ?? []).every(term => field.terms.includes(term));
 
 function otherName(matches: Match[], query: Query): OtherName | undefined {
-  const evident = union(matches.filter(isEvident).map(match => match.reading));
+  const evident = explainedBy(matches.filter(isEvident));
   const [match] = matches
     .filter(({ reading }) => reading.mask & ~evident)
     .sort((a, b) => a.reading.cost - b.reading.cost);

@@ -1,9 +1,10 @@
 import type { LabTest } from '@/lib/schemas/lab-test';
 
-import { find, type FindOptions, suggest } from './find';
+import { find, type FindOptions } from './find';
 import type { MenuHit } from './hit';
 import { MenuIndex } from './menu-index';
 import { type Resolution, resolve } from './resolve';
+import { suggest } from './suggest';
 
 export type { FindOptions } from './find';
 export type { MenuHit, TextRange } from './hit';

@@ -11,5 +11,10 @@ export const union = (items: { mask: number }[]) => items.reduce((all, { mask })
 export const maskOf = <Item>(items: Item[], wanted: (item: Item) => boolean) =>
   items.reduce((mask, item, position) => (wanted(item) ? mask | (1 << position) : mask), 0);
 
-export const sumOver = (mask: number, values: number[]) =>
-  values.reduce((sum, value, position) => (has(mask, position) ? sum + value : sum), 0);
+export function sumOver(mask: number, values: number[]): number {
+  let sum = 0;
+  for (let at = 0; at < values.length; at++) if (mask & (1 << at)) sum += values[at] ?? 0;
+  return sum;
+}
+
+export const total = (values: number[]) => sumOver(~0, values);

@@ -4,16 +4,22 @@ import SearchableMap from 'minisearch/SearchableMap';
 import { normalizeCode } from '@/lib/codes';
 import type { LabTest } from '@/lib/schemas/lab-test';
 
-import { type Entry, toEntry } from './entry';
+import { bareCode, type Entry, toEntry } from './entry';
+import { memoize } from './memoize';
 import { append } from './multimap';
+import { initialsTerm } from './spans';
+import { corrections } from './spelling';
 import { learn, type Lexicon, loadVocabulary } from './thesaurus';
-import { initialsTerm, WEIGHT, weightOf } from './words';
-
-const bareCode = (code: string) => normalizeCode(code).replace(/[\s./_-]/g, '');
+import { WEIGHT, weightOf, type Word } from './words';
 
 /** The active tests of a menu, by term and by code. */
 export class MenuIndex {
   readonly words: Lexicon = new SearchableMap();
+  /** Every keystroke brings the query's earlier words again. */
+  readonly correctionsOf = memoize(
+    (word: Word) => corrections(word, this.words),
+    word => word.typed
+  );
   private readonly entries: Entry[] = [];
   private readonly codes = new SearchableMap<Entry[]>();
   private readonly terms = new MiniSearch<{ id: number; terms: string }>({
@@ -30,19 +36,31 @@ export class MenuIndex {
 
   private add(entry: Entry) {
     const { fields, names } = entry;
-    const terms = new Set(fields.flatMap(field => field.spans.map(span => span.term)));
+    const terms = new Set(fields.flatMap(field => field.terms));
     for (const { words } of names) {
       const main = words.find(word => weightOf(word.term) === WEIGHT.full);
       for (const word of [words[0], main]) if (word) terms.add(initialsTerm(word.typed.charAt(0)));
     }
     this.terms.add({ id: this.entries.length, terms: [...terms].join(' ') });
     this.entries.push(entry);
-    append(this.codes, bareCode(entry.test.code), entry);
+    append(this.codes, entry.code, entry);
     for (const field of fields) learn(this.words, field.words);
   }
 
-  /** The tests that hold any of the terms, those with the most and the rarest first. */
-  withAny(terms: string[], options?: SearchOptions): Entry[] {
+  /** The tests that hold any of the terms, in no order. */
+  withAny(terms: string[]): Entry[] {
+    const ids = new Set<number>();
+    // Scoring is most of what MiniSearch does, and it skips a document whose boost is 0.
+    const boostDocument = (id: number) => {
+      ids.add(id);
+      return 0;
+    };
+    this.terms.search(terms.join(' '), { boostDocument });
+    return [...ids].flatMap(id => this.entries[id] ?? []);
+  }
+
+  /** The same tests, those with the most and the rarest of the terms first. */
+  closestTo(terms: string[], options?: SearchOptions): Entry[] {
     return this.terms.search(terms.join(' '), options).flatMap(({ id }) => this.entries[id] ?? []);
   }
 
@@ -56,7 +74,7 @@ export class MenuIndex {
   withCodeStart(typed: string): Entry[] {
     const start = bareCode(typed);
     if (start.length < 3) return [];
-    const found = [...this.codes.atPrefix(start)].sort(([a], [b]) => (a < b ? -1 : 1));
-    return found.flatMap(([, entries]) => entries);
+    const found = [...this.codes.atPrefix(start).values()].flat();
+    return found.sort((a, b) => (a.code < b.code ? -1 : a.code > b.code ? 1 : 0));
   }
 }

@@ -1,20 +1,11 @@
 import { COST } from './costs';
-import { beside, has, maskOf, sizeOf, sumOver, union } from './masks';
+import { beside, has, maskOf, sizeOf, total, union } from './masks';
+import type { MenuIndex } from './menu-index';
 import { append } from './multimap';
-import { completions, corrections, mistypedCompletions } from './spelling';
+import { initialsTerm, sampleTerm, type Span, spansOf } from './spans';
+import { completions, mistypedCompletions } from './spelling';
 import { conceptsIn, knownWords, type Lexicon, type Phrase, phrasesWith } from './thesaurus';
-import {
-  initialsTerm,
-  isMarker,
-  sampleTerm,
-  type Span,
-  spansOf,
-  toWords,
-  WEIGHT,
-  weightOf,
-  type Word,
-  wording,
-} from './words';
+import { isLetter, isMarker, toWords, WEIGHT, weightOf, type Word, wording } from './words';
 
 /** One way to understand some of the typed words. */
 export interface Reading extends Span {
@@ -30,20 +21,22 @@ export interface Query {
   readings: Map<string, Reading[]>;
   /** The words that a test must account for. */
   required: number;
+  /** What each word costs a test that does not account for it. */
+  absentCosts: number[];
+  /** Single letters after the first word that are no part of a known name. */
+  loneLetters: number;
   /** The words that name something in the vocabulary. */
   named: number;
 }
 
 const LONGEST_NAME = 300;
 
-const sum = (values: number[]) => sumOver(~0, values);
-
 /** The words as typed, run together, or corrected. */
-function wholeReadings(words: Word[], menuWords: Lexicon): Reading[] {
+function wholeReadings(words: Word[], index: MenuIndex): Reading[] {
   const readings = spansOf(words).map(span => ({ ...span, cost: 0 }));
   for (const [position, word] of words.entries()) {
     const mask = 1 << position;
-    for (const [term, slips] of corrections(word, menuWords)) {
+    for (const [term, slips] of index.correctionsOf(word)) {
       readings.push({ term, mask, cost: slips * COST.slip });
     }
     readings.push({ term: sampleTerm(word.term), mask, cost: 0 });
@@ -84,13 +77,13 @@ function phraseReading(
     if (typed.every(term => isMarker(term) || weightOf(term) < WEIGHT.full)) return undefined;
     // HBsAg is a test of its own, not most of "anti HBsAg".
     if (leftOut.join() === 'antibody' && mask & named) return undefined;
-    extra += COST.partOfName + sum(leftOut.map(weightOf)) * COST.wordLeftOut;
+    extra += COST.partOfName + total(leftOut.map(weightOf)) * COST.wordLeftOut;
   }
   const shares = words.map((_, at) => {
     const part = parts.find(reading => has(reading.mask, at));
     return part ? part.cost + extra / sizeOf(mask) : 0;
   });
-  return { term: phrase.concept, mask, cost: sum(shares), phrase, shares };
+  return { term: phrase.concept, mask, cost: total(shares), phrase, shares };
 }
 
 /** Cheapest first. The C of "cystatin c" is not also read as the start of "cystatin". */
@@ -105,16 +98,24 @@ function groupByTerm(readings: Reading[], words: Word[]) {
   return byTerm;
 }
 
-export function readQuery(text: string, menuWords: Lexicon): Query {
+/** The telling words and those of a known name. A query with none, such as "serum", needs the rest. */
+function requiredWords(words: Word[], inPhrase: number): number {
+  const heavierThan = (weight: number) => maskOf(words, word => weightOf(word.term) > weight);
+  const meaningful = heavierThan(WEIGHT.glue);
+  const telling = (inPhrase & meaningful) | heavierThan(WEIGHT.detail);
+  return telling || meaningful || heavierThan(0);
+}
+
+export function readQuery(text: string, index: MenuIndex): Query {
   const words = toWords(text.slice(0, LONGEST_NAME));
-  const whole = wholeReadings(words, menuWords);
+  const whole = wholeReadings(words, index);
   const concepts = conceptsIn(whole);
   const named = union(conceptsIn(whole.filter(({ cost }) => cost === 0)));
   const inPhrase = union(concepts.filter(({ mask }) => sizeOf(mask) > 1));
   // The S of "protein S" belongs to that name. It neither starts "serum" nor matches another S.
   const fixed = inPhrase & maskOf(words, word => isMarker(word.term));
   const prefixes = words.flatMap((word, position) =>
-    has(fixed, position) ? [] : prefixReadings(word, 1 << position, named, menuWords)
+    has(fixed, position) ? [] : prefixReadings(word, 1 << position, named, index.words)
   );
 
   const byTerm = groupByTerm([...whole, ...prefixes], words);
@@ -128,9 +129,22 @@ export function readQuery(text: string, menuWords: Lexicon): Query {
     if (reading) append(readings, reading.term, reading);
   }
 
-  const heavierThan = (weight: number) => maskOf(words, word => weightOf(word.term) > weight);
-  const meaningful = heavierThan(WEIGHT.glue);
-  const required =
-    (inPhrase & meaningful) | heavierThan(WEIGHT.detail) || meaningful || heavierThan(0);
-  return { words, wording: wording(words), readings, required, named };
+  const required = requiredWords(words, inPhrase);
+  return {
+    words,
+    wording: wording(words),
+    readings,
+    required,
+    absentCosts: words.map(({ term }, at) =>
+      has(required, at) ? Infinity : weightOf(term) * COST.absent
+    ),
+    loneLetters: maskOf(words, word => word !== words[0] && isLetter(word)) & ~named,
+    named,
+  };
 }
+
+/** The terms that any of these words can be read as, for less than a cost. */
+export const termsFor = ({ readings }: Query, words: number, under = Infinity) =>
+  [...readings]
+    .filter(([, ways]) => ways.some(way => way.mask & words && way.cost < under))
+    .map(([term]) => term);

@@ -1,10 +1,12 @@
 import { BONUS, COST } from './costs';
-import type { Entry, Field } from './entry';
-import { has, sumOver, union } from './masks';
+import type { Entry } from './entry';
+import type { Field } from './field';
+import { has, sumOver, total } from './masks';
 import type { Query, Reading } from './query';
 import type { SampleKind } from './sample-kind';
-import { RIVALS } from './vocabulary/general';
-import { termsOf, WEIGHT, weightOf, type Word } from './words';
+import { isLetter, WEIGHT } from './words';
+
+// A keystroke can rank thousands of tests with no JIT, so the innermost loops are plain ones.
 
 /** A reading of the query that a test bears out. */
 export interface Match {
@@ -20,9 +22,6 @@ export interface Ranked {
   matches: Match[];
 }
 
-const RIVAL_TERMS = new Map(
-  Object.entries(RIVALS).map(([word, list]) => [termsOf(word)[0], termsOf(list)])
-);
 const BLOOD: SampleKind[] = ['Serum', 'Plasma', 'Whole blood'];
 
 const ELSEWHERE: Record<Field['role'], number> = {
@@ -35,54 +34,57 @@ const ELSEWHERE: Record<Field['role'], number> = {
 function matchesOf(entry: Entry, query: Query): Match[] {
   const matches: Match[] = [];
   for (const field of entry.fields) {
-    for (const { term, mask } of field.spans) {
-      const readings = query.readings.get(term);
-      if (readings) for (const reading of readings) matches.push({ reading, field, mask });
+    const { terms, masks } = field;
+    for (let at = 0; at < terms.length; at++) {
+      const readings = query.readings.get(terms[at] ?? '');
+      if (!readings) continue;
+      for (const reading of readings) matches.push({ reading, field, mask: masks[at] ?? 0 });
     }
   }
   return matches;
 }
 
-const hasRival = ({ names: [title] }: Entry, { term }: Word) =>
-  RIVAL_TERMS.get(term)?.some(rival => title?.says.includes(rival));
+/** The query words that these matches account for. */
+export const explainedBy = (matches: Match[]) =>
+  matches.reduce((words, { reading }) => words | reading.mask, 0);
 
-const isLetter = ({ typed }: Word) => typed.length === 1 && typed >= 'a';
+/** Whether the title says the opposite of a query word that the test lacks. */
+function contradicts(entry: Entry, query: Query, matches: Match[]): boolean {
+  const ruledOut = entry.names[0]?.rulesOut;
+  if (!ruledOut?.length) return false;
+  const said = explainedBy(matches.filter(({ reading }) => !reading.phrase?.loose));
+  return query.words.some(({ term }, at) => !has(said, at) && ruledOut.includes(term));
+}
 
 /** What each query word costs at best, when the query aims at `name`. */
 function cheapestPerWord(query: Query, matches: Match[], name: Field): number[] {
-  return query.words.map((word, position) => {
-    let least = has(query.required, position) ? Infinity : weightOf(word.term) * COST.absent;
-    for (const { reading, field } of matches) {
-      if (!has(reading.mask, position)) continue;
-      const cost = reading.shares?.[position] ?? reading.cost;
-      least = Math.min(least, field === name ? cost : cost + ELSEWHERE[field.role]);
+  const costs = query.absentCosts.slice();
+  for (const { reading, field } of matches) {
+    const extra = field === name ? 0 : ELSEWHERE[field.role];
+    for (let at = 0; at < costs.length; at++) {
+      const cost = (reading.shares?.[at] ?? reading.cost) + extra;
+      if (cost < (costs[at] ?? 0) && has(reading.mask, at)) costs[at] = cost;
     }
-    return least;
-  });
+  }
+  return costs;
 }
 
 /** "Coxsackie A" is not the start of "Coxsackie B Antibody". */
 function skipsALetter(query: Query, wordCosts: number[], name: Field, typed: number) {
+  if (!query.loneLetters) return false;
   const next = ~typed & (typed << 1);
   return (
-    query.words.some(
-      (word, at) =>
-        at > 0 && isLetter(word) && !has(query.named, at) && (wordCosts[at] ?? 0) >= COST.prefix
-    ) && name.words.some((word, at) => has(next, at) && typed >> at > 0 && isLetter(word))
+    wordCosts.some((cost, at) => has(query.loneLetters, at) && cost >= COST.prefix) &&
+    name.words.some((word, at) => has(next, at) && typed >> at > 0 && isLetter(word))
   );
 }
-
-const asksForPackage = ({ words }: Field, typed: number) =>
-  words.some(({ term }, at) => has(typed, at) && (term === 'profile' || term === 'function'));
 
 /** The cost of what the name says beyond its typed words, less its bonuses. */
 function nameCost(name: Field, typed: number, entry: Entry, query: Query): number {
   const untyped = sumOver(~typed, name.weights);
   let cost = (COST.untypedWordsAtMost * untyped) / (COST.untypedWordsAtMost + untyped);
-  if (!name.weights.some((weight, at) => has(typed, at) && weight === WEIGHT.full)) {
-    cost += COST.noMainWord;
-  }
-  if (entry.isPackage && untyped >= WEIGHT.detail && !asksForPackage(name, typed)) {
+  if (!(typed & name.mainWords)) cost += COST.noMainWord;
+  if (entry.isPackage && untyped >= WEIGHT.detail && !(typed & name.packageWords)) {
     cost += COST.unaskedPackage;
   }
   if (!BLOOD.includes(entry.kind)) cost += COST.unusualSample;
@@ -105,16 +107,14 @@ function rankAs(name: Field, entry: Entry, query: Query, all: Match[]): Ranked |
   );
   if (!typed && name.role === 'alias') return undefined;
   if (skipsALetter(query, wordCosts, name, typed)) return undefined;
-  return { entry, matches, cost: sumOver(~0, wordCosts) + nameCost(name, typed, entry, query) };
+  return { entry, matches, cost: total(wordCosts) + nameCost(name, typed, entry, query) };
 }
 
 /** How well a test answers the query, or nothing if it leaves a telling word unexplained. */
 export function rank(entry: Entry, query: Query): Ranked | undefined {
   const matches = matchesOf(entry, query);
-  const readings = matches.map(match => match.reading);
-  if (query.required & ~union(readings)) return undefined;
-  const said = union(readings.filter(({ phrase }) => !phrase?.loose));
-  if (query.words.some((word, at) => !has(said, at) && hasRival(entry, word))) return undefined;
+  if (query.required & ~explainedBy(matches) || contradicts(entry, query, matches))
+    return undefined;
 
   let best: Ranked | undefined;
   for (const name of entry.names) {
@@ -124,8 +124,18 @@ export function rank(entry: Entry, query: Query): Ranked | undefined {
   return best;
 }
 
-export function bestFirst(a: Ranked, b: Ranked): number {
+function bestFirst(a: Ranked, b: Ranked): number {
   const one = a.entry.test;
   const other = b.entry.test;
   return a.cost - b.cost || one.name.length - other.name.length || (one.code < other.code ? -1 : 1);
+}
+
+/** The best few, in order. Numbers sort natively, so only those few are compared in full. */
+export function bestOf(ranked: Ranked[], limit: number): Ranked[] {
+  const costs = new Float64Array(ranked.map(({ cost }) => cost)).sort();
+  const dearest = costs[limit - 1] ?? Infinity;
+  return ranked
+    .filter(({ cost }) => cost <= dearest)
+    .sort(bestFirst)
+    .slice(0, limit);
 }

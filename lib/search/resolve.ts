@@ -3,9 +3,10 @@ import { unique } from '@/lib/lists';
 import type { LabTest } from '@/lib/schemas/lab-test';
 
 import type { Entry } from './entry';
-import { find, rankAll, suggest } from './find';
+import { find, rankAll } from './find';
 import type { MenuIndex } from './menu-index';
 import { readQuery } from './query';
+import { suggest } from './suggest';
 import type { Word } from './words';
 
 export type Resolution = { sure: true; test: LabTest } | { sure: false; candidates: LabTest[] };
@@ -21,7 +22,7 @@ const inAnyOrder = (words: Word[]) =>
 
 /** The tests that the laboratory itself calls so: to the letter if any, or else in those words. */
 function calledSo(index: MenuIndex, text: string): Entry[] {
-  const query = readQuery(text, index.words);
+  const query = readQuery(text, index);
   const found = rankAll(index, query).map(({ entry }) => entry);
   const written = normalizeCode(text);
   const exact = unique([...index.withCode(text), ...found]).filter(({ test }) =>

@@ -1,5 +1,7 @@
 import type { LabTest } from '@/lib/schemas/lab-test';
 
+import { memoize } from './memoize';
+
 /** In the order of the filter chips. */
 export const SAMPLE_KINDS = [
   'Serum',
@@ -42,10 +44,11 @@ function firstMentioned(text: string, clues: Clues): SampleKind | undefined {
 }
 
 /** The first specimen that the sample type names, or else the one that its tube yields. */
-export function sampleKind({ sampleType, tube }: Pick<LabTest, 'sampleType' | 'tube'>): SampleKind {
-  return (
+export const sampleKind = memoize(
+  ({ sampleType, tube }: Pick<LabTest, 'sampleType' | 'tube'>): SampleKind =>
     firstMentioned(sampleType, SPECIMENS) ??
     firstMentioned(`${sampleType} ${tube ?? ''}`, TUBES) ??
-    (/blood/i.test(sampleType) ? 'Whole blood' : 'Other')
-  );
-}
+    (/blood/i.test(sampleType) ? 'Whole blood' : 'Other'),
+  // Thousands of tests share a few dozen wordings.
+  ({ sampleType, tube }) => `${sampleType}\n${tube ?? ''}`
+);

@@ -2,6 +2,7 @@ import SearchableMap from 'minisearch/SearchableMap';
 
 import { unique } from '@/lib/lists';
 
+import { memoize } from './memoize';
 import { knownWords, type Lexicon } from './thesaurus';
 import type { Word } from './words';
 
@@ -85,10 +86,13 @@ export function mistypedCompletions({ typed }: Word, menuWords: Lexicon): Set<st
   return new Set([...starts.fuzzyGet(typed, 1).values()].flatMap(([terms]) => terms));
 }
 
+const oneSlipFrom = memoize((stem: string) =>
+  [...near(stem, knownWords, 1).values()].map(([term]) => term)
+);
+
 /** The known words that a menu meant by a word that it mistyped, or clipped as in "Alk.". */
 export function intendedTerms({ stem, end }: Word, text: string): string[] {
   if (knownWords.has(stem)) return [];
   if (text[end] === '.' && /^\D{3,}$/.test(stem)) return [...knownWords.atPrefix(stem).values()];
-  if (stem.length < 6 || !canBeMistyped(stem)) return [];
-  return [...near(stem, knownWords, 1).values()].map(([term]) => term);
+  return stem.length >= 6 && canBeMistyped(stem) ? oneSlipFrom(stem) : [];
 }

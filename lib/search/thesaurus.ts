@@ -2,18 +2,10 @@ import SearchableMap from 'minisearch/SearchableMap';
 
 import { beside } from './masks';
 import { append } from './multimap';
+import { type Span, spansOf } from './spans';
 import { DEPARTMENTS } from './vocabulary';
 import { DETAIL, FILLER, LOOK_ALIKES, SAME_WORDS, SPECIMENS } from './vocabulary/general';
-import {
-  isMarker,
-  listed,
-  type Span,
-  spansOf,
-  toWords,
-  WEIGHT,
-  weightOf,
-  type Word,
-} from './words';
+import { isMarker, listed, toWords, WEIGHT, weightOf, type Word } from './words';
 
 /** One way to say a concept, which is one line of the vocabulary. */
 export interface Phrase {
@@ -33,7 +25,10 @@ export type Lexicon = SearchableMap<string>;
 
 export function learn(lexicon: Lexicon, words: Word[]) {
   for (const { typed, stem, term } of words) {
-    if (typed.length > 2 || term === stem) lexicon.set(typed, term).set(stem, term);
+    // "Ab" and "V" stand for other words, but are no spelling to complete or correct towards.
+    if (typed.length <= 2 && term !== stem) continue;
+    lexicon.set(typed, term);
+    if (stem !== typed) lexicon.set(stem, term);
   }
 }
 

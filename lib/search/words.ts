@@ -1,3 +1,4 @@
+import { memoize } from './memoize';
 import { DETAIL, FILLER, GLUE, SAME_WORDS } from './vocabulary/general';
 
 export interface Word {
@@ -9,12 +10,6 @@ export interface Word {
   term: string;
   start: number;
   end: number;
-}
-
-/** A term and the words that spell it, one bit a word. */
-export interface Span {
-  term: string;
-  mask: number;
 }
 
 /** As many as fit a mask. */
@@ -40,7 +35,7 @@ const SPELLINGS: Record<string, string> = {
   tre: 'ter',
 };
 
-const respell = (word: string) =>
+export const respell = (word: string) =>
   word.length < 4
     ? word
     : word.replace(/[ao]e|sulph|leuk|iz|our$|tre$/g, found => SPELLINGS[found] ?? found);
@@ -59,9 +54,15 @@ const STANDS_FOR = new Map(
   })
 );
 
-const termOf = (stem: string) => STANDS_FOR.get(stem) ?? stem;
+export const termOf = (stem: string) => STANDS_FOR.get(stem) ?? stem;
 
-export const termsOf = (list: string) => listed(list).map(word => termOf(stemOf(word)));
+export const readWord = memoize((written: string) => {
+  const typed = written.replace(/['’]/, '');
+  const stem = stemOf(typed);
+  return { typed, stem, term: termOf(stem) };
+});
+
+export const termsOf = (list: string) => listed(list).map(word => readWord(word).term);
 
 /** "S. Creatinine", "Sr Calcium" and "B. Urea" are how a prescription names the specimen. */
 function leadingSpecimen(text: string) {
@@ -72,10 +73,9 @@ function leadingSpecimen(text: string) {
 export function toWords(text: string): Word[] {
   const lower = plain(text);
   return [...lower.matchAll(WORD)].slice(0, MAX_WORDS).map(({ 0: written, index: start }, at) => {
-    const typed = written.replace(/['’]/, '');
-    const stem = stemOf(typed);
-    const term = (at === 0 && leadingSpecimen(lower)) || termOf(stem);
-    return { typed, stem, term, start, end: start + written.length };
+    const { typed, stem, term } = readWord(written);
+    const specimen = at === 0 && leadingSpecimen(lower);
+    return { typed, stem, term: specimen || term, start, end: start + written.length };
   });
 }
 
@@ -96,55 +96,4 @@ export const weightOf = (term: string) => WEIGHTS.get(term) ?? WEIGHT.full;
 /** A lone letter or a number: the C of Protein C, the 2 of HSV 2. */
 export const isMarker = (term: string) => /^(?:[a-z]|\d+)$/.test(term);
 
-/** Neighbours run together, so that "b 12" meets "B12" and "typhidot" meets "Typhi Dot". */
-function runsFrom(words: Word[], first: number): Span[] {
-  const spans: Span[] = [];
-  let run = '';
-  let mask = 0;
-  for (const [count, word] of words.slice(first, first + 5).entries()) {
-    const joined = run + word.stem;
-    if (count > 2 && joined.length > 8) break;
-    mask |= 1 << (first + count);
-    if (count > 0 && /\D/.test(joined)) spans.push({ term: termOf(respell(joined)), mask });
-    run += word.typed;
-  }
-  return spans;
-}
-
-/** A word with each marker after it: "HSV I and II" holds "hsv1" and "hsv2". */
-function markersAfter(words: Word[], head: Word, first: number): Span[] {
-  const spans: Span[] = [];
-  for (let at = first + 1, word = words[at]; word; word = words[++at]) {
-    if (word.term === 'and') continue;
-    if (!isMarker(word.term)) break;
-    spans.push({ term: head.term + word.term, mask: (1 << first) | (1 << at) });
-  }
-  return spans;
-}
-
-/** Every term that the words spell, alone or together. */
-export const spansOf = (words: Word[]): Span[] =>
-  words.flatMap((word, position) => [
-    { term: word.term, mask: 1 << position },
-    ...runsFrom(words, position),
-    ...(isMarker(word.term) ? [] : markersAfter(words, word, position)),
-  ]);
-
-// These terms have a sign of their own, so that no prefix or typo reaches them.
-export const sampleTerm = (specimen: string) => `@${specimen}`;
-export const initialsTerm = (letters: string) => `^${letters}`;
-
-/** The initials of the first three words of a name, the first four, and so on. */
-export function initialsOf(words: Word[]): Span[] {
-  const spans: Span[] = [];
-  let letters = '';
-  let mask = 0;
-  for (const [position, { typed, term }] of words.slice(0, 7).entries()) {
-    const skipped = term === 'serum' || (term !== 'test' && weightOf(term) === WEIGHT.glue);
-    if (skipped) continue;
-    letters += typed.charAt(0);
-    mask |= 1 << position;
-    if (letters.length > 2) spans.push({ term: initialsTerm(letters), mask });
-  }
-  return spans;
-}
+export const isLetter = ({ typed }: Word) => typed.length === 1 && typed >= 'a';

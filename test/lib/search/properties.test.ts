@@ -67,3 +67,11 @@ describe('building in slices', () => {
     expect(pause).toHaveBeenCalledTimes(1);
   });
 });
+
+test('a lower limit gives the start of the same list', () => {
+  fc.assert(
+    fc.property(anyQuery, fc.integer({ min: 1, max: 20 }), (query, limit) => {
+      expect(search(query, { limit })).toEqual(search(query, { limit: Infinity }).slice(0, limit));
+    })
+  );
+});
