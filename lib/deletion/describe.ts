@@ -33,16 +33,22 @@ export interface Holding {
   detail: string;
 }
 
+const howMany = (...what: Parameters<typeof countOf>) => countOf(...what).replace(/^0/, 'No');
+
 export const whatGoes = ({ attachments, notifications }: Holdings): Holding[] => [
   { kind: 'profile', title: 'Profile and sign-in', detail: 'Name, email, password and settings' },
   {
     kind: 'files',
-    title: countOf(attachments, 'photo or document', 'photos and documents'),
+    title: howMany(
+      attachments,
+      'photo or document',
+      `photos ${attachments ? 'and' : 'or'} documents`
+    ),
     detail: 'Sent in chat, and any unfinished uploads',
   },
   {
     kind: 'notifications',
-    title: countOf(notifications, 'notification'),
+    title: howMany(notifications, 'notification'),
     detail: 'And the app’s copies on the phone',
   },
 ];
@@ -56,12 +62,12 @@ export function whatStays({ samples, messages, quotes }: Holdings): Holding[] {
     },
     {
       kind: 'messages',
-      title: `The text of ${countOf(messages, 'message')}`,
+      title: messages ? `The text of ${countOf(messages, 'message')}` : 'No messages',
       detail: `For the record, from “${FORMER_USER}”`,
     },
   ];
   const detail = 'The account’s own, with no author’s name';
   return samples === null
     ? kept
-    : [...kept, { kind: 'quotes', title: countOf(quotes, 'quote'), detail }];
+    : [...kept, { kind: 'quotes', title: howMany(quotes, 'quote'), detail }];
 }
