@@ -1,5 +1,5 @@
 import { worksWith } from '@/functions/core/caller';
-import type { Handler } from '@/functions/core/serve';
+import type { EagerHandler, Handler } from '@/functions/core/serve';
 import { applyMove, ringsFor, type Move } from '@/lib/calls/moves';
 import type { voiceCalls } from '@/lib/contract/calls';
 import { AppError } from '@/lib/errors';
@@ -17,8 +17,14 @@ const tooLate = ({ state }: CallRecord) =>
       : 'This call is no longer ringing.'
   );
 
-export const makeMove = (callId: string, move: Move, user: Profile, answer?: Handshake) =>
-  changeCall(callId, (call, now, writer) => {
+export const makeMove = (
+  callId: string,
+  move: Move,
+  caller: Profile | Promise<Profile>,
+  answer?: Handshake
+) =>
+  changeCall(callId, async (call, now, writer) => {
+    const user = await caller;
     if (!worksWith(user, call.clientAccountId)) throw new AppError('not_found');
     const moved = applyMove(call, move, user, now);
     if (answer && moved.answeredBy !== call.answeredBy)
@@ -39,9 +45,13 @@ export const ring: Handler<typeof voiceCalls.ring> = async ({ callId }, user) =>
   return { iceServers: iceServersFor(callId), offer: offer && { ...offer, candidates: [] } };
 };
 
-export const accept: Handler<typeof voiceCalls.accept> = async ({ callId, answer }, user) => {
-  const [{ call, changed }, offer] = await Promise.all([
-    makeMove(callId, 'accept', user, answer),
+export const accept: EagerHandler<typeof voiceCalls.accept> = async (
+  { callId, answer },
+  caller
+) => {
+  const [user, { call, changed }, offer] = await Promise.all([
+    caller,
+    makeMove(callId, 'accept', caller, answer),
     handshakeOf(callId, 'offer'),
   ]);
   if (call.state !== 'active' || call.answeredBy !== user.id) throw tooLate(call);

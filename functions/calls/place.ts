@@ -1,5 +1,6 @@
 import { worksWith } from '@/functions/core/caller';
 import { db, toStored } from '@/functions/core/firestore';
+import { accounts } from '@/functions/core/records';
 import type { Handler } from '@/functions/core/serve';
 import { applyMove, expire, newCall, OPEN_STATES } from '@/lib/calls/moves';
 import type { voiceCalls } from '@/lib/contract/calls';
@@ -27,10 +28,7 @@ async function clearTheLine(user: User) {
 export const place: Handler<typeof voiceCalls.place> = async (input, caller) => {
   const { callId, clientAccountId } = input;
   if (!worksWith(caller, clientAccountId)) throw new AppError('not_found');
-  const [account, earlier] = await db.getAll(
-    db.collection('clientAccounts').doc(clientAccountId),
-    callRef(callId)
-  );
+  const [account, earlier] = await db.getAll(accounts.doc(clientAccountId), callRef(callId));
   if (!account?.exists) throw new AppError('not_found');
   if (!account.get('active')) {
     throw new AppError('conflict', 'This account is disabled, so nobody there can answer.');

@@ -1,9 +1,8 @@
 import { db, serverTime, toStored, type Writer } from '@/functions/core/firestore';
+import { existing } from '@/functions/core/records';
 import { isMissed } from '@/lib/calls/describe';
-import { AppError } from '@/lib/errors';
 import { callSchema, callSummarySchema, type CallRecord } from '@/lib/schemas/call';
 import { NO_FILE } from '@/lib/schemas/message';
-import { readStored } from '@/lib/stored';
 
 export const callRef = (id: string) => db.collection('calls').doc(id);
 
@@ -33,16 +32,14 @@ function addToThread(writer: Writer, record: CallRecord) {
 /** Changes a call. The commit that closes it also puts it in the thread and removes its signalling. */
 export const changeCall = (
   id: string,
-  change: (call: CallRecord, now: number, writer: Writer) => CallRecord
+  change: (call: CallRecord, now: number, writer: Writer) => CallRecord | Promise<CallRecord>
 ) =>
   db.runTransaction(async tx => {
-    const record = await tx.get(callRef(id));
-    if (!record.exists) throw new AppError('not_found');
-    const before = readStored(callSchema, record);
-    const call = change(before, Date.now(), tx);
+    const before = existing(callSchema, await tx.get(callRef(id)));
+    const call = await change(before, Date.now(), tx);
     if (call === before) return { call, changed: false };
 
-    tx.set(record.ref, toStored(call));
+    tx.set(callRef(id), toStored(call));
     if (call.outcome) {
       if (call.outcome !== 'crossed') addToThread(tx, call);
       tx.delete(signalRef(id, 'offer'));

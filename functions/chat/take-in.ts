@@ -1,6 +1,7 @@
 import type { DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
 
 import { db, serverTime } from '@/functions/core/firestore';
+import { users } from '@/functions/core/records';
 import { claimFile, fileRef } from '@/functions/media/files';
 import { attachmentName } from '@/lib/chat/attachment-name';
 import { sideOf } from '@/lib/chat/sides';
@@ -28,7 +29,7 @@ const complete = (ref: DocumentReference) =>
     const files = await Promise.all(filesOf(message).map(path => tx.get(fileRef(path))));
     const ready = files.filter(file => file.get('state') === 'ready');
     if (lacksFields(record)) {
-      const sender = await tx.get(db.collection('users').doc(message.senderId));
+      const sender = await tx.get(users.doc(message.senderId));
       tx.update(ref, {
         side: message.side ?? sideOf({ role: sender.get('role') }),
         attachment: message.attachment ?? ready.map(describe)[0] ?? null,

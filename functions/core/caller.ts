@@ -3,14 +3,15 @@ import { admits, profileSchema, type Claimed, type Profile } from '@/lib/schemas
 import { readStored } from '@/lib/stored';
 
 import { db } from './firestore';
+import { accounts, users } from './records';
 
 export type Claims = Claimed & { id: string };
 
 /** A token outlives a disabling by up to an hour, so its claims are checked against the records. */
 export async function checkCaller(claims: Claims): Promise<Profile> {
-  const refs = [db.collection('users').doc(claims.id)];
+  const refs = [users.doc(claims.id)];
   if (typeof claims.clientAccountId === 'string') {
-    refs.push(db.collection('clientAccounts').doc(claims.clientAccountId));
+    refs.push(accounts.doc(claims.clientAccountId));
   }
   const [user, account] = await db.getAll(...refs);
   if (!user?.exists) throw new AppError('locked');

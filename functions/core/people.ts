@@ -2,7 +2,8 @@ import { nameKeys } from '@/lib/name-search';
 import type { Account } from '@/lib/schemas/account';
 import { teamOf, type Profile } from '@/lib/schemas/profile';
 
-import { db, serverTime, toStored, type Writer } from './firestore';
+import { serverTime, toStored, type Writer } from './firestore';
+import { accounts, names, users } from './records';
 
 export const newProfile = (
   fields: Pick<Profile, 'id' | 'role' | 'clientAccountId' | 'displayName' | 'email'>
@@ -18,8 +19,8 @@ export const newProfile = (
 /** Writes a profile together with the copy of its name that others may read. */
 export function writeProfile(writer: Writer, profile: Profile) {
   const { id, displayName } = profile;
-  writer.set(db.collection('users').doc(id), { ...toStored(profile), updatedAt: serverTime() });
-  writer.set(db.collection('names').doc(id), {
+  writer.set(users.doc(id), { ...toStored(profile), updatedAt: serverTime() });
+  writer.set(names.doc(id), {
     displayName,
     team: teamOf(profile),
     updatedAt: serverTime(),
@@ -27,7 +28,7 @@ export function writeProfile(writer: Writer, profile: Profile) {
 }
 
 export function writeAccount(writer: Writer, account: Account) {
-  writer.set(db.collection('clientAccounts').doc(account.id), {
+  writer.set(accounts.doc(account.id), {
     ...toStored(account),
     searchKeys: nameKeys(account.name),
     updatedAt: serverTime(),

@@ -1,8 +1,8 @@
 import type { Query } from 'firebase-admin/firestore';
 
 import { db } from '@/functions/core/firestore';
+import { existing, users } from '@/functions/core/records';
 import type { Handler } from '@/functions/core/serve';
-import { existing, users } from '@/functions/people/records';
 import type { deletionCalls } from '@/lib/contract/deletion';
 import { AppError } from '@/lib/errors';
 import { profileSchema } from '@/lib/schemas/profile';

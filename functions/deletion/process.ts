@@ -1,8 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { db, serverTime } from '@/functions/core/firestore';
+import { users } from '@/functions/core/records';
 import type { Handler } from '@/functions/core/serve';
-import { keepAnAdmin, readUser, users } from '@/functions/people/records';
+import { keepAnAdmin, readUser } from '@/functions/people/records';
 import type { deletionCalls } from '@/lib/contract/deletion';
 import { DELETION_STEPS } from '@/lib/schemas/deletion-request';
 import type { Profile } from '@/lib/schemas/profile';

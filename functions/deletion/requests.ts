@@ -2,8 +2,9 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { audit } from '@/functions/core/audit';
 import { db, serverTime, toStored } from '@/functions/core/firestore';
+import { existing } from '@/functions/core/records';
 import type { Handler } from '@/functions/core/serve';
-import { existing, readUser } from '@/functions/people/records';
+import { readUser } from '@/functions/people/records';
 import type { deletionCalls } from '@/lib/contract/deletion';
 import { stageOf } from '@/lib/deletion/stage';
 import { AppError } from '@/lib/errors';

@@ -14,10 +14,12 @@ import { receivePart, upload } from './upload';
 const actions = serve(mediaCalls, {
   upload,
 
-  async link({ path }, caller) {
-    const { clientAccountId, size } = await readyFile(path);
-    if (!worksWith(caller, clientAccountId)) throw fileGone();
-    return { ticket: issueTicket({ method: 'GET', path, size, user: caller }) };
+  link: {
+    async eager({ path }, caller) {
+      const [user, { clientAccountId, size }] = await Promise.all([caller, readyFile(path)]);
+      if (!worksWith(user, clientAccountId)) throw fileGone();
+      return { ticket: issueTicket({ method: 'GET', path, size, user }) };
+    },
   },
 
   async remove({ path }, caller) {

@@ -40,7 +40,7 @@ async function discard(file: StoredFile) {
 }
 
 async function begin(fresh: StoredFile): Promise<StoredFile> {
-  const [known] = await Promise.all([findFile(fresh.path), sweepAbandonedFiles()]);
+  const known = await findFile(fresh.path);
   if (known && (known.expiresAt ?? Infinity) > Date.now()) {
     if (known.sha256 === fresh.sha256 && known.size === fresh.size) return known;
     throw new AppError('conflict', 'Another file is already stored in this place.');
@@ -85,8 +85,10 @@ export const upload: Handler<typeof mediaCalls.upload> = async (input, caller) =
   checkSize(input);
   const fresh = newFile(path, input);
   const file = await begin(fresh);
-  // A deletion that locked the user out meanwhile may already have looked for their files.
-  if (file === fresh && file.purpose === 'chat') await checkCaller(caller);
+  if (file === fresh) {
+    // A deletion that locked the user out meanwhile may already have looked for their files.
+    await Promise.all([file.purpose === 'chat' && checkCaller(caller), sweepAbandonedFiles()]);
+  }
   if (file.state === 'uploading') {
     const stored = file === fresh ? [] : await blobs.storedParts(file.id);
     const missing = base64 ? [] : partNumbers(size).filter(part => !stored.includes(part));

@@ -3,13 +3,14 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { audit } from '@/functions/core/audit';
 import { db, serverTime } from '@/functions/core/firestore';
 import { writeAccount } from '@/functions/core/people';
+import { accounts, users } from '@/functions/core/records';
 import type { Handler } from '@/functions/core/serve';
 import type { peopleCalls } from '@/lib/contract/people';
 import { AppError } from '@/lib/errors';
 import { ACCOUNT_TYPE_LABELS } from '@/lib/schemas/account';
 import type { Profile } from '@/lib/schemas/profile';
 
-import { accounts, readAccount, users } from './records';
+import { readAccount } from './records';
 
 type Calls = typeof peopleCalls;
 

@@ -3,10 +3,11 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { audit } from '@/functions/core/audit';
 import { db, serverTime } from '@/functions/core/firestore';
 import { writeProfile } from '@/functions/core/people';
+import { names, users } from '@/functions/core/records';
 import { AppError } from '@/lib/errors';
 import { ROLE_LABELS, type Profile } from '@/lib/schemas/profile';
 
-import { names, readAccount, users } from './records';
+import { readAccount } from './records';
 import { emailTaken, syncSignIn } from './sign-ins';
 
 export async function checkEmailFree(tx: Transaction, email: string) {

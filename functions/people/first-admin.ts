@@ -3,13 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { audit } from '@/functions/core/audit';
 import { db } from '@/functions/core/firestore';
 import { newProfile, writeProfile } from '@/functions/core/people';
+import { users } from '@/functions/core/records';
 import { parseInput } from '@/lib/contract/define';
 import { userFields } from '@/lib/contract/people';
 import { AppError } from '@/lib/errors';
 import type { Profile } from '@/lib/schemas/profile';
 
 import { checkEmailFree, createUser } from './create-user';
-import { readUser, users } from './records';
+import { readUser } from './records';
 import { findSignIn, syncSignIn } from './sign-ins';
 
 const hasSignedIn = async (uid: string) =>

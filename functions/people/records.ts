@@ -1,20 +1,9 @@
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
-import type { z } from 'zod';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import { db } from '@/functions/core/firestore';
+import { accounts, existing, users } from '@/functions/core/records';
 import { AppError } from '@/lib/errors';
 import { accountSchema } from '@/lib/schemas/account';
 import { isLockedOut, profileSchema, type Profile } from '@/lib/schemas/profile';
-import { readStored } from '@/lib/stored';
-
-export const users = db.collection('users');
-export const names = db.collection('names');
-export const accounts = db.collection('clientAccounts');
-
-export function existing<T>(schema: z.ZodType<T>, record: DocumentSnapshot): T {
-  if (!record.exists) throw new AppError('not_found');
-  return readStored(schema, record);
-}
 
 export const readUser = async (tx: Transaction, id: string) =>
   existing(profileSchema, await tx.get(users.doc(id)));

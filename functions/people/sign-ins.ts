@@ -3,11 +3,10 @@ import { randomBytes } from 'node:crypto';
 import { getAuth, type UserIdentifier } from 'firebase-admin/auth';
 
 import { app } from '@/functions/core/firestore';
+import { users } from '@/functions/core/records';
 import { AppError } from '@/lib/errors';
 import { profileSchema, type Profile } from '@/lib/schemas/profile';
 import { readStored } from '@/lib/stored';
-
-import { users } from './records';
 
 const auth = getAuth(app);
 

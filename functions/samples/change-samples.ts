@@ -15,7 +15,7 @@ export const SAMPLES_PER_COMMIT = 100;
 
 export interface Plan {
   requestId: string;
-  caller: Profile;
+  caller: Profile | Promise<Profile>;
   /** May read through the transaction. Null leaves the sample as it is; an AppError refuses it. */
   decide(sample: Sample, now: number, tx: Transaction): Change | null | Promise<Change | null>;
   /** Writes that must land together with the change. */
@@ -37,15 +37,15 @@ export const hasHandled = (sample: Sample, requestId: string) =>
   sample.timeline.some(event => event.id === requestId);
 
 async function changeGroup(tx: Transaction, ids: string[], plan: Plan) {
-  const samples = await readSamples(tx, ids);
-  const act = { id: plan.requestId, actorId: plan.caller.id, at: Date.now() };
+  const [samples, caller] = [await readSamples(tx, ids), await plan.caller];
+  const act = { id: plan.requestId, actorId: caller.id, at: Date.now() };
   const results = new Map<string, Result | AppError>();
   const changes: (Changed & { before: Sample })[] = [];
 
   for (const id of ids) {
     try {
       const sample = samples.get(id);
-      if (!sample || !worksWith(plan.caller, sample.clientAccountId)) throw sampleNotFound();
+      if (!sample || !worksWith(caller, sample.clientAccountId)) throw sampleNotFound();
       const repeat = hasHandled(sample, act.id);
       const change = repeat ? null : await plan.decide(sample, act.at, tx);
       if (change) changes.push({ ...applyChange(sample, change, act), before: sample });

@@ -5,8 +5,8 @@ import { recordHandover, withdrawReport } from '@/lib/samples/report-changes';
 
 import { changeSample, changeSamples } from './change-samples';
 import { edit, transfer } from './correct';
+import { markAllRead } from './mark-all-read';
 import { move, receiveByCode } from './move';
-import { markAllRead } from './notify';
 import { register } from './register';
 import { updateReportAccess } from './report-access';
 
@@ -14,8 +14,8 @@ export const samples = serve(
   sampleCalls,
   {
     register,
-    move,
-    receiveByCode,
+    move: { eager: move },
+    receiveByCode: { eager: receiveByCode },
     edit,
     transfer,
     markAllRead,

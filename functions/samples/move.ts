@@ -1,5 +1,5 @@
 import { db } from '@/functions/core/firestore';
-import type { Handler } from '@/functions/core/serve';
+import type { EagerHandler } from '@/functions/core/serve';
 import { toRefusal } from '@/lib/contract/define';
 import type { sampleCalls, Scanned } from '@/lib/contract/samples';
 import { AppError } from '@/lib/errors';
@@ -9,7 +9,7 @@ import { sampleCodeSchema } from '@/lib/schemas/sample';
 import { changeSamples } from './change-samples';
 import { lookUpCodes } from './records';
 
-export const move: Handler<typeof sampleCalls.move> = async (input, caller) => {
+export const move: EagerHandler<typeof sampleCalls.move> = async (input, caller) => {
   const seen = new Map(input.samples.map(sample => [sample.id, sample.seen]));
   const results = await changeSamples([...seen.keys()], {
     requestId: input.requestId,
@@ -23,7 +23,10 @@ export const move: Handler<typeof sampleCalls.move> = async (input, caller) => {
   });
 };
 
-export const receiveByCode: Handler<typeof sampleCalls.receiveByCode> = async (input, caller) => {
+export const receiveByCode: EagerHandler<typeof sampleCalls.receiveByCode> = async (
+  input,
+  caller
+) => {
   const codes = input.codes.map(scanned => sampleCodeSchema.safeParse(scanned).data ?? '');
   const ids = await lookUpCodes(db, codes.filter(Boolean));
   const results = await changeSamples([...ids.values()], {

@@ -1,8 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { db, serverTime, type Writer } from '@/functions/core/firestore';
-import type { Handler } from '@/functions/core/serve';
-import type { sampleCalls } from '@/lib/contract/samples';
+import { users } from '@/functions/core/records';
 import { inGroupsOf, unique } from '@/lib/lists';
 import type { Changed } from '@/lib/samples/change';
 import { PREF_OF_KIND } from '@/lib/schemas/notification';
@@ -10,13 +9,12 @@ import { isLockedOut, profileSchema, type Profile } from '@/lib/schemas/profile'
 import { readStored } from '@/lib/stored';
 
 const MOST_IN_VALUES = 30;
-const MARKED_AT_ONCE = 400;
 
 export async function readAudience(tx: Transaction, changes: Changed[]): Promise<Profile[]> {
   const accountIds = unique(changes.filter(it => it.news).map(it => it.sample.clientAccountId));
   const pages = await Promise.all(
     inGroupsOf(MOST_IN_VALUES, accountIds).map(ids =>
-      tx.get(db.collection('users').where('clientAccountId', 'in', ids))
+      tx.get(users.where('clientAccountId', 'in', ids))
     )
   );
   return pages
@@ -47,20 +45,3 @@ export function notify(writer: Writer, { sample, event, news }: Changed, audienc
   }
   return told.length;
 }
-
-export const markAllRead: Handler<typeof sampleCalls.markAllRead> = async (_, caller) => {
-  const unread = db
-    .collection('notifications')
-    .where('userId', '==', caller.id)
-    .where('readAt', '==', null)
-    .select()
-    .limit(MARKED_AT_ONCE);
-  for (let more = true; more;) {
-    const { docs } = await unread.get();
-    const batch = db.batch();
-    for (const { ref } of docs)
-      batch.update(ref, { readAt: serverTime(), updatedAt: serverTime() });
-    await batch.commit();
-    more = docs.length === MARKED_AT_ONCE;
-  }
-};

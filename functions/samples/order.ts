@@ -1,5 +1,6 @@
 import { db } from '@/functions/core/firestore';
-import { codeKey } from '@/lib/codes';
+import { accounts } from '@/functions/core/records';
+import { testRef } from '@/functions/menu/write-tests';
 import { AppError } from '@/lib/errors';
 import { unique } from '@/lib/lists';
 import { labTestSchema } from '@/lib/schemas/lab-test';
@@ -7,7 +8,7 @@ import type { OrderedTest } from '@/lib/schemas/sample';
 
 /** Reads these tests from the menu, and gives a function that turns codes into a sample's tests. */
 export async function readMenu(codes: string[]) {
-  const refs = unique(codes).map(code => db.collection('tests').doc(codeKey(code)));
+  const refs = unique(codes).map(testRef);
   const offered = (await db.getAll(...refs))
     .filter(document => document.get('active') === true)
     .map(document => labTestSchema.parse(document.data()));
@@ -24,11 +25,9 @@ export async function readMenu(codes: string[]) {
 
 /** Reads these accounts, and gives a function that refuses one that cannot take samples. */
 export async function readAccounts(ids: string[]) {
-  const accounts = await db.getAll(
-    ...unique(ids).map(id => db.collection('clientAccounts').doc(id))
-  );
+  const found = await db.getAll(...unique(ids).map(id => accounts.doc(id)));
   return (id: string) => {
-    const account = accounts.find(it => it.id === id);
+    const account = found.find(it => it.id === id);
     if (account?.get('active') === true) return;
     const message = account?.exists ? 'This account is disabled.' : 'Choose an account.';
     throw new AppError('invalid', message, 'clientAccountId');

@@ -1,13 +1,17 @@
+import { addSample } from '@/dev/lab/samples';
 import { mediaCalls } from '@/lib/contract/media';
 import { reportCalls } from '@/lib/contract/reports';
 import { sampleCalls } from '@/lib/contract/samples';
+import { createCall } from '@/services/call-function';
 import { closeApps } from '@/test/support/app';
 import { CLIENTS, everyCaller, EVERYONE, STAFF, whoMayCall } from '@/test/support/callers';
 import { freshLab } from '@/test/support/lab';
+import { request, storedSample } from '@/test/support/tracking';
 
-let callers;
+let lab, callers;
 beforeAll(async () => {
-  callers = await everyCaller(await freshLab());
+  lab = await freshLab();
+  callers = await everyCaller(lab);
 });
 afterAll(closeApps);
 
@@ -43,4 +47,21 @@ test('who may call media', async () => {
     link: EVERYONE,
     remove: EVERYONE,
   });
+});
+
+test('an action that reads ahead of the check changes and tells nothing for a locked-out caller', async () => {
+  const clientAccountId = lab.lakeview.id;
+  const { id, code } = await addSample({ clientAccountId });
+  const { report } = await addSample({ clientAccountId, steps: ['receive', 'publish'] });
+  for (const [caller, action, input] of [
+    [callers.demoted, sampleCalls.move, { move: 'receive', samples: [{ id, seen: 'collected' }] }],
+    [callers.demoted, sampleCalls.receiveByCode, { codes: [code] }],
+    [callers.demoted, sampleCalls.receiveByCode, { codes: ['UNKNOWN-1'] }],
+    [callers.disabled, mediaCalls.link, { path: report.plainPath }],
+  ]) {
+    await expect(createCall(caller.functions)(action, request(input))).rejects.toMatchObject({
+      kind: 'locked',
+    });
+  }
+  expect((await storedSample(id)).status).toBe('collected');
 });
