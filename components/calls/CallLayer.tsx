@@ -8,7 +8,6 @@ import { wasHungUp } from '@/lib/calls/view';
 
 import { CallFailure } from './CallFailure';
 import { InCall } from './InCall';
-import { IncomingCall } from './IncomingCall';
 
 /** How long "Call ended" stays on screen. */
 const LINGER = 1500;
@@ -37,7 +36,7 @@ export function CallLayer() {
   if (incoming && !hungUp) {
     return (
       <Cover onBack={() => line.decline(incoming)}>
-        <IncomingCall call={incoming} />
+        <InCall call={incoming} />
       </Cover>
     );
   }

@@ -1,7 +1,8 @@
 import { Text } from '@/components/ui/Text';
 import { useCallTimer } from '@/hooks/calls/useCallTimer';
-import type { CurrentCall } from '@/hooks/calls/useLine';
+import { useLine, type CurrentCall } from '@/hooks/calls/useLine';
 import { PHASE_LABELS } from '@/lib/calls/view';
+import type { CallRecord } from '@/lib/schemas/call';
 import { dotted } from '@/lib/text';
 
 import { CallStage } from './CallStage';
@@ -15,15 +16,57 @@ function Timer({ call }: { call: CurrentCall }) {
   );
 }
 
-export function InCall({ call }: { call: CurrentCall }) {
-  const { clientAccountId, peerId, phase, muted, speaker } = call;
+function AnswerButtons({ call }: { call: CallRecord }) {
+  const { accept, decline } = useLine();
+  return (
+    <RoundButtons>
+      <RoundButton label="Decline" icon="call" look="putDown" onPress={() => decline(call)} />
+      <RoundButton label="Accept" icon="call" look="pickUp" onPress={() => accept(call)} />
+    </RoundButtons>
+  );
+}
+
+function TalkButtons({ call }: { call: CurrentCall }) {
+  const { phase, muted, speaker } = call;
   const ended = phase === 'ended';
+  return (
+    <RoundButtons>
+      <RoundButton
+        label="Mute"
+        icon="mic-off"
+        look={muted ? 'on' : 'off'}
+        disabled={ended}
+        onPress={() => call.mute(!muted)}
+      />
+      <RoundButton
+        label="Speaker"
+        icon="volume-high"
+        look={speaker ? 'on' : 'off'}
+        disabled={ended}
+        onPress={() => call.setSpeaker(!speaker)}
+      />
+      <RoundButton label="End" icon="call" look="putDown" disabled={ended} onPress={call.hangUp} />
+    </RoundButtons>
+  );
+}
+
+/** A call that rings or is joined. They share one stage, since redrawing it would hold up the sound. */
+export function InCall({ call }: { call: CallRecord | CurrentCall }) {
+  const { clientAccountId } = call;
+  if (!('phase' in call)) {
+    return (
+      <CallStage clientAccountId={clientAccountId} peerId={call.startedBy} status="Incoming call">
+        <AnswerButtons call={call} />
+      </CallStage>
+    );
+  }
+  const { peerId, phase, muted, speaker } = call;
   const sound = dotted(speaker ? 'Loudspeaker' : 'Earpiece', muted && 'Muted');
   return (
     <CallStage
       clientAccountId={clientAccountId}
       peerId={peerId}
-      status={dotted(PHASE_LABELS[phase], !ended && sound)}
+      status={dotted(PHASE_LABELS[phase], phase !== 'ended' && sound)}
       corner={
         <CornerButton
           label="Minimise call"
@@ -33,29 +76,7 @@ export function InCall({ call }: { call: CurrentCall }) {
       }
       detail={<Timer call={call} />}
     >
-      <RoundButtons>
-        <RoundButton
-          label="Mute"
-          icon="mic-off"
-          look={muted ? 'on' : 'off'}
-          disabled={ended}
-          onPress={() => call.mute(!muted)}
-        />
-        <RoundButton
-          label="Speaker"
-          icon="volume-high"
-          look={speaker ? 'on' : 'off'}
-          disabled={ended}
-          onPress={() => call.setSpeaker(!speaker)}
-        />
-        <RoundButton
-          label="End"
-          icon="call"
-          look="putDown"
-          disabled={ended}
-          onPress={call.hangUp}
-        />
-      </RoundButtons>
+      <TalkButtons call={call} />
     </CallStage>
   );
 }
