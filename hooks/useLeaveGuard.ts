@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useNavigationContainerRef } from 'expo-router';
 import { useEffect, useState } from 'react';
 
@@ -22,8 +22,12 @@ export function useLeaveGuard(unsaved: boolean) {
     if (await confirm(DISCARD)) setExit({ leave: () => root.dispatch(data.action) });
   });
 
-  // Only after a render without the guard, which would otherwise stop this too.
-  useEffect(() => void exit?.leave(), [exit]);
+  // Only after a render without the guard, which would otherwise stop this too. And only from the
+  // front, or it would close the screen that a notification has opened meanwhile.
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (focused) exit?.leave();
+  }, [exit, focused]);
 
   return (leave: () => void) => setExit({ leave });
 }

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
@@ -9,6 +9,7 @@ import { reportPath, saveReports, shareReports } from '@/services/report-handove
 import { reportVersions } from '@/services/reports';
 
 import { useAction } from './useAction';
+import { useInFront } from './useInFront';
 import { useKept } from './useKept';
 
 /** Whether the user last chose reports without the letterhead. */
@@ -27,12 +28,7 @@ export function useHandover(samples: Sample[], onShared?: () => void) {
   const session = useSession();
   const { toast } = useFeedback();
   const [plain] = usePlainReports();
-  const onScreen = useRef(false);
-  useEffect(() => {
-    onScreen.current = true;
-    return () => void (onScreen.current = false);
-  }, []);
-  const handing = { samples, plain, stillWanted: () => onScreen.current };
+  const handing = { samples, plain, stillWanted: useInFront() };
   return {
     share: useAction(async () => {
       if (await shareReports(session, handing)) onShared?.();

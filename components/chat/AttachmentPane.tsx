@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { PdfPane } from '@/components/ui/PdfPane';
 import { EmptyState, ErrorState } from '@/components/ui/States';
 import { usePorts } from '@/contexts/AppContext';
+import { useInFront } from '@/hooks/useInFront';
 import type { useMediaFile } from '@/hooks/useMediaFile';
 import { useShowError } from '@/hooks/useShowError';
 import { isImage, MIME } from '@/lib/media/file-types';
@@ -17,9 +18,10 @@ function OtherApp({ uri, attachment }: { uri: string | null; attachment: Attachm
   const { sharing } = usePorts().device;
   const showError = useShowError();
   const { name, mime } = attachment;
+  const inFront = useInFront();
   const open = useCallback(() => {
-    if (uri) sharing.open({ uri, name, mime }).catch(showError);
-  }, [sharing, uri, name, mime, showError]);
+    if (uri && inFront()) sharing.open({ uri, name, mime }).catch(showError);
+  }, [sharing, uri, name, mime, inFront, showError]);
   useEffect(open, [open]);
   return (
     <EmptyState

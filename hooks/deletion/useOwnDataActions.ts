@@ -1,6 +1,7 @@
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback, type Question } from '@/contexts/FeedbackContext';
 import { useAction } from '@/hooks/useAction';
+import { useInFront } from '@/hooks/useInFront';
 import { deletionCalls } from '@/lib/contract/deletion';
 import { DAYS_TO_PROCESS } from '@/lib/deletion/stage';
 import { saveDataCopy } from '@/services/deletion/documents';
@@ -15,9 +16,10 @@ const REQUEST: Question = {
 export function useOwnDataActions() {
   const session = useSession();
   const { toast, confirm } = useFeedback();
+  const inFront = useInFront();
   return {
     saveCopy: useAction(async () => {
-      const place = await saveDataCopy(session);
+      const place = await saveDataCopy(session, inFront);
       if (place) toast({ title: `Saved to ${place}` });
     }),
 

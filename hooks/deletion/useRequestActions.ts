@@ -2,6 +2,7 @@ import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useRefreshUsers } from '@/hooks/people/useUsers';
 import { useAction } from '@/hooks/useAction';
+import { useInFront } from '@/hooks/useInFront';
 import { useName } from '@/hooks/usePeople';
 import { deletionCalls } from '@/lib/contract/deletion';
 import type { DeletionRequest } from '@/lib/schemas/deletion-request';
@@ -15,6 +16,7 @@ export function useRequestActions(request: DeletionRequest) {
   const { toast, confirm } = useFeedback();
   const refresh = useRefreshUsers();
   const admin = useName(closedBy);
+  const inFront = useInFront();
   const question = {
     title: `Delete the data of ${useName(userId) || 'this user'}?`,
     message: 'They are signed out at once and cannot sign in again. This cannot be undone.',
@@ -29,6 +31,6 @@ export function useRequestActions(request: DeletionRequest) {
     }),
     refuse: ({ reason }: { reason: string }) =>
       session.call(deletionCalls.refuseDeletion, { id, reason }),
-    share: useAction(() => shareReceipt(session, request, admin)),
+    share: useAction(() => shareReceipt(session, request, admin, inFront)),
   };
 }

@@ -1,5 +1,6 @@
 import { usePorts } from '@/contexts/AppContext';
 import { useMenu } from '@/hooks/menu/useMenu';
+import { useInFront } from '@/hooks/useInFront';
 import { useOwnAccount } from '@/hooks/usePeople';
 import { AppError } from '@/lib/errors';
 import { quoteFileName, quotePage } from '@/lib/quotes/page';
@@ -10,6 +11,7 @@ export function useShareQuote() {
   const { device, lab } = usePorts();
   const account = useOwnAccount();
   const { menu, loading, error } = useMenu();
+  const inFront = useInFront();
   return async (quote: Quote) => {
     if (!account) throw new AppError('offline');
     // Preparation comes from the menu, and is worth a short wait.
@@ -17,6 +19,7 @@ export function useShareQuote() {
       throw new AppError('invalid', 'The test menu is still loading. Share again in a moment.');
     }
     const page = quotePage(quote, { lab, accountName: account.name, menu });
-    await device.sharing.share([await device.printToPdf(page, quoteFileName(quote))]);
+    const pdf = await device.printToPdf(page, quoteFileName(quote));
+    if (inFront()) await device.sharing.share([pdf]);
   };
 }

@@ -6,7 +6,7 @@ import { ownAccountOf } from '@/services/accounts';
 import type { Session } from '@/services/session/session';
 
 /** A web page, since years of notifications would be a PDF too long for a phone to print. */
-export async function saveDataCopy(session: Session) {
+export async function saveDataCopy(session: Session, stillWanted: () => boolean) {
   const { lab, device } = session.ports;
   const records = await session.call(deletionCalls.copyOwnRecords, {});
   const page = dataCopyPage({
@@ -18,11 +18,17 @@ export async function saveDataCopy(session: Session) {
   });
   const path = `${session.user.id}/cache/data-copy`;
   const uri = await device.files.write(path, new TextEncoder().encode(page));
+  if (!stillWanted()) return null;
   return device.sharing.save([{ uri, name: 'My Vialine data.html', mime: 'text/html' }]);
 }
 
-export async function shareReceipt({ ports }: Session, request: DeletionRequest, admin: string) {
+export async function shareReceipt(
+  { ports }: Session,
+  request: DeletionRequest,
+  admin: string,
+  stillWanted: () => boolean
+) {
   const { lab, device } = ports;
   const pdf = await device.printToPdf(receiptPage(lab, request, admin), 'Deletion receipt.pdf');
-  await device.sharing.share([pdf]);
+  if (stillWanted()) await device.sharing.share([pdf]);
 }
