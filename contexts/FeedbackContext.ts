@@ -13,6 +13,8 @@ export interface Toast {
   onPress?(): void;
 }
 
+export type ShownToast = Toast & { id: string };
+
 export interface Question {
   title: string;
   message: string;
@@ -23,7 +25,7 @@ export interface Question {
 }
 
 function createFeedback() {
-  const toasts = createSignal<(Toast & { id: string })[]>([]);
+  const toasts = createSignal<ShownToast[]>([]);
   const question = createSignal<(Question & { answer(yes: boolean): void }) | null>(null);
   return {
     toasts,
@@ -40,6 +42,8 @@ function createFeedback() {
           : [...known, shown]
       );
     },
+
+    dismiss: (id: string) => toasts.set(toasts.get().filter(it => it.id !== id)),
 
     confirm: (asked: Question) =>
       new Promise<boolean>(resolve => {

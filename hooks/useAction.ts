@@ -2,13 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { usePorts } from '@/contexts/AppContext';
+import { useFeedback } from '@/contexts/FeedbackContext';
 import { toAppError, type AppError } from '@/lib/errors';
 
 import { useShowError } from './useShowError';
 
 /**
- * Work behind a button: it cannot run twice at once, and its failure is shown. A retry of the same
- * input gets the same request id, so the server can tell that it has already done the work.
+ * Work behind a button: it cannot run twice at once, and its failure shows until the next try. A
+ * retry of the same input gets the same request id, so the server can tell that it has done the work.
  */
 export function useAction<Input = void>(
   work: (input: Input, requestId: string) => Promise<unknown>,
@@ -16,7 +17,9 @@ export function useAction<Input = void>(
 ) {
   const { newId } = usePorts();
   const showError = useShowError();
+  const { dismiss } = useFeedback();
   const running = useRef(false);
+  const lastFailure = useRef<string | null>(null);
   const unanswered = useRef<{ input: string; requestId: string } | null>(null);
 
   const { mutateAsync, isPending, variables } = useMutation({
@@ -29,12 +32,20 @@ export function useAction<Input = void>(
     },
   });
 
+  function fail(thrown: unknown) {
+    const error = toAppError(thrown);
+    lastFailure.current = error.message;
+    (onError ?? showError)(error);
+  }
+
   async function run(input: Input) {
     if (running.current) return;
     running.current = true;
-    await mutateAsync(input).catch(error => void (onError ?? showError)(toAppError(error)));
+    if (lastFailure.current) dismiss(lastFailure.current);
+    lastFailure.current = null;
+    await mutateAsync(input).catch(fail);
     running.current = false;
   }
 
-  return { run, busy: isPending, input: variables };
+  return { run, fail, busy: isPending, input: variables };
 }

@@ -11,14 +11,14 @@ export function useSubmit<Fields extends FieldValues, Parsed>(
   save: (values: Parsed, requestId: string) => Promise<unknown>
 ) {
   const showError = useShowError();
-  const { run, busy } = useAction(save, error => {
+  const { run, fail, busy } = useAction(save, error => {
     if (!error.field || !(error.field in form.getValues())) return showError(error);
     form.setError(error.field as Path<Fields>, { message: error.message }, { shouldFocus: true });
   });
   // A control that takes no focus, such as a picker, can be scrolled out of sight with its error.
   const pointOut = (errors: FieldErrors<Fields>) => {
     const wrong = Object.values(errors) as FieldError[];
-    if (!wrong.some(({ ref }) => ref?.focus)) showError(new AppError('invalid', wrong[0]?.message));
+    if (!wrong.some(({ ref }) => ref?.focus)) fail(new AppError('invalid', wrong[0]?.message));
   };
   return { submit: () => form.handleSubmit(values => run(values), pointOut)(), busy };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TONE_ICON } from '@/components/ui/tones';
-import { useFeedback, type Toast } from '@/contexts/FeedbackContext';
+import { useFeedback, type ShownToast } from '@/contexts/FeedbackContext';
 import { useColors } from '@/hooks/useColors';
 import { useSignal } from '@/hooks/useSignal';
 import { dotted } from '@/lib/text';
@@ -16,21 +16,17 @@ const SHOWN_AT_ONCE = 2;
 /** Toasts sit under the title, so that Back stays in reach. */
 const TITLE_HEIGHT = 64;
 
-function ToastCard({ toast }: { toast: Toast }) {
+function ToastCard({ toast }: { toast: ShownToast }) {
   const { id, title, body, tone = 'good', onPress } = toast;
-  const { toasts } = useFeedback();
+  const { dismiss } = useFeedback();
   const colors = useColors();
-  const dismiss = useCallback(
-    () => toasts.set(toasts.get().filter(it => it.id !== id)),
-    [toasts, id]
-  );
   const lingers = tone === 'bad' || Boolean(onPress);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(dotted(title, body));
-    const timer = setTimeout(dismiss, lingers ? 7000 : 3000);
+    const timer = setTimeout(() => dismiss(id), lingers ? 7000 : 3000);
     return () => clearTimeout(timer);
-  }, [title, body, lingers, dismiss]);
+  }, [id, title, body, lingers, dismiss]);
 
   const words = (
     <View className="min-h-12 flex-row items-center gap-2.5 px-3 py-2.5">
@@ -42,7 +38,7 @@ function ToastCard({ toast }: { toast: Toast }) {
     </View>
   );
   const open = () => {
-    dismiss();
+    dismiss(id);
     onPress?.();
   };
 
@@ -61,7 +57,9 @@ function ToastCard({ toast }: { toast: Toast }) {
       ) : (
         <View className="flex-1">{words}</View>
       )}
-      {lingers && <IconButton icon="close" label="Dismiss" variant="bare" onPress={dismiss} />}
+      {lingers && (
+        <IconButton icon="close" label="Dismiss" variant="bare" onPress={() => dismiss(id)} />
+      )}
     </View>
   );
 }
