@@ -47,6 +47,17 @@ export function Providers({ children }: { children: ReactNode }) {
   const [queryClient] = useState(createQueryClient);
   // Nothing that one user fetched may reach the next.
   useEffect(() => (session ? () => queryClient.clear() : undefined), [queryClient, session]);
+  // A read that failed mends itself once the network is back, as a live list does.
+  useEffect(() => {
+    const offline = session?.connection.offline;
+    return offline?.subscribe(() => {
+      if (offline.get()) return;
+      queryClient.refetchQueries({
+        type: 'active',
+        predicate: ({ state }) => state.error !== null,
+      });
+    });
+  }, [queryClient, session]);
 
   return (
     <GestureHandlerRootView>
