@@ -1,14 +1,14 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
 
 import { PALETTES, type Palette } from '@/constants/colors';
+import { createSignal } from '@/lib/signal';
 
-function subscribe(listener: () => void) {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
+import { useSignal } from './useSignal';
 
-const palette = () => PALETTES[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'];
+const systemPalette = () => PALETTES[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'];
+
+const palette = createSignal(systemPalette());
+Appearance.addChangeListener(() => palette.set(systemPalette()));
 
 /** For the few props that take a colour and no class, such as an icon's. */
-export const useColors = (): Palette => useSyncExternalStore(subscribe, palette);
+export const useColors = (): Palette => useSignal(palette);

@@ -1,15 +1,9 @@
-import { Linking } from 'react-native';
-
 import { Text } from '@/components/ui/Text';
-import { useFeedback } from '@/contexts/FeedbackContext';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { textRuns } from '@/lib/chat/links';
 
 export function LinkedText({ text, className }: { text: string; className?: string }) {
-  const { toast } = useFeedback();
-  const open = (href: string) =>
-    Linking.openURL(href).catch(() =>
-      toast({ title: 'This device has no app for that link.', tone: 'bad' })
-    );
+  const open = useOpenLink();
   return (
     <Text className={className}>
       {textRuns(text).map(({ text: words, href }, index) =>

@@ -3,7 +3,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { useOffline } from '@/hooks/useOffline';
 import { useIsStaff } from '@/hooks/usePeople';
-import { useResolve } from '@/hooks/useSampleActions';
+import { useResolve } from '@/hooks/useResolve';
 import { headline } from '@/lib/samples/describe';
 import { adviceFor } from '@/lib/samples/reasons';
 import type { Sample } from '@/lib/schemas/sample';
