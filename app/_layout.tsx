@@ -5,7 +5,8 @@ import { useEffect } from 'react';
 
 import { CallLayer } from '@/components/calls/CallLayer';
 import { FeedbackLayer } from '@/components/modals/FeedbackLayer';
-import { CrashScreen, NAVIGATOR_DEFAULTS } from '@/components/shell/CrashScreen';
+import { CrashScreen } from '@/components/shell/CrashScreen';
+import { NAVIGATOR_DEFAULTS } from '@/components/shell/navigator-defaults';
 import { Providers } from '@/components/shell/Providers';
 import { WhileSignedIn } from '@/components/shell/WhileSignedIn';
 import { useSessionState } from '@/contexts/AppContext';

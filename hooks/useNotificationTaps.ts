@@ -16,6 +16,6 @@ export function useNotificationTaps() {
   useEffect(() => {
     if (!tap || !userId || !atHome) return;
     setTap(null);
-    if (tap.userId === userId) router.push(tap.link as Href);
+    if (tap.userId === userId) router.navigate(tap.link as Href);
   }, [tap, userId, atHome]);
 }

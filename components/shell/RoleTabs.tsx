@@ -7,7 +7,7 @@ import { Column } from '@/components/ui/Column';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
-import { NAVIGATOR_DEFAULTS } from './CrashScreen';
+import { NAVIGATOR_DEFAULTS } from './navigator-defaults';
 
 type Outlined<Name> = Name extends `${infer Filled extends IconName}-outline` ? Filled : never;
 
@@ -22,19 +22,22 @@ export interface Tab {
 }
 
 function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: Tab[] }) {
-  const current = state.routes[state.index]?.name;
+  const current = state.routes[state.index];
+  // A tap on the open tab takes its list back to the top.
+  const pressAgain = () =>
+    navigation.emit({ type: 'tabPress', target: current?.key, canPreventDefault: true });
   return (
     <View className="border-t border-hairline bg-surface" style={{ paddingBottom: insets.bottom }}>
       <Column role="tablist" className="flex-row">
         {tabs.map(({ name, label, icon, unread = 0 }) => {
-          const active = name === current;
+          const active = name === current?.name;
           return (
             <Pressable
               key={name}
               role="tab"
               aria-selected={active}
               aria-label={unread > 0 ? `${label}, ${unread} waiting` : label}
-              onPress={() => navigation.navigate(name)}
+              onPress={active ? pressAgain : () => navigation.navigate(name)}
               className="flex-1 items-center gap-0.5 py-2 active:opacity-60"
             >
               <View

@@ -3,7 +3,9 @@ import './native-parts';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { memoryTray } from '@/test/support/handset';
+import { AppError } from '@/lib/errors';
+import { ownAccountOf } from '@/services/accounts';
+import { memoryFiles, memoryTray } from '@/test/support/handset';
 
 import { launch, settle } from './launch';
 import { PEOPLE } from './yesterday';
@@ -119,6 +121,67 @@ test('a sheet gives way to a screen that opens over its own, and then comes back
   expect(screen.getByText('Start a chat with')).toBeOnTheScreen();
 });
 
+test('the second of two quick taps does not reach the screen that was left', async () => {
+  await launch(client);
+  const guards = [];
+  for (let node = screen.getByText(/Mira Rao/); node; node = node.parent)
+    if (node.type === 'View') guards.push(node.props.onStartShouldSetResponderCapture);
+  const stopped = () => guards.some(guard => guard?.());
+  expect(stopped()).toBe(false);
+  fireEvent.press(screen.getByText(/Mira Rao/));
+  expect(stopped()).toBe(true);
+  await settle();
+  await press('Back');
+  expect(stopped()).toBe(false);
+});
+
+describe('sharing a quote', () => {
+  const PDF = { uri: 'file:///quote.pdf' };
+
+  async function openBuilder(printToPdf) {
+    const share = jest.fn();
+    const { keeper } = await launch(client, {
+      device: { files: memoryFiles(), printToPdf, sharing: { share } },
+    });
+    const account = ownAccountOf(keeper.state.get().session);
+    await act(() => account.set({ name: 'Lakeview', maxDiscountPct: 10 }));
+    await press('Tests', 'tab');
+    await press(/^Add Thyroid/);
+    await press(/View quote/);
+    return share;
+  }
+
+  test('leaves alone a screen that was opened meanwhile', async () => {
+    let finish;
+    const share = await openBuilder(() => new Promise(resolve => (finish = resolve)));
+    await press('Share');
+    act(() => router.push('/sample/s2'));
+    finish(PDF);
+    await settle();
+    expect(share).not.toHaveBeenCalled();
+    expect(screen).toHavePathname('/sample/s2');
+    await press('Back');
+    expect(screen.getByRole('button', { name: 'Duplicate' })).toBeOnTheScreen();
+  });
+
+  test('takes its error away at the next try', async () => {
+    const full = new AppError('invalid', 'The phone is full.');
+    const share = await openBuilder(jest.fn(async () => PDF).mockRejectedValueOnce(full));
+    await press('Save');
+    await press('Share');
+    expect(screen.getByText(full.message)).toBeOnTheScreen();
+    await press('Share');
+    expect(share.mock.calls).toEqual([[[PDF]]]);
+    expect(screen.queryByText(full.message)).toBeNull();
+  });
+});
+
+test('a link to no screen says so, and leads home', async () => {
+  await launch(client, { link: '/nowhere' });
+  await press('Continue');
+  expect(screen).toHavePathname('/client/samples');
+});
+
 test('a screen that crashes offers another try and a way back', async () => {
   await launch(client);
   mockCrashing = true;
@@ -129,7 +192,7 @@ test('a screen that crashes offers another try and a way back', async () => {
   await press(/Omar Ali/);
   expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
   mockCrashing = false;
-  await press('Try again');
+  await press('Retry');
   expect(screen.getByText('Omar Ali')).toBeOnTheScreen();
   errors.mockClear();
 });
