@@ -19,13 +19,13 @@ export const notificationsOf = (session: Session) =>
     tombstones: true,
   });
 
-const unreadBy = ({ user }: Session): Filter[] => [
+const ownUnread = ({ user }: Session): Filter[] => [
   ['userId', '==', user.id],
   ['readAt', '==', null],
 ];
 
 export async function markNewsRead(session: Session, sampleId: string) {
-  const where: Filter[] = [...unreadBy(session), ['sampleId', '==', sampleId]];
+  const where: Filter[] = [...ownUnread(session), ['sampleId', '==', sampleId]];
   const { docs } = await getDocsFromServer(
     buildQuery(session.db, { collection: 'notifications', where })
   );
@@ -35,7 +35,7 @@ export async function markNewsRead(session: Session, sampleId: string) {
 
 export const notificationFeed = (session: Session): Feed<Notification> => ({
   collection: 'notifications',
-  where: unreadBy(session),
+  where: ownUnread(session),
   schema: notificationSchema,
   timeField: 'createdAt',
   toNotices: createSampleNotices(),

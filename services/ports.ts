@@ -2,6 +2,7 @@ import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 
+import type { Lab } from '@/lib/html';
 import type { CallAudio, Ring } from '@/ports/call-audio';
 import type { Device } from '@/ports/device';
 import type { MediaStore } from '@/ports/media-store';
@@ -13,7 +14,7 @@ import type { Session } from './session/session';
 
 /** Everything that differs between a phone, a browser and a test. The entry hands it in. */
 export interface Ports {
-  lab: { name: string; phone: string; email: string };
+  lab: Lab;
   firebase: { auth: Auth; db: Firestore; functions: Functions };
   storage: KeyValueStore;
   network: Network;

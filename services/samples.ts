@@ -1,12 +1,8 @@
-import type { Filter } from '@/lib/query';
 import { sampleSchema } from '@/lib/schemas/sample';
 
+import { accountScope } from './live/account-scope';
 import { liveStore } from './live/live-store';
 import type { Session } from './session/session';
-
-/** A client follows its own account's rows, and staff follow all. */
-export const accountScope = ({ user }: Session): Filter[] =>
-  user.clientAccountId ? [['clientAccountId', '==', user.clientAccountId]] : [];
 
 export const samplesOf = (session: Session) =>
   liveStore(session, {

@@ -1,13 +1,13 @@
 import { useChatUpkeep } from '@/hooks/chat/useChatUpkeep';
 import { useQuoteUpkeep } from '@/hooks/quotes/useQuoteUpkeep';
 import { useBanners } from '@/hooks/useBanners';
-import { useClientUpkeep } from '@/hooks/useClientUpkeep';
+import { useUpkeep } from '@/hooks/useUpkeep';
 
 /** What runs for as long as someone is signed in, whichever screen is open. */
 export function WhileSignedIn() {
   useBanners();
   useChatUpkeep();
-  useClientUpkeep();
+  useUpkeep();
   useQuoteUpkeep();
   return null;
 }

@@ -9,9 +9,9 @@ export const OPEN_STATES: CallRecord['state'][] = ['connecting', 'ringing', 'act
 const FAILURES: Outcome[] = ['unanswered', 'declined', 'unconnected'];
 
 /** What an app can tell the server about a call without needing anything back. */
-export const REPORTS = ['decline', 'alive', 'hangUp', 'giveWay', 'noSound', 'lost'] as const;
-export type Report = (typeof REPORTS)[number];
-export type Move = Report | 'ready' | 'rung' | 'accept';
+export const CALL_EVENTS = ['decline', 'alive', 'hangUp', 'giveWay', 'noSound', 'lost'] as const;
+export type CallEvent = (typeof CALL_EVENTS)[number];
+export type Move = CallEvent | 'ready' | 'rung' | 'accept';
 
 export const isOpen = (call: CallRecord) => OPEN_STATES.includes(call.state);
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { REPORTS } from '@/lib/calls/moves';
+import { CALL_EVENTS } from '@/lib/calls/moves';
 import { handshakeSchema, type Handshake, type IceServer } from '@/lib/schemas/call';
 import { id } from '@/lib/schemas/fields';
 
@@ -25,7 +25,7 @@ export const voiceCalls = defineCalls('calls', {
   ).returns<Handshake | null>(),
 
   /** Safe to repeat. */
-  report: action(EVERYONE, z.object({ callId: id, event: z.enum(REPORTS) })).returns(),
+  report: action(EVERYONE, z.object({ callId: id, event: z.enum(CALL_EVENTS) })).returns(),
 });
 
 export const ringerCalls = defineCalls('ringer', {

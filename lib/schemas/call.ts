@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { time } from './fields';
+import { orNull, time } from './fields';
 
 export const outcomeSchema = z.enum([
   'completed',
@@ -24,11 +24,11 @@ export const callSchema = z.object({
   /** The users whose apps have rung, and those who then declined. */
   rung: z.array(z.string()).default([]),
   declinedBy: z.array(z.string()).default([]),
-  answeredBy: z.string().nullable().default(null),
-  answeredAt: time.nullable().default(null),
+  answeredBy: orNull(z.string()),
+  answeredAt: orNull(time),
   /** An open call counts as over after this, whatever its state says. */
   expiresAt: time.default(0),
-  outcome: outcomeSchema.nullable().default(null),
+  outcome: orNull(outcomeSchema),
 });
 
 /** What a thread keeps of a call. */

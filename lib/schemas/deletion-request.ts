@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { time } from './fields';
+import { orNull, time } from './fields';
 
 /** How much the laboratory holds of one user's. */
 const holdingsSchema = z.object({
@@ -28,8 +28,6 @@ export const DELETION_STEPS = [
   'profile',
 ] as const;
 export type DeletionStep = (typeof DELETION_STEPS)[number];
-
-const orNull = <T extends z.ZodType>(field: T) => field.nullable().default(null);
 
 /** It outlives its user, so it names people by id alone. */
 export const deletionRequestSchema = z.object({

@@ -14,6 +14,9 @@ export const optionalText = (max: number) =>
     .nullish()
     .transform(text => text || null);
 
+/** A stored field that may be absent. */
+export const orNull = <T extends z.ZodType>(field: T) => field.nullable().default(null);
+
 /** A document id or request id, safe to put in a Firestore path. */
 export const id = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/, 'This could not be found.');
 

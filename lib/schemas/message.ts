@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { callSummarySchema } from './call';
-import { optionalText, time } from './fields';
+import { optionalText, orNull, time } from './fields';
 
 export const sideSchema = z.enum(['client', 'support']);
 export type Side = z.infer<typeof sideSchema>;
@@ -30,9 +30,9 @@ export const messageSchema = z.object({
   sentAt: time,
   readAt: time.nullable(),
   // A sender may leave the rest out, and the server then fills them in.
-  side: sideSchema.nullable().default(null),
-  attachment: attachmentSchema.nullable().default(null),
-  removed: z.enum(REMOVALS).nullable().default(null),
+  side: orNull(sideSchema),
+  attachment: orNull(attachmentSchema),
+  removed: orNull(z.enum(REMOVALS)),
   updatedAt: time.default(0),
   /** Only in the message that the server writes when a call is over. */
   call: callSummarySchema.optional(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { requiredText, time } from './fields';
+import { orNull, requiredText, time } from './fields';
 
 export const ROLES = ['client', 'agent', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
@@ -30,7 +30,7 @@ export const profileSchema = z.object({
   notifyPrefs: notifyPrefsSchema,
   disabled: z.boolean(),
   /** Any other lock-out. It is marked here because a user can always read their own profile. */
-  lockedBy: z.enum(['account', 'deletion']).nullable().default(null),
+  lockedBy: orNull(z.enum(['account', 'deletion'])),
   updatedAt: time.default(0),
 });
 

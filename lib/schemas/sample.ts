@@ -4,11 +4,10 @@ import { normalizeCode } from '@/lib/codes';
 import { parseAge, parseMobile, SEXES } from '@/lib/patient';
 import { DAY, MINUTE } from '@/lib/time';
 
-import { id, optionalText, requiredText, time } from './fields';
+import { id, optionalText, orNull, requiredText, time } from './fields';
 import { latestReportSchema } from './report';
 import { sampleEventSchema, statusSchema } from './sample-event';
 
-const orNull = <T extends z.ZodType>(schema: T) => schema.nullable().default(null);
 const sampleLink = z.object({ id: z.string(), code: z.string() });
 
 export const sampleSchema = z.object({

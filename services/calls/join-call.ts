@@ -1,6 +1,6 @@
 import { doc } from 'firebase/firestore';
 
-import { LEASE, RING_TIME, type Report } from '@/lib/calls/moves';
+import { LEASE, RING_TIME, type CallEvent } from '@/lib/calls/moves';
 import { firstView, type CallView, type Phase } from '@/lib/calls/view';
 import { voiceCalls, type CallSetup } from '@/lib/contract/calls';
 import { toAppError } from '@/lib/errors';
@@ -10,8 +10,8 @@ import { readStored } from '@/lib/stored';
 import { listen } from '@/services/live/listen';
 import type { Session } from '@/services/session/session';
 
-import { noteJoined, persist, report, ringOut } from './reports';
 import { openSignalling } from './signalling';
+import { noteJoined, persist, report, ringOut } from './tell-server';
 
 /** How long a phase may last. The server ends the ringing, unless the phone cannot hear it. */
 const PATIENCE: Partial<Record<Phase, number>> = {
@@ -35,7 +35,7 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
   let accepted = false;
 
   const show = (change: Partial<CallView>) => view.set({ ...view.get(), ...change });
-  const tell = (event: Report) => void report(session, callId, event);
+  const tell = (event: CallEvent) => void report(session, callId, event);
   const isOver = () => view.get().phase === 'ended';
 
   function enter(phase: Phase, change?: Partial<CallView>) {
@@ -44,7 +44,7 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
     show({ phase, ...change });
   }
 
-  function end(ending: CallView['ending'], event?: Report) {
+  function end(ending: CallView['ending'], event?: CallEvent) {
     if (isOver()) return;
     // Until the server gives it to this phone, the call may be going on at the user's other one.
     if (event) tell(accepted || outgoing ? event : 'decline');

@@ -1,15 +1,22 @@
-import { givesWayTo, isOn, OPEN_STATES, RING_TIME, ringsFor, type Report } from '@/lib/calls/moves';
+import {
+  givesWayTo,
+  isOn,
+  OPEN_STATES,
+  RING_TIME,
+  ringsFor,
+  type CallEvent,
+} from '@/lib/calls/moves';
 import { voiceCalls, type CallSetup } from '@/lib/contract/calls';
 import { callSchema, type CallRecord } from '@/lib/schemas/call';
 import { createSignal } from '@/lib/signal';
 import { readStored } from '@/lib/stored';
+import { accountScope } from '@/services/live/account-scope';
 import { buildQuery } from '@/services/live/build-query';
 import { listen } from '@/services/live/listen';
-import { accountScope } from '@/services/samples';
 import type { Session } from '@/services/session/session';
 
 import { joinCall, type JoinedCall, type Target } from './join-call';
-import { endInterruptedCall, report } from './reports';
+import { endInterruptedCall, report } from './tell-server';
 
 function createLine(session: Session) {
   const { user, ports } = session;
@@ -48,7 +55,7 @@ function createLine(session: Session) {
     };
   }
 
-  function silence({ id }: CallRecord, event: Report) {
+  function silence({ id }: CallRecord, event: CallEvent) {
     handled.add(id);
     report(session, id, event);
     updateRinging();

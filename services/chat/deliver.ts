@@ -1,4 +1,4 @@
-import { doc, getDocFromServer, runTransaction, serverTimestamp } from 'firebase/firestore';
+import { doc, getDocFromServer, serverTimestamp } from 'firebase/firestore';
 
 import { chatCalls } from '@/lib/contract/chat';
 import { AppError, toAppError } from '@/lib/errors';
@@ -6,6 +6,7 @@ import { MIME } from '@/lib/media/file-types';
 import { filesOf, type Message } from '@/lib/schemas/message';
 import { downloadsOf } from '@/services/downloads';
 import type { Attempt, OutboxKind } from '@/services/outbox/outbox';
+import { tryOnce } from '@/services/outbox/try-once';
 import { mediaOf, type Session } from '@/services/session/session';
 
 import { messagesOf } from './stores';
@@ -19,12 +20,9 @@ async function upload(session: Session, message: Message, attempt: Attempt) {
   }
 }
 
-/** Offline, a plain write would wait inside Firestore, beyond cancelling. A transaction fails. */
-function create({ db }: Session, { id, ...fields }: Message) {
+function create(session: Session, { id, ...fields }: Message) {
   const stamped = { ...fields, sentAt: serverTimestamp(), updatedAt: serverTimestamp() };
-  return runTransaction(db, async tx => void tx.set(doc(db, 'messages', id), stamped), {
-    maxAttempts: 1,
-  });
+  return tryOnce(session, tx => tx.set(doc(session.db, 'messages', id), stamped));
 }
 
 /** Holds the message's place at the thread's end until the listener brings the server's copy. */

@@ -2,8 +2,8 @@ import { sideOf, unreadBy } from '@/lib/chat/sides';
 import type { Notice } from '@/lib/notice';
 import { messageSchema, type Message } from '@/lib/schemas/message';
 import { MINUTE } from '@/lib/time';
+import { accountScope } from '@/services/live/account-scope';
 import type { Feed } from '@/services/push/feed';
-import { accountScope } from '@/services/samples';
 import type { Session } from '@/services/session/session';
 
 /** The threads in view, whose messages raise no notice. Two overlap as one opens over another. */

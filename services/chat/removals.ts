@@ -2,8 +2,8 @@ import { parseMediaPath } from '@/lib/media/paths';
 import type { Filter } from '@/lib/query';
 import { REMOVALS } from '@/lib/schemas/message';
 import { downloadsOf } from '@/services/downloads';
+import { accountScope } from '@/services/live/account-scope';
 import { followChanges } from '@/services/live/follow-changes';
-import { accountScope } from '@/services/samples';
 import type { Session } from '@/services/session/session';
 
 import { messagesOf } from './stores';

@@ -4,9 +4,9 @@ import { HISTORY } from '@/lib/chat/views';
 import { messageSchema } from '@/lib/schemas/message';
 import { threadSchema } from '@/lib/schemas/thread';
 import { readKnown } from '@/lib/stored';
+import { accountScope } from '@/services/live/account-scope';
 import { buildQuery } from '@/services/live/build-query';
 import { liveStore } from '@/services/live/live-store';
-import { accountScope } from '@/services/samples';
 import type { Session } from '@/services/session/session';
 
 export const messagesOf = (session: Session, accountId: string) =>

@@ -1,10 +1,4 @@
-import {
-  doc,
-  runTransaction,
-  serverTimestamp,
-  type DocumentReference,
-  type Transaction,
-} from 'firebase/firestore';
+import { doc, serverTimestamp, type DocumentReference, type Transaction } from 'firebase/firestore';
 
 import { AppError, toAppError } from '@/lib/errors';
 import { describeCap } from '@/lib/quotes/draft';
@@ -12,14 +6,13 @@ import { storedFields } from '@/lib/quotes/stored-fields';
 import type { QuoteChange } from '@/lib/quotes/unsent';
 import type { Quote } from '@/lib/schemas/quote';
 import type { OutboxKind } from '@/services/outbox/outbox';
+import { tryOnce } from '@/services/outbox/try-once';
 import type { Session } from '@/services/session/session';
 
 import { quotesOf } from './store';
 
 type Write = (tx: Transaction, ref: DocumentReference, quote: Quote) => unknown;
 
-/** Offline, a plain write would wait inside Firestore, beyond cancelling. A transaction fails. */
-const ONCE = { maxAttempts: 1 };
 const MICROSECOND = 0.001;
 
 const create: Write = (tx, ref, quote) =>
@@ -35,15 +28,15 @@ const update: Write = (tx, ref, quote) =>
   tx.update(ref, { ...storedFields(quote), updatedAt: serverTimestamp() });
 
 /** Resolves to whether the rules let the write through. */
-const tryTo = (write: Write, { db }: Session, quote: Quote) =>
-  runTransaction(db, async tx => void write(tx, doc(db, 'quotes', quote.id), quote), ONCE).then(
+const tryTo = (write: Write, session: Session, quote: Quote) =>
+  tryOnce(session, tx => write(tx, doc(session.db, 'quotes', quote.id), quote)).then(
     () => true,
     error => (toAppError(error).kind === 'forbidden' ? false : Promise.reject(error))
   );
 
 /** From the server, since the account's listener can be behind. Rejects for a locked-out user. */
-const readAccount = ({ db }: Session, { clientAccountId }: Quote) =>
-  runTransaction(db, tx => tx.get(doc(db, 'clientAccounts', clientAccountId)), ONCE);
+const readAccount = (session: Session, { clientAccountId }: Quote) =>
+  tryOnce(session, tx => tx.get(doc(session.db, 'clientAccounts', clientAccountId)));
 
 async function save(session: Session, quote: Quote) {
   const { rows } = quotesOf(session);

@@ -1,6 +1,6 @@
 import { quoteSchema } from '@/lib/schemas/quote';
+import { accountScope } from '@/services/live/account-scope';
 import { liveStore } from '@/services/live/live-store';
-import { accountScope } from '@/services/samples';
 import type { Session } from '@/services/session/session';
 
 export const quotesOf = (session: Session) =>

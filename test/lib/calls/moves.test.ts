@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { describeCall, formatTimer } from '@/lib/calls/describe';
-import { applyMove, expire, isOpen, LEASE, newCall, REPORTS } from '@/lib/calls/moves';
+import { applyMove, expire, isOpen, LEASE, newCall, CALL_EVENTS } from '@/lib/calls/moves';
 
 const client = { id: 'client', role: 'client', clientAccountId: 'lakeview' };
 const colleague = { ...client, id: 'colleague' };
@@ -59,7 +59,7 @@ test('an abandoned call lasted until it was last heard of', () => {
 
 test('in any order of moves, one person of the other side answers and the end is final', () => {
   const step = fc.tuple(
-    fc.constantFrom('rung', 'accept', 'accept', ...REPORTS),
+    fc.constantFrom('rung', 'accept', 'accept', ...CALL_EVENTS),
     fc.constantFrom(client, colleague, stranger, agent, admin),
     fc.nat(8000)
   );

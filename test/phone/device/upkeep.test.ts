@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 
 import { useSession } from '@/contexts/AppContext';
-import { useClientUpkeep } from '@/hooks/useClientUpkeep';
+import { useUpkeep } from '@/hooks/useUpkeep';
 import { newHandset } from '@/test/support/handset';
 
 jest.mock('@/contexts/AppContext', () => ({ useSession: jest.fn() }));
@@ -13,6 +13,6 @@ test.each(['client', 'agent', 'admin'])('the last run’s copies go at start: %s
   const ports = newHandset();
   await ports.device.files.write('temporary/Mira.pdf', new Uint8Array(1));
   useSession.mockReturnValue({ user: { role }, ports });
-  renderHook(useClientUpkeep);
+  renderHook(useUpkeep);
   expect(await ports.device.files.list('temporary')).toEqual([]);
 });

@@ -9,7 +9,7 @@ import { dropStaleReports } from '@/services/reports';
 const MENU_DELAY = 15_000;
 
 /** Background work that must not wait for its screen to be opened. Staff need only the clearing. */
-export function useClientUpkeep() {
+export function useUpkeep() {
   const session = useSession();
   useEffect(() => {
     // The last run's copies could be of a file that has been recalled or unsent since.

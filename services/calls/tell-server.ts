@@ -1,5 +1,5 @@
 import { backoff, sleep } from '@/lib/backoff';
-import type { Report } from '@/lib/calls/moves';
+import type { CallEvent } from '@/lib/calls/moves';
 import { ringerCalls, voiceCalls } from '@/lib/contract/calls';
 import { toAppError } from '@/lib/errors';
 import type { Session } from '@/services/session/session';
@@ -24,7 +24,7 @@ export async function persist<T>(request: () => Promise<T>, wanted: () => boolea
 const tell = (session: Session, request: () => Promise<void>) =>
   persist(request, () => !session.ended).catch(() => {});
 
-export const report = (session: Session, callId: string, event: Report) =>
+export const report = (session: Session, callId: string, event: CallEvent) =>
   tell(session, () => session.call(voiceCalls.report, { callId, event }));
 
 export const ringOut = (session: Session, callId: string) =>

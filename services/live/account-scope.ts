@@ -1,0 +1,6 @@
+import type { Filter } from '@/lib/query';
+import type { Session } from '@/services/session/session';
+
+/** A client follows its own account's rows, and staff follow all. */
+export const accountScope = ({ user }: Session): Filter[] =>
+  user.clientAccountId ? [['clientAccountId', '==', user.clientAccountId]] : [];
