@@ -37,6 +37,7 @@ export class MenuIndex {
   private add(entry: Entry) {
     const { fields, names } = entry;
     const terms = new Set(fields.flatMap(field => field.terms));
+    // What a query of one letter looks up.
     for (const { words } of names) {
       const main = words.find(word => weightOf(word.term) === WEIGHT.full);
       for (const word of [words[0], main]) if (word) terms.add(initialsTerm(word.typed.charAt(0)));

@@ -113,8 +113,8 @@ function rankAs(name: Field, entry: Entry, query: Query, all: Match[]): Ranked |
 /** How well a test answers the query, or nothing if it leaves a telling word unexplained. */
 export function rank(entry: Entry, query: Query): Ranked | undefined {
   const matches = matchesOf(entry, query);
-  if (query.required & ~explainedBy(matches) || contradicts(entry, query, matches))
-    return undefined;
+  const unexplained = query.required & ~explainedBy(matches);
+  if (unexplained || contradicts(entry, query, matches)) return undefined;
 
   let best: Ranked | undefined;
   for (const name of entry.names) {
