@@ -15,7 +15,7 @@ const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', '
 const MONTH = `(${MONTHS.join('|')})[a-z]*\\.?`;
 const DAY_OF_MONTH = '(\\d\\d?)(?:st|nd|rd|th)?';
 /** After a space, two digits are a year only if no time can start with them: "8 Jan 10 am". */
-const YEAR = "(?:[-/., ']+(\\d{4}|\\d\\d)\\b(?![:.]\\d| ?[ap]\\.?m))?";
+const YEAR = "(?:[-/., ']*(\\d{4}|\\d\\d)\\b(?![:.]\\d| ?[ap]\\.?m))?";
 const monthNumber = (name: string) => MONTHS.indexOf(name) + 1;
 
 /** Each way to write a day, with how its three parts read. */
@@ -43,6 +43,9 @@ const SPELLINGS: [
 const WITH_ZONE = /^\d{4}-\d\d-\d\d[t ]\d\d:[\d:.]+(?:z|[+-]\d\d:\d\d)$/;
 /** What a spreadsheet shows for a date that has lost its format: days since 1900. */
 const SERIAL = /^([45]\d{4})(\.\d+)?$/;
+/** How a database writes a date that has no time. */
+const MIDNIGHT = /[ t](?:0?0:00(?::00(?:\.0+)?)?|12:00(?::00)? am)$/i;
+const RECENT = 7 * DAY;
 const FILLER = /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\b(?:at|ist)\b|hrs?\b|,/g;
 
 function readDay([year, month, day]: Day, usual: Date): Date | null {
@@ -52,6 +55,22 @@ function readDay([year, month, day]: Day, usual: Date): Date | null {
     ? Number(year.padStart(4, '20'))
     : usual.getFullYear() + Math.round((usual.getMonth() - monthIndex) / 12);
   return isExists(fullYear, monthIndex, date) ? new Date(fullYear, monthIndex, date) : null;
+}
+
+/**
+ * A spreadsheet set to American dates stores a typed 08/01 as 1 August. So a year-first date far
+ * from the box's also reads day first, if that puts it in the days before the box.
+ */
+function asTypedDayFirst(date: string, usual: Date): string {
+  const isRecent = (day: Day) => {
+    const age = usual.getTime() - (readDay(day, usual)?.getTime() ?? NaN);
+    return age >= 0 && age < RECENT;
+  };
+  return date.replace(/^(\d{4})-(\d\d)-(\d\d)(?= |$)/, (stored, year, month, day) =>
+    isRecent([year, day, month]) && !isRecent([year, month, day])
+      ? `${year}-${day}-${month}`
+      : stored
+  );
 }
 
 function atTime(day: Date, text: string, usual: Date): number | null {
@@ -66,15 +85,17 @@ function atTime(day: Date, text: string, usual: Date): number | null {
 }
 
 function readMoment(date: string, time: string, order: DateOrder, usual: Date): number | null {
-  const [, days, fraction] = SERIAL.exec(date) ?? [];
+  const [, days, ownFraction] = SERIAL.exec(date) ?? [];
   if (days) {
     const day = new Date(1899, 11, 30 + Number(days));
-    return fraction && !time
+    const fraction = time ? /^0\.\d+$/.exec(time)?.[0] : ownFraction;
+    return fraction
       ? day.setMinutes(Math.round((Number(fraction) * DAY) / MINUTE))
       : atTime(day, time, usual);
   }
 
-  const text = oneLine([date, time].filter(Boolean).join(' at ')).toLowerCase();
+  const parts = time ? [date.replace(MIDNIGHT, ''), time] : [date];
+  const text = oneLine(parts.filter(Boolean).join(' at ')).toLowerCase();
   if (WITH_ZONE.test(text)) return Date.parse(text.toUpperCase().replace(' ', 'T')) || null;
   for (const [spelling, toDay] of SPELLINGS) {
     const [written, a = '', b = '', c] = spelling.exec(text) ?? [];
@@ -88,7 +109,12 @@ function readMoment(date: string, time: string, order: DateOrder, usual: Date): 
 
 /** Reads a row's date and time in the phone's zone. `usual` supplies whichever is left out. */
 export const readCollected = (date: string, time: string, usual: number): Readings => ({
-  'day-first': readMoment(date, time, 'day-first', new Date(usual)),
+  'day-first': readMoment(
+    asTypedDayFirst(date, new Date(usual)),
+    time,
+    'day-first',
+    new Date(usual)
+  ),
   'month-first': readMoment(date, time, 'month-first', new Date(usual)),
 });
 

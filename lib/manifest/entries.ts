@@ -16,6 +16,8 @@ export interface Entry {
 
 const DETAILS = fieldsOf(MANIFEST_LAYOUT).filter(field => field !== 'testCodes');
 
+const OWNER_UNKNOWN = 'A formula has failed in this row, so it is not clear whose tests these are.';
+
 /** A code or phone number that a spreadsheet wrote as an amount: "9,87,65,43,210.00". */
 const plainDigits = (text: string) =>
   /^(?:\d{4,}|\d{1,3}(?:,\d{2,3})+,\d{3})(?:\.0+)?$/.test(text)
@@ -24,8 +26,10 @@ const plainDigits = (text: string) =>
 
 function tidy(values: Values): Values {
   const cleaned = { ...values };
-  // "Unknown" is a name that hospitals really use.
-  for (const field of DETAILS) if (field !== 'patientName') cleaned[field] = given(values[field]);
+  for (const field of DETAILS) cleaned[field] = given(values[field]);
+  // "Unknown" is a name that hospitals really use, but 0 is a formula's copy of an empty cell.
+  if (/^(?:un|not )known$/i.test(values.patientName)) cleaned.patientName = values.patientName;
+  if (values.patientName === '0') cleaned.patientName = '';
   return {
     ...cleaned,
     code: plainDigits(cleaned.code),
@@ -51,7 +55,7 @@ export function gatherEntries(records: TableRecord<ManifestField>[]): Entry[] {
   const byCode = new Map<string, Entry>();
   const byRow = new Map<number, Entry>();
 
-  for (const { row, values: written, fault } of records) {
+  for (const { row, values: written, fault, failedFormula } of records) {
     const values = tidy(written);
     const hasDetails = DETAILS.some(field => values[field]);
     if (!hasDetails && !values.testCodes) continue;
@@ -64,7 +68,8 @@ export function gatherEntries(records: TableRecord<ManifestField>[]): Entry[] {
     if (code) byCode.set(code, entry);
     byRow.set(row, entry);
 
-    const message = fault ?? spoiledCode(code) ?? (earlier && extend(earlier, values));
+    const ownerless = failedFormula && !hasDetails ? OWNER_UNKNOWN : null;
+    const message = fault ?? ownerless ?? spoiledCode(code) ?? (earlier && extend(earlier, values));
     const effect = earlier ? ` Row ${earlier.row} is left out with it.` : '';
     if (message) entry.faults.push({ row, message: message + effect });
   }

@@ -15,6 +15,15 @@ const NOT_THE_PATIENT =
   /\b(tests?|investigations?|client|account|cent(re|er)|hospital|doctor|dr|ref\w*|phlebo\w*|father|husband)\b/;
 const NOT_COLLECTION = /\b(birth|report\w*|due|dispatch\w*|receiv\w+|bill\w*|lmp|by|cent(re|er))\b/;
 
+const PATIENTS = '((patients?|pt) )?';
+const TESTS = '(test|investigation)s?';
+
+/** The report is sent to this number, so a heading with any other word may be someone else's. */
+const patientsPhone = (kinds: string) =>
+  new RegExp(
+    `^${PATIENTS}(${kinds})( ?(no|num|number|phone|mobile|whats ?app|of|patient|for|reports?|\\d+|digits?))*$`
+  );
+
 export const MANIFEST_LAYOUT: Layout<ManifestField> = {
   code: {
     label: 'Sample code',
@@ -37,37 +46,46 @@ export const MANIFEST_LAYOUT: Layout<ManifestField> = {
     ],
     continuedIn: /^(patient )?(middle|last|sur) ?name$/,
   },
-  patientAge: { label: 'Age', headings: [/\bage\b/] },
+  patientAge: {
+    label: 'Age',
+    headings: [/\bage\b/],
+    except: /\b(gest\w*|fo?etal|sample|units?|type|group)\b/,
+    continuedIn: /^age (units?|type|in)$/,
+  },
   patientSex: { label: 'Sex', headings: [/\b(sex|gender)\b|^m f$/] },
   patientMobile: {
     label: 'Mobile',
-    headings: [/\b(mobile|mob|whats ?app)\b/, /\b(phone|ph|cell)\b|\bcontact( no| number)?$/],
-    // The report is sent to this number.
-    except: NOT_THE_PATIENT,
+    headings: [patientsPhone('mobile|mob|whats ?app'), patientsPhone('phone|ph|cell|contact')],
   },
   testCodes: {
     label: 'Tests',
     required: true,
     headings: [
       /^(test|investigation) ?codes?$/,
-      /^(test|investigation)s?( ?(names?|required|requested|ordered|advised|1))?$|^name of (the )?tests?$/,
+      new RegExp(
+        `^${TESTS}( ?(names?|code|required|requested|ordered|advised))?( ?1)?$|^name of (the )?tests?$`
+      ),
     ],
-    continuedIn: /^(test|investigation) ?\d+$/,
+    continuedIn: new RegExp(
+      `^${TESTS}( ?(name|code))? ?\\d+$|^(additional|other|extra) ${TESTS}$|^(profile|package)s?( name)?$`
+    ),
+    spillsOver: true,
   },
   date: {
     label: 'Collection date',
     headings: [
-      /\b(collect\w*|coll|sample|drawn?) date|\bdate (and )?(time )?(of )?collect/,
+      /\b(collect\w*|coll|sampl\w+|drawn?) (date|dt)|\bdate (and )?(time )?(of )?(collect|sampl)/,
       /\b(collected|drawn)( (on|at))?$/,
-      /\bdate(time)?\b/,
+      // Any other word makes it the date of something else, such as an admission.
+      /^date( ?(and|time|[dmy]+|hh))*$/,
     ],
     except: NOT_COLLECTION,
   },
   time: {
     label: 'Collection time',
     headings: [
-      /\b(collect\w*|coll|sample|drawn?) time|\btime (of )?collect|\bcollected at$/,
-      /\btime\b/,
+      /\b(collect\w*|coll|sampl\w+|drawn?) time|\btime (of )?(collect|sampl)|\bcollected at$/,
+      /^time( ?(hh|mm|am|pm|24|h|hrs?))*$/,
     ],
     except: NOT_COLLECTION,
   },

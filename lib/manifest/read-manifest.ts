@@ -6,22 +6,19 @@ import {
   headingOf,
   listProblems,
   oneLine,
-  openTable,
   type Problem,
   quoted,
   readRecords,
   type Table,
-  type TableOptions,
 } from '@/lib/tables';
 
-import { readAgeAndSex } from './age-and-sex';
-import { provenOrder, readCollected } from './dates';
+import { describeAgeColumn, readAgeAndSex } from './age-and-sex';
+import { withDates } from './dated-entries';
+import { provenOrder } from './dates';
 import { type Entry, gatherEntries } from './entries';
 import { MANIFEST_LAYOUT, type ManifestField } from './layout';
 import { type ManifestAnswers, type ManifestQuestion, Questions } from './questions';
 import { createTestListReader, type ResolveTest } from './test-list';
-
-export type ManifestTable = Table<ManifestField>;
 
 export interface ManifestContext {
   clientAccountId: string;
@@ -53,38 +50,30 @@ const oncePerCode = (tests: LabTest[]) => [
   ...new Map(tests.map(test => [test.code, test])).values(),
 ];
 
-/** The first step: the file's table with guessed columns, which the agent may correct. */
-export const openManifest = (
-  bytes: Uint8Array,
-  fileName: string,
-  options?: TableOptions
-): Promise<ManifestTable> => openTable(bytes, fileName, MANIFEST_LAYOUT, options);
-
 /**
- * The second step, to be run again with each answer. Throws an AppError if the sample code, the
- * patient's name or the tests have no column.
+ * Reads a table opened with `MANIFEST_LAYOUT`, again with each answer. Throws an AppError if the
+ * sample code, the patient's name or the tests have no column.
  */
 export function readManifest(
-  table: ManifestTable,
+  table: Table<ManifestField>,
   context: ManifestContext,
   answers: ManifestAnswers = {}
 ): Manifest {
-  const entries = gatherEntries(readRecords(table, MANIFEST_LAYOUT));
+  const records = readRecords(table, MANIFEST_LAYOUT);
+  const entries = withDates(gatherEntries(records), context.collectedAt);
   const problems: Problem[] = entries.flatMap(({ faults }) => faults);
-  const dated = entries
-    .filter(({ faults }) => faults.length === 0)
-    .map(entry => ({
-      entry,
-      readings: readCollected(entry.values.date, entry.values.time, context.collectedAt),
-    }));
+  const sound = entries.filter(({ faults }) => faults.length === 0);
 
-  const questions = new Questions(answers, provenOrder(dated.map(({ readings }) => readings)));
+  const questions = new Questions(answers, provenOrder(sound.map(({ readings }) => readings)));
   const readTestList = createTestListReader(context.resolveTest);
-  const ageHeading = headingOf(table, 'patientAge');
+  const ageColumn = describeAgeColumn(
+    headingOf(table, 'patientAge'),
+    entries.map(({ values }) => values)
+  );
   const samples: Manifest['samples'] = [];
 
-  for (const { entry, readings } of dated) {
-    const { row, values } = entry;
+  for (const entry of sound) {
+    const { row, values, readings } = entry;
     const collectedAt = questions.settleDate(
       row,
       oneLine(`${values.date} ${values.time}`),
@@ -92,7 +81,7 @@ export function readManifest(
     );
     const chosen = readTestList(values.testCodes).map(listed => questions.settleTest(row, listed));
     const tests = oncePerCode(chosen.flatMap(answer => answer ?? []));
-    const { problem, ...ageAndSex } = readAgeAndSex(values, ageHeading);
+    const { problem, ...ageAndSex } = readAgeAndSex(values, ageColumn);
     const { data: registration, error } = registrationSchema.safeParse({
       ...values,
       ...ageAndSex,

@@ -1,4 +1,5 @@
 import type { Resolution } from '@/lib/search';
+import { memoize } from '@/lib/search/memoize';
 import { oneLine } from '@/lib/tables';
 
 export type ResolveTest = (typed: string) => Resolution;
@@ -18,14 +19,15 @@ function commaParts(text: string): string[] {
   return parts;
 }
 
+/** Alone in a further column, "NA" is sodium or no test at all. */
+const doubtNA = (listed: ListedTest): ListedTest =>
+  listed.sure && listed.typed === 'NA'
+    ? { typed: listed.typed, sure: false, candidates: [listed.test] }
+    : listed;
+
 /** Returns a reader of cells that list tests. It looks each wording up only once. */
 export function createTestListReader(resolve: ResolveTest): (cell: string) => ListedTest[] {
-  const known = new Map<string, ListedTest>();
-  function lookUp(typed: string): ListedTest {
-    const listed = known.get(typed) ?? { ...resolve(typed), typed };
-    known.set(typed, listed);
-    return listed;
-  }
+  const lookUp = memoize((typed: string): ListedTest => ({ ...resolve(typed), typed }));
 
   /** "CBC + ESR" is two tests, but "HIV 1 & 2" and "Urine C/S" are not. */
   function readJoined(typed: string): ListedTest[] {
@@ -49,10 +51,12 @@ export function createTestListReader(resolve: ResolveTest): (cell: string) => Li
     return listed;
   }
 
-  return cell =>
-    cell
+  return cell => {
+    const listed = cell
       .split(/[;|\n]/)
       .map(oneLine)
       .filter(text => /[^-–—. ]/.test(text))
       .flatMap(readCommaList);
+    return /\nNA$/m.test(cell) ? listed.map(doubtNA) : listed;
+  };
 }

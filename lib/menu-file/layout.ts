@@ -16,6 +16,9 @@ const MONEY = '(price|rate|cost|charge|fee|amount|amt|tariff)s?';
 const PATIENT = '(patients?|retail|public|walk ?in)';
 const NOT_MRP =
   '(b ?2 ?b|l ?2 ?l|lab to lab|client|trade|net|dealer|franchisee?|partner|wholesale|transfer|purchase|offer|special|discount(ed)?|margin|commission|cghs|old|previous|cost price)';
+const OTHER_CURRENCY = '(usd|eur|gbp|aed|bdt|npr)';
+/** "GST Amount" is not a test's price, but "Price with GST" is. */
+const SURCHARGE = '([csi]?gst|tax|courier|urgent|emergency|extra|(home )?visit|incentive)';
 /** "Lab Rate" is a trade price, but "Lab MRP" is not. */
 const TRADE_BUYER =
   '(lab|laboratory|cent(re|er)|collection|[ps]?cc|ref|referr(al|er|ing)|doctor|dr|hospital|clinic|corporate|institution(al)?|agent|distributor|vendor|outsourced?|contract)s?';
@@ -53,7 +56,9 @@ export const MENU_LAYOUT: Layout<MenuField> = {
       new RegExp(`\\b(test)?${MONEY}\\b|^(rs|inr|rupees)$`),
     ],
     // What a client pays the laboratory must never be quoted to a patient.
-    except: new RegExp(`\\b${NOT_MRP}\\b|^(?!.*\\b(mrp|${PATIENT})\\b).*\\b${TRADE_BUYER}\\b`),
+    except: new RegExp(
+      `\\b(${NOT_MRP}|${OTHER_CURRENCY})\\b|^${SURCHARGE}\\b|^(?!.*\\b(mrp|${PATIENT})\\b).*\\b${TRADE_BUYER}\\b`
+    ),
   },
   sampleType: {
     label: 'Sample type',

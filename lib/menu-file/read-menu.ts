@@ -16,8 +16,6 @@ import { deriveCode } from './derived-code';
 import { MENU_LAYOUT, type MenuField } from './layout';
 import { type MenuRow, readRow, type RowProblem } from './read-row';
 
-export type MenuTable = Table<MenuField>;
-
 export interface MenuFile {
   tests: LabTest[];
   problems: (Problem & Pick<RowProblem, 'code'>)[];
@@ -58,15 +56,8 @@ function settleRepeats(first: MenuRow, repeats: MenuRow[]) {
   return { kept: first, problems };
 }
 
-/** The first step: the file's table with guessed columns, which the admin may correct. */
-export const openMenuFile = (
-  bytes: Uint8Array,
-  fileName: string,
-  options?: TableOptions
-): Promise<MenuTable> => openTable(bytes, fileName, MENU_LAYOUT, options);
-
-/** The second step. Throws an AppError if the name or the MRP has no column. */
-export function readMenuTable(table: MenuTable): MenuFile {
+/** Reads a table opened with `MENU_LAYOUT`. Throws an AppError if the name or MRP has no column. */
+export function readMenuTable(table: Table<MenuField>): MenuFile {
   const headings = {
     sampleType: headingOf(table, 'sampleType'),
     turnaround: headingOf(table, 'turnaround'),
@@ -94,11 +85,11 @@ export function readMenuTable(table: MenuTable): MenuFile {
   };
 }
 
-/** Both steps, with the guessed columns. Rejects with an AppError if the file cannot be read. */
+/** Reads a file by its guessed columns. Rejects with an AppError if the file cannot be read. */
 export async function readMenuFile(
   bytes: Uint8Array,
   fileName: string,
   options?: TableOptions
 ): Promise<MenuFile> {
-  return readMenuTable(await openMenuFile(bytes, fileName, options));
+  return readMenuTable(await openTable(bytes, fileName, MENU_LAYOUT, options));
 }

@@ -1,23 +1,35 @@
 import type { Row } from './types';
 
-/** Text that a spreadsheet would run as a formula, or turn into a number and lose digits of. */
-export const NEEDS_APOSTROPHE = /^'*(?:[=+\-@\t\r]|0\d|\d{12})/;
+/** The one spelling that a row keeps of a cell that says "as above". */
+export const DITTO = '〃';
+const DITTOS =
+  /(?:["“”]|-+ ?(?:[Dd]o|DO) ?-+|[Dd]o|[Dd]itto|(?:[Ss]ame a|[Aa])s above|DITTO|(?:SAME )?AS ABOVE)$/
+    .source;
+const IS_DITTO = new RegExp(`^${DITTOS}`);
+
+/** Text that a spreadsheet would run as a formula or lose digits of, or that reads as a ditto. */
+export const NEEDS_APOSTROPHE = new RegExp(`^'*(?:[-=+@\\t\\r]|0\\d|\\d{12}|${DITTOS})`);
 
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
-/** A failed formula. A workbook's own come back empty too. */
-const ERROR_VALUE = /^#(?:N\/A|NAME\?|(?:DIV\/0|REF|VALUE|NUM|NULL|ERROR)!)$/;
+const FAILED_FORMULA = /^#(?:N\/A|NAME\?|(?:DIV\/0|REF|VALUE|NUM|NULL|ERROR|SPILL|CALC)!)$/;
 
-function cleanCell(raw: string): string {
-  const text = raw.replace(INVISIBLE, '').trim();
-  if (ERROR_VALUE.test(text)) return '';
+function cellValue(text: string): string {
+  if (FAILED_FORMULA.test(text)) return '';
+  if (IS_DITTO.test(text)) return DITTO;
   return text.startsWith("'") && NEEDS_APOSTROPHE.test(text) ? text.slice(1) : text;
 }
 
 /** The row with its cells tidied, or null if it holds nothing. */
 export function toRow(number: number, rawCells: string[]): Row | null {
-  const cells = rawCells.map(cleanCell);
-  return cells.some(Boolean) ? { number, cells } : null;
+  if (!rawCells.some(Boolean)) return null;
+  const texts = rawCells.map(raw => raw.replace(INVISIBLE, '').trim());
+  const cells = texts.map(cellValue);
+  if (!cells.some(Boolean)) return null;
+  const failedFormula = texts.some(text => FAILED_FORMULA.test(text));
+  return { number, cells, ...(failedFormula && { failedFormula }) };
 }
+
+export const isAmount = (cell: string): boolean => /^(?:₹|rs\.?)? ?\d[\d\s.,/-]*$/i.test(cell);
 
 export const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
 

@@ -1,5 +1,4 @@
-import { HEADER_SEARCH_ROWS } from './limits';
-import type { ColumnRule, Columns, Layout, Row, Table } from './types';
+import type { ColumnRule, Columns, Layout, Table } from './types';
 
 const LONGEST_HEADING = 80;
 
@@ -13,6 +12,7 @@ export const headingWords = (heading: string): string =>
     .toLowerCase()
     .replace(/\b([a-z])\.(?=[a-z]\b)/g, '$1')
     .replace(/['’]s\b|\(s\)/g, '')
+    .replace(/\$/g, ' usd ')
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
 
@@ -32,7 +32,7 @@ function chooseColumn(rule: ColumnRule, headings: string[]): number | undefined 
   return undefined;
 }
 
-function guessColumns<Field extends string>(cells: string[], layout: Layout<Field>) {
+export function guessColumns<Field extends string>(cells: string[], layout: Layout<Field>) {
   const free = cells.map(cell => (cell.length > LONGEST_HEADING ? '' : headingWords(cell)));
   const columns: Columns<Field> = {};
   for (const field of fieldsOf(layout)) {
@@ -44,43 +44,14 @@ function guessColumns<Field extends string>(cells: string[], layout: Layout<Fiel
   return columns;
 }
 
+export const requiredFields = <Field extends string>(layout: Layout<Field>) =>
+  fieldsOf(layout).filter(field => layout[field].required);
+
 /** The required fields that have no column yet. */
 export const missingColumns = <Field extends string>(
   columns: Columns<Field>,
   layout: Layout<Field>
-): Field[] =>
-  fieldsOf(layout).filter(field => layout[field].required && columns[field] === undefined);
+): Field[] => requiredFields(layout).filter(field => columns[field] === undefined);
 
-export interface Header<Field extends string> {
-  row: Row | null;
-  columns: Columns<Field>;
-  /** How much this looks like the wanted table; 0 if no heading is known. */
-  score: number;
-}
-
-const filledCount = (row: Row) => row.cells.filter(Boolean).length;
-
-export const isAmount = (cell: string): boolean => /^(?:₹|rs\.?)? ?\d[\d\s.,/-]*$/i.test(cell);
-
-/** The row near the top with the most known headings, or else the first of the widest. */
-export function findHeader<Field extends string>(
-  rows: Row[],
-  layout: Layout<Field>
-): Header<Field> {
-  const top = rows.slice(0, HEADER_SEARCH_ROWS);
-  const asHeader = (row: Row): Header<Field> => {
-    const columns = guessColumns(row.cells, layout);
-    return { row, columns, score: Object.keys(columns).length };
-  };
-
-  // One known word is not enough: a title says "Price list", and a test is "Widal test".
-  const [known] = top
-    .map(asHeader)
-    .filter(header => header.score > 1)
-    .sort((a, b) => b.score - a.score);
-  if (known) return known;
-
-  const [widest] = top.sort((a, b) => filledCount(b) - filledCount(a));
-  if (widest && !widest.cells.some(isAmount)) return asHeader(widest);
-  return { row: null, columns: {}, score: 0 };
-}
+/** What a column with no heading is called. */
+export const unheaded = (index: number) => `Column ${index + 1}`;

@@ -66,14 +66,3 @@ export function readDelimited(
   });
   return rows;
 }
-
-/** Marks the rows that an unquoted separator has shifted: `1,200` must never be read as 1. */
-export function markShiftedRows(rows: Row[], width: number): Row[] {
-  // Where the last column can be empty, a shift may push out nothing but an empty cell.
-  const mayEndEmpty = rows.some(({ cells }) => cells.length === width && !cells[width - 1]);
-  const fault =
-    'This row has more cells than there are headings. Put quotation marks around a value that holds a comma.';
-  return rows.map(row =>
-    row.cells.slice(width).some(cell => cell || mayEndEmpty) ? { ...row, fault } : row
-  );
-}

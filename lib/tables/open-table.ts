@@ -1,8 +1,11 @@
+import { bodyOf } from './body';
 import { oneLine } from './cells';
-import { findHeader, isAmount, missingColumns } from './columns';
-import { markShiftedRows, readDelimited } from './delimited';
+import { missingColumns, requiredFields, unheaded } from './columns';
+import { readDelimited } from './delimited';
+import { findHeader } from './header';
 import { checkRowCount, checkTableSize } from './limits';
 import { emptyFile, lockedWorkbook, noRows, oldWorkbook } from './refusals';
+import { markShiftedRows } from './shifted-rows';
 import type { Layout, Row, Table, TableOptions } from './types';
 import { readWorkbook } from './workbook';
 
@@ -13,20 +16,6 @@ const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
 const startsWith = (bytes: Uint8Array, signature: number[]) =>
   signature.every((byte, index) => bytes[index] === byte);
 
-/** Printed lists repeat their headings on each page. */
-const repeats = (header: Row, row: Row) =>
-  header.cells.every((cell, index) => cell === (row.cells[index] ?? ''));
-
-function isTotal({ cells }: Row): boolean {
-  const [label = '', ...rest] = cells.filter(Boolean);
-  return /^(?:grand |sub-? ?)?total:?$/i.test(label) && rest.every(isAmount);
-}
-
-const rowsBelow = (header: Row | null, rows: Row[]) =>
-  rows.filter(
-    row => !isTotal(row) && (!header || (row.number > header.number && !repeats(header, row)))
-  );
-
 /** A name for every column that holds something, so that the user can choose among them. */
 function headingsOf(header: Row | null, rows: Row[]): string[] {
   let width = 0;
@@ -34,7 +23,7 @@ function headingsOf(header: Row | null, rows: Row[]): string[] {
     for (let index = width; index < cells.length; index++) if (cells[index]) width = index + 1;
   }
   return Array.from({ length: width }, (_, index) =>
-    oneLine(header?.cells[index] || `Column ${index + 1}`)
+    oneLine(header?.cells[index] || unheaded(index))
   );
 }
 
@@ -67,10 +56,11 @@ export async function openTable<Field extends string>(
   if (!sheet) throw emptyFile();
 
   const { row: header, columns } = sheet.header;
-  const rows = rowsBelow(header, sheet.rows);
+  const rows = bodyOf(sheet.rows, sheet.header, layout);
   const [firstRow] = rows;
   if (!firstRow) throw noRows();
   checkRowCount(rows.length);
+  const required = requiredFields(layout).flatMap(field => columns[field] ?? []);
 
   return {
     sheet: sheet.name,
@@ -78,6 +68,6 @@ export async function openTable<Field extends string>(
     unreadSheets: fitting.filter(other => other !== sheet).map(({ name }) => name),
     headings: headingsOf(header, rows),
     columns,
-    rows: isWorkbook ? rows : markShiftedRows(rows, (header ?? firstRow).cells.length),
+    rows: isWorkbook ? rows : markShiftedRows(rows, (header ?? firstRow).cells, required),
   };
 }

@@ -1,9 +1,9 @@
 import { AppError } from '@/lib/errors';
 
-import { isGarbled, quoted } from './cells';
-import { fieldsOf, headingWords, missingColumns } from './columns';
+import { DITTO, isGarbled, quoted } from './cells';
+import { fieldsOf, headingWords, missingColumns, unheaded } from './columns';
 import { MAX_CELL_LENGTH } from './limits';
-import type { Layout, Problem, Table } from './types';
+import type { Layout, Row, Table } from './types';
 
 export interface TableRecord<Field extends string> {
   row: number;
@@ -11,6 +11,7 @@ export interface TableRecord<Field extends string> {
   values: Record<Field, string>;
   /** Why this row must be reported and not imported. */
   fault: string | null;
+  failedFormula: boolean;
 }
 
 const SHOWN_HEADINGS = 15;
@@ -27,19 +28,46 @@ function checkColumns<Field extends string>(table: Table<Field>, layout: Layout<
   );
 }
 
-/** The columns that each field is read from: its own, then any that continue it. */
-function sourcesOf<Field extends string>(table: Table<Field>, layout: Layout<Field>) {
-  const taken = new Set(Object.values(table.columns));
-  return fieldsOf(layout).map(field => {
-    const own = table.columns[field];
-    const further = table.headings.flatMap((heading, index) =>
-      !taken.has(index) && layout[field].continuedIn?.test(headingWords(heading)) ? [index] : []
-    );
-    return { field, indexes: own === undefined ? [] : [own, ...further] };
-  });
+/** The columns that a field is read from: its own, then any that continue it. */
+function sourcesOf<Field extends string>(
+  field: Field,
+  { columns, headings }: Table<Field>,
+  layout: Layout<Field>
+): number[] {
+  const own = columns[field];
+  if (own === undefined) return [];
+  const { continuedIn, spillsOver } = layout[field];
+  const taken = new Set(Object.values(columns));
+  const sources = new Set<number>([own]);
+  for (const [index, heading] of headings.entries()) {
+    const spilt = spillsOver && heading === unheaded(index) && sources.has(index - 1);
+    if (!taken.has(index) && (spilt || continuedIn?.test(headingWords(heading))))
+      sources.add(index);
+  }
+  return [...sources];
 }
 
+/** Replaces each ditto with the cell straight above it. */
+function withoutDittos(rows: Row[]): Row[] {
+  const written: Row[] = [];
+  for (const row of rows) {
+    const above = written.at(-1);
+    if (above?.number === row.number - 1 && row.cells.includes(DITTO)) {
+      const cells = row.cells.map((cell, at) => (cell === DITTO ? (above.cells[at] ?? '') : cell));
+      written.push({ ...row, cells });
+    } else written.push(row);
+  }
+  return written;
+}
+
+const headingsFault = (other: Row['otherHeadings'], read: number[]) =>
+  other?.changed.some(index => read.includes(index))
+    ? `This row is under other headings, in row ${other.row}. Import that table as a file of its own.`
+    : null;
+
 function textFault(cells: string[]): string | null {
+  if (cells.includes(DITTO))
+    return 'This row has a ditto with no row above it. Write the value out.';
   const overlong = cells.find(cell => cell.length > MAX_CELL_LENGTH);
   if (overlong) return `${quoted(overlong)} is far too long for one cell.`;
   const garbled = cells.find(isGarbled);
@@ -53,8 +81,12 @@ export function readRecords<Field extends string>(
   layout: Layout<Field>
 ): TableRecord<Field>[] {
   checkColumns(table, layout);
-  const sources = sourcesOf(table, layout);
-  return table.rows.map(({ number, cells, fault }) => {
+  const sources = fieldsOf(layout).map(field => ({
+    field,
+    indexes: sourcesOf(field, table, layout),
+  }));
+  const read = sources.flatMap(({ indexes }) => indexes);
+  return withoutDittos(table.rows).map(({ number, cells, ...row }) => {
     const values = {} as Record<Field, string>;
     for (const { field, indexes } of sources) {
       values[field] = indexes
@@ -64,25 +96,12 @@ export function readRecords<Field extends string>(
         .normalize('NFC')
         .slice(0, MAX_CELL_LENGTH + 1);
     }
-    return { row: number, values, fault: fault ?? textFault(Object.values(values)) };
+    const fault =
+      headingsFault(row.otherHeadings, read) ?? row.fault ?? textFault(Object.values(values));
+    return { row: number, values, fault, failedFormula: row.failedFormula ?? false };
   });
 }
 
 /** Whether to offer the user another encoding. */
 export const hasGarbledText = (table: Table<string>): boolean =>
   table.rows.some(({ cells }) => cells.some(isGarbled));
-
-export const inRowOrder = <T extends Problem>(problems: T[]): T[] =>
-  [...problems].sort((a, b) => (a.row ?? 0) - (b.row ?? 0));
-
-/** Everything to tell the user, in the file's order: sheets that were left out, then rows. */
-export function listProblems<RowProblem extends Problem>(
-  table: Table<string>,
-  rowProblems: RowProblem[]
-): (Problem | RowProblem)[] {
-  const leftOut = table.unreadSheets.map(name => ({
-    row: null,
-    message: `Only the sheet ${quoted(table.sheet)} was read. Import ${quoted(name)} separately if you need it.`,
-  }));
-  return inRowOrder([...leftOut, ...rowProblems]);
-}

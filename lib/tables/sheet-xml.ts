@@ -1,52 +1,36 @@
-import { AppError } from '@/lib/errors';
+// The parser builds a sheet's whole grid, out to its last row, so a sheet is trimmed and measured
+// first. One stray cell in a far corner would otherwise use up the phone's memory.
 
 import { checkRowCount, HEADER_SEARCH_ROWS } from './limits';
 import { damagedWorkbook } from './refusals';
 
-const MAX_GRID_CELLS = 4_000_000;
-const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>/]*>/g;
 const IMPOSSIBLE_ROW = /<(?:\w+:)?row\s[^<>]*?\br=["']\d{8}/;
+const EMPTY_CELL = /<((?:\w+:)?c)\b[^<>]*?(?:\/>|><\/\1>)/g;
+const EMPTY_ROW = /<((?:\w+:)?row)\b[^<>]*?(?:\/>|>\s*<\/\1>)/g;
+const ADDRESS = /<(?:\w+:)?(?:c|row)\s[^<>]*?\br=["']([A-Z]*)(\d+)/g;
+/** A row takes about as much memory as this many cells, even with none of its own. */
+const ROW_OVERHEAD = 20;
+
+/** Drops the cells and rows that have only a format, which often run to the foot of a sheet. */
+export function withoutEmptyCells(xml: string): string {
+  if (IMPOSSIBLE_ROW.test(xml)) throw damagedWorkbook();
+  return xml.replace(EMPTY_CELL, '').replace(EMPTY_ROW, '');
+}
+
+/** Has a failed formula read as its text, such as #N/A. The parser would leave no sign of it. */
+export const withErrorsAsText = (xml: string) => xml.replace(/ t="e"(?=[^<>]*>)/g, ' t="str"');
 
 const columnNumber = (letters: string) =>
   [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 
-/**
- * Refuses a sheet before it is parsed. The parser builds the whole grid out to the last value,
- * so one stray cell in a far corner would use up the phone's memory.
- */
-export function checkSheetExtent(xml: string): void {
-  if (IMPOSSIBLE_ROW.test(xml)) throw damagedWorkbook();
-  const filledRows = new Set<string>();
-  let width = 0;
-  for (const [, letters = '', row = ''] of xml.matchAll(FILLED_CELL)) {
-    checkRowCount(filledRows.add(row).size - HEADER_SEARCH_ROWS);
+/** The size of a sheet's grid, in cells. Throws an AppError if it has too many rows. */
+export function gridSize(xml: string): number {
+  const rows = new Set<string>();
+  let [width, height] = [0, 0];
+  for (const [, letters = '', row = ''] of xml.matchAll(ADDRESS)) {
+    checkRowCount(rows.add(row).size - HEADER_SEARCH_ROWS);
     width = Math.max(width, columnNumber(letters));
-    if (width * Number(row) > MAX_GRID_CELLS) {
-      throw new AppError(
-        'too_large',
-        'This workbook has values far outside its table. Copy only the table into a new workbook.'
-      );
-    }
+    height = Math.max(height, Number(row));
   }
+  return (width + ROW_OVERHEAD) * height;
 }
-
-const attribute = (tag: string, name: string) => new RegExp(`\\b${name}="([^"]*)"`).exec(tag)?.[1];
-
-/** For each cell style, how many digits a format such as `00000` pads a number to; else 0. */
-export function paddedWidths(stylesXml: string): number[] {
-  const widths = new Map<string | undefined, number>();
-  for (const tag of stylesXml.match(/<numFmt\s[^<>]*>/g) ?? []) {
-    const format = attribute(tag, 'formatCode') ?? '';
-    if (/^00+$/.test(format)) widths.set(attribute(tag, 'numFmtId'), format.length);
-  }
-  const cellStyles = stylesXml.split('cellXfs')[1]?.match(/<xf\b[^<>]*>/g) ?? [];
-  return cellStyles.map(tag => widths.get(attribute(tag, 'numFmtId')) ?? 0);
-}
-
-/** Writes out the zeros that only a format shows: the code 0042 is stored as 42. */
-export const withShownZeros = (xml: string, widths: number[]): string =>
-  xml.replace(/(<c\s[^<>]*>)<v>(\d+)(?=<)/g, (cell, tag: string, digits: string) => {
-    const isNumber = (attribute(tag, 't') ?? 'n') === 'n';
-    const width = widths[Number(attribute(tag, 's'))];
-    return isNumber && width ? `${tag}<v>${digits.padStart(width, '0')}` : cell;
-  });

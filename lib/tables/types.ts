@@ -4,6 +4,10 @@ export interface Row {
   cells: string[];
   /** Why the cells may not be under their headings. */
   fault?: string;
+  /** The headings above it, where they are not the table's, and the columns that they change. */
+  otherHeadings?: { row: number; changed: number[] };
+  /** Some cell is empty only because its formula failed. */
+  failedFormula?: boolean;
 }
 
 export interface Sheet {
@@ -22,6 +26,8 @@ export interface ColumnRule {
   except?: RegExp;
   /** Further columns that hold more of the same, such as "Test 2". Each adds a line. */
   continuedIn?: RegExp;
+  /** Columns straight after it that have no heading continue it too. */
+  spillsOver?: boolean;
 }
 
 /** The columns that an importer wants. Earlier fields choose their column first. */

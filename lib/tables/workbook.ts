@@ -4,9 +4,10 @@ import readXlsxFile from 'read-excel-file/universal';
 import { AppError } from '@/lib/errors';
 
 import { toRow } from './cells';
-import { checkUnpackedSize } from './limits';
+import { checkGridSize, checkSheetCount, checkStylesSize, checkUnpackedSize } from './limits';
 import { damagedWorkbook, notATable } from './refusals';
-import { checkSheetExtent, paddedWidths, withShownZeros } from './sheet-xml';
+import { gridSize, withErrorsAsText, withoutEmptyCells } from './sheet-xml';
+import { paddedWidths, withShownZeros } from './shown-zeros';
 import type { Sheet } from './types';
 
 /** Deflate expands about a thousandfold at most, so one step yields no more than 8 MB. */
@@ -15,11 +16,14 @@ const STEP_BYTES = 8192;
 const isNeeded = (path: string) =>
   /^xl\/(?:worksheets\/|_rels\/)?[^/]+\.xml(?:\.rels)?$/.test(path);
 
+const isSheet = (path: string) => path.includes('sheet');
+
 /** Counts what really comes out of the archive, since the sizes that it states may be wrong. */
 function checkRealSize(bytes: Uint8Array): void {
-  let size = 0;
+  let [size, sheets] = [0, 0];
   const archive = new Unzip(part => {
     if (!isNeeded(part.name)) return;
+    if (isSheet(part.name)) checkSheetCount(++sheets);
     part.ondata = (error, chunk) => {
       if (error) throw error;
       checkUnpackedSize((size += chunk.length));
@@ -51,20 +55,28 @@ function prepare(bytes: Uint8Array): Uint8Array {
   const parts = unpack(bytes);
   if (!parts['xl/workbook.xml']) throw notATable();
 
-  const styles = parts['xl/styles.xml'];
-  const widths = styles ? paddedWidths(strFromU8(styles)) : [];
+  const styles = parts['xl/styles.xml'] ?? new Uint8Array();
+  checkStylesSize(styles.length);
+  const widths = paddedWidths(strFromU8(styles));
+  let cells = 0;
   for (const [path, part] of Object.entries(parts)) {
-    if (!path.includes('sheet')) continue;
-    const xml = strFromU8(part);
-    checkSheetExtent(xml);
-    if (widths.some(Boolean)) parts[path] = strToU8(withShownZeros(xml, widths));
+    if (!isSheet(path)) continue;
+    const stored = strFromU8(part);
+    const trimmed = withoutEmptyCells(stored);
+    checkGridSize((cells += gridSize(trimmed)));
+    const xml = withShownZeros(withErrorsAsText(trimmed), widths);
+    if (xml !== stored) parts[path] = strToU8(xml);
   }
   return zipSync(parts, { level: 0 });
 }
 
-/** Whole numbers keep every digit; 0.30000000000000004 becomes the 0.3 that Excel shows. */
-const numberText = (stored: string) =>
-  /^\d+$/.test(stored) ? stored : String(Number(Number(stored).toPrecision(15)));
+/** A number as Excel shows it, which is to 15 digits: 0.30000000000000004 is 0.3. */
+function numberText(stored: string): string {
+  const number = Number(Number(stored).toPrecision(15));
+  // Excel has put zeros for the further digits, so this must not pass for a barcode.
+  if (number >= 1e15) return number.toExponential().toUpperCase();
+  return /^\d+$/.test(stored) ? stored : String(number);
+}
 
 /** "2026-03-14 09:30", or whichever half the cell holds. A workbook's times have no zone. */
 function dateText(date: Date): string {
@@ -78,9 +90,18 @@ function dateText(date: Date): string {
 const cellText = (value: unknown) =>
   value instanceof Date ? dateText(value) : String(value ?? '');
 
+function textLength(rows: unknown[][]): number {
+  let length = 0;
+  for (const row of rows)
+    for (const cell of row) if (typeof cell === 'string') length += cell.length;
+  return length;
+}
+
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     const sheets = await readXlsxFile(prepare(bytes), { parseNumber: numberText });
+    // A workbook stores a text once, however many cells show it.
+    checkUnpackedSize(textLength(sheets.flatMap(({ data }) => data)));
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: data.flatMap((cells, index) => toRow(index + 1, cells.map(cellText)) ?? []),

@@ -1,7 +1,8 @@
-import { manifestTemplate, openManifest, readManifest } from '@/lib/manifest';
+import { MANIFEST_LAYOUT, manifestTemplate, readManifest } from '@/lib/manifest';
 import { createMenuSearch } from '@/lib/search';
+import { openTable } from '@/lib/tables';
 
-import { lines, workbook } from '../tables/files';
+import { lines, withSheetXml, workbook } from '../tables/files';
 
 const at = text => new Date(text).getTime();
 const MENU = Object.entries({
@@ -30,7 +31,7 @@ const CONTEXT = {
 };
 
 const readBytes = async (bytes, answers) =>
-  readManifest(await openManifest(bytes, 'box'), CONTEXT, answers);
+  readManifest(await openTable(bytes, 'box', MANIFEST_LAYOUT), CONTEXT, answers);
 const read = (rows, answers) => readBytes(lines(...rows), answers);
 const registered = ({ samples }, field) => samples.map(({ registration }) => registration[field]);
 const messages = ({ problems }) => problems.map(({ row, message }) => `${row} ${message}`);
@@ -120,6 +121,53 @@ describe('a manifest', () => {
     expect(samples[0].registration).toMatchObject({ patientName: 'सीता', patientAge, patientSex });
   });
 
+  it.each([
+    ['Rider Mobile,Phone', '9123456780,9876543210', { patientMobile: '+919876543210' }],
+    ['Clinic Contact No', '9123456780', { patientMobile: null }],
+    ['Mobile of sender', '9123456780', { patientMobile: null }],
+    ['Patient’s Mobile No. (10 digits)', '9876543210', { patientMobile: '+919876543210' }],
+    [
+      'Admission Date,Date (DD/MM/YY)',
+      '14/03/26,19/03/26',
+      { collectedAt: at('2026-03-19T08:00') },
+    ],
+    ['Last meal time,Time', '1:00,7:30', { collectedAt: at('2026-03-20T07:30') }],
+    ['Date of sampling', '19/03/26', { collectedAt: at('2026-03-19T08:00') }],
+    ['Gestational Age,Age', '12,29', { patientAge: '29' }],
+    ['Age Unit,Age', 'Months,9', { patientAge: '9 mo' }],
+    ['Age,Age Unit', ',Years', { patientAge: null }],
+  ])('takes only the patient’s own details from %s', async (headings, cells, details) => {
+    const { samples } = await read([`Code,Name,Test,${headings}`, `S1,Asha,CBC,${cells}`]);
+    expect(samples[0].registration).toMatchObject(details);
+  });
+
+  it('does not make a baby of a man of “45M”', async () => {
+    const rows = ['Code,Name,Test,Age', 'S1,Ravi,CBC,45M'];
+    expect(messages(await read(rows))).toEqual(like(/^2 Age “45M”.*Age\/Sex/));
+    const mixed = await read([...rows, 'S2,Asha,CBC,34F']);
+    expect(registered(mixed, 'patientAge')).toEqual(['45', '34']);
+    expect(registered(mixed, 'patientSex')).toEqual(['M', 'F']);
+  });
+
+  it.each(['NA', '0'])('does not take %j for a name', async name => {
+    expect(messages(await read(['Code,Name,Test', `S1,${name},CBC`]))).toEqual(like(/^2 .*name/));
+  });
+
+  it('does not take a code that uses a heading’s word for a heading', async () => {
+    expect(registered(await read(['Code,Name,Test', 'SID-7,Test,CBC']), 'code')).toEqual(['SID-7']);
+  });
+
+  it('reports a barcode with more digits than a workbook keeps', async () => {
+    const Box = [
+      ['Code', 'Name', 'Test'],
+      [2603200000001230, 'Asha', 'CBC'],
+      [260320000000123, 'Ravi', 'CBC'],
+    ];
+    const manifest = await readBytes(await workbook({ Box }));
+    expect(messages(manifest)).toEqual(like(/^2 .*as Text/));
+    expect(registered(manifest, 'code')).toEqual(['260320000000123']);
+  });
+
   it('undoes a spreadsheet’s number formats', async () => {
     const { samples } = await read([
       'Code;Name;Test;Mobile;Age',
@@ -181,6 +229,22 @@ describe('a sample on several rows', () => {
     expect(messages(manifest)).toEqual(like(/^3 Row 2 .*“Asha”.*“Ravi”.*Row 2 is left out/));
   });
 
+  it('does not take the tests of a patient whose formulas failed', async () => {
+    const Box = [
+      ['Code', 'Name', 'Test'],
+      ['S1', 'Asha', 'CBC'],
+      [404, 404, 'ESR'],
+    ];
+    const failed = withSheetXml(await workbook({ Box }), xml =>
+      xml.replaceAll('><v>404<', ' t="e"><v>#N/A<')
+    );
+    const text = lines(...Box.map(row => row.join().replaceAll('404', '#N/A')));
+    for (const manifest of [await readBytes(failed), await readBytes(text)]) {
+      expect(manifest.samples).toEqual([]);
+      expect(messages(manifest)).toEqual(like(/^3 A formula has failed.*Row 2 is left out/));
+    }
+  });
+
   it('does not take a test from beyond an empty row', async () => {
     const manifest = await read(['Code,Name,Test', 'S1,Asha,CBC', '', ',,ESR']);
     expect(registered(manifest, 'testCodes')).toEqual([['CBC']]);
@@ -213,6 +277,23 @@ describe('tests', () => {
       });
     }
   );
+
+  it.each([
+    'Tests,,Remarks',
+    'Test Name 1,Test Name 2,Remarks',
+    'Tests,Additional tests,Remarks',
+    'Tests,Profile,Remarks',
+  ])('are all read under %s', async headings => {
+    const manifest = await read([`Code,Name,${headings},`, 'S1,Asha,CBC,ESR,Urgent,Paid']);
+    expect(registered(manifest, 'testCodes')).toEqual([['CBC', 'ESR']]);
+  });
+
+  it('do not gain sodium from a spare column filled with NA', async () => {
+    expect(await read(['Code,Name,Test 1,Test 2', 'S1,Asha,CBC,NA'])).toMatchObject({
+      samples: [],
+      questions: [{ typed: 'NA', candidates: [{ name: 'Sodium' }] }],
+    });
+  });
 
   it('are asked about once, and the answer serves every row', async () => {
     const rows = listing('Dengue', 'CBC; dengue', 'ESR');
@@ -258,6 +339,23 @@ describe('a date that reads two ways', () => {
     const manifest = await read(dated('02/03/2026', '14/03/2026'));
     expect(manifest.questions).toEqual([]);
     expect(registered(manifest, 'collectedAt')[0]).toBe(readings['day-first']);
+  });
+
+  it('may be one that an American spreadsheet stored with its day and month swapped', async () => {
+    const { questions } = readManifest(
+      await openTable(lines(...dated('2026-01-03')), 'box', MANIFEST_LAYOUT),
+      { ...CONTEXT, collectedAt: at('2026-03-02T08:00') }
+    );
+    expect(questions).toMatchObject([
+      { readings: { 'day-first': at('2026-03-01T08:00'), 'month-first': at('2026-01-03T08:00') } },
+    ]);
+  });
+
+  it('may be an empty one, below a date that is not the box’s', async () => {
+    const earlier = await read(dated('18 Mar', ''));
+    expect(registered(earlier, 'code')).toEqual(['S0']);
+    expect(messages(earlier)).toEqual(like(/^3 This row has no date, and row 2 has “18 Mar”/));
+    expect(registered(await read(dated('20 Mar', '')), 'code')).toEqual(['S0', 'S1']);
   });
 
   it('is still asked about where they disagree', async () => {

@@ -1,4 +1,5 @@
-import { openMenuFile, readMenuFile, readMenuTable } from '@/lib/menu-file';
+import { MENU_LAYOUT, readMenuFile, readMenuTable } from '@/lib/menu-file';
+import { openTable } from '@/lib/tables';
 
 import { lines, workbook } from '../tables/files';
 
@@ -100,18 +101,77 @@ describe('a laboratory’s own price list', () => {
     'Rate,Cost to Patient',
     'Lab Rate,Lab MRP',
     'Old MRP,MRP',
+    'GST Amount,Price with GST',
+    'Price ($),Price (₹)',
     'MRP,Revised MRP',
     'Offer Price,Charges in Rs.',
   ])('takes the second of %s as the MRP', async prices => {
     expect((await read(`Test,${prices}`, 'Urea,60,120')).tests[0].mrp).toBe(120);
   });
 
-  it.each(['Cost,Price', 'Zone Rate,Amount', 'Rate,Rs'])('leaves %s to the admin', prices =>
-    expect(read(`Test,${prices}`, 'TSH,120,300')).rejects.toThrow(/which column is “MRP”/)
+  it.each(['Cost,Price', 'Zone Rate,Amount', 'Rate,Rs', 'Net,Urgent Charges', 'Net,MRP (USD)'])(
+    'leaves %s to the admin',
+    prices => expect(read(`Test,${prices}`, 'TSH,120,300')).rejects.toThrow(/which column is “MRP”/)
   );
 
+  it.each([
+    ['Price', 'B2B,MRP'],
+    ['Rate', 'Lab,Patient'],
+  ])('reads %s over %s as two headings, on every page', async (upper, lower) => {
+    const headings = [`Test,${upper},,TAT`, `,${lower},`];
+    expect(await read(...headings, 'Urea,60,120,1 day', ...headings, 'Iron,90,300,')).toMatchObject(
+      {
+        tests: [{ mrp: 120, turnaroundHours: 24 }, { mrp: 300 }],
+        problems: [],
+      }
+    );
+  });
+
+  it('reads on into a second table whose columns agree', async () => {
+    expect(
+      await read('Test,Method,MRP', 'Urea,GLDH,120', 'PACKAGE,Includes,Price', 'Fever,CBC,900')
+    ).toMatchObject({
+      tests: [{ mrp: 120 }, { mrp: 900 }],
+      problems: [],
+    });
+  });
+
+  it.each(['Package,MRP,B2B', 'Test,Method,Net Rate', 'MRP,Test,B2B'])(
+    'reports the rows of a second table headed %s',
+    async headings => {
+      expect(await read('Test,B2B,MRP', 'Urea,60,120', headings, 'Fever,900,400')).toMatchObject({
+        tests: [{ mrp: 120 }],
+        problems: [problemAt(4, /other headings, in row 3/)],
+      });
+    }
+  );
+
+  it('reports a smaller table above the one that it reads', async () => {
+    const { problems } = await read('Test,MRP', 'Urea,120', 'Code,Package,MRP', 'F,Fever,900');
+    expect(problems).toMatchObject([problemAt(2, /other headings, in row 1/)]);
+  });
+
+  it('does not take a row with no price for headings', async () => {
+    expect(
+      await read('Type,Test name,MRP', 'Test,Karyotype,Price on request', 'Test,Urea,120')
+    ).toMatchObject({
+      tests: [{ name: 'Urea' }],
+      problems: [problemAt(2, /Karyotype/)],
+    });
+  });
+
+  it('keeps tests whose names start like a total', async () => {
+    expect(
+      (await read('Test,MRP', 'Total Protein,1', 'Total T3,2', 'Total Count,3')).tests
+    ).toHaveLength(3);
+  });
+
   it('never guesses that a trade price is the MRP, but lets the admin say so', async () => {
-    const table = await openMenuFile(lines('Code,Test,Trade Price', 'U,Urea,60'), 'menu.csv');
+    const table = await openTable(
+      lines('Code,Test,Trade Price', 'U,Urea,60'),
+      'menu.csv',
+      MENU_LAYOUT
+    );
     expect(() => readMenuTable(table)).toThrow(/which column is “MRP”/);
     const { tests } = readMenuTable({ ...table, columns: { ...table.columns, mrp: 2 } });
     expect(tests[0].mrp).toBe(60);

@@ -1,12 +1,7 @@
 import fc from 'fast-check';
 
-import {
-  parsePrice,
-  parseTurnaround,
-  priceField,
-  turnaroundField,
-  turnaroundText,
-} from '@/lib/menu-file';
+import { parsePrice, priceField } from '@/lib/menu-file/price';
+import { parseTurnaround, turnaroundField, turnaroundText } from '@/lib/menu-file/turnaround';
 import { formatMoney } from '@/lib/money';
 
 describe('a price', () => {

@@ -34,6 +34,8 @@ describe('a text table as people save it', () => {
     ['invisible characters', lines(text.replace('80', '\u202A80\u200B\u00A0'))],
     ['headings on every page', lines(text.replace('β', 'Name,Price\nβ'))],
     ['a total', lines(text, 'Grand Total,780.00')],
+    ['a named total', lines(text, 'TOTAL AMOUNT (Rs.),780')],
+    ['a count', lines(text, 'Total no. of tests: 2')],
     ['a stray closing separator', lines(text.replace('80', '80,'))],
   ])('reads the same with %s', async (_, bytes) => {
     expect(await read(bytes)).toEqual([
@@ -52,6 +54,18 @@ describe('a text table as people save it', () => {
       ['', '1'],
       ['Urea', ''],
     ]);
+  });
+
+  it.each(['-do-', '""""', 'Same as above'])('reads %s as the cell straight above', async ditto => {
+    expect(
+      await read(lines('Name,Price', 'A,80', `B,${ditto}`, `C,${ditto}`, '', `D,${ditto}`))
+    ).toEqual([['A', '80'], ['B', '80'], ['C', '80'], expect.stringMatching(/ditto/)]);
+  });
+
+  it('reports an amount that a comma has cut in a short row', async () => {
+    const after = first => read(lines('Name,Price,Note', first, 'Ferritin,1,200'));
+    expect((await after('Urea,120,Fasting'))[1]).toMatch(/cut an amount/);
+    expect((await after('Urea,120,199'))[1]).toEqual(['Ferritin', '1']);
   });
 
   it('reports a cell that is far too long', async () => {
@@ -173,7 +187,7 @@ describe('refusals', () => {
 });
 
 describe('a written table', () => {
-  it.each(['=1+1', '+91', '-ve', '@SUM(A1)', '=A1\n+B1', "'=typed", '0042'])(
+  it.each(['=1+1', '+91', '-ve', '@SUM(A1)', '=A1\n+B1', "'=typed", '0042', '-do-', 'ditto'])(
     'keeps %j as text, and reads it back',
     async name => {
       const bytes = writeTable(LAYOUT, [{ name, price: '5', note: '' }]);

@@ -1,4 +1,4 @@
-import { zipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 
 import { MENU_LAYOUT } from '@/lib/menu-file';
 import { listProblems, openTable } from '@/lib/tables';
@@ -54,6 +54,11 @@ describe('a workbook', () => {
     expect(chosen.rows[0].cells).toEqual(['TSH', '300']);
   });
 
+  it('is read when its formats run to the foot of the sheet', async () => {
+    const formatted = '<row r="1048575" ht="9"/><row r="1048576"><c r="XFD1048576" s="0"/></row>';
+    expect((await open(await withRows(formatted))).rows).toHaveLength(1);
+  });
+
   it('is read whole when large', async () => {
     const numbers = Array.from({ length: 19_999 }, (_, index) => index + 3);
     const table = await open(await withRows(numbers.map(row => valueAt('B', row)).join('')));
@@ -71,6 +76,29 @@ describe('a workbook is refused', () => {
 
   it('when it is another kind of archive', async () => {
     await expect(open(zipSync({ 'content.xml': lines('<a/>') }))).rejects.toThrow(/not a CSV/);
+  });
+
+  it.each([
+    [3, valueAt('Z', 50_000), /far outside/],
+    [400, '', /more than 400 sheets/],
+  ])('when %d further sheets are too much together', async (count, rows, message) => {
+    const parts = unzipSync(await withRows(rows));
+    for (let copy = 0; copy < count; copy++)
+      parts[`xl/worksheets/copy${copy}.xml`] = parts[FIRST_SHEET];
+    await expect(open(zipSync(parts, { level: 0 }))).rejects.toThrow(message);
+  });
+
+  it('when it is bloated with formats', async () => {
+    const parts = {
+      ...unzipSync(await small()),
+      'xl/styles.xml': new Uint8Array(10 * 2 ** 20 + 1),
+    };
+    await expect(open(zipSync(parts, { level: 1 }))).rejects.toThrow(/too many cell formats/);
+  });
+
+  it('when its cells repeat one long text too often', async () => {
+    const Prices = Array(1500).fill(['x'.repeat(30_000)]);
+    await expect(open(await workbook({ Prices }))).rejects.toThrow(/more than 40 MB/);
   });
 
   it('when it is cut short', async () => {
