@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
 import { LOOPBACK } from '@/dev/addresses';
+import { sleep } from '@/lib/backoff';
 
 import { PORTS } from './lab';
 
@@ -9,11 +10,14 @@ import { PORTS } from './lab';
  * A phone's connection to the emulators, as a relay on loopback that can be slowed or cut. Its
  * ports mirror the lab's, twenty higher, so a browser that opens `ports.app` uses it throughout.
  */
-export async function openLink({ roundTrip = 0 } = {}) {
+export async function openLink({ roundTrip = 0, megabits = Infinity } = {}) {
   const sockets = new Set();
+  const busyUntil = new Map();
   const link = {
     ports: Object.fromEntries(Object.entries(PORTS).map(([name, port]) => [name, port + 20])),
     roundTrip,
+    /** Each way, shared by all of the phone's connections. */
+    megabits,
     up: true,
     /** Bytes that have crossed, by service. */
     sent: { app: 0, auth: 0, firestore: 0, functions: 0 },
@@ -29,16 +33,25 @@ export async function openLink({ roundTrip = 0 } = {}) {
     },
   };
 
+  function arrival(direction, byteCount) {
+    const start = Math.max(performance.now(), busyUntil.get(direction) ?? 0);
+    busyUntil.set(direction, start + byteCount / (link.megabits * 125));
+    return busyUntil.get(direction) + link.roundTrip / 2;
+  }
+
   function relayFor(service) {
     // The app itself is on the phone, so its files are never slowed or cut off.
     const remote = service !== 'app';
     const carry = (from, to, counter) => {
-      const later = step =>
-        remote && link.roundTrip ? setTimeout(step, link.roundTrip / 2) : step();
+      let inOrder = Promise.resolve();
+      const later = (step, byteCount = 0) => {
+        const wait = remote ? arrival(counter, byteCount) - performance.now() : 0;
+        inOrder = Promise.all([inOrder, wait > 0 && sleep(wait)]).then(step);
+      };
       sockets.add(from);
       from.on('data', bytes => {
         counter[service] += bytes.length;
-        later(() => to.write(bytes));
+        later(() => to.write(bytes), bytes.length);
       });
       from.on('error', () => to.destroy());
       from.on('close', () => {
