@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { orNull, time } from './fields';
 
-export const outcomeSchema = z.enum([
+const outcomeSchema = z.enum([
   'completed',
   'dropped',
   'cancelled',

@@ -13,7 +13,7 @@ export const ROLE_LABELS: Record<Role, string> = {
 
 export const displayName = requiredText(80, 'Enter a name.');
 
-export const notifyPrefsSchema = z.object({
+const notifyPrefsSchema = z.object({
   received: z.boolean(),
   reportReady: z.boolean(),
   rejected: z.boolean(),

@@ -70,7 +70,7 @@ export function memoryTray() {
   return tray;
 }
 
-export function manualNetwork() {
+function manualNetwork() {
   const connected = createSignal(true);
   const wakes = createEmitter();
   return {
