@@ -1,10 +1,13 @@
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 
 import { images } from '@/adapters/device/images';
 
 import { put, startEachTestEmpty } from './file-system';
 
 jest.mock('expo-file-system', () => jest.requireActual('./file-system'));
+jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
@@ -20,8 +23,12 @@ function decodeAs(size) {
     seen.held++;
     return { ...object, release: () => seen.held-- };
   };
-  ImageManipulator.manipulate.mockImplementation(() => {
+  Image.loadAsync.mockImplementation(async () => {
     seen.heldAtDecoding.push(seen.held);
+    if (!size) throw new Error('Failed to load an image');
+    return hold({ size });
+  });
+  ImageManipulator.manipulate.mockImplementation(() => {
     let current = size;
     const saveAsync = async options => {
       seen.saved.push(options);
@@ -32,16 +39,15 @@ function decodeAs(size) {
         current = next;
         return this;
       },
-      async renderAsync() {
-        if (!current) throw new Error('Loading bitmap failed');
-        return hold({ ...current, saveAsync });
-      },
+      renderAsync: async () => hold({ ...current, saveAsync }),
     });
   });
   return seen;
 }
 
 startEachTestEmpty();
+const apiLevel = jest.spyOn(Platform, 'Version', 'get');
+beforeEach(() => apiLevel.mockReturnValue(26));
 
 test.each([
   [4000, 3000, 2048, 1536],
@@ -64,10 +70,21 @@ test('a letterhead can stay a PNG', async () => {
   expect(seen.saved).toEqual([{ format: 'png', compress: 1 }]);
 });
 
-test('several photos are never in memory together', async () => {
+test('photos are never in memory together, or at their full size', async () => {
   const seen = decodeAs({ width: 4000, height: 3000 });
   await Promise.all([PHOTO, PHOTO, PHOTO].map(photo => images.shrink(photo, FOR_CHAT)));
   expect(seen).toMatchObject({ heldAtDecoding: [0, 0, 0], held: 0 });
+  expect(Image.loadAsync).toHaveBeenLastCalledWith(PHOTO.uri, { maxWidth: 2048, maxHeight: 2048 });
+  expect(ImageManipulator.manipulate).not.toHaveBeenCalledWith(PHOTO.uri);
+});
+
+test('on Android 7, which expo-image cannot load for, the file is read directly', async () => {
+  apiLevel.mockReturnValue(25);
+  decodeAs({ width: 4000, height: 3000 });
+  expect(await images.shrink(PHOTO, FOR_CHAT)).toMatchObject({ width: 2048 });
+  expect(ImageManipulator.manipulate.mock.lastCall[0] === PHOTO.uri).toBe(
+    Platform.OS === 'android'
+  );
 });
 
 test('a picture that cannot be decoded is refused by name', async () => {
