@@ -7,7 +7,11 @@ const withCallService: ConfigPlugin = config =>
   withAndroidManifest(config, mod => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
     const others = application.service?.filter(({ $ }) => $['android:name'] !== SERVICE) ?? [];
-    const $ = { 'android:name': SERVICE, 'android:foregroundServiceType': 'microphone' };
+    const $ = {
+      'android:name': SERVICE,
+      'android:foregroundServiceType': 'microphone',
+      'android:stopWithTask': 'true',
+    };
     application.service = [...others, { $ }];
     return mod;
   });

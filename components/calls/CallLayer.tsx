@@ -31,6 +31,8 @@ export function CallLayer() {
     const timer = setTimeout(line.dismiss, LINGER);
     return () => clearTimeout(timer);
   }, [hungUp, line]);
+  // Android can take the screens away and leave the app running, as when it is swiped from Recents.
+  useEffect(() => () => line.current.get()?.hangUp(), [line]);
 
   // A waiting call holds back for that moment, or a second tap on End would answer it.
   if (incoming && !hungUp) {

@@ -123,6 +123,7 @@ describe('Android', () => {
       {
         'android:name': library.$.package + library.application[0].service[0].$['android:name'],
         'android:foregroundServiceType': 'microphone',
+        'android:stopWithTask': 'true',
       },
     ]);
   });
