@@ -49,10 +49,12 @@ export function followChanges(
       if (fresh.length === 0) return;
       handed = new Map(documents.map(it => [it.id, changedAt(it)]));
       const oldest = changedAt(documents[documents.length - 1]);
-      onChanges(fresh, snapshot.size === WINDOW && oldest > newest);
+      const full = snapshot.size === WINDOW;
+      onChanges(fresh, full && oldest > newest);
 
       newest = Math.max(newest, changedAt(documents[0]));
-      onCursor(Math.max(since, newest - OVERLAP));
+      // A whole window behind the cursor would look like a gap at every start.
+      onCursor(Math.max(full ? oldest : since, newest - OVERLAP));
     });
   }
 

@@ -5,6 +5,7 @@ import { sampleCalls } from '@/lib/contract/samples';
 import { filtersOf } from '@/lib/row-set';
 import { collectedIn, SAMPLE_VIEWS, sampleSearch, sampleWithCode } from '@/lib/samples/views';
 import { HOUR } from '@/lib/time';
+import { followChanges } from '@/services/live/follow-changes';
 import { openList } from '@/services/live/live-list';
 import { countRows } from '@/services/live/live-row';
 import { samplesOf } from '@/services/samples';
@@ -129,6 +130,25 @@ test('after more changes than it can follow, a phone starts afresh and shows not
 
   const list = show(await openApp(lab.client, { handset: first.handset }));
   expect((await until(list, hasStatus(stale, 'received'))).rows).toHaveLength(30);
+});
+
+test('a burst that fills the window is a gap once, and not at every start', async () => {
+  const { session } = await openApp(lab.client);
+  const follow = cursor =>
+    new Promise(resolve => {
+      let sawGap;
+      const stop = followChanges(session, { collection: 'menu' }, cursor, {
+        onChanges: (_, gap) => (sawGap = gap),
+        onCursor: reached => resolve([sawGap, reached, stop()]),
+      });
+    });
+  const burst = db.batch();
+  const updatedAt = new Date();
+  for (let n = 0; n < 301; n++) burst.set(db.doc(`menu/${n}`), { updatedAt });
+  await burst.commit();
+  const [firstGap, cursor] = await follow(0);
+  await db.doc('menu/next').set({ updatedAt: new Date(Number(updatedAt) + 1) });
+  expect([firstGap, (await follow(cursor))[0]]).toEqual([true, false]);
 });
 
 test('a change that commits after a later-stamped one is heard after a restart', async () => {
