@@ -31,7 +31,7 @@ const CODES_SHOWN = 3;
 /** More banners than this at once, as after days away, would bury each other. */
 const MOST_NOTICES = 6;
 
-const isRoutine = ({ eventKind }: Notification) => (eventKind ?? '') in GROUP_TITLES;
+const isPressing = (news: Notification) => ['warning', 'bad'].includes(notificationTone(news));
 
 function aboutSeveral(codes: string[]): Pick<Notice, 'body' | 'link'> {
   const more = codes.length > CODES_SHOWN ? ` and ${codes.length - CODES_SHOWN} more` : '';
@@ -58,14 +58,18 @@ function noticeFor(first: Notification, codes: string[]): Notice {
   return { ...notice, title, ...aboutSeveral(codes) };
 }
 
-/** One notice for all that is routine. The rest share another only if they too are many. */
+/** One notice for all the good news. The rest share another only if they too are many. */
 function summarise(fresh: Notification[]): Notice[] {
-  const pressing = fresh.filter(it => !isRoutine(it));
+  const pressing = fresh.filter(isPressing);
   return [
     ...(pressing.length > MOST_NOTICES
       ? digestOf(pressing, 'Problems or corrections on', 'warning')
       : pressing.map(it => noticeFor(it, [it.sampleCode]))),
-    ...digestOf(fresh.filter(isRoutine), 'Progress on', 'info'),
+    ...digestOf(
+      fresh.filter(it => !isPressing(it)),
+      'Progress on',
+      'info'
+    ),
   ];
 }
 
@@ -83,7 +87,7 @@ export function createSampleNotices(): (fresh: Notification[]) => Notice[] {
       const group =
         known && createdAt - known.lastAt <= GROUP_GAP ? known : { first: notification, codes: [] };
       const codes = [...group.codes, sampleCode];
-      if (isRoutine(notification)) open.set(eventKind, { ...group, codes, lastAt: createdAt });
+      if (eventKind in GROUP_TITLES) open.set(eventKind, { ...group, codes, lastAt: createdAt });
       notices.set(group.first.id, noticeFor(group.first, codes));
     }
     return notices.size > MOST_NOTICES ? summarise(fresh) : [...notices.values()];

@@ -5,7 +5,7 @@ const news = (n, eventKind = 'receive', createdAt = n * 1000) => ({
   id: `n${n}`,
   sampleId: `s${n}`,
   sampleCode: `LV-${n}`,
-  kind: 'received',
+  kind: { hold: 'on_hold', release: 'on_hold', reject: 'rejected' }[eventKind] ?? 'received',
   title: eventKind,
   eventKind,
   createdAt,
@@ -49,6 +49,7 @@ test("a week's news is a few notices, with what is pressing first", () => {
     'Progress on 400 samples',
   ]);
   expect(titles(many(50, 'hold'))).toEqual(['Problems or corrections on 50 samples']);
+  expect(titles(many(7, 'release'))).toEqual(['Progress on 7 samples']);
 });
 
 test('a later box starts a new notice', () => {
