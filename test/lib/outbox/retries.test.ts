@@ -79,7 +79,7 @@ test('stored items that could not be read at first are read again, and go first'
   kill();
   send.mockReset();
   jest.spyOn(handset.storage, 'multiGet').mockRejectedValueOnce(new Error('busy'));
-  await start(handset, createSignal(false), { send }).outbox.add({ id: 'b' });
+  start(handset, createSignal(false), { send }).outbox.add({ id: 'b' });
   await jest.advanceTimersByTimeAsync(HOUR);
   expect(send.mock.calls.map(([, { id }]) => id)).toEqual(['a', 'b']);
 });
