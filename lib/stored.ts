@@ -7,7 +7,7 @@ export interface StoredDocument {
 }
 
 function withMillis(value: unknown): unknown {
-  if (typeof value !== 'object' || value === null) return value;
+  if (typeof value !== 'object' || value === null || ArrayBuffer.isView(value)) return value;
   if (Array.isArray(value)) return value.map(withMillis);
   if ('toMillis' in value && typeof value.toMillis === 'function') return value.toMillis();
   return Object.fromEntries(Object.entries(value).map(([key, field]) => [key, withMillis(field)]));
