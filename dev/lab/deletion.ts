@@ -10,7 +10,7 @@ import { sideOf } from '@/lib/chat/sides';
 import { inGroupsOf } from '@/lib/lists';
 import { MIME } from '@/lib/media/file-types';
 import { mediaPath, type Purpose } from '@/lib/media/paths';
-import type { Message } from '@/lib/schemas/message';
+import { NO_FILE, type Message } from '@/lib/schemas/message';
 import type { Profile } from '@/lib/schemas/profile';
 
 /** Everything of a user's that a deletion must leave no copy of, as text to search for. */
@@ -80,9 +80,7 @@ export async function addFootprint(
         senderId: user.id,
         side: sideOf(user),
         body: `Message ${age}`,
-        attachmentPath: null,
-        attachmentKind: null,
-        attachment: null,
+        ...NO_FILE,
         removed: null,
         sentAt: at,
         ...(age < files && (await attach(user, clientAccountId, age % 2 === 1))),

@@ -87,6 +87,7 @@ test('nobody places, takes or ends a call that is not theirs', async () => {
     for (const name of ['owner', 'colleague']) expect(await refusal(name, action)).toBe('conflict');
   }
 
+  expect(await refusal('demoted', 'accept')).toBe('locked');
   await ask('agent', 'accept');
   for (const name of ['colleague', 'admin']) await ask(name, 'report', { event: 'hangUp' });
   expect(await lastCall()).toMatchObject({ state: 'active', answeredBy: lab.agent.id });

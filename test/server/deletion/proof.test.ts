@@ -3,6 +3,7 @@ import { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 
 import { addFile, addFootprint, tracesOf, withoutTriggers } from '@/dev/lab/deletion';
 import { addClient } from '@/dev/lab/people';
+import { addQuotes } from '@/dev/lab/quotes';
 import { addSample } from '@/dev/lab/samples';
 import { app, db, toStored } from '@/functions/core/firestore';
 import { processDeletion } from '@/functions/deletion/process';
@@ -164,7 +165,7 @@ test('a heavy user leaves no trace, though each step fails in turn, and all else
     clientAccountId: lakeview.id,
     steps: ['receive', { do: 'publish', actorId: agent.id }, { do: 'share', actorId: client.id }],
   });
-  await db.doc('quotes/q').set({ createdBy: client.id, clientAccountId: lakeview.id, total: 720 });
+  await addQuotes(client, [{ recipientName: 'Mira Rao' }]);
   await addFootprint(colleague, lakeview.id);
   await addFootprint(client, lakeview.id, { messages: 2000, notifications: 2000, files: 140 });
   await Promise.all([
