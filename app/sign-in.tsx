@@ -23,10 +23,10 @@ export default function SignIn() {
         <View className="w-full max-w-md grow justify-center gap-6 self-center p-5">
           <View className="items-center gap-1">
             <Mark />
-            <Text variant="display" color="on-deep" className="mt-2">
+            <Text capped variant="display" color="on-deep" className="mt-2">
               Vialine
             </Text>
-            <Text color="on-deep" className="text-center">
+            <Text capped color="on-deep" className="text-center">
               Every sample, from draw to report
             </Text>
           </View>

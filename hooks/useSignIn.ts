@@ -48,6 +48,7 @@ export function useSignIn() {
   const signIn = useAction(keeper.signIn, explain);
 
   const reset = useAction(async () => {
+    form.clearErrors('password');
     if (!(await form.trigger('email', { shouldFocus: true }))) return;
     const email = form.getValues('email').trim();
     await emailPasswordLink(ports.firebase, email);

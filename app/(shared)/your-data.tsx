@@ -17,7 +17,7 @@ export default function YourData() {
   return (
     <Screen
       title="Your data"
-      subtitle={request ? 'Deletion request' : 'What deletion removes, and what it keeps'}
+      subtitle={request ? 'Deletion request' : 'What deletion removes and keeps'}
       chip={request && <RequestChip request={request} />}
       footer={
         request?.status === 'pending' ? (

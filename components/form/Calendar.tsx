@@ -2,6 +2,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
@@ -32,7 +33,7 @@ export function Calendar({ first, last = first, onPick }: Props) {
           label="Month before"
           onPress={() => setMonth(addMonths(month, -1))}
         />
-        <Text variant="heading" aria-live="polite" maxFontSizeMultiplier={1.4}>
+        <Text variant="heading" aria-live="polite" capped>
           {format(month, 'MMMM yyyy')}
         </Text>
         <IconButton
@@ -42,10 +43,11 @@ export function Calendar({ first, last = first, onPick }: Props) {
           onPress={() => setMonth(addMonths(month, 1))}
         />
       </View>
-      <View className="-mx-2.5 flex-row flex-wrap">
+      {/* Always six weeks high, so that the arrows stay under the finger from month to month. */}
+      <View className="-mx-2.5 h-[300px] flex-row flex-wrap content-start">
         {[...'SMTWTFS', ...' '.repeat(month.getDay())].map((letter, cell) => (
           <View key={cell} aria-hidden className={`${CELL} h-9`}>
-            <Text variant="caption" maxFontSizeMultiplier={1.4}>
+            <Text variant="caption" capped>
               {letter}
             </Text>
           </View>
@@ -61,15 +63,20 @@ export function Calendar({ first, last = first, onPick }: Props) {
               aria-label={format(day, 'd MMMM')}
               disabled={day > now}
               onPress={() => onPick(day)}
-              className={`${CELL} h-11 active:opacity-60 ${isEnd ? 'rounded-xl bg-action' : chosen ? 'bg-tint' : ''} ${day > now ? 'opacity-30' : ''}`}
+              className={`${CELL} h-11 active:opacity-60 ${day > now ? 'opacity-30' : ''}`}
             >
-              <Text
-                variant="strong"
-                color={isEnd ? 'on-action' : 'ink'}
-                maxFontSizeMultiplier={1.4}
+              {chosen && (
+                <View
+                  className={`absolute inset-y-0.5 bg-tint ${day === first ? 'left-1/2' : 'left-0'} ${day === last ? 'right-1/2' : 'right-0'}`}
+                />
+              )}
+              <View
+                className={`h-10 w-10 items-center justify-center rounded-xl border ${isEnd ? 'bg-action' : ''} ${isEnd || isSameDay(day, now) ? 'border-action' : 'border-transparent'}`}
               >
-                {format(day, 'd')}
-              </Text>
+                <Text variant="strong" color={isEnd ? 'on-action' : 'ink'} capped>
+                  {format(day, 'd')}
+                </Text>
+              </View>
             </Pressable>
           );
         })}

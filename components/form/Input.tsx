@@ -38,7 +38,7 @@ export function Input({
         aria-label={label}
         placeholderTextColor={colors.muted}
         textAlignVertical={props.multiline ? 'top' : 'center'}
-        className={`min-w-0 flex-1 py-3 font-body text-[14px] text-ink web:outline-none web:placeholder:text-muted web:placeholder-shown:text-muted ${className}`}
+        className={`min-h-11 min-w-0 flex-1 py-3 font-body text-[14px] text-ink web:outline-none web:placeholder:text-muted web:placeholder-shown:text-muted ${className}`}
         onFocus={event => {
           setFocused(true);
           onFocus?.(event);
@@ -49,7 +49,9 @@ export function Input({
         }}
         {...props}
       />
-      {end}
+      {end ? (
+        <View className={`-ml-2 flex-row ${props.multiline ? 'self-end pb-px' : ''}`}>{end}</View>
+      ) : null}
     </View>
   );
 }

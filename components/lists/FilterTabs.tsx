@@ -18,7 +18,7 @@ export function FilterTabs<Value>({ options, value, onChange }: Props<Value>) {
       role="tablist"
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      className="-mx-4 grow-0"
+      className="-mx-4 -my-1 grow-0"
       contentContainerClassName="gap-1.5 px-4"
     >
       {options.map(option => (

@@ -1,4 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -13,7 +15,7 @@ interface Props<Item> extends FlashListProps<Item> {
   empty: EmptyProps;
 }
 
-export const Gap = () => <View className="h-3" />;
+const Gap = () => <View className="h-3" />;
 
 /** What every list of cards has in common. */
 export const LIST_LOOK = {
@@ -49,9 +51,12 @@ function More({ list }: { list: LiveList<Row> }) {
 /** A live list in each of its states, with paging and pull to refresh. */
 export function PagedList<Item extends { id: string }>({ list, empty, ...props }: Props<Item>) {
   const refresh = useAction(list.refresh);
+  const scroller = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(scroller);
   return (
     <FlashList
       {...LIST_LOOK}
+      ref={scroller}
       ListEmptyComponent={<Missing state={list} {...empty} />}
       ListFooterComponent={<More list={list} />}
       onEndReached={list.rows.length > 0 ? list.loadMore : null}

@@ -20,9 +20,9 @@ export function Pill({ role, label, chosen, onPress }: Props) {
       className="max-w-full py-1 active:opacity-60"
     >
       <View
-        className={`min-h-9 min-w-11 items-center justify-center rounded-full border px-3 ${chosen ? 'border-action bg-action' : 'border-edge bg-surface'}`}
+        className={`min-h-9 min-w-11 items-center justify-center rounded-[18px] border px-3 py-1 ${chosen ? 'border-action bg-action' : 'border-edge bg-surface'}`}
       >
-        <Text variant="label" color={chosen ? 'on-action' : 'neutral'}>
+        <Text capped={role === 'tab'} variant="label" color={chosen ? 'on-action' : 'neutral'}>
           {label}
         </Text>
       </View>

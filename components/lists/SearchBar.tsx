@@ -1,5 +1,6 @@
 import { Input, type InputProps } from '@/components/form/Input';
 import { IconButton } from '@/components/ui/IconButton';
+import { CAPPED } from '@/components/ui/Text';
 
 interface Props extends InputProps {
   value: string;
@@ -18,6 +19,7 @@ export function SearchBar({ end, ...props }: Props) {
   );
   return (
     <Input
+      {...CAPPED}
       role="searchbox"
       icon="search"
       placeholder={props.label}

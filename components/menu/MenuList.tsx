@@ -1,8 +1,9 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Gap } from '@/components/lists/PagedList';
+import { LIST_LOOK } from '@/components/lists/PagedList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, type EmptyProps } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -21,7 +22,6 @@ interface Props {
   whenNoMatch?: ReactNode;
 }
 
-const CONTENT = { padding: 16 };
 /** The best hit belongs at the top, wherever the row that was there has gone. */
 const UNANCHORED = { disabled: true };
 
@@ -36,13 +36,14 @@ export function MenuList({
   useEffect(() => {
     scroller.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, kind]);
+  useScrollToTop(scroller);
   useAnnounce(list.summary ?? '');
 
   const empty: EmptyProps = query
     ? { icon: 'search-outline', title: 'No test found', message: 'Try another name or its code.' }
     : { icon: 'list-outline', title: 'No tests yet', message: whenEmpty };
   const waysForward = (
-    <View className="items-center gap-2 pt-4">
+    <>
       {kind && (
         <Button
           label="Search all samples"
@@ -52,14 +53,14 @@ export function MenuList({
         />
       )}
       {whenNoMatch}
-    </View>
+    </>
   );
 
   return (
     <FlashList
+      {...LIST_LOOK}
       ref={scroller}
       data={list.lines}
-      keyExtractor={line => line.id}
       getItemType={line => ('heading' in line ? 'heading' : 'test')}
       renderItem={({ item }) =>
         'heading' in item ? (
@@ -70,8 +71,7 @@ export function MenuList({
           renderTest(item)
         )
       }
-      contentContainerStyle={CONTENT}
-      ItemSeparatorComponent={Gap}
+
       ListEmptyComponent={
         list.waiting ? (
           <MenuOnItsWay />
@@ -79,7 +79,11 @@ export function MenuList({
           <EmptyState {...empty}>{list.noMatch && waysForward}</EmptyState>
         )
       }
-      ListFooterComponent={list.noMatch && list.lines.length > 0 ? waysForward : null}
+      ListFooterComponent={
+        list.noMatch && list.lines.length > 0 ? (
+          <View className="items-center gap-2 pt-4">{waysForward}</View>
+        ) : null
+      }
       maintainVisibleContentPosition={UNANCHORED}
       keyboardShouldPersistTaps="handled"
       onEndReached={list.showMore}

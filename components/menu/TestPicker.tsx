@@ -23,7 +23,7 @@ export function TestPicker({ purpose = 'sample', onClose, ...choosing }: Props) 
       onClose={onClose}
       footer={<Button label="Done" onPress={onClose} />}
     >
-      <View className="gap-2 border-b border-hairline px-4 pb-2">
+      <View className="gap-3 border-b border-hairline px-4 pb-3">
         <MenuTools list={list} />
       </View>
       <View className="flex-1 bg-page">

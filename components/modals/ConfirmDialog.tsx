@@ -2,14 +2,17 @@ import { ScrollView, View } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
+import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { Text } from '@/components/ui/Text';
 import { useFeedback } from '@/contexts/FeedbackContext';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useSignal } from '@/hooks/useSignal';
 
 import { Overlay } from './Overlay';
 
 export function ConfirmDialog() {
   const question = useSignal(useFeedback().question);
+  const buttonWidth = useLargeText() ? 'w-full' : 'flex-1';
   if (!question) return null;
   const { title, message, verb, cancel = 'Cancel', danger, answer } = question;
   return (
@@ -26,20 +29,22 @@ export function ConfirmDialog() {
             </Text>
             <Text color="muted">{message}</Text>
           </ScrollView>
-          <ButtonRow>
-            <Button
-              label={cancel}
-              variant="secondary"
-              className="flex-1"
-              onPress={() => answer(false)}
-            />
-            <Button
-              label={verb}
-              variant={danger ? 'danger' : 'primary'}
-              className="flex-1"
-              onPress={() => answer(true)}
-            />
-          </ButtonRow>
+          <SecondTapGuard>
+            <ButtonRow>
+              <Button
+                label={cancel}
+                variant="secondary"
+                className={buttonWidth}
+                onPress={() => answer(false)}
+              />
+              <Button
+                label={verb}
+                variant={danger ? 'danger' : 'primary'}
+                className={buttonWidth}
+                onPress={() => answer(true)}
+              />
+            </ButtonRow>
+          </SecondTapGuard>
         </View>
       </View>
     </Overlay>

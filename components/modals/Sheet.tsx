@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/ui/Column';
 import { IconButton } from '@/components/ui/IconButton';
+import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { Text } from '@/components/ui/Text';
 
 import { FeedbackLayer } from './FeedbackLayer';
@@ -42,12 +43,9 @@ export function Sheet({ title, subtitle, onClose, fill, footer, children }: Prop
           keyboardVerticalOffset={-bottom}
           style={{ flex: 1 }}
         >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            style={{ flexGrow: fill ? 0 : 1, minHeight: top + 32 }}
-          />
+          <SecondTapGuard style={{ flexGrow: fill ? 0 : 1, minHeight: top + 32 }}>
+            <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+          </SecondTapGuard>
           <Animated.View
             style={{
               flexShrink: 1,
@@ -61,12 +59,16 @@ export function Sheet({ title, subtitle, onClose, fill, footer, children }: Prop
               className={`rounded-t-3xl bg-surface ${fill ? 'flex-1' : 'shrink'}`}
               style={{ paddingBottom: bottom }}
             >
-              <View className="flex-row items-center gap-3 pb-2 pl-4 pr-2 pt-4">
-                <View className="flex-1">
-                  <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+              <View className="flex-row gap-3 pb-2 pl-4 pr-2 pt-4">
+                <View className="flex-1 justify-center">
+                  <Text variant="title" role="heading" capped>
                     {title}
                   </Text>
-                  {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+                  {subtitle ? (
+                    <Text capped variant="caption">
+                      {subtitle}
+                    </Text>
+                  ) : null}
                 </View>
                 <IconButton icon="close" label="Close" variant="bare" onPress={onClose} />
               </View>
@@ -76,7 +78,9 @@ export function Sheet({ title, subtitle, onClose, fill, footer, children }: Prop
                 <SheetScroll>{children}</SheetScroll>
               )}
               {footer ? (
-                <View className="gap-2 border-t border-hairline px-4 py-3">{footer}</View>
+                <SecondTapGuard className="gap-2 border-t border-hairline px-4 py-3">
+                  {footer}
+                </SecondTapGuard>
               ) : null}
             </Column>
           </Animated.View>

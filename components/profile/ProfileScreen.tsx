@@ -39,7 +39,7 @@ export function ProfileScreen() {
             icon="shield-outline"
             title="Your data"
             detail={request ? 'Deletion request' : 'Save a copy, or request deletion'}
-            end={request && <RequestChip request={request} />}
+            chip={request && <RequestChip request={request} />}
             onPress={() => router.push('/your-data')}
           />
         </Rows>

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Column } from '@/components/ui/Column';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { growsTo, Text } from '@/components/ui/Text';
 
 import { NAVIGATOR_DEFAULTS } from './navigator-defaults';
 
@@ -50,7 +50,7 @@ function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs:
                 />
                 <Badge count={unread} className="absolute -top-1 left-8" />
               </View>
-              <Text variant="label" color={active ? 'action' : 'muted'} maxFontSizeMultiplier={1.1}>
+              <Text variant="label" color={active ? 'action' : 'muted'} {...growsTo(1.1)}>
                 {label}
               </Text>
             </Pressable>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Text } from './Text';
+import { growsTo, Text } from './Text';
 
 /** An unread count. The control that carries it says the number in its own label. */
 export function Badge({ count, className = '' }: { count: number; className?: string }) {
@@ -10,7 +10,7 @@ export function Badge({ count, className = '' }: { count: number; className?: st
       aria-hidden
       className={`min-w-5 items-center rounded-full bg-alert px-1.5 py-px ${className}`}
     >
-      <Text variant="label" color="on-deep" maxFontSizeMultiplier={1.2}>
+      <Text variant="label" color="on-deep" {...growsTo(1.2)}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { useColors } from '@/hooks/useColors';
+import { useLargeText } from '@/hooks/useLargeText';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -28,6 +29,7 @@ export function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', icon, busy, disabled, className = '' } = props;
   const { box, color } = VARIANTS[variant];
   const colors = useColors();
+  const largeText = useLargeText();
   return (
     <Pressable
       role="button"
@@ -40,7 +42,7 @@ export function Button(props: ButtonProps) {
       {busy ? (
         <ActivityIndicator color={colors[color]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} color={color} size={18} />
+        icon && !largeText && <Icon name={icon} color={color} size={18} />
       )}
       <Text variant="strong" color={color} className="shrink text-center">
         {label}

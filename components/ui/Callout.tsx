@@ -21,7 +21,7 @@ export function Callout({ tone, title, icon = TONE_ICON[tone], children }: Props
       role={tone === 'bad' ? 'alert' : undefined}
       className={`gap-2 rounded-2xl border p-4 ${TONE_BOX[tone]}`}
     >
-      <View className="flex-row gap-2">
+      <View className="flex-row items-center gap-2">
         <Icon name={icon} color={tone} />
         <Text variant={children ? 'heading' : 'strong'} color={tone} className="flex-1">
           {title}

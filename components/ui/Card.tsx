@@ -10,7 +10,7 @@ interface Props {
   children: ReactNode;
 }
 
-export const CARD = 'rounded-2xl border border-hairline bg-surface p-4';
+const CARD = 'rounded-2xl border border-hairline bg-surface p-4';
 
 export function Card({ title, onPress, className = 'gap-3', children }: Props) {
   const content = (

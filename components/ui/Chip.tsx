@@ -30,7 +30,7 @@ export function Chip({ label, tone = 'neutral', icon }: Props) {
     >
       <View className="flex-row items-center gap-1 px-2.5 py-[3px]">
         {icon && <Icon name={icon} color={tone} size={14} />}
-        <Text variant="label" color={tone} maxFontSizeMultiplier={1.4}>
+        <Text variant="label" color={tone} capped>
           {label}
         </Text>
       </View>

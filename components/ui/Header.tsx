@@ -9,12 +9,13 @@ import { Text } from './Text';
 
 export interface HeaderProps {
   title: string;
+  /** Cuts a long title short. Never for a patient's name. */
+  titleLines?: number;
   subtitle?: string | null;
   /** A tab's own screen: it has no Back, and the tab bar lies under it. */
   tab?: boolean;
-  start?: ReactNode;
   end?: ReactNode;
-  /** A status: beside the title, or under a long one. */
+  /** A status: beside the title, or under it where both do not fit. */
   chip?: ReactNode;
   /** Search and filters, under the title. */
   tools?: ReactNode;
@@ -25,28 +26,30 @@ const LONG_TITLE = 24;
 /** A screen that a notification opened has nothing behind it, so Back leads home. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
-export function Header({ title, subtitle, tab, start, end, chip, tools }: HeaderProps) {
+export function Header({ title, titleLines, subtitle, tab, end, chip, tools }: HeaderProps) {
   const { top } = useSafeAreaInsets();
-  // A title can be a patient's name, which is never cut short.
-  const long = title.length > LONG_TITLE;
+  const variant = title.length > LONG_TITLE ? 'heading' : 'title';
   return (
     <View className="border-b border-hairline bg-surface" style={{ paddingTop: top }}>
-      <Column className="gap-2 px-4 pb-2 pt-3">
-        <View className="mb-1 min-h-11 flex-row items-center gap-3">
-          {tab ? start : <IconButton icon="arrow-back" label="Back" onPress={goBack} />}
-          <View className="flex-1">
-            <Text variant={long ? 'heading' : 'title'} role="heading" maxFontSizeMultiplier={1.4}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-                {subtitle}
-              </Text>
-            ) : null}
-            {long && chip ? <View className="mt-1 items-start">{chip}</View> : null}
+      <Column className="gap-3 px-4 py-3">
+        <View className="flex-row items-start gap-3">
+          {!tab && <IconButton icon="arrow-back" label="Back" onPress={goBack} />}
+          <View className="min-h-11 flex-1 justify-center">
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+              <View className="max-w-full grow">
+                <Text capped variant={variant} role="heading" numberOfLines={titleLines}>
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text capped variant="caption" numberOfLines={2}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              {chip}
+            </View>
           </View>
-          {!long && chip}
-          {end ? <View className="flex-row items-center gap-2">{end}</View> : null}
+          {end ? <View className="min-h-11 flex-row items-center gap-2">{end}</View> : null}
         </View>
         {tools}
       </Column>

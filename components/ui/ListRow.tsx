@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import type { Tone } from '@/lib/tone';
 
+import { Beside } from './Beside';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -12,6 +13,8 @@ interface Props {
   tone?: Tone;
   title: string;
   detail?: string | null;
+  /** A status: at the right, or under the words where it would squeeze them. */
+  chip?: ReactNode;
   /** What sits at the right. A row that opens something has an arrow by default. */
   end?: ReactNode;
   onPress?(): void;
@@ -20,15 +23,18 @@ interface Props {
 
 const ROW = 'min-h-11 flex-row items-center gap-3 py-2';
 
-export function ListRow({ icon, tone, title, detail, end, onPress, disabled }: Props) {
+export function ListRow({ icon, tone, title, detail, chip, end, onPress, disabled }: Props) {
+  const words = (
+    <>
+      <Text variant="strong">{title}</Text>
+      {detail ? <Text variant="caption">{detail}</Text> : null}
+    </>
+  );
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View className="flex-1">
-        <Text variant="strong">{title}</Text>
-        {detail ? <Text variant="caption">{detail}</Text> : null}
-      </View>
-      {end ?? (onPress && <Icon name="chevron-forward" color="muted" size={18} />)}
+      <View className="flex-1">{chip ? <Beside aside={chip}>{words}</Beside> : words}</View>
+      {end ?? (onPress && !chip && <Icon name="chevron-forward" color="muted" size={18} />)}
     </>
   );
   if (!onPress) return <View className={ROW}>{content}</View>;

@@ -5,7 +5,7 @@ import { usePorts } from '@/contexts/AppContext';
 import { AppError } from '@/lib/errors';
 
 import { Chip } from './Chip';
-import { Bone, ErrorState } from './States';
+import { Bone, ErrorPane } from './States';
 
 interface Props {
   /** Null while the file is on its way. */
@@ -23,7 +23,7 @@ function Document({ uri }: { uri: string }) {
   const { PdfView } = usePorts().device;
   const [place, setPlace] = useState('');
   const [failed, setFailed] = useState(false);
-  if (failed) return <ErrorState error={UNREADABLE} onRetry={() => setFailed(false)} />;
+  if (failed) return <ErrorPane error={UNREADABLE} onRetry={() => setFailed(false)} />;
   return (
     <>
       <PdfView
@@ -32,7 +32,7 @@ function Document({ uri }: { uri: string }) {
         onError={() => setFailed(true)}
       />
       {place ? (
-        <View className="pointer-events-none absolute bottom-3 self-center">
+        <View className="pointer-events-none absolute bottom-2 right-2">
           <Chip label={place} />
         </View>
       ) : null}
@@ -58,7 +58,7 @@ function BlankPage() {
 
 /** A zoomable PDF that fills its parent. Each file gets a fresh view, so no page of another lingers. */
 export function PdfPane({ uri, error, retry }: Props) {
-  if (error && retry) return <ErrorState error={error} onRetry={retry} />;
+  if (error && retry) return <ErrorPane error={error} onRetry={retry} />;
   return (
     <View className="flex-1 overflow-hidden bg-well">
       {uri ? <Document key={uri} uri={uri} /> : <BlankPage />}

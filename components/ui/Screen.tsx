@@ -16,6 +16,8 @@ import { OfflineBar } from './OfflineBar';
 interface Props extends HeaderProps {
   /** For content that scrolls by itself, such as a list or a PDF. */
   fill?: boolean;
+  /** With `fill`: a page or a photo, which takes a tablet's whole width. */
+  wide?: boolean;
   /** The main action, under the thumb and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -23,10 +25,11 @@ interface Props extends HeaderProps {
 
 const FIELD_CLEARANCE = 40;
 
-export function Screen({ fill, footer, children, ...header }: Props) {
+export function Screen({ fill, wide, footer, children, ...header }: Props) {
   const insets = useSafeAreaInsets();
   const bottom = header.tab ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
+  const Body = wide ? View : Column;
 
   const foot = (
     <View
@@ -52,7 +55,7 @@ export function Screen({ fill, footer, children, ...header }: Props) {
           keyboardVerticalOffset={-bottom}
           style={{ flex: 1 }}
         >
-          <Column className="flex-1">{children}</Column>
+          <Body className="flex-1">{children}</Body>
           {foot}
         </KeyboardAvoidingView>
       ) : (

@@ -35,7 +35,7 @@ export function Segmented<Value>({ label, options, value, onChange }: Props<Valu
               variant="strong"
               color={chosen ? 'on-action' : 'action'}
               className="text-center"
-              maxFontSizeMultiplier={1.4}
+              capped
             >
               {option.label}
             </Text>

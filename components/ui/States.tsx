@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { AppError } from '@/lib/errors';
 import type { Tone } from '@/lib/tone';
@@ -21,7 +21,7 @@ export interface EmptyProps {
 
 export function EmptyState({ icon, title, message, tone, children }: EmptyProps) {
   return (
-    <View className="items-center gap-2 px-6 py-14">
+    <View className="items-center gap-2 px-4 py-8">
       <IconTile icon={icon} tone={tone} large />
       <Text variant="heading" role="heading" className="mt-2 text-center">
         {title}
@@ -34,7 +34,12 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyProps)
   );
 }
 
-export function ErrorState({ error, onRetry }: { error: AppError; onRetry(): void }) {
+interface ErrorProps {
+  error: AppError;
+  onRetry(): void;
+}
+
+export function ErrorState({ error, onRetry }: ErrorProps) {
   const offline = error.kind === 'offline';
   return (
     <EmptyState
@@ -45,6 +50,15 @@ export function ErrorState({ error, onRetry }: { error: AppError; onRetry(): voi
     >
       <Button label="Retry" icon="refresh" variant="secondary" onPress={onRetry} />
     </EmptyState>
+  );
+}
+
+/** The same where nothing else scrolls, so that Retry stays in reach on a short screen. */
+export function ErrorPane(props: ErrorProps) {
+  return (
+    <ScrollView nestedScrollEnabled>
+      <ErrorState {...props} />
+    </ScrollView>
   );
 }
 

@@ -28,14 +28,23 @@ export type TextColor = keyof typeof COLORS;
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   color?: TextColor;
+  /** For what stays on screen or has a fixed shape: it follows the phone's text size only so far. */
+  capped?: boolean;
 }
 
-export function Text({ variant = 'body', color, className = '', ...props }: TextProps) {
+/** The test id lets screenshots in a browser keep to the same limit. */
+export const growsTo = (limit: number) => ({
+  maxFontSizeMultiplier: limit,
+  testID: `grows-to-${limit}`,
+});
+
+export const CAPPED = growsTo(1.4);
+
+export function Text({ variant = 'body', color, capped, className = '', ...props }: TextProps) {
   const ink = COLORS[color ?? (variant === 'caption' ? 'muted' : 'ink')];
-  const limit = props.maxFontSizeMultiplier;
   return (
     <NativeText
-      testID={limit ? `grows-to-${limit}` : undefined}
+      {...(capped && CAPPED)}
       className={`${VARIANTS[variant]} ${ink} ${className}`}
       {...props}
     />

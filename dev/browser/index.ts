@@ -1,3 +1,5 @@
+import './text-size';
+
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { openFirebase } from '@/adapters/firebase';

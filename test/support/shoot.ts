@@ -5,11 +5,12 @@ const OTHER_SIZES = { small: { width: 320, height: 568 }, tablet: { width: 820, 
 
 /** A browser has no text size setting, so this doubles every text, up to any limit that it has. */
 const LARGE_TEXT = [
+  ':root { --text: 2 }',
   ...[12, 14, 15, 18, 28].map(
-    size => `.text-\\[${size}px\\] { font-size: calc(${size}px * var(--text, 2)) !important }`
+    size => `.text-\\[${size}px\\] { font-size: calc(${size}px * var(--text)) !important }`
   ),
   ...[17, 20, 21, 24, 36].map(
-    line => `.leading-\\[${line}px\\] { line-height: calc(${line}px * var(--text, 2)) !important }`
+    line => `.leading-\\[${line}px\\] { line-height: calc(${line}px * var(--text)) !important }`
   ),
   ...[1.1, 1.2, 1.4].map(limit => `[data-testid="grows-to-${limit}"] { --text: ${limit} }`),
 ].join('\n');
@@ -21,9 +22,21 @@ async function seriousViolations(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html.slice(0, 200)}`);
 }
 
+/** Leaves out a message's time, whose whole bubble takes the tap. */
+const smallControls = page =>
+  page
+    .locator('button, input, textarea, [role=tab], [role=radio], [role=switch], [role=checkbox]')
+    .filter({ visible: true })
+    .evaluateAll(controls =>
+      controls
+        .filter(it => Math.min(it.offsetWidth, it.offsetHeight) < 44)
+        .map(it => it.ariaLabel ?? it.innerText)
+        .filter(label => !label.endsWith('message options'))
+    );
+
 /**
  * Saves screens/NAME.VARIANT.png in both themes, with doubled text, at 320 wide and on a tablet.
- * It fails on a serious accessibility violation.
+ * It fails on a serious accessibility violation, or a control too small for a thumb.
  */
 export async function shoot(page, name) {
   const save = async variant => {
@@ -36,8 +49,10 @@ export async function shoot(page, name) {
     await save(colorScheme);
   }
   expect.soft(await seriousViolations(page), `accessibility of ${name}`).toEqual([]);
+  expect.soft(await smallControls(page), `controls under 44 points in ${name}`).toEqual([]);
 
   const style = await page.addStyleTag({ content: LARGE_TEXT });
+  await page.evaluate(() => visualViewport.dispatchEvent(new Event('resize')));
   await save('large-text');
   await style.evaluate(node => node.remove());
 
