@@ -18,10 +18,10 @@ function Bar({ call }: { call: CurrentCall }) {
     >
       <Column className="min-h-11 flex-row flex-wrap items-center gap-x-2 px-4 py-3">
         <Icon name={call.muted ? 'mic-off' : 'call'} color="on-deep" size={18} />
-        <Text variant="strong" color="on-deep" className="grow">
+        <Text capped variant="strong" color="on-deep" className="grow">
           Return to call
         </Text>
-        <Text color="on-deep" style={{ fontVariant: ['tabular-nums'] }}>
+        <Text capped color="on-deep" style={{ fontVariant: ['tabular-nums'] }}>
           {dotted(
             call.muted && 'Muted',
             call.phase === 'active' ? timer : PHASE_LABELS[call.phase]

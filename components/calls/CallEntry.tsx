@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { BUBBLE_LOOK } from '@/components/chat/bubble-look';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
@@ -23,9 +24,7 @@ export function CallEntry({ call, accountId, at }: Props) {
   const caller = useName(call.startedBy);
   const callBack = usePlaceCall(accountId);
   return (
-    <View
-      className={`max-w-[85%] gap-2 rounded-2xl border border-hairline bg-surface p-2 ${outgoing ? 'self-end' : 'self-start'}`}
-    >
+    <View className={`gap-2 p-2 ${outgoing ? BUBBLE_LOOK.own : BUBBLE_LOOK.others}`}>
       <View className="flex-row items-center gap-3 pr-2">
         <IconTile icon="call" tone={missed ? 'bad' : 'info'} />
         <View className="shrink">

@@ -67,7 +67,7 @@ export function CallFailure({ call: { clientAccountId, peerId }, failure }: Prop
         {denied && <Button label="Open settings" icon="settings-outline" onPress={openSettings} />}
         <Button
           label="Leave a chat message"
-          icon="chatbubble-outline"
+          icon="chatbubbles-outline"
           variant={denied ? 'secondary' : 'primary'}
           onPress={openChat}
         />

@@ -29,13 +29,7 @@ const ROOM_FOR_PROBLEM = 160;
 function Title({ children }: { children: string }) {
   const variant = children.length > LONG_TITLE ? 'title' : 'display';
   return (
-    <Text
-      role="heading"
-      variant={variant}
-      color="on-deep"
-      className="text-center"
-      maxFontSizeMultiplier={1.4}
-    >
+    <Text role="heading" variant={variant} color="on-deep" className="text-center" capped>
       {children}
     </Text>
   );
@@ -73,7 +67,7 @@ export function CallStage(props: Props) {
         )}
         {staff ? <AccountTitle id={clientAccountId} /> : <Title>Lab support</Title>}
         {name ? (
-          <Text variant="heading" color="on-deep" className="text-center">
+          <Text capped variant="strong" color="on-deep" className="text-center">
             {name}
           </Text>
         ) : null}

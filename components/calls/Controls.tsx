@@ -40,7 +40,7 @@ export function RoundButton({ label, icon, look, disabled, onPress }: RoundProps
       >
         <Icon name={icon} color={color} size={28} />
       </View>
-      <Text variant="strong" color="on-deep" maxFontSizeMultiplier={1.4}>
+      <Text variant="strong" color="on-deep" capped>
         {label}
       </Text>
     </Pressable>

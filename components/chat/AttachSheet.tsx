@@ -13,7 +13,7 @@ import { DraftField } from './DraftField';
 import { FilePreview } from './FilePreview';
 import { SamplePicker } from './SamplePicker';
 
-export type AttachMenu = 'photo' | 'other';
+export type AttachMenu = 'photo' | 'all';
 
 interface Choice {
   source: FileSource | 'sample';
@@ -22,22 +22,25 @@ interface Choice {
   detail: string;
 }
 
+const PHOTOS: Choice[] = [
+  {
+    source: 'camera',
+    icon: 'camera-outline',
+    title: 'Take a photo',
+    detail: 'A requisition, a label or a tube',
+  },
+  {
+    source: 'photos',
+    icon: 'images-outline',
+    title: 'Choose photos',
+    detail: `Several at once, up to ${formatBytes(MAX_IMAGE_BYTES)} each`,
+  },
+];
+
 const MENUS: Record<AttachMenu, Choice[]> = {
-  photo: [
-    {
-      source: 'camera',
-      icon: 'camera-outline',
-      title: 'Take a photo',
-      detail: 'A requisition, a label or a tube',
-    },
-    {
-      source: 'photos',
-      icon: 'images-outline',
-      title: 'Choose photos',
-      detail: `Several at once, up to ${formatBytes(MAX_IMAGE_BYTES)} each`,
-    },
-  ],
-  other: [
+  photo: PHOTOS,
+  all: [
+    ...PHOTOS,
     {
       source: 'documents',
       icon: 'document-text-outline',
@@ -92,11 +95,12 @@ export function AttachSheet({ menu, draft, onClose }: Props) {
     );
   }
   if (files.length > 0) {
-    const title = `Send ${countOf(files.length, menu === 'photo' ? 'photo' : 'file')}`;
+    const kind = files.every(file => file.thumbnail) ? 'photo' : 'file';
+    const title = `Send ${countOf(files.length, kind)}`;
     return (
       <Sheet
         title={title}
-        subtitle="Check that it is the right patient’s."
+        subtitle="Check that this is the right patient"
         onClose={onClose}
         footer={<DraftField draft={draft} label="Caption" sendLabel={title} onSend={sendFiles} />}
       >

@@ -2,7 +2,7 @@ import { useCallback, useEffect } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { PdfPane } from '@/components/ui/PdfPane';
-import { EmptyState, ErrorState } from '@/components/ui/States';
+import { EmptyState, ErrorPane } from '@/components/ui/States';
 import { usePorts } from '@/contexts/AppContext';
 import { useInFront } from '@/hooks/useInFront';
 import type { useMediaFile } from '@/hooks/useMediaFile';
@@ -40,7 +40,7 @@ interface Props {
 }
 
 export function AttachmentPane({ attachment, file: { uri, error, retry } }: Props) {
-  if (error) return <ErrorState error={error} onRetry={retry} />;
+  if (error) return <ErrorPane error={error} onRetry={retry} />;
   if (attachment.mime === MIME.pdf) return <PdfPane uri={uri} />;
   const Pane = isImage(attachment.mime) ? PhotoPane : OtherApp;
   return <Pane uri={uri} attachment={attachment} />;

@@ -9,6 +9,7 @@ import { isQueued, type Line } from '@/lib/chat/transcript';
 import type { Message } from '@/lib/schemas/message';
 import { dotted } from '@/lib/text';
 
+import { BUBBLE_LOOK } from './bubble-look';
 import { BubbleFile } from './BubbleFile';
 import { Failure, Stamp } from './DeliveryState';
 import { LinkedText } from './LinkedText';
@@ -24,14 +25,12 @@ function Sender({ senderId, side }: Message) {
   );
 }
 
-const OWN = 'self-end rounded-br-md border-edge bg-tint';
-const OTHERS = 'self-start rounded-bl-md border-hairline bg-surface';
-
 export function Bubble({ line, onMenu }: { line: Line; onMenu(): void }) {
   const { message, failure, startsRun } = line;
   const { sampleCode, attachment, body, removed } = message;
   const own = message.senderId === useSession().user.id;
   const unsent = removed === 'message';
+  const look = BUBBLE_LOOK[failure ? 'failed' : own ? 'own' : 'others'];
   return (
     // The whole bubble opens the menu: the stamp, which screen readers use, is small for a thumb.
     <Pressable
@@ -41,7 +40,7 @@ export function Bubble({ line, onMenu }: { line: Line; onMenu(): void }) {
       disabled={unsent}
       onPress={onMenu}
       onLongPress={onMenu}
-      className={`max-w-[85%] gap-1 rounded-2xl border p-1.5 active:opacity-80 ${own ? OWN : OTHERS} ${attachment || sampleCode ? 'w-72' : ''}`}
+      className={`gap-1 p-1.5 active:opacity-80 ${look} ${attachment || sampleCode ? 'w-72' : ''}`}
     >
       {!own && startsRun && <Sender {...message} />}
       {sampleCode ? <SampleLink code={sampleCode} onLongPress={onMenu} /> : null}

@@ -16,18 +16,23 @@ export function Composer({ accountId }: { accountId: string }) {
         label="Message"
         sendLabel="Send"
         onSend={draft.text.trim() || draft.sampleCode ? draft.send : null}
-        start={
+        buttons={
           <>
             <IconButton
-              icon="camera-outline"
-              label="Add a photo"
-              onPress={() => setMenu('photo')}
-            />
-            <IconButton
               icon="attach"
-              label="Attach a document or sample"
-              onPress={() => setMenu('other')}
+              label="Attach a file or sample"
+              variant="bare"
+              onPress={() => setMenu('all')}
             />
+            {/* It gives its room to the text. Attach offers photos too. */}
+            {!draft.text && (
+              <IconButton
+                icon="camera-outline"
+                label="Add a photo"
+                variant="bare"
+                onPress={() => setMenu('photo')}
+              />
+            )}
           </>
         }
       />

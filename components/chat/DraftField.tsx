@@ -16,11 +16,12 @@ interface Props {
   sendLabel: string;
   /** Null while there is nothing to send. */
   onSend: (() => Promise<void>) | null;
-  start?: ReactNode;
+  /** Inside the field, at its right. While there is text, there must be at most one. */
+  buttons?: ReactNode;
 }
 
 /** The draft's sample, its text and a Send button. */
-export function DraftField({ draft, label, sendLabel, onSend, start }: Props) {
+export function DraftField({ draft, label, sendLabel, onSend, buttons }: Props) {
   const { text, sampleCode, change } = draft;
   const [height, setHeight] = useState<number>();
   const send = useAction(async () => {
@@ -32,13 +33,12 @@ export function DraftField({ draft, label, sendLabel, onSend, start }: Props) {
       {sampleCode ? (
         <AttachedSample code={sampleCode} onRemove={() => change({ sampleCode: null })} />
       ) : null}
-      <View className="-mx-1 flex-row items-end gap-1.5">
-        {start ? <View className="flex-row gap-1.5 pb-0.5">{start}</View> : null}
+      <View className="flex-row items-end gap-2">
         <View className="flex-1">
           {/* An unseen copy of the text gives the field its height, on every platform alike. */}
           <Text
             aria-hidden
-            className="pointer-events-none absolute inset-x-4 bottom-0 max-h-36 overflow-hidden py-3 opacity-0"
+            className={`pointer-events-none absolute bottom-0 left-4 max-h-36 overflow-hidden py-3 opacity-0 ${buttons ? 'right-12' : 'right-4'}`}
             onLayout={event => setHeight(event.nativeEvent.layout.height)}
           >
             {text}&#8203;
@@ -49,6 +49,8 @@ export function DraftField({ draft, label, sendLabel, onSend, start }: Props) {
             placeholder={label}
             value={text}
             onChangeText={typed => change({ text: typed })}
+            end={buttons}
+            className="leading-[20px]"
             style={{ height }}
           />
         </View>

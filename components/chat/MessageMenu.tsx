@@ -1,9 +1,12 @@
+import { View } from 'react-native';
+
 import { Sheet } from '@/components/modals/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/contexts/AppContext';
 import { useMessageActions, useQueuedMessage } from '@/hooks/chat/useMessageActions';
 import { useNow } from '@/hooks/useNow';
+import { useOffline } from '@/hooks/useOffline';
 import { previewOf } from '@/lib/chat/preview';
 import { isQueued, type Line } from '@/lib/chat/transcript';
 import { dotted } from '@/lib/text';
@@ -16,6 +19,7 @@ export function MessageMenu({ line, onClose }: { line: Line; onClose(): void }) 
   const { copy, unsend } = useMessageActions(message, onClose);
   const { discard } = useQueuedMessage(message);
   const now = useNow();
+  const offline = useOffline();
   return (
     <Sheet
       title="Message options"
@@ -25,7 +29,9 @@ export function MessageMenu({ line, onClose }: { line: Line; onClose(): void }) 
       )}
       onClose={onClose}
     >
-      <Text numberOfLines={2}>{previewOf(message)}</Text>
+      <View className="rounded-xl bg-page px-3 py-2.5">
+        <Text numberOfLines={2}>{previewOf(message)}</Text>
+      </View>
       {body ? (
         <Button
           label="Copy text"
@@ -42,6 +48,7 @@ export function MessageMenu({ line, onClose }: { line: Line; onClose(): void }) 
           label="Unsend message"
           icon="arrow-undo-outline"
           variant="caution"
+          disabled={offline}
           busy={unsend.busy}
           onPress={unsend.run}
         />

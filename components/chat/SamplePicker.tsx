@@ -6,6 +6,10 @@ import { SearchBar } from '@/components/lists/SearchBar';
 import { StatusChip } from '@/components/samples/StatusChip';
 import { ListRow } from '@/components/ui/ListRow';
 import { useThreadSamples } from '@/hooks/chat/useThreadSamples';
+import { ageAndSex } from '@/lib/patient';
+import { dotted } from '@/lib/text';
+
+const Hairline = () => <View className="border-t border-hairline" />;
 
 export function SamplePicker({ onPick }: { onPick(code: string): void }) {
   const [typed, setTyped] = useState('');
@@ -18,12 +22,12 @@ export function SamplePicker({ onPick }: { onPick(code: string): void }) {
       <PagedList
         list={list}
         data={list.rows}
-        ItemSeparatorComponent={null}
+        ItemSeparatorComponent={Hairline}
         renderItem={({ item }) => (
           <ListRow
             title={item.patientName}
-            detail={item.code}
-            end={<StatusChip key={item.id} status={item.status} />}
+            detail={dotted(item.code, ageAndSex(item))}
+            chip={<StatusChip key={item.id} status={item.status} />}
             onPress={() => onPick(item.code)}
           />
         )}

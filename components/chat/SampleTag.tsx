@@ -8,16 +8,16 @@ import { useThreadSample } from '@/hooks/chat/useThreadSamples';
 
 interface IdentityProps extends ReturnType<typeof useThreadSample> {
   code: string;
-  lines?: number;
+  capped?: boolean;
 }
 
-function Identity({ code, sample, settled, lines }: IdentityProps) {
+function Identity({ code, sample, settled, capped }: IdentityProps) {
   return (
     <View className="shrink">
-      <Text variant="label" color="action">
+      <Text capped={capped} variant="label" color="action">
         {code}
       </Text>
-      <Text variant="strong" color={sample ? 'ink' : 'muted'} numberOfLines={lines}>
+      <Text capped={capped} variant="strong" color={sample ? 'ink' : 'muted'}>
         {sample?.patientName ?? (settled ? 'Not a sample of this account' : 'Sample')}
       </Text>
     </View>
@@ -33,7 +33,7 @@ export function SampleLink({ code, onLongPress }: { code: string; onLongPress():
       disabled={!sample}
       onPress={() => router.push(`/sample/${sample?.id}`)}
       onLongPress={onLongPress}
-      className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 rounded-xl border border-hairline bg-surface px-2.5 py-2 active:opacity-70"
+      className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 rounded-xl border border-edge bg-surface px-2.5 py-2 active:opacity-70"
     >
       <Identity code={code} sample={sample} settled={settled} />
       {sample && <StatusChip key={sample.id} status={sample.status} />}
@@ -41,11 +41,11 @@ export function SampleLink({ code, onLongPress }: { code: string; onLongPress():
   );
 }
 
-/** The sample that the next message will carry. It stays low, to leave room above the keyboard. */
+/** The sample that the next message will carry. */
 export function AttachedSample({ code, onRemove }: { code: string; onRemove(): void }) {
   return (
     <View className="flex-row items-center justify-between rounded-xl border border-edge bg-page py-1 pl-3">
-      <Identity code={code} {...useThreadSample(code)} lines={1} />
+      <Identity code={code} {...useThreadSample(code)} capped />
       <IconButton icon="close" label="Remove the sample" variant="bare" onPress={onRemove} />
     </View>
   );

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 
 import { CallButton } from '@/components/calls/CallButton';
 import { IconButton } from '@/components/ui/IconButton';
-import { IconTile } from '@/components/ui/IconTile';
 import { Screen } from '@/components/ui/Screen';
 import { usePorts } from '@/contexts/AppContext';
 import { useThreadId } from '@/hooks/chat/useThreads';
@@ -26,7 +25,7 @@ function Thread({ accountId, ...header }: Props) {
       {...header}
       key={accountId}
       fill
-      start={<IconTile icon="headset" />}
+      titleLines={2}
       end={
         <>
           <IconButton

@@ -2,6 +2,7 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
+import { useFeedback, type Question } from '@/contexts/FeedbackContext';
 import { useShowError } from '@/hooks/useShowError';
 import { useSignal } from '@/hooks/useSignal';
 import { draftOf } from '@/services/chat/draft';
@@ -9,19 +10,37 @@ import type { Draft } from '@/services/chat/send';
 
 type Prefill = { sample?: string; draft?: string };
 
+const startAfresh = (sampleCode: string): Question => ({
+  title: 'Discard your unsent message?',
+  message: `It is about another sample, ${sampleCode}.`,
+  verb: 'Discard',
+  cancel: 'Keep it',
+  danger: true,
+});
+
 /** A thread's draft. The route's `sample` and `draft` join it, once. */
 export function useDraft(accountId: string) {
   const kept = draftOf(useSession(), accountId);
   const { value, loaded } = useSignal(kept);
   const showError = useShowError();
+  const { confirm } = useFeedback();
 
   const navigation = useNavigation<{ setParams(params: Prefill): void }>();
   const { sample, draft } = useLocalSearchParams<Prefill>();
   useEffect(() => {
     if (!loaded || !(sample || draft)) return;
-    kept.prefill(draft, sample).catch(showError);
+    async function prefill() {
+      const { text, sampleCode } = kept.get().value;
+      // Words written about one patient must not go out under another's sample.
+      if (sample && sampleCode && sample !== sampleCode && text.trim()) {
+        if (!(await confirm(startAfresh(sampleCode)))) return;
+        await kept.change({ text: '' });
+      }
+      await kept.prefill(draft, sample);
+    }
+    prefill().catch(showError);
     navigation.setParams({ sample: '', draft: '' });
-  }, [loaded, sample, draft, kept, navigation, showError]);
+  }, [loaded, sample, draft, kept, navigation, confirm, showError]);
 
   return {
     ...value,

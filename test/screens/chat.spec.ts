@@ -94,6 +94,12 @@ test('chat with nothing to show', async ({ lab, phone }) => {
   await page.reload();
   await expect(text(page, 'No messages yet')).toBeVisible();
   await shoot(page, 'chat-empty');
+  await button(page, 'Files in this chat').click();
+  await expect(text(page, 'No files yet')).toBeVisible();
+  await shoot(page, 'chat-files-empty');
+  await page.goto(`/thread/${lab.lakeview.id}/none`);
+  await expect(text(page, 'This file was removed')).toBeVisible();
+  await shoot(page, 'chat-file-removed');
 });
 
 test('the Inbox', async ({ lab, phone }) => {

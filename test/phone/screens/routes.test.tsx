@@ -28,6 +28,9 @@ async function press(name, role = 'button') {
   await settle();
 }
 
+/** Long enough that the next tap is not the second half of a double tap. */
+const pause = () => act(() => jest.advanceTimersByTimeAsync(300));
+
 /** A tray whose notification was tapped before the app had started. */
 const tappedFor = ({ id }) => ({
   ...memoryTray(),
@@ -94,6 +97,7 @@ test('a swipe or Back out of a half-filled form asks first', async () => {
     ['Leave', '/staff/inbox'],
   ]) {
     act(() => router.back());
+    await pause();
     await press(answer);
     expect(screen).toHavePathname(path);
   }
@@ -104,6 +108,19 @@ test('a notification that starts the app opens its sample, with home behind it',
   expect(screen).toHavePathname('/sample/s2');
   await press('Back');
   expect(screen).toHavePathname('/client/samples');
+});
+
+test("a notification opens its sample over another's, but never over itself", async () => {
+  const tray = memoryTray();
+  await launch(client, { tray });
+  await press(/Mira Rao/);
+  for (let taps = 0; taps < 2; taps++) {
+    act(() => tray.tap({ link: '/sample/s2', userId: client.id }));
+    await settle();
+    expect(screen.getByText('Omar Ali')).toBeOnTheScreen();
+  }
+  await press('Back');
+  expect(screen).toHavePathname('/sample/s1');
 });
 
 test("another user's notification opens nothing", async () => {
@@ -133,6 +150,23 @@ test('the second of two quick taps does not reach the screen that was left', asy
   await settle();
   await press('Back');
   expect(stopped()).toBe(false);
+});
+
+test('a draft never moves to another sample, and a double tap cannot discard it', async () => {
+  await launch(client, { link: '/thread/a1?sample=LV-12&draft=She fasted' });
+  act(() => router.push('/thread/a1?sample=LV-13'));
+  await press('Discard');
+  expect(screen.getByText('Discard your unsent message?')).toBeOnTheScreen();
+  await pause();
+  await press('Keep it');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('She fasted');
+  expect(screen.queryByText('Omar Ali')).toBeNull();
+
+  act(() => router.push('/thread/a1?sample=LV-13'));
+  await pause();
+  await press('Discard');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  expect(screen.getByText('Omar Ali')).toBeOnTheScreen();
 });
 
 describe('sharing a quote', () => {

@@ -18,9 +18,13 @@ function Viewer({ message, attachment }: { message: Message; attachment: Attachm
   return (
     <Screen
       fill
+      wide
       title={attachment.name}
+      titleLines={2}
       subtitle={useSentBy(message)}
-      end={<IconButton icon="share-outline" label="Share" disabled={!uri} onPress={share.run} />}
+      end={
+        <IconButton icon="share-social-outline" label="Share" disabled={!uri} onPress={share.run} />
+      }
     >
       <AttachmentPane attachment={attachment} file={file} />
     </Screen>
