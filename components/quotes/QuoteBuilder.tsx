@@ -14,6 +14,7 @@ import { useQuoteForm, type QuoteSource } from '@/hooks/quotes/useQuoteForm';
 import { useOwnAccount } from '@/hooks/usePeople';
 import { UPDATING_PRICES } from '@/lib/menu/describe';
 import { describeCap, EMPTY_DRAFT } from '@/lib/quotes/draft';
+import { describeTotals } from '@/lib/quotes/totals';
 import { countOf, dotted } from '@/lib/text';
 
 import { CollectionPlan } from './CollectionPlan';
@@ -41,36 +42,43 @@ export function QuoteBuilder({ title, notice, ...source }: Props) {
   const pick = () => setPicking(true);
   const askToClear = async () => (await confirm(CLEAR)) && form.reset(EMPTY_DRAFT);
   const empty = items.length === 0;
+  const total = discountPct !== null && describeTotals(items, discountPct).total;
   // In a saved quote, a test keeps the price at which it was picked.
   const holdPicking = updating && source.saved !== undefined;
 
   return (
     <Screen
       title={title}
-      subtitle={dotted(updating && UPDATING_PRICES, countOf(items.length, 'test'))}
+      subtitle={
+        updating ? UPDATING_PRICES : empty ? null : dotted(countOf(items.length, 'test'), total)
+      }
       end={
         !empty && <IconButton icon="add" label="Add tests" disabled={holdPicking} onPress={pick} />
       }
       footer={
-        <ButtonRow>
-          <Button
-            label="Save"
-            icon="bookmark-outline"
-            variant="secondary"
-            className="grow"
-            busy={save.busy}
-            disabled={empty || updating || share.busy}
-            onPress={save.submit}
-          />
-          <Button
-            label="Share"
-            icon="share-social"
-            className="grow"
-            busy={share.busy}
-            disabled={empty || updating || save.busy}
-            onPress={share.submit}
-          />
-        </ButtonRow>
+        empty ? (
+          <Button label="Add tests" icon="add" disabled={holdPicking} onPress={pick} />
+        ) : (
+          <ButtonRow>
+            <Button
+              label="Save"
+              icon="bookmark-outline"
+              variant="secondary"
+              className="grow"
+              busy={save.busy}
+              disabled={updating || share.busy}
+              onPress={save.submit}
+            />
+            <Button
+              label="Share"
+              icon="share-social"
+              className="grow"
+              busy={share.busy}
+              disabled={updating || save.busy}
+              onPress={share.submit}
+            />
+          </ButtonRow>
+        )
       }
     >
       <FormProvider {...form}>
@@ -79,6 +87,7 @@ export function QuoteBuilder({ title, notice, ...source }: Props) {
           <FormInput
             name="recipientName"
             label="Recipient (optional)"
+            placeholder="Patient or doctor"
             autoCapitalize="words"
             autoComplete="off"
             autoCorrect={false}
@@ -86,15 +95,8 @@ export function QuoteBuilder({ title, notice, ...source }: Props) {
           />
         </Card>
         {empty ? (
-          <Card title="No tests in this quote">
-            <Text color="muted">Choose them here, or tap + beside a test in the menu.</Text>
-            <Button
-              label="Add tests"
-              icon="add"
-              variant="secondary"
-              disabled={holdPicking}
-              onPress={pick}
-            />
+          <Card title="No tests in this quote" className="gap-1">
+            <Text color="muted">Add them below, or tap + beside a test in the menu.</Text>
           </Card>
         ) : (
           <QuoteItems items={items} onRemove={remove} />

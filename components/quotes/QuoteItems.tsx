@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Rows } from '@/components/ui/ListRow';
+import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { Text } from '@/components/ui/Text';
 import { useMenu } from '@/hooks/menu/useMenu';
 import { formatMoney } from '@/lib/money';
@@ -27,25 +28,25 @@ export function QuoteItems({ items, onRemove }: Props) {
             <View className="flex-1">
               <WithPrice price={formatMoney(item.mrp)}>
                 <Text variant="strong">{item.name}</Text>
-                <Text variant="caption" numberOfLines={2}>
+                <Text variant="caption">
                   {dotted(item.testCode, menu.get(item.testCode)?.sampleType)}
                 </Text>
                 {isWithdrawn(item, menu) && (
-                  <View className="items-start">
+                  <View className="mt-1 items-start">
                     <Chip label="No longer offered" tone="warning" icon="alert-circle" />
                   </View>
                 )}
               </WithPrice>
             </View>
             {onRemove && (
-              <View className="-mr-3">
+              <SecondTapGuard arrangement={items.length} className="-mr-3">
                 <IconButton
                   icon="trash-outline"
                   variant="bare"
                   label={`Remove ${item.name}`}
                   onPress={() => onRemove(item.testCode)}
                 />
-              </View>
+              </SecondTapGuard>
             )}
           </View>
         ))}

@@ -13,7 +13,13 @@ export function Refusal({ change, reason }: { change: QuoteChange; reason: strin
     <Callout tone="bad" title="The laboratory did not accept this">
       <Text>{reason}</Text>
       <ButtonRow>
-        <Button label="Try again" variant="secondary" className="grow" onPress={retry.run} />
+        <Button
+          label="Retry"
+          icon="refresh"
+          variant="secondary"
+          className="grow"
+          onPress={retry.run}
+        />
         {stored && (
           <Button label="Discard change" variant="caution" className="grow" onPress={discard.run} />
         )}

@@ -158,7 +158,7 @@ test('a refused edit can be discarded, or tried again under a raised cap', async
   await button(page, 'Back').click();
   await setCap(10);
   await button(page, /^Mira/).click();
-  await button(page, 'Try again').click();
+  await button(page, 'Retry').click();
   await expect(text(page, 'Saved')).toBeVisible();
   await expect(text(page, 'Total₹792.00')).toBeVisible();
 });

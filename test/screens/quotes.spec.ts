@@ -1,6 +1,9 @@
+import { DEMO_MENU } from '@/dev/demo/menu';
 import { seedQuotes } from '@/dev/demo/quotes';
 import { addTests, EVERYDAY_TESTS } from '@/dev/lab/menu';
+import { addQuotes } from '@/dev/lab/quotes';
 import { db } from '@/functions/core/firestore';
+import { toItem } from '@/lib/quotes/items';
 import { button, expect, field, tab, test, text } from '@/test/support/e2e';
 import { shoot } from '@/test/support/shoot';
 
@@ -9,18 +12,25 @@ const LONG_NAME = 'Venkata Satyanarayana Subrahmanyam Chandrasekhar Raghavendran
 test('a first quote', async ({ lab, phone }) => {
   const page = await phone(lab.client);
   await expect(text(page, lab.lakeview.name)).toBeVisible();
-  await page.context().setOffline(true);
+  await page.route(/Listen/, () => {});
   await tab(page, 'Quotes').click();
+  await shoot(page, 'quotes-loading');
+  await expect(text(page, 'No connection').last()).toBeVisible();
   await shoot(page, 'quotes-error');
-  await page.context().setOffline(false);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.goto('/client/quote/none');
+  await expect(text(page, 'Quote not found')).toBeVisible();
+  await shoot(page, 'quote-not-found');
+  await page.goto('/client/quotes');
   await expect(text(page, 'No quotes yet')).toBeVisible();
   await shoot(page, 'quotes-empty');
-  await button(page, 'Make a quote').click();
+  await button(page, 'New quote').click();
   await shoot(page, 'quote-builder-empty');
   await button(page, 'Add tests').click();
   for (const name of ['Lipid Profile', 'HbA1c', 'Glucose, Fasting']) {
     await button(page, `Add ${name}`).click();
   }
+  await shoot(page, 'quote-picker');
   await button(page, 'Done').click();
   await field(page, 'Recipient (optional)').fill('Mira Rao');
   await field(page, 'Discount').fill('20');
@@ -30,6 +40,15 @@ test('a first quote', async ({ lab, phone }) => {
   await button(page, 'Save').click();
   await expect(text(page, 'Saved')).toBeVisible();
   await shoot(page, 'quote-saved');
+
+  const twelve = DEMO_MENU.slice(-12);
+  await addTests(twelve);
+  await addQuotes(lab.client, [{ recipientName: LONG_NAME, items: twelve.map(toItem) }]);
+  await button(page, 'Back').click();
+  await button(page, new RegExp(`^${LONG_NAME}`)).click();
+  await shoot(page, 'quote-long');
+  await button(page, 'Edit').click();
+  await shoot(page, 'quote-builder-long');
 });
 
 test('saved quotes', async ({ lab, phone }) => {

@@ -1,26 +1,23 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { PagedList } from '@/components/lists/PagedList';
 import { SearchBar } from '@/components/lists/SearchBar';
-import { QuoteBar } from '@/components/quotes/QuoteBar';
+import { openBuilder, QuoteBar } from '@/components/quotes/QuoteBar';
 import { QuoteCard } from '@/components/quotes/QuoteCard';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import type { EmptyProps } from '@/components/ui/States';
+import { useQuoteInProgress } from '@/hooks/quotes/useQuoteInProgress';
 import { useQuotes } from '@/hooks/quotes/useQuotes';
 import { useOwnAccount } from '@/hooks/usePeople';
 import type { ShownQuote } from '@/lib/quotes/unsent';
 
-const openBuilder = () => router.push('/client/quote');
 const renderQuote = ({ item }: { item: ShownQuote }) => <QuoteCard quote={item} />;
 
 const NO_QUOTES: EmptyProps = {
   icon: 'receipt-outline',
   title: 'No quotes yet',
   message: 'Price a set of tests for a patient or a doctor, and share it as a PDF.',
-  children: <Button label="Make a quote" icon="add" onPress={openBuilder} />,
 };
 
 const noMatch = (query: string): EmptyProps => ({
@@ -32,14 +29,21 @@ const noMatch = (query: string): EmptyProps => ({
 export default function Quotes() {
   const [typed, setTyped] = useState('');
   const { list, quotes, query } = useQuotes(typed);
+  const [{ items }] = useQuoteInProgress();
+  const toBuilder =
+    items.length > 0 ? (
+      <QuoteBar items={items} />
+    ) : (
+      <Button label="New quote" icon="add" onPress={openBuilder} />
+    );
   return (
     <Screen
       tab
       fill
       title="Quotes"
       subtitle={useOwnAccount()?.name}
-      end={<IconButton icon="add" label="New quote" onPress={openBuilder} />}
       tools={<SearchBar label="Recipient or test" value={typed} onChangeText={setTyped} />}
+      footer={!typed && toBuilder}
     >
       <PagedList
         key={query}
@@ -48,7 +52,6 @@ export default function Quotes() {
         renderItem={renderQuote}
         empty={query ? noMatch(query) : NO_QUOTES}
       />
-      <QuoteBar />
     </Screen>
   );
 }

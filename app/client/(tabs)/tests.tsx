@@ -22,14 +22,20 @@ export default function Tests() {
   }
 
   return (
-    <Screen tab fill title="Test menu" subtitle={list.summary} tools={<MenuTools list={list} />}>
+    <Screen
+      tab
+      fill
+      title="Test menu"
+      subtitle={list.summary}
+      tools={<MenuTools list={list} />}
+      footer={draft.items.length > 0 && <QuoteBar items={draft.items} />}
+    >
       <TestChoices
         list={list}
         purpose="quote"
         {...choosing}
         whenNoMatch={<Button label="Ask the lab" icon="chatbubbles-outline" onPress={askTheLab} />}
       />
-      <QuoteBar />
     </Screen>
   );
 }
