@@ -26,7 +26,7 @@ export function useBanners() {
 
   useEffect(() => {
     const stop = push.onReceive(({ link, ...notice }) =>
-      toast({ ...notice, onPress: () => router.push(link as Href) })
+      toast({ ...notice, onPress: () => router.navigate(link as Href) })
     );
     return () => {
       stop();

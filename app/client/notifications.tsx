@@ -15,7 +15,9 @@ export default function Notifications() {
     <Screen
       fill
       title="Notifications"
-      subtitle={unread > 0 ? `${formatCount(unread)} unread` : 'Nothing unread'}
+      subtitle={
+        list.rows.length > 0 ? `${unread > 0 ? formatCount(unread) : 'Nothing'} unread` : null
+      }
       footer={
         unread > 0 && (
           <Button

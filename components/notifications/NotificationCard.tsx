@@ -33,13 +33,15 @@ export function NotificationCard({ notification }: { notification: Notification 
         tone={notificationTone(notification)}
       />
       <View className="flex-1">
-        <Text variant={readAt ? 'body' : 'strong'}>{title}</Text>
-        <Text variant="caption" color="ink">
-          {dotted(sampleCode, sample?.patientName)}
-        </Text>
-        <Text variant="caption">{formatMoment(createdAt, useNow())}</Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="strong" color={readAt ? 'muted' : 'ink'} className="shrink">
+            {title}
+          </Text>
+          {readAt === null && <Chip label="New" tone="info" />}
+        </View>
+        {sample && <Text>{sample.patientName}</Text>}
+        <Text variant="caption">{dotted(sampleCode, formatMoment(createdAt, useNow()))}</Text>
       </View>
-      {readAt === null && <Chip label="New" tone="info" />}
     </Card>
   );
 }

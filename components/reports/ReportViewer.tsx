@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { ProblemCallout } from '@/components/samples/ProblemCallout';
 import { sampleHeading } from '@/components/samples/WithSample';
@@ -8,9 +7,11 @@ import { PdfPane } from '@/components/ui/PdfPane';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { WarningBar } from '@/components/ui/WarningBar';
 import { useMediaFile } from '@/hooks/useMediaFile';
 import { useNow } from '@/hooks/useNow';
 import { usePlainReports } from '@/hooks/useReports';
+import { headline } from '@/lib/samples/describe';
 import type { LatestReport } from '@/lib/schemas/report';
 import type { Sample } from '@/lib/schemas/sample';
 import { dotted } from '@/lib/text';
@@ -25,12 +26,14 @@ function CurrentReport({ sample, report }: { sample: Sample; report: LatestRepor
   const [plain, , choiceKnown] = usePlainReports();
   const file = useMediaFile(choiceKnown ? reportPath(report, plain) : null);
   const [sending, setSending] = useState(false);
+  const now = useNow();
   const stamped = report.letterheadPath !== report.plainPath;
   return (
     <Screen
       fill
+      wide
       title={sample.patientName}
-      subtitle={dotted(sample.code, `Published ${formatWhen(report.publishedAt, useNow())}`)}
+      subtitle={dotted(sample.code, `Published ${formatWhen(report.publishedAt, now)}`)}
       chip={
         <Chip label={`Version ${report.version}`} tone={report.version > 1 ? 'warning' : 'good'} />
       }
@@ -38,7 +41,9 @@ function CurrentReport({ sample, report }: { sample: Sample; report: LatestRepor
         stamped ? (
           <LetterheadToggle />
         ) : (
-          <Text variant="caption">This report was published without a letterhead.</Text>
+          <Text capped variant="caption">
+            This report has no letterhead.
+          </Text>
         )
       }
       footer={
@@ -52,9 +57,7 @@ function CurrentReport({ sample, report }: { sample: Sample; report: LatestRepor
       }
     >
       {sample.attention === 'resend' && (
-        <View className="bg-well px-4 pt-4">
-          <ProblemCallout sample={sample} />
-        </View>
+        <WarningBar icon="alert-circle" title={headline(sample, now).text} />
       )}
       <PdfPane {...file} />
       {sending && (

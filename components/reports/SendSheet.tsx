@@ -2,6 +2,7 @@ import { Sheet } from '@/components/modals/Sheet';
 import { sampleHeading } from '@/components/samples/WithSample';
 import { Button } from '@/components/ui/Button';
 import { ListRow, Rows } from '@/components/ui/ListRow';
+import { useOffline } from '@/hooks/useOffline';
 import { useHandover, usePlainReports } from '@/hooks/useReports';
 import { formatMobile } from '@/lib/patient';
 import { reportFileName, testSummary } from '@/lib/samples/describe';
@@ -27,7 +28,13 @@ export function SendSheet({
       subtitle="Check that this is the right person"
       onClose={onClose}
       footer={
-        <Button label="Choose an app" icon="paper-plane" busy={share.busy} onPress={share.run} />
+        <Button
+          label="Choose an app"
+          icon="paper-plane"
+          disabled={useOffline()}
+          busy={share.busy}
+          onPress={share.run}
+        />
       }
     >
       <Rows>

@@ -26,6 +26,7 @@ function Rejection({ sample }: { sample: Sample }) {
       <Button
         label="Mark as dealt with"
         icon="checkmark"
+        className="mt-1"
         variant="secondary"
         disabled={useOffline()}
         busy={resolve.busy}

@@ -1,10 +1,46 @@
+import { memo } from 'react';
+import { Pressable } from 'react-native';
+
 import { PagedList } from '@/components/lists/PagedList';
+import { Icon } from '@/components/ui/Icon';
 import type { EmptyProps } from '@/components/ui/States';
 import type { LiveList } from '@/hooks/useLive';
+import { useAccount, useIsStaff } from '@/hooks/usePeople';
 import type { useSelection } from '@/hooks/useSelection';
 import type { Sample } from '@/lib/schemas/sample';
 
-import { SampleChoice } from './SampleCard';
+import { SampleSummary } from './SampleSummary';
+
+interface ChoiceProps {
+  sample: Sample;
+  chosen: boolean;
+  disabled: boolean;
+  onToggle(id: string): void;
+}
+
+const SampleChoice = memo(function SampleChoice({
+  sample,
+  chosen,
+  disabled,
+  onToggle,
+}: ChoiceProps) {
+  const account = useAccount(useIsStaff() ? sample.clientAccountId : null).row;
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={chosen}
+      disabled={disabled}
+      onPress={() => onToggle(sample.id)}
+      className={`rounded-2xl border bg-surface p-4 active:bg-tint ${chosen ? 'border-action' : 'border-hairline'} ${disabled ? 'opacity-40' : ''}`}
+    >
+      <SampleSummary
+        sample={sample}
+        accountName={account?.name}
+        start={<Icon name={chosen ? 'checkbox' : 'square-outline'} size={24} />}
+      />
+    </Pressable>
+  );
+});
 
 interface Props {
   list: LiveList<Sample>;

@@ -24,10 +24,9 @@ function ClientButtons({ sample }: { sample: Sample }) {
   usePreparedReport(sample);
   useMarkNewsRead(sample.id);
   const ready = sample.status === 'report_ready';
-  const rejected = sample.attention === 'rejected';
   return (
     <>
-      {rejected && (
+      {sample.attention === 'rejected' && (
         <Button
           label="Arrange a new draw"
           icon="repeat"
@@ -36,11 +35,11 @@ function ClientButtons({ sample }: { sample: Sample }) {
       )}
       <Button
         label="Chat about this sample"
-        icon="chatbubble-ellipses"
+        icon="chatbubbles-outline"
         variant={sample.attention === 'on_hold' ? 'primary' : 'secondary'}
         onPress={() => chatAbout(sample)}
       />
-      {!rejected && (
+      {sample.status !== 'rejected' && (
         <Button
           label="View report"
           icon="document-text-outline"

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { formatMobile } from '@/lib/patient';
 import type { Sample } from '@/lib/schemas/sample';
 import { dotted } from '@/lib/text';
@@ -9,6 +10,7 @@ import { formatTurnaround } from '@/lib/time';
 
 export function SampleFacts({ sample }: { sample: Sample }) {
   const { tests, patientMobile, referringDoctor, replaces, replacedBy } = sample;
+  const open = useOpenLink();
   const links = [
     { other: replaces, detail: 'The rejected sample that this one replaces' },
     { other: replacedBy, detail: 'The new sample that replaces this one' },
@@ -32,7 +34,8 @@ export function SampleFacts({ sample }: { sample: Sample }) {
           <ListRow
             icon="call-outline"
             title={patientMobile ? formatMobile(patientMobile) : 'Not recorded'}
-            detail="Patient's mobile"
+            detail="Patient’s mobile"
+            onPress={patientMobile ? () => open(`tel:${patientMobile}`) : undefined}
           />
           {referringDoctor !== null && (
             <ListRow icon="medkit-outline" title={referringDoctor} detail="Referring doctor" />

@@ -22,7 +22,7 @@ const EVENTS: Record<SampleEvent['kind'], { title: string; icon: IconName; tone:
   publish: { title: 'Report ready', icon: 'document-text', tone: 'good' },
   correct_report: { title: 'Report corrected', icon: 'document-text', tone: 'warning' },
   withdraw_report: { title: 'Report withdrawn', icon: 'arrow-undo', tone: 'bad' },
-  share: { title: 'Handed to the share sheet', icon: 'paper-plane', tone: 'neutral' },
+  share: { title: 'Handed to another app', icon: 'paper-plane', tone: 'neutral' },
   download: { title: 'Downloaded', icon: 'download', tone: 'neutral' },
   edit: { title: 'Details corrected', icon: 'create', tone: 'neutral' },
   transfer: { title: 'Moved to this account', icon: 'swap-horizontal', tone: 'neutral' },

@@ -1,14 +1,45 @@
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { TONE_BOX } from '@/components/ui/tones';
 import { useSampleCount } from '@/hooks/useSamples';
 import { formatCount } from '@/lib/money';
 
 import { TO_DO_LISTS, TO_DO_NAMES, type ToDoName } from './to-do-lists';
 
-/** What needs the client today. It takes no room when nothing does. */
+interface TileProps {
+  name: ToDoName;
+  count: string;
+  /** It is wide enough to say everything on one line. */
+  roomy: boolean;
+}
+
+function Tile({ name, count, roomy }: TileProps) {
+  const { short, tone, icon } = TO_DO_LISTS[name];
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${count} ${short}`}
+      onPress={() => router.push(`/client/to-do/${name}`)}
+      className={`min-h-14 grow justify-center rounded-2xl border py-1.5 active:opacity-60 ${TONE_BOX[tone]} ${roomy ? 'flex-row items-center gap-1.5 px-4' : 'px-2.5'}`}
+    >
+      <View className="flex-row items-center gap-1">
+        <Icon name={icon} color={tone} size={16} />
+        <Text variant="title" color={tone}>
+          {count}
+        </Text>
+      </View>
+      <Text variant={roomy ? 'strong' : 'label'} color={tone} className="mr-auto">
+        {short}
+      </Text>
+      {roomy && <Icon name="chevron-forward" color={tone} size={16} />}
+    </Pressable>
+  );
+}
+
+/** What needs the client today. It is one row high, so the list holds still as the counts change. */
 export function ToDoSummary() {
   const counts: Record<ToDoName, number> = {
     resend: useSampleCount('resend'),
@@ -21,25 +52,18 @@ export function ToDoSummary() {
   const open = TO_DO_NAMES.filter(name => counts[name] > 0);
   if (open.length === 0) return null;
   return (
-    <View className="mb-3 rounded-2xl border border-hairline bg-surface px-3 pb-1 pt-3">
-      <Text variant="label" color="muted" role="heading">
-        Needs your attention
-      </Text>
-      <View className="flex-row flex-wrap gap-x-1.5">
-        {open.map(name => {
-          const { short, tone, icon } = TO_DO_LISTS[name];
-          return (
-            <Pressable
-              key={name}
-              role="button"
-              onPress={() => router.push(`/client/to-do/${name}`)}
-              className="min-h-11 justify-center active:opacity-60"
-            >
-              <Chip label={`${formatCount(counts[name])} ${short}`} tone={tone} icon={icon} />
-            </Pressable>
-          );
-        })}
-      </View>
-    </View>
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label="Needs your attention"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 mb-3"
+      contentContainerClassName="grow gap-1.5 px-4"
+    >
+      {open.map(name => (
+        <Tile key={name} name={name} count={formatCount(counts[name])} roomy={open.length <= 2} />
+      ))}
+    </ScrollView>
   );
 }

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import { Screen } from '@/components/ui/Screen';
 import { Missing } from '@/components/ui/States';
+import { useIsStaff } from '@/hooks/usePeople';
 import { useSample } from '@/hooks/useSamples';
 import { ageAndSex } from '@/lib/patient';
 import type { Sample } from '@/lib/schemas/sample';
@@ -17,6 +18,7 @@ export const sampleHeading = (sample: Sample) => ({
 /** Shows a screen for the sample that the route names, once there is one. */
 export function WithSample({ screen: Content }: { screen: ComponentType<{ sample: Sample }> }) {
   const state = useSample(useLocalSearchParams<{ id: string }>().id);
+  const isStaff = useIsStaff();
   if (state.row) return <Content key={state.row.id} sample={state.row} />;
   return (
     <Screen title="Sample">
@@ -24,7 +26,11 @@ export function WithSample({ screen: Content }: { screen: ComponentType<{ sample
         state={state}
         icon="search-outline"
         title="Sample not found"
-        message="It is not in your account. Search for its code, or ask the laboratory."
+        message={
+          isStaff
+            ? 'Search for its code at the Desk.'
+            : 'It is not in your account. Search for its code, or ask the laboratory.'
+        }
       />
     </Screen>
   );

@@ -94,7 +94,7 @@ test('a report is published, shown both ways, downloaded and sent @check5 @check
   });
   await button(admin, 'Publish').click();
   await expect(admin.getByRole('alert')).toContainText('This PDF does not mention LV-1.');
-  await pick(button(admin, 'Change'), { name: 'right.pdf', bytes: pdf });
+  await pick(button(admin, /^(Change|No, change it)$/), { name: 'right.pdf', bytes: pdf });
   await button(admin, 'Publish').click();
 
   await button(client, /^Report ready LV-1/).click();

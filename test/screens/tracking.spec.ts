@@ -2,8 +2,10 @@ import { DEMO_MENU } from '@/dev/demo/menu';
 import { seedSamples } from '@/dev/demo/samples';
 import { addLetterhead } from '@/dev/lab/letterhead';
 import { addSample, reportFor } from '@/dev/lab/samples';
+import { db } from '@/functions/core/firestore';
 import { sampleCalls } from '@/lib/contract/samples';
 import { closeApps, openApp } from '@/test/support/app';
+import { openPhone } from '@/test/support/browser';
 import { card, dismissBanners } from '@/test/support/desk-steps';
 import { button, expect, field, signIn, tab, test, text } from '@/test/support/e2e';
 import { openLink } from '@/test/support/link';
@@ -37,6 +39,57 @@ test('Sign-in, and Samples before it has any', async ({ lab, phone }) => {
   await shoot(page, 'samples-error');
 });
 
+test('screens that are slow, fail, or have nothing to show', async ({ lab, phone }) => {
+  const sample = await addSample({
+    clientAccountId: lab.lakeview.id,
+    steps: ['receive', 'publish'],
+  });
+  const page = await phone(lab.client);
+  for (const [link, name, words] of [
+    ['/nowhere', 'link-not-found', 'This link does not work'],
+    ['/sample/none', 'sample-not-found', 'Sample not found'],
+    ['/client/to-do/onHold', 'to-do-empty', 'All clear'],
+  ]) {
+    await page.goto(link);
+    await shown(page, words);
+    await shoot(page, name);
+  }
+
+  let cutOff;
+  const cut = new Promise(resolve => (cutOff = resolve));
+  await page.route(/\/media/, route => cut.then(() => route.abort()));
+  await page.goto(`/report/${sample.id}`);
+  await shown(page, 'Version 1');
+  await shoot(page, 'report-loading');
+  cutOff();
+  await shown(page, 'Retry');
+  await shoot(page, 'report-error');
+
+  await page.route(/Listen/, () => {});
+  for (const [link, name] of [
+    ['/sample/none', 'sample'],
+    ['/client/notifications', 'notifications'],
+  ]) {
+    await page.goto(link);
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await shoot(page, `${name}-loading`);
+    await shown(page, 'No connection');
+    await shoot(page, `${name}-error`);
+  }
+});
+
+test('a screen that crashes', async ({ lab, browser }) => {
+  const { id, timeline } = await addSample({ clientAccountId: lab.lakeview.id });
+  const beyondEveryDate = 9e15;
+  await db.doc(`samples/${id}`).update({ timeline: [{ ...timeline[0], at: beyondEveryDate }] });
+  // Not the `phone` fixture, which fails a test whose app logs an error.
+  const page = await openPhone(browser, lab.client);
+  await page.goto(`/sample/${id}`);
+  await shown(page, 'This screen stopped working');
+  await shoot(page, 'crash');
+  await page.context().close();
+});
+
 test("a client's day", async ({ lab, phone }) => {
   await addLetterhead(lab.admin);
   await seedSamples(lab);
@@ -61,12 +114,16 @@ test("a client's day", async ({ lab, phone }) => {
   await page.getByRole('checkbox').first().click();
   await visit(page.getByRole('checkbox', { disabled: false }).last(), 'samples-dates', 'Any date');
   await button(page, 'Any date').click();
+  await visit(button(page, 'Scan a label'), 'samples-scan', /^Hold the barcode/);
+  await button(page, 'Close').click();
   await field(page, 'Patient name or sample code').fill('nobody');
   await shown(page, 'No sample found');
   await shoot(page, 'samples-no-match');
   await tab(page, 'Ready').click();
   await button(page, 'Share or save several').click();
   await visit(page.getByRole('checkbox').first(), 'several-reports', '1 chosen');
+  await visit(button(page, 'Share'), 'several-reports-question', 'Choose an app');
+  await button(page, 'Cancel').click();
   await back();
   await card(page, 'LV-240182').click();
   await visit(button(page, 'View report'), 'report', 'Laboratory report');

@@ -9,17 +9,19 @@ import { noMatch, SampleList } from '@/components/samples/SampleList';
 import { EMPTY_TABS, SampleTabs, type SampleTab } from '@/components/samples/SampleTabs';
 import { ScanButton } from '@/components/samples/ScanButton';
 import { ToDoSummary } from '@/components/samples/ToDoSummary';
+import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import type { EmptyProps } from '@/components/ui/States';
 import { useOwnAccount } from '@/hooks/usePeople';
 import { useSamples } from '@/hooks/useSamples';
 import type { Period } from '@/lib/samples/views';
 
-const NONE_IN_PERIOD: EmptyProps = {
+const noneInPeriod = (clear: () => void): EmptyProps => ({
   icon: 'calendar-outline',
   title: 'Nothing on these days',
   message: 'Choose other days with the calendar button.',
-};
+  children: <Button label="Show any date" variant="secondary" onPress={clear} />,
+});
 
 export default function Samples() {
   const [typed, setTyped] = useState('');
@@ -62,10 +64,12 @@ export default function Samples() {
       }
     >
       <SampleList
-        key={query ? 'search' : tab}
+        key={query ? 'search' : `${tab} ${period?.first} ${period?.last}`}
         list={list}
         undated={query !== ''}
-        empty={query ? noMatch(query) : period ? NONE_IN_PERIOD : EMPTY_TABS[tab]}
+        empty={
+          query ? noMatch(query) : period ? noneInPeriod(() => setPeriod(null)) : EMPTY_TABS[tab]
+        }
         header={
           query ? null : (
             <>

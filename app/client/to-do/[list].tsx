@@ -11,8 +11,13 @@ export default function ToDo() {
   const params = useLocalSearchParams();
   const name = TO_DO_NAMES.find(known => known === params.list) ?? 'onHold';
   const list = useSamples(name);
+  const count = useSampleCount(name);
   return (
-    <Screen fill title={TO_DO_LISTS[name].title} subtitle={countOf(useSampleCount(name), 'sample')}>
+    <Screen
+      fill
+      title={TO_DO_LISTS[name].title}
+      subtitle={count > 0 ? countOf(count, 'sample') : null}
+    >
       <SampleList
         undated
         list={list}
