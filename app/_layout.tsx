@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 
 import { CallLayer } from '@/components/calls/CallLayer';
 import { FeedbackLayer } from '@/components/modals/FeedbackLayer';
+import { ToastClocks } from '@/components/modals/ToastClocks';
 import { CrashScreen } from '@/components/shell/CrashScreen';
 import { NAVIGATOR_DEFAULTS } from '@/components/shell/navigator-defaults';
 import { Providers } from '@/components/shell/Providers';
@@ -55,6 +56,7 @@ export default function RootLayout() {
       {session && <WhileSignedIn />}
       {session && <CallLayer />}
       <FeedbackLayer />
+      <ToastClocks />
     </Providers>
   );
 }

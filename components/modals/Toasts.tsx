@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
@@ -9,24 +8,27 @@ import { TONE_ICON } from '@/components/ui/tones';
 import { useFeedback, type ShownToast } from '@/contexts/FeedbackContext';
 import { useColors } from '@/hooks/useColors';
 import { useSignal } from '@/hooks/useSignal';
-import { dotted } from '@/lib/text';
 
 /** Any more wait their turn. */
 const SHOWN_AT_ONCE = 2;
 /** Toasts sit under the title, so that Back stays in reach. */
 const TITLE_HEIGHT = 64;
 
+const isBad = (toast: ShownToast) => toast.tone === 'bad';
+
+/** It stays longer, and can be dismissed. */
+export const lingers = (toast: ShownToast) => isBad(toast) || Boolean(toast.onPress);
+
+/** A failure never waits behind good news. */
+export const useToastsInView = () =>
+  [...useSignal(useFeedback().toasts)]
+    .sort((a, b) => Number(isBad(b)) - Number(isBad(a)))
+    .slice(0, SHOWN_AT_ONCE);
+
 function ToastCard({ toast }: { toast: ShownToast }) {
   const { id, title, body, tone = 'good', onPress } = toast;
   const { dismiss } = useFeedback();
   const colors = useColors();
-  const lingers = tone === 'bad' || Boolean(onPress);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(dotted(title, body));
-    const timer = setTimeout(() => dismiss(id), lingers ? 7000 : 3000);
-    return () => clearTimeout(timer);
-  }, [id, title, body, lingers, dismiss]);
 
   const words = (
     <View className="min-h-12 flex-row items-center gap-2.5 px-3 py-2.5">
@@ -45,7 +47,7 @@ function ToastCard({ toast }: { toast: ShownToast }) {
   return (
     <View
       role="status"
-      pointerEvents={lingers ? 'auto' : 'none'}
+      pointerEvents={lingers(toast) ? 'auto' : 'none'}
       className="w-full max-w-md flex-row items-center overflow-hidden rounded-2xl border border-edge bg-surface"
       style={{ boxShadow: `0 6px 20px ${colors.scrim}33` }}
     >
@@ -57,7 +59,7 @@ function ToastCard({ toast }: { toast: ShownToast }) {
       ) : (
         <View className="flex-1">{words}</View>
       )}
-      {lingers && (
+      {lingers(toast) && (
         <IconButton icon="close" label="Dismiss" variant="bare" onPress={() => dismiss(id)} />
       )}
     </View>
@@ -65,7 +67,7 @@ function ToastCard({ toast }: { toast: ShownToast }) {
 }
 
 export function Toasts() {
-  const toasts = useSignal(useFeedback().toasts);
+  const toasts = useToastsInView();
   const { top } = useSafeAreaInsets();
   return (
     <View
@@ -73,7 +75,7 @@ export function Toasts() {
       className="absolute inset-x-3 items-center gap-2"
       style={{ top: top + TITLE_HEIGHT }}
     >
-      {toasts.slice(0, SHOWN_AT_ONCE).map(toast => (
+      {toasts.map(toast => (
         <ToastCard key={toast.id} toast={toast} />
       ))}
     </View>
