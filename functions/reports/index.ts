@@ -6,7 +6,7 @@ export const reports = serve(
   reportCalls,
   {
     prepare: async (...call) => (await import('./prepare')).prepare(...call),
-    publish: async (...call) => (await import('./publish')).publish(...call),
+    publish: { eager: async (...call) => (await import('./publish')).publish(...call) },
     publishMany: async (...call) => (await import('./publish')).publishMany(...call),
     match: async (...call) => (await import('./match')).match(...call),
     previewLetterhead: async (...call) => (await import('./letterhead')).previewLetterhead(...call),

@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { db, toStored, type Writer } from '@/functions/core/firestore';
-import { toHttpsError, type Handler } from '@/functions/core/serve';
+import { toHttpsError, type EagerHandler, type Handler } from '@/functions/core/serve';
 import { fileGone, fileRef } from '@/functions/media/files';
 import { changeSample, hasHandled, sampleNotFound } from '@/functions/samples/change-samples';
 import { readSamples } from '@/functions/samples/records';
@@ -34,11 +34,15 @@ async function checkUnclaimed(tx: Transaction, path: string) {
 }
 
 /** Nothing that a client can see changes before the one transaction at the end. */
-export const publish: Handler<typeof reportCalls.publish> = async (input, caller) => {
+export const publish: EagerHandler<typeof reportCalls.publish> = async (input, checking) => {
   const { sampleId, path } = input;
   // An upload is published once, so its id also tells a repeated request from a new one.
   const requestId = parseMediaPath(path).fileId;
-  const [samples, upload] = await Promise.all([readSamples(db, [sampleId]), findUpload(path)]);
+  const [caller, samples, upload] = await Promise.all([
+    checking,
+    readSamples(db, [sampleId]),
+    findUpload(path),
+  ]);
   const sample = samples.get(sampleId);
   if (!sample) throw sampleNotFound();
   if (hasHandled(sample, requestId)) return { doubt: null };
