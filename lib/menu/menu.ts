@@ -1,5 +1,5 @@
+import { append } from '@/lib/lists';
 import type { LabTest } from '@/lib/schemas/lab-test';
-import { append } from '@/lib/search/multimap';
 import { sampleKind, type SampleKind } from '@/lib/search/sample-kind';
 
 /** Every test by its code, inactive ones included. */
@@ -24,13 +24,6 @@ const aToZ = (tests: LabTest[]) =>
 export function arrange(menu: Menu, scope: MenuScope) {
   const all = aToZ([...menu.values()].filter(test => isInScope(test, scope)));
   const byKind = new Map<SampleKind, LabTest[]>();
-  // Thousands of tests share a few dozen wordings.
-  const known = new Map<string, SampleKind>();
-  for (const test of all) {
-    const wording = `${test.sampleType}\n${test.tube}`;
-    const kind = known.get(wording) ?? sampleKind(test);
-    known.set(wording, kind);
-    append(byKind, kind, test);
-  }
+  for (const test of all) append(byKind, sampleKind(test), test);
   return { all, byKind };
 }

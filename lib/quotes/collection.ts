@@ -1,8 +1,8 @@
+import { append } from '@/lib/lists';
 import type { Menu } from '@/lib/menu/menu';
 import { turnaround } from '@/lib/samples/turnaround';
 import type { LabTest } from '@/lib/schemas/lab-test';
 import type { QuoteItem } from '@/lib/schemas/quote';
-import { append } from '@/lib/search/multimap';
 import { formatSpan } from '@/lib/time';
 
 type Needs = Pick<LabTest, 'name' | 'sampleType' | 'tube' | 'preparation' | 'turnaroundHours'>;

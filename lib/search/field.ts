@@ -1,8 +1,7 @@
-import { unique } from '@/lib/lists';
+import { unique, append } from '@/lib/lists';
 
 import { has, maskOf } from './masks';
 import { memoize } from './memoize';
-import { append } from './multimap';
 import { initialsOf, sampleTerm, spansOf } from './spans';
 import { intendedTerms } from './spelling';
 import { conceptsIn, type Mention } from './thesaurus';

@@ -2,11 +2,11 @@ import MiniSearch, { type SearchOptions } from 'minisearch';
 import SearchableMap from 'minisearch/SearchableMap';
 
 import { normalizeCode } from '@/lib/codes';
+import { append } from '@/lib/lists';
 import type { LabTest } from '@/lib/schemas/lab-test';
 
 import { bareCode, type Entry, toEntry } from './entry';
 import { memoize } from './memoize';
-import { append } from './multimap';
 import { initialsTerm } from './spans';
 import { corrections } from './spelling';
 import { learn, type Lexicon, loadVocabulary } from './thesaurus';

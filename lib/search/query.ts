@@ -1,7 +1,8 @@
+import { append } from '@/lib/lists';
+
 import { COST } from './costs';
 import { beside, has, maskOf, sizeOf, total, union } from './masks';
 import type { MenuIndex } from './menu-index';
-import { append } from './multimap';
 import { initialsTerm, sampleTerm, type Span, spansOf } from './spans';
 import { completions, mistypedCompletions } from './spelling';
 import { conceptsIn, knownWords, type Lexicon, type Phrase, phrasesWith } from './thesaurus';

@@ -1,7 +1,8 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
+import { append } from '@/lib/lists';
+
 import { beside } from './masks';
-import { append } from './multimap';
 import { type Span, spansOf } from './spans';
 import { DEPARTMENTS } from './vocabulary';
 import { DETAIL, FILLER, LOOK_ALIKES, SAME_WORDS, SPECIMENS } from './vocabulary/general';
