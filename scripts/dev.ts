@@ -8,8 +8,9 @@ import { sleep } from '@/lib/backoff';
 
 import { localPorts } from './support/emulator-env';
 import { startEmulators, warmFunctions } from './support/emulators';
+import { servePrinting } from './support/print-server';
 import { EXPO_ENV, main, ROOT, run } from './support/processes';
-import { copyPdfViewer, serveTools } from './support/web-app';
+import { copyPdfViewer } from './support/web-app';
 
 const { values, positionals } = parseArgs({
   options: { phone: { type: 'boolean' } },
@@ -63,7 +64,7 @@ function phoneSteps() {
 main(async () => {
   await startEmulators(ports, { host, watch: true });
   copyPdfViewer();
-  await serveTools(ports);
+  await servePrinting(ports);
   console.log('Seeding the demo lab and bundling the app…');
   const serving = serveApp();
   await Promise.race([serving, Promise.all([seed(), warmFunctions(ports, host), firstBundle()])]);

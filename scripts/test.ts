@@ -7,26 +7,29 @@ import { main, run } from './support/processes';
 import { buildWebApp, serveWebApp } from './support/web-app';
 
 const ports = localPorts(TEST_PORT);
-const jest = (...args: string[]) => run('jest', ['--forceExit', '--selectProjects', ...args]);
+const jest = (...projects: string[]) =>
+  run('jest', ['--forceExit', '--runInBand', '--selectProjects', ...projects]);
 
-/** In turn, since the bundler's runs share NativeWind's cache. */
-async function bundle() {
-  await jest('release', '--runInBand');
-  await buildWebApp();
-}
-
-async function testWithoutBrowser() {
+/** In turn, since they share one set of emulators. */
+async function testOnEmulators(webApp: Promise<void>) {
   await ensureEmulators(ports);
-  await jest('lib', 'ios', 'android');
-  // These share one set of emulators.
-  await jest('server', '--runInBand');
-}
-
-main(async () => {
-  chromiumOptions();
-  await Promise.all([bundle(), testWithoutBrowser()]);
+  await jest('server');
+  await webApp;
   await serveWebApp(ports);
   await run('playwright', ['test', '--project=flows']);
   // Last, since it looks at every query that the others made.
   await jest('indexes');
+}
+
+async function testTheRest(webApp: Promise<void>) {
+  // The bundler's runs share NativeWind's cache.
+  await webApp;
+  await jest('release');
+  await jest('lib', 'ios', 'android');
+}
+
+main(async () => {
+  chromiumOptions();
+  const webApp = buildWebApp();
+  await Promise.all([testOnEmulators(webApp), testTheRest(webApp)]);
 });

@@ -2,14 +2,12 @@ import { once } from 'node:events';
 import { cpSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
-import { text } from 'node:stream/consumers';
 
-import { chromium } from '@playwright/test';
 import sirv from 'sirv';
 
 import { LOOPBACK, type LocalPorts } from '@/dev/addresses';
 
-import { chromiumOptions } from './machine';
+import { servePrinting } from './print-server';
 import { EXPO_ENV, ROOT, run } from './processes';
 
 const BUILD = join(ROOT, 'dev/dist');
@@ -22,31 +20,6 @@ export function copyPdfViewer() {
     });
   for (const file of ['pdf', 'pdf.worker']) copy(`legacy/build/${file}.min.mjs`, `${file}.mjs`);
   for (const folder of ['standard_fonts', 'wasm']) copy(folder, folder);
-}
-
-async function printToPdf(html: string): Promise<Buffer> {
-  const browser = await chromium.launch(chromiumOptions());
-  try {
-    const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
-    await page.setContent(html);
-    return await page.pdf({ format: 'A4', printBackground: true });
-  } finally {
-    await browser.close();
-  }
-}
-
-/** Does for a browser what a phone does by itself: printing a page to a PDF. */
-export async function serveTools(ports: LocalPorts) {
-  const server = createServer(async (request, response) => {
-    response.setHeader('Access-Control-Allow-Origin', '*');
-    if (request.url !== '/print') return response.writeHead(404).end();
-    try {
-      response.end(await printToPdf(await text(request)));
-    } catch (error) {
-      response.writeHead(500).end(String(error));
-    }
-  });
-  await once(server.listen(ports.tools, LOOPBACK), 'listening');
 }
 
 /** The browser entry as an optimised build, for tests, screenshots and benchmarks. */
@@ -62,7 +35,7 @@ export async function buildWebApp() {
 }
 
 export async function serveWebApp(ports: LocalPorts) {
-  await serveTools(ports);
+  await servePrinting(ports);
   await once(
     createServer(sirv(BUILD, { single: true, etag: true, maxAge: 3600 })).listen(
       ports.app,

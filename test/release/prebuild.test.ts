@@ -9,8 +9,8 @@ import { XML } from 'expo/config-plugins';
 
 import { PALETTES } from '@/constants/colors';
 import { dependencies } from '@/package.json';
+import { EXPO_ENV, ROOT } from '@/scripts/support/processes';
 
-const ROOT = join(__dirname, '../..');
 const APP_ID = 'org.example.lab';
 const MANIFEST = 'src/main/AndroidManifest.xml';
 
@@ -40,8 +40,7 @@ beforeAll(async () => {
     env: {
       ...process.env,
       CI: '1',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
+      ...EXPO_ENV,
       VIALINE_APP_ID: APP_ID,
       VIALINE_BUILD_NUMBER: '42',
     },
