@@ -1,10 +1,10 @@
-import { documentsRead } from '@/bench/documents';
 import { addTests, EVERYDAY_TESTS, grownTo } from '@/dev/lab/menu';
 import { db } from '@/functions/core/firestore';
 import { PAGE_SIZE } from '@/services/menu/pages';
 import { searchIndexOf } from '@/services/menu/search-index';
 import { menuOf } from '@/services/menu/sync';
 import { closeApps, openApp, until } from '@/test/support/app';
+import { documentsRead } from '@/test/support/documents-read';
 import { freshLab } from '@/test/support/lab';
 import { openLink } from '@/test/support/link';
 
