@@ -1,5 +1,6 @@
 import { getDocsFromServer } from 'firebase/firestore';
 
+import { sleep } from '@/lib/backoff';
 import { reportCalls, type PublishRequest } from '@/lib/contract/reports';
 import { parseMediaPath } from '@/lib/media/paths';
 import { currentReportPaths } from '@/lib/samples/report-changes';
@@ -18,6 +19,9 @@ interface Upload {
   sent(): Promise<void>;
 }
 
+/** How long a tap waits for work already begun, whose answer a weak network may have lost. */
+const PATIENCE = 4000;
+
 /** Has the server read and stamp an upload while the agent looks at it, so that the tap is quick. */
 export function draftReport({ call }: Session, { path, firstTry, sent }: Upload) {
   let tapped = false;
@@ -29,7 +33,7 @@ export function draftReport({ call }: Session, { path, firstTry, sent }: Upload)
     prepared,
     async publish(request: Omit<PublishRequest, 'path'>) {
       tapped = true;
-      await prepared.then(sent);
+      await Promise.race([prepared, sleep(PATIENCE)]).then(sent);
       return call(reportCalls.publish, { ...request, path });
     },
   };

@@ -1,8 +1,7 @@
 import { surveyReport } from './survey-report';
 
-/** A report with its length and the text that its reader sees. A file that cannot serve is refused. */
+/** A report and the text that its reader sees. A file that cannot serve is refused. */
 export async function readReport(pdf: Uint8Array) {
   const survey = await surveyReport(pdf);
-  const text = survey.pages.map(page => page.text).join('\n');
-  return { survey, pageCount: survey.pages.length, text };
+  return { survey, text: survey.pages.map(page => page.text).join('\n') };
 }

@@ -184,7 +184,10 @@ test('a PDF locked against editing is stamped, and its text is still text', asyn
   const [page] = await render(copy);
   expect(page.find(HEADER).top).toBe(0);
   expect(page.find('#000000', 120)).toMatchObject({ left: about(61), bottom: about(242) });
-  expect(await readReport(copy)).toMatchObject({ pageCount: 1, text: 'LV-240183' });
+  expect(await readReport(copy)).toMatchObject({
+    survey: { pages: { length: 1 } },
+    text: 'LV-240183',
+  });
 });
 
 test('the letterhead is stored once, however many pages there are', async () => {

@@ -3,6 +3,7 @@ import { addSample } from '@/dev/lab/samples';
 import { db } from '@/functions/core/firestore';
 import { fileRef, sweepAbandonedFiles } from '@/functions/media/files';
 import { readReport } from '@/functions/pdf/read-report';
+import { findUpload, prepareUpload } from '@/functions/reports/prepare';
 import { reportCalls } from '@/lib/contract/reports';
 import { sampleCalls } from '@/lib/contract/samples';
 import { DAY } from '@/lib/time';
@@ -103,6 +104,14 @@ describe('an upload that is prepared before the tap', () => {
     for (const _retry of [1, 2]) expect(await desk.publish(sample, path)).toEqual({ doubt: null });
     expect((await storedSample(sample.id)).report.letterheadPath).toBe(copy);
     expect((await readReport(await bytesAt(linkFor(client, copy)))).text).toBe('Sample E-1');
+    expect(await noteOn(path)).toBeUndefined();
+  });
+
+  test('keeps no text if the tap overtakes the work', async () => {
+    const [sample, path] = [await received('E-8'), await desk.upload(await textPdf('E-8'))];
+    const overtaken = await prepareUpload(await findUpload(path), lab.agent);
+    await desk.publish(sample, path);
+    await overtaken.keep();
     expect(await noteOn(path)).toBeUndefined();
   });
 
