@@ -8,6 +8,8 @@ import { newMediaPath, readChecked } from '@/services/uploads';
 
 interface Upload extends LocalFile {
   path: string;
+  /** Whether the file arrived without a retry. */
+  firstTry: Promise<boolean>;
   /** Resolves once the file is there, resuming the upload if it had failed. */
   sent(): Promise<void>;
   stop(): void;
@@ -40,6 +42,7 @@ export function useUpload(purpose: Purpose, mimes: string[]) {
     const upload: Upload = {
       ...file,
       path,
+      firstTry,
       sent: async () => void ((await firstTry) || (await put())),
       stop: () => stopper.abort(),
     };

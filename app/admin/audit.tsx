@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { AuditCard } from '@/components/admin/AuditCard';
+import { AuditRow } from '@/components/admin/AuditRow';
+import { GroupedList } from '@/components/desk/GroupedList';
 import { FilterTabs } from '@/components/lists/FilterTabs';
-import { PagedList } from '@/components/lists/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import type { Option } from '@/components/ui/Segmented';
 import { useAuditLog } from '@/hooks/people/useAuditLog';
@@ -29,12 +29,11 @@ export default function AuditLog() {
       subtitle="Who changed what, newest first"
       tools={<FilterTabs options={SUBJECTS} value={subject} onChange={setSubject} />}
     >
-      <PagedList
+      <GroupedList
         key={subject}
         list={list}
-        data={list.rows}
+        renderRow={entry => <AuditRow entry={entry} />}
         tabIndex={0}
-        renderItem={({ item }) => <AuditCard entry={item} />}
         empty={{
           icon: 'time-outline',
           title: 'Nothing recorded yet',

@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { UploadProgress } from '@/components/reports/UploadProgress';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -17,18 +15,19 @@ export default function Letterhead() {
   const { draft, choose, activate, progress } = useLetterheadDraft();
   const shown = draft ?? active.data;
   const preview = useMediaFile(shown?.previewPath ?? null);
+  const showsPage = Boolean(shown) || active.isPending;
   const offline = useOffline();
   useLeaveGuard(draft !== null);
 
   return (
     <Screen
-      fill
+      fill={showsPage}
       title="Letterhead"
-      subtitle={shown && 'As it looks on a report'}
+      subtitle={shown ? 'On a specimen' : 'Stamped on each report'}
       chip={
         shown &&
         (draft ? (
-          <Chip label="Not saved" tone="warning" />
+          <Chip label="Not saved" tone="warning" icon="alert-circle" />
         ) : (
           <Chip label="In use" tone="good" icon="checkmark-circle" />
         ))
@@ -62,17 +61,15 @@ export default function Letterhead() {
         </>
       }
     >
-      {shown ? (
+      {showsPage ? (
         <PdfPane {...preview} />
       ) : (
-        <View className="p-4">
-          <Missing
-            state={queryState(active)}
-            icon="image-outline"
-            title="No letterhead yet"
-            message="Choose a PNG or JPEG: a wide banner for the top of each page, or your whole sheet of stationery."
-          />
-        </View>
+        <Missing
+          state={queryState(active)}
+          icon="image-outline"
+          title="No letterhead yet"
+          message="Choose a PNG or JPEG: a wide banner for the top of each page, or your whole sheet of stationery."
+        />
       )}
     </Screen>
   );

@@ -27,7 +27,6 @@ export default function AddManifest() {
       subtitle={file.summary ?? 'Register a box from a CSV or XLSX file'}
       footer={<FileButtons file={file} onPreview={preview} />}
     >
-      {!file.opened && <FileReading file={file} />}
       <FormProvider {...form}>
         <Card title="The box">
           <AccountField />
@@ -35,9 +34,8 @@ export default function AddManifest() {
           <Text variant="caption">This day and time go to any row that has none of its own.</Text>
         </Card>
       </FormProvider>
-      {file.opened ? (
-        <FileReading file={file} />
-      ) : (
+      <FileReading file={file} />
+      {!file.opened && (
         <Card className="py-2">
           <ListRow
             icon="share-outline"

@@ -5,9 +5,11 @@ import { LIST_LOOK } from '@/components/lists/PagedList';
 import { BatchFileCard } from '@/components/reports/BatchFileCard';
 import { BatchFileSheet } from '@/components/reports/BatchFileSheet';
 import { Button, ButtonRow } from '@/components/ui/Button';
+import { goBack } from '@/components/ui/Header';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
 import { useReportBatch } from '@/hooks/desk/useReportBatch';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOffline } from '@/hooks/useOffline';
@@ -28,21 +30,27 @@ export default function PublishMany() {
   const busy = add.busy || publish.busy;
   const blocked = useOffline() || busy;
   const unsent = files.filter(canRetry).length;
-  useLeaveGuard(ready + unsent > 0 || settled < files.length);
+  const unfinished = ready + unsent > 0 || settled < files.length;
+  useLeaveGuard(unfinished);
 
   return (
     <Screen
       fill
       title="Publish many reports"
-      subtitle={dotted(
-        ready > 0 && `${ready} matched`,
-        published > 0 && `${published} published`,
-        unsure.length > 0 && `${unsure.length} to look at`
-      )}
+      subtitle={
+        dotted(
+          ready > 0 && `${ready} matched`,
+          published > 0 && `${published} published`,
+          unsure.length > 0 && `${unsure.length} to look at`
+        ) || 'Matched by their sample codes'
+      }
       footer={
         <>
           {settled < files.length && (
-            <ProgressBar label="Files done" fraction={settled / files.length} />
+            <>
+              <Text variant="caption">{`${settled} of ${countOf(files.length, 'file')} done`}</Text>
+              <ProgressBar label="Files done" fraction={settled / files.length} />
+            </>
           )}
           {unsent > 0 && (
             <Button
@@ -56,7 +64,7 @@ export default function PublishMany() {
             <Button
               label="Choose PDFs"
               icon="documents-outline"
-              variant={ready ? 'secondary' : 'primary'}
+              variant={ready + published > 0 || publish.busy ? 'secondary' : 'primary'}
               className="grow"
               disabled={blocked}
               onPress={add.run}
@@ -70,6 +78,9 @@ export default function PublishMany() {
                 onPress={publish.run}
               />
             )}
+            {published > 0 && !unfinished && !busy && (
+              <Button label="Done" className="grow" onPress={goBack} />
+            )}
           </ButtonRow>
         </>
       }
@@ -82,7 +93,7 @@ export default function PublishMany() {
           <EmptyState
             icon="documents-outline"
             title={`Choose up to ${MAX_BATCH_FILES} PDFs`}
-            message="Each is matched to its sample by the code in its name or text. You review the matches before anything is published."
+            message="You see whose report each one is before anything is published."
           />
         }
       />

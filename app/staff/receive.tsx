@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { CodeEntry } from '@/components/desk/CodeEntry';
+import { grouped } from '@/components/desk/GroupedList';
 import { ScanRow } from '@/components/desk/ScanRow';
 import { LIST_LOOK } from '@/components/lists/PagedList';
 import { Viewfinder } from '@/components/samples/ScanButton';
@@ -21,13 +23,17 @@ export default function Receive() {
     answers.every(answer => answer.outcome === 'received') ? lightTap() : warningBuzz()
   );
   const [camera, setCamera, choiceKnown] = useKept('receive-by-camera', true);
-  const filming = useIsFocused() && choiceKnown && camera;
+  // A small phone has no room for both the camera and the keyboard.
+  const typing = useKeyboardState(keyboard => keyboard.isVisible);
+  const filming = useIsFocused() && choiceKnown && camera && !typing;
   const count = (...outcomes: string[]) =>
     scans.filter(scan => outcomes.includes(scan.answer.outcome)).length;
   const problems = count('unknown', 'on_hold', 'rejected');
+  const unsent = count('failed');
   const tally = dotted(
     `${count('received', 'already')} in the lab`,
-    problems > 0 && `${problems} to set aside`
+    problems > 0 && `${problems} to set aside`,
+    unsent > 0 && `${unsent} not sent`
   );
   useAnnounce(tally);
   useLeaveGuard(count('checking', 'failed') > 0);
@@ -48,9 +54,9 @@ export default function Receive() {
       tools={filming && <Viewfinder onCode={addFromCamera} />}
       footer={
         <>
-          {count('failed') > 0 && (
+          {unsent > 0 && (
             <Button
-              label={`Retry ${count('failed')} not sent`}
+              label={`Retry ${unsent} not sent`}
               icon="refresh"
               variant="caution"
               onPress={retry}
@@ -62,13 +68,17 @@ export default function Receive() {
     >
       <FlashList
         {...LIST_LOOK}
-        data={scans}
-        renderItem={({ item }) => <ScanRow {...item} />}
+        {...grouped(scans, scan => <ScanRow {...scan} />)}
+        tabIndex={0}
         ListEmptyComponent={
           <EmptyState
             icon="barcode-outline"
             title="Scan the first tube"
-            message="Point the camera at its label, or enter codes below."
+            message={
+              camera
+                ? 'Point the camera at its label, or enter its code below.'
+                : 'Tap the field below, then type, paste or use a scanner.'
+            }
           />
         }
       />

@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { ButtonRow } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,8 +13,8 @@ import { useOffline } from '@/hooks/useOffline';
 import { ACCOUNT_TYPE_LABELS, type Account } from '@/lib/schemas/account';
 import { formatDate } from '@/lib/time';
 
-import { AccessButton } from './AccessButton';
 import { AccountSheet } from './AccountSheet';
+import { DisableCard } from './DisableCard';
 import { ACCOUNT_ICONS } from './icons';
 import { AddUserButton, Team } from './Team';
 
@@ -21,6 +22,7 @@ export function AccountDetail({ account }: { account: Account }) {
   const { id, name, type, active, maxDiscountPct, createdAt } = account;
   const [editing, setEditing] = useState(false);
   const setActive = useSetAccountActive(account);
+  const offline = useOffline();
   return (
     <Screen
       title={name}
@@ -29,20 +31,21 @@ export function AccountDetail({ account }: { account: Account }) {
         <IconButton
           icon="create-outline"
           label="Edit account"
-          disabled={useOffline()}
+          disabled={offline}
           onPress={() => setEditing(true)}
         />
       }
       footer={
-        <ButtonRow>
-          <AccessButton
-            noun="account"
-            enabled={active}
+        active ? (
+          <AddUserButton accountId={id} />
+        ) : (
+          <Button
+            label="Enable account"
+            disabled={offline}
             busy={setActive.busy}
-            onPress={() => setActive.run(!active)}
+            onPress={() => setActive.run(true)}
           />
-          {active && <AddUserButton accountId={id} />}
-        </ButtonRow>
+        )
       }
     >
       {!active && (
@@ -60,9 +63,23 @@ export function AccountDetail({ account }: { account: Account }) {
             title={`Discount cap ${maxDiscountPct}%`}
             detail="The most that its quotes may take off"
           />
+          <ListRow
+            icon="chatbubble-ellipses-outline"
+            title="Chat or call"
+            detail="Its conversation with support"
+            onPress={() => router.push(`/thread/${id}`)}
+          />
         </Rows>
       </Card>
       <Team accountId={id} />
+      {active && (
+        <DisableCard
+          title="Disable account"
+          detail="Signs out all its users"
+          busy={setActive.busy && !setActive.input}
+          onPress={() => setActive.run(false)}
+        />
+      )}
       {editing && <AccountSheet account={account} onClose={() => setEditing(false)} />}
     </Screen>
   );

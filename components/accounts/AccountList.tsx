@@ -1,32 +1,34 @@
-import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 
-import { PagedList } from '@/components/lists/PagedList';
-import { Card } from '@/components/ui/Card';
-import { Rows } from '@/components/ui/ListRow';
+import { GroupedList } from '@/components/desk/GroupedList';
+import type { EmptyProps } from '@/components/ui/States';
 import { useAccountSearch } from '@/hooks/usePeople';
+import type { Account } from '@/lib/schemas/account';
 
-import { AccountRow } from './AccountRow';
+export const noAccountMatches = (query: string): EmptyProps => ({
+  icon: 'search-outline',
+  title: 'No account found',
+  message: `Nothing matches “${query}”. Try one word of the name.`,
+});
 
-const NO_MATCH = { title: 'No account found', message: 'Check the name, or look under Users.' };
-const NONE_YET = {
-  title: 'No accounts yet',
-  message: 'Tap + to issue one for a collection centre, hospital or referring lab.',
-};
+interface Props {
+  typed: string;
+  /** The id of an account to leave out. */
+  except?: string;
+  renderRow(account: Account): ReactNode;
+  /** What to do when the laboratory has no account to show. */
+  whenNone: Pick<EmptyProps, 'message' | 'children'>;
+}
 
-export function AccountList({ typed }: { typed: string }) {
-  const list = useAccountSearch(typed);
+export function AccountList({ typed, except, renderRow, whenNone }: Props) {
+  const query = typed.trim();
+  const list = useAccountSearch(query);
+  const title = except ? 'No other accounts' : 'No accounts yet';
   return (
-    <PagedList
-      list={list}
-      data={list.rows}
-      renderItem={({ item }) => (
-        <Card>
-          <Rows>
-            <AccountRow account={item} onPress={() => router.push(`/staff/account/${item.id}`)} />
-          </Rows>
-        </Card>
-      )}
-      empty={{ icon: 'business-outline', ...(typed ? NO_MATCH : NONE_YET) }}
+    <GroupedList
+      list={{ ...list, rows: list.rows.filter(account => account.id !== except) }}
+      renderRow={renderRow}
+      empty={query ? noAccountMatches(query) : { icon: 'business-outline', title, ...whenNone }}
     />
   );
 }

@@ -14,10 +14,11 @@ import { ROLE_ICONS } from './icons';
 interface Props {
   user: Profile;
   account: Account | null;
+  onOpenAccount?(id: string): void;
 }
 
 /** Who someone is, and where they work. */
-export function PersonCard({ user: { displayName, email, role }, account }: Props) {
+export function PersonCard({ user: { displayName, email, role }, account, onOpenAccount }: Props) {
   const { lab } = usePorts();
   return (
     <Card>
@@ -27,15 +28,20 @@ export function PersonCard({ user: { displayName, email, role }, account }: Prop
             <Icon name="person" color="on-action" />
           </View>
           <View className="flex-1">
-            <Text variant="title" maxFontSizeMultiplier={1.4}>
+            <Text variant="heading" maxFontSizeMultiplier={1.4}>
               {displayName}
             </Text>
-            <Text color="muted" selectable>
+            <Text color="muted" selectable maxFontSizeMultiplier={1.4}>
               {email}
             </Text>
           </View>
         </View>
-        {account && <AccountRow account={account} />}
+        {account && (
+          <AccountRow
+            account={account}
+            onPress={onOpenAccount && (() => onOpenAccount(account.id))}
+          />
+        )}
         {role !== 'client' && (
           <ListRow icon={ROLE_ICONS[role]} title={ROLE_LABELS[role]} detail={lab.name} />
         )}

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { RowsSkeleton } from '@/components/desk/GroupedList';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
@@ -12,6 +12,7 @@ import { isLockedOut, ROLE_LABELS, type Profile } from '@/lib/schemas/profile';
 import { countOf, dotted } from '@/lib/text';
 
 import { ROLE_ICONS } from './icons';
+import { openUser } from './links';
 import { UserSheet } from './UserSheet';
 
 interface Props {
@@ -19,16 +20,15 @@ interface Props {
   accountId: string | null;
 }
 
-export const openUser = (id: string) => router.push(`/staff/user/${id}`);
-
 function Member({ user }: { user: Profile }) {
   const { id, role, displayName, email, disabled } = user;
+  const standing = dotted(disabled && 'Disabled', role !== 'client' && ROLE_LABELS[role]);
   return (
     <ListRow
       icon={disabled ? 'ban-outline' : ROLE_ICONS[role]}
       tone={isLockedOut(user) ? 'neutral' : 'info'}
       title={displayName}
-      detail={dotted(disabled && 'Disabled', role !== 'client' && ROLE_LABELS[role], email)}
+      detail={standing ? `${standing}\n${email}` : email}
       onPress={() => openUser(id)}
     />
   );
@@ -36,6 +36,7 @@ function Member({ user }: { user: Profile }) {
 
 export function Team({ accountId }: Props) {
   const team = useTeam(accountId);
+  if (team.isPending) return <RowsSkeleton rows={3} />;
   if (!team.data?.length) {
     return (
       <Missing
@@ -64,7 +65,6 @@ export function AddUserButton({ accountId }: Props) {
       <Button
         label="Add user"
         icon="person-add"
-        className="grow"
         disabled={useOffline()}
         onPress={() => setOpen(true)}
       />

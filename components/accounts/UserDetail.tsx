@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
+import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow, Rows } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { useSession } from '@/contexts/AppContext';
 import { useUserActions } from '@/hooks/people/useUserActions';
@@ -12,7 +11,8 @@ import { useAccount } from '@/hooks/usePeople';
 import { whyLockedOut } from '@/lib/people/standing';
 import { ROLE_LABELS, type Profile } from '@/lib/schemas/profile';
 
-import { AccessButton } from './AccessButton';
+import { DisableCard } from './DisableCard';
+import { openAccount } from './links';
 import { PersonCard } from './PersonCard';
 import { UserSheet } from './UserSheet';
 
@@ -21,8 +21,10 @@ export function UserDetail({ user }: { user: Profile }) {
   const [editing, setEditing] = useState(false);
   const { sendLink, setDisabled } = useUserActions(user);
   const offline = useOffline();
-  const isSelf = useSession().user.id === id;
-  const changeable = !isSelf && lockedBy !== 'deletion';
+  const viewer = useSession().user;
+  const isSelf = viewer.id === id;
+  const manages = role === 'client' || viewer.role === 'admin';
+  const changeable = manages && !isSelf && lockedBy !== 'deletion';
   const lockOut = whyLockedOut(user);
   return (
     <Screen
@@ -38,13 +40,25 @@ export function UserDetail({ user }: { user: Profile }) {
         )
       }
       footer={
-        changeable && (
-          <AccessButton
-            noun="user"
-            enabled={!disabled}
-            busy={setDisabled.busy}
-            onPress={() => setDisabled.run(!disabled)}
+        manages && lockOut === null ? (
+          <Button
+            label="Send password email"
+            icon="key-outline"
+            variant="secondary"
+            disabled={offline}
+            busy={sendLink.busy}
+            onPress={sendLink.run}
           />
+        ) : (
+          changeable &&
+          disabled && (
+            <Button
+              label="Enable user"
+              disabled={offline}
+              busy={setDisabled.busy}
+              onPress={() => setDisabled.run(false)}
+            />
+          )
         )
       }
     >
@@ -52,18 +66,19 @@ export function UserDetail({ user }: { user: Profile }) {
       {isSelf && (
         <Callout tone="info" title="This is you. Only another admin can change your access." />
       )}
-      <PersonCard user={user} account={useAccount(clientAccountId).row} />
-      <Card>
-        <Rows>
-          <ListRow
-            icon="key-outline"
-            title="Send password email"
-            detail={sendLink.busy ? 'Sending…' : 'A new link to set their own password'}
-            disabled={offline || sendLink.busy || lockOut !== null}
-            onPress={sendLink.run}
-          />
-        </Rows>
-      </Card>
+      <PersonCard
+        user={user}
+        account={useAccount(clientAccountId).row}
+        onOpenAccount={openAccount}
+      />
+      {changeable && !disabled && (
+        <DisableCard
+          title="Disable user"
+          detail="Signs them out, and deletes nothing"
+          busy={setDisabled.busy}
+          onPress={() => setDisabled.run(true)}
+        />
+      )}
       {editing && (
         <UserSheet accountId={clientAccountId} user={user} onClose={() => setEditing(false)} />
       )}

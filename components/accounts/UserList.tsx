@@ -1,37 +1,41 @@
-import { PagedList } from '@/components/lists/PagedList';
-import { Card } from '@/components/ui/Card';
-import { ListRow, Rows } from '@/components/ui/ListRow';
+import { GroupedList } from '@/components/desk/GroupedList';
+import { ListRow } from '@/components/ui/ListRow';
+import type { EmptyProps } from '@/components/ui/States';
 import { useUserSearch } from '@/hooks/people/useUsers';
 import { useTeamName } from '@/hooks/usePeople';
-import type { Name } from '@/lib/schemas/profile';
+import { STAFF_TEAM, type Name } from '@/lib/schemas/profile';
 
-function UserCard({ name, onPress }: { name: Name; onPress(): void }) {
+import { ROLE_ICONS } from './icons';
+
+const NO_MATCH: EmptyProps = {
+  icon: 'search-outline',
+  title: 'No user found',
+  message: 'Search by any part of the name, or by the whole email address.',
+};
+const NONE_YET: EmptyProps = {
+  icon: 'person-add-outline',
+  title: 'No users yet',
+  message: 'Open an account under Clients to add its users.',
+};
+
+function UserRow({ name, onPress }: { name: Name; onPress(): void }) {
   return (
-    <Card>
-      <Rows>
-        <ListRow
-          icon="person-outline"
-          title={name.displayName}
-          detail={useTeamName(name.id)}
-          onPress={onPress}
-        />
-      </Rows>
-    </Card>
+    <ListRow
+      icon={ROLE_ICONS[name.team === STAFF_TEAM ? 'agent' : 'client']}
+      title={name.displayName}
+      detail={useTeamName(name.id)}
+      onPress={onPress}
+    />
   );
 }
 
 export function UserList({ typed, onPick }: { typed: string; onPick(userId: string): void }) {
   const list = useUserSearch(typed);
   return (
-    <PagedList
+    <GroupedList
       list={list}
-      data={list.rows}
-      renderItem={({ item }) => <UserCard name={item} onPress={() => onPick(item.id)} />}
-      empty={{
-        icon: 'person-outline',
-        title: 'No user found',
-        message: 'Search by any part of the name, or by the whole email address.',
-      }}
+      renderRow={name => <UserRow name={name} onPress={() => onPick(name.id)} />}
+      empty={typed.trim() ? NO_MATCH : NONE_YET}
     />
   );
 }

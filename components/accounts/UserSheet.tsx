@@ -3,6 +3,7 @@ import { FormInput } from '@/components/form/FormInput';
 import { FormSheet } from '@/components/modals/FormSheet';
 import { Text } from '@/components/ui/Text';
 import { useUserForm } from '@/hooks/people/useUserActions';
+import { useAccount } from '@/hooks/usePeople';
 import { STAFF } from '@/lib/contract/define';
 import { ROLE_LABELS, type Profile } from '@/lib/schemas/profile';
 
@@ -16,10 +17,12 @@ interface Props {
 }
 
 export function UserSheet({ accountId, user, onClose }: Props) {
+  const account = useAccount(accountId).row;
   return (
     <FormSheet
       {...useUserForm(accountId, user, onClose)}
       title={user ? 'Edit user' : 'New user'}
+      subtitle={accountId ? account?.name : 'Laboratory staff'}
       verb={user ? 'Save' : 'Issue and send email'}
       onClose={onClose}
     >

@@ -1,9 +1,11 @@
 import { router, type Href } from 'expo-router';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
 import { useMenu } from '@/hooks/menu/useMenu';
 import { useActiveLetterhead } from '@/hooks/useLetterhead';
 import { useAccountSearch } from '@/hooks/usePeople';
@@ -33,7 +35,7 @@ export function FirstSteps() {
       icon: 'list-outline',
       title: 'Import your test menu',
       detail: 'From the price list that you already have',
-      link: '/admin/menu',
+      link: menu.size > 0 ? '/admin/menu' : '/admin/menu/import',
       done: menu.size > 0,
     },
     {
@@ -50,14 +52,17 @@ export function FirstSteps() {
 
   return (
     <Card title="Set up your laboratory">
-      <ProgressBar fraction={finished / steps.length} label="Setting up" />
+      <View className="gap-1.5 pb-1">
+        <Text variant="caption">{`${finished} of ${steps.length} done`}</Text>
+        <ProgressBar fraction={finished / steps.length} label="Setting up" />
+      </View>
       <Rows>
-        {steps.map(({ icon, title, detail, link, done }, index) => (
+        {steps.map(({ icon, title, detail, link, done }) => (
           <ListRow
             key={title}
             icon={done ? 'checkmark' : icon}
             tone={done ? 'good' : 'info'}
-            title={`${index + 1}. ${title}`}
+            title={title}
             detail={done ? 'Done' : detail}
             onPress={() => router.navigate(link)}
           />

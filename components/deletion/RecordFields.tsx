@@ -1,12 +1,10 @@
 import { startOfDay } from 'date-fns/startOfDay';
-import { useState } from 'react';
-import { View } from 'react-native';
 
+import { SearchSheet } from '@/components/accounts/SearchSheet';
 import { UserList } from '@/components/accounts/UserList';
 import { Calendar } from '@/components/form/Calendar';
 import { FormChoice } from '@/components/form/FormChoice';
 import { PickerField } from '@/components/form/PickerField';
-import { SearchBar } from '@/components/lists/SearchBar';
 import { Sheet } from '@/components/modals/Sheet';
 import { useNow } from '@/hooks/useNow';
 import { useName } from '@/hooks/usePeople';
@@ -21,7 +19,6 @@ const CHANNELS = [
 
 function WhoAsked() {
   const { value = null, open, picker, close, pick } = usePicked<string | undefined>('userId');
-  const [typed, setTyped] = useState('');
   return (
     <>
       <PickerField
@@ -32,12 +29,9 @@ function WhoAsked() {
         value={useName(value)}
       />
       {open && (
-        <Sheet fill title="Who asked" onClose={close}>
-          <View className="px-4">
-            <SearchBar label="Name or email" value={typed} onChangeText={setTyped} />
-          </View>
-          <UserList typed={typed} onPick={pick} />
-        </Sheet>
+        <SearchSheet title="Who asked?" searchBy="Name or email" onClose={close}>
+          {typed => <UserList typed={typed} onPick={pick} />}
+        </SearchSheet>
       )}
     </>
   );

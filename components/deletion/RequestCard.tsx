@@ -16,8 +16,8 @@ export function RequestCard({ request }: { request: DeletionRequest }) {
   const now = useNow();
   return (
     <Card className="gap-1" onPress={() => router.push(`/admin/deletion/${id}`)}>
-      <View className="flex-row items-start gap-3">
-        <Text variant="heading" className="flex-1">
+      <View className="flex-row flex-wrap-reverse items-center gap-x-3 gap-y-1">
+        <Text variant="heading" className="max-w-full grow">
           {useName(userId)}
         </Text>
         <RequestChip request={request} />

@@ -5,16 +5,18 @@ import { isOverdue, stageOf, type Stage } from '@/lib/deletion/stage';
 import type { DeletionRequest } from '@/lib/schemas/deletion-request';
 import type { Tone } from '@/lib/tone';
 
-export const STAGE_LOOK: Record<Stage | 'overdue', { label: string; tone: Tone; icon: IconName }> =
-  {
-    waiting: { label: 'Pending', tone: 'warning', icon: 'time' },
-    overdue: { label: 'Overdue', tone: 'bad', icon: 'alert-circle' },
-    started: { label: 'Started', tone: 'info', icon: 'sync' },
-    done: { label: 'Done', tone: 'good', icon: 'checkmark-circle' },
-    refused: { label: 'Refused', tone: 'bad', icon: 'close-circle' },
-    withdrawn: { label: 'Withdrawn', tone: 'neutral', icon: 'arrow-undo' },
-  };
+const STAGE_LOOK: Record<Stage | 'overdue', { label: string; tone: Tone; icon: IconName }> = {
+  waiting: { label: 'Pending', tone: 'warning', icon: 'time' },
+  overdue: { label: 'Overdue', tone: 'bad', icon: 'alert-circle' },
+  started: { label: 'Started', tone: 'info', icon: 'sync' },
+  done: { label: 'Done', tone: 'good', icon: 'checkmark-circle' },
+  refused: { label: 'Refused', tone: 'bad', icon: 'close-circle' },
+  withdrawn: { label: 'Withdrawn', tone: 'neutral', icon: 'arrow-undo' },
+};
+
+export const lookOf = (request: DeletionRequest, now: number) =>
+  STAGE_LOOK[isOverdue(request, now) ? 'overdue' : stageOf(request)];
 
 export function RequestChip({ request }: { request: DeletionRequest }) {
-  return <Chip {...STAGE_LOOK[isOverdue(request, useNow()) ? 'overdue' : stageOf(request)]} />;
+  return <Chip {...lookOf(request, useNow())} />;
 }

@@ -68,7 +68,7 @@ export function RequestDetail({ request }: { request: DeletionRequest }) {
 
   return (
     <Screen
-      title="Deletion request"
+      title="Deletion"
       subtitle={useName(userId)}
       chip={<RequestChip request={request} />}
       footer={footers[stage]}

@@ -4,18 +4,18 @@ import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { useName } from '@/hooks/usePeople';
 import { REQUESTED_VIA } from '@/lib/deletion/describe';
-import { deadline, stageOf } from '@/lib/deletion/stage';
+import { deadline } from '@/lib/deletion/stage';
 import type { DeletionRequest } from '@/lib/schemas/deletion-request';
 import { dotted } from '@/lib/text';
 import { formatMoment } from '@/lib/time';
 
-import { STAGE_LOOK } from './RequestChip';
+import { lookOf } from './RequestChip';
 
 export function RequestTimeline({ request }: { request: DeletionRequest }) {
   const { status, via, requestedAt, startedAt, closedAt, closedBy, reason } = request;
   const now = useNow();
   const closer = useName(closedBy);
-  const { label, ...look } = STAGE_LOOK[stageOf(request)];
+  const { label, ...look } = lookOf(request, now);
   return (
     <Card className="">
       <Step

@@ -15,15 +15,15 @@ const TOOLS: { label: string; icon: IconName; href: Href }[] = [
 /** The ways to work on many samples at once. */
 export function BoxTools() {
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="mb-4 flex-row gap-2">
       {TOOLS.map(({ label, icon, href }) => (
         <Card
           key={label}
           onPress={() => router.push(href)}
-          className="grow items-center gap-2 px-2 py-3"
+          className="flex-1 items-center gap-2 px-1 py-3"
         >
           <IconTile icon={icon} />
-          <Text variant="label" className="text-center">
+          <Text variant="label" className="text-center" maxFontSizeMultiplier={1.4}>
             {label}
           </Text>
         </Card>

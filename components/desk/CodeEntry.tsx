@@ -24,7 +24,7 @@ export function CodeEntry({ onCodes }: { onCodes(text: string): void }) {
   return (
     <Input
       label="Sample codes"
-      placeholder="Type, paste or use a scanner"
+      placeholder="Enter codes"
       icon="barcode-outline"
       value={typed}
       onChangeText={change}

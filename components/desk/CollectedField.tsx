@@ -21,15 +21,15 @@ export function CollectedField() {
   const [picking, setPicking] = useState(false);
   const close = () => setPicking(false);
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <PickerField
         label="Collected on"
         placeholder="Day"
         value={formatDay(value.day, useNow())}
-        className="flex-1"
+        className="min-w-28 grow"
         onPress={() => setPicking(true)}
       />
-      <Field label="Time" error={fieldState.error?.message} className="flex-1">
+      <Field label="Time" error={fieldState.error?.message} className="grow basis-32">
         <Input
           ref={ref}
           label="Time"

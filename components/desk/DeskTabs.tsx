@@ -13,7 +13,7 @@ export const EMPTY_QUEUES = {
   justHandled: {
     icon: 'barcode-outline',
     title: 'No samples yet',
-    message: 'Register the first one with the plus button, or import a manifest.',
+    message: 'Register the first one with the plus button, or add a manifest.',
   },
   awaited: clear('Nothing awaited', 'Every registered sample has arrived.'),
   inLab: clear(

@@ -7,6 +7,7 @@ import { useOffline } from '@/hooks/useOffline';
 import { legalMoves, MOVES } from '@/lib/samples/moves';
 import type { Sample } from '@/lib/schemas/sample';
 
+import { AtRest } from './AtRest';
 import { ProblemButtons } from './ProblemButtons';
 
 function QuickMove({ sample, move }: { sample: Sample; move: 'receive' | 'release' }) {
@@ -22,7 +23,8 @@ function QuickMove({ sample, move }: { sample: Sample; move: 'receive' | 'releas
   );
 }
 
-function NextStep({ sample }: { sample: Sample }) {
+/** What usually happens to a sample next. */
+export function NextStep({ sample }: { sample: Sample }) {
   const { id, status, report, replacedBy } = sample;
   const move = legalMoves(status).find(legal => !MOVES[legal].needsReason);
   if (move === 'receive' || move === 'release')
@@ -66,9 +68,9 @@ function NextStep({ sample }: { sample: Sample }) {
 /** The moves that are legal for a sample now, the usual one first. */
 export function MoveButtons({ sample }: { sample: Sample }) {
   return (
-    <>
+    <AtRest since={sample.status}>
       <NextStep sample={sample} />
       <ProblemButtons samples={[sample]} />
-    </>
+    </AtRest>
   );
 }

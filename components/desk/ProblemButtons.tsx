@@ -7,12 +7,26 @@ import { useOffline } from '@/hooks/useOffline';
 import { legalMoves, MOVES } from '@/lib/samples/moves';
 import { REASONS, type ProblemMove } from '@/lib/samples/reasons';
 import type { Sample } from '@/lib/schemas/sample';
-import { dotted } from '@/lib/text';
+import { countOf, dotted } from '@/lib/text';
 
 const LOOK = {
   hold: { icon: 'pause-circle-outline', variant: 'secondary' },
   reject: { icon: 'close-circle-outline', variant: 'caution' },
 } as const;
+
+/** A whole box of codes would push the reasons off the screen. */
+const CODES_NAMED = 3;
+
+function whichSamples(samples: Sample[]) {
+  const [only] = samples.length === 1 ? samples : [];
+  if (only) return dotted(only.code, only.patientName);
+  const codes = samples
+    .slice(0, CODES_NAMED)
+    .map(it => it.code)
+    .join(', ');
+  const more = samples.length - CODES_NAMED;
+  return dotted(countOf(samples.length, 'sample'), more > 0 ? `${codes} and ${more} more` : codes);
+}
 
 interface Asked {
   move: ProblemMove;
@@ -27,13 +41,12 @@ function ProblemSheet({
   onMoved,
 }: Asked & { onClose(): void; onMoved?(): void }) {
   const moveSamples = useMoveSamples(samples);
-  const [only] = samples.length === 1 ? samples : [];
   const { verb } = MOVES[move];
   return (
     <ReasonSheet
       takesNote
       title={verb}
-      subtitle={only ? dotted(only.code, only.patientName) : samples.map(it => it.code).join(', ')}
+      subtitle={whichSamples(samples)}
       verb={verb}
       danger={move === 'reject'}
       reasons={Object.keys(REASONS[move])}

@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import type { ComponentProps } from 'react';
 
-import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { ListRow } from '@/components/ui/ListRow';
 import type { Scan } from '@/services/scan-log';
+
+import { CodeRow } from './CodeRow';
 
 const OUTCOMES: Record<Scan['answer']['outcome'], ComponentProps<typeof Chip>> = {
   checking: { label: 'Checking', tone: 'neutral', icon: 'time' },
@@ -16,16 +15,16 @@ const OUTCOMES: Record<Scan['answer']['outcome'], ComponentProps<typeof Chip>> =
   failed: { label: 'Not sent', tone: 'bad', icon: 'cloud-offline' },
 };
 
+const WITHOUT_SAMPLE = {
+  checking: 'Looking for its sample',
+  unknown: 'Check the label, or register it',
+  failed: 'Not received yet',
+};
+
 export function ScanRow({ id, answer }: Scan) {
-  const found = 'sampleId' in answer ? answer : null;
-  return (
-    <Card className="py-1">
-      <ListRow
-        title={id}
-        detail={found?.patientName}
-        end={<Chip {...OUTCOMES[answer.outcome]} />}
-        onPress={found ? () => router.push(`/sample/${found.sampleId}`) : undefined}
-      />
-    </Card>
-  );
+  const about =
+    'sampleId' in answer
+      ? { detail: answer.patientName, sampleId: answer.sampleId }
+      : { detail: WITHOUT_SAMPLE[answer.outcome] };
+  return <CodeRow code={id} chip={<Chip key={id} {...OUTCOMES[answer.outcome]} />} {...about} />;
 }

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { Field } from '@/components/form/Field';
 import { TestPicker } from '@/components/menu/TestPicker';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
+import { ListRow, Rows } from '@/components/ui/ListRow';
 import type { OrderedTest } from '@/lib/schemas/sample';
 import { dotted } from '@/lib/text';
 
@@ -17,6 +18,7 @@ export function TestsField({ ordered = [] }: { ordered?: OrderedTest[] }) {
   });
   const codes = field.value;
   const [known, setKnown] = useState(ordered);
+  const tests = codes.flatMap(code => known.find(test => test.code === code) ?? []);
   const [picking, setPicking] = useState(false);
 
   function toggle(test: OrderedTest) {
@@ -29,23 +31,27 @@ export function TestsField({ ordered = [] }: { ordered?: OrderedTest[] }) {
   return (
     <Card>
       <Field label="Tests" error={fieldState.error?.message}>
-        {codes
-          .flatMap(code => known.find(test => test.code === code) ?? [])
-          .map(test => (
-            <ListRow
-              key={test.code}
-              title={test.name}
-              detail={dotted(test.code, test.sampleType)}
-              end={
-                <IconButton
-                  icon="trash-outline"
-                  label={`Remove ${test.name}`}
-                  variant="bare"
-                  onPress={() => toggle(test)}
+        {tests.length > 0 && (
+          <View className="py-2">
+            <Rows>
+              {tests.map(test => (
+                <ListRow
+                  key={test.code}
+                  title={test.name}
+                  detail={dotted(test.code, test.sampleType)}
+                  end={
+                    <IconButton
+                      icon="trash-outline"
+                      label={`Remove ${test.name}`}
+                      variant="bare"
+                      onPress={() => toggle(test)}
+                    />
+                  }
                 />
-              }
-            />
-          ))}
+              ))}
+            </Rows>
+          </View>
+        )}
         <Button label="Add tests" icon="add" variant="secondary" onPress={() => setPicking(true)} />
       </Field>
       {picking && <TestPicker chosen={codes} onToggle={toggle} onClose={() => setPicking(false)} />}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { PickerField } from '@/components/form/PickerField';
 import { Sheet } from '@/components/modals/Sheet';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -15,10 +14,14 @@ interface Props<Field extends string> {
 
 const NO_COLUMN = 'Not in this file';
 
+const FOUND = { icon: 'checkmark', tone: 'good' } as const;
+const LEFT_OUT = { icon: 'remove', tone: 'neutral', detail: NO_COLUMN } as const;
+const NEEDED = { icon: 'alert', tone: 'bad', detail: 'Needed: choose its column' } as const;
+
 function describeColumn({ headings, rows }: Table<string>, index: number | undefined) {
   if (index === undefined) return {};
   const cell = rows.find(row => row.cells[index])?.cells[index];
-  return { heading: headings[index], example: cell ? `Such as ${quoted(cell)}` : 'It is empty' };
+  return { heading: headings[index], example: cell ? quoted(cell) : 'Empty' };
 }
 
 /** Which column of a file each field is read from, for the user to check and correct. */
@@ -27,20 +30,18 @@ export function ColumnMapping<Field extends string>({ layout, table, onChange }:
   const missing = missingColumns(table.columns, layout);
   return (
     <Card title="Check the columns">
-      {fieldsOf(layout).map(field => {
-        const { heading, example } = describeColumn(table, table.columns[field]);
-        return (
-          <PickerField
-            key={field}
-            label={layout[field].label}
-            value={heading}
-            placeholder={NO_COLUMN}
-            hint={example}
-            error={missing.includes(field) ? 'Choose the column that holds this.' : undefined}
-            onPress={() => setChoosing(field)}
-          />
-        );
-      })}
+      <Rows>
+        {fieldsOf(layout).map(field => {
+          const { label } = layout[field];
+          const { heading, example } = describeColumn(table, table.columns[field]);
+          const row = example
+            ? { ...FOUND, detail: `${heading}: ${example}` }
+            : missing.includes(field)
+              ? NEEDED
+              : LEFT_OUT;
+          return <ListRow key={field} title={label} {...row} onPress={() => setChoosing(field)} />;
+        })}
+      </Rows>
       {choosing && (
         <Sheet title={`Column for ${layout[choosing].label}`} onClose={() => setChoosing(null)}>
           <Rows>

@@ -41,6 +41,8 @@ export function Outcome<Item>({ items, renderItem, ...row }: Props<Item>) {
 }
 
 export function Problems({ problems }: { problems: Problem[] }) {
+  if (problems.length === 0)
+    return <ListRow icon="checkmark" tone="good" title="No problems found" />;
   return (
     <Outcome
       icon="alert-circle-outline"

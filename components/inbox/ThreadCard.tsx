@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { Bone } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/contexts/AppContext';
 import { useThread } from '@/hooks/chat/useThreads';
@@ -47,15 +48,19 @@ function Latest({ thread }: { thread: Thread }) {
 
 /** An account in the Inbox. A search also finds those that have no thread yet. */
 export function ThreadCard({ accountId }: { accountId: string }) {
-  const account = useAccount(accountId).row;
+  const account = useAccount(accountId);
   const { row: thread, loading, error } = useThread(accountId);
   const now = useNow();
   return (
     <Card onPress={() => router.push(`/thread/${accountId}`)} className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="heading" className="shrink">
-          {account?.name ?? 'Account'}
-        </Text>
+        {account.loading ? (
+          <Bone className="my-0.5 h-4 w-1/2" />
+        ) : (
+          <Text variant="heading" className="shrink">
+            {account.row?.name ?? 'A client'}
+          </Text>
+        )}
         {thread && <Text variant="caption">{formatAgo(thread.lastAt, now)}</Text>}
       </View>
       {thread ? (

@@ -1,5 +1,8 @@
+import { noAccountMatches } from '@/components/accounts/AccountList';
+import { FirstSteps } from '@/components/admin/FirstSteps';
 import { PagedList } from '@/components/lists/PagedList';
 import type { EmptyProps } from '@/components/ui/States';
+import { useSession } from '@/contexts/AppContext';
 import { useInbox } from '@/hooks/chat/useThreads';
 import { useAccountSearch } from '@/hooks/usePeople';
 import type { InboxViewName } from '@/lib/chat/views';
@@ -30,15 +33,22 @@ const renderItem = ({ item }: { item: { id: string } }) => <ThreadCard accountId
 
 export function Threads({ view }: { view: InboxViewName }) {
   const list = useInbox(view);
-  return <PagedList list={list} data={list.rows} renderItem={renderItem} empty={EMPTY[view]} />;
+  const isAdmin = useSession().user.role === 'admin';
+  // The Inbox is the first thing that a new laboratory's admin sees.
+  const mayBeNew = isAdmin && view === 'all' && list.complete && list.rows.length === 0;
+  return (
+    <PagedList
+      list={list}
+      data={list.rows}
+      renderItem={renderItem}
+      empty={EMPTY[view]}
+      ListHeaderComponent={mayBeNew ? FirstSteps : null}
+    />
+  );
 }
 
 export function FoundThreads({ query }: { query: string }) {
   const list = useAccountSearch(query);
-  const empty: EmptyProps = {
-    icon: 'search-outline',
-    title: 'No account found',
-    message: `Nothing matches “${query}”. Try one word of the name.`,
-  };
+  const empty = noAccountMatches(query);
   return <PagedList list={list} data={list.rows} renderItem={renderItem} empty={empty} />;
 }

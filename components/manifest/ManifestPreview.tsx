@@ -1,5 +1,7 @@
+import { AtRest } from '@/components/desk/AtRest';
 import { Outcome, Problems } from '@/components/import/Outcome';
 import { Button, ButtonRow } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -31,6 +33,7 @@ export function ManifestPreview(adding: ReturnType<typeof useManifest>) {
   const { samples = [], problems = [], questions = [] } = manifest ?? {};
   const account = useAccount(box?.clientAccountId ?? null).row;
   const menu = useMenu();
+  const noMenu = !menu.loading && menu.menu.size === 0;
   const unanswered = questions.filter(question => !question.answered).length;
   const blocked = useOffline() || unanswered > 0 || samples.length === 0;
 
@@ -43,29 +46,36 @@ export function ManifestPreview(adding: ReturnType<typeof useManifest>) {
           {register.busy && (
             <ProgressBar label="Samples registered" fraction={done / samples.length} />
           )}
-          <ButtonRow>
-            <Button
-              label="Previous"
-              variant="secondary"
-              className="grow"
-              disabled={register.busy}
-              onPress={stepBack}
-            />
-            <Button
-              label={
-                unanswered > 0
-                  ? `${countOf(unanswered, 'question')} to answer`
-                  : `Register ${countOf(samples.length, 'sample')}`
-              }
-              className="grow-[3]"
-              disabled={blocked}
-              busy={register.busy}
-              onPress={register.run}
-            />
-          </ButtonRow>
+          <AtRest>
+            <ButtonRow>
+              <Button
+                label="Previous"
+                variant="secondary"
+                className="grow"
+                disabled={register.busy}
+                onPress={stepBack}
+              />
+              <Button
+                label={
+                  unanswered > 0
+                    ? `${countOf(unanswered, 'question')} to answer`
+                    : `Register ${countOf(samples.length, 'sample')}`
+                }
+                className="grow-[3]"
+                disabled={blocked}
+                busy={register.busy}
+                onPress={register.run}
+              />
+            </ButtonRow>
+          </AtRest>
         </>
       }
     >
+      {noMenu && (
+        <Callout tone="warning" title="The test menu is empty">
+          An admin must add the tests before any sample can be registered.
+        </Callout>
+      )}
       {questions.map(question => (
         <QuestionCard
           key={question.kind + question.typed}
@@ -87,7 +97,7 @@ export function ManifestPreview(adding: ReturnType<typeof useManifest>) {
               icon="flask-outline"
               tone="good"
               title={`${countOf(samples.length, 'sample')} ready`}
-              detail="Any that are already registered stay as they are"
+              detail="None is registered twice"
               items={samples}
               renderItem={sampleRow}
             />

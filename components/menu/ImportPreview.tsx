@@ -1,3 +1,4 @@
+import { AtRest } from '@/components/desk/AtRest';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
@@ -31,22 +32,24 @@ export function ImportPreview({ opened, onPrevious, onDone }: Props) {
       title="Preview the import"
       subtitle={opened.file.name}
       footer={
-        <ButtonRow>
-          <Button
-            label="Previous"
-            variant="secondary"
-            className="grow"
-            disabled={apply.busy}
-            onPress={onPrevious}
-          />
-          <Button
-            label={changeCount ? `Apply ${countOf(changeCount, 'change')}` : 'Nothing to apply'}
-            className="grow"
-            disabled={!importing.canApply && !apply.busy}
-            busy={apply.busy}
-            onPress={apply.run}
-          />
-        </ButtonRow>
+        <AtRest>
+          <ButtonRow>
+            <Button
+              label="Previous"
+              variant="secondary"
+              className="grow"
+              disabled={apply.busy}
+              onPress={onPrevious}
+            />
+            <Button
+              label={changeCount ? `Apply ${countOf(changeCount, 'change')}` : 'Nothing to apply'}
+              className="grow"
+              disabled={!importing.canApply && !apply.busy}
+              busy={apply.busy}
+              onPress={apply.run}
+            />
+          </ButtonRow>
+        </AtRest>
       }
     >
       {failure && (
@@ -56,7 +59,7 @@ export function ImportPreview({ opened, onPrevious, onDone }: Props) {
       )}
       {progress && <TestProgress title="Importing" note="Keep Vialine open." {...progress} />}
       {!progress && !plan && <MenuOnItsWay />}
-      {plan && <PlanSummary plan={plan} />}
+      {plan && <PlanSummary plan={plan} deactivateAbsent={importing.deactivateAbsent} />}
       {plan && plan.absent.length > 0 && (
         <Card title={`${countOf(plan.absent.length, 'test')} not in the file`}>
           <Segmented

@@ -22,7 +22,13 @@ const renderChange = ({ before, after }: MenuChange) => (
   />
 );
 
-export function PlanSummary({ plan }: { plan: MenuPlan }) {
+export function PlanSummary({
+  plan,
+  deactivateAbsent,
+}: {
+  plan: MenuPlan;
+  deactivateAbsent: boolean;
+}) {
   const { added, changed, unchanged, absent, problems } = plan;
   return (
     <Card title="What this file will do">
@@ -52,10 +58,12 @@ export function PlanSummary({ plan }: { plan: MenuPlan }) {
           renderItem={renderTest}
         />
         <Outcome
-          icon="help"
-          tone="warning"
-          title={`${formatCount(absent.length)} absent`}
-          detail="On the menu, but not in the file"
+          icon={deactivateAbsent ? 'eye-off-outline' : 'remove'}
+          tone={deactivateAbsent ? 'warning' : 'neutral'}
+          title={`${formatCount(absent.length)} not in the file`}
+          detail={
+            deactivateAbsent ? 'Deactivated, so hidden from search' : 'Kept on the menu as they are'
+          }
           items={absent}
           renderItem={renderTest}
         />

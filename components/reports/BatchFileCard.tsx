@@ -2,21 +2,18 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import type { IconName } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { ageAndSex } from '@/lib/patient';
-import { dotted } from '@/lib/text';
 import type { Tone } from '@/lib/tone';
-import type { BatchFile } from '@/services/report-batch';
+import { canRetry, type BatchFile } from '@/services/report-batch';
 
-function standing({ stage, error, verdict }: BatchFile): {
-  label: string;
-  tone: Tone;
-  icon: IconName;
-} {
+function standing(entry: BatchFile): { label: string; tone: Tone; icon: IconName } {
+  const { stage, error, verdict } = entry;
   if (stage === 'matching') return { label: 'Matching', tone: 'neutral', icon: 'time' };
   if (stage === 'publishing') return { label: 'Publishing', tone: 'neutral', icon: 'time' };
   if (stage === 'published') return { label: 'Published', tone: 'good', icon: 'checkmark-circle' };
+  if (canRetry(entry)) return { label: 'Not sent', tone: 'bad', icon: 'cloud-offline' };
   if (error) return { label: 'Failed', tone: 'bad', icon: 'close-circle' };
   if (verdict?.sample) return { label: 'Matched', tone: 'info', icon: 'link' };
   return { label: 'Needs a look', tone: 'warning', icon: 'eye' };
@@ -28,24 +25,32 @@ export function BatchFileCard({ entry, onPress }: { entry: BatchFile; onPress():
   const problem = error?.message ?? verdict?.held;
   return (
     <Card className="gap-1" onPress={stage === 'waiting' ? onPress : undefined}>
-      <View className="flex-row items-center gap-2">
-        <Text variant="caption" className="flex-1" numberOfLines={2}>
+      <View className="flex-row flex-wrap-reverse items-center gap-x-2 gap-y-1">
+        <Text variant={verdict?.sample ? 'caption' : 'strong'} className="max-w-full grow">
           {file.name}
         </Text>
         <Chip {...chip} />
       </View>
       {verdict?.sample && (
-        <Text variant="heading">
-          {verdict.sample.patientName}{' '}
-          <Text variant="label" color="muted">
-            {dotted(ageAndSex(verdict.sample), verdict.sample.code)}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="heading" className="max-w-full">
+            {verdict.sample.patientName}{' '}
+            <Text variant="label" color="muted">
+              {ageAndSex(verdict.sample)}
+            </Text>
           </Text>
-        </Text>
+          <Text variant="label" color="action">
+            {verdict.sample.code}
+          </Text>
+        </View>
       )}
       {problem ? (
-        <Text variant="label" color={chip.tone}>
-          {problem}
-        </Text>
+        <View className="flex-row items-center gap-2">
+          <Text color={chip.tone} className="flex-1">
+            {problem}
+          </Text>
+          <Icon name="chevron-forward" color="muted" size={18} />
+        </View>
       ) : null}
     </Card>
   );

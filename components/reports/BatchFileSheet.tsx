@@ -1,6 +1,9 @@
+import { ScrollView } from 'react-native';
+
 import { Sheet } from '@/components/modals/Sheet';
 import { Button } from '@/components/ui/Button';
 import { PdfPane } from '@/components/ui/PdfPane';
+import { Text } from '@/components/ui/Text';
 import { whyUnpublishable } from '@/lib/samples/report-batch';
 import { dotted } from '@/lib/text';
 import type { BatchFile, ReportBatch } from '@/services/report-batch';
@@ -15,7 +18,8 @@ interface Props {
 export function BatchFileSheet({ entry, batch, onClose }: Props) {
   const { id, file, match, verdict, error } = entry;
   const problem = error?.message ?? verdict?.held;
-  const candidates = problem ? match?.samples.filter(sample => !whyUnpublishable(sample)) : [];
+  const candidates =
+    problem && match ? match.samples.filter(sample => !whyUnpublishable(sample)) : [];
   const closing = (act: () => void) => () => {
     act();
     onClose();
@@ -23,19 +27,31 @@ export function BatchFileSheet({ entry, batch, onClose }: Props) {
   return (
     <Sheet
       fill
-      title={file.name}
-      subtitle={problem ?? dotted(verdict?.sample?.patientName, verdict?.sample?.code)}
+      title={
+        verdict?.sample?.patientName ??
+        (candidates.length > 0 ? 'Whose report is this?' : 'Not matched')
+      }
+      subtitle={problem ?? dotted(verdict?.sample?.code, file.name)}
       onClose={onClose}
       footer={
         <>
-          {candidates?.map(sample => (
-            <Button
-              key={sample.id}
-              label={`This is ${sample.patientName}'s, ${sample.code}`}
-              onPress={closing(() => batch.vouch(id, sample))}
-            />
-          ))}
-
+          {match?.samples.length === 0 && (
+            <Text variant="caption">
+              To publish it, find its sample at the Desk and choose it there.
+            </Text>
+          )}
+          {candidates.length > 0 && (
+            <ScrollView className="max-h-44" contentContainerClassName="gap-2">
+              {candidates.map(sample => (
+                <Button
+                  key={sample.id}
+                  label={`It is for ${dotted(sample.patientName, sample.code)}`}
+                  variant="secondary"
+                  onPress={closing(() => batch.vouch(id, sample))}
+                />
+              ))}
+            </ScrollView>
+          )}
           <Button
             label="Remove from this batch"
             variant="caution"

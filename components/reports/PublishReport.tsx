@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
+import { ScrollView } from 'react-native';
 import { z } from 'zod';
 
 import { FormInput } from '@/components/form/FormInput';
@@ -10,13 +11,14 @@ import { goBack } from '@/components/ui/Header';
 import { PdfPane } from '@/components/ui/PdfPane';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
 import { usePublish } from '@/hooks/desk/usePublish';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOffline } from '@/hooks/useOffline';
 import { useSubmit } from '@/hooks/useSubmit';
 import { MAX_REASON } from '@/lib/contract/samples';
+import { MAX_DOCUMENT_BYTES } from '@/lib/media/file-types';
 import { testSummary } from '@/lib/samples/describe';
+import { whyUnpublishable } from '@/lib/samples/report-batch';
 import { WHY_CORRECTED } from '@/lib/samples/report-changes';
 import { optionalText } from '@/lib/schemas/fields';
 import type { Sample } from '@/lib/schemas/sample';
@@ -28,81 +30,96 @@ const reasonSchema = (needed: boolean) =>
   z.object({ reason: optionalText(MAX_REASON).refine(reason => reason || !needed, WHY_CORRECTED) });
 
 export function PublishReport({ sample }: { sample: Sample }) {
-  const { upload, pick, publish, correcting, doubt } = usePublish(sample, () => leave(goBack));
+  const { upload, pick, publish, published, correcting, doubt } = usePublish(sample, () =>
+    leave(goBack)
+  );
   const { picked } = upload;
   const leave = useLeaveGuard(picked !== null);
   const form = useForm({ resolver: zodResolver(reasonSchema(correcting)) });
   const { submit, busy } = useSubmit(form, ({ reason }) => publish(reason));
   const offline = useOffline();
+  const { title, subtitle } = sampleHeading(sample);
+  // A colleague can hold, reject or publish the sample while this screen is open.
+  const obstacle = correcting || busy || published ? null : whyUnpublishable(sample);
+
+  const change = { label: 'Change', disabled: busy, busy: pick.busy, onPress: pick.run };
+  const send = { disabled: offline || pick.busy || obstacle !== null, busy, onPress: submit };
 
   const footer = picked ? (
     <FormProvider {...form}>
-      {doubt !== null && (
-        <Callout
-          tone="bad"
-          title={`Is this ${sample.patientName}'s report?`}
-        >{`${doubt} Check the name on it above.`}</Callout>
-      )}
-      {correcting && (
+      {correcting && doubt === null && (
         <FormInput
           name="reason"
           label="What was corrected?"
-          hint="The client will read this."
+          placeholder="The client reads this"
           returnKeyType="done"
         />
       )}
-      {busy ? (
+      {busy && (
         <UploadProgress
           fraction={upload.fraction}
           afterwards="Checking the report and adding the letterhead"
         />
-      ) : (
-        <Text variant="caption" numberOfLines={1}>
-          {dotted(picked.name, formatBytes(picked.size))}
-        </Text>
       )}
-      <ButtonRow>
-        <Button
-          label="Change"
-          variant="secondary"
-          className="grow"
-          disabled={busy}
-          onPress={pick.run}
-        />
-        <Button
-          label={doubt ? 'Yes, publish' : correcting ? 'Publish correction' : 'Publish'}
-          variant={doubt ? 'danger' : 'primary'}
-          icon="cloud-upload"
-          className="grow-[3]"
-          disabled={offline}
-          busy={busy}
-          onPress={submit}
-        />
-      </ButtonRow>
+      {doubt === null ? (
+        <ButtonRow>
+          <Button {...change} variant="secondary" className="grow" />
+          <Button
+            {...send}
+            label={correcting ? 'Publish correction' : 'Publish'}
+            icon="cloud-upload"
+            className="grow-[3]"
+          />
+        </ButtonRow>
+      ) : (
+        // The safe choice takes the place of Publish, so one tap too many confirms nothing.
+        <>
+          <Button {...send} label="Yes, publish it" variant="caution" />
+          <Button {...change} />
+        </>
+      )}
     </FormProvider>
   ) : (
-    <Button label="Choose PDF" icon="document-attach" busy={pick.busy} onPress={pick.run} />
+    <Button
+      label="Choose PDF"
+      icon="document-outline"
+      disabled={obstacle !== null}
+      busy={pick.busy}
+      onPress={pick.run}
+    />
+  );
+
+  const warning = obstacle ? (
+    <Callout tone="warning" title={obstacle} />
+  ) : (
+    doubt !== null && (
+      <Callout tone="bad" icon="help-circle" title="Is this the right patient?">
+        {`${doubt} Check the name on it.`}
+      </Callout>
+    )
   );
 
   return (
-    <Screen
-      fill
-      {...sampleHeading(sample)}
-      tools={
-        <Text variant="caption" numberOfLines={2}>
-          {testSummary(sample, 4)}
-        </Text>
-      }
-      footer={footer}
-    >
+    <Screen fill title={title} subtitle={dotted(subtitle, testSummary(sample))} footer={footer}>
       {picked ? (
         <PdfPane uri={picked.uri} />
       ) : (
-        <EmptyState
-          icon="cloud-upload-outline"
-          title={correcting ? 'Publish a corrected report' : 'Publish the report'}
-          message="Choose a PDF of up to 20 MB. You will see it here, under the patient's name, before it is published."
-        />
+        <ScrollView tabIndex={0} contentContainerClassName="p-4">
+          <EmptyState
+            icon="cloud-upload-outline"
+            title={correcting ? 'Publish a corrected report' : 'Publish the report'}
+            message={`Choose a PDF of up to ${formatBytes(MAX_DOCUMENT_BYTES)}. You see it here before it is published.`}
+          />
+        </ScrollView>
+      )}
+      {warning && (
+        <ScrollView
+          tabIndex={0}
+          className="max-h-[50%] shrink-0 grow-0"
+          contentContainerClassName="px-4 py-2"
+        >
+          {warning}
+        </ScrollView>
       )}
     </Screen>
   );

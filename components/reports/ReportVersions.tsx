@@ -4,6 +4,8 @@ import { Sheet } from '@/components/modals/Sheet';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { PdfPane } from '@/components/ui/PdfPane';
+import { Skeleton } from '@/components/ui/States';
+import { queryState } from '@/hooks/query-state';
 import { useMediaFile } from '@/hooks/useMediaFile';
 import { useNow } from '@/hooks/useNow';
 import { useReportVersions } from '@/hooks/useReports';
@@ -27,14 +29,27 @@ function VersionSheet({ report, onClose }: { report: Report; onClose(): void }) 
 
 /** Replaced and withdrawn versions, which are kept for staff alone. */
 export function ReportVersions({ sample }: { sample: Sample }) {
-  const { data = [] } = useReportVersions(sample);
+  const versions = useReportVersions(sample);
+  const { data = [] } = versions;
+  const { error, retry } = queryState(versions);
   const [open, setOpen] = useState<Report | null>(null);
   const now = useNow();
   const earlier = data.filter(report => !currentReportPaths(sample).includes(report.plainPath));
-  if (earlier.length === 0) return null;
+  const { version = 0, withdrawnReason } = sample.report ?? {};
+  if (version <= 1 && !withdrawnReason) return null;
+  if (versions.isPending) return <Skeleton cards={1} />;
   return (
     <Card title="Earlier reports">
       <Rows>
+        {error && (
+          <ListRow
+            icon="refresh"
+            tone="warning"
+            title="Retry"
+            detail={error.message}
+            onPress={retry}
+          />
+        )}
         {earlier.map(report => (
           <ListRow
             key={report.id}

@@ -1,10 +1,11 @@
 import type { z } from 'zod';
 
 import { useSession } from '@/contexts/AppContext';
-import { useFeedback } from '@/contexts/FeedbackContext';
+import { useFeedback, type Toast } from '@/contexts/FeedbackContext';
 import { useAction } from '@/hooks/useAction';
 import { fromRefusal } from '@/lib/contract/define';
 import { sampleCalls } from '@/lib/contract/samples';
+import { legalMoves } from '@/lib/samples/moves';
 import type { Account } from '@/lib/schemas/account';
 import type { Sample } from '@/lib/schemas/sample';
 import { countOf } from '@/lib/text';
@@ -37,48 +38,44 @@ export function useMoveSamples(samples: Sample[]) {
   };
 }
 
-export function useStaffActions(sample: Sample) {
+const NOBODY_REMINDED: Toast = {
+  tone: 'warning',
+  title: 'Nobody was reminded',
+  body: 'They have turned these notifications off.',
+};
+
+export function useRemind({ id, status }: Sample) {
   const session = useSession();
+  const { toast } = useFeedback();
+  return useAction(async () => {
+    const told = await pushOf(session).send(null, status === 'on_hold' ? status : 'rejected', id);
+    toast(told > 0 ? { title: `Reminded ${countOf(told, 'user')}` } : NOBODY_REMINDED);
+  });
+}
+
+export function useTransfer({ id: sampleId, code, status, report }: Sample) {
+  const { call } = useSession();
   const { toast, confirm } = useFeedback();
-  const { id: sampleId, code, status, report } = sample;
-
-  const remind = useAction(async () => {
-    const told = await pushOf(session).send(
-      null,
-      status === 'on_hold' ? status : 'rejected',
-      sampleId
-    );
-    toast(
-      told > 0
-        ? { title: `Reminded ${countOf(told, 'user')}` }
-        : {
-            title: 'Nobody was reminded',
-            body: 'They have turned these notifications off.',
-            tone: 'warning',
-          }
-    );
+  const undo = legalMoves(status).includes('reject') ? 'reject it and ' : '';
+  const message = [
+    'That account will see this patient’s details. The first one loses the sample and its report.',
+    report?.sharedVersion && 'The first has already downloaded or shared the report, so tell them.',
+    `If it was registered for the wrong patient, ${undo}register it afresh instead.`,
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+  return useAction(async ({ id: clientAccountId, name }: Account, requestId) => {
+    if (!(await confirm({ title: `Move ${code} to ${name}?`, message, verb: 'Move' }))) return;
+    await call(sampleCalls.transfer, { requestId, sampleId, clientAccountId });
+    toast({ title: `${code} moved to ${name}` });
   });
+}
 
-  const transfer = useAction(async (account: Account, requestId) => {
-    const agreed = await confirm({
-      title: `Move ${code} to ${account.name}?`,
-      message: `The first account will lose this sample, its report and its notifications.${report?.sharedVersion ? ' It has already downloaded or shared the report, so speak to them too.' : ''}`,
-      verb: 'Move',
-    });
-    if (!agreed) return;
-    await session.call(sampleCalls.transfer, { requestId, sampleId, clientAccountId: account.id });
-    toast({ title: `${code} moved to ${account.name}` });
-  });
-
-  async function withdraw(version: number, reason: string, requestId: string) {
-    await session.call(sampleCalls.withdrawReport, {
-      requestId,
-      sampleId,
-      version,
-      reason,
-    });
+export function useWithdrawReport({ id: sampleId, code }: Sample) {
+  const { call } = useSession();
+  const { toast } = useFeedback();
+  return async (version: number, reason: string, requestId: string) => {
+    await call(sampleCalls.withdrawReport, { requestId, sampleId, version, reason });
     toast({ title: `Report for ${code} withdrawn` });
-  }
-
-  return { remind, transfer, withdraw };
+  };
 }

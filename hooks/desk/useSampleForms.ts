@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useSession } from '@/contexts/AppContext';
@@ -45,19 +45,28 @@ export function useRegistration(replacing?: Sample) {
     return answer.sampleId;
   }
 
-  return {
-    form,
-    andOpen: useSubmit(form, async (entry, requestId) => {
-      const sampleId = await register(entry, requestId);
-      leave(() => router.replace(`/sample/${sampleId}`));
-    }),
+  const [then, setThen] = useState<'open' | 'next'>('open');
+  const wanted = useRef(then);
+  const saving = useSubmit(form, async (entry, requestId) => {
+    const sampleId = await register(entry, requestId);
+    if (wanted.current === 'open') return leave(() => router.replace(`/sample/${sampleId}`));
     // The next tube in the box comes from the same account, at about the same time.
-    andNext: useSubmit(form, async (entry, requestId) => {
-      await register(entry, requestId);
-      form.reset({ ...form.getValues(), ...detailsOf(), code: '' }, { keepFieldsRef: true });
-      form.setFocus('code');
-    }),
-  };
+    form.reset({ ...form.getValues(), ...detailsOf(), code: '' }, { keepFieldsRef: true });
+    form.setFocus('code');
+  });
+
+  /** Both buttons are one action, so a retry by either is known for the same request. */
+  const buttonFor = (afterwards: typeof then) => ({
+    busy: saving.busy && then === afterwards,
+    disabled: saving.busy && then !== afterwards,
+    onPress() {
+      wanted.current = afterwards;
+      setThen(afterwards);
+      saving.submit();
+    },
+  });
+
+  return { form, andOpen: buttonFor('open'), andNext: buttonFor('next') };
 }
 
 export function useCorrection(sample: Sample, onSaved: () => void) {

@@ -131,9 +131,10 @@ test('an admin corrects, previews and applies an import, and its export changes 
   await pick(button(page, 'Choose file'), { name: 'a.csv', bytes: Buffer.from(RATES, 'latin1') });
   await page.getByRole('radio', { name: 'Plain CSV' }).click();
   await expect(button(page, 'Preview')).toBeDisabled();
-  await button(page, /^MRP:/).click();
+  await button(page, /^MRP /).click();
   await button(page, /^April/).click();
-  await button(page, 'Preview').click();
+  // Apply takes Preview's place, and must not take its second tap.
+  await button(page, 'Preview').dblclick({ delay: 60 });
   for (const [outcome, line] of [
     [/^1 new/, '007/A · Serum · 5 days'],
     [/^1 changed/, `MRP: ₹${demoTest('CBC').mrp} → ₹375`],

@@ -46,6 +46,8 @@ test('a morning at the lab, with a client watching', async ({ lab, phone }) => {
       });
       await button(agent, 'Preview').click();
       await agent.getByRole('radio', { name: 'Renal Function Tests' }).click();
+      await button(agent, 'Previous').click();
+      await button(agent, 'Preview').click();
       await button(agent, 'Register 60 samples').click();
       await expect(text(agent, new RegExp(outcome))).toBeVisible();
     }
@@ -112,9 +114,16 @@ test('a morning at the lab, with a client watching', async ({ lab, phone }) => {
     await card(agent, 'LV-103').click();
     await expect(text(agent, /Version 1 · Priya Sharma/)).toBeVisible();
     await button(agent, /^Correct the report/).click();
-    await pick(button(agent, 'Choose PDF'), await reportFile('LV-103', 'Amended results'));
+    await pick(button(agent, 'Choose PDF'), {
+      name: 'scan.pdf',
+      bytes: await textPdf('Amended results'),
+    });
     await field(agent, 'What was corrected?').fill('A unit was wrong');
+    const tapped = await button(agent, 'Publish correction').boundingBox();
     await button(agent, 'Publish correction').click();
+    const { y, height } = await button(agent, 'Yes, publish it').boundingBox();
+    expect(y + height, 'another tap on Publish must not vouch for the file').toBeLessThan(tapped.y);
+    await button(agent, 'Yes, publish it').click();
 
     await expect(client.getByRole('document', { name: 'PDF' })).toContainText('Amended results');
     const recall = text(client, 'Version 1 was shared; send the corrected report');

@@ -22,7 +22,7 @@ test('a user keeps their profile, and staff manage their access', async ({ lab, 
   await tab(admin, 'Users').click();
   await field(admin, 'Name or email').fill('verma');
   await button(admin, /^Priya Verma/).click();
-  await button(admin, 'Disable user').click();
+  await button(admin, /^Disable user/).click();
   await button(admin, 'Disable').click();
   await expect(text(client, 'Account disabled; contact the laboratory')).toBeVisible();
   await button(admin, 'Enable user').click();

@@ -1,5 +1,6 @@
 import { seedDeletionRequests } from '@/dev/demo/deletion';
 import { addFootprint } from '@/dev/lab/deletion';
+import { addClient } from '@/dev/lab/people';
 import { db, serverTime } from '@/functions/core/firestore';
 import { countHoldings } from '@/functions/deletion/holdings';
 import { openRequest } from '@/functions/deletion/requests';
@@ -23,7 +24,7 @@ test('deletion', async ({ lab, phone }) => {
   await client.context().setOffline(false);
   await button(client, 'Retry').click();
   await expect(text(client, '412 notifications')).toBeVisible();
-  await shoot(client, 'your-data', { sizes: true });
+  await shoot(client, 'your-data');
   await button(client, 'Request data deletion').click();
   await shoot(client, 'your-data-confirm');
   await button(client, 'Request').click();
@@ -36,7 +37,15 @@ test('deletion', async ({ lab, phone }) => {
     { userId, via: 'phone', requestedAt: Date.now() - 32 * DAY },
     lab.admin
   );
-  await shoot(admin, 'deletions', { sizes: true });
+  const long = await addClient(lab.hospital, {
+    displayName: 'Lakshminarayanan Venkatasubramaniam Thiruvananthapuram Iyer',
+  });
+  await openRequest(
+    { userId: long.id, via: 'email', requestedAt: Date.now() - 28 * DAY },
+    lab.admin
+  );
+  await expect(text(admin, long.displayName)).toBeVisible();
+  await shoot(admin, 'deletions');
   await button(admin, 'Record a request').click();
   await button(admin, 'Add to the queue').click();
   await shoot(admin, 'deletion-record');
@@ -55,7 +64,7 @@ test('deletion', async ({ lab, phone }) => {
   await button(admin, 'Back').click();
   await button(admin, /^Vikram Sethi/).click();
   await expect(text(admin, 'Will be removed')).toBeVisible();
-  await shoot(admin, 'deletion', { sizes: true });
+  await shoot(admin, 'deletion');
   await db.doc(`deletionRequests/${late.id}`).update({
     holdings: await countHoldings({ userId }, lab.admin),
     cleared: 1,

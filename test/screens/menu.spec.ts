@@ -43,7 +43,7 @@ test('the Tests tab', async ({ lab, phone }) => {
   await shoot(page, 'menu-no-match');
   await search(page, '');
   await page.context().setOffline(true);
-  await shoot(page, 'menu-offline', { sizes: true });
+  await shoot(page, 'menu-offline');
 });
 
 test('an empty menu and a first sync', async ({ lab, phone }) => {
@@ -70,9 +70,9 @@ test("the admin's menu", async ({ lab, phone }) => {
   await tab(page, 'Admin').click();
   await button(page, /^Test menu/).click();
   await expect(text(page, 'Inactive')).toBeVisible();
-  await shoot(page, 'menu-admin', { sizes: true });
+  await shoot(page, 'menu-admin');
   await button(page, /^Lipid/).click();
-  await shoot(page, 'menu-edit', { sizes: true });
+  await shoot(page, 'menu-edit');
   await button(page, 'Close').click();
   await button(page, 'New test').click();
   await button(page, 'Save test').click();
@@ -87,11 +87,11 @@ test("the admin's menu", async ({ lab, phone }) => {
     bytes: Buffer.from(RATES, 'latin1'),
   });
   await shoot(page, 'menu-import-columns');
-  await button(page, /^MRP:/).click();
+  await button(page, /^MRP /).click();
   await shoot(page, 'menu-import-column');
   await button(page, 'Close').click();
   await button(page, 'Preview').click();
-  await shoot(page, 'menu-import-preview', { sizes: true });
+  await shoot(page, 'menu-import-preview');
   for (const outcome of ['changed', 'problems']) {
     await button(page, new RegExp(`^2 ${outcome}`)).click();
     await shoot(page, `menu-import-${outcome}`);
@@ -111,5 +111,5 @@ test("the Desk's test picker", async ({ lab, phone }) => {
   await button(page, /^Add Renal/)
     .first()
     .click();
-  await shoot(page, 'menu-picker', { sizes: true });
+  await shoot(page, 'menu-picker');
 });

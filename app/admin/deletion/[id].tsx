@@ -9,7 +9,7 @@ export default function DeletionRoute() {
   const state = useDeletionRequest(useLocalSearchParams<{ id: string }>().id);
   if (state.row) return <RequestDetail request={state.row} />;
   return (
-    <Screen title="Deletion request">
+    <Screen title="Deletion">
       <Missing
         state={state}
         icon="search-outline"

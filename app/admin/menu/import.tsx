@@ -1,4 +1,3 @@
-import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { FileButtons } from '@/components/import/FileButtons';
@@ -18,14 +17,16 @@ export default function ImportMenu() {
   const file = useTableFile(MENU_LAYOUT);
   const { opened } = file;
   const [previewing, setPreviewing] = useState(false);
-  const navigation = useNavigation();
   const leave = useLeaveGuard(opened !== null);
 
-  // An import runs on if the admin leaves, and must not then close some other screen.
-  const close = () => navigation.isFocused() && leave(goBack);
-
   if (opened && previewing) {
-    return <ImportPreview opened={opened} onPrevious={() => setPreviewing(false)} onDone={close} />;
+    return (
+      <ImportPreview
+        opened={opened}
+        onPrevious={() => setPreviewing(false)}
+        onDone={() => leave(goBack)}
+      />
+    );
   }
   return (
     <Screen

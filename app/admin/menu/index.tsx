@@ -55,7 +55,7 @@ export default function AdminMenu() {
         renderTest={listing => (
           <TestCard listing={listing} onPress={() => setForm({ seen: listing.test })} />
         )}
-        whenEmpty="Import your price list, or add a test with +."
+        whenEmpty="Import your price list, or add a test with the plus button."
       />
       {form && <TestForm {...form} onClose={() => setForm(undefined)} />}
     </Screen>

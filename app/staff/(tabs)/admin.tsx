@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { FirstSteps } from '@/components/admin/FirstSteps';
+import { LetterheadLink, MenuLink } from '@/components/admin/LabLinks';
 import { QueueLink } from '@/components/deletion/QueueLink';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
@@ -20,27 +21,17 @@ export default function Admin() {
             detail="Support agents and admins"
             onPress={() => router.push('/admin/staff')}
           />
+        </Rows>
+      </Card>
+      <Card title="Laboratory">
+        <Rows>
+          <MenuLink />
+          <LetterheadLink />
           <ListRow
             icon="time-outline"
             title="Audit log"
             detail="Who changed what, and when"
             onPress={() => router.push('/admin/audit')}
-          />
-        </Rows>
-      </Card>
-      <Card title="Laboratory">
-        <Rows>
-          <ListRow
-            icon="list-outline"
-            title="Test menu"
-            detail="Tests, prices and imports"
-            onPress={() => router.push('/admin/menu')}
-          />
-          <ListRow
-            icon="document-text-outline"
-            title="Letterhead"
-            detail="Stamped on each report as it is published"
-            onPress={() => router.push('/admin/letterhead')}
           />
         </Rows>
       </Card>

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { BoxTools } from '@/components/desk/BoxTools';
-import { DeskCard, HandledRow } from '@/components/desk/DeskCard';
+import { DeskCard } from '@/components/desk/DeskCard';
+import { DeskHome } from '@/components/desk/DeskHome';
 import { DeskTabs, EMPTY_QUEUES, type DeskTab } from '@/components/desk/DeskTabs';
+import { MoveButtons, NextStep } from '@/components/desk/MoveButtons';
 import { ProblemButtons } from '@/components/desk/ProblemButtons';
 import { PagedList } from '@/components/lists/PagedList';
 import { SearchBar } from '@/components/lists/SearchBar';
@@ -12,17 +13,11 @@ import { noMatch } from '@/components/samples/SampleList';
 import { ScanButton } from '@/components/samples/ScanButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { useOffline } from '@/hooks/useOffline';
 import { useSampleCount, useSamples } from '@/hooks/useSamples';
 import { useSelection } from '@/hooks/useSelection';
 import { formatCount } from '@/lib/money';
 import { legalMoves } from '@/lib/samples/moves';
-import type { Sample } from '@/lib/schemas/sample';
-
-const withMoves = ({ item, index }: { item: Sample; index: number }) => (
-  <DeskCard sample={item} index={index} />
-);
-const inBrief = ({ item }: { item: Sample }) => <HandledRow sample={item} />;
 
 export default function Desk() {
   const [typed, setTyped] = useState('');
@@ -30,48 +25,58 @@ export default function Desk() {
   const [selecting, setSelecting] = useState(false);
   const list = useSamples(tab, typed);
   const selection = useSelection(list.rows, sample => legalMoves(sample.status).length > 0);
+  const { chosen } = selection;
   const receivedToday = useSampleCount('receivedToday');
-  const atHome = !list.query && tab === 'justHandled';
+  const offline = useOffline();
   const empty = list.query ? noMatch(list.query) : EMPTY_QUEUES[tab];
 
-  const openTab = (chosen: DeskTab) => {
+  const openTab = (next: DeskTab) => {
     setTyped('');
-    setTab(chosen);
+    setTab(next);
   };
   const toggleSelecting = () => {
     selection.clear();
     setSelecting(!selecting);
   };
 
+  const whileChoosing = {
+    title: 'Hold or reject',
+    subtitle: chosen.length > 0 ? `${chosen.length} chosen` : 'Choose the samples',
+    end: <IconButton icon="close" label="Stop choosing" onPress={toggleSelecting} />,
+    footer: <ProblemButtons samples={chosen} onMoved={toggleSelecting} />,
+  };
+  const otherwise = {
+    title: 'Sample desk',
+    subtitle:
+      receivedToday > 0 ? `${formatCount(receivedToday)} received today` : 'From tube to report',
+    end: (
+      <>
+        <IconButton
+          icon="checkbox-outline"
+          label="Choose several"
+          disabled={offline || !list.rows.some(selection.qualifies)}
+          onPress={toggleSelecting}
+        />
+        <IconButton
+          icon="add"
+          label="Register a sample"
+          variant="filled"
+          onPress={() => router.push('/staff/register')}
+        />
+      </>
+    ),
+  };
+
   return (
     <Screen
       tab
       fill
-      title="Sample desk"
-      subtitle={
-        selecting
-          ? `${selection.chosen.length} chosen`
-          : `${formatCount(receivedToday)} received today`
-      }
-      end={
-        <>
-          <IconButton
-            icon={selecting ? 'close' : 'checkbox-outline'}
-            label={selecting ? 'Stop choosing' : 'Choose several'}
-            onPress={toggleSelecting}
-          />
-          <IconButton
-            icon="add"
-            label="Register a sample"
-            variant="filled"
-            onPress={() => router.push('/staff/register')}
-          />
-        </>
-      }
+      {...(selecting ? whileChoosing : otherwise)}
       tools={
         <>
           <SearchBar
             label="Sample code or patient name"
+            placeholder="Code or patient"
             value={typed}
             onChangeText={setTyped}
             end={<ScanButton onCode={setTyped} />}
@@ -79,27 +84,20 @@ export default function Desk() {
           <DeskTabs value={list.query ? 'justHandled' : tab} onChange={openTab} />
         </>
       }
-      footer={selecting && <ProblemButtons samples={selection.chosen} onMoved={toggleSelecting} />}
     >
       {selecting ? (
         <SampleChoices list={list} selection={selection} empty={empty} />
+      ) : !list.query && tab === 'justHandled' ? (
+        <DeskHome list={list} />
       ) : (
         <PagedList
           key={list.query ? 'search' : tab}
           list={list}
           data={list.rows}
           empty={empty}
-          renderItem={atHome ? inBrief : withMoves}
-          ListHeaderComponent={
-            atHome ? (
-              <>
-                <BoxTools />
-                <Text variant="heading" role="heading" className="mb-3 mt-4">
-                  Just handled
-                </Text>
-              </>
-            ) : null
-          }
+          renderItem={({ item, index }) => (
+            <DeskCard sample={item} index={index} moves={list.query ? MoveButtons : NextStep} />
+          )}
         />
       )}
     </Screen>

@@ -1,12 +1,12 @@
 import { FormProvider } from 'react-hook-form';
 
-import { PatientFields } from '@/components/desk/PatientFields';
-import { TestsField } from '@/components/desk/TestsField';
+import { DetailFields } from '@/components/desk/DetailFields';
 import { WithSample } from '@/components/samples/WithSample';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { goBack } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useCorrection } from '@/hooks/desk/useSampleForms';
 import type { Sample } from '@/lib/schemas/sample';
 
@@ -16,7 +16,7 @@ function CorrectDetails({ sample }: { sample: Sample }) {
     <FormProvider {...form}>
       <Screen
         title="Correct details"
-        subtitle={`${sample.code} · The timeline keeps the old values`}
+        subtitle={sample.code}
         footer={
           <Button
             label="Save"
@@ -33,8 +33,10 @@ function CorrectDetails({ sample }: { sample: Sample }) {
             title="This does not change the published PDF. Correct the report too if it is wrong."
           />
         )}
-        <PatientFields />
-        <TestsField ordered={sample.tests} />
+        <DetailFields ordered={sample.tests} />
+        <Text variant="caption" className="text-center">
+          The client sees the old and new values in the timeline.
+        </Text>
       </Screen>
     </FormProvider>
   );

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { UserDetail } from '@/components/accounts/UserDetail';
+import { RowsSkeleton } from '@/components/desk/GroupedList';
 import { Screen } from '@/components/ui/Screen';
 import { Missing } from '@/components/ui/States';
 import { useUser } from '@/hooks/people/useUsers';
@@ -11,12 +12,16 @@ export default function UserRoute() {
   if (user.data) return <UserDetail user={user.data} />;
   return (
     <Screen title="User">
-      <Missing
-        state={queryState(user)}
-        icon="person-outline"
-        title="User not found"
-        message="Their data may have been deleted."
-      />
+      {user.isPending ? (
+        <RowsSkeleton rows={2} />
+      ) : (
+        <Missing
+          state={queryState(user)}
+          icon="person-outline"
+          title="User not found"
+          message="Their data may have been deleted."
+        />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
@@ -18,14 +17,14 @@ const ICONS: Record<AuditEntry['subject'], IconName> = {
   deletion: 'trash-outline',
 };
 
-export function AuditCard({ entry }: { entry: AuditEntry }) {
+export function AuditRow({ entry }: { entry: AuditEntry }) {
   const { subject, targetId, actorId, summary, updatedAt } = entry;
   const account = useAccount(subject === 'account' ? targetId : null).row;
   const user = useName(subject === 'user' || subject === 'deletion' ? targetId : null);
   const actor = useName(actorId);
   const target = account?.name ?? user;
   return (
-    <Card className="flex-row items-center gap-3">
+    <View className="flex-row gap-3 py-2">
       <IconTile icon={ICONS[subject]} />
       <View className="flex-1">
         <Text variant="strong">{summary}</Text>
@@ -38,6 +37,6 @@ export function AuditCard({ entry }: { entry: AuditEntry }) {
           {dotted(actor && `By ${actor}`, formatMoment(updatedAt, useNow()))}
         </Text>
       </View>
-    </Card>
+    </View>
   );
 }

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { AccountPicker } from '@/components/accounts/AccountPicker';
+import { ReasonSheet } from '@/components/modals/ReasonSheet';
+import { Card } from '@/components/ui/Card';
+import { ListRow, Rows } from '@/components/ui/ListRow';
+import { useTransfer, useWithdrawReport } from '@/hooks/desk/useSampleActions';
+import { useOffline } from '@/hooks/useOffline';
+import type { Sample } from '@/lib/schemas/sample';
+
+const WITHDRAWAL_REASONS = ['Wrong patient', 'Wrong result', 'Report incomplete'];
+
+export function Corrections({ sample }: { sample: Sample }) {
+  const { id, code, report } = sample;
+  const [transferring, setTransferring] = useState(false);
+  const closePicker = () => setTransferring(false);
+  const transfer = useTransfer(sample);
+  // The version at the tap, so that a colleague's correction is never withdrawn unseen.
+  const [withdrawing, setWithdrawing] = useState<number | null>(null);
+  const withdraw = useWithdrawReport(sample);
+  const offline = useOffline();
+  return (
+    <Card title="Put it right">
+      <Rows>
+        <ListRow
+          icon="create-outline"
+          title="Correct details"
+          detail="Patient, doctor or tests"
+          onPress={() => router.push(`/staff/edit/${id}`)}
+        />
+        <ListRow
+          icon="swap-horizontal"
+          title="Move to another account"
+          detail={transfer.busy ? 'Moving…' : 'If it was registered to the wrong one'}
+          disabled={offline || transfer.busy}
+          onPress={() => setTransferring(true)}
+        />
+        {report && !report.withdrawnReason && (
+          <ListRow
+            icon="cloud-upload-outline"
+            title="Correct the report"
+            detail={`Publish version ${report.version + 1}`}
+            onPress={() => router.push(`/staff/publish/${id}`)}
+          />
+        )}
+        {report && !report.withdrawnReason && (
+          <ListRow
+            icon="arrow-undo-outline"
+            tone="bad"
+            title="Withdraw the report"
+            detail="The client loses it at once"
+            disabled={offline}
+            onPress={() => setWithdrawing(report.version)}
+          />
+        )}
+      </Rows>
+      {transferring && (
+        <AccountPicker
+          title={`Move ${code} to`}
+          except={sample.clientAccountId}
+          onPick={account => {
+            closePicker();
+            transfer.run(account);
+          }}
+          onClose={closePicker}
+        />
+      )}
+      {withdrawing !== null && (
+        <ReasonSheet
+          danger
+          title="Withdraw the report"
+          subtitle="The client reads your reason, and that a corrected report is coming."
+          verb="Withdraw"
+          reasons={WITHDRAWAL_REASONS}
+          onGiven={({ reason }, requestId) => withdraw(withdrawing, reason, requestId)}
+          onClose={() => setWithdrawing(null)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import { FormChoice } from '@/components/form/FormChoice';
+import { FormInput } from '@/components/form/FormInput';
+import { Card } from '@/components/ui/Card';
+import { SEX_LABELS, SEXES } from '@/lib/patient';
+import type { OrderedTest } from '@/lib/schemas/sample';
+
+import { TestsField } from './TestsField';
+
+const SEX_OPTIONS = SEXES.map(sex => ({ value: sex, label: SEX_LABELS[sex] }));
+
+// These are the patient's details, so the phone must not offer the agent's own.
+const NOT_MINE = { autoComplete: 'off', autoCorrect: false } as const;
+
+/** What a requisition says, with all that is required first. */
+export function DetailFields({ ordered }: { ordered?: OrderedTest[] }) {
+  return (
+    <>
+      <Card>
+        <FormInput
+          name="patientName"
+          next="patientAge"
+          label="Patient's name"
+          autoCapitalize="words"
+          {...NOT_MINE}
+        />
+        <FormInput
+          name="patientAge"
+          label="Age"
+          placeholder="34, or 9 months"
+          keyboardType="numbers-and-punctuation"
+          returnKeyType="done"
+          {...NOT_MINE}
+        />
+        <FormChoice name="patientSex" label="Sex" options={SEX_OPTIONS} optional />
+      </Card>
+      <TestsField ordered={ordered} />
+      <Card>
+        <FormInput
+          name="patientMobile"
+          next="referringDoctor"
+          label="Mobile (optional)"
+          hint="The client sends the report to this number."
+          inputMode="tel"
+          {...NOT_MINE}
+        />
+        <FormInput
+          name="referringDoctor"
+          label="Referring doctor (optional)"
+          autoCapitalize="words"
+          returnKeyType="done"
+          {...NOT_MINE}
+        />
+      </Card>
+    </>
+  );
+}

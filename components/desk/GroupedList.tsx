@@ -1,0 +1,57 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PagedList } from '@/components/lists/PagedList';
+import { CARD } from '@/components/ui/Card';
+import { Bone } from '@/components/ui/States';
+import type { LiveList } from '@/hooks/useLive';
+import type { Row } from '@/lib/row-set';
+
+/** A list's props for showing its rows as one card, with a hairline between them. */
+export const grouped = <Item,>(data: Item[], renderRow: (item: Item) => ReactNode) => ({
+  data,
+  ItemSeparatorComponent: null,
+  renderItem({ item, index }: { item: Item; index: number }) {
+    const top = index === 0 ? 'rounded-t-2xl border-t pt-1' : '';
+    const bottom = index === data.length - 1 ? 'rounded-b-2xl border-b pb-1' : '';
+    return (
+      <View className={`border-x border-hairline bg-surface px-4 ${top} ${bottom}`}>
+        <View className={`border-hairline py-1 ${index > 0 ? 'border-t' : ''}`}>
+          {renderRow(item)}
+        </View>
+      </View>
+    );
+  },
+});
+
+/** A card of rows that are on their way. */
+export function RowsSkeleton({ rows = 6 }: { rows?: number }) {
+  return (
+    <View accessible role="progressbar" aria-label="Loading" className={`${CARD} gap-6`}>
+      {Array.from({ length: rows }, (_, row) => (
+        <View key={row} className="flex-row items-center gap-3">
+          <View className="h-11 w-11 rounded-xl bg-well" />
+          <View className="flex-1 gap-2">
+            <Bone className={row % 2 ? 'h-4 w-1/2' : 'h-4 w-2/3'} />
+            <Bone className="h-3 w-1/3" />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface Props<Item extends Row> extends Omit<
+  ComponentProps<typeof PagedList<Item>>,
+  'data' | 'renderItem'
+> {
+  list: LiveList<Item>;
+  renderRow(item: Item): ReactNode;
+}
+
+/** A live list of short rows, which would waste the screen as a card each. */
+export function GroupedList<Item extends Row>({ renderRow, ...props }: Props<Item>) {
+  const { rows, loading } = props.list;
+  const whileLoading = loading && { ListEmptyComponent: <RowsSkeleton /> };
+  return <PagedList {...props} {...grouped(rows, renderRow)} {...whileLoading} />;
+}
