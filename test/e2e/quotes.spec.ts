@@ -88,7 +88,7 @@ test('with no server a quote is saved and shared, and comes back if the cap was 
 }) => {
   const sixty = DEMO_MENU.slice(0, 60);
   await addTests(sixty);
-  await addQuotes(lab.client, [{}, { recipientName: 'Camp', items: sixty.map(toItem) }]);
+  await addQuotes(lab.client, [{}, { recipientName: 'Camp मीरा', items: sixty.map(toItem) }]);
   const page = await phone(lab.client);
   await tab(page, 'Quotes').click();
   await button(page, 'New quote').click();
@@ -106,6 +106,7 @@ test('with no server a quote is saved and shared, and comes back if the cap was 
   await field(page, 'Discount').fill('7,5');
   const pages = await sharedPages(page);
   await expect(text(page, 'Pending')).toBeVisible();
+  expect(pages[0].replaceAll(' ', '')).toContain('Campमीरा');
   const priced = pages.filter(words => words.includes('₹'));
   expect(priced.length).toBeGreaterThan(1);
   for (const words of priced) expect(words).toContain('Test Code MRP');

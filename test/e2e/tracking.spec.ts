@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { demoLetterhead } from '@/dev/demo/letterhead';
 import { addSample } from '@/dev/lab/samples';
+import { adviceFor } from '@/lib/samples/reasons';
 import {
   card,
   dismissBanners,
@@ -67,6 +68,21 @@ test('a rejection needs a reason, which reaches the client @check4', async ({ la
   );
   await button(client, 'Back').click();
   await expect(text(client, 'Nothing unread')).toBeVisible();
+});
+
+test('a note that is absent, empty or three lines shows as just that', async ({ lab, phone }) => {
+  const page = await phone(lab.client);
+  for (const note of [null, '', 'One\nTwo\nThree']) {
+    const steps = [{ do: 'reject', reason: 'Clotted', note }];
+    const { code } = await addSample({ clientAccountId: lab.lakeview.id, steps });
+    await card(page, code).click();
+    const timeline = page.getByRole('heading', { name: 'Timeline' }).locator('..');
+    await expect(timeline).toContainText(new RegExp(`[ap]mClotted${note ?? ''}$`));
+    await expect(page.getByRole('alert')).toContainText(
+      `Clotted${note ?? ''}${adviceFor('reject', 'Clotted')}`
+    );
+    await button(page, 'Back').click();
+  }
 });
 
 test('a report is published, shown both ways, downloaded and sent @check5 @check6', async ({

@@ -47,8 +47,8 @@ export async function shoot(page, name) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     await save(colorScheme);
+    expect.soft(await seriousViolations(page), `axe on ${name}.${colorScheme}`).toEqual([]);
   }
-  expect.soft(await seriousViolations(page), `accessibility of ${name}`).toEqual([]);
   expect.soft(await smallControls(page), `controls under 44 points in ${name}`).toEqual([]);
 
   const style = await page.addStyleTag({ content: LARGE_TEXT });
