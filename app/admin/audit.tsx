@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { AuditRow } from '@/components/admin/AuditRow';
-import { GroupedList } from '@/components/desk/GroupedList';
 import { FilterTabs } from '@/components/lists/FilterTabs';
+import { GroupedList } from '@/components/lists/GroupedList';
 import { Screen } from '@/components/ui/Screen';
 import type { Option } from '@/components/ui/Segmented';
 import { useAuditLog } from '@/hooks/people/useAuditLog';

@@ -21,6 +21,7 @@ export default function Letterhead() {
 
   return (
     <Screen
+      wide
       fill={showsPage}
       title="Letterhead"
       subtitle={shown ? 'On a specimen' : 'Stamped on each report'}

@@ -3,8 +3,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { CodeEntry } from '@/components/desk/CodeEntry';
-import { grouped } from '@/components/desk/GroupedList';
 import { ScanRow } from '@/components/desk/ScanRow';
+import { grouped } from '@/components/lists/GroupedList';
 import { LIST_LOOK } from '@/components/lists/PagedList';
 import { Viewfinder } from '@/components/samples/ScanButton';
 import { Button } from '@/components/ui/Button';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { GroupedList } from '@/components/desk/GroupedList';
+import { GroupedList } from '@/components/lists/GroupedList';
 import type { EmptyProps } from '@/components/ui/States';
 import { useAccountSearch } from '@/hooks/usePeople';
 import type { Account } from '@/lib/schemas/account';

@@ -28,10 +28,10 @@ export function PersonCard({ user: { displayName, email, role }, account, onOpen
             <Icon name="person" color="on-action" />
           </View>
           <View className="flex-1">
-            <Text variant="heading" maxFontSizeMultiplier={1.4}>
+            <Text variant="heading" capped>
               {displayName}
             </Text>
-            <Text color="muted" selectable maxFontSizeMultiplier={1.4}>
+            <Text color="muted" selectable capped>
               {email}
             </Text>
           </View>

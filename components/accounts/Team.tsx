@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { RowsSkeleton } from '@/components/desk/GroupedList';
+import { RowsSkeleton } from '@/components/lists/GroupedList';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';

@@ -1,4 +1,4 @@
-import { GroupedList } from '@/components/desk/GroupedList';
+import { GroupedList } from '@/components/lists/GroupedList';
 import { ListRow } from '@/components/ui/ListRow';
 import type { EmptyProps } from '@/components/ui/States';
 import { useUserSearch } from '@/hooks/people/useUsers';

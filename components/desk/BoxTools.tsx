@@ -23,7 +23,7 @@ export function BoxTools() {
           className="flex-1 items-center gap-2 px-1 py-3"
         >
           <IconTile icon={icon} />
-          <Text variant="label" className="text-center" maxFontSizeMultiplier={1.4}>
+          <Text variant="label" className="text-center" capped>
             {label}
           </Text>
         </Card>

@@ -4,10 +4,9 @@ import { Pressable } from 'react-native';
 
 import { SampleSummary } from '@/components/samples/SampleSummary';
 import { Card } from '@/components/ui/Card';
+import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { useAccount } from '@/hooks/usePeople';
 import type { Sample } from '@/lib/schemas/sample';
-
-import { AtRest } from './AtRest';
 
 interface Props {
   sample: Sample;
@@ -26,9 +25,9 @@ export const DeskCard = memo(function DeskCard({ sample, index, moves: Moves }: 
       >
         <SampleSummary sample={sample} accountName={account?.name} />
       </Pressable>
-      <AtRest since={`${index} ${sample.id} ${sample.status}`}>
+      <SecondTapGuard live className="gap-2" arrangement={`${index} ${sample.id} ${sample.status}`}>
         <Moves sample={sample} />
-      </AtRest>
+      </SecondTapGuard>
     </Card>
   );
 });

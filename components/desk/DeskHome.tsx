@@ -1,5 +1,6 @@
 import { memo } from 'react';
 
+import { GroupedList } from '@/components/lists/GroupedList';
 import { StatusChip } from '@/components/samples/StatusChip';
 import { Text } from '@/components/ui/Text';
 import type { LiveList } from '@/hooks/useLive';
@@ -11,7 +12,6 @@ import { formatWhen } from '@/lib/time';
 import { BoxTools } from './BoxTools';
 import { CodeRow } from './CodeRow';
 import { EMPTY_QUEUES } from './DeskTabs';
-import { GroupedList } from './GroupedList';
 
 const HandledRow = memo(function HandledRow({ sample }: { sample: Sample }) {
   return (

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
+import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { useMoveSamples } from '@/hooks/desk/useSampleActions';
 import { useAction } from '@/hooks/useAction';
 import { useOffline } from '@/hooks/useOffline';
 import { legalMoves, MOVES } from '@/lib/samples/moves';
 import type { Sample } from '@/lib/schemas/sample';
 
-import { AtRest } from './AtRest';
 import { ProblemButtons } from './ProblemButtons';
 
 function QuickMove({ sample, move }: { sample: Sample; move: 'receive' | 'release' }) {
@@ -68,9 +68,9 @@ export function NextStep({ sample }: { sample: Sample }) {
 /** The moves that are legal for a sample now, the usual one first. */
 export function MoveButtons({ sample }: { sample: Sample }) {
   return (
-    <AtRest since={sample.status}>
+    <SecondTapGuard live className="gap-2" arrangement={sample.status}>
       <NextStep sample={sample} />
       <ProblemButtons samples={[sample]} />
-    </AtRest>
+    </SecondTapGuard>
   );
 }

@@ -1,4 +1,3 @@
-import { AtRest } from '@/components/desk/AtRest';
 import { Outcome, Problems } from '@/components/import/Outcome';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -6,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
+import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { ErrorState, Skeleton } from '@/components/ui/States';
 import type { useManifest } from '@/hooks/desk/useManifest';
 import { useMenu } from '@/hooks/menu/useMenu';
@@ -46,7 +46,7 @@ export function ManifestPreview(adding: ReturnType<typeof useManifest>) {
           {register.busy && (
             <ProgressBar label="Samples registered" fraction={done / samples.length} />
           )}
-          <AtRest>
+          <SecondTapGuard>
             <ButtonRow>
               <Button
                 label="Previous"
@@ -67,7 +67,7 @@ export function ManifestPreview(adding: ReturnType<typeof useManifest>) {
                 onPress={register.run}
               />
             </ButtonRow>
-          </AtRest>
+          </SecondTapGuard>
         </>
       }
     >

@@ -1,8 +1,8 @@
-import { AtRest } from '@/components/desk/AtRest';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
+import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { Segmented } from '@/components/ui/Segmented';
 import { useMenuImport } from '@/hooks/menu/useMenuImport';
 import type { OpenedTable } from '@/hooks/useTableFile';
@@ -32,7 +32,7 @@ export function ImportPreview({ opened, onPrevious, onDone }: Props) {
       title="Preview the import"
       subtitle={opened.file.name}
       footer={
-        <AtRest>
+        <SecondTapGuard>
           <ButtonRow>
             <Button
               label="Previous"
@@ -49,7 +49,7 @@ export function ImportPreview({ opened, onPrevious, onDone }: Props) {
               onPress={apply.run}
             />
           </ButtonRow>
-        </AtRest>
+        </SecondTapGuard>
       }
     >
       {failure && (

@@ -7,6 +7,7 @@ import { FormInput } from '@/components/form/FormInput';
 import { sampleHeading } from '@/components/samples/WithSample';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
+import { Column } from '@/components/ui/Column';
 import { goBack } from '@/components/ui/Header';
 import { PdfPane } from '@/components/ui/PdfPane';
 import { Screen } from '@/components/ui/Screen';
@@ -75,7 +76,7 @@ export function PublishReport({ sample }: { sample: Sample }) {
         // The safe choice takes the place of Publish, so one tap too many confirms nothing.
         <>
           <Button {...send} label="Yes, publish it" variant="caution" />
-          <Button {...change} />
+          <Button {...change} label="No, change it" />
         </>
       )}
     </FormProvider>
@@ -100,7 +101,13 @@ export function PublishReport({ sample }: { sample: Sample }) {
   );
 
   return (
-    <Screen fill title={title} subtitle={dotted(subtitle, testSummary(sample))} footer={footer}>
+    <Screen
+      fill
+      wide={picked !== null}
+      title={title}
+      subtitle={dotted(subtitle, testSummary(sample))}
+      footer={footer}
+    >
       {picked ? (
         <PdfPane uri={picked.uri} />
       ) : (
@@ -113,12 +120,8 @@ export function PublishReport({ sample }: { sample: Sample }) {
         </ScrollView>
       )}
       {warning && (
-        <ScrollView
-          tabIndex={0}
-          className="max-h-[50%] shrink-0 grow-0"
-          contentContainerClassName="px-4 py-2"
-        >
-          {warning}
+        <ScrollView tabIndex={0} className="max-h-[50%] shrink-0 grow-0">
+          <Column className="px-4 py-2">{warning}</Column>
         </ScrollView>
       )}
     </Screen>

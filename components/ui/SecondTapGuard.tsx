@@ -2,18 +2,22 @@ import { useEffect, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 const DOUBLE_TAP_TIME = 300;
+const TIME_TO_NOTICE = 700;
 
 interface Props extends ViewProps {
   /** Changes whenever other controls move into the same places. */
-  arrangement?: number;
+  arrangement?: number | string;
+  /** It can change unasked, so the user is given time to notice. */
+  live?: boolean;
 }
 
 /** Controls that have just appeared under the finger do not take the second half of a double tap. */
-export function SecondTapGuard({ arrangement = 0, ...props }: Props) {
-  const [settled, setSettled] = useState<number>();
+export function SecondTapGuard({ arrangement = 0, live, ...props }: Props) {
+  const [settled, setSettled] = useState<Props['arrangement']>();
+  const wait = live && settled !== undefined ? TIME_TO_NOTICE : DOUBLE_TAP_TIME;
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(arrangement), DOUBLE_TAP_TIME);
+    const timer = setTimeout(() => setSettled(arrangement), wait);
     return () => clearTimeout(timer);
-  }, [arrangement]);
+  }, [arrangement, wait]);
   return <View pointerEvents={settled === arrangement ? 'auto' : 'none'} {...props} />;
 }

@@ -1,11 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PagedList } from '@/components/lists/PagedList';
-import { CARD } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { Bone } from '@/components/ui/States';
 import type { LiveList } from '@/hooks/useLive';
 import type { Row } from '@/lib/row-set';
+
+import { PagedList } from './PagedList';
 
 /** A list's props for showing its rows as one card, with a hairline between them. */
 export const grouped = <Item,>(data: Item[], renderRow: (item: Item) => ReactNode) => ({
@@ -27,16 +28,18 @@ export const grouped = <Item,>(data: Item[], renderRow: (item: Item) => ReactNod
 /** A card of rows that are on their way. */
 export function RowsSkeleton({ rows = 6 }: { rows?: number }) {
   return (
-    <View accessible role="progressbar" aria-label="Loading" className={`${CARD} gap-6`}>
-      {Array.from({ length: rows }, (_, row) => (
-        <View key={row} className="flex-row items-center gap-3">
-          <View className="h-11 w-11 rounded-xl bg-well" />
-          <View className="flex-1 gap-2">
-            <Bone className={row % 2 ? 'h-4 w-1/2' : 'h-4 w-2/3'} />
-            <Bone className="h-3 w-1/3" />
+    <View accessible role="progressbar" aria-label="Loading">
+      <Card className="gap-6">
+        {Array.from({ length: rows }, (_, row) => (
+          <View key={row} className="flex-row items-center gap-3">
+            <View className="h-11 w-11 rounded-xl bg-well" />
+            <View className="flex-1 gap-2">
+              <Bone className={row % 2 ? 'h-4 w-1/2' : 'h-4 w-2/3'} />
+              <Bone className="h-3 w-1/3" />
+            </View>
           </View>
-        </View>
-      ))}
+        ))}
+      </Card>
     </View>
   );
 }
