@@ -24,7 +24,7 @@ export default function SeveralReports() {
     const agreed = await confirm({
       title: `Send ${countOf(chosen.length, 'report')} to one recipient?`,
       message: chosen.map(sample => dotted(sample.patientName, sample.code)).join('\n'),
-      verb: 'Choose an app',
+      verb: 'Send',
     });
     if (agreed) await share.run();
   }

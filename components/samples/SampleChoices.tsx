@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ComponentProps } from 'react';
 import { Pressable } from 'react-native';
 
 import { PagedList } from '@/components/lists/PagedList';
@@ -10,6 +10,12 @@ import type { useSelection } from '@/hooks/useSelection';
 import type { Sample } from '@/lib/schemas/sample';
 
 import { SampleSummary } from './SampleSummary';
+
+/** For staff alone: the rules refuse a client the list of accounts, which then shows as Offline. */
+function SummaryWithAccount(props: ComponentProps<typeof SampleSummary>) {
+  const account = useAccount(props.sample.clientAccountId).row;
+  return <SampleSummary {...props} accountName={account?.name} />;
+}
 
 interface ChoiceProps {
   sample: Sample;
@@ -24,7 +30,7 @@ const SampleChoice = memo(function SampleChoice({
   disabled,
   onToggle,
 }: ChoiceProps) {
-  const account = useAccount(useIsStaff() ? sample.clientAccountId : null).row;
+  const Summary = useIsStaff() ? SummaryWithAccount : SampleSummary;
   return (
     <Pressable
       role="checkbox"
@@ -33,9 +39,8 @@ const SampleChoice = memo(function SampleChoice({
       onPress={() => onToggle(sample.id)}
       className={`rounded-2xl border bg-surface p-4 active:bg-tint ${chosen ? 'border-action' : 'border-hairline'} ${disabled ? 'opacity-40' : ''}`}
     >
-      <SampleSummary
+      <Summary
         sample={sample}
-        accountName={account?.name}
         start={<Icon name={chosen ? 'checkbox' : 'square-outline'} size={24} />}
       />
     </Pressable>

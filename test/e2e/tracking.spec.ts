@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { demoLetterhead } from '@/dev/demo/letterhead';
-import { addSample } from '@/dev/lab/samples';
+import { addSample, addSamples } from '@/dev/lab/samples';
 import { adviceFor } from '@/lib/samples/reasons';
 import {
   card,
@@ -71,11 +71,16 @@ test('a rejection needs a reason, which reaches the client @check4', async ({ la
 });
 
 test('a note that is absent, empty or three lines shows as just that', async ({ lab, phone }) => {
+  const notes = [null, '', 'One\nTwo\nThree'];
+  const samples = await addSamples(
+    notes.map(note => ({
+      clientAccountId: lab.lakeview.id,
+      steps: [{ do: 'reject', reason: 'Clotted', note }],
+    }))
+  );
   const page = await phone(lab.client);
-  for (const note of [null, '', 'One\nTwo\nThree']) {
-    const steps = [{ do: 'reject', reason: 'Clotted', note }];
-    const { code } = await addSample({ clientAccountId: lab.lakeview.id, steps });
-    await card(page, code).click();
+  for (const [index, note] of notes.entries()) {
+    await card(page, samples[index].code).click();
     const timeline = page.getByRole('heading', { name: 'Timeline' }).locator('..');
     await expect(timeline).toContainText(new RegExp(`[ap]mClotted${note ?? ''}$`));
     await expect(page.getByRole('alert')).toContainText(
@@ -142,6 +147,27 @@ test('a report is published, shown both ways, downloaded and sent @check5 @check
   const sheet = await openShareSheet(client);
   await expect(sheet).toContainText('+91 98765 43210');
   await expect(sheet.getByRole('link')).toContainText('Mira Rao LV-1 plain.pdf');
+});
+
+test('several reports go out together, and nothing meant for staff is asked for', async ({
+  lab,
+  phone,
+}) => {
+  const steps = ['receive', 'publish'];
+  await addSamples(
+    ['LV-1', 'LV-2'].map(code => ({ clientAccountId: lab.lakeview.id, code, steps }))
+  );
+  const page = await phone(lab.client);
+  const asked = [];
+  page.on('request', request => asked.push(request.postData()));
+  await page.goto('/client/several-reports');
+  for (const name of [/^LV-1/, /^LV-2/]) await page.getByRole('checkbox', { name }).click();
+  await button(page, 'Share').click();
+  await button(page, 'Send').click();
+  await expect(page.getByRole('dialog', { name: 'Share sheet' }).getByRole('link')).toHaveCount(2);
+  const listed = collection =>
+    asked.join().includes(encodeURIComponent(`"collectionId":"${collection}"`));
+  expect(['samples', 'clientAccounts'].filter(listed)).toEqual(['samples']);
 });
 
 test("another account's sample is not found, by code or by link @check8", async ({
