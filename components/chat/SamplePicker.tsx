@@ -27,7 +27,7 @@ export function SamplePicker({ onPick }: { onPick(code: string): void }) {
           <ListRow
             title={item.patientName}
             detail={dotted(item.code, ageAndSex(item))}
-            chip={<StatusChip key={item.id} status={item.status} />}
+            chip={<StatusChip sample={item} />}
             onPress={() => onPick(item.code)}
           />
         )}

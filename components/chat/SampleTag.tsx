@@ -36,7 +36,7 @@ export function SampleLink({ code, onLongPress }: { code: string; onLongPress():
       className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 rounded-xl border border-edge bg-surface px-2.5 py-2 active:opacity-70"
     >
       <Identity code={code} sample={sample} settled={settled} />
-      {sample && <StatusChip key={sample.id} status={sample.status} />}
+      {sample && <StatusChip sample={sample} />}
     </Pressable>
   );
 }

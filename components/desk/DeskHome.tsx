@@ -17,7 +17,7 @@ const HandledRow = memo(function HandledRow({ sample }: { sample: Sample }) {
   return (
     <CodeRow
       code={sample.code}
-      chip={<StatusChip key={sample.id} status={sample.status} />}
+      chip={<StatusChip sample={sample} />}
       detail={dotted(sample.patientName, formatWhen(sample.updatedAt, useNow()))}
       sampleId={sample.id}
     />

@@ -43,7 +43,7 @@ function ClientButtons({ sample }: { sample: Sample }) {
         <Button
           label="View report"
           icon="document-text-outline"
-          variant={ready ? 'primary' : 'secondary'}
+          variant={ready && !sample.report?.withdrawnReason ? 'primary' : 'secondary'}
           disabled={!ready}
           onPress={() => router.push(`/report/${sample.id}`)}
         />
@@ -58,7 +58,7 @@ export function SampleDetail({ sample }: { sample: Sample }) {
   return (
     <Screen
       {...sampleHeading(sample)}
-      chip={<StatusChip status={sample.status} />}
+      chip={<StatusChip sample={sample} />}
       footer={isStaff ? <MoveButtons sample={sample} /> : <ClientButtons sample={sample} />}
     >
       <ProblemCallout sample={sample} />

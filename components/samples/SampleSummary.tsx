@@ -10,12 +10,12 @@ import type { Sample } from '@/lib/schemas/sample';
 import { dotted } from '@/lib/text';
 import { formatAgo } from '@/lib/time';
 
-import { STATUS_LOOK } from './status-look';
+import { lookOf } from './status-look';
 import { StatusChip } from './StatusChip';
 
 function Progress({ sample }: { sample: Sample }) {
   const colors = useColors();
-  const done = colors[STATUS_LOOK[sample.status].tone];
+  const done = colors[lookOf(sample).tone];
   return (
     <View aria-hidden className="my-1 flex-row gap-1">
       {[1, 2, 3].map(step => (
@@ -47,7 +47,7 @@ export function SampleSummary({ sample, accountName, start }: Props) {
         <Text variant="label" color="action" className="grow">
           {sample.code}
         </Text>
-        <StatusChip key={sample.id} status={sample.status} />
+        <StatusChip sample={sample} />
       </View>
       <Text variant="heading">
         {sample.patientName}{' '}

@@ -1,8 +1,9 @@
 import { Chip } from '@/components/ui/Chip';
-import { STATUS_LABELS, type Status } from '@/lib/schemas/sample-event';
+import type { Sample } from '@/lib/schemas/sample';
 
-import { STATUS_LOOK } from './status-look';
+import { lookOf } from './status-look';
 
-export function StatusChip({ status }: { status: Status }) {
-  return <Chip label={STATUS_LABELS[status]} {...STATUS_LOOK[status]} />;
+/** Keyed, so that in a recycled row it does not ease from another sample's colour. */
+export function StatusChip({ sample }: { sample: Sample }) {
+  return <Chip key={sample.id} {...lookOf(sample)} />;
 }

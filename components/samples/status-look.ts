@@ -1,5 +1,6 @@
 import type { IconName } from '@/components/ui/Icon';
-import type { Status } from '@/lib/schemas/sample-event';
+import type { Sample } from '@/lib/schemas/sample';
+import { STATUS_LABELS, type Status } from '@/lib/schemas/sample-event';
 import type { Tone } from '@/lib/tone';
 
 export const STATUS_LOOK: Record<Status, { tone: Tone; icon: IconName }> = {
@@ -9,3 +10,9 @@ export const STATUS_LOOK: Record<Status, { tone: Tone; icon: IconName }> = {
   on_hold: { tone: 'warning', icon: 'pause-circle' },
   rejected: { tone: 'bad', icon: 'close-circle' },
 };
+
+const WITHDRAWN = { label: 'Withdrawn', tone: 'bad', icon: 'arrow-undo-circle' } as const;
+
+/** A withdrawal leaves the status as it is, but the sample must not look ready. */
+export const lookOf = ({ status, report }: Sample) =>
+  report?.withdrawnReason ? WITHDRAWN : { label: STATUS_LABELS[status], ...STATUS_LOOK[status] };

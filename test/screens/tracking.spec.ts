@@ -122,7 +122,7 @@ test("a client's day", async ({ lab, phone }) => {
   await tab(page, 'Ready').click();
   await button(page, 'Share or save several').click();
   await visit(page.getByRole('checkbox').first(), 'several-reports', '1 chosen');
-  await visit(button(page, 'Share'), 'several-reports-question', 'Choose an app');
+  await visit(button(page, 'Share'), 'several-reports-question', /to one recipient/);
   await button(page, 'Cancel').click();
   await back();
   await card(page, 'LV-240182').click();
@@ -159,6 +159,10 @@ test('a long name with twelve tests, whose report is withdrawn and corrected', a
   await shoot(page, 'banner');
   await dismissBanners(page);
   await shoot(page, 'report-withdrawn');
+  await button(page, 'Back').click();
+  await shown(page, 'Withdrawn');
+  await shoot(page, 'sample-withdrawn');
+  await button(page, 'View report').click();
   await deskOf(agent).publish(sample, await reportFor(sample), { reason: 'A unit was wrong' });
   await shown(page, 'Laboratory report');
   await dismissBanners(page);
