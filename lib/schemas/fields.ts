@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-const tooLong = (max: number) => `Use at most ${max} characters.`;
+import { countOf } from '@/lib/text';
+
+const tooLong = (max: number) => `Use at most ${countOf(max, 'character')}.`;
 
 export const requiredText = (max: number, whenMissing: string) =>
   z.string(whenMissing).trim().min(1, whenMissing).max(max, tooLong(max));

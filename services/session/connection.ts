@@ -6,6 +6,7 @@ import type { Mirror } from '@/services/mirror';
 
 /** Firestore says nothing when the server is unreachable: it just keeps answering from its cache. */
 const PATIENCE = 4000;
+const FIRST_RESTART = 15_000;
 const NOTE_EVERY = 60_000;
 
 /** Whether the laboratory can be reached, judged by the phone's network and by every listener. */
@@ -27,6 +28,18 @@ export function createConnection(network: Network, db: Firestore, mirror: Mirror
 
   // Firestore waits up to a minute between its own tries; a restart makes it try now.
   const reconnect = () => disableNetwork(db).then(() => enableNetwork(db));
+
+  // A connection can stall without failing. The wait doubles, so that a slow answer gets through.
+  let restart: ReturnType<typeof setTimeout> | undefined;
+  function restartAfter(wait: number) {
+    clearTimeout(restart);
+    if (!offline.get()) return;
+    restart = setTimeout(() => {
+      reconnect();
+      restartAfter(wait * 2);
+    }, wait);
+  }
+  const stopRestarting = offline.subscribe(() => restartAfter(FIRST_RESTART));
 
   mirror.read<number>('cache/last-online').then(
     at => lastOnlineAt.set(lastOnlineAt.get() ?? at),
@@ -70,6 +83,8 @@ export function createConnection(network: Network, db: Firestore, mirror: Mirror
     stop() {
       stopWatching();
       stopWaking();
+      stopRestarting();
+      clearTimeout(restart);
       clearInterval(ticker);
       waiting.forEach(timer => clearTimeout(timer));
     },
