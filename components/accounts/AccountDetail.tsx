@@ -61,7 +61,7 @@ export function AccountDetail({ account }: { account: Account }) {
           <ListRow
             icon="pricetag-outline"
             title={`Discount cap ${maxDiscountPct}%`}
-            detail="The most that its quotes may take off"
+            detail="The most off any of its quotes"
           />
           <ListRow
             icon="chatbubble-ellipses-outline"

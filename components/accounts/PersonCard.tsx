@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { usePorts } from '@/contexts/AppContext';
+import { useLargeText } from '@/hooks/useLargeText';
 import type { Account } from '@/lib/schemas/account';
 import { ROLE_LABELS, type Profile } from '@/lib/schemas/profile';
 
@@ -20,17 +21,18 @@ interface Props {
 /** Who someone is, and where they work. */
 export function PersonCard({ user: { displayName, email, role }, account, onOpenAccount }: Props) {
   const { lab } = usePorts();
+  const largeText = useLargeText();
   return (
     <Card>
       <Rows>
         <View className="flex-row items-center gap-3 pb-3 pt-2">
-          <View className="h-11 w-11 items-center justify-center rounded-full bg-action">
-            <Icon name="person" color="on-action" />
-          </View>
+          {!largeText && (
+            <View className="h-11 w-11 items-center justify-center rounded-full bg-action">
+              <Icon name="person" color="on-action" />
+            </View>
+          )}
           <View className="flex-1">
-            <Text variant="heading" capped>
-              {displayName}
-            </Text>
+            <Text variant="heading">{displayName}</Text>
             <Text color="muted" selectable capped>
               {email}
             </Text>

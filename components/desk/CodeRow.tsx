@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Beside } from '@/components/ui/Beside';
 import { Text } from '@/components/ui/Text';
 
 interface Props {
@@ -13,17 +12,20 @@ interface Props {
   sampleId?: string;
 }
 
-const ROW = 'min-h-11 justify-center py-2';
+const ROW = 'min-h-11 justify-center gap-0.5 py-1.5';
 
-/** A sample in brief, by its code. */
+/** A sample in brief. Where the code and the chip do not fit side by side, the chip gives way. */
 export function CodeRow({ code, chip, detail, sampleId }: Props) {
   const content = (
-    <Beside aside={chip}>
-      <Text variant="strong" color={sampleId ? 'action' : 'ink'}>
-        {code}
-      </Text>
+    <>
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+        <Text variant="strong" color={sampleId ? 'action' : 'ink'} className="max-w-full grow">
+          {code}
+        </Text>
+        {chip}
+      </View>
       <Text variant="caption">{detail}</Text>
-    </Beside>
+    </>
   );
   if (!sampleId) return <View className={ROW}>{content}</View>;
   return (

@@ -8,6 +8,7 @@ import { Field } from '@/components/form/Field';
 import { Input } from '@/components/form/Input';
 import { PickerField } from '@/components/form/PickerField';
 import { Sheet } from '@/components/modals/Sheet';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useNow } from '@/hooks/useNow';
 import { formatClock, formatDay, parseClock } from '@/lib/time';
 
@@ -19,17 +20,19 @@ export function CollectedField() {
   const { ref, value, onChange } = field;
   const time = parseClock(value.clock);
   const [picking, setPicking] = useState(false);
+  const stacked = useLargeText();
+  const half = stacked ? '' : 'flex-1';
   const close = () => setPicking(false);
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className={stacked ? 'gap-3' : 'flex-row gap-3'}>
       <PickerField
         label="Collected on"
         placeholder="Day"
         value={formatDay(value.day, useNow())}
-        className="min-w-28 grow"
+        className={half}
         onPress={() => setPicking(true)}
       />
-      <Field label="Time" error={fieldState.error?.message} className="grow basis-32">
+      <Field label="Time" error={fieldState.error?.message} className={half}>
         <Input
           ref={ref}
           label="Time"

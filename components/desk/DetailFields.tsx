@@ -1,3 +1,5 @@
+import { useFormState } from 'react-hook-form';
+
 import { FormChoice } from '@/components/form/FormChoice';
 import { FormInput } from '@/components/form/FormInput';
 import { Card } from '@/components/ui/Card';
@@ -8,11 +10,15 @@ import { TestsField } from './TestsField';
 
 const SEX_OPTIONS = SEXES.map(sex => ({ value: sex, label: SEX_LABELS[sex] }));
 
+/** A longer name gets more lines, so that all of it can be checked. */
+const ONE_LINE = 28;
+
 // These are the patient's details, so the phone must not offer the agent's own.
 const NOT_MINE = { autoComplete: 'off', autoCorrect: false } as const;
 
 /** What a requisition says, with all that is required first. */
 export function DetailFields({ ordered }: { ordered?: OrderedTest[] }) {
+  const nameAtFirst: string = useFormState().defaultValues?.patientName ?? '';
   return (
     <>
       <Card>
@@ -20,6 +26,7 @@ export function DetailFields({ ordered }: { ordered?: OrderedTest[] }) {
           name="patientName"
           next="patientAge"
           label="Patient's name"
+          multiline={nameAtFirst.length > ONE_LINE}
           autoCapitalize="words"
           {...NOT_MINE}
         />

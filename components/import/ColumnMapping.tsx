@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { fieldsOf, missingColumns, quoted, type Layout, type Table } from '@/lib/tables';
+import { dotted } from '@/lib/text';
 
 interface Props<Field extends string> {
   layout: Layout<Field>;
@@ -52,7 +53,7 @@ export function ColumnMapping<Field extends string>({ layout, table, onChange }:
                 <ListRow
                   key={index ?? NO_COLUMN}
                   title={heading}
-                  detail={example}
+                  detail={dotted(chosen && 'Chosen', example)}
                   end={<Icon name={chosen ? 'radio-button-on' : 'radio-button-off'} />}
                   onPress={() => {
                     onChange(choosing, index);

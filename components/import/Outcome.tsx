@@ -1,6 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { grouped } from '@/components/lists/GroupedList';
+import { LIST_LOOK } from '@/components/lists/PagedList';
 import { Sheet } from '@/components/modals/Sheet';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -17,8 +20,6 @@ interface Props<Item> {
   renderItem(item: Item): ReactElement;
 }
 
-const CONTENT = { paddingHorizontal: 16, paddingBottom: 16 };
-
 /** One line of an import's preview. It opens the rows that it counts. */
 export function Outcome<Item>({ items, renderItem, ...row }: Props<Item>) {
   const [open, setOpen] = useState(false);
@@ -28,12 +29,13 @@ export function Outcome<Item>({ items, renderItem, ...row }: Props<Item>) {
       <ListRow {...row} onPress={() => setOpen(true)} />
       {open && (
         <Sheet fill title={row.title} subtitle={row.detail} onClose={() => setOpen(false)}>
-          <FlashList
-            tabIndex={0}
-            data={items}
-            renderItem={({ item }) => renderItem(item)}
-            contentContainerStyle={CONTENT}
-          />
+          <View className="flex-1 border-t border-hairline bg-page">
+            <FlashList
+              tabIndex={0}
+              {...grouped(items, renderItem)}
+              contentContainerStyle={LIST_LOOK.contentContainerStyle}
+            />
+          </View>
         </Sheet>
       )}
     </>
@@ -48,7 +50,7 @@ export function Problems({ problems }: { problems: Problem[] }) {
       icon="alert-circle-outline"
       tone="bad"
       title={countOf(problems.length, 'problem')}
-      detail="Left out until you correct the file"
+      detail="Left out until corrected"
       items={problems}
       renderItem={({ row, message }) => (
         <ListRow title={row ? `Row ${row}` : 'This file'} detail={message} />

@@ -45,7 +45,7 @@ export function PlanSummary({
           icon="swap-horizontal"
           tone="info"
           title={`${formatCount(changed.length)} changed`}
-          detail="Given a new price or other details"
+          detail="A new price or other details"
           items={changed}
           renderItem={renderChange}
         />
