@@ -104,7 +104,7 @@ test('with the server unreachable, the history and the draft read from the phone
 test('a message that cannot be queued says why, and stays in the draft', async () => {
   const draft = draftOf(app.session, account);
   await draft.change({ text: 'a'.repeat(4001) });
-  await expect(draft.send()).rejects.toThrow('at most 4000 characters');
+  await expect(draft.send()).rejects.toThrow('at most 4,000 characters');
   await draft.change({ text: 'Urgent' });
   app.handset.storage.capacity = 0;
   await expect(draft.send()).rejects.toThrow('out of space');
