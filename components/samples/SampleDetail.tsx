@@ -9,11 +9,11 @@ import { useMarkNewsRead } from '@/hooks/useNotifications';
 import { useIsStaff } from '@/hooks/usePeople';
 import { usePreparedReport } from '@/hooks/useReports';
 import type { Sample } from '@/lib/schemas/sample';
-import { STATUS_LABELS } from '@/lib/schemas/sample-event';
 
 import { chatAbout } from './chat-about';
 import { ProblemCallout } from './ProblemCallout';
 import { SampleFacts } from './SampleFacts';
+import { lookOf } from './status-look';
 import { StatusChip } from './StatusChip';
 import { Timeline } from './Timeline';
 import { sampleHeading } from './WithSample';
@@ -54,7 +54,7 @@ function ClientButtons({ sample }: { sample: Sample }) {
 
 export function SampleDetail({ sample }: { sample: Sample }) {
   const isStaff = useIsStaff();
-  useAnnounce(`${sample.code}: ${STATUS_LABELS[sample.status]}`);
+  useAnnounce(`${sample.code}: ${lookOf(sample).label}`);
   return (
     <Screen
       {...sampleHeading(sample)}

@@ -12,6 +12,8 @@ import { Screen } from '@/components/ui/Screen';
 import { useSession } from '@/contexts/AppContext';
 import { useByline } from '@/hooks/quotes/useByline';
 import { useQuoteActions } from '@/hooks/quotes/useQuoteActions';
+import { describeTotals } from '@/lib/quotes/totals';
+import { dotted } from '@/lib/text';
 
 function SavedQuote({ quote }: QuoteScreenProps) {
   const { id, recipientName, items, discountPct, unsent } = quote;
@@ -24,7 +26,7 @@ function SavedQuote({ quote }: QuoteScreenProps) {
   return (
     <Screen
       title={recipientName ?? 'Quote'}
-      subtitle={useByline(quote)}
+      subtitle={dotted(describeTotals(items, discountPct).total, useByline(quote))}
       chip={<SaveState unsent={unsent} />}
       footer={
         needsFixing ? (
