@@ -16,13 +16,13 @@ export function suggest(
   const query = readQuery(text, index);
   const telling = query.required & maskOf(query.words, word => word.stem.length > 1);
   const stems = query.words.filter((_, position) => has(telling, position)).map(word => word.stem);
-  const unfinished =
-    query.words.length > 1 ? index.closestTo([query.wording], { prefix: true }) : [];
+  const nearlyNamed =
+    query.words.length > 1 ? index.closestTo([query.wording], { prefix: true, fuzzy: 1 }) : [];
   const sharing = index
     .closestTo(termsFor(query, telling))
     .sort((a, b) => Number(a.isPackage) - Number(b.isPackage));
   const similar = index.closestTo(stems, { prefix: true, fuzzy: 0.3, maxFuzzy: 4 });
-  return unique([...unfinished, ...sharing, ...similar])
+  return unique([...nearlyNamed, ...sharing, ...similar])
     .filter(ofKind(kind))
     .slice(0, limit)
     .map(entry => entry.test);

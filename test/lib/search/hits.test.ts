@@ -55,8 +55,16 @@ test.each([
   ['mumps iga', 'Mumps IgG'],
   ['ca 12', 'CA 125'],
   ['seruloplazmeen', 'Ceruloplasmin'],
+  ['vitamin b13', 'Vitamin B12'],
 ])('"%s" has no hit and suggests %s', (query, name) => {
-  const search = searchOf('Calcium', 'Mumps IgG', 'CA 125', 'Ceruloplasmin');
+  const search = searchOf(
+    'Calcium',
+    'Mumps IgG',
+    'CA 125',
+    'Ceruloplasmin',
+    'Vitamin A',
+    'Vitamin B12'
+  );
   expect(search(query)).toEqual([]);
   expect(search.suggest(query)[0].name).toBe(name);
 });
