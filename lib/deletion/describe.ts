@@ -33,24 +33,24 @@ export interface Holding {
   detail: string;
 }
 
-const howMany = (...what: Parameters<typeof countOf>) => countOf(...what).replace(/^0/, 'No');
+const none = (kind: Holding['kind'], title: string): Holding => ({ kind, title, detail: 'None' });
 
 export const whatGoes = ({ attachments, notifications }: Holdings): Holding[] => [
   { kind: 'profile', title: 'Profile and sign-in', detail: 'Name, email, password and settings' },
-  {
-    kind: 'files',
-    title: howMany(
-      attachments,
-      'photo or document',
-      `photos ${attachments ? 'and' : 'or'} documents`
-    ),
-    detail: 'Sent in chat, and any unfinished uploads',
-  },
-  {
-    kind: 'notifications',
-    title: howMany(notifications, 'notification'),
-    detail: 'And the app’s copies on the phone',
-  },
+  attachments
+    ? {
+        kind: 'files',
+        title: countOf(attachments, 'photo or document', 'photos and documents'),
+        detail: 'Sent in chat, and any unfinished uploads',
+      }
+    : none('files', 'Photos and documents'),
+  notifications
+    ? {
+        kind: 'notifications',
+        title: countOf(notifications, 'notification'),
+        detail: 'And the app’s copies on the phone',
+      }
+    : none('notifications', 'Notifications'),
 ];
 
 export function whatStays({ samples, messages, quotes }: Holdings): Holding[] {
@@ -60,14 +60,18 @@ export function whatStays({ samples, messages, quotes }: Holdings): Holding[] {
       title: samples ? `${countOf(samples, 'sample')}, with reports` : 'Samples and reports',
       detail: 'The laboratory must retain them',
     },
-    {
-      kind: 'messages',
-      title: messages ? `The text of ${countOf(messages, 'message')}` : 'No messages',
-      detail: `For the record, from “${FORMER_USER}”`,
-    },
+    messages
+      ? {
+          kind: 'messages',
+          title: `The text of ${countOf(messages, 'message')}`,
+          detail: `For the record, from “${FORMER_USER}”`,
+        }
+      : none('messages', 'Messages'),
   ];
+  if (samples === null) return kept;
   const detail = 'The account’s own, with no author’s name';
-  return samples === null
-    ? kept
-    : [...kept, { kind: 'quotes', title: howMany(quotes, 'quote'), detail }];
+  return [
+    ...kept,
+    quotes ? { kind: 'quotes', title: countOf(quotes, 'quote'), detail } : none('quotes', 'Quotes'),
+  ];
 }
