@@ -18,7 +18,8 @@ export function useSubmit<Fields extends FieldValues, Parsed>(
   // A control that takes no focus, such as a picker, can be scrolled out of sight with its error.
   const pointOut = (errors: FieldErrors<Fields>) => {
     const wrong = Object.values(errors) as FieldError[];
-    if (!wrong.some(({ ref }) => ref?.focus)) fail(new AppError('invalid', wrong[0]?.message));
+    if (wrong.some(({ ref }) => ref?.focus)) return;
+    fail(new AppError('invalid', wrong.length === 1 ? wrong[0]?.message : undefined));
   };
   return { submit: () => form.handleSubmit(values => run(values), pointOut)(), busy };
 }
