@@ -1,5 +1,6 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
+import { useDebounced } from '@/hooks/useDebounced';
 import { UPDATING_PRICES } from '@/lib/menu/describe';
 import { browseLines, searchLines } from '@/lib/menu/lines';
 import { arrange, type MenuScope } from '@/lib/menu/menu';
@@ -18,8 +19,9 @@ export function useMenuList(scope: MenuScope = 'active') {
   const search = useMenuSearch(scope);
   const [typed, setTyped] = useState('');
   const [kind, setKind] = useState<SampleKind>();
-  // A slow phone shows each letter first, and its results when it can.
-  const query = useDeferredValue(typed.trim());
+  // A slow phone shows each letter first, and then its results. Not `useDeferredValue`: FlashList
+  // crashes if a render with new rows is interrupted.
+  const query = useDebounced(typed.trim(), 0);
   const [extended, setExtended] = useState({ query, limit: AT_A_TIME });
   const limit = extended.query === query ? extended.limit : AT_A_TIME;
   const { usage, noteUse } = useTestUsage(query);
