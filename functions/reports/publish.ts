@@ -33,11 +33,13 @@ async function checkUnclaimed(tx: Transaction, path: string) {
   if (upload.get('expiresAt').toMillis() < Date.now()) throw fileGone();
 }
 
+/** An upload is published once, so its id also tells a repeated request from a new one. */
+const requestIdOf = (path: string) => parseMediaPath(path).fileId;
+
 /** Nothing that a client can see changes before the one transaction at the end. */
-export const publish: EagerHandler<typeof reportCalls.publish> = async (input, checking) => {
+const tryToPublish: EagerHandler<typeof reportCalls.publish> = async (input, checking) => {
   const { sampleId, path } = input;
-  // An upload is published once, so its id also tells a repeated request from a new one.
-  const requestId = parseMediaPath(path).fileId;
+  const requestId = requestIdOf(path);
   const [caller, samples, upload] = await Promise.all([
     checking,
     readSamples(db, [sampleId]),
@@ -74,6 +76,14 @@ export const publish: EagerHandler<typeof reportCalls.publish> = async (input, c
   await keep();
   return { doubt };
 };
+
+export const publish: EagerHandler<typeof reportCalls.publish> = (input, caller) =>
+  tryToPublish(input, caller).catch(async error => {
+    // A repeat can be overtaken by its own first try, which then holds the upload.
+    const sample = (await readSamples(db, [input.sampleId])).get(input.sampleId);
+    if (!sample || !hasHandled(sample, requestIdOf(input.path))) throw error;
+    return { doubt: null };
+  });
 
 export const publishMany: Handler<typeof reportCalls.publishMany> = ({ reports }, caller) =>
   Promise.all(

@@ -14,10 +14,13 @@ export function usePublish(sample: Sample, onPublished: () => void) {
   const upload = useUpload('report', [MIME.pdf]);
   // As it was when the agent came here, so that a colleague's report is never replaced unseen.
   const [seenVersion] = useState(sample.report?.version ?? 0);
-  const [published, setPublished] = useState(false);
+
   const [draft, setDraft] = useState<ReportDraft | null>(null);
   const [doubts, setDoubts] = useState<Record<string, string>>({});
   const doubt = doubts[upload.picked?.path ?? ''] ?? null;
+
+  // Also true when the server's answer was lost, which another tap then fetches.
+  const published = sample.report !== null && sample.report.plainPath === upload.picked?.path;
 
   const pick = useAction(async () => {
     const picked = await upload.pick();
@@ -34,7 +37,7 @@ export function usePublish(sample: Sample, onPublished: () => void) {
       title: seenVersion ? 'Corrected report published' : 'Report published',
       body: sample.code,
     });
-    setPublished(true);
+
     onPublished();
   }
 

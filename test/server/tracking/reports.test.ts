@@ -4,6 +4,7 @@ import { db } from '@/functions/core/firestore';
 import { fileRef, sweepAbandonedFiles } from '@/functions/media/files';
 import { readReport } from '@/functions/pdf/read-report';
 import { findUpload, prepareUpload } from '@/functions/reports/prepare';
+import { publish } from '@/functions/reports/publish';
 import { reportCalls } from '@/lib/contract/reports';
 import { sampleCalls } from '@/lib/contract/samples';
 import { DAY } from '@/lib/time';
@@ -140,6 +141,13 @@ describe('an upload that is prepared before the tap', () => {
     expect(refusals.filter(Boolean)).toMatchObject([{ message: expect.stringMatching('in use') }]);
     const after = await Promise.all(samples.map(it => storedSample(it.id)));
     expect(after.map(it => it.report === null)).toEqual(refusals.map(Boolean));
+  });
+
+  test('counts as published for a repeat that its own first try overtakes', async () => {
+    const [sample, path] = [await received('E-8'), await desk.upload(await textPdf('Sample E-8'))];
+    const checkedLate = desk.publish(sample, path).then(() => lab.agent);
+    expect(await publish({ ...first(sample), path }, checkedLate)).toEqual({ doubt: null });
+    expect((await storedSample(sample.id)).report.version).toBe(1);
   });
 
   test('is refused once abandoned, and swept with its copy', async () => {
