@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { CodeEntry } from '@/components/desk/CodeEntry';
@@ -22,10 +23,11 @@ export default function Receive() {
   const { scans, add, addFromCamera, retry } = useScanLog(answers =>
     answers.every(answer => answer.outcome === 'received') ? lightTap() : warningBuzz()
   );
-  const [camera, setCamera, choiceKnown] = useKept('receive-by-camera', true);
+  const [wantsCamera, setCamera, choiceKnown] = useKept('receive-by-camera', true);
   // A small phone has no room for both the camera and the keyboard.
   const typing = useKeyboardState(keyboard => keyboard.isVisible);
-  const filming = useIsFocused() && choiceKnown && camera && !typing;
+  const camera = wantsCamera && !typing;
+  const filming = useIsFocused() && choiceKnown && camera;
   const count = (...outcomes: string[]) =>
     scans.filter(scan => outcomes.includes(scan.answer.outcome)).length;
   const problems = count('unknown', 'on_hold', 'rejected');
@@ -48,7 +50,10 @@ export default function Receive() {
           icon="camera"
           label={camera ? 'Turn the camera off' : 'Turn the camera on'}
           variant={camera ? 'filled' : 'tile'}
-          onPress={() => setCamera(!camera)}
+          onPress={() => {
+            Keyboard.dismiss();
+            setCamera(!camera);
+          }}
         />
       }
       tools={filming && <Viewfinder onCode={addFromCamera} />}

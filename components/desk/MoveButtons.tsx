@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
-import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { useMoveSamples } from '@/hooks/desk/useSampleActions';
 import { useAction } from '@/hooks/useAction';
 import { useOffline } from '@/hooks/useOffline';
@@ -68,9 +67,9 @@ export function NextStep({ sample }: { sample: Sample }) {
 /** The moves that are legal for a sample now, the usual one first. */
 export function MoveButtons({ sample }: { sample: Sample }) {
   return (
-    <SecondTapGuard live className="gap-2" arrangement={sample.status}>
+    <>
       <NextStep sample={sample} />
       <ProblemButtons samples={[sample]} />
-    </SecondTapGuard>
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { MoveButtons } from '@/components/desk/MoveButtons';
 import { StaffTools } from '@/components/desk/StaffTools';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { useMarkNewsRead } from '@/hooks/useNotifications';
 import { useIsStaff } from '@/hooks/usePeople';
@@ -59,7 +60,15 @@ export function SampleDetail({ sample }: { sample: Sample }) {
     <Screen
       {...sampleHeading(sample)}
       chip={<StatusChip sample={sample} />}
-      footer={isStaff ? <MoveButtons sample={sample} /> : <ClientButtons sample={sample} />}
+      footer={
+        isStaff ? (
+          <SecondTapGuard live className="gap-2" arrangement={sample.status}>
+            <MoveButtons sample={sample} />
+          </SecondTapGuard>
+        ) : (
+          <ClientButtons sample={sample} />
+        )
+      }
     >
       <ProblemCallout sample={sample} />
       <Timeline sample={sample} />

@@ -9,7 +9,8 @@ export function Beside({ aside, children }: { aside: ReactNode; children: ReactN
   const { fontScale } = useWindowDimensions();
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-      <View className="shrink grow" style={{ flexBasis: LEAST_WIDTH * fontScale }}>
+      {/* With `shrink`, Yoga would ignore the basis and never wrap. */}
+      <View className="max-w-full grow" style={{ flexBasis: LEAST_WIDTH * fontScale }}>
         {children}
       </View>
       {aside}

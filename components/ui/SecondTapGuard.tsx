@@ -19,5 +19,12 @@ export function SecondTapGuard({ arrangement = 0, live, ...props }: Props) {
     const timer = setTimeout(() => setSettled(arrangement), wait);
     return () => clearTimeout(timer);
   }, [arrangement, wait]);
-  return <View pointerEvents={settled === arrangement ? 'auto' : 'none'} {...props} />;
+  // Were a phone to flatten this view at each change, it would close a sheet that is open inside.
+  return (
+    <View
+      collapsable={false}
+      pointerEvents={settled === arrangement ? 'auto' : 'none'}
+      {...props}
+    />
+  );
 }
