@@ -1,3 +1,4 @@
+import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { Text } from '@/components/ui/Text';
 import { useCallTimer } from '@/hooks/calls/useCallTimer';
 import { useLine, type CurrentCall } from '@/hooks/calls/useLine';
@@ -76,7 +77,9 @@ export function InCall({ call }: { call: CallRecord | CurrentCall }) {
       }
       detail={<Timer call={call} />}
     >
-      <TalkButtons call={call} />
+      <SecondTapGuard>
+        <TalkButtons call={call} />
+      </SecondTapGuard>
     </CallStage>
   );
 }
