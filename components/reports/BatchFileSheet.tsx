@@ -31,7 +31,7 @@ export function BatchFileSheet({ entry, batch, onClose }: Props) {
         verdict?.sample?.patientName ??
         (candidates.length > 0 ? 'Whose report is this?' : 'Not matched')
       }
-      subtitle={problem ?? dotted(verdict?.sample?.code, file.name)}
+      subtitle={dotted(file.name, problem ?? verdict?.sample?.code)}
       onClose={onClose}
       footer={
         <>

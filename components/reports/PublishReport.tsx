@@ -95,7 +95,7 @@ export function PublishReport({ sample }: { sample: Sample }) {
   ) : (
     doubt !== null && (
       <Callout tone="bad" icon="help-circle" title="Is this the right patient?">
-        {`${doubt} Check the name on it.`}
+        {`${doubt} Check the name in ${picked?.name}.`}
       </Callout>
     )
   );
