@@ -4,14 +4,9 @@ import { useSession } from '@/contexts/AppContext';
 import type { Purpose } from '@/lib/media/paths';
 import type { LocalFile } from '@/ports/device';
 import { mediaOf } from '@/services/session/session';
-import { newMediaPath, readChecked } from '@/services/uploads';
+import { newMediaPath, readChecked, type Sending } from '@/services/uploads';
 
-interface Upload extends LocalFile {
-  path: string;
-  /** Whether the file arrived without a retry. */
-  firstTry: Promise<boolean>;
-  /** Resolves once the file is there, resuming the upload if it had failed. */
-  sent(): Promise<void>;
+interface Upload extends LocalFile, Sending {
   stop(): void;
 }
 

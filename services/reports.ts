@@ -11,19 +11,13 @@ import { downloadsOf } from './downloads';
 import { buildQuery } from './live/build-query';
 import { samplesOf } from './samples';
 import type { Session } from './session/session';
-
-interface Upload {
-  path: string;
-  /** Whether the file arrived without a retry. */
-  firstTry: Promise<boolean>;
-  sent(): Promise<void>;
-}
+import type { Sending } from './uploads';
 
 /** How long a tap waits for work already begun, whose answer a weak network may have lost. */
 const PATIENCE = 4000;
 
 /** Has the server read and stamp an upload while the agent looks at it, so that the tap is quick. */
-export function draftReport({ call }: Session, { path, firstTry, sent }: Upload) {
+export function draftReport({ call }: Session, { path, firstTry, sent }: Sending) {
   let tapped = false;
   const prepared = firstTry
     .then(arrived => (arrived && !tapped ? call(reportCalls.prepare, { path }) : undefined))

@@ -5,6 +5,15 @@ import type { PutOptions } from '@/ports/media-store';
 
 import { mediaOf, type Session } from './session/session';
 
+/** A file on its way to the laboratory. */
+export interface Sending {
+  path: string;
+  /** Whether the file arrived without a retry. */
+  firstTry: Promise<boolean>;
+  /** Resolves once the file is there, resuming the upload if it had failed. */
+  sent(): Promise<void>;
+}
+
 export const newMediaPath = ({ user, ports }: Session, purpose: Purpose, accountId = LABORATORY) =>
   mediaPath({ purpose, accountId, uploaderId: user.id, fileId: ports.newId() });
 

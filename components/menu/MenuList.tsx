@@ -71,7 +71,6 @@ export function MenuList({
           renderTest(item)
         )
       }
-
       ListEmptyComponent={
         list.waiting ? (
           <MenuOnItsWay />
@@ -85,7 +84,7 @@ export function MenuList({
         ) : null
       }
       maintainVisibleContentPosition={UNANCHORED}
-      keyboardShouldPersistTaps="handled"
+
       onEndReached={list.showMore}
       onEndReachedThreshold={1}
     />

@@ -4,7 +4,6 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useMenu } from '@/hooks/menu/useMenu';
-import { useAnnounce } from '@/hooks/useAnnounce';
 import { formatMoney } from '@/lib/money';
 import { repriced } from '@/lib/quotes/items';
 import { quoteTotals } from '@/lib/quotes/totals';
@@ -17,7 +16,7 @@ export const openBuilder = () => router.push('/client/quote');
 export function QuoteBar({ items }: { items: QuoteItem[] }) {
   const { subtotal } = quoteTotals(repriced(items, useMenu().menu), 0);
   const summary = dotted(countOf(items.length, 'test'), formatMoney(subtotal));
-  useAnnounce(`Quote: ${summary}`);
+
   return (
     <Pressable
       role="button"

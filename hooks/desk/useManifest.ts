@@ -17,7 +17,6 @@ import {
 import { MIME } from '@/lib/media/file-types';
 import { collectedJustNow, registrationFormSchema } from '@/lib/schemas/registration-form';
 import type { Problem } from '@/lib/tables';
-import type { LocalFile } from '@/ports/device';
 import { registerMany } from '@/services/registration';
 
 /** What the agent says about the whole box. */
@@ -36,15 +35,15 @@ export function useManifest() {
   const session = useSession();
   const search = useMenuSearch();
   const file = useTableFile(MANIFEST_LAYOUT);
-  const { table, file: picked } = file.opened ?? {};
+  const { table, options } = file.opened ?? {};
   const form = useForm({
     resolver: zodResolver(boxSchema),
     defaultValues: { clientAccountId: '', collectedAt: collectedJustNow() },
   });
   const [box, setBox] = useState<z.output<typeof boxSchema> | null>(null);
-  // Answers outlast a step back, but another file may write its dates the other way round.
-  const [given, setGiven] = useState<{ about?: LocalFile; answers: ManifestAnswers }>();
-  const answers = given && given.about === picked ? given.answers : UNANSWERED;
+  // Answers outlast a step back, but another file or sheet may write its dates the other way round.
+  const [given, setGiven] = useState<{ about: typeof options; answers: ManifestAnswers }>();
+  const answers = given && given.about === options ? given.answers : UNANSWERED;
   const [done, setDone] = useState(0);
   const [result, setResult] = useState<Tally | null>(null);
   const manifest = useMemo(
@@ -83,7 +82,7 @@ export function useManifest() {
     stepBack: () => setBox(null),
     manifest,
     answers,
-    answer: (next: ManifestAnswers) => setGiven({ about: picked, answers: next }),
+    answer: (next: ManifestAnswers) => setGiven({ about: options, answers: next }),
     register,
     done,
     result,

@@ -9,12 +9,16 @@ import { useSession } from '@/contexts/AppContext';
 import { useMenuList } from '@/hooks/menu/useMenuList';
 import { useChoosing } from '@/hooks/quotes/useChoosing';
 import { useQuoteInProgress } from '@/hooks/quotes/useQuoteInProgress';
+import { useAnnounce } from '@/hooks/useAnnounce';
+import { countOf } from '@/lib/text';
 
 export default function Tests() {
   const { clientAccountId } = useSession().user;
   const list = useMenuList();
   const [draft, keep] = useQuoteInProgress();
   const choosing = useChoosing(draft.items, items => keep({ ...draft, items }));
+
+  useAnnounce(`${countOf(draft.items.length, 'test')} in the quote`);
 
   function askTheLab() {
     const draft = encodeURIComponent(`Do you offer “${list.query}”? I cannot find it in the menu.`);
