@@ -214,8 +214,13 @@ service cloud.firestore {
           return call.state in ['connecting', 'ringing', 'active'] && call.expiresAt > request.time;
         }
 
-        function validHandshake(handshake) {
-          return handshake.keys().hasOnly(['sdp', 'candidates'])
+        function ringsHere(call) {
+          return call.state == 'ringing' && !(request.auth.uid in call.declinedBy)
+            && (call.fromClient ? isStaff() : inAccount(call.clientAccountId));
+        }
+
+        function validHandshake(handshake, otherFields) {
+          return handshake.keys().hasOnly(otherFields.concat(['sdp', 'candidates']))
             && isText(handshake.sdp, 20000)
             && handshake.candidates is list && handshake.candidates.size() <= 100;
         }
@@ -223,7 +228,12 @@ service cloud.firestore {
         allow get: if signedIn() && request.auth.uid in authors(record('calls', id)).values();
         allow create, update: if isUser(authors(record('calls', id)).get(name, null))
           && isOpen(record('calls', id))
-          && validHandshake(request.resource.data);
+          && validHandshake(request.resource.data, []);
+        // The first answer stored takes the call. Its mark keeps a late one from passing as an update.
+        allow create: if name == 'answer' && signedIn()
+          && ringsHere(record('calls', id)) && isOpen(record('calls', id))
+          && request.resource.data.claim == true
+          && validHandshake(request.resource.data, ['claim']);
       }
     }
 

@@ -16,7 +16,8 @@ export function runPeer(peer: RTCPeerConnection, link: CallLink): () => void {
 
   async function describe(description: RTCSessionDescriptionInit) {
     mine = { sdp: description.sdp ?? '', candidates: [] };
-    link.send(mine);
+    // An answer waits for its first address, which lets the caller connect at once.
+    if (link.outgoing) link.send(mine);
     await peer.setLocalDescription(description);
   }
 

@@ -6,11 +6,7 @@ import { accept, report, ring } from './move';
 import { place } from './place';
 import { ringOut } from './ring-out';
 
-export const calls = serve(
-  voiceCalls,
-  { place, ring, accept: { eager: accept }, report },
-  { secrets: [turnSecret] }
-);
+export const calls = serve(voiceCalls, { place, ring, accept, report }, { secrets: [turnSecret] });
 
 // A function of its own, so that no Accept queues behind its long requests.
 export const ringer = serve(ringerCalls, { ringOut }, { timeoutSeconds: 90 });

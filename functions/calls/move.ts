@@ -1,5 +1,5 @@
 import { worksWith } from '@/functions/core/caller';
-import type { EagerHandler, Handler } from '@/functions/core/serve';
+import type { Handler } from '@/functions/core/serve';
 import { applyMove, ringsFor, type Move } from '@/lib/calls/moves';
 import type { voiceCalls } from '@/lib/contract/calls';
 import { AppError } from '@/lib/errors';
@@ -9,54 +9,49 @@ import type { Profile } from '@/lib/schemas/profile';
 import { iceServersFor } from './ice-servers';
 import { changeCall, signalRef } from './records';
 
+const answeredElsewhere = () =>
+  new AppError('conflict', 'This call was answered on another phone.');
+
 const tooLate = ({ state }: CallRecord) =>
-  new AppError(
-    'conflict',
-    state === 'active'
-      ? 'This call was answered on another phone.'
-      : 'This call is no longer ringing.'
-  );
+  state === 'active'
+    ? answeredElsewhere()
+    : new AppError('conflict', 'This call is no longer ringing.');
 
-export const makeMove = (
-  callId: string,
-  move: Move,
-  caller: Profile | Promise<Profile>,
-  answer?: Handshake
-) =>
-  changeCall(callId, async (call, now, writer) => {
-    const user = await caller;
-    if (!worksWith(user, call.clientAccountId)) throw new AppError('not_found');
-    const moved = applyMove(call, move, user, now);
-    if (answer && moved.answeredBy !== call.answeredBy)
-      writer.set(signalRef(callId, 'answer'), answer);
-    return moved;
-  });
+function moveOwnCall(call: CallRecord, move: Move, user: Profile, now: number) {
+  if (!worksWith(user, call.clientAccountId)) throw new AppError('not_found');
+  return applyMove(call, move, user, now);
+}
 
-const handshakeOf = async (...signal: Parameters<typeof signalRef>) =>
-  handshakeSchema.safeParse((await signalRef(...signal).get()).data()).data ?? null;
+export const makeMove = (callId: string, move: Move, user: Profile) =>
+  changeCall(callId, (call, now) => moveOwnCall(call, move, user, now));
+
+const offerOf = async (callId: string) =>
+  handshakeSchema.safeParse((await signalRef(callId, 'offer').get()).data()).data ?? null;
 
 export const ring: Handler<typeof voiceCalls.ring> = async ({ callId }, user) => {
-  const [{ call }, offer] = await Promise.all([
-    makeMove(callId, 'rung', user),
-    handshakeOf(callId, 'offer'),
-  ]);
+  const [{ call }, offer] = await Promise.all([makeMove(callId, 'rung', user), offerOf(callId)]);
   if (!ringsFor(call, user)) throw tooLate(call);
   // Without the caller's addresses, a phone that loses the call cannot disturb the one that wins it.
   return { iceServers: iceServersFor(callId), offer: offer && { ...offer, candidates: [] } };
 };
 
-export const accept: EagerHandler<typeof voiceCalls.accept> = async (
-  { callId, answer },
-  caller
-) => {
-  const [user, { call, changed }, offer] = await Promise.all([
-    caller,
-    makeMove(callId, 'accept', caller, answer),
-    handshakeOf(callId, 'offer'),
-  ]);
-  if (call.state !== 'active' || call.answeredBy !== user.id) throw tooLate(call);
-  // The same answer means the same phone, asking again.
-  if (!changed && (await handshakeOf(callId, 'answer'))?.sdp !== answer.sdp) throw tooLate(call);
+const isTakenBy = (call: CallRecord, user: Profile) =>
+  call.state === 'active' && call.answeredBy === user.id;
+
+/** The call goes to the phone whose answer is stored first, by that phone or by this request. */
+const takeCall = (callId: string, answer: Handshake, user: Profile) =>
+  changeCall(callId, async (call, now, tx) => {
+    const moved = moveOwnCall(call, 'accept', user, now);
+    if (!isTakenBy(moved, user)) return moved;
+    const first = await tx.get(signalRef(callId, 'answer'));
+    if (!first.exists) tx.create(first.ref, answer);
+    else if (first.get('sdp') !== answer.sdp) throw answeredElsewhere();
+    return moved;
+  });
+
+export const accept: Handler<typeof voiceCalls.accept> = async ({ callId, answer }, user) => {
+  const [{ call }, offer] = await Promise.all([takeCall(callId, answer, user), offerOf(callId)]);
+  if (!isTakenBy(call, user)) throw tooLate(call);
   return offer;
 };
 

@@ -1,3 +1,5 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { db, serverTime, toStored, type Writer } from '@/functions/core/firestore';
 import { existing } from '@/functions/core/records';
 import { isMissed } from '@/lib/calls/describe';
@@ -32,7 +34,7 @@ function addToThread(writer: Writer, record: CallRecord) {
 /** Changes a call. The commit that closes it also puts it in the thread and removes its signalling. */
 export const changeCall = (
   id: string,
-  change: (call: CallRecord, now: number, writer: Writer) => CallRecord | Promise<CallRecord>
+  change: (call: CallRecord, now: number, tx: Transaction) => CallRecord | Promise<CallRecord>
 ) =>
   db.runTransaction(async tx => {
     const before = existing(callSchema, await tx.get(callRef(id)));

@@ -80,8 +80,9 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
     if (!isOver()) ringOut(session, callId);
   }
 
-  /** The answer travels with the request for the call, which saves a round trip. */
+  /** The answer goes straight to the caller, so that the sound need not wait for the server. */
   async function sendAnswer(answer: Handshake) {
+    signalling.claim(answer);
     const accept = () => session.call(voiceCalls.accept, { callId, answer });
     const offer = await persist(accept, () => !isOver());
     accepted = true;

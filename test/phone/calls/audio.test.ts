@@ -37,6 +37,7 @@ beforeEach(() => {
   peer = {
     signalingState: 'stable',
     addTrack: jest.fn(),
+    createAnswer: async () => ({ sdp: 'answer' }),
     createOffer: jest.fn(async () => ({ sdp: `offer ${peer.createOffer.mock.calls.length}` })),
     setLocalDescription: async () => void (peer.signalingState = 'have-local-offer'),
     setRemoteDescription: jest.fn(async () => void (peer.signalingState = 'stable')),
@@ -48,11 +49,11 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-async function calling(iceServers = []) {
+async function calling(iceServers = [], outgoing = true) {
   jest.useFakeTimers();
   const audio = phoneCallAudio();
   const { emit, subscribe } = createEmitter();
-  const link = { outgoing: true, iceServers, send: jest.fn(), onReceive: subscribe };
+  const link = { outgoing, iceServers, send: jest.fn(), onReceive: subscribe };
   await audio.start();
   taken();
   audio.connect(link);
@@ -109,6 +110,14 @@ test('the caller hears a tone until the answer, and takes each address once', as
   expect(peer.addIceCandidate.mock.calls.map(([it]) => it.candidate)).toEqual(['first', 'second']);
   audio.stop();
   expect(peer.close).toHaveBeenCalled();
+});
+
+test('an answer goes out with its first address', async () => {
+  const { audio, link, receive } = await calling([], false);
+  await receive({ sdp: 'offer', candidates: [] });
+  peer.onicecandidate({ candidate: { candidate: 'here' } });
+  expect(link.send.mock.calls).toEqual([[{ sdp: 'answer', candidates: ['here'] }]]);
+  audio.stop();
 });
 
 test('after a drop the caller offers again, once for each answer', async () => {

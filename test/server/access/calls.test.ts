@@ -1,10 +1,11 @@
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
 
+import { signalRef } from '@/functions/calls/records';
 import { ringerCalls, voiceCalls } from '@/lib/contract/calls';
 import { createCall } from '@/services/call-function';
 import { age, lastCall, startRinging, storedCalls } from '@/test/server/calls/helpers';
 import { closeApps } from '@/test/support/app';
-import { everyCaller, EVERYONE, whoMay, whoMayCall } from '@/test/support/callers';
+import { everyCaller, EVERYONE, STAFF, whoMay, whoMayCall } from '@/test/support/callers';
 import { freshLab } from '@/test/support/lab';
 
 const HANDSHAKE = { sdp: 'v=0', candidates: ['address'] };
@@ -72,6 +73,26 @@ test('signalling is read by the two people on the call, and each writes their ow
   await age(-60);
   await ask('agent', 'report', { event: 'hangUp' });
   expect(await writers('offer')).toEqual([]);
+});
+
+test('a rung phone may store the first answer, and the call is then that phone’s alone', async () => {
+  const claim = ({ db }, sdp = 'first') =>
+    setDoc(signal(db, 'answer'), { ...HANDSHAKE, sdp, claim: true });
+  await ring();
+
+  const claimants = () =>
+    whoMay(callers, caller => claim(caller).then(() => signalRef(callId, 'answer').delete()));
+  expect(await claimants()).toEqual(STAFF);
+
+  await claim(callers.agent);
+  expect(await claimants()).toEqual([]);
+  // The second of these is the agent's other phone.
+  for (const name of ['admin', 'agent']) expect(await refusal(name, 'accept')).toBe('conflict');
+  await ask('agent', 'accept', { answer: { ...HANDSHAKE, sdp: 'first' } });
+  expect(await lastCall()).toMatchObject({ state: 'active', answeredBy: lab.agent.id });
+  expect(await claimants()).toEqual([]);
+  await ask('agent', 'report', { event: 'hangUp' });
+  expect(await claimants()).toEqual([]);
 });
 
 test('nobody places, takes or ends a call that is not theirs', async () => {
