@@ -1,7 +1,7 @@
 import { addSample } from '@/dev/lab/samples';
-import { installEar } from '@/test/server/calls/ear';
-import { age, lastCall, signalCount, storedCalls } from '@/test/server/calls/helpers';
+import { age, lastCall, signalCount, storedCalls } from '@/test/support/calls';
 import { button, expect, field, tab, test, text } from '@/test/support/e2e';
+import { installEar } from '@/test/support/ear';
 
 const toggle = (page, name) => page.getByRole('switch', { name });
 const expectRoute = (page, route) =>

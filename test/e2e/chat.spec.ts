@@ -5,9 +5,9 @@ import { addSample } from '@/dev/lab/samples';
 import { db } from '@/functions/core/firestore';
 import { readBytes, readyFile } from '@/functions/media/files';
 import { HOUR } from '@/lib/time';
-import { storedMessages, storedTexts } from '@/test/server/chat/helpers';
-import { MB, pdfOfSize } from '@/test/server/media/files';
+import { storedMessages, storedTexts } from '@/test/support/chat';
 import { button, expect, field, pick, tab, test, text } from '@/test/support/e2e';
+import { MB, pdfOfSize } from '@/test/support/media';
 
 const bubble = (page, hasText) => page.getByTestId('bubble').filter({ hasText, visible: true });
 const tray = page => page.evaluate(() => window.tray.map(it => `${it.title}. ${it.body}`));

@@ -1,7 +1,7 @@
 import { addAccount, addClient } from '@/dev/lab/people';
-import { installEar } from '@/test/server/calls/ear';
-import { age } from '@/test/server/calls/helpers';
+import { age } from '@/test/support/calls';
 import { button, expect, tab, test, text } from '@/test/support/e2e';
+import { installEar } from '@/test/support/ear';
 import { shoot } from '@/test/support/shoot';
 
 test('calls', async ({ lab, phone }) => {

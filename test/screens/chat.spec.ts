@@ -2,8 +2,8 @@ import { demoPhoto, seedChats } from '@/dev/demo/chat';
 import { addMessages } from '@/dev/lab/chat';
 import { addAccount, addClient } from '@/dev/lab/people';
 import { addSample, reportFor } from '@/dev/lab/samples';
-import { MB, pdfOfSize } from '@/test/server/media/files';
 import { button, expect, field, pick, tab, test, text } from '@/test/support/e2e';
+import { MB, pdfOfSize } from '@/test/support/media';
 import { shoot } from '@/test/support/shoot';
 
 const LONG_NAME = 'Venkatanarasimha Rajuvaripeta Subrahmanyam Chandrasekharan Jr';

@@ -3,9 +3,9 @@ import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from '
 import { signalRef } from '@/functions/calls/records';
 import { ringerCalls, voiceCalls } from '@/lib/contract/calls';
 import { createCall } from '@/services/call-function';
-import { age, lastCall, startRinging, storedCalls } from '@/test/server/calls/helpers';
 import { closeApps } from '@/test/support/app';
 import { everyCaller, EVERYONE, STAFF, whoMay, whoMayCall } from '@/test/support/callers';
+import { age, lastCall, startRinging, storedCalls } from '@/test/support/calls';
 import { freshLab } from '@/test/support/lab';
 
 const HANDSHAKE = { sdp: 'v=0', candidates: ['address'] };

@@ -16,9 +16,9 @@ import { toStored } from '@/functions/core/firestore';
 import { fileRef, newFile } from '@/functions/media/files';
 import { chatCalls } from '@/lib/contract/chat';
 import { MIME } from '@/lib/media/file-types';
-import { plainMessage } from '@/test/server/chat/helpers';
 import { closeApps } from '@/test/support/app';
 import { ACCOUNT, everyCaller, EVERYONE, STAFF, whoMay, whoMayCall } from '@/test/support/callers';
+import { plainMessage } from '@/test/support/chat';
 import { freshLab } from '@/test/support/lab';
 
 let lab, callers, paths;

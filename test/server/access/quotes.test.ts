@@ -14,10 +14,10 @@ import {
 import { addQuotes } from '@/dev/lab/quotes';
 import { MOST_ITEMS } from '@/lib/quotes/items';
 import { storedFields } from '@/lib/quotes/stored-fields';
-import { CONTENT, plainQuote } from '@/test/server/quotes/helpers';
 import { closeApps } from '@/test/support/app';
 import { ACCOUNT, everyCaller, whoMay } from '@/test/support/callers';
 import { freshLab } from '@/test/support/lab';
+import { CONTENT, plainQuote } from '@/test/support/quotes';
 
 let lab, callers;
 beforeAll(async () => {

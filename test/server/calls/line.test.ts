@@ -9,12 +9,11 @@ import { voiceCalls } from '@/lib/contract/calls';
 import { chatCalls } from '@/lib/contract/chat';
 import { AppError } from '@/lib/errors';
 import { lineOf } from '@/services/calls/line';
-import { everything, tracesIn } from '@/test/server/deletion/sweep';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
+import { age, lastCall, signalCount, startRinging, storedCalls } from '@/test/support/calls';
 import { newHandset } from '@/test/support/handset';
 import { freshLab } from '@/test/support/lab';
-
-import { age, lastCall, signalCount, startRinging, storedCalls } from './helpers';
+import { everything, tracesIn } from '@/test/support/sweep';
 
 const answer = { sdp: 'answer', candidates: [] };
 

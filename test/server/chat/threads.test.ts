@@ -16,11 +16,17 @@ import { downloadsOf } from '@/services/downloads';
 import { openList } from '@/services/live/live-list';
 import { mediaOf, pushOf } from '@/services/session/session';
 import { newMediaPath } from '@/services/uploads';
-import { chunksOf, KB, kindOf, pdfOfSize } from '@/test/server/media/files';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
+import {
+  history,
+  picked,
+  plainMessage,
+  say,
+  storedMessages,
+  storedThread,
+} from '@/test/support/chat';
 import { freshLab } from '@/test/support/lab';
-
-import { history, picked, plainMessage, say, storedMessages, storedThread } from './helpers';
+import { chunksOf, KB, kindOf, pdfOfSize } from '@/test/support/media';
 
 let lab, account, client, agent;
 beforeEach(async () => {

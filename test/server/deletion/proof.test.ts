@@ -13,8 +13,7 @@ import { readBytes, readyFile } from '@/functions/media/files';
 import { newCall } from '@/lib/calls/moves';
 import { DELETION_STEPS } from '@/lib/schemas/deletion-request';
 import { freshLab, PORTS } from '@/test/support/lab';
-
-import { everything, tracesIn } from './sweep';
+import { everything, tracesIn } from '@/test/support/sweep';
 
 jest.setTimeout(240_000);
 

@@ -5,8 +5,7 @@ import { mediaOf } from '@/services/session/session';
 import { newMediaPath } from '@/services/uploads';
 import { closeApps, openApp } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
-
-import { KB, kindOf, MB, pdfOfSize } from './files';
+import { KB, kindOf, MB, pdfOfSize } from '@/test/support/media';
 
 let lab, app;
 beforeAll(async () => {

@@ -9,8 +9,7 @@ import { mediaOf } from '@/services/session/session';
 import { newMediaPath } from '@/services/uploads';
 import { closeApps, openApp, SETTINGS } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
-
-import { chunksOf, KB, kindOf, MB, pdfOfSize } from './files';
+import { chunksOf, KB, kindOf, MB, pdfOfSize } from '@/test/support/media';
 
 let lab, app, media, path;
 const newPath = () => newMediaPath(app.session, 'chat', lab.lakeview.id);

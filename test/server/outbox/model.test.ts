@@ -5,10 +5,10 @@ import { readBytes, readyFile, sha256Of } from '@/functions/media/files';
 import { AppError } from '@/lib/errors';
 import { messageOutbox, sendMessage } from '@/services/chat/send';
 import { mediaOf } from '@/services/session/session';
-import { picked, storedMessages, storedThread } from '@/test/server/chat/helpers';
-import { KB, pdfOfSize } from '@/test/server/media/files';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
+import { picked, storedMessages, storedThread } from '@/test/support/chat';
 import { freshLab } from '@/test/support/lab';
+import { KB, pdfOfSize } from '@/test/support/media';
 
 // Every request still goes to the emulators. These only let the test lose some, and skip the waits.
 jest.mock('firebase/firestore', () => ({

@@ -5,18 +5,11 @@ import { draftOf } from '@/services/chat/draft';
 import { messageOutbox, sendMessage } from '@/services/chat/send';
 import { downloadsOf } from '@/services/downloads';
 import { mediaOf, pushOf } from '@/services/session/session';
-import {
-  drained,
-  history,
-  picked,
-  say,
-  storedMessages,
-  storedTexts,
-} from '@/test/server/chat/helpers';
-import { chunksOf, KB, MB, pdfOfSize } from '@/test/server/media/files';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
+import { drained, history, picked, say, storedMessages, storedTexts } from '@/test/support/chat';
 import { freshLab } from '@/test/support/lab';
 import { openLink } from '@/test/support/link';
+import { chunksOf, KB, MB, pdfOfSize } from '@/test/support/media';
 
 let lab, account, link, app;
 beforeEach(async () => {

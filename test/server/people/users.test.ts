@@ -14,9 +14,9 @@ import * as server from '@/functions/people/users';
 import { peopleCalls } from '@/lib/contract/people';
 import { editsTo } from '@/lib/people/edits';
 import { emailPasswordLink } from '@/services/session/sign-in';
-import { everything } from '@/test/server/deletion/sweep';
 import { closeApps, newFirebase, openApp, until } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
+import { everything } from '@/test/support/sweep';
 
 const { issueUser, editUser, setUserDisabled, preparePasswordEmail } = peopleCalls;
 const auth = getAuth(app);

@@ -8,8 +8,7 @@ import { QUOTE_CHANGES } from '@/services/quotes/deliver';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
 import { openLink } from '@/test/support/link';
-
-import { CONTENT, plainQuote, quoteList } from './helpers';
+import { CONTENT, plainQuote, quoteList } from '@/test/support/quotes';
 
 let lab, link, app;
 beforeEach(async () => {

@@ -9,7 +9,8 @@ import { prepareFile } from '@/services/chat/attachments';
 import { messageOutbox, sendMessage } from '@/services/chat/send';
 import { messagesOf } from '@/services/chat/stores';
 import { openList } from '@/services/live/live-list';
-import { until } from '@/test/support/app';
+
+import { until } from './app';
 
 /** A message of the required fields alone. */
 export const plainMessage = (sender, fields) => ({
