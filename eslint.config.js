@@ -66,7 +66,13 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Neither tsc nor a test run would notice a missing name here.
+  {
+    files: ['bench/**'],
+    languageOptions: { globals: { Buffer: 'readonly' } },
+    rules: { 'no-undef': 'error' },
+  },
   // pdf.js is copied there only when the app is served.
   { files: ['dev/public/*.js'], rules: { 'import/no-unresolved': 'off' } },
-  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.js', 'bench/**'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);
