@@ -144,7 +144,10 @@ describe('an upload that is prepared before the tap', () => {
   });
 
   test('counts as published for a repeat that its own first try overtakes', async () => {
-    const [sample, path] = [await received('E-20'), await desk.upload(await textPdf('Sample E-20'))];
+    const [sample, path] = [
+      await received('E-20'),
+      await desk.upload(await textPdf('Sample E-20')),
+    ];
     const checkedLate = desk.publish(sample, path).then(() => lab.agent);
     expect(await publish({ ...first(sample), path }, checkedLate)).toEqual({ doubt: null });
     expect((await storedSample(sample.id)).report.version).toBe(1);
