@@ -29,7 +29,7 @@ const smallControls = page =>
     .filter({ visible: true })
     .evaluateAll(controls =>
       controls
-        .filter(it => Math.min(it.offsetWidth, it.offsetHeight) < 44)
+        .filter(it => it.isConnected && Math.min(it.offsetWidth, it.offsetHeight) < 44)
         .map(it => it.ariaLabel ?? it.innerText)
         .filter(label => !label.endsWith('message options'))
     );
