@@ -2,20 +2,19 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const prettier = require('eslint-config-prettier');
 
-/** Imports run one way along this list. */
-const LAYERS = ['app', 'components', 'hooks', 'contexts', 'services', 'ports', 'lib'];
-const NOT_SHIPPED = ['dev', 'test', 'bench', 'scripts'];
+const { zones } = require('./scripts/import-rules');
 
-const zones = [
-  ...LAYERS.map((layer, depth) => ({
-    target: layer,
-    from: [...LAYERS.slice(0, depth), 'adapters', 'functions', ...NOT_SHIPPED],
-  })),
-  { target: 'functions', from: [...LAYERS.slice(0, -1), 'adapters', ...NOT_SHIPPED] },
-  {
-    target: ['adapters', 'config', 'constants', 'index.tsx', 'start.tsx'],
-    from: ['functions', ...NOT_SHIPPED],
-  },
+const paths = [
+  { name: 'react-native', importNames: ['Alert'], message: "Use the app's own dialog." },
+  { name: 'date-fns', message: 'Import each function by its own path.' },
+  { name: 'es-toolkit', message: 'Import each function by its own path.' },
+  { name: '@expo/vector-icons', message: 'Use Icon, so that only one icon font ships.' },
+];
+
+const message = 'Reach the server through a service.';
+const waysToTheServer = [
+  { group: ['firebase/*'], message },
+  { group: ['@/lib/*/contract'], importNamePattern: 'Calls$', message },
 ];
 
 module.exports = defineConfig([
@@ -48,13 +47,12 @@ module.exports = defineConfig([
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
-      'no-restricted-imports': [
-        'error',
-        { name: 'react-native', importNames: ['Alert'], message: "Use the app's own dialog." },
-        { name: 'date-fns', message: 'Import each function by its own path.' },
-        { name: '@expo/vector-icons', message: 'Use Icon, so that only one icon font ships.' },
-      ],
+      'no-restricted-imports': ['error', { paths }],
     },
+  },
+  {
+    files: ['{app,components,hooks,contexts}/**'],
+    rules: { 'no-restricted-imports': ['error', { paths, patterns: waysToTheServer }] },
   },
   {
     files: ['**/*.{ts,tsx}'],

@@ -5,16 +5,16 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 
 import { AppContext } from '@/contexts/AppContext';
-import type { Ports } from '@/services/ports';
-import { createSessionKeeper, type SessionKeeper } from '@/services/session/keeper';
+import { createSessionManager, type SessionManager } from '@/services/app/session-manager';
+import type { Ports } from '@/services/session/ports';
 
-export function start(ports: Ports): SessionKeeper {
-  const app = { ports, keeper: createSessionKeeper(ports) };
+export function start(ports: Ports): SessionManager {
+  const app = { ports, sessions: createSessionManager(ports) };
   const routes = require.context('./app');
   registerRootComponent(() => (
     <AppContext value={app}>
       <ExpoRoot context={routes} />
     </AppContext>
   ));
-  return app.keeper;
+  return app.sessions;
 }

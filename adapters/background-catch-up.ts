@@ -1,20 +1,20 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
-import type { SessionKeeper } from '@/services/session/keeper';
+import type { SessionManager } from '@/services/app/session-manager';
 
-import { feedPush } from './feed-push';
+import { firestorePush } from './firestore-push';
 
 const TASK = 'vialine-catch-up';
 const SHORTEST_INTERVAL_MINUTES = 15;
 
 /** Lets the system wake the app now and then to announce what happened while it was away. */
-export function catchUpInBackground(keeper: Pick<SessionKeeper, 'restored' | 'state'>) {
+export function catchUpInBackground(sessions: Pick<SessionManager, 'restored' | 'state'>) {
   defineTask(TASK, async () => {
     try {
-      await keeper.restored;
-      const { session } = keeper.state.get();
-      if (session) await feedPush(session).catchUp();
+      await sessions.restored;
+      const { session } = sessions.state.get();
+      if (session) await firestorePush(session).catchUp();
       return BackgroundTaskResult.Success;
     } catch {
       return BackgroundTaskResult.Failed;

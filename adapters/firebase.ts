@@ -7,7 +7,7 @@ import {
 } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
-import type { Ports } from '@/services/ports';
+import type { Ports } from '@/services/session/ports';
 
 export function openFirebase(
   { region, ...options }: FirebaseOptions & { region: string },

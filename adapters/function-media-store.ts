@@ -1,8 +1,8 @@
 import { Bytes } from 'firebase/firestore';
 import pLimit from 'p-limit';
 
-import { mediaCalls } from '@/lib/contract/media';
 import { AppError, toAppError } from '@/lib/errors';
+import { mediaCalls } from '@/lib/media/contract';
 import { checkSize } from '@/lib/media/file-types';
 import { INLINE_BYTES, partRange } from '@/lib/media/parts';
 import type { MediaStore } from '@/ports/media-store';

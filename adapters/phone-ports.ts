@@ -4,12 +4,12 @@ import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { getReactNativePersistence } from 'firebase/auth';
 
 import type { Settings } from '@/config/settings';
-import type { Ports } from '@/services/ports';
+import type { Ports } from '@/services/session/ports';
 
 import { phoneCallAudio, ringPhone } from './calls';
 import { phoneDevice } from './device';
-import { feedPush } from './feed-push';
 import { openFirebase } from './firebase';
+import { firestorePush } from './firestore-push';
 import { functionMediaStore } from './function-media-store';
 import { phoneNetwork } from './phone-network';
 import { createPhoneTray } from './phone-tray';
@@ -27,7 +27,7 @@ export const phonePorts = ({ lab, firebase, mediaUrl }: Settings): Ports => ({
     fetch,
     sha256: bytes => digest(CryptoDigestAlgorithm.SHA256, bytes),
   }),
-  push: feedPush,
+  push: firestorePush,
   callAudio: phoneCallAudio,
   ring: ringPhone,
 });

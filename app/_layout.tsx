@@ -3,21 +3,25 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
+import { CallBar } from '@/components/calls/CallBar';
 import { CallLayer } from '@/components/calls/CallLayer';
 import { FeedbackLayer } from '@/components/modals/FeedbackLayer';
 import { ToastClocks } from '@/components/modals/ToastClocks';
 import { CrashScreen } from '@/components/shell/CrashScreen';
 import { NAVIGATOR_DEFAULTS } from '@/components/shell/navigator-defaults';
 import { Providers } from '@/components/shell/Providers';
-import { WhileSignedIn } from '@/components/shell/WhileSignedIn';
+import { SessionToasts } from '@/components/shell/SessionToasts';
+import { UnderHeader } from '@/components/ui/Screen';
 import { useSessionState } from '@/contexts/AppContext';
+import { useNotificationTaps } from '@/hooks/notifications/useNotificationTaps';
 import { useAppFonts } from '@/hooks/useAppFonts';
-import { useNotificationTaps } from '@/hooks/useNotificationTaps';
-import type { Role } from '@/lib/schemas/profile';
+import type { Role } from '@/lib/roles';
 
 preventAutoHideAsync();
 
 export const ErrorBoundary = CrashScreen;
+
+const CALL_BAR = <CallBar />;
 
 /** One guard for each role's folder. The rules and functions stand behind it. */
 function Routes({ role }: { role?: Role }) {
@@ -52,8 +56,10 @@ export default function RootLayout() {
   return (
     <Providers>
       <StatusBar style="auto" />
-      <Routes role={session?.user.role} />
-      {session && <WhileSignedIn />}
+      <UnderHeader value={CALL_BAR}>
+        <Routes role={session?.user.role} />
+      </UnderHeader>
+      {session && <SessionToasts />}
       {session && <CallLayer />}
       <FeedbackLayer />
       <ToastClocks />

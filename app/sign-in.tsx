@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ContactNote } from '@/components/sign-in/ContactNote';
-import { SignInForm } from '@/components/sign-in/SignInForm';
+import { ContactNote } from '@/components/session/ContactNote';
+import { SignInForm } from '@/components/session/SignInForm';
 import { DeepBackground } from '@/components/ui/DeepBackground';
 import { Mark } from '@/components/ui/Mark';
 import { Text } from '@/components/ui/Text';

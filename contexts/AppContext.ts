@@ -1,10 +1,10 @@
 import { createContext, use, useSyncExternalStore } from 'react';
 
-import type { Ports } from '@/services/ports';
-import type { SessionKeeper } from '@/services/session/keeper';
+import type { SessionManager } from '@/services/app/session-manager';
+import type { Ports } from '@/services/session/ports';
 import type { Session } from '@/services/session/session';
 
-export const AppContext = createContext<{ ports: Ports; keeper: SessionKeeper } | null>(null);
+export const AppContext = createContext<{ ports: Ports; sessions: SessionManager } | null>(null);
 export const SessionContext = createContext<Session | null>(null);
 
 export function useApp() {
@@ -16,7 +16,7 @@ export function useApp() {
 export const usePorts = () => useApp().ports;
 
 export function useSessionState() {
-  const { state } = useApp().keeper;
+  const { state } = useApp().sessions;
   return useSyncExternalStore(state.subscribe, state.get);
 }
 

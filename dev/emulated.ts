@@ -3,7 +3,7 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import type { Settings } from '@/config/settings';
-import type { Ports } from '@/services/ports';
+import type { Ports } from '@/services/session/ports';
 
 import { PROJECT_ID, REGION, type LocalPorts } from './addresses';
 

@@ -1,4 +1,4 @@
-import { feedPush } from '@/adapters/feed-push';
+import { firestorePush } from '@/adapters/firestore-push';
 import { functionMediaStore } from '@/adapters/function-media-store';
 import type { Settings } from '@/config/settings';
 
@@ -11,5 +11,5 @@ export const webPorts = ({ lab, mediaUrl }: Settings) => ({
     fetch: (url, request) => fetch(url, request),
     sha256: bytes => crypto.subtle.digest('SHA-256', bytes),
   }),
-  push: feedPush,
+  push: firestorePush,
 });

@@ -1,8 +1,8 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { passesAll, type Filter } from '@/lib/query';
-import { filtersOf, type Row, type View } from '@/lib/row-set';
+import { passesAll, type Filter } from '@/lib/live/query';
+import { filtersOf, type Row, type View } from '@/lib/live/row-set';
 import { openList } from '@/services/live/live-list';
 import { countRows, openRow } from '@/services/live/live-row';
 import type { LiveStore } from '@/services/live/live-store';

@@ -1,4 +1,5 @@
-import { unique } from './lists';
+import { uniq } from 'es-toolkit/array/uniq';
+
 import { searchWords } from './text';
 
 // Firestore can ask for one key a query. So a record is stored with every key that could find it,
@@ -25,7 +26,7 @@ export const spellings = (name: string) =>
 export function nameKeys(name: string): string[] {
   const words = searchWords(name);
   const paired = words.filter(word => [...word].length >= PAIR_STEM).slice(0, MOST_WORDS);
-  return unique([
+  return uniq([
     ...words.flatMap(word => prefixes(start(word, LONGEST_KEY))),
     ...paired.flatMap((word, at) => paired.slice(at + 1).map(other => pairKey(word, other))),
   ]);

@@ -1,4 +1,4 @@
-import type { Handshake, IceServer } from '@/lib/schemas/call';
+import type { Handshake, IceServer } from '@/lib/calls/call';
 
 /** How one end of a call reaches the other until sound flows between them. */
 export interface CallLink {

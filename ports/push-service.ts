@@ -1,5 +1,5 @@
-import type { Notice } from '@/lib/notice';
-import type { NotificationKind } from '@/lib/schemas/notification';
+import type { Notice } from '@/lib/notifications/notice';
+import type { NotificationKind } from '@/lib/samples/news';
 
 type Permission = 'granted' | 'denied';
 

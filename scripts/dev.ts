@@ -2,9 +2,10 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { delay } from 'es-toolkit/promise/delay';
+
 import { DEV_PORT, LOOPBACK } from '@/dev/addresses';
 import { LOGINS, PASSWORD } from '@/dev/logins';
-import { sleep } from '@/lib/backoff';
 
 import { localPorts } from './support/emulator-env';
 import { startEmulators, warmFunctions } from './support/emulators';
@@ -47,7 +48,7 @@ function serveApp() {
 /** Metro bundles on the first request, which this makes so that the developer's is quick. */
 async function firstBundle(): Promise<void> {
   const page = await fetch(values.phone ? `${address}/status` : address).catch(() => null);
-  if (!page) return sleep(500).then(firstBundle);
+  if (!page) return delay(500).then(firstBundle);
   const bundle = /src="([^"]+\.bundle[^"]*)"/.exec(await page.text())?.[1];
   if (bundle) await (await fetch(address + bundle)).arrayBuffer();
 }

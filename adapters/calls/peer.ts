@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import type { Handshake } from '@/lib/schemas/call';
+import type { Handshake } from '@/lib/calls/call';
 import type { CallLink } from '@/ports/call-audio';
 
 const RESTART_EVERY = 5000;

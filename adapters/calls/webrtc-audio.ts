@@ -1,6 +1,6 @@
 import { denied } from '@/adapters/device/errors';
+import type { IceServer } from '@/lib/calls/call';
 import { AppError } from '@/lib/errors';
-import type { IceServer } from '@/lib/schemas/call';
 import type { CallAudio } from '@/ports/call-audio';
 
 import { runPeer } from './peer';

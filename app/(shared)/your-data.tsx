@@ -1,4 +1,4 @@
-import { CurrentHoldings } from '@/components/deletion/Holdings';
+import { CurrentPersonalData } from '@/components/deletion/PersonalData';
 import { RequestChip } from '@/components/deletion/RequestChip';
 import { RequestTimeline } from '@/components/deletion/RequestTimeline';
 import { Button } from '@/components/ui/Button';
@@ -51,7 +51,7 @@ export default function YourData() {
           />
         </Rows>
       </Card>
-      <CurrentHoldings userId={useSession().user.id} />
+      <CurrentPersonalData userId={useSession().user.id} />
     </Screen>
   );
 }

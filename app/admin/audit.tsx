@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { AuditRow } from '@/components/admin/AuditRow';
 import { FilterTabs } from '@/components/lists/FilterTabs';
 import { GroupedList } from '@/components/lists/GroupedList';
+import { AuditRow } from '@/components/people/AuditRow';
 import { Screen } from '@/components/ui/Screen';
 import type { Option } from '@/components/ui/Segmented';
 import { useAuditLog } from '@/hooks/people/useAuditLog';
-import type { AuditEntry } from '@/lib/schemas/audit-entry';
+import type { AuditEntry } from '@/lib/people/audit-entry';
 
 type Subject = AuditEntry['subject'] | null;
 

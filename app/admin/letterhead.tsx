@@ -4,10 +4,10 @@ import { Chip } from '@/components/ui/Chip';
 import { PdfPane } from '@/components/ui/PdfPane';
 import { Screen } from '@/components/ui/Screen';
 import { Missing } from '@/components/ui/States';
+import { useMediaFile } from '@/hooks/media/useMediaFile';
 import { queryState } from '@/hooks/query-state';
+import { useActiveLetterhead, useLetterheadDraft } from '@/hooks/reports/useLetterhead';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useActiveLetterhead, useLetterheadDraft } from '@/hooks/useLetterhead';
-import { useMediaFile } from '@/hooks/useMediaFile';
 import { useOffline } from '@/hooks/useOffline';
 
 export default function Letterhead() {

@@ -1,4 +1,4 @@
-import { AddUserButton, Team } from '@/components/accounts/Team';
+import { AddUserButton, Team } from '@/components/people/Team';
 import { Screen } from '@/components/ui/Screen';
 
 export default function Staff() {

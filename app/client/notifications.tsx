@@ -2,12 +2,16 @@ import { PagedList } from '@/components/lists/PagedList';
 import { NotificationCard } from '@/components/notifications/NotificationCard';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useMarkAllRead, useNotifications, useUnreadNotifications } from '@/hooks/useNotifications';
+import {
+  useMarkAllRead,
+  useNotificationList,
+  useUnreadNotifications,
+} from '@/hooks/notifications/useNotificationList';
 import { useOffline } from '@/hooks/useOffline';
 import { formatCount } from '@/lib/money';
 
 export default function Notifications() {
-  const list = useNotifications();
+  const list = useNotificationList();
   const unread = useUnreadNotifications();
   const markAll = useMarkAllRead();
   const offline = useOffline();

@@ -5,12 +5,12 @@ import { EMPTY_TABS } from '@/components/samples/SampleTabs';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useFeedback } from '@/contexts/FeedbackContext';
-import { useHandover } from '@/hooks/useReports';
-import { useSamples } from '@/hooks/useSamples';
+import { useHandover } from '@/hooks/reports/useReports';
+import { useSamples } from '@/hooks/samples/useSamples';
 import { useSelection } from '@/hooks/useSelection';
-import { currentReportPaths } from '@/lib/samples/report-changes';
+import { currentReportPaths } from '@/lib/reports/changes';
 import { countOf, dotted } from '@/lib/text';
-import { MAX_REPORTS_AT_ONCE } from '@/services/report-handover';
+import { MAX_REPORTS_AT_ONCE } from '@/services/reports/handover';
 
 export default function SeveralReports() {
   const list = useSamples('ready');

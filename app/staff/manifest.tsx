@@ -1,11 +1,11 @@
 import { FormProvider } from 'react-hook-form';
 
-import { AccountField } from '@/components/accounts/AccountField';
 import { CollectedField } from '@/components/desk/CollectedField';
-import { FileButtons } from '@/components/import/FileButtons';
-import { FileReading } from '@/components/import/FileReading';
-import { ManifestPreview } from '@/components/manifest/ManifestPreview';
-import { ManifestResult } from '@/components/manifest/ManifestResult';
+import { ManifestPreview } from '@/components/desk/ManifestPreview';
+import { ManifestResult } from '@/components/desk/ManifestResult';
+import { AccountField } from '@/components/people/AccountField';
+import { FileButtons } from '@/components/tables/FileButtons';
+import { FileReading } from '@/components/tables/FileReading';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';

@@ -10,11 +10,11 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import { useReportBatch } from '@/hooks/desk/useReportBatch';
+import { useReportBatch } from '@/hooks/reports/useReportBatch';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOffline } from '@/hooks/useOffline';
 import { countOf, dotted } from '@/lib/text';
-import { canRetry, isReady, MAX_BATCH_FILES, type BatchFile } from '@/services/report-batch';
+import { canRetry, isReady, MAX_BATCH_FILES, type BatchFile } from '@/services/reports/batch';
 
 const needsLook = (entry: BatchFile) =>
   entry.stage === 'waiting' && (!isReady(entry) || entry.error !== null);

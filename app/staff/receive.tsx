@@ -15,15 +15,15 @@ import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { useScanLog } from '@/hooks/desk/useScanLog';
 import { useAnnounce } from '@/hooks/useAnnounce';
-import { useKept } from '@/hooks/useKept';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSavedValue } from '@/hooks/useSavedValue';
 import { dotted } from '@/lib/text';
 
 export default function Receive() {
   const { scans, add, addFromCamera, retry } = useScanLog(answers =>
     answers.every(answer => answer.outcome === 'received') ? lightTap() : warningBuzz()
   );
-  const [wantsCamera, setCamera, choiceKnown] = useKept('receive-by-camera', true);
+  const [wantsCamera, setCamera, choiceKnown] = useSavedValue('receive-by-camera', true);
   // A small phone has no room for both the camera and the keyboard.
   const typing = useKeyboardState(keyboard => keyboard.isVisible);
   const camera = wantsCamera && !typing;

@@ -7,8 +7,8 @@ import { ListRow, Rows } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useMenu } from '@/hooks/menu/useMenu';
-import { useActiveLetterhead } from '@/hooks/useLetterhead';
-import { useAccountSearch } from '@/hooks/usePeople';
+import { useAccountSearch } from '@/hooks/people/usePeople';
+import { useActiveLetterhead } from '@/hooks/reports/useLetterhead';
 
 interface FirstStep {
   icon: IconName;

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { useMenu } from '@/hooks/menu/useMenu';
-import { useActiveLetterhead } from '@/hooks/useLetterhead';
+import { useActiveLetterhead } from '@/hooks/reports/useLetterhead';
 import { useNow } from '@/hooks/useNow';
 import { countOf } from '@/lib/text';
 import { formatDate } from '@/lib/time';

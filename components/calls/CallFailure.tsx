@@ -6,11 +6,11 @@ import { Card } from '@/components/ui/Card';
 import { useSession } from '@/contexts/AppContext';
 import { useLine } from '@/hooks/calls/useLine';
 import { usePlaceCall } from '@/hooks/calls/usePlaceCall';
+import { useIsStaff } from '@/hooks/people/usePeople';
 import { useLabContact } from '@/hooks/useLabContact';
-import { useIsStaff } from '@/hooks/usePeople';
 import type { CallView } from '@/lib/calls/view';
 import type { AppError } from '@/lib/errors';
-import { threadsInView } from '@/services/chat/feed';
+import { threadsInView } from '@/services/chat/notices';
 
 import { CallStage } from './CallStage';
 import { CornerButton } from './Controls';

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useAccount, useIsStaff, useName } from '@/hooks/people/usePeople';
 import { useAnnounce } from '@/hooks/useAnnounce';
-import { useAccount, useIsStaff, useName } from '@/hooks/usePeople';
 
 interface Props {
   clientAccountId: string;

@@ -2,8 +2,8 @@ import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { Text } from '@/components/ui/Text';
 import { useCallTimer } from '@/hooks/calls/useCallTimer';
 import { useLine, type CurrentCall } from '@/hooks/calls/useLine';
+import type { CallRecord } from '@/lib/calls/call';
 import { PHASE_LABELS } from '@/lib/calls/view';
-import type { CallRecord } from '@/lib/schemas/call';
 import { dotted } from '@/lib/text';
 
 import { CallStage } from './CallStage';

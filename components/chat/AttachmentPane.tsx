@@ -4,11 +4,11 @@ import { Button } from '@/components/ui/Button';
 import { PdfPane } from '@/components/ui/PdfPane';
 import { EmptyState, ErrorPane } from '@/components/ui/States';
 import { usePorts } from '@/contexts/AppContext';
+import type { useMediaFile } from '@/hooks/media/useMediaFile';
 import { useInFront } from '@/hooks/useInFront';
-import type { useMediaFile } from '@/hooks/useMediaFile';
 import { useShowError } from '@/hooks/useShowError';
+import type { Attachment } from '@/lib/chat/message';
 import { isImage, MIME } from '@/lib/media/file-types';
-import type { Attachment } from '@/lib/schemas/message';
 
 import { fileFacts, fileIcon } from './FileParts';
 import { PhotoPane } from './PhotoPane';

@@ -3,10 +3,10 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/contexts/AppContext';
-import { useName } from '@/hooks/usePeople';
+import { useName } from '@/hooks/people/usePeople';
+import type { Message } from '@/lib/chat/message';
 import { REMOVAL_LABELS } from '@/lib/chat/preview';
 import { isQueued, type Line } from '@/lib/chat/transcript';
-import type { Message } from '@/lib/schemas/message';
 import { dotted } from '@/lib/text';
 
 import { BUBBLE_LOOK } from './bubble-look';

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { openAttachment, useQueuedMessage } from '@/hooks/chat/useMessageActions';
-import type { Attachment, Message } from '@/lib/schemas/message';
+import type { Attachment, Message } from '@/lib/chat/message';
 import { formatBytes } from '@/lib/text';
 
 import { FileLabel, Thumbnail } from './FileParts';

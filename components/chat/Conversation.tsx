@@ -3,8 +3,8 @@ import { ScrollView, View } from 'react-native';
 
 import { Missing } from '@/components/ui/States';
 import { useTranscript } from '@/hooks/chat/useTranscript';
+import { useIsStaff } from '@/hooks/people/usePeople';
 import { useAnnounce } from '@/hooks/useAnnounce';
-import { useIsStaff } from '@/hooks/usePeople';
 import { previewOf } from '@/lib/chat/preview';
 
 import { MessageList } from './MessageList';

@@ -4,8 +4,8 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text, type TextColor } from '@/components/ui/Text';
 import { useQueuedMessage } from '@/hooks/chat/useMessageActions';
+import type { Message } from '@/lib/chat/message';
 import type { Delivery } from '@/lib/chat/transcript';
-import type { Message } from '@/lib/schemas/message';
 import { dotted } from '@/lib/text';
 import { formatClock } from '@/lib/time';
 

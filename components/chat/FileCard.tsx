@@ -5,7 +5,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { openAttachment } from '@/hooks/chat/useMessageActions';
 import { useSentBy } from '@/hooks/chat/useThreads';
-import type { Message } from '@/lib/schemas/message';
+import type { Message } from '@/lib/chat/message';
 import { dotted } from '@/lib/text';
 
 import { fileFacts, fileIcon, Thumbnail } from './FileParts';

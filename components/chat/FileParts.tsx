@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { useMediaFile } from '@/hooks/useMediaFile';
+import { useMediaFile } from '@/hooks/media/useMediaFile';
 import { extensionOf, isImage } from '@/lib/media/file-types';
 import { dotted, formatBytes } from '@/lib/text';
 import type { LocalFile } from '@/ports/device';

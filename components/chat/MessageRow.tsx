@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { CallEntry } from '@/components/calls/CallEntry';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
@@ -9,6 +8,7 @@ import type { Line } from '@/lib/chat/transcript';
 import { formatDay } from '@/lib/time';
 
 import { Bubble } from './Bubble';
+import { CallEntry } from './CallEntry';
 
 function DaySeparator({ at }: { at: number }) {
   return (

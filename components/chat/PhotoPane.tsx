@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
 import { Chip } from '@/components/ui/Chip';
-import { useMediaFile } from '@/hooks/useMediaFile';
-import type { Attachment } from '@/lib/schemas/message';
+import { useMediaFile } from '@/hooks/media/useMediaFile';
+import type { Attachment } from '@/lib/chat/message';
 
 import { Picture } from './FileParts';
 

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { PagedList } from '@/components/lists/PagedList';
-import { SearchBar } from '@/components/lists/SearchBar';
+import { SearchField } from '@/components/lists/SearchField';
 import { StatusChip } from '@/components/samples/StatusChip';
 import { ListRow } from '@/components/ui/ListRow';
 import { useThreadSamples } from '@/hooks/chat/useThreadSamples';
-import { ageAndSex } from '@/lib/patient';
+import { ageAndSex } from '@/lib/samples/patient';
 import { dotted } from '@/lib/text';
 
 const Hairline = () => <View className="border-t border-hairline" />;
@@ -17,7 +17,7 @@ export function SamplePicker({ onPick }: { onPick(code: string): void }) {
   return (
     <>
       <View className="px-4">
-        <SearchBar label="Patient name or sample code" value={typed} onChangeText={setTyped} />
+        <SearchField label="Patient name or sample code" value={typed} onChangeText={setTyped} />
       </View>
       <PagedList
         list={list}

@@ -5,8 +5,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { usePorts } from '@/contexts/AppContext';
 import { useThreadId } from '@/hooks/chat/useThreads';
-import { useAccount, useIsStaff } from '@/hooks/usePeople';
-import { ACCOUNT_TYPE_LABELS } from '@/lib/schemas/account';
+import { useAccount, useIsStaff } from '@/hooks/people/usePeople';
+import { ACCOUNT_TYPE_LABELS } from '@/lib/people/account';
 import { dotted } from '@/lib/text';
 
 import { Composer } from './Composer';

@@ -1,14 +1,14 @@
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { SearchSheet } from '@/components/accounts/SearchSheet';
-import { UserList } from '@/components/accounts/UserList';
 import { Calendar } from '@/components/form/Calendar';
 import { FormChoice } from '@/components/form/FormChoice';
 import { PickerField } from '@/components/form/PickerField';
 import { Sheet } from '@/components/modals/Sheet';
+import { SearchSheet } from '@/components/people/SearchSheet';
+import { UserList } from '@/components/people/UserList';
+import { useName } from '@/hooks/people/usePeople';
 import { useNow } from '@/hooks/useNow';
-import { useName } from '@/hooks/usePeople';
-import { usePicked } from '@/hooks/usePicked';
+import { usePickerField } from '@/hooks/usePickerField';
 import { DAYS_TO_PROCESS } from '@/lib/deletion/stage';
 import { formatDay } from '@/lib/time';
 
@@ -18,7 +18,7 @@ const CHANNELS = [
 ];
 
 function WhoAsked() {
-  const { value = null, open, picker, close, pick } = usePicked<string | undefined>('userId');
+  const { value = null, open, picker, close, pick } = usePickerField<string | undefined>('userId');
   return (
     <>
       <PickerField
@@ -38,7 +38,7 @@ function WhoAsked() {
 }
 
 function WhenItCame() {
-  const { value, open, picker, close, pick } = usePicked<number>('requestedAt');
+  const { value, open, picker, close, pick } = usePickerField<number>('requestedAt');
   return (
     <>
       <PickerField

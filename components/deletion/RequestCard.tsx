@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useName, useTeamName } from '@/hooks/people/usePeople';
 import { useNow } from '@/hooks/useNow';
-import { useName, useTeamName } from '@/hooks/usePeople';
+import type { DeletionRequest } from '@/lib/deletion/deletion-request';
 import { deadline, isOverdue } from '@/lib/deletion/stage';
-import type { DeletionRequest } from '@/lib/schemas/deletion-request';
 import { formatMoment } from '@/lib/time';
 
 import { RequestChip } from './RequestChip';

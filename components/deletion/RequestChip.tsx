@@ -1,8 +1,8 @@
 import { Chip } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
 import { useNow } from '@/hooks/useNow';
+import type { DeletionRequest } from '@/lib/deletion/deletion-request';
 import { isOverdue, stageOf, type Stage } from '@/lib/deletion/stage';
-import type { DeletionRequest } from '@/lib/schemas/deletion-request';
 import type { Tone } from '@/lib/tone';
 
 const STAGE_LOOK: Record<Stage | 'overdue', { label: string; tone: Tone; icon: IconName }> = {

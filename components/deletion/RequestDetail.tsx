@@ -8,15 +8,15 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/contexts/AppContext';
 import { useRequestActions } from '@/hooks/deletion/useRequestActions';
+import { useName } from '@/hooks/people/usePeople';
 import { useOffline } from '@/hooks/useOffline';
-import { useName } from '@/hooks/usePeople';
+import type { DeletionRequest } from '@/lib/deletion/deletion-request';
 import { REFUSAL_REASONS, STEP_LABELS } from '@/lib/deletion/describe';
 import { progressOf, stageOf } from '@/lib/deletion/stage';
-import type { DeletionRequest } from '@/lib/schemas/deletion-request';
 
-import { Asker } from './Asker';
-import { CurrentHoldings, HoldingCards } from './Holdings';
+import { CurrentPersonalData, PersonalDataCards } from './PersonalData';
 import { RequestChip } from './RequestChip';
+import { Requester } from './Requester';
 import { RequestTimeline } from './RequestTimeline';
 
 export function RequestDetail({ request }: { request: DeletionRequest }) {
@@ -76,10 +76,10 @@ export function RequestDetail({ request }: { request: DeletionRequest }) {
       {isOwn && stage === 'waiting' && (
         <Callout tone="info" title="This is your own request, so another admin must process it." />
       )}
-      {stage !== 'done' && <Asker userId={userId} />}
+      {stage !== 'done' && <Requester userId={userId} />}
       <RequestTimeline request={request} />
-      {stage === 'waiting' && <CurrentHoldings userId={userId} />}
-      {holdings && <HoldingCards holdings={holdings} done={stage === 'done'} />}
+      {stage === 'waiting' && <CurrentPersonalData userId={userId} />}
+      {holdings && <PersonalDataCards holdings={holdings} done={stage === 'done'} />}
       {refusing && (
         <ReasonSheet
           danger

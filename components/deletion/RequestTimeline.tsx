@@ -1,11 +1,11 @@
 import { Card } from '@/components/ui/Card';
 import { Step } from '@/components/ui/Step';
 import { Text } from '@/components/ui/Text';
+import { useName } from '@/hooks/people/usePeople';
 import { useNow } from '@/hooks/useNow';
-import { useName } from '@/hooks/usePeople';
+import type { DeletionRequest } from '@/lib/deletion/deletion-request';
 import { REQUESTED_VIA } from '@/lib/deletion/describe';
 import { deadline } from '@/lib/deletion/stage';
-import type { DeletionRequest } from '@/lib/schemas/deletion-request';
 import { dotted } from '@/lib/text';
 import { formatMoment } from '@/lib/time';
 

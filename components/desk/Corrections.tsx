@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { AccountPicker } from '@/components/accounts/AccountPicker';
 import { ReasonSheet } from '@/components/modals/ReasonSheet';
+import { AccountPicker } from '@/components/people/AccountPicker';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { useTransfer, useWithdrawReport } from '@/hooks/desk/useSampleActions';
 import { useOffline } from '@/hooks/useOffline';
-import type { Sample } from '@/lib/schemas/sample';
+import type { Sample } from '@/lib/samples/sample';
 
 const WITHDRAWAL_REASONS = ['Wrong patient', 'Wrong result', 'Report incomplete'];
 

@@ -5,8 +5,8 @@ import { Pressable } from 'react-native';
 import { SampleSummary } from '@/components/samples/SampleSummary';
 import { Card } from '@/components/ui/Card';
 import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
-import { useAccount } from '@/hooks/usePeople';
-import type { Sample } from '@/lib/schemas/sample';
+import { useAccount } from '@/hooks/people/usePeople';
+import type { Sample } from '@/lib/samples/sample';
 
 interface Props {
   sample: Sample;

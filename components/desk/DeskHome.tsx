@@ -5,7 +5,7 @@ import { StatusChip } from '@/components/samples/StatusChip';
 import { Text } from '@/components/ui/Text';
 import type { LiveList } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
-import type { Sample } from '@/lib/schemas/sample';
+import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
 import { formatWhen } from '@/lib/time';
 

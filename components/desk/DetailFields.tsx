@@ -1,10 +1,10 @@
 import { useFormState } from 'react-hook-form';
 
 import { FormChoice } from '@/components/form/FormChoice';
-import { FormInput } from '@/components/form/FormInput';
+import { TextField } from '@/components/form/TextField';
 import { Card } from '@/components/ui/Card';
-import { SEX_LABELS, SEXES } from '@/lib/patient';
-import type { OrderedTest } from '@/lib/schemas/sample';
+import { SEX_LABELS, SEXES } from '@/lib/samples/patient';
+import type { OrderedTest } from '@/lib/samples/sample';
 
 import { TestsField } from './TestsField';
 
@@ -22,7 +22,7 @@ export function DetailFields({ ordered }: { ordered?: OrderedTest[] }) {
   return (
     <>
       <Card>
-        <FormInput
+        <TextField
           name="patientName"
           next="patientAge"
           label="Patient's name"
@@ -30,7 +30,7 @@ export function DetailFields({ ordered }: { ordered?: OrderedTest[] }) {
           autoCapitalize="words"
           {...NOT_MINE}
         />
-        <FormInput
+        <TextField
           name="patientAge"
           label="Age"
           placeholder="34, or 9 months"
@@ -42,7 +42,7 @@ export function DetailFields({ ordered }: { ordered?: OrderedTest[] }) {
       </Card>
       <TestsField ordered={ordered} />
       <Card>
-        <FormInput
+        <TextField
           name="patientMobile"
           next="referringDoctor"
           label="Mobile (optional)"
@@ -50,7 +50,7 @@ export function DetailFields({ ordered }: { ordered?: OrderedTest[] }) {
           inputMode="tel"
           {...NOT_MINE}
         />
-        <FormInput
+        <TextField
           name="referringDoctor"
           label="Referring doctor (optional)"
           autoCapitalize="words"

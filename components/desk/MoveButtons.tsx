@@ -5,7 +5,7 @@ import { useMoveSamples } from '@/hooks/desk/useSampleActions';
 import { useAction } from '@/hooks/useAction';
 import { useOffline } from '@/hooks/useOffline';
 import { legalMoves, MOVES } from '@/lib/samples/moves';
-import type { Sample } from '@/lib/schemas/sample';
+import type { Sample } from '@/lib/samples/sample';
 
 import { ProblemButtons } from './ProblemButtons';
 

@@ -1,7 +1,7 @@
 import { useFormContext } from 'react-hook-form';
 
-import { AccountField } from '@/components/accounts/AccountField';
-import { FormInput } from '@/components/form/FormInput';
+import { TextField } from '@/components/form/TextField';
+import { AccountField } from '@/components/people/AccountField';
 import { ScanButton } from '@/components/samples/ScanButton';
 import { Card } from '@/components/ui/Card';
 
@@ -13,7 +13,7 @@ export function OriginFields() {
   return (
     <Card>
       <AccountField />
-      <FormInput
+      <TextField
         name="code"
         next="patientName"
         label="Sample code"

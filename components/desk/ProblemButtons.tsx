@@ -6,7 +6,7 @@ import { useMoveSamples } from '@/hooks/desk/useSampleActions';
 import { useOffline } from '@/hooks/useOffline';
 import { legalMoves, MOVES } from '@/lib/samples/moves';
 import { REASONS, type ProblemMove } from '@/lib/samples/reasons';
-import type { Sample } from '@/lib/schemas/sample';
+import type { Sample } from '@/lib/samples/sample';
 import { countOf, dotted } from '@/lib/text';
 
 const LOOK = {

@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useRegistration } from '@/hooks/desk/useSampleForms';
-import type { Sample } from '@/lib/schemas/sample';
+import type { Sample } from '@/lib/samples/sample';
 
 import { DetailFields } from './DetailFields';
 import { OriginFields } from './OriginFields';

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
-import type { Scan } from '@/services/scan-log';
+import type { Scan } from '@/services/desk/scan-log';
 
 import { CodeRow } from './CodeRow';
 

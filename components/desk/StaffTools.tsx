@@ -1,13 +1,13 @@
-import { AccountRow } from '@/components/accounts/AccountRow';
-import { openAccount } from '@/components/accounts/links';
+import { AccountRow } from '@/components/people/AccountRow';
+import { openAccount } from '@/components/people/links';
 import { ReportVersions } from '@/components/reports/ReportVersions';
 import { chatAbout } from '@/components/samples/chat-about';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { useRemind } from '@/hooks/desk/useSampleActions';
+import { useAccount } from '@/hooks/people/usePeople';
 import { useOffline } from '@/hooks/useOffline';
-import { useAccount } from '@/hooks/usePeople';
-import type { Sample } from '@/lib/schemas/sample';
+import type { Sample } from '@/lib/samples/sample';
 
 import { Corrections } from './Corrections';
 

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow, Rows } from '@/components/ui/ListRow';
-import type { OrderedTest } from '@/lib/schemas/sample';
+import type { OrderedTest } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
 
 /** `ordered` are the tests that the form starts with, which the menu may have dropped since. */

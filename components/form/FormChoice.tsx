@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Pill } from '@/components/lists/Pill';
+import { Pill } from '@/components/ui/Pill';
 import type { Option } from '@/components/ui/Segmented';
 
 import { Field } from './Field';

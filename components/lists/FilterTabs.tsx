@@ -1,9 +1,8 @@
 import { ScrollView } from 'react-native';
 
+import { Pill } from '@/components/ui/Pill';
 import type { Option } from '@/components/ui/Segmented';
 import { formatCount } from '@/lib/money';
-
-import { Pill } from './Pill';
 
 interface Props<Value> {
   options: (Option<Value> & { count?: number })[];

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Bone } from '@/components/ui/States';
 import type { LiveList } from '@/hooks/useLive';
-import type { Row } from '@/lib/row-set';
+import type { Row } from '@/lib/live/row-set';
 
 import { PagedList } from './PagedList';
 

@@ -8,7 +8,7 @@ import { Missing, type EmptyProps } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import type { LiveList } from '@/hooks/useLive';
-import type { Row } from '@/lib/row-set';
+import type { Row } from '@/lib/live/row-set';
 
 interface Props<Item> extends FlashListProps<Item> {
   list: LiveList<Row>;

@@ -5,11 +5,11 @@ import { Screen } from '@/components/ui/Screen';
 import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { Segmented } from '@/components/ui/Segmented';
 import { useMenuImport } from '@/hooks/menu/useMenuImport';
-import type { OpenedTable } from '@/hooks/useTableFile';
-import type { MenuField } from '@/lib/menu-file';
+import type { OpenedTable } from '@/hooks/tables/useTableFile';
+import type { MenuField } from '@/lib/menu/file';
 import { countOf } from '@/lib/text';
 
-import { MenuOnItsWay } from './MenuOnItsWay';
+import { MenuLoading } from './MenuLoading';
 import { PlanSummary } from './PlanSummary';
 import { TestProgress } from './TestProgress';
 
@@ -58,7 +58,7 @@ export function ImportPreview({ opened, onPrevious, onDone }: Props) {
         </Callout>
       )}
       {progress && <TestProgress title="Importing" note="Keep Vialine open." {...progress} />}
-      {!progress && !plan && <MenuOnItsWay />}
+      {!progress && !plan && <MenuLoading />}
       {plan && <PlanSummary plan={plan} deactivateAbsent={importing.deactivateAbsent} />}
       {plan && plan.absent.length > 0 && (
         <Card title={`${countOf(plan.absent.length, 'test')} not in the file`}>

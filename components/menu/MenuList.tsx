@@ -11,7 +11,7 @@ import type { MenuListState } from '@/hooks/menu/useMenuList';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import type { Listing, MenuLine } from '@/lib/menu/lines';
 
-import { MenuOnItsWay } from './MenuOnItsWay';
+import { MenuLoading } from './MenuLoading';
 
 interface Props {
   list: MenuListState;
@@ -73,7 +73,7 @@ export function MenuList({
       }
       ListEmptyComponent={
         list.waiting ? (
-          <MenuOnItsWay />
+          <MenuLoading />
         ) : (
           <EmptyState {...empty}>{list.noMatch && waysForward}</EmptyState>
         )

@@ -1,12 +1,16 @@
 import { FilterTabs } from '@/components/lists/FilterTabs';
-import { SearchBar } from '@/components/lists/SearchBar';
+import { SearchField } from '@/components/lists/SearchField';
 import type { MenuListState } from '@/hooks/menu/useMenuList';
 
 export function MenuTools({ list }: { list: MenuListState }) {
   const kinds = list.kinds.map(kind => ({ value: kind, label: kind }));
   return (
     <>
-      <SearchBar label="Test name, code or alias" value={list.typed} onChangeText={list.setTyped} />
+      <SearchField
+        label="Test name, code or alias"
+        value={list.typed}
+        onChangeText={list.setTyped}
+      />
       {(kinds.length > 1 || list.kind) && (
         <FilterTabs
           options={[{ value: undefined, label: 'All samples' }, ...kinds]}

@@ -1,10 +1,10 @@
-import { Outcome, Problems } from '@/components/import/Outcome';
+import { Outcome, Problems } from '@/components/tables/Outcome';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { describeChanges, sampleAndTurnaround } from '@/lib/menu/describe';
-import type { MenuChange, MenuPlan } from '@/lib/menu-file';
+import type { MenuChange, MenuPlan } from '@/lib/menu/file';
+import type { LabTest } from '@/lib/menu/lab-test';
 import { formatCount, formatPrice } from '@/lib/money';
-import type { LabTest } from '@/lib/schemas/lab-test';
 import { dotted } from '@/lib/text';
 
 import { WithPrice } from './WithPrice';

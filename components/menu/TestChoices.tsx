@@ -6,20 +6,20 @@ import { lightTap } from '@/components/ui/haptics';
 import { IconButton } from '@/components/ui/IconButton';
 import { useMenu } from '@/hooks/menu/useMenu';
 import type { MenuListState } from '@/hooks/menu/useMenuList';
+import type { LabTest } from '@/lib/menu/lab-test';
 import type { Listing } from '@/lib/menu/lines';
-import type { LabTest } from '@/lib/schemas/lab-test';
 
 import { MenuList } from './MenuList';
 import { TestCard } from './TestCard';
 import { TestSheet } from './TestSheet';
 
-export interface Choosing {
+export interface TestSelection {
   /** The codes of the chosen tests. */
   chosen: string[];
   onToggle(test: LabTest): void;
 }
 
-interface Props extends Choosing {
+interface Props extends TestSelection {
   list: MenuListState;
   /** What the tests are chosen for. */
   purpose: 'quote' | 'sample';

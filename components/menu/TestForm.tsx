@@ -1,8 +1,8 @@
 import { FormChoice } from '@/components/form/FormChoice';
-import { FormInput } from '@/components/form/FormInput';
+import { TextField } from '@/components/form/TextField';
 import { FormSheet } from '@/components/modals/FormSheet';
 import { useTestForm } from '@/hooks/menu/useTestForm';
-import type { LabTest } from '@/lib/schemas/lab-test';
+import type { LabTest } from '@/lib/menu/lab-test';
 
 const STATUSES = [
   { value: 'yes', label: 'Active' },
@@ -24,9 +24,9 @@ export function TestForm({ seen, onClose }: Props) {
       verb="Save test"
       onClose={onClose}
     >
-      <FormInput name="name" label="Name" autoCorrect={false} next={seen ? 'mrp' : 'code'} />
+      <TextField name="name" label="Name" autoCorrect={false} next={seen ? 'mrp' : 'code'} />
       {!seen && (
-        <FormInput
+        <TextField
           name="code"
           label="Code"
           hint="It cannot be changed later."
@@ -35,18 +35,18 @@ export function TestForm({ seen, onClose }: Props) {
           next="mrp"
         />
       )}
-      <FormInput name="mrp" label="MRP (₹)" inputMode="decimal" next="sampleType" />
+      <TextField name="mrp" label="MRP (₹)" inputMode="decimal" next="sampleType" />
       {seen && <FormChoice name="active" label="Status" options={STATUSES} />}
-      <FormInput name="sampleType" label="Sample type (optional)" next="tube" />
-      <FormInput name="tube" label="Tube (optional)" next="turnaroundHours" />
-      <FormInput
+      <TextField name="sampleType" label="Sample type (optional)" next="tube" />
+      <TextField name="tube" label="Tube (optional)" next="turnaroundHours" />
+      <TextField
         name="turnaroundHours"
         label="Turnaround (optional)"
         hint="Such as 6 hours, same day or 3 days."
         next="preparation"
       />
-      <FormInput name="preparation" label="Preparation (optional)" multiline />
-      <FormInput
+      <TextField name="preparation" label="Preparation (optional)" multiline />
+      <TextField
         name="aliases"
         label="Aliases (optional)"
         hint="Other names that people search by, one a line."

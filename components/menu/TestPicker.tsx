@@ -6,9 +6,9 @@ import { useMenuList } from '@/hooks/menu/useMenuList';
 import { countOf, dotted } from '@/lib/text';
 
 import { MenuTools } from './MenuTools';
-import { TestChoices, type Choosing } from './TestChoices';
+import { TestChoices, type TestSelection } from './TestChoices';
 
-interface Props extends Choosing {
+interface Props extends TestSelection {
   purpose?: 'quote' | 'sample';
   onClose(): void;
 }

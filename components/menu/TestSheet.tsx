@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Sheet } from '@/components/modals/Sheet';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow, Rows } from '@/components/ui/ListRow';
+import type { LabTest } from '@/lib/menu/lab-test';
 import { formatMoney } from '@/lib/money';
-import type { LabTest } from '@/lib/schemas/lab-test';
 import { formatTurnaround } from '@/lib/time';
 
 interface Props {

@@ -2,11 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
 import { FormChoice } from '@/components/form/FormChoice';
-import { FormInput } from '@/components/form/FormInput';
+import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
-import { OTHER_REASON, reasonFormSchema, type GivenReason } from '@/lib/schemas/reason-form';
+import { OTHER_REASON, reasonFormSchema, type GivenReason } from '@/lib/reason-form';
 
 import { Sheet } from './Sheet';
 
@@ -50,9 +50,9 @@ export function ReasonSheet({
       <FormProvider {...form}>
         <FormChoice name="choice" label="Reason" options={options} />
         {choice === OTHER_REASON && (
-          <FormInput name="typed" label="Your reason" autoFocus returnKeyType="done" />
+          <TextField name="typed" label="Your reason" autoFocus returnKeyType="done" />
         )}
-        {takesNote && <FormInput name="note" label="Note to the client (optional)" multiline />}
+        {takesNote && <TextField name="note" label="Note to the client (optional)" multiline />}
       </FormProvider>
     </Sheet>
   );

@@ -4,13 +4,13 @@ import { AccessibilityInfo } from 'react-native';
 import { useFeedback, type ShownToast } from '@/contexts/FeedbackContext';
 import { dotted } from '@/lib/text';
 
-import { lingers, useToastsInView } from './Toasts';
+import { staysLonger, useToastsInView } from './Toasts';
 
 function Clock({ toast }: { toast: ShownToast }) {
   const { dismiss } = useFeedback();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(dotted(toast.title, toast.body));
-    const timer = setTimeout(() => dismiss(toast.id), lingers(toast) ? 7000 : 3000);
+    const timer = setTimeout(() => dismiss(toast.id), staysLonger(toast) ? 7000 : 3000);
     return () => clearTimeout(timer);
   }, [toast, dismiss]);
   return null;

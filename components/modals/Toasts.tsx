@@ -17,7 +17,7 @@ const TITLE_HEIGHT = 64;
 const isBad = (toast: ShownToast) => toast.tone === 'bad';
 
 /** It stays longer, and can be dismissed. */
-export const lingers = (toast: ShownToast) => isBad(toast) || Boolean(toast.onPress);
+export const staysLonger = (toast: ShownToast) => isBad(toast) || Boolean(toast.onPress);
 
 /** A failure never waits behind good news. */
 export const useToastsInView = () =>
@@ -47,7 +47,7 @@ function ToastCard({ toast }: { toast: ShownToast }) {
   return (
     <View
       role="status"
-      pointerEvents={lingers(toast) ? 'auto' : 'none'}
+      pointerEvents={staysLonger(toast) ? 'auto' : 'none'}
       className="w-full max-w-md flex-row items-center overflow-hidden rounded-2xl border border-edge bg-surface"
       style={{ boxShadow: `0 6px 20px ${colors.scrim}33` }}
     >
@@ -59,7 +59,7 @@ function ToastCard({ toast }: { toast: ShownToast }) {
       ) : (
         <View className="flex-1">{words}</View>
       )}
-      {lingers(toast) && (
+      {staysLonger(toast) && (
         <IconButton icon="close" label="Dismiss" variant="bare" onPress={() => dismiss(id)} />
       )}
     </View>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { useUnreadNotifications } from '@/hooks/useNotifications';
+import { useUnreadNotifications } from '@/hooks/notifications/useNotificationList';
 
 export function Bell() {
   return (

@@ -7,10 +7,10 @@ import { Chip } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import { useSample } from '@/hooks/samples/useSamples';
 import { useNow } from '@/hooks/useNow';
-import { useSample } from '@/hooks/useSamples';
-import { notificationTone } from '@/lib/samples/notices';
-import type { Notification } from '@/lib/schemas/notification';
+import type { Notification } from '@/lib/notifications/notification';
+import { notificationTone } from '@/lib/notifications/sample-notices';
 import { dotted } from '@/lib/text';
 import { formatMoment } from '@/lib/time';
 

@@ -2,7 +2,7 @@ import { openSettings } from 'expo-linking';
 import { View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { usePushPermission } from '@/hooks/useBanners';
+import { usePushPermission } from '@/hooks/notifications/useBanners';
 
 export function PermissionBanner() {
   if (usePushPermission() !== 'denied') return null;

@@ -7,7 +7,7 @@ import { Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useMenu } from '@/hooks/menu/useMenu';
 import { collectionPlan } from '@/lib/quotes/collection';
-import type { QuoteItem } from '@/lib/schemas/quote';
+import type { QuoteItem } from '@/lib/quotes/quote';
 import { dotted } from '@/lib/text';
 
 export function CollectionPlan({ items }: { items: QuoteItem[] }) {

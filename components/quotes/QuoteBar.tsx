@@ -6,8 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { useMenu } from '@/hooks/menu/useMenu';
 import { formatMoney } from '@/lib/money';
 import { repriced } from '@/lib/quotes/items';
+import type { QuoteItem } from '@/lib/quotes/quote';
 import { quoteTotals } from '@/lib/quotes/totals';
-import type { QuoteItem } from '@/lib/schemas/quote';
 import { countOf, dotted } from '@/lib/text';
 
 export const openBuilder = () => router.push('/client/quote');

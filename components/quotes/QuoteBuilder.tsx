@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import { FormInput } from '@/components/form/FormInput';
+import { TextField } from '@/components/form/TextField';
 import { TestPicker } from '@/components/menu/TestPicker';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -10,8 +10,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useFeedback, type Question } from '@/contexts/FeedbackContext';
 import { useMenu } from '@/hooks/menu/useMenu';
+import { useOwnAccount } from '@/hooks/people/usePeople';
 import { useQuoteForm, type QuoteSource } from '@/hooks/quotes/useQuoteForm';
-import { useOwnAccount } from '@/hooks/usePeople';
 import { UPDATING_PRICES } from '@/lib/menu/describe';
 import { describeCap, EMPTY_DRAFT } from '@/lib/quotes/draft';
 import { describeTotals } from '@/lib/quotes/totals';
@@ -84,7 +84,7 @@ export function QuoteBuilder({ title, notice, ...source }: Props) {
       <FormProvider {...form}>
         {notice}
         <Card>
-          <FormInput
+          <TextField
             name="recipientName"
             label="Recipient (optional)"
             placeholder="Patient or doctor"
@@ -102,7 +102,7 @@ export function QuoteBuilder({ title, notice, ...source }: Props) {
           <QuoteItems items={items} onRemove={remove} />
         )}
         <Card>
-          <FormInput
+          <TextField
             name="discountPct"
             label="Discount"
             hint={cap > 0 ? `Up to ${cap}% for this account` : describeCap(cap)}

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useMenu } from '@/hooks/menu/useMenu';
 import { formatMoney } from '@/lib/money';
 import { isWithdrawn } from '@/lib/quotes/items';
-import type { QuoteItem } from '@/lib/schemas/quote';
+import type { QuoteItem } from '@/lib/quotes/quote';
 import { dotted } from '@/lib/text';
 
 interface Props {

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useAnnounce } from '@/hooks/useAnnounce';
+import type { QuoteItem } from '@/lib/quotes/quote';
 import { describeTotals } from '@/lib/quotes/totals';
-import type { QuoteItem } from '@/lib/schemas/quote';
 
 const LINE = 'flex-row flex-wrap items-center gap-x-3';
 

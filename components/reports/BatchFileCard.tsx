@@ -4,9 +4,9 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { ageAndSex } from '@/lib/patient';
+import { ageAndSex } from '@/lib/samples/patient';
 import type { Tone } from '@/lib/tone';
-import { canRetry, type BatchFile } from '@/services/report-batch';
+import { canRetry, type BatchFile } from '@/services/reports/batch';
 
 function standing(entry: BatchFile): { label: string; tone: Tone; icon: IconName } {
   const { stage, error, verdict } = entry;

@@ -4,9 +4,9 @@ import { Sheet } from '@/components/modals/Sheet';
 import { Button } from '@/components/ui/Button';
 import { PdfPane } from '@/components/ui/PdfPane';
 import { Text } from '@/components/ui/Text';
-import { whyUnpublishable } from '@/lib/samples/report-batch';
+import { whyUnpublishable } from '@/lib/reports/batch';
 import { dotted } from '@/lib/text';
-import type { BatchFile, ReportBatch } from '@/services/report-batch';
+import type { BatchFile, ReportBatch } from '@/services/reports/batch';
 
 interface Props {
   entry: BatchFile;

@@ -1,7 +1,7 @@
 import { Button, ButtonRow, type ButtonProps } from '@/components/ui/Button';
+import { useHandover } from '@/hooks/reports/useReports';
 import { useOffline } from '@/hooks/useOffline';
-import { useHandover } from '@/hooks/useReports';
-import type { Sample } from '@/lib/schemas/sample';
+import type { Sample } from '@/lib/samples/sample';
 
 /** Download, beside the button that sends these reports on. Both need the network. */
 export function HandoverButtons({

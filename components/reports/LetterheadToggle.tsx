@@ -1,5 +1,5 @@
 import { Segmented } from '@/components/ui/Segmented';
-import { usePlainReports } from '@/hooks/useReports';
+import { usePlainReports } from '@/hooks/reports/useReports';
 
 const OPTIONS = [
   { value: false, label: 'With letterhead' },

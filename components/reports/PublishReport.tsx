@@ -3,7 +3,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { z } from 'zod';
 
-import { FormInput } from '@/components/form/FormInput';
+import { TextField } from '@/components/form/TextField';
 import { sampleHeading } from '@/components/samples/WithSample';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -12,17 +12,16 @@ import { goBack } from '@/components/ui/Header';
 import { PdfPane } from '@/components/ui/PdfPane';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
-import { usePublish } from '@/hooks/desk/usePublish';
+import { usePublish } from '@/hooks/reports/usePublish';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOffline } from '@/hooks/useOffline';
 import { useSubmit } from '@/hooks/useSubmit';
-import { MAX_REASON } from '@/lib/contract/samples';
+import { MAX_REASON, optionalText } from '@/lib/fields';
 import { MAX_DOCUMENT_BYTES } from '@/lib/media/file-types';
+import { whyUnpublishable } from '@/lib/reports/batch';
+import { WHY_CORRECTED } from '@/lib/reports/changes';
 import { testSummary } from '@/lib/samples/describe';
-import { whyUnpublishable } from '@/lib/samples/report-batch';
-import { WHY_CORRECTED } from '@/lib/samples/report-changes';
-import { optionalText } from '@/lib/schemas/fields';
-import type { Sample } from '@/lib/schemas/sample';
+import type { Sample } from '@/lib/samples/sample';
 import { dotted, formatBytes } from '@/lib/text';
 
 import { UploadProgress } from './UploadProgress';
@@ -49,7 +48,7 @@ export function PublishReport({ sample }: { sample: Sample }) {
   const footer = picked ? (
     <FormProvider {...form}>
       {correcting && doubt === null && (
-        <FormInput
+        <TextField
           name="reason"
           label="What was corrected?"
           placeholder="The client reads this"

@@ -5,13 +5,13 @@ import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { PdfPane } from '@/components/ui/PdfPane';
 import { Skeleton } from '@/components/ui/States';
+import { useMediaFile } from '@/hooks/media/useMediaFile';
 import { queryState } from '@/hooks/query-state';
-import { useMediaFile } from '@/hooks/useMediaFile';
+import { useReportVersions } from '@/hooks/reports/useReports';
 import { useNow } from '@/hooks/useNow';
-import { useReportVersions } from '@/hooks/useReports';
-import { currentReportPaths } from '@/lib/samples/report-changes';
-import type { Report } from '@/lib/schemas/report';
-import type { Sample } from '@/lib/schemas/sample';
+import { currentReportPaths } from '@/lib/reports/changes';
+import type { Report } from '@/lib/reports/report';
+import type { Sample } from '@/lib/samples/sample';
 import { formatMoment } from '@/lib/time';
 
 function VersionSheet({ report, onClose }: { report: Report; onClose(): void }) {

@@ -2,11 +2,11 @@ import { Sheet } from '@/components/modals/Sheet';
 import { sampleHeading } from '@/components/samples/WithSample';
 import { Button } from '@/components/ui/Button';
 import { ListRow, Rows } from '@/components/ui/ListRow';
+import { useHandover, usePlainReports } from '@/hooks/reports/useReports';
 import { useOffline } from '@/hooks/useOffline';
-import { useHandover, usePlainReports } from '@/hooks/useReports';
-import { formatMobile } from '@/lib/patient';
 import { reportFileName, testSummary } from '@/lib/samples/describe';
-import type { Sample } from '@/lib/schemas/sample';
+import { formatMobile } from '@/lib/samples/patient';
+import type { Sample } from '@/lib/samples/sample';
 
 /** The last look at whose report this is, and whose number, before it leaves the app. */
 export function SendSheet({

@@ -1,12 +1,12 @@
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
+import { useIsStaff } from '@/hooks/people/usePeople';
+import { useResolveRejection } from '@/hooks/samples/useResolveRejection';
 import { useOffline } from '@/hooks/useOffline';
-import { useIsStaff } from '@/hooks/usePeople';
-import { useResolve } from '@/hooks/useResolve';
 import { headline } from '@/lib/samples/describe';
 import { adviceFor } from '@/lib/samples/reasons';
-import type { Sample } from '@/lib/schemas/sample';
+import type { Sample } from '@/lib/samples/sample';
 
 function Reason({ sample }: { sample: Sample }) {
   return (
@@ -18,7 +18,7 @@ function Reason({ sample }: { sample: Sample }) {
 }
 
 function Rejection({ sample }: { sample: Sample }) {
-  const resolve = useResolve(sample);
+  const resolve = useResolveRejection(sample);
   return (
     <Callout tone="bad" title="A new sample is needed">
       <Reason sample={sample} />

@@ -4,10 +4,10 @@ import { Pressable } from 'react-native';
 import { PagedList } from '@/components/lists/PagedList';
 import { Icon } from '@/components/ui/Icon';
 import type { EmptyProps } from '@/components/ui/States';
+import { useAccount, useIsStaff } from '@/hooks/people/usePeople';
 import type { LiveList } from '@/hooks/useLive';
-import { useAccount, useIsStaff } from '@/hooks/usePeople';
 import type { useSelection } from '@/hooks/useSelection';
-import type { Sample } from '@/lib/schemas/sample';
+import type { Sample } from '@/lib/samples/sample';
 
 import { SampleSummary } from './SampleSummary';
 

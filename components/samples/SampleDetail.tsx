@@ -1,15 +1,12 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 
-import { MoveButtons } from '@/components/desk/MoveButtons';
-import { StaffTools } from '@/components/desk/StaffTools';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
+import { useMarkNewsRead } from '@/hooks/notifications/useNotificationList';
+import { usePreparedReport } from '@/hooks/reports/useReports';
 import { useAnnounce } from '@/hooks/useAnnounce';
-import { useMarkNewsRead } from '@/hooks/useNotifications';
-import { useIsStaff } from '@/hooks/usePeople';
-import { usePreparedReport } from '@/hooks/useReports';
-import type { Sample } from '@/lib/schemas/sample';
+import type { Sample } from '@/lib/samples/sample';
 
 import { chatAbout } from './chat-about';
 import { ProblemCallout } from './ProblemCallout';
@@ -53,27 +50,24 @@ function ClientButtons({ sample }: { sample: Sample }) {
   );
 }
 
-export function SampleDetail({ sample }: { sample: Sample }) {
-  const isStaff = useIsStaff();
+interface Props {
+  sample: Sample;
+  footer: ReactNode;
+  children?: ReactNode;
+}
+
+export function SampleDetail({ sample, footer, children }: Props) {
   useAnnounce(`${sample.code}: ${lookOf(sample).label}`);
   return (
-    <Screen
-      {...sampleHeading(sample)}
-      chip={<StatusChip sample={sample} />}
-      footer={
-        isStaff ? (
-          <SecondTapGuard live className="gap-2" arrangement={sample.status}>
-            <MoveButtons sample={sample} />
-          </SecondTapGuard>
-        ) : (
-          <ClientButtons sample={sample} />
-        )
-      }
-    >
+    <Screen {...sampleHeading(sample)} chip={<StatusChip sample={sample} />} footer={footer}>
       <ProblemCallout sample={sample} />
       <Timeline sample={sample} />
       <SampleFacts sample={sample} />
-      {isStaff && <StaffTools sample={sample} />}
+      {children}
     </Screen>
   );
+}
+
+export function ClientSampleDetail({ sample }: { sample: Sample }) {
+  return <SampleDetail sample={sample} footer={<ClientButtons sample={sample} />} />;
 }

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { useOpenLink } from '@/hooks/useOpenLink';
-import { formatMobile } from '@/lib/patient';
-import type { Sample } from '@/lib/schemas/sample';
+import { formatMobile } from '@/lib/samples/patient';
+import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
 import { formatTurnaround } from '@/lib/time';
 

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import type { LiveList } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
 import { withDayHeadings, type DayHeading } from '@/lib/day-groups';
-import type { Sample } from '@/lib/schemas/sample';
+import type { Sample } from '@/lib/samples/sample';
 import { formatDay } from '@/lib/time';
 
 import { SampleCard } from './SampleCard';

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/hooks/useColors';
 import { useNow } from '@/hooks/useNow';
-import { ageAndSex } from '@/lib/patient';
 import { headline, stepsDone, testSummary } from '@/lib/samples/describe';
-import type { Sample } from '@/lib/schemas/sample';
+import { ageAndSex } from '@/lib/samples/patient';
+import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
 import { formatAgo } from '@/lib/time';
 

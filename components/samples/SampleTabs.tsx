@@ -1,6 +1,6 @@
 import { FilterTabs } from '@/components/lists/FilterTabs';
 import type { EmptyProps } from '@/components/ui/States';
-import { useSampleCount } from '@/hooks/useSamples';
+import { useSampleCount } from '@/hooks/samples/useSamples';
 
 export const EMPTY_TABS = {
   all: {

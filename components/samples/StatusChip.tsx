@@ -1,5 +1,5 @@
 import { Chip } from '@/components/ui/Chip';
-import type { Sample } from '@/lib/schemas/sample';
+import type { Sample } from '@/lib/samples/sample';
 
 import { lookOf } from './status-look';
 

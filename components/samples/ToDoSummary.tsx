@@ -4,7 +4,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TONE_BOX } from '@/components/ui/tones';
-import { useSampleCount } from '@/hooks/useSamples';
+import { useSampleCount } from '@/hooks/samples/useSamples';
 import { formatCount } from '@/lib/money';
 
 import { TO_DO_LISTS, TO_DO_NAMES, type ToDoName } from './to-do-lists';

@@ -3,10 +3,10 @@ import type { ComponentType } from 'react';
 
 import { Screen } from '@/components/ui/Screen';
 import { Missing } from '@/components/ui/States';
-import { useIsStaff } from '@/hooks/usePeople';
-import { useSample } from '@/hooks/useSamples';
-import { ageAndSex } from '@/lib/patient';
-import type { Sample } from '@/lib/schemas/sample';
+import { useIsStaff } from '@/hooks/people/usePeople';
+import { useSample } from '@/hooks/samples/useSamples';
+import { ageAndSex } from '@/lib/samples/patient';
+import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
 
 /** Whose screen this is, as a header says it. */

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import type { Sample } from '@/lib/schemas/sample';
+import type { Sample } from '@/lib/samples/sample';
 
 /** Opens the account's thread with this sample attached, and perhaps some words to start from. */
 export const chatAbout = ({ clientAccountId, code }: Sample, draft?: string) =>

@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/ui/Icon';
-import type { Sample } from '@/lib/schemas/sample';
-import { STATUS_LABELS, type Status } from '@/lib/schemas/sample-event';
+import type { Sample } from '@/lib/samples/sample';
+import { STATUS_LABELS, type Status } from '@/lib/samples/sample-event';
 import type { Tone } from '@/lib/tone';
 
 export const STATUS_LOOK: Record<Status, { tone: Tone; icon: IconName }> = {

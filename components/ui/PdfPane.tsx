@@ -56,7 +56,7 @@ function BlankPage() {
   );
 }
 
-/** A zoomable PDF that fills its parent. Each file gets a fresh view, so no page of another lingers. */
+/** A zoomable PDF that fills its parent. Each file gets a fresh view, so no page of another staysLonger. */
 export function PdfPane({ uri, error, retry }: Props) {
   if (error && retry) return <ErrorPane error={error} onRetry={retry} />;
   return (

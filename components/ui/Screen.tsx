@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -6,8 +6,6 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-import { CallBar } from '@/components/calls/CallBar';
 
 import { Column } from './Column';
 import { Header, type HeaderProps } from './Header';
@@ -22,6 +20,9 @@ interface Props extends HeaderProps {
   footer?: ReactNode;
   children: ReactNode;
 }
+
+/** What every screen shows under its header, such as the way back to a call. */
+export const UnderHeader = createContext<ReactNode>(null);
 
 const FIELD_CLEARANCE = 40;
 
@@ -47,7 +48,7 @@ export function Screen({ fill, wide, footer, children, ...header }: Props) {
       style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <Header {...header} />
-      <CallBar />
+      {use(UnderHeader)}
       <OfflineBar />
       {fill ? (
         <KeyboardAvoidingView

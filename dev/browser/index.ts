@@ -21,7 +21,7 @@ const settings = emulatedSettings(hostname, local);
 // On the side-by-side page, each phone is a frame named for its test login.
 const phoneName = window.name || 'phone';
 
-const keeper = start({
+const sessions = start({
   ...webPorts(settings),
   firebase: connectEmulators(
     openFirebase(settings.firebase, browserLocalPersistence, phoneName),
@@ -37,6 +37,6 @@ const keeper = start({
 });
 
 const email = (LOGINS as Record<string, string>)[phoneName];
-keeper.restored.then(() => {
-  if (email && !keeper.state.get().session) return keeper.signIn({ email, password: PASSWORD });
+sessions.restored.then(() => {
+  if (email && !sessions.state.get().session) return sessions.signIn({ email, password: PASSWORD });
 });

@@ -1,4 +1,4 @@
-import type { LabTest } from '@/lib/schemas/lab-test';
+import type { LabTest } from '@/lib/menu/lab-test';
 
 import { BIOCHEMISTRY } from './menu/biochemistry';
 import { HAEMATOLOGY } from './menu/haematology';

@@ -1,4 +1,4 @@
-import type { SampleDetails } from '@/lib/schemas/sample';
+import type { SampleDetails } from '@/lib/samples/sample';
 
 const WOMEN =
   'Aditi Kavya Meera Sunita Fatima Lakshmi Neha Pooja Rekha Sana Anjali Deepa Grace Harpreet Ishita Zoya Uma'.split(

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { addSample, addSamples, type Step, type Story } from '@/dev/lab/samples';
 import { move } from '@/functions/samples/move';
+import type { Profile } from '@/lib/people/profile';
 import { REASONS } from '@/lib/samples/reasons';
-import type { Profile } from '@/lib/schemas/profile';
 import { HOUR } from '@/lib/time';
 
 import { demoPatient } from './patients';

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import { chunk } from 'es-toolkit/array/chunk';
 import sharp from 'sharp';
 
 import { messageRef, refreshThread } from '@/functions/chat/threads';
 import { db, toStored } from '@/functions/core/firestore';
 import { claimFile, storeFile } from '@/functions/media/files';
+import { filesOf, NO_FILE, type Message } from '@/lib/chat/message';
 import { sideOf } from '@/lib/chat/sides';
-import { inGroupsOf } from '@/lib/lists';
 import { checkFile, isImage, MIME } from '@/lib/media/file-types';
-import { filesOf, NO_FILE, type Message } from '@/lib/schemas/message';
-import type { User } from '@/lib/schemas/profile';
+import type { User } from '@/lib/people/profile';
 import { MINUTE } from '@/lib/time';
 import { THUMBNAIL } from '@/services/chat/attachments';
 
@@ -71,7 +71,7 @@ export async function addMessages(accountId: string, conversation: Said[]): Prom
   const messages = await Promise.all(
     conversation.map((said, index) => messageOf(accountId, said, start + index))
   );
-  for (const group of inGroupsOf(500, messages)) {
+  for (const group of chunk(messages, 500)) {
     const batch = db.batch();
     for (const message of group) {
       batch.create(messageRef(message.id), toStored(message));

@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
 import { withFunctionTriggersDisabled } from '@firebase/rules-unit-testing';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import { LOOPBACK, type LocalPorts } from '@/dev/addresses';
 import { messageRef, refreshThread } from '@/functions/chat/threads';
 import { db, toStored } from '@/functions/core/firestore';
 import { fileRef, newFile, sha256Of, writeBytes, type StoredFile } from '@/functions/media/files';
+import { NO_FILE, type Message } from '@/lib/chat/message';
 import { sideOf } from '@/lib/chat/sides';
-import { inGroupsOf } from '@/lib/lists';
 import { MIME } from '@/lib/media/file-types';
 import { mediaPath, type Purpose } from '@/lib/media/paths';
-import { NO_FILE, type Message } from '@/lib/schemas/message';
-import type { Profile } from '@/lib/schemas/profile';
+import type { Profile } from '@/lib/people/profile';
 
 /** Everything of a user's that a deletion must leave no copy of, as text to search for. */
 export const tracesOf = ({ id, displayName, email }: Profile) => ({
@@ -61,7 +61,7 @@ export async function addFootprint(
   await db.doc(`users/${user.id}`).update({ pushToken: tracesOf(user).pushToken });
   await addFile(user, clientAccountId, 'chat', { state: 'uploading' });
 
-  for (const ages of inGroupsOf(200, upTo(Math.max(messages, notifications)))) {
+  for (const ages of chunk(upTo(Math.max(messages, notifications)), 200)) {
     const batch = db.batch();
     const add = async (age: number) => {
       const [id, at] = [randomUUID(), now - age];

@@ -5,9 +5,10 @@ import { getAuth } from 'firebase-admin/auth';
 import { PROJECT_ID } from '@/dev/addresses';
 import { PASSWORD } from '@/dev/logins';
 import { app, db } from '@/functions/core/firestore';
-import { newProfile, writeAccount, writeProfile } from '@/functions/core/people';
-import type { Account } from '@/lib/schemas/account';
-import type { Profile, Role } from '@/lib/schemas/profile';
+import { newProfile, writeAccount, writeProfile } from '@/functions/people/write';
+import type { Account } from '@/lib/people/account';
+import type { Profile } from '@/lib/people/profile';
+import type { Role } from '@/lib/roles';
 
 export async function addAccount(fields: Partial<Account> = {}): Promise<Account> {
   const account: Account = {

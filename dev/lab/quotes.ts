@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { chunk } from 'es-toolkit/array/chunk';
+
 import { DEMO_MENU } from '@/dev/demo/menu';
 import { db, toStored } from '@/functions/core/firestore';
-import { inGroupsOf } from '@/lib/lists';
+import type { User } from '@/lib/people/profile';
 import { toItem } from '@/lib/quotes/items';
+import { quoteSchema, type Quote } from '@/lib/quotes/quote';
 import { storedFields } from '@/lib/quotes/stored-fields';
-import type { User } from '@/lib/schemas/profile';
-import { quoteSchema, type Quote } from '@/lib/schemas/quote';
 import { MINUTE } from '@/lib/time';
 
 export const demoItems = (...codes: string[]) =>
@@ -29,7 +30,7 @@ export async function addQuotes(creator: User, wanted: Partial<Quote>[]): Promis
       ...fields,
     });
   });
-  for (const group of inGroupsOf(200, quotes)) {
+  for (const group of chunk(quotes, 200)) {
     const batch = db.batch();
     for (const quote of group) {
       batch.create(db.doc(`quotes/${quote.id}`), toStored({ ...quote, ...storedFields(quote) }));

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { chunk } from 'es-toolkit/array/chunk';
+
 import { DEMO_MENU } from '@/dev/demo/menu';
 import { demoReport } from '@/dev/demo/report-pdf';
 import { db, toStored } from '@/functions/core/firestore';
@@ -8,14 +10,13 @@ import { stampLetterhead } from '@/functions/pdf/stamp-letterhead';
 import { activeLetterheadPath, letterheadAt } from '@/functions/reports/letterhead';
 import { writeReport } from '@/functions/reports/publish';
 import { codeRef, sampleRef, storedSample } from '@/functions/samples/records';
-import { inGroupsOf } from '@/lib/lists';
 import { MIME } from '@/lib/media/file-types';
-import { ageAndSex } from '@/lib/patient';
+import { publishReport, recordHandover } from '@/lib/reports/changes';
 import { applyChange, registerSample, type Change } from '@/lib/samples/change';
 import { resolveRejection } from '@/lib/samples/follow-ups';
 import { moveSample, type Move } from '@/lib/samples/moves';
-import { publishReport, recordHandover } from '@/lib/samples/report-changes';
-import type { Registration, Sample } from '@/lib/schemas/sample';
+import { ageAndSex } from '@/lib/samples/patient';
+import type { Registration, Sample } from '@/lib/samples/sample';
 import { HOUR, MINUTE } from '@/lib/time';
 
 export interface Step {
@@ -113,7 +114,7 @@ export async function addSamples(stories: Story[]): Promise<Sample[]> {
   const imagePath = await activeLetterheadPath();
   const letterhead = imagePath ? await letterheadAt(imagePath) : null;
   const added: Sample[] = [];
-  for (const group of inGroupsOf(50, stories)) {
+  for (const group of chunk(stories, 50)) {
     const batch = db.batch();
     for (const sample of await Promise.all(group.map(story => tell(story, letterhead)))) {
       const ref = sampleRef(sample.id);

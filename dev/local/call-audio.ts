@@ -1,5 +1,6 @@
+import { delay } from 'es-toolkit/promise/delay';
+
 import { denied } from '@/adapters/device/errors';
-import { sleep } from '@/lib/backoff';
 import type { CallAudio } from '@/ports/call-audio';
 
 const STEP = 20;
@@ -15,7 +16,7 @@ export function timerCallAudio({ allowed = true } = {}): CallAudio & { device: t
     device,
 
     async start() {
-      await sleep(STEP);
+      await delay(STEP);
       if (!allowed) throw denied('the microphone', 'make and take calls');
       if (!stopped) Object.assign(device, { microphone: 'on', route: 'earpiece' });
     },
@@ -26,7 +27,7 @@ export function timerCallAudio({ allowed = true } = {}): CallAudio & { device: t
       if (link.outgoing) link.send(mine);
       link.onReceive(async ({ candidates }) => {
         if (!link.outgoing) link.send(mine);
-        await sleep(STEP);
+        await delay(STEP);
         if (!stopped && candidates.length > 0) link.onSound(true);
       });
     },

@@ -1,7 +1,7 @@
 import { createHmac } from 'node:crypto';
 
 import { iceServerUrls, turnSecret } from '@/functions/core/settings';
-import type { IceServer } from '@/lib/schemas/call';
+import type { IceServer } from '@/lib/calls/call';
 import { HOUR } from '@/lib/time';
 
 /** The laboratory's relay, with a login for one hour in the form of coturn's `use-auth-secret`. */

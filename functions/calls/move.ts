@@ -1,10 +1,10 @@
-import { worksWith } from '@/functions/core/caller';
+import { canAccessAccount } from '@/functions/core/caller';
 import type { Handler } from '@/functions/core/serve';
+import { handshakeSchema, type CallRecord, type Handshake } from '@/lib/calls/call';
+import type { voiceCalls } from '@/lib/calls/contract';
 import { applyMove, ringsFor, type Move } from '@/lib/calls/moves';
-import type { voiceCalls } from '@/lib/contract/calls';
 import { AppError } from '@/lib/errors';
-import { handshakeSchema, type CallRecord, type Handshake } from '@/lib/schemas/call';
-import type { Profile } from '@/lib/schemas/profile';
+import type { Profile } from '@/lib/people/profile';
 
 import { iceServersFor } from './ice-servers';
 import { changeCall, signalRef } from './records';
@@ -18,7 +18,7 @@ const tooLate = ({ state }: CallRecord) =>
     : new AppError('conflict', 'This call is no longer ringing.');
 
 function moveOwnCall(call: CallRecord, move: Move, user: Profile, now: number) {
-  if (!worksWith(user, call.clientAccountId)) throw new AppError('not_found');
+  if (!canAccessAccount(user, call.clientAccountId)) throw new AppError('not_found');
   return applyMove(call, move, user, now);
 }
 
@@ -55,6 +55,6 @@ export const accept: Handler<typeof voiceCalls.accept> = async ({ callId, answer
   return offer;
 };
 
-export const report: Handler<typeof voiceCalls.report> = async ({ callId, event }, user) => {
+export const sendEvent: Handler<typeof voiceCalls.sendEvent> = async ({ callId, event }, user) => {
   await makeMove(callId, event, user);
 };

@@ -1,19 +1,19 @@
-import { worksWith } from '@/functions/core/caller';
+import { canAccessAccount } from '@/functions/core/caller';
 import { db, toStored } from '@/functions/core/firestore';
 import { accounts } from '@/functions/core/records';
 import type { Handler } from '@/functions/core/serve';
+import { callSchema, type CallRecord } from '@/lib/calls/call';
+import type { voiceCalls } from '@/lib/calls/contract';
 import { applyMove, expire, newCall, OPEN_STATES } from '@/lib/calls/moves';
-import type { voiceCalls } from '@/lib/contract/calls';
 import { AppError } from '@/lib/errors';
-import { callSchema, type CallRecord } from '@/lib/schemas/call';
-import type { User } from '@/lib/schemas/profile';
+import type { User } from '@/lib/people/profile';
 import { readStored } from '@/lib/stored';
 
 import { iceServersFor } from './ice-servers';
 import { callRef, changeCall } from './records';
 
 /** Closes everyone's abandoned calls, and any of this user's that still rings. */
-async function clearTheLine(user: User) {
+async function closeStaleCalls(user: User) {
   const clear = (call: CallRecord, now: number) =>
     call.startedBy === user.id && !call.answeredBy
       ? applyMove(call, 'hangUp', user, now)
@@ -27,7 +27,7 @@ async function clearTheLine(user: User) {
 
 export const place: Handler<typeof voiceCalls.place> = async (input, caller) => {
   const { callId, clientAccountId } = input;
-  if (!worksWith(caller, clientAccountId)) throw new AppError('not_found');
+  if (!canAccessAccount(caller, clientAccountId)) throw new AppError('not_found');
   const [account, earlier] = await db.getAll(accounts.doc(clientAccountId), callRef(callId));
   if (!account?.exists) throw new AppError('not_found');
   if (!account.get('active')) {
@@ -35,7 +35,7 @@ export const place: Handler<typeof voiceCalls.place> = async (input, caller) => 
   }
   if (earlier?.exists) throw new AppError('conflict', 'This call has already been placed.');
 
-  await clearTheLine(caller);
+  await closeStaleCalls(caller);
   await callRef(callId).create(toStored(newCall(callId, clientAccountId, caller, Date.now())));
   return { iceServers: iceServersFor(callId), offer: null };
 };

@@ -2,9 +2,9 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { db, serverTime, toStored, type Writer } from '@/functions/core/firestore';
 import { existing } from '@/functions/core/records';
+import { callSchema, callSummarySchema, type CallRecord } from '@/lib/calls/call';
 import { isMissed } from '@/lib/calls/describe';
-import { callSchema, callSummarySchema, type CallRecord } from '@/lib/schemas/call';
-import { NO_FILE } from '@/lib/schemas/message';
+import { NO_FILE } from '@/lib/chat/message';
 
 export const callRef = (id: string) => db.collection('calls').doc(id);
 

@@ -1,7 +1,7 @@
 import type { Handler } from '@/functions/core/serve';
+import { callSchema } from '@/lib/calls/call';
+import type { ringerCalls } from '@/lib/calls/contract';
 import { expire } from '@/lib/calls/moves';
-import type { ringerCalls } from '@/lib/contract/calls';
-import { callSchema } from '@/lib/schemas/call';
 import { readStored } from '@/lib/stored';
 
 import { makeMove } from './move';

@@ -1,16 +1,16 @@
-import { worksWith } from '@/functions/core/caller';
+import { canAccessAccount } from '@/functions/core/caller';
 import { db, serverTime } from '@/functions/core/firestore';
 import type { Handler } from '@/functions/core/serve';
+import type { chatCalls } from '@/lib/chat/contract';
 import { sideOf, unreadBy } from '@/lib/chat/sides';
-import type { chatCalls } from '@/lib/contract/chat';
 import { AppError } from '@/lib/errors';
-import { passesAll, type Filter } from '@/lib/query';
+import { passesAll, type Filter } from '@/lib/live/query';
 
 import { messageRef, refreshThread } from './threads';
 
 export const markRead: Handler<typeof chatCalls.markRead> = async (input, caller) => {
   const { clientAccountId, messageIds } = input;
-  if (!worksWith(caller, clientAccountId)) throw new AppError('not_found');
+  if (!canAccessAccount(caller, clientAccountId)) throw new AppError('not_found');
   const unread: Filter[] = [
     ['clientAccountId', '==', clientAccountId],
     ...unreadBy(sideOf(caller)),

@@ -1,9 +1,9 @@
 import { db, serverTime, type Writer } from '@/functions/core/firestore';
 import type { Handler } from '@/functions/core/serve';
 import { removeFile, withdrawFile } from '@/functions/media/files';
-import type { chatCalls } from '@/lib/contract/chat';
+import type { chatCalls } from '@/lib/chat/contract';
+import { filesOf, messageSchema, NO_FILE, type Message, type Removal } from '@/lib/chat/message';
 import { AppError } from '@/lib/errors';
-import { filesOf, messageSchema, NO_FILE, type Message, type Removal } from '@/lib/schemas/message';
 import { readStored } from '@/lib/stored';
 
 import { messageRef, refreshThread } from './threads';

@@ -2,10 +2,10 @@ import type { DocumentSnapshot, Query, Timestamp } from 'firebase-admin/firestor
 
 import { db, serverTime, toStored } from '@/functions/core/firestore';
 import { isMissed } from '@/lib/calls/describe';
+import { messageSchema, type Side } from '@/lib/chat/message';
 import { previewOf } from '@/lib/chat/preview';
 import { unreadBy } from '@/lib/chat/sides';
-import { messageSchema, type Side } from '@/lib/schemas/message';
-import type { Thread } from '@/lib/schemas/thread';
+import type { Thread } from '@/lib/chat/thread';
 import { readStored } from '@/lib/stored';
 
 export const messageRef = (id: string) => db.collection('messages').doc(id);

@@ -1,4 +1,4 @@
-import type { AuditEntry } from '@/lib/schemas/audit-entry';
+import type { AuditEntry } from '@/lib/people/audit-entry';
 
 import { db, serverTime, type Writer } from './firestore';
 

@@ -1,5 +1,5 @@
 import { AppError } from '@/lib/errors';
-import { admits, profileSchema, type Claimed, type Profile } from '@/lib/schemas/profile';
+import { tokenMatches, userRecordSchema, type Claimed, type Profile } from '@/lib/people/profile';
 import { readStored } from '@/lib/stored';
 
 import { db } from './firestore';
@@ -15,12 +15,12 @@ export async function checkCaller(claims: Claims): Promise<Profile> {
   }
   const [user, account] = await db.getAll(...refs);
   if (!user?.exists) throw new AppError('locked');
-  const profile = readStored(profileSchema, user);
+  const profile = readStored(userRecordSchema, user);
   const accountOpen = profile.role !== 'client' || account?.get('active') === true;
-  if (!accountOpen || !admits(profile, claims)) throw new AppError('locked');
+  if (!accountOpen || !tokenMatches(profile, claims)) throw new AppError('locked');
   return profile;
 }
 
 /** Staff work with every account, and a client with its own. */
-export const worksWith = (caller: Profile, clientAccountId: string | null): boolean =>
+export const canAccessAccount = (caller: Profile, clientAccountId: string | null): boolean =>
   caller.role !== 'client' || caller.clientAccountId === clientAccountId;

@@ -7,9 +7,10 @@ import {
 import { error as logError } from 'firebase-functions/logger';
 import { z } from 'zod';
 
-import { parseInput, toRefusal, type Action } from '@/lib/contract/define';
+import { parseInput, toRefusal, type Action } from '@/lib/contract';
 import { AppError, type ErrorKind } from '@/lib/errors';
-import type { Profile, Role } from '@/lib/schemas/profile';
+import type { Profile } from '@/lib/people/profile';
+import type { Role } from '@/lib/roles';
 
 import { checkCaller } from './caller';
 import { region } from './settings';

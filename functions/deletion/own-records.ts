@@ -1,9 +1,9 @@
 import type { DocumentData, Query } from 'firebase-admin/firestore';
 
 import type { Handler } from '@/functions/core/serve';
-import type { deletionCalls } from '@/lib/contract/deletion';
+import type { deletionCalls } from '@/lib/deletion/contract';
 
-import { heldOf, readAll } from './holdings';
+import { personalDataOf, readAll } from './personal-data';
 
 async function inOrder<Row>(
   rows: Query | Query[],
@@ -16,20 +16,20 @@ async function inOrder<Row>(
 }
 
 export const copyOwnRecords: Handler<typeof deletionCalls.copyOwnRecords> = async (_, caller) => {
-  const held = heldOf(caller.id);
+  const data = personalDataOf(caller.id);
   const [messages, notifications, quotes, calls] = await Promise.all([
-    inOrder(held.messages, 'sentAt', ({ body, sampleCode, attachment }) => ({
+    inOrder(data.messages, 'sentAt', ({ body, sampleCode, attachment }) => ({
       body,
       sampleCode,
       file: attachment?.name ?? null,
     })),
-    inOrder(held.notifications, 'createdAt', ({ title, sampleCode }) => ({ title, sampleCode })),
-    inOrder(held.quotes, 'createdAt', ({ recipientName, items, total }) => ({
+    inOrder(data.notifications, 'createdAt', ({ title, sampleCode }) => ({ title, sampleCode })),
+    inOrder(data.quotes, 'createdAt', ({ recipientName, items, total }) => ({
       recipientName,
       tests: items.map((item: { name: string }) => item.name),
       total,
     })),
-    inOrder(held.calls, 'startedAt', ({ durationSec }) => ({ durationSec })),
+    inOrder(data.calls, 'startedAt', ({ durationSec }) => ({ durationSec })),
   ]);
   const notUnsent = messages.filter(it => it.body ?? it.sampleCode ?? it.file);
   return { messages: notUnsent, notifications, quotes, calls };

@@ -3,12 +3,12 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { db, serverTime } from '@/functions/core/firestore';
 import { users } from '@/functions/core/records';
 import type { Handler } from '@/functions/core/serve';
-import { keepAnAdmin, readUser } from '@/functions/people/records';
-import type { deletionCalls } from '@/lib/contract/deletion';
-import { DELETION_STEPS } from '@/lib/schemas/deletion-request';
-import type { Profile } from '@/lib/schemas/profile';
+import { checkAnAdminRemains, readUser } from '@/functions/people/records';
+import type { deletionCalls } from '@/lib/deletion/contract';
+import { DELETION_STEPS } from '@/lib/deletion/deletion-request';
+import type { Profile } from '@/lib/people/profile';
 
-import { countHoldings } from './holdings';
+import { countPersonalData } from './personal-data';
 import { auditDeletion, checkWaiting, closedBy, readRequest, requests } from './requests';
 import { STEPS } from './steps';
 
@@ -21,8 +21,8 @@ const lockOut = (id: string, caller: Profile) =>
     const { userId } = request;
     if (request.startedAt !== null) return userId;
     checkWaiting(request);
-    await keepAnAdmin(tx, await readUser(tx, userId), caller);
-    const holdings = await countHoldings({ userId }, caller);
+    await checkAnAdminRemains(tx, await readUser(tx, userId), caller);
+    const holdings = await countPersonalData({ userId }, caller);
 
     tx.update(users.doc(userId), { lockedBy: 'deletion', updatedAt: serverTime() });
     tx.set(db.collection('formerUsers').doc(userId), {});

@@ -5,13 +5,13 @@ import { db, serverTime, toStored } from '@/functions/core/firestore';
 import { existing } from '@/functions/core/records';
 import type { Handler } from '@/functions/core/serve';
 import { readUser } from '@/functions/people/records';
-import type { deletionCalls } from '@/lib/contract/deletion';
+import type { deletionCalls } from '@/lib/deletion/contract';
+import { deletionRequestSchema, type DeletionRequest } from '@/lib/deletion/deletion-request';
 import { stageOf } from '@/lib/deletion/stage';
 import { AppError } from '@/lib/errors';
-import { deletionRequestSchema, type DeletionRequest } from '@/lib/schemas/deletion-request';
-import type { Profile } from '@/lib/schemas/profile';
+import type { Profile } from '@/lib/people/profile';
 
-import { heldOf } from './holdings';
+import { personalDataOf } from './personal-data';
 
 type Calls = typeof deletionCalls;
 
@@ -47,7 +47,9 @@ export const openRequest = (
 ) =>
   db.runTransaction(async tx => {
     await readUser(tx, userId);
-    const [pending] = (await tx.get(heldOf(userId).requests.where('status', '==', 'pending'))).docs;
+    const [pending] = (
+      await tx.get(personalDataOf(userId).requests.where('status', '==', 'pending'))
+    ).docs;
     const ref = pending?.ref ?? requests.doc();
     const { id } = ref;
     // A phone's clock that runs ahead must not put the deadline off, and nor must asking again.

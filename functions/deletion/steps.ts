@@ -1,3 +1,5 @@
+import { chunk } from 'es-toolkit/array/chunk';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { changeCall } from '@/functions/calls/records';
@@ -8,13 +10,12 @@ import { names, users } from '@/functions/core/records';
 import { removeFile, sweepAbandonedFiles } from '@/functions/media/files';
 import { findSignIn, removeSignIn } from '@/functions/people/sign-ins';
 import { expire, OPEN_STATES } from '@/lib/calls/moves';
-import { inGroupsOf, unique } from '@/lib/lists';
-import type { DeletionStep } from '@/lib/schemas/deletion-request';
-import { filesOf, messageSchema } from '@/lib/schemas/message';
-import { FORMER_USER, profileSchema, teamOf } from '@/lib/schemas/profile';
+import { filesOf, messageSchema } from '@/lib/chat/message';
+import type { DeletionStep } from '@/lib/deletion/deletion-request';
+import { FORMER_USER, userRecordSchema, teamOf } from '@/lib/people/profile';
 import { readStored } from '@/lib/stored';
 
-import { heldOf, readAll } from './holdings';
+import { personalDataOf, readAll } from './personal-data';
 
 const AT_ONCE = 25;
 const ROWS_IN_A_COMMIT = 400;
@@ -41,7 +42,7 @@ export const STEPS: Record<DeletionStep, (userId: string) => Promise<number>> = 
   // An open call's signalling holds network addresses, and goes when the call closes.
   async calls(userId) {
     const open = await readAll(
-      heldOf(userId).calls.map(it => it.where('state', 'in', OPEN_STATES))
+      personalDataOf(userId).calls.map(it => it.where('state', 'in', OPEN_STATES))
     );
     await Promise.all(open.map(({ id }) => changeCall(id, call => expire(call, Infinity))));
     return open.length;
@@ -49,28 +50,28 @@ export const STEPS: Record<DeletionStep, (userId: string) => Promise<number>> = 
 
   async attachments(userId) {
     const stripped = await db.runTransaction(async tx => {
-      const { docs } = await tx.get(heldOf(userId).attachments.limit(AT_ONCE));
+      const { docs } = await tx.get(personalDataOf(userId).attachments.limit(AT_ONCE));
       const messages = docs.map(it => readStored(messageSchema, it));
       for (const message of messages) removeFrom(tx, message, 'attachment');
       return messages;
     });
     await Promise.all(stripped.flatMap(filesOf).map(removeFile));
-    for (const id of unique(stripped.map(it => it.clientAccountId))) await refreshThread(id);
+    for (const id of uniq(stripped.map(it => it.clientAccountId))) await refreshThread(id);
     return stripped.length;
   },
 
   // If the step above was cut short, a file's name may still be in a thread's summary.
   async previews(userId) {
     const stale: boolean[] = [];
-    for (const threads of inGroupsOf(AT_ONCE, (await heldOf(userId).threads.get()).docs)) {
+    for (const threads of chunk((await personalDataOf(userId).threads.get()).docs, AT_ONCE)) {
       stale.push(...(await Promise.all(threads.map(previewWasStale))));
     }
     return stale.filter(Boolean).length;
   },
 
-  files: userId => removeFiles(heldOf(userId).chatFiles),
+  files: userId => removeFiles(personalDataOf(userId).chatFiles),
 
-  uploads: userId => removeFiles(heldOf(userId).unfinishedUploads),
+  uploads: userId => removeFiles(personalDataOf(userId).unfinishedUploads),
 
   // A removal that was cut short leaves bytes that no longer say whose they were, so all such go.
   async leftovers() {
@@ -81,7 +82,10 @@ export const STEPS: Record<DeletionStep, (userId: string) => Promise<number>> = 
   },
 
   async notifications(userId) {
-    const { docs } = await heldOf(userId).notifications.select().limit(ROWS_IN_A_COMMIT).get();
+    const { docs } = await personalDataOf(userId)
+      .notifications.select()
+      .limit(ROWS_IN_A_COMMIT)
+      .get();
     if (docs.length > 0)
       await docs.reduce((batch, it) => batch.delete(it.ref), db.batch()).commit();
     return docs.length;
@@ -89,7 +93,9 @@ export const STEPS: Record<DeletionStep, (userId: string) => Promise<number>> = 
 
   // An admin's own words for an earlier refusal may name the user.
   async refusals(userId) {
-    const worded = (await heldOf(userId).requests.get()).docs.filter(it => it.get('reason'));
+    const worded = (await personalDataOf(userId).requests.get()).docs.filter(it =>
+      it.get('reason')
+    );
     await Promise.all(worded.map(it => it.ref.update({ reason: null, updatedAt: serverTime() })));
     return worded.length;
   },
@@ -98,7 +104,7 @@ export const STEPS: Record<DeletionStep, (userId: string) => Promise<number>> = 
   async profile(userId) {
     const record = await users.doc(userId).get();
     if (!record.exists) return 0;
-    const team = teamOf(readStored(profileSchema, record));
+    const team = teamOf(readStored(userRecordSchema, record));
     const former = { displayName: FORMER_USER, team, former: true, updatedAt: serverTime() };
     await db.batch().delete(record.ref).set(names.doc(userId), former).commit();
     return 1;

@@ -4,9 +4,9 @@ import { z } from 'zod';
 
 import { db, toStored, type Writer } from '@/functions/core/firestore';
 import { AppError } from '@/lib/errors';
+import { time } from '@/lib/fields';
 import { partNumbers, partRange } from '@/lib/media/parts';
 import { LABORATORY, mediaPath, parseMediaPath, type Purpose } from '@/lib/media/paths';
-import { time } from '@/lib/schemas/fields';
 import { readStored } from '@/lib/stored';
 import { DAY } from '@/lib/time';
 

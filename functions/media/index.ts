@@ -1,10 +1,10 @@
 import { onRequest } from 'firebase-functions/https';
 
-import { checkCaller, worksWith } from '@/functions/core/caller';
+import { checkCaller, canAccessAccount } from '@/functions/core/caller';
 import { serve, toHttpsError } from '@/functions/core/serve';
 import { mediaSigningKey, region } from '@/functions/core/settings';
-import { mediaCalls } from '@/lib/contract/media';
 import { AppError } from '@/lib/errors';
+import { mediaCalls } from '@/lib/media/contract';
 import { parseMediaPath } from '@/lib/media/paths';
 
 import { fileGone, fileRef, readBytes, readyFile, removeFile } from './files';
@@ -17,7 +17,7 @@ const actions = serve(mediaCalls, {
   link: {
     async eager({ path }, caller) {
       const [user, { clientAccountId, size }] = await Promise.all([caller, readyFile(path)]);
-      if (!worksWith(user, clientAccountId)) throw fileGone();
+      if (!canAccessAccount(user, clientAccountId)) throw fileGone();
       return { ticket: issueTicket({ method: 'GET', path, size, user }) };
     },
   },
@@ -50,7 +50,7 @@ export const media = onRequest(
         checkCaller(grant.user),
         readBytes(grant),
       ]);
-      if (!worksWith(caller, file.clientAccountId)) throw fileGone();
+      if (!canAccessAccount(caller, file.clientAccountId)) throw fileGone();
       response.attachment().type(file.mime).set('Content-Length', String(file.size)).end(bytes);
     } catch (error) {
       const { httpErrorCode, details } = toHttpsError(error, {});

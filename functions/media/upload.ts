@@ -1,12 +1,12 @@
-import { checkCaller, worksWith } from '@/functions/core/caller';
+import { checkCaller, canAccessAccount } from '@/functions/core/caller';
 import { db, toStored } from '@/functions/core/firestore';
 import type { Handler } from '@/functions/core/serve';
-import type { mediaCalls } from '@/lib/contract/media';
 import { AppError } from '@/lib/errors';
+import type { mediaCalls } from '@/lib/media/contract';
 import { checkFile, checkSize } from '@/lib/media/file-types';
 import { partNumbers, partRange } from '@/lib/media/parts';
 import { parseMediaPath } from '@/lib/media/paths';
-import type { Profile } from '@/lib/schemas/profile';
+import type { Profile } from '@/lib/people/profile';
 
 import { blobs } from './blob-store';
 import { createOnce } from './create-once';
@@ -26,7 +26,7 @@ import { issueTicket } from './tickets';
 function checkUploader(path: string, caller: Profile) {
   const { purpose, accountId, uploaderId } = parseMediaPath(path);
   const allowed = {
-    chat: worksWith(caller, accountId),
+    chat: canAccessAccount(caller, accountId),
     report: caller.role !== 'client',
     letterhead: caller.role === 'admin',
   };

@@ -1,7 +1,7 @@
 import { audit } from '@/functions/core/audit';
 import { db } from '@/functions/core/firestore';
 import type { Handler } from '@/functions/core/serve';
-import type { menuCalls } from '@/lib/contract/menu';
+import type { menuCalls } from '@/lib/menu/contract';
 import { formatCount } from '@/lib/money';
 import { countOf } from '@/lib/text';
 

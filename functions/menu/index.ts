@@ -1,5 +1,5 @@
 import { serve } from '@/functions/core/serve';
-import { menuCalls } from '@/lib/contract/menu';
+import { menuCalls } from '@/lib/menu/contract';
 
 import { importTests } from './import-tests';
 import { saveTest } from './save-test';

@@ -1,11 +1,11 @@
 import { audit } from '@/functions/core/audit';
 import { db } from '@/functions/core/firestore';
 import type { Handler } from '@/functions/core/serve';
-import type { menuCalls } from '@/lib/contract/menu';
 import { AppError } from '@/lib/errors';
+import type { menuCalls } from '@/lib/menu/contract';
 import { describeChanges } from '@/lib/menu/describe';
+import { labTestSchema, type LabTest } from '@/lib/menu/lab-test';
 import { formatPrice } from '@/lib/money';
-import { labTestSchema, type LabTest } from '@/lib/schemas/lab-test';
 import { readStored } from '@/lib/stored';
 
 import { testRef, writeTests } from './write-tests';

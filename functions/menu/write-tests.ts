@@ -2,8 +2,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { db, serverTime } from '@/functions/core/firestore';
 import { codeKey } from '@/lib/codes';
+import type { LabTest } from '@/lib/menu/lab-test';
 import { MENU_SUMMARY } from '@/lib/menu/menu';
-import type { LabTest } from '@/lib/schemas/lab-test';
 
 export const testRef = (code: string) => db.collection('tests').doc(codeKey(code));
 

@@ -9,7 +9,7 @@ import { checkFile } from '@/lib/media/file-types';
 import { freeArea, plainRows, type Rows } from './free-area';
 import type { Box, Size } from './geometry';
 import { inkBox } from './ink';
-import { rememberByContent } from './remember';
+import { memoizeByContent } from './memoize-by-content';
 
 const MAX_MEGAPIXELS = 40;
 const MIN_WIDTH = 200;
@@ -37,7 +37,7 @@ export async function checkLetterhead(image: Uint8Array): Promise<Pick<Letterhea
   return { layout };
 }
 
-export const prepareLetterhead = rememberByContent(async (image): Promise<Letterhead> => {
+export const prepareLetterhead = memoizeByContent(async (image): Promise<Letterhead> => {
   const { data, info } = await decode(image);
   const decoded = () => sharp(data, { raw: info });
   const [measured, flat, photo] = await Promise.all([

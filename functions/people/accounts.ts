@@ -2,15 +2,15 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { audit } from '@/functions/core/audit';
 import { db, serverTime } from '@/functions/core/firestore';
-import { writeAccount } from '@/functions/core/people';
 import { accounts, users } from '@/functions/core/records';
 import type { Handler } from '@/functions/core/serve';
-import type { peopleCalls } from '@/lib/contract/people';
 import { AppError } from '@/lib/errors';
-import { ACCOUNT_TYPE_LABELS } from '@/lib/schemas/account';
-import type { Profile } from '@/lib/schemas/profile';
+import { ACCOUNT_TYPE_LABELS } from '@/lib/people/account';
+import type { peopleCalls } from '@/lib/people/contract';
+import type { Profile } from '@/lib/people/profile';
 
 import { readAccount } from './records';
+import { writeAccount } from './write';
 
 type Calls = typeof peopleCalls;
 

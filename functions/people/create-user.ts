@@ -2,13 +2,13 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { audit } from '@/functions/core/audit';
 import { db, serverTime } from '@/functions/core/firestore';
-import { writeProfile } from '@/functions/core/people';
 import { names, users } from '@/functions/core/records';
 import { AppError } from '@/lib/errors';
-import { ROLE_LABELS, type Profile } from '@/lib/schemas/profile';
+import { ROLE_LABELS, type Profile } from '@/lib/people/profile';
 
 import { readAccount } from './records';
 import { emailTaken, syncSignIn } from './sign-ins';
+import { writeProfile } from './write';
 
 export async function checkEmailFree(tx: Transaction, email: string) {
   if (!(await tx.get(users.where('email', '==', email).limit(1))).empty) throw emailTaken();

@@ -2,16 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { audit } from '@/functions/core/audit';
 import { db } from '@/functions/core/firestore';
-import { newProfile, writeProfile } from '@/functions/core/people';
 import { users } from '@/functions/core/records';
-import { parseInput } from '@/lib/contract/define';
-import { userFields } from '@/lib/contract/people';
+import { parseInput } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
-import type { Profile } from '@/lib/schemas/profile';
+import { userFields } from '@/lib/people/contract';
+import type { Profile } from '@/lib/people/profile';
 
 import { checkEmailFree, createUser } from './create-user';
 import { readUser } from './records';
 import { findSignIn, syncSignIn } from './sign-ins';
+import { newProfile, writeProfile } from './write';
 
 const hasSignedIn = async (uid: string) =>
   Boolean((await findSignIn({ uid }))?.metadata.lastRefreshTime);

@@ -2,11 +2,11 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { accounts, existing, users } from '@/functions/core/records';
 import { AppError } from '@/lib/errors';
-import { accountSchema } from '@/lib/schemas/account';
-import { isLockedOut, profileSchema, type Profile } from '@/lib/schemas/profile';
+import { accountSchema } from '@/lib/people/account';
+import { isLockedOut, userRecordSchema, type Profile } from '@/lib/people/profile';
 
 export const readUser = async (tx: Transaction, id: string) =>
-  existing(profileSchema, await tx.get(users.doc(id)));
+  existing(userRecordSchema, await tx.get(users.doc(id)));
 
 export const readAccount = async (tx: Transaction, id: string) =>
   existing(accountSchema, await tx.get(accounts.doc(id)));
@@ -15,7 +15,7 @@ export const readAccount = async (tx: Transaction, id: string) =>
  * An admin loses access only at the hands of another, who is read again inside the transaction.
  * So one always remains: of two who act on each other at once, the second is refused.
  */
-export async function keepAnAdmin(tx: Transaction, leaving: Profile, caller: Profile) {
+export async function checkAnAdminRemains(tx: Transaction, leaving: Profile, caller: Profile) {
   if (leaving.role !== 'admin') return;
   const staying = await readUser(tx, caller.id);
   if (staying.id === leaving.id || staying.role !== 'admin' || isLockedOut(staying)) {

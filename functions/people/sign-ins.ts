@@ -5,7 +5,7 @@ import { getAuth, type UserIdentifier } from 'firebase-admin/auth';
 import { app } from '@/functions/core/firestore';
 import { users } from '@/functions/core/records';
 import { AppError } from '@/lib/errors';
-import { profileSchema, type Profile } from '@/lib/schemas/profile';
+import { userRecordSchema, type Profile } from '@/lib/people/profile';
 import { readStored } from '@/lib/stored';
 
 const auth = getAuth(app);
@@ -51,7 +51,7 @@ export const removeSignIn = (uid: string) =>
  */
 export async function syncSignIn(userId: string): Promise<void> {
   const record = await users.doc(userId).get();
-  const profile = record.exists ? readStored(profileSchema, record) : null;
+  const profile = record.exists ? readStored(userRecordSchema, record) : null;
   if (!profile || profile.lockedBy === 'deletion') return removeSignIn(userId);
   await writeSignIn(profile);
   if (!record.isEqual(await record.ref.get())) await syncSignIn(userId);

@@ -4,15 +4,16 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { audit } from '@/functions/core/audit';
 import { db } from '@/functions/core/firestore';
-import { newProfile, writeProfile } from '@/functions/core/people';
 import type { Handler } from '@/functions/core/serve';
-import type { peopleCalls } from '@/lib/contract/people';
 import { AppError } from '@/lib/errors';
-import { isLockedOut, ROLE_LABELS, type Profile, type Role } from '@/lib/schemas/profile';
+import type { peopleCalls } from '@/lib/people/contract';
+import { isLockedOut, ROLE_LABELS, type Profile } from '@/lib/people/profile';
+import { type Role } from '@/lib/roles';
 
 import { checkEmailFree, createUser } from './create-user';
-import { keepAnAdmin, readUser } from './records';
+import { checkAnAdminRemains, readUser } from './records';
 import { syncSignIn } from './sign-ins';
+import { newProfile, writeProfile } from './write';
 
 type Calls = typeof peopleCalls;
 
@@ -54,7 +55,7 @@ export const editUser: Handler<Calls['editUser']> = async ({ userId, ...edits },
     const acts: string[] = [];
     if (edited.displayName !== user.displayName) acts.push('Changed a user’s name');
     if (edited.email !== user.email) {
-      await keepAnAdmin(tx, user, caller);
+      await checkAnAdminRemains(tx, user, caller);
       await checkEmailFree(tx, edited.email);
       acts.push('Changed a user’s email');
     }
@@ -62,7 +63,7 @@ export const editUser: Handler<Calls['editUser']> = async ({ userId, ...edits },
       if ([edited.role, user.role].includes('client')) {
         throw new AppError('forbidden', 'A client user cannot become staff, nor staff a client.');
       }
-      await keepAnAdmin(tx, user, caller);
+      await checkAnAdminRemains(tx, user, caller);
       acts.push(`Changed a role to ${ROLE_LABELS[edited.role].toLowerCase()}`);
     }
     writeProfile(tx, edited);
@@ -76,7 +77,7 @@ export const setUserDisabled: Handler<Calls['setUserDisabled']> = async (
 ) => {
   await changeUser(userId, caller, async (tx, user) => {
     if (user.disabled === disabled) return [];
-    if (disabled) await keepAnAdmin(tx, user, caller);
+    if (disabled) await checkAnAdminRemains(tx, user, caller);
     writeProfile(tx, { ...user, disabled });
     return [disabled ? 'Disabled a user' : 'Enabled a user'];
   });

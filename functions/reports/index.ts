@@ -1,5 +1,5 @@
 import { serve } from '@/functions/core/serve';
-import { reportCalls } from '@/lib/contract/reports';
+import { reportCalls } from '@/lib/reports/contract';
 
 // Every function starts from the same bundle, and only this one should load the PDF libraries.
 export const reports = serve(

@@ -5,9 +5,9 @@ import { claimFile, readBytes, readyFile, storeFile } from '@/functions/media/fi
 import { checkLetterhead } from '@/functions/pdf/letterhead-image';
 import { specimenReport } from '@/functions/pdf/specimen-report';
 import { stampLetterhead } from '@/functions/pdf/stamp-letterhead';
-import type { reportCalls } from '@/lib/contract/reports';
 import { MIME } from '@/lib/media/file-types';
 import { parseMediaPath } from '@/lib/media/paths';
+import type { reportCalls } from '@/lib/reports/contract';
 
 import { ownUpload } from './own-upload';
 

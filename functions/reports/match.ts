@@ -1,13 +1,13 @@
 import { db } from '@/functions/core/firestore';
 import type { Handler } from '@/functions/core/serve';
 import { lookUpCodes, readSamples } from '@/functions/samples/records';
-import type { reportCalls } from '@/lib/contract/reports';
 import {
   codeMentions,
   couldBeAResult,
   doubtAbout,
   registeredCodes,
-} from '@/lib/samples/code-mentions';
+} from '@/lib/reports/code-mentions';
+import type { reportCalls } from '@/lib/reports/contract';
 
 import { findUpload, prepareUpload } from './prepare';
 

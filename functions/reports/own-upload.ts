@@ -1,7 +1,7 @@
 import { fileGone, readyFile, type StoredFile } from '@/functions/media/files';
 import { AppError } from '@/lib/errors';
 import type { Purpose } from '@/lib/media/paths';
-import type { Profile } from '@/lib/schemas/profile';
+import type { Profile } from '@/lib/people/profile';
 
 export const alreadyUsed = () =>
   new AppError('conflict', 'This upload is already in use. Choose the file again.');

@@ -9,9 +9,9 @@ import { fileRef, readBytes, storeFile } from '@/functions/media/files';
 import { prepareLetterhead } from '@/functions/pdf/letterhead-image';
 import { readReport } from '@/functions/pdf/read-report';
 import { stampSurveyed } from '@/functions/pdf/stamp-letterhead';
-import type { reportCalls } from '@/lib/contract/reports';
 import { MIME } from '@/lib/media/file-types';
-import type { Profile } from '@/lib/schemas/profile';
+import type { Profile } from '@/lib/people/profile';
+import type { reportCalls } from '@/lib/reports/contract';
 
 import { activeLetterheadPath, letterheadAt } from './letterhead';
 import { ownUpload } from './own-upload';

@@ -6,13 +6,13 @@ import { fileGone, fileRef } from '@/functions/media/files';
 import { changeSample, hasHandled, sampleNotFound } from '@/functions/samples/change-samples';
 import { readSamples } from '@/functions/samples/records';
 import { updateReportAccess } from '@/functions/samples/report-access';
-import { toRefusal, type Refusal } from '@/lib/contract/define';
-import type { reportCalls } from '@/lib/contract/reports';
+import { toRefusal, type Refusal } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
 import { parseMediaPath } from '@/lib/media/paths';
-import { publishReport } from '@/lib/samples/report-changes';
-import { reportSchema } from '@/lib/schemas/report';
-import type { Sample } from '@/lib/schemas/sample';
+import { publishReport } from '@/lib/reports/changes';
+import type { reportCalls } from '@/lib/reports/contract';
+import { reportSchema } from '@/lib/reports/report';
+import type { Sample } from '@/lib/samples/sample';
 
 import { findDoubt } from './match';
 import { alreadyUsed } from './own-upload';

@@ -1,12 +1,13 @@
+import { chunk } from 'es-toolkit/array/chunk';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { worksWith } from '@/functions/core/caller';
+import { canAccessAccount } from '@/functions/core/caller';
 import { db } from '@/functions/core/firestore';
 import { AppError } from '@/lib/errors';
-import { inGroupsOf, unique } from '@/lib/lists';
+import type { Profile } from '@/lib/people/profile';
 import { applyChange, type Change, type Changed } from '@/lib/samples/change';
-import type { Profile } from '@/lib/schemas/profile';
-import type { Sample } from '@/lib/schemas/sample';
+import type { Sample } from '@/lib/samples/sample';
 
 import { notify, readAudience } from './notify';
 import { readSamples, writeChange } from './records';
@@ -45,7 +46,7 @@ async function changeGroup(tx: Transaction, ids: string[], plan: Plan) {
   for (const id of ids) {
     try {
       const sample = samples.get(id);
-      if (!sample || !worksWith(caller, sample.clientAccountId)) throw sampleNotFound();
+      if (!sample || !canAccessAccount(caller, sample.clientAccountId)) throw sampleNotFound();
       const repeat = hasHandled(sample, act.id);
       const change = repeat ? null : await plan.decide(sample, act.at, tx);
       if (change) changes.push({ ...applyChange(sample, change, act), before: sample });
@@ -72,7 +73,7 @@ async function changeGroup(tx: Transaction, ids: string[], plan: Plan) {
  */
 export async function changeSamples(ids: string[], plan: Plan) {
   const results = new Map<string, Result | AppError>();
-  for (const group of inGroupsOf(SAMPLES_PER_COMMIT, unique(ids))) {
+  for (const group of chunk(uniq(ids), SAMPLES_PER_COMMIT)) {
     const done = await db.runTransaction(tx => changeGroup(tx, group, plan));
     done.forEach((result, id) => results.set(id, result));
   }

@@ -2,8 +2,8 @@ import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { db, leaveTombstone, serverTime } from '@/functions/core/firestore';
 import type { Handler } from '@/functions/core/serve';
-import type { sampleCalls } from '@/lib/contract/samples';
 import { AppError } from '@/lib/errors';
+import type { sampleCalls } from '@/lib/samples/contract';
 import { editDetails, lastEditId, transferSample } from '@/lib/samples/follow-ups';
 
 import { changeSample } from './change-samples';

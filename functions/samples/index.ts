@@ -1,11 +1,10 @@
 import { serve } from '@/functions/core/serve';
-import { sampleCalls } from '@/lib/contract/samples';
+import { recordHandover, withdrawReport } from '@/lib/reports/changes';
+import { sampleCalls } from '@/lib/samples/contract';
 import { remindOfProblem, resolveRejection } from '@/lib/samples/follow-ups';
-import { recordHandover, withdrawReport } from '@/lib/samples/report-changes';
 
 import { changeSample, changeSamples } from './change-samples';
 import { edit, transfer } from './correct';
-import { markAllRead } from './mark-all-read';
 import { move, receiveByCode } from './move';
 import { register } from './register';
 import { updateReportAccess } from './report-access';
@@ -18,7 +17,6 @@ export const samples = serve(
     receiveByCode: { eager: receiveByCode },
     edit,
     transfer,
-    markAllRead,
 
     async withdrawReport({ requestId, sampleId, version, reason }, caller) {
       await changeSample(sampleId, {

@@ -1,10 +1,10 @@
 import { db } from '@/functions/core/firestore';
 import type { EagerHandler } from '@/functions/core/serve';
-import { toRefusal } from '@/lib/contract/define';
-import type { sampleCalls, Scanned } from '@/lib/contract/samples';
+import { toRefusal } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
+import type { sampleCalls, Scanned } from '@/lib/samples/contract';
 import { moveSample, MOVES } from '@/lib/samples/moves';
-import { sampleCodeSchema } from '@/lib/schemas/sample';
+import { sampleCodeSchema } from '@/lib/samples/sample';
 
 import { changeSamples } from './change-samples';
 import { lookUpCodes } from './records';

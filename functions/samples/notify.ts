@@ -1,24 +1,23 @@
+import { chunk } from 'es-toolkit/array/chunk';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { db, serverTime, type Writer } from '@/functions/core/firestore';
 import { users } from '@/functions/core/records';
-import { inGroupsOf, unique } from '@/lib/lists';
+import { PREF_OF_KIND } from '@/lib/notifications/notification';
+import { isLockedOut, userRecordSchema, type Profile } from '@/lib/people/profile';
 import type { Changed } from '@/lib/samples/change';
-import { PREF_OF_KIND } from '@/lib/schemas/notification';
-import { isLockedOut, profileSchema, type Profile } from '@/lib/schemas/profile';
 import { readStored } from '@/lib/stored';
 
 const MOST_IN_VALUES = 30;
 
 export async function readAudience(tx: Transaction, changes: Changed[]): Promise<Profile[]> {
-  const accountIds = unique(changes.filter(it => it.news).map(it => it.sample.clientAccountId));
+  const accountIds = uniq(changes.filter(it => it.news).map(it => it.sample.clientAccountId));
   const pages = await Promise.all(
-    inGroupsOf(MOST_IN_VALUES, accountIds).map(ids =>
-      tx.get(users.where('clientAccountId', 'in', ids))
-    )
+    chunk(accountIds, MOST_IN_VALUES).map(ids => tx.get(users.where('clientAccountId', 'in', ids)))
   );
   return pages
-    .flatMap(page => page.docs.map(user => readStored(profileSchema, user)))
+    .flatMap(page => page.docs.map(user => readStored(userRecordSchema, user)))
     .filter(user => !isLockedOut(user));
 }
 

@@ -1,21 +1,22 @@
+import { uniq } from 'es-toolkit/array/uniq';
+
 import { db } from '@/functions/core/firestore';
 import { accounts } from '@/functions/core/records';
 import { testRef } from '@/functions/menu/write-tests';
 import { AppError } from '@/lib/errors';
-import { unique } from '@/lib/lists';
-import { labTestSchema } from '@/lib/schemas/lab-test';
-import type { OrderedTest } from '@/lib/schemas/sample';
+import { labTestSchema } from '@/lib/menu/lab-test';
+import type { OrderedTest } from '@/lib/samples/sample';
 
 /** Reads these tests from the menu, and gives a function that turns codes into a sample's tests. */
 export async function readMenu(codes: string[]) {
-  const refs = unique(codes).map(testRef);
+  const refs = uniq(codes).map(testRef);
   const offered = (await db.getAll(...refs))
     .filter(document => document.get('active') === true)
     .map(document => labTestSchema.parse(document.data()));
 
   /** A test that the sample already has stays as it was ordered, even if the menu dropped it. */
   return (wanted: string[], alreadyOrdered: OrderedTest[] = []): OrderedTest[] =>
-    unique(wanted).map(code => {
+    uniq(wanted).map(code => {
       const test = [...alreadyOrdered, ...offered].find(it => it.code === code);
       if (!test) throw new AppError('invalid', `${code} is not on the test menu.`, 'testCodes');
       const { name, sampleType, turnaroundHours } = test;
@@ -25,7 +26,7 @@ export async function readMenu(codes: string[]) {
 
 /** Reads these accounts, and gives a function that refuses one that cannot take samples. */
 export async function readAccounts(ids: string[]) {
-  const found = await db.getAll(...unique(ids).map(id => accounts.doc(id)));
+  const found = await db.getAll(...uniq(ids).map(id => accounts.doc(id)));
   return (id: string) => {
     const account = found.find(it => it.id === id);
     if (account?.get('active') === true) return;

@@ -1,11 +1,11 @@
+import { uniq } from 'es-toolkit/array/uniq';
 import type { DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
 
 import { db, serverTime, toStored, type Writer } from '@/functions/core/firestore';
 import { codeKey } from '@/lib/codes';
-import { unique } from '@/lib/lists';
 import type { Changed } from '@/lib/samples/change';
+import { sampleSchema, type Sample } from '@/lib/samples/sample';
 import { sampleKeys } from '@/lib/samples/search';
-import { sampleSchema, type Sample } from '@/lib/schemas/sample';
 import { readStored } from '@/lib/stored';
 
 export const sampleRef = (id: string) => db.collection('samples').doc(id);
@@ -17,7 +17,7 @@ export const codeRef = (code: string) => db.collection('sampleCodes').doc(codeKe
 type Reader = { getAll(...refs: DocumentReference[]): Promise<DocumentSnapshot[]> };
 
 export async function readSamples(reader: Reader, ids: string[]): Promise<Map<string, Sample>> {
-  const documents = ids.length > 0 ? await reader.getAll(...unique(ids).map(sampleRef)) : [];
+  const documents = ids.length > 0 ? await reader.getAll(...uniq(ids).map(sampleRef)) : [];
   return new Map(
     documents.filter(it => it.exists).map(it => [it.id, readStored(sampleSchema, it)])
   );
@@ -25,7 +25,7 @@ export async function readSamples(reader: Reader, ids: string[]): Promise<Map<st
 
 /** The sample id of each of these normalised codes that is registered. */
 export async function lookUpCodes(reader: Reader, codes: string[]): Promise<Map<string, string>> {
-  const entries = codes.length > 0 ? await reader.getAll(...unique(codes).map(codeRef)) : [];
+  const entries = codes.length > 0 ? await reader.getAll(...uniq(codes).map(codeRef)) : [];
   return new Map(
     entries.filter(it => it.exists).map(it => [decodeURIComponent(it.id), it.get('sampleId')])
   );

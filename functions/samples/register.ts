@@ -1,14 +1,14 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { db } from '@/functions/core/firestore';
 import type { Handler } from '@/functions/core/serve';
-import { toRefusal } from '@/lib/contract/define';
-import type { Registered, sampleCalls } from '@/lib/contract/samples';
+import { toRefusal } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
-import { inGroupsOf } from '@/lib/lists';
 import { applyChange, registerSample } from '@/lib/samples/change';
+import type { Registered, sampleCalls } from '@/lib/samples/contract';
 import { replaceSample } from '@/lib/samples/follow-ups';
-import type { Registration, Sample } from '@/lib/schemas/sample';
+import type { Registration, Sample } from '@/lib/samples/sample';
 import { searchWords } from '@/lib/text';
 
 import { hasHandled, sampleNotFound, SAMPLES_PER_COMMIT } from './change-samples';
@@ -73,7 +73,7 @@ export const register: Handler<typeof sampleCalls.register> = async (input, call
   }
 
   const answers: Registered[] = [];
-  for (const group of inGroupsOf(SAMPLES_PER_COMMIT, entries)) {
+  for (const group of chunk(entries, SAMPLES_PER_COMMIT)) {
     answers.push(...(await db.runTransaction(tx => registerGroup(tx, group))));
   }
   return answers;

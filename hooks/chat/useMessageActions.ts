@@ -6,8 +6,8 @@ import { useFeedback, type Question } from '@/contexts/FeedbackContext';
 import { useAction } from '@/hooks/useAction';
 import { useShowError } from '@/hooks/useShowError';
 import { useSignal } from '@/hooks/useSignal';
-import { chatCalls } from '@/lib/contract/chat';
-import type { Message } from '@/lib/schemas/message';
+import type { Message } from '@/lib/chat/message';
+import { unsendMessage } from '@/services/chat/messages';
 import { messageOutbox } from '@/services/chat/send';
 
 const UNSEND: Question = {
@@ -21,7 +21,7 @@ export const openAttachment = ({ clientAccountId, id }: Message) =>
   router.push(`/thread/${clientAccountId}/${id}`);
 
 export function useMessageActions(message: Message, onDone: () => void) {
-  const { call } = useSession();
+  const session = useSession();
   const { toast, confirm } = useFeedback();
   return {
     copy: useAction(async (text: string) => {
@@ -31,7 +31,7 @@ export function useMessageActions(message: Message, onDone: () => void) {
     }),
     unsend: useAction(async () => {
       if (!(await confirm(UNSEND))) return;
-      await call(chatCalls.unsend, { messageId: message.id });
+      await unsendMessage(session, message.id);
       onDone();
     }),
   };

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
+import { useIsStaff } from '@/hooks/people/usePeople';
+import { useSampleByCode } from '@/hooks/samples/useSamples';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useLiveList } from '@/hooks/useLive';
-import { useIsStaff } from '@/hooks/usePeople';
-import { useSampleByCode } from '@/hooks/useSamples';
-import type { View } from '@/lib/row-set';
+import type { View } from '@/lib/live/row-set';
+import type { Sample } from '@/lib/samples/sample';
 import { SAMPLE_VIEWS, sampleSearch } from '@/lib/samples/views';
-import type { Sample } from '@/lib/schemas/sample';
-import { samplesOf } from '@/services/samples';
+import { samplesOf } from '@/services/samples/store';
 
 import { useThreadId } from './useThreads';
 

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { useSession } from '@/contexts/AppContext';
+import { useName } from '@/hooks/people/usePeople';
 import { useLiveCount, useLiveList, useLiveRow } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
-import { useName } from '@/hooks/usePeople';
+import type { Message } from '@/lib/chat/message';
 import { FILES, INBOX_VIEWS, type InboxViewName } from '@/lib/chat/views';
-import type { Message } from '@/lib/schemas/message';
 import { dotted } from '@/lib/text';
 import { formatMoment } from '@/lib/time';
 import { messagesOf, threadsOf } from '@/services/chat/stores';

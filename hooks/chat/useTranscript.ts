@@ -6,7 +6,7 @@ import { useSignal } from '@/hooks/useSignal';
 import { sideOf, unreadBy } from '@/lib/chat/sides';
 import { transcript } from '@/lib/chat/transcript';
 import { HISTORY } from '@/lib/chat/views';
-import { passesAll } from '@/lib/query';
+import { passesAll } from '@/lib/live/query';
 import { messageOutbox } from '@/services/chat/send';
 import { messagesOf } from '@/services/chat/stores';
 

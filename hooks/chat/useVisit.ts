@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 
 import { useSession } from '@/contexts/AppContext';
 import { useOffline } from '@/hooks/useOffline';
-import { threadsInView } from '@/services/chat/feed';
+import { threadsInView } from '@/services/chat/notices';
 import { lastSentAt } from '@/services/chat/stores';
 
 /** Since when the user has been looking at this thread, or null while it is out of sight. */

@@ -2,10 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useSession } from '@/contexts/AppContext';
 import { useLiveCount, useLiveList, useLiveRow } from '@/hooks/useLive';
-import { deletionCalls } from '@/lib/contract/deletion';
-import type { View } from '@/lib/row-set';
-import type { DeletionRequest } from '@/lib/schemas/deletion-request';
-import { ownRequestsOf, requestsOf } from '@/services/deletion/requests';
+import type { DeletionRequest } from '@/lib/deletion/deletion-request';
+import type { View } from '@/lib/live/row-set';
+import { countPersonalData, ownRequestsOf, requestsOf } from '@/services/deletion/requests';
 
 export type Queue = 'pending' | 'history';
 
@@ -34,10 +33,10 @@ export function useOwnRequest() {
   return { ...list, request: request?.withdrawn ? undefined : request };
 }
 
-export function useHoldings(userId: string) {
-  const { call } = useSession();
+export function usePersonalDataCounts(userId: string) {
+  const session = useSession();
   return useQuery({
-    queryKey: ['holdings', userId],
-    queryFn: () => call(deletionCalls.countHoldings, { userId }),
+    queryKey: ['personal data', userId],
+    queryFn: () => countPersonalData(session, userId),
   });
 }

@@ -2,9 +2,9 @@ import { useSession } from '@/contexts/AppContext';
 import { useFeedback, type Question } from '@/contexts/FeedbackContext';
 import { useAction } from '@/hooks/useAction';
 import { useInFront } from '@/hooks/useInFront';
-import { deletionCalls } from '@/lib/contract/deletion';
 import { DAYS_TO_PROCESS } from '@/lib/deletion/stage';
 import { saveDataCopy } from '@/services/deletion/documents';
+import { requestDeletion, withdrawDeletion } from '@/services/deletion/requests';
 
 const REQUEST: Question = {
   title: 'Request deletion of your data?',
@@ -24,11 +24,11 @@ export function useOwnDataActions() {
     }),
 
     ask: useAction(async () => {
-      if (await confirm(REQUEST)) await session.call(deletionCalls.requestDeletion, {});
+      if (await confirm(REQUEST)) await requestDeletion(session);
     }),
 
     withdraw: useAction(async (id: string) => {
-      await session.call(deletionCalls.withdrawDeletion, { id });
+      await withdrawDeletion(session, id);
       toast({ title: 'Request withdrawn', body: 'Nothing was deleted.' });
     }),
   };

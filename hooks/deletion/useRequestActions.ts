@@ -1,13 +1,12 @@
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
+import { useName } from '@/hooks/people/usePeople';
 import { useRefreshUsers } from '@/hooks/people/useUsers';
 import { useAction } from '@/hooks/useAction';
 import { useInFront } from '@/hooks/useInFront';
-import { useName } from '@/hooks/usePeople';
-import { deletionCalls } from '@/lib/contract/deletion';
-import type { DeletionRequest } from '@/lib/schemas/deletion-request';
+import type { DeletionRequest } from '@/lib/deletion/deletion-request';
 import { shareReceipt } from '@/services/deletion/documents';
-import { processToTheEnd } from '@/services/deletion/requests';
+import { refuseDeletion, runDeletion } from '@/services/deletion/requests';
 
 /** What an admin can do with a request. */
 export function useRequestActions(request: DeletionRequest) {
@@ -26,11 +25,10 @@ export function useRequestActions(request: DeletionRequest) {
   return {
     erase: useAction(async () => {
       if (startedAt === null && !(await confirm(question))) return;
-      await processToTheEnd(session, id).finally(refresh);
+      await runDeletion(session, id).finally(refresh);
       toast({ title: 'Data deleted' });
     }),
-    refuse: ({ reason }: { reason: string }) =>
-      session.call(deletionCalls.refuseDeletion, { id, reason }),
+    refuse: ({ reason }: { reason: string }) => refuseDeletion(session, id, reason),
     share: useAction(() => shareReceipt(session, request, admin, inFront)),
   };
 }

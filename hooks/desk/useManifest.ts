@@ -5,19 +5,19 @@ import type { z } from 'zod';
 
 import { useSession } from '@/contexts/AppContext';
 import { useMenuSearch } from '@/hooks/menu/useMenu';
+import { useTableFile } from '@/hooks/tables/useTableFile';
 import { useAction } from '@/hooks/useAction';
 import { useSubmit } from '@/hooks/useSubmit';
-import { useTableFile } from '@/hooks/useTableFile';
 import {
   MANIFEST_LAYOUT,
   manifestTemplate,
   readManifest,
   type ManifestAnswers,
-} from '@/lib/manifest';
+} from '@/lib/desk/manifest';
+import { collectedJustNow, registrationFormSchema } from '@/lib/desk/registration-form';
 import { MIME } from '@/lib/media/file-types';
-import { collectedJustNow, registrationFormSchema } from '@/lib/schemas/registration-form';
 import type { Problem } from '@/lib/tables';
-import { registerMany } from '@/services/registration';
+import { registerMany } from '@/services/desk/registration';
 
 /** What the agent says about the whole box. */
 const boxSchema = registrationFormSchema.pick({ clientAccountId: true, collectedAt: true });

@@ -1,17 +1,17 @@
-import type { z } from 'zod';
-
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback, type Toast } from '@/contexts/FeedbackContext';
 import { useAction } from '@/hooks/useAction';
-import { fromRefusal } from '@/lib/contract/define';
-import { sampleCalls } from '@/lib/contract/samples';
+import type { Account } from '@/lib/people/account';
 import { legalMoves } from '@/lib/samples/moves';
-import type { Account } from '@/lib/schemas/account';
-import type { Sample } from '@/lib/schemas/sample';
+import type { Sample } from '@/lib/samples/sample';
 import { countOf } from '@/lib/text';
+import {
+  moveSamples,
+  transferSample,
+  withdrawReport,
+  type MoveInput,
+} from '@/services/desk/sample-changes';
 import { pushOf } from '@/services/session/session';
-
-type MoveInput = Omit<z.input<typeof sampleCalls.move.input>, 'requestId' | 'samples'>;
 
 const DONE: Record<MoveInput['move'], string> = {
   receive: 'received',
@@ -20,21 +20,16 @@ const DONE: Record<MoveInput['move'], string> = {
   reject: 'rejected',
 };
 
-/** Moves samples from the status that they have here. Any that cannot move are named. */
 export function useMoveSamples(samples: Sample[]) {
-  const { call } = useSession();
+  const session = useSession();
   const { toast } = useFeedback();
   return async (input: MoveInput, requestId: string) => {
-    const seen = samples.map(({ id, status }) => ({ id, seen: status }));
-    const answers = await call(sampleCalls.move, { ...input, requestId, samples: seen });
-    const refusals = answers.filter(answer => answer !== null);
-    const moved = samples.filter((_, index) => !answers[index]);
+    const { moved, refused } = await moveSamples(session, samples, input, requestId);
     if (moved.length > 0) {
       const which = moved.length === 1 ? moved[0]?.code : countOf(moved.length, 'sample');
       toast({ id: 'moved', title: `${which} ${DONE[input.move]}` });
     }
-    if (refusals[0])
-      throw fromRefusal({ ...refusals[0], message: refusals.map(it => it.message).join('\n') });
+    if (refused) throw refused;
   };
 }
 
@@ -54,7 +49,7 @@ export function useRemind({ id, status }: Sample) {
 }
 
 export function useTransfer({ id: sampleId, code, status, report }: Sample) {
-  const { call } = useSession();
+  const session = useSession();
   const { toast, confirm } = useFeedback();
   const undo = legalMoves(status).includes('reject') ? 'reject it and ' : '';
   const message = [
@@ -66,16 +61,16 @@ export function useTransfer({ id: sampleId, code, status, report }: Sample) {
     .join('\n\n');
   return useAction(async ({ id: clientAccountId, name }: Account, requestId) => {
     if (!(await confirm({ title: `Move ${code} to ${name}?`, message, verb: 'Move' }))) return;
-    await call(sampleCalls.transfer, { requestId, sampleId, clientAccountId });
+    await transferSample(session, { requestId, sampleId, clientAccountId });
     toast({ title: `${code} moved to ${name}` });
   });
 }
 
 export function useWithdrawReport({ id: sampleId, code }: Sample) {
-  const { call } = useSession();
+  const session = useSession();
   const { toast } = useFeedback();
   return async (version: number, reason: string, requestId: string) => {
-    await call(sampleCalls.withdrawReport, { requestId, sampleId, version, reason });
+    await withdrawReport(session, { requestId, sampleId, version, reason });
     toast({ title: `Report for ${code} withdrawn` });
   };
 }

@@ -7,19 +7,14 @@ import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
-import { fromRefusal } from '@/lib/contract/define';
-import { sampleCalls } from '@/lib/contract/samples';
-import { AppError } from '@/lib/errors';
+import { collectedJustNow, detailsOf, registrationFormSchema } from '@/lib/desk/registration-form';
 import { lastEditId } from '@/lib/samples/follow-ups';
-import {
-  collectedJustNow,
-  detailsOf,
-  registrationFormSchema,
-} from '@/lib/schemas/registration-form';
-import { sampleDetailsSchema, type Registration, type Sample } from '@/lib/schemas/sample';
+import { sampleDetailsSchema, type Sample } from '@/lib/samples/sample';
+import { registerOne } from '@/services/desk/registration';
+import { correctDetails } from '@/services/desk/sample-changes';
 
 export function useRegistration(replacing?: Sample) {
-  const { call } = useSession();
+  const session = useSession();
   const { toast } = useFeedback();
   const [defaultValues] = useState(() => ({
     ...detailsOf(replacing),
@@ -31,24 +26,11 @@ export function useRegistration(replacing?: Sample) {
   const form = useForm({ resolver: zodResolver(registrationFormSchema), defaultValues });
   const leave = useLeaveGuard(form.formState.isDirty);
 
-  async function register(entry: Registration, requestId: string) {
-    const [answer] = await call(sampleCalls.register, { requestId, samples: [entry] });
-    if (answer?.outcome === 'refused') throw fromRefusal(answer.refusal);
-    if (answer?.outcome !== 'registered') {
-      throw new AppError(
-        'conflict',
-        `${entry.code} is already registered for this patient.`,
-        'code'
-      );
-    }
-    toast({ id: 'registered', title: `${entry.code} registered` });
-    return answer.sampleId;
-  }
-
   const [then, setThen] = useState<'open' | 'next'>('open');
   const wanted = useRef(then);
   const saving = useSubmit(form, async (entry, requestId) => {
-    const sampleId = await register(entry, requestId);
+    const sampleId = await registerOne(session, entry, requestId);
+    toast({ id: 'registered', title: `${entry.code} registered` });
     if (wanted.current === 'open') return leave(() => router.replace(`/sample/${sampleId}`));
     // The next tube in the box comes from the same account, at about the same time.
     form.reset({ ...form.getValues(), ...detailsOf(), code: '' }, { keepFieldsRef: true });
@@ -70,7 +52,7 @@ export function useRegistration(replacing?: Sample) {
 }
 
 export function useCorrection(sample: Sample, onSaved: () => void) {
-  const { call } = useSession();
+  const session = useSession();
   const { toast } = useFeedback();
   const [seenEditId] = useState(lastEditId(sample));
   const form = useForm({
@@ -79,7 +61,7 @@ export function useCorrection(sample: Sample, onSaved: () => void) {
   });
   const leave = useLeaveGuard(form.formState.isDirty);
   const save = useSubmit(form, async (details, requestId) => {
-    await call(sampleCalls.edit, { requestId, sampleId: sample.id, details, seenEditId });
+    await correctDetails(session, { requestId, sampleId: sample.id, details, seenEditId });
     toast({ title: 'Details corrected' });
     leave(onSaved);
   });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { useSignal } from '@/hooks/useSignal';
-import { createScanLog } from '@/services/scan-log';
+import { createScanLog } from '@/services/desk/scan-log';
 
 /** A camera reports a label many times a second, so it counts again only after being out of view. */
 const OUT_OF_VIEW = 3000;

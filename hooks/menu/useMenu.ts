@@ -4,12 +4,11 @@ import { useEffect } from 'react';
 import { useSession } from '@/contexts/AppContext';
 import { useOffline } from '@/hooks/useOffline';
 import { useSignal } from '@/hooks/useSignal';
+import { useSnapshot } from '@/hooks/useSnapshot';
 import { AppError } from '@/lib/errors';
 import type { Menu, MenuScope } from '@/lib/menu/menu';
 import { searchIndexOf } from '@/services/menu/search-index';
 import { menuOf } from '@/services/menu/sync';
-
-import { useHeld } from './useHeld';
 
 const NO_TESTS: Menu = new Map();
 
@@ -18,7 +17,7 @@ export function useMenu() {
   const sync = menuOf(useSession());
   const { opened, menu: latest, current, progress, error } = useSignal(sync);
   // A screen out of sight sorts and indexes nothing, so it never slows the one in front.
-  const menu = useHeld(latest, useIsFocused() && latest);
+  const menu = useSnapshot(latest, useIsFocused() && latest);
   const offline = useOffline();
   const failure = opened && offline ? new AppError('offline') : error;
   return {

@@ -4,8 +4,8 @@ import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useAction } from '@/hooks/useAction';
 import { MIME } from '@/lib/media/file-types';
-import { arrange } from '@/lib/menu/menu';
-import { writeMenuFile } from '@/lib/menu-file';
+import { writeMenuFile } from '@/lib/menu/file';
+import { sortAndGroup } from '@/lib/menu/menu';
 
 import { useMenu } from './useMenu';
 
@@ -15,7 +15,7 @@ export function useMenuExport() {
   const { menu, updating } = useMenu();
   const action = useAction(async () => {
     const { files, sharing } = ports.device;
-    const bytes = writeMenuFile(arrange(menu, 'all').all);
+    const bytes = writeMenuFile(sortAndGroup(menu, 'all').all);
     const uri = await files.write(`${user.id}/cache/menu.csv`, bytes);
     const name = `Test menu ${format(Date.now(), 'yyyy-MM-dd')}.csv`;
     const place = await sharing.save([{ uri, name, mime: MIME.csv }]);

@@ -2,10 +2,10 @@ import { useMemo, useState } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
+import type { OpenedTable } from '@/hooks/tables/useTableFile';
 import { useAction } from '@/hooks/useAction';
-import type { OpenedTable } from '@/hooks/useTableFile';
 import type { AppError } from '@/lib/errors';
-import { planMenuImport, readMenuTable, testsToWrite, type MenuField } from '@/lib/menu-file';
+import { planMenuImport, readMenuTable, testsToWrite, type MenuField } from '@/lib/menu/file';
 import { countOf } from '@/lib/text';
 import { importTests } from '@/services/menu/import-tests';
 

@@ -3,9 +3,9 @@ import { useMemo, useState } from 'react';
 import { useDebounced } from '@/hooks/useDebounced';
 import { UPDATING_PRICES } from '@/lib/menu/describe';
 import { browseLines, searchLines } from '@/lib/menu/lines';
-import { arrange, type MenuScope } from '@/lib/menu/menu';
+import { sortAndGroup, type MenuScope } from '@/lib/menu/menu';
+import { SAMPLE_KINDS, type SampleKind } from '@/lib/menu/search';
 import { formatCount } from '@/lib/money';
-import { SAMPLE_KINDS, type SampleKind } from '@/lib/search';
 import { countOf, dotted } from '@/lib/text';
 
 import { useMenu, useMenuSearch } from './useMenu';
@@ -26,7 +26,7 @@ export function useMenuList(scope: MenuScope = 'active') {
   const limit = extended.query === query ? extended.limit : AT_A_TIME;
   const { usage, noteUse } = useTestUsage(query);
 
-  const { all, byKind } = useMemo(() => arrange(menu, scope), [menu, scope]);
+  const { all, byKind } = useMemo(() => sortAndGroup(menu, scope), [menu, scope]);
   const browsed = useMemo(() => {
     const tests = kind ? (byKind.get(kind) ?? []) : all;
     return { count: tests.length, lines: browseLines(tests, usage, limit) };

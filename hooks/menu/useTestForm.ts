@@ -4,17 +4,17 @@ import { useForm } from 'react-hook-form';
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useSubmit } from '@/hooks/useSubmit';
-import { menuCalls } from '@/lib/contract/menu';
+import type { LabTest } from '@/lib/menu/lab-test';
 import { testFormSchema, toTestForm } from '@/lib/menu/test-form';
-import type { LabTest } from '@/lib/schemas/lab-test';
+import { saveTest } from '@/services/menu/save-test';
 
 /** Edits a test or, with none, adds one. */
 export function useTestForm(seen: LabTest | null, onSaved: () => void) {
-  const { call } = useSession();
+  const session = useSession();
   const { toast } = useFeedback();
   const form = useForm({ resolver: zodResolver(testFormSchema), defaultValues: toTestForm(seen) });
   const saving = useSubmit(form, async test => {
-    await call(menuCalls.saveTest, { test, seen });
+    await saveTest(session, test, seen);
     toast({ title: 'Test saved', body: test.name });
     onSaved();
   });

@@ -7,17 +7,18 @@ import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useAction } from '@/hooks/useAction';
 import { useSubmit } from '@/hooks/useSubmit';
-import { peopleCalls } from '@/lib/contract/people';
+import type { Account } from '@/lib/people/account';
 import { accountFormSchema } from '@/lib/people/account-form';
 import { editsTo } from '@/lib/people/edits';
-import type { Account } from '@/lib/schemas/account';
+import { editAccount, issueAccount, setAccountActive } from '@/services/people/accounts';
 
 import { useRefreshUsers } from './useUsers';
 
 /** Edits an account or, with none, issues one and opens it. */
 export function useAccountForm(live: Account | undefined, onSaved: () => void) {
   const [account] = useState(live);
-  const { call, user } = useSession();
+  const session = useSession();
+  const { user } = session;
   const { toast } = useFeedback();
   const setsCap = user.role === 'admin';
   const form = useForm({
@@ -32,8 +33,8 @@ export function useAccountForm(live: Account | undefined, onSaved: () => void) {
   const saving = useSubmit(form, async (fields, requestId) => {
     const accountId = account?.id ?? requestId;
     await (account
-      ? call(peopleCalls.editAccount, { ...editsTo(account, fields), accountId })
-      : call(peopleCalls.issueAccount, { ...fields, accountId }));
+      ? editAccount(session, { ...editsTo(account, fields), accountId })
+      : issueAccount(session, { ...fields, accountId }));
     onSaved();
     toast({ title: account ? 'Account saved' : 'Account issued' });
     if (!account) router.push(`/staff/account/${accountId}`);
@@ -43,7 +44,7 @@ export function useAccountForm(live: Account | undefined, onSaved: () => void) {
 }
 
 export function useSetAccountActive({ id: accountId, name }: Account) {
-  const { call } = useSession();
+  const session = useSession();
   const { toast, confirm } = useFeedback();
   const refresh = useRefreshUsers();
   const question = {
@@ -55,7 +56,7 @@ export function useSetAccountActive({ id: accountId, name }: Account) {
   };
   return useAction(async (active: boolean) => {
     if (!active && !(await confirm(question))) return;
-    await call(peopleCalls.setAccountActive, { accountId, active });
+    await setAccountActive(session, accountId, active);
     await refresh();
     toast({ title: active ? 'Account enabled' : 'Account disabled' });
   });

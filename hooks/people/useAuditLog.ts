@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { useLiveList } from '@/hooks/useLive';
-import type { View } from '@/lib/row-set';
-import type { AuditEntry } from '@/lib/schemas/audit-entry';
+import type { View } from '@/lib/live/row-set';
+import type { AuditEntry } from '@/lib/people/audit-entry';
 import { auditLogOf } from '@/services/people/audit-log';
 
 export function useAuditLog(subject: AuditEntry['subject'] | null) {

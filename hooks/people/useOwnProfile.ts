@@ -4,15 +4,15 @@ import { useForm } from 'react-hook-form';
 import { useApp, useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useAction } from '@/hooks/useAction';
-import { useProfile } from '@/hooks/usePeople';
 import { useShowError } from '@/hooks/useShowError';
 import { useSubmit } from '@/hooks/useSubmit';
-import { userFields } from '@/lib/contract/people';
-import type { NotifyPrefs } from '@/lib/schemas/profile';
+import { userFields } from '@/lib/people/contract';
+import type { NotifyPrefs } from '@/lib/people/profile';
 import { countOf } from '@/lib/text';
 import { rename, setNotifyPref } from '@/services/people/own-profile';
 import { emailPasswordLink } from '@/services/session/sign-in';
 
+import { useProfile } from './usePeople';
 import { linkSent } from './useUserActions';
 
 export function useNameForm(onSaved: () => void) {
@@ -43,7 +43,7 @@ export function useChangePassword() {
 }
 
 export function useSignOut() {
-  const { keeper } = useApp();
+  const { sessions } = useApp();
   const session = useSession();
   const { confirm } = useFeedback();
   return useAction(async () => {
@@ -55,6 +55,6 @@ export function useSignOut() {
       cancel: 'Stay',
       danger: true,
     };
-    if (unsent === 0 || (await confirm(question))) await keeper.signOut();
+    if (unsent === 0 || (await confirm(question))) await sessions.signOut();
   });
 }

@@ -6,9 +6,10 @@ import { useSession } from '@/contexts/AppContext';
 import { useFeedback, type Toast } from '@/contexts/FeedbackContext';
 import { useAction } from '@/hooks/useAction';
 import { useSubmit } from '@/hooks/useSubmit';
-import { peopleCalls, userFields } from '@/lib/contract/people';
+import { userFields } from '@/lib/people/contract';
 import { editsTo } from '@/lib/people/edits';
-import type { Profile } from '@/lib/schemas/profile';
+import type { Profile } from '@/lib/people/profile';
+import { editUser, issueUser, sendPasswordEmail, setUserDisabled } from '@/services/people/users';
 import { emailPasswordLink } from '@/services/session/sign-in';
 
 import { useRefreshUsers } from './useUsers';
@@ -31,7 +32,7 @@ export function useUserForm(
   onSaved: () => void
 ) {
   const [user] = useState(live);
-  const { call, ports } = useSession();
+  const session = useSession();
   const { toast } = useFeedback();
   const refresh = useRefreshUsers();
   const form = useForm({
@@ -46,10 +47,10 @@ export function useUserForm(
   const saving = useSubmit(form, async (fields, requestId) => {
     const { email } = fields;
     await (user
-      ? call(peopleCalls.editUser, { ...editsTo(user, fields), userId: user.id })
-      : call(peopleCalls.issueUser, { ...fields, clientAccountId, requestId }));
+      ? editUser(session, { ...editsTo(user, fields), userId: user.id })
+      : issueUser(session, { ...fields, clientAccountId, requestId }));
     const sendLink = () =>
-      emailPasswordLink(ports.firebase, email).then(
+      emailPasswordLink(session.ports.firebase, email).then(
         () => linkSent(email),
         () => LINK_NOT_SENT
       );
@@ -62,7 +63,7 @@ export function useUserForm(
 }
 
 export function useUserActions({ id: userId, displayName }: Profile) {
-  const { call, ports } = useSession();
+  const session = useSession();
   const { toast, confirm } = useFeedback();
   const refresh = useRefreshUsers();
   const question = {
@@ -72,15 +73,11 @@ export function useUserActions({ id: userId, displayName }: Profile) {
     danger: true,
   };
   return {
-    sendLink: useAction(async () => {
-      const { email } = await call(peopleCalls.preparePasswordEmail, { userId });
-      await emailPasswordLink(ports.firebase, email);
-      toast(linkSent(email));
-    }),
+    sendLink: useAction(async () => toast(linkSent(await sendPasswordEmail(session, userId)))),
 
     setDisabled: useAction(async (disabled: boolean) => {
       if (disabled && !(await confirm(question))) return;
-      await call(peopleCalls.setUserDisabled, { userId, disabled });
+      await setUserDisabled(session, userId, disabled);
       await refresh();
       toast({ title: disabled ? 'User disabled' : 'User enabled' });
     }),

@@ -5,9 +5,9 @@ import { useSession } from '@/contexts/AppContext';
 import { queryState } from '@/hooks/query-state';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useLiveList } from '@/hooks/useLive';
-import type { Filter } from '@/lib/query';
-import { email as emailSchema } from '@/lib/schemas/fields';
-import { namesOf, usersByName } from '@/services/names';
+import { email as emailSchema } from '@/lib/fields';
+import type { Filter } from '@/lib/live/query';
+import { namesOf, usersByName } from '@/services/people/names';
 import { fetchUser, fetchUsers } from '@/services/people/users';
 
 const USERS = 'users';

@@ -1,7 +1,7 @@
 import { useSession } from '@/contexts/AppContext';
+import { useName } from '@/hooks/people/usePeople';
 import { useNow } from '@/hooks/useNow';
-import { useName } from '@/hooks/usePeople';
-import type { Quote } from '@/lib/schemas/quote';
+import type { Quote } from '@/lib/quotes/quote';
 import { dotted } from '@/lib/text';
 import { formatMoment } from '@/lib/time';
 

@@ -1,8 +1,8 @@
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback, type Question } from '@/contexts/FeedbackContext';
 import { useAction } from '@/hooks/useAction';
+import type { Quote } from '@/lib/quotes/quote';
 import type { QuoteChange } from '@/lib/quotes/unsent';
-import type { Quote } from '@/lib/schemas/quote';
 import { deleteQuote, quoteOutbox } from '@/services/quotes/changes';
 
 import { useShareQuote } from './useShareQuote';

@@ -10,11 +10,11 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { AppError } from '@/lib/errors';
 import { discountSchema, draftSchema, EMPTY_DRAFT, type QuoteDraft } from '@/lib/quotes/draft';
 import { isWithdrawn, repriced, withoutTest } from '@/lib/quotes/items';
-import type { Quote, QuoteContent, QuoteItem } from '@/lib/schemas/quote';
+import type { Quote, QuoteContent, QuoteItem } from '@/lib/quotes/quote';
 import { saveQuote } from '@/services/quotes/changes';
 
-import { useChoosing } from './useChoosing';
 import { useShareQuote } from './useShareQuote';
+import { useTestSelection } from './useTestSelection';
 
 export interface QuoteSource {
   initial: QuoteDraft;
@@ -62,7 +62,7 @@ export function useQuoteForm({ initial, saved, keep }: QuoteSource, cap: number)
     items,
     /** Null while what is typed is not allowed. */
     discountPct: discountSchema(cap).safeParse(typedDiscount).data ?? null,
-    choosing: useChoosing(items, setItems),
+    choosing: useTestSelection(items, setItems),
     remove: (code: string) => setItems(withoutTest(items, code)),
     save: useSubmit(form, content => save(content)),
     // Sharing saves first, so that every quote handed out can be found again.

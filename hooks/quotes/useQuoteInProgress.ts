@@ -1,5 +1,5 @@
-import { useKept } from '@/hooks/useKept';
+import { useSavedValue } from '@/hooks/useSavedValue';
 import { EMPTY_DRAFT } from '@/lib/quotes/draft';
 
 /** The quote that + in the menu adds to. It survives a restart, and saved quotes never touch it. */
-export const useQuoteInProgress = () => useKept('quote', EMPTY_DRAFT);
+export const useQuoteInProgress = () => useSavedValue('quote', EMPTY_DRAFT);

@@ -1,10 +1,10 @@
 import { usePorts } from '@/contexts/AppContext';
 import { useMenu } from '@/hooks/menu/useMenu';
+import { useOwnAccount } from '@/hooks/people/usePeople';
 import { useInFront } from '@/hooks/useInFront';
-import { useOwnAccount } from '@/hooks/usePeople';
 import { AppError } from '@/lib/errors';
 import { quoteFileName, quotePage } from '@/lib/quotes/page';
-import type { Quote } from '@/lib/schemas/quote';
+import type { Quote } from '@/lib/quotes/quote';
 
 /** Makes a quote's PDF on the phone and opens the share sheet. */
 export function useShareQuote() {

@@ -1,5 +1,6 @@
-import type { CallSummary } from '@/lib/schemas/call';
 import { dotted } from '@/lib/text';
+
+import type { CallSummary } from './call';
 
 /** Whether the two sides never got to speak. */
 export const isMissed = ({ outcome }: CallSummary) =>

@@ -1,5 +1,6 @@
-import type { CallRecord, Outcome } from '@/lib/schemas/call';
-import type { User } from '@/lib/schemas/profile';
+import type { User } from '@/lib/people/profile';
+
+import type { CallRecord, Outcome } from './call';
 
 export const RING_TIME = 45_000;
 /** An answered call lasts this long after either end last said that it was there. */

@@ -1,5 +1,6 @@
 import type { AppError } from '@/lib/errors';
-import type { Outcome } from '@/lib/schemas/call';
+
+import type { Outcome } from './call';
 
 export type Phase = 'connecting' | 'ringing' | 'active' | 'reconnecting' | 'ended';
 

@@ -1,6 +1,7 @@
 import { describeCall } from '@/lib/calls/describe';
-import type { Message, Removal } from '@/lib/schemas/message';
 import { dotted } from '@/lib/text';
+
+import type { Message, Removal } from './message';
 
 export const REMOVAL_LABELS: Record<Removal, string> = {
   message: 'Message unsent',

@@ -1,6 +1,7 @@
-import type { Filter } from '@/lib/query';
-import type { Side } from '@/lib/schemas/message';
-import type { Role } from '@/lib/schemas/profile';
+import type { Filter } from '@/lib/live/query';
+import type { Role } from '@/lib/roles';
+
+import type { Side } from './message';
 
 export const sideOf = ({ role }: { role: Role }): Side =>
   role === 'client' ? 'client' : 'support';

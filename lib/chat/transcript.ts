@@ -1,6 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
-import type { Message } from '@/lib/schemas/message';
+import type { Message } from './message';
 
 export type Delivery = 'pending' | 'failed' | 'sent' | 'read';
 

@@ -1,7 +1,8 @@
-import type { Order } from '@/lib/query';
-import type { View } from '@/lib/row-set';
-import type { Message } from '@/lib/schemas/message';
-import type { Thread } from '@/lib/schemas/thread';
+import type { Order } from '@/lib/live/query';
+import type { View } from '@/lib/live/row-set';
+
+import type { Message } from './message';
+import type { Thread } from './thread';
 
 export const HISTORY: View<Message> = { orderBy: [['sentAt', 'desc']] };
 

@@ -1,10 +1,11 @@
-import type { OwnRecords } from '@/lib/contract/deletion';
 import { factTable, html, htmlPage, printedTime, type Lab } from '@/lib/html';
 import { formatMoney } from '@/lib/money';
-import type { Account } from '@/lib/schemas/account';
-import { NOTIFY_PREFS, ROLE_LABELS, type Profile } from '@/lib/schemas/profile';
+import type { Account } from '@/lib/people/account';
+import { NOTIFY_PREFS, ROLE_LABELS, type Profile } from '@/lib/people/profile';
 import { countOf, dotted } from '@/lib/text';
 import { formatSpan } from '@/lib/time';
+
+import type { OwnRecords } from './contract';
 
 interface Copy {
   lab: Lab;

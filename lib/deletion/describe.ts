@@ -1,6 +1,7 @@
-import type { DeletionRequest, DeletionStep, Holdings } from '@/lib/schemas/deletion-request';
-import { FORMER_USER } from '@/lib/schemas/profile';
+import { FORMER_USER } from '@/lib/people/profile';
 import { countOf } from '@/lib/text';
+
+import type { DeletionRequest, DeletionStep, DataCounts } from './deletion-request';
 
 export const REQUESTED_VIA: Record<DeletionRequest['via'], string> = {
   app: 'Requested',
@@ -27,15 +28,15 @@ export const STEP_LABELS: Record<DeletionStep, string> = {
   profile: 'Checking that nothing is left',
 };
 
-export interface Holding {
+export interface DataLine {
   kind: 'profile' | 'files' | 'notifications' | 'samples' | 'messages' | 'quotes';
   title: string;
   detail: string;
 }
 
-const none = (kind: Holding['kind'], title: string): Holding => ({ kind, title, detail: 'None' });
+const none = (kind: DataLine['kind'], title: string): DataLine => ({ kind, title, detail: 'None' });
 
-export const whatGoes = ({ attachments, notifications }: Holdings): Holding[] => [
+export const removedData = ({ attachments, notifications }: DataCounts): DataLine[] => [
   { kind: 'profile', title: 'Profile and sign-in', detail: 'Name, email, password and settings' },
   attachments
     ? {
@@ -53,8 +54,8 @@ export const whatGoes = ({ attachments, notifications }: Holdings): Holding[] =>
     : none('notifications', 'Notifications'),
 ];
 
-export function whatStays({ samples, messages, quotes }: Holdings): Holding[] {
-  const kept: Holding[] = [
+export function retainedData({ samples, messages, quotes }: DataCounts): DataLine[] {
+  const kept: DataLine[] = [
     {
       kind: 'samples',
       title: samples ? `${countOf(samples, 'sample')}, with reports` : 'Samples and reports',

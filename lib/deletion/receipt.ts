@@ -1,10 +1,10 @@
 import { factTable, html, htmlPage, printedTime, type Lab } from '@/lib/html';
-import type { DeletionRequest } from '@/lib/schemas/deletion-request';
 
-import { REQUESTED_VIA, whatGoes, whatStays, type Holding } from './describe';
+import type { DeletionRequest } from './deletion-request';
+import { REQUESTED_VIA, removedData, retainedData, type DataLine } from './describe';
 import { dueAt } from './stage';
 
-const section = (heading: string, holdings: Holding[]) =>
+const section = (heading: string, holdings: DataLine[]) =>
   html`<h2>${heading}</h2>
     ${factTable(holdings.map(it => [it.title, it.detail]))}`;
 
@@ -23,6 +23,6 @@ export function receiptPage(lab: Lab, request: DeletionRequest, admin: string): 
       phone erases its own copies when it next connects.
     </p>
     ${facts}
-    ${holdings && [section('Removed', whatGoes(holdings)), section('Kept', whatStays(holdings))]}`;
+    ${holdings && [section('Removed', removedData(holdings)), section('Kept', retainedData(holdings))]}`;
   return htmlPage({ lab, title: 'Data deletion receipt', body });
 }

@@ -1,8 +1,9 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import type { DeletionRequest } from '@/lib/schemas/deletion-request';
 import { countOf, dotted } from '@/lib/text';
 import { DAY, formatDate } from '@/lib/time';
+
+import type { DeletionRequest } from './deletion-request';
 
 export const DAYS_TO_PROCESS = 30;
 

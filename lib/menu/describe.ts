@@ -1,7 +1,8 @@
 import { formatPrice } from '@/lib/money';
-import type { LabTest } from '@/lib/schemas/lab-test';
 import { dotted } from '@/lib/text';
 import { formatTurnaround } from '@/lib/time';
+
+import type { LabTest } from './lab-test';
 
 export const UPDATING_PRICES = 'Updating prices…';
 

@@ -1,7 +1,6 @@
-import type { LabTest } from '@/lib/schemas/lab-test';
-import type { FindOptions, MenuHit, MenuSearch } from '@/lib/search';
-
+import type { LabTest } from './lab-test';
 import { isInScope, type Menu, type MenuScope } from './menu';
+import type { FindOptions, MenuHit, MenuSearch } from './search';
 import { shortlists, type Usage } from './usage';
 
 /** A test in a list, with its marks if a search found it. */

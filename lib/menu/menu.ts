@@ -1,6 +1,7 @@
-import { append } from '@/lib/lists';
-import type { LabTest } from '@/lib/schemas/lab-test';
-import { sampleKind, type SampleKind } from '@/lib/search/sample-kind';
+import { append } from '@/lib/multimap';
+
+import type { LabTest } from './lab-test';
+import { sampleKind, type SampleKind } from './search/sample-kind';
 
 /** Every test by its code, inactive ones included. */
 export type Menu = ReadonlyMap<string, LabTest>;
@@ -21,7 +22,7 @@ const aToZ = (tests: LabTest[]) =>
     .map(({ test }) => test);
 
 /** The tests from A to Z: all of them, and by kind of sample. */
-export function arrange(menu: Menu, scope: MenuScope) {
+export function sortAndGroup(menu: Menu, scope: MenuScope) {
   const all = aToZ([...menu.values()].filter(test => isInScope(test, scope)));
   const byKind = new Map<SampleKind, LabTest[]>();
   for (const test of all) append(byKind, sampleKind(test), test);

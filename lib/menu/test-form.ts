@@ -1,13 +1,13 @@
+import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
 
-import { unique } from '@/lib/lists';
-import { priceField } from '@/lib/menu-file/price';
-import { turnaroundField, turnaroundText } from '@/lib/menu-file/turnaround';
-import { labTestSchema, type LabTest } from '@/lib/schemas/lab-test';
+import { priceField } from './file/price';
+import { turnaroundField, turnaroundText } from './file/turnaround';
+import { labTestSchema, type LabTest } from './lab-test';
 
 /** One alias a line. A fault in any of them is reported on the field as a whole. */
 const aliasesField = z.string().transform((text, context) => {
-  const aliases = unique(text.split('\n').map(line => line.trim())).filter(Boolean);
+  const aliases = uniq(text.split('\n').map(line => line.trim())).filter(Boolean);
   const [issue] = labTestSchema.shape.aliases.safeParse(aliases).error?.issues ?? [];
   if (issue) context.addIssue(issue.message);
   return aliases;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { accountFields, discountCap } from '@/lib/contract/people';
+import { accountFields, discountCap } from './contract';
 
 /** "12.5", "12,5" and "12.5 %" are one number. Anything else is not a number at all. */
 const readPercent = (typed: string) =>

@@ -1,4 +1,4 @@
-import type { Profile } from '@/lib/schemas/profile';
+import type { Profile } from './profile';
 
 /** Why a user cannot sign in, in words for staff, or null if they can. */
 export function whyLockedOut({ disabled, lockedBy }: Profile): string | null {

@@ -1,9 +1,10 @@
-import { append } from '@/lib/lists';
+import type { LabTest } from '@/lib/menu/lab-test';
 import type { Menu } from '@/lib/menu/menu';
+import { append } from '@/lib/multimap';
 import { turnaround } from '@/lib/samples/turnaround';
-import type { LabTest } from '@/lib/schemas/lab-test';
-import type { QuoteItem } from '@/lib/schemas/quote';
 import { formatSpan } from '@/lib/time';
+
+import type { QuoteItem } from './quote';
 
 type Needs = Pick<LabTest, 'name' | 'sampleType' | 'tube' | 'preparation' | 'turnaroundHours'>;
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { optionalText } from '@/lib/schemas/fields';
-import type { QuoteContent, QuoteItem } from '@/lib/schemas/quote';
+import { optionalText } from '@/lib/fields';
+
+import type { QuoteContent, QuoteItem } from './quote';
 
 /** A quote as it is typed. */
 export interface QuoteDraft {

@@ -1,8 +1,9 @@
 import { AppError } from '@/lib/errors';
+import type { LabTest } from '@/lib/menu/lab-test';
 import type { Menu } from '@/lib/menu/menu';
 import { formatPrice } from '@/lib/money';
-import type { LabTest } from '@/lib/schemas/lab-test';
-import type { QuoteItem } from '@/lib/schemas/quote';
+
+import type { QuoteItem } from './quote';
 
 /** As in firestore.rules. */
 export const MOST_ITEMS = 200;

@@ -4,10 +4,10 @@ import { PALETTES } from '@/constants/colors';
 import { factTable, html, htmlPage, type Lab } from '@/lib/html';
 import type { Menu } from '@/lib/menu/menu';
 import { formatMoney } from '@/lib/money';
-import type { Quote, QuoteItem } from '@/lib/schemas/quote';
 import { safeFileName } from '@/lib/text';
 
 import { collectionPlan } from './collection';
+import type { Quote, QuoteItem } from './quote';
 import { describeTotals } from './totals';
 
 const { ink, muted } = PALETTES.light;

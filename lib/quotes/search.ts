@@ -1,7 +1,9 @@
-import { unique } from '@/lib/lists';
+import { uniq } from 'es-toolkit/array/uniq';
+
+import type { View } from '@/lib/live/row-set';
 import { nameKeyFor, nameKeys, nameMatches, spellings } from '@/lib/name-search';
-import type { View } from '@/lib/row-set';
-import type { Quote, QuoteContent } from '@/lib/schemas/quote';
+
+import type { Quote, QuoteContent } from './quote';
 
 /** More than 200 ordinary tests need, and well within Firestore's index entries for a document. */
 const MOST_KEYS = 10_000;
@@ -14,7 +16,7 @@ const namesIn = ({ recipientName, items }: QuoteContent) => [
 ];
 
 export const quoteKeys = (quote: QuoteContent): string[] =>
-  unique(namesIn(quote).flatMap(nameKeys)).slice(0, MOST_KEYS);
+  uniq(namesIn(quote).flatMap(nameKeys)).slice(0, MOST_KEYS);
 
 /** Newest first, narrowed by the recipient's name or by one test's name or code. */
 export function quotesMatching(query: string): View<Quote> {

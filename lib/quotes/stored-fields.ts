@@ -1,5 +1,4 @@
-import type { QuoteContent } from '@/lib/schemas/quote';
-
+import type { QuoteContent } from './quote';
 import { quoteKeys } from './search';
 import { quoteTotals } from './totals';
 

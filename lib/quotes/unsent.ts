@@ -1,4 +1,4 @@
-import type { Quote } from '@/lib/schemas/quote';
+import type { Quote } from './quote';
 
 /** A save or a deletion on its way to the server. Its id is its own, not the quote's. */
 export interface QuoteChange {

@@ -1,12 +1,8 @@
-import type { Notification } from '@/lib/schemas/notification';
-import type { OrderedTest, Registration, Sample } from '@/lib/schemas/sample';
-import { sampleSchema } from '@/lib/schemas/sample';
-import type { SampleEvent } from '@/lib/schemas/sample-event';
-
+import type { News } from './news';
+import type { OrderedTest, Registration, Sample } from './sample';
+import { sampleSchema } from './sample';
+import type { SampleEvent } from './sample-event';
 import { lateAt } from './turnaround';
-
-/** What the account's users are told. `always` overrides their notification toggles. */
-export type News = Pick<Notification, 'kind' | 'title'> & { always?: boolean };
 
 /** One thing that happens to a sample: new values, the event to record and the news to send. */
 export interface Change {

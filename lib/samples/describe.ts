@@ -1,8 +1,8 @@
-import type { Sample } from '@/lib/schemas/sample';
 import { dotted, safeFileName } from '@/lib/text';
 import { formatSpan, formatWhen } from '@/lib/time';
 import type { Tone } from '@/lib/tone';
 
+import type { Sample } from './sample';
 import { expectedAt, timeLeft } from './turnaround';
 
 export interface Line {

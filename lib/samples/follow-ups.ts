@@ -1,11 +1,11 @@
 import { AppError } from '@/lib/errors';
-import { formatMobile, SEX_LABELS } from '@/lib/patient';
-import type { NotificationKind } from '@/lib/schemas/notification';
-import type { OrderedTest, Sample, SampleDetails } from '@/lib/schemas/sample';
-import { STATUS_LABELS } from '@/lib/schemas/sample-event';
 import { MINUTE } from '@/lib/time';
 
 import type { Change } from './change';
+import type { NotificationKind } from './news';
+import { formatMobile, SEX_LABELS } from './patient';
+import type { OrderedTest, Sample, SampleDetails } from './sample';
+import { STATUS_LABELS } from './sample-event';
 
 const DETAILS: Record<string, (sample: Sample) => string | null> = {
   Name: sample => sample.patientName,

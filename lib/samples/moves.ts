@@ -1,8 +1,9 @@
 import { AppError } from '@/lib/errors';
-import type { Sample } from '@/lib/schemas/sample';
-import { STATUS_LABELS, type Status } from '@/lib/schemas/sample-event';
 
-import type { Change, News } from './change';
+import type { Change } from './change';
+import type { News } from './news';
+import type { Sample } from './sample';
+import { STATUS_LABELS, type Status } from './sample-event';
 
 interface MoveRule {
   from: Status[];

@@ -1,7 +1,9 @@
-import { unique } from '@/lib/lists';
+import { uniq } from 'es-toolkit/array/uniq';
+
 import { nameKeyFor, nameKeys, nameMatches, prefixes, spellings } from '@/lib/name-search';
-import type { Sample } from '@/lib/schemas/sample';
 import { searchWords } from '@/lib/text';
+
+import type { Sample } from './sample';
 
 type Findable = Pick<Sample, 'code' | 'patientName'>;
 
@@ -14,11 +16,10 @@ function codeKeys(code: string): string[] {
 }
 
 export const sampleKeys = ({ code, patientName }: Findable): string[] =>
-  unique([...nameKeys(spellings(patientName)), ...codeKeys(code)]);
+  uniq([...nameKeys(spellings(patientName)), ...codeKeys(code)]);
 
 /** What was typed may be a name or a code, so the query asks for either key. */
-export const sampleKeysFor = (query: string): string[] =>
-  unique([nameKeyFor(query), compact(query)]);
+export const sampleKeysFor = (query: string): string[] => uniq([nameKeyFor(query), compact(query)]);
 
 export function sampleMatches({ code, patientName }: Findable, query: string): boolean {
   const [letters, typed] = [compact(code), compact(query)];

@@ -1,5 +1,6 @@
-import type { Sample } from '@/lib/schemas/sample';
 import { DAY, HOUR } from '@/lib/time';
+
+import type { Sample } from './sample';
 
 const LATE_IN_TRANSIT = DAY;
 const LATE_WITH_UNKNOWN_TURNAROUND = 3 * DAY;

@@ -1,10 +1,10 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import type { Filter, Order } from '@/lib/query';
-import type { View } from '@/lib/row-set';
-import { sampleCodeSchema, type Sample } from '@/lib/schemas/sample';
+import type { Filter, Order } from '@/lib/live/query';
+import type { View } from '@/lib/live/row-set';
 
+import { sampleCodeSchema, type Sample } from './sample';
 import { sampleKeysFor, sampleMatches } from './search';
 
 // A whole box can share one time, and then goes by its codes.

@@ -54,4 +54,4 @@ export const missingColumns = <Field extends string>(
 ): Field[] => requiredFields(layout).filter(field => columns[field] === undefined);
 
 /** What a column with no heading is called. */
-export const unheaded = (index: number) => `Column ${index + 1}`;
+export const unnamedColumn = (index: number) => `Column ${index + 1}`;

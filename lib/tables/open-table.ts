@@ -1,6 +1,6 @@
 import { bodyOf } from './body';
 import { oneLine } from './cells';
-import { missingColumns, requiredFields, unheaded } from './columns';
+import { missingColumns, requiredFields, unnamedColumn } from './columns';
 import { readDelimited } from './delimited';
 import { findHeader } from './header';
 import { checkRowCount, checkTableSize } from './limits';
@@ -23,7 +23,7 @@ function headingsOf(header: Row | null, rows: Row[]): string[] {
     for (let index = width; index < cells.length; index++) if (cells[index]) width = index + 1;
   }
   return Array.from({ length: width }, (_, index) =>
-    oneLine(header?.cells[index] || unheaded(index))
+    oneLine(header?.cells[index] || unnamedColumn(index))
   );
 }
 

@@ -1,7 +1,7 @@
 import { AppError } from '@/lib/errors';
 
 import { DITTO, isGarbled, quoted } from './cells';
-import { fieldsOf, headingWords, missingColumns, unheaded } from './columns';
+import { fieldsOf, headingWords, missingColumns, unnamedColumn } from './columns';
 import { MAX_CELL_LENGTH } from './limits';
 import type { Layout, Row, Table } from './types';
 
@@ -40,7 +40,7 @@ function sourcesOf<Field extends string>(
   const taken = new Set(Object.values(columns));
   const sources = new Set<number>([own]);
   for (const [index, heading] of headings.entries()) {
-    const spilt = spillsOver && heading === unheaded(index) && sources.has(index - 1);
+    const spilt = spillsOver && heading === unnamedColumn(index) && sources.has(index - 1);
     if (!taken.has(index) && (spilt || continuedIn?.test(headingWords(heading))))
       sources.add(index);
   }

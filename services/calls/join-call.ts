@@ -1,17 +1,17 @@
 import { doc } from 'firebase/firestore';
 
+import { callSchema, type CallRecord, type Handshake } from '@/lib/calls/call';
+import { voiceCalls, type CallSetup } from '@/lib/calls/contract';
 import { LEASE, RING_TIME, type CallEvent } from '@/lib/calls/moves';
 import { firstView, type CallView, type Phase } from '@/lib/calls/view';
-import { voiceCalls, type CallSetup } from '@/lib/contract/calls';
 import { toAppError } from '@/lib/errors';
-import { callSchema, type CallRecord, type Handshake } from '@/lib/schemas/call';
 import { createEmitter, createSignal } from '@/lib/signal';
 import { readStored } from '@/lib/stored';
 import { listen } from '@/services/live/listen';
 import type { Session } from '@/services/session/session';
 
+import { saveJoinedCall, withRetries, sendCallEvent, ringOut } from './call-events';
 import { openSignalling } from './signalling';
-import { noteJoined, persist, report, ringOut } from './tell-server';
 
 /** How long a phase may last. The server ends the ringing, unless the phone cannot hear it. */
 const PATIENCE: Partial<Record<Phase, number>> = {
@@ -35,7 +35,7 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
   let accepted = false;
 
   const show = (change: Partial<CallView>) => view.set({ ...view.get(), ...change });
-  const tell = (event: CallEvent) => void report(session, callId, event);
+  const tell = (event: CallEvent) => void sendCallEvent(session, callId, event);
   const isOver = () => view.get().phase === 'ended';
 
   function enter(phase: Phase, change?: Partial<CallView>) {
@@ -49,7 +49,7 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
     // Until the server gives it to this phone, the call may be going on at the user's other one.
     if (event) tell(accepted || outgoing ? event : 'decline');
     cleanUps.forEach(cleanUp => cleanUp());
-    noteJoined(session, null);
+    saveJoinedCall(session, null);
     enter('ended', { ending, endedAt: Date.now() });
   }
 
@@ -84,7 +84,7 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
   async function sendAnswer(answer: Handshake) {
     signalling.claim(answer);
     const accept = () => session.call(voiceCalls.accept, { callId, answer });
-    const offer = await persist(accept, () => !isOver());
+    const offer = await withRetries(accept, () => !isOver());
     accepted = true;
     if (isOver()) tell('noSound');
     else if (offer) received.emit(offer);
@@ -93,7 +93,7 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
   async function sendFirst(handshake: Handshake) {
     if (!isOver()) await (outgoing ? sendOffer : sendAnswer)(handshake).catch(fail);
     if (isOver()) return false;
-    noteJoined(session, callId);
+    saveJoinedCall(session, callId);
     const heartbeat = setInterval(() => tell('alive'), LEASE / 3);
     cleanUps.push(
       () => clearInterval(heartbeat),

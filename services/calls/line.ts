@@ -1,3 +1,5 @@
+import { callSchema, type CallRecord } from '@/lib/calls/call';
+import { voiceCalls, type CallSetup } from '@/lib/calls/contract';
 import {
   givesWayTo,
   isOn,
@@ -6,8 +8,6 @@ import {
   ringsFor,
   type CallEvent,
 } from '@/lib/calls/moves';
-import { voiceCalls, type CallSetup } from '@/lib/contract/calls';
-import { callSchema, type CallRecord } from '@/lib/schemas/call';
 import { createSignal } from '@/lib/signal';
 import { readStored } from '@/lib/stored';
 import { accountScope } from '@/services/live/account-scope';
@@ -15,8 +15,8 @@ import { buildQuery } from '@/services/live/build-query';
 import { listen } from '@/services/live/listen';
 import type { Session } from '@/services/session/session';
 
+import { endInterruptedCall, sendCallEvent } from './call-events';
 import { joinCall, type JoinedCall, type Target } from './join-call';
-import { endInterruptedCall, report } from './tell-server';
 
 function createLine(session: Session) {
   const { user, ports } = session;
@@ -47,7 +47,7 @@ function createLine(session: Session) {
   function ring(call: CallRecord) {
     setup = fetchSetup(call).catch(() => null);
     const stopTone = ports.ring();
-    // In case the server has not ended it, or cannot be heard. Any report closes an expired call.
+    // In case the server has not ended it, or cannot be heard. Any event closes an expired call.
     const limit = setTimeout(() => silence(call, 'alive'), RING_TIME);
     return () => {
       clearTimeout(limit);
@@ -57,7 +57,7 @@ function createLine(session: Session) {
 
   function silence({ id }: CallRecord, event: CallEvent) {
     handled.add(id);
-    report(session, id, event);
+    sendCallEvent(session, id, event);
     updateRinging();
   }
 
@@ -76,7 +76,7 @@ function createLine(session: Session) {
   }
 
   /** Two people who call each other at once would both be busy. */
-  function uncross() {
+  function answerCrossedCall() {
     const joined = current.get();
     const mine = open.find(call => call.id === joined?.callId && call.startedBy === user.id);
     const theirs = mine && waiting().find(call => givesWayTo(mine, call));
@@ -95,7 +95,7 @@ function createLine(session: Session) {
   });
   const stopListening = listen(session, openCalls, ({ docs }) => {
     open = docs.map(it => readStored(callSchema, it)).sort((a, b) => a.startedAt - b.startedAt);
-    uncross();
+    answerCrossedCall();
     updateRinging();
   });
   endInterruptedCall(session);

@@ -1,7 +1,7 @@
 import { doc, setDoc } from 'firebase/firestore';
 import pLimit from 'p-limit';
 
-import { handshakeSchema, type Handshake } from '@/lib/schemas/call';
+import { handshakeSchema, type Handshake } from '@/lib/calls/call';
 import { listen } from '@/services/live/listen';
 import type { Session } from '@/services/session/session';
 

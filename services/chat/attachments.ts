@@ -1,8 +1,8 @@
 import { attachmentName } from '@/lib/chat/attachment-name';
 import { checkSize, isImage } from '@/lib/media/file-types';
 import type { LocalFile, LocalImage } from '@/ports/device';
+import { readChecked } from '@/services/media/uploads';
 import type { Session } from '@/services/session/session';
-import { readChecked } from '@/services/uploads';
 
 /** A picked file that has passed the checks, as it will be sent. */
 export interface PreparedFile extends LocalFile {

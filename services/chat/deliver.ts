@@ -1,14 +1,14 @@
 import { doc, getDocFromServer, serverTimestamp } from 'firebase/firestore';
 
-import { chatCalls } from '@/lib/contract/chat';
+import { filesOf, type Message } from '@/lib/chat/message';
 import { AppError, toAppError } from '@/lib/errors';
 import { MIME } from '@/lib/media/file-types';
-import { filesOf, type Message } from '@/lib/schemas/message';
-import { downloadsOf } from '@/services/downloads';
+import { downloadsOf } from '@/services/media/downloads';
 import type { Attempt, OutboxKind } from '@/services/outbox/outbox';
 import { tryOnce } from '@/services/outbox/try-once';
 import { mediaOf, type Session } from '@/services/session/session';
 
+import { unsendMessage } from './messages';
 import { messagesOf } from './stores';
 
 async function upload(session: Session, message: Message, attempt: Attempt) {
@@ -58,7 +58,7 @@ export const MESSAGES: OutboxKind<Message> = {
   async takeBack(session, message) {
     const paths = filesOf(message);
     await Promise.all(paths.map(downloadsOf(session).drop));
-    await session.call(chatCalls.unsend, { messageId: message.id });
+    await unsendMessage(session, message.id);
     await Promise.all(paths.map(path => mediaOf(session).remove(path)));
   },
 };

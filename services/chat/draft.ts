@@ -1,5 +1,5 @@
-import { sampleCodeSchema } from '@/lib/schemas/sample';
-import { keptValue } from '@/services/kept-value';
+import { sampleCodeSchema } from '@/lib/samples/sample';
+import { savedValue } from '@/services/session/saved-value';
 import type { Session } from '@/services/session/session';
 
 import type { PreparedFile } from './attachments';
@@ -8,7 +8,7 @@ import { sendMessage, type Draft } from './send';
 /** What the user has written in a thread and not yet sent. It survives a restart. */
 export const draftOf = (session: Session, accountId: string) =>
   session.own(`draft/${accountId}`, () => {
-    const kept = keptValue<Draft>(session, `draft/${accountId}`, { text: '', sampleCode: null });
+    const kept = savedValue<Draft>(session, `draft/${accountId}`, { text: '', sampleCode: null });
     const current = () => kept.get().value;
     const change = (fields: Partial<Draft>) => kept.set({ ...current(), ...fields });
     return {

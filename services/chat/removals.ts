@@ -1,9 +1,9 @@
+import { REMOVALS } from '@/lib/chat/message';
+import type { Filter } from '@/lib/live/query';
 import { parseMediaPath } from '@/lib/media/paths';
-import type { Filter } from '@/lib/query';
-import { REMOVALS } from '@/lib/schemas/message';
-import { downloadsOf } from '@/services/downloads';
 import { accountScope } from '@/services/live/account-scope';
 import { followChanges } from '@/services/live/follow-changes';
+import { downloadsOf } from '@/services/media/downloads';
 import type { Session } from '@/services/session/session';
 
 import { messagesOf } from './stores';
@@ -17,7 +17,7 @@ function follow(session: Session, cursor: number | null) {
   return followChanges(session, { collection: 'messages', where }, cursor, {
     onCursor: reached => void session.mirror.write(CURSOR, reached).catch(() => {}),
     async onChanges(messages, gap) {
-      // Holding a thread for a moment brings its mirror up to date.
+      // DataLine a thread for a moment brings its mirror up to date.
       for (const message of messages) {
         setTimeout(messagesOf(session, message.get('clientAccountId')).hold(), BRIEFLY);
       }

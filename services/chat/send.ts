@@ -1,10 +1,10 @@
+import { filesOf, messageBodySchema, NO_FILE, type Message } from '@/lib/chat/message';
 import { sideOf } from '@/lib/chat/sides';
-import { parseInput } from '@/lib/contract/define';
-import { filesOf, messageBodySchema, NO_FILE, type Message } from '@/lib/schemas/message';
-import { downloadsOf } from '@/services/downloads';
+import { parseInput } from '@/lib/contract';
+import { downloadsOf } from '@/services/media/downloads';
+import { newMediaPath } from '@/services/media/uploads';
 import { outboxOf } from '@/services/outbox/outbox';
 import type { Session } from '@/services/session/session';
-import { newMediaPath } from '@/services/uploads';
 
 import type { PreparedFile } from './attachments';
 import { MESSAGES } from './deliver';

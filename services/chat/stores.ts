@@ -1,8 +1,8 @@
 import { getDocsFromServer } from 'firebase/firestore';
 
+import { messageSchema } from '@/lib/chat/message';
+import { threadSchema } from '@/lib/chat/thread';
 import { HISTORY } from '@/lib/chat/views';
-import { messageSchema } from '@/lib/schemas/message';
-import { threadSchema } from '@/lib/schemas/thread';
 import { readKnown } from '@/lib/stored';
 import { accountScope } from '@/services/live/account-scope';
 import { buildQuery } from '@/services/live/build-query';

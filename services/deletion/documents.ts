@@ -1,8 +1,8 @@
-import { deletionCalls } from '@/lib/contract/deletion';
+import { deletionCalls } from '@/lib/deletion/contract';
 import { dataCopyPage } from '@/lib/deletion/data-copy';
+import type { DeletionRequest } from '@/lib/deletion/deletion-request';
 import { receiptPage } from '@/lib/deletion/receipt';
-import type { DeletionRequest } from '@/lib/schemas/deletion-request';
-import { ownAccountOf } from '@/services/accounts';
+import { ownAccountOf } from '@/services/people/accounts';
 import type { Session } from '@/services/session/session';
 
 /** A web page, since years of notifications would be a PDF too long for a phone to print. */

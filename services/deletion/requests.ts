@@ -1,5 +1,6 @@
-import { deletionCalls } from '@/lib/contract/deletion';
-import { deletionRequestSchema } from '@/lib/schemas/deletion-request';
+import type { InputOf } from '@/lib/contract';
+import { deletionCalls } from '@/lib/deletion/contract';
+import { deletionRequestSchema } from '@/lib/deletion/deletion-request';
 import { liveStore } from '@/services/live/live-store';
 import type { Session } from '@/services/session/session';
 
@@ -18,6 +19,23 @@ export const requestsOf = (session: Session) =>
     ? liveStore(session, { ...SOURCE, name: 'deletion-requests', scope: [] })
     : ownRequestsOf(session);
 
-export async function processToTheEnd({ call }: Pick<Session, 'call'>, id: string) {
+export const countPersonalData = ({ call }: Session, userId: string) =>
+  call(deletionCalls.countPersonalData, { userId });
+
+export const requestDeletion = ({ call }: Session) => call(deletionCalls.requestDeletion, {});
+
+export const withdrawDeletion = ({ call }: Session, id: string) =>
+  call(deletionCalls.withdrawDeletion, { id });
+
+/** For a request that came by phone or email. */
+export const recordDeletion = (
+  { call }: Session,
+  request: InputOf<typeof deletionCalls.recordDeletion>
+) => call(deletionCalls.recordDeletion, request);
+
+export const refuseDeletion = ({ call }: Session, id: string, reason: string) =>
+  call(deletionCalls.refuseDeletion, { id, reason });
+
+export async function runDeletion({ call }: Pick<Session, 'call'>, id: string) {
   for (let done = false; !done;) ({ done } = await call(deletionCalls.processDeletion, { id }));
 }

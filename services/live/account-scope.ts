@@ -1,4 +1,4 @@
-import type { Filter } from '@/lib/query';
+import type { Filter } from '@/lib/live/query';
 import type { Session } from '@/services/session/session';
 
 /** A client follows its own account's rows, and staff follow all. */

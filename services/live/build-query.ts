@@ -11,7 +11,7 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore';
 
-import type { Filter, Order, Position } from '@/lib/query';
+import type { Filter, Order, Position } from '@/lib/live/query';
 import { isTimeField } from '@/lib/stored';
 
 export interface QuerySpec {

@@ -1,7 +1,7 @@
 import { getDocsFromServer } from 'firebase/firestore';
 
 import { AppError } from '@/lib/errors';
-import type { Row, View } from '@/lib/row-set';
+import type { Row, View } from '@/lib/live/row-set';
 import { readKnown } from '@/lib/stored';
 
 import { buildQuery } from './build-query';

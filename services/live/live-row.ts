@@ -1,9 +1,9 @@
 import { doc, getCountFromServer, getDocFromServer } from 'firebase/firestore';
 
 import { toAppError, type AppError } from '@/lib/errors';
-import type { Filter } from '@/lib/query';
-import type { Row } from '@/lib/row-set';
-import { id as idSchema } from '@/lib/schemas/fields';
+import { id as idSchema } from '@/lib/fields';
+import type { Filter } from '@/lib/live/query';
+import type { Row } from '@/lib/live/row-set';
 import { readStored } from '@/lib/stored';
 
 import { buildQuery } from './build-query';

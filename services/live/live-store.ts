@@ -1,4 +1,4 @@
-import { RowSet, type Row, type SavedRows } from '@/lib/row-set';
+import { RowSet, type Row, type SavedRows } from '@/lib/live/row-set';
 import { createEmitter } from '@/lib/signal';
 import { readKnown } from '@/lib/stored';
 import type { Session } from '@/services/session/session';

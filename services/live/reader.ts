@@ -1,6 +1,6 @@
 import { backoff } from '@/lib/backoff';
 import { AppError, toAppError } from '@/lib/errors';
-import type { Row } from '@/lib/row-set';
+import type { Row } from '@/lib/live/row-set';
 import { createSignal } from '@/lib/signal';
 
 import type { LiveStore } from './live-store';

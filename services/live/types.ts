@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import type { Filter } from '@/lib/query';
+import type { Filter } from '@/lib/live/query';
 
 /** The rows of one collection that a user follows. Each has a server `updatedAt`. */
 export interface Source<T> {

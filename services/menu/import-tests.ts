@@ -1,6 +1,7 @@
-import { IMPORT_BATCH, menuCalls } from '@/lib/contract/menu';
-import { inGroupsOf } from '@/lib/lists';
-import type { LabTest } from '@/lib/schemas/lab-test';
+import { chunk } from 'es-toolkit/array/chunk';
+
+import { IMPORT_BATCH, menuCalls } from '@/lib/menu/contract';
+import type { LabTest } from '@/lib/menu/lab-test';
 import type { Session } from '@/services/session/session';
 
 /** Stores whole tests a batch at a time, so sending any of them again does no harm. */
@@ -12,7 +13,7 @@ export async function importTests(
 ) {
   const whole = { importId: ports.newId(), fileName, total: tests.length };
   let sent = 0;
-  for (const batch of inGroupsOf(IMPORT_BATCH, tests)) {
+  for (const batch of chunk(tests, IMPORT_BATCH)) {
     onProgress(sent);
     await call(menuCalls.importTests, { ...whole, sent, tests: batch });
     sent += batch.length;

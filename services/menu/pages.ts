@@ -1,7 +1,7 @@
 import { getCountFromServer, getDocsFromServer, type Firestore } from 'firebase/firestore';
 
-import type { Position } from '@/lib/query';
-import { labTestSchema, type LabTest } from '@/lib/schemas/lab-test';
+import type { Position } from '@/lib/live/query';
+import { labTestSchema, type LabTest } from '@/lib/menu/lab-test';
 import { readStored } from '@/lib/stored';
 import { buildQuery, type QuerySpec } from '@/services/live/build-query';
 

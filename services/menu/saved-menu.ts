@@ -1,10 +1,11 @@
-import { inGroupsOf } from '@/lib/lists';
-import type { LabTest } from '@/lib/schemas/lab-test';
-import type { Mirror } from '@/services/mirror';
+import { chunk } from 'es-toolkit/array/chunk';
+
+import type { LabTest } from '@/lib/menu/lab-test';
+import type { Mirror } from '@/services/storage/mirror';
 
 import type { Cursor } from './pages';
 
-const SHELF_SIZE = 500;
+const PART_SIZE = 500;
 
 /** The menu on the phone, in shelves, so that a new page or price rewrites only its own. */
 export function savedMenu(mirror: Mirror) {
@@ -24,7 +25,7 @@ export function savedMenu(mirror: Mirror) {
 
     /** The cursor goes last, so a save that is cut short only has a page read again. */
     async save(tests: LabTest[], cursor: Cursor) {
-      const shelves = inGroupsOf(SHELF_SIZE, tests);
+      const shelves = chunk(tests, PART_SIZE);
       for (const [at, shelf] of shelves.entries()) {
         if (shelf.every((test, place) => test === onDisk[at]?.[place])) continue;
         await mirror.write(`kept/menu/${at}`, shelf);

@@ -1,5 +1,5 @@
 import type { Menu, MenuScope } from '@/lib/menu/menu';
-import { createMenuSearchInSlices, type MenuSearch } from '@/lib/search';
+import { createMenuSearchInSlices, type MenuSearch } from '@/lib/menu/search';
 import { createSignal } from '@/lib/signal';
 import type { Session } from '@/services/session/session';
 

@@ -2,8 +2,8 @@ import { doc } from 'firebase/firestore';
 
 import { backoff } from '@/lib/backoff';
 import { toAppError, type AppError } from '@/lib/errors';
+import type { LabTest } from '@/lib/menu/lab-test';
 import { MENU_SUMMARY, type Menu } from '@/lib/menu/menu';
-import type { LabTest } from '@/lib/schemas/lab-test';
 import { createSignal } from '@/lib/signal';
 import { listen } from '@/services/live/listen';
 import type { Session } from '@/services/session/session';

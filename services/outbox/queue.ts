@@ -1,6 +1,7 @@
+import { delay } from 'es-toolkit/promise/delay';
 import pLimit from 'p-limit';
 
-import { backoff, sleep } from '@/lib/backoff';
+import { backoff } from '@/lib/backoff';
 import { AppError } from '@/lib/errors';
 import { createSignal } from '@/lib/signal';
 import type { Session } from '@/services/session/session';
@@ -27,7 +28,7 @@ export function openQueue<T extends Payload>(session: Session, name: string) {
   const inTurn = pLimit(1);
 
   const load = async () => items.set((await session.mirror.read<Queued<T>[]>(entry)) ?? []);
-  let loaded = load().catch(() => sleep(backoff(1)).then(load));
+  let loaded = load().catch(() => delay(backoff(1)).then(load));
   // Until the stored items can be read, nothing is written over them.
   const change = (work: () => Promise<unknown>) =>
     inTurn(() => (loaded = loaded.catch(load)).then(work));

@@ -1,4 +1,4 @@
-import { auditEntrySchema } from '@/lib/schemas/audit-entry';
+import { auditEntrySchema } from '@/lib/people/audit-entry';
 import { liveStore } from '@/services/live/live-store';
 import type { Session } from '@/services/session/session';
 

@@ -1,6 +1,6 @@
 import { doc, serverTimestamp, updateDoc, writeBatch } from 'firebase/firestore';
 
-import type { NotifyPrefs } from '@/lib/schemas/profile';
+import type { NotifyPrefs } from '@/lib/people/profile';
 import type { Session } from '@/services/session/session';
 
 /** The profile and the copy that others read change together. */

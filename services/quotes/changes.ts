@@ -1,5 +1,5 @@
+import { quoteSchema, type Quote, type QuoteContent } from '@/lib/quotes/quote';
 import type { QuoteChange } from '@/lib/quotes/unsent';
-import { quoteSchema, type Quote, type QuoteContent } from '@/lib/schemas/quote';
 import { outboxOf } from '@/services/outbox/outbox';
 import type { Session } from '@/services/session/session';
 

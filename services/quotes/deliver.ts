@@ -2,9 +2,9 @@ import { doc, serverTimestamp, type DocumentReference, type Transaction } from '
 
 import { AppError, toAppError } from '@/lib/errors';
 import { describeCap } from '@/lib/quotes/draft';
+import type { Quote } from '@/lib/quotes/quote';
 import { storedFields } from '@/lib/quotes/stored-fields';
 import type { QuoteChange } from '@/lib/quotes/unsent';
-import type { Quote } from '@/lib/schemas/quote';
 import type { OutboxKind } from '@/services/outbox/outbox';
 import { tryOnce } from '@/services/outbox/try-once';
 import type { Session } from '@/services/session/session';

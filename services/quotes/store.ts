@@ -1,4 +1,4 @@
-import { quoteSchema } from '@/lib/schemas/quote';
+import { quoteSchema } from '@/lib/quotes/quote';
 import { accountScope } from '@/services/live/account-scope';
 import { liveStore } from '@/services/live/live-store';
 import type { Session } from '@/services/session/session';

@@ -2,7 +2,7 @@ import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestor
 
 import { createSignal } from '@/lib/signal';
 import type { Network } from '@/ports/network';
-import type { Mirror } from '@/services/mirror';
+import type { Mirror } from '@/services/storage/mirror';
 
 /** Firestore says nothing when the server is unreachable: it just keeps answering from its cache. */
 const PATIENCE = 4000;

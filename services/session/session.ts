@@ -1,14 +1,14 @@
 import type { Firestore } from 'firebase/firestore';
 
-import type { Call } from '@/lib/contract/define';
+import type { Call } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
-import type { Profile, User } from '@/lib/schemas/profile';
+import type { Profile, User } from '@/lib/people/profile';
 import { createSignal } from '@/lib/signal';
-import { createCall } from '@/services/call-function';
-import { createMirror, type Mirror } from '@/services/mirror';
-import type { Ports } from '@/services/ports';
+import { createMirror, type Mirror } from '@/services/storage/mirror';
 
+import { createCall } from './call-function';
 import { createConnection, type Connection } from './connection';
+import type { Ports } from './ports';
 
 /** What a service may do when its session ends, or before the user chooses to end it. */
 interface Service {

@@ -2,10 +2,11 @@ import { sendPasswordResetEmail, signInWithEmailAndPassword, signOut } from 'fir
 import { doc, getDocFromServer } from 'firebase/firestore';
 
 import { AppError, toAppError } from '@/lib/errors';
-import { admits, profileSchema, type Profile } from '@/lib/schemas/profile';
-import type { Credentials } from '@/lib/schemas/sign-in';
+import { tokenMatches, userRecordSchema, type Profile } from '@/lib/people/profile';
+import type { Credentials } from '@/lib/session/credentials';
 import { readStored } from '@/lib/stored';
-import type { Ports } from '@/services/ports';
+
+import type { Ports } from './ports';
 
 const WRONG = 'Wrong email or password.';
 
@@ -32,9 +33,9 @@ export async function authenticate(
   try {
     const { user } = await signInWithEmailAndPassword(auth, email, password);
     const record = await getDocFromServer(doc(db, 'users', user.uid));
-    const profile = record.exists() ? readStored(profileSchema, record) : null;
+    const profile = record.exists() ? readStored(userRecordSchema, record) : null;
     const { role, clientAccountId } = (await user.getIdTokenResult()).claims;
-    if (!profile || !admits(profile, { role, clientAccountId, email: user.email }))
+    if (!profile || !tokenMatches(profile, { role, clientAccountId, email: user.email }))
       throw new AppError('locked');
     return profile;
   } catch (error) {

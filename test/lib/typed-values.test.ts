@@ -2,8 +2,8 @@ import { startOfDay } from 'date-fns/startOfDay';
 import fc from 'fast-check';
 
 import { codeKey, normalizeCode } from '@/lib/codes';
-import { parseAge, parseMobile } from '@/lib/patient';
-import { registrationFormSchema } from '@/lib/schemas/registration-form';
+import { registrationFormSchema } from '@/lib/desk/registration-form';
+import { parseAge, parseMobile } from '@/lib/samples/patient';
 import { formatBytes } from '@/lib/text';
 import { DAY, formatClock, formatSpan, HOUR, MINUTE, parseClock } from '@/lib/time';
 

@@ -11,7 +11,7 @@ jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
   registerTaskAsync: jest.fn(async () => {}),
 }));
-jest.mock('@/adapters/feed-push', () => ({ feedPush: session => session.push }));
+jest.mock('@/adapters/firestore-push', () => ({ firestorePush: session => session.push }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6, LOW: 4 },
   setNotificationHandler: jest.fn(),

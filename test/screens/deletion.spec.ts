@@ -2,7 +2,7 @@ import { seedDeletionRequests } from '@/dev/demo/deletion';
 import { addFootprint } from '@/dev/lab/deletion';
 import { addClient } from '@/dev/lab/people';
 import { db, serverTime } from '@/functions/core/firestore';
-import { countHoldings } from '@/functions/deletion/holdings';
+import { countPersonalData } from '@/functions/deletion/personal-data';
 import { openRequest } from '@/functions/deletion/requests';
 import { DAY } from '@/lib/time';
 import { button, expect, tab, test, text } from '@/test/support/e2e';
@@ -65,7 +65,7 @@ test('deletion', async ({ lab, phone }) => {
   await expect(text(admin, 'Will be removed')).toBeVisible();
   await shoot(admin, 'deletion');
   await db.doc(`deletionRequests/${late.id}`).update({
-    holdings: await countHoldings({ userId }, lab.admin),
+    holdings: await countPersonalData({ userId }, lab.admin),
     cleared: 1,
     startedAt: serverTime(),
     updatedAt: serverTime(),

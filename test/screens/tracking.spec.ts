@@ -3,7 +3,7 @@ import { seedSamples } from '@/dev/demo/samples';
 import { addLetterhead } from '@/dev/lab/letterhead';
 import { addSample, reportFor } from '@/dev/lab/samples';
 import { db } from '@/functions/core/firestore';
-import { sampleCalls } from '@/lib/contract/samples';
+import { sampleCalls } from '@/lib/samples/contract';
 import { closeApps, openApp } from '@/test/support/app';
 import { openPhone } from '@/test/support/browser';
 import { card, dismissBanners } from '@/test/support/desk-steps';

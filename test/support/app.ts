@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit/promise/delay';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
@@ -7,8 +8,7 @@ import { LOOPBACK } from '@/dev/addresses';
 import { connectEmulators, emulatedSettings } from '@/dev/emulated';
 import { PASSWORD } from '@/dev/logins';
 import { webPorts } from '@/dev/web-ports';
-import { sleep } from '@/lib/backoff';
-import { createSessionKeeper } from '@/services/session/keeper';
+import { createSessionManager } from '@/services/app/session-manager';
 
 import { newHandset } from './handset';
 import { PORTS } from './lab';
@@ -41,16 +41,16 @@ export async function openApp(user, { handset = newHandset(), link, ...overrides
   // Stands in for the sign-in that Firebase keeps on a phone.
   if (restarting) await signInWithEmailAndPassword(firebase.auth, user.email, PASSWORD);
 
-  const keeper = createSessionKeeper(ports);
+  const sessions = createSessionManager(ports);
   const kill = async () => {
-    keeper.state.get().session?.end();
+    sessions.state.get().session?.end();
     await deleteApp(firebase.db.app).catch(() => {});
   };
   closers.add(kill);
-  await keeper.restored;
-  if (user && !restarting) await keeper.signIn({ email: user.email, password: PASSWORD });
-  const { session } = keeper.state.get();
-  return { keeper, ports, handset, session, call: session?.call, db: firebase.db, kill };
+  await sessions.restored;
+  if (user && !restarting) await sessions.signIn({ email: user.email, password: PASSWORD });
+  const { session } = sessions.state.get();
+  return { sessions, ports, handset, session, call: session?.call, db: firebase.db, kill };
 }
 
 export async function closeApps() {
@@ -78,7 +78,7 @@ export const until = (signal, check, patience = 30_000) =>
 
 /** Repeats a check that throws, such as an `expect`, until it passes. */
 export async function eventually(check, patience = 30_000) {
-  for (const deadline = Date.now() + patience; ; await sleep(25)) {
+  for (const deadline = Date.now() + patience; ; await delay(25)) {
     try {
       return await check();
     } catch (error) {

@@ -3,7 +3,7 @@ import { createUserWithEmailAndPassword, signInWithEmailAndPassword } from 'fire
 import { addClient, addUser } from '@/dev/lab/people';
 import { PASSWORD } from '@/dev/logins';
 import { db } from '@/functions/core/firestore';
-import { createCall } from '@/services/call-function';
+import { createCall } from '@/services/session/call-function';
 
 import { newFirebase } from './app';
 

@@ -1,8 +1,9 @@
+import { delay } from 'es-toolkit/promise/delay';
+
 import { callRef } from '@/functions/calls/records';
 import { db } from '@/functions/core/firestore';
-import { sleep } from '@/lib/backoff';
-import { ringerCalls, voiceCalls } from '@/lib/contract/calls';
-import { callSchema } from '@/lib/schemas/call';
+import { callSchema } from '@/lib/calls/call';
+import { ringerCalls, voiceCalls } from '@/lib/calls/contract';
 import { readStored } from '@/lib/stored';
 
 /** Oldest first. */
@@ -18,7 +19,7 @@ export async function startRinging(call, clientAccountId) {
   const callId = crypto.randomUUID();
   await call(voiceCalls.place, { callId, clientAccountId });
   call(ringerCalls.ringOut, { callId }).catch(() => {});
-  while ((await callRef(callId).get()).get('state') === 'connecting') await sleep(25);
+  while ((await callRef(callId).get()).get('state') === 'connecting') await delay(25);
   return callId;
 }
 

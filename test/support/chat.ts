@@ -1,9 +1,9 @@
 import { serverTimestamp } from 'firebase/firestore';
 
 import { db } from '@/functions/core/firestore';
+import { messageSchema } from '@/lib/chat/message';
+import { threadSchema } from '@/lib/chat/thread';
 import { HISTORY } from '@/lib/chat/views';
-import { messageSchema } from '@/lib/schemas/message';
-import { threadSchema } from '@/lib/schemas/thread';
 import { readStored } from '@/lib/stored';
 import { prepareFile } from '@/services/chat/attachments';
 import { messageOutbox, sendMessage } from '@/services/chat/send';

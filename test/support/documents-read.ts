@@ -1,7 +1,6 @@
+import { delay } from 'es-toolkit/promise/delay';
 import { onLog } from 'firebase/app';
 import { setLogLevel } from 'firebase/firestore';
-
-import { sleep } from '@/lib/backoff';
 
 /** How many documents the server sends to the app's Firestore SDK during this work. */
 export async function documentsRead(work: () => Promise<unknown>): Promise<number> {
@@ -16,7 +15,7 @@ export async function documentsRead(work: () => Promise<unknown>): Promise<numbe
   setLogLevel('debug');
   try {
     await work();
-    await sleep(1000);
+    await delay(1000);
   } finally {
     setLogLevel('silent');
     onLog(null);

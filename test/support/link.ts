@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
+import { delay } from 'es-toolkit/promise/delay';
+
 import { LOOPBACK } from '@/dev/addresses';
-import { sleep } from '@/lib/backoff';
 
 import { PORTS } from './lab';
 
@@ -46,7 +47,7 @@ export async function openLink({ roundTrip = 0, megabits = Infinity } = {}) {
       let inOrder = Promise.resolve();
       const later = (step, byteCount = 0) => {
         const wait = remote ? arrival(counter, byteCount) - performance.now() : 0;
-        inOrder = Promise.all([inOrder, wait > 0 && sleep(wait)]).then(step);
+        inOrder = Promise.all([inOrder, wait > 0 && delay(wait)]).then(step);
       };
       sockets.add(from);
       from.on('data', bytes => {

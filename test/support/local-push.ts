@@ -1,6 +1,6 @@
 import { db, toStored } from '@/functions/core/firestore';
-import { createSampleNotices } from '@/lib/samples/notices';
-import { STATUS_LABELS } from '@/lib/schemas/sample-event';
+import { createSampleNotices } from '@/lib/notifications/sample-notices';
+import { STATUS_LABELS } from '@/lib/samples/sample-event';
 import { createEmitter } from '@/lib/signal';
 
 /** A PushService for apps in one process: it stores the notification and fires the banner. */

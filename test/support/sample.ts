@@ -1,6 +1,6 @@
+import { publishReport } from '@/lib/reports/changes';
 import { applyChange, registerSample } from '@/lib/samples/change';
 import { moveSample } from '@/lib/samples/moves';
-import { publishReport } from '@/lib/samples/report-changes';
 
 export const MORNING = new Date(2027, 0, 8, 8, 0).getTime();
 

@@ -1,11 +1,11 @@
 import { db } from '@/functions/core/firestore';
-import { reportCalls } from '@/lib/contract/reports';
-import { sampleCalls } from '@/lib/contract/samples';
-import { sampleSchema } from '@/lib/schemas/sample';
+import { reportCalls } from '@/lib/reports/contract';
+import { sampleCalls } from '@/lib/samples/contract';
+import { sampleSchema } from '@/lib/samples/sample';
 import { readStored } from '@/lib/stored';
-import { draftReport } from '@/services/reports';
+import { newMediaPath } from '@/services/media/uploads';
+import { draftReport } from '@/services/reports/publish';
 import { mediaOf } from '@/services/session/session';
-import { newMediaPath } from '@/services/uploads';
 
 export const request = fields => ({ requestId: crypto.randomUUID(), ...fields });
 

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 
-import { FileButtons } from '@/components/import/FileButtons';
-import { FileReading } from '@/components/import/FileReading';
 import { ImportPreview } from '@/components/menu/ImportPreview';
+import { FileButtons } from '@/components/tables/FileButtons';
+import { FileReading } from '@/components/tables/FileReading';
 import { goBack } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { useTableFile } from '@/hooks/tables/useTableFile';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useTableFile } from '@/hooks/useTableFile';
-import { MENU_LAYOUT } from '@/lib/menu-file';
+import { MENU_LAYOUT } from '@/lib/menu/file';
 import { MAX_TABLE_BYTES, MAX_TABLE_ROWS } from '@/lib/tables';
 import { countOf, formatBytes } from '@/lib/text';
 

@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useMenuExport } from '@/hooks/menu/useMenuExport';
 import { useMenuList } from '@/hooks/menu/useMenuList';
-import type { LabTest } from '@/lib/schemas/lab-test';
+import type { LabTest } from '@/lib/menu/lab-test';
 
 export default function AdminMenu() {
   const list = useMenuList('all');

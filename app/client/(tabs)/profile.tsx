@@ -1,1 +1,1 @@
-export { ProfileScreen as default } from '@/components/profile/ProfileScreen';
+export { OwnProfile as default } from '@/components/profile/OwnProfile';

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 
 import { PagedList } from '@/components/lists/PagedList';
-import { SearchBar } from '@/components/lists/SearchBar';
+import { SearchField } from '@/components/lists/SearchField';
 import { openBuilder, QuoteBar } from '@/components/quotes/QuoteBar';
 import { QuoteCard } from '@/components/quotes/QuoteCard';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import type { EmptyProps } from '@/components/ui/States';
+import { useOwnAccount } from '@/hooks/people/usePeople';
 import { useQuoteInProgress } from '@/hooks/quotes/useQuoteInProgress';
 import { useQuotes } from '@/hooks/quotes/useQuotes';
-import { useOwnAccount } from '@/hooks/usePeople';
 import type { ShownQuote } from '@/lib/quotes/unsent';
 
 const renderQuote = ({ item }: { item: ShownQuote }) => <QuoteCard quote={item} />;
@@ -42,7 +42,7 @@ export default function Quotes() {
       fill
       title="Quotes"
       subtitle={useOwnAccount()?.name}
-      tools={<SearchBar label="Recipient or test" value={typed} onChangeText={setTyped} />}
+      tools={<SearchField label="Recipient or test" value={typed} onChangeText={setTyped} />}
       footer={!typed && toBuilder}
     >
       <PagedList

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { SearchBar } from '@/components/lists/SearchBar';
+import { SearchField } from '@/components/lists/SearchField';
 import { Bell } from '@/components/notifications/Bell';
 import { PermissionBanner } from '@/components/notifications/PermissionBanner';
 import { SeveralReportsLink } from '@/components/reports/SeveralReportsLink';
@@ -12,8 +12,8 @@ import { ToDoSummary } from '@/components/samples/ToDoSummary';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import type { EmptyProps } from '@/components/ui/States';
-import { useOwnAccount } from '@/hooks/usePeople';
-import { useSamples } from '@/hooks/useSamples';
+import { useOwnAccount } from '@/hooks/people/usePeople';
+import { useSamples } from '@/hooks/samples/useSamples';
 import type { Period } from '@/lib/samples/views';
 
 const noneInPeriod = (clear: () => void): EmptyProps => ({
@@ -53,7 +53,7 @@ export default function Samples() {
       }
       tools={
         <>
-          <SearchBar
+          <SearchField
             label="Patient name or sample code"
             value={typed}
             onChangeText={setTyped}

@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useSession } from '@/contexts/AppContext';
 import { useMenuList } from '@/hooks/menu/useMenuList';
-import { useChoosing } from '@/hooks/quotes/useChoosing';
 import { useQuoteInProgress } from '@/hooks/quotes/useQuoteInProgress';
+import { useTestSelection } from '@/hooks/quotes/useTestSelection';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { countOf } from '@/lib/text';
 
@@ -16,7 +16,7 @@ export default function Tests() {
   const { clientAccountId } = useSession().user;
   const list = useMenuList();
   const [draft, keep] = useQuoteInProgress();
-  const choosing = useChoosing(draft.items, items => keep({ ...draft, items }));
+  const choosing = useTestSelection(draft.items, items => keep({ ...draft, items }));
 
   useAnnounce(`${countOf(draft.items.length, 'test')} in the quote`);
 

@@ -4,7 +4,7 @@ import { SeveralReportsLink } from '@/components/reports/SeveralReportsLink';
 import { SampleList } from '@/components/samples/SampleList';
 import { TO_DO_LISTS, TO_DO_NAMES } from '@/components/samples/to-do-lists';
 import { Screen } from '@/components/ui/Screen';
-import { useSampleCount, useSamples } from '@/hooks/useSamples';
+import { useSampleCount, useSamples } from '@/hooks/samples/useSamples';
 import { countOf } from '@/lib/text';
 
 export default function ToDo() {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { AccountList } from '@/components/accounts/AccountList';
-import { AccountRow } from '@/components/accounts/AccountRow';
-import { AccountSheet } from '@/components/accounts/AccountSheet';
-import { openAccount, openUser } from '@/components/accounts/links';
-import { UserList } from '@/components/accounts/UserList';
 import { FilterTabs } from '@/components/lists/FilterTabs';
-import { SearchBar } from '@/components/lists/SearchBar';
+import { SearchField } from '@/components/lists/SearchField';
+import { AccountList } from '@/components/people/AccountList';
+import { AccountRow } from '@/components/people/AccountRow';
+import { AccountSheet } from '@/components/people/AccountSheet';
+import { openAccount, openUser } from '@/components/people/links';
+import { UserList } from '@/components/people/UserList';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -31,7 +31,7 @@ export default function Accounts() {
       end={<IconButton icon="add" label="New account" variant="filled" {...issue} />}
       tools={
         <>
-          <SearchBar
+          <SearchField
             label={list === 'users' ? 'Name or email' : 'Account name'}
             value={typed}
             onChangeText={setTyped}

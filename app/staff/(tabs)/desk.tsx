@@ -7,14 +7,14 @@ import { DeskTabs, EMPTY_QUEUES, type DeskTab } from '@/components/desk/DeskTabs
 import { MoveButtons, NextStep } from '@/components/desk/MoveButtons';
 import { ProblemButtons } from '@/components/desk/ProblemButtons';
 import { PagedList } from '@/components/lists/PagedList';
-import { SearchBar } from '@/components/lists/SearchBar';
+import { SearchField } from '@/components/lists/SearchField';
 import { SampleChoices } from '@/components/samples/SampleChoices';
 import { noMatch } from '@/components/samples/SampleList';
 import { ScanButton } from '@/components/samples/ScanButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { useSampleCount, useSamples } from '@/hooks/samples/useSamples';
 import { useOffline } from '@/hooks/useOffline';
-import { useSampleCount, useSamples } from '@/hooks/useSamples';
 import { useSelection } from '@/hooks/useSelection';
 import { formatCount } from '@/lib/money';
 import { legalMoves } from '@/lib/samples/moves';
@@ -74,7 +74,7 @@ export default function Desk() {
       {...(selecting ? whileChoosing : otherwise)}
       tools={
         <>
-          <SearchBar
+          <SearchField
             label="Sample code or patient name"
             placeholder="Code or patient"
             value={typed}

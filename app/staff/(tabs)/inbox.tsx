@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { AccountPicker } from '@/components/accounts/AccountPicker';
-import { FoundThreads, Threads } from '@/components/inbox/ThreadLists';
+import { FirstSteps } from '@/components/admin/FirstSteps';
+import { FoundThreads, Threads } from '@/components/chat/ThreadLists';
 import { FilterTabs } from '@/components/lists/FilterTabs';
-import { SearchBar } from '@/components/lists/SearchBar';
+import { SearchField } from '@/components/lists/SearchField';
+import { AccountPicker } from '@/components/people/AccountPicker';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { useSession } from '@/contexts/AppContext';
 import { useThreadCount } from '@/hooks/chat/useThreads';
 import type { InboxViewName } from '@/lib/chat/views';
 import { countOf } from '@/lib/text';
@@ -18,6 +20,8 @@ export default function Inbox() {
   const unread = useThreadCount('unread');
   const waiting = useThreadCount('awaitingReply');
   const query = typed.trim();
+  // The Inbox is the first thing that a new laboratory's admin sees.
+  const firstSteps = useSession().user.role === 'admin' ? <FirstSteps /> : null;
 
   return (
     <Screen
@@ -35,7 +39,7 @@ export default function Inbox() {
       }
       tools={
         <>
-          <SearchBar label="Search by account" value={typed} onChangeText={setTyped} />
+          <SearchField label="Search by account" value={typed} onChangeText={setTyped} />
           <FilterTabs<InboxViewName>
             options={[
               { value: 'all', label: 'All' },
@@ -51,7 +55,11 @@ export default function Inbox() {
         </>
       }
     >
-      {query ? <FoundThreads query={query} /> : <Threads key={view} view={view} />}
+      {query ? (
+        <FoundThreads query={query} />
+      ) : (
+        <Threads key={view} view={view} whileUnused={firstSteps} />
+      )}
       {starting && (
         <AccountPicker
           title="Start a chat with"

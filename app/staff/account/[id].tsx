@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { AccountDetail } from '@/components/accounts/AccountDetail';
+import { AccountDetail } from '@/components/people/AccountDetail';
 import { Screen } from '@/components/ui/Screen';
 import { Missing } from '@/components/ui/States';
-import { useAccount } from '@/hooks/usePeople';
+import { useAccount } from '@/hooks/people/usePeople';
 
 export default function AccountRoute() {
   const state = useAccount(useLocalSearchParams<{ id: string }>().id);

@@ -8,7 +8,7 @@ import { goBack } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useCorrection } from '@/hooks/desk/useSampleForms';
-import type { Sample } from '@/lib/schemas/sample';
+import type { Sample } from '@/lib/samples/sample';
 
 function CorrectDetails({ sample }: { sample: Sample }) {
   const { form, save } = useCorrection(sample, goBack);

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { UserDetail } from '@/components/accounts/UserDetail';
 import { RowsSkeleton } from '@/components/lists/GroupedList';
+import { UserDetail } from '@/components/people/UserDetail';
 import { Screen } from '@/components/ui/Screen';
 import { Missing } from '@/components/ui/States';
 import { useUser } from '@/hooks/people/useUsers';

@@ -1,4 +1,4 @@
-import type { LabTest } from '@/lib/schemas/lab-test';
+import type { LabTest } from '@/lib/menu/lab-test';
 
 const STERILE = 'Sterile container';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
+import { deletionRequestSchema } from '@/lib/deletion/deletion-request';
 import { isOverdue, progressOf, stageOf, timeLeft } from '@/lib/deletion/stage';
-import { deletionRequestSchema } from '@/lib/schemas/deletion-request';
 import { DAY, HOUR } from '@/lib/time';
 
 const requestedAt = new Date(2027, 0, 8, 12, 30).getTime();

@@ -1,15 +1,15 @@
 import { DEMO_MENU } from '@/dev/demo/menu';
 import { browseLines, searchLines } from '@/lib/menu/lines';
-import { arrange } from '@/lib/menu/menu';
+import { sortAndGroup } from '@/lib/menu/menu';
+import { createMenuSearch, sampleKind } from '@/lib/menu/search';
 import { withUse } from '@/lib/menu/usage';
-import { createMenuSearch, sampleKind } from '@/lib/search';
 
 const menuWith = (code = '', change = {}) =>
   new Map(DEMO_MENU.map(test => [test.code, test.code === code ? { ...test, ...change } : test]));
 const shown = lines => lines.map(line => line.heading ?? line.test.code);
 
 describe('with no query', () => {
-  const { all, byKind } = arrange(menuWith('ESR', { active: false }), 'active');
+  const { all, byKind } = sortAndGroup(menuWith('ESR', { active: false }), 'active');
 
   test('active tests are listed from A to Z, each under its kind of sample', () => {
     const names = all.map(test => test.name.toLowerCase());

@@ -1,9 +1,10 @@
-import { sleep } from '@/lib/backoff';
+import { delay } from 'es-toolkit/promise/delay';
+
 import { AppError } from '@/lib/errors';
 import { createSignal } from '@/lib/signal';
 import { HOUR } from '@/lib/time';
-import { createMirror } from '@/services/mirror';
 import { outboxOf } from '@/services/outbox/outbox';
+import { createMirror } from '@/services/storage/mirror';
 import { newHandset } from '@/test/support/handset';
 
 jest.useFakeTimers();
@@ -117,7 +118,7 @@ test('a discarded item is taken back through failures and a restart, out of sigh
 
 test('an item discarded while it is being sent is taken back after that try', async () => {
   const takeBack = jest.fn();
-  const send = () => sleep(2 * HOUR);
+  const send = () => delay(2 * HOUR);
   const { outbox } = start(newHandset(), createSignal(false), { send, takeBack });
   await outbox.add({ id: 'a' });
   await outbox.discard({ id: 'a' });

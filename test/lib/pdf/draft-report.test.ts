@@ -1,4 +1,4 @@
-import { draftReport } from '@/services/reports';
+import { draftReport } from '@/services/reports/publish';
 
 jest.useFakeTimers();
 

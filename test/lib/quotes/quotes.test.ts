@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { passesAll } from '@/lib/query';
+import { passesAll } from '@/lib/live/query';
 import { collectionPlan } from '@/lib/quotes/collection';
 import { changesSince, MOST_ITEMS, repriced, toggled, toItem } from '@/lib/quotes/items';
 import { quoteFileName, quotePage } from '@/lib/quotes/page';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
+import { reasonFormSchema } from '@/lib/reason-form';
 import { headline, reportOutlook } from '@/lib/samples/describe';
 import { legalMoves, moveSample, MOVES } from '@/lib/samples/moves';
+import { STATUSES } from '@/lib/samples/sample-event';
 import { expectedAt } from '@/lib/samples/turnaround';
-import { reasonFormSchema } from '@/lib/schemas/reason-form';
-import { STATUSES } from '@/lib/schemas/sample-event';
 import { DAY, HOUR } from '@/lib/time';
 import { MORNING, moved, newSample } from '@/test/support/sample';
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { reportFileName } from '@/lib/samples/describe';
+import { sampleCodeSchema } from '@/lib/samples/sample';
 import { sampleKeys, sampleKeysFor, sampleMatches } from '@/lib/samples/search';
-import { sampleCodeSchema } from '@/lib/schemas/sample';
 import { newSample } from '@/test/support/sample';
 
 const fetched = (sample, query) =>

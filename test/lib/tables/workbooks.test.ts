@@ -1,6 +1,6 @@
 import { unzipSync, zipSync } from 'fflate';
 
-import { MENU_LAYOUT } from '@/lib/menu-file';
+import { MENU_LAYOUT } from '@/lib/menu/file';
 import { listProblems, openTable } from '@/lib/tables';
 
 import { FIRST_SHEET, lines, withSheetXml, workbook } from './files';

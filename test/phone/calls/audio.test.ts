@@ -1,8 +1,8 @@
 // InCallManager's own JavaScript runs here, so these are the calls that reach its native side.
+import { delay } from 'es-toolkit/promise/delay';
 import { NativeModules, Platform } from 'react-native';
 
 import { phoneCallAudio, ringPhone } from '@/adapters/calls';
-import { sleep } from '@/lib/backoff';
 import { createEmitter } from '@/lib/signal';
 
 const mockWebRtc = { loaded: false, getUserMedia: jest.fn(), Peer: jest.fn() };
@@ -132,7 +132,7 @@ test('after a drop the caller offers again, once for each answer', async () => {
 
 test('the ringtone stops, even if told to before its library has loaded', async () => {
   ringPhone()();
-  await sleep(0);
+  await delay(0);
   expect(taken()).toEqual([
     Platform.OS === 'ios'
       ? ['startRingtone', '_DEFAULT_', 'default']

@@ -1,8 +1,8 @@
 // react-native-background-actions' own JavaScript runs here, down to its native module.
+import { delay } from 'es-toolkit/promise/delay';
 import { AppRegistry, AppState, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 
 import { phoneCallAudio } from '@/adapters/calls';
-import { sleep } from '@/lib/backoff';
 import { createEmitter } from '@/lib/signal';
 
 jest.mock('react-native-webrtc', () => ({
@@ -55,7 +55,7 @@ if (Platform.OS === 'ios') {
     ]);
     const task = beginTask();
     ['background', 'active', 'background'].forEach(moveApp);
-    await sleep(0);
+    await delay(0);
     expect([service.start.mock.calls.length, service.stop.mock.calls.length]).toEqual([1, 0]);
     audio.stop();
     await task;
@@ -64,7 +64,7 @@ if (Platform.OS === 'ios') {
 
   test('a call that ends at once stops its service only after that has begun', async () => {
     (await startCall()).stop();
-    await sleep(0);
+    await delay(0);
     expect(service.stop).not.toHaveBeenCalled();
     await beginTask();
     expect(service.stop).toHaveBeenCalledTimes(1);

@@ -6,12 +6,12 @@ import { act, renderRouter } from 'expo-router/testing-library';
 import { getReactNativePersistence } from 'firebase/auth';
 import { disableNetwork } from 'firebase/firestore';
 
-import { feedPush } from '@/adapters/feed-push';
 import { openFirebase } from '@/adapters/firebase';
+import { firestorePush } from '@/adapters/firestore-push';
 import { readSettings } from '@/config/settings';
 import { AppContext } from '@/contexts/AppContext';
-import { createMirror } from '@/services/mirror';
-import { createSessionKeeper } from '@/services/session/keeper';
+import { createSessionManager } from '@/services/app/session-manager';
+import { createMirror } from '@/services/storage/mirror';
 import { newHandset } from '@/test/support/handset';
 import { RELEASE_SETTINGS } from '@/test/support/release-settings';
 
@@ -52,10 +52,10 @@ export async function launch(user, { link = '/', ...overrides } = {}) {
     lab: SETTINGS.lab,
     firebase,
     newId: randomUUID,
-    push: feedPush,
+    push: firestorePush,
     ...overrides,
   };
-  const app = { ports, keeper: createSessionKeeper(ports) };
+  const app = { ports, sessions: createSessionManager(ports) };
   renderRouter('./app', {
     initialUrl: link,
     wrapper: ({ children }) => <AppContext value={app}>{children}</AppContext>,

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { AppError } from '@/lib/errors';
-import { ownAccountOf } from '@/services/accounts';
+import { ownAccountOf } from '@/services/people/accounts';
 import { memoryFiles, memoryTray } from '@/test/support/handset';
 
 import { launch, settle } from './launch';
@@ -174,10 +174,10 @@ describe('sharing a quote', () => {
 
   async function openBuilder(printToPdf) {
     const share = jest.fn();
-    const { keeper } = await launch(client, {
+    const { sessions } = await launch(client, {
       device: { files: memoryFiles(), printToPdf, sharing: { share } },
     });
-    const account = ownAccountOf(keeper.state.get().session);
+    const account = ownAccountOf(sessions.state.get().session);
     await act(() => account.set({ name: 'Lakeview', maxDiscountPct: 10 }));
     await press('Tests', 'tab');
     await press(/^Add Thyroid/);

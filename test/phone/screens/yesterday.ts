@@ -1,6 +1,6 @@
-import { accountSchema } from '@/lib/schemas/account';
-import { messageSchema, NO_FILE } from '@/lib/schemas/message';
-import { threadSchema } from '@/lib/schemas/thread';
+import { messageSchema, NO_FILE } from '@/lib/chat/message';
+import { threadSchema } from '@/lib/chat/thread';
+import { accountSchema } from '@/lib/people/account';
 import { savedMenu } from '@/services/menu/saved-menu';
 import { MORNING, moved, newSample } from '@/test/support/sample';
 

@@ -1,8 +1,8 @@
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
 
 import { signalRef } from '@/functions/calls/records';
-import { ringerCalls, voiceCalls } from '@/lib/contract/calls';
-import { createCall } from '@/services/call-function';
+import { ringerCalls, voiceCalls } from '@/lib/calls/contract';
+import { createCall } from '@/services/session/call-function';
 import { closeApps } from '@/test/support/app';
 import { everyCaller, EVERYONE, STAFF, whoMay, whoMayCall } from '@/test/support/callers';
 import { age, lastCall, startRinging, storedCalls } from '@/test/support/calls';

@@ -14,7 +14,7 @@ import {
 import { addMessages } from '@/dev/lab/chat';
 import { toStored } from '@/functions/core/firestore';
 import { fileRef, newFile } from '@/functions/media/files';
-import { chatCalls } from '@/lib/contract/chat';
+import { chatCalls } from '@/lib/chat/contract';
 import { MIME } from '@/lib/media/file-types';
 import { closeApps } from '@/test/support/app';
 import { ACCOUNT, everyCaller, EVERYONE, STAFF, whoMay, whoMayCall } from '@/test/support/callers';

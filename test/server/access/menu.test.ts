@@ -1,4 +1,4 @@
-import { menuCalls } from '@/lib/contract/menu';
+import { menuCalls } from '@/lib/menu/contract';
 import { closeApps } from '@/test/support/app';
 import { everyCaller, whoMayCall } from '@/test/support/callers';
 import { freshLab } from '@/test/support/lab';

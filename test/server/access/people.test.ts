@@ -1,7 +1,7 @@
 import { collection, doc, getDoc, getDocs, setDoc } from 'firebase/firestore';
 
-import { deletionCalls } from '@/lib/contract/deletion';
-import { peopleCalls } from '@/lib/contract/people';
+import { deletionCalls } from '@/lib/deletion/contract';
+import { peopleCalls } from '@/lib/people/contract';
 import { closeApps } from '@/test/support/app';
 import { everyCaller, EVERYONE, STAFF, whoMay, whoMayCall } from '@/test/support/callers';
 import { freshLab } from '@/test/support/lab';
@@ -21,7 +21,7 @@ test('who may call people', async () => {
     editUser: STAFF,
     setUserDisabled: STAFF,
     preparePasswordEmail: STAFF,
-    countHoldings: EVERYONE,
+    countPersonalData: EVERYONE,
     copyOwnRecords: EVERYONE,
     requestDeletion: EVERYONE,
     withdrawDeletion: EVERYONE,

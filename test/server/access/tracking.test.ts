@@ -1,8 +1,9 @@
 import { addSample } from '@/dev/lab/samples';
-import { mediaCalls } from '@/lib/contract/media';
-import { reportCalls } from '@/lib/contract/reports';
-import { sampleCalls } from '@/lib/contract/samples';
-import { createCall } from '@/services/call-function';
+import { mediaCalls } from '@/lib/media/contract';
+import { notificationCalls } from '@/lib/notifications/contract';
+import { reportCalls } from '@/lib/reports/contract';
+import { sampleCalls } from '@/lib/samples/contract';
+import { createCall } from '@/services/session/call-function';
 import { closeApps } from '@/test/support/app';
 import { CLIENTS, everyCaller, EVERYONE, STAFF, whoMayCall } from '@/test/support/callers';
 import { freshLab } from '@/test/support/lab';
@@ -26,8 +27,11 @@ test('who may call samples', async () => {
     remind: STAFF,
     resolve: EVERYONE,
     recordHandover: CLIENTS,
-    markAllRead: CLIENTS,
   });
+});
+
+test('who may call notifications', async () => {
+  expect(await whoMayCall(callers, notificationCalls)).toEqual({ markAllRead: CLIENTS });
 });
 
 test('who may call reports', async () => {

@@ -4,9 +4,9 @@ import { callRef } from '@/functions/calls/records';
 import { db, toStored } from '@/functions/core/firestore';
 import { processDeletion } from '@/functions/deletion/process';
 import { openRequest } from '@/functions/deletion/requests';
+import { voiceCalls } from '@/lib/calls/contract';
 import { newCall } from '@/lib/calls/moves';
-import { voiceCalls } from '@/lib/contract/calls';
-import { chatCalls } from '@/lib/contract/chat';
+import { chatCalls } from '@/lib/chat/contract';
 import { AppError } from '@/lib/errors';
 import { lineOf } from '@/services/calls/line';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
@@ -158,7 +158,7 @@ test('someone on a call is not rung on any phone until it is over', async () => 
   await callIs({ startedBy: lab.hospitalClient.id, rung: [lab.admin.id] });
   expect([agent.ringing, tablet.ringing]).toEqual([false, false]);
 
-  await client.keeper.signOut();
+  await client.sessions.signOut();
   expect(client.audio.device.microphone).toBe('off');
   expect((await agent.reaches('ended')).ending).toBe('completed');
   await everyOne([agent, tablet], it => it.rings());

@@ -1,21 +1,21 @@
 import { addDoc, collection } from 'firebase/firestore';
 
 import { addMessages } from '@/dev/lab/chat';
+import { processNewMessage } from '@/functions/chat/new-message';
 import { removeFrom } from '@/functions/chat/remove';
-import { takeIn } from '@/functions/chat/take-in';
 import { messageRef, refreshThread } from '@/functions/chat/threads';
 import { db, serverTime } from '@/functions/core/firestore';
 import { fileRef } from '@/functions/media/files';
+import { chatCalls } from '@/lib/chat/contract';
 import { FILES, INBOX_VIEWS } from '@/lib/chat/views';
-import { chatCalls } from '@/lib/contract/chat';
 import { MIME } from '@/lib/media/file-types';
-import { threadsInView } from '@/services/chat/feed';
+import { threadsInView } from '@/services/chat/notices';
 import { followRemovals } from '@/services/chat/removals';
 import { messagesOf, threadsOf } from '@/services/chat/stores';
-import { downloadsOf } from '@/services/downloads';
 import { openList } from '@/services/live/live-list';
+import { downloadsOf } from '@/services/media/downloads';
+import { newMediaPath } from '@/services/media/uploads';
 import { mediaOf, pushOf } from '@/services/session/session';
-import { newMediaPath } from '@/services/uploads';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import {
   history,
@@ -65,9 +65,9 @@ test('counts stay right when triggers repeat and two agents read at once', async
   await Promise.all([
     read(agent, messages.slice(0, 2)),
     read(admin, messages.slice(1, 3)),
-    takeIn(events[4]),
+    processNewMessage(events[4]),
   ]);
-  for (const event of events.reverse()) await takeIn(event);
+  for (const event of events.reverse()) await processNewMessage(event);
   expect(await storedThread(account)).toMatchObject({
     preview: 'e',
     unread: { support: { count: 2 } },
@@ -155,7 +155,7 @@ test('an unsend takes the words and the file from the server and from other phon
 
   await unsend(client, message);
   await unsend(client, message);
-  await takeIn(created);
+  await processNewMessage(created);
   expect(JSON.stringify((await messageRef(message.id).get()).data())).not.toContain('Wrong');
   await threadBecomes({ preview: 'Message unsent', awaitingRead: false, awaitingReply: false });
   expect(await chunksOf(attachmentPath)).toEqual([]);

@@ -6,9 +6,9 @@ import { processDeletion } from '@/functions/deletion/process';
 import { openRequest } from '@/functions/deletion/requests';
 import { setUserDisabled } from '@/functions/people/users';
 import { followRemovals } from '@/services/chat/removals';
-import { downloadsOf } from '@/services/downloads';
 import { openRow } from '@/services/live/live-row';
-import { namesOf } from '@/services/names';
+import { downloadsOf } from '@/services/media/downloads';
+import { namesOf } from '@/services/people/names';
 import { mediaOf } from '@/services/session/session';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
@@ -32,7 +32,7 @@ const onPhone = ({ handset }) => [
   ...handset.storage.entries.keys(),
   ...handset.device.files.contents.keys(),
 ];
-const endsAs = (ending, { keeper }) => until(keeper.state, state => state.ending === ending);
+const endsAs = (ending, { sessions }) => until(sessions.state, state => state.ending === ending);
 
 async function expectWiped(phone) {
   await endsAs('deleted', phone);
@@ -88,7 +88,7 @@ test('a disabled user’s unsent items wait, and go once that user is deleted', 
 test('a sign-in that merely ran out, as after a password change, keeps what is unsent', async () => {
   await signOut(app.ports.firebase.auth);
   await endsAs('expired', app);
-  await app.keeper.signOut();
+  await app.sessions.signOut();
   const { session } = await openApp(lab.client, { handset: app.handset });
   expect(await session.mirror.read('unsent/note')).toBe('Not sent yet');
 });

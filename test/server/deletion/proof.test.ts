@@ -11,7 +11,7 @@ import { openRequest, refuseDeletion } from '@/functions/deletion/requests';
 import { STEPS } from '@/functions/deletion/steps';
 import { readBytes, readyFile } from '@/functions/media/files';
 import { newCall } from '@/lib/calls/moves';
-import { DELETION_STEPS } from '@/lib/schemas/deletion-request';
+import { DELETION_STEPS } from '@/lib/deletion/deletion-request';
 import { freshLab, PORTS } from '@/test/support/lab';
 import { everything, tracesIn } from '@/test/support/sweep';
 

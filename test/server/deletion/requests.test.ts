@@ -1,10 +1,10 @@
 import { addFootprint, tracesOf } from '@/dev/lab/deletion';
 import { addUser } from '@/dev/lab/people';
 import { db } from '@/functions/core/firestore';
-import { deletionCalls } from '@/lib/contract/deletion';
-import { peopleCalls } from '@/lib/contract/people';
+import { deletionCalls } from '@/lib/deletion/contract';
+import { peopleCalls } from '@/lib/people/contract';
 import { DAY } from '@/lib/time';
-import { processToTheEnd } from '@/services/deletion/requests';
+import { runDeletion } from '@/services/deletion/requests';
 import { closeApps, openApp } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
 
@@ -28,13 +28,13 @@ test('one request is pending at a time, and a withdrawal or a refusal allows ano
   await refusedAs('not_found', admin.call(withdrawDeletion, first));
   await client.call(withdrawDeletion, first);
   await client.call(withdrawDeletion, first);
-  await expect(processToTheEnd(admin, first.id)).rejects.toThrow('has been withdrawn');
+  await expect(runDeletion(admin, first.id)).rejects.toThrow('has been withdrawn');
 
   const second = await ask();
   await refusedAs('invalid', admin.call(refuseDeletion, { ...second, reason: ' ' }));
   await admin.call(refuseDeletion, { ...second, reason: 'An open dispute' });
   expect(await stored(second)).toMatchObject({ status: 'refused', reason: 'An open dispute' });
-  await expect(processToTheEnd(admin, second.id)).rejects.toThrow('has been refused');
+  await expect(runDeletion(admin, second.id)).rejects.toThrow('has been refused');
   expect(await stored(await ask())).toMatchObject({ status: 'pending', userId: lab.client.id });
 });
 
@@ -71,11 +71,11 @@ test('a recorded request counts from the first day it came, and never from the f
 
 test('the last admin is not deleted, even when two process each other at once', async () => {
   const own = await admin.call(requestDeletion, {});
-  await expect(processToTheEnd(admin, own.id)).rejects.toThrow('must keep an admin');
+  await expect(runDeletion(admin, own.id)).rejects.toThrow('must keep an admin');
 
   const second = await openApp(await addUser('admin'));
   const theirs = await second.call(requestDeletion, {});
-  await Promise.allSettled([processToTheEnd(admin, theirs.id), processToTheEnd(second, own.id)]);
+  await Promise.allSettled([runDeletion(admin, theirs.id), runDeletion(second, own.id)]);
   const left = await db.collection('users').where('role', '==', 'admin').get();
   expect(left.docs.map(it => it.get('lockedBy'))).toEqual([null]);
 });
@@ -96,7 +96,7 @@ test('counts and the copy hold a user’s own records, and no colleague’s', as
     .doc('calls/d')
     .set({ answeredBy: lab.client.id, startedAt: new Date(1), durationSec: 9 });
 
-  const count = (app, { id }) => app.call(deletionCalls.countHoldings, { userId: id });
+  const count = (app, { id }) => app.call(deletionCalls.countPersonalData, { userId: id });
   const holdings = {
     attachments: 1,
     notifications: 4,

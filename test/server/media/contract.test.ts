@@ -1,8 +1,8 @@
 import { localMediaStore } from '@/dev/local/media-store';
 import { sha256Of } from '@/functions/media/files';
 import { MIME } from '@/lib/media/file-types';
+import { newMediaPath } from '@/services/media/uploads';
 import { mediaOf } from '@/services/session/session';
-import { newMediaPath } from '@/services/uploads';
 import { closeApps, openApp } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
 import { KB, kindOf, MB, pdfOfSize } from '@/test/support/media';

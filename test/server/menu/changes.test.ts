@@ -1,9 +1,9 @@
 import { grownTo } from '@/dev/lab/menu';
 import { db } from '@/functions/core/firestore';
-import { IMPORT_BATCH, menuCalls } from '@/lib/contract/menu';
 import { AppError } from '@/lib/errors';
-import { planMenuImport, readMenuFile, testsToWrite, writeMenuFile } from '@/lib/menu-file';
-import { labTestSchema } from '@/lib/schemas/lab-test';
+import { IMPORT_BATCH, menuCalls } from '@/lib/menu/contract';
+import { planMenuImport, readMenuFile, testsToWrite, writeMenuFile } from '@/lib/menu/file';
+import { labTestSchema } from '@/lib/menu/lab-test';
 import { readStored } from '@/lib/stored';
 import { importTests } from '@/services/menu/import-tests';
 import { closeApps, openApp } from '@/test/support/app';

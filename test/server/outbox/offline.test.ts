@@ -1,9 +1,9 @@
 import { db } from '@/functions/core/firestore';
 import { sha256Of } from '@/functions/media/files';
-import { chatCalls } from '@/lib/contract/chat';
+import { chatCalls } from '@/lib/chat/contract';
 import { draftOf } from '@/services/chat/draft';
 import { messageOutbox, sendMessage } from '@/services/chat/send';
-import { downloadsOf } from '@/services/downloads';
+import { downloadsOf } from '@/services/media/downloads';
 import { mediaOf, pushOf } from '@/services/session/session';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import { drained, history, picked, say, storedMessages, storedTexts } from '@/test/support/chat';
@@ -159,14 +159,14 @@ test('the next user of a phone sees and sends nothing of the last', async () => 
   expect(app.handset.tray.shown).toHaveLength(1);
   link.cut();
   await write('Private file', await picked(app, 'a.pdf', pdfOfSize(KB)));
-  await app.keeper.signOut();
+  await app.sessions.signOut();
 
   for (const user of [lab.hospitalClient, lab.client]) {
     const next = await openApp(user, { handset: app.handset });
     expect(everythingStored()).not.toContain('Private');
     expect([app.handset.tray.shown, ownFiles()]).toEqual([[], []]);
     await say(next, user.clientAccountId, 'Hello');
-    await next.keeper.signOut();
+    await next.sessions.signOut();
   }
   expect(await storedTexts(account)).toEqual(['Private reply', 'Hello']);
 });
@@ -175,7 +175,7 @@ test('after a forced sign-out, waiting messages go when their user is back', asy
   mediaOf(app.session).put = () => new Promise(() => {});
   await write('Kept', await picked(app, 'a.pdf', pdfOfSize(KB)));
   await app.ports.firebase.auth.signOut();
-  await until(app.keeper.state, ({ ending }) => ending === 'expired');
+  await until(app.sessions.state, ({ ending }) => ending === 'expired');
   await eventually(() => expect(everythingStored()).not.toContain('v1/profile'));
   await restart();
   messageOutbox(app.session);

@@ -1,5 +1,5 @@
 import { db } from '@/functions/core/firestore';
-import { peopleCalls } from '@/lib/contract/people';
+import { peopleCalls } from '@/lib/people/contract';
 import { closeApps, openApp, until } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
 
@@ -43,10 +43,10 @@ test('an agent issues and edits an account, and only an admin sets its cap', asy
 
 test('disabling an account signs its users out, and enabling it leaves a disabled user disabled', async () => {
   const accountId = lab.lakeview.id;
-  const { keeper } = await openApp(lab.client);
+  const { sessions } = await openApp(lab.client);
   await agent.call(setUserDisabled, { userId: lab.colleague.id, disabled: true });
   await agent.call(setAccountActive, { accountId, active: false });
-  await until(keeper.state, state => state.ending === 'locked');
+  await until(sessions.state, state => state.ending === 'locked');
   await expect(openApp(lab.client)).rejects.toThrow('Account disabled');
   const newcomer = { ...lab.client, email: 'new@lakeview.example', requestId: 'r' };
   await expect(agent.call(issueUser, newcomer)).rejects.toThrow('Enable this account');

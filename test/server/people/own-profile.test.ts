@@ -1,6 +1,7 @@
 import { addClient } from '@/dev/lab/people';
 import { addSample, reportFor } from '@/dev/lab/samples';
-import { NOTIFICATION_KINDS, PREF_OF_KIND } from '@/lib/schemas/notification';
+import { PREF_OF_KIND } from '@/lib/notifications/notification';
+import { NOTIFICATION_KINDS } from '@/lib/samples/news';
 import { setNotifyPref } from '@/services/people/own-profile';
 import { closeApps, openApp } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';

@@ -11,7 +11,7 @@ import { addUser, setPasswordFromEmail } from '@/dev/lab/people';
 import { PASSWORD } from '@/dev/logins';
 import { app, db } from '@/functions/core/firestore';
 import * as server from '@/functions/people/users';
-import { peopleCalls } from '@/lib/contract/people';
+import { peopleCalls } from '@/lib/people/contract';
 import { editsTo } from '@/lib/people/edits';
 import { emailPasswordLink } from '@/services/session/sign-in';
 import { closeApps, newFirebase, openApp, until } from '@/test/support/app';
@@ -111,7 +111,7 @@ test('an old address gets nothing, even while Auth has it, but a token with none
   const read = () => getDocFromServer(doc(old.db, 'clientAccounts', lab.lakeview.id));
   await expect(read()).rejects.toMatchObject({ code: 'permission-denied' });
   const call = () =>
-    httpsCallable(old.functions, 'people')({ action: 'copyOwnRecords', input: {} });
+    httpsCallable(old.functions, 'deletion')({ action: 'copyOwnRecords', input: {} });
   await expect(call()).rejects.toMatchObject({ code: 'functions/permission-denied' });
   await refusedAs('locked', openApp(lab.client));
 
@@ -127,9 +127,9 @@ test('an old address gets nothing, even while Auth has it, but a token with none
 
 test('a user is disabled, enabled and given a new address, and the log names nobody', async () => {
   const userId = lab.client.id;
-  const { keeper } = await openApp(lab.client);
+  const { sessions } = await openApp(lab.client);
   await agent.call(setUserDisabled, { userId, disabled: true });
-  await until(keeper.state, state => state.ending === 'locked');
+  await until(sessions.state, state => state.ending === 'locked');
   await expect(openApp(lab.client)).rejects.toThrow('Account disabled; contact the laboratory');
   expect((await auth.getUser(userId)).disabled).toBe(true);
   await refusedAs('conflict', agent.call(preparePasswordEmail, { userId }));
@@ -137,7 +137,7 @@ test('a user is disabled, enabled and given a new address, and the log names nob
   await agent.call(setUserDisabled, { userId, disabled: false });
   const back = await openApp(lab.client);
   await agent.call(editUser, edited(lab.client, { email, displayName: 'Meena Nair' }));
-  await until(back.keeper.state, state => state.ending === 'changed');
+  await until(back.sessions.state, state => state.ending === 'changed');
   await expect(openApp({ email })).rejects.toThrow('Wrong email or password.');
   expect((await signInByLink()).id).toBe(userId);
 
@@ -167,7 +167,7 @@ test('only an admin manages staff, and a new role holds from the next sign-in', 
   await refusedAs('invalid', admin.call(issueUser, meena({ role: 'admin' })));
 
   await admin.call(editUser, promotion);
-  await until(agent.keeper.state, state => state.ending === 'changed');
+  await until(agent.sessions.state, state => state.ending === 'changed');
   expect((await openApp(lab.agent)).session.user.role).toBe('admin');
 });
 

@@ -6,9 +6,9 @@ import { Screen } from '@/components/ui/Screen';
 import { Missing } from '@/components/ui/States';
 import { usePorts } from '@/contexts/AppContext';
 import { useMessage, useSentBy, useThreadId } from '@/hooks/chat/useThreads';
+import { useMediaFile } from '@/hooks/media/useMediaFile';
 import { useAction } from '@/hooks/useAction';
-import { useMediaFile } from '@/hooks/useMediaFile';
-import type { Attachment, Message } from '@/lib/schemas/message';
+import type { Attachment, Message } from '@/lib/chat/message';
 
 function Viewer({ message, attachment }: { message: Message; attachment: Attachment }) {
   const { sharing } = usePorts().device;

@@ -1,4 +1,4 @@
-import { MenuOnItsWay } from '@/components/menu/MenuOnItsWay';
+import { MenuLoading } from '@/components/menu/MenuLoading';
 import { QuoteBuilder } from '@/components/quotes/QuoteBuilder';
 import { WithQuote, type QuoteScreenProps } from '@/components/quotes/WithQuote';
 import { Callout } from '@/components/ui/Callout';
@@ -14,7 +14,7 @@ function DuplicateQuote({ quote }: QuoteScreenProps) {
   if (loading) {
     return (
       <Screen title={TITLE}>
-        <MenuOnItsWay />
+        <MenuLoading />
       </Screen>
     );
   }

@@ -1,0 +1,35 @@
+import { Input, type InputProps } from '@/components/form/Input';
+import { IconButton } from '@/components/ui/IconButton';
+import { CAPPED } from '@/components/ui/Text';
+
+interface Props extends InputProps {
+  value: string;
+  onChangeText(text: string): void;
+}
+
+/** `end`, such as a scan button, gives way to Clear once there is text. */
+export function SearchField({ end, ...props }: Props) {
+  const clear = (
+    <IconButton
+      icon="close-circle"
+      label="Clear search"
+      variant="bare"
+      onPress={() => props.onChangeText('')}
+    />
+  );
+  return (
+    <Input
+      {...CAPPED}
+      role="searchbox"
+      icon="search"
+      placeholder={props.label}
+      returnKeyType="search"
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      maxLength={120}
+      end={props.value ? clear : end}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow, Rows } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { useSetAccountActive } from '@/hooks/people/useAccountActions';
+import { useNow } from '@/hooks/useNow';
+import { useOffline } from '@/hooks/useOffline';
+import { ACCOUNT_TYPE_LABELS, type Account } from '@/lib/people/account';
+import { formatDate } from '@/lib/time';
+
+import { AccountSheet } from './AccountSheet';
+import { DisableCard } from './DisableCard';
+import { ACCOUNT_ICONS } from './icons';
+import { AddUserButton, Team } from './Team';
+
+export function AccountDetail({ account }: { account: Account }) {
+  const { id, name, type, active, maxDiscountPct, createdAt } = account;
+  const [editing, setEditing] = useState(false);
+  const setActive = useSetAccountActive(account);
+  const offline = useOffline();
+  return (
+    <Screen
+      title={name}
+      subtitle="Client account"
+      end={
+        <IconButton
+          icon="create-outline"
+          label="Edit account"
+          disabled={offline}
+          onPress={() => setEditing(true)}
+        />
+      }
+      footer={
+        active ? (
+          <AddUserButton accountId={id} />
+        ) : (
+          <Button
+            label="Enable account"
+            disabled={offline}
+            busy={setActive.busy}
+            onPress={() => setActive.run(true)}
+          />
+        )
+      }
+    >
+      {!active && (
+        <Callout tone="warning" title="This account is disabled. None of its users can sign in." />
+      )}
+      <Card>
+        <Rows>
+          <ListRow
+            icon={ACCOUNT_ICONS[type]}
+            title={ACCOUNT_TYPE_LABELS[type]}
+            detail={`Issued on ${formatDate(createdAt, useNow())}`}
+          />
+          <ListRow
+            icon="pricetag-outline"
+            title={`Discount cap ${maxDiscountPct}%`}
+            detail="The most off any of its quotes"
+          />
+          <ListRow
+            icon="chatbubble-ellipses-outline"
+            title="Chat or call"
+            detail="Its conversation with support"
+            onPress={() => router.push(`/thread/${id}`)}
+          />
+        </Rows>
+      </Card>
+      <Team accountId={id} />
+      {active && (
+        <DisableCard
+          title="Disable account"
+          detail="Signs out all its users"
+          busy={setActive.busy && !setActive.input}
+          onPress={() => setActive.run(false)}
+        />
+      )}
+      {editing && <AccountSheet account={account} onClose={() => setEditing(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { useBanners } from '@/hooks/notifications/useBanners';
+import { useRefusedQuoteToasts } from '@/hooks/quotes/useRefusedQuoteToasts';
+
+/** Shows what the session's services have to say, whichever screen is open. */
+export function SessionToasts() {
+  useBanners();
+  useRefusedQuoteToasts();
+  return null;
+}

@@ -1,0 +1,20 @@
+import { useState } from 'react';
+
+import { useSession } from '@/contexts/AppContext';
+import { useAction } from '@/hooks/useAction';
+import { useSignal } from '@/hooks/useSignal';
+import { MIME } from '@/lib/media/file-types';
+import { createReportBatch } from '@/services/reports/batch';
+
+export function useReportBatch() {
+  const session = useSession();
+  const [batch] = useState(() => createReportBatch(session));
+  return {
+    batch,
+    files: useSignal(batch.files),
+    add: useAction(async () =>
+      batch.add(await session.ports.device.pick.documents({ mimes: [MIME.pdf], multiple: true }))
+    ),
+    publish: useAction(batch.publishReady),
+  };
+}

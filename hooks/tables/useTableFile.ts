@@ -1,0 +1,57 @@
+import { useState } from 'react';
+
+import { usePorts } from '@/contexts/AppContext';
+import { useAction } from '@/hooks/useAction';
+import type { AppError } from '@/lib/errors';
+import {
+  checkTableSize,
+  openTable,
+  type Layout,
+  type Table,
+  type TableOptions,
+} from '@/lib/tables';
+import { countOf, dotted } from '@/lib/text';
+import type { LocalFile } from '@/ports/device';
+
+export interface OpenedTable<Field extends string> {
+  file: LocalFile;
+  options: TableOptions;
+  table: Table<Field>;
+}
+
+/** A spreadsheet that the user picks, and their corrections to how it is read. */
+export function useTableFile<Field extends string>(layout: Layout<Field>) {
+  const { files, pick } = usePorts().device;
+  const [opened, setOpened] = useState<OpenedTable<Field> | null>(null);
+  const [refusal, setRefusal] = useState<AppError | null>(null);
+
+  async function open(file: LocalFile, options: TableOptions) {
+    checkTableSize(file.size);
+    const table = await openTable(await files.read(file.uri), file.name, layout, options);
+    setOpened({ file, options, table });
+    setRefusal(null);
+  }
+
+  const choose = useAction(async () => {
+    // Phones disagree on a CSV file's type, so its content decides.
+    const [file] = await pick.documents({ mimes: ['*/*'], multiple: false });
+    if (!file) return;
+    setOpened(null);
+    await open(file, {});
+  }, setRefusal);
+
+  const reopen = useAction(async (options: TableOptions) => {
+    if (opened) await open(opened.file, options);
+  }, setRefusal);
+
+  function setColumn(field: Field, index: number | undefined) {
+    if (!opened) return;
+    const columns = { ...opened.table.columns, [field]: index };
+    setOpened({ ...opened, table: { ...opened.table, columns } });
+  }
+
+  const summary = opened && dotted(opened.file.name, countOf(opened.table.rows.length, 'row'));
+  return { layout, opened, summary, refusal, choose, reopen, setColumn };
+}
+
+export type TableFile<Field extends string> = ReturnType<typeof useTableFile<Field>>;

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { callSummarySchema } from '@/lib/calls/call';
+import { optionalText, orNull, time } from '@/lib/fields';
+
+export const sideSchema = z.enum(['client', 'support']);
+export type Side = z.infer<typeof sideSchema>;
+
+/** What the server can take out of a message. */
+export const REMOVALS = ['message', 'attachment'] as const;
+export type Removal = (typeof REMOVALS)[number];
+
+export const messageBodySchema = optionalText(4000);
+
+const attachmentSchema = z.object({
+  name: z.string(),
+  size: z.number(),
+  mime: z.string(),
+  thumbnail: z.object({ path: z.string(), width: z.number(), height: z.number() }).nullable(),
+});
+
+export const messageSchema = z.object({
+  id: z.string(),
+  clientAccountId: z.string(),
+  senderId: z.string(),
+  body: z.string().nullable(),
+  attachmentPath: z.string().nullable(),
+  attachmentKind: z.enum(['image', 'document']).nullable(),
+  sampleCode: z.string().nullable(),
+  sentAt: time,
+  readAt: time.nullable(),
+  // A sender may leave the rest out, and the server then fills them in.
+  side: orNull(sideSchema),
+  attachment: orNull(attachmentSchema),
+  removed: orNull(z.enum(REMOVALS)),
+  updatedAt: time.default(0),
+  /** Only in the message that the server writes when a call is over. */
+  call: callSummarySchema.optional(),
+});
+
+export type Message = z.infer<typeof messageSchema>;
+export type Attachment = z.infer<typeof attachmentSchema>;
+
+export const NO_FILE = { attachmentPath: null, attachmentKind: null, attachment: null };
+
+/** Every stored file that a message points at. */
+export const filesOf = ({ attachmentPath, attachment }: Message): string[] =>
+  [attachment?.thumbnail?.path, attachmentPath].flatMap(path => path ?? []);

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { action, ADMINS, defineCalls, EVERYONE } from '@/lib/contract';
+import { id, requiredText, time, MAX_REASON } from '@/lib/fields';
+
+import type { DataCounts } from './deletion-request';
+
+/** A user's own records, each list oldest first. */
+export interface OwnRecords {
+  messages: { at: number; body: string | null; sampleCode: string | null; file: string | null }[];
+  notifications: { at: number; title: string; sampleCode: string }[];
+  quotes: { at: number; recipientName: string | null; tests: string[]; total: number }[];
+  calls: { at: number; durationSec: number }[];
+}
+
+const request = z.object({ id });
+
+/** A request that came by phone or email, as an admin enters it. */
+export const recordedRequestSchema = z.object({
+  userId: z.string('Choose who asked.').pipe(id),
+  via: z.enum(['phone', 'email'], 'Choose how the request came.'),
+  requestedAt: time.positive(),
+});
+
+export const deletionCalls = defineCalls('deletion', {
+  /** Anyone's for an admin, and otherwise one's own. */
+  countPersonalData: action(EVERYONE, z.object({ userId: id })).returns<DataCounts>(),
+  copyOwnRecords: action(EVERYONE, z.object({})).returns<OwnRecords>(),
+
+  /** A user has one pending request at most, dated by the earliest time that they asked. */
+  requestDeletion: action(EVERYONE, z.object({})).returns<{ id: string }>(),
+  withdrawDeletion: action(EVERYONE, request).returns(),
+
+  recordDeletion: action(ADMINS, recordedRequestSchema).returns<{ id: string }>(),
+  refuseDeletion: action(
+    ADMINS,
+    request.extend({ reason: requiredText(MAX_REASON, 'Give a reason.') })
+  ).returns(),
+
+  /** Works for as long as one call may last. Call it again until it is done. */
+  processDeletion: action(ADMINS, request).returns<{ done: boolean }>(),
+});

@@ -1,0 +1,32 @@
+import { set } from 'date-fns/set';
+import { startOfDay } from 'date-fns/startOfDay';
+import { z } from 'zod';
+
+import { registrationSchema, type Sample } from '@/lib/samples/sample';
+import { formatClock, parseClock } from '@/lib/time';
+
+/** On the form, the collection time is a day from a calendar and a typed time of day. */
+export const registrationFormSchema = registrationSchema.extend({
+  collectedAt: z
+    .object({ day: z.number(), clock: z.string() })
+    .transform(({ day, clock }) => {
+      const time = parseClock(clock);
+      return time ? set(day, time).getTime() : NaN;
+    })
+    .pipe(registrationSchema.shape.collectedAt),
+});
+
+export const collectedJustNow = () => ({
+  day: startOfDay(Date.now()).getTime(),
+  clock: formatClock(Date.now()),
+});
+
+/** A sample's details as a form holds them, or with no sample, an empty form. */
+export const detailsOf = (sample?: Sample) => ({
+  patientName: sample?.patientName ?? '',
+  patientAge: sample?.patientAge ?? '',
+  patientSex: sample?.patientSex ?? null,
+  patientMobile: sample?.patientMobile ?? '',
+  referringDoctor: sample?.referringDoctor ?? '',
+  testCodes: sample?.testCodes ?? [],
+});

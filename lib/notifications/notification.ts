@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { time } from '@/lib/fields';
+import type { NotifyPrefs } from '@/lib/people/profile';
+import { NOTIFICATION_KINDS, type NotificationKind } from '@/lib/samples/news';
+import { sampleEventSchema } from '@/lib/samples/sample-event';
+
+export const PREF_OF_KIND: Record<NotificationKind, keyof NotifyPrefs> = {
+  received: 'received',
+  report_ready: 'reportReady',
+  rejected: 'rejected',
+  on_hold: 'onHold',
+};
+
+/** It names the sample by code alone, since its words reach the lock screen. */
+export const notificationSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  sampleId: z.string(),
+  sampleCode: z.string().default(''),
+  kind: z.enum(NOTIFICATION_KINDS),
+  title: z.string(),
+  /** Finer than `kind`: a released hold and a new one share a toggle, but are different news. */
+  eventKind: sampleEventSchema.shape.kind.optional(),
+  readAt: time.nullable(),
+  createdAt: time,
+  updatedAt: time.default(0),
+});
+
+export type Notification = z.infer<typeof notificationSchema>;

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { action, defineCalls, STAFF } from '@/lib/contract';
+import { email, id, requiredText } from '@/lib/fields';
+import { ROLES } from '@/lib/roles';
+
+import { ACCOUNT_TYPES } from './account';
+import { displayName } from './profile';
+
+export const HIGHEST_DISCOUNT_CAP = 30;
+const OUT_OF_RANGE = `Enter a number from 0 to ${HIGHEST_DISCOUNT_CAP}.`;
+
+export const discountCap = z
+  .number(OUT_OF_RANGE)
+  .min(0, OUT_OF_RANGE)
+  .max(HIGHEST_DISCOUNT_CAP, OUT_OF_RANGE)
+  .multipleOf(0.01, 'Use at most two decimals.');
+
+export const accountFields = z.object({
+  name: requiredText(120, 'Enter the account’s name.'),
+  type: z.enum(ACCOUNT_TYPES, 'Choose a type.'),
+  /** Only an admin may give it. Without it the cap stays as it is, which at first is 0. */
+  maxDiscountPct: discountCap.nullish(),
+});
+
+export const userFields = z.object({ displayName, email, role: z.enum(ROLES, 'Choose a role.') });
+
+/** Agents manage client users, and admins alone staff. An edit sends only what it changes. */
+export const peopleCalls = defineCalls('people', {
+  issueAccount: action(STAFF, accountFields.extend({ accountId: z.uuid() })).returns(),
+  editAccount: action(STAFF, accountFields.partial().extend({ accountId: id })).returns(),
+  setAccountActive: action(STAFF, z.object({ accountId: id, active: z.boolean() })).returns(),
+
+  issueUser: action(
+    STAFF,
+    userFields
+      .extend({ requestId: id, clientAccountId: id.nullable() })
+      .refine(
+        user => (user.role === 'client') === (user.clientAccountId !== null),
+        'A client user belongs to an account, and staff to none.'
+      )
+  ).returns<{ userId: string }>(),
+  editUser: action(STAFF, userFields.partial().extend({ userId: id })).returns(),
+  setUserDisabled: action(STAFF, z.object({ userId: id, disabled: z.boolean() })).returns(),
+
+  /** Readies the sign-in and logs the act. Only Firebase's app SDK can send the email itself. */
+  preparePasswordEmail: action(STAFF, z.object({ userId: id })).returns<{ email: string }>(),
+});

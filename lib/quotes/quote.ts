@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { time } from '@/lib/fields';
+
+const quoteItemSchema = z.object({
+  testCode: z.string(),
+  name: z.string(),
+  mrp: z.number().min(0).max(99_999_999.99),
+});
+
+/** The stored subtotal and total are left out: the rules cannot check them against the items. */
+export const quoteSchema = z.object({
+  id: z.string(),
+  clientAccountId: z.string(),
+  createdBy: z.string(),
+  recipientName: z.string().nullable(),
+  // Nor can they look inside the list, and one bad quote must not stop a colleague's whole tab.
+  items: z.array(quoteItemSchema).catch([]),
+  discountPct: z.number(),
+  createdAt: time,
+  updatedAt: time.default(0),
+});
+
+export type QuoteItem = z.infer<typeof quoteItemSchema>;
+export type Quote = z.infer<typeof quoteSchema>;
+
+/** The part of a quote that its creator chooses. */
+export type QuoteContent = Pick<Quote, 'recipientName' | 'items' | 'discountPct'>;

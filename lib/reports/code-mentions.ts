@@ -1,0 +1,76 @@
+import { uniq } from 'es-toolkit/array/uniq';
+
+import { normalizeCode } from '@/lib/codes';
+import { MAX_CODE_LENGTH } from '@/lib/samples/sample';
+
+/** The ways to read one run of text as a sample code, longest first. */
+export type Mention = string[];
+
+const RUN = /[A-Z0-9]+(?:[-/._][A-Z0-9]+)*/g;
+const LONGEST_RUN = 200;
+
+/** A code can end at a word ("LV-12-FINAL") or a file name's separator, but not inside "LV-12-3". */
+const canCut = (separator = '', beyond = '') =>
+  /^[._]?$/.test(separator) || /^[A-Z]{2,}$/.test(beyond);
+
+function readings(run: string): Mention {
+  // Even positions hold the pieces, odd ones the separators between them.
+  const parts = run.split(/([-/._])/);
+  const found: string[] = [];
+  for (let first = 0; first < parts.length; first += 2) {
+    if (!canCut(parts[first - 1], parts[first - 2])) continue;
+    for (let last = first; last < parts.length; last += 2) {
+      const code = parts.slice(first, last + 1).join('');
+      if (code.length > MAX_CODE_LENGTH) break;
+      if (/\d/.test(code) && canCut(parts[last + 1], parts[last + 2])) found.push(code);
+    }
+  }
+  return found.sort((a, b) => b.length - a.length);
+}
+
+const shape = (code: string) => code.replace(/\d/g, '9');
+const isMeasurement = (run: string) => /^\d+\.\d+(-[\d.]+)?$|^\d+-\d+\.\d+$/.test(run);
+
+/**
+ * Everything in a report's text or file name that could be a whole sample code. Short bare numbers
+ * are results, not codes, unless the code that is expected looks like that too.
+ */
+export function codeMentions(text: string, expectedCode = ''): Mention[] {
+  const plausible = (code: string) =>
+    /[A-Z]/.test(code) ||
+    code.replace(/\D/g, '').length >= 5 ||
+    shape(code) === shape(expectedCode);
+  return uniq(normalizeCode(text).match(RUN) ?? [])
+    .filter(run => run.length <= LONGEST_RUN && /\d/.test(run) && !isMeasurement(run))
+    .map(run => readings(run).filter(plausible))
+    .filter(mention => mention.length > 0);
+}
+
+/** The registered codes among the mentions. One inside a longer registered code does not count. */
+export function registeredCodes(mentions: Mention[], registered: Set<string>): string[] {
+  return uniq(
+    mentions.flatMap(mention => {
+      const codes = mention.filter(code => registered.has(code));
+      const pieces = (code: string) => `-${code.replace(/[/._]/g, '-')}-`;
+      return codes.filter(
+        code => !codes.some(other => other !== code && pieces(other).includes(pieces(code)))
+      );
+    })
+  );
+}
+
+/** A code of digits alone could be a result, such as a platelet count, unless it is labelled. */
+export const couldBeAResult = (code: string, text: string): boolean =>
+  /^\d+$/.test(code) &&
+  !new RegExp(
+    `\\b(sample|specimen|accession|barcode|code|s?id|no|number)\\W{0,8}${code}\\b`,
+    'i'
+  ).test(text);
+
+/** Why an agent must vouch for this report, or null if it names this sample and no other. */
+export function doubtAbout(code: string, codesInReport: string[]): string | null {
+  const others = codesInReport.filter(found => found !== code);
+  const named = others.slice(0, 3).join(', ') + (others.length > 3 ? ' and more' : '');
+  if (codesInReport.includes(code)) return named ? `This PDF also mentions ${named}.` : null;
+  return named ? `This PDF mentions ${named}, not ${code}.` : `This PDF does not mention ${code}.`;
+}

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { time } from '@/lib/fields';
+import { latestReportSchema } from '@/lib/samples/latest-report';
+
+/** One version of a sample's report. */
+export const reportSchema = latestReportSchema
+  .pick({ plainPath: true, letterheadPath: true, publishedAt: true, version: true })
+  .extend({ id: z.string(), sampleId: z.string(), clientAccountId: z.string() });
+
+export type Report = z.infer<typeof reportSchema>;
+
+export const letterheadSchema = z.object({
+  id: z.string(),
+  imagePath: z.string(),
+  /** A specimen report with this letterhead on it. */
+  previewPath: z.string(),
+  activeFrom: time,
+});

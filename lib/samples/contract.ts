@@ -1,0 +1,90 @@
+import { z } from 'zod';
+
+import { action, CLIENTS, defineCalls, EVERYONE, STAFF, type Refusal } from '@/lib/contract';
+import { MAX_NOTE, MAX_REASON, id, optionalText, requiredText } from '@/lib/fields';
+
+import { MOVES } from './moves';
+import { NOTIFICATION_KINDS } from './news';
+import { registrationSchema, sampleDetailsSchema } from './sample';
+import { statusSchema } from './sample-event';
+
+export const MAX_BATCH = 500;
+
+const batchOf = <Item extends z.ZodType>(item: Item) =>
+  z.array(item).min(1).max(MAX_BATCH, `Take at most ${MAX_BATCH} samples at a time.`);
+
+/** Repeating a request under the same id changes nothing more. */
+const request = z.object({ requestId: id });
+const aboutSample = request.extend({ sampleId: id });
+const version = z.number().int().positive();
+
+export type Registered =
+  /** `already`: this account has this code for this patient, as when a manifest comes twice. */
+  | { outcome: 'registered' | 'already'; sampleId: string }
+  | { outcome: 'refused'; refusal: Refusal };
+
+export type Scanned =
+  | { outcome: 'unknown' }
+  | {
+      outcome: 'received' | 'already' | 'on_hold' | 'rejected';
+      sampleId: string;
+      patientName: string;
+    };
+
+/** Batch actions answer item by item, in the order asked. */
+export const sampleCalls = defineCalls('samples', {
+  register: action(STAFF, request.extend({ samples: batchOf(registrationSchema) })).returns<
+    Registered[]
+  >(),
+
+  move: action(
+    STAFF,
+    request
+      .extend({
+        move: z.enum(['receive', 'hold', 'release', 'reject']),
+        samples: batchOf(z.object({ id, seen: statusSchema })),
+        reason: optionalText(MAX_REASON),
+        note: optionalText(MAX_NOTE),
+      })
+      .refine(({ move, reason }) => reason || !MOVES[move].needsReason, {
+        path: ['reason'],
+        message: 'Give a reason.',
+      })
+  ).returns<(Refusal | null)[]>(),
+
+  receiveByCode: action(STAFF, request.extend({ codes: batchOf(z.string().max(200)) })).returns<
+    Scanned[]
+  >(),
+
+  edit: action(
+    STAFF,
+    aboutSample.extend({
+      details: sampleDetailsSchema,
+      /** The last correction that the agent saw, so that one does not undo another. */
+      seenEditId: id.nullable(),
+    })
+  ).returns(),
+
+  transfer: action(STAFF, aboutSample.extend({ clientAccountId: id })).returns(),
+
+  withdrawReport: action(
+    STAFF,
+    aboutSample.extend({ version, reason: requiredText(MAX_REASON, 'Give a reason.') })
+  ).returns(),
+
+  /** With no user it reminds the whole account. Answers with how many users were told. */
+  remind: action(
+    STAFF,
+    aboutSample.extend({ kind: z.enum(NOTIFICATION_KINDS), userId: id.nullable() })
+  ).returns<number>(),
+
+  resolve: action(EVERYONE, aboutSample).returns(),
+
+  recordHandover: action(
+    CLIENTS,
+    request.extend({
+      kind: z.enum(['share', 'download']),
+      samples: batchOf(z.object({ id, version })),
+    })
+  ).returns(),
+});

@@ -1,0 +1,10 @@
+export const NOTIFICATION_KINDS = ['received', 'report_ready', 'rejected', 'on_hold'] as const;
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+
+/** What an account's users are told of a change to a sample. */
+export interface News {
+  kind: NotificationKind;
+  title: string;
+  /** Overrides their notification toggles. */
+  always?: boolean;
+}

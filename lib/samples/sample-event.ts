@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import { time } from '@/lib/fields';
+
+export const STATUSES = ['collected', 'received', 'report_ready', 'rejected', 'on_hold'] as const;
+export const statusSchema = z.enum(STATUSES);
+export type Status = z.infer<typeof statusSchema>;
+
+export const STATUS_LABELS: Record<Status, string> = {
+  collected: 'Collected',
+  received: 'Received',
+  report_ready: 'Report ready',
+  rejected: 'Rejected',
+  on_hold: 'On hold',
+};
+
+export const sampleEventSchema = z.object({
+  /** The id of the request that caused it, so that a repeat is recognised. */
+  id: z.string(),
+  kind: z.enum([
+    'register',
+    'receive',
+    'hold',
+    'release',
+    'reject',
+    'publish',
+    'correct_report',
+    'withdraw_report',
+    'share',
+    'download',
+    'edit',
+    'transfer',
+    'resolve',
+    'replace',
+    'remind',
+  ]),
+  /** The sample's status after the event. */
+  status: statusSchema,
+  reason: z.string().nullable(),
+  note: z.string().nullable(),
+  actorId: z.string(),
+  at: time,
+  version: z.number().optional(),
+  /** The PDF did not prove whose report it is, and the agent vouched for it. */
+  confirmedByAgent: z.boolean().optional(),
+  edits: z.array(z.object({ label: z.string(), from: z.string(), to: z.string() })).optional(),
+});
+
+export type SampleEvent = z.infer<typeof sampleEventSchema>;

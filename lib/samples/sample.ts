@@ -1,0 +1,108 @@
+import { z } from 'zod';
+
+import { normalizeCode } from '@/lib/codes';
+import { id, optionalText, orNull, requiredText, time } from '@/lib/fields';
+import { DAY, MINUTE } from '@/lib/time';
+
+import { latestReportSchema } from './latest-report';
+import { parseAge, parseMobile, SEXES } from './patient';
+import { sampleEventSchema, statusSchema } from './sample-event';
+
+const sampleLink = z.object({ id: z.string(), code: z.string() });
+
+export const sampleSchema = z.object({
+  id: z.string(),
+  clientAccountId: z.string(),
+  code: z.string(),
+  patientName: z.string(),
+  patientMobile: orNull(z.string()),
+  patientAge: orNull(z.string()),
+  patientSex: orNull(z.enum(SEXES)),
+  referringDoctor: orNull(z.string()),
+  testCodes: z.array(z.string()),
+  /** As the menu had them at registration, so that a list of samples needs no menu. */
+  tests: z
+    .array(
+      z.object({
+        code: z.string(),
+        name: z.string(),
+        sampleType: z.string(),
+        turnaroundHours: z.number().nullable(),
+      })
+    )
+    .default([]),
+  status: statusSchema,
+  statusReason: orNull(z.string()),
+  statusNote: orNull(z.string()),
+  collectedAt: time,
+  receivedAt: orNull(time),
+  heldAt: orNull(time),
+  /** Time spent on hold since receipt, which does not count towards the turnaround. */
+  pausedMs: z.number().default(0),
+  report: orNull(latestReportSchema),
+  /** A rejection that was re-collected or otherwise dealt with. */
+  resolved: z.boolean().default(false),
+  replaces: orNull(sampleLink),
+  replacedBy: orNull(sampleLink),
+  /** It came from another account, so the rules leave its full record of events to staff. */
+  transferred: z.boolean().default(false),
+  /** The latest events again, so that Sample Detail opens at once and offline. */
+  timeline: z.array(sampleEventSchema).default([]),
+  // The server works these two out from the rest, so that queries can use them.
+  lateAt: orNull(time),
+  attention: orNull(z.enum(['on_hold', 'rejected', 'unshared', 'resend'])),
+  createdAt: time.optional(),
+  updatedAt: time,
+});
+
+export type Sample = z.infer<typeof sampleSchema>;
+export type OrderedTest = Sample['tests'][number];
+
+export const MAX_CODE_LENGTH = 32;
+const MAX_TESTS = 60;
+
+export const sampleCodeSchema = z
+  .string('Enter the sample code.')
+  .transform(normalizeCode)
+  .pipe(
+    requiredText(MAX_CODE_LENGTH, 'Enter the sample code.')
+      .regex(/^[A-Z0-9]+([-/._][A-Z0-9]+)*$/, 'Use letters and digits, joined by - / . or _')
+      .regex(/\d/, 'A sample code needs at least one digit.')
+  );
+
+const optionalParsed = (parse: (typed: string) => string | null, message: string) =>
+  optionalText(40)
+    .refine(typed => typed === null || parse(typed) !== null, message)
+    .transform(typed => typed && parse(typed));
+
+/** What staff enter about a sample, and can correct later. */
+export const sampleDetailsSchema = z.object({
+  patientName: requiredText(120, "Enter the patient's name.")
+    .regex(/[\p{L}\p{N}]/u, "Enter the patient's name.")
+    .transform(name => name.replace(/\s+/g, ' ')),
+  patientAge: optionalParsed(parseAge, 'Enter an age such as 34, 9 months or 3 days.'),
+  patientSex: orNull(z.enum(SEXES)),
+  patientMobile: optionalParsed(parseMobile, 'Enter 10 digits, or + and a country code.'),
+  referringDoctor: optionalText(120),
+  testCodes: z
+    .array(z.string().trim().min(1).max(60).transform(normalizeCode))
+    .min(1, 'Choose at least one test.')
+    .max(MAX_TESTS, `A sample takes at most ${MAX_TESTS} tests.`),
+});
+
+// Phones' clocks drift, so "now" on one can be a little ahead of the server.
+const CLOCK_SLACK = 5 * MINUTE;
+
+export const registrationSchema = sampleDetailsSchema.extend({
+  clientAccountId: z.string('Choose an account.').min(1, 'Choose an account.').pipe(id),
+  code: sampleCodeSchema,
+  collectedAt: z
+    .number('Enter a time such as 8:05 am.')
+    .refine(at => at <= Date.now() + CLOCK_SLACK, 'The collection time is in the future.')
+    .refine(at => at >= Date.now() - 366 * DAY, 'The collection time is over a year ago.'),
+  /** The rejected sample that this one was drawn to replace. */
+  replacesId: id.nullish(),
+});
+
+export type SampleDetails = z.output<typeof sampleDetailsSchema>;
+export type Registration = z.output<typeof registrationSchema>;

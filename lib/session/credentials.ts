@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+import { email } from '@/lib/fields';
+
+export const credentialsSchema = z.object({
+  email,
+  password: z.string().min(1, 'Enter your password.'),
+});
+
+export type Credentials = z.infer<typeof credentialsSchema>;

@@ -1,0 +1,27 @@
+import { followRemovals } from '@/services/chat/removals';
+import { messageOutbox } from '@/services/chat/send';
+import { menuOf } from '@/services/menu/sync';
+import { quoteOutbox } from '@/services/quotes/changes';
+import { handoverOutbox } from '@/services/reports/handover';
+import { dropStaleReports } from '@/services/reports/saved-reports';
+import type { Session } from '@/services/session/session';
+
+/** Late enough not to slow Samples, and soon enough that the menu is there when the network goes. */
+const MENU_DELAY = 15_000;
+
+/** Starts what must not wait for its screen to be opened. It all ends with the session. */
+export function startBackgroundWork(session: Session) {
+  // The last run's copies could be of a file that has been recalled or unsent since.
+  session.ports.device.files.clearTemporary().catch(() => {});
+  messageOutbox(session);
+  followRemovals(session);
+  if (session.user.role !== 'client') return;
+
+  quoteOutbox(session);
+  handoverOutbox(session);
+  session.own('saved reports', () => ({ stop: dropStaleReports(session) }));
+  session.own('menu prefetch', () => {
+    const timer = setTimeout(() => menuOf(session), MENU_DELAY);
+    return { stop: () => clearTimeout(timer) };
+  });
+}

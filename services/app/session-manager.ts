@@ -1,0 +1,133 @@
+import { uniq } from 'es-toolkit/array/uniq';
+import { onAuthStateChanged, signOut } from 'firebase/auth';
+import { doc } from 'firebase/firestore';
+
+import { isLockedOut, userRecordSchema, sameAccess, type Profile } from '@/lib/people/profile';
+import type { Credentials } from '@/lib/session/credentials';
+import { createSignal } from '@/lib/signal';
+import { readStored } from '@/lib/stored';
+import { eraseIfDeleted, usersWithUnsent } from '@/services/deletion/erase-from-phone';
+import { listen } from '@/services/live/listen';
+import type { Ports } from '@/services/session/ports';
+import { createSession, type Session } from '@/services/session/session';
+import { authenticate } from '@/services/session/sign-in';
+
+import { startBackgroundWork } from './background-work';
+
+/** Why the app signed a user out without being asked. */
+export type Ending = 'locked' | 'deleted' | 'changed' | 'expired';
+
+export type SessionState =
+  | { status: 'restoring'; session: null }
+  | { status: 'signed_out'; session: null; ending: Ending | null }
+  | { status: 'signed_in'; session: Session };
+
+const PROFILE_KEY = 'vialine/v1/profile';
+
+function endingFor(profile: Profile | null, session: Session): Ending | null {
+  if (!profile || profile.lockedBy === 'deletion') return 'deleted';
+  if (isLockedOut(profile)) return 'locked';
+  const same = sameAccess(session.user, profile) && profile.email === session.profile.get().email;
+  return same ? null : 'changed';
+}
+
+/** Opens, restores and ends sessions. */
+export function createSessionManager(ports: Ports) {
+  const { storage, firebase, device, tray, network } = ports;
+  const state = createSignal<SessionState>({ status: 'restoring', session: null });
+  let wiping: Promise<unknown> = Promise.resolve();
+  let forcedOut: string[] = [];
+
+  // On a full phone this fails, and the only cost is a sign-in after the next restart.
+  const remember = (profile: Profile) =>
+    storage.multiSet([[PROFILE_KEY, JSON.stringify(profile)]]).catch(() => {});
+
+  async function wipe(session: Session, keepUnsent: boolean) {
+    const { id } = session.user;
+    await Promise.allSettled([
+      signOut(firebase.auth),
+      session.mirror.wipe({ keepUnsent }),
+      device.files.remove(keepUnsent ? `${id}/cache` : id),
+      device.files.clearTemporary(),
+      tray.clear(),
+    ]);
+    // Last, so that a wipe that was cut short runs again at the next start.
+    await storage.multiRemove([PROFILE_KEY]);
+  }
+
+  function end(session: Session | null, ending: Ending | null) {
+    if (session && !session.ended) {
+      session.end();
+      state.set({ status: 'signed_out', session: null, ending });
+      const mayReturn = ending !== null && ending !== 'deleted';
+      wiping = wipe(session, mayReturn);
+      forcedOut = mayReturn ? [session.user.id] : [];
+      eraseDeletedUsers();
+    }
+    return wiping;
+  }
+
+  // To a phone that was offline at the time, a deletion looks like any other forced sign-out.
+  async function eraseDeletedUsers() {
+    try {
+      await Promise.all([restored, wiping]);
+      for (const id of uniq([...forcedOut, ...(await usersWithUnsent(ports))])) {
+        if (id === state.get().session?.user.id || !(await eraseIfDeleted(ports, id))) continue;
+        forcedOut = [];
+        if (!state.get().session)
+          state.set({ status: 'signed_out', session: null, ending: 'deleted' });
+      }
+    } catch {
+      // Asked again when the network returns or the app is opened.
+    }
+  }
+
+  function open(profile: Profile) {
+    const session = createSession(ports, profile);
+    session.own('sign-in watch', () => ({
+      stop: onAuthStateChanged(firebase.auth, user => {
+        if (user?.uid !== profile.id) end(session, 'expired');
+      }),
+    }));
+    session.own('profile watch', () => ({
+      stop: listen(session, doc(firebase.db, 'users', profile.id), record => {
+        const latest = record.exists() ? readStored(userRecordSchema, record) : null;
+        const ending = endingFor(latest, session);
+        if (!latest || ending) return void end(session, ending);
+        session.profile.set(latest);
+        remember(latest);
+      }),
+    }));
+    startBackgroundWork(session);
+    state.set({ status: 'signed_in', session });
+  }
+
+  // Firebase checks a stored sign-in over the network before it reports it. The mirror must not
+  // wait for that, so the session opens on the remembered profile and ends if Firebase disagrees.
+  const restored = storage
+    .multiGet([PROFILE_KEY])
+    .then(([entry]) => open(userRecordSchema.parse(JSON.parse(entry?.[1] ?? 'null'))))
+    .catch(() => state.set({ status: 'signed_out', session: null, ending: null }));
+
+  network.watch(connected => connected && eraseDeletedUsers());
+  network.onWake(eraseDeletedUsers);
+
+  return {
+    state,
+    restored,
+
+    async signIn(credentials: Credentials) {
+      await restored;
+      await end(state.get().session, null);
+      const profile = await authenticate(firebase, credentials);
+      await remember(profile);
+      open(profile);
+    },
+
+    async signOut() {
+      await end(state.get().session, null);
+    },
+  };
+}
+
+export type SessionManager = ReturnType<typeof createSessionManager>;

@@ -1,0 +1,33 @@
+import { chunk } from 'es-toolkit/array/chunk';
+
+import { fromRefusal } from '@/lib/contract';
+import { AppError } from '@/lib/errors';
+import { sampleCalls, type Registered } from '@/lib/samples/contract';
+import type { Registration } from '@/lib/samples/sample';
+import type { Session } from '@/services/session/session';
+
+/** Small enough for a weak network, and for a progress bar that moves. */
+const SAMPLES_PER_CALL = 200;
+
+/** Resolves to the new sample's id. */
+export async function registerOne({ call }: Session, entry: Registration, requestId: string) {
+  const [answer] = await call(sampleCalls.register, { requestId, samples: [entry] });
+  if (answer?.outcome === 'refused') throw fromRefusal(answer.refusal);
+  if (answer?.outcome === 'registered') return answer.sampleId;
+  throw new AppError('conflict', `${entry.code} is already registered for this patient.`, 'code');
+}
+
+/** Registers any number of samples. Running it again adds only those that are still missing. */
+export async function registerMany(
+  { call }: Session,
+  entries: Registration[],
+  requestId: string,
+  onProgress: (done: number) => void
+) {
+  const answers: Registered[] = [];
+  for (const samples of chunk(entries, SAMPLES_PER_CALL)) {
+    answers.push(...(await call(sampleCalls.register, { requestId, samples })));
+    onProgress(answers.length);
+  }
+  return answers;
+}

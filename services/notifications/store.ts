@@ -1,0 +1,45 @@
+import { getDocsFromServer, serverTimestamp, updateDoc } from 'firebase/firestore';
+
+import type { Filter } from '@/lib/live/query';
+import { notificationCalls } from '@/lib/notifications/contract';
+import { notificationSchema, type Notification } from '@/lib/notifications/notification';
+import { createSampleNotices } from '@/lib/notifications/sample-notices';
+import { buildQuery } from '@/services/live/build-query';
+import { liveStore } from '@/services/live/live-store';
+import type { Session } from '@/services/session/session';
+
+import type { NoticeSource } from './announcer';
+
+export const notificationsOf = (session: Session) =>
+  liveStore(session, {
+    name: 'notifications',
+    collection: 'notifications',
+    scope: [['userId', '==', session.user.id]],
+    schema: notificationSchema,
+    keep: 200,
+    tombstones: true,
+  });
+
+const ownUnread = ({ user }: Session): Filter[] => [
+  ['userId', '==', user.id],
+  ['readAt', '==', null],
+];
+
+export const markAllRead = ({ call }: Session) => call(notificationCalls.markAllRead, {});
+
+export async function markNewsRead(session: Session, sampleId: string) {
+  const where: Filter[] = [...ownUnread(session), ['sampleId', '==', sampleId]];
+  const { docs } = await getDocsFromServer(
+    buildQuery(session.db, { collection: 'notifications', where })
+  );
+  const read = { readAt: serverTimestamp(), updatedAt: serverTimestamp() };
+  await Promise.all(docs.map(({ ref }) => updateDoc(ref, read)));
+}
+
+export const sampleNotices = (session: Session): NoticeSource<Notification> => ({
+  collection: 'notifications',
+  where: ownUnread(session),
+  schema: notificationSchema,
+  timeField: 'createdAt',
+  toNotices: createSampleNotices(),
+});

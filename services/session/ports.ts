@@ -1,0 +1,30 @@
+import type { Auth } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
+import type { Functions } from 'firebase/functions';
+
+import type { Lab } from '@/lib/html';
+import type { CallAudio, Ring } from '@/ports/call-audio';
+import type { Device } from '@/ports/device';
+import type { MediaStore } from '@/ports/media-store';
+import type { Network } from '@/ports/network';
+import type { PushService, Tray } from '@/ports/push-service';
+import type { KeyValueStore } from '@/ports/storage';
+
+import type { Session } from './session';
+
+/** Everything that differs between a phone, a browser and a test. The entry hands it in. */
+export interface Ports {
+  lab: Lab;
+  firebase: { auth: Auth; db: Firestore; functions: Functions };
+  storage: KeyValueStore;
+  network: Network;
+  device: Device;
+  tray: Tray;
+  /** A random UUID. */
+  newId(): string;
+  media(session: Session): MediaStore;
+  push(session: Session): PushService;
+  /** A new one for each call, so that nothing carries over from the last. */
+  callAudio(): CallAudio;
+  ring: Ring;
+}

@@ -1,0 +1,57 @@
+import { createSampleNotices } from '@/lib/notifications/sample-notices';
+import { MINUTE } from '@/lib/time';
+
+const news = (n, eventKind = 'receive', createdAt = n * 1000) => ({
+  id: `n${n}`,
+  sampleId: `s${n}`,
+  sampleCode: `LV-${n}`,
+  kind: { hold: 'on_hold', release: 'on_hold', reject: 'rejected' }[eventKind] ?? 'received',
+  title: eventKind,
+  eventKind,
+  createdAt,
+});
+
+test('a box of 60 is one notice, whether it comes at once or tube by tube', () => {
+  const box = Array.from({ length: 60 }, (_, n) => news(n));
+  const grouped = {
+    id: 'n0',
+    title: '60 samples received',
+    body: 'LV-0, LV-1, LV-2 and 57 more',
+    tone: 'info',
+    link: '/client/notifications',
+  };
+  expect(createSampleNotices()(box)).toEqual([grouped]);
+
+  const toNotices = createSampleNotices();
+  const updates = box.flatMap(one => toNotices([one]));
+  expect(new Set(updates.map(notice => notice.id)).size).toBe(1);
+  expect([updates[0].link, updates[59]]).toEqual(['/sample/s0', grouped]);
+});
+
+test('problems and corrections stand alone', () => {
+  const kinds = ['hold', 'hold', 'reject', 'reject', 'correct_report', 'correct_report'];
+  expect(createSampleNotices()(kinds.map((kind, n) => news(n, kind))).map(it => it.title)).toEqual(
+    kinds
+  );
+});
+
+test("a week's news is a few notices, with what is pressing first", () => {
+  const titles = fresh => createSampleNotices()(fresh).map(it => it.title);
+  const many = (length, kind) =>
+    Array.from({ length }, (_, n) => news(length + n, kind, n * 5 * MINUTE));
+  const reports = many(400, 'publish');
+  expect(titles([...reports, news(1, 'withdraw_report')])).toEqual([
+    'withdraw_report',
+    'Progress on 400 samples',
+  ]);
+  expect(titles([...reports, ...many(50, 'hold')])).toEqual([
+    'Problems or corrections on 50 samples',
+    'Progress on 400 samples',
+  ]);
+  expect(titles(many(50, 'hold'))).toEqual(['Problems or corrections on 50 samples']);
+  expect(titles(many(7, 'release'))).toEqual(['Progress on 7 samples']);
+});
+
+test('a later box starts a new notice', () => {
+  expect(createSampleNotices()([news(1), news(2, 'receive', 10 * MINUTE)])).toHaveLength(2);
+});

@@ -1,0 +1,87 @@
+import { judgeFile } from '@/lib/reports/batch';
+import { currentReportPaths, recordHandover, withdrawReport } from '@/lib/reports/changes';
+import {
+  codeMentions,
+  couldBeAResult,
+  doubtAbout,
+  registeredCodes,
+} from '@/lib/reports/code-mentions';
+import { headline } from '@/lib/samples/describe';
+import { changed, MORNING, moved, newSample, published } from '@/test/support/sample';
+
+const REGISTERED = new Set(['LV-12', 'LV-123', 'LV-12-A', 'LV/24/0183', '240183', 'CH-240183']);
+
+test.each([
+  ['Sample: lv-12.', ['LV-12']],
+  ['LV-123', ['LV-123']],
+  ['LV-1234 XLV-12 LV-12-3 LV-12-B LV-12/2', []],
+  ['LV-12-A', ['LV-12-A']],
+  ['No.LV–12/Serum', ['LV-12']],
+  ['report_LV-12_final (1)', ['LV-12']],
+  ['(LV/24/0183), LV-12', ['LV/24/0183', 'LV-12']],
+  ['CH-240183', ['CH-240183']],
+  ['Platelets 240183.5', []],
+])('%s names %j', (text, codes) => {
+  expect(registeredCodes(codeMentions(text), REGISTERED)).toEqual(codes);
+});
+
+test('a code of digits alone proves nothing without a label', () => {
+  const texts = ['Platelets 250000', 'Folic acid 250000', 'Lab No. : 250000', 'Sample ID\n250000'];
+  expect(texts.map(text => couldBeAResult('250000', text))).toEqual([true, true, false, false]);
+});
+
+test('only a report that names this sample alone goes without a doubt', () => {
+  expect(
+    [['LV-12'], [], ['LV-123'], ['LV-12', 'LV-123']].map(codes => doubtAbout('LV-12', codes))
+  ).toEqual([
+    null,
+    'This PDF does not mention LV-12.',
+    'This PDF mentions LV-123, not LV-12.',
+    'This PDF also mentions LV-123.',
+  ]);
+});
+
+test('a shared report that is corrected asks to be sent again, until it is', () => {
+  const share = (sample, version) =>
+    changed(sample, recordHandover(sample, { kind: 'share', version, actorId: 'u' }));
+  const first = published(moved(newSample(), 'receive'));
+  expect(first.attention).toBe('unshared');
+  expect(() => published(first, null)).toThrow('Say why');
+
+  const withdrawn = changed(share(first, 1), withdrawReport(share(first, 1), 1, 'Wrong result'));
+  expect(currentReportPaths(withdrawn)).toEqual([]);
+  const second = published(withdrawn);
+  expect(currentReportPaths(second)).toEqual(['plain-2', 'stamped-2']);
+  expect(headline(second, MORNING).text).toBe('Version 1 was shared; send the corrected report');
+  const downloaded = changed(second, recordHandover(second, { kind: 'download', version: 2 }));
+  expect([withdrawn, downloaded, share(second, 1)].map(it => it.attention)).toEqual(
+    Array(3).fill('resend')
+  );
+  expect(share(second, 2).attention).toBeNull();
+});
+
+describe('a file in a batch', () => {
+  const [a, b] = ['LV-12', 'LV-123'].map(code => moved(newSample({ id: code, code }), 'receive'));
+  const file = (samples, codesInText = samples.map(it => it.code), vouchedFor = null) => ({
+    match: { samples, codesInText },
+    vouchedFor,
+  });
+  const held = (entry, ...others) => judgeFile(entry, [entry, ...others]).held;
+
+  test('goes by itself when its text names one waiting sample', () => {
+    expect(judgeFile(file([a]), [file([b])])).toEqual({ sample: a, held: null });
+  });
+
+  test('is held back otherwise', () => {
+    expect(held(file([]))).toMatch('No sample code');
+    expect(held(file([a, b]))).toBe('It names LV-12 and LV-123.');
+    expect(held(file([a], []))).toBe('This PDF does not mention LV-12.');
+    expect(held(file([a]), file([a]))).toMatch('Another file');
+    expect(held(file([moved(a, 'hold')]))).toMatch('On hold');
+    expect(held(file([published(a)]))).toMatch('already has a report');
+  });
+
+  test('goes once the agent says whose it is', () => {
+    expect(judgeFile(file([a, b], [], b), []).sample).toBe(b);
+  });
+});
