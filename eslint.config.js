@@ -17,6 +17,15 @@ const waysToTheServer = [
   { group: ['@/lib/*/contract'], importNamePattern: 'Calls$', message },
 ];
 
+const doors = {
+  group: ['@/functions/core/serve', '@/functions/core/caller', 'firebase-functions/*'],
+  message: 'An operation knows its actor, and nothing of how the request came.',
+};
+const writers = ['runTransaction', 'batch', 'bulkWriter', 'recursiveDelete'].map(property => ({
+  property,
+  message: 'Write through actor.transact, which only a checked actor has.',
+}));
+
 module.exports = defineConfig([
   {
     ignores: [
@@ -53,6 +62,14 @@ module.exports = defineConfig([
   {
     files: ['{app,components,hooks,contexts}/**'],
     rules: { 'no-restricted-imports': ['error', { paths, patterns: waysToTheServer }] },
+  },
+  {
+    files: ['functions/{samples,reports}/**'],
+    ignores: ['functions/*/index.ts'],
+    rules: {
+      'no-restricted-imports': ['error', { paths, patterns: [doors] }],
+      'no-restricted-properties': ['error', ...writers],
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],

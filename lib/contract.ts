@@ -1,15 +1,11 @@
 import type { z } from 'zod';
 
 import { AppError, type ErrorKind } from './errors';
-import type { Role } from './roles';
-
-export const CLIENTS: Role[] = ['client'];
-export const STAFF: Role[] = ['agent', 'admin'];
-export const ADMINS: Role[] = ['admin'];
-export const EVERYONE: Role[] = [...CLIENTS, ...STAFF];
+import type { Right } from './roles';
 
 interface Signature<Input extends z.ZodType = z.ZodType, Result = unknown> {
-  roles: Role[];
+  /** What its caller must hold. */
+  right: Right;
   input: Input;
   /** Never set: it only carries the result's type from the server to the app. */
   result?: Result;
@@ -27,8 +23,8 @@ export type Action<Input extends z.ZodType = z.ZodType, Result = unknown> = Sign
 > &
   Address;
 
-export const action = <Input extends z.ZodType>(roles: Role[], input: Input) => ({
-  returns: <Result = void>(): Signature<Input, NoInfer<Result>> => ({ roles, input }),
+export const action = <Input extends z.ZodType>(right: Right, input: Input) => ({
+  returns: <Result = void>(): Signature<Input, NoInfer<Result>> => ({ right, input }),
 });
 
 /** The actions of one Cloud Function, as both the app and the server see them. */
@@ -41,6 +37,7 @@ export function defineCalls<Actions extends Record<string, Signature>>(
 }
 
 export type InputOf<A extends Action> = z.input<A['input']>;
+export type ResultOf<A extends Action> = A extends Action<z.ZodType, infer Result> ? Result : never;
 
 export type Call = <Input extends z.ZodType, Result>(
   action: Action<Input, Result>,

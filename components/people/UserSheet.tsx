@@ -4,10 +4,13 @@ import { FormSheet } from '@/components/modals/FormSheet';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/people/usePeople';
 import { useUserForm } from '@/hooks/people/useUserActions';
-import { STAFF } from '@/lib/contract';
 import { ROLE_LABELS, type Profile } from '@/lib/people/profile';
+import { isStaff, ROLES } from '@/lib/roles';
 
-const STAFF_ROLES = STAFF.map(value => ({ value, label: ROLE_LABELS[value] }));
+const STAFF_ROLES = ROLES.filter(role => isStaff({ role })).map(value => ({
+  value,
+  label: ROLE_LABELS[value],
+}));
 
 interface Props {
   /** Null for staff. */

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { addSample, addSamples, type Step, type Story } from '@/dev/lab/samples';
-import { move } from '@/functions/samples/move';
+import { actorOf } from '@/functions/core/actor';
+import { sampleOperations } from '@/functions/samples/operations';
 import type { Profile } from '@/lib/people/profile';
 import { REASONS } from '@/lib/samples/reasons';
 import { HOUR } from '@/lib/time';
@@ -78,19 +79,17 @@ export async function seedSamples({
 
   // These go through the server's own code, so that the client has notifications waiting.
   const request = { requestId: randomUUID(), reason: null, note: null };
-  await move(
-    { ...request, move: 'receive', samples: [{ id: received.id, seen: 'collected' }] },
-    agent
-  );
-  await move(
-    {
-      ...request,
-      move: 'hold',
-      samples: [{ id: held.id, seen: 'received' }],
-      reason: 'Paperwork incomplete',
-      note: 'Fasting status not stated. Was the patient fasting for 10 to 12 hours?',
-    },
-    agent
-  );
+  await sampleOperations.move.run(actorOf(agent), {
+    ...request,
+    move: 'receive',
+    samples: [{ id: received.id, seen: 'collected' }],
+  });
+  await sampleOperations.move.run(actorOf(agent), {
+    ...request,
+    move: 'hold',
+    samples: [{ id: held.id, seen: 'received' }],
+    reason: 'Paperwork incomplete',
+    note: 'Fasting status not stated. Was the patient fasting for 10 to 12 hours?',
+  });
   return awaited;
 }

@@ -1,7 +1,9 @@
 import { AppError } from '@/lib/errors';
 import { tokenMatches, userRecordSchema, type Claimed, type Profile } from '@/lib/people/profile';
+import { isStaff, ROLES } from '@/lib/roles';
 import { readStored } from '@/lib/stored';
 
+import { actorOf, reaches } from './actor';
 import { db } from './firestore';
 import { accounts, users } from './records';
 
@@ -14,13 +16,13 @@ export async function checkCaller(claims: Claims): Promise<Profile> {
     refs.push(accounts.doc(claims.clientAccountId));
   }
   const [user, account] = await db.getAll(...refs);
-  if (!user?.exists) throw new AppError('locked');
+  if (!user?.exists || !ROLES.includes(user.get('role'))) throw new AppError('locked');
   const profile = readStored(userRecordSchema, user);
-  const accountOpen = profile.role !== 'client' || account?.get('active') === true;
+  const accountOpen = isStaff(profile) || account?.get('active') === true;
   if (!accountOpen || !tokenMatches(profile, claims)) throw new AppError('locked');
   return profile;
 }
 
 /** Staff work with every account, and a client with its own. */
 export const canAccessAccount = (caller: Profile, clientAccountId: string | null): boolean =>
-  caller.role !== 'client' || caller.clientAccountId === clientAccountId;
+  reaches(actorOf(caller), clientAccountId);

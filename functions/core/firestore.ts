@@ -5,6 +5,7 @@ import {
   Timestamp,
   type DocumentData,
   type DocumentReference,
+  type DocumentSnapshot,
 } from 'firebase-admin/firestore';
 
 import { isTimeField } from '@/lib/stored';
@@ -14,6 +15,15 @@ export const db = getFirestore(app);
 
 /** Every write that phones must hear of sets `updatedAt` to this. */
 export const serverTime = () => FieldValue.serverTimestamp();
+
+/** Firestore itself, or a transaction. */
+export interface Reader {
+  getAll(...refs: DocumentReference[]): Promise<DocumentSnapshot[]>;
+}
+
+/** Reads documents in one round trip, in the order asked. */
+export const readPaths = async (reader: Reader, paths: string[]) =>
+  paths.length > 0 ? reader.getAll(...paths.map(path => db.doc(path))) : [];
 
 /** What a transaction, a batch and a bulk writer have in common. */
 export interface Writer {

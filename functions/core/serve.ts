@@ -4,26 +4,26 @@ import {
   type CallableOptions,
   type FunctionsErrorCode,
 } from 'firebase-functions/https';
-import { error as logError } from 'firebase-functions/logger';
 import { z } from 'zod';
 
-import { parseInput, toRefusal, type Action } from '@/lib/contract';
+import { parseInput, toRefusal, type Action, type InputOf, type ResultOf } from '@/lib/contract';
 import { AppError, type ErrorKind } from '@/lib/errors';
 import type { Profile } from '@/lib/people/profile';
-import type { Role } from '@/lib/roles';
+import { can, type Role } from '@/lib/roles';
 
+import { actorOf } from './actor';
 import { checkCaller } from './caller';
+import { toSafeError } from './failures';
+import { Operation } from './operation';
 import { region } from './settings';
 
-export type Handler<A extends Action, Caller = Profile> = (
+/** An action that only a user can ask for. Like an operation, it starts once they are checked. */
+export type Handler<A extends Action> = (
   input: z.output<A['input']>,
-  caller: Caller
-) => Promise<A extends Action<z.ZodType, infer Result> ? Result : never>;
+  caller: Profile
+) => Promise<ResultOf<A>>;
 
-/** Saves a round trip by reading while the caller is checked. It must await them before it writes. */
-export type EagerHandler<A extends Action> = Handler<A, Profile | Promise<Profile>>;
-
-type Served<A extends Action> = Handler<A> | { eager: EagerHandler<A> };
+type Served<A extends Action> = Handler<A> | Operation<A>;
 
 const CODES: Record<ErrorKind, FunctionsErrorCode> = {
   offline: 'unavailable',
@@ -39,14 +39,8 @@ const CODES: Record<ErrorKind, FunctionsErrorCode> = {
 };
 
 export function toHttpsError(error: unknown, ids: Record<string, unknown>): HttpsError {
-  if (error instanceof AppError) {
-    return new HttpsError(CODES[error.kind], error.message, toRefusal(error));
-  }
-  // A library's message can quote patient details, so only where it was thrown is logged.
-  const { name, code, stack } = error as Error & { code?: unknown };
-  const frames = stack?.split('\n').filter(line => /^\s+at /.test(line));
-  logError('Unexpected failure', { ...ids, name, code, frames });
-  return toHttpsError(new AppError('unexpected'), ids);
+  const safe = toSafeError(error, ids);
+  return new HttpsError(CODES[safe.kind], safe.message, toRefusal(safe));
 }
 
 /** One Cloud Function for a subject's actions: checks the caller, parses input, maps errors. */
@@ -63,10 +57,12 @@ export function serve<Calls extends Record<string, Action>>(
     const request = parseInput(envelope, data);
     const name: keyof Calls = request.action;
     const action = calls[name] as Calls[keyof Calls];
-    if (!action.roles.includes(role)) throw new AppError('forbidden');
-    const input = parseInput<Calls[keyof Calls]['input']>(action.input, request.input);
-    const handler: Served<typeof action> = handlers[name];
-    return 'eager' in handler ? handler.eager(input, caller) : handler(input, await caller);
+    if (!can({ role }, action.right)) throw new AppError('forbidden');
+    const served: Served<typeof action> = handlers[name];
+    if (served instanceof Operation) {
+      return served.run(caller.then(actorOf), request.input as InputOf<typeof action>);
+    }
+    return served(parseInput<(typeof action)['input']>(action.input, request.input), await caller);
   }
 
   return onCall({ region, ...options }, async ({ auth, data }) => {

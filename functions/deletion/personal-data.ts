@@ -6,6 +6,7 @@ import type { Handler } from '@/functions/core/serve';
 import type { deletionCalls } from '@/lib/deletion/contract';
 import { AppError } from '@/lib/errors';
 import { userRecordSchema } from '@/lib/people/profile';
+import { can } from '@/lib/roles';
 
 /** Where a user's data lies. Each query is by their id, so none reads more in a larger laboratory. */
 export function personalDataOf(userId: string) {
@@ -35,7 +36,7 @@ export const countPersonalData: Handler<typeof deletionCalls.countPersonalData> 
   { userId },
   caller
 ) => {
-  if (userId !== caller.id && caller.role !== 'admin') throw new AppError('forbidden');
+  if (userId !== caller.id && !can(caller, 'processDeletions')) throw new AppError('forbidden');
   const { clientAccountId } = existing(userRecordSchema, await users.doc(userId).get());
   const data = personalDataOf(userId);
   const [attachments, notifications, messages, quotes, samples] = await Promise.all([

@@ -14,12 +14,10 @@ import { receivePart, upload } from './upload';
 const actions = serve(mediaCalls, {
   upload,
 
-  link: {
-    async eager({ path }, caller) {
-      const [user, { clientAccountId, size }] = await Promise.all([caller, readyFile(path)]);
-      if (!canAccessAccount(user, clientAccountId)) throw fileGone();
-      return { ticket: issueTicket({ method: 'GET', path, size, user }) };
-    },
+  async link({ path }, user) {
+    const { clientAccountId, size } = await readyFile(path);
+    if (!canAccessAccount(user, clientAccountId)) throw fileGone();
+    return { ticket: issueTicket({ method: 'GET', path, size, user }) };
   },
 
   async remove({ path }, caller) {

@@ -7,6 +7,7 @@ import { checkFile, checkSize } from '@/lib/media/file-types';
 import { partNumbers, partRange } from '@/lib/media/parts';
 import { parseMediaPath } from '@/lib/media/paths';
 import type { Profile } from '@/lib/people/profile';
+import { can } from '@/lib/roles';
 
 import { blobs } from './blob-store';
 import { createOnce } from './create-once';
@@ -27,8 +28,8 @@ function checkUploader(path: string, caller: Profile) {
   const { purpose, accountId, uploaderId } = parseMediaPath(path);
   const allowed = {
     chat: canAccessAccount(caller, accountId),
-    report: caller.role !== 'client',
-    letterhead: caller.role === 'admin',
+    report: can(caller, 'publishReports'),
+    letterhead: can(caller, 'changeLetterhead'),
   };
   if (uploaderId !== caller.id || !allowed[purpose]) throw new AppError('forbidden');
 }

@@ -8,6 +8,7 @@ import { AppError } from '@/lib/errors';
 import { ACCOUNT_TYPE_LABELS } from '@/lib/people/account';
 import type { peopleCalls } from '@/lib/people/contract';
 import type { Profile } from '@/lib/people/profile';
+import { can } from '@/lib/roles';
 
 import { readAccount } from './records';
 import { writeAccount } from './write';
@@ -29,7 +30,7 @@ const changeAccount = (
 
 function allowedCap(caller: Profile, current: number, asked?: number | null): number {
   const cap = asked ?? current;
-  if (cap === current || caller.role === 'admin') return cap;
+  if (cap === current || can(caller, 'setDiscountCaps')) return cap;
   throw new AppError('forbidden', 'Only an admin sets the discount cap.');
 }
 

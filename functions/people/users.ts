@@ -8,7 +8,7 @@ import type { Handler } from '@/functions/core/serve';
 import { AppError } from '@/lib/errors';
 import type { peopleCalls } from '@/lib/people/contract';
 import { isLockedOut, ROLE_LABELS, type Profile } from '@/lib/people/profile';
-import { type Role } from '@/lib/roles';
+import { canManage, type Role } from '@/lib/roles';
 
 import { checkEmailFree, createUser } from './create-user';
 import { checkAnAdminRemains, readUser } from './records';
@@ -18,7 +18,7 @@ import { newProfile, writeProfile } from './write';
 type Calls = typeof peopleCalls;
 
 function checkManages(caller: Profile, role: Role) {
-  if (role === 'client' || caller.role === 'admin') return;
+  if (canManage(caller, { role })) return;
   throw new AppError('forbidden', 'Only an admin manages staff.');
 }
 

@@ -1,6 +1,6 @@
 import { audit } from '@/functions/core/audit';
 import { db, serverTime } from '@/functions/core/firestore';
-import type { Handler } from '@/functions/core/serve';
+import type { Work } from '@/functions/core/operation';
 import { claimFile, readBytes, readyFile, storeFile } from '@/functions/media/files';
 import { checkLetterhead } from '@/functions/pdf/letterhead-image';
 import { specimenReport } from '@/functions/pdf/specimen-report';
@@ -24,34 +24,34 @@ export async function letterheadAt(path: string): Promise<Buffer> {
   return lastUsed.image;
 }
 
-export const previewLetterhead: Handler<typeof reportCalls.previewLetterhead> = async (
+export const previewLetterhead: Work<typeof reportCalls.previewLetterhead> = async (
   { imagePath },
-  caller
+  actor
 ) => {
-  const image = await readBytes(await ownUpload(imagePath, 'letterhead', caller));
+  const image = await readBytes(await ownUpload(imagePath, 'letterhead', actor));
   await checkLetterhead(image);
   const preview = await stampLetterhead(await specimenReport(), image);
-  return { previewPath: await storeFile('letterhead', caller.id, preview, MIME.pdf) };
+  return { previewPath: await storeFile('letterhead', actor.id, preview, MIME.pdf) };
 };
 
-export const activateLetterhead: Handler<typeof reportCalls.activateLetterhead> = async (
+export const activateLetterhead: Work<typeof reportCalls.activateLetterhead> = async (
   { imagePath, previewPath },
-  caller
+  actor
 ) => {
   const ref = db.collection('letterheads').doc(parseMediaPath(imagePath).fileId);
   if ((await ref.get()).exists) return;
-  await ownUpload(previewPath, 'letterhead', caller);
-  await checkLetterhead(await readBytes(await ownUpload(imagePath, 'letterhead', caller)));
+  await ownUpload(previewPath, 'letterhead', actor);
+  await checkLetterhead(await readBytes(await ownUpload(imagePath, 'letterhead', actor)));
 
-  const batch = db.batch();
-  batch.create(ref, { imagePath, previewPath, activeFrom: serverTime() });
-  claimFile(batch, imagePath, null);
-  claimFile(batch, previewPath, null);
-  audit(batch, {
-    actorId: caller.id,
-    subject: 'letterhead',
-    targetId: ref.id,
-    summary: 'Changed the letterhead',
+  await actor.transact([], async tx => {
+    tx.create(ref, { imagePath, previewPath, activeFrom: serverTime() });
+    claimFile(tx, imagePath, null);
+    claimFile(tx, previewPath, null);
+    audit(tx, {
+      actorId: actor.id,
+      subject: 'letterhead',
+      targetId: ref.id,
+      summary: 'Changed the letterhead',
+    });
   });
-  await batch.commit();
 };

@@ -1,5 +1,5 @@
 import { db } from '@/functions/core/firestore';
-import type { Handler } from '@/functions/core/serve';
+import type { Work } from '@/functions/core/operation';
 import { lookUpCodes, readSamples } from '@/functions/samples/records';
 import {
   codeMentions,
@@ -36,8 +36,8 @@ export async function findDoubt(text: string, code: string): Promise<string | nu
 
 const MOST_CANDIDATES = 5;
 
-export const match: Handler<typeof reportCalls.match> = async ({ path, fileName }, caller) => {
-  const { text, keep } = await prepareUpload(await findUpload(path), caller);
+export const match: Work<typeof reportCalls.match> = async ({ path, fileName }, actor) => {
+  const { text, keep } = await prepareUpload(await findUpload(path), actor);
   await keep();
   const stem = fileName.replace(/\.pdf$/i, '');
   const inName = await codesIn(stem, /\d+/.exec(stem)?.[0]);
@@ -45,7 +45,9 @@ export const match: Handler<typeof reportCalls.match> = async ({ path, fileName 
   const ids = [...(inName?.ids ?? []), ...(inText?.ids ?? [])].slice(0, MOST_CANDIDATES);
   const samples = [...(await readSamples(db, ids)).values()];
   return {
-    samples: samples.map(sample => ({ ...sample, timeline: [] })),
+    samples: samples
+      .filter(sample => actor.reaches(sample.clientAccountId))
+      .map(sample => ({ ...sample, timeline: [] })),
     codesInText: inText?.codes ?? [],
   };
 };

@@ -1,19 +1,19 @@
+import type { CheckedActor } from '@/functions/core/operation';
 import { fileGone, readyFile, type StoredFile } from '@/functions/media/files';
 import { AppError } from '@/lib/errors';
 import type { Purpose } from '@/lib/media/paths';
-import type { Profile } from '@/lib/people/profile';
 
 export const alreadyUsed = () =>
   new AppError('conflict', 'This upload is already in use. Choose the file again.');
 
-/** A finished upload of the caller's that no record has claimed yet. */
+/** A finished upload of the actor's that no record has claimed yet. */
 export async function ownUpload(
   path: string,
   purpose: Purpose,
-  caller: Profile
+  actor: CheckedActor
 ): Promise<StoredFile> {
   const file = await readyFile(path);
-  if (file.uploaderId !== caller.id || file.purpose !== purpose) throw fileGone();
+  if (file.uploaderId !== actor.id || file.purpose !== purpose) throw fileGone();
   if (file.expiresAt === null) throw alreadyUsed();
   return file;
 }

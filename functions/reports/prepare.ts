@@ -4,13 +4,12 @@ import { FieldValue, GrpcStatus, type DocumentSnapshot } from 'firebase-admin/fi
 import pLimit from 'p-limit';
 
 import type { Writer } from '@/functions/core/firestore';
-import type { Handler } from '@/functions/core/serve';
+import type { CheckedActor, Work } from '@/functions/core/operation';
 import { fileRef, readBytes, storeFile } from '@/functions/media/files';
 import { prepareLetterhead } from '@/functions/pdf/letterhead-image';
 import { readReport } from '@/functions/pdf/read-report';
 import { stampSurveyed } from '@/functions/pdf/stamp-letterhead';
 import { MIME } from '@/lib/media/file-types';
-import type { Profile } from '@/lib/people/profile';
 import type { reportCalls } from '@/lib/reports/contract';
 
 import { activeLetterheadPath, letterheadAt } from './letterhead';
@@ -35,13 +34,13 @@ const fewAtOnce = pLimit(4);
 /** A record holds 1 MiB. A file with more text than this, packed, is read again. */
 const MOST_TEXT_KEPT = 900_000;
 
-async function readAndStamp({ path, imagePath }: Upload, caller: Profile) {
+async function readAndStamp({ path, imagePath }: Upload, actor: CheckedActor) {
   const [{ survey, text }, letterhead] = await Promise.all([
-    ownUpload(path, 'report', caller).then(readBytes).then(readReport),
+    ownUpload(path, 'report', actor).then(readBytes).then(readReport),
     imagePath ? letterheadAt(imagePath).then(prepareLetterhead) : null,
   ]);
   const letterheadPath = letterhead
-    ? await storeFile('report', caller.id, await stampSurveyed(survey, letterhead), MIME.pdf)
+    ? await storeFile('report', actor.id, await stampSurveyed(survey, letterhead), MIME.pdf)
     : path;
   return { text, letterheadPath };
 }
@@ -53,16 +52,16 @@ export async function findUpload(path: string): Promise<Upload> {
 }
 
 /** The stamped copy is unclaimed like the upload, and younger, so it is never swept before it. */
-export async function prepareUpload(upload: Upload, caller: Profile): Promise<Prepared> {
+export async function prepareUpload(upload: Upload, actor: CheckedActor): Promise<Prepared> {
   const { path, record, imagePath } = upload;
-  const madeFor = [path, imagePath, caller.id].join(' ');
+  const madeFor = [path, imagePath, actor.id].join(' ');
   const kept = record.get('prepared');
   if (kept?.madeFor === madeFor) {
     const text = gunzipSync(kept.text).toString();
     return { text, letterheadPath: kept.letterheadPath, keep: async () => {} };
   }
 
-  const made = await fewAtOnce(readAndStamp, upload, caller);
+  const made = await fewAtOnce(readAndStamp, upload, actor);
   async function keep() {
     const prepared = { ...made, text: gzipSync(made.text), madeFor };
     if (!record.updateTime || prepared.text.length > MOST_TEXT_KEPT) return;
@@ -77,5 +76,5 @@ export async function prepareUpload(upload: Upload, caller: Profile): Promise<Pr
 export const forgetPrepared = (writer: Writer, path: string) =>
   writer.update(fileRef(path), { prepared: FieldValue.delete() });
 
-export const prepare: Handler<typeof reportCalls.prepare> = async ({ path }, caller) =>
-  (await prepareUpload(await findUpload(path), caller)).keep();
+export const prepare: Work<typeof reportCalls.prepare> = async ({ path }, actor) =>
+  (await prepareUpload(await findUpload(path), actor)).keep();

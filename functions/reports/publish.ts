@@ -1,12 +1,13 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { toSafeError } from '@/functions/core/failures';
 import { db, toStored, type Writer } from '@/functions/core/firestore';
-import { toHttpsError, type EagerHandler, type Handler } from '@/functions/core/serve';
+import type { Work } from '@/functions/core/operation';
 import { fileGone, fileRef } from '@/functions/media/files';
-import { changeSample, hasHandled, sampleNotFound } from '@/functions/samples/change-samples';
-import { readSamples } from '@/functions/samples/records';
+import { changeSample, sampleNotFound } from '@/functions/samples/change-samples';
+import { readForRequest } from '@/functions/samples/records';
 import { updateReportAccess } from '@/functions/samples/report-access';
-import { toRefusal, type Refusal } from '@/lib/contract';
+import { toRefusal } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
 import { parseMediaPath } from '@/lib/media/paths';
 import { publishReport } from '@/lib/reports/changes';
@@ -37,27 +38,26 @@ async function checkUnclaimed(tx: Transaction, path: string) {
 const requestIdOf = (path: string) => parseMediaPath(path).fileId;
 
 /** Nothing that a client can see changes before the one transaction at the end. */
-const tryToPublish: EagerHandler<typeof reportCalls.publish> = async (input, checking) => {
+const tryToPublish: Work<typeof reportCalls.publish> = async (input, actor) => {
   const { sampleId, path } = input;
   const requestId = requestIdOf(path);
-  const [caller, samples, upload] = await Promise.all([
-    checking,
-    readSamples(db, [sampleId]),
+  const [{ samples, handled }, upload] = await Promise.all([
+    readForRequest(db, [sampleId], requestId),
     findUpload(path),
   ]);
   const sample = samples.get(sampleId);
-  if (!sample) throw sampleNotFound();
-  if (hasHandled(sample, requestId)) return { doubt: null };
+  if (!sample || !actor.reaches(sample.clientAccountId)) throw sampleNotFound();
+  if (handled.has(sampleId)) return { doubt: null };
 
   const draft = { ...input, plainPath: path, letterheadPath: path, confirmedByAgent: false };
   // A dry run, to refuse before the slow work.
   publishReport(sample, draft, Date.now());
 
-  const { text, letterheadPath, keep } = await prepareUpload(upload, caller);
+  const { text, letterheadPath, keep } = await prepareUpload(upload, actor);
   let doubt: string | null = null;
   const { changed } = await changeSample(sampleId, {
     requestId,
-    caller,
+    actor,
     async decide(current, now, tx) {
       [doubt] = await Promise.all([findDoubt(text, current.code), checkUnclaimed(tx, path)]);
       if (doubt && !input.confirmed) return null;
@@ -77,20 +77,20 @@ const tryToPublish: EagerHandler<typeof reportCalls.publish> = async (input, che
   return { doubt };
 };
 
-export const publish: EagerHandler<typeof reportCalls.publish> = (input, caller) =>
-  tryToPublish(input, caller).catch(async error => {
+export const publish: Work<typeof reportCalls.publish> = (input, actor) =>
+  tryToPublish(input, actor).catch(async error => {
     // A repeat can be overtaken by its own first try, which then holds the upload.
-    const sample = (await readSamples(db, [input.sampleId])).get(input.sampleId);
-    if (!sample || !hasHandled(sample, requestIdOf(input.path))) throw error;
+    const { handled } = await readForRequest(db, [input.sampleId], requestIdOf(input.path));
+    if (!handled.has(input.sampleId)) throw error;
     return { doubt: null };
   });
 
-export const publishMany: Handler<typeof reportCalls.publishMany> = ({ reports }, caller) =>
+export const publishMany: Work<typeof reportCalls.publishMany> = ({ reports }, actor) =>
   Promise.all(
     reports.map(report =>
-      publish(report, caller).then(
+      publish(report, actor).then(
         ({ doubt }) => (doubt ? toRefusal(new AppError('conflict', doubt)) : null),
-        error => toHttpsError(error, { userId: caller.id }).details as Refusal
+        error => toRefusal(toSafeError(error, { actorId: actor.id }))
       )
     )
   );

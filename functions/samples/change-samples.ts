@@ -1,22 +1,21 @@
 import { chunk } from 'es-toolkit/array/chunk';
 import { uniq } from 'es-toolkit/array/uniq';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
-import { canAccessAccount } from '@/functions/core/caller';
-import { db } from '@/functions/core/firestore';
+import type { CheckedActor } from '@/functions/core/operation';
 import { AppError } from '@/lib/errors';
 import type { Profile } from '@/lib/people/profile';
 import { applyChange, type Change, type Changed } from '@/lib/samples/change';
 import type { Sample } from '@/lib/samples/sample';
 
 import { notify, readAudience } from './notify';
-import { readSamples, writeChange } from './records';
+import { parseRequestReads, requestPaths, writeChange } from './records';
 
 export const SAMPLES_PER_COMMIT = 100;
 
 export interface Plan {
   requestId: string;
-  caller: Profile | Promise<Profile>;
+  actor: CheckedActor;
   /** May read through the transaction. Null leaves the sample as it is; an AppError refuses it. */
   decide(sample: Sample, now: number, tx: Transaction): Change | null | Promise<Change | null>;
   /** Writes that must land together with the change. */
@@ -34,20 +33,23 @@ export interface Result {
 
 export const sampleNotFound = () => new AppError('not_found', 'This sample could not be found.');
 
-export const hasHandled = (sample: Sample, requestId: string) =>
-  sample.timeline.some(event => event.id === requestId);
+const commitsOf = (ids: string[]) => chunk(uniq(ids), SAMPLES_PER_COMMIT);
 
-async function changeGroup(tx: Transaction, ids: string[], plan: Plan) {
-  const [samples, caller] = [await readSamples(tx, ids), await plan.caller];
-  const act = { id: plan.requestId, actorId: caller.id, at: Date.now() };
+/** The paths that `changeSamples` reads first. */
+export const firstPaths = (ids: string[], requestId: string) =>
+  requestPaths(commitsOf(ids)[0] ?? [], requestId);
+
+async function changeGroup(tx: Transaction, ids: string[], read: DocumentSnapshot[], plan: Plan) {
+  const { samples, handled } = parseRequestReads(read);
+  const act = { id: plan.requestId, actorId: plan.actor.id, at: Date.now() };
   const results = new Map<string, Result | AppError>();
   const changes: (Changed & { before: Sample })[] = [];
 
   for (const id of ids) {
     try {
       const sample = samples.get(id);
-      if (!sample || !canAccessAccount(caller, sample.clientAccountId)) throw sampleNotFound();
-      const repeat = hasHandled(sample, act.id);
+      if (!sample || !plan.actor.reaches(sample.clientAccountId)) throw sampleNotFound();
+      const repeat = handled.has(id);
       const change = repeat ? null : await plan.decide(sample, act.at, tx);
       if (change) changes.push({ ...applyChange(sample, change, act), before: sample });
       else results.set(id, { sample, changed: repeat, told: 0 });
@@ -73,8 +75,9 @@ async function changeGroup(tx: Transaction, ids: string[], plan: Plan) {
  */
 export async function changeSamples(ids: string[], plan: Plan) {
   const results = new Map<string, Result | AppError>();
-  for (const group of chunk(uniq(ids), SAMPLES_PER_COMMIT)) {
-    const done = await db.runTransaction(tx => changeGroup(tx, group, plan));
+  for (const group of commitsOf(ids)) {
+    const paths = requestPaths(group, plan.requestId);
+    const done = await plan.actor.transact(paths, (tx, read) => changeGroup(tx, group, read, plan));
     done.forEach((result, id) => results.set(id, result));
   }
   return results;

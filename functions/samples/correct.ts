@@ -1,7 +1,7 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { db, leaveTombstone, serverTime } from '@/functions/core/firestore';
-import type { Handler } from '@/functions/core/serve';
+import type { Work } from '@/functions/core/operation';
 import { AppError } from '@/lib/errors';
 import type { sampleCalls } from '@/lib/samples/contract';
 import { editDetails, lastEditId, transferSample } from '@/lib/samples/follow-ups';
@@ -11,12 +11,12 @@ import { readAccounts, readMenu } from './order';
 import { sampleRef } from './records';
 import { updateReportAccess } from './report-access';
 
-export const edit: Handler<typeof sampleCalls.edit> = async (input, caller) => {
+export const edit: Work<typeof sampleCalls.edit> = async (input, actor) => {
   const { requestId, sampleId, details, seenEditId } = input;
   const orderTests = await readMenu(details.testCodes);
   await changeSample(sampleId, {
     requestId,
-    caller,
+    actor,
     decide(sample) {
       if (lastEditId(sample) !== seenEditId) throw new AppError('conflict');
       return editDetails(sample, details, orderTests(details.testCodes, sample.tests));
@@ -24,9 +24,9 @@ export const edit: Handler<typeof sampleCalls.edit> = async (input, caller) => {
   });
 };
 
-export const transfer: Handler<typeof sampleCalls.transfer> = async (input, caller) => {
+export const transfer: Work<typeof sampleCalls.transfer> = async (input, actor) => {
   const { requestId, sampleId, clientAccountId } = input;
-  const checkAccount = await readAccounts([clientAccountId]);
+  const checkAccount = await readAccounts([clientAccountId], actor);
   checkAccount(clientAccountId);
   const ofSample = (collection: string) =>
     db.collection(collection).where('sampleId', '==', sampleId);
@@ -35,7 +35,7 @@ export const transfer: Handler<typeof sampleCalls.transfer> = async (input, call
 
   await changeSample(sampleId, {
     requestId,
-    caller,
+    actor,
     async decide(sample, _now, tx) {
       reports = (await tx.get(ofSample('reports'))).docs;
       notifications = (await tx.get(ofSample('notifications'))).docs;

@@ -1,5 +1,5 @@
 import { db } from '@/functions/core/firestore';
-import type { EagerHandler } from '@/functions/core/serve';
+import type { Work } from '@/functions/core/operation';
 import { toRefusal } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
 import type { sampleCalls, Scanned } from '@/lib/samples/contract';
@@ -9,11 +9,11 @@ import { sampleCodeSchema } from '@/lib/samples/sample';
 import { changeSamples } from './change-samples';
 import { lookUpCodes } from './records';
 
-export const move: EagerHandler<typeof sampleCalls.move> = async (input, caller) => {
+export const move: Work<typeof sampleCalls.move> = async (input, actor) => {
   const seen = new Map(input.samples.map(sample => [sample.id, sample.seen]));
   const results = await changeSamples([...seen.keys()], {
     requestId: input.requestId,
-    caller,
+    actor,
     decide: (sample, now) =>
       moveSample(sample, { ...input, seen: seen.get(sample.id) ?? sample.status }, now),
   });
@@ -23,15 +23,12 @@ export const move: EagerHandler<typeof sampleCalls.move> = async (input, caller)
   });
 };
 
-export const receiveByCode: EagerHandler<typeof sampleCalls.receiveByCode> = async (
-  input,
-  caller
-) => {
+export const receiveByCode: Work<typeof sampleCalls.receiveByCode> = async (input, actor) => {
   const codes = input.codes.map(scanned => sampleCodeSchema.safeParse(scanned).data ?? '');
   const ids = await lookUpCodes(db, codes.filter(Boolean));
   const results = await changeSamples([...ids.values()], {
     requestId: input.requestId,
-    caller,
+    actor,
     decide: (sample, now) =>
       MOVES.receive.from.includes(sample.status)
         ? moveSample(sample, { move: 'receive', seen: sample.status }, now)

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit/array/uniq';
 
 import { db } from '@/functions/core/firestore';
+import type { CheckedActor } from '@/functions/core/operation';
 import { accounts } from '@/functions/core/records';
 import { testRef } from '@/functions/menu/write-tests';
 import { AppError } from '@/lib/errors';
@@ -25,10 +26,10 @@ export async function readMenu(codes: string[]) {
 }
 
 /** Reads these accounts, and gives a function that refuses one that cannot take samples. */
-export async function readAccounts(ids: string[]) {
+export async function readAccounts(ids: string[], actor: CheckedActor) {
   const found = await db.getAll(...uniq(ids).map(id => accounts.doc(id)));
   return (id: string) => {
-    const account = found.find(it => it.id === id);
+    const account = found.find(it => it.id === id && actor.reaches(id));
     if (account?.get('active') === true) return;
     const message = account?.exists ? 'This account is disabled.' : 'Choose an account.';
     throw new AppError('invalid', message, 'clientAccountId');

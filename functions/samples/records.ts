@@ -1,27 +1,48 @@
+import { partition } from 'es-toolkit/array/partition';
 import { uniq } from 'es-toolkit/array/uniq';
-import type { DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
-import { db, serverTime, toStored, type Writer } from '@/functions/core/firestore';
+import {
+  db,
+  readPaths,
+  serverTime,
+  toStored,
+  type Reader,
+  type Writer,
+} from '@/functions/core/firestore';
 import { codeKey } from '@/lib/codes';
 import type { Changed } from '@/lib/samples/change';
 import { sampleSchema, type Sample } from '@/lib/samples/sample';
 import { sampleKeys } from '@/lib/samples/search';
 import { readStored } from '@/lib/stored';
 
-export const sampleRef = (id: string) => db.collection('samples').doc(id);
+const samplePath = (id: string) => `samples/${id}`;
+const eventPath = (sampleId: string, id: string) => `${samplePath(sampleId)}/events/${id}`;
+
+export const sampleRef = (id: string) => db.doc(samplePath(id));
 
 /** The code registry: one document a code is what keeps codes unique. */
 export const codeRef = (code: string) => db.collection('sampleCodes').doc(codeKey(code));
 
-/** Firestore itself, or a transaction. */
-type Reader = { getAll(...refs: DocumentReference[]): Promise<DocumentSnapshot[]> };
+const samplesIn = (documents: DocumentSnapshot[]) =>
+  new Map(documents.filter(it => it.exists).map(it => [it.id, readStored(sampleSchema, it)]));
 
-export async function readSamples(reader: Reader, ids: string[]): Promise<Map<string, Sample>> {
-  const documents = ids.length > 0 ? await reader.getAll(...uniq(ids).map(sampleRef)) : [];
-  return new Map(
-    documents.filter(it => it.exists).map(it => [it.id, readStored(sampleSchema, it)])
-  );
+export const readSamples = async (reader: Reader, ids: string[]): Promise<Map<string, Sample>> =>
+  samplesIn(await readPaths(reader, uniq(ids).map(samplePath)));
+
+/** What a request reads before it changes samples: each one, and any event that it left there. */
+export const requestPaths = (ids: string[], requestId: string) =>
+  uniq(ids).flatMap(id => [samplePath(id), eventPath(id, requestId)]);
+
+/** The documents at `requestPaths`: the samples, and the ids of those that an earlier try changed. */
+export function parseRequestReads(documents: DocumentSnapshot[]) {
+  const [events, samples] = partition(documents, it => it.ref.parent.id === 'events');
+  const handled = new Set<string>(events.filter(it => it.exists).map(it => it.get('sampleId')));
+  return { samples: samplesIn(samples), handled };
 }
+
+export const readForRequest = async (reader: Reader, ids: string[], requestId: string) =>
+  parseRequestReads(await readPaths(reader, requestPaths(ids, requestId)));
 
 /** The sample id of each of these normalised codes that is registered. */
 export async function lookUpCodes(reader: Reader, codes: string[]): Promise<Map<string, string>> {
@@ -40,7 +61,7 @@ export function writeChange(writer: Writer, { sample, event }: Changed) {
   const ref = sampleRef(sample.id);
   const created = event.kind === 'register' && { createdAt: serverTime() };
   writer.set(ref, { ...storedSample(sample), ...created, updatedAt: serverTime() });
-  writer.create(ref.collection('events').doc(event.id), {
+  writer.create(db.doc(eventPath(sample.id, event.id)), {
     ...toStored(event),
     sampleId: sample.id,
   });

@@ -2,7 +2,7 @@ import { chunk } from 'es-toolkit/array/chunk';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { db } from '@/functions/core/firestore';
-import type { Handler } from '@/functions/core/serve';
+import type { Work } from '@/functions/core/operation';
 import { toRefusal } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
 import { applyChange, registerSample } from '@/lib/samples/change';
@@ -11,25 +11,28 @@ import { replaceSample } from '@/lib/samples/follow-ups';
 import type { Registration, Sample } from '@/lib/samples/sample';
 import { searchWords } from '@/lib/text';
 
-import { hasHandled, sampleNotFound, SAMPLES_PER_COMMIT } from './change-samples';
+import { sampleNotFound, SAMPLES_PER_COMMIT } from './change-samples';
 import { readAccounts, readMenu } from './order';
-import { lookUpCodes, readSamples, writeChange } from './records';
+import { lookUpCodes, readForRequest, writeChange } from './records';
 
-function answerForTakenCode(holder: Sample, entry: Registration, requestId: string): Registered {
+function answerForTakenCode(holder: Sample, entry: Registration, repeat: boolean): Registered {
   const identity = (it: Sample | Registration) =>
     [it.clientAccountId, ...searchWords(it.patientName)].join();
   if (identity(holder) !== identity(entry)) {
     const message = `${holder.code} is already registered for ${holder.patientName}.`;
     throw new AppError('conflict', message, 'code');
   }
-  return { outcome: hasHandled(holder, requestId) ? 'registered' : 'already', sampleId: holder.id };
+  return { outcome: repeat ? 'registered' : 'already', sampleId: holder.id };
 }
 
-export const register: Handler<typeof sampleCalls.register> = async (input, caller) => {
+export const register: Work<typeof sampleCalls.register> = async (input, actor) => {
   const { requestId, samples: entries } = input;
   const [orderTests, checkAccount] = await Promise.all([
     readMenu(entries.flatMap(entry => entry.testCodes)),
-    readAccounts(entries.map(entry => entry.clientAccountId)),
+    readAccounts(
+      entries.map(entry => entry.clientAccountId),
+      actor
+    ),
   ]);
 
   async function registerGroup(tx: Transaction, group: Registration[]) {
@@ -38,19 +41,25 @@ export const register: Handler<typeof sampleCalls.register> = async (input, call
       group.map(entry => entry.code)
     );
     const replacedIds = group.flatMap(entry => entry.replacesId ?? []);
-    const known = await readSamples(tx, [...taken.values(), ...replacedIds]);
-    const act = { id: requestId, actorId: caller.id, at: Date.now() };
+    const ids = [...taken.values(), ...replacedIds];
+    const { samples: known, handled } = await readForRequest(tx, ids, requestId);
+    const act = { id: requestId, actorId: actor.id, at: Date.now() };
 
     function registerOne(entry: Registration): Registered {
       if (entries.find(other => other.code === entry.code) !== entry) {
         throw new AppError('invalid', `${entry.code} is listed twice.`, 'code');
       }
       const holder = known.get(taken.get(entry.code) ?? '');
-      if (holder) return answerForTakenCode(holder, entry, requestId);
+      if (holder && !actor.reaches(holder.clientAccountId)) {
+        throw new AppError('conflict', `${entry.code} is already registered.`, 'code');
+      }
+      if (holder) return answerForTakenCode(holder, entry, handled.has(holder.id));
 
       checkAccount(entry.clientAccountId);
       const replaces = entry.replacesId ? known.get(entry.replacesId) : null;
-      if (replaces === undefined) throw sampleNotFound();
+      if (replaces === undefined || (replaces && !actor.reaches(replaces.clientAccountId))) {
+        throw sampleNotFound();
+      }
       const { id } = db.collection('samples').doc();
       const created = registerSample({ ...entry, id, replaces }, orderTests(entry.testCodes), act);
       if (replaces) {
@@ -74,7 +83,7 @@ export const register: Handler<typeof sampleCalls.register> = async (input, call
 
   const answers: Registered[] = [];
   for (const group of chunk(entries, SAMPLES_PER_COMMIT)) {
-    answers.push(...(await db.runTransaction(tx => registerGroup(tx, group))));
+    answers.push(...(await actor.transact([], tx => registerGroup(tx, group))));
   }
   return answers;
 };

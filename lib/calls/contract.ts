@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { action, defineCalls, EVERYONE } from '@/lib/contract';
+import { action, defineCalls } from '@/lib/contract';
 import { id } from '@/lib/fields';
 
 import { handshakeSchema, type Handshake, type IceServer } from './call';
@@ -13,22 +13,22 @@ export interface CallSetup {
 }
 
 export const voiceCalls = defineCalls('calls', {
-  place: action(EVERYONE, z.object({ callId: id, clientAccountId: id })).returns<CallSetup>(),
+  place: action('call', z.object({ callId: id, clientAccountId: id })).returns<CallSetup>(),
 
   /** Says that this user's phone is ringing. */
-  ring: action(EVERYONE, z.object({ callId: id })).returns<CallSetup>(),
+  ring: action('call', z.object({ callId: id })).returns<CallSetup>(),
 
   /** The first phone to ask gets the offer with the caller's addresses. Safe for it to repeat. */
   accept: action(
-    EVERYONE,
+    'call',
     z.object({ callId: id, answer: handshakeSchema })
   ).returns<Handshake | null>(),
 
   /** Safe to repeat. */
-  sendEvent: action(EVERYONE, z.object({ callId: id, event: z.enum(CALL_EVENTS) })).returns(),
+  sendEvent: action('call', z.object({ callId: id, event: z.enum(CALL_EVENTS) })).returns(),
 });
 
 export const ringerCalls = defineCalls('ringer', {
   /** Rings the other side, and returns when the ringing is over. Safe to repeat. */
-  ringOut: action(EVERYONE, z.object({ callId: id })).returns(),
+  ringOut: action('call', z.object({ callId: id })).returns(),
 });

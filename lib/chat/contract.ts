@@ -1,15 +1,15 @@
 import { z } from 'zod';
 
-import { action, defineCalls, EVERYONE } from '@/lib/contract';
+import { action, defineCalls } from '@/lib/contract';
 import { id } from '@/lib/fields';
 
 export const chatCalls = defineCalls('chat', {
   /** Ticks the other side's messages among those that the caller has on screen. */
   markRead: action(
-    EVERYONE,
+    'chat',
     z.object({ clientAccountId: id, messageIds: z.array(id).min(1).max(100) })
   ).returns(),
 
   /** Takes back the caller's own message, with its file. */
-  unsend: action(EVERYONE, z.object({ messageId: id })).returns(),
+  unsend: action('chat', z.object({ messageId: id })).returns(),
 });

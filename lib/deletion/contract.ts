@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { action, ADMINS, defineCalls, EVERYONE } from '@/lib/contract';
+import { action, defineCalls } from '@/lib/contract';
 import { id, requiredText, time, MAX_REASON } from '@/lib/fields';
 
 import type { DataCounts } from './deletion-request';
@@ -24,19 +24,19 @@ export const recordedRequestSchema = z.object({
 
 export const deletionCalls = defineCalls('deletion', {
   /** Anyone's for an admin, and otherwise one's own. */
-  countPersonalData: action(EVERYONE, z.object({ userId: id })).returns<DataCounts>(),
-  copyOwnRecords: action(EVERYONE, z.object({})).returns<OwnRecords>(),
+  countPersonalData: action('manageOwnData', z.object({ userId: id })).returns<DataCounts>(),
+  copyOwnRecords: action('manageOwnData', z.object({})).returns<OwnRecords>(),
 
   /** A user has one pending request at most, dated by the earliest time that they asked. */
-  requestDeletion: action(EVERYONE, z.object({})).returns<{ id: string }>(),
-  withdrawDeletion: action(EVERYONE, request).returns(),
+  requestDeletion: action('manageOwnData', z.object({})).returns<{ id: string }>(),
+  withdrawDeletion: action('manageOwnData', request).returns(),
 
-  recordDeletion: action(ADMINS, recordedRequestSchema).returns<{ id: string }>(),
+  recordDeletion: action('processDeletions', recordedRequestSchema).returns<{ id: string }>(),
   refuseDeletion: action(
-    ADMINS,
+    'processDeletions',
     request.extend({ reason: requiredText(MAX_REASON, 'Give a reason.') })
   ).returns(),
 
   /** Works for as long as one call may last. Call it again until it is done. */
-  processDeletion: action(ADMINS, request).returns<{ done: boolean }>(),
+  processDeletion: action('processDeletions', request).returns<{ done: boolean }>(),
 });

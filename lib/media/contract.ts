@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { action, defineCalls, EVERYONE } from '@/lib/contract';
+import { action, defineCalls } from '@/lib/contract';
 
 import { INLINE_BYTES } from './parts';
 import { mediaPathSchema } from './paths';
@@ -11,7 +11,7 @@ const file = z.object({ path: mediaPathSchema });
 export const mediaCalls = defineCalls('media', {
   /** Starts, resumes and finishes an upload: the file is stored once no part is missing. */
   upload: action(
-    EVERYONE,
+    'useFiles',
     file.extend({
       size: z.number().int().nonnegative(),
       sha256: z.string().regex(/^[0-9a-f]{64}$/),
@@ -24,8 +24,8 @@ export const mediaCalls = defineCalls('media', {
     })
   ).returns<{ missing: number[]; ticket: string }>(),
 
-  link: action(EVERYONE, file).returns<{ ticket: string }>(),
+  link: action('useFiles', file).returns<{ ticket: string }>(),
 
   /** Takes back the caller's own upload, unless a record already points at it. */
-  remove: action(EVERYONE, file).returns(),
+  remove: action('useFiles', file).returns(),
 });

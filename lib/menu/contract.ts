@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { action, ADMINS, defineCalls } from '@/lib/contract';
+import { action, defineCalls } from '@/lib/contract';
 import { id, requiredText } from '@/lib/fields';
 
 import { labTestSchema } from './lab-test';
@@ -10,13 +10,13 @@ export const IMPORT_BATCH = 400;
 export const menuCalls = defineCalls('menu', {
   /** `seen` is the test as the admin opened it, or null for a new one. */
   saveTest: action(
-    ADMINS,
+    'editMenu',
     z.object({ test: labTestSchema, seen: labTestSchema.nullable() })
   ).returns(),
 
   /** One batch of an import of `total` tests, of which `sent` went before it. */
   importTests: action(
-    ADMINS,
+    'editMenu',
     z.object({
       importId: id,
       fileName: requiredText(255, 'The file has no name.'),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { action, CLIENTS, defineCalls } from '@/lib/contract';
+import { action, defineCalls } from '@/lib/contract';
 
 export const notificationCalls = defineCalls('notifications', {
-  markAllRead: action(CLIENTS, z.object({})).returns(),
+  markAllRead: action('readNotifications', z.object({})).returns(),
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { action, defineCalls, STAFF } from '@/lib/contract';
+import { action, defineCalls } from '@/lib/contract';
 import { email, id, requiredText } from '@/lib/fields';
 import { ROLES } from '@/lib/roles';
 
@@ -27,12 +27,15 @@ export const userFields = z.object({ displayName, email, role: z.enum(ROLES, 'Ch
 
 /** Agents manage client users, and admins alone staff. An edit sends only what it changes. */
 export const peopleCalls = defineCalls('people', {
-  issueAccount: action(STAFF, accountFields.extend({ accountId: z.uuid() })).returns(),
-  editAccount: action(STAFF, accountFields.partial().extend({ accountId: id })).returns(),
-  setAccountActive: action(STAFF, z.object({ accountId: id, active: z.boolean() })).returns(),
+  issueAccount: action('manageClients', accountFields.extend({ accountId: z.uuid() })).returns(),
+  editAccount: action('manageClients', accountFields.partial().extend({ accountId: id })).returns(),
+  setAccountActive: action(
+    'manageClients',
+    z.object({ accountId: id, active: z.boolean() })
+  ).returns(),
 
   issueUser: action(
-    STAFF,
+    'manageClients',
     userFields
       .extend({ requestId: id, clientAccountId: id.nullable() })
       .refine(
@@ -40,9 +43,14 @@ export const peopleCalls = defineCalls('people', {
         'A client user belongs to an account, and staff to none.'
       )
   ).returns<{ userId: string }>(),
-  editUser: action(STAFF, userFields.partial().extend({ userId: id })).returns(),
-  setUserDisabled: action(STAFF, z.object({ userId: id, disabled: z.boolean() })).returns(),
+  editUser: action('manageClients', userFields.partial().extend({ userId: id })).returns(),
+  setUserDisabled: action(
+    'manageClients',
+    z.object({ userId: id, disabled: z.boolean() })
+  ).returns(),
 
   /** Readies the sign-in and logs the act. Only Firebase's app SDK can send the email itself. */
-  preparePasswordEmail: action(STAFF, z.object({ userId: id })).returns<{ email: string }>(),
+  preparePasswordEmail: action('manageClients', z.object({ userId: id })).returns<{
+    email: string;
+  }>(),
 });

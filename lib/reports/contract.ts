@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { action, ADMINS, defineCalls, STAFF, type Refusal } from '@/lib/contract';
+import { action, defineCalls, type Refusal } from '@/lib/contract';
 import { id, optionalText, MAX_REASON } from '@/lib/fields';
 import { mediaPathSchema } from '@/lib/media/paths';
 
@@ -20,29 +20,29 @@ export type PublishRequest = z.input<typeof publication>;
 
 export const reportCalls = defineCalls('reports', {
   /** Reads and stamps an upload ahead of `publish`, which otherwise does so itself. */
-  prepare: action(STAFF, z.object({ path: mediaPathSchema })).returns(),
+  prepare: action('publishReports', z.object({ path: mediaPathSchema })).returns(),
 
   /** With a doubt, nothing was published: the agent must look, and send `confirmed`. */
-  publish: action(STAFF, publication).returns<{ doubt: string | null }>(),
+  publish: action('publishReports', publication).returns<{ doubt: string | null }>(),
 
   /** Each is published or refused by itself. A doubt is a refusal. */
   publishMany: action(
-    STAFF,
+    'publishReports',
     z.object({ reports: z.array(publication).max(REPORTS_PER_CALL) })
   ).returns<(Refusal | null)[]>(),
 
   /** The samples that an uploaded PDF names, in its text and in its file name. Prepares it too. */
   match: action(
-    STAFF,
+    'publishReports',
     z.object({ path: mediaPathSchema, fileName: z.string().max(300) })
   ).returns<ReportMatch>(),
 
-  previewLetterhead: action(ADMINS, z.object({ imagePath: mediaPathSchema })).returns<{
+  previewLetterhead: action('changeLetterhead', z.object({ imagePath: mediaPathSchema })).returns<{
     previewPath: string;
   }>(),
 
   activateLetterhead: action(
-    ADMINS,
+    'changeLetterhead',
     z.object({ imagePath: mediaPathSchema, previewPath: mediaPathSchema })
   ).returns(),
 });

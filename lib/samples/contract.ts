@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { action, CLIENTS, defineCalls, EVERYONE, STAFF, type Refusal } from '@/lib/contract';
+import { action, defineCalls, type Refusal } from '@/lib/contract';
 import { MAX_NOTE, MAX_REASON, id, optionalText, requiredText } from '@/lib/fields';
 
 import { MOVES } from './moves';
@@ -33,12 +33,13 @@ export type Scanned =
 
 /** Batch actions answer item by item, in the order asked. */
 export const sampleCalls = defineCalls('samples', {
-  register: action(STAFF, request.extend({ samples: batchOf(registrationSchema) })).returns<
-    Registered[]
-  >(),
+  register: action(
+    'registerSamples',
+    request.extend({ samples: batchOf(registrationSchema) })
+  ).returns<Registered[]>(),
 
   move: action(
-    STAFF,
+    'moveSamples',
     request
       .extend({
         move: z.enum(['receive', 'hold', 'release', 'reject']),
@@ -52,12 +53,13 @@ export const sampleCalls = defineCalls('samples', {
       })
   ).returns<(Refusal | null)[]>(),
 
-  receiveByCode: action(STAFF, request.extend({ codes: batchOf(z.string().max(200)) })).returns<
-    Scanned[]
-  >(),
+  receiveByCode: action(
+    'moveSamples',
+    request.extend({ codes: batchOf(z.string().max(200)) })
+  ).returns<Scanned[]>(),
 
   edit: action(
-    STAFF,
+    'correctSamples',
     aboutSample.extend({
       details: sampleDetailsSchema,
       /** The last correction that the agent saw, so that one does not undo another. */
@@ -65,23 +67,23 @@ export const sampleCalls = defineCalls('samples', {
     })
   ).returns(),
 
-  transfer: action(STAFF, aboutSample.extend({ clientAccountId: id })).returns(),
+  transfer: action('transferSamples', aboutSample.extend({ clientAccountId: id })).returns(),
 
   withdrawReport: action(
-    STAFF,
+    'withdrawReports',
     aboutSample.extend({ version, reason: requiredText(MAX_REASON, 'Give a reason.') })
   ).returns(),
 
   /** With no user it reminds the whole account. Answers with how many users were told. */
   remind: action(
-    STAFF,
+    'remindClients',
     aboutSample.extend({ kind: z.enum(NOTIFICATION_KINDS), userId: id.nullable() })
   ).returns<number>(),
 
-  resolve: action(EVERYONE, aboutSample).returns(),
+  resolve: action('resolveRejections', aboutSample).returns(),
 
   recordHandover: action(
-    CLIENTS,
+    'handOverReports',
     request.extend({
       kind: z.enum(['share', 'download']),
       samples: batchOf(z.object({ id, version })),

@@ -1,10 +1,11 @@
 import { addLetterhead } from '@/dev/lab/letterhead';
 import { addSample } from '@/dev/lab/samples';
+import { actorOf } from '@/functions/core/actor';
 import { db } from '@/functions/core/firestore';
 import { fileRef, sweepAbandonedFiles } from '@/functions/media/files';
 import { readReport } from '@/functions/pdf/read-report';
+import { reportOperations } from '@/functions/reports/operations';
 import { findUpload, prepareUpload } from '@/functions/reports/prepare';
-import { publish } from '@/functions/reports/publish';
 import { reportCalls } from '@/lib/reports/contract';
 import { sampleCalls } from '@/lib/samples/contract';
 import { DAY } from '@/lib/time';
@@ -149,8 +150,14 @@ describe('an upload that is prepared before the tap', () => {
       await received('E-20'),
       await desk.upload(await textPdf('Sample E-20')),
     ];
-    const checkedLate = desk.publish(sample, path).then(() => lab.agent);
-    expect(await publish({ ...first(sample), path }, checkedLate)).toEqual({ doubt: null });
+    const reads = jest.spyOn(db, 'getAll').mockImplementationOnce(async (...refs) => {
+      reads.mockRestore();
+      const soonStale = await db.getAll(...refs);
+      await desk.publish(sample, path);
+      return soonStale;
+    });
+    const repeat = reportOperations.publish.run(actorOf(lab.agent), { ...first(sample), path });
+    expect(await repeat).toEqual({ doubt: null });
     expect((await storedSample(sample.id)).report.version).toBe(1);
   });
 

@@ -1,0 +1,65 @@
+import { defineOperations } from '@/functions/core/operation';
+import { recordHandover, withdrawReport } from '@/lib/reports/changes';
+import { sampleCalls } from '@/lib/samples/contract';
+import { remindOfProblem, resolveRejection } from '@/lib/samples/follow-ups';
+
+import { changeSample, changeSamples, firstPaths } from './change-samples';
+import { edit, transfer } from './correct';
+import { move, receiveByCode } from './move';
+import { register } from './register';
+import { updateReportAccess } from './report-access';
+
+export const sampleOperations = defineOperations(
+  sampleCalls,
+  {
+    register,
+    move,
+    receiveByCode,
+    edit,
+    transfer,
+
+    async withdrawReport({ requestId, sampleId, version, reason }, actor) {
+      await changeSample(sampleId, {
+        requestId,
+        actor,
+        decide: sample => withdrawReport(sample, version, reason),
+        alsoWrite: updateReportAccess,
+      });
+    },
+
+    async remind({ requestId, sampleId, kind, userId }, actor) {
+      const { told } = await changeSample(sampleId, {
+        requestId,
+        actor,
+        decide: (sample, now) => remindOfProblem(sample, kind, now),
+        tells: user => userId === null || user.id === userId,
+      });
+      return told;
+    },
+
+    async resolve({ requestId, sampleId }, actor) {
+      await changeSample(sampleId, { requestId, actor, decide: resolveRejection });
+    },
+
+    async recordHandover({ requestId, kind, samples: shared }, actor) {
+      const versions = new Map(shared.map(({ id, version }) => [id, version]));
+      await changeSamples([...versions.keys()], {
+        requestId,
+        actor,
+        decide: sample =>
+          recordHandover(sample, {
+            kind,
+            actorId: actor.id,
+            version: versions.get(sample.id) ?? 0,
+          }),
+      });
+    },
+  },
+  {
+    move: ({ samples, requestId }) =>
+      firstPaths(
+        samples.map(it => it.id),
+        requestId
+      ),
+  }
+);
