@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { z } from 'zod';
 
 import { CodeEntry } from '@/components/desk/CodeEntry';
 import { ScanRow } from '@/components/desk/ScanRow';
@@ -23,7 +24,11 @@ export default function Receive() {
   const { scans, add, addFromCamera, retry } = useScanLog(answers =>
     answers.every(answer => answer.outcome === 'received') ? lightTap() : warningBuzz()
   );
-  const [wantsCamera, setCamera, choiceKnown] = useSavedValue('receive-by-camera', true);
+  const [wantsCamera, setCamera, choiceKnown] = useSavedValue(
+    'receive-by-camera',
+    z.boolean(),
+    true
+  );
   // A small phone has no room for both the camera and the keyboard.
   const typing = useKeyboardState(keyboard => keyboard.isVisible);
   const camera = wantsCamera && !typing;

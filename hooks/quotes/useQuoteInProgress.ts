@@ -1,5 +1,5 @@
 import { useSavedValue } from '@/hooks/useSavedValue';
-import { EMPTY_DRAFT } from '@/lib/quotes/draft';
+import { EMPTY_DRAFT, savedDraftSchema } from '@/lib/quotes/draft';
 
 /** The quote that + in the menu adds to. It survives a restart, and saved quotes never touch it. */
-export const useQuoteInProgress = () => useSavedValue('quote', EMPTY_DRAFT);
+export const useQuoteInProgress = () => useSavedValue('quote', savedDraftSchema, EMPTY_DRAFT);

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { z } from 'zod';
 
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
@@ -12,7 +13,7 @@ import { reportPath, saveReports, shareReports } from '@/services/reports/handov
 import { reportVersions } from '@/services/reports/versions';
 
 /** Whether the user last chose reports without the letterhead. */
-export const usePlainReports = () => useSavedValue('plain-reports', false);
+export const usePlainReports = () => useSavedValue('plain-reports', z.boolean(), false);
 
 export function usePreparedReport({ report }: Sample) {
   const session = useSession();

@@ -1,5 +1,8 @@
+import { z } from 'zod';
+
 /** How often each test was chosen on this phone, the latest first. */
-export type Usage = { code: string; count: number }[];
+export const usageSchema = z.array(z.object({ code: z.string(), count: z.number() }));
+export type Usage = z.infer<typeof usageSchema>;
 
 const REMEMBERED = 200;
 const RECENT = 3;

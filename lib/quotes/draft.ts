@@ -2,14 +2,16 @@ import { z } from 'zod';
 
 import { optionalText } from '@/lib/fields';
 
-import type { QuoteContent, QuoteItem } from './quote';
+import { quoteItemSchema, type QuoteContent, type QuoteItem } from './quote';
 
 /** A quote as it is typed. */
-export interface QuoteDraft {
-  recipientName: string;
-  items: QuoteItem[];
-  discountPct: string;
-}
+export const savedDraftSchema = z.object({
+  recipientName: z.string(),
+  items: z.array(quoteItemSchema),
+  discountPct: z.string(),
+});
+
+export type QuoteDraft = z.infer<typeof savedDraftSchema>;
 
 export const EMPTY_DRAFT: QuoteDraft = { recipientName: '', items: [], discountPct: '' };
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { time } from '@/lib/fields';
 
-const quoteItemSchema = z.object({
+export const quoteItemSchema = z.object({
   testCode: z.string(),
   name: z.string(),
   mrp: z.number().min(0).max(99_999_999.99),

@@ -1,11 +1,15 @@
-import type { Quote } from './quote';
+import { z } from 'zod';
+
+import { quoteSchema, type Quote } from './quote';
 
 /** A save or a deletion on its way to the server. Its id is its own, not the quote's. */
-export interface QuoteChange {
-  id: string;
-  action: 'save' | 'delete';
-  quote: Quote;
-}
+export const quoteChangeSchema = z.object({
+  id: z.string(),
+  action: z.enum(['save', 'delete']),
+  quote: quoteSchema,
+});
+
+export type QuoteChange = z.infer<typeof quoteChangeSchema>;
 
 interface Unsent {
   payload: QuoteChange;

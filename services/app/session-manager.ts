@@ -11,6 +11,7 @@ import { listen } from '@/services/live/listen';
 import type { Ports } from '@/services/session/ports';
 import { createSession, type Session } from '@/services/session/session';
 import { authenticate } from '@/services/session/sign-in';
+import { PROFILE_KEY } from '@/services/storage/layout';
 
 import { startBackgroundWork } from './background-work';
 
@@ -21,8 +22,6 @@ export type SessionState =
   | { status: 'restoring'; session: null }
   | { status: 'signed_out'; session: null; ending: Ending | null }
   | { status: 'signed_in'; session: Session };
-
-const PROFILE_KEY = 'vialine/v1/profile';
 
 function endingFor(profile: Profile | null, session: Session): Ending | null {
   if (!profile || profile.lockedBy === 'deletion') return 'deleted';

@@ -1,4 +1,5 @@
 import { delay } from 'es-toolkit/promise/delay';
+import { z } from 'zod';
 
 import { backoff } from '@/lib/backoff';
 import { ringerCalls, voiceCalls } from '@/lib/calls/contract';
@@ -39,7 +40,7 @@ export function saveJoinedCall(session: Session, callId: string | null) {
 
 /** Ends the call that the app was killed in, so that its user can be rung again at once. */
 export async function endInterruptedCall(session: Session) {
-  const callId = await session.mirror.read<string>(JOINED_CALL).catch(() => null);
+  const callId = await session.mirror.read(JOINED_CALL, z.string()).catch(() => null);
   if (!callId) return;
   saveJoinedCall(session, null);
   await sendCallEvent(session, callId, 'lost');

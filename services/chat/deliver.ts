@@ -1,6 +1,6 @@
 import { doc, getDocFromServer, serverTimestamp } from 'firebase/firestore';
 
-import { filesOf, type Message } from '@/lib/chat/message';
+import { filesOf, messageSchema, type Message } from '@/lib/chat/message';
 import { AppError, toAppError } from '@/lib/errors';
 import { MIME } from '@/lib/media/file-types';
 import { downloadsOf } from '@/services/media/downloads';
@@ -42,6 +42,7 @@ const isStored = ({ db }: Session, { id }: Message) =>
 
 export const MESSAGES: OutboxKind<Message> = {
   name: 'messages',
+  schema: messageSchema,
   laneOf: message => message.clientAccountId,
 
   async send(session, message, attempt) {

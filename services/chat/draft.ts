@@ -3,12 +3,15 @@ import { savedValue } from '@/services/session/saved-value';
 import type { Session } from '@/services/session/session';
 
 import type { PreparedFile } from './attachments';
-import { sendMessage, type Draft } from './send';
+import { draftSchema, sendMessage, type Draft } from './send';
 
 /** What the user has written in a thread and not yet sent. It survives a restart. */
 export const draftOf = (session: Session, accountId: string) =>
   session.own(`draft/${accountId}`, () => {
-    const kept = savedValue<Draft>(session, `draft/${accountId}`, { text: '', sampleCode: null });
+    const kept = savedValue(session, `draft/${accountId}`, draftSchema, {
+      text: '',
+      sampleCode: null,
+    });
     const current = () => kept.get().value;
     const change = (fields: Partial<Draft>) => kept.set({ ...current(), ...fields });
     return {

@@ -1,4 +1,5 @@
 import { REMOVALS } from '@/lib/chat/message';
+import { time } from '@/lib/fields';
 import type { Filter } from '@/lib/live/query';
 import { parseMediaPath } from '@/lib/media/paths';
 import { accountScope } from '@/services/live/account-scope';
@@ -17,7 +18,7 @@ function follow(session: Session, cursor: number | null) {
   return followChanges(session, { collection: 'messages', where }, cursor, {
     onCursor: reached => void session.mirror.write(CURSOR, reached).catch(() => {}),
     async onChanges(messages, gap) {
-      // DataLine a thread for a moment brings its mirror up to date.
+      // Holding a thread for a moment brings its mirror up to date.
       for (const message of messages) {
         setTimeout(messagesOf(session, message.get('clientAccountId')).hold(), BRIEFLY);
       }
@@ -36,6 +37,6 @@ export const followRemovals = (session: Session) =>
     const start = (cursor: number | null) => {
       if (!session.ended) stop = follow(session, cursor);
     };
-    session.mirror.read<number>(CURSOR).then(start, () => start(0));
+    session.mirror.read(CURSOR, time).then(start, () => start(0));
     return { stop: () => stop() };
   });

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { filesOf, messageBodySchema, NO_FILE, type Message } from '@/lib/chat/message';
 import { sideOf } from '@/lib/chat/sides';
 import { parseInput } from '@/lib/contract';
@@ -9,10 +11,8 @@ import type { Session } from '@/services/session/session';
 import type { PreparedFile } from './attachments';
 import { MESSAGES } from './deliver';
 
-export interface Draft {
-  text: string;
-  sampleCode: string | null;
-}
+export const draftSchema = z.object({ text: z.string(), sampleCode: z.string().nullable() });
+export type Draft = z.infer<typeof draftSchema>;
 
 export const messageOutbox = (session: Session) => outboxOf(session, MESSAGES);
 

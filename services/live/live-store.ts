@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { RowSet, type Row, type SavedRows } from '@/lib/live/row-set';
 import { createEmitter } from '@/lib/signal';
 import { readKnown } from '@/lib/stored';
@@ -43,7 +45,14 @@ export class LiveStore<T extends Row> {
     readonly source: Source<T>
   ) {
     session.mirror
-      .read<SavedRows<T> & { cursors: Cursors }>(`cache/${source.name}`)
+      .read(
+        `cache/${source.name}`,
+        z.object({
+          rows: z.array(source.schema),
+          extents: z.custom<SavedRows<T>['extents']>(Array.isArray),
+          cursors: z.custom<Cursors>().optional(),
+        })
+      )
       // A damaged cache is only a slower start.
       .catch(() => null)
       .then(saved => {

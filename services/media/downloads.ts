@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { toAppError } from '@/lib/errors';
 import { parseMediaPath } from '@/lib/media/paths';
 import { mediaOf, type Session } from '@/services/session/session';
@@ -11,7 +13,9 @@ export const downloadsOf = (session: Session) =>
     const folder = `${session.user.id}/cache/media`;
     const localPath = (path: string) => `${folder}/${parseMediaPath(path).fileId}`;
     const running = new Map<string, Promise<string>>();
-    const recent = session.mirror.read<string[]>('kept/downloads').then(paths => new Set(paths));
+    const recent = session.mirror
+      .read('kept/downloads', z.array(z.string()))
+      .then(paths => new Set(paths));
 
     let prepared: { path: string; url: Promise<string | null> } | undefined;
 

@@ -1,11 +1,22 @@
 import { chunk } from 'es-toolkit/array/chunk';
+import { z } from 'zod';
 
-import type { LabTest } from '@/lib/menu/lab-test';
+import { labTestSchema, type LabTest } from '@/lib/menu/lab-test';
 import type { Mirror } from '@/services/storage/mirror';
 
 import type { Cursor } from './pages';
 
 const PART_SIZE = 500;
+
+const positionSchema = z.array(z.union([z.string(), z.number(), z.boolean()]));
+const headSchema = z.object({
+  cursor: z.object({
+    revision: z.number(),
+    copying: z.object({ after: positionSchema.nullable() }).optional(),
+  }),
+  shelves: z.int().nonnegative(),
+});
+const shelfSchema = z.array(labTestSchema);
 
 /** The menu on the phone, in shelves, so that a new page or price rewrites only its own. */
 export function savedMenu(mirror: Mirror) {
@@ -13,10 +24,10 @@ export function savedMenu(mirror: Mirror) {
 
   return {
     async load() {
-      const head = await mirror.read<{ cursor: Cursor; shelves: number }>('kept/menu');
+      const head = await mirror.read('kept/menu', headSchema);
       if (!head) return null;
       const shelves = await Promise.all(
-        Array.from({ length: head.shelves }, (_, at) => mirror.read<LabTest[]>(`kept/menu/${at}`))
+        Array.from({ length: head.shelves }, (_, at) => mirror.read(`kept/menu/${at}`, shelfSchema))
       );
       if (!shelves.every(shelf => shelf !== null)) return null;
       onDisk = shelves;

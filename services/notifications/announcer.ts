@@ -1,5 +1,5 @@
 import { getDocsFromServer, type QuerySnapshot } from 'firebase/firestore';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { Filter } from '@/lib/live/query';
 import type { Notice } from '@/lib/notifications/notice';
@@ -19,10 +19,8 @@ export interface NoticeSource<T = unknown> {
 }
 
 /** Everything up to `since` was announced, and so were the rows in `recent`, which came after. */
-interface Announced {
-  since: number;
-  recent: Record<string, number>;
-}
+const announcedSchema = z.object({ since: z.number(), recent: z.record(z.string(), z.number()) });
+type Announced = z.infer<typeof announcedSchema>;
 
 /** Writes do not commit in the exact order of their times. */
 const OVERLAP = 10_000;
@@ -39,7 +37,7 @@ export function openAnnouncer<T>(
   const entry = `kept/announced/${collection}` as const;
   let announced: Announced | null = null;
   let stopListening = () => {};
-  const loaded = session.mirror.read<Announced>(entry).then(saved => (announced = saved));
+  const loaded = session.mirror.read(entry, announcedSchema).then(saved => (announced = saved));
 
   // With nothing remembered, only the newest row is read: it marks where news begins.
   const query = () =>

@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 import { backoff } from '@/lib/backoff';
 import { toAppError, type ErrorKind } from '@/lib/errors';
 import { createSignal } from '@/lib/signal';
@@ -17,6 +19,7 @@ export interface Attempt {
 /** How one kind of item reaches the server. */
 export interface OutboxKind<T> {
   name: string;
+  schema: z.ZodType<T>;
   /** Items of one lane go in order. Lanes do not wait for each other. */
   laneOf(payload: T): string;
   /** Must be safe to repeat: an answer can be lost after the server has done the work. */
@@ -35,7 +38,7 @@ const OFFLINE_WAIT = 10 * MINUTE;
 
 function createOutbox<T extends Payload>(session: Session, kind: OutboxKind<T>) {
   const { offline } = session.connection;
-  const queue = openQueue<T>(session, kind.name);
+  const queue = openQueue(session, kind.name, kind.schema);
   const waiting = createSignal<Queued<T>[]>([]);
   const progress = createSignal<Record<string, number>>({});
   const lanes = new Map<string, { id: string; stopper: AbortController }>();

@@ -1,5 +1,6 @@
 import { delay } from 'es-toolkit/promise/delay';
 import pLimit from 'p-limit';
+import { z } from 'zod';
 
 import { backoff } from '@/lib/backoff';
 import { AppError } from '@/lib/errors';
@@ -20,14 +21,21 @@ export interface Queued<T> {
 }
 
 /** An outbox's items and their files, as the phone stores them. */
-export function openQueue<T extends Payload>(session: Session, name: string) {
+export function openQueue<T extends Payload>(session: Session, name: string, schema: z.ZodType<T>) {
   const { files } = session.ports.device;
   const entry = `unsent/${name}` as const;
   const folder = `${session.user.id}/${entry}`;
   const items = createSignal<Queued<T>[]>([]);
   const inTurn = pLimit(1);
 
-  const load = async () => items.set((await session.mirror.read<Queued<T>[]>(entry)) ?? []);
+  const stored = z.array(
+    z.object({
+      payload: schema,
+      failure: z.string().nullable(),
+      discarded: z.literal(true).optional(),
+    })
+  );
+  const load = async () => items.set((await session.mirror.read(entry, stored)) ?? []);
   let loaded = load().catch(() => delay(backoff(1)).then(load));
   // Until the stored items can be read, nothing is written over them.
   const change = (work: () => Promise<unknown>) =>

@@ -35,7 +35,7 @@ export function accountsByName(query: string): View<Account> {
 /** A client's own account, live and kept for offline use. Staff have none. */
 export const ownAccountOf = (session: Session) =>
   session.own('own account', () => {
-    const account = savedValue<Account | null>(session, 'account', null);
+    const account = savedValue(session, 'account', accountSchema.nullable(), null);
     const id = session.user.clientAccountId;
     if (!id) return account;
     const stop = listen(session, doc(session.db, 'clientAccounts', id), record => {

@@ -4,7 +4,7 @@ import { AppError, toAppError } from '@/lib/errors';
 import { describeCap } from '@/lib/quotes/draft';
 import type { Quote } from '@/lib/quotes/quote';
 import { storedFields } from '@/lib/quotes/stored-fields';
-import type { QuoteChange } from '@/lib/quotes/unsent';
+import { quoteChangeSchema, type QuoteChange } from '@/lib/quotes/unsent';
 import type { OutboxKind } from '@/services/outbox/outbox';
 import { tryOnce } from '@/services/outbox/try-once';
 import type { Session } from '@/services/session/session';
@@ -62,6 +62,7 @@ async function remove(session: Session, quote: Quote) {
 
 export const QUOTE_CHANGES: OutboxKind<QuoteChange> = {
   name: 'quotes',
+  schema: quoteChangeSchema,
   laneOf: change => change.quote.id,
 
   async send(session, { action, quote }) {

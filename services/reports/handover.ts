@@ -1,6 +1,6 @@
 import { doc, getDocFromServer } from 'firebase/firestore';
 import pLimit from 'p-limit';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { AppError } from '@/lib/errors';
 import { MIME } from '@/lib/media/file-types';
@@ -56,14 +56,17 @@ async function reportFiles(session: Session, { samples, plain, stillWanted }: Ha
   return stillWanted() ? files : null;
 }
 
-type Handover = Omit<z.input<typeof sampleCalls.recordHandover.input>, 'requestId'> & {
-  id: string;
-};
+const handoverSchema = sampleCalls.recordHandover.input
+  .omit({ requestId: true })
+  .extend({ id: z.string() });
+
+type Handover = z.infer<typeof handoverSchema>;
 
 /** Through the outbox, because a recall depends on knowing which version left the app. */
 export const handoverOutbox = (session: Session) =>
   outboxOf<Handover>(session, {
     name: 'handovers',
+    schema: handoverSchema,
     laneOf: ({ id }) => id,
     keepsTrying: true,
     send: ({ call }, { id, ...handover }) =>

@@ -1,5 +1,6 @@
 import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
 
+import { time } from '@/lib/fields';
 import { createSignal } from '@/lib/signal';
 import type { Network } from '@/ports/network';
 import type { Mirror } from '@/services/storage/mirror';
@@ -41,7 +42,7 @@ export function createConnection(network: Network, db: Firestore, mirror: Mirror
   }
   const stopRestarting = offline.subscribe(() => restartAfter(FIRST_RESTART));
 
-  mirror.read<number>('cache/last-online').then(
+  mirror.read('cache/last-online', time).then(
     at => lastOnlineAt.set(lastOnlineAt.get() ?? at),
     () => {}
   );

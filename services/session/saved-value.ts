@@ -1,16 +1,18 @@
+import type { z } from 'zod';
+
 import { createSignal } from '@/lib/signal';
 
 import type { Session } from './session';
 
 /** A small value that survives a restart, such as a draft or a preference. */
-export const savedValue = <T>(session: Session, name: string, initial: T) =>
+export const savedValue = <T>(session: Session, name: string, schema: z.ZodType<T>, initial: T) =>
   session.own(`kept/${name}`, () => {
     const state = createSignal({ value: initial, loaded: false });
     const load = (stored: T | null) => {
       // What the user did while it loaded is newer.
       if (!state.get().loaded) state.set({ value: stored ?? initial, loaded: true });
     };
-    session.mirror.read<T>(`kept/${name}`).then(load, () => load(null));
+    session.mirror.read(`kept/${name}`, schema).then(load, () => load(null));
     return {
       get: state.get,
       subscribe: state.subscribe,

@@ -1,10 +1,11 @@
+import pLimit from 'p-limit';
+import type { z } from 'zod';
+
 import { AppError } from '@/lib/errors';
+import { parseJson } from '@/lib/json';
 import type { KeyValueStore } from '@/ports/storage';
 
-const FORMAT = 1;
-
-// An Android row fails near 2 MB, and a character can take three bytes.
-const PART_LENGTH = 500_000;
+import { entryKeyOf, fromRows, rowKeys, toRows, userRoot } from './layout';
 
 /**
  * `cache/` can be fetched again, and gives way when the phone is full. `kept/` stays until
@@ -12,78 +13,100 @@ const PART_LENGTH = 500_000;
  */
 export type EntryName = `${'cache' | 'kept' | 'unsent'}/${string}`;
 
-function split(text: string): string[] {
-  const parts: string[] = [];
-  for (let start = 0; start < text.length;) {
-    let end = start + PART_LENGTH;
-    // Half an emoji would not survive the trip to native storage.
-    if (/[\udc00-\udfff]/.test(text.charAt(end))) end++;
-    parts.push(text.slice(start, end));
-    start = end;
-  }
-  return parts;
-}
+type Change = [name: EntryName, text: string];
+
+/** Stands for an entry between the write that removes it and the removal of its key. */
+const REMOVED = '';
+
+const isCache = (name: string) => name.startsWith('cache/');
 
 /** One user's data on this phone. Operations run one at a time, in the order asked. */
 export function createMirror(storage: KeyValueStore, userId: string) {
-  const root = `vialine/v${FORMAT}/${userId}/`;
-  const partKey = (name: string, part: number) => `${root}${name}#${part}`;
-  let queue: Promise<unknown> = Promise.resolve();
+  const root = userRoot(userId);
+  const nameOf = (key: string) => key.slice(root.length) as EntryName;
+  const inTurn = pLimit(1);
+  /** The keys of long entries' later rows, so that a write need not read what it replaces. */
+  let laterRows: string[] | undefined;
   let wiped = false;
+  let cacheGaveWay = false;
 
-  function inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const turn = queue.then(work, work);
-    queue = turn;
-    return turn;
-  }
-
-  async function partKeys(name: string) {
-    const [head] = await storage.multiGet([root + name]);
-    return Array.from({ length: Number(head?.[1] ?? 0) }, (_, part) => partKey(name, part));
-  }
+  const keysUnder = async (prefix = '') =>
+    (await storage.getAllKeys()).filter(key => key.startsWith(root + prefix));
+  const getRows = async (keys: string[]) =>
+    new Map(keys.length > 0 ? await storage.multiGet(keys) : []);
 
   async function removeWhere(matches: (name: string) => boolean) {
-    const keys = await storage.getAllKeys();
-    const doomed = keys.filter(key => key.startsWith(root) && matches(key.slice(root.length)));
+    const doomed = (await keysUnder()).filter(key => matches(nameOf(key)));
     if (doomed.length > 0) await storage.multiRemove(doomed);
   }
 
-  async function store(name: string, parts: string[]) {
-    const leftOver = (await partKeys(name)).slice(parts.length);
-    await storage.multiSet([
-      ...parts.map((text, part): [string, string] => [partKey(name, part), text]),
-      [root + name, String(parts.length)],
+  async function store(asked: Change[]) {
+    const changes = asked.filter(([name]) => !(cacheGaveWay && isCache(name)));
+    if (wiped || changes.length === 0) return;
+    const isLaterRow = (key: string) => key !== entryKeyOf(key);
+    laterRows ??= (await keysUnder()).filter(isLaterRow);
+
+    const rows = new Map(changes.flatMap(([name, text]) => toRows(root + name, text)));
+    const removed = changes.filter(([, text]) => text === REMOVED).map(([name]) => root + name);
+    const leftOver = laterRows.filter(key => rows.has(entryKeyOf(key)) && !rows.has(key));
+    if (removed.length < changes.length) await storage.multiSet([...rows]);
+    laterRows = [
+      ...laterRows.filter(key => !rows.has(entryKeyOf(key))),
+      ...[...rows.keys()].filter(isLaterRow),
+    ];
+    if (removed.length + leftOver.length > 0) await storage.multiRemove([...removed, ...leftOver]);
+  }
+
+  /** Changes several entries in one write to storage. A null value removes its entry. */
+  function writeMany(entries: Iterable<readonly [EntryName, unknown]>): Promise<void> {
+    const changes = [...new Map(entries)].map(([name, value = null]): Change => [
+      name,
+      value === null ? REMOVED : JSON.stringify(value),
     ]);
-    if (leftOver.length > 0) await storage.multiRemove(leftOver);
+    return inTurn(() =>
+      store(changes)
+        .catch(async () => {
+          // Until the next start: a change saved after this would pass for a whole cache.
+          cacheGaveWay = true;
+          await removeWhere(isCache);
+          await store(changes);
+        })
+        .catch(() => {
+          throw new AppError('unexpected', 'This phone is out of space. Free some and try again.');
+        })
+    );
   }
 
   return {
-    read: <T>(name: EntryName) =>
+    /** Null if the entry is missing or damaged. It rejects if storage fails, which may pass. */
+    read: <T>(name: EntryName, schema: z.ZodType<T>) =>
       inTurn(async (): Promise<T | null> => {
-        const keys = await partKeys(name);
-        if (keys.length === 0) return null;
-        const text = (await storage.multiGet(keys)).map(([, part]) => part).join('');
-        // On iOS, an app that is killed while an entry shrinks can be left with no value for it.
-        return text ? JSON.parse(text) : null;
+        const key = root + name;
+        const first = await getRows([key]);
+        const rest = await getRows(rowKeys(key, first.get(key) ?? '').slice(1));
+        return parseJson(schema, fromRows(key, new Map([...first, ...rest])));
       }),
 
-    write(name: EntryName, value: unknown): Promise<void> {
-      const parts = split(JSON.stringify(value));
-      return inTurn(async () => {
-        if (wiped) return;
-        await store(name, parts)
-          .catch(() => removeWhere(it => it.startsWith('cache/')).then(() => store(name, parts)))
-          .catch(() => {
-            throw new AppError(
-              'unexpected',
-              'This phone is out of space. Free some and try again.'
-            );
-          });
-      });
-    },
+    /** Every entry whose name starts with the prefix, in the order of their names. */
+    readAll: <T>(prefix: EntryName, schema: z.ZodType<T>) =>
+      inTurn(async () => {
+        const keys = (await keysUnder(prefix)).sort();
+        const rows = await getRows(keys);
+        const entries = new Map<EntryName, T>();
+        const damaged: EntryName[] = [];
+        for (const key of new Set(keys.map(entryKeyOf))) {
+          const text = fromRows(key, rows);
+          if (text === REMOVED) continue;
+          const value = parseJson(schema, text);
+          if (value === null) damaged.push(nameOf(key));
+          else entries.set(nameOf(key), value);
+        }
+        return { entries, damaged };
+      }),
 
-    remove: (name: EntryName) =>
-      inTurn(async () => storage.multiRemove([root + name, ...(await partKeys(name))])),
+    writeMany,
+    write: (name: EntryName, value: unknown) => writeMany([[name, value]]),
+    remove: (name: EntryName) => writeMany([[name, null]]),
 
     /** Nothing is written after this, so that a late save cannot bring data back. */
     wipe: ({ keepUnsent }: { keepUnsent: boolean }) =>

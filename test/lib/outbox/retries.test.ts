@@ -1,4 +1,5 @@
 import { delay } from 'es-toolkit/promise/delay';
+import { z } from 'zod';
 
 import { AppError } from '@/lib/errors';
 import { createSignal } from '@/lib/signal';
@@ -17,7 +18,12 @@ function start(handset, offline, kind) {
     connection: { offline },
     own: (_, create) => create(),
   };
-  const outbox = outboxOf(session, { name: 'notes', laneOf: () => 'all', ...kind });
+  const outbox = outboxOf(session, {
+    name: 'notes',
+    schema: z.object({ id: z.string() }),
+    laneOf: () => 'all',
+    ...kind,
+  });
   function kill() {
     session.ended = true;
     outbox.stop();
@@ -113,7 +119,7 @@ test('a discarded item is taken back through failures and a restart, out of sigh
   await jest.advanceTimersByTimeAsync(HOUR);
   const idsGivenTo = ({ mock }) => mock.calls.map(([, { id }]) => id);
   expect([idsGivenTo(takeBack), idsGivenTo(send)]).toEqual([['a'], ['b']]);
-  expect(await createMirror(handset.storage, 'priya').read('unsent/notes')).toEqual([]);
+  expect(await createMirror(handset.storage, 'priya').read('unsent/notes', z.any())).toEqual([]);
 });
 
 test('an item discarded while it is being sent is taken back after that try', async () => {

@@ -11,6 +11,7 @@ import { firestorePush } from '@/adapters/firestore-push';
 import { readSettings } from '@/config/settings';
 import { AppContext } from '@/contexts/AppContext';
 import { createSessionManager } from '@/services/app/session-manager';
+import { PROFILE_KEY } from '@/services/storage/layout';
 import { createMirror } from '@/services/storage/mirror';
 import { newHandset } from '@/test/support/handset';
 import { RELEASE_SETTINGS } from '@/test/support/release-settings';
@@ -41,7 +42,7 @@ export async function launch(user, { link = '/', ...overrides } = {}) {
   const handset = newHandset();
   handset.network.setConnected(false);
   if (user) {
-    await handset.storage.multiSet([['vialine/v1/profile', JSON.stringify(user)]]);
+    await handset.storage.multiSet([[PROFILE_KEY, JSON.stringify(user)]]);
     await fillMirror(createMirror(handset.storage, user.id));
   }
   const firebase = openFirebase(SETTINGS.firebase, keptSignIn(user), randomUUID());

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { demoPatient } from '@/dev/demo/patients';
 import { addSamples } from '@/dev/lab/samples';
 import { db } from '@/functions/core/firestore';
@@ -43,7 +45,9 @@ const hasStatus = (sample, status) => state =>
   state.rows.find(it => it.id === sample.id)?.status === status;
 const hasFirstPage = state => state.rows.length >= 30;
 const saved = ({ session }, holds) =>
-  eventually(async () => expect(holds(await session.mirror.read('cache/samples'))).toBe(true));
+  eventually(async () =>
+    expect(holds(await session.mirror.read('cache/samples', z.any()))).toBe(true)
+  );
 
 test('pages reach every sample once, and the oldest page stays live', async () => {
   const list = show(await openApp(lab.client));

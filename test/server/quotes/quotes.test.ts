@@ -1,4 +1,5 @@
 import { addDoc, collection } from 'firebase/firestore';
+import { z } from 'zod';
 
 import { addQuotes, demoItems } from '@/dev/lab/quotes';
 import { db } from '@/functions/core/firestore';
@@ -95,7 +96,7 @@ test('a colleague hears of a new, changed and deleted quote, even with the app c
   await deleteQuote(app.session, quote);
   await listed(list, ['Old']);
 
-  const mirrored = () => colleague.session.mirror.read('cache/quotes');
+  const mirrored = () => colleague.session.mirror.read('cache/quotes', z.any());
   await eventually(async () => expect((await mirrored()).rows).toMatchObject([{ id: old.id }]));
   await colleague.kill();
   await deleteQuote(app.session, old);
