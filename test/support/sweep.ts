@@ -11,7 +11,7 @@ const asText = fields =>
   );
 
 /** Lists the whole database in one query. Asking each document for its children takes minutes. */
-async function documentsAtAnyDepth() {
+export async function documentsAtAnyDepth() {
   const root = `http://${LOOPBACK}:${PORTS.firestore}/v1/projects/${PROJECT_ID}/databases/(default)`;
   const response = await fetch(`${root}/documents:runQuery`, {
     method: 'POST',
