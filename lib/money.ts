@@ -15,3 +15,7 @@ export function formatMoney(rupees: number): string {
 
 /** A price in a list, where whole rupees drop their ".00". */
 export const formatPrice = (rupees: number): string => formatMoney(rupees).replace(/\.00$/, '');
+
+/** "12.5", "12,5" and "12.5 %" are one number. Anything else is NaN. */
+export const parsePercent = (typed: string): number =>
+  Number(/^(\d+(?:\.\d*)?|\.\d+)\s*%?$/.exec(typed.trim().replace(',', '.'))?.[1]);

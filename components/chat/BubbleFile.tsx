@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import { Pressable, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -30,7 +31,7 @@ function Upload({ message, attachment: { name, size } }: FileProps) {
 }
 
 /** A very tall or wide picture is cropped in the thread, and whole in the viewer. */
-const boundedRatio = (width: number, height: number) => Math.min(2, Math.max(0.8, width / height));
+const boundedRatio = (width: number, height: number) => clamp(width / height, 0.8, 2);
 
 interface Props extends FileProps {
   queued: boolean;

@@ -1,11 +1,10 @@
 import { Outcome, Problems } from '@/components/tables/Outcome';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { PreviewFooter } from '@/components/tables/PreviewFooter';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
-import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { ErrorState, Skeleton } from '@/components/ui/States';
 import type { useManifest } from '@/hooks/desk/useManifest';
 import { useMenu } from '@/hooks/menu/useMenu';
@@ -46,28 +45,17 @@ export function ManifestPreview(adding: ReturnType<typeof useManifest>) {
           {register.busy && (
             <ProgressBar label="Samples registered" fraction={done / samples.length} />
           )}
-          <SecondTapGuard>
-            <ButtonRow>
-              <Button
-                label="Previous"
-                variant="secondary"
-                className="grow"
-                disabled={register.busy}
-                onPress={stepBack}
-              />
-              <Button
-                label={
-                  unanswered > 0
-                    ? `${countOf(unanswered, 'question')} to answer`
-                    : `Register ${countOf(samples.length, 'sample')}`
-                }
-                className="grow-[3]"
-                disabled={blocked}
-                busy={register.busy}
-                onPress={register.run}
-              />
-            </ButtonRow>
-          </SecondTapGuard>
+          <PreviewFooter
+            label={
+              unanswered > 0
+                ? `${countOf(unanswered, 'question')} to answer`
+                : `Register ${countOf(samples.length, 'sample')}`
+            }
+            disabled={blocked}
+            busy={register.busy}
+            onPress={register.run}
+            onPrevious={stepBack}
+          />
         </>
       }
     >

@@ -1,8 +1,7 @@
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { PreviewFooter } from '@/components/tables/PreviewFooter';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
-import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { Segmented } from '@/components/ui/Segmented';
 import { useMenuImport } from '@/hooks/menu/useMenuImport';
 import type { OpenedTable } from '@/hooks/tables/useTableFile';
@@ -32,24 +31,13 @@ export function ImportPreview({ opened, onPrevious, onDone }: Props) {
       title="Preview the import"
       subtitle={opened.file.name}
       footer={
-        <SecondTapGuard>
-          <ButtonRow>
-            <Button
-              label="Previous"
-              variant="secondary"
-              className="grow"
-              disabled={apply.busy}
-              onPress={onPrevious}
-            />
-            <Button
-              label={changeCount ? `Apply ${countOf(changeCount, 'change')}` : 'Nothing to apply'}
-              className="grow"
-              disabled={!importing.canApply && !apply.busy}
-              busy={apply.busy}
-              onPress={apply.run}
-            />
-          </ButtonRow>
-        </SecondTapGuard>
+        <PreviewFooter
+          label={changeCount ? `Apply ${countOf(changeCount, 'change')}` : 'Nothing to apply'}
+          disabled={!importing.canApply && !apply.busy}
+          busy={apply.busy}
+          onPress={apply.run}
+          onPrevious={onPrevious}
+        />
       }
     >
       {failure && (

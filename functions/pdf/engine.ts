@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { createContext, Script } from 'node:vm';
 
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { type Box, boxBetween } from './geometry';
 import { LIMITS, MB } from './limits';
@@ -62,7 +63,7 @@ export function timeAllowance(fileSize: number) {
   return async <T>(step: () => T): Promise<T> => {
     await setImmediate();
     const started = performance.now();
-    left = Math.min(Math.max(left, 0), most) + perPage;
+    left = clamp(left, 0, most) + perPage;
     stepContext.step = step;
     try {
       return callStep.runInContext(stepContext, { timeout: Math.ceil(left) }) as T;

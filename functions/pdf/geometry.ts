@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit/math/clamp';
+
 export interface Size {
   width: number;
   height: number;
@@ -68,7 +70,7 @@ export function fitInto(content: Box, room: Box): Move {
   const shift = (axis: 'x' | 'y', side: keyof Size) => {
     const length = content[side] * scale;
     const inPlace = content[axis] + (content[side] - length) / 2;
-    const start = Math.min(Math.max(inPlace, room[axis]), room[axis] + room[side] - length);
+    const start = clamp(inPlace, room[axis], room[axis] + room[side] - length);
     return start - content[axis] * scale;
   };
   return { scale, x: shift('x', 'width'), y: shift('y', 'height') };

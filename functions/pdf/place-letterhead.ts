@@ -1,3 +1,6 @@
+import { clamp } from 'es-toolkit/math/clamp';
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 import { type Box, boxBetween, type Size } from './geometry';
 import type { Letterhead } from './letterhead-image';
 
@@ -26,8 +29,7 @@ export function placeLetterhead(
   { layout, width, height, free, plain }: Omit<Letterhead, 'picture'>,
   page: Size
 ): Placement {
-  const plainAbove = (y: number) =>
-    plain.reduce((sum, rows) => sum + Math.min(Math.max(y - rows.y, 0), rows.height), 0);
+  const plainAbove = (y: number) => sumBy(plain, rows => clamp(y - rows.y, 0, rows.height));
   const give = plainAbove(height);
   const withinShare = (MAX_SHARE[layout] * page.height) / (height - free.height);
   const scale = Math.min(

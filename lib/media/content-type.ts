@@ -17,6 +17,23 @@ export type ContentType =
 
 const latin1 = (bytes: Uint8Array) => String.fromCharCode(...bytes);
 
+const HEAD_LENGTH = 1024;
+const signatureIn = (head: string) =>
+  SIGNATURES.find(([, signature]) => signature.test(head))?.[0] ?? null;
+
+/** What a file's first bytes say that it is, even if the rest is damaged. */
+export const signatureOf = (bytes: Uint8Array) =>
+  signatureIn(latin1(bytes.subarray(0, HEAD_LENGTH)));
+
+/** JSON or RTF, or the early NUL of a binary file. */
+const UNSIGNED_FORMAT = /^\s*(?:\[\s*)?\{|^[^]{0,15}\0/;
+
+/** Whether decoded text is really another format, such as a web page saved as ".xls". */
+export function isOtherFormat(text: string): boolean {
+  const head = text.slice(0, HEAD_LENGTH);
+  return (signatureIn(head) ?? 'csv') !== 'csv' || UNSIGNED_FORMAT.test(head);
+}
+
 /** Reads the archive's list of names, and unpacks nothing. */
 function typeOfZip(bytes: Uint8Array): ContentType | null {
   const names: string[] = [];
@@ -56,8 +73,7 @@ function typeOfCompound(bytes: Uint8Array): ContentType | null {
 
 /** What a file really is, or null if it is nothing that the app knows. */
 export function contentType(bytes: Uint8Array): ContentType | null {
-  const head = latin1(bytes.subarray(0, 1024));
-  const type = SIGNATURES.find(([, signature]) => signature.test(head))?.[0] ?? null;
+  const type = signatureOf(bytes);
   if (type === 'zip') return typeOfZip(bytes);
   return type === 'compound' ? typeOfCompound(bytes) : type;
 }

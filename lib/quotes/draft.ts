@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { optionalText } from '@/lib/fields';
+import { parsePercent } from '@/lib/money';
 
 import { quoteItemSchema, type QuoteContent, type QuoteItem } from './quote';
 
@@ -29,9 +30,9 @@ export const discountSchema = (cap: number) =>
   z
     .string()
     .trim()
-    .regex(/^((\d+[.,]?|\d*[.,]\d+)\s*%?)?$/, `Enter a number from 0 to ${cap}.`)
+    .refine(typed => parsePercent(typed || '0') >= 0, `Enter a number from 0 to ${cap}.`)
     .refine(typed => !/[.,]\d{3}/.test(typed), 'Use at most two decimal places.')
-    .transform(typed => Number(typed.replace(',', '.').replace('%', '')))
+    .transform(typed => parsePercent(typed || '0'))
     .refine(percent => percent <= cap, describeCap(cap));
 
 export const draftSchema = (cap: number) =>

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 import { AppError } from '@/lib/errors';
 import { formatMoney, toPaise, toRupees } from '@/lib/money';
 
@@ -11,7 +13,7 @@ export function quoteTotals(items: Priced, discountPct: number) {
   if (!(discountPct >= 0 && discountPct <= 100)) {
     throw new AppError('invalid', 'A discount is from 0 to 100%.');
   }
-  const subtotal = items.reduce((paise, item) => paise + toPaise(item.mrp), 0);
+  const subtotal = sumBy(items, item => toPaise(item.mrp));
   const payable = WHOLE - BigInt(Math.round(discountPct * 1e6));
   const total = Number((BigInt(subtotal) * payable + WHOLE / 2n) / WHOLE);
   return {

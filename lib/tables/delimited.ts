@@ -2,6 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 
 import { AppError } from '@/lib/errors';
+import { isOtherFormat } from '@/lib/media/content-type';
 
 import { toRow } from './cells';
 import { checkRowCount, HEADER_SEARCH_ROWS } from './limits';
@@ -12,8 +13,6 @@ const SEPARATORS = [',', '\t', ';', '|'];
 const SAMPLE_LENGTH = 32_768;
 /** No spreadsheet is larger, even counting its empty cells. */
 const GRID = { rows: 1_048_576, columns: 16_384 };
-/** A PDF, a web page saved as ".xls", JSON or RTF, or the early NUL of a binary file. */
-const OTHER_FORMAT = /^\s*(?:%PDF|<[!?a-z]|(?:\[\s*)?\{)|^[^]{0,15}\0/i;
 
 /** The separator under which the top of the file shows the most known headings. */
 function chooseSeparator(text: string, score: (rows: Row[]) => number): string {
@@ -42,7 +41,7 @@ export function readDelimited(
   score: (rows: Row[]) => number
 ): Row[] {
   const text = legacyHookDecode(bytes, encoding).replace(/\r\r\n|\r\n?/g, '\n');
-  if (OTHER_FORMAT.test(text)) throw notATable();
+  if (isOtherFormat(text)) throw notATable();
 
   const delimiter = chooseSeparator(text, score);
   const rows: Row[] = [];

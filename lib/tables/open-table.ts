@@ -1,3 +1,5 @@
+import { signatureOf } from '@/lib/media/content-type';
+
 import { bodyOf } from './body';
 import { oneLine } from './cells';
 import { missingColumns, requiredFields, unnamedColumn } from './columns';
@@ -8,13 +10,6 @@ import { emptyFile, lockedWorkbook, noRows, oldWorkbook } from './refusals';
 import { markShiftedRows } from './shifted-rows';
 import type { Layout, Row, Table, TableOptions } from './types';
 import { readWorkbook } from './workbook';
-
-const ZIP = [0x50, 0x4b, 0x03, 0x04];
-/** Office's old container, which also wraps a new workbook that has a password. */
-const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
-
-const startsWith = (bytes: Uint8Array, signature: number[]) =>
-  signature.every((byte, index) => bytes[index] === byte);
 
 /** A name for every column that holds something, so that the user can choose among them. */
 function headingsOf(header: Row | null, rows: Row[]): string[] {
@@ -38,11 +33,13 @@ export async function openTable<Field extends string>(
   options: TableOptions = {}
 ): Promise<Table<Field>> {
   checkTableSize(bytes.length);
-  if (startsWith(bytes, COMPOUND_FILE)) {
+  const signature = signatureOf(bytes);
+  // Office's old container also wraps a new workbook that has a password.
+  if (signature === 'compound') {
     throw /\.xls[xm]$/i.test(fileName) ? lockedWorkbook() : oldWorkbook();
   }
 
-  const isWorkbook = startsWith(bytes, ZIP);
+  const isWorkbook = signature === 'zip';
   const score = (rows: Row[]) => findHeader(rows, layout).score;
   const read = isWorkbook
     ? await readWorkbook(bytes)
