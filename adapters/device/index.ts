@@ -1,8 +1,8 @@
 import type { Device } from '@/ports/device';
 
-import { deferred } from './deferred';
 import { files } from './files';
 import { images } from './images';
+import { lazyComponent } from './lazy-component';
 import { pick } from './pick';
 import { sharing } from './sharing';
 
@@ -13,6 +13,6 @@ export const phoneDevice: Device = {
   images,
   sharing,
   printToPdf: async (html, name) => (await import('./print')).printToPdf(html, name),
-  PdfView: deferred(async () => (await import('./PdfView')).PdfView),
-  Scanner: deferred(async () => (await import('./Scanner')).Scanner),
+  PdfView: lazyComponent(async () => (await import('./PdfView')).PdfView),
+  Scanner: lazyComponent(async () => (await import('./Scanner')).Scanner),
 };

@@ -11,7 +11,7 @@ import { dotted } from '@/lib/text';
 
 import { BUBBLE_LOOK } from './bubble-look';
 import { BubbleFile } from './BubbleFile';
-import { Failure, Stamp } from './DeliveryState';
+import { SendFailure, TimeAndDelivery } from './DeliveryState';
 import { LinkedText } from './LinkedText';
 import { SampleLink } from './SampleTag';
 
@@ -62,12 +62,12 @@ export function Bubble({ line, onMenu }: { line: Line; onMenu(): void }) {
         </View>
       )}
       {body ? <LinkedText text={body} className="px-1.5 pt-0.5" /> : null}
-      <Stamp
+      <TimeAndDelivery
         at={message.sentAt}
         delivery={own && !unsent ? line.delivery : null}
         onPress={unsent ? undefined : onMenu}
       />
-      {failure ? <Failure message={message} reason={failure} /> : null}
+      {failure ? <SendFailure message={message} reason={failure} /> : null}
     </Pressable>
   );
 }

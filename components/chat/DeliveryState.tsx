@@ -16,14 +16,14 @@ const LOOKS: Record<Delivery, { word: string; icon: IconName; color: TextColor }
   failed: { word: 'Not sent', icon: 'alert-circle', color: 'bad' },
 };
 
-interface StampProps {
+interface TimeAndDeliveryProps {
   at: number;
   /** Only a sender is told how far its message has got. */
   delivery: Delivery | null;
   onPress?(): void;
 }
 
-export function Stamp({ at, delivery, onPress }: StampProps) {
+export function TimeAndDelivery({ at, delivery, onPress }: TimeAndDeliveryProps) {
   const look = delivery && LOOKS[delivery];
   const words = dotted(formatClock(at), look?.word);
   return (
@@ -42,7 +42,7 @@ export function Stamp({ at, delivery, onPress }: StampProps) {
   );
 }
 
-export function Failure({ message, reason }: { message: Message; reason: string }) {
+export function SendFailure({ message, reason }: { message: Message; reason: string }) {
   const { retry, discard } = useQueuedMessage(message);
   return (
     <View className="gap-2">

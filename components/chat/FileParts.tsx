@@ -9,7 +9,7 @@ import { extensionOf, isImage } from '@/lib/media/file-types';
 import { dotted, formatBytes } from '@/lib/text';
 import type { LocalFile } from '@/ports/device';
 
-type Described = Omit<LocalFile, 'uri'>;
+type FileDetails = Omit<LocalFile, 'uri'>;
 
 export function fileIcon(mime: string): IconName {
   if (isImage(mime)) return 'image';
@@ -17,10 +17,10 @@ export function fileIcon(mime: string): IconName {
 }
 
 /** "PDF · 2.2 MB" */
-export const fileFacts = ({ mime, size }: Described) =>
+export const fileFacts = ({ mime, size }: FileDetails) =>
   dotted(extensionOf(mime)?.toUpperCase(), formatBytes(size));
 
-export function FileLabel({ file }: { file: Described }) {
+export function FileLabel({ file }: { file: FileDetails }) {
   return (
     <View className="flex-1 flex-row items-center gap-2.5">
       <IconTile icon={fileIcon(file.mime)} />

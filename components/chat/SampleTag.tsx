@@ -6,12 +6,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useThreadSample } from '@/hooks/chat/useThreadSamples';
 
-interface IdentityProps extends ReturnType<typeof useThreadSample> {
+interface CodeAndPatientProps extends ReturnType<typeof useThreadSample> {
   code: string;
   capped?: boolean;
 }
 
-function Identity({ code, sample, settled, capped }: IdentityProps) {
+function CodeAndPatient({ code, sample, settled, capped }: CodeAndPatientProps) {
   return (
     <View className="shrink">
       <Text capped={capped} variant="label" color="action">
@@ -35,7 +35,7 @@ export function SampleLink({ code, onLongPress }: { code: string; onLongPress():
       onLongPress={onLongPress}
       className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 rounded-xl border border-edge bg-surface px-2.5 py-2 active:opacity-70"
     >
-      <Identity code={code} sample={sample} settled={settled} />
+      <CodeAndPatient code={code} sample={sample} settled={settled} />
       {sample && <StatusChip sample={sample} />}
     </Pressable>
   );
@@ -45,7 +45,7 @@ export function SampleLink({ code, onLongPress }: { code: string; onLongPress():
 export function AttachedSample({ code, onRemove }: { code: string; onRemove(): void }) {
   return (
     <View className="flex-row items-center justify-between rounded-xl border border-edge bg-page py-1 pl-3">
-      <Identity code={code} {...useThreadSample(code)} capped />
+      <CodeAndPatient code={code} {...useThreadSample(code)} capped />
       <IconButton icon="close" label="Remove the sample" variant="bare" onPress={onRemove} />
     </View>
   );

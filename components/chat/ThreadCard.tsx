@@ -15,7 +15,7 @@ import { formatAgo, formatSpan, MINUTE } from '@/lib/time';
 
 const LONG_WAIT = 30 * MINUTE;
 
-function Latest({ thread }: { thread: Thread }) {
+function LatestMessage({ thread }: { thread: Thread }) {
   const { preview, lastSenderId, askedAt, unread } = thread;
   const { count } = unread.support;
   const name = useName(lastSenderId);
@@ -64,7 +64,7 @@ export function ThreadCard({ accountId }: { accountId: string }) {
         {thread && <Text variant="caption">{formatAgo(thread.lastAt, now)}</Text>}
       </View>
       {thread ? (
-        <Latest thread={thread} />
+        <LatestMessage thread={thread} />
       ) : (
         <Text color="muted">{loading || error ? 'Open the chat' : 'No messages yet'}</Text>
       )}

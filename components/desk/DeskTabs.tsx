@@ -2,7 +2,7 @@ import { FilterTabs } from '@/components/lists/FilterTabs';
 import type { EmptyProps } from '@/components/ui/States';
 import { useSampleCount } from '@/hooks/samples/useSamples';
 
-const clear = (title: string, message: string): EmptyProps => ({
+const emptyQueue = (title: string, message: string): EmptyProps => ({
   icon: 'checkmark-done-outline',
   tone: 'good',
   title,
@@ -15,13 +15,13 @@ export const EMPTY_QUEUES = {
     title: 'No samples yet',
     message: 'Register the first one with the plus button, or add a manifest.',
   },
-  awaited: clear('Nothing awaited', 'Every registered sample has arrived.'),
-  inLab: clear(
+  awaited: emptyQueue('Nothing awaited', 'Every registered sample has arrived.'),
+  inLab: emptyQueue(
     'Nothing in the lab',
     'Received samples wait here for their reports, soonest due first.'
   ),
-  onHold: clear('Nothing on hold', 'Samples wait here until their hold is released.'),
-  overdue: clear('Nothing overdue', 'Every sample in the lab is within its time.'),
+  onHold: emptyQueue('Nothing on hold', 'Samples wait here until their hold is released.'),
+  overdue: emptyQueue('Nothing overdue', 'Every sample in the lab is within its time.'),
 } satisfies Record<string, EmptyProps>;
 
 export type DeskTab = keyof typeof EMPTY_QUEUES;

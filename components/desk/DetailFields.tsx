@@ -14,7 +14,7 @@ const SEX_OPTIONS = SEXES.map(sex => ({ value: sex, label: SEX_LABELS[sex] }));
 const ONE_LINE = 28;
 
 // These are the patient's details, so the phone must not offer the agent's own.
-const NOT_MINE = { autoComplete: 'off', autoCorrect: false } as const;
+const NO_AUTOFILL = { autoComplete: 'off', autoCorrect: false } as const;
 
 /** What a requisition says, with all that is required first. */
 export function DetailFields({ ordered }: { ordered?: OrderedTest[] }) {
@@ -28,7 +28,7 @@ export function DetailFields({ ordered }: { ordered?: OrderedTest[] }) {
           label="Patient's name"
           multiline={nameAtFirst.length > ONE_LINE}
           autoCapitalize="words"
-          {...NOT_MINE}
+          {...NO_AUTOFILL}
         />
         <TextField
           name="patientAge"
@@ -36,7 +36,7 @@ export function DetailFields({ ordered }: { ordered?: OrderedTest[] }) {
           placeholder="34, or 9 months"
           keyboardType="numbers-and-punctuation"
           returnKeyType="done"
-          {...NOT_MINE}
+          {...NO_AUTOFILL}
         />
         <FormChoice name="patientSex" label="Sex" options={SEX_OPTIONS} optional />
       </Card>
@@ -48,14 +48,14 @@ export function DetailFields({ ordered }: { ordered?: OrderedTest[] }) {
           label="Mobile (optional)"
           hint="The client sends the report to this number."
           inputMode="tel"
-          {...NOT_MINE}
+          {...NO_AUTOFILL}
         />
         <TextField
           name="referringDoctor"
           label="Referring doctor (optional)"
           autoCapitalize="words"
           returnKeyType="done"
-          {...NOT_MINE}
+          {...NO_AUTOFILL}
         />
       </Card>
     </>

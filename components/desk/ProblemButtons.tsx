@@ -28,7 +28,7 @@ function whichSamples(samples: Sample[]) {
   return dotted(countOf(samples.length, 'sample'), more > 0 ? `${codes} and ${more} more` : codes);
 }
 
-interface Asked {
+interface PendingMove {
   move: ProblemMove;
   /** As they were at the tap: a live list may put another sample behind this sheet. */
   samples: Sample[];
@@ -39,7 +39,7 @@ function ProblemSheet({
   samples,
   onClose,
   onMoved,
-}: Asked & { onClose(): void; onMoved?(): void }) {
+}: PendingMove & { onClose(): void; onMoved?(): void }) {
   const moveSamples = useMoveSamples(samples);
   const { verb } = MOVES[move];
   return (
@@ -58,7 +58,7 @@ function ProblemSheet({
 
 /** Hold and Reject, for one sample or several: whichever is legal for all of them. */
 export function ProblemButtons({ samples, onMoved }: { samples: Sample[]; onMoved?(): void }) {
-  const [asked, setAsked] = useState<Asked | null>(null);
+  const [asked, setAsked] = useState<PendingMove | null>(null);
   const disabled = useOffline() || samples.length === 0;
   const moves = (['hold', 'reject'] as const).filter(move =>
     samples.every(it => legalMoves(it.status).includes(move))

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Beside } from '@/components/ui/Beside';
 import { Text } from '@/components/ui/Text';
+import { WithAside } from '@/components/ui/WithAside';
 
 export function WithPrice({ price, children }: { price: string; children: ReactNode }) {
-  return <Beside aside={<Text variant="heading">{price}</Text>}>{children}</Beside>;
+  return <WithAside aside={<Text variant="heading">{price}</Text>}>{children}</WithAside>;
 }

@@ -8,7 +8,7 @@ import { ageAndSex } from '@/lib/samples/patient';
 import type { Tone } from '@/lib/tone';
 import { canRetry, type BatchFile } from '@/services/reports/batch';
 
-function standing(entry: BatchFile): { label: string; tone: Tone; icon: IconName } {
+function statusChipOf(entry: BatchFile): { label: string; tone: Tone; icon: IconName } {
   const { stage, error, verdict } = entry;
   if (stage === 'matching') return { label: 'Matching', tone: 'neutral', icon: 'time' };
   if (stage === 'publishing') return { label: 'Publishing', tone: 'neutral', icon: 'time' };
@@ -21,7 +21,7 @@ function standing(entry: BatchFile): { label: string; tone: Tone; icon: IconName
 
 export function BatchFileCard({ entry, onPress }: { entry: BatchFile; onPress(): void }) {
   const { file, stage, verdict, error } = entry;
-  const chip = standing(entry);
+  const chip = statusChipOf(entry);
   const problem = error?.message ?? verdict?.held;
   return (
     <Card className="gap-1" onPress={stage === 'waiting' ? onPress : undefined}>

@@ -32,11 +32,11 @@ const EVENTS: Record<SampleEvent['kind'], { title: string; icon: IconName; tone:
 };
 
 /** A centre wants to know which colleague did these. */
-const NAMED: SampleEvent['kind'][] = ['share', 'download', 'resolve', 'edit'];
+const SHOWN_WITH_NAME: SampleEvent['kind'][] = ['share', 'download', 'resolve', 'edit'];
 
 function EventStep({ sample, event, last }: { sample: Sample; event: SampleEvent; last: boolean }) {
   const { kind, at, version, reason, note, edits } = event;
-  const name = useName(NAMED.includes(kind) ? event.actorId : null);
+  const name = useName(SHOWN_WITH_NAME.includes(kind) ? event.actorId : null);
   const isStaff = useIsStaff();
   const since =
     kind === 'receive' ? sample.collectedAt : kind === 'publish' ? sample.receivedAt : null;

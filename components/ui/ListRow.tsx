@@ -3,10 +3,10 @@ import { Pressable, View } from 'react-native';
 
 import type { Tone } from '@/lib/tone';
 
-import { Beside } from './Beside';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { WithAside } from './WithAside';
 
 interface Props {
   icon?: IconName;
@@ -33,7 +33,7 @@ export function ListRow({ icon, tone, title, detail, chip, end, onPress, disable
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View className="flex-1">{chip ? <Beside aside={chip}>{words}</Beside> : words}</View>
+      <View className="flex-1">{chip ? <WithAside aside={chip}>{words}</WithAside> : words}</View>
       {end ?? (onPress && !chip && <Icon name="chevron-forward" color="muted" size={18} />)}
     </>
   );

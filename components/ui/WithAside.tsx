@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 const LEAST_WIDTH = 160;
 
 /** Words with a price or a chip at their right. It drops below where it would squeeze them. */
-export function Beside({ aside, children }: { aside: ReactNode; children: ReactNode }) {
+export function WithAside({ aside, children }: { aside: ReactNode; children: ReactNode }) {
   const { fontScale } = useWindowDimensions();
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">

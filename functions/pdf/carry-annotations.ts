@@ -9,34 +9,34 @@ import {
   PDFString,
 } from '@cantoo/pdf-lib';
 
-import { fieldLayer, isSettledField, type Layer, setting } from './form-fields';
+import { fieldLayer, isSettledField, type Layer, inheritedEntry } from './form-fields';
 import { type Box, type Move, overlap } from './geometry';
-import { entry, items, toBox, toNumber } from './objects';
+import { dictEntry, arrayItems, toBox, toNumber } from './objects';
 
 /** The entries of an annotation that hold points on the page, as x, y, x, y… */
 const POINT_LISTS = ['Rect', 'QuadPoints', 'InkList', 'Vertices', 'L', 'CL'];
 
 /** One stamp can be listed on many pages, and each page moves it from where it first was. */
-const beforeMoving = new WeakMap<PDFObject, PDFDict>();
+const originalAnnotations = new WeakMap<PDFObject, PDFDict>();
 
 /** Moves a page's annotations with its content, and takes out the fields to be drawn as content. */
 export function carryAnnotations(page: PDFPageLeaf, visible: Box, move: Move): Layer[] {
   const { context } = page;
-  const listed = entry(page, 'Annots');
+  const listed = dictEntry(page, 'Annots');
   if (!(listed instanceof PDFArray)) return [];
   const fields: Layer[] = [];
   const kept: PDFObject[] = [];
   for (const ref of listed.asArray()) {
     const found = context.lookup(ref);
     if (!(found instanceof PDFDict)) continue;
-    const note = beforeMoving.get(found) ?? found;
+    const note = originalAnnotations.get(found) ?? found;
     // One that was cropped away must not slide into view.
-    if (!overlap(toBox(entry(note, 'Rect')), visible)) continue;
+    if (!overlap(toBox(dictEntry(note, 'Rect')), visible)) continue;
     if (isSettledField(note)) {
       const layer = fieldLayer(note);
       if (layer) fields.push(layer);
     } else if (note === found) {
-      beforeMoving.set(note, note.clone());
+      originalAnnotations.set(note, note.clone());
       moveNote(note, move);
       kept.push(ref);
     } else {
@@ -50,16 +50,16 @@ export function carryAnnotations(page: PDFPageLeaf, visible: Box, move: Move): L
 function moveNote(note: PDFDict, { scale, x, y }: Move): PDFDict {
   const moved = (list: PDFArray): PDFArray =>
     note.context.obj(
-      items(list).map((item, index) =>
+      arrayItems(list).map((item, index) =>
         item instanceof PDFArray ? moved(item) : toNumber(item) * scale + (index % 2 ? y : x)
       )
     );
   for (const key of POINT_LISTS) {
-    const list = entry(note, key);
+    const list = dictEntry(note, key);
     if (list instanceof PDFArray) note.set(PDFName.of(key), moved(list));
   }
   // Text that the viewer draws shrinks with its box, or its end would be cut off.
-  const style = setting(note, 'DA');
+  const style = inheritedEntry(note, 'DA');
   if (style instanceof PDFString || style instanceof PDFHexString) {
     const shrunk = style
       .decodeText()
@@ -73,9 +73,10 @@ function moveNote(note: PDFDict, { scale, x, y }: Move): PDFDict {
 export function pruneForm(catalog: PDFCatalog) {
   const { context } = catalog;
   const carried = (field: PDFObject | undefined): boolean =>
-    !!field && (beforeMoving.has(field) || items(entry(field, 'Kids')).some(carried));
-  const form = entry(catalog, 'AcroForm');
-  const fields = entry(form, 'Fields');
+    !!field &&
+    (originalAnnotations.has(field) || arrayItems(dictEntry(field, 'Kids')).some(carried));
+  const form = dictEntry(catalog, 'AcroForm');
+  const fields = dictEntry(form, 'Fields');
   if (!(form instanceof PDFDict && fields instanceof PDFArray)) return;
   const kept = fields.asArray().filter(ref => carried(context.lookup(ref)));
   form.set(PDFName.of('Fields'), context.obj(kept));

@@ -1,5 +1,5 @@
 import type { Box } from './geometry';
-import { NOISE, paperShade, type Shades } from './ink';
+import { NOISE, paperShade, type GreyImage } from './ink';
 
 /** A mark no more than this much darker than the paper can have a report printed over it. */
 const FAINT = 72;
@@ -14,7 +14,7 @@ export interface Rows {
 const area = (box: Box) => box.width * box.height;
 
 /** Where a full-page letterhead has room for a report: clear of all but its watermark. */
-export function freeArea(picture: Shades): Box {
+export function freeArea(picture: GreyImage): Box {
   const paper = paperShade(picture);
   const bold = picture.pixels.map(shade => Number(shade < paper - FAINT));
   const clearOfBold = largestGap(bold, picture.width);
@@ -24,7 +24,7 @@ export function freeArea(picture: Shades): Box {
 }
 
 /** Marks what is bold or in the border, and all that is joined to it. A watermark stands apart. */
-function artwork({ pixels, width, height }: Shades, paper: number): Uint8Array {
+function artwork({ pixels, width, height }: GreyImage, paper: number): Uint8Array {
   const marked = new Uint8Array(pixels.length);
   const queue: number[] = [];
   const mark = (at: number) => {
@@ -67,7 +67,7 @@ function largestGap(marked: Uint8Array, width: number): Box {
  * The two longest runs of rows that are all alike, top first: those above and below a watermark.
  * They can be drawn taller or shorter, side bands and all, and nothing looks stretched.
  */
-export function plainRows({ pixels, width }: Shades, within: Rows): Rows[] {
+export function plainRows({ pixels, width }: GreyImage, within: Rows): Rows[] {
   const row = (y: number) => pixels.subarray(y * width, (y + 1) * width);
   const alike = (a: Uint8Array, b: Uint8Array) =>
     a.every((shade, x) => Math.abs(shade - b[x]!) <= NOISE / 2);

@@ -1,7 +1,7 @@
 import { type Box, boxBetween, type Size } from './geometry';
 
 /** A picture in shades of grey, row by row from the top: 0 is black and 255 is white. */
-export interface Shades extends Size {
+export interface GreyImage extends Size {
   pixels: Uint8Array;
 }
 
@@ -10,14 +10,14 @@ export const NOISE = 6;
 const DARKEST_PAPER = 225;
 
 /** The shade of the paper, which is off-white in a scan and on tinted stationery. */
-export function paperShade({ pixels }: Shades): number {
+export function paperShade({ pixels }: GreyImage): number {
   const counts = new Uint32Array(256);
   for (let at = 0; at < pixels.length; at += 7) counts[pixels[at]!]!++;
   return counts.lastIndexOf(Math.max(...counts.subarray(DARKEST_PAPER)));
 }
 
 /** The box around all that is darker than the paper, or nothing for a blank picture. */
-export function inkBox(picture: Shades): Box | undefined {
+export function inkBox(picture: GreyImage): Box | undefined {
   const { pixels, width, height } = picture;
   const palestInk = paperShade(picture) - NOISE;
   const isPaper = (at: number) => pixels[at]! >= palestInk;

@@ -17,17 +17,17 @@ export const openForEditing = (unlocked: Uint8Array): Promise<PDFDocument> =>
   PDFDocument.load(unlocked, { parseSpeed: ParseSpeeds.Fast, updateMetadata: false });
 
 /** A dictionary's entry, or nothing where a file has something else in the dictionary's place. */
-export const entry = (holder: PDFObject | undefined, key: string) =>
+export const dictEntry = (holder: PDFObject | undefined, key: string) =>
   holder instanceof PDFDict ? holder.lookup(PDFName.of(key)) : undefined;
 
-export const items = (list: PDFObject | undefined) =>
+export const arrayItems = (list: PDFObject | undefined) =>
   list instanceof PDFArray ? list.asArray().map((_, index) => list.lookup(index)) : [];
 
 export const toNumber = (value: PDFObject | undefined) =>
   value instanceof PDFNumber ? value.asNumber() : 0;
 
 export function toBox(list: PDFObject | undefined): Box {
-  const [x1 = 0, y1 = 0, x2 = 0, y2 = 0] = items(list).map(toNumber);
+  const [x1 = 0, y1 = 0, x2 = 0, y2 = 0] = arrayItems(list).map(toNumber);
   return boxBetween(x1, y1, x2, y2);
 }
 

@@ -9,7 +9,7 @@ import { stampPage } from './stamp-page';
 import { type Survey, surveyReport } from './survey-report';
 
 /** What is true of the original alone: its signatures, its tags, any claim to PDF/A. */
-const OF_THE_ORIGINAL = ['Perms', 'DSS', 'StructTreeRoot', 'MarkInfo', 'Metadata'];
+const ORIGINAL_ONLY_KEYS = ['Perms', 'DSS', 'StructTreeRoot', 'MarkInfo', 'Metadata'];
 
 /** A copy of a report on the laboratory's letterhead, which is a PNG or JPEG image. */
 export async function stampLetterhead(pdf: Uint8Array, image: Uint8Array): Promise<Uint8Array> {
@@ -39,7 +39,7 @@ async function stamp(report: Survey, letterhead: Letterhead): Promise<Uint8Array
     stampPage(copy.getPage(index).node, page, placeLetterhead(letterhead, page.view), picture);
   });
   pruneForm(copy.catalog);
-  for (const key of OF_THE_ORIGINAL) copy.catalog.delete(PDFName.of(key));
+  for (const key of ORIGINAL_ONLY_KEYS) copy.catalog.delete(PDFName.of(key));
   dropUnusedObjects(copy.context);
   return copy.save({ useObjectStreams: true, objectsPerTick: Infinity });
 }

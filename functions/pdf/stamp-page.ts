@@ -20,13 +20,17 @@ import { fitInto, type Matrix, transformBox } from './geometry';
 import type { Placement, Strip } from './place-letterhead';
 import type { SurveyedPage } from './survey-report';
 
-const apart = (...steps: PDFOperator[]) => [pushGraphicsState(), ...steps, popGraphicsState()];
+const inOwnGraphicsState = (...steps: PDFOperator[]) => [
+  pushGraphicsState(),
+  ...steps,
+  popGraphicsState(),
+];
 
 const draw = (name: string, matrix: Matrix) =>
-  apart(concatTransformationMatrix(...matrix), drawObject(name));
+  inOwnGraphicsState(concatTransformationMatrix(...matrix), drawObject(name));
 
 const drawStrip = ({ window, picture }: Strip) =>
-  apart(
+  inOwnGraphicsState(
     // Each strip runs a point under the next, so that no seam shows.
     rectangle(window.x, window.y, window.width, window.height + 1),
     clip(),
@@ -56,8 +60,8 @@ export function stampPage(
   const move = fitInto(ink ?? box, transformBox(room, view.toPage));
   const report = asDrawing(page, surveyed, carryAnnotations(page, box, move));
   const steps = context.contentStream([
-    ...apart(concatTransformationMatrix(...view.toPage), ...strips.flatMap(drawStrip)),
-    ...apart(
+    ...inOwnGraphicsState(concatTransformationMatrix(...view.toPage), ...strips.flatMap(drawStrip)),
+    ...inOwnGraphicsState(
       setGraphicsState('Ink'),
       ...draw('Report', [move.scale, 0, 0, move.scale, move.x, move.y])
     ),

@@ -5,7 +5,7 @@ import { type PDFDocument, type PDFObject, PDFStream } from '@cantoo/pdf-lib';
 import { drawFields } from './draw-fields';
 import { type Engine, startEngine, timeAllowance } from './engine';
 import { LIMITS, MB } from './limits';
-import { entry, openForEditing, toNumber } from './objects';
+import { dictEntry, openForEditing, toNumber } from './objects';
 import { pageContent } from './page-content';
 import { damaged, refuse, tooComplex } from './refusals';
 import { openFile, saveUnlocked } from './report-file';
@@ -53,5 +53,5 @@ async function survey(engine: Engine, pdf: Uint8Array): Promise<Survey> {
 
 const isHugePicture = (object: PDFObject) =>
   object instanceof PDFStream &&
-  toNumber(entry(object.dict, 'Width')) * toNumber(entry(object.dict, 'Height')) >
+  toNumber(dictEntry(object.dict, 'Width')) * toNumber(dictEntry(object.dict, 'Height')) >
     LIMITS.megapixels * 1e6;

@@ -13,18 +13,20 @@ function section(heading: string, listings: Listing[]): MenuLine[] {
   return heading && lines.length > 0 ? [{ id: heading, heading }, ...lines] : lines;
 }
 
-const unmarked = (test: LabTest): Listing => ({ test });
+const withoutHighlights = (test: LabTest): Listing => ({ test });
 
 /** Those of the tests that are recent or most used, then the first `limit` of them all. */
 export function browseLines(tests: LabTest[], usage: Usage, limit?: number): MenuLine[] {
   const codes = new Set(usage.map(use => use.code));
-  const used = new Map(tests.filter(it => codes.has(it.code)).map(it => [it.code, unmarked(it)]));
+  const used = new Map(
+    tests.filter(it => codes.has(it.code)).map(it => [it.code, withoutHighlights(it)])
+  );
   const { recent, mostUsed } = shortlists(usage.filter(use => used.has(use.code)));
   const listed = (shortlist: string[]) => shortlist.flatMap(code => used.get(code) ?? []);
   return [
     ...section('Recent', listed(recent)),
     ...section('Most used', listed(mostUsed)),
-    ...section(used.size > 0 ? 'A to Z' : '', tests.slice(0, limit).map(unmarked)),
+    ...section(used.size > 0 ? 'A to Z' : '', tests.slice(0, limit).map(withoutHighlights)),
   ];
 }
 
@@ -41,6 +43,6 @@ export function searchLines(
   };
   const hits = search(query, options).flatMap(upToDate);
   if (hits.length > 0) return { count: hits.length, lines: section('', hits) };
-  const close = search.suggest(query, options).map(unmarked).flatMap(upToDate);
+  const close = search.suggest(query, options).map(withoutHighlights).flatMap(upToDate);
   return { count: 0, lines: section('No exact match. These are close:', close) };
 }

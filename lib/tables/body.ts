@@ -14,7 +14,7 @@ function isTotal({ cells }: Row): boolean {
 
 const wordsOf = ({ row }: Header<string>) => row?.cells.map(headingWords) ?? [];
 
-const fits = ({ headings, except }: ColumnRule, cell = '') =>
+const looksLikeHeading = ({ headings, except }: ColumnRule, cell = '') =>
   [...headings, except].some(pattern => pattern?.test(headingWords(cell)));
 
 /**
@@ -34,7 +34,8 @@ function createHeaderTest<Field extends string>(
   const key = keyColumn(columns, layout) ?? -1;
 
   const repeats = (cells: string[]) => headings.every((cell, at) => cell === (cells[at] ?? ''));
-  const rewords = (cells: string[]) => required.every(({ rule, at }) => fits(rule, cells[at]));
+  const rewords = (cells: string[]) =>
+    required.every(({ rule, at }) => looksLikeHeading(rule, cells[at]));
   const reorders = (cells: string[]) => cells.some(cell => besideKey.has(cell.toLowerCase()));
   const holdsValues = (cells: string[]) => /\d/.test(cells[key] ?? '') || cells.some(isAmount);
   const namesKey = (cells: string[]) =>

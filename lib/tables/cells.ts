@@ -60,8 +60,9 @@ const NO_VALUE =
   /^(?:[-–—.?]+|n[/.]?a|null|nan|unknown|tbd|to be (?:decided|confirmed|updated)|not (?:available|applicable|known|given|specified|mentioned))\.?$/i;
 
 /** The cell's text, or nothing if it only says that there is no value. "Na" is sodium. */
-export const given = (text: string): string => (NO_VALUE.test(text) && text !== 'Na' ? '' : text);
+export const valueOrBlank = (text: string): string =>
+  NO_VALUE.test(text) && text !== 'Na' ? '' : text;
 
-/** `given` for a cell that names something. "None" is a preparation and 0 an age, but neither is a tube. */
-export const named = (text: string): string =>
-  /^(?:nil|none|0)\.?$/i.test(text) ? '' : given(text);
+/** `valueOrBlank` for a cell that names something. "None" is a preparation and 0 an age, but neither is a tube. */
+export const nameOrBlank = (text: string): string =>
+  /^(?:nil|none|0)\.?$/i.test(text) ? '' : valueOrBlank(text);

@@ -28,7 +28,7 @@ const dividesHeading = (upper: Row, { number, cells }: Row, key: number) =>
   upper.cells.some((cell, at) => cell && !upper.cells[at + 1] && cells[at] && cells[at + 1]);
 
 /** Two rows of headings as one: "Price B2B", "Price MRP". */
-function joined(upper: Row, lower: Row): Row {
+function joinHeadingRows(upper: Row, lower: Row): Row {
   let spanning = '';
   const length = Math.max(upper.cells.length, lower.cells.length);
   const cells = Array.from({ length }, (_, at) => {
@@ -47,7 +47,7 @@ export function readHeader<Field extends string>(
   const columns = guessColumns(row.cells, layout);
   const key = keyColumn(columns, layout);
   return next && key !== undefined && dividesHeading(row, next, key)
-    ? { ...readHeader(joined(row, next), undefined, layout), upper: row }
+    ? { ...readHeader(joinHeadingRows(row, next), undefined, layout), upper: row }
     : { row, columns, score: Object.keys(columns).length };
 }
 

@@ -1,4 +1,4 @@
-export { given, named, oneLine, quoted, spoiledCode } from './cells';
+export { valueOrBlank, nameOrBlank, oneLine, quoted, spoiledCode } from './cells';
 export { fieldsOf, headingOf, missingColumns } from './columns';
 export { checkTableSize, MAX_TABLE_BYTES, MAX_TABLE_ROWS } from './limits';
 export { openTable } from './open-table';

@@ -51,7 +51,7 @@ function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
  * The workbook's checked parts, packed again without compression: the parser would inflate any
  * large part in a Worker, which a phone does not have.
  */
-function prepare(bytes: Uint8Array): Uint8Array {
+function repackForReading(bytes: Uint8Array): Uint8Array {
   const parts = unpack(bytes);
   if (!parts['xl/workbook.xml']) throw notATable();
 
@@ -99,7 +99,7 @@ function textLength(rows: unknown[][]): number {
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const sheets = await readXlsxFile(prepare(bytes), { parseNumber: numberText });
+    const sheets = await readXlsxFile(repackForReading(bytes), { parseNumber: numberText });
     // A workbook stores a text once, however many cells show it.
     checkUnpackedSize(textLength(sheets.flatMap(({ data }) => data)));
     return sheets.map(({ sheet, data }) => ({

@@ -1,5 +1,5 @@
 import { normalizeCode } from '@/lib/codes';
-import { fieldsOf, given, quoted, spoiledCode, type TableRecord } from '@/lib/tables';
+import { fieldsOf, valueOrBlank, quoted, spoiledCode, type TableRecord } from '@/lib/tables';
 
 import { MANIFEST_LAYOUT, type ManifestField } from './layout';
 
@@ -24,9 +24,9 @@ const plainDigits = (text: string) =>
     ? text.replace(/,|\.0+$/g, '')
     : text;
 
-function tidy(values: Values): Values {
+function cleanValues(values: Values): Values {
   const cleaned = { ...values };
-  for (const field of DETAILS) cleaned[field] = given(values[field]);
+  for (const field of DETAILS) cleaned[field] = valueOrBlank(values[field]);
   // "Unknown" is a name that hospitals really use, but 0 is a formula's copy of an empty cell.
   if (/^(?:un|not )known$/i.test(values.patientName)) cleaned.patientName = values.patientName;
   if (values.patientName === '0') cleaned.patientName = '';
@@ -38,7 +38,7 @@ function tidy(values: Values): Values {
 }
 
 /** Adds a further row's tests and details. Returns how it contradicts the entry, if it does. */
-function extend(entry: Entry, values: Values): string | null {
+function mergeRowInto(entry: Entry, values: Values): string | null {
   for (const field of DETAILS) {
     entry.values[field] ||= values[field];
     const [before, now] = [entry.values[field], values[field]];
@@ -56,7 +56,7 @@ export function gatherEntries(records: TableRecord<ManifestField>[]): Entry[] {
   const byRow = new Map<number, Entry>();
 
   for (const { row, values: written, fault, failedFormula } of records) {
-    const values = tidy(written);
+    const values = cleanValues(written);
     const hasDetails = DETAILS.some(field => values[field]);
     if (!hasDetails && !values.testCodes) continue;
 
@@ -69,7 +69,8 @@ export function gatherEntries(records: TableRecord<ManifestField>[]): Entry[] {
     byRow.set(row, entry);
 
     const ownerless = failedFormula && !hasDetails ? OWNER_UNKNOWN : null;
-    const message = fault ?? ownerless ?? spoiledCode(code) ?? (earlier && extend(earlier, values));
+    const message =
+      fault ?? ownerless ?? spoiledCode(code) ?? (earlier && mergeRowInto(earlier, values));
     const effect = earlier ? ` Row ${earlier.row} is left out with it.` : '';
     if (message) entry.faults.push({ row, message: message + effect });
   }

@@ -4,7 +4,7 @@ import type { LabTest } from '@/lib/menu/lab-test';
 import { type DateOrder, type Readings, readsTwoWays } from './dates';
 import type { ListedTest } from './test-list';
 
-interface Asked {
+interface QuestionBase {
   /** As the first of its rows has it. */
   typed: string;
   rows: number[];
@@ -12,12 +12,12 @@ interface Asked {
   answered: boolean;
 }
 
-export interface DateQuestion extends Asked {
+export interface DateQuestion extends QuestionBase {
   kind: 'date';
   readings: Record<DateOrder, number>;
 }
 
-export interface TestQuestion extends Asked {
+export interface TestQuestion extends QuestionBase {
   kind: 'test';
   /** Where its answer goes in `ManifestAnswers.tests`. */
   key: string;

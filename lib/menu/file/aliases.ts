@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit/array/uniq';
 
-import { named, oneLine } from '@/lib/tables';
+import { nameOrBlank, oneLine } from '@/lib/tables';
 
 /** A quoted alias, or text up to a separator. The comma in "1,25-dihydroxy" is not one. */
 const ALIAS = /\s*"((?:[^"]|"")*)"|((?:\d,(?=\d)|[^,;|\n])+)/g;
@@ -13,7 +13,7 @@ export function splitAliases(cell: string): string[] {
 }
 
 /** Quotes also keep sodium's "NA" from reading as a blank. */
-const needsQuotes = (alias: string) => /[",;|\n]/.test(alias) || !named(alias);
+const needsQuotes = (alias: string) => /[",;|\n]/.test(alias) || !nameOrBlank(alias);
 
 export const joinAliases = (aliases: string[]): string =>
   aliases.map(alias => (needsQuotes(alias) ? `"${alias.replace(/"/g, '""')}"` : alias)).join('; ');

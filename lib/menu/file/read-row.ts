@@ -1,6 +1,13 @@
 import { normalizeCode } from '@/lib/codes';
 import { type LabTest, labTestSchema } from '@/lib/menu/lab-test';
-import { given, named, oneLine, quoted, spoiledCode, type TableRecord } from '@/lib/tables';
+import {
+  valueOrBlank,
+  nameOrBlank,
+  oneLine,
+  quoted,
+  spoiledCode,
+  type TableRecord,
+} from '@/lib/tables';
 
 import { splitAliases } from './aliases';
 import { deriveCode } from './derived-code';
@@ -48,13 +55,13 @@ export function readRow(
     return about(`Under Active, write Yes or No, not ${quoted(values.active)}.`);
   }
 
-  const sampleType = named(oneLine(values.sampleType));
-  const tube = named(oneLine(values.tube));
-  const preparation = given(values.preparation);
+  const sampleType = nameOrBlank(oneLine(values.sampleType));
+  const tube = nameOrBlank(oneLine(values.tube));
+  const preparation = valueOrBlank(values.preparation);
   const checked = labTestSchema.safeParse({
     code,
     name,
-    aliases: splitAliases(named(values.aliases)),
+    aliases: splitAliases(nameOrBlank(values.aliases)),
     // Many lists name only the tube, which then says what to draw.
     sampleType: sampleType || (headings.sampleType ? '' : tube),
     mrp: parsed.price,

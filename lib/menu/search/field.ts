@@ -3,7 +3,7 @@ import { memoize } from 'es-toolkit/function/memoize';
 
 import { append } from '@/lib/multimap';
 
-import { has, maskOf } from './masks';
+import { hasBit, maskOf } from './masks';
 import { initialsOf, sampleTerm, spansOf } from './spans';
 import { intendedTerms } from './spelling';
 import { conceptsIn, type Mention } from './thesaurus';
@@ -52,7 +52,8 @@ const weigh = (words: Word[], text: string, concepts: Mention[]) =>
     // Brackets mostly repeat the name in other words, unless they hold the specimen.
     if (isBracketed(text, word) && !SPECIMEN_TERMS.has(word.term)) return weight * BRACKETED_SHARE;
     // "Antibody" is no detail in "Thyroglobulin Antibody".
-    const essential = weight === WEIGHT.detail && concepts.some(({ mask }) => has(mask, position));
+    const essential =
+      weight === WEIGHT.detail && concepts.some(({ mask }) => hasBit(mask, position));
     return essential ? WEIGHT.full : weight;
   });
 

@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit/array/uniq';
 import { COST } from './costs';
 import { ofKind } from './entry';
 import { type MenuHit, toHit } from './hit';
-import { has } from './masks';
+import { hasBit } from './masks';
 import type { MenuIndex } from './menu-index';
 import { type Query, readQuery, termsFor } from './query';
 import { bestOf, rank, type Ranked } from './rank';
@@ -18,7 +18,7 @@ export interface FindOptions {
 
 /** Every hit explains every required word, so the longest alone finds all the candidates. */
 function candidateTerms(query: Query): string[] {
-  const required = query.words.map(({ typed }, at) => (has(query.required, at) ? typed : ''));
+  const required = query.words.map(({ typed }, at) => (hasBit(query.required, at) ? typed : ''));
   const longest = required.reduce((a, b) => (b.length > a.length ? b : a), '');
   const word = 1 << required.indexOf(longest);
   // One letter starts some word of most names.

@@ -1,7 +1,7 @@
 import type { LabTest } from '@/lib/menu/lab-test';
 
 import type { Field } from './field';
-import { has } from './masks';
+import { hasBit } from './masks';
 import type { Query } from './query';
 import { explainedBy, type Match, type Ranked } from './rank';
 import { toWords, type Word } from './words';
@@ -37,7 +37,7 @@ function toRanges(text: string, words: Word[], offset = 0): TextRange[] {
 
 function rangesIn(field: Field, matches: Match[]): TextRange[] {
   const marked = field.words.filter((_, position) =>
-    matches.some(match => match.field === field && has(match.mask, position))
+    matches.some(match => match.field === field && hasBit(match.mask, position))
   );
   return toRanges(field.text, marked, field.offset);
 }

@@ -1,10 +1,10 @@
 // A mask is a set of word positions in a text, one bit a word.
 
-export const has = (mask: number, position: number) => (mask & (1 << position)) !== 0;
+export const hasBit = (mask: number, position: number) => (mask & (1 << position)) !== 0;
 
-export const sizeOf = (mask: number): number => (mask ? 1 + sizeOf(mask & (mask - 1)) : 0);
+export const bitCount = (mask: number): number => (mask ? 1 + bitCount(mask & (mask - 1)) : 0);
 
-export const beside = (mask: number) => (mask << 1) | (mask >> 1);
+export const neighbourBits = (mask: number) => (mask << 1) | (mask >> 1);
 
 export const union = (items: { mask: number }[]) => items.reduce((all, { mask }) => all | mask, 0);
 

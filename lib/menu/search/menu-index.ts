@@ -9,7 +9,7 @@ import { append } from '@/lib/multimap';
 import { bareCode, type Entry, toEntry } from './entry';
 import { initialsTerm } from './spans';
 import { corrections } from './spelling';
-import { learn, type Lexicon, loadVocabulary } from './thesaurus';
+import { addToLexicon, type Lexicon, loadVocabulary } from './thesaurus';
 import { WEIGHT, weightOf, type Word } from './words';
 
 /** The active tests of a menu, by term and by code. */
@@ -44,7 +44,7 @@ export class MenuIndex {
     this.terms.add({ id: this.entries.length, terms: [...terms].join(' ') });
     this.entries.push(entry);
     append(this.codes, entry.code, entry);
-    for (const field of fields) learn(this.words, field.words);
+    for (const field of fields) addToLexicon(this.words, field.words);
   }
 
   /** The tests that hold any of the terms, in no order. */

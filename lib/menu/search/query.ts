@@ -1,7 +1,7 @@
 import { append } from '@/lib/multimap';
 
 import { COST } from './costs';
-import { beside, has, maskOf, sizeOf, total, union } from './masks';
+import { neighbourBits, hasBit, maskOf, bitCount, total, union } from './masks';
 import type { MenuIndex } from './menu-index';
 import { initialsTerm, sampleTerm, type Span, spansOf } from './spans';
 import { completions, mistypedCompletions } from './spelling';
@@ -65,9 +65,9 @@ function phraseReading(
   { words, named }: Pick<Query, 'words' | 'named'>
 ): Reading | undefined {
   const { terms } = phrase;
-  const neighbours = terms.length > 1 ? beside(maskOf(terms, term => byTerm.has(term))) : 1;
+  const neighbours = terms.length > 1 ? neighbourBits(maskOf(terms, term => byTerm.has(term))) : 1;
   const typed = terms.filter(
-    (term, at) => byTerm.has(term) && (has(neighbours, at) || !isMarker(term))
+    (term, at) => byTerm.has(term) && (hasBit(neighbours, at) || !isMarker(term))
   );
   const leftOut = terms.filter(term => !typed.includes(term));
   const parts = typed.flatMap(term => byTerm.get(term) ?? []);
@@ -81,8 +81,8 @@ function phraseReading(
     extra += COST.partOfName + total(leftOut.map(weightOf)) * COST.wordLeftOut;
   }
   const shares = words.map((_, at) => {
-    const part = parts.find(reading => has(reading.mask, at));
-    return part ? part.cost + extra / sizeOf(mask) : 0;
+    const part = parts.find(reading => hasBit(reading.mask, at));
+    return part ? part.cost + extra / bitCount(mask) : 0;
   });
   return { term: phrase.concept, mask, cost: total(shares), phrase, shares };
 }
@@ -112,17 +112,17 @@ export function readQuery(text: string, index: MenuIndex): Query {
   const whole = wholeReadings(words, index);
   const concepts = conceptsIn(whole);
   const named = union(conceptsIn(whole.filter(({ cost }) => cost === 0)));
-  const inPhrase = union(concepts.filter(({ mask }) => sizeOf(mask) > 1));
+  const inPhrase = union(concepts.filter(({ mask }) => bitCount(mask) > 1));
   // The S of "protein S" belongs to that name. It neither starts "serum" nor matches another S.
   const fixed = inPhrase & maskOf(words, word => isMarker(word.term));
   const prefixes = words.flatMap((word, position) =>
-    has(fixed, position) ? [] : prefixReadings(word, 1 << position, named, index.words)
+    hasBit(fixed, position) ? [] : prefixReadings(word, 1 << position, named, index.words)
   );
 
   const byTerm = groupByTerm([...whole, ...prefixes], words);
   const readings = new Map<string, Reading[]>();
   for (const reading of [...byTerm.values()].flat()) {
-    if (sizeOf(reading.mask) > 1 || !(reading.mask & fixed))
+    if (bitCount(reading.mask) > 1 || !(reading.mask & fixed))
       append(readings, reading.term, reading);
   }
   for (const phrase of new Set([...byTerm.keys()].flatMap(phrasesWith))) {
@@ -137,7 +137,7 @@ export function readQuery(text: string, index: MenuIndex): Query {
     readings,
     required,
     absentCosts: words.map(({ term }, at) =>
-      has(required, at) ? Infinity : weightOf(term) * COST.absent
+      hasBit(required, at) ? Infinity : weightOf(term) * COST.absent
     ),
     loneLetters: maskOf(words, word => word !== words[0] && isLetter(word)) & ~named,
     named,

@@ -1,7 +1,7 @@
 import { BONUS, COST } from './costs';
 import type { Entry } from './entry';
 import type { Field } from './field';
-import { has, sumOver, total } from './masks';
+import { hasBit, sumOver, total } from './masks';
 import type { Query, Reading } from './query';
 import type { SampleKind } from './sample-kind';
 import { isLetter, WEIGHT } from './words';
@@ -24,7 +24,7 @@ export interface Ranked {
 
 const BLOOD: SampleKind[] = ['Serum', 'Plasma', 'Whole blood'];
 
-const ELSEWHERE: Record<Field['role'], number> = {
+const COST_IN_OTHER_FIELD: Record<Field['role'], number> = {
   title: COST.inAnotherName,
   alias: COST.inAnotherName,
   content: COST.inPackage,
@@ -53,17 +53,17 @@ function contradicts(entry: Entry, query: Query, matches: Match[]): boolean {
   const ruledOut = entry.names[0]?.rulesOut;
   if (!ruledOut?.length) return false;
   const said = explainedBy(matches.filter(({ reading }) => !reading.phrase?.loose));
-  return query.words.some(({ term }, at) => !has(said, at) && ruledOut.includes(term));
+  return query.words.some(({ term }, at) => !hasBit(said, at) && ruledOut.includes(term));
 }
 
 /** What each query word costs at best, when the query aims at `name`. */
 function cheapestPerWord(query: Query, matches: Match[], name: Field): number[] {
   const costs = query.absentCosts.slice();
   for (const { reading, field } of matches) {
-    const extra = field === name ? 0 : ELSEWHERE[field.role];
+    const extra = field === name ? 0 : COST_IN_OTHER_FIELD[field.role];
     for (let at = 0; at < costs.length; at++) {
       const cost = (reading.shares?.[at] ?? reading.cost) + extra;
-      if (cost < (costs[at] ?? 0) && has(reading.mask, at)) costs[at] = cost;
+      if (cost < (costs[at] ?? 0) && hasBit(reading.mask, at)) costs[at] = cost;
     }
   }
   return costs;
@@ -74,8 +74,8 @@ function skipsALetter(query: Query, wordCosts: number[], name: Field, typed: num
   if (!query.loneLetters) return false;
   const next = ~typed & (typed << 1);
   return (
-    wordCosts.some((cost, at) => has(query.loneLetters, at) && cost >= COST.prefix) &&
-    name.words.some((word, at) => has(next, at) && typed >> at > 0 && isLetter(word))
+    wordCosts.some((cost, at) => hasBit(query.loneLetters, at) && cost >= COST.prefix) &&
+    name.words.some((word, at) => hasBit(next, at) && typed >> at > 0 && isLetter(word))
   );
 }
 

@@ -22,7 +22,7 @@ const inAnyOrder = (words: Word[]) =>
     .join(' ');
 
 /** The tests that the laboratory itself calls so: to the letter if any, or else in those words. */
-function calledSo(index: MenuIndex, text: string): Entry[] {
+function testsNamed(index: MenuIndex, text: string): Entry[] {
   const query = readQuery(text, index);
   const found = rankAll(index, query).map(({ entry }) => entry);
   const written = normalizeCode(text);
@@ -38,7 +38,7 @@ function calledSo(index: MenuIndex, text: string): Entry[] {
 
 /** Sure only of a code, name or alias that one test alone has. Anything less is for a person. */
 export function resolve(index: MenuIndex, text: string): Resolution {
-  const [only, ...others] = calledSo(index, text);
+  const [only, ...others] = testsNamed(index, text);
   if (only && others.length === 0) return { sure: true, test: only.test };
   const hits = find(index, text, { limit: CANDIDATES }).map(hit => hit.test);
   const candidates = hits.length > 0 ? hits : suggest(index, text, { limit: CANDIDATES });

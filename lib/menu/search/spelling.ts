@@ -28,7 +28,7 @@ const undoubled = (word: string) => word.replace(/(.)\1/g, '$1');
  * Spellings within reach, with their term and count of slips. Two swapped letters are one slip,
  * and so is doubling the wrong letter, as in "pottasium".
  */
-function near(word: string, lexicon: Lexicon, reach: number) {
+function closeSpellings(word: string, lexicon: Lexicon, reach: number) {
   const found = lexicon.fuzzyGet(word, undoubled(word) === word ? reach : 2);
   for (const [spelling, [term, slips]] of found) {
     if (slips > 1 && undoubled(spelling) === undoubled(word)) found.set(spelling, [term, 1]);
@@ -62,7 +62,7 @@ export function corrections(word: Word, menuWords: Lexicon): Map<string, number>
   const reach = word.typed.length >= (real ? 11 : 7) ? 2 : 1;
   for (const lexicon of known ? [menuWords] : [menuWords, knownWords]) {
     for (const typed of uniq([word.typed, word.stem])) {
-      for (const [meant, [term, slips]] of near(typed, lexicon, reach)) {
+      for (const [meant, [term, slips]] of closeSpellings(typed, lexicon, reach)) {
         if ((known && knownWords.has(meant)) || !couldBeSlip(typed, meant, slips)) continue;
         terms.set(term, Math.min(slips, terms.get(term) ?? slips));
       }
@@ -86,7 +86,7 @@ export function mistypedCompletions({ typed }: Word, menuWords: Lexicon): Set<st
 }
 
 const oneSlipFrom = memoize((stem: string) =>
-  [...near(stem, knownWords, 1).values()].map(([term]) => term)
+  [...closeSpellings(stem, knownWords, 1).values()].map(([term]) => term)
 );
 
 /** The known words that a menu meant by a word that it mistyped, or clipped as in "Alk.". */

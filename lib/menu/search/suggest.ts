@@ -4,7 +4,7 @@ import type { LabTest } from '@/lib/menu/lab-test';
 
 import { ofKind } from './entry';
 import type { FindOptions } from './find';
-import { has, maskOf } from './masks';
+import { hasBit, maskOf } from './masks';
 import type { MenuIndex } from './menu-index';
 import { readQuery, termsFor } from './query';
 
@@ -16,7 +16,9 @@ export function suggest(
 ): LabTest[] {
   const query = readQuery(text, index);
   const telling = query.required & maskOf(query.words, word => word.stem.length > 1);
-  const stems = query.words.filter((_, position) => has(telling, position)).map(word => word.stem);
+  const stems = query.words
+    .filter((_, position) => hasBit(telling, position))
+    .map(word => word.stem);
   const nearlyNamed =
     query.words.length > 1 ? index.closestTo([query.wording], { prefix: true, fuzzy: 1 }) : [];
   const sharing = index

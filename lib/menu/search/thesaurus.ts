@@ -2,11 +2,11 @@ import SearchableMap from 'minisearch/SearchableMap';
 
 import { append } from '@/lib/multimap';
 
-import { beside } from './masks';
+import { neighbourBits } from './masks';
 import { type Span, spansOf } from './spans';
 import { DEPARTMENTS } from './vocabulary';
 import { DETAIL, FILLER, LOOK_ALIKES, SAME_WORDS, SPECIMENS } from './vocabulary/general';
-import { isMarker, listed, toWords, WEIGHT, weightOf, type Word } from './words';
+import { isMarker, splitWordList, toWords, WEIGHT, weightOf, type Word } from './words';
 
 /** One way to say a concept, which is one line of the vocabulary. */
 export interface Phrase {
@@ -24,7 +24,7 @@ export interface Phrase {
 /** Spellings, each with its term. */
 export type Lexicon = SearchableMap<string>;
 
-export function learn(lexicon: Lexicon, words: Word[]) {
+export function addToLexicon(lexicon: Lexicon, words: Word[]) {
   for (const { typed, stem, term } of words) {
     // "Ab" and "V" stand for other words, but are no spelling to complete or correct towards.
     if (typed.length <= 2 && term !== stem) continue;
@@ -51,7 +51,7 @@ function addLine(line: string, concept: string) {
       const words = toWords(text);
       const phrase = { concept, text, means, routine, loose: side > 0 };
       const terms = words.map(word => word.term).filter(term => weightOf(term) > WEIGHT.glue);
-      learn(knownWords, words);
+      addToLexicon(knownWords, words);
       addPhrase({ ...phrase, terms });
       const runTogether = spansOf(words).find(span => span.mask === 2 ** words.length - 1);
       if (runTogether && words.length > 1) addPhrase({ ...phrase, terms: [runTogether.term] });
@@ -60,18 +60,18 @@ function addLine(line: string, concept: string) {
 }
 
 function* readVocabulary() {
-  for (const word of [SAME_WORDS, FILLER, DETAIL, SPECIMENS, LOOK_ALIKES].flatMap(listed)) {
-    yield learn(knownWords, toWords(word));
+  for (const word of [SAME_WORDS, FILLER, DETAIL, SPECIMENS, LOOK_ALIKES].flatMap(splitWordList)) {
+    yield addToLexicon(knownWords, toWords(word));
   }
   const lines = DEPARTMENTS.flatMap(department => department.split('\n')).filter(Boolean);
   for (const [number, line] of lines.entries()) yield addLine(line, `#${number}`);
 }
 
-const unread = readVocabulary();
+const vocabularySteps = readVocabulary();
 
 /** Reads the vocabulary a line a step, once, however many indexes are being built. */
 export function* loadVocabulary() {
-  while (!unread.next().done) yield;
+  while (!vocabularySteps.next().done) yield;
 }
 
 export const phrasesWith = (term: string) => byEveryTerm.get(term) ?? [];
@@ -85,7 +85,7 @@ function locate({ terms }: Phrase, masks: Map<string, number>): number {
   if (!terms.every(term => masks.has(term))) return 0;
   const maskFor = (term: string) => masks.get(term) ?? 0;
   const mask = terms.reduce((all, term) => all | maskFor(term), 0);
-  const strays = (term: string) => isMarker(term) && !(beside(maskFor(term)) & mask);
+  const strays = (term: string) => isMarker(term) && !(neighbourBits(maskFor(term)) & mask);
   return terms.length > 1 && terms.some(strays) ? 0 : mask;
 }
 

@@ -21,7 +21,7 @@ const WORD =
   /anti(?=[ac-fh-np-z]|g[abl])|[a-z]{1,2}\d+|\d(?:st|nd|rd|th)\b|\d+|[a-z]+(?:['’]s\b)?|[α-ωß]|[\u0400-\u1fff]+/g;
 
 /** Drops accents and lowers subscripts, keeping every character's position. */
-const plain = (text: string) =>
+const withoutAccents = (text: string) =>
   text
     .replace(/[\u00b2-\u209f\uff01-\uff5e]/g, sign => sign.normalize('NFKD').charAt(0))
     .toLowerCase();
@@ -46,11 +46,11 @@ const singular = (word: string) =>
 
 const stemOf = (word: string) => respell(singular(word));
 
-export const listed = (list: string) => list.trim().split(/\s+/);
+export const splitWordList = (list: string) => list.trim().split(/\s+/);
 
 const STANDS_FOR = new Map(
   SAME_WORDS.split(',').flatMap(group => {
-    const stems = listed(group).map(stemOf);
+    const stems = splitWordList(group).map(stemOf);
     return stems.map(stem => [stem, stems[0]] as const);
   })
 );
@@ -63,7 +63,7 @@ export const readWord = memoize((written: string) => {
   return { typed, stem, term: termOf(stem) };
 });
 
-export const termsOf = (list: string) => listed(list).map(word => readWord(word).term);
+export const termsOf = (list: string) => splitWordList(list).map(word => readWord(word).term);
 
 /** "S. Creatinine", "Sr Calcium" and "B. Urea" are how a prescription names the specimen. */
 function leadingSpecimen(text: string) {
@@ -72,7 +72,7 @@ function leadingSpecimen(text: string) {
 }
 
 export function toWords(text: string): Word[] {
-  const lower = plain(text);
+  const lower = withoutAccents(text);
   return [...lower.matchAll(WORD)].slice(0, MAX_WORDS).map(({ 0: written, index: start }, at) => {
     const { typed, stem, term } = readWord(written);
     const specimen = at === 0 && leadingSpecimen(lower);
