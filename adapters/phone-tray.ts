@@ -49,6 +49,14 @@ export function createPhoneTray(): Tray {
       });
     },
 
+    async listed() {
+      const presented = await Notifications.getPresentedNotificationsAsync();
+      return presented.map(({ request }) => ({
+        id: request.identifier,
+        title: request.content.title ?? '',
+      }));
+    },
+
     clear: Notifications.dismissAllNotificationsAsync,
 
     onTap(handler) {

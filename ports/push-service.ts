@@ -18,6 +18,8 @@ export interface Tray {
   permission(): Promise<Permission>;
   /** A notice replaces an earlier one with its id. */
   show(notice: Notice, userId: string): Promise<void>;
+  /** What it still lists, also from before the app was last started. */
+  listed(): Promise<Pick<Notice, 'id' | 'title'>[]>;
   clear(): Promise<void>;
   /** Also fires for the tap that started the app. */
   onTap(handler: (tap: { link: string; userId: string }) => void): () => void;

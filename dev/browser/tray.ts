@@ -15,6 +15,8 @@ export function createBrowserTray(): Tray {
       shown.set(id, notification);
     },
 
+    listed: async () => [...shown].map(([id, { title }]) => ({ id, title })),
+
     async clear() {
       shown.forEach(notification => notification.close());
       shown.clear();

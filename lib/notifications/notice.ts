@@ -1,11 +1,20 @@
-import type { Tone } from '@/lib/tone';
+import { z } from 'zod';
 
 /** A banner and a system notification. Its words reach the lock screen, so they name nobody. */
-export interface Notice {
-  id: string;
-  title: string;
-  body: string;
-  tone: Tone;
+export const noticeSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  body: z.string(),
+  tone: z.enum(['info', 'good', 'warning', 'bad']),
   /** The screen that a tap opens. */
-  link: string;
+  link: z.string(),
+});
+
+export type Notice = z.infer<typeof noticeSchema>;
+
+/** Routine news of one kind, from before `upTo`, that was counted and not read. */
+export interface Backlog {
+  kind: string;
+  count: number;
+  upTo: number;
 }

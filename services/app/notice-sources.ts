@@ -1,5 +1,5 @@
 import { messageNotices } from '@/services/chat/notices';
-import type { NoticeSource } from '@/services/notifications/announcer';
+import type { NoticeSource } from '@/services/notifications/notice-source';
 import { sampleNotices } from '@/services/notifications/store';
 import type { Session } from '@/services/session/session';
 

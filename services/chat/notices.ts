@@ -3,7 +3,7 @@ import { sideOf, unreadBy } from '@/lib/chat/sides';
 import type { Notice } from '@/lib/notifications/notice';
 import { MINUTE } from '@/lib/time';
 import { accountScope } from '@/services/live/account-scope';
-import type { NoticeSource } from '@/services/notifications/announcer';
+import type { NoticeSource } from '@/services/notifications/notice-source';
 import type { Session } from '@/services/session/session';
 
 /** The threads in view, whose messages raise no notice. Two overlap as one opens over another. */

@@ -1,87 +1,150 @@
-import { getDocsFromServer, type QuerySnapshot } from 'firebase/firestore';
-import { z } from 'zod';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { getDocsFromServer } from 'firebase/firestore';
+import pLimit from 'p-limit';
 
-import type { Filter } from '@/lib/live/query';
+import { backoff } from '@/lib/backoff';
+import {
+  announcedSchema,
+  announcedUpTo,
+  isNews,
+  newestAnnounced,
+  withAnnounced,
+  type Announced,
+} from '@/lib/notifications/announced';
 import type { Notice } from '@/lib/notifications/notice';
 import { readKnown } from '@/lib/stored';
 import { buildQuery } from '@/services/live/build-query';
 import { listen } from '@/services/live/listen';
 import type { Session } from '@/services/session/session';
 
-/** Rows that a user should hear about. A row is news again each time its time field moves. */
-export interface NoticeSource<T = unknown> {
-  collection: string;
-  where: Filter[];
-  schema: z.ZodType<T>;
-  timeField: string;
-  /** Gets each piece of news once, oldest first. */
-  toNotices(fresh: T[]): Notice[];
-}
-
-/** Everything up to `since` was announced, and so were the rows in `recent`, which came after. */
-const announcedSchema = z.object({ since: z.number(), recent: z.record(z.string(), z.number()) });
-type Announced = z.infer<typeof announcedSchema>;
+import { findMissedNews, newsRows, type NewsRow } from './missed-news';
+import type { NoticeSource } from './notice-source';
 
 /** Writes do not commit in the exact order of their times. */
 const OVERLAP = 10_000;
-/** After a long absence, older news is left to its list. */
-const MOST_READ = 500;
+/** A listener's rows are read again at each wake, so it holds few. A burst is fetched apart. */
+const WINDOW = 4;
 
 /** Reads a source of notices, live or once, and remembers across restarts what it has announced. */
-export function openAnnouncer<T>(
+export function openAnnouncer(
   session: Session,
-  source: NoticeSource<T>,
+  source: NoticeSource,
   announce: (notice: Notice) => Promise<void>
 ) {
+  const { db, mirror } = session;
   const { collection, where, timeField } = source;
   const entry = `kept/announced/${collection}` as const;
+  const inTurn = pLimit(1);
   let announced: Announced | null = null;
+  let latest: NewsRow[] = [];
+  let failures = 0;
+  let lookAgain: ReturnType<typeof setTimeout> | undefined;
   let stopListening = () => {};
-  const loaded = session.mirror.read(entry, announcedSchema).then(saved => (announced = saved));
+
+  function save(next: Announced) {
+    announced = next;
+    return mirror.write(entry, next).catch(() => {});
+  }
+
+  async function show(state: Announced, notices: Notice[]) {
+    await save({ ...state, unshown: notices });
+    if (notices.length === 0 || session.ended) return;
+    await Promise.allSettled(notices.map(announce));
+    await save({ ...state, unshown: [] });
+  }
+
+  const loaded = inTurn(async () => {
+    const found = await mirror.readAll(entry, announcedSchema).catch(() => null);
+    // With the record lost, all that is unread is news: a problem is better told twice than never.
+    const lost = !found || found.damaged.length > 0;
+    announced = lost ? announcedUpTo(0) : (found.entries.get(entry) ?? null);
+    if (!announced?.unshown.length) return;
+    const listed = await session.ports.tray.listed().catch(() => []);
+    const isMissing = ({ id, title }: Notice) =>
+      !listed.some(it => it.id === id && it.title === title);
+    await show(announced, announced.unshown.filter(isMissing));
+  });
 
   // With nothing remembered, only the newest row is read: it marks where news begins.
-  const query = () =>
-    buildQuery(session.db, {
+  const newestFew = () =>
+    buildQuery(db, {
       collection,
       where: announced ? [...where, [timeField, '>', announced.since]] : where,
       orderBy: [[timeField, 'desc']],
-      limit: announced ? MOST_READ : 1,
+      limit: announced ? WINDOW : 1,
     });
 
-  async function take({ docs }: QuerySnapshot) {
-    const rows = docs.map(record => ({ record, at: record.get(timeField).toMillis() as number }));
-    const newest = rows[0]?.at ?? 0;
-    const { since, recent } = announced ?? { since: newest, recent: {} };
-    const fresh = rows.filter(({ record, at }) => at > (recent[record.id] ?? since)).reverse();
-    if (announced && fresh.length === 0) return;
-
-    const floor = Math.max(since, newest - OVERLAP);
-    const known = [...Object.entries(recent), ...fresh.map(it => [it.record.id, it.at] as const)];
-    announced = { since: floor, recent: Object.fromEntries(known.filter(([, at]) => at > floor)) };
-    await session.mirror.write(entry, announced).catch(() => {});
+  /** `waitedOut` is a time whose writes are all known to have committed by now. */
+  async function take(rows: NewsRow[], waitedOut = 0) {
     if (session.ended) return;
-    const notices = source.toNotices(
-      readKnown(
-        source.schema,
-        fresh.map(({ record }) => record)
-      )
+    const newest = rows[0]?.at ?? 0;
+    const before = announced;
+    if (!before) return save(announcedUpTo(newest));
+
+    const hiddenUpTo = rows[WINDOW - 1]?.at ?? 0;
+    const mayHideMore = hiddenUpTo > before.since;
+    let since = Math.max(before.since, newest - OVERLAP);
+    if (mayHideMore) {
+      since = Math.max(since, waitedOut, Math.min(newest, Date.now() - OVERLAP));
+      // Each step past hidden rows costs a query, so a steady flow takes long steps.
+      if (since < Math.min(newest, before.since + OVERLAP)) since = before.since;
+    }
+    const missed = mayHideMore
+      ? await findMissedNews(db, source, before, rows, since)
+      : { rows: [], backlog: [] };
+    if (session.ended) return;
+
+    const fresh = uniqBy([...rows, ...missed.rows], row => row.id)
+      .filter(row => isNews(before, row))
+      .sort((a, b) => a.at - b.at);
+    const after = withAnnounced(before, fresh, since);
+    if (hiddenUpTo > since) lookAgainIn(OVERLAP, newestAnnounced(after));
+    if (fresh.length === 0 && since === before.since) return;
+    const records = fresh.map(row => row.record);
+    await show(after, source.toNotices(readKnown(source.schema, records), missed.backlog));
+  }
+
+  const look = (waitedOut?: number) =>
+    inTurn(() => take(latest, waitedOut)).then(
+      () => void (failures = 0),
+      () => lookAgainIn(backoff(++failures), waitedOut)
     );
-    await Promise.allSettled(notices.map(announce));
+
+  function lookAgainIn(wait: number, waitedOut?: number) {
+    if (session.ended) return;
+    clearTimeout(lookAgain);
+    lookAgain = setTimeout(() => look(waitedOut), wait);
   }
 
   function follow() {
     if (session.ended) return;
     const findingStart = !announced;
     stopListening();
-    stopListening = listen(session, query(), snapshot => {
-      take(snapshot);
-      if (findingStart) follow();
+    stopListening = listen(session, newestFew(), ({ docs }) => {
+      const rows = newsRows(source, docs);
+      if (findingStart) {
+        if (!announced) take(rows);
+        return follow();
+      }
+      latest = rows;
+      look();
     });
   }
 
   return {
     follow: () => loaded.then(follow),
-    catchUp: () => loaded.then(() => getDocsFromServer(query())).then(take),
-    stop: () => stopListening(),
+
+    catchUp: () =>
+      inTurn(async () => {
+        const findingStart = !announced;
+        const { docs } = await getDocsFromServer(newestFew());
+        // A lone row says nothing of what lies behind it, once the listener has marked the start.
+        if (!findingStart || !announced) await take(newsRows(source, docs));
+      }),
+
+    stop() {
+      stopListening();
+      clearTimeout(lookAgain);
+    },
   };
 }

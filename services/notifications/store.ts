@@ -1,14 +1,16 @@
+import { difference } from 'es-toolkit/array/difference';
 import { getDocsFromServer, serverTimestamp, updateDoc } from 'firebase/firestore';
 
 import type { Filter } from '@/lib/live/query';
 import { notificationCalls } from '@/lib/notifications/contract';
 import { notificationSchema, type Notification } from '@/lib/notifications/notification';
-import { createSampleNotices } from '@/lib/notifications/sample-notices';
+import { createSampleNotices, ROUTINE_KINDS } from '@/lib/notifications/sample-notices';
+import { sampleEventSchema } from '@/lib/samples/sample-event';
 import { buildQuery } from '@/services/live/build-query';
 import { liveStore } from '@/services/live/live-store';
 import type { Session } from '@/services/session/session';
 
-import type { NoticeSource } from './announcer';
+import type { NoticeSource } from './notice-source';
 
 export const notificationsOf = (session: Session) =>
   liveStore(session, {
@@ -41,5 +43,10 @@ export const sampleNotices = (session: Session): NoticeSource<Notification> => (
   where: ownUnread(session),
   schema: notificationSchema,
   timeField: 'createdAt',
+  backlog: {
+    field: 'eventKind',
+    counted: ROUTINE_KINDS,
+    read: difference(sampleEventSchema.shape.kind.options, ROUTINE_KINDS),
+  },
   toNotices: createSampleNotices(),
 });

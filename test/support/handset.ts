@@ -63,6 +63,7 @@ export function memoryTray() {
     allowed: true,
     permission: async () => (tray.allowed ? 'granted' : 'denied'),
     show: async notice => void tray.shown.push(notice),
+    listed: async () => tray.shown,
     clear: async () => void tray.shown.splice(0),
     onTap: taps.subscribe,
     tap: taps.emit,

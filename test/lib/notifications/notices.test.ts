@@ -55,3 +55,15 @@ test("a week's news is a few notices, with what is pressing first", () => {
 test('a later box starts a new notice', () => {
   expect(createSampleNotices()([news(1), news(2, 'receive', 10 * MINUTE)])).toHaveLength(2);
 });
+
+test('a backlog that was only counted joins the total of its kind, after the problems', () => {
+  const backlog = [
+    { kind: 'receive', count: 518, upTo: 9 },
+    { kind: 'publish', count: 1, upTo: 9 },
+  ];
+  expect(createSampleNotices()([news(1), news(2, 'reject'), news(3)], backlog)).toMatchObject([
+    { title: 'reject', body: 'LV-2' },
+    { title: '520 samples received', body: 'LV-1, LV-3 and 518 more' },
+    { title: '1 report ready', body: 'Open Notifications to see which.' },
+  ]);
+});
