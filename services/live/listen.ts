@@ -11,6 +11,13 @@ import type { Session } from '@/services/session/session';
 
 type SnapshotOf<Target> = Target extends DocumentReference ? DocumentSnapshot : QuerySnapshot;
 
+/** The phone's own writes and deletions raise snapshots too, even on a dead link. */
+const bringsServerChange = (snapshot: DocumentSnapshot | QuerySnapshot) =>
+  !snapshot.metadata.hasPendingWrites &&
+  ('docChanges' in snapshot
+    ? snapshot.docChanges().some(change => change.type !== 'removed')
+    : snapshot.exists());
+
 /**
  * Follows a document or query until the returned function is called, resubscribing after errors.
  * Only what the server has confirmed is passed on, so an empty cache never empties a screen.
@@ -25,14 +32,18 @@ export function listen<Target extends DocumentReference | Query>(
   let cancel: () => void;
 
   function subscribe() {
+    let snapshots = 0;
     connection.awaitingServer(self);
     cancel = onSnapshot(
       target as Query,
       { includeMetadataChanges: true },
       snapshot => {
+        snapshots++;
         if (snapshot.metadata.fromCache) return connection.awaitingServer(self);
         failures = 0;
-        connection.heardFromServer(self);
+        // A first snapshot can be a copy of what another listener has.
+        if (snapshots > 1 && bringsServerChange(snapshot)) connection.heardFromServer(self);
+        else connection.forget(self);
         onData(snapshot as SnapshotOf<Target>);
       },
       () => {

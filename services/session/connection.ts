@@ -5,27 +5,71 @@ import { createSignal } from '@/lib/signal';
 import type { Network } from '@/ports/network';
 import type { Mirror } from '@/services/storage/mirror';
 
-/** Firestore says nothing when the server is unreachable: it just keeps answering from its cache. */
-const PATIENCE = 4000;
-const FIRST_RESTART = 15_000;
-const NOTE_EVERY = 60_000;
+import { startHeartbeat } from './heartbeat';
 
-/** Whether the laboratory can be reached, judged by the phone's network and by every listener. */
-export function createConnection(network: Network, db: Firestore, mirror: Mirror) {
+const TIMINGS = {
+  /** Firestore says nothing when the server is unreachable: it keeps answering from its cache. */
+  patience: 4000,
+  /** With the next, this is how long a stalled link can pass for a live one. */
+  quiet: 20_000,
+  heartbeatPatience: 8000,
+  firstRestart: 15_000,
+};
+export type ConnectionTimings = Partial<typeof TIMINGS>;
+
+const NOTE_EVERY = 30_000;
+
+/** Whether the laboratory can be reached, judged by the network, the listeners and a heartbeat. */
+export function createConnection(
+  network: Network,
+  db: Firestore,
+  mirror: Mirror,
+  timings: ConnectionTimings = {}
+) {
+  const { patience, quiet, heartbeatPatience, firstRestart } = { ...TIMINGS, ...timings };
   const offline = createSignal(false);
+  /** When everything on the phone was last known to be current. It is exact while offline. */
   const lastOnlineAt = createSignal<number | null>(null);
   const waiting = new Map<object, ReturnType<typeof setTimeout>>();
   const failing = new Set<object>();
   let connected = true;
+  let heardAt: number | null = null;
+  let currentAt: number | null = null;
 
-  function noteOnline() {
-    if (!connected || waiting.size > 0) return;
-    if (Date.now() - (lastOnlineAt.get() ?? 0) < NOTE_EVERY / 2) return;
-    lastOnlineAt.set(Date.now());
-    mirror.write('cache/last-online', Date.now()).catch(() => {});
+  function noteOnline(leastChange: number) {
+    if (currentAt === null || Math.abs(currentAt - (lastOnlineAt.get() ?? 0)) < leastChange) return;
+    lastOnlineAt.set(currentAt);
+    mirror.write('cache/last-online', currentAt).catch(() => {});
   }
 
-  const update = () => offline.set(!connected || failing.size > 0);
+  function update() {
+    const isOffline = !connected || failing.size > 0;
+    if (!isOffline && waiting.size === 0) currentAt = heardAt;
+    noteOnline(isOffline ? 1 : NOTE_EVERY);
+    offline.set(isOffline);
+  }
+
+  function awaitingServer(listener: object, wait = patience) {
+    if (waiting.has(listener)) return;
+    const giveUp = () => {
+      failing.add(listener);
+      update();
+    };
+    waiting.set(listener, setTimeout(giveUp, wait));
+  }
+
+  function forget(listener: object) {
+    clearTimeout(waiting.get(listener));
+    waiting.delete(listener);
+    failing.delete(listener);
+    update();
+  }
+
+  function heardFromServer(listener: object) {
+    heardAt = Date.now();
+    heartbeat.postpone();
+    forget(listener);
+  }
 
   // Firestore waits up to a minute between its own tries; a restart makes it try now.
   const reconnect = () => disableNetwork(db).then(() => enableNetwork(db));
@@ -40,53 +84,41 @@ export function createConnection(network: Network, db: Firestore, mirror: Mirror
       restartAfter(wait * 2);
     }, wait);
   }
-  const stopRestarting = offline.subscribe(() => restartAfter(FIRST_RESTART));
 
   mirror.read('cache/last-online', time).then(
     at => lastOnlineAt.set(lastOnlineAt.get() ?? at),
     () => {}
   );
-  const ticker = setInterval(noteOnline, NOTE_EVERY);
-  const stopWaking = network.onWake(reconnect);
-  const stopWatching = network.watch(now => {
-    if (now && !connected) reconnect();
-    connected = now;
-    update();
+  const beat = {};
+  const heartbeat = startHeartbeat(network, db, {
+    quiet,
+    onAsked: () => awaitingServer(beat, heartbeatPatience),
+    onAnswered: () => heardFromServer(beat),
   });
-
-  function forget(listener: object) {
-    clearTimeout(waiting.get(listener));
-    waiting.delete(listener);
-    failing.delete(listener);
-    update();
-  }
+  const stops = [
+    heartbeat.stop,
+    offline.subscribe(() => restartAfter(firstRestart)),
+    network.onWake(reconnect),
+    network.watch(now => {
+      if (now && !connected) reconnect();
+      connected = now;
+      update();
+    }),
+  ];
 
   return {
     offline,
     lastOnlineAt,
     reconnect,
+    awaitingServer,
+    /** Ends a listener's wait with proof that the server has just spoken. */
+    heardFromServer,
+    /** Ends it with no such proof. */
     forget,
 
-    heardFromServer(listener: object) {
-      forget(listener);
-      noteOnline();
-    },
-
-    awaitingServer(listener: object) {
-      if (waiting.has(listener)) return;
-      const giveUp = () => {
-        failing.add(listener);
-        update();
-      };
-      waiting.set(listener, setTimeout(giveUp, PATIENCE));
-    },
-
     stop() {
-      stopWatching();
-      stopWaking();
-      stopRestarting();
+      stops.forEach(stop => stop());
       clearTimeout(restart);
-      clearInterval(ticker);
       waiting.forEach(timer => clearTimeout(timer));
     },
   };

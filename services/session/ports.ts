@@ -10,6 +10,7 @@ import type { Network } from '@/ports/network';
 import type { PushService, Tray } from '@/ports/push-service';
 import type { KeyValueStore } from '@/ports/storage';
 
+import type { ConnectionTimings } from './connection';
 import type { Session } from './session';
 
 /** Everything that differs between a phone, a browser and a test. The entry hands it in. */
@@ -18,6 +19,8 @@ export interface Ports {
   firebase: { auth: Auth; db: Firestore; functions: Functions };
   storage: KeyValueStore;
   network: Network;
+  /** How long to wait for the server, where the usual times do not suit. */
+  connectionTimings?: ConnectionTimings;
   device: Device;
   tray: Tray;
   /** A random UUID. */

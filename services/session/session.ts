@@ -51,7 +51,7 @@ export function createSession(ports: Ports, profile: Profile): Session {
       if (session.ended && auth.currentUser?.uid !== id) throw new AppError('signed_out');
       return call(action, input);
     },
-    connection: createConnection(ports.network, db, mirror),
+    connection: createConnection(ports.network, db, mirror, ports.connectionTimings),
     own<T extends object>(name: string, create: () => T) {
       if (!services.has(name)) services.set(name, create());
       return services.get(name) as T;

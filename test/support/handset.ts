@@ -71,17 +71,22 @@ export function memoryTray() {
   return tray;
 }
 
+const watcherOf = signal => listener => {
+  listener(signal.get());
+  return signal.subscribe(() => listener(signal.get()));
+};
+
 function manualNetwork() {
   const connected = createSignal(true);
+  const onScreen = createSignal(true);
   const wakes = createEmitter();
   return {
     setConnected: connected.set,
     wake: wakes.emit,
     onWake: wakes.subscribe,
-    watch(listener) {
-      listener(connected.get());
-      return connected.subscribe(() => listener(connected.get()));
-    },
+    setOnScreen: onScreen.set,
+    watch: watcherOf(connected),
+    watchScreen: watcherOf(onScreen),
   };
 }
 

@@ -8,12 +8,14 @@ import { LOOPBACK } from '@/dev/addresses';
 import { PORTS } from './lab';
 
 /**
- * A phone's connection to the emulators, as a relay on loopback that can be slowed or cut. Its
+ * A phone's connection to the emulators, as a relay on loopback to slow, stall or cut. Its
  * ports mirror the lab's, twenty higher, so a browser that opens `ports.app` uses it throughout.
  */
 export async function openLink({ roundTrip = 0, megabits = Infinity } = {}) {
   const sockets = new Set();
   const busyUntil = new Map();
+  let flowing = Promise.resolve();
+  let release;
   const link = {
     ports: Object.fromEntries(Object.entries(PORTS).map(([name, port]) => [name, port + 20])),
     roundTrip,
@@ -27,7 +29,15 @@ export async function openLink({ roundTrip = 0, megabits = Infinity } = {}) {
       link.up = false;
       sockets.forEach(socket => socket.destroy());
     },
-    mend: () => void (link.up = true),
+    /** Holds every byte and closes nothing, as a weak signal does, until the link is mended. */
+    stall() {
+      if (!release) flowing = new Promise(resolve => (release = resolve));
+    },
+    mend() {
+      link.up = true;
+      release?.();
+      release = undefined;
+    },
     async close() {
       link.cut();
       await Promise.all(relays.map(relay => new Promise(closed => relay.close(closed))));
@@ -47,7 +57,9 @@ export async function openLink({ roundTrip = 0, megabits = Infinity } = {}) {
       let inOrder = Promise.resolve();
       const later = (step, byteCount = 0) => {
         const wait = remote ? arrival(counter, byteCount) - performance.now() : 0;
-        inOrder = Promise.all([inOrder, wait > 0 && delay(wait)]).then(step);
+        inOrder = Promise.all([inOrder, wait > 0 && delay(wait)])
+          .then(() => remote && flowing)
+          .then(step);
       };
       sockets.add(from);
       from.on('data', bytes => {
