@@ -29,19 +29,29 @@ function Group({ title, tone, rows }: { title: string; tone: Tone; rows: DataLin
   );
 }
 
-export function PersonalDataCards({ holdings, done }: { holdings: DataCounts; done?: boolean }) {
+export function PersonalDataCards({
+  dataCounts,
+  done,
+}: {
+  dataCounts: DataCounts;
+  done?: boolean;
+}) {
   return (
     <>
-      <Group title={done ? 'Removed' : 'Will be removed'} tone="bad" rows={removedData(holdings)} />
-      <Group title={done ? 'Kept' : 'Will be kept'} tone="info" rows={retainedData(holdings)} />
+      <Group
+        title={done ? 'Removed' : 'Will be removed'}
+        tone="bad"
+        rows={removedData(dataCounts)}
+      />
+      <Group title={done ? 'Kept' : 'Will be kept'} tone="info" rows={retainedData(dataCounts)} />
     </>
   );
 }
 
 /** What a deletion would do to this user's data as it is now. */
 export function CurrentPersonalData({ userId }: { userId: string }) {
-  const holdings = usePersonalDataCounts(userId);
-  const { error, retry } = queryState(holdings);
-  if (holdings.data) return <PersonalDataCards holdings={holdings.data} />;
+  const dataCounts = usePersonalDataCounts(userId);
+  const { error, retry } = queryState(dataCounts);
+  if (dataCounts.data) return <PersonalDataCards dataCounts={dataCounts.data} />;
   return error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton cards={2} lines={6} />;
 }

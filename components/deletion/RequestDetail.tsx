@@ -20,7 +20,7 @@ import { Requester } from './Requester';
 import { RequestTimeline } from './RequestTimeline';
 
 export function RequestDetail({ request }: { request: DeletionRequest }) {
-  const { userId, holdings, step } = request;
+  const { userId, dataCounts, step } = request;
   const [refusing, setRefusing] = useState(false);
   const { erase, refuse, share } = useRequestActions(request);
   const offline = useOffline();
@@ -79,7 +79,7 @@ export function RequestDetail({ request }: { request: DeletionRequest }) {
       {stage !== 'done' && <Requester userId={userId} />}
       <RequestTimeline request={request} />
       {stage === 'waiting' && <CurrentPersonalData userId={userId} />}
-      {holdings && <PersonalDataCards holdings={holdings} done={stage === 'done'} />}
+      {dataCounts && <PersonalDataCards dataCounts={dataCounts} done={stage === 'done'} />}
       {refusing && (
         <ReasonSheet
           danger

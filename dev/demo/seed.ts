@@ -1,6 +1,8 @@
 import { addLetterhead } from '@/dev/lab/letterhead';
 import { addTests } from '@/dev/lab/menu';
 import { reportFor } from '@/dev/lab/samples';
+import { writeStoredFormat } from '@/functions/core/format';
+import { FORMAT } from '@/lib/format';
 
 import { seedChats } from './chat';
 import { seedDeletionRequests } from './deletion';
@@ -11,6 +13,7 @@ import { seedSamples } from './samples';
 
 /** Fills the emulators with a demo laboratory, and makes a report for its one awaited sample. */
 export async function seedDemoLab() {
+  await writeStoredFormat(FORMAT);
   const people = await seedPeople();
   await Promise.all([addTests(DEMO_MENU), addLetterhead(people.admin)]);
   const awaited = await seedSamples(people);

@@ -22,11 +22,11 @@ const lockOut = (id: string, caller: Profile) =>
     if (request.startedAt !== null) return userId;
     checkWaiting(request);
     await checkAnAdminRemains(tx, await readUser(tx, userId), caller);
-    const holdings = await countPersonalData({ userId }, caller);
+    const dataCounts = await countPersonalData({ userId }, caller);
 
     tx.update(users.doc(userId), { lockedBy: 'deletion', updatedAt: serverTime() });
     tx.set(db.collection('formerUsers').doc(userId), {});
-    tx.update(requests.doc(id), { holdings, startedAt: serverTime(), updatedAt: serverTime() });
+    tx.update(requests.doc(id), { dataCounts, startedAt: serverTime(), updatedAt: serverTime() });
     auditDeletion(tx, caller, userId, 'Started a deletion');
     return userId;
   });

@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { audit } from '@/functions/core/audit';
 import { db } from '@/functions/core/firestore';
+import { readStoredFormat, writeStoredFormat } from '@/functions/core/format';
 import { users } from '@/functions/core/records';
 import { parseInput } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
+import { FORMAT, formatGap } from '@/lib/format';
 import { userFields } from '@/lib/people/contract';
 import type { Profile } from '@/lib/people/profile';
 
@@ -26,12 +28,21 @@ async function correct(id: string, fields: Pick<Profile, 'email' | 'displayName'
   await syncSignIn(id);
 }
 
+/** A project with no users has stored nothing, so it starts at this release's format. */
+async function ensureFormat() {
+  if ((await users.limit(1).get()).empty) await writeStoredFormat(FORMAT);
+  if (formatGap(await readStoredFormat())) {
+    throw new AppError('conflict', 'This project is at another format. See docs/upgrading.md.');
+  }
+}
+
 /**
  * Run again with the same address, it mends that admin's sign-in. With another, it corrects the
  * address of an only admin who has never signed in.
  */
 export async function createFirstAdmin(email: string, displayName: string) {
   const fields = parseInput(userFields, { email, displayName, role: 'admin' });
+  await ensureFormat();
   const admins = await users.where('role', '==', 'admin').get();
   const same = admins.docs.find(admin => admin.get('email') === fields.email);
   if (same) return syncSignIn(same.id);

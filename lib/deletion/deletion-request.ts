@@ -42,7 +42,7 @@ export const deletionRequestSchema = z.object({
   /** When the user was locked out. From then on the request can only be finished. */
   startedAt: orNull(time),
   /** What there was at the start. */
-  holdings: orNull(dataCountsSchema),
+  dataCounts: orNull(dataCountsSchema),
   /** The step in hand, and how many items have gone so far. */
   step: orNull(z.enum(DELETION_STEPS)),
   cleared: z.number().default(0),

@@ -4,13 +4,13 @@ import type { DeletionRequest } from './deletion-request';
 import { REQUESTED_VIA, removedData, retainedData, type DataLine } from './describe';
 import { dueAt } from './stage';
 
-const section = (heading: string, holdings: DataLine[]) =>
+const section = (heading: string, lines: DataLine[]) =>
   html`<h2>${heading}</h2>
-    ${factTable(holdings.map(it => [it.title, it.detail]))}`;
+    ${factTable(lines.map(it => [it.title, it.detail]))}`;
 
 /** Proof of a finished deletion. It names the admin, and nothing of the user who asked. */
 export function receiptPage(lab: Lab, request: DeletionRequest, admin: string): string {
-  const { id, via, requestedAt, closedAt, holdings } = request;
+  const { id, via, requestedAt, closedAt, dataCounts } = request;
   const facts = factTable([
     ['Reference', id],
     [REQUESTED_VIA[via], printedTime(requestedAt)],
@@ -23,6 +23,6 @@ export function receiptPage(lab: Lab, request: DeletionRequest, admin: string): 
       phone erases its own copies when it next connects.
     </p>
     ${facts}
-    ${holdings && [section('Removed', removedData(holdings)), section('Kept', retainedData(holdings))]}`;
+    ${dataCounts && [section('Removed', removedData(dataCounts)), section('Kept', retainedData(dataCounts))]}`;
   return htmlPage({ lab, title: 'Data deletion receipt', body });
 }

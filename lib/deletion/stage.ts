@@ -35,9 +35,9 @@ export const deadline = (request: DeletionRequest, now: number): string =>
 const SINGLE_ITEMS = 3;
 
 /** From 0 to 1, which it reaches only when the request is done. */
-export function progressOf({ status, holdings, cleared }: DeletionRequest): number {
+export function progressOf({ status, dataCounts, cleared }: DeletionRequest): number {
   if (status === 'done') return 1;
-  if (!holdings) return 0;
-  const total = holdings.attachments + holdings.notifications + SINGLE_ITEMS;
+  if (!dataCounts) return 0;
+  const total = dataCounts.attachments + dataCounts.notifications + SINGLE_ITEMS;
   return Math.min(cleared, total - 1) / total;
 }

@@ -65,7 +65,7 @@ test('deletion', async ({ lab, phone }) => {
   await expect(text(admin, 'Will be removed')).toBeVisible();
   await shoot(admin, 'deletion');
   await db.doc(`deletionRequests/${late.id}`).update({
-    holdings: await countPersonalData({ userId }, lab.admin),
+    dataCounts: await countPersonalData({ userId }, lab.admin),
     cleared: 1,
     startedAt: serverTime(),
     updatedAt: serverTime(),

@@ -7,7 +7,7 @@ import { PASSWORD } from '@/dev/logins';
 import { app, db } from '@/functions/core/firestore';
 
 import { readFrozen } from './frozen';
-import { emptyLab, PORTS } from './lab';
+import { clearProject, PORTS } from './lab';
 import { documentsAtAnyDepth } from './sweep';
 
 /** A value of Firestore's REST API as plain JSON, in which times and bytes are marked. */
@@ -55,7 +55,7 @@ export async function restoreDocuments(documents) {
 export async function frozenLab(format) {
   const frozen = readFrozen(format, 'server');
   await withoutTriggers(PORTS, async () => {
-    await emptyLab();
+    await clearProject();
     await restoreDocuments(frozen.documents);
   });
   for (const [uid, { claims, ...signIn }] of Object.entries(frozen.signIns)) {

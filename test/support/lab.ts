@@ -1,11 +1,14 @@
 import { LOOPBACK, PROJECT_ID, TEST_PORT } from '@/dev/addresses';
 import { seedPeople } from '@/dev/demo/people';
 import { addTests } from '@/dev/lab/menu';
+import { writeStoredFormat } from '@/functions/core/format';
+import { FORMAT } from '@/lib/format';
 import { localPorts } from '@/scripts/support/emulator-env';
 
 export const PORTS = localPorts(TEST_PORT);
 
-export async function emptyLab() {
+/** A project as Firebase creates it. */
+export async function clearProject() {
   const clear = async (port, what) => {
     const url = `http://${LOOPBACK}:${port}/emulator/v1/projects/${PROJECT_ID}/${what}`;
     // Refused while a transaction that the last test left behind still holds a lock.
@@ -18,6 +21,8 @@ export async function emptyLab() {
     clear(PORTS.auth, 'accounts'),
   ]);
 }
+
+export const emptyLab = () => clearProject().then(() => writeStoredFormat(FORMAT));
 
 /** Three accounts, their users, an agent, an admin and ten everyday tests; nothing else. */
 export async function freshLab() {

@@ -32,9 +32,9 @@ test.each([
 });
 
 test('progress never goes back, and is full only when the request is done', () => {
-  const holdings = fc.record({ attachments: fc.nat(9), notifications: fc.nat(9) });
+  const dataCounts = fc.record({ attachments: fc.nat(9), notifications: fc.nat(9) });
   fc.assert(
-    fc.property(fc.record({ holdings, cleared: fc.nat(40) }), fields => {
+    fc.property(fc.record({ dataCounts, cleared: fc.nat(40) }), fields => {
       const next = progressOf(request({ ...fields, cleared: fields.cleared + 1 }));
       expect(next).toBeGreaterThanOrEqual(progressOf(request(fields)));
       expect(next).toBeLessThan(1);

@@ -146,7 +146,7 @@ test('a deletion that dies after any one of its writes is finished by the next r
     expect((await db.doc(`users/${user.id}`).get()).get('lockedBy')).not.toBeNull();
 
     await processDeletion(request, lab.admin);
-    expect((await stored(request)).holdings).toMatchObject({ attachments: 1, notifications: 1 });
+    expect((await stored(request)).dataCounts).toMatchObject({ attachments: 1, notifications: 1 });
     const { preview } = (await db.doc(`threads/${lab.lakeview.id}`).get()).data();
     expect(preview).toContain('Attachment removed');
     expect((await db.collectionGroup('chunks').get()).size).toBe(0);
@@ -192,7 +192,7 @@ test('a heavy user leaves no trace, though each step fails in turn, and all else
   expect(await stored(request)).toMatchObject({
     status: 'done',
     closedBy: admin.id,
-    holdings: {
+    dataCounts: {
       attachments: 140,
       notifications: 2000,
       messages: 2000,

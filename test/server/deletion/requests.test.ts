@@ -97,15 +97,15 @@ test('counts and the copy hold a user’s own records, and no colleague’s', as
     .set({ answeredBy: lab.client.id, startedAt: new Date(1), durationSec: 9 });
 
   const count = (app, { id }) => app.call(deletionCalls.countPersonalData, { userId: id });
-  const holdings = {
+  const dataCounts = {
     attachments: 1,
     notifications: 4,
     messages: 2,
     quotes: 1,
     samples: 0,
   };
-  expect(await count(client, lab.client)).toEqual(holdings);
-  expect(await count(admin, lab.client)).toEqual(holdings);
+  expect(await count(client, lab.client)).toEqual(dataCounts);
+  expect(await count(admin, lab.client)).toEqual(dataCounts);
   await refusedAs('forbidden', count(client, lab.colleague));
 
   expect(await client.call(deletionCalls.copyOwnRecords, {})).toMatchObject({

@@ -6,13 +6,13 @@ import { setPasswordFromEmail } from '@/dev/lab/people';
 import { createFirstAdmin } from '@/functions/people/first-admin';
 import { emailPasswordLink } from '@/services/session/sign-in';
 import { closeApps, newFirebase, openApp } from '@/test/support/app';
-import { emptyLab } from '@/test/support/lab';
+import { clearProject } from '@/test/support/lab';
 
 afterAll(closeApps);
 
 test('the script makes one first admin, also after a typo, who sets their own password', async () => {
   const email = 'owner@lab.example';
-  await emptyLab();
+  await clearProject();
   await expect(createFirstAdmin('owner', 'Owner')).rejects.toThrow('email address');
   await createFirstAdmin('onwer@lab.example', 'Mistyped');
   // Jest has its own copy of the environment, and only that copy points at the emulators.

@@ -1,0 +1,42 @@
+import { parseArgs } from 'node:util';
+
+import { attempt } from 'es-toolkit/util/attempt';
+
+import { hasRulesFor } from '@/functions/migration/deployed-rules';
+import { FORMAT } from '@/lib/format';
+
+import { main, SetupError } from './support/processes';
+import { onProject } from './support/project';
+
+const OPTIONS = { project: { type: 'string' }, 'dry-run': { type: 'boolean' } } as const;
+
+/** Rewrites the terminal's last line. A log file gets only the totals. */
+function showProgress(text: string) {
+  if (!process.stdout.isTTY) return;
+  process.stdout.clearLine(0);
+  process.stdout.write(`${text}\r`);
+}
+
+main(async () => {
+  const [, given] = attempt(() => parseArgs({ options: OPTIONS }).values);
+  if (!given?.project) {
+    throw new SetupError('Usage: npm run migrate -- --project PROJECT_ID [--dry-run]');
+  }
+  // npm keeps for itself a --dry-run that comes before the "--".
+  const dryRun = given['dry-run'] || process.env.npm_config_dry_run === 'true';
+  // The old release's server would go on storing the old shapes in a migrated project.
+  if (!dryRun && !(await hasRulesFor(given.project, FORMAT))) {
+    throw new SetupError(`${given.project} does not run this release. Deploy it, then migrate.`);
+  }
+  await onProject(given.project, async () => {
+    const { migrate } = await import('@/functions/migration/migrate');
+    await migrate({
+      dryRun,
+      onPage: (collection, read) => showProgress(`  ${collection}: ${read} read`),
+      log(line) {
+        showProgress('');
+        console.log(line);
+      },
+    });
+  });
+});
