@@ -9,6 +9,7 @@ service cloud.firestore {
     }
 
     function role() { return request.auth.token.get('role', null); }
+    function hasStaffRole() { return role() in ['agent', 'admin']; }
     function accountId() { return request.auth.token.get('clientAccountId', null); }
 
     // A token outlives a disabling by up to an hour, so its claims are checked against the records.
@@ -19,7 +20,8 @@ service cloud.firestore {
         && (!('email' in request.auth.token)
           || request.auth.token.email.lower() == profile.email.lower())
         && profile.clientAccountId == accountId()
-        && (role() != 'client' || record('clientAccounts', accountId()).active == true);
+        && (hasStaffRole()
+          || (role() == 'client' && record('clientAccounts', accountId()).active == true));
     }
 
     function signedIn() {
@@ -27,7 +29,7 @@ service cloud.firestore {
     }
 
     function isUser(id) { return signedIn() && request.auth.uid == id; }
-    function isStaff() { return signedIn() && role() in ['agent', 'admin']; }
+    function isStaff() { return signedIn() && hasStaffRole(); }
     function isAdmin() { return signedIn() && role() == 'admin'; }
     function inAccount(id) { return signedIn() && role() == 'client' && accountId() == id; }
     function staffOrOwnAccount() { return isStaff() || inAccount(resource.data.clientAccountId); }
@@ -187,9 +189,9 @@ service cloud.firestore {
       }
 
       function mayWriteTo(account) {
-        return role() == 'client'
-          ? account == accountId()
-          : exists(/databases/$(database)/documents/clientAccounts/$(account));
+        return hasStaffRole()
+          ? exists(/databases/$(database)/documents/clientAccounts/$(account))
+          : account == accountId();
       }
 
       allow read: if staffOrOwnAccount();

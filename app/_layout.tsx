@@ -15,7 +15,7 @@ import { UnderHeader } from '@/components/ui/Screen';
 import { useSessionState } from '@/contexts/AppContext';
 import { useNotificationTaps } from '@/hooks/notifications/useNotificationTaps';
 import { useAppFonts } from '@/hooks/useAppFonts';
-import type { Role } from '@/lib/roles';
+import { isClient, isStaff, type Role } from '@/lib/roles';
 
 preventAutoHideAsync();
 
@@ -28,8 +28,8 @@ function Routes({ role }: { role?: Role }) {
   useNotificationTaps();
   const guards = {
     'sign-in': !role,
-    client: role === 'client',
-    staff: role === 'agent' || role === 'admin',
+    client: !!role && isClient({ role }),
+    staff: !!role && isStaff({ role }),
     admin: role === 'admin',
     '(shared)': Boolean(role),
   };

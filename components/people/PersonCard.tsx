@@ -8,6 +8,7 @@ import { usePorts } from '@/contexts/AppContext';
 import { useLargeText } from '@/hooks/useLargeText';
 import type { Account } from '@/lib/people/account';
 import { ROLE_LABELS, type Profile } from '@/lib/people/profile';
+import { isStaff } from '@/lib/roles';
 
 import { AccountRow } from './AccountRow';
 import { ROLE_ICONS } from './icons';
@@ -44,7 +45,7 @@ export function PersonCard({ user: { displayName, email, role }, account, onOpen
             onPress={onOpenAccount && (() => onOpenAccount(account.id))}
           />
         )}
-        {role !== 'client' && (
+        {isStaff({ role }) && (
           <ListRow icon={ROLE_ICONS[role]} title={ROLE_LABELS[role]} detail={lab.name} />
         )}
       </Rows>

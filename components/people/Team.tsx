@@ -9,6 +9,7 @@ import { useTeam } from '@/hooks/people/useUsers';
 import { queryState } from '@/hooks/query-state';
 import { useOffline } from '@/hooks/useOffline';
 import { isLockedOut, ROLE_LABELS, type Profile } from '@/lib/people/profile';
+import { isStaff } from '@/lib/roles';
 import { countOf, dotted } from '@/lib/text';
 
 import { ROLE_ICONS } from './icons';
@@ -22,7 +23,7 @@ interface Props {
 
 function Member({ user }: { user: Profile }) {
   const { id, role, displayName, email, disabled } = user;
-  const standing = dotted(disabled && 'Disabled', role !== 'client' && ROLE_LABELS[role]);
+  const standing = dotted(disabled && 'Disabled', isStaff(user) && ROLE_LABELS[role]);
   return (
     <ListRow
       icon={disabled ? 'ban-outline' : ROLE_ICONS[role]}

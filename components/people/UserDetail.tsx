@@ -10,6 +10,7 @@ import { useUserActions } from '@/hooks/people/useUserActions';
 import { useOffline } from '@/hooks/useOffline';
 import { ROLE_LABELS, type Profile } from '@/lib/people/profile';
 import { whyLockedOut } from '@/lib/people/standing';
+import { canManage } from '@/lib/roles';
 
 import { DisableCard } from './DisableCard';
 import { openAccount } from './links';
@@ -23,7 +24,7 @@ export function UserDetail({ user }: { user: Profile }) {
   const offline = useOffline();
   const viewer = useSession().user;
   const isSelf = viewer.id === id;
-  const manages = role === 'client' || viewer.role === 'admin';
+  const manages = canManage(viewer, user);
   const changeable = manages && !isSelf && lockedBy !== 'deletion';
   const lockOut = whyLockedOut(user);
   return (

@@ -4,6 +4,7 @@ import { useSession } from '@/contexts/AppContext';
 import { useLiveCount, useLiveList, useLiveRow } from '@/hooks/useLive';
 import type { DeletionRequest } from '@/lib/deletion/deletion-request';
 import type { View } from '@/lib/live/row-set';
+import { can } from '@/lib/roles';
 import { countPersonalData, ownRequestsOf, requestsOf } from '@/services/deletion/requests';
 
 export type Queue = 'pending' | 'history';
@@ -23,7 +24,7 @@ export const useDeletionRequest = (id: string) => useLiveRow(requestsOf(useSessi
 export function usePendingDeletions(): number {
   const session = useSession();
   const count = useLiveCount(requestsOf(session), VIEWS.pending);
-  return session.user.role === 'admin' ? count : 0;
+  return can(session.user, 'processDeletions') ? count : 0;
 }
 
 /** The user's pending request, or else their latest, unless they withdrew it. */

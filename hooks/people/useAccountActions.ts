@@ -10,6 +10,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 import type { Account } from '@/lib/people/account';
 import { accountFormSchema } from '@/lib/people/account-form';
 import { editsTo } from '@/lib/people/edits';
+import { can } from '@/lib/roles';
 import { editAccount, issueAccount, setAccountActive } from '@/services/people/accounts';
 
 import { useRefreshUsers } from './useUsers';
@@ -20,7 +21,7 @@ export function useAccountForm(live: Account | undefined, onSaved: () => void) {
   const session = useSession();
   const { user } = session;
   const { toast } = useFeedback();
-  const setsCap = user.role === 'admin';
+  const setsCap = can(user, 'setDiscountCaps');
   const form = useForm({
     resolver: zodResolver(accountFormSchema),
     defaultValues: {

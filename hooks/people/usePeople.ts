@@ -5,12 +5,13 @@ import { useDebounced } from '@/hooks/useDebounced';
 import { useLiveList, useLiveRow } from '@/hooks/useLive';
 import { useSignal } from '@/hooks/useSignal';
 import { FORMER_USER, STAFF_TEAM } from '@/lib/people/profile';
+import { isStaff } from '@/lib/roles';
 import { accountsByName, accountsOf, ownAccountOf } from '@/services/people/accounts';
 import { namesOf } from '@/services/people/names';
 
 export const useProfile = () => useSignal(useSession().profile);
 
-export const useIsStaff = () => useSession().user.role !== 'client';
+export const useIsStaff = () => isStaff(useSession().user);
 
 /** A client's own account: null for staff, and until it has loaded. */
 export const useOwnAccount = () => useSignal(ownAccountOf(useSession())).value;

@@ -7,6 +7,7 @@ import { useDebounced } from '@/hooks/useDebounced';
 import { useLiveList } from '@/hooks/useLive';
 import { email as emailSchema } from '@/lib/fields';
 import type { Filter } from '@/lib/live/query';
+import { can } from '@/lib/roles';
 import { namesOf, usersByName } from '@/services/people/names';
 import { fetchUser, fetchUsers } from '@/services/people/users';
 
@@ -32,7 +33,7 @@ export const useTeam = (accountId: string | null) => useUsers(['clientAccountId'
 /** The users whom this one may manage, by any words of the name, or by the whole email address. */
 export function useUserSearch(typed: string) {
   const session = useSession();
-  const withStaff = session.user.role === 'admin';
+  const withStaff = can(session.user, 'manageStaff');
   const query = useDebounced(typed);
   const email = emailSchema.safeParse(query).data;
   const byEmail = useUsers(email ? ['email', '==', email] : null);

@@ -1,4 +1,5 @@
 import type { User } from '@/lib/people/profile';
+import { isClient, isStaff } from '@/lib/roles';
 
 import type { CallRecord, Outcome } from './call';
 
@@ -22,7 +23,9 @@ export const isOn = (call: CallRecord, { id }: User) =>
 export const ringsFor = (call: CallRecord, user: User) =>
   call.state === 'ringing' &&
   !call.declinedBy.includes(user.id) &&
-  (call.fromClient ? user.role !== 'client' : user.clientAccountId === call.clientAccountId);
+  (call.fromClient
+    ? isStaff(user)
+    : isClient(user) && user.clientAccountId === call.clientAccountId);
 
 /** Of two people calling each other, the later takes the earlier one's call, unless they declined it. */
 export const givesWayTo = (mine: CallRecord, theirs: CallRecord) =>
@@ -100,7 +103,7 @@ export const newCall = (
   state: 'connecting',
   startedAt: now,
   durationSec: 0,
-  fromClient: caller.role === 'client',
+  fromClient: isClient(caller),
   rung: [],
   declinedBy: [],
   answeredBy: null,

@@ -1,3 +1,4 @@
+import { isClient } from '@/lib/roles';
 import { followRemovals } from '@/services/chat/removals';
 import { messageOutbox } from '@/services/chat/send';
 import { menuOf } from '@/services/menu/sync';
@@ -15,7 +16,7 @@ export function startBackgroundWork(session: Session) {
   session.ports.device.files.clearTemporary().catch(() => {});
   messageOutbox(session);
   followRemovals(session);
-  if (session.user.role !== 'client') return;
+  if (!isClient(session.user)) return;
 
   quoteOutbox(session);
   handoverOutbox(session);

@@ -1,3 +1,4 @@
+import { can } from '@/lib/roles';
 import { messageNotices } from '@/services/chat/notices';
 import type { NoticeSource } from '@/services/notifications/notice-source';
 import { sampleNotices } from '@/services/notifications/store';
@@ -5,6 +6,6 @@ import type { Session } from '@/services/session/session';
 
 /** Everything that this user is told about. */
 export const noticeSourcesFor = (session: Session): NoticeSource[] =>
-  session.user.role === 'client'
+  can(session.user, 'readNotifications')
     ? [sampleNotices(session), messageNotices(session)]
     : [messageNotices(session)];

@@ -3,6 +3,7 @@ import { getDocsFromServer } from 'firebase/firestore';
 import { messageSchema } from '@/lib/chat/message';
 import { threadSchema } from '@/lib/chat/thread';
 import { HISTORY } from '@/lib/chat/views';
+import { isStaff } from '@/lib/roles';
 import { readKnown } from '@/lib/stored';
 import { accountScope } from '@/services/live/account-scope';
 import { buildQuery } from '@/services/live/build-query';
@@ -16,7 +17,7 @@ export const messagesOf = (session: Session, accountId: string) =>
     scope: [['clientAccountId', '==', accountId]],
     schema: messageSchema,
     // Staff keep many threads, and a client one.
-    keep: session.user.role === 'client' ? 500 : 60,
+    keep: isStaff(session.user) ? 60 : 500,
   });
 
 /** When a thread's newest message was sent, as the server has it now. */

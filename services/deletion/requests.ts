@@ -1,6 +1,7 @@
 import type { InputOf } from '@/lib/contract';
 import { deletionCalls } from '@/lib/deletion/contract';
 import { deletionRequestSchema } from '@/lib/deletion/deletion-request';
+import { can } from '@/lib/roles';
 import { liveStore } from '@/services/live/live-store';
 import type { Session } from '@/services/session/session';
 
@@ -15,7 +16,7 @@ export const ownRequestsOf = (session: Session) =>
 
 /** Every request that this user may read: for an admin, everyone's. */
 export const requestsOf = (session: Session) =>
-  session.user.role === 'admin'
+  can(session.user, 'processDeletions')
     ? liveStore(session, { ...SOURCE, name: 'deletion-requests', scope: [] })
     : ownRequestsOf(session);
 

@@ -1,15 +1,15 @@
 import type { View } from '@/lib/live/row-set';
 import { nameMatches } from '@/lib/name-search';
-import { nameSchema, STAFF_TEAM, type Name } from '@/lib/people/profile';
+import { nameSchema, STAFF_TEAM, teamOf, type Name } from '@/lib/people/profile';
+import { isStaff } from '@/lib/roles';
 import { liveStore } from '@/services/live/live-store';
 import type { Session } from '@/services/session/session';
 
 export function namesOf(session: Session) {
-  const { clientAccountId } = session.user;
   return liveStore(session, {
     name: 'names',
     collection: 'names',
-    scope: clientAccountId ? [['team', 'in', [STAFF_TEAM, clientAccountId]]] : [],
+    scope: isStaff(session.user) ? [] : [['team', 'in', [STAFF_TEAM, teamOf(session.user)]]],
     schema: nameSchema,
     keep: 500,
   });

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { AppError } from '@/lib/errors';
 import { MIME } from '@/lib/media/file-types';
 import { currentReportPaths } from '@/lib/reports/changes';
+import { can } from '@/lib/roles';
 import { sampleCalls } from '@/lib/samples/contract';
 import { reportFileName } from '@/lib/samples/describe';
 import { formatMobile } from '@/lib/samples/patient';
@@ -74,7 +75,7 @@ export const handoverOutbox = (session: Session) =>
   });
 
 async function recordHandover(session: Session, kind: Handover['kind'], handed: Sample[]) {
-  if (session.user.role !== 'client') return;
+  if (!can(session.user, 'handOverReports')) return;
   const samples = handed.map(({ id, report }) => ({ id, version: report?.version ?? 0 }));
   await handoverOutbox(session).add({ id: session.ports.newId(), kind, samples });
 }

@@ -23,11 +23,12 @@ async function signedIn(user) {
  * The locked-out ones signed in first, so their tokens are still good. Northside is made inactive.
  */
 export async function everyCaller(lab) {
-  const [disabled, deleting, noProfile, demoted] = await Promise.all([
+  const [disabled, deleting, noProfile, demoted, unknownRole] = await Promise.all([
     addClient(lab.lakeview),
     addClient(lab.lakeview),
     addClient(lab.lakeview),
     addUser('admin'),
+    addUser('courier'),
   ]);
   const users = {
     owner: lab.client,
@@ -40,6 +41,7 @@ export async function everyCaller(lab) {
     deleting,
     noProfile,
     demoted,
+    unknownRole,
     noClaims: null,
     nobody: null,
   };
