@@ -6,6 +6,7 @@ import { Step } from '@/components/ui/Step';
 import { Text } from '@/components/ui/Text';
 import { useIsStaff, useName } from '@/hooks/people/usePeople';
 import { useNow } from '@/hooks/useNow';
+import { isSystemId } from '@/lib/people/profile';
 import { reportOutlook } from '@/lib/samples/describe';
 import type { Sample } from '@/lib/samples/sample';
 import type { SampleEvent } from '@/lib/samples/sample-event';
@@ -36,7 +37,9 @@ const SHOWN_WITH_NAME: SampleEvent['kind'][] = ['share', 'download', 'resolve', 
 
 function EventStep({ sample, event, last }: { sample: Sample; event: SampleEvent; last: boolean }) {
   const { kind, at, version, reason, note, edits } = event;
-  const name = useName(SHOWN_WITH_NAME.includes(kind) ? event.actorId : null);
+  const name = useName(
+    SHOWN_WITH_NAME.includes(kind) || isSystemId(event.actorId) ? event.actorId : null
+  );
   const isStaff = useIsStaff();
   const since =
     kind === 'receive' ? sample.collectedAt : kind === 'publish' ? sample.receivedAt : null;

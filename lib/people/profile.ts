@@ -74,3 +74,7 @@ export const STAFF_TEAM = 'staff';
 export const teamOf = (user: User): string => user.clientAccountId ?? STAFF_TEAM;
 
 export const FORMER_USER = 'Former user';
+
+/** An actor that is no user has a name and no profile. No user's id starts like this. */
+export const systemId = (key: string) => `system-${key}`;
+export const isSystemId = (id: string) => id.startsWith(systemId(''));
