@@ -4,7 +4,7 @@ import { db, leaveTombstone, serverTime } from '@/functions/core/firestore';
 import type { Work } from '@/functions/core/operation';
 import { AppError } from '@/lib/errors';
 import type { sampleCalls } from '@/lib/samples/contract';
-import { editDetails, lastEditId, transferSample } from '@/lib/samples/follow-ups';
+import { editDetails, transferSample } from '@/lib/samples/follow-ups';
 
 import { changeSample } from './change-samples';
 import { readAccounts, readMenu } from './order';
@@ -12,13 +12,13 @@ import { sampleRef } from './records';
 import { updateReportAccess } from './report-access';
 
 export const edit: Work<typeof sampleCalls.edit> = async (input, actor) => {
-  const { requestId, sampleId, details, seenEditId } = input;
+  const { requestId, sampleId, details, seenVersion } = input;
   const orderTests = await readMenu(details.testCodes);
   await changeSample(sampleId, {
     requestId,
     actor,
     decide(sample) {
-      if (lastEditId(sample) !== seenEditId) throw new AppError('conflict');
+      if (sample.detailsVersion !== seenVersion) throw new AppError('conflict');
       return editDetails(sample, details, orderTests(details.testCodes, sample.tests));
     },
   });

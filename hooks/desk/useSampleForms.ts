@@ -8,7 +8,6 @@ import { useFeedback } from '@/contexts/FeedbackContext';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
 import { collectedJustNow, detailsOf, registrationFormSchema } from '@/lib/desk/registration-form';
-import { lastEditId } from '@/lib/samples/follow-ups';
 import { sampleDetailsSchema, type Sample } from '@/lib/samples/sample';
 import { registerOne } from '@/services/desk/registration';
 import { correctDetails } from '@/services/desk/sample-changes';
@@ -54,14 +53,14 @@ export function useRegistration(replacing?: Sample) {
 export function useCorrection(sample: Sample, onSaved: () => void) {
   const session = useSession();
   const { toast } = useFeedback();
-  const [seenEditId] = useState(lastEditId(sample));
+  const [seenVersion] = useState(sample.detailsVersion);
   const form = useForm({
     resolver: zodResolver(sampleDetailsSchema),
     defaultValues: detailsOf(sample),
   });
   const leave = useLeaveGuard(form.formState.isDirty);
   const save = useSubmit(form, async (details, requestId) => {
-    await correctDetails(session, { requestId, sampleId: sample.id, details, seenEditId });
+    await correctDetails(session, { requestId, sampleId: sample.id, details, seenVersion });
     toast({ title: 'Details corrected' });
     leave(onSaved);
   });

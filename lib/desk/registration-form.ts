@@ -2,6 +2,7 @@ import { set } from 'date-fns/set';
 import { startOfDay } from 'date-fns/startOfDay';
 import { z } from 'zod';
 
+import { patientFormValues } from '@/lib/samples/patient-details';
 import { registrationSchema, type Sample } from '@/lib/samples/sample';
 import { formatClock, parseClock } from '@/lib/time';
 
@@ -23,10 +24,6 @@ export const collectedJustNow = () => ({
 
 /** A sample's details as a form holds them, or with no sample, an empty form. */
 export const detailsOf = (sample?: Sample) => ({
-  patientName: sample?.patientName ?? '',
-  patientAge: sample?.patientAge ?? '',
-  patientSex: sample?.patientSex ?? null,
-  patientMobile: sample?.patientMobile ?? '',
-  referringDoctor: sample?.referringDoctor ?? '',
+  ...patientFormValues(sample),
   testCodes: sample?.testCodes ?? [],
 });

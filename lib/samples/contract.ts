@@ -62,8 +62,8 @@ export const sampleCalls = defineCalls('samples', {
     'correctSamples',
     aboutSample.extend({
       details: sampleDetailsSchema,
-      /** The last correction that the agent saw, so that one does not undo another. */
-      seenEditId: id.nullable(),
+      /** The `detailsVersion` that the agent was looking at. */
+      seenVersion: z.number().int().nonnegative(),
     })
   ).returns(),
 

@@ -3,34 +3,25 @@ import { MINUTE } from '@/lib/time';
 
 import type { Change } from './change';
 import type { NotificationKind } from './news';
-import { formatMobile, SEX_LABELS } from './patient';
+import { patientInWords } from './patient-details';
 import type { OrderedTest, Sample, SampleDetails } from './sample';
 import { STATUS_LABELS } from './sample-event';
 
-const DETAILS: Record<string, (sample: Sample) => string | null> = {
-  Name: sample => sample.patientName,
-  Age: sample => sample.patientAge,
-  Sex: sample => sample.patientSex && SEX_LABELS[sample.patientSex],
-  Mobile: sample => sample.patientMobile && formatMobile(sample.patientMobile),
-  Doctor: sample => sample.referringDoctor,
-  Tests: sample => sample.tests.map(test => `${test.name} (${test.code})`).join(', '),
-};
-
-export const lastEditId = ({ timeline }: Sample): string | null =>
-  timeline.filter(event => event.kind === 'edit').pop()?.id ?? null;
+const inWords = (sample: Sample): Record<string, string> => ({
+  ...patientInWords(sample),
+  Tests: sample.tests.map(test => `${test.name} (${test.code})`).join(', '),
+});
 
 export function editDetails(
   sample: Sample,
   details: SampleDetails,
   tests: OrderedTest[]
 ): Change | null {
-  const set = { ...details, tests, testCodes: tests.map(test => test.code) };
-  const edits = Object.entries(DETAILS)
-    .map(([label, read]) => ({
-      label,
-      from: read(sample) ?? '',
-      to: read({ ...sample, ...set }) ?? '',
-    }))
+  const testCodes = tests.map(test => test.code);
+  const set = { ...details, tests, testCodes, detailsVersion: sample.detailsVersion + 1 };
+  const after = inWords({ ...sample, ...set });
+  const edits = Object.entries(inWords(sample))
+    .map(([label, from]) => ({ label, from, to: after[label] ?? '' }))
     .filter(edit => edit.from !== edit.to);
   return edits.length > 0 ? { set, event: { kind: 'edit', edits } } : null;
 }
@@ -47,6 +38,7 @@ export function transferSample(sample: Sample, clientAccountId: string): Change 
       clientAccountId,
       transferred: true,
       resolved: false,
+      remindedAt: null,
       replaces: null,
       replacedBy: null,
       report: sample.report && { ...sample.report, sharedVersion: null },
@@ -94,12 +86,12 @@ export function replaceSample(sample: Sample, replacement: Sample): Change {
 const REMINDER_GAP = 5 * MINUTE;
 
 export function remindOfProblem(sample: Sample, kind: NotificationKind, now: number): Change {
-  if (sample.timeline.some(event => event.kind === 'remind' && now - event.at < REMINDER_GAP)) {
+  if (sample.remindedAt !== null && now - sample.remindedAt < REMINDER_GAP) {
     throw new AppError('conflict', 'The client was reminded a moment ago.');
   }
   if (sample.attention !== kind) {
     throw new AppError('conflict', `${sample.code} no longer has this problem.`);
   }
   const title = `Reminder: sample ${kind === 'on_hold' ? 'on hold' : 'rejected'}`;
-  return { set: {}, event: { kind: 'remind' }, news: { kind, title } };
+  return { set: { remindedAt: now }, event: { kind: 'remind' }, news: { kind, title } };
 }

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { normalizeCode } from '@/lib/codes';
-import { id, optionalText, orNull, requiredText, time } from '@/lib/fields';
+import { id, orNull, requiredText, time } from '@/lib/fields';
 import { DAY, MINUTE } from '@/lib/time';
 
 import { latestReportSchema } from './latest-report';
-import { parseAge, parseMobile, SEXES } from './patient';
+import { enteredDetails, storedDetails } from './patient-details';
 import { sampleEventSchema, statusSchema } from './sample-event';
 
 const sampleLink = z.object({ id: z.string(), code: z.string() });
@@ -14,11 +14,9 @@ export const sampleSchema = z.object({
   id: z.string(),
   clientAccountId: z.string(),
   code: z.string(),
-  patientName: z.string(),
-  patientMobile: orNull(z.string()),
-  patientAge: orNull(z.string()),
-  patientSex: orNull(z.enum(SEXES)),
-  referringDoctor: orNull(z.string()),
+  ...storedDetails,
+  /** How often the details were corrected, so that one correction does not undo another. */
+  detailsVersion: z.number().default(0),
   testCodes: z.array(z.string()),
   /** As the menu had them at registration, so that a list of samples needs no menu. */
   tests: z
@@ -42,11 +40,12 @@ export const sampleSchema = z.object({
   report: orNull(latestReportSchema),
   /** A rejection that was re-collected or otherwise dealt with. */
   resolved: z.boolean().default(false),
+  remindedAt: orNull(time),
   replaces: orNull(sampleLink),
   replacedBy: orNull(sampleLink),
   /** It came from another account, so the rules leave its full record of events to staff. */
   transferred: z.boolean().default(false),
-  /** The latest events again, so that Sample Detail opens at once and offline. */
+  /** The latest events again, so that Sample Detail opens at once and offline. For display only. */
   timeline: z.array(sampleEventSchema).default([]),
   // The server works these two out from the rest, so that queries can use them.
   lateAt: orNull(time),
@@ -70,20 +69,9 @@ export const sampleCodeSchema = z
       .regex(/\d/, 'A sample code needs at least one digit.')
   );
 
-const optionalParsed = (parse: (typed: string) => string | null, message: string) =>
-  optionalText(40)
-    .refine(typed => typed === null || parse(typed) !== null, message)
-    .transform(typed => typed && parse(typed));
-
 /** What staff enter about a sample, and can correct later. */
 export const sampleDetailsSchema = z.object({
-  patientName: requiredText(120, "Enter the patient's name.")
-    .regex(/[\p{L}\p{N}]/u, "Enter the patient's name.")
-    .transform(name => name.replace(/\s+/g, ' ')),
-  patientAge: optionalParsed(parseAge, 'Enter an age such as 34, 9 months or 3 days.'),
-  patientSex: orNull(z.enum(SEXES)),
-  patientMobile: optionalParsed(parseMobile, 'Enter 10 digits, or + and a country code.'),
-  referringDoctor: optionalText(120),
+  ...enteredDetails,
   testCodes: z
     .array(z.string().trim().min(1).max(60).transform(normalizeCode))
     .min(1, 'Choose at least one test.')

@@ -185,7 +185,7 @@ test('a correction records the old and new values, and never undoes an unseen on
       sampleCalls.edit,
       request({
         sampleId: sample.id,
-        seenEditId: null,
+        seenVersion: 0,
         details: { ...detailsOf(sample), ...details },
       })
     );
@@ -201,7 +201,7 @@ test('a correction records the old and new values, and never undoes an unseen on
 test('the account that a sample is moved to learns nothing of what was corrected before', async () => {
   const sample = await sampleThat('receive');
   const details = { ...detailsOf(sample), patientName: 'Bina Sen' };
-  await agent.call(sampleCalls.edit, request({ sampleId: sample.id, seenEditId: null, details }));
+  await agent.call(sampleCalls.edit, request({ sampleId: sample.id, seenVersion: 0, details }));
   await agent.call(
     sampleCalls.transfer,
     request({ sampleId: sample.id, clientAccountId: lab.hospital.id })
