@@ -210,19 +210,15 @@ service cloud.firestore {
 
       // These hold network addresses, so only the two people on the call see them.
       match /signals/{name} {
+        // An answer has no author, and so no writer, until the server has given someone the call.
         function authors(call) { return {'offer': call.startedBy, 'answer': call.get('answeredBy', null)}; }
 
         function isOpen(call) {
           return call.state in ['connecting', 'ringing', 'active'] && call.expiresAt > request.time;
         }
 
-        function ringsHere(call) {
-          return call.state == 'ringing' && !(request.auth.uid in call.declinedBy)
-            && (call.fromClient ? isStaff() : inAccount(call.clientAccountId));
-        }
-
-        function validHandshake(handshake, otherFields) {
-          return handshake.keys().hasOnly(otherFields.concat(['sdp', 'candidates']))
+        function validHandshake(handshake) {
+          return handshake.keys().hasOnly(['sdp', 'candidates'])
             && isText(handshake.sdp, 20000)
             && handshake.candidates is list && handshake.candidates.size() <= 100;
         }
@@ -230,12 +226,7 @@ service cloud.firestore {
         allow get: if signedIn() && request.auth.uid in authors(record('calls', id)).values();
         allow create, update: if isUser(authors(record('calls', id)).get(name, null))
           && isOpen(record('calls', id))
-          && validHandshake(request.resource.data, []);
-        // The first answer stored takes the call. Its mark keeps a late one from passing as an update.
-        allow create: if name == 'answer' && signedIn()
-          && ringsHere(record('calls', id)) && isOpen(record('calls', id))
-          && request.resource.data.claim == true
-          && validHandshake(request.resource.data, ['claim']);
+          && validHandshake(request.resource.data);
       }
     }
 

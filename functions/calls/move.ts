@@ -38,7 +38,7 @@ export const ring: Handler<typeof voiceCalls.ring> = async ({ callId }, user) =>
 const isTakenBy = (call: CallRecord, user: Profile) =>
   call.state === 'active' && call.answeredBy === user.id;
 
-/** The call goes to the phone whose answer is stored first, by that phone or by this request. */
+/** The stored answer tells a repeated request from one by the same user's other phone. */
 const takeCall = (callId: string, answer: Handshake, user: Profile) =>
   changeCall(callId, async (call, now, tx) => {
     const moved = moveOwnCall(call, 'accept', user, now);

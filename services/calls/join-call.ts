@@ -80,9 +80,8 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
     if (!isOver()) ringOut(session, callId);
   }
 
-  /** The answer goes straight to the caller, so that the sound need not wait for the server. */
+  /** The server stores the answer as it gives this phone the call, so neither is left without the other. */
   async function sendAnswer(answer: Handshake) {
-    signalling.claim(answer);
     const accept = () => session.call(voiceCalls.accept, { callId, answer });
     const offer = await withRetries(accept, () => !isOver());
     accepted = true;

@@ -14,10 +14,6 @@ export function openSignalling(session: Session, callId: string, outgoing: boole
   return {
     write,
 
-    /** Refused if any answer is there already, the server's copy of this one included. */
-    claim: (answer: Handshake) =>
-      setDoc(signalOf(false), { ...answer, claim: true }).catch(() => {}),
-
     /** The first handshake asks to join the call. Later ones are written only if it succeeds. */
     sender(sendFirst: (handshake: Handshake) => Promise<boolean>) {
       const oneAtATime = pLimit(1);

@@ -4,7 +4,7 @@ import { signalRef } from '@/functions/calls/records';
 import { ringerCalls, voiceCalls } from '@/lib/calls/contract';
 import { createCall } from '@/services/session/call-function';
 import { closeApps } from '@/test/support/app';
-import { everyCaller, EVERYONE, STAFF, whoMay, whoMayCall } from '@/test/support/callers';
+import { everyCaller, EVERYONE, whoMay, whoMayCall } from '@/test/support/callers';
 import { age, lastCall, startRinging, storedCalls } from '@/test/support/calls';
 import { freshLab } from '@/test/support/lab';
 
@@ -33,7 +33,7 @@ test('who may call calls', async () => {
     place: EVERYONE,
     ring: EVERYONE,
     accept: EVERYONE,
-    report: EVERYONE,
+    sendEvent: EVERYONE,
     ringOut: EVERYONE,
   });
 });
@@ -71,28 +71,26 @@ test('signalling is read by the two people on the call, and each writes their ow
   await age(60);
   expect(await writers('offer')).toEqual([]);
   await age(-60);
-  await ask('agent', 'report', { event: 'hangUp' });
+  await ask('agent', 'sendEvent', { event: 'hangUp' });
   expect(await writers('offer')).toEqual([]);
 });
 
-test('a rung phone may store the first answer, and the call is then that phone’s alone', async () => {
-  const claim = ({ db }, sdp = 'first') =>
-    setDoc(signal(db, 'answer'), { ...HANDSHAKE, sdp, claim: true });
+test('of phones that accept at once, one gets the call and only its answer is stored', async () => {
   await ring();
+  // Two of these are the same agent's.
+  const phones = ['agent', 'agent', 'admin'];
+  const accept = n => refusal(phones[n], 'accept', { answer: { ...HANDSHAKE, sdp: `phone ${n}` } });
+  const race = () => Promise.all(phones.map((_, n) => accept(n)));
 
-  const claimants = () =>
-    whoMay(callers, caller => claim(caller).then(() => signalRef(callId, 'answer').delete()));
-  expect(await claimants()).toEqual(STAFF);
-
-  await claim(callers.agent);
-  expect(await claimants()).toEqual([]);
-  // The second of these is the agent's other phone.
-  for (const name of ['admin', 'agent']) expect(await refusal(name, 'accept')).toBe('conflict');
-  await ask('agent', 'accept', { answer: { ...HANDSHAKE, sdp: 'first' } });
-  expect(await lastCall()).toMatchObject({ state: 'active', answeredBy: lab.agent.id });
-  expect(await claimants()).toEqual([]);
-  await ask('agent', 'report', { event: 'hangUp' });
-  expect(await claimants()).toEqual([]);
+  const answers = await race();
+  expect(answers.filter(Boolean)).toEqual(['conflict', 'conflict']);
+  expect(await race()).toEqual(answers);
+  const winner = answers.indexOf(null);
+  expect((await signalRef(callId, 'answer').get()).get('sdp')).toBe(`phone ${winner}`);
+  expect(await lastCall()).toMatchObject({ state: 'active', answeredBy: lab[phones[winner]].id });
+  expect(await writers('answer')).toEqual([phones[winner]]);
+  await ask('owner', 'sendEvent', { event: 'hangUp' });
+  expect(await writers('answer')).toEqual([]);
 });
 
 test('nobody places, takes or ends a call that is not theirs', async () => {
@@ -102,7 +100,7 @@ test('nobody places, takes or ends a call that is not theirs', async () => {
   expect(await refusal('agent', 'place', to('nowhere'))).toBe('not_found');
   expect(await refusal('agent', 'place', to(lab.northside.id))).toBe('conflict');
   expect(await refusal('agent', 'place', { clientAccountId: lab.lakeview.id })).toBe('conflict');
-  expect(await refusal('otherAccount', 'report', { event: 'hangUp' })).toBe('not_found');
+  expect(await refusal('otherAccount', 'sendEvent', { event: 'hangUp' })).toBe('not_found');
   for (const action of ['ring', 'accept']) {
     expect(await refusal('otherAccount', action)).toBe('not_found');
     for (const name of ['owner', 'colleague']) expect(await refusal(name, action)).toBe('conflict');
@@ -110,7 +108,7 @@ test('nobody places, takes or ends a call that is not theirs', async () => {
 
   expect(await refusal('demoted', 'accept')).toBe('locked');
   await ask('agent', 'accept');
-  for (const name of ['colleague', 'admin']) await ask(name, 'report', { event: 'hangUp' });
+  for (const name of ['colleague', 'admin']) await ask(name, 'sendEvent', { event: 'hangUp' });
   expect(await lastCall()).toMatchObject({ state: 'active', answeredBy: lab.agent.id });
 });
 
@@ -118,5 +116,5 @@ test('a user rings with one call at a time', async () => {
   await ring();
   await ring();
   expect((await storedCalls()).slice(-2).map(call => call.state)).toEqual(['ended', 'ringing']);
-  await ask('owner', 'report', { event: 'hangUp' });
+  await ask('owner', 'sendEvent', { event: 'hangUp' });
 });

@@ -1,3 +1,5 @@
+import { waitForPendingWrites } from 'firebase/firestore';
+
 import { addMessages } from '@/dev/lab/chat';
 import { timerCallAudio } from '@/dev/local/call-audio';
 import { callRef } from '@/functions/calls/records';
@@ -259,6 +261,25 @@ test('Accept gets through a lost request and then a lost reply', async () => {
   });
   await talk(client, agent);
   expect(tries).toBe(3);
+});
+
+test('a phone that dies at Accept leaves the call to the others, its user’s included', async () => {
+  const [client, dying, tablet] = await phones('client', 'agent', 'agent');
+  const died = new Promise(resolve =>
+    jest.spyOn(dying.session, 'call').mockImplementation((action, input) => {
+      if (action !== voiceCalls.accept) return dying.call(action, input);
+      resolve();
+      return new Promise(() => {});
+    })
+  );
+  client.place(lab.lakeview.id);
+  dying.accept(await dying.rings());
+  await died;
+  await waitForPendingWrites(dying.db);
+  expect(await signalCount(await lastCall())).toBe(1);
+
+  tablet.accept(await tablet.rings());
+  await everyOne([client, tablet], it => it.reaches('active'));
 });
 
 test('a phone rings on through a slow network, and stops by itself after 45 s', async () => {
