@@ -121,7 +121,7 @@ service cloud.firestore {
       function ownedBy(quote) { return inAccount(quote.clientAccountId) && isUser(quote.createdBy); }
 
       function validQuote(quote) {
-        return isTextOrNull(quote.recipientName, 120)
+        return quote.updatedAt == request.time && isTextOrNull(quote.recipientName, 120)
           && quote.items is list && quote.items.size() > 0 && quote.items.size() <= 200
           && quote.discountPct is number && quote.discountPct >= 0
           && quote.discountPct <= record('clientAccounts', accountId()).maxDiscountPct
@@ -134,7 +134,6 @@ service cloud.firestore {
         && request.resource.data.keys().hasOnly(['clientAccountId', 'createdBy', 'recipientName',
           'items', 'discountPct', 'subtotal', 'total', 'searchKeys', 'createdAt', 'updatedAt'])
         && request.resource.data.createdAt == request.time
-        && request.resource.data.get('updatedAt', request.time) == request.time
         && validQuote(request.resource.data);
       allow update: if ownedBy(resource.data)
         && changesOnly(['recipientName', 'items', 'discountPct', 'subtotal', 'total', 'searchKeys'])
@@ -163,29 +162,27 @@ service cloud.firestore {
       }
 
       function describes(attachment, file) {
-        return attachment == null || (attachment.keys().hasOnly(['name', 'size', 'mime', 'thumbnail'])
+        return attachment.keys().hasOnly(['name', 'size', 'mime', 'thumbnail'])
           && isText(attachment.name, 255)
           && attachment.size == file.size && attachment.mime == file.mime
-          && validThumbnail(attachment.thumbnail));
+          && validThumbnail(attachment.thumbnail);
       }
 
       function validMessage(message) {
-        let side = role() == 'client' ? 'client' : 'support';
-        let attachment = message.get('attachment', null);
         return message.keys().hasOnly(['clientAccountId', 'senderId', 'body', 'attachmentPath',
             'attachmentKind', 'sampleCode', 'sentAt', 'readAt',
             'side', 'attachment', 'removed', 'updatedAt'])
           && message.sentAt == request.time
-          && message.get('updatedAt', request.time) == request.time
-          && message.get('side', side) == side
-          && message.readAt == null && message.get('removed', null) == null
+          && message.updatedAt == request.time
+          && message.side == (hasStaffRole() ? 'support' : 'client')
+          && message.readAt == null && message.removed == null
           && isTextOrNull(message.body, 4000)
           && isTextOrNull(message.sampleCode, 32)
           && (message.attachmentPath == null
-            ? message.attachmentKind == null && attachment == null
+            ? message.attachmentKind == null && message.attachment == null
               && (message.body != null || message.sampleCode != null)
             : ownUpload(message.attachmentPath, message.attachmentKind)
-              && describes(attachment, fileAt(message.attachmentPath)));
+              && describes(message.attachment, fileAt(message.attachmentPath)));
       }
 
       function mayWriteTo(account) {

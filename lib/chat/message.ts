@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { callSummarySchema } from '@/lib/calls/call';
-import { optionalText, orNull, time } from '@/lib/fields';
+import { optionalText, time } from '@/lib/fields';
 
 export const sideSchema = z.enum(['client', 'support']);
 export type Side = z.infer<typeof sideSchema>;
@@ -29,11 +29,11 @@ export const messageSchema = z.object({
   sampleCode: z.string().nullable(),
   sentAt: time,
   readAt: time.nullable(),
-  // A sender may leave the rest out, and the server then fills them in.
-  side: orNull(sideSchema),
-  attachment: orNull(attachmentSchema),
-  removed: orNull(z.enum(REMOVALS)),
-  updatedAt: time.default(0),
+  /** An unsent message has none. */
+  side: sideSchema.nullable(),
+  attachment: attachmentSchema.nullable(),
+  removed: z.enum(REMOVALS).nullable(),
+  updatedAt: time,
   /** Only in the message that the server writes when a call is over. */
   call: callSummarySchema.optional(),
 });

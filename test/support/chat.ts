@@ -4,6 +4,7 @@ import { db } from '@/functions/core/firestore';
 import { messageSchema } from '@/lib/chat/message';
 import { threadSchema } from '@/lib/chat/thread';
 import { HISTORY } from '@/lib/chat/views';
+import { isStaff } from '@/lib/roles';
 import { readStored } from '@/lib/stored';
 import { prepareFile } from '@/services/chat/attachments';
 import { messageOutbox, sendMessage } from '@/services/chat/send';
@@ -12,7 +13,7 @@ import { openList } from '@/services/live/live-list';
 
 import { until } from './app';
 
-/** A message of the required fields alone. */
+/** A message as its sender writes it, without the outbox. */
 export const plainMessage = (sender, fields) => ({
   clientAccountId: sender.clientAccountId,
   senderId: sender.id,
@@ -22,6 +23,10 @@ export const plainMessage = (sender, fields) => ({
   sampleCode: null,
   sentAt: serverTimestamp(),
   readAt: null,
+  side: isStaff(sender) ? 'support' : 'client',
+  attachment: null,
+  removed: null,
+  updatedAt: serverTimestamp(),
   ...fields,
 });
 

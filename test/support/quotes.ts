@@ -19,6 +19,7 @@ export const plainQuote = (creator, fields) => ({
   subtotal: 800,
   total: 720,
   createdAt: serverTimestamp(),
+  updatedAt: serverTimestamp(),
   ...fields,
 });
 

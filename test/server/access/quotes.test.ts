@@ -32,7 +32,8 @@ const create = ({ db, user }, fields) =>
     collection(db, 'quotes'),
     plainQuote({ id: user?.id ?? 'nobody', clientAccountId: lab.lakeview.id }, fields)
   );
-const change = async ({ db }, fields) => updateDoc(await ownersQuote(db), fields);
+const change = async ({ db }, fields) =>
+  updateDoc(await ownersQuote(db), { updatedAt: serverTimestamp(), ...fields });
 const dearest = count => Array(count).fill({ testCode: 'X', name: 'X', mrp: 99_999_999.99 });
 
 test('the account reads and makes quotes, and only the creator changes or deletes one', async () => {
@@ -55,6 +56,11 @@ test('the account reads and makes quotes, and only the creator changes or delete
   });
 });
 
+test('a change that other phones would not hear of is refused', async () => {
+  const unmarked = async ({ db }) => updateDoc(await ownersQuote(db), { recipientName: 'Dev' });
+  expect(await whoMay({ owner: callers.owner }, unmarked)).toEqual([]);
+});
+
 test('nobody raises a discount cap directly', async () => {
   const raise = ({ db }) =>
     updateDoc(doc(db, 'clientAccounts', lab.lakeview.id), { maxDiscountPct: 30 });
@@ -67,7 +73,7 @@ test.each(Object.entries({ create, change }))('what the creator may %s', async (
     aPaisaOver: { total: 720.01 },
     aPaisaUnder: { total: 719.99 },
     roundedUp: { subtotal: 103.5, discountPct: 5, total: 98.33 },
-    noRecipient: { recipientName: null, updatedAt: serverTimestamp() },
+    noRecipient: { recipientName: null },
     largest: storedFields({ ...CONTENT, items: dearest(MOST_ITEMS), discountPct: 14.99 }),
   };
   const bad = {

@@ -1,5 +1,3 @@
-import { addDoc, collection } from 'firebase/firestore';
-
 import { addMessages } from '@/dev/lab/chat';
 import { processNewMessage } from '@/functions/chat/new-message';
 import { removeFrom } from '@/functions/chat/remove';
@@ -8,23 +6,14 @@ import { db, serverTime } from '@/functions/core/firestore';
 import { fileRef } from '@/functions/media/files';
 import { chatCalls } from '@/lib/chat/contract';
 import { FILES, INBOX_VIEWS } from '@/lib/chat/views';
-import { MIME } from '@/lib/media/file-types';
 import { threadsInView } from '@/services/chat/notices';
 import { followRemovals } from '@/services/chat/removals';
 import { messagesOf, threadsOf } from '@/services/chat/stores';
 import { openList } from '@/services/live/live-list';
 import { downloadsOf } from '@/services/media/downloads';
-import { newMediaPath } from '@/services/media/uploads';
 import { mediaOf, pushOf } from '@/services/session/session';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
-import {
-  history,
-  picked,
-  plainMessage,
-  say,
-  storedMessages,
-  storedThread,
-} from '@/test/support/chat';
+import { picked, say, storedMessages, storedThread } from '@/test/support/chat';
 import { freshLab } from '@/test/support/lab';
 import { chunksOf, KB, kindOf, pdfOfSize } from '@/test/support/media';
 
@@ -125,19 +114,13 @@ test('the Inbox puts unread threads first, newest on top, and follows them live'
   expect(rows.map(it => it.unread.support.count)).toEqual([1, 0]);
 });
 
-test('a message of the required fields alone is completed, counted and delivered', async () => {
-  const thread = history(agent, account);
-  await until(thread, ({ complete }) => complete);
-  const attachmentPath = newMediaPath(client.session, 'chat', account);
-  await mediaOf(client.session).put(attachmentPath, pdfOfSize(KB), MIME.pdf);
-  await addDoc(
-    collection(client.db, 'messages'),
-    plainMessage(lab.client, { attachmentPath, attachmentKind: 'document' })
-  );
-  const { rows } = await until(thread, state => state.rows[0]?.side === 'client');
-  expect(rows[0].attachment).toMatchObject({ name: 'Attachment.pdf', size: KB });
-  await threadBecomes({ preview: 'Attachment.pdf', unread: { support: { count: 1 } } });
+test('a message’s file is kept for good, and the message is written only once', async () => {
+  const file = await picked(client, 'Form.pdf', pdfOfSize(KB));
+  const { id, attachmentPath } = await say(client, account, '', file);
+  await threadBecomes({ preview: 'Form.pdf', unread: { support: { count: 1 } } });
   expect((await fileRef(attachmentPath).get()).get('expiresAt')).toBeNull();
+  const { createTime, updateTime } = await messageRef(id).get();
+  expect(updateTime).toEqual(createTime);
 });
 
 test('an unsend takes the words and the file from the server and from other phones', async () => {
