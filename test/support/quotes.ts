@@ -11,7 +11,7 @@ export const CONTENT = {
   discountPct: 10,
 };
 
-/** A quote of the required fields alone. */
+/** A quote as its creator writes it, without the outbox. */
 export const plainQuote = (creator, fields) => ({
   clientAccountId: creator.clientAccountId,
   createdBy: creator.id,
