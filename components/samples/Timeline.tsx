@@ -9,12 +9,14 @@ import { useNow } from '@/hooks/useNow';
 import { isSystemId } from '@/lib/people/profile';
 import { reportOutlook } from '@/lib/samples/describe';
 import type { Sample } from '@/lib/samples/sample';
-import type { SampleEvent } from '@/lib/samples/sample-event';
+import type { SampleEvent, TimelineEvent } from '@/lib/samples/sample-event';
 import { dotted } from '@/lib/text';
 import { formatMoment, formatSpan } from '@/lib/time';
 import type { Tone } from '@/lib/tone';
 
-const EVENTS: Record<SampleEvent['kind'], { title: string; icon: IconName; tone: Tone }> = {
+type Look = { title: string; icon: IconName; tone: Tone };
+
+const EVENTS: Record<string, Look> = {
   register: { title: 'Collected', icon: 'water', tone: 'info' },
   receive: { title: 'Received', icon: 'flask', tone: 'info' },
   hold: { title: 'On hold', icon: 'pause', tone: 'warning' },
@@ -30,12 +32,22 @@ const EVENTS: Record<SampleEvent['kind'], { title: string; icon: IconName; tone:
   resolve: { title: 'Marked as dealt with', icon: 'checkmark', tone: 'neutral' },
   replace: { title: 'Re-collected', icon: 'repeat', tone: 'info' },
   remind: { title: 'Reminder sent', icon: 'notifications', tone: 'neutral' },
-};
+} satisfies Record<SampleEvent['kind'], Look>;
+
+const UNKNOWN: Look = { title: 'Update Vialine to see this step', icon: 'help', tone: 'neutral' };
 
 /** A centre wants to know which colleague did these. */
-const SHOWN_WITH_NAME: SampleEvent['kind'][] = ['share', 'download', 'resolve', 'edit'];
+const SHOWN_WITH_NAME = ['share', 'download', 'resolve', 'edit'];
 
-function EventStep({ sample, event, last }: { sample: Sample; event: SampleEvent; last: boolean }) {
+function EventStep({
+  sample,
+  event,
+  last,
+}: {
+  sample: Sample;
+  event: TimelineEvent;
+  last: boolean;
+}) {
   const { kind, at, version, reason, note, edits } = event;
   const name = useName(
     SHOWN_WITH_NAME.includes(kind) || isSystemId(event.actorId) ? event.actorId : null
@@ -51,7 +63,7 @@ function EventStep({ sample, event, last }: { sample: Sample; event: SampleEvent
     isStaff && event.confirmedByAgent && 'Patient confirmed by the agent'
   );
   return (
-    <Step {...EVENTS[kind]} detail={detail} last={last}>
+    <Step {...(EVENTS[kind] ?? UNKNOWN)} detail={detail} last={last}>
       {reason ? (
         <Text variant="label" className="mt-0.5">
           {reason}

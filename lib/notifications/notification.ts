@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { time } from '@/lib/fields';
 import type { NotifyPrefs } from '@/lib/people/profile';
 import { NOTIFICATION_KINDS, type NotificationKind } from '@/lib/samples/news';
-import { sampleEventSchema } from '@/lib/samples/sample-event';
 
 export const PREF_OF_KIND: Record<NotificationKind, keyof NotifyPrefs> = {
   received: 'received',
@@ -21,7 +20,7 @@ export const notificationSchema = z.object({
   kind: z.enum(NOTIFICATION_KINDS),
   title: z.string(),
   /** Finer than `kind`: a released hold and a new one share a toggle, but are different news. */
-  eventKind: sampleEventSchema.shape.kind.optional(),
+  eventKind: z.string().optional(),
   readAt: time.nullable(),
   createdAt: time,
   updatedAt: time.default(0),

@@ -47,3 +47,21 @@ export const sampleEventSchema = z.object({
 });
 
 export type SampleEvent = z.infer<typeof sampleEventSchema>;
+
+const { version, edits } = sampleEventSchema.shape;
+
+/**
+ * An event as its sample carries it, for display. It may be of a kind that a later version added,
+ * so only its id, kind and time are required, and fields that are not known are passed through.
+ */
+export const timelineEventSchema = sampleEventSchema.loose().extend({
+  kind: z.string(),
+  status: z.string().optional(),
+  reason: z.string().nullable().catch(null),
+  note: z.string().nullable().catch(null),
+  actorId: z.string().catch(''),
+  version: version.catch(undefined),
+  edits: edits.catch(undefined),
+});
+
+export type TimelineEvent = z.infer<typeof timelineEventSchema>;

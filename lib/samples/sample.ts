@@ -6,7 +6,7 @@ import { DAY, MINUTE } from '@/lib/time';
 
 import { latestReportSchema } from './latest-report';
 import { enteredDetails, storedDetails } from './patient-details';
-import { sampleEventSchema, statusSchema } from './sample-event';
+import { statusSchema, timelineEventSchema } from './sample-event';
 
 const sampleLink = z.object({ id: z.string(), code: z.string() });
 
@@ -46,7 +46,7 @@ export const sampleSchema = z.object({
   /** It came from another account, so the rules leave its full record of events to staff. */
   transferred: z.boolean().default(false),
   /** The latest events again, so that Sample Detail opens at once and offline. For display only. */
-  timeline: z.array(sampleEventSchema).default([]),
+  timeline: z.array(timelineEventSchema).default([]),
   // The server works these two out from the rest, so that queries can use them.
   lateAt: orNull(time),
   attention: orNull(z.enum(['on_hold', 'rejected', 'unshared', 'resend'])),
