@@ -13,7 +13,8 @@ function withMillis(value: unknown): unknown {
   return Object.fromEntries(Object.entries(value).map(([key, field]) => [key, withMillis(field)]));
 }
 
-const fieldsOf = (document: StoredDocument) => ({
+/** A document's fields as a record has them, before any schema has checked them. */
+export const fieldsOf = (document: StoredDocument) => ({
   ...(withMillis(document.data({ serverTimestamps: 'estimate' })) as object),
   id: document.id,
 });

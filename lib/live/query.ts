@@ -1,15 +1,23 @@
-type Value = string | number | boolean | null;
+import { z } from 'zod';
 
-/** A query as data, so that the server and the phone's mirror can both answer it. */
-export type Filter =
-  | [field: string, operator: '==' | 'array-contains', value: Value]
-  | [field: string, operator: '<' | '<=' | '>' | '>=', value: number]
-  | [field: string, operator: 'in' | 'array-contains-any', values: Value[]];
+const scalar = z.union([z.string(), z.number(), z.boolean()]);
+const valueSchema = scalar.nullable();
+type Value = z.infer<typeof valueSchema>;
 
-export type Order = [field: string, direction: 'asc' | 'desc'];
+/** A field, an operator and a value. As data, the server and the phone can both answer it. */
+export const filterSchema = z.union([
+  z.tuple([z.string(), z.enum(['==', 'array-contains']), valueSchema]),
+  z.tuple([z.string(), z.enum(['<', '<=', '>', '>=']), z.number()]),
+  z.tuple([z.string(), z.enum(['in', 'array-contains-any']), z.array(valueSchema)]),
+]);
+export type Filter = z.infer<typeof filterSchema>;
+
+export const orderSchema = z.tuple([z.string(), z.enum(['asc', 'desc'])]);
+export type Order = z.infer<typeof orderSchema>;
 
 /** A row's place in an order: its value for each ordered field, then its id. */
-export type Position = (string | number | boolean)[];
+export const positionSchema = z.array(scalar);
+export type Position = z.infer<typeof positionSchema>;
 
 const fieldOf = (row: object, field: string) => (row as Record<string, Value | Value[]>)[field];
 

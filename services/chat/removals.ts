@@ -15,18 +15,24 @@ const BRIEFLY = 5000;
 function follow(session: Session, cursor: number | null) {
   const downloads = downloadsOf(session);
   const where: Filter[] = [...accountScope(session), ['removed', 'in', [...REMOVALS]]];
+  let dropping: Promise<unknown> = Promise.resolve();
   return followChanges(session, { collection: 'messages', where }, cursor, {
-    onCursor: reached => void session.mirror.write(CURSOR, reached).catch(() => {}),
-    async onChanges(messages, gap) {
+    onChanges(messages, gap) {
       // Holding a thread for a moment brings its mirror up to date.
       for (const message of messages) {
         setTimeout(messagesOf(session, message.get('clientAccountId')).hold(), BRIEFLY);
       }
-      const paths: string[] = gap
-        ? (await downloads.paths()).filter(path => parseMediaPath(path).purpose === 'chat')
-        : messages.flatMap(message => message.get('removedPaths'));
-      await Promise.allSettled(paths.map(downloads.drop));
+      const dropFiles = async () => {
+        const paths: string[] = gap
+          ? (await downloads.paths()).filter(path => parseMediaPath(path).purpose === 'chat')
+          : messages.flatMap(message => message.get('removedPaths'));
+        await Promise.all(paths.map(downloads.drop));
+      };
+      dropping = Promise.all([dropping, dropFiles()]);
     },
+    // The cursor waits for the files to go, so that a start after a kill or a failure tries again.
+    onCursor: reached =>
+      void dropping.then(() => session.mirror.write(CURSOR, reached)).catch(() => {}),
   });
 }
 
@@ -37,6 +43,10 @@ export const followRemovals = (session: Session) =>
     const start = (cursor: number | null) => {
       if (!session.ended) stop = follow(session, cursor);
     };
-    session.mirror.read(CURSOR, time).then(start, () => start(0));
+    // A new phone has nothing to drop. One that has lost its cursor may have missed anything.
+    session.mirror.readAll(CURSOR, time).then(
+      ({ entries, damaged }) => start(entries.get(CURSOR) ?? (damaged.length > 0 ? 0 : null)),
+      () => start(0)
+    );
     return { stop: () => stop() };
   });

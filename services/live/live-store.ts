@@ -1,40 +1,43 @@
-import { z } from 'zod';
-
-import { RowSet, type Row, type SavedRows } from '@/lib/live/row-set';
+import { Counts } from '@/lib/live/counts';
+import { RowSet } from '@/lib/live/row-set';
+import type { Row } from '@/lib/live/view';
 import { createEmitter } from '@/lib/signal';
-import { readKnown } from '@/lib/stored';
+import { fieldsOf, type StoredDocument } from '@/lib/stored';
 import type { Session } from '@/services/session/session';
 
 import { followChanges } from './follow-changes';
+import { savedStore, type SavedStore } from './saved-store';
 import type { Source } from './types';
 
-/** A save rewrites every row, so a larger mirror gathers changes for longer. */
-const saveDelay = (rowCount: number) => 200 + Math.min(5000, rowCount * 8);
+const SAVE_DELAY = 300;
 const LINGER = 60_000;
+/** Besides those that are open or pinned. */
+const ROWS_IN_MEMORY = 600;
 
-interface Cursors {
-  changes: number | null;
-  removals: number | null;
-}
+type Cursors = SavedStore<Row>['cursors'];
+
+const isBrandNew = (row: Row) => 'createdAt' in row && row.createdAt === row.updatedAt;
 
 /**
  * Keeps a source's rows current while anything holds it: shows the mirror, follows what changed
- * since the mirror's cursor, and writes back. Lists and single rows fetch into it what it lacks.
+ * since the mirror's cursor, and writes back. Lists, rows and counts fetch into it what it lacks.
  */
 export class LiveStore<T extends Row> {
   readonly rows = new RowSet<T>();
+  readonly counts = new Counts();
   /** Fires whenever what a reader would see may differ. */
   readonly updated = createEmitter();
-  /** Fires for each live change, with the copy that the phone had, if any. */
-  readonly changed = createEmitter<[before: T | undefined, after: T | undefined]>();
   /** Whether the mirror has been read. */
   opened = false;
-  /** Rises when the rows are thrown away, so that a fetch begun before that is ignored. */
+  /** Whether the server has answered since the store began to follow it. */
+  caughtUp = false;
+  /** Rises with each gap, so that a fetch begun before it is ignored. */
   generation = 0;
 
+  private readonly saved: ReturnType<typeof savedStore<T>>;
+  private readonly stopWatchingConnection: () => void;
   private cursors: Cursors = { changes: null, removals: null };
-  /** A change came that this version cannot read. The cursor stays, for a later one to read it. */
-  private outdated = false;
+  private wasOffline: boolean;
   private holders = 0;
   private listeners: (() => void)[] = [];
   private saveTimer?: ReturnType<typeof setTimeout>;
@@ -44,20 +47,25 @@ export class LiveStore<T extends Row> {
     readonly session: Session,
     readonly source: Source<T>
   ) {
-    session.mirror
-      .read(
-        `cache/${source.name}`,
-        z.object({
-          rows: z.array(source.schema),
-          extents: z.custom<SavedRows<T>['extents']>(Array.isArray),
-          cursors: z.custom<Cursors>().optional(),
-        })
-      )
-      // A damaged cache is only a slower start.
+    const { offline } = session.connection;
+    this.wasOffline = offline.get();
+    this.stopWatchingConnection = offline.subscribe(() => {
+      this.wasOffline = true;
+      // A listener that is cut off never hears of a change that is undone, but a count may have.
+      this.counts.expire();
+    });
+
+    this.saved = savedStore(session.mirror, source);
+    this.saved
+      .read()
+      // A cache that cannot be read is only a slower start.
       .catch(() => null)
       .then(saved => {
-        if (saved) this.rows.load(saved);
-        this.cursors = saved?.cursors ?? this.cursors;
+        if (saved) {
+          this.rows.load(saved);
+          this.counts.load(saved.counts);
+          this.cursors = saved.cursors;
+        }
         this.opened = true;
         this.follow();
         this.updated.emit();
@@ -75,61 +83,88 @@ export class LiveStore<T extends Row> {
     };
   }
 
+  /** Puts a document from the server among the rows. Returns it, or its bare fields if unreadable. */
+  putDocument(document: StoredDocument): Row {
+    const fields = fieldsOf(document);
+    const row = this.source.schema.safeParse(fields).data;
+    const bare = { updatedAt: 0, ...fields };
+    if (row) this.rows.put(row);
+    else this.rows.putUnreadable(bare);
+    return row ?? bare;
+  }
+
+  /** Takes in documents that have changed. With `gap`, others changed that are not among them. */
+  applyChanges(documents: StoredDocument[], gap: boolean) {
+    if (gap) this.markGap();
+    for (const document of documents) {
+      const copy = this.rows.checked(document.id);
+      const after = this.putDocument(document);
+      // A copy that a page has already brought up to date does not show what the row was.
+      const before = copy && copy.updatedAt < after.updatedAt ? copy : undefined;
+      this.counts.noteChange(isBrandNew(after) && !copy ? null : before, after);
+    }
+    this.commit();
+  }
+
   /** Tells readers about new rows, and saves them soon. */
   commit() {
     this.updated.emit();
-    if (this.session.ended) return;
-    this.saveTimer ??= setTimeout(() => {
-      this.saveTimer = undefined;
-      // Rows with no cursor could never be brought up to date.
-      if (this.cursors.changes === null) return;
-      const saved = { ...this.rows.save(this.source.keep), cursors: this.cursors };
-      this.session.mirror.write(`cache/${this.source.name}`, saved).catch(() => {});
-    }, saveDelay(this.rows.all().length));
+    this.saveSoon();
+  }
+
+  saveSoon() {
+    if (!this.session.ended) this.saveTimer ??= setTimeout(() => this.save(), SAVE_DELAY);
+  }
+
+  async save() {
+    const { rows, counts, cursors, source } = this;
+    clearTimeout(this.saveTimer);
+    this.saveTimer = undefined;
+    rows.trim(Math.max(source.keep, ROWS_IN_MEMORY));
+    // Rows with no cursor could never be brought up to date.
+    if (cursors.changes === null) return;
+    await this.saved.write({ ...rows.save(source.keep), cursors, counts: counts.save() });
   }
 
   stop() {
     this.unfollow();
+    this.stopWatchingConnection();
     clearTimeout(this.saveTimer);
     clearTimeout(this.lingerTimer);
   }
 
   private unfollow() {
     this.listeners.splice(0).forEach(stop => stop());
+    this.caughtUp = false;
   }
 
   private advance = (which: keyof Cursors) => (cursor: number) => {
+    const isFirst = this.cursors[which] === null;
+    const catchesUp = which === 'changes' && !this.caughtUp;
     // What was fetched before the first cursor may have changed in between, unheard.
-    if (this.cursors[which] === null && !this.rows.isBlank()) this.startAfresh();
-    if (!this.outdated) this.cursors[which] = cursor;
-    this.commit();
+    if (isFirst && !this.rows.isBlank()) this.markGap();
+    this.cursors[which] = cursor;
+    this.caughtUp ||= catchesUp;
+    if (isFirst || catchesUp) this.commit();
+    else this.saveSoon();
   };
 
-  private startAfresh() {
+  private markGap() {
     this.generation++;
-    this.rows.load({ rows: [], extents: [] });
+    // When the first answer after a start finds the gap, nobody has had time to scroll.
+    this.rows.markGap(this.caughtUp || this.wasOffline);
+    this.counts.expire();
   }
 
   private follow() {
-    const { session, source, rows, cursors } = this;
+    const { session, source, rows, counts, cursors } = this;
     if (!this.opened || this.holders === 0 || this.listeners.length > 0 || session.ended) return;
 
     const inScope = { collection: source.collection, where: source.scope };
     this.listeners.push(
       followChanges(session, inScope, cursors.changes, {
         onCursor: this.advance('changes'),
-        onChanges: (documents, gap) => {
-          if (gap) this.startAfresh();
-          for (const document of documents) {
-            const before = rows.get(document.id);
-            const [row] = readKnown(source.schema, [document]);
-            this.outdated ||= !row;
-            // The old copy of such a row could show a report that has been withdrawn.
-            if (row ? rows.put(row) : rows.remove(document.id, Infinity))
-              this.changed.emit(before, row);
-          }
-          this.commit();
-        },
+        onChanges: (documents, gap) => this.applyChanges(documents, gap),
       })
     );
 
@@ -140,14 +175,13 @@ export class LiveStore<T extends Row> {
       ['collection', '==', source.collection],
     ];
     this.listeners.push(
-      followChanges(session, { collection: 'tombstones', where }, cursors.removals, {
+      followChanges(session, { collection: 'tombstones', where, readAll: true }, cursors.removals, {
         onCursor: this.advance('removals'),
-        onChanges: (tombstones, gap) => {
-          if (gap) this.startAfresh();
+        onChanges: tombstones => {
           for (const tombstone of tombstones) {
             rows.remove(tombstone.get('rowId'), tombstone.get('updatedAt').toMillis());
           }
-          this.changed.emit(undefined, undefined);
+          counts.expire();
           this.commit();
         },
       })

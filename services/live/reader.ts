@@ -1,11 +1,14 @@
 import { backoff } from '@/lib/backoff';
 import { AppError, toAppError } from '@/lib/errors';
-import type { Row } from '@/lib/live/row-set';
+import type { Row } from '@/lib/live/view';
 import { createSignal } from '@/lib/signal';
+import { countOf } from '@/lib/text';
 
 import type { LiveStore } from './live-store';
 
 interface Reading<State> {
+  /** Has the store keep what this reads, until the returned function is called. */
+  open?(): () => void;
   /** Whether the store lacks something that only the server has. */
   needsFetch(): boolean;
   /** Resolves to a step that puts the answer into the store. */
@@ -13,6 +16,15 @@ interface Reading<State> {
   state(error: AppError | null): State;
   same(a: State, b: State): boolean;
 }
+
+/** What a reader says in place of rows that fail their schema, if there are any. */
+export const unreadableError = (count: number) =>
+  count === 0
+    ? null
+    : new AppError(
+        'invalid',
+        `${countOf(count, 'item')} cannot be shown. Update Vialine, or contact the laboratory.`
+      );
 
 /** Something on screen that reads a store: it fetches what is missing, and retries by itself. */
 export function createReader<T extends Row, State>(store: LiveStore<T>, reading: Reading<State>) {
@@ -73,6 +85,7 @@ export function createReader<T extends Row, State>(store: LiveStore<T>, reading:
     subscribe(listener: () => void) {
       watchers++;
       const stops = [
+        reading.open?.(),
         store.hold(),
         store.updated.subscribe(() => update()),
         offline.subscribe(() => tryAgain()),
@@ -81,7 +94,7 @@ export function createReader<T extends Row, State>(store: LiveStore<T>, reading:
       tryAgain();
       return () => {
         if (--watchers === 0) clearTimeout(retryTimer);
-        stops.forEach(stop => stop());
+        stops.forEach(stop => stop?.());
       };
     },
   };

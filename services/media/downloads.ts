@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { toAppError } from '@/lib/errors';
 import { parseMediaPath } from '@/lib/media/paths';
+import { createEmitter } from '@/lib/signal';
 import { mediaOf, type Session } from '@/services/session/session';
 
 const FILES_KEPT = 400;
@@ -13,6 +14,7 @@ export const downloadsOf = (session: Session) =>
     const folder = `${session.user.id}/cache/media`;
     const localPath = (path: string) => `${folder}/${parseMediaPath(path).fileId}`;
     const running = new Map<string, Promise<string>>();
+    const added = createEmitter();
     const recent = session.mirror
       .read('kept/downloads', z.array(z.string()))
       .then(paths => new Set(paths));
@@ -47,6 +49,7 @@ export const downloadsOf = (session: Session) =>
       // A sign-out may have wiped the folder while this was on its way.
       if (session.ended) await files.remove(folder);
       await session.mirror.write('kept/downloads', [...(await recent).add(path)]).catch(() => {});
+      added.emit();
       return uri;
     }
 
@@ -81,6 +84,9 @@ export const downloadsOf = (session: Session) =>
       keep: (path: string, bytes: Uint8Array) => add(path, files.write(localPath(path), bytes)),
 
       drop,
+
+      /** Fires when the phone gains a copy. */
+      added,
 
       /** The stored paths that the phone has copies of. */
       paths: async () => [...(await recent)],

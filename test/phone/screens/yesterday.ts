@@ -1,6 +1,7 @@
 import { messageSchema, NO_FILE } from '@/lib/chat/message';
 import { threadSchema } from '@/lib/chat/thread';
 import { accountSchema } from '@/lib/people/account';
+import { savedStore } from '@/services/live/saved-store';
 import { savedMenu } from '@/services/menu/saved-menu';
 import { MORNING, moved, newSample } from '@/test/support/sample';
 
@@ -82,7 +83,13 @@ const MENU = [
 
 export async function fillMirror(mirror) {
   for (const [name, rows] of Object.entries(STORES)) {
-    await mirror.write(`cache/${name}`, { rows, extents: [] });
+    await savedStore(mirror, { name, keep: 1 }).write({
+      rows,
+      unchecked: [],
+      extents: [],
+      counts: [],
+      cursors: { changes: MORNING, removals: MORNING },
+    });
   }
   await savedMenu(mirror).save(MENU, { revision: 1 });
 }

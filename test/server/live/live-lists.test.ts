@@ -1,19 +1,20 @@
-import { z } from 'zod';
-
 import { demoPatient } from '@/dev/demo/patients';
 import { addSamples } from '@/dev/lab/samples';
 import { db } from '@/functions/core/firestore';
-import { filtersOf } from '@/lib/live/row-set';
+import { filtersOf } from '@/lib/live/view';
 import { sampleCalls } from '@/lib/samples/contract';
 import { collectedIn, SAMPLE_VIEWS, sampleSearch, sampleWithCode } from '@/lib/samples/views';
 import { HOUR } from '@/lib/time';
+import { accountScope } from '@/services/live/account-scope';
+import { countOnServer } from '@/services/live/count-on-server';
 import { followChanges } from '@/services/live/follow-changes';
 import { openList } from '@/services/live/live-list';
-import { countRows } from '@/services/live/live-row';
+import { openRow } from '@/services/live/live-row';
 import { samplesOf } from '@/services/samples/store';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
 import { openLink } from '@/test/support/link';
+import { onDisk } from '@/test/support/live';
 import { deskOf, entryFor, request } from '@/test/support/tracking';
 
 let lab, agent, desk, history, link;
@@ -45,9 +46,7 @@ const hasStatus = (sample, status) => state =>
   state.rows.find(it => it.id === sample.id)?.status === status;
 const hasFirstPage = state => state.rows.length >= 30;
 const saved = ({ session }, holds) =>
-  eventually(async () =>
-    expect(holds(await session.mirror.read('cache/samples', z.any()))).toBe(true)
-  );
+  eventually(async () => expect(holds(await onDisk(samplesOf(session)))).toBe(true));
 
 test('pages reach every sample once, and the oldest page stays live', async () => {
   const list = show(await openApp(lab.client));
@@ -87,7 +86,14 @@ test('every list can be asked for by a client and by staff', async () => {
   expect((await Promise.all(lists.map(settled))).filter(state => state.error)).toEqual([]);
 
   const countsFor = ({ session }) =>
-    Promise.all(views.map(view => countRows(samplesOf(session), filtersOf(view))));
+    Promise.all(
+      views.map(view =>
+        countOnServer(session.db, {
+          collection: 'samples',
+          where: [...accountScope(session), ...filtersOf(view)],
+        })
+      )
+    );
   expect(await countsFor(client)).toEqual(await countsFor(agent));
 });
 
@@ -182,7 +188,7 @@ test('a change between a first page and the first cursor is not missed', async (
   expect(rows[0].code).toBe('CH-1');
 });
 
-test('a row that this version cannot read is not shown stale, and a later version gets it', async () => {
+test('a row that this version cannot read is neither shown stale nor left out in silence, and a later version gets it', async () => {
   const [sample, other] = await addSamples(Array(2).fill({ clientAccountId: lab.hospital.id }));
   const first = await openApp(lab.hospitalClient);
   const list = show(first);
@@ -193,8 +199,10 @@ test('a row that this version cannot read is not shown stale, and a later versio
       .update({ status, ...(ahead && { updatedAt: new Date(Date.now() + ahead) }) });
   await change(sample, 'archived', 1000);
   await change(other, 'received', HOUR);
-  const { rows } = await until(list, hasStatus(other, 'received'));
+  const { rows, complete, error } = await until(list, hasStatus(other, 'received'));
   expect(rows.map(it => it.id)).not.toContain(sample.id);
+  expect([complete, error.message]).toEqual([false, expect.stringMatching(/^1 item cannot be/)]);
+  expect((await settled(openRow(samplesOf(first.session), sample.id))).error).toEqual(error);
   await saved(first, hasStatus(other, 'received'));
   await first.kill();
 

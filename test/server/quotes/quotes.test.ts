@@ -1,14 +1,15 @@
 import { addDoc, collection } from 'firebase/firestore';
-import { z } from 'zod';
 
 import { addQuotes, demoItems } from '@/dev/lab/quotes';
 import { db } from '@/functions/core/firestore';
 import { announceDeletion } from '@/functions/quotes/announce-deletion';
 import { deleteQuote, quoteOutbox, saveQuote } from '@/services/quotes/changes';
 import { QUOTE_CHANGES } from '@/services/quotes/deliver';
+import { quotesOf } from '@/services/quotes/store';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
 import { openLink } from '@/test/support/link';
+import { onDisk } from '@/test/support/live';
 import { CONTENT, plainQuote, quoteList } from '@/test/support/quotes';
 
 let lab, link, app;
@@ -96,7 +97,7 @@ test('a colleague hears of a new, changed and deleted quote, even with the app c
   await deleteQuote(app.session, quote);
   await listed(list, ['Old']);
 
-  const mirrored = () => colleague.session.mirror.read('cache/quotes', z.any());
+  const mirrored = () => onDisk(quotesOf(colleague.session));
   await eventually(async () => expect((await mirrored()).rows).toMatchObject([{ id: old.id }]));
   await colleague.kill();
   await deleteQuote(app.session, old);

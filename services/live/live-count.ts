@@ -1,0 +1,42 @@
+import { delay } from 'es-toolkit/promise/delay';
+
+import type { CountedView } from '@/lib/live/counts';
+import { filtersOf, type Row } from '@/lib/live/view';
+
+import { countOnServer } from './count-on-server';
+import type { LiveStore } from './live-store';
+import { createReader } from './reader';
+
+/** Changes come in runs, and one count serves them all. */
+const RECOUNT_DELAY = 400;
+
+/**
+ * How many rows a view has on the server. It is counted again after a start, a gap or a change that
+ * can alter it. Until then it is the server's last figure or, with none, that of the phone's rows.
+ */
+export function openCount<T extends Row>(store: LiveStore<T>, view: CountedView) {
+  const { session, source, counts, rows } = store;
+  const where = [...source.scope, ...filtersOf(view)];
+  const key = JSON.stringify([source.name, where]);
+  // A tab's badge and its screen show the same count, and ask for it once.
+  const running = session.own('running counts', () => new Map<string, Promise<() => void>>());
+
+  async function count() {
+    if (counts.has(view)) await delay(RECOUNT_DELAY);
+    const finish = counts.begin(view);
+    const value = await countOnServer(session.db, { collection: source.collection, where });
+    return () => finish(value);
+  }
+
+  return createReader<T, number>(store, {
+    // Counted any sooner, it would only be counted again for the changes that are on their way.
+    needsFetch: () => store.caughtUp && !counts.holds(view),
+    fetch() {
+      const counting = running.get(key) ?? count().finally(() => running.delete(key));
+      running.set(key, counting);
+      return counting;
+    },
+    state: () => counts.best(view, rows.all),
+    same: Object.is,
+  });
+}
