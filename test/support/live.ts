@@ -11,7 +11,7 @@ export const watched = reader => Object.assign(reader, { close: reader.subscribe
 /** A view of these rows, worked out the plain way. */
 export const listOf = (rows, view) =>
   [...rows]
-    .filter(row => passesAll(row, filtersOf(view)) && (view.matches?.(row) ?? true))
+    .filter(row => view.matches?.(row) ?? passesAll(row, filtersOf(view)))
     .sort((a, b) =>
       comparePositions(positionOf(a, view.orderBy), positionOf(b, view.orderBy), view.orderBy)
     );
