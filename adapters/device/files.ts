@@ -3,7 +3,8 @@ import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
-import type { Files } from '@/ports/device';
+import { unlessAborted } from '@/lib/promises';
+import type { DownloadWatch, Files } from '@/ports/device';
 
 import { downloadError, storageError } from './errors';
 import { clearTemporary, copiesOf, discard, draftFile } from './temporary';
@@ -41,13 +42,15 @@ async function keep(path: string, fill: (draft: File) => void | Promise<void>): 
  * Not `File.downloadFileAsync`: on Android it gives up after ten silent seconds, and holds up every
  * other Expo call until it ends. Not a background session: on iOS that waits for a network forever.
  */
-async function downloadTo(draft: File, url: string) {
+async function downloadTo(draft: File, url: string, { signal, onProgress }: DownloadWatch) {
   const sessionType = FileSystemSessionType.FOREGROUND;
-  const result = await createDownloadResumable(url, draft.uri, { sessionType })
-    .downloadAsync()
+  const task = createDownloadResumable(url, draft.uri, { sessionType }, onProgress);
+  const result = await unlessAborted(signal, task.downloadAsync())
     .catch(error => {
       throw storageError(error, 'offline');
-    });
+    })
+    // Also for one that has finished: the library keeps its progress listener until then.
+    .finally(() => void task.cancelAsync().catch(() => {}));
   if (result?.status !== 200) throw downloadError(result?.status);
 }
 
@@ -61,7 +64,7 @@ export const files: Files = {
     return file.exists ? file.uri : null;
   },
 
-  download: (url, path) => keep(path, draft => downloadTo(draft, url)),
+  download: (url, path, watch) => keep(path, draft => downloadTo(draft, url, watch)),
 
   async list(path) {
     const folder = folderAt(path);

@@ -1,4 +1,4 @@
-import { AppError } from '@/lib/errors';
+import { fetchFile } from '@/dev/local/fetch-file';
 import { createEmitter, createSignal } from '@/lib/signal';
 
 /** AsyncStorage with Android's limit on a row, and a `capacity` in bytes that a test can lower. */
@@ -14,7 +14,7 @@ export function memoryStorage() {
         ...storage.entries,
         ...pairs.map(([key, text]) => [key, Buffer.from(text).toString()]),
       ]);
-      const sizes = [...next.values()].map(text => Buffer.byteLength(text));
+      const sizes = [...next.values()].map(text => Buffer.byteLength(text ?? ''));
       if (sizes.some(size => size > 2_000_000))
         throw new Error('Row too big to fit into CursorWindow');
       if (sizes.reduce((sum, size) => sum + size, 0) > storage.capacity)
@@ -41,11 +41,8 @@ export function memoryFiles() {
       return `file:///${path}`;
     },
     find: async path => (contents.has(path) ? `file:///${path}` : null),
-    async download(url, path) {
-      const response = await fetch(url).catch(() => Promise.reject(new AppError('offline')));
-      if (!response.ok) throw new AppError('forbidden');
-      return files.write(path, await response.arrayBuffer());
-    },
+    download: async (url, path, watch) =>
+      files.write(path, await (await fetchFile(url, watch)).arrayBuffer()),
     list: async folder => [
       ...new Set(under(folder).map(path => path.slice(folder.length + 1).split('/')[0])),
     ],

@@ -1,15 +1,10 @@
-import { downloadError } from '@/adapters/device/errors';
-import { AppError } from '@/lib/errors';
+import { fetchFile } from '@/dev/local/fetch-file';
 import type { Files } from '@/ports/device';
 
 import { clearTemporary } from './temporary';
 
 const segmentsOf = (path: string) => path.split('/').filter(Boolean);
 const keyOf = (path: string) => `/${segmentsOf(path).map(encodeURIComponent).join('/')}`;
-
-function offline(): never {
-  throw new AppError('offline');
-}
 
 /** Files live in the Cache API, and are handed out as object URLs that last until a reload. */
 export function createFiles(phoneName: string): Files {
@@ -55,11 +50,7 @@ export function createFiles(phoneName: string): Files {
       return stored ? uriOf(keyOf(path), await stored.blob()) : null;
     },
 
-    async download(url, path) {
-      const response = await fetch(url).catch(offline);
-      if (!response.ok) throw downloadError(response.status);
-      return store(path, await response.blob().catch(offline));
-    },
+    download: async (url, path, watch) => store(path, await fetchFile(url, watch)),
 
     async list(folder) {
       const depth = segmentsOf(folder).length;

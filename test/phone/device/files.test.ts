@@ -18,15 +18,18 @@ jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn() } }));
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
 
 const LINK = 'https://lab.example/media?token=1';
+const WATCH = { signal: new AbortController().signal, onProgress() {} };
+const cancelAsync = jest.fn(async () => {});
 const bytes = text => new Uint8Array(Buffer.from(text));
 
 /** The library writes whatever arrives, an error page too, before it reports how things ended. */
 function serve(body, ending) {
   createDownloadResumable.mockImplementation((url, uri) => ({
+    cancelAsync,
     async downloadAsync() {
       new File(uri).write(body);
       if (ending instanceof Error) throw ending;
-      return { status: ending };
+      return { status: await ending };
     },
   }));
 }
@@ -103,13 +106,29 @@ describe('kept files', () => {
 describe('download', () => {
   test('keeps the answer at its path, and fails rather than waits for a network', async () => {
     serve('result', 200);
-    const uri = await files.download(LINK, 'uid/reports/1');
+    const uri = await files.download(LINK, 'uid/reports/1', WATCH);
 
     expect(textAt(uri)).toBe('result');
     expect(everyFile()).toEqual(['files/vialine/uid/reports/1']);
-    expect(createDownloadResumable).toHaveBeenCalledWith(LINK, expect.any(String), {
-      sessionType: FileSystemSessionType.FOREGROUND,
+    expect(createDownloadResumable).toHaveBeenCalledWith(
+      LINK,
+      expect.any(String),
+      {
+        sessionType: FileSystemSessionType.FOREGROUND,
+      },
+      WATCH.onProgress
+    );
+  });
+
+  test('that hangs is cancelled when asked, without waiting for the library', async () => {
+    const stopper = new AbortController();
+    serve('half', { then: () => stopper.abort() });
+    const watch = { ...WATCH, signal: stopper.signal };
+    await expect(files.download(LINK, 'uid/reports/1', watch)).rejects.toMatchObject({
+      kind: 'offline',
     });
+    expect(cancelAsync).toHaveBeenCalledTimes(1);
+    expect(everyFile()).toEqual([]);
   });
 
   test.each([
@@ -120,7 +139,7 @@ describe('download', () => {
     [new Error('No space left on device'), 'unexpected'],
   ])('that ends in %s is %s, and leaves nothing behind', async (ending, kind) => {
     serve('not the report', ending);
-    await expect(files.download(LINK, 'uid/reports/1')).rejects.toMatchObject({ kind });
+    await expect(files.download(LINK, 'uid/reports/1', WATCH)).rejects.toMatchObject({ kind });
     expect(everyFile()).toEqual([]);
   });
 });
