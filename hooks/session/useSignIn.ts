@@ -6,6 +6,7 @@ import { useApp, useSessionState } from '@/contexts/AppContext';
 import { useAction } from '@/hooks/useAction';
 import { AppError } from '@/lib/errors';
 import { credentialsSchema } from '@/lib/session/credentials';
+import { STORAGE_PROBLEMS } from '@/lib/session/storage-problems';
 import type { Tone } from '@/lib/tone';
 import type { Ending } from '@/services/app/session-manager';
 import { emailPasswordLink } from '@/services/session/sign-in';
@@ -24,6 +25,8 @@ const ENDINGS: Record<Ending, Message> = {
   },
   changed: { tone: 'info', title: 'Your access has changed. Sign in again.' },
   expired: { tone: 'info', title: 'You were signed out. Sign in again.' },
+  newer_format: { tone: 'warning', title: STORAGE_PROBLEMS.newer_format },
+  not_migrated: { tone: 'warning', title: STORAGE_PROBLEMS.not_migrated },
 };
 
 export function useSignIn() {

@@ -2,21 +2,25 @@ import { uniq } from 'es-toolkit/array/uniq';
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { doc } from 'firebase/firestore';
 
+import { AppError } from '@/lib/errors';
 import { isLockedOut, userRecordSchema, sameAccess, type Profile } from '@/lib/people/profile';
 import type { Credentials } from '@/lib/session/credentials';
+import { STORAGE_PROBLEMS, type StorageProblem } from '@/lib/session/storage-problems';
 import { createSignal } from '@/lib/signal';
 import { readStored } from '@/lib/stored';
-import { eraseIfDeleted, usersWithUnsent } from '@/services/deletion/erase-from-phone';
+import { eraseIfDeleted, usersOnPhone } from '@/services/deletion/erase-from-phone';
 import { listen } from '@/services/live/listen';
+import { migratePhone } from '@/services/migration/migrate-phone';
 import type { Ports } from '@/services/session/ports';
 import { createSession, type Session } from '@/services/session/session';
 import { authenticate } from '@/services/session/sign-in';
-import { PROFILE_KEY } from '@/services/storage/layout';
+import { createMirror } from '@/services/storage/mirror';
+import { savedProfile } from '@/services/storage/saved-profile';
 
 import { startBackgroundWork } from './background-work';
 
 /** Why the app signed a user out without being asked. */
-export type Ending = 'locked' | 'deleted' | 'changed' | 'expired';
+export type Ending = 'locked' | 'deleted' | 'changed' | 'expired' | StorageProblem;
 
 export type SessionState =
   | { status: 'restoring'; session: null }
@@ -36,10 +40,7 @@ export function createSessionManager(ports: Ports) {
   const state = createSignal<SessionState>({ status: 'restoring', session: null });
   let wiping: Promise<unknown> = Promise.resolve();
   let forcedOut: string[] = [];
-
-  // On a full phone this fails, and the only cost is a sign-in after the next restart.
-  const remember = (profile: Profile) =>
-    storage.multiSet([[PROFILE_KEY, JSON.stringify(profile)]]).catch(() => {});
+  const remembered = savedProfile(storage);
 
   async function wipe(session: Session, keepUnsent: boolean) {
     const { id } = session.user;
@@ -51,7 +52,7 @@ export function createSessionManager(ports: Ports) {
       tray.clear(),
     ]);
     // Last, so that a wipe that was cut short runs again at the next start.
-    await storage.multiRemove([PROFILE_KEY]);
+    await remembered.remove();
   }
 
   function end(session: Session | null, ending: Ending | null) {
@@ -70,7 +71,7 @@ export function createSessionManager(ports: Ports) {
   async function eraseDeletedUsers() {
     try {
       await Promise.all([restored, wiping]);
-      for (const id of uniq([...forcedOut, ...(await usersWithUnsent(ports))])) {
+      for (const id of uniq([...forcedOut, ...(await usersOnPhone(ports))])) {
         if (id === state.get().session?.user.id || !(await eraseIfDeleted(ports, id))) continue;
         forcedOut = [];
         if (!state.get().session)
@@ -94,7 +95,7 @@ export function createSessionManager(ports: Ports) {
         const ending = endingFor(latest, session);
         if (!latest || ending) return void end(session, ending);
         session.profile.set(latest);
-        remember(latest);
+        remembered.write(latest);
       }),
     }));
     startBackgroundWork(session);
@@ -103,10 +104,24 @@ export function createSessionManager(ports: Ports) {
 
   // Firebase checks a stored sign-in over the network before it reports it. The mirror must not
   // wait for that, so the session opens on the remembered profile and ends if Firebase disagrees.
-  const restored = storage
-    .multiGet([PROFILE_KEY])
-    .then(([entry]) => open(userRecordSchema.parse(JSON.parse(entry?.[1] ?? 'null'))))
-    .catch(() => state.set({ status: 'signed_out', session: null, ending: null }));
+  async function restore() {
+    const problem = await migratePhone(storage);
+    const profile = problem ? null : await remembered.read();
+    if (profile) open(profile);
+    else state.set({ status: 'signed_out', session: null, ending: problem });
+  }
+  const restored = restore().catch(() =>
+    state.set({ status: 'signed_out', session: null, ending: null })
+  );
+
+  /** A user whose remembered profile was lost never had a sign-out to clear their data. */
+  async function wipeAllBut(userId: string) {
+    for (const id of await usersOnPhone(ports)) {
+      if (id === userId) continue;
+      await device.files.remove(`${id}/cache`);
+      await createMirror(storage, id).wipe({ keepUnsent: true });
+    }
+  }
 
   network.watch(connected => connected && eraseDeletedUsers());
   network.onWake(eraseDeletedUsers);
@@ -118,8 +133,11 @@ export function createSessionManager(ports: Ports) {
     async signIn(credentials: Credentials) {
       await restored;
       await end(state.get().session, null);
+      const problem = await migratePhone(storage);
+      if (problem) throw new AppError('unexpected', STORAGE_PROBLEMS[problem]);
       const profile = await authenticate(firebase, credentials);
-      await remember(profile);
+      await wipeAllBut(profile.id);
+      await remembered.write(profile);
       open(profile);
     },
 

@@ -43,6 +43,7 @@ const isStored = ({ db }: Session, { id }: Message) =>
 export const MESSAGES: OutboxKind<Message> = {
   name: 'messages',
   schema: messageSchema,
+  whenLost: { one: 'message', many: 'messages', advice: 'Check the chat and write again.' },
   laneOf: message => message.clientAccountId,
 
   async send(session, message, attempt) {

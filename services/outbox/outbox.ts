@@ -1,12 +1,10 @@
-import type { z } from 'zod';
-
 import { backoff } from '@/lib/backoff';
 import { toAppError, type ErrorKind } from '@/lib/errors';
 import { createSignal } from '@/lib/signal';
 import { MINUTE } from '@/lib/time';
 import type { Session } from '@/services/session/session';
 
-import { openQueue, type Payload, type Queued } from './queue';
+import { openQueue, type Payload, type Queued, type QueueKind } from './queue';
 
 export interface Attempt {
   /** One of the files that the item was added with. */
@@ -17,9 +15,7 @@ export interface Attempt {
 }
 
 /** How one kind of item reaches the server. */
-export interface OutboxKind<T> {
-  name: string;
-  schema: z.ZodType<T>;
+export interface OutboxKind<T> extends QueueKind<T> {
   /** Items of one lane go in order. Lanes do not wait for each other. */
   laneOf(payload: T): string;
   /** Must be safe to repeat: an answer can be lost after the server has done the work. */
@@ -38,7 +34,7 @@ const OFFLINE_WAIT = 10 * MINUTE;
 
 function createOutbox<T extends Payload>(session: Session, kind: OutboxKind<T>) {
   const { offline } = session.connection;
-  const queue = openQueue(session, kind.name, kind.schema);
+  const queue = openQueue(session, kind);
   const waiting = createSignal<Queued<T>[]>([]);
   const progress = createSignal<Record<string, number>>({});
   const lanes = new Map<string, { id: string; stopper: AbortController }>();

@@ -4,15 +4,29 @@ import { z } from 'zod';
 
 import { backoff } from '@/lib/backoff';
 import { AppError } from '@/lib/errors';
+import type { LossWording } from '@/lib/outbox/losses';
+import { onceUnlessFailed } from '@/lib/promises';
 import { createSignal } from '@/lib/signal';
 import type { Session } from '@/services/session/session';
+import type { EntryName } from '@/services/storage/mirror';
+
+import { DISCARDED, itemEntry, parseItemEntry, UNCOUNTED } from './entries';
+import { lossesOf } from './losses';
 
 /** Something that a user wrote, under the id that it will have on the server. */
 export interface Payload {
   id: string;
 }
 
+/** How one kind of item is stored. */
+export interface QueueKind<T> {
+  name: string;
+  schema: z.ZodType<T>;
+  whenLost: LossWording;
+}
+
 export interface Queued<T> {
+  entry: EntryName;
   payload: T;
   /** Why it was refused. It then waits for the user to retry or discard it. */
   failure: string | null;
@@ -21,39 +35,60 @@ export interface Queued<T> {
 }
 
 /** An outbox's items and their files, as the phone stores them. */
-export function openQueue<T extends Payload>(session: Session, name: string, schema: z.ZodType<T>) {
+export function openQueue<T extends Payload>(session: Session, kind: QueueKind<T>) {
+  const { mirror } = session;
   const { files } = session.ports.device;
-  const entry = `unsent/${name}` as const;
-  const folder = `${session.user.id}/${entry}`;
+  const folder = `${session.user.id}/unsent/${kind.name}`;
+  const storedSchema = z.object({
+    payload: kind.schema,
+    failure: z.string().nullable(),
+    discarded: z.literal(true).optional(),
+  });
   const items = createSignal<Queued<T>[]>([]);
   const inTurn = pLimit(1);
+  let nextPlace = 0;
 
-  const stored = z.array(
-    z.object({
-      payload: schema,
-      failure: z.string().nullable(),
-      discarded: z.literal(true).optional(),
-    })
-  );
-  const load = async () => items.set((await session.mirror.read(entry, stored)) ?? []);
-  let loaded = load().catch(() => delay(backoff(1)).then(load));
-  // Until the stored items can be read, nothing is written over them.
-  const change = (work: () => Promise<unknown>) =>
-    inTurn(() => (loaded = loaded.catch(load)).then(work));
+  const load = onceUnlessFailed(async () => {
+    const { entries, damaged } = await mirror.readAll(`unsent/${kind.name}/`, storedSchema);
+    const places = [...entries.keys(), ...damaged].map(entry => parseItemEntry(entry).place);
+    nextPlace = Math.max(-1, ...places) + 1;
+    items.set([...entries].map(([entry, stored]) => ({ ...stored, entry })));
+    if (damaged.length > 0) noteLoss(damaged);
+  });
 
-  async function save(next: Queued<T>[]) {
+  // Until the stored items can be read, nothing is written beside them.
+  const change = (work: () => Promise<unknown>) => inTurn(() => load().then(work));
+
+  function keepLoading(failures: number) {
     if (session.ended) return;
-    await session.mirror.write(entry, next);
-    items.set(next);
+    inTurn(load).catch(() => delay(backoff(failures)).then(() => keepLoading(failures + 1)));
+  }
+  keepLoading(0);
+
+  function noteLoss(damaged: EntryName[]) {
+    const clear = () => change(() => mirror.writeMany(damaged.map(it => [it, null])).then(sweep));
+    const ids = damaged.map(entry => parseItemEntry(entry).id).filter(id => id !== DISCARDED);
+    const count = ids.includes(UNCOUNTED) ? null : ids.length;
+    if (count === 0) clear().catch(() => {});
+    else lossesOf(session).add({ wording: kind.whenLost, count, clear });
   }
 
   /** Also clears what a crash or a full phone left behind. */
-  async function saveAndSweep(next: Queued<T>[]) {
-    await save(next);
+  async function sweep() {
     for (const owner of await files.list(folder)) {
-      const wanted = session.ended || next.some(it => it.payload.id === owner && !it.discarded);
-      if (!wanted) await files.remove(`${folder}/${owner}`);
+      const wanted = items.get().some(it => it.payload.id === owner && !it.discarded);
+      if (!wanted && !session.ended) await files.remove(`${folder}/${owner}`);
     }
+  }
+
+  /** Puts an item at the end, in place of any with its id. */
+  async function append(stored: Omit<Queued<T>, 'entry'>) {
+    if (session.ended) return;
+    const { id } = stored.payload;
+    const entry = itemEntry(kind.name, nextPlace++, stored.discarded ? DISCARDED : id);
+    const replaced = items.get().filter(it => it.payload.id === id);
+    await mirror.writeMany([[entry, stored], ...replaced.map(it => [it.entry, null] as const)]);
+    items.set([...items.get().filter(it => !replaced.includes(it)), { ...stored, entry }]);
   }
 
   return {
@@ -69,28 +104,30 @@ export function openQueue<T extends Payload>(session: Session, name: string, sch
           await files.remove(`${folder}/${payload.id}`);
           throw new AppError('signed_out');
         }
-        await save([...items.get(), { payload, failure: null }]);
+        await append({ payload, failure: null });
       }),
 
     /** Also for an item that left the queue a moment ago. */
     markDiscarded: (payload: T) =>
-      change(() => {
-        const others = items.get().filter(it => it.payload.id !== payload.id);
-        return saveAndSweep([...others, { payload, failure: null, discarded: true }]);
-      }),
+      change(() => append({ payload, failure: null, discarded: true }).then(sweep)),
 
-    // On a full phone these two hold only until a restart, and doing the work again is harmless.
-    markDone: (item: Queued<T>) =>
-      change(() => {
+    // If storage fails, these two hold only until a restart, and doing the work again is harmless.
+    markDone: ({ entry }: Queued<T>) =>
+      change(async () => {
+        if (session.ended) return;
+        await mirror.remove(entry).catch(() => {});
         // Not by id: one that was discarded while it was being sent must stay.
-        const next = items.get().filter(it => it !== item);
-        return saveAndSweep(next).catch(() => items.set(next));
+        items.set(items.get().filter(it => it.entry !== entry));
+        await sweep().catch(() => {});
       }),
 
     setFailure: (id: string, failure: string | null) =>
-      change(() => {
-        const next = items.get().map(it => (it.payload.id === id ? { ...it, failure } : it));
-        return save(next).catch(() => items.set(next));
+      change(async () => {
+        const item = items.get().find(it => it.payload.id === id);
+        if (!item || session.ended) return;
+        const { entry, ...stored } = item;
+        await mirror.write(entry, { ...stored, failure }).catch(() => {});
+        items.set(items.get().map(it => (it === item ? { ...it, failure } : it)));
       }),
 
     async readFile(id: string, index: number) {

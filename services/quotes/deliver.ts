@@ -63,6 +63,7 @@ async function remove(session: Session, quote: Quote) {
 export const QUOTE_CHANGES: OutboxKind<QuoteChange> = {
   name: 'quotes',
   schema: quoteChangeSchema,
+  whenLost: { one: 'change to a quote', many: 'changes to quotes', advice: 'Check your quotes.' },
   laneOf: change => change.quote.id,
 
   async send(session, { action, quote }) {

@@ -13,7 +13,7 @@ import { sampleSchema, type Sample } from '@/lib/samples/sample';
 import { readStored } from '@/lib/stored';
 import type { NamedFile } from '@/ports/device';
 import { downloadsOf } from '@/services/media/downloads';
-import { outboxOf } from '@/services/outbox/outbox';
+import { outboxOf, type OutboxKind } from '@/services/outbox/outbox';
 import type { Session } from '@/services/session/session';
 
 export const MAX_REPORTS_AT_ONCE = 30;
@@ -64,15 +64,21 @@ const handoverSchema = sampleCalls.recordHandover.input
 type Handover = z.infer<typeof handoverSchema>;
 
 /** Through the outbox, because a recall depends on knowing which version left the app. */
-export const handoverOutbox = (session: Session) =>
-  outboxOf<Handover>(session, {
-    name: 'handovers',
-    schema: handoverSchema,
-    laneOf: ({ id }) => id,
-    keepsTrying: true,
-    send: ({ call }, { id, ...handover }) =>
-      call(sampleCalls.recordHandover, { ...handover, requestId: id }),
-  });
+export const HANDOVERS: OutboxKind<Handover> = {
+  name: 'handovers',
+  schema: handoverSchema,
+  whenLost: {
+    one: 'record of a shared or saved report',
+    many: 'records of shared or saved reports',
+    advice: 'A report that you sent may not be marked as shared.',
+  },
+  laneOf: ({ id }) => id,
+  keepsTrying: true,
+  send: ({ call }, { id, ...handover }) =>
+    call(sampleCalls.recordHandover, { ...handover, requestId: id }),
+};
+
+export const handoverOutbox = (session: Session) => outboxOf(session, HANDOVERS);
 
 async function recordHandover(session: Session, kind: Handover['kind'], handed: Sample[]) {
   if (!can(session.user, 'handOverReports')) return;

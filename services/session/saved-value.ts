@@ -1,5 +1,7 @@
+import { delay } from 'es-toolkit/promise/delay';
 import type { z } from 'zod';
 
+import { backoff } from '@/lib/backoff';
 import { createSignal } from '@/lib/signal';
 
 import type { Session } from './session';
@@ -12,7 +14,11 @@ export const savedValue = <T>(session: Session, name: string, schema: z.ZodType<
       // What the user did while it loaded is newer.
       if (!state.get().loaded) state.set({ value: stored ?? initial, loaded: true });
     };
-    session.mirror.read(`kept/${name}`, schema).then(load, () => load(null));
+    const read = () => session.mirror.read(`kept/${name}`, schema);
+    // A draft that showed as empty because storage was busy would be typed over.
+    read()
+      .catch(() => delay(backoff(0)).then(read))
+      .then(load, () => load(null));
     return {
       get: state.get,
       subscribe: state.subscribe,

@@ -8,6 +8,12 @@ export const rootOf = (format: number) => `vialine/v${format}/`;
 export const userRoot = (userId: string) => `${rootOf(FORMAT)}${userId}/`;
 export const PROFILE_KEY = `${rootOf(FORMAT)}profile`;
 
+/** The format is NaN for a key that is not the app's own, such as Firebase's. */
+export function parseKey(key: string) {
+  const [, format, userId, name = ''] = /^vialine\/v(\d+)\/(?:([^/]+)\/)?(.*)/.exec(key) ?? [];
+  return { format: Number(format), userId, name };
+}
+
 // An Android row fails near 2 MB, and a character can take three bytes.
 const PART_LENGTH = 500_000;
 const HEADER = /^(\d{1,9}):/;

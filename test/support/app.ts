@@ -9,7 +9,7 @@ import { connectEmulators, emulatedSettings } from '@/dev/emulated';
 import { PASSWORD } from '@/dev/logins';
 import { webPorts } from '@/dev/web-ports';
 import { createSessionManager } from '@/services/app/session-manager';
-import { PROFILE_KEY } from '@/services/storage/layout';
+import { parseKey } from '@/services/storage/layout';
 
 import { newHandset } from './handset';
 import { PORTS } from './lab';
@@ -38,7 +38,9 @@ export async function openApp(user, { handset = newHandset(), link, ...overrides
     firebase,
     ...overrides,
   };
-  const restarting = user && handset.storage.entries.get(PROFILE_KEY)?.includes(user.id);
+  const restarting = [...handset.storage.entries].some(
+    ([key, text]) => user && parseKey(key).name === 'profile' && text.includes(user.id)
+  );
   // Stands in for the sign-in that Firebase keeps on a phone.
   if (restarting) await signInWithEmailAndPassword(firebase.auth, user.email, PASSWORD);
 

@@ -119,7 +119,7 @@ test('a discarded item is taken back through failures and a restart, out of sigh
   await jest.advanceTimersByTimeAsync(HOUR);
   const idsGivenTo = ({ mock }) => mock.calls.map(([, { id }]) => id);
   expect([idsGivenTo(takeBack), idsGivenTo(send)]).toEqual([['a'], ['b']]);
-  expect(await createMirror(handset.storage, 'priya').read('unsent/notes', z.any())).toEqual([]);
+  expect(handset.storage.entries.size).toBe(0);
 });
 
 test('an item discarded while it is being sent is taken back after that try', async () => {

@@ -11,8 +11,8 @@ import { firestorePush } from '@/adapters/firestore-push';
 import { readSettings } from '@/config/settings';
 import { AppContext } from '@/contexts/AppContext';
 import { createSessionManager } from '@/services/app/session-manager';
-import { PROFILE_KEY } from '@/services/storage/layout';
 import { createMirror } from '@/services/storage/mirror';
+import { savedProfile } from '@/services/storage/saved-profile';
 import { newHandset } from '@/test/support/handset';
 import { RELEASE_SETTINGS } from '@/test/support/release-settings';
 
@@ -42,7 +42,7 @@ export async function launch(user, { link = '/', ...overrides } = {}) {
   const handset = newHandset();
   handset.network.setConnected(false);
   if (user) {
-    await handset.storage.multiSet([[PROFILE_KEY, JSON.stringify(user)]]);
+    await savedProfile(handset.storage).write(user);
     await fillMirror(createMirror(handset.storage, user.id));
   }
   const firebase = openFirebase(SETTINGS.firebase, keptSignIn(user), randomUUID());

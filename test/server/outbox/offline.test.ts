@@ -49,9 +49,8 @@ test('written offline and killed: sent once, in order, each report.pdf with its 
   await write('Three', await picked(app, 'report.pdf', reports[1]));
   expect(app.session.unsentCount()).toBe(3);
 
-  await restart();
   expect(await storedTexts(account)).toEqual([]);
-  messageOutbox(app.session);
+  await restart();
   await arrives(['One', 'Two', 'Three']);
   expect(await hashesFor(lab.agent)).toEqual(reports.map(sha256Of));
   await eventually(() => expect(ownFiles().join()).not.toContain('unsent'));
@@ -65,8 +64,9 @@ test('a message whose answer was lost is there once after the retry, even if uns
   await drained(app);
   await app.call(chatCalls.unsend, { messageId: second.id });
 
-  await restart();
+  await app.kill();
   app.handset.storage.entries = unanswered;
+  await restart();
   await until(messageOutbox(app.session), items => items.length === 2);
   await drained(app);
   expect(await storedTexts(account)).toEqual(['One', null]);
@@ -112,7 +112,13 @@ test('a refused message blocks nothing, and goes when retried', async () => {
   await db.doc('clientAccounts/later').set({ active: true });
   await sendMessage(agent.session, 'later', { text: 'Next' });
   const left = await until(outbox, items => items.length === 1);
-  expect(left).toEqual([{ payload: refused, failure: 'Your account is not allowed to do this.' }]);
+  expect(left).toEqual([
+    {
+      entry: expect.stringContaining(refused.id),
+      payload: refused,
+      failure: 'Your account is not allowed to do this.',
+    },
+  ]);
   await outbox.retry(refused);
   await drained(agent);
   expect(await storedTexts('later')).toEqual(['Next', 'Early']);

@@ -3,7 +3,9 @@ import { createUserWithEmailAndPassword } from 'firebase/auth';
 import { addAccount, addClient } from '@/dev/lab/people';
 import { PASSWORD } from '@/dev/logins';
 import { db } from '@/functions/core/firestore';
+import { FORMAT } from '@/lib/format';
 import { notificationCalls } from '@/lib/notifications/contract';
+import { PROFILE_KEY, rootOf } from '@/services/storage/layout';
 import { closeApps, newFirebase, openApp, until } from '@/test/support/app';
 import { newHandset } from '@/test/support/handset';
 import { freshLab } from '@/test/support/lab';
@@ -56,6 +58,28 @@ test('signing out leaves nothing on the phone', async () => {
   const { sessions, left } = await phoneWithData(lab.client);
   await sessions.signOut();
   expect(left()).toEqual({ entries: [], files: [], notices: [] });
+});
+
+test('what a newer release has stored is left as it is, and the user is told to update', async () => {
+  const handset = newHandset();
+  const newer = [[`${rootOf(FORMAT + 1)}${lab.client.id}/unsent/messages/m1`, 'Unknown shape']];
+  await handset.storage.multiSet(newer);
+  await handset.device.files.write(`${lab.client.id}/unsent/messages/m1/0`, [1]);
+  const { sessions } = await openApp(null, { handset });
+  expect(sessions.state.get()).toMatchObject({ ending: 'newer_format' });
+  await expect(sessions.signIn({ email: lab.client.email, password: PASSWORD })).rejects.toThrow(
+    'Update Vialine'
+  );
+  expect([[...handset.storage.entries], handset.device.files.contents.size]).toEqual([newer, 1]);
+});
+
+test('a damaged profile costs a sign-in, and the next user’s clears all but what is unsent', async () => {
+  const { handset, kill, left } = await phoneWithData(lab.client);
+  await kill();
+  handset.storage.entries.set(PROFILE_KEY, '{"id":');
+  await openApp(lab.hospitalClient, { handset });
+  expect(left().files).toEqual(['unsent/note']);
+  expect(left().entries.filter(key => /^(cache|kept|unsent)\//.test(key))).toEqual(['unsent/note']);
 });
 
 test("what is left of one user's work is not done in the name of the next", async () => {

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import { parseJson } from '@/lib/json';
+import { itemEntry, UNCOUNTED } from '@/services/outbox/entries';
+
+import type { Entry, PhoneStep } from './step';
+
+const itemSchema = z.looseObject({
+  payload: z.looseObject({ id: z.string() }),
+  failure: z.string().nullable(),
+});
+type Item = z.infer<typeof itemSchema>;
+
+/** All that 1.1.0 noted when the rules refused it, as they do once the laboratory is migrated. */
+const REFUSED_BY_RULES = 'Your account is not allowed to do this.';
+
+const unsent =
+  (change: (payload: Item['payload']) => object) =>
+  ({ payload, failure, ...rest }: Item) => ({
+    ...rest,
+    payload: change(payload),
+    failure: failure === REFUSED_BY_RULES ? null : failure,
+  });
+
+/** An outbox was one list. Of a damaged one, each item that is still whole is kept. */
+function splitOutbox(kind: string, text: string): Entry[] {
+  // Quotation marks are escaped inside a user's text, so this matches only where an item starts.
+  const pieces = text.split(/(?=\{"payload":)/).map(it => it.slice(0, it.lastIndexOf('}') + 1));
+  const whole = parseJson(z.array(itemSchema), text);
+  const items = whole ?? pieces.flatMap(piece => parseJson(itemSchema, piece) ?? []);
+  const entries = items.map((item, at): Entry => [itemEntry(kind, at, item.payload.id), item]);
+  return whole ? entries : [...entries, [itemEntry(kind, items.length, UNCOUNTED), 'damaged']];
+}
+
+export const TO_FORMAT_2: PhoneStep = {
+  to: 2,
+  fetchedAgain: ['cache/', 'kept/menu'],
+
+  read(name, [own, ...parts]) {
+    // An entry's own row held only the number of its parts.
+    const text = name === 'profile' ? own : parts.join('');
+    const [area, kind = ''] = name.split('/');
+    return area === 'unsent'
+      ? splitOutbox(kind, text ?? '')
+      : [[name, parseJson(z.unknown(), text)]];
+  },
+
+  changes: {
+    'unsent/messages/': unsent(message => message),
+    'unsent/quotes/': unsent(change => change),
+    'unsent/handovers/': unsent(handover => handover),
+  },
+};
