@@ -65,6 +65,8 @@ const STORES = {
       sampleCode: 'LV-12',
       sentAt: MORNING,
       readAt: MORNING,
+      removed: null,
+      updatedAt: MORNING,
     }),
   ],
 };
