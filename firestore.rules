@@ -34,11 +34,26 @@ service cloud.firestore {
     function inAccount(id) { return signedIn() && role() == 'client' && accountId() == id; }
     function staffOrOwnAccount() { return isStaff() || inAccount(resource.data.clientAccountId); }
 
+    // The same number as in lib/format.ts.
+    function format() { return 2; }
+
+    // The app, these rules and the stored data are of one format. A stamp that an earlier write
+    // left on the document has an earlier time, so it lets no other app's update through.
+    function inFormat() {
+      let stored = record('format', 'stored');
+      return request.resource.data.formatStamp == {'format': format(), 'at': request.time}
+        && stored.format == format() && stored.migratingTo == null;
+    }
+
+    function writesAs(id) { return isUser(id) && inFormat(); }
+
+    function holdsOnly(data, fields) { return data.keys().hasOnly(fields.concat(['formatStamp'])); }
+
     function changed() { return request.resource.data.diff(resource.data).affectedKeys(); }
 
     // Phones find changes by `updatedAt`, so a write may carry it, as the server's time alone.
     function changesOnly(fields) {
-      return changed().hasOnly(fields.concat(['updatedAt']))
+      return changed().hasOnly(fields.concat(['updatedAt', 'formatStamp']))
         && (!('updatedAt' in changed()) || request.resource.data.updatedAt == request.time);
     }
 
@@ -47,6 +62,12 @@ service cloud.firestore {
     }
 
     function isTextOrNull(value, longest) { return value == null || isText(value, longest); }
+
+    // `stored` holds the format number. No document has a number for its id: being allowed to ask
+    // for one tells an app or the migration which format these rules are for.
+    match /format/{id} {
+      allow get: if id in ['stored', string(format())];
+    }
 
     match /clientAccounts/{id} {
       allow read: if isStaff() || inAccount(id);
@@ -62,7 +83,7 @@ service cloud.firestore {
       // Always one's own: this is where a locked-out app learns why.
       allow get: if request.auth != null && request.auth.uid == id;
       allow read: if isStaff();
-      allow update: if isUser(id)
+      allow update: if writesAs(id)
         && changesOnly(['displayName', 'notifyPrefs', 'pushToken'])
         && isText(request.resource.data.displayName, 80)
         && isTextOrNull(request.resource.data.pushToken, 4096)
@@ -71,7 +92,7 @@ service cloud.firestore {
 
     match /names/{id} {
       allow read: if isStaff() || (signedIn() && resource.data.team in ['staff', accountId()]);
-      allow update: if isUser(id)
+      allow update: if writesAs(id)
         && changesOnly(['displayName'])
         && request.resource.data.displayName
           == getAfter(/databases/$(database)/documents/users/$(id)).data.displayName;
@@ -100,7 +121,7 @@ service cloud.firestore {
 
     match /notifications/{id} {
       allow read: if isUser(resource.data.userId);
-      allow update: if isUser(resource.data.userId)
+      allow update: if writesAs(resource.data.userId)
         && changesOnly(['readAt'])
         && request.resource.data.readAt == request.time;
     }
@@ -130,14 +151,15 @@ service cloud.firestore {
       }
 
       allow read: if inAccount(resource.data.clientAccountId);
-      allow create: if ownedBy(request.resource.data)
-        && request.resource.data.keys().hasOnly(['clientAccountId', 'createdBy', 'recipientName',
+      allow create: if ownedBy(request.resource.data) && inFormat()
+        && holdsOnly(request.resource.data, ['clientAccountId', 'createdBy', 'recipientName',
           'items', 'discountPct', 'subtotal', 'total', 'searchKeys', 'createdAt', 'updatedAt'])
         && request.resource.data.createdAt == request.time
         && validQuote(request.resource.data);
-      allow update: if ownedBy(resource.data)
+      allow update: if ownedBy(resource.data) && inFormat()
         && changesOnly(['recipientName', 'items', 'discountPct', 'subtotal', 'total', 'searchKeys'])
         && validQuote(request.resource.data);
+      // A delete carries no stamp, and means the same in every format.
       allow delete: if ownedBy(resource.data);
     }
 
@@ -169,7 +191,7 @@ service cloud.firestore {
       }
 
       function validMessage(message) {
-        return message.keys().hasOnly(['clientAccountId', 'senderId', 'body', 'attachmentPath',
+        return holdsOnly(message, ['clientAccountId', 'senderId', 'body', 'attachmentPath',
             'attachmentKind', 'sampleCode', 'sentAt', 'readAt',
             'side', 'attachment', 'removed', 'updatedAt'])
           && message.sentAt == request.time
@@ -192,7 +214,7 @@ service cloud.firestore {
       }
 
       allow read: if staffOrOwnAccount();
-      allow create: if isUser(request.resource.data.senderId)
+      allow create: if writesAs(request.resource.data.senderId)
         && id.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}')
         && mayWriteTo(request.resource.data.clientAccountId)
         && validMessage(request.resource.data);
@@ -215,13 +237,13 @@ service cloud.firestore {
         }
 
         function validHandshake(handshake) {
-          return handshake.keys().hasOnly(['sdp', 'candidates'])
+          return holdsOnly(handshake, ['sdp', 'candidates'])
             && isText(handshake.sdp, 20000)
             && handshake.candidates is list && handshake.candidates.size() <= 100;
         }
 
         allow get: if signedIn() && request.auth.uid in authors(record('calls', id)).values();
-        allow create, update: if isUser(authors(record('calls', id)).get(name, null))
+        allow create, update: if writesAs(authors(record('calls', id)).get(name, null))
           && isOpen(record('calls', id))
           && validHandshake(request.resource.data);
       }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fetch } from 'expo/fetch';
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { getReactNativePersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
 
 import type { Settings } from '@/config/settings';
 import type { Ports } from '@/services/session/ports';
@@ -14,8 +15,9 @@ import { functionMediaStore } from './function-media-store';
 import { phoneNetwork } from './phone-network';
 import { createPhoneTray } from './phone-tray';
 
-export const phonePorts = ({ lab, firebase, mediaUrl }: Settings): Ports => ({
+export const phonePorts = ({ lab, firebase, mediaUrl, updateUrls }: Settings): Ports => ({
   lab,
+  updateUrl: Platform.select(updateUrls),
   firebase: openFirebase(firebase, getReactNativePersistence(AsyncStorage)),
   storage: AsyncStorage,
   network: phoneNetwork,

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 
 import { CallBar } from '@/components/calls/CallBar';
 import { CallLayer } from '@/components/calls/CallLayer';
+import { FormatGapScreen } from '@/components/migration/FormatGapScreen';
 import { FeedbackLayer } from '@/components/modals/FeedbackLayer';
 import { ToastClocks } from '@/components/modals/ToastClocks';
 import { CrashScreen } from '@/components/shell/CrashScreen';
@@ -12,9 +13,10 @@ import { NAVIGATOR_DEFAULTS } from '@/components/shell/navigator-defaults';
 import { Providers } from '@/components/shell/Providers';
 import { SessionToasts } from '@/components/shell/SessionToasts';
 import { UnderHeader } from '@/components/ui/Screen';
-import { useSessionState } from '@/contexts/AppContext';
+import { useApp, useSessionState } from '@/contexts/AppContext';
 import { useNotificationTaps } from '@/hooks/notifications/useNotificationTaps';
 import { useAppFonts } from '@/hooks/useAppFonts';
+import { useSignal } from '@/hooks/useSignal';
 import { isClient, isStaff, type Role } from '@/lib/roles';
 
 preventAutoHideAsync();
@@ -47,7 +49,8 @@ function Routes({ role }: { role?: Role }) {
 
 export default function RootLayout() {
   const { status, session } = useSessionState();
-  const ready = useAppFonts() && status !== 'restoring';
+  const formatGap = useSignal(useApp().sessions.formatGap);
+  const ready = useAppFonts() && (formatGap !== null || status !== 'restoring');
   useEffect(() => {
     if (ready) hide();
   }, [ready]);
@@ -57,7 +60,7 @@ export default function RootLayout() {
     <Providers>
       <StatusBar style="auto" />
       <UnderHeader value={CALL_BAR}>
-        <Routes role={session?.user.role} />
+        {formatGap ? <FormatGapScreen gap={formatGap} /> : <Routes role={session?.user.role} />}
       </UnderHeader>
       {session && <SessionToasts />}
       {session && <CallLayer />}

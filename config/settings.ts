@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
 const text = z.string('is missing').trim().min(1, 'is missing');
+const optionalAddress = z
+  .url({ protocol: /^https$/, error: 'must start with https://' })
+  .optional();
 
 const environmentSchema = z.object({
   EXPO_PUBLIC_FIREBASE_API_KEY: text,
@@ -10,9 +13,9 @@ const environmentSchema = z.object({
   EXPO_PUBLIC_FIREBASE_REGION: text.pipe(
     z.string().regex(/^[a-z]+-[a-z]+\d+$/, 'must be a region such as asia-south1')
   ),
-  EXPO_PUBLIC_MEDIA_URL: z
-    .url({ protocol: /^https$/, error: 'must start with https://' })
-    .optional(),
+  EXPO_PUBLIC_MEDIA_URL: optionalAddress,
+  EXPO_PUBLIC_ANDROID_UPDATE_URL: optionalAddress,
+  EXPO_PUBLIC_IOS_UPDATE_URL: optionalAddress,
   EXPO_PUBLIC_LAB_NAME: text,
   EXPO_PUBLIC_LAB_PHONE: text.pipe(z.string().regex(/^\+?[\d ()-]{6,}$/, 'must be a phone number')),
   EXPO_PUBLIC_LAB_EMAIL: text.pipe(z.email('must be an email address')),
@@ -38,6 +41,10 @@ export function readSettings(environment: Environment) {
     },
     mediaUrl:
       data.EXPO_PUBLIC_MEDIA_URL ?? `https://${region}-${projectId}.cloudfunctions.net/media`,
+    updateUrls: {
+      android: data.EXPO_PUBLIC_ANDROID_UPDATE_URL,
+      ios: data.EXPO_PUBLIC_IOS_UPDATE_URL,
+    },
     lab: {
       name: data.EXPO_PUBLIC_LAB_NAME,
       phone: data.EXPO_PUBLIC_LAB_PHONE,

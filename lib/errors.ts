@@ -8,6 +8,8 @@ const WORDING = {
   not_found: 'This could not be found.',
   conflict: 'Someone else has just changed this. Look again before you retry.',
   too_large: 'This is too large to send.',
+  /** The app and the laboratory's data are at different formats. The outbox waits this out. */
+  wrong_format: 'The laboratory is moving to a new version of Vialine. Try again later.',
   /** The phone refused a permission; the screen offers a link to its settings. */
   denied: 'Vialine needs your permission for this. Allow it in Settings.',
   unexpected: 'Something went wrong. Try again.',

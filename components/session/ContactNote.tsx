@@ -19,8 +19,17 @@ function Contact({ icon, label, onPress }: { icon: IconName; label: string; onPr
   );
 }
 
-export function ContactNote() {
+export function ContactLinks() {
   const lab = useLabContact();
+  return (
+    <View className="flex-row flex-wrap justify-center gap-x-5 self-stretch">
+      <Contact icon="call" label={lab.phone} onPress={lab.dial} />
+      <Contact icon="mail" label={lab.email} onPress={lab.write} />
+    </View>
+  );
+}
+
+export function ContactNote() {
   return (
     <View className="items-center">
       <Text variant="strong" color="on-deep">
@@ -29,10 +38,7 @@ export function ContactNote() {
       <Text color="on-deep" className="text-center">
         Contact the laboratory to have one issued.
       </Text>
-      <View className="flex-row flex-wrap justify-center gap-x-5 self-stretch">
-        <Contact icon="call" label={lab.phone} onPress={lab.dial} />
-        <Contact icon="mail" label={lab.email} onPress={lab.write} />
-      </View>
+      <ContactLinks />
     </View>
   );
 }

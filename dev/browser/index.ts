@@ -23,6 +23,7 @@ const phoneName = window.name || 'phone';
 
 const sessions = start({
   ...webPorts(settings),
+  updateUrl: window.location.origin,
   firebase: connectEmulators(
     openFirebase(settings.firebase, browserLocalPersistence, phoneName),
     hostname,

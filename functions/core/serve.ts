@@ -14,6 +14,7 @@ import { can, type Role } from '@/lib/roles';
 import { actorOf } from './actor';
 import { checkCaller } from './caller';
 import { toSafeError } from './failures';
+import { checkFormat } from './format';
 import { Operation } from './operation';
 import { region } from './settings';
 
@@ -27,6 +28,7 @@ type Served<A extends Action> = Handler<A> | Operation<A>;
 
 const CODES: Record<ErrorKind, FunctionsErrorCode> = {
   offline: 'unavailable',
+  wrong_format: 'unavailable',
   signed_out: 'unauthenticated',
   locked: 'permission-denied',
   forbidden: 'permission-denied',
@@ -69,7 +71,10 @@ export function serve<Calls extends Record<string, Action>>(
     try {
       if (!auth) throw new AppError('signed_out');
       const { role, clientAccountId, email } = auth.token;
-      const caller = checkCaller({ id: auth.uid, role, clientAccountId, email });
+      const caller = checkFormat(
+        data?.format,
+        checkCaller({ id: auth.uid, role, clientAccountId, email })
+      );
       const [check, answer] = await Promise.allSettled([caller, dispatch(data, role, caller)]);
       // A caller who fails the check learns nothing else.
       if (check.status === 'rejected') throw check.reason;

@@ -10,6 +10,7 @@ import { createSignal } from '@/lib/signal';
 import { readStored } from '@/lib/stored';
 import { eraseIfDeleted, usersOnPhone } from '@/services/deletion/erase-from-phone';
 import { listen } from '@/services/live/listen';
+import { createFormatWatch } from '@/services/migration/format-watch';
 import { migratePhone } from '@/services/migration/migrate-phone';
 import type { Ports } from '@/services/session/ports';
 import { createSession, type Session } from '@/services/session/session';
@@ -38,6 +39,7 @@ function endingFor(profile: Profile | null, session: Session): Ending | null {
 export function createSessionManager(ports: Ports) {
   const { storage, firebase, device, tray, network } = ports;
   const state = createSignal<SessionState>({ status: 'restoring', session: null });
+  const format = createFormatWatch(ports);
   let wiping: Promise<unknown> = Promise.resolve();
   let forcedOut: string[] = [];
   const remembered = savedProfile(storage);
@@ -84,6 +86,7 @@ export function createSessionManager(ports: Ports) {
 
   function open(profile: Profile) {
     const session = createSession(ports, profile);
+    session.own('format watch', () => ({ stop: format.follow() }));
     session.own('sign-in watch', () => ({
       stop: onAuthStateChanged(firebase.auth, user => {
         if (user?.uid !== profile.id) end(session, 'expired');
@@ -107,12 +110,14 @@ export function createSessionManager(ports: Ports) {
   async function restore() {
     const problem = await migratePhone(storage);
     const profile = problem ? null : await remembered.read();
+    await format.restored;
+    if (format.gap.get() || state.get().status !== 'restoring') return;
     if (profile) open(profile);
     else state.set({ status: 'signed_out', session: null, ending: problem });
   }
-  const restored = restore().catch(() =>
-    state.set({ status: 'signed_out', session: null, ending: null })
-  );
+  const restoreOrSignOut = () =>
+    restore().catch(() => state.set({ status: 'signed_out', session: null, ending: null }));
+  const restored = restoreOrSignOut();
 
   /** A user whose remembered profile was lost never had a sign-out to clear their data. */
   async function wipeAllBut(userId: string) {
@@ -123,19 +128,31 @@ export function createSessionManager(ports: Ports) {
     }
   }
 
+  // No session runs across a format gap. The sign-in, drafts and outbox stay for the next one.
+  format.gap.subscribe(() => {
+    const { session } = state.get();
+    if (!format.gap.get()) return void wiping.then(restoreOrSignOut);
+    if (!session) return;
+    session.end();
+    state.set({ status: 'restoring', session: null });
+    // A migration leaves `updatedAt` alone, so a row cached before it would never be fetched again.
+    wiping = session.mirror.dropCache().catch(() => {});
+  });
+
   network.watch(connected => connected && eraseDeletedUsers());
   network.onWake(eraseDeletedUsers);
 
   return {
     state,
     restored,
+    formatGap: format.gap,
 
     async signIn(credentials: Credentials) {
       await restored;
       await end(state.get().session, null);
       const problem = await migratePhone(storage);
       if (problem) throw new AppError('unexpected', STORAGE_PROBLEMS[problem]);
-      const profile = await authenticate(firebase, credentials);
+      const profile = await authenticate(firebase, credentials, format.check);
       await wipeAllBut(profile.id);
       await remembered.write(profile);
       open(profile);

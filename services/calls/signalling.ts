@@ -3,13 +3,14 @@ import pLimit from 'p-limit';
 
 import { handshakeSchema, type Handshake } from '@/lib/calls/call';
 import { listen } from '@/services/live/listen';
+import { withFormat } from '@/services/session/format';
 import type { Session } from '@/services/session/session';
 
 /** Each end of a call writes one document of its own, and follows the other's. */
 export function openSignalling(session: Session, callId: string, outgoing: boolean) {
   const signalOf = (caller: boolean) =>
     doc(session.db, 'calls', callId, 'signals', caller ? 'offer' : 'answer');
-  const write = (handshake: Handshake) => setDoc(signalOf(outgoing), handshake);
+  const write = (handshake: Handshake) => setDoc(signalOf(outgoing), withFormat(handshake));
 
   return {
     write,

@@ -6,6 +6,7 @@ import { MIME } from '@/lib/media/file-types';
 import { downloadsOf } from '@/services/media/downloads';
 import type { Attempt, OutboxKind } from '@/services/outbox/outbox';
 import { tryOnce } from '@/services/outbox/try-once';
+import { withFormat } from '@/services/session/format';
 import { mediaOf, type Session } from '@/services/session/session';
 
 import { unsendMessage } from './messages';
@@ -22,7 +23,7 @@ async function upload(session: Session, message: Message, attempt: Attempt) {
 
 function create(session: Session, { id, ...fields }: Message) {
   const stamped = { ...fields, sentAt: serverTimestamp(), updatedAt: serverTimestamp() };
-  return tryOnce(session, tx => tx.set(doc(session.db, 'messages', id), stamped));
+  return tryOnce(session, tx => tx.set(doc(session.db, 'messages', id), withFormat(stamped)));
 }
 
 /** Holds the message's place at the thread's end until the listener brings the server's copy. */

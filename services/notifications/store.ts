@@ -8,6 +8,7 @@ import { createSampleNotices, ROUTINE_KINDS } from '@/lib/notifications/sample-n
 import { sampleEventSchema } from '@/lib/samples/sample-event';
 import { buildQuery } from '@/services/live/build-query';
 import { liveStore } from '@/services/live/live-store';
+import { withFormat } from '@/services/session/format';
 import type { Session } from '@/services/session/session';
 
 import type { NoticeSource } from './notice-source';
@@ -34,7 +35,7 @@ export async function markNewsRead(session: Session, sampleId: string) {
   const { docs } = await getDocsFromServer(
     buildQuery(session.db, { collection: 'notifications', where })
   );
-  const read = { readAt: serverTimestamp(), updatedAt: serverTimestamp() };
+  const read = withFormat({ readAt: serverTimestamp(), updatedAt: serverTimestamp() });
   await Promise.all(docs.map(({ ref }) => updateDoc(ref, read)));
 }
 

@@ -7,6 +7,7 @@ import { storedFields } from '@/lib/quotes/stored-fields';
 import { quoteChangeSchema, type QuoteChange } from '@/lib/quotes/unsent';
 import type { OutboxKind } from '@/services/outbox/outbox';
 import { tryOnce } from '@/services/outbox/try-once';
+import { withFormat } from '@/services/session/format';
 import type { Session } from '@/services/session/session';
 
 import { quotesOf } from './store';
@@ -16,16 +17,19 @@ type Write = (tx: Transaction, ref: DocumentReference, quote: Quote) => unknown;
 const MICROSECOND = 0.001;
 
 const create: Write = (tx, ref, quote) =>
-  tx.set(ref, {
-    ...storedFields(quote),
-    clientAccountId: quote.clientAccountId,
-    createdBy: quote.createdBy,
-    createdAt: serverTimestamp(),
-    updatedAt: serverTimestamp(),
-  });
+  tx.set(
+    ref,
+    withFormat({
+      ...storedFields(quote),
+      clientAccountId: quote.clientAccountId,
+      createdBy: quote.createdBy,
+      createdAt: serverTimestamp(),
+      updatedAt: serverTimestamp(),
+    })
+  );
 
 const update: Write = (tx, ref, quote) =>
-  tx.update(ref, { ...storedFields(quote), updatedAt: serverTimestamp() });
+  tx.update(ref, withFormat({ ...storedFields(quote), updatedAt: serverTimestamp() }));
 
 /** Resolves to whether the rules let the write through. */
 const tryTo = (write: Write, session: Session, quote: Quote) =>

@@ -16,6 +16,8 @@ import type { Session } from './session';
 /** Everything that differs between a phone, a browser and a test. The entry hands it in. */
 export interface Ports {
   lab: Lab;
+  /** Where this kind of device gets the newest app, if the laboratory has said. */
+  updateUrl?: string;
   firebase: { auth: Auth; db: Firestore; functions: Functions };
   storage: KeyValueStore;
   network: Network;

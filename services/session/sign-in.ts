@@ -28,11 +28,16 @@ function explain(error: unknown): AppError {
 /** Signs in, and stays signed in only as a user whom the laboratory has issued and not locked out. */
 export async function authenticate(
   { auth, db }: Ports['firebase'],
-  { email, password }: Credentials
+  { email, password }: Credentials,
+  checkFormat: () => Promise<void>
 ): Promise<Profile> {
   try {
     const { user } = await signInWithEmailAndPassword(auth, email, password);
-    const record = await getDocFromServer(doc(db, 'users', user.uid));
+    // A profile of another format may not parse.
+    const [record] = await Promise.all([
+      getDocFromServer(doc(db, 'users', user.uid)),
+      checkFormat(),
+    ]);
     const profile = record.exists() ? readStored(userRecordSchema, record) : null;
     const { role, clientAccountId } = (await user.getIdTokenResult()).claims;
     if (!profile || !tokenMatches(profile, { role, clientAccountId, email: user.email }))

@@ -40,6 +40,12 @@ export function createMirror(storage: KeyValueStore, userId: string) {
     if (doomed.length > 0) await storage.multiRemove(doomed);
   }
 
+  /** Until the next start: a change saved after this would pass for a whole cache. */
+  function dropCache() {
+    cacheGaveWay = true;
+    return removeWhere(isCache);
+  }
+
   async function store(asked: Change[]) {
     const changes = asked.filter(([name]) => !(cacheGaveWay && isCache(name)));
     if (wiped || changes.length === 0) return;
@@ -66,9 +72,7 @@ export function createMirror(storage: KeyValueStore, userId: string) {
     return inTurn(() =>
       store(changes)
         .catch(async () => {
-          // Until the next start: a change saved after this would pass for a whole cache.
-          cacheGaveWay = true;
-          await removeWhere(isCache);
+          await dropCache();
           await store(changes);
         })
         .catch(() => {
@@ -107,6 +111,7 @@ export function createMirror(storage: KeyValueStore, userId: string) {
     writeMany,
     write: (name: EntryName, value: unknown) => writeMany([[name, value]]),
     remove: (name: EntryName) => writeMany([[name, null]]),
+    dropCache: () => inTurn(dropCache),
 
     /** Nothing is written after this, so that a late save cannot bring data back. */
     wipe: ({ keepUnsent }: { keepUnsent: boolean }) =>

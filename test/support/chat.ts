@@ -10,6 +10,7 @@ import { prepareFile } from '@/services/chat/attachments';
 import { messageOutbox, sendMessage } from '@/services/chat/send';
 import { messagesOf } from '@/services/chat/stores';
 import { openList } from '@/services/live/live-list';
+import { withFormat } from '@/services/session/format';
 
 import { until } from './app';
 
@@ -27,6 +28,7 @@ export const plainMessage = (sender, fields) => ({
   attachment: null,
   removed: null,
   updatedAt: serverTimestamp(),
+  ...withFormat({}),
   ...fields,
 });
 

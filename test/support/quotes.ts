@@ -4,6 +4,7 @@ import { demoItems } from '@/dev/lab/quotes';
 import { quotesMatching } from '@/lib/quotes/search';
 import { openList } from '@/services/live/live-list';
 import { quotesOf } from '@/services/quotes/store';
+import { withFormat } from '@/services/session/format';
 
 export const CONTENT = {
   recipientName: 'Mira Rao',
@@ -20,6 +21,7 @@ export const plainQuote = (creator, fields) => ({
   total: 720,
   createdAt: serverTimestamp(),
   updatedAt: serverTimestamp(),
+  ...withFormat({}),
   ...fields,
 });
 

@@ -37,10 +37,11 @@ function keptSignIn(user) {
 export const settle = () => act(() => jest.advanceTimersByTimeAsync(100));
 
 /** Starts the real routes with no network, on a phone that this user, if any, used yesterday. */
-export async function launch(user, { link = '/', ...overrides } = {}) {
+export async function launch(user, { link = '/', stored = {}, ...overrides } = {}) {
   jest.useFakeTimers();
   const handset = newHandset();
   handset.network.setConnected(false);
+  await handset.storage.multiSet(Object.entries(stored));
   if (user) {
     await savedProfile(handset.storage).write(user);
     await fillMirror(createMirror(handset.storage, user.id));

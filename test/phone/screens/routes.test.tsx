@@ -2,8 +2,10 @@ import './native-parts';
 
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 
 import { AppError } from '@/lib/errors';
+import { FORMAT } from '@/lib/format';
 import { ownAccountOf } from '@/services/people/accounts';
 import { memoryFiles, memoryTray } from '@/test/support/handset';
 
@@ -229,4 +231,16 @@ test('a screen that crashes offers another try and a way back', async () => {
   await press('Retry');
   expect(screen.getByText('Omar Ali')).toBeOnTheScreen();
   errors.mockClear();
+});
+
+test('an app that has fallen behind the laboratory shows nothing of yesterday, also offline', async () => {
+  const stored = {
+    'vialine/newer-format': JSON.stringify({ format: FORMAT + 1, migratingTo: null }),
+  };
+  const open = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await launch(client, { link: '/sample/s2', stored, updateUrl: 'https://store.test/vialine' });
+  expect(screen.getByText('Update Vialine')).toBeTruthy();
+  expect(screen.queryByText('Omar Ali', { includeHiddenElements: true })).toBeNull();
+  await press('Get the update');
+  expect(open).toHaveBeenCalledWith('https://store.test/vialine');
 });

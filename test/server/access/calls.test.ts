@@ -3,6 +3,7 @@ import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from '
 import { signalRef } from '@/functions/calls/records';
 import { ringerCalls, voiceCalls } from '@/lib/calls/contract';
 import { createCall } from '@/services/session/call-function';
+import { withFormat } from '@/services/session/format';
 import { closeApps } from '@/test/support/app';
 import { everyCaller, EVERYONE, whoMay, whoMayCall } from '@/test/support/callers';
 import { age, lastCall, startRinging, storedCalls } from '@/test/support/calls';
@@ -22,7 +23,8 @@ const ask = (name, action, input) =>
 const refusal = (...request) => ask(...request).catch(error => error.kind);
 const signal = (db, name) => doc(db, 'calls', callId, 'signals', name);
 const readers = name => whoMay(callers, ({ db }) => getDoc(signal(db, name)));
-const writers = name => whoMay(callers, ({ db }) => setDoc(signal(db, name), HANDSHAKE));
+const writers = name =>
+  whoMay(callers, ({ db }) => setDoc(signal(db, name), withFormat(HANDSHAKE)));
 
 async function ring() {
   callId = await startRinging(createCall(callers.owner.functions), lab.lakeview.id);
@@ -53,7 +55,7 @@ test('signalling is read by the two people on the call, and each writes their ow
   for (const forbidden of [
     ({ db }) => getDocs(collection(db, 'calls', callId, 'signals')),
     ({ db }) => deleteDoc(signal(db, 'offer')),
-    ({ db }) => updateDoc(doc(db, 'calls', callId), { state: 'ended' }),
+    ({ db }) => updateDoc(doc(db, 'calls', callId), withFormat({ state: 'ended' })),
   ]) {
     expect(await whoMay(callers, forbidden)).toEqual([]);
   }
@@ -65,7 +67,8 @@ test('signalling is read by the two people on the call, and each writes their ow
     longDescription: { sdp: 'x'.repeat(20_001) },
     manyAddresses: { candidates: Array(101).fill('x') },
   };
-  const write = fields => setDoc(signal(callers.owner.db, 'offer'), { ...HANDSHAKE, ...fields });
+  const write = fields =>
+    setDoc(signal(callers.owner.db, 'offer'), withFormat({ ...HANDSHAKE, ...fields }));
   expect(await whoMay(shapes, write)).toEqual(['plain']);
 
   await age(60);

@@ -18,6 +18,7 @@ import { toStored } from '@/functions/core/firestore';
 import { fileRef, newFile } from '@/functions/media/files';
 import { chatCalls } from '@/lib/chat/contract';
 import { MIME } from '@/lib/media/file-types';
+import { withFormat } from '@/services/session/format';
 import { closeApps } from '@/test/support/app';
 import { ACCOUNT, everyCaller, EVERYONE, STAFF, whoMay, whoMayCall } from '@/test/support/callers';
 import { plainMessage } from '@/test/support/chat';
@@ -66,7 +67,8 @@ test.each(['messages', 'threads'])('%s are read by the account and staff', async
 });
 
 test.each(['messages', 'threads'])('%s are changed and deleted by nobody', async name => {
-  const tick = ({ db }) => updateDoc(doc(db, paths[name]), { readAt: serverTimestamp() });
+  const tick = ({ db }) =>
+    updateDoc(doc(db, paths[name]), withFormat({ readAt: serverTimestamp() }));
   expect(await whoMay(callers, tick)).toEqual([]);
   expect(await whoMay(callers, ({ db }) => deleteDoc(doc(db, paths[name])))).toEqual([]);
 });

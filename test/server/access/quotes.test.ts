@@ -14,6 +14,7 @@ import {
 import { addQuotes } from '@/dev/lab/quotes';
 import { MOST_ITEMS } from '@/lib/quotes/items';
 import { storedFields } from '@/lib/quotes/stored-fields';
+import { withFormat } from '@/services/session/format';
 import { closeApps } from '@/test/support/app';
 import { ACCOUNT, everyCaller, whoMay } from '@/test/support/callers';
 import { freshLab } from '@/test/support/lab';
@@ -33,7 +34,7 @@ const create = ({ db, user }, fields) =>
     plainQuote({ id: user?.id ?? 'nobody', clientAccountId: lab.lakeview.id }, fields)
   );
 const change = async ({ db }, fields) =>
-  updateDoc(await ownersQuote(db), { updatedAt: serverTimestamp(), ...fields });
+  updateDoc(await ownersQuote(db), withFormat({ updatedAt: serverTimestamp(), ...fields }));
 const dearest = count => Array(count).fill({ testCode: 'X', name: 'X', mrp: 99_999_999.99 });
 
 test('the account reads and makes quotes, and only the creator changes or deletes one', async () => {
@@ -57,13 +58,14 @@ test('the account reads and makes quotes, and only the creator changes or delete
 });
 
 test('a change that other phones would not hear of is refused', async () => {
-  const unmarked = async ({ db }) => updateDoc(await ownersQuote(db), { recipientName: 'Dev' });
+  const unmarked = async ({ db }) =>
+    updateDoc(await ownersQuote(db), withFormat({ recipientName: 'Dev' }));
   expect(await whoMay({ owner: callers.owner }, unmarked)).toEqual([]);
 });
 
 test('nobody raises a discount cap directly', async () => {
   const raise = ({ db }) =>
-    updateDoc(doc(db, 'clientAccounts', lab.lakeview.id), { maxDiscountPct: 30 });
+    updateDoc(doc(db, 'clientAccounts', lab.lakeview.id), withFormat({ maxDiscountPct: 30 }));
   expect(await whoMay(callers, raise)).toEqual([]);
 });
 

@@ -14,6 +14,7 @@ import {
 
 import { addSample } from '@/dev/lab/samples';
 import { db as server } from '@/functions/core/firestore';
+import { withFormat } from '@/services/session/format';
 import { closeApps } from '@/test/support/app';
 import { ACCOUNT, everyCaller, EVERYONE, STAFF, whoMay } from '@/test/support/callers';
 import { freshLab } from '@/test/support/lab';
@@ -42,6 +43,7 @@ const READERS = {
   media: [[], []],
   chunks: [[], []],
   sampleCodes: [[], []],
+  format: [[], []],
   anythingElse: [[], []],
 };
 
@@ -78,14 +80,15 @@ beforeAll(async () => {
 afterAll(closeApps);
 
 const who = operation => whoMay(callers, operation);
-const whoMayUpdate = (name, fields) => who(({ db }) => updateDoc(doc(db, paths[name]), fields));
+const whoMayUpdate = (name, fields) =>
+  who(({ db }) => updateDoc(doc(db, paths[name]), withFormat(fields)));
 
 test.each(Object.entries(READERS))('%s', async (name, [get, list]) => {
   const row = ({ db }) => doc(db, paths[name]);
   expect({
     get: await who(caller => getDoc(row(caller))),
     list: await who(caller => getDocs(row(caller).parent)),
-    create: await who(caller => setDoc(doc(row(caller).parent), owned)),
+    create: await who(caller => setDoc(doc(row(caller).parent), withFormat(owned))),
     update: await whoMayUpdate(name, { status: 'received' }),
     delete: await who(caller =>
       deleteDoc(row(caller)).then(() => server.doc(paths[name]).set(owned))
@@ -115,7 +118,9 @@ test("a locked-out user reads their own profile, and not even their own account'
       )
     );
   expect(await who(caller => getDoc(own(caller)))).toEqual(signedIn);
-  expect(await who(caller => updateDoc(own(caller), { pushToken: 'token' }))).toEqual(EVERYONE);
+  expect(await who(caller => updateDoc(own(caller), withFormat({ pushToken: 'token' })))).toEqual(
+    EVERYONE
+  );
   expect(await who(ownSamples)).toEqual(EVERYONE);
 });
 
@@ -140,7 +145,7 @@ test('a user changes their own name, toggles and token, and nothing that grants 
 });
 
 test("the shared copy of a name changes only with the profile's", async () => {
-  const name = { displayName: 'Priya S', updatedAt: serverTimestamp() };
+  const name = withFormat({ displayName: 'Priya S', updatedAt: serverTimestamp() });
   expect(await whoMayUpdate('names', name)).toEqual([]);
   const both = ({ db }) =>
     writeBatch(db).update(doc(db, paths.users), name).update(doc(db, paths.names), name).commit();

@@ -2,7 +2,8 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
 import { PROJECT_ID } from '@/dev/addresses';
-import { setPasswordFromEmail } from '@/dev/lab/people';
+import { addUser, setPasswordFromEmail } from '@/dev/lab/people';
+import { readStoredFormat } from '@/functions/core/format';
 import { createFirstAdmin } from '@/functions/people/first-admin';
 import { emailPasswordLink } from '@/services/session/sign-in';
 import { closeApps, newFirebase, openApp } from '@/test/support/app';
@@ -28,4 +29,11 @@ test('the script makes one first admin, also after a typo, who sets their own pa
   await expect(createFirstAdmin('other@lab.example', 'Other')).rejects.toThrow('has an admin');
   const { session } = await openApp({ email });
   expect(session.profile.get()).toMatchObject({ role: 'admin', displayName: 'Rekha Iyer' });
+});
+
+test('a project that has users keeps its format', async () => {
+  await clearProject();
+  await addUser('agent');
+  await expect(createFirstAdmin('owner@lab.example', 'Owner')).rejects.toThrow('another format');
+  expect((await readStoredFormat()).format).toBe(1);
 });

@@ -11,6 +11,7 @@ import { addUser, setPasswordFromEmail } from '@/dev/lab/people';
 import { PASSWORD } from '@/dev/logins';
 import { app, db } from '@/functions/core/firestore';
 import * as server from '@/functions/people/users';
+import { FORMAT } from '@/lib/format';
 import { peopleCalls } from '@/lib/people/contract';
 import { editsTo } from '@/lib/people/edits';
 import { emailPasswordLink } from '@/services/session/sign-in';
@@ -111,7 +112,10 @@ test('an old address gets nothing, even while Auth has it, but a token with none
   const read = () => getDocFromServer(doc(old.db, 'clientAccounts', lab.lakeview.id));
   await expect(read()).rejects.toMatchObject({ code: 'permission-denied' });
   const call = () =>
-    httpsCallable(old.functions, 'deletion')({ action: 'copyOwnRecords', input: {} });
+    httpsCallable(
+      old.functions,
+      'deletion'
+    )({ format: FORMAT, action: 'copyOwnRecords', input: {} });
   await expect(call()).rejects.toMatchObject({ code: 'functions/permission-denied' });
   await refusedAs('locked', openApp(lab.client));
 

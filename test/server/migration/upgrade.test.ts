@@ -1,0 +1,246 @@
+import { pickBy } from 'es-toolkit/object/pickBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { doc, getDocFromServer } from 'firebase/firestore';
+import pLimit from 'p-limit';
+
+import { db } from '@/functions/core/firestore';
+import { sha256Of } from '@/functions/media/files';
+import { migrate } from '@/functions/migration/migrate';
+import { callSchema } from '@/lib/calls/call';
+import { filesOf, messageSchema } from '@/lib/chat/message';
+import { threadSchema } from '@/lib/chat/thread';
+import { deletionRequestSchema } from '@/lib/deletion/deletion-request';
+import { STORED_FORMAT_PATH } from '@/lib/format';
+import { labTestSchema } from '@/lib/menu/lab-test';
+import { notificationSchema } from '@/lib/notifications/notification';
+import { accountSchema } from '@/lib/people/account';
+import { auditEntrySchema } from '@/lib/people/audit-entry';
+import { nameSchema, userRecordSchema } from '@/lib/people/profile';
+import { quoteSchema } from '@/lib/quotes/quote';
+import { letterheadSchema, reportSchema } from '@/lib/reports/report';
+import { sampleSchema } from '@/lib/samples/sample';
+import { sampleEventSchema } from '@/lib/samples/sample-event';
+import { SAMPLE_VIEWS } from '@/lib/samples/views';
+import { readStored } from '@/lib/stored';
+import { openList } from '@/services/live/live-list';
+import { downloadsOf } from '@/services/media/downloads';
+import { samplesOf } from '@/services/samples/store';
+import { closeApps, eventually, openApp, until } from '@/test/support/app';
+import { history, storedMessages } from '@/test/support/chat';
+import { FROZEN_FORMATS, frozenPhone } from '@/test/support/frozen';
+import { dumpLab, frozenLab, restoreDocuments } from '@/test/support/frozen-lab';
+import { quoteList } from '@/test/support/quotes';
+
+const SCHEMAS = {
+  auditLog: auditEntrySchema,
+  calls: callSchema,
+  clientAccounts: accountSchema,
+  deletionRequests: deletionRequestSchema,
+  events: sampleEventSchema,
+  letterheads: letterheadSchema,
+  messages: messageSchema,
+  names: nameSchema,
+  notifications: notificationSchema,
+  quotes: quoteSchema,
+  reports: reportSchema,
+  samples: sampleSchema,
+  tests: labTestSchema,
+  threads: threadSchema,
+  users: userRecordSchema,
+};
+const NOT_RECORDS = [
+  'chunks',
+  'format',
+  'formerUsers',
+  'media',
+  'menu',
+  'sampleCodes',
+  'tombstones',
+];
+
+/** The server works these out from other fields, so a step may replace them. */
+const DERIVED = ['searchKeys', 'lateAt', 'attention', 'expiresAt'];
+
+const collectionOf = path => path.split('/').at(-2);
+const allDocuments = async () => (await dumpLab()).documents;
+const rowsIn = (documents, collection) =>
+  Object.entries(documents)
+    .filter(([path]) => collectionOf(path) === collection)
+    .map(([path, fields]) => ({ ...fields, id: path.split('/').at(-1) }));
+const idsOf = rows => rows.map(row => row.id).sort();
+
+/** Every text, number and time in a document, wherever a step may have put it. */
+function valuesIn(value) {
+  if (value === null || typeof value === 'boolean') return [];
+  if (typeof value !== 'object') return [value];
+  return Object.entries(value).flatMap(([key, it]) => (DERIVED.includes(key) ? [] : valuesIn(it)));
+}
+
+describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
+  let frozen, migrated, pages;
+  afterEach(closeApps);
+
+  beforeAll(async () => {
+    frozen = await frozenLab(format);
+    pages = 0;
+    await migrate({ pageSize: 10, onPage: () => pages++ });
+    migrated = await allDocuments();
+  });
+
+  async function unmigrate() {
+    await db.doc(STORED_FORMAT_PATH).delete();
+    await restoreDocuments(pickBy(frozen.documents, (it, path) => !isEqual(it, migrated[path])));
+  }
+
+  test('a dry run writes nothing, and neither does a second run', async () => {
+    await unmigrate();
+    await migrate({ dryRun: true });
+    expect(await allDocuments()).toEqual(frozen.documents);
+    await migrate();
+    await migrate();
+    expect(await allDocuments()).toEqual(migrated);
+  });
+
+  test('cut off after any page and run again, it ends the same', async () => {
+    for (let last = 1; last <= pages; last++) {
+      await unmigrate();
+      let page = 0;
+      const onPage = () => ++page === last && Promise.reject(new Error('Cut off'));
+      await expect(migrate({ pageSize: 10, onPage })).rejects.toThrow('Cut off');
+      await migrate();
+      expect(await allDocuments()).toEqual(migrated);
+    }
+  }, 240_000);
+
+  test('no document or value is lost, and no row looks newly changed', () => {
+    for (const [path, before] of Object.entries(frozen.documents)) {
+      if (path === STORED_FORMAT_PATH) continue;
+      const kept = new Set(valuesIn(migrated[path]));
+      expect([path, valuesIn(before).filter(value => !kept.has(value))]).toEqual([path, []]);
+      expect(migrated[path]).toMatchObject(before.updatedAt ? { updatedAt: before.updatedAt } : {});
+    }
+  });
+
+  test('every record is read through the rules and its schema', async () => {
+    const { admin, client, colleague, hospitalClient } = frozen.people;
+    const apps = {};
+    for (const user of [admin, client, colleague, hospitalClient])
+      apps[user.id] = await openApp(user);
+    const records = Object.keys(migrated).filter(path => !NOT_RECORDS.includes(collectionOf(path)));
+    async function problemWith(path) {
+      const { userId, createdBy } = migrated[path];
+      const reader = apps[userId ?? createdBy] ?? apps[admin.id];
+      try {
+        readStored(SCHEMAS[collectionOf(path)], await getDocFromServer(doc(reader.db, path)));
+        return [];
+      } catch (error) {
+        return [`${path}: ${error.message}`];
+      }
+    }
+    const limit = pLimit(20);
+    const problems = await Promise.all(records.map(path => limit(problemWith, path)));
+    expect(problems.flat()).toEqual([]);
+  });
+
+  test.each(['client', 'hospitalClient'])(
+    "the %s's lists are whole, and every file opens",
+    async name => {
+      const user = frozen.people[name];
+      const app = await openApp(user);
+      const own = collection =>
+        rowsIn(frozen.documents, collection).filter(
+          it => it.clientAccountId === user.clientAccountId
+        );
+      for (const [collection, list] of Object.entries({
+        samples: openList(samplesOf(app.session), SAMPLE_VIEWS.all()),
+        messages: history(app, user.clientAccountId),
+        quotes: quoteList(app),
+      })) {
+        const { rows } = await until(list, ({ complete }) => complete);
+        expect(idsOf(rows)).toEqual(idsOf(own(collection)));
+      }
+
+      expect(new Set(own('media').map(file => file.purpose))).toEqual(new Set(['report', 'chat']));
+      for (const { path, sha256 } of own('media')) {
+        const uri = await downloadsOf(app.session).open(path);
+        expect(sha256Of(await app.handset.device.files.read(uri))).toBe(sha256);
+      }
+    }
+  );
+
+  // Last, since it adds to the laboratory.
+  test("the phone's unsent items arrive once, also if every answer was lost", async () => {
+    const { lakeview } = frozen.people;
+    const added = async collection =>
+      rowsIn(
+        pickBy(await allDocuments(), (_, path) => !migrated[path]),
+        collection
+      );
+
+    for (const { handset, user } of [frozenPhone(format), frozenPhone(format)]) {
+      const app = await openApp(user, { handset });
+      const unsent = () =>
+        [...handset.storage.entries.keys()].filter(it => it.includes('/unsent/'));
+      await eventually(() => expect(unsent()).toEqual([]), 60_000);
+
+      const messages = (await storedMessages(lakeview.id)).filter(
+        it => !migrated[`messages/${it.id}`]
+      );
+      expect(messages.map(it => [it.body, it.attachment?.name])).toEqual([
+        ['Refused by the rules', undefined],
+        ['Is this one ready?', undefined],
+        ['The signed form', 'Form.pdf'],
+        [null, 'Tube.jpg'],
+      ]);
+      expect((await added('media')).map(it => it.path).sort()).toEqual(
+        messages.flatMap(filesOf).sort()
+      );
+      expect((await added('events')).map(it => [it.kind, it.sampleId]).sort()).toEqual([
+        ['download', frozen.samples.correctedAfterShare],
+        ['share', frozen.samples.published],
+      ]);
+      const quotes = rowsIn(await allDocuments(), 'quotes').map(it => it.recipientName);
+      expect(quotes.sort()).toEqual(['Edited offline', 'Mira Rao', 'Written offline']);
+      await app.kill();
+    }
+  });
+
+  if (format !== 1) return;
+
+  test('a moved sample is found by its event, and hides what was corrected before the move', () => {
+    const sample = name => migrated[`samples/${frozen.samples[name]}`];
+    const moved = Object.keys(frozen.samples).filter(name => sample(name).transferred);
+    expect(moved).toEqual(['longHistory', 'moved', 'movedEarlier']);
+    const shownEdits = name =>
+      sample(name)
+        .timeline.filter(event => event.kind === 'edit')
+        .map(event => 'edits' in event);
+    expect(['movedEarlier', 'moved', 'edited'].map(shownEdits)).toEqual([
+      [false, true],
+      [false, true],
+      [true],
+    ]);
+  });
+
+  test('a bare message is filled in and keeps its file, and an unsent one gains no side', () => {
+    const [text, file] = ['bare-text', 'bare-file'].map(id => migrated[`messages/${id}`]);
+    expect(text).toMatchObject({
+      side: 'support',
+      removed: null,
+      attachment: null,
+      updatedAt: text.sentAt,
+    });
+    expect(file).toMatchObject({ side: 'client', attachment: { name: 'Attachment.pdf' } });
+    expect(
+      rowsIn(migrated, 'media').find(it => it.path === file.attachmentPath).expiresAt
+    ).toBeNull();
+    expect(rowsIn(migrated, 'messages').find(it => it.removed).side).toBeNull();
+  });
+
+  test("a deletion request's counts have their new name", () => {
+    const [before, after] = [frozen.documents, migrated].map(it => rowsIn(it, 'deletionRequests'));
+    expect(after.filter(it => it.dataCounts)).toHaveLength(2);
+    for (const { holdings, ...rest } of before)
+      expect(after).toContainEqual({ ...rest, dataCounts: holdings });
+  });
+});
