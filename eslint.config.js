@@ -26,6 +26,15 @@ const writers = ['runTransaction', 'batch', 'bulkWriter', 'recursiveDelete'].map
   message: 'Write through actor.transact, which only a checked actor has.',
 }));
 
+const phoneClock = [
+  'MemberExpression[object.name=/^(Date|Timestamp)$/][property.name="now"]',
+  'NewExpression[callee.name="Date"][arguments.length=0]',
+  'ImportDeclaration[source.value=/^date-fns.*(Today|Tomorrow|Yesterday|ToNow|isThis|isPast|isFuture)/]',
+].map(selector => ({
+  selector,
+  message: "A phone's clock can be wrong. Use useNow, or serverNow or stopwatch from lib/clock.",
+}));
+
 module.exports = defineConfig([
   {
     ignores: [
@@ -70,6 +79,11 @@ module.exports = defineConfig([
       'no-restricted-imports': ['error', { paths, patterns: [doors] }],
       'no-restricted-properties': ['error', ...writers],
     },
+  },
+  {
+    files: ['{app,components,hooks,contexts,services,lib}/**'],
+    ignores: ['lib/clock.ts'],
+    rules: { 'no-restricted-syntax': ['error', ...phoneClock] },
   },
   {
     files: ['**/*.{ts,tsx}'],

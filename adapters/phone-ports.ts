@@ -14,6 +14,7 @@ import { firestorePush } from './firestore-push';
 import { functionMediaStore } from './function-media-store';
 import { phoneNetwork } from './phone-network';
 import { createPhoneTray } from './phone-tray';
+import { askServerTime } from './server-time';
 
 export const phonePorts = ({ lab, firebase, mediaUrl, updateUrls }: Settings): Ports => ({
   lab,
@@ -29,6 +30,7 @@ export const phonePorts = ({ lab, firebase, mediaUrl, updateUrls }: Settings): P
     fetch,
     sha256: bytes => digest(CryptoDigestAlgorithm.SHA256, bytes),
   }),
+  serverTime: askServerTime,
   push: firestorePush,
   callAudio: phoneCallAudio,
   ring: ringPhone,

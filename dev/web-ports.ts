@@ -1,5 +1,6 @@
 import { firestorePush } from '@/adapters/firestore-push';
 import { functionMediaStore } from '@/adapters/function-media-store';
+import { askServerTime } from '@/adapters/server-time';
 import type { Settings } from '@/config/settings';
 
 /** The ports that a browser and Node can both build from standard web APIs. */
@@ -11,5 +12,6 @@ export const webPorts = ({ lab, mediaUrl }: Settings) => ({
     fetch: (url, request) => fetch(url, request),
     sha256: bytes => crypto.subtle.digest('SHA-256', bytes),
   }),
+  serverTime: askServerTime,
   push: firestorePush,
 });

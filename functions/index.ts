@@ -8,3 +8,4 @@ export * from './people';
 export * from './quotes';
 export * from './reports';
 export * from './samples';
+export * from './session';

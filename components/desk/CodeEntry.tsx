@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 
 import { Input } from '@/components/form/Input';
 import { IconButton } from '@/components/ui/IconButton';
+import { stopwatch } from '@/lib/clock';
 
 const SCANNER_PAUSE = 150;
 
@@ -12,13 +13,13 @@ export function CodeEntry({ onCodes }: { onCodes(text: string): void }) {
   const leftOver = useRef({ text: '', at: 0 });
   const change = (text: string) => {
     const last = leftOver.current;
-    const runsOn = text.startsWith(last.text) && Date.now() - last.at < SCANNER_PAUSE;
-    leftOver.current = { text: runsOn ? last.text : '', at: Date.now() };
+    const runsOn = text.startsWith(last.text) && stopwatch() - last.at < SCANNER_PAUSE;
+    leftOver.current = { text: runsOn ? last.text : '', at: stopwatch() };
     setTyped(text);
   };
   const submit = (text: string) => {
     onCodes(text.slice(leftOver.current.text.length));
-    leftOver.current = { text, at: Date.now() };
+    leftOver.current = { text, at: stopwatch() };
     setTyped('');
   };
   return (

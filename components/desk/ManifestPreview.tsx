@@ -10,6 +10,7 @@ import type { useManifest } from '@/hooks/desk/useManifest';
 import { useMenu } from '@/hooks/menu/useMenu';
 import { useAccount } from '@/hooks/people/usePeople';
 import { useOffline } from '@/hooks/useOffline';
+import { serverNow } from '@/lib/clock';
 import type { Manifest } from '@/lib/desk/manifest';
 import { ageAndSex } from '@/lib/samples/patient';
 import { countOf, dotted } from '@/lib/text';
@@ -21,7 +22,7 @@ const sampleRow = ({ registration, tests }: Manifest['samples'][number]) => (
   <ListRow
     title={dotted(registration.code, registration.patientName, ageAndSex(registration))}
     detail={dotted(
-      formatMoment(registration.collectedAt, Date.now()),
+      formatMoment(registration.collectedAt, serverNow()),
       ...tests.map(test => test.name)
     )}
   />

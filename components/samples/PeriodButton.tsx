@@ -4,6 +4,7 @@ import { Calendar } from '@/components/form/Calendar';
 import { Sheet } from '@/components/modals/Sheet';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { serverNow } from '@/lib/clock';
 import type { Period } from '@/lib/samples/views';
 import { formatDate } from '@/lib/time';
 
@@ -13,7 +14,7 @@ interface Props {
 }
 
 export function describePeriod({ first, last }: Period): string {
-  const [from, to] = [first, last].map(day => formatDate(day, Date.now()));
+  const [from, to] = [first, last].map(day => formatDate(day, serverNow()));
   return first === last ? `Collected on ${from}` : `Collected ${from} to ${to}`;
 }
 

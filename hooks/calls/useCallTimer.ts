@@ -2,6 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import { formatTimer } from '@/lib/calls/describe';
 import type { CallView } from '@/lib/calls/view';
+import { stopwatch } from '@/lib/clock';
 
 function subscribe(tick: () => void) {
   const timer = setInterval(tick, 250);
@@ -12,5 +13,5 @@ function subscribe(tick: () => void) {
 export const useCallTimer = ({ connectedAt, endedAt }: CallView) =>
   useSyncExternalStore(subscribe, () => {
     if (connectedAt === null) return null;
-    return formatTimer(Math.max(0, Math.floor(((endedAt ?? Date.now()) - connectedAt) / 1000)));
+    return formatTimer(Math.max(0, Math.floor(((endedAt ?? stopwatch()) - connectedAt) / 1000)));
   });

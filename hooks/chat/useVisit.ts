@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 
 import { useSession } from '@/contexts/AppContext';
 import { useOffline } from '@/hooks/useOffline';
+import { stopwatch } from '@/lib/clock';
 import { threadsInView } from '@/services/chat/notices';
 import { lastSentAt } from '@/services/chat/stores';
 
@@ -18,7 +19,7 @@ export function useVisit(accountId: string): number | null {
       const show = (visible: boolean) => {
         if (visible) threadsInView(session).add(thread);
         else threadsInView(session).delete(thread);
-        setSince(visible ? Date.now() : null);
+        setSince(visible ? stopwatch() : null);
       };
       show(AppState.currentState === 'active');
       const watch = AppState.addEventListener('change', state => show(state === 'active'));
@@ -33,7 +34,7 @@ export function useVisit(accountId: string): number | null {
 
 /**
  * Messages sent up to this time were waiting when the visit began, and later ones came during it.
- * The phone's clock may be wrong, so the server is asked. Until it answers, all count as waiting.
+ * No clock here is exact enough, so the server is asked. Until it answers, all count as waiting.
  */
 export function useBacklogEnd(accountId: string, visit: number | null): number {
   const session = useSession();

@@ -7,6 +7,7 @@ import { useSession } from '@/contexts/AppContext';
 import { useMenuSearch } from '@/hooks/menu/useMenu';
 import { useTableFile } from '@/hooks/tables/useTableFile';
 import { useAction } from '@/hooks/useAction';
+import { useDefaultNow } from '@/hooks/useDefaultNow';
 import { useSubmit } from '@/hooks/useSubmit';
 import {
   MANIFEST_LAYOUT,
@@ -40,6 +41,7 @@ export function useManifest() {
     resolver: zodResolver(boxSchema),
     defaultValues: { clientAccountId: '', collectedAt: collectedJustNow() },
   });
+  const checkClock = useDefaultNow(form, 'collectedAt', collectedJustNow);
   const [box, setBox] = useState<z.output<typeof boxSchema> | null>(null);
   // Answers outlast a step back, but another file or sheet may write its dates the other way round.
   const [given, setGiven] = useState<{ about: typeof options; answers: ManifestAnswers }>();
@@ -78,7 +80,7 @@ export function useManifest() {
     file,
     form,
     box,
-    preview: useSubmit(form, async values => setBox(values)).submit,
+    preview: useSubmit(form, values => checkClock().then(() => setBox(values))).submit,
     stepBack: () => setBox(null),
     manifest,
     answers,

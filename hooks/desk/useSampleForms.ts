@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
+import { useDefaultNow } from '@/hooks/useDefaultNow';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
 import { collectedJustNow, detailsOf, registrationFormSchema } from '@/lib/desk/registration-form';
@@ -23,11 +24,13 @@ export function useRegistration(replacing?: Sample) {
     collectedAt: collectedJustNow(),
   }));
   const form = useForm({ resolver: zodResolver(registrationFormSchema), defaultValues });
+  const checkClock = useDefaultNow(form, 'collectedAt', collectedJustNow);
   const leave = useLeaveGuard(form.formState.isDirty);
 
   const [then, setThen] = useState<'open' | 'next'>('open');
   const wanted = useRef(then);
   const saving = useSubmit(form, async (entry, requestId) => {
+    await checkClock();
     const sampleId = await registerOne(session, entry, requestId);
     toast({ id: 'registered', title: `${entry.code} registered` });
     if (wanted.current === 'open') return leave(() => router.replace(`/sample/${sampleId}`));

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { useSignal } from '@/hooks/useSignal';
+import { stopwatch } from '@/lib/clock';
 import { createScanLog } from '@/services/desk/scan-log';
 
 /** A camera reports a label many times a second, so it counts again only after being out of view. */
@@ -15,8 +16,8 @@ export function useScanLog(onAnswers: Parameters<typeof createScanLog>[1]) {
     ...log,
     scans: useSignal(log.scans),
     addFromCamera(code: string) {
-      if (Date.now() - (lastSeen.get(code) ?? 0) > OUT_OF_VIEW) log.add(code);
-      lastSeen.set(code, Date.now());
+      if (stopwatch() - (lastSeen.get(code) ?? 0) > OUT_OF_VIEW) log.add(code);
+      lastSeen.set(code, stopwatch());
     },
   };
 }

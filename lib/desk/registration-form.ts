@@ -2,6 +2,7 @@ import { set } from 'date-fns/set';
 import { startOfDay } from 'date-fns/startOfDay';
 import { z } from 'zod';
 
+import { serverNow } from '@/lib/clock';
 import { patientFormValues } from '@/lib/samples/patient-details';
 import { registrationSchema, type Sample } from '@/lib/samples/sample';
 import { formatClock, parseClock } from '@/lib/time';
@@ -18,8 +19,8 @@ export const registrationFormSchema = registrationSchema.extend({
 });
 
 export const collectedJustNow = () => ({
-  day: startOfDay(Date.now()).getTime(),
-  clock: formatClock(Date.now()),
+  day: startOfDay(serverNow()).getTime(),
+  clock: formatClock(serverNow()),
 });
 
 /** A sample's details as a form holds them, or with no sample, an empty form. */

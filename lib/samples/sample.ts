@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { serverNow } from '@/lib/clock';
 import { normalizeCode } from '@/lib/codes';
 import { id, orNull, requiredText, time } from '@/lib/fields';
 import { DAY, MINUTE } from '@/lib/time';
@@ -78,7 +79,7 @@ export const sampleDetailsSchema = z.object({
     .max(MAX_TESTS, `A sample takes at most ${MAX_TESTS} tests.`),
 });
 
-// Phones' clocks drift, so "now" on one can be a little ahead of the server.
+// The time on a requisition may come from a watch that runs a little fast.
 const CLOCK_SLACK = 5 * MINUTE;
 
 export const registrationSchema = sampleDetailsSchema.extend({
@@ -86,8 +87,8 @@ export const registrationSchema = sampleDetailsSchema.extend({
   code: sampleCodeSchema,
   collectedAt: z
     .number('Enter a time such as 8:05 am.')
-    .refine(at => at <= Date.now() + CLOCK_SLACK, 'The collection time is in the future.')
-    .refine(at => at >= Date.now() - 366 * DAY, 'The collection time is over a year ago.'),
+    .refine(at => at <= serverNow() + CLOCK_SLACK, 'The collection time is in the future.')
+    .refine(at => at >= serverNow() - 366 * DAY, 'The collection time is over a year ago.'),
   /** The rejected sample that this one was drawn to replace. */
   replacesId: id.nullish(),
 });

@@ -5,6 +5,7 @@ import { menuOf } from '@/services/menu/sync';
 import { quoteOutbox } from '@/services/quotes/changes';
 import { handoverOutbox } from '@/services/reports/handover';
 import { dropStaleReports } from '@/services/reports/saved-reports';
+import { clockOf } from '@/services/session/clock';
 import type { Session } from '@/services/session/session';
 
 /** Late enough not to slow Samples, and soon enough that the menu is there when the network goes. */
@@ -14,6 +15,7 @@ const MENU_DELAY = 15_000;
 export function startBackgroundWork(session: Session) {
   // The last run's copies could be of a file that has been recalled or unsent since.
   session.ports.device.files.clearTemporary().catch(() => {});
+  clockOf(session);
   messageOutbox(session);
   followRemovals(session);
   if (!isClient(session.user)) return;

@@ -4,6 +4,7 @@ import { callSchema, type CallRecord, type Handshake } from '@/lib/calls/call';
 import { voiceCalls, type CallSetup } from '@/lib/calls/contract';
 import { LEASE, RING_TIME, type CallEvent } from '@/lib/calls/moves';
 import { firstView, type CallView, type Phase } from '@/lib/calls/view';
+import { stopwatch } from '@/lib/clock';
 import { toAppError } from '@/lib/errors';
 import { createEmitter, createSignal } from '@/lib/signal';
 import { readStored } from '@/lib/stored';
@@ -50,7 +51,7 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
     if (event) tell(accepted || outgoing ? event : 'decline');
     cleanUps.forEach(cleanUp => cleanUp());
     saveJoinedCall(session, null);
-    enter('ended', { ending, endedAt: Date.now() });
+    enter('ended', { ending, endedAt: stopwatch() });
   }
 
   function giveUp() {
@@ -60,7 +61,7 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
 
   function onSound(flowing: boolean) {
     const { phase, connectedAt } = view.get();
-    if (flowing) enter('active', { connectedAt: connectedAt ?? Date.now() });
+    if (flowing) enter('active', { connectedAt: connectedAt ?? stopwatch() });
     else if (phase === 'active') enter('reconnecting');
   }
 

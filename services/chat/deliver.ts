@@ -1,6 +1,7 @@
 import { doc, getDocFromServer, serverTimestamp } from 'firebase/firestore';
 
 import { filesOf, messageSchema, type Message } from '@/lib/chat/message';
+import { serverNow } from '@/lib/clock';
 import { AppError, toAppError } from '@/lib/errors';
 import { MIME } from '@/lib/media/file-types';
 import { downloadsOf } from '@/services/media/downloads';
@@ -29,7 +30,7 @@ function create(session: Session, { id, ...fields }: Message) {
 /** Holds the message's place at the thread's end until the listener brings the server's copy. */
 function showAsSent(session: Session, message: Message) {
   const store = messagesOf(session, message.clientAccountId);
-  const sentAt = store.rows.all().reduce((at, row) => Math.max(at, row.sentAt + 1), Date.now());
+  const sentAt = store.rows.all().reduce((at, row) => Math.max(at, row.sentAt + 1), serverNow());
   store.rows.put({ ...message, sentAt, updatedAt: 0 });
   store.commit();
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { filesOf, messageBodySchema, NO_FILE, type Message } from '@/lib/chat/message';
 import { sideOf } from '@/lib/chat/sides';
+import { serverNow } from '@/lib/clock';
 import { parseInput } from '@/lib/contract';
 import { downloadsOf } from '@/services/media/downloads';
 import { newMediaPath } from '@/services/media/uploads';
@@ -44,7 +45,7 @@ export async function sendMessage(
     sampleCode,
     ...attachmentFields(file, () => newMediaPath(session, 'chat', clientAccountId)),
     removed: null,
-    sentAt: Date.now(),
+    sentAt: serverNow(),
     readAt: null,
     updatedAt: 0,
   };

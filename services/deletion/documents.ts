@@ -1,3 +1,4 @@
+import { serverNow } from '@/lib/clock';
 import { deletionCalls } from '@/lib/deletion/contract';
 import { dataCopyPage } from '@/lib/deletion/data-copy';
 import type { DeletionRequest } from '@/lib/deletion/deletion-request';
@@ -14,7 +15,7 @@ export async function saveDataCopy(session: Session, stillWanted: () => boolean)
     records,
     profile: session.profile.get(),
     account: ownAccountOf(session).get().value,
-    now: Date.now(),
+    now: serverNow(),
   });
   const path = `${session.user.id}/cache/data-copy`;
   const uri = await device.files.write(path, new TextEncoder().encode(page));

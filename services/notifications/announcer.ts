@@ -3,6 +3,7 @@ import { getDocsFromServer } from 'firebase/firestore';
 import pLimit from 'p-limit';
 
 import { backoff } from '@/lib/backoff';
+import { serverNow } from '@/lib/clock';
 import {
   announcedSchema,
   announcedUpTo,
@@ -85,7 +86,7 @@ export function openAnnouncer(
     const mayHideMore = hiddenUpTo > before.since;
     let since = Math.max(before.since, newest - OVERLAP);
     if (mayHideMore) {
-      since = Math.max(since, waitedOut, Math.min(newest, Date.now() - OVERLAP));
+      since = Math.max(since, waitedOut, Math.min(newest, serverNow() - OVERLAP));
       // Each step past hidden rows costs a query, so a steady flow takes long steps.
       if (since < Math.min(newest, before.since + OVERLAP)) since = before.since;
     }

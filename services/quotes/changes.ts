@@ -1,3 +1,4 @@
+import { serverNow } from '@/lib/clock';
 import { quoteSchema, type Quote, type QuoteContent } from '@/lib/quotes/quote';
 import type { QuoteChange } from '@/lib/quotes/unsent';
 import { outboxOf } from '@/services/outbox/outbox';
@@ -28,7 +29,7 @@ export function saveQuote(session: Session, content: QuoteContent, saved?: Quote
     id: ports.newId(),
     clientAccountId: user.clientAccountId,
     createdBy: user.id,
-    createdAt: Date.now(),
+    createdAt: serverNow(),
   };
   return queue(session, 'save', { ...origin, ...content });
 }

@@ -1,5 +1,6 @@
 import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
 
+import { serverNow } from '@/lib/clock';
 import { time } from '@/lib/fields';
 import { createSignal } from '@/lib/signal';
 import type { Network } from '@/ports/network';
@@ -66,7 +67,7 @@ export function createConnection(
   }
 
   function heardFromServer(listener: object) {
-    heardAt = Date.now();
+    heardAt = serverNow();
     heartbeat.postpone();
     forget(listener);
   }

@@ -27,6 +27,7 @@ export interface Ports {
   tray: Tray;
   /** A random UUID. */
   newId(): string;
+  serverTime(session: Session): Promise<number>;
   media(session: Session): MediaStore;
   push(session: Session): PushService;
   /** A new one for each call, so that nothing carries over from the last. */

@@ -93,4 +93,6 @@ export const newHandset = () => ({
   device: { files: memoryFiles() },
   tray: memoryTray(),
   network: manualNetwork(),
+  // The emulator would start a process for each app that asks at the same moment.
+  serverTime: async () => Date.now(),
 });

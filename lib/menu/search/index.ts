@@ -1,3 +1,4 @@
+import { stopwatch } from '@/lib/clock';
 import type { LabTest } from '@/lib/menu/lab-test';
 
 import { find, type FindOptions } from './find';
@@ -52,10 +53,10 @@ export async function createMenuSearchInSlices(
   const index = new MenuIndex();
   const steps = index.fill(tests);
   while (!signal?.aborted) {
-    const deadline = Date.now() + SLICE_MS;
+    const deadline = stopwatch() + SLICE_MS;
     do {
       if (steps.next().done) return searchOver(index);
-    } while (Date.now() < deadline);
+    } while (stopwatch() < deadline);
     await pause();
   }
   return null;
