@@ -16,11 +16,12 @@ const { client, agent, admin } = PEOPLE;
 
 let mockCrashing = false;
 jest.mock('@/components/samples/SampleDetail', () => {
-  const { SampleDetail } = jest.requireActual('@/components/samples/SampleDetail');
+  const actual = jest.requireActual('@/components/samples/SampleDetail');
   return {
-    SampleDetail(props) {
+    ...actual,
+    ClientSampleDetail(props) {
       if (mockCrashing) throw new Error('A fault in one screen');
-      return SampleDetail(props);
+      return actual.ClientSampleDetail(props);
     },
   };
 });
