@@ -12,7 +12,9 @@ import { useSignal } from './useSignal';
 export function useLiveList<T extends Row>(store: LiveStore<T>, view: View<T>) {
   const list = useMemo(() => openList(store, view), [store, view]);
   const { loadMore, refresh, retry } = list;
-  return { ...useSignal(list), loadMore, refresh, retry };
+  // What is listed. Unlike the view, it stays the same as the clock moves on.
+  const subject: unknown = view.matches ?? JSON.stringify([view.where, view.orderBy]);
+  return { ...useSignal(list), subject, loadMore, refresh, retry };
 }
 
 export type LiveList<T extends Row> = ReturnType<typeof useLiveList<T>>;

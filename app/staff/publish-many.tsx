@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
-import { LIST_LOOK } from '@/components/lists/PagedList';
+import { List } from '@/components/lists/List';
 import { BatchFileCard } from '@/components/reports/BatchFileCard';
 import { BatchFileSheet } from '@/components/reports/BatchFileSheet';
 import { Button, ButtonRow } from '@/components/ui/Button';
@@ -85,8 +84,7 @@ export default function PublishMany() {
         </>
       }
     >
-      <FlashList
-        {...LIST_LOOK}
+      <List
         data={[...unsure, ...files.filter(entry => !needsLook(entry))]}
         renderItem={({ item }) => <BatchFileCard entry={item} onPress={() => setOpenId(item.id)} />}
         ListEmptyComponent={

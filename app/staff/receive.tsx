@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { z } from 'zod';
@@ -7,7 +6,7 @@ import { z } from 'zod';
 import { CodeEntry } from '@/components/desk/CodeEntry';
 import { ScanRow } from '@/components/desk/ScanRow';
 import { grouped } from '@/components/lists/GroupedList';
-import { LIST_LOOK } from '@/components/lists/PagedList';
+import { List } from '@/components/lists/List';
 import { Viewfinder } from '@/components/samples/ScanButton';
 import { Button } from '@/components/ui/Button';
 import { lightTap, warningBuzz } from '@/components/ui/haptics';
@@ -76,8 +75,8 @@ export default function Receive() {
         </>
       }
     >
-      <FlashList
-        {...LIST_LOOK}
+      <List
+        countsNew
         {...grouped(scans, scan => <ScanRow {...scan} />)}
         tabIndex={0}
         ListEmptyComponent={

@@ -1,15 +1,13 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LIST_LOOK } from '@/components/lists/PagedList';
+import { List } from '@/components/lists/List';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, type EmptyProps } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import type { MenuListState } from '@/hooks/menu/useMenuList';
 import { useAnnounce } from '@/hooks/useAnnounce';
-import type { Listing, MenuLine } from '@/lib/menu/lines';
+import type { Listing } from '@/lib/menu/lines';
 
 import { MenuLoading } from './MenuLoading';
 
@@ -22,9 +20,6 @@ interface Props {
   whenNoMatch?: ReactNode;
 }
 
-/** The best hit belongs at the top, wherever the row that was there has gone. */
-const UNANCHORED = { disabled: true };
-
 export function MenuList({
   list,
   renderTest,
@@ -32,11 +27,6 @@ export function MenuList({
   whenNoMatch,
 }: Props) {
   const { query, kind } = list;
-  const scroller = useRef<FlashListRef<MenuLine>>(null);
-  useEffect(() => {
-    scroller.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, kind]);
-  useScrollToTop(scroller);
   useAnnounce(list.summary ?? '');
 
   const empty: EmptyProps = query
@@ -57,9 +47,8 @@ export function MenuList({
   );
 
   return (
-    <FlashList
-      {...LIST_LOOK}
-      ref={scroller}
+    <List
+      subject={`${kind} ${query}`}
       data={list.lines}
       getItemType={line => ('heading' in line ? 'heading' : 'test')}
       renderItem={({ item }) =>
@@ -83,8 +72,6 @@ export function MenuList({
           <View className="items-center gap-2 pt-4">{waysForward}</View>
         ) : null
       }
-      maintainVisibleContentPosition={UNANCHORED}
-
       onEndReached={list.showMore}
       onEndReachedThreshold={1}
     />

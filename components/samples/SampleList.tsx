@@ -26,9 +26,10 @@ function Heading({ day, count }: DayHeading) {
   );
 }
 
-const kindOf = (item: Item) => ('day' in item ? 'day' : 'sample');
+const isHeading = (item: Item) => 'day' in item;
+const kindOf = (item: Item) => (isHeading(item) ? 'day' : 'sample');
 const renderItem = ({ item }: { item: Item }) =>
-  'day' in item ? <Heading {...item} /> : <SampleCard sample={item} />;
+  isHeading(item) ? <Heading {...item} /> : <SampleCard sample={item} />;
 
 export const noMatch = (query: string): EmptyProps => ({
   icon: 'search-outline',
@@ -56,6 +57,7 @@ export function SampleList({ list, empty, header, undated }: Props) {
       empty={empty}
       data={items}
       renderItem={renderItem}
+      isHeading={isHeading}
       getItemType={kindOf}
       ListHeaderComponent={header}
     />

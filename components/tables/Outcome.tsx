@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { grouped } from '@/components/lists/GroupedList';
-import { LIST_LOOK } from '@/components/lists/PagedList';
+import { List } from '@/components/lists/List';
 import { Sheet } from '@/components/modals/Sheet';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -23,6 +22,7 @@ interface Props<Item> {
 /** One line of an import's preview. It opens the rows that it counts. */
 export function Outcome<Item>({ items, renderItem, ...row }: Props<Item>) {
   const [open, setOpen] = useState(false);
+  const rows = useMemo(() => items.map((item, index) => ({ id: String(index), item })), [items]);
   if (items.length === 0) return <ListRow {...row} tone="neutral" />;
   return (
     <>
@@ -30,11 +30,7 @@ export function Outcome<Item>({ items, renderItem, ...row }: Props<Item>) {
       {open && (
         <Sheet fill title={row.title} subtitle={row.detail} onClose={() => setOpen(false)}>
           <View className="flex-1 border-t border-hairline bg-page">
-            <FlashList
-              tabIndex={0}
-              {...grouped(items, renderItem)}
-              contentContainerStyle={LIST_LOOK.contentContainerStyle}
-            />
+            <List tabIndex={0} {...grouped(rows, ({ item }) => renderItem(item))} />
           </View>
         </Sheet>
       )}

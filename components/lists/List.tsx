@@ -1,0 +1,53 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import type { ListItem } from '@/lib/lists/new-above';
+
+import { FrozenWhenHidden } from './FrozenWhenHidden';
+import { createListPlace, type Contents } from './list-place';
+import { NewRowsPill } from './NewRowsPill';
+
+export interface ListProps<Item>
+  extends Omit<FlashListProps<Item>, 'data' | 'onScroll'>, Contents<Item> {
+  /** Offers "3 new" when rows arrive above the view. */
+  countsNew?: boolean;
+}
+
+const PADDED = { padding: 16 };
+const idOf = (item: ListItem) => item.id;
+const Gap = () => <View className="h-3" />;
+
+/** An earlier sibling's effect runs before FlashList's own, where a parent's would run after. */
+function BeforeLayout({ run }: { run(): void }) {
+  useLayoutEffect(run);
+  return null;
+}
+
+/** Every list that reads from the top. There it shows new rows; further down it keeps its place. */
+export function List<Item extends ListItem>(props: ListProps<Item>) {
+  const { data, subject, isHeading, countsNew, ...rest } = props;
+  const [newCount, setNewCount] = useState(0);
+  const [place] = useState(() => createListPlace<Item>(setNewCount));
+  const { attach, update, onScroll, toTop } = place;
+  useScrollToTop(useRef({ scrollToTop: toTop }));
+  return (
+    <>
+      <FrozenWhenHidden>
+        <BeforeLayout run={() => update({ data, subject, isHeading })} />
+        <FlashList
+          ref={attach}
+          data={data}
+          keyExtractor={idOf}
+          contentContainerStyle={PADDED}
+          ItemSeparatorComponent={Gap}
+          keyboardShouldPersistTaps="handled"
+          onScroll={onScroll}
+          {...rest}
+        />
+      </FrozenWhenHidden>
+      {countsNew && <NewRowsPill count={newCount} onPress={toTop} />}
+    </>
+  );
+}
