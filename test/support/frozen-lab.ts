@@ -1,3 +1,4 @@
+import { retry } from 'es-toolkit/function/retry';
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { getAuth } from 'firebase-admin/auth';
 import { Timestamp } from 'firebase-admin/firestore';
@@ -43,9 +44,13 @@ export async function dumpLab() {
 
 /** Writes a fixture's documents over whatever is at their paths. */
 export async function restoreDocuments(documents) {
-  const batch = db.batch();
-  for (const [path, fields] of Object.entries(documents)) batch.set(db.doc(path), thaw(fields));
-  await batch.commit();
+  function commit() {
+    const batch = db.batch();
+    for (const [path, fields] of Object.entries(documents)) batch.set(db.doc(path), thaw(fields));
+    return batch.commit();
+  }
+  // The emulator fails a commit when it finds that an earlier run's listener was cut off.
+  await retry(commit, 10);
 }
 
 /**

@@ -11,9 +11,10 @@ export const PORTS = localPorts(TEST_PORT);
 export async function clearProject() {
   const clear = async (port, what) => {
     const url = `http://${LOOPBACK}:${port}/emulator/v1/projects/${PROJECT_ID}/${what}`;
-    // Refused while a transaction that the last test left behind still holds a lock.
+    // Refused while a transaction that the last test left behind still holds a lock, and
+    // lost if the emulator has just closed an idle connection.
     for (let tries = 0; tries < 10; tries++)
-      if ((await fetch(url, { method: 'DELETE' })).ok) return;
+      if ((await fetch(url, { method: 'DELETE' }).catch(() => null))?.ok) return;
     throw new Error(`The emulator did not clear its ${what}.`);
   };
   await Promise.all([

@@ -22,7 +22,10 @@ import { kindOf } from '@/test/support/media';
 import { CONTENT } from '@/test/support/quotes';
 
 let lab, link;
-beforeEach(async () => ([lab, link] = await Promise.all([freshLab(), openLink()])));
+beforeEach(async () => {
+  lab = await freshLab();
+  link = await openLink();
+});
 afterEach(() => closeApps().then(link.close));
 
 const gapIs = ({ sessions }, gap) => until(sessions.formatGap, found => found === gap);
