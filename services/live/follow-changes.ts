@@ -66,7 +66,9 @@ export function followChanges(
       ]);
 
       clearTimeout(timer);
-      timer = newest > since ? setTimeout(moveOn, handed.size > FEW ? OVERLAP : LULL) : undefined;
+      const wasReadAgain = fresh.length === 0;
+      const wait = wasReadAgain || handed.size > FEW ? OVERLAP : LULL;
+      timer = newest > since ? setTimeout(moveOn, wait) : undefined;
       if (fresh.length > 0) onChanges(fresh, gap);
       onCursor(cursor);
     }
@@ -77,7 +79,9 @@ export function followChanges(
      */
     async function moveOn() {
       const started = timer;
-      const onServer = await countOnServer(session.db, changedAfter(cursor)).catch(() => null);
+      const onServer = session.connection.offline.get()
+        ? null
+        : await countOnServer(session.db, changedAfter(cursor)).catch(() => null);
       if (timer !== started) return;
       if (onServer === null) return void (timer = setTimeout(moveOn, LULL));
       const heard = [...handed.values()].filter(time => time > cursor).length;

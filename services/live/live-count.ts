@@ -30,7 +30,7 @@ export function openCount<T extends Row>(store: LiveStore<T>, view: CountedView)
 
   return createReader<T, number>(store, {
     // Counted any sooner, it would only be counted again for the changes that are on their way.
-    needsFetch: () => store.caughtUp && !counts.holds(view),
+    needsFetch: () => store.caughtUp && !session.connection.offline.get() && !counts.holds(view),
     fetch() {
       const counting = running.get(key) ?? count().finally(() => running.delete(key));
       running.set(key, counting);

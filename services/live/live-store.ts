@@ -93,19 +93,6 @@ export class LiveStore<T extends Row> {
     return row ?? bare;
   }
 
-  /** Takes in documents that have changed. With `gap`, others changed that are not among them. */
-  applyChanges(documents: StoredDocument[], gap: boolean) {
-    if (gap) this.markGap();
-    for (const document of documents) {
-      const copy = this.rows.checked(document.id);
-      const after = this.putDocument(document);
-      // A copy that a page has already brought up to date does not show what the row was.
-      const before = copy && copy.updatedAt < after.updatedAt ? copy : undefined;
-      this.counts.noteChange(isBrandNew(after) && !copy ? null : before, after);
-    }
-    this.commit();
-  }
-
   /** Tells readers about new rows, and saves them soon. */
   commit() {
     this.updated.emit();
@@ -136,6 +123,7 @@ export class LiveStore<T extends Row> {
   private unfollow() {
     this.listeners.splice(0).forEach(stop => stop());
     this.caughtUp = false;
+    this.wasOffline = this.session.connection.offline.get();
   }
 
   private advance = (which: keyof Cursors) => (cursor: number) => {
@@ -148,6 +136,18 @@ export class LiveStore<T extends Row> {
     if (isFirst || catchesUp) this.commit();
     else this.saveSoon();
   };
+
+  private applyChanges(documents: StoredDocument[], gap: boolean) {
+    if (gap) this.markGap();
+    for (const document of documents) {
+      const copy = this.rows.checked(document.id);
+      const after = this.putDocument(document);
+      // A copy that a page has already brought up to date does not show what the row was.
+      const before = copy && copy.updatedAt < after.updatedAt ? copy : undefined;
+      this.counts.noteChange(isBrandNew(after) && !copy ? null : before, after);
+    }
+    this.commit();
+  }
 
   private markGap() {
     this.generation++;

@@ -11,11 +11,11 @@ import { downloadsOf } from '@/services/media/downloads';
 import { samplesOf } from '@/services/samples/store';
 import type { Session } from '@/services/session/session';
 
-const MOST_IN_VALUES = 30;
+const PATHS_IN_A_QUERY = 10;
 
 /** The sample of each of these files that is one of the account's reports. */
 async function findSampleIds(session: Session, paths: string[]): Promise<Map<string, string>> {
-  const pages = chunk(paths, MOST_IN_VALUES).flatMap(some =>
+  const pages = chunk(paths, PATHS_IN_A_QUERY).flatMap(some =>
     ['plainPath', 'letterheadPath'].map(async field => {
       const where: Filter[] = [...accountScope(session), [field, 'in', some]];
       const { docs } = await getDocsFromServer(
