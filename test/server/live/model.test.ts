@@ -33,7 +33,7 @@ const VIEWS = [
 
 let lab, agent, link, phone, readers, crowd, cast;
 /** Every problem that the client was notified of, by the notification's id. */
-const problems = new Map();
+const problems = new Set();
 
 beforeAll(async () => {
   lab = await freshLab();
@@ -74,8 +74,9 @@ const move = name => async luck => {
   const able = samples.filter(sample => MOVES[name].from.includes(sample.status));
   if (able.length > 0) await deskOf(agent).move(name, able[luck % able.length], { reason: 'Clot' });
   const told = db.collection('notifications').where('userId', '==', lab.client.id);
-  if (name === 'hold' || name === 'reject')
-    (await told.where('eventKind', '==', name).get()).forEach(it => problems.set(it.id, it.ref));
+  for (const notification of (await told.get()).docs) {
+    if (['hold', 'reject'].includes(notification.get('eventKind'))) problems.add(notification.id);
+  }
 };
 
 const WORK = {
