@@ -15,7 +15,7 @@ export function useLossNotice() {
   useEffect(() => {
     if (found.length === 0) return;
     const notice = describeLosses(found);
-    confirm({ ...notice, verb: 'Got it', cancel: 'Remind me', danger: true })
+    confirm({ ...notice, verb: 'Got it', cancel: 'Remind me' })
       .then(heard => (heard ? losses.acknowledge(found) : undefined))
       // The notice then comes again at the next start.
       .catch(() => {});

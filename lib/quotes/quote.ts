@@ -18,7 +18,7 @@ export const quoteSchema = z.object({
   items: z.array(quoteItemSchema).catch([]),
   discountPct: z.number(),
   createdAt: time,
-  updatedAt: time.default(0),
+  updatedAt: time,
 });
 
 export type QuoteItem = z.infer<typeof quoteItemSchema>;

@@ -30,6 +30,7 @@ export function saveQuote(session: Session, content: QuoteContent, saved?: Quote
     clientAccountId: user.clientAccountId,
     createdBy: user.id,
     createdAt: serverNow(),
+    updatedAt: 0,
   };
   return queue(session, 'save', { ...origin, ...content });
 }
