@@ -4,12 +4,13 @@ import { addQuotes } from '@/dev/lab/quotes';
 import { addSamples } from '@/dev/lab/samples';
 import { audit } from '@/functions/core/audit';
 import { db } from '@/functions/core/firestore';
+import { sampleCalls } from '@/lib/samples/contract';
 import { HOUR } from '@/lib/time';
 import { closeApps, openApp } from '@/test/support/app';
-import { card } from '@/test/support/desk-steps';
+import { card, dismissBanners } from '@/test/support/desk-steps';
 import { button, expect, field, tab, test, text } from '@/test/support/e2e';
 import { numbered, scrollTo, series, topOf } from '@/test/support/list-steps';
-import { deskOf } from '@/test/support/tracking';
+import { deskOf, entryFor, request } from '@/test/support/tracking';
 
 const WHOLE = { ratio: 1 };
 
@@ -20,18 +21,28 @@ test('a list that empties behind a detail shows the rows that come later', async
   phone,
 }) => {
   const [page, agent] = await Promise.all([phone(lab.agent), openApp(lab.agent)]);
-  const box = await addSamples(series(lab.lakeview, 'A', 3, Date.now()));
+  const send = (prefix, count) => addSamples(series(lab.lakeview, prefix, count, Date.now()));
+  async function receiveBehind(row, box) {
+    await row.click();
+    await expect(page.getByRole('heading', { name: 'Timeline' })).toBeVisible();
+    await deskOf(agent).move('receive', box);
+    await expect(button(page, 'Publish report')).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(row).toBeHidden();
+  }
+  const first = await send('A', 3);
   await tab(page, 'Desk').click();
   await tab(page, 'Awaited').click();
-  await card(page, 'A-1').click();
-  await expect(page.getByRole('heading', { name: 'Timeline' })).toBeVisible();
-  await deskOf(agent).move('receive', box);
-  await expect(button(page, 'Publish report')).toBeVisible();
-  await button(page, 'Back').click();
-
-  await addSamples(series(lab.lakeview, 'B', 1, Date.now()));
+  await receiveBehind(card(page, 'A-1'), first);
+  const second = await send('B', 1);
   await expect(card(page, 'B-1')).toBeInViewport(WHOLE);
-  await expect(card(page, 'A-1')).toBeHidden();
+
+  // The same from far down. This queue has the oldest, and so the highest number, first.
+  second.push(...(await send('C', 20)));
+  await scrollTo(card(page, 'C-5'));
+  await receiveBehind(card(page, 'C-5'), second);
+  await send('D', 20);
+  await expect(card(page, 'D-20')).toBeInViewport(WHOLE);
 });
 
 test('the Inbox, the audit log and Receive show new rows at their top', async ({ lab, phone }) => {
@@ -109,4 +120,55 @@ test('further down, a list keeps its place and counts only what is new', async (
   await field(page, 'Patient name or sample code').fill('Mira');
   await expect(card(page, 'LATER-1')).toBeInViewport(WHOLE);
   await expect(pill).toBeHidden();
+});
+
+test('after a long gap, a client has its place, its problems and its saved reports', async ({
+  lab,
+  phone,
+}) => {
+  test.slow();
+  const ready = await addSamples(
+    series(lab.lakeview, 'READY', 6, Date.now() - HOUR).map(story => ({
+      ...story,
+      steps: ['receive', 'publish'],
+    }))
+  );
+  const open = await addSamples(series(lab.lakeview, 'LV', 220, Date.now() - 2 * HOUR));
+  const [page, agent] = await Promise.all([phone(lab.client), openApp(lab.agent)]);
+  const desk = deskOf(agent);
+  async function readReport({ code }) {
+    await card(page, code).click();
+    await button(page, 'View report').click();
+    await expect(page.getByRole('document', { name: 'PDF' })).toContainText(code);
+    await button(page, 'Back').click();
+    await expect(button(page, 'View report')).toBeVisible();
+    await button(page, 'Back').click();
+  }
+  for (const sample of ready) await readReport(sample);
+  const place = await scrollTo(card(page, 'LV-200'));
+
+  await page.context().setOffline(true);
+  await expect(text(page, /^Offline/)).toBeVisible();
+  const [withdrawn, ...current] = ready;
+  await agent.call(
+    sampleCalls.withdrawReport,
+    request({ sampleId: withdrawn.id, version: 1, reason: 'Wrong result' })
+  );
+  await desk.move('hold', open.slice(0, 2), { reason: 'Paperwork incomplete' });
+  await desk.move('reject', open[2], { reason: 'Haemolysed' });
+  await desk.register(...numbered(300, number => entryFor(lab.lakeview, `NEW-${number}`)));
+  await page.context().setOffline(false);
+
+  await expect(tab(page, 'Problems')).toHaveText('Problems 3');
+  await expect(button(page, /^\d+ new/)).toContainText('300 new');
+  await expect.poll(() => topOf(card(page, 'LV-200'))).toBe(place);
+  await button(page, /^300 new/).click();
+  for (const prompt of ['2 on hold', '1 rejected'])
+    await expect(button(page, prompt)).toBeInViewport();
+
+  await dismissBanners(page);
+  await tab(page, 'Ready').click();
+  await expect(card(page, 'READY-2')).toBeVisible();
+  await page.context().setOffline(true);
+  for (const sample of current) await readReport(sample);
 });

@@ -24,7 +24,10 @@ export async function scrollTo(row) {
     const last = top;
     top = await topOf(row);
     const inView = top !== null && Math.abs(top - middle) < 220;
-    if (!inView) await mouse.wheel(0, top === null ? 1200 : top - middle);
+    if (!inView) await mouse.wheel(0, top === null ? 1000 : top - middle);
+    // The list draws its rows after the frame that scrolls it, and the next step must not pass them.
+    for (let frame = 0; frame < 3; frame++)
+      await row.page().evaluate(() => new Promise(requestAnimationFrame));
     expect(inView && top === last).toBe(true);
   }).toPass({ intervals: [100], timeout: 90_000 });
   return top;
