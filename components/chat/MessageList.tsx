@@ -2,7 +2,6 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { View, type LayoutChangeEvent, type NativeScrollEvent } from 'react-native';
 
-import { FrozenWhenHidden } from '@/components/lists/FrozenWhenHidden';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Transcript } from '@/hooks/chat/useTranscript';
@@ -70,29 +69,27 @@ export function MessageList({ lines, history, startId, unseen, onVisible, onMenu
 
   return (
     <View className="flex-1" onLayout={holdEnd}>
-      <FrozenWhenHidden>
-        <FlashList
-          ref={list}
-          testID="messages"
-          tabIndex={0}
-          data={lines}
-          keyExtractor={idOf}
-          getItemType={kindOf}
-          renderItem={renderItem}
-          initialScrollIndex={start < 0 ? undefined : start}
-          maintainVisibleContentPosition={FROM_THE_END}
-          ListHeaderComponent={<Earlier history={history} />}
-          ListFooterComponent={Foot}
-          onStartReached={history.loadMore}
-          onStartReachedThreshold={0.5}
-          viewabilityConfig={SEEN}
-          onViewableItemsChanged={({ viewableItems }) =>
-            onVisible(viewableItems.map(({ key }) => key))
-          }
-          onScroll={event => setAway(isAway(event.nativeEvent))}
-          keyboardShouldPersistTaps="handled"
-        />
-      </FrozenWhenHidden>
+      <FlashList
+        ref={list}
+        testID="messages"
+        tabIndex={0}
+        data={lines}
+        keyExtractor={idOf}
+        getItemType={kindOf}
+        renderItem={renderItem}
+        initialScrollIndex={start < 0 ? undefined : start}
+        maintainVisibleContentPosition={FROM_THE_END}
+        ListHeaderComponent={<Earlier history={history} />}
+        ListFooterComponent={Foot}
+        onStartReached={history.loadMore}
+        onStartReachedThreshold={0.5}
+        viewabilityConfig={SEEN}
+        onViewableItemsChanged={({ viewableItems }) =>
+          onVisible(viewableItems.map(({ key }) => key))
+        }
+        onScroll={event => setAway(isAway(event.nativeEvent))}
+        keyboardShouldPersistTaps="handled"
+      />
       {away && (
         <View className="absolute bottom-3 right-4">
           <IconButton icon="arrow-down" label="Jump to latest" unread={unseen} onPress={toLatest} />
