@@ -7,7 +7,7 @@ import { shoot } from '@/test/support/shoot';
 test('format gaps', async ({ lab, phone }) => {
   await addSample({ clientAccountId: lab.lakeview.id });
   const page = await phone(lab.client);
-  await expect(text(page, 'Mira Rao')).toBeVisible();
+  await expect(text(page, /Mira Rao/)).toBeVisible();
 
   for (const [name, title, stored] of [
     ['format-update', 'Update Vialine', [FORMAT + 1]],
@@ -24,6 +24,6 @@ test('format gaps', async ({ lab, phone }) => {
   await expect(text(signedOut, 'Upgrade in progress')).toBeVisible();
 
   await writeStoredFormat(FORMAT);
-  await expect(text(page, 'Mira Rao')).toBeVisible();
+  await expect(text(page, /Mira Rao/)).toBeVisible();
   await expect(button(signedOut, 'Sign in')).toBeVisible();
 });
