@@ -235,10 +235,13 @@ test('a wrong clock moves no divider, and a message seen offline is read on retu
   await shiftClock(-HOUR / 2);
   await reply('While away');
   await expect(tab(page, 'Chat, 1 waiting')).toBeVisible();
-  await expect(page.getByTestId('bubble').filter({ hasText: 'While away' })).toBeAttached();
+  await page.waitForFunction(() =>
+    Object.entries(localStorage).some(entry => /cache\/messages.*While away/.test(entry.join()))
+  );
   await page.context().setOffline(true);
   await tab(page, 'Chat, 1 waiting').click();
   await expect(text(page, 'Unread messages')).toBeVisible();
+  await expect(bubble(page, 'While away')).toBeVisible();
   // Long enough on screen to count as seen.
   await page.waitForTimeout(500);
   await tab(page, 'Samples').click();

@@ -49,7 +49,7 @@ test('the order of the menu makes no difference', () => {
 describe('building in slices', () => {
   beforeEach(() => {
     let now = 0;
-    jest.spyOn(Date, 'now').mockImplementation(() => now++);
+    jest.spyOn(performance, 'now').mockImplementation(() => now++);
   });
   afterEach(() => jest.restoreAllMocks());
 
