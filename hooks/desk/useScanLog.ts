@@ -16,7 +16,7 @@ export function useScanLog(onAnswers: Parameters<typeof createScanLog>[1]) {
     ...log,
     scans: useSignal(log.scans),
     addFromCamera(code: string) {
-      if (stopwatch() - (lastSeen.get(code) ?? 0) > OUT_OF_VIEW) log.add(code);
+      if (stopwatch() - (lastSeen.get(code) ?? -Infinity) > OUT_OF_VIEW) log.add(code);
       lastSeen.set(code, stopwatch());
     },
   };
