@@ -20,6 +20,8 @@ afterEach(closeApps);
 const synced = async ({ session }, check = _menu => true) =>
   (await until(menuOf(session), ({ current, menu }) => current && check(menu))).menu;
 
+const menuDocumentsRead = app => documentsRead(() => synced(app), /documents\/(menu|tests)\//);
+
 async function restarted(app, options = {}) {
   await app.kill();
   return openApp(lab.client, { handset: app.handset, ...options });
@@ -33,13 +35,12 @@ test('a restart reads the summary and what has changed, and no more', async () =
   );
 
   app = await restarted(app);
-  // The session's own profile may arrive meanwhile.
-  expect(await documentsRead(() => synced(app))).toBeLessThanOrEqual(2);
+  expect(await menuDocumentsRead(app)).toBe(1);
 
   app = await restarted(app);
   const raised = LARGE.slice(0, PAGE_SIZE + 1).map(test => ({ ...test, mrp: 1.5 }));
   await addTests(raised);
-  expect(await documentsRead(() => synced(app))).toBe(1 + raised.length);
+  expect(await menuDocumentsRead(app)).toBe(1 + raised.length);
   const kept = [...(await synced(await restarted(app))).values()];
   expect(kept).toHaveLength(LARGE.length);
   expect(kept.filter(test => test.mrp === 1.5)).toHaveLength(raised.length);
