@@ -8,6 +8,10 @@ export const countOf = (count: number, one: string, many = `${one}s`): string =>
 export const dotted = (...parts: (string | null | undefined | false)[]): string =>
   parts.filter(Boolean).join(' · ');
 
+/** Drops the marks that pasted text carries unseen. Joiners stay, since Indian scripts spell with them. */
+export const withoutInvisible = (text: string): string =>
+  text.replace(/[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, '');
+
 /** The words of a name for searching: any script, without case, Latin accents or apostrophes. */
 export const searchWords = (text: string): string[] =>
   text

@@ -1,9 +1,14 @@
-import { useFormState } from 'react-hook-form';
+import { useState } from 'react';
+import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { FormChoice } from '@/components/form/FormChoice';
+import { SwitchRow } from '@/components/form/SwitchRow';
 import { TextField } from '@/components/form/TextField';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { SEX_LABELS, SEXES } from '@/lib/samples/patient';
+import { Pill } from '@/components/ui/Pill';
+import { formatMobile, mobilesIn, SEX_LABELS, SEXES } from '@/lib/samples/patient';
 import type { OrderedTest } from '@/lib/samples/sample';
 
 import { TestsField } from './TestsField';
@@ -15,6 +20,67 @@ const ONE_LINE = 28;
 
 // These are the patient's details, so the phone must not offer the agent's own.
 const NO_AUTOFILL = { autoComplete: 'off', autoCorrect: false } as const;
+
+/** Offers each number when several were pasted. */
+function WhichMobile() {
+  const { setValue } = useFormContext();
+  const numbers = mobilesIn(useWatch({ name: 'patientMobile' }) ?? '');
+  if (numbers.length < 2) return null;
+  return (
+    <View
+      role="radiogroup"
+      aria-label="Number for the report"
+      className="flex-row flex-wrap gap-x-2"
+    >
+      {numbers.map(number => (
+        <Pill
+          key={number}
+          role="radio"
+          label={`Use ${formatMobile(number)}`}
+          chosen={false}
+          onPress={() => setValue('patientMobile', formatMobile(number), { shouldValidate: true })}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Most samples have none of these, so they wait behind one line until they are wanted. */
+function HospitalFields() {
+  const [asked, setAsked] = useState(false);
+  const { hospitalNumber, ward, urgent } = useFormState().defaultValues ?? {};
+  const { field } = useController({ name: 'urgent' });
+  if (!asked && !hospitalNumber && !ward && !urgent) {
+    return (
+      <Button
+        label="Hospital number, ward or urgent"
+        icon="add"
+        variant="quiet"
+        onPress={() => setAsked(true)}
+      />
+    );
+  }
+  return (
+    <Card>
+      <TextField
+        name="hospitalNumber"
+        next="ward"
+        label="Hospital number (optional)"
+        placeholder="UHID or MRN"
+        autoCapitalize="characters"
+        {...NO_AUTOFILL}
+      />
+      <TextField
+        name="ward"
+        label="Ward (optional)"
+        autoCapitalize="words"
+        returnKeyType="done"
+        {...NO_AUTOFILL}
+      />
+      <SwitchRow label="Urgent" on={field.value} onChange={field.onChange} />
+    </Card>
+  );
+}
 
 /** What a requisition says, with all that is required first. */
 export function DetailFields({ ordered }: { ordered?: OrderedTest[] }) {
@@ -50,6 +116,7 @@ export function DetailFields({ ordered }: { ordered?: OrderedTest[] }) {
           inputMode="tel"
           {...NO_AUTOFILL}
         />
+        <WhichMobile />
         <TextField
           name="referringDoctor"
           label="Referring doctor (optional)"
@@ -58,6 +125,7 @@ export function DetailFields({ ordered }: { ordered?: OrderedTest[] }) {
           {...NO_AUTOFILL}
         />
       </Card>
+      <HospitalFields />
     </>
   );
 }

@@ -9,8 +9,13 @@ import { dotted } from '@/lib/text';
 import { formatTurnaround } from '@/lib/time';
 
 export function SampleFacts({ sample }: { sample: Sample }) {
-  const { tests, patientMobile, referringDoctor, replaces, replacedBy } = sample;
+  const { tests, patientMobile, replaces, replacedBy } = sample;
   const open = useOpenLink();
+  const facts = [
+    { icon: 'medkit-outline', title: sample.referringDoctor, detail: 'Referring doctor' },
+    { icon: 'id-card-outline', title: sample.hospitalNumber, detail: 'Hospital number' },
+    { icon: 'bed-outline', title: sample.ward, detail: 'Ward' },
+  ] as const;
   const links = [
     { other: replaces, detail: 'The rejected sample that this one replaces' },
     { other: replacedBy, detail: 'The new sample that replaces this one' },
@@ -19,6 +24,9 @@ export function SampleFacts({ sample }: { sample: Sample }) {
     <>
       <Card title="Tests">
         <Rows>
+          {sample.urgent && (
+            <ListRow icon="flash" tone="warning" title="Urgent" detail="Priority" />
+          )}
           {tests.map(({ code, name, sampleType, turnaroundHours }) => (
             <ListRow
               key={code}
@@ -37,8 +45,9 @@ export function SampleFacts({ sample }: { sample: Sample }) {
             detail="Patient’s mobile"
             onPress={patientMobile ? () => open(`tel:${patientMobile}`) : undefined}
           />
-          {referringDoctor !== null && (
-            <ListRow icon="medkit-outline" title={referringDoctor} detail="Referring doctor" />
+          {facts.map(
+            ({ title, ...row }) =>
+              title !== null && <ListRow key={row.detail} title={title} {...row} />
           )}
           {links.map(
             ({ other, detail }) =>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/hooks/useColors';
 import { useNow } from '@/hooks/useNow';
@@ -47,6 +48,7 @@ export function SampleSummary({ sample, accountName, start }: Props) {
         <Text variant="label" color="action" className="grow">
           {sample.code}
         </Text>
+        {sample.urgent && <Chip label="Urgent" tone="warning" icon="flash" />}
         <StatusChip sample={sample} />
       </View>
       <Text variant="heading">

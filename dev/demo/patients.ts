@@ -32,5 +32,17 @@ export const demoPatient = (n: number): SampleDetails => ({
   patientSex: n % 2 ? 'M' : 'F',
   patientMobile: n % 6 ? `+9198765${String(n % 100_000).padStart(5, '0')}` : null,
   referringDoctor: nth(DOCTORS, n),
+  hospitalNumber: null,
+  ward: null,
+  urgent: false,
   testCodes: nth(ORDERS, n),
+});
+
+const WARDS = ['ICU', 'Ward 3B', 'Outpatients', 'Casualty', 'Ward 5A'];
+
+/** What a hospital adds to a requisition. */
+export const demoAdmission = (n: number): Partial<SampleDetails> => ({
+  hospitalNumber: `UH${410_000 + n * 37}`,
+  ward: nth(WARDS, n),
+  urgent: n % 10 === 0,
 });

@@ -7,7 +7,7 @@ import type { Profile } from '@/lib/people/profile';
 import { REASONS } from '@/lib/samples/reasons';
 import { HOUR } from '@/lib/time';
 
-import { demoPatient } from './patients';
+import { demoAdmission, demoPatient } from './patients';
 import type { DemoPeople } from './people';
 
 const hoursAgo = (hours: number) => Math.round(Date.now() - hours * HOUR);
@@ -47,7 +47,7 @@ export async function seedSamples({
 }: DemoPeople) {
   await addSamples([
     ...history(client, 'LV-', 240179, 110),
-    ...history(hospitalClient, 'CH-', 77412, 70),
+    ...history(hospitalClient, 'CH-', 77412, 70).map((it, n) => ({ ...it, ...demoAdmission(n) })),
     ...history(labClient, 'ND/27/', 1340, 36),
   ]);
 

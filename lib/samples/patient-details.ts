@@ -2,24 +2,45 @@ import { mapValues } from 'es-toolkit/object/mapValues';
 import { z } from 'zod';
 
 import { optionalText, orNull, requiredText } from '@/lib/fields';
+import { withoutInvisible } from '@/lib/text';
 
-import { formatMobile, parseAge, parseMobile, SEX_LABELS, SEXES } from './patient';
+import { formatMobile, mobilesIn, parseAge, saysNoMobile, SEX_LABELS, SEXES } from './patient';
 
 interface Detail {
   /** Its name in the record of a correction. */
   label: string;
   /** Lenient, so that a stricter rule for typing never hides a stored sample. */
-  stored: z.ZodType<string | null>;
-  entered: z.ZodType<string | null>;
+  stored: z.ZodType<string | boolean | null>;
+  entered: z.ZodType<string | boolean | null>;
   /** What an empty form holds. */
-  blank: '' | null;
-  show?(value: string): string;
+  blank: '' | false | null;
+  show?(value: string | boolean): string;
 }
 
-const optionalParsed = (parse: (typed: string) => string | null, message: string) =>
-  optionalText(40)
-    .refine(typed => typed === null || parse(typed) !== null, message)
-    .transform(typed => typed && parse(typed));
+const enteredAge = optionalText(40)
+  .refine(
+    typed => typed === null || parseAge(typed) !== null,
+    'Enter an age such as 34, 9 months or 3 days.'
+  )
+  .transform(typed => typed && parseAge(typed));
+
+const enteredMobile = optionalText(80)
+  .transform(typed => (typed === null || saysNoMobile(typed) ? null : mobilesIn(typed)))
+  .pipe(
+    z
+      .array(z.string())
+      .min(1, 'Enter 10 digits, or + and a country code.')
+      .max(1, 'Which number should get the report?')
+      .nullable()
+  )
+  .transform(numbers => numbers?.[0] ?? null);
+
+const freeText = (label: string, max: number) => ({
+  label,
+  stored: orNull(z.string()),
+  entered: optionalText(max).transform(text => withoutInvisible(text ?? '').trim() || null),
+  blank: '' as const,
+});
 
 /** A row here is stored, checked, put in the forms' values and recorded when it is corrected. */
 const DETAILS = {
@@ -28,13 +49,13 @@ const DETAILS = {
     stored: z.string(),
     entered: requiredText(120, "Enter the patient's name.")
       .regex(/[\p{L}\p{N}]/u, "Enter the patient's name.")
-      .transform(name => name.replace(/\s+/g, ' ')),
+      .transform(name => withoutInvisible(name).replace(/\s+/g, ' ').trim()),
     blank: '',
   },
   patientAge: {
     label: 'Age',
     stored: orNull(z.string()),
-    entered: optionalParsed(parseAge, 'Enter an age such as 34, 9 months or 3 days.'),
+    entered: enteredAge,
     blank: '',
   },
   patientSex: {
@@ -47,15 +68,19 @@ const DETAILS = {
   patientMobile: {
     label: 'Mobile',
     stored: orNull(z.string()),
-    entered: optionalParsed(parseMobile, 'Enter 10 digits, or + and a country code.'),
+    entered: enteredMobile,
     blank: '',
     show: formatMobile,
   },
-  referringDoctor: {
-    label: 'Doctor',
-    stored: orNull(z.string()),
-    entered: optionalText(120),
-    blank: '',
+  referringDoctor: freeText('Doctor', 120),
+  hospitalNumber: freeText('Hospital number', 40),
+  ward: freeText('Ward', 60),
+  urgent: {
+    label: 'Priority',
+    stored: z.boolean().default(false),
+    entered: z.boolean().default(false),
+    blank: false,
+    show: (urgent: boolean) => (urgent ? 'Urgent' : 'Routine'),
   },
 } satisfies Record<string, Detail>;
 
@@ -78,6 +103,6 @@ export const patientInWords = (patient: Patient): Record<string, string> =>
   Object.fromEntries(
     Object.entries<Detail>(DETAILS).map(([field, { label, show = String }]) => {
       const value = patient[field as Field];
-      return [label, value ? show(value) : ''];
+      return [label, value === null ? '' : show(value)];
     })
   );

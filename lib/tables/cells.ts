@@ -1,3 +1,5 @@
+import { withoutInvisible } from '@/lib/text';
+
 import type { Row } from './types';
 
 /** The one spelling that a row keeps of a cell that says "as above". */
@@ -10,7 +12,6 @@ const IS_DITTO = new RegExp(`^${DITTOS}`);
 /** Text that a spreadsheet would run as a formula or lose digits of, or that reads as a ditto. */
 export const NEEDS_APOSTROPHE = new RegExp(`^'*(?:[-=+@\\t\\r]|0\\d|\\d{12}|${DITTOS})`);
 
-const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const FAILED_FORMULA = /^#(?:N\/A|NAME\?|(?:DIV\/0|REF|VALUE|NUM|NULL|ERROR|SPILL|CALC)!)$/;
 
 function cellValue(text: string): string {
@@ -22,7 +23,7 @@ function cellValue(text: string): string {
 /** The row with its cells tidied, or null if it holds nothing. */
 export function toRow(number: number, rawCells: string[]): Row | null {
   if (!rawCells.some(Boolean)) return null;
-  const texts = rawCells.map(raw => raw.replace(INVISIBLE, '').trim());
+  const texts = rawCells.map(raw => withoutInvisible(raw).trim());
   const cells = texts.map(cellValue);
   if (!cells.some(Boolean)) return null;
   const failedFormula = texts.some(text => FAILED_FORMULA.test(text));

@@ -1,9 +1,16 @@
 import type { Pass } from '@/functions/migration/pass';
 
 import { deletionCounts } from './deletion-counts';
+import { hospitalDetails } from './hospital-details';
 import { messageFields } from './message-fields';
 import { movedSamples } from './moved-samples';
 import { quoteTimes } from './quote-times';
 
 /** A collection's passes run in this order, and collections in the order of their first pass. */
-export const TO_FORMAT_2: Pass[] = [movedSamples, messageFields, quoteTimes, deletionCounts];
+export const TO_FORMAT_2: Pass[] = [
+  movedSamples,
+  hospitalDetails,
+  messageFields,
+  quoteTimes,
+  deletionCounts,
+];

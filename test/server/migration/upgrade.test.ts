@@ -125,6 +125,15 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
     }
   });
 
+  test('every sample has a priority, and a place for a hospital number and a ward', () => {
+    for (const { id, hospitalNumber = null, ward = null, urgent = false } of rowsIn(
+      frozen.documents,
+      'samples'
+    )) {
+      expect(migrated[`samples/${id}`]).toMatchObject({ hospitalNumber, ward, urgent });
+    }
+  });
+
   test('every record is read through the rules and its schema', async () => {
     const { admin, client, colleague, hospitalClient } = frozen.people;
     const apps = {};
