@@ -2,27 +2,13 @@ import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { db, leaveTombstone, serverTime } from '@/functions/core/firestore';
 import type { Work } from '@/functions/core/operation';
-import { AppError } from '@/lib/errors';
 import type { sampleCalls } from '@/lib/samples/contract';
-import { editDetails, transferSample } from '@/lib/samples/follow-ups';
+import { transferSample } from '@/lib/samples/follow-ups';
 
 import { changeSample } from './change-samples';
-import { readAccounts, readMenu } from './order';
+import { readAccounts } from './order';
 import { sampleRef } from './records';
 import { updateReportAccess } from './report-access';
-
-export const edit: Work<typeof sampleCalls.edit> = async (input, actor) => {
-  const { requestId, sampleId, details, seenVersion } = input;
-  const orderTests = await readMenu(details.testCodes);
-  await changeSample(sampleId, {
-    requestId,
-    actor,
-    decide(sample) {
-      if (sample.detailsVersion !== seenVersion) throw new AppError('conflict');
-      return editDetails(sample, details, orderTests(details.testCodes, sample.tests));
-    },
-  });
-};
 
 export const transfer: Work<typeof sampleCalls.transfer> = async (input, actor) => {
   const { requestId, sampleId, clientAccountId } = input;

@@ -4,7 +4,8 @@ import { sampleCalls } from '@/lib/samples/contract';
 import { remindOfProblem, resolveRejection } from '@/lib/samples/follow-ups';
 
 import { changeSample, changeSamples, firstPaths } from './change-samples';
-import { edit, transfer } from './correct';
+import { transfer } from './correct';
+import { edit } from './edit';
 import { move, receiveByCode } from './move';
 import { register } from './register';
 import { updateReportAccess } from './report-access';

@@ -9,9 +9,8 @@ import { useDefaultNow } from '@/hooks/useDefaultNow';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
 import { collectedJustNow, detailsOf, registrationFormSchema } from '@/lib/desk/registration-form';
-import { sampleDetailsSchema, type Sample } from '@/lib/samples/sample';
+import type { Sample } from '@/lib/samples/sample';
 import { registerOne } from '@/services/desk/registration';
-import { correctDetails } from '@/services/desk/sample-changes';
 
 export function useRegistration(replacing?: Sample) {
   const session = useSession();
@@ -51,21 +50,4 @@ export function useRegistration(replacing?: Sample) {
   });
 
   return { form, andOpen: buttonFor('open'), andNext: buttonFor('next') };
-}
-
-export function useCorrection(sample: Sample, onSaved: () => void) {
-  const session = useSession();
-  const { toast } = useFeedback();
-  const [seenVersion] = useState(sample.detailsVersion);
-  const form = useForm({
-    resolver: zodResolver(sampleDetailsSchema),
-    defaultValues: detailsOf(sample),
-  });
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const save = useSubmit(form, async (details, requestId) => {
-    await correctDetails(session, { requestId, sampleId: sample.id, details, seenVersion });
-    toast({ title: 'Details corrected' });
-    leave(onSaved);
-  });
-  return { form, save };
 }

@@ -7,7 +7,7 @@ import { Callout } from '@/components/ui/Callout';
 import { goBack } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useCorrection } from '@/hooks/desk/useSampleForms';
+import { useCorrection } from '@/hooks/desk/useCorrection';
 import type { Sample } from '@/lib/samples/sample';
 
 function CorrectDetails({ sample }: { sample: Sample }) {
