@@ -10,3 +10,30 @@ export const normalizeCode = (typed: string): string =>
 /** A code as a Firestore document id, which cannot hold "/" or look like "." or "__x__". */
 export const codeKey = (code: string): string =>
   encodeURIComponent(normalizeCode(code)).replace(/\./g, '%2E').replace(/^_/, '%5F');
+
+/** Direction marks, zero-width spaces and control characters, which come along with pasted text. */
+const INVISIBLE = /\p{Cf}|(?!\s)\p{Cc}/gu;
+/** A scanner may put the kind of barcode first, as in "]C1", and Code 39 stands between asterisks. */
+const SCANNER_MARKS = /\][A-Z][0-9A-Z]|\*/gi;
+
+/**
+ * A sample code as it is stored, from what was typed, pasted or scanned. Test codes do not go
+ * through this: they may hold any character, and their keys depend on it.
+ */
+export const cleanSampleCode = (entered: string): string =>
+  normalizeCode(entered.replace(INVISIBLE, ''))
+    .replace(/^\][A-Z][0-9A-Z] ?/, '')
+    .replace(/^\* ?(.*?) ?\*$/, '$1')
+    .replace(/^([A-Z]+) ?([-/]) ?/, '$1$2');
+
+/** Letters alone cannot be a code, so they stay with the number after them: "ES 000001". */
+const CODE_IN_LINE = /(?:[A-Z][A-Z/._-]*(?: [-/] ?| )(?=\d))?\S+/g;
+
+/** The sample codes in a pasted list, or in what a keyboard-type scanner typed. */
+export const splitSampleCodes = (list: string): string[] =>
+  list
+    .replace(INVISIBLE, '')
+    .replace(SCANNER_MARKS, '\n')
+    .split(/[\t\n\r,;]/)
+    .flatMap(line => normalizeCode(line).match(CODE_IN_LINE) ?? [])
+    .map(cleanSampleCode);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { serverNow } from '@/lib/clock';
-import { normalizeCode } from '@/lib/codes';
+import { cleanSampleCode, normalizeCode } from '@/lib/codes';
 import { id, orNull, requiredText, time } from '@/lib/fields';
 import { DAY, MINUTE } from '@/lib/time';
 
@@ -63,11 +63,13 @@ const MAX_TESTS = 60;
 
 export const sampleCodeSchema = z
   .string('Enter the sample code.')
-  .transform(normalizeCode)
+  .transform(cleanSampleCode)
   .pipe(
     requiredText(MAX_CODE_LENGTH, 'Enter the sample code.')
-      .regex(/^[A-Z0-9]+([-/._][A-Z0-9]+)*$/, 'Use letters and digits, joined by - / . or _')
+      .regex(/^[A-Z0-9]+([-/._ ][A-Z0-9]+)*$/, 'Use letters and digits, joined by - / . or _')
       .regex(/\d/, 'A sample code needs at least one digit.')
+      // Anywhere else, a space could as well part two codes.
+      .regex(/^([^\d ]+ (?=\d))?\S*$/, 'Enter one code. A space can only follow its first letters.')
   );
 
 /** What staff enter about a sample, and can correct later. */
