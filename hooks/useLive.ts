@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import type { Row, View } from '@/lib/live/view';
+import { combineSignals } from '@/lib/signal';
 import { openCount } from '@/services/live/live-count';
 import { openList } from '@/services/live/live-list';
 import { openRow } from '@/services/live/live-row';
@@ -23,6 +24,10 @@ export function useLiveRow<T extends Row>(store: LiveStore<T>, id: string | null
   const reader = useMemo(() => openRow(store, id), [store, id]);
   return { ...useSignal(reader), retry: reader.retry };
 }
+
+/** Several rows, each live and kept. The list of ids must keep its identity between renders. */
+export const useLiveRows = <T extends Row>(store: LiveStore<T>, ids: string[]) =>
+  useSignal(useMemo(() => combineSignals(ids.map(id => openRow(store, id))), [store, ids]));
 
 /** How many rows a view has on the server. */
 export function useLiveCount<T extends Row>(store: LiveStore<T>, view: View<T>): number {

@@ -15,6 +15,24 @@ export function createEmitter<Args extends unknown[] = []>() {
   };
 }
 
+/** The values of several signals. The list keeps its identity until one of them changes. */
+export function combineSignals<T>(signals: Signal<T>[]): Signal<T[]> {
+  let values: T[] = [];
+  return {
+    get() {
+      const next = signals.map(signal => signal.get());
+      if (next.some((value, index) => value !== values[index])) values = next;
+      return values;
+    },
+    subscribe(listener) {
+      const stops = signals.map((signal, index) =>
+        signal.subscribe(() => signal.get() !== values[index] && listener())
+      );
+      return () => stops.forEach(stop => stop());
+    },
+  };
+}
+
 export function createSignal<T>(value: T): Signal<T> & { set(next: T): void } {
   const { emit, subscribe } = createEmitter();
   return {

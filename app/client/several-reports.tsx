@@ -6,15 +6,15 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useHandover } from '@/hooks/reports/useReports';
+import { useSampleSelection } from '@/hooks/samples/useChosenSamples';
 import { useSamples } from '@/hooks/samples/useSamples';
-import { useSelection } from '@/hooks/useSelection';
 import { currentReportPaths } from '@/lib/reports/changes';
 import { countOf, dotted } from '@/lib/text';
 import { MAX_REPORTS_AT_ONCE } from '@/services/reports/handover';
 
 export default function SeveralReports() {
   const list = useSamples('ready');
-  const selection = useSelection(list.rows, sample => currentReportPaths(sample).length > 0);
+  const selection = useSampleSelection(sample => currentReportPaths(sample).length > 0);
   const { chosen } = selection;
   const { share } = useHandover(chosen, selection.clear);
   const { confirm } = useFeedback();

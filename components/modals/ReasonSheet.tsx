@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
 import { FormChoice } from '@/components/form/FormChoice';
@@ -19,6 +20,8 @@ interface Props {
   takesNote?: boolean;
   onGiven(given: GivenReason, requestId: string): Promise<unknown>;
   onClose(): void;
+  /** What the reason is for, shown above the choices. */
+  children?: ReactNode;
 }
 
 export function ReasonSheet({
@@ -28,6 +31,7 @@ export function ReasonSheet({
   takesNote,
   onGiven,
   onClose,
+  children,
   ...heading
 }: Props) {
   const form = useForm({
@@ -47,6 +51,7 @@ export function ReasonSheet({
         <Button label={verb} variant={danger ? 'danger' : 'primary'} busy={busy} onPress={submit} />
       }
     >
+      {children}
       <FormProvider {...form}>
         <FormChoice name="choice" label="Reason" options={options} />
         {choice === OTHER_REASON && (

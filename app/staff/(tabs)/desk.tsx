@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { useChooseSeveral } from '@/components/desk/ChooseSeveral';
 import { DeskCard } from '@/components/desk/DeskCard';
 import { DeskHome } from '@/components/desk/DeskHome';
 import { DeskTabs, EMPTY_QUEUES, type DeskTab } from '@/components/desk/DeskTabs';
 import { MoveButtons, NextStep } from '@/components/desk/MoveButtons';
-import { ProblemButtons } from '@/components/desk/ProblemButtons';
 import { PagedList } from '@/components/lists/PagedList';
 import { SearchField } from '@/components/lists/SearchField';
 import { SampleChoices } from '@/components/samples/SampleChoices';
@@ -14,49 +14,28 @@ import { ScanButton } from '@/components/samples/ScanButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useSampleCount, useSamples } from '@/hooks/samples/useSamples';
-import { useOffline } from '@/hooks/useOffline';
-import { useSelection } from '@/hooks/useSelection';
 import { formatCount } from '@/lib/money';
-import { legalMoves } from '@/lib/samples/moves';
 
 export default function Desk() {
   const [typed, setTyped] = useState('');
   const [tab, setTab] = useState<DeskTab>('justHandled');
-  const [selecting, setSelecting] = useState(false);
   const list = useSamples(tab, typed);
-  const selection = useSelection(list.rows, sample => legalMoves(sample.status).length > 0);
-  const { chosen } = selection;
+  const several = useChooseSeveral(list.rows);
   const receivedToday = useSampleCount('receivedToday');
-  const offline = useOffline();
   const empty = list.query ? noMatch(list.query) : EMPTY_QUEUES[tab];
 
   const openTab = (next: DeskTab) => {
     setTyped('');
     setTab(next);
   };
-  const toggleSelecting = () => {
-    selection.clear();
-    setSelecting(!selecting);
-  };
 
-  const whileChoosing = {
-    title: 'Hold or reject',
-    subtitle: chosen.length > 0 ? `${chosen.length} chosen` : 'Choose the samples',
-    end: <IconButton icon="close" label="Stop choosing" onPress={toggleSelecting} />,
-    footer: <ProblemButtons samples={chosen} onMoved={toggleSelecting} />,
-  };
   const otherwise = {
     title: 'Sample desk',
     subtitle:
       receivedToday > 0 ? `${formatCount(receivedToday)} received today` : 'From tube to report',
     end: (
       <>
-        <IconButton
-          icon="checkbox-outline"
-          label="Choose several"
-          disabled={offline || !list.rows.some(selection.qualifies)}
-          onPress={toggleSelecting}
-        />
+        {several.button}
         <IconButton
           icon="add"
           label="Register a sample"
@@ -71,7 +50,7 @@ export default function Desk() {
     <Screen
       tab
       fill
-      {...(selecting ? whileChoosing : otherwise)}
+      {...(several.active ? several.screen : otherwise)}
       tools={
         <>
           <SearchField
@@ -85,8 +64,8 @@ export default function Desk() {
         </>
       }
     >
-      {selecting ? (
-        <SampleChoices list={list} selection={selection} empty={empty} />
+      {several.active ? (
+        <SampleChoices list={list} selection={several.selection} empty={empty} />
       ) : !list.query && tab === 'justHandled' ? (
         <DeskHome list={list} />
       ) : (

@@ -28,7 +28,12 @@ test('the place of a separator tells two samples apart', () => {
 
 test('a stored code reads as itself, and a test’s code keeps its key', () => {
   fc.assert(fc.property(code, stored => read(stored) === stored));
-  expect(['*CBC*', ']C1X', 'A\u200bB', 'VIT - D'].map(codeKey)).toEqual(['*CBC*', '%5DC1X', 'A%E2%80%8BB', 'VIT%20-%20D']);
+  expect(['*CBC*', ']C1X', 'A\u200bB', 'VIT - D'].map(codeKey)).toEqual([
+    '*CBC*',
+    '%5DC1X',
+    'A%E2%80%8BB',
+    'VIT%20-%20D',
+  ]);
 });
 
 test('two codes in one field are refused', () => {

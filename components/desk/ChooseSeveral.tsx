@@ -1,0 +1,39 @@
+import { useState } from 'react';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useSampleSelection } from '@/hooks/samples/useChosenSamples';
+import { useOffline } from '@/hooks/useOffline';
+import { legalMoves } from '@/lib/samples/moves';
+import type { Sample } from '@/lib/samples/sample';
+
+import { ProblemButtons } from './ProblemButtons';
+
+/** The Desk's way to hold or reject many samples: its button, and what the screen becomes. */
+export function useChooseSeveral(listed: Sample[]) {
+  const [active, setActive] = useState(false);
+  const selection = useSampleSelection(sample => legalMoves(sample.status).length > 0);
+  const offline = useOffline();
+  const { chosen } = selection;
+  const stop = () => {
+    selection.clear();
+    setActive(false);
+  };
+  return {
+    active,
+    selection,
+    button: (
+      <IconButton
+        icon="checkbox-outline"
+        label="Choose several"
+        disabled={offline || !listed.some(selection.qualifies)}
+        onPress={() => setActive(true)}
+      />
+    ),
+    screen: {
+      title: 'Hold or reject',
+      subtitle: chosen.length > 0 ? `${chosen.length} chosen` : 'Choose the samples',
+      end: <IconButton icon="close" label="Stop choosing" onPress={stop} />,
+      footer: <ProblemButtons samples={chosen} onMoved={stop} />,
+    },
+  };
+}
