@@ -7,12 +7,14 @@ import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { useTransfer, useWithdrawReport } from '@/hooks/desk/useSampleActions';
 import { useOffline } from '@/hooks/useOffline';
+import { reportOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
 const WITHDRAWAL_REASONS = ['Wrong patient', 'Wrong result', 'Report incomplete'];
 
 export function Corrections({ sample }: { sample: Sample }) {
-  const { id, code, report } = sample;
+  const { id, code } = sample;
+  const report = reportOf(sample);
   const [transferring, setTransferring] = useState(false);
   const closePicker = () => setTransferring(false);
   const transfer = useTransfer(sample);

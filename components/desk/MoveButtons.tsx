@@ -5,6 +5,7 @@ import { useMoveSamples } from '@/hooks/desk/useSampleActions';
 import { useAction } from '@/hooks/useAction';
 import { useOffline } from '@/hooks/useOffline';
 import { legalMoves, MOVES } from '@/lib/samples/moves';
+import { reportOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
 import { ProblemButtons } from './ProblemButtons';
@@ -24,7 +25,8 @@ function QuickMove({ sample, move }: { sample: Sample; move: 'receive' | 'releas
 
 /** What usually happens to a sample next. */
 export function NextStep({ sample }: { sample: Sample }) {
-  const { id, status, report, replacedBy } = sample;
+  const { id, status, replacedBy } = sample;
+  const report = reportOf(sample);
   const move = legalMoves(status).find(legal => !MOVES[legal].needsReason);
   if (move === 'receive' || move === 'release')
     return <QuickMove key={id + move} sample={sample} move={move} />;

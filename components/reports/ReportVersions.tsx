@@ -11,6 +11,7 @@ import { useReportVersions } from '@/hooks/reports/useReports';
 import { useNow } from '@/hooks/useNow';
 import { currentReportPaths } from '@/lib/reports/changes';
 import type { Report } from '@/lib/reports/report';
+import { reportOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { formatMoment } from '@/lib/time';
 
@@ -35,7 +36,7 @@ export function ReportVersions({ sample }: { sample: Sample }) {
   const [open, setOpen] = useState<Report | null>(null);
   const now = useNow();
   const earlier = data.filter(report => !currentReportPaths(sample).includes(report.plainPath));
-  const { version = 0, withdrawnReason } = sample.report ?? {};
+  const { version = 0, withdrawnReason } = reportOf(sample) ?? {};
   if (version <= 1 && !withdrawnReason) return null;
   if (versions.isPending) return <Skeleton cards={1} />;
   return (

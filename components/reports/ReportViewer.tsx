@@ -12,7 +12,7 @@ import { useMediaFile } from '@/hooks/media/useMediaFile';
 import { usePlainReports } from '@/hooks/reports/useReports';
 import { useNow } from '@/hooks/useNow';
 import { headline } from '@/lib/samples/describe';
-import type { LatestReport } from '@/lib/samples/latest-report';
+import { reportOf, type ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
 import { formatWhen } from '@/lib/time';
@@ -22,7 +22,7 @@ import { HandoverButtons } from './HandoverButtons';
 import { LetterheadToggle } from './LetterheadToggle';
 import { SendSheet } from './SendSheet';
 
-function CurrentReport({ sample, report }: { sample: Sample; report: LatestReport }) {
+function CurrentReport({ sample, report }: { sample: Sample; report: ReportPart }) {
   const [plain, , choiceKnown] = usePlainReports();
   const file = useMediaFile(choiceKnown ? reportPath(report, plain) : null);
   const [sending, setSending] = useState(false);
@@ -68,7 +68,7 @@ function CurrentReport({ sample, report }: { sample: Sample; report: LatestRepor
 }
 
 export function ReportViewer({ sample }: { sample: Sample }) {
-  const { report } = sample;
+  const report = reportOf(sample);
   // Keyed by version, so that a correction also closes a Send that was begun on the old one.
   if (report && !report.withdrawnReason)
     return <CurrentReport key={report.version} sample={sample} report={report} />;

@@ -4,8 +4,10 @@ import { Text } from '@/components/ui/Text';
 import { useIsStaff } from '@/hooks/people/usePeople';
 import { useResolveRejection } from '@/hooks/samples/useResolveRejection';
 import { useOffline } from '@/hooks/useOffline';
-import { headline } from '@/lib/samples/describe';
+import { headline, whatLeft } from '@/lib/samples/describe';
+import { deliveryOf } from '@/lib/samples/handovers';
 import { adviceFor } from '@/lib/samples/reasons';
+import { reportOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
 function Reason({ sample }: { sample: Sample }) {
@@ -39,7 +41,8 @@ function Rejection({ sample }: { sample: Sample }) {
 /** What is wrong with a sample, if anything, and what to do next. */
 export function ProblemCallout({ sample }: { sample: Sample }) {
   const isStaff = useIsStaff();
-  const { attention, report } = sample;
+  const { attention } = sample;
+  const report = reportOf(sample);
   if (attention === 'rejected') return <Rejection sample={sample} />;
   if (attention === 'on_hold') {
     return (
@@ -54,14 +57,13 @@ export function ProblemCallout({ sample }: { sample: Sample }) {
     );
   }
   if (report?.withdrawnReason) {
+    const { handover } = deliveryOf(report, sample.patientMobile);
     return (
       <Callout tone="bad" title="This report was withdrawn">
         <Text variant="strong">{report.withdrawnReason}</Text>
         <Text color="muted">
           A corrected one is coming.
-          {report.sharedVersion
-            ? ` Version ${report.sharedVersion} was shared: tell the patient not to use it.`
-            : ''}
+          {handover ? ` ${whatLeft(handover)}: tell the patient not to use it.` : ''}
         </Text>
       </Callout>
     );

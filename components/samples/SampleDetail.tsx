@@ -6,6 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useMarkNewsRead } from '@/hooks/notifications/useNotificationList';
 import { usePreparedReport } from '@/hooks/reports/useReports';
 import { useAnnounce } from '@/hooks/useAnnounce';
+import { reportOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
 import { chatAbout } from './chat-about';
@@ -41,7 +42,7 @@ function ClientButtons({ sample }: { sample: Sample }) {
         <Button
           label="View report"
           icon="document-text-outline"
-          variant={ready && !sample.report?.withdrawnReason ? 'primary' : 'secondary'}
+          variant={ready && !reportOf(sample)?.withdrawnReason ? 'primary' : 'secondary'}
           disabled={!ready}
           onPress={() => router.push(`/report/${sample.id}`)}
         />

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
+import { useHeadline } from '@/hooks/samples/useHeadline';
 import { useColors } from '@/hooks/useColors';
 import { useNow } from '@/hooks/useNow';
-import { headline, stepsDone, testSummary } from '@/lib/samples/describe';
+import { stepsDone, testSummary } from '@/lib/samples/describe';
 import { ageAndSex } from '@/lib/samples/patient';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
@@ -40,7 +41,7 @@ interface Props {
 /** The inside of a sample's card, the same for clients and staff. */
 export function SampleSummary({ sample, accountName, start }: Props) {
   const now = useNow();
-  const line = headline(sample, now);
+  const line = useHeadline(sample);
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

@@ -8,6 +8,8 @@ import { useIsStaff, useName } from '@/hooks/people/usePeople';
 import { useNow } from '@/hooks/useNow';
 import { isSystemId } from '@/lib/people/profile';
 import { reportOutlook } from '@/lib/samples/describe';
+import { HANDOVER_LABELS } from '@/lib/samples/handovers';
+import { HANDOVER_KINDS } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import type { SampleEvent, TimelineEvent } from '@/lib/samples/sample-event';
 import { dotted } from '@/lib/text';
@@ -25,8 +27,10 @@ const EVENTS: Record<string, Look> = {
   publish: { title: 'Report ready', icon: 'document-text', tone: 'good' },
   correct_report: { title: 'Report corrected', icon: 'document-text', tone: 'warning' },
   withdraw_report: { title: 'Report withdrawn', icon: 'arrow-undo', tone: 'bad' },
-  share: { title: 'Handed to another app', icon: 'paper-plane', tone: 'neutral' },
-  download: { title: 'Downloaded', icon: 'download', tone: 'neutral' },
+  send: { title: HANDOVER_LABELS.send, icon: 'paper-plane', tone: 'neutral' },
+  download: { title: HANDOVER_LABELS.download, icon: 'download', tone: 'neutral' },
+  print: { title: HANDOVER_LABELS.print, icon: 'print', tone: 'neutral' },
+  by_hand: { title: HANDOVER_LABELS.by_hand, icon: 'hand-left', tone: 'neutral' },
   edit: { title: 'Details corrected', icon: 'create', tone: 'neutral' },
   transfer: { title: 'Moved to this account', icon: 'swap-horizontal', tone: 'neutral' },
   resolve: { title: 'Marked as dealt with', icon: 'checkmark', tone: 'neutral' },
@@ -37,7 +41,7 @@ const EVENTS: Record<string, Look> = {
 const UNKNOWN: Look = { title: 'Update Vialine to see this step', icon: 'help', tone: 'neutral' };
 
 /** A centre wants to know which colleague did these. */
-const SHOWN_WITH_NAME = ['share', 'download', 'resolve', 'edit'];
+const SHOWN_WITH_NAME = [...HANDOVER_KINDS, 'resolve', 'edit'];
 
 function EventStep({
   sample,

@@ -47,7 +47,7 @@ export function ToDoSummary() {
     rejected: useSampleCount('rejected'),
     overdue: useSampleCount('overdue'),
     notArrived: useSampleCount('notArrived'),
-    unshared: useSampleCount('unshared'),
+    toSend: useSampleCount('toSend'),
   };
   const open = TO_DO_NAMES.filter(name => counts[name] > 0);
   if (open.length === 0) return null;

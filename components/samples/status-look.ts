@@ -1,4 +1,5 @@
 import type { IconName } from '@/components/ui/Icon';
+import { reportOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { STATUS_LABELS, type Status } from '@/lib/samples/sample-event';
 import type { Tone } from '@/lib/tone';
@@ -14,5 +15,7 @@ export const STATUS_LOOK: Record<Status, { tone: Tone; icon: IconName }> = {
 const WITHDRAWN = { label: 'Withdrawn', tone: 'bad', icon: 'arrow-undo-circle' } as const;
 
 /** A withdrawal leaves the status as it is, but the sample must not look ready. */
-export const lookOf = ({ status, report }: Sample) =>
-  report?.withdrawnReason ? WITHDRAWN : { label: STATUS_LABELS[status], ...STATUS_LOOK[status] };
+export const lookOf = (sample: Sample) =>
+  reportOf(sample)?.withdrawnReason
+    ? WITHDRAWN
+    : { label: STATUS_LABELS[sample.status], ...STATUS_LOOK[sample.status] };

@@ -5,7 +5,7 @@ import type { Tone } from '@/lib/tone';
 /** The lists that ask a client to act, most pressing first. */
 export const TO_DO_LISTS = {
   resend: {
-    title: 'Recalled after sharing',
+    title: 'Recalled reports',
     short: 'recalled',
     tone: 'warning',
     icon: 'refresh-circle',
@@ -24,9 +24,9 @@ export const TO_DO_LISTS = {
     tone: 'neutral',
     icon: 'help-circle',
   },
-  unshared: {
-    title: 'Ready, not shared yet',
-    short: 'to share',
+  toSend: {
+    title: 'Ready to send',
+    short: 'to send',
     tone: 'good',
     icon: 'paper-plane',
   },

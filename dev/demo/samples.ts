@@ -25,7 +25,7 @@ function stepsAtAge(hours: number, n: number, client: Profile): Step[] {
   if (n === 4) return [receive, { do: 'hold', after: 15, reason: reasonFrom(REASONS.hold) }];
   if (hours < 9) return [receive];
   const published: Step[] = [receive, { do: 'publish', after: 200 + ((n * 29) % 150) }];
-  return hours < 13 ? published : [...published, { do: 'share', after: 35, actorId: client.id }];
+  return hours < 13 ? published : [...published, { do: 'send', after: 35, actorId: client.id }];
 }
 
 const history = (client: Profile, prefix: string, lastNumber: number, count: number): Story[] =>

@@ -16,11 +16,12 @@ import { applyChange, registerSample, type Change } from '@/lib/samples/change';
 import { resolveRejection } from '@/lib/samples/follow-ups';
 import { moveSample, type Move } from '@/lib/samples/moves';
 import { ageAndSex } from '@/lib/samples/patient';
+import { FIRST_PART_ID, isHandover, type HandoverKind } from '@/lib/samples/report-part';
 import type { Registration, Sample } from '@/lib/samples/sample';
 import { HOUR, MINUTE } from '@/lib/time';
 
 export interface Step {
-  do: Move | 'share' | 'resolve';
+  do: Move | HandoverKind | 'resolve';
   /** Minutes after the step before. */
   after?: number;
   reason?: string;
@@ -52,7 +53,10 @@ async function changeFor(
 ): Promise<Change | null> {
   const { reason, note, actorId = SEED_ACTOR } = step;
   if (step.do === 'resolve') return resolveRejection(sample);
-  if (step.do === 'share') return recordHandover(sample, { kind: 'share', version: 1, actorId });
+  if (isHandover(step.do)) {
+    const handed = { partId: FIRST_PART_ID, version: 1, mobile: sample.patientMobile };
+    return recordHandover(sample, { kind: step.do, actorId, at }, [handed]);
+  }
   if (step.do !== 'publish') {
     const usual = step.do === 'hold' ? 'Paperwork incomplete' : 'Haemolysed';
     return moveSample(
@@ -129,7 +133,7 @@ export async function addSamples(stories: Story[]): Promise<Sample[]> {
           sampleId: sample.id,
         });
       }
-      if (sample.report) writeReport(batch, sample, sample);
+      if (sample.parts.length > 0) writeReport(batch, sample, sample);
       added.push(sample);
     }
     await batch.commit();

@@ -13,6 +13,7 @@ import { parseMediaPath } from '@/lib/media/paths';
 import { publishReport } from '@/lib/reports/changes';
 import type { reportCalls } from '@/lib/reports/contract';
 import { reportSchema } from '@/lib/reports/report';
+import { reportOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
 import { findDoubt } from './match';
@@ -20,7 +21,8 @@ import { alreadyUsed } from './own-upload';
 import { findUpload, forgetPrepared, prepareUpload } from './prepare';
 
 export function writeReport(writer: Writer, before: Sample, after: Sample) {
-  const { id: sampleId, clientAccountId, report } = after;
+  const { id: sampleId, clientAccountId } = after;
+  const report = reportOf(after);
   const id = `${sampleId}_${report?.version}`;
   const record = reportSchema.parse({ ...report, id, sampleId, clientAccountId });
   writer.create(db.collection('reports').doc(id), toStored(record));

@@ -4,11 +4,11 @@ import { sampleCalls } from '@/lib/samples/contract';
 import { remindOfProblem, resolveRejection } from '@/lib/samples/follow-ups';
 
 import { changeSample, changeSamples, firstPaths } from './change-samples';
-import { transfer } from './correct';
 import { edit } from './edit';
 import { move, receiveByCode } from './move';
 import { register } from './register';
 import { updateReportAccess } from './report-access';
+import { transfer } from './transfer';
 
 export const sampleOperations = defineOperations(
   sampleCalls,
@@ -42,18 +42,20 @@ export const sampleOperations = defineOperations(
       await changeSample(sampleId, { requestId, actor, decide: resolveRejection });
     },
 
-    async recordHandover({ requestId, kind, samples: shared }, actor) {
-      const versions = new Map(shared.map(({ id, version }) => [id, version]));
-      await changeSamples([...versions.keys()], {
-        requestId,
-        actor,
-        decide: sample =>
-          recordHandover(sample, {
-            kind,
-            actorId: actor.id,
-            version: versions.get(sample.id) ?? 0,
-          }),
-      });
+    async recordHandover({ requestId, kind, at, samples: handed }, actor) {
+      await changeSamples(
+        handed.map(it => it.id),
+        {
+          requestId,
+          actor,
+          decide: (sample, now) =>
+            recordHandover(
+              sample,
+              { kind, actorId: actor.id, at: Math.min(at ?? now, now) },
+              handed.filter(it => it.id === sample.id)
+            ),
+        }
+      );
     },
   },
   {

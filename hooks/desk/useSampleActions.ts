@@ -48,13 +48,14 @@ export function useRemind({ id, status }: Sample) {
   });
 }
 
-export function useTransfer({ id: sampleId, code, status, report }: Sample) {
+export function useTransfer({ id: sampleId, code, status, parts }: Sample) {
   const session = useSession();
   const { toast, confirm } = useFeedback();
   const undo = legalMoves(status).includes('reject') ? 'reject it and ' : '';
   const message = [
     'That account will see this patient’s details. The first one loses the sample and its report.',
-    report?.sharedVersion && 'The first has already downloaded or shared the report, so tell them.',
+    parts.some(part => part.handovers.length > 0) &&
+      'The first has already downloaded or shared the report, so tell them.',
     `If it was registered for the wrong patient, ${undo}register it afresh instead.`,
   ]
     .filter(Boolean)

@@ -5,6 +5,7 @@ import { useFeedback } from '@/contexts/FeedbackContext';
 import { useUpload } from '@/hooks/media/useUpload';
 import { useAction } from '@/hooks/useAction';
 import { MIME } from '@/lib/media/file-types';
+import { reportOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { draftReport, type ReportDraft } from '@/services/reports/publish';
 
@@ -13,14 +14,14 @@ export function usePublish(sample: Sample, onPublished: () => void) {
   const { toast } = useFeedback();
   const upload = useUpload('report', [MIME.pdf]);
   // As it was when the agent came here, so that a colleague's report is never replaced unseen.
-  const [seenVersion] = useState(sample.report?.version ?? 0);
+  const [seenVersion] = useState(reportOf(sample)?.version ?? 0);
 
   const [draft, setDraft] = useState<ReportDraft | null>(null);
   const [doubts, setDoubts] = useState<Record<string, string>>({});
   const doubt = doubts[upload.picked?.path ?? ''] ?? null;
 
   // Also true when the server's answer was lost, which another tap then fetches.
-  const published = sample.report !== null && sample.report.plainPath === upload.picked?.path;
+  const published = sample.parts.some(part => part.plainPath === upload.picked?.path);
 
   const pick = useAction(async () => {
     const picked = await upload.pick();

@@ -7,6 +7,7 @@ import { useFeedback } from '@/contexts/FeedbackContext';
 import { useAction } from '@/hooks/useAction';
 import { useInFront } from '@/hooks/useInFront';
 import { useSavedValue } from '@/hooks/useSavedValue';
+import { reportOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { downloadsOf } from '@/services/media/downloads';
 import { reportPath, saveReports, shareReports } from '@/services/reports/handover';
@@ -15,7 +16,8 @@ import { reportVersions } from '@/services/reports/versions';
 /** Whether the user last chose reports without the letterhead. */
 export const usePlainReports = () => useSavedValue('plain-reports', z.boolean(), false);
 
-export function usePreparedReport({ report }: Sample) {
+export function usePreparedReport(sample: Sample) {
+  const report = reportOf(sample);
   const session = useSession();
   const [plain, , choiceKnown] = usePlainReports();
   const path = choiceKnown && report && !report.withdrawnReason && reportPath(report, plain);
@@ -40,7 +42,9 @@ export function useHandover(samples: Sample[], onShared?: () => void) {
   };
 }
 
-export function useReportVersions({ id, report }: Sample) {
+export function useReportVersions(sample: Sample) {
+  const { id } = sample;
+  const report = reportOf(sample);
   const session = useSession();
   return useQuery({
     queryKey: ['report versions', id, report?.version],

@@ -22,9 +22,9 @@ export type Verdict = { sample: Sample; held: null } | { sample: null; held: str
 const heldBack = (held: string): Verdict => ({ sample: null, held });
 
 /** Why a first report cannot be published for this sample now, if it cannot. */
-export function whyUnpublishable({ code, status, report }: Sample): string | null {
+export function whyUnpublishable({ code, status, parts }: Sample): string | null {
   if (legalMoves(status).includes('publish')) return null;
-  return report
+  return parts.length > 0
     ? `${code} already has a report. Correct it from the sample.`
     : `${code} is “${STATUS_LABELS[status]}”, so it cannot take a report.`;
 }

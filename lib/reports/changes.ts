@@ -1,6 +1,14 @@
 import { AppError } from '@/lib/errors';
 import type { Change } from '@/lib/samples/change';
+import { withHandover } from '@/lib/samples/handovers';
 import { moveSample } from '@/lib/samples/moves';
+import {
+  FIRST_PART_ID,
+  reportOf,
+  withPart,
+  type Handover,
+  type ReportPart,
+} from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
 export interface Publication {
@@ -14,71 +22,82 @@ export interface Publication {
 
 export const WHY_CORRECTED = 'Say why the report is being corrected.';
 
-function checkVersion({ code, report }: Sample, seenVersion: number) {
-  const version = report?.version ?? 0;
+function checkVersion(sample: Sample, seenVersion: number) {
+  const version = reportOf(sample)?.version ?? 0;
   if (version === seenVersion) return;
   const has = version ? `now has version ${version} of its report` : 'has no report';
-  throw new AppError('conflict', `${code} ${has}. Look again before you retry.`);
+  throw new AppError('conflict', `${sample.code} ${has}. Look again before you retry.`);
 }
 
 export function publishReport(sample: Sample, publication: Publication, now: number): Change {
   const { plainPath, letterheadPath, seenVersion, reason, confirmedByAgent } = publication;
   checkVersion(sample, seenVersion);
-  if (sample.report && !reason) {
+  const earlier = reportOf(sample);
+  if (earlier && !reason) {
     throw new AppError('invalid', WHY_CORRECTED, 'reason');
   }
-  const { set, event, news }: Change = sample.report
+  const { set, event, news }: Change = earlier
     ? {
         set: {},
         event: { kind: 'correct_report', reason },
         news: { kind: 'report_ready', title: 'Report corrected', always: true },
       }
     : moveSample(sample, { move: 'publish', seen: sample.status }, now);
-  const report = {
+  const part: ReportPart = {
+    id: earlier?.id ?? FIRST_PART_ID,
+    testCodes: sample.testCodes,
     plainPath,
     letterheadPath,
     version: seenVersion + 1,
     publishedAt: now,
+    correctedReason: earlier && reason,
     withdrawnReason: null,
-    sharedVersion: sample.report?.sharedVersion ?? null,
+    handovers: earlier?.handovers ?? [],
   };
   return {
-    set: { ...set, report },
-    event: { ...event, version: report.version, confirmedByAgent },
+    set: { ...set, parts: withPart(sample.parts, part) },
+    event: { ...event, version: part.version, confirmedByAgent },
     news,
   };
 }
 
 export function withdrawReport(sample: Sample, version: number, reason: string): Change | null {
   checkVersion(sample, version);
-  if (!sample.report || sample.report.withdrawnReason) return null;
+  const part = reportOf(sample);
+  if (!part || part.withdrawnReason) return null;
   return {
-    set: { report: { ...sample.report, withdrawnReason: reason } },
+    set: { parts: withPart(sample.parts, { ...part, withdrawnReason: reason }) },
     event: { kind: 'withdraw_report', version, reason },
     news: { kind: 'report_ready', title: 'Report withdrawn', always: true },
   };
 }
 
-export interface Handover {
-  kind: 'share' | 'download';
+export interface HandedPart {
+  partId: string;
   version: number;
-  actorId: string;
+  mobile: string | null;
 }
 
-/** A report left the app. Each user's first share and first download of a version is recorded. */
-export function recordHandover({ report, timeline }: Sample, handover: Handover): Change | null {
-  const { kind, version, actorId } = handover;
-  if (!report || version > report.version) throw new AppError('not_found');
-  const known = timeline.some(
-    event => event.kind === kind && event.version === version && event.actorId === actorId
-  );
-  if (known) return null;
-  // A download does not reach the patient who was sent an earlier version.
-  const settles = kind === 'share' || !timeline.some(event => event.kind === 'share');
-  const sharedVersion = Math.max(settles ? version : 0, report.sharedVersion ?? 0);
-  return { set: { report: { ...report, sharedVersion } }, event: { kind, version } };
+/** Parts of a report left the app, perhaps long ago and at a version that is no longer current. */
+export function recordHandover(
+  sample: Sample,
+  act: Pick<Handover, 'kind' | 'actorId' | 'at'>,
+  handed: HandedPart[]
+): Change | null {
+  let { parts } = sample;
+  let event: Change['event'] | null = null;
+  for (const { partId, version, ...shown } of handed) {
+    const part = parts.find(it => it.id === partId);
+    if (!part || version > part.version) throw new AppError('not_found');
+    const mobile = act.kind === 'send' ? shown.mobile : null;
+    const handovers = withHandover(part.handovers, { ...act, version, mobile });
+    if (!handovers) continue;
+    parts = withPart(parts, { ...part, handovers });
+    event = { ...act, version, ...(mobile && { mobile }) };
+  }
+  return event && { set: { parts }, event };
 }
 
 /** The files that the sample's account may open. */
-export const currentReportPaths = ({ report }: Sample): string[] =>
-  report && !report.withdrawnReason ? [report.plainPath, report.letterheadPath] : [];
+export const currentReportPaths = ({ parts }: Sample): string[] =>
+  parts.flatMap(part => (part.withdrawnReason ? [] : [part.plainPath, part.letterheadPath]));

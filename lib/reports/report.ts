@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import { time } from '@/lib/fields';
-import { latestReportSchema } from '@/lib/samples/latest-report';
+import { reportPartSchema } from '@/lib/samples/report-part';
 
 /** One version of a sample's report. */
-export const reportSchema = latestReportSchema
+export const reportSchema = reportPartSchema
   .pick({ plainPath: true, letterheadPath: true, publishedAt: true, version: true })
   .extend({ id: z.string(), sampleId: z.string(), clientAccountId: z.string() });
 

@@ -1,3 +1,4 @@
+import { deliveryOf, isRecall } from './handovers';
 import type { News } from './news';
 import type { OrderedTest, Registration, Sample } from './sample';
 import { sampleSchema } from './sample';
@@ -22,19 +23,24 @@ export interface Changed {
 
 const TIMELINE_LENGTH = 100;
 
-function attention({ status, resolved, report }: Sample): Sample['attention'] {
+function attention({ status, resolved, parts, patientMobile }: Sample): Sample['attention'] {
   if (status === 'on_hold') return 'on_hold';
   if (status === 'rejected') return resolved ? null : 'rejected';
-  if (report?.withdrawnReason) return report.sharedVersion === null ? null : 'resend';
-  if (!report || report.sharedVersion === report.version) return null;
-  return report.sharedVersion === null ? 'unshared' : 'resend';
+  const deliveries = parts.map(part => deliveryOf(part, patientMobile));
+  if (deliveries.some(isRecall)) return 'resend';
+  return deliveries.some(it => it.state === 'to_send') ? 'to_send' : null;
 }
 
 export function applyChange(before: Sample, change: Change, act: Act): Changed {
   const after = { ...before, ...change.set };
   const event = { reason: null, note: null, status: after.status, ...act, ...change.event };
   const timeline = [...after.timeline, event].slice(-TIMELINE_LENGTH);
-  const derived = { lateAt: lateAt(after), attention: attention(after), updatedAt: act.at };
+  const derived = {
+    lateAt: lateAt(after),
+    attention: attention(after),
+    awaitsCorrection: after.parts.some(part => part.withdrawnReason),
+    updatedAt: act.at,
+  };
   return { sample: { ...after, ...derived, timeline }, event, news: change.news };
 }
 

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import { action, defineCalls, type Refusal } from '@/lib/contract';
-import { MAX_NOTE, MAX_REASON, id, optionalText, requiredText } from '@/lib/fields';
+import { MAX_NOTE, MAX_REASON, id, optionalText, orNull, requiredText, time } from '@/lib/fields';
 
 import { MOVES } from './moves';
 import { NOTIFICATION_KINDS } from './news';
+import { HANDOVER_KINDS } from './report-part';
 import { registrationSchema, sampleDetailsSchema } from './sample';
 import { statusSchema } from './sample-event';
 
@@ -85,8 +86,11 @@ export const sampleCalls = defineCalls('samples', {
   recordHandover: action(
     'handOverReports',
     request.extend({
-      kind: z.enum(['share', 'download']),
-      samples: batchOf(z.object({ id, version })),
+      kind: z.enum(HANDOVER_KINDS),
+      /** When it happened, since an outbox may bring it days later. Null means now. */
+      at: orNull(time),
+      /** One for each part. `mobile` is the number that the phone showed for a send, as stored. */
+      samples: batchOf(z.object({ id, partId: id, version, mobile: orNull(z.e164()) })),
     })
   ).returns(),
 });

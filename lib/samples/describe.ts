@@ -2,21 +2,41 @@ import { dotted, safeFileName } from '@/lib/text';
 import { formatSpan, formatWhen } from '@/lib/time';
 import type { Tone } from '@/lib/tone';
 
+import { deliveryOf, HANDOVER_LABELS, reachesPatient } from './handovers';
+import { reportOf, type Handover } from './report-part';
 import type { Sample } from './sample';
 import { expectedAt, timeLeft } from './turnaround';
 
 export interface Line {
   text: string;
   tone: Tone;
+  /** Who did what the text tells. A screen adds their name. */
+  actorId?: string;
 }
 
-function reportLine({ report, attention }: Sample): Line {
-  if (report?.withdrawnReason) return { text: 'Withdrawn; a corrected one is coming', tone: 'bad' };
-  if (attention === 'resend') {
-    const text = `Version ${report?.sharedVersion} was shared; send the corrected report`;
-    return { text, tone: 'warning' };
+/** "Version 1 was printed" */
+export const whatLeft = ({ version, kind }: Handover): string =>
+  `Version ${version} was ${HANDOVER_LABELS[kind].toLowerCase()}`;
+
+function reportLine(sample: Sample): Line {
+  const report = reportOf(sample);
+  if (!report) return { text: 'Report ready', tone: 'good' };
+  const { state, handover } = deliveryOf(report, sample.patientMobile);
+  switch (state) {
+    case 'withdrawn':
+    case 'recalled':
+      return { text: 'Withdrawn; a corrected one is coming', tone: 'bad' };
+    case 'outdated':
+      return { text: `${whatLeft(handover)}; send the corrected report`, tone: 'warning' };
+    case 'wrong_mobile':
+      return { text: 'Mobile corrected; send the report again', tone: 'warning' };
   }
-  return attention ? { text: 'Not shared yet', tone: 'good' } : { text: 'Shared', tone: 'neutral' };
+  const tone = state === 'done' ? 'neutral' : 'good';
+  if (!handover) return { text: 'To send', tone };
+  const text = HANDOVER_LABELS[handover.kind];
+  return reachesPatient(handover)
+    ? { text, tone, actorId: handover.actorId }
+    : { text: `${text}, not sent`, tone };
 }
 
 /** The one line about a sample that matters now. */

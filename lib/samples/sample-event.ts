@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { time } from '@/lib/fields';
 
+import { HANDOVER_KINDS } from './report-part';
+
 export const STATUSES = ['collected', 'received', 'report_ready', 'rejected', 'on_hold'] as const;
 export const statusSchema = z.enum(STATUSES);
 export type Status = z.infer<typeof statusSchema>;
@@ -26,8 +28,7 @@ export const sampleEventSchema = z.object({
     'publish',
     'correct_report',
     'withdraw_report',
-    'share',
-    'download',
+    ...HANDOVER_KINDS,
     'edit',
     'transfer',
     'resolve',
@@ -41,6 +42,8 @@ export const sampleEventSchema = z.object({
   actorId: z.string(),
   at: time,
   version: z.number().optional(),
+  /** The number that the phone showed for a send. */
+  mobile: z.string().optional(),
   /** The PDF did not prove whose report it is, and the agent vouched for it. */
   confirmedByAgent: z.boolean().optional(),
   edits: z.array(z.object({ label: z.string(), from: z.string(), to: z.string() })).optional(),
@@ -48,7 +51,7 @@ export const sampleEventSchema = z.object({
 
 export type SampleEvent = z.infer<typeof sampleEventSchema>;
 
-const { version, edits } = sampleEventSchema.shape;
+const { version, mobile, edits } = sampleEventSchema.shape;
 
 /**
  * An event as its sample carries it, for display. It may be of a kind that a later version added,
@@ -61,6 +64,7 @@ export const timelineEventSchema = sampleEventSchema.loose().extend({
   note: z.string().nullable().catch(null),
   actorId: z.string().catch(''),
   version: version.catch(undefined),
+  mobile: mobile.catch(undefined),
   edits: edits.catch(undefined),
 });
 

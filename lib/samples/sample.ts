@@ -5,8 +5,8 @@ import { cleanSampleCode, normalizeCode } from '@/lib/codes';
 import { id, orNull, requiredText, time } from '@/lib/fields';
 import { DAY, MINUTE } from '@/lib/time';
 
-import { latestReportSchema } from './latest-report';
 import { enteredDetails, storedDetails } from './patient-details';
+import { reportPartSchema } from './report-part';
 import { statusSchema, timelineEventSchema } from './sample-event';
 
 const sampleLink = z.object({ id: z.string(), code: z.string() });
@@ -38,7 +38,8 @@ export const sampleSchema = z.object({
   heldAt: orNull(time),
   /** Time spent on hold since receipt, which does not count towards the turnaround. */
   pausedMs: z.number().default(0),
-  report: orNull(latestReportSchema),
+  /** Its report. Empty until one is published. */
+  parts: z.array(reportPartSchema).default([]),
   /** A rejection that was re-collected or otherwise dealt with. */
   resolved: z.boolean().default(false),
   remindedAt: orNull(time),
@@ -48,9 +49,10 @@ export const sampleSchema = z.object({
   transferred: z.boolean().default(false),
   /** The latest events again, so that Sample Detail opens at once and offline. For display only. */
   timeline: z.array(timelineEventSchema).default([]),
-  // The server works these two out from the rest, so that queries can use them.
+  // The server works these out from the rest, so that queries can use them.
   lateAt: orNull(time),
-  attention: orNull(z.enum(['on_hold', 'rejected', 'unshared', 'resend'])),
+  attention: orNull(z.enum(['on_hold', 'rejected', 'to_send', 'resend'])),
+  awaitsCorrection: z.boolean().default(false),
   createdAt: time.optional(),
   updatedAt: time,
 });

@@ -32,6 +32,16 @@ function splitOutbox(kind: string, text: string): Entry[] {
   return whole ? entries : [...entries, [itemEntry(kind, items.length, UNCOUNTED), 'damaged']];
 }
 
+const oldHandover = z.looseObject({ kind: z.string(), samples: z.array(z.looseObject({})) });
+
+/** 1.1.0 noted neither the time of a handover nor the number shown, and a report had no parts. */
+function withParts(payload: object) {
+  const old = oldHandover.safeParse(payload).data;
+  if (!old) return payload;
+  const samples = old.samples.map(sample => ({ partId: '1', mobile: null, ...sample }));
+  return { at: null, ...old, kind: old.kind === 'share' ? 'send' : old.kind, samples };
+}
+
 export const TO_FORMAT_2: PhoneStep = {
   to: 2,
   fetchedAgain: ['cache/', 'kept/menu'],
@@ -48,6 +58,6 @@ export const TO_FORMAT_2: PhoneStep = {
   changes: {
     'unsent/messages/': unsent(message => message),
     'unsent/quotes/': unsent(change => change),
-    'unsent/handovers/': unsent(handover => handover),
+    'unsent/handovers/': unsent(withParts),
   },
 };

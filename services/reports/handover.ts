@@ -2,6 +2,7 @@ import { doc, getDocFromServer } from 'firebase/firestore';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 
+import { serverNow } from '@/lib/clock';
 import { AppError } from '@/lib/errors';
 import { MIME } from '@/lib/media/file-types';
 import { currentReportPaths } from '@/lib/reports/changes';
@@ -9,6 +10,7 @@ import { can } from '@/lib/roles';
 import { sampleCalls } from '@/lib/samples/contract';
 import { reportFileName } from '@/lib/samples/describe';
 import { formatMobile } from '@/lib/samples/patient';
+import { reportOf } from '@/lib/samples/report-part';
 import { sampleSchema, type Sample } from '@/lib/samples/sample';
 import { readStored } from '@/lib/stored';
 import type { NamedFile } from '@/ports/device';
@@ -32,7 +34,7 @@ export interface HandoverRequest {
 }
 
 async function reportFile(session: Session, sample: Sample, plain: boolean): Promise<NamedFile> {
-  const { report } = sample;
+  const report = reportOf(sample);
   if (!report) throw new AppError('not_found');
   const uri = await downloadsOf(session).open(reportPath(report, plain));
   return { uri, name: reportFileName(sample, report.version, plain), mime: MIME.pdf };
@@ -82,8 +84,11 @@ export const handoverOutbox = (session: Session) => outboxOf(session, HANDOVERS)
 
 async function recordHandover(session: Session, kind: Handover['kind'], handed: Sample[]) {
   if (!can(session.user, 'handOverReports')) return;
-  const samples = handed.map(({ id, report }) => ({ id, version: report?.version ?? 0 }));
-  await handoverOutbox(session).add({ id: session.ports.newId(), kind, samples });
+  const samples = handed.flatMap(({ id, parts, patientMobile }) => {
+    const mobile = handed.length === 1 ? patientMobile : null;
+    return parts.map(({ id: partId, version }) => ({ id, partId, version, mobile }));
+  });
+  await handoverOutbox(session).add({ id: session.ports.newId(), kind, at: serverNow(), samples });
 }
 
 /** Opens the share sheet. One report's text is its patient's mobile number. */
@@ -93,7 +98,7 @@ export async function shareReports(session: Session, handing: HandoverRequest) {
   const files = await reportFiles(session, handing);
   const text = mobile ? formatMobile(mobile) : undefined;
   const shared = files !== null && (await session.ports.device.sharing.share(files, text));
-  if (shared) await recordHandover(session, 'share', samples);
+  if (shared) await recordHandover(session, 'send', samples);
   return shared;
 }
 

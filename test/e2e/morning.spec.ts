@@ -98,7 +98,7 @@ test('a morning at the lab, with a client watching', async ({ lab, phone }) => {
     );
     await button(agent, 'Publish 60 reports').click({ timeout: 90_000 });
     await expect(text(agent, '60 published · 1 to look at')).toBeVisible({ timeout: 90_000 });
-    await expect(button(client, '60 to share')).toBeVisible();
+    await expect(button(client, '60 to send')).toBeVisible();
   });
 
   await test.step('one shared, and then corrected while it is open', async () => {
@@ -126,7 +126,7 @@ test('a morning at the lab, with a client watching', async ({ lab, phone }) => {
     await button(agent, 'Yes, publish it').click();
 
     await expect(client.getByRole('document', { name: 'PDF' })).toContainText('Amended results');
-    const recall = text(client, 'Version 1 was shared; send the corrected report');
+    const recall = text(client, 'Version 1 was sent; send the corrected report');
     await expect(recall).toBeVisible();
     await button(await openShareSheet(client), 'Done').click();
     await expect(recall).toBeHidden();

@@ -125,7 +125,7 @@ test('a long name with twelve tests, and a network that goes', async ({ lab, pho
   };
   const [received, published] = await addSamples([
     { ...long, code: 'SVMSH-20270109000123', steps: ['receive'] },
-    { ...long, code: 'SVMSH-20270109000124', steps: ['receive', 'publish', 'share'] },
+    { ...long, code: 'SVMSH-20270109000124', steps: ['receive', 'publish', 'send'] },
   ]);
   const page = await phone(lab.agent);
   const snap = cameraOn(page);

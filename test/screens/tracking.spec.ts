@@ -143,7 +143,7 @@ test('a long name with twelve tests, whose report is withdrawn and corrected', a
     clientAccountId: lab.lakeview.id,
     patientName: 'B/O Venkatanarasimharajuvaripeta Lakshmi Sai Annapurna Reddy',
     testCodes: DEMO_MENU.slice(0, 12).map(it => it.code),
-    steps: ['receive', 'publish', { do: 'share', actorId: lab.colleague.id }],
+    steps: ['receive', 'publish', { do: 'send', actorId: lab.colleague.id }],
   });
   const [page, agent] = await Promise.all([phone(lab.client), openApp(lab.agent)]);
   await shown(page, sample.code);

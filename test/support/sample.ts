@@ -33,7 +33,7 @@ export const moved = (sample, move, at = MORNING) =>
   changed(sample, moveSample(sample, { move, seen: sample.status, reason: 'Clotted' }, at), at);
 
 export function published(sample, reason = 'Typing error') {
-  const seenVersion = sample.report?.version ?? 0;
+  const seenVersion = sample.parts[0]?.version ?? 0;
   const paths = {
     plainPath: `plain-${seenVersion + 1}`,
     letterheadPath: `stamped-${seenVersion + 1}`,

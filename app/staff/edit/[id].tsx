@@ -27,7 +27,7 @@ function CorrectDetails({ sample }: { sample: Sample }) {
           />
         }
       >
-        {sample.report && (
+        {sample.parts.length > 0 && (
           <Callout
             tone="warning"
             title="This does not change the published PDF. Correct the report too if it is wrong."

@@ -41,19 +41,27 @@ test('only a report that names this sample alone goes without a doubt', () => {
   ]);
 });
 
-test('a shared report that is corrected asks to be sent again, until it is', () => {
+test('a sent report that is corrected asks to be sent again, until it is', () => {
   const share = (sample, version) =>
-    changed(sample, recordHandover(sample, { kind: 'share', version, actorId: 'u' }));
+    changed(
+      sample,
+      recordHandover(sample, { kind: 'send', actorId: 'u', at: MORNING }, [
+        { partId: '1', version, mobile: null },
+      ])
+    );
   const first = published(moved(newSample(), 'receive'));
-  expect(first.attention).toBe('unshared');
+  expect(first.attention).toBe('to_send');
   expect(() => published(first, null)).toThrow('Say why');
 
   const withdrawn = changed(share(first, 1), withdrawReport(share(first, 1), 1, 'Wrong result'));
   expect(currentReportPaths(withdrawn)).toEqual([]);
   const second = published(withdrawn);
   expect(currentReportPaths(second)).toEqual(['plain-2', 'stamped-2']);
-  expect(headline(second, MORNING).text).toBe('Version 1 was shared; send the corrected report');
-  const downloaded = changed(second, recordHandover(second, { kind: 'download', version: 2 }));
+  expect(headline(second, MORNING).text).toBe('Version 1 was sent; send the corrected report');
+  const downloaded = changed(
+    second,
+    recordHandover(second, { kind: 'download', at: MORNING }, [{ partId: '1', version: 2 }])
+  );
   expect([withdrawn, downloaded, share(second, 1)].map(it => it.attention)).toEqual(
     Array(3).fill('resend')
   );

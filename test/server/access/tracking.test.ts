@@ -56,7 +56,9 @@ test('who may call media', async () => {
 test('an action that reads ahead of the check changes and tells nothing for a locked-out caller', async () => {
   const clientAccountId = lab.lakeview.id;
   const { id, code } = await addSample({ clientAccountId });
-  const { report } = await addSample({ clientAccountId, steps: ['receive', 'publish'] });
+  const {
+    parts: [report],
+  } = await addSample({ clientAccountId, steps: ['receive', 'publish'] });
   for (const [caller, action, input] of [
     [callers.demoted, sampleCalls.move, { move: 'receive', samples: [{ id, seen: 'collected' }] }],
     [callers.demoted, sampleCalls.receiveByCode, { codes: [code] }],

@@ -80,7 +80,7 @@ test('an agent’s reports stay whole, and two admins at once finish the deletio
     clientAccountId: lakeview.id,
     steps: ['receive', { do: 'publish', actorId: agent.id }],
   });
-  const report = async () => readBytes(await readyFile(sample.report.plainPath));
+  const report = async () => readBytes(await readyFile(sample.parts[0].plainPath));
   const published = await report();
   await addFootprint(agent, lakeview.id);
   await addFootprint(agent, hospital.id);
@@ -162,7 +162,7 @@ test('a heavy user leaves no trace, though each step fails in turn, and all else
   const { client, colleague, agent, admin, lakeview } = lab;
   await addSample({
     clientAccountId: lakeview.id,
-    steps: ['receive', { do: 'publish', actorId: agent.id }, { do: 'share', actorId: client.id }],
+    steps: ['receive', { do: 'publish', actorId: agent.id }, { do: 'send', actorId: client.id }],
   });
   await addQuotes(client, [{ recipientName: 'Mira Rao' }]);
   await addFootprint(colleague, lakeview.id);

@@ -54,7 +54,7 @@ const counts = ({ store }, ...names) => {
 };
 const looksLive = state => !state.loading && !state.error;
 const settled = reader => until(reader, looksLive);
-const pathOf = sample => sample.report.plainPath;
+const pathOf = sample => sample.parts[0].plainPath;
 const withdraw = ({ id }) =>
   agent.call(sampleCalls.withdrawReport, request({ sampleId: id, version: 1, reason: 'Mix-up' }));
 const addReported = ({ id }, length) =>
@@ -62,7 +62,7 @@ const addReported = ({ id }, length) =>
     Array.from({ length }, (_, n) => ({
       clientAccountId: id,
       collectedAt: Date.now() - (10 + n) * DAY,
-      steps: ['receive', 'publish', 'share'],
+      steps: ['receive', 'publish', 'send'],
     }))
   );
 const hasSaved = ({ session }, samples) =>
@@ -122,7 +122,7 @@ describe('a client sleeps through a withdrawal, two holds, a rejection and 300 r
 
     await counts(offline, 'inProgress', 'problems')(697, 3);
     const ready = await until(openList(offline.store, SAMPLE_VIEWS.ready()), it => it.error);
-    const current = ready.rows.filter(sample => !sample.report.withdrawnReason);
+    const current = ready.rows.filter(sample => !sample.parts[0].withdrawnReason);
     expect(current.map(it => it.id)).toEqual(reported.slice(1).map(it => it.id));
     for (const sample of current) await downloadsOf(offline.session).open(pathOf(sample));
     await offline.kill();

@@ -218,7 +218,7 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
       );
       expect((await added('events')).map(it => [it.kind, it.sampleId]).sort()).toEqual([
         ['download', frozen.samples.correctedAfterShare],
-        ['share', frozen.samples.published],
+        ['send', frozen.samples.published],
       ]);
       const quotes = rowsIn(await allDocuments(), 'quotes').map(it => it.recipientName);
       expect(quotes.sort()).toEqual(['Edited offline', 'Mira Rao', 'Written offline']);

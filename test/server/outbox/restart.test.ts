@@ -24,8 +24,8 @@ test('messages, quotes and handovers go out after a restart, with no screen open
   await link.close();
   await sendMessage(session, lab.lakeview.id, { text: 'Written offline' });
   const quote = await saveQuote(session, CONTENT);
-  const samples = [{ id, version: 1 }];
-  await handoverOutbox(session).add({ id: crypto.randomUUID(), kind: 'share', samples });
+  const samples = [{ id, partId: '1', version: 1 }];
+  await handoverOutbox(session).add({ id: crypto.randomUUID(), kind: 'send', samples });
   expect(session.unsentCount()).toBe(3);
   await kill();
 
@@ -33,7 +33,7 @@ test('messages, quotes and handovers go out after a restart, with no screen open
   await eventually(async () => {
     expect(await storedTexts(lab.lakeview.id)).toEqual(['Written offline']);
     expect((await db.doc(`quotes/${quote.id}`).get()).exists).toBe(true);
-    expect((await eventsOf({ id })).pop()).toMatchObject({ kind: 'share', version: 1 });
+    expect((await eventsOf({ id })).pop()).toMatchObject({ kind: 'send', version: 1 });
     expect([...handset.storage.entries.keys()].join()).not.toContain('/unsent/');
   });
 });

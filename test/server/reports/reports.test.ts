@@ -44,7 +44,7 @@ test('with no letterhead, the upload itself is published, once', async () => {
   const [sample, pdf] = [await received('P-1'), await textPdf('Sample P-1')];
   const path = await desk.upload(pdf);
   for (const _retry of [1, 2]) expect(await desk.publish(sample, path)).toEqual({ doubt: null });
-  expect((await storedSample(sample.id)).report).toMatchObject({
+  expect((await storedSample(sample.id)).parts[0]).toMatchObject({
     version: 1,
     plainPath: path,
     letterheadPath: path,
@@ -105,7 +105,7 @@ describe('an upload that is prepared before the tap', () => {
     const [sample, { path, copy }] = [await received('E-1'), await prepared('Sample E-1')];
     await expect(linkFor(client, copy)).rejects.toMatchObject({ kind: 'not_found' });
     for (const _retry of [1, 2]) expect(await desk.publish(sample, path)).toEqual({ doubt: null });
-    expect((await storedSample(sample.id)).report.letterheadPath).toBe(copy);
+    expect((await storedSample(sample.id)).parts[0].letterheadPath).toBe(copy);
     expect((await readReport(await bytesAt(linkFor(client, copy)))).text).toBe('Sample E-1');
     expect(await noteOn(path)).toBeUndefined();
   });
@@ -129,7 +129,7 @@ describe('an upload that is prepared before the tap', () => {
     const [sample, { path, copy }] = [await received('E-4'), await prepared('Sample E-4')];
     await addLetterhead(lab.admin);
     await desk.publish(sample, path);
-    expect([path, copy]).not.toContain((await storedSample(sample.id)).report.letterheadPath);
+    expect([path, copy]).not.toContain((await storedSample(sample.id)).parts[0].letterheadPath);
   });
 
   test("becomes one patient's report, and only by the hand that uploaded it", async () => {
@@ -142,7 +142,7 @@ describe('an upload that is prepared before the tap', () => {
     const refusals = await agent.call(reportCalls.publishMany, { reports });
     expect(refusals.filter(Boolean)).toMatchObject([{ message: expect.stringMatching('in use') }]);
     const after = await Promise.all(samples.map(it => storedSample(it.id)));
-    expect(after.map(it => it.report === null)).toEqual(refusals.map(Boolean));
+    expect(after.map(it => it.parts.length === 0)).toEqual(refusals.map(Boolean));
   });
 
   test('counts as published for a repeat that its own first try overtakes', async () => {
@@ -158,7 +158,7 @@ describe('an upload that is prepared before the tap', () => {
     });
     const repeat = reportOperations.publish.run(actorOf(lab.agent), { ...first(sample), path });
     expect(await repeat).toEqual({ doubt: null });
-    expect((await storedSample(sample.id)).report.version).toBe(1);
+    expect((await storedSample(sample.id)).parts[0].version).toBe(1);
   });
 
   test('is refused once abandoned, and swept with its copy', async () => {
@@ -192,14 +192,14 @@ describe('an upload that is prepared before the tap', () => {
 test('a correction needs a reason, is always announced, and leaves version 1 to staff', async () => {
   await db.doc(`users/${lab.colleague.id}`).update({ 'notifyPrefs.reportReady': false });
   const sample = await ready('C-1');
-  const oldLink = await linkFor(client, sample.report.letterheadPath);
+  const oldLink = await linkFor(client, sample.parts[0].letterheadPath);
   const path = await desk.upload(await textPdf('Sample C-1, corrected'));
   await expect(desk.publish(sample, path)).rejects.toMatchObject({ field: 'reason' });
   await desk.publish(sample, path, { reason: 'Unit was wrong' });
 
   expect((await reportVersions(agent.session, sample.id)).map(it => it.version)).toEqual([2, 1]);
   expect((await fetch(oldLink)).status).toBe(404);
-  expect((await fetch(await linkFor(agent, sample.report.plainPath))).status).toBe(200);
+  expect((await fetch(await linkFor(agent, sample.parts[0].plainPath))).status).toBe(200);
   const told = (await notificationsFor(lab.colleague)).filter(it => it.sampleId === sample.id);
   expect(told).toMatchObject([{ kind: 'report_ready', title: 'Report corrected' }]);
   await expect(desk.publish(sample, await textPdf('C-1'), { reason: 'Late' })).rejects.toThrow(
@@ -225,13 +225,13 @@ test('a withdrawn report cannot be opened or shared, and leaves the phone', asyn
   );
   await eventually(async () =>
     expect((await eventsOf(sample)).pop()).toMatchObject({
-      kind: 'share',
+      kind: 'send',
       version: 1,
       actorId: lab.client.id,
     })
   );
 
-  const link = await linkFor(client, sample.report.plainPath);
+  const link = await linkFor(client, sample.parts[0].plainPath);
   await agent.call(
     sampleCalls.withdrawReport,
     request({ sampleId: sample.id, version: 1, reason: 'Wrong patient' })
@@ -246,7 +246,7 @@ test("a sample moved to another account leaves the first one's phones, links and
   const sample = await ready('M-1');
   const onPhone = openRow(samplesOf(client.session), sample.id);
   await until(onPhone, state => state.row);
-  const link = await linkFor(client, sample.report.plainPath);
+  const link = await linkFor(client, sample.parts[0].plainPath);
 
   await agent.call(
     sampleCalls.transfer,
@@ -256,7 +256,8 @@ test("a sample moved to another account leaves the first one's phones, links and
   expect((await fetch(link)).status).toBe(404);
   expect((await notificationsFor(lab.client)).filter(it => it.sampleId === sample.id)).toEqual([]);
   expect(
-    (await fetch(await linkFor(await openApp(lab.hospitalClient), sample.report.plainPath))).status
+    (await fetch(await linkFor(await openApp(lab.hospitalClient), sample.parts[0].plainPath)))
+      .status
   ).toBe(200);
 });
 
@@ -276,7 +277,7 @@ test('of a batch, only sure matches are published, and a bad file stops nothing'
   const publishedCodes = async () => {
     await batch.publishReady();
     return (await Promise.all(samples.map(it => storedSample(it.id))))
-      .filter(it => it.report)
+      .filter(it => it.parts[0])
       .map(it => it.code);
   };
 

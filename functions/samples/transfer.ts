@@ -3,7 +3,7 @@ import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { db, leaveTombstone, serverTime } from '@/functions/core/firestore';
 import type { Work } from '@/functions/core/operation';
 import type { sampleCalls } from '@/lib/samples/contract';
-import { transferSample } from '@/lib/samples/follow-ups';
+import { transferSample } from '@/lib/samples/transfer';
 
 import { changeSample } from './change-samples';
 import { readAccounts } from './order';
