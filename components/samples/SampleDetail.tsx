@@ -21,7 +21,7 @@ const NEW_DRAW = 'We will draw a new sample for this patient. When can it be pic
 
 function ClientButtons({ sample }: { sample: Sample }) {
   usePreparedReport(sample);
-  useMarkNewsRead(sample.id);
+  useMarkNewsRead(sample);
   const ready = sample.status === 'report_ready';
   return (
     <>

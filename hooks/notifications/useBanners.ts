@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
+import { createBanners } from '@/lib/notifications/sample-notices';
 import { pushOf } from '@/services/session/session';
 
 /** Whether the phone allows notifications. Checked again on each return, as from Settings. */
@@ -25,9 +26,11 @@ export function useBanners() {
   usePushPermission();
 
   useEffect(() => {
-    const stop = push.onReceive(({ link, ...notice }) =>
-      toast({ ...notice, onPress: () => router.navigate(link as Href) })
-    );
+    const bannerFor = createBanners(id => toasts.get().some(it => it.id === id));
+    const stop = push.onReceive(notice => {
+      const { link, ...banner } = bannerFor(notice);
+      toast({ ...banner, onPress: () => router.navigate(link as Href) });
+    });
     return () => {
       stop();
       // They can name a patient, so none stays for the next user.

@@ -2,10 +2,12 @@ import { useEffect } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { useAction } from '@/hooks/useAction';
+import { useInView } from '@/hooks/useInView';
 import { useLiveCount, useLiveList } from '@/hooks/useLive';
 import { useOffline } from '@/hooks/useOffline';
 import type { View } from '@/lib/live/row-set';
 import type { Notification } from '@/lib/notifications/notification';
+import type { Sample } from '@/lib/samples/sample';
 import { markNewsRead, notificationsOf, markAllRead } from '@/services/notifications/store';
 
 const NEWEST: View<Notification> = { orderBy: [['createdAt', 'desc']] };
@@ -19,12 +21,13 @@ export function useMarkAllRead() {
   return useAction(() => markAllRead(session));
 }
 
-/** Opening a sample reads the news of it, whether by its notification, its banner or its row. */
-export function useMarkNewsRead(sampleId: string) {
+/** Looking at a sample reads its news. More comes only with a change to the sample. */
+export function useMarkNewsRead({ id, updatedAt }: Sample) {
   const session = useSession();
   const offline = useOffline();
+  const inView = useInView();
   useEffect(() => {
     // If this never arrives, the notifications only stay unread.
-    if (!offline) markNewsRead(session, sampleId).catch(() => {});
-  }, [session, sampleId, offline]);
+    if (inView && !offline) markNewsRead(session, id).catch(() => {});
+  }, [session, id, updatedAt, inView, offline]);
 }

@@ -8,6 +8,10 @@ export const noticeSchema = z.object({
   tone: z.enum(['info', 'good', 'warning', 'bad']),
   /** The screen that a tap opens. */
   link: z.string(),
+  /** What is new in a running count, with the title and link of its latest piece. */
+  added: z
+    .object({ kind: z.string(), codes: z.array(z.string()), title: z.string(), link: z.string() })
+    .optional(),
 });
 
 export type Notice = z.infer<typeof noticeSchema>;

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array/partition';
 import { uniq } from 'es-toolkit/array/uniq';
 
 import type { NotificationKind } from '@/lib/samples/news';
@@ -51,19 +52,21 @@ function digestOf(news: Notification[], subject: string, tone: Tone): Notice[] {
   return news.slice(0, 1).map(({ id }) => ({ id, tone, title, ...aboutSeveral(codes) }));
 }
 
-function noticeFor(first: Notification, codes: string[]): Notice {
-  const notice = { id: first.id, tone: notificationTone(first) };
-  const group = GROUPS[first.eventKind ?? ''];
-  if (!group || codes.length === 1) {
-    return {
-      ...notice,
-      title: first.title,
-      body: first.sampleCode,
-      link: `/sample/${first.sampleId}`,
-    };
-  }
-  const title = `${countOf(codes.length, group.noun)} ${group.state}`;
-  return { ...notice, title, ...aboutSeveral(codes) };
+const noticeFor = (news: Notification): Notice => ({
+  id: news.id,
+  tone: notificationTone(news),
+  title: news.title,
+  body: news.sampleCode,
+  link: `/sample/${news.sampleId}`,
+});
+
+/** The words for what a count has just added, together with these earlier codes. */
+function counting({ kind, codes, title, link }: NonNullable<Notice['added']>, earlier: string[]) {
+  const all = [...earlier, ...codes];
+  const group = GROUPS[kind];
+  return group && all.length > 1
+    ? { title: `${countOf(all.length, group.noun)} ${group.state}`, ...aboutSeveral(all) }
+    : { title, link, body: all.join() };
 }
 
 /** One notice for all the good news. The rest share another only if they too are many. */
@@ -72,7 +75,7 @@ function summarise(fresh: Notification[]): Notice[] {
   return [
     ...(pressing.length > MOST_NOTICES
       ? digestOf(pressing, 'Problems or corrections on', 'warning')
-      : pressing.map(it => noticeFor(it, [it.sampleCode]))),
+      : pressing.map(noticeFor)),
     ...digestOf(
       fresh.filter(it => !isPressing(it)),
       'Progress on',
@@ -91,27 +94,60 @@ const totalsOf = (fresh: Notification[], backlog: Backlog[]): Notice[] =>
     return { id: `${kind}-${backlog[0]?.upTo}`, tone, title, ...aboutSeveral(codes, total) };
   });
 
+const codesOf = (news: Notification[]) => news.map(it => it.sampleCode);
+
+interface Count {
+  id: string;
+  news: Notification[];
+  latest: Notification;
+}
+
 /**
  * Turns new notifications, oldest first, into notices. A box scanned tube by tube keeps one notice
- * id, so its banner counts up in place.
+ * id, so it counts up in place. What the user has read since drops out of the count.
  */
-export function createSampleNotices() {
-  const open = new Map<string, { first: Notification; lastAt: number; codes: string[] }>();
+export function createSampleNotices(isRead: (id: string) => boolean = () => false) {
+  const open = new Map<string, Count>();
+
+  function addToCount(latest: Notification): Count {
+    const { eventKind = '', createdAt } = latest;
+    const known = open.get(eventKind);
+    const isRecent = known && createdAt - known.latest.createdAt <= GROUP_GAP;
+    const unread = isRecent ? known.news.filter(it => !isRead(it.id)) : [];
+    const id = known && unread.length > 0 ? known.id : latest.id;
+    const count = { id, latest, news: [...unread, latest] };
+    if (eventKind in GROUPS) open.set(eventKind, count);
+    return count;
+  }
+
   return function toNotices(fresh: Notification[], backlog: Backlog[] = []): Notice[] {
     if (backlog.length > 0) {
       const standalone = fresh.filter(({ eventKind = '' }) => !(eventKind in GROUPS));
       return [...toNotices(standalone), ...totalsOf(fresh, backlog)];
     }
-    const notices = new Map<string, Notice>();
-    for (const notification of fresh) {
-      const { eventKind = '', createdAt, sampleCode } = notification;
-      const known = open.get(eventKind);
-      const group =
-        known && createdAt - known.lastAt <= GROUP_GAP ? known : { first: notification, codes: [] };
-      const codes = [...group.codes, sampleCode];
-      if (eventKind in GROUPS) open.set(eventKind, { ...group, codes, lastAt: createdAt });
-      notices.set(group.first.id, noticeFor(group.first, codes));
-    }
-    return notices.size > MOST_NOTICES ? summarise(fresh) : [...notices.values()];
+    const counts = new Map(fresh.map(addToCount).map(count => [count.id, count]));
+    if (counts.size > MOST_NOTICES) return summarise(fresh);
+    return [...counts.values()].map(({ id, news, latest }) => {
+      const notice = noticeFor(latest);
+      const kind = latest.eventKind ?? '';
+      if (!(kind in GROUPS)) return notice;
+      const [now, earlier] = partition(news, it => fresh.includes(it));
+      const added = { kind, codes: codesOf(now), title: notice.title, link: notice.link };
+      return { ...notice, ...counting(added, codesOf(earlier)), id, added };
+    });
+  };
+}
+
+/**
+ * Turns notices into banners. The system's list keeps a running total, but a banner that has gone
+ * has told its news, so the next one counts afresh.
+ */
+export function createBanners(isShowing: (id: string) => boolean) {
+  const shownCodes = new Map<string, string[]>();
+  return ({ added, ...notice }: Notice): Notice => {
+    if (!added) return notice;
+    const earlier = (isShowing(notice.id) && shownCodes.get(added.kind)) || [];
+    shownCodes.set(added.kind, [...earlier, ...added.codes]);
+    return { ...notice, ...counting(added, earlier) };
   };
 }

@@ -49,5 +49,5 @@ export const sampleNotices = (session: Session): NoticeSource<Notification> => (
     counted: ROUTINE_KINDS,
     read: difference(sampleEventSchema.shape.kind.options, ROUTINE_KINDS),
   },
-  toNotices: createSampleNotices(),
+  toNotices: createSampleNotices(id => Boolean(notificationsOf(session).rows.get(id)?.readAt)),
 });

@@ -1,4 +1,4 @@
-import { createSampleNotices } from '@/lib/notifications/sample-notices';
+import { createBanners, createSampleNotices } from '@/lib/notifications/sample-notices';
 import { MINUTE } from '@/lib/time';
 
 const news = (n, eventKind = 'receive', createdAt = n * 1000) => ({
@@ -19,6 +19,7 @@ test('a box of 60 is one notice, whether it comes at once or tube by tube', () =
     body: 'LV-0, LV-1, LV-2 and 57 more',
     tone: 'info',
     link: '/client/notifications',
+    added: expect.objectContaining({ kind: 'receive' }),
   };
   expect(createSampleNotices()(box)).toEqual([grouped]);
 
@@ -66,4 +67,26 @@ test('a backlog that was only counted joins the total of its kind, after the pro
     { title: '520 samples received', body: 'LV-1, LV-3 and 518 more' },
     { title: '1 report ready', body: 'Open Notifications to see which.' },
   ]);
+});
+
+test('a banner counts up while it shows, and once gone does not tell the same news again', () => {
+  let showing = true;
+  const [toNotices, bannerFor] = [createSampleNotices(), createBanners(() => showing)];
+  const hear = n => bannerFor(toNotices([news(n)])[0]);
+  hear(1);
+  expect(hear(2)).toMatchObject({ title: '2 samples received', body: 'LV-1, LV-2' });
+  showing = false;
+  expect(hear(3)).toMatchObject({ title: 'receive', body: 'LV-3', link: '/sample/s3' });
+  showing = true;
+  expect(hear(4)).toMatchObject({ title: '2 samples received', body: 'LV-3, LV-4' });
+});
+
+test('news that has been read leaves the running count', () => {
+  const read = new Set();
+  const toNotices = createSampleNotices(id => read.has(id));
+  toNotices([news(1), news(2)]);
+  read.add('n1');
+  expect(toNotices([news(3)])).toMatchObject([{ id: 'n1', body: 'LV-2, LV-3' }]);
+  read.add('n2').add('n3');
+  expect(toNotices([news(4)])).toMatchObject([{ id: 'n4', body: 'LV-4' }]);
 });
