@@ -3,6 +3,7 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
+import { CHAT_PACKAGES } from './constants/chat-apps';
 import { PALETTES } from './constants/colors';
 
 const { light, dark } = PALETTES;
@@ -98,7 +99,15 @@ const config: ExpoConfig = {
     'expo-background-task',
     'expo-camera',
     'expo-image-picker',
-    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          usesCleartextTraffic: false,
+          manifestQueries: { package: Object.values(CHAT_PACKAGES) },
+        },
+      },
+    ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: light.action }],
     [
       'expo-splash-screen',

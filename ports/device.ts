@@ -58,10 +58,21 @@ export interface Images {
   ): Promise<LocalImage>;
 }
 
+/** What the system can tell of a file that it was offered. Only `done` means that the job was done. */
+export type Outcome = 'done' | 'cancelled' | 'unknown';
+
+export type ChatApp = 'WhatsApp' | 'WhatsApp Business';
+
 /** Hands files to the world outside the app, each under its `name`. */
 export interface Sharing {
-  /** Opens the share sheet. Resolves to false if the user is known to have backed out. */
-  share(files: NamedFile[], text?: string): Promise<boolean>;
+  /** Opens the share sheet. `done` means that a message was sent. */
+  share(files: NamedFile[], text?: string): Promise<Outcome>;
+  /** The installed apps that can open one number's chat with a file. */
+  chatApps(): Promise<ChatApp[]>;
+  /** `mobile` is in international form, such as +919876543210. */
+  shareToChat(file: NamedFile, mobile: string, app: ChatApp): Promise<Outcome>;
+  /** Opens the system's print dialog for a PDF. */
+  print(file: NamedFile): Promise<Outcome>;
   /** Saves where the user can find them. Resolves to that place in words, or null if cancelled. */
   save(files: NamedFile[]): Promise<string | null>;
   /** Opens a document in whichever app the system has for it. */

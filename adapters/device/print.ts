@@ -1,6 +1,7 @@
-import { printToFileAsync } from 'expo-print';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 
-import type { Device } from '@/ports/device';
+import type { Device, Sharing } from '@/ports/device';
 
 import { localFile } from './local-file';
 
@@ -18,4 +19,15 @@ export const printToPdf: Device['printToPdf'] = async (html, name) => {
     textZoom: 100,
   });
   return localFile(uri, name, 'application/pdf');
+};
+
+export const printFile: Sharing['print'] = async ({ uri }) => {
+  try {
+    await printAsync({ uri });
+    // Android answers as soon as its dialog opens.
+    return Platform.OS === 'ios' ? 'done' : 'unknown';
+  } catch (error) {
+    if ((error as { code?: string }).code === 'ERR_PRINT_INCOMPLETE') return 'cancelled';
+    throw error;
+  }
 };

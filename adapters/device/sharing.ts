@@ -10,8 +10,15 @@ import type { NamedFile, Sharing } from '@/ports/device';
 import { saveToDownloads } from './downloads';
 import { namedCopy } from './named-copy';
 import { pathOf } from './uris';
+import { chatApps, shareToChat } from './whatsapp';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
+
+/**
+ * Android reports success once an app is chosen, and iOS once any action ends, Copy and Save to
+ * Files among them. Only these two are known to mean that a message went.
+ */
+const SENDING_ACTIONS = ['com.apple.UIKit.activity.Message', 'com.apple.UIKit.activity.Mail'];
 
 /** On Android `urls` offers only the apps that take several files, even when it holds one. */
 function attachmentsOf(files: NamedFile[]) {
@@ -42,9 +49,14 @@ function view({ uri, mime }: NamedFile): Promise<unknown> {
 export const sharing: Sharing = {
   async share(files, text) {
     const attachments = attachmentsOf(files.map(namedCopy));
-    const { success } = await Share.open({ ...attachments, message: text, failOnCancel: false });
-    return success;
+    const result = await Share.open({ ...attachments, message: text, failOnCancel: false });
+    if (!result.success) return 'cancelled';
+    return SENDING_ACTIONS.includes(result.message) ? 'done' : 'unknown';
   },
+
+  chatApps,
+  shareToChat,
+  print: async file => (await import('./print')).printFile(namedCopy(file)),
 
   async save(files) {
     const copies = files.map(namedCopy);

@@ -97,7 +97,8 @@ export async function shareReports(session: Session, handing: HandoverRequest) {
   const mobile = samples.length === 1 && samples[0]?.patientMobile;
   const files = await reportFiles(session, handing);
   const text = mobile ? formatMobile(mobile) : undefined;
-  const shared = files !== null && (await session.ports.device.sharing.share(files, text));
+  const shared =
+    files !== null && (await session.ports.device.sharing.share(files, text)) !== 'cancelled';
   if (shared) await recordHandover(session, 'send', samples);
   return shared;
 }

@@ -61,6 +61,12 @@ describe('Android', () => {
     expect(read(`android/app/${MANIFEST}`)).toContain('android:scheme="vialine"');
   });
 
+  test('may ask whether either WhatsApp is installed, and still opens links', () => {
+    const asked = manifest.queries.flatMap(it => it.package ?? []);
+    expect(asked.map(({ $ }) => $['android:name'])).toEqual(['com.whatsapp', 'com.whatsapp.w4b']);
+    expect(JSON.stringify(manifest.queries)).toContain('android.intent.action.VIEW');
+  });
+
   test('has its icons and splash', () => {
     expect(read(resource('mipmap-anydpi-v26/ic_launcher.xml'))).toContain('<monochrome');
     expect(pngWidth(resource('drawable-xxxhdpi/notification_icon.png'))).toBe(96);

@@ -26,18 +26,20 @@ const STYLE = `
     button[value] { border: 0; background: ${color('action')}; color: ${color('on-action')}; }
   }`;
 
-/** Stands in for the system's share sheet, showing what the chosen app would be handed. */
-export function showShareSheet(files: NamedFile[], text?: string): Promise<boolean> {
+interface Contents {
+  title: string;
+  hint: string;
+  files: NamedFile[];
+  text?: string;
+}
+
+/** Stands in for the system's sheet or another app, showing what it would be handed. */
+export function showShareSheet({ title, hint, files, text }: Contents): Promise<boolean> {
   const sheet = element(
     'dialog',
-    { className: 'share-sheet', role: 'dialog', ariaLabel: 'Share sheet' },
+    { className: 'share-sheet', role: 'dialog', ariaLabel: title },
     element('style', {}, STYLE),
-    element(
-      'div',
-      {},
-      element('h2', {}, 'Share'),
-      element('small', {}, 'A phone lists its apps and contacts here.')
-    ),
+    element('div', {}, element('h2', {}, title), element('small', {}, hint)),
     ...(text ? [element('p', {}, text)] : []),
     ...files.map(downloadLink),
     element(
