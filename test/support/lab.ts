@@ -1,14 +1,31 @@
+import { retry } from 'es-toolkit/function/retry';
+
 import { LOOPBACK, PROJECT_ID, TEST_PORT } from '@/dev/addresses';
 import { seedPeople } from '@/dev/demo/people';
 import { addTests } from '@/dev/lab/menu';
+import { db } from '@/functions/core/firestore';
 import { writeStoredFormat } from '@/functions/core/format';
 import { FORMAT } from '@/lib/format';
 import { localPorts } from '@/scripts/support/emulator-env';
 
 export const PORTS = localPorts(TEST_PORT);
 
+/** Those whose documents phones follow singly, at paths that the next test can use again. */
+const FOLLOWED = ['format', 'menu', 'users', 'clientAccounts'];
+
+/**
+ * The emulator can keep the listener of a stream that closed just as it opened. The next write to
+ * that document then fails, and drops that one listener, so writes are made until one succeeds.
+ */
+async function dropDeadListeners() {
+  const refs = (await Promise.all(FOLLOWED.map(it => db.collection(it).listDocuments()))).flat();
+  const touch = (batch, ref) => batch.set(ref, { touched: crypto.randomUUID() }, { merge: true });
+  await retry(() => refs.reduce(touch, db.batch()).commit(), 100);
+}
+
 /** A project as Firebase creates it. */
 export async function clearProject() {
+  await dropDeadListeners();
   const clear = async (port, what) => {
     const url = `http://${LOOPBACK}:${port}/emulator/v1/projects/${PROJECT_ID}/${what}`;
     // Refused while a transaction that the last test left behind still holds a lock, and
