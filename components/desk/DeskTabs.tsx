@@ -22,15 +22,23 @@ export const EMPTY_QUEUES = {
   ),
   onHold: emptyQueue('Nothing on hold', 'Samples wait here until their hold is released.'),
   overdue: emptyQueue('Nothing overdue', 'Every sample in the lab is within its time.'),
+  withdrawn: emptyQueue(
+    'Nothing to correct',
+    'A withdrawn report waits here until it is corrected.'
+  ),
 } satisfies Record<string, EmptyProps>;
 
 export type DeskTab = keyof typeof EMPTY_QUEUES;
 
 export function DeskTabs(props: { value: DeskTab; onChange(tab: DeskTab): void }) {
+  const count = useSampleCount('withdrawn');
+  // Rare and pressing, so it leads the queues while it holds anything, and takes no room otherwise.
+  const withdrawn = count > 0 || props.value === 'withdrawn';
   return (
     <FilterTabs<DeskTab>
       options={[
         { value: 'justHandled', label: 'Find' },
+        ...(withdrawn ? [{ value: 'withdrawn' as const, label: 'Withdrawn', count }] : []),
         { value: 'awaited', label: 'Awaited', count: useSampleCount('awaited') },
         { value: 'inLab', label: 'In lab', count: useSampleCount('inLab') },
         { value: 'overdue', label: 'Overdue', count: useSampleCount('overdue') },

@@ -18,6 +18,7 @@ import { dotted } from '@/lib/text';
 import { formatWhen } from '@/lib/time';
 import { reportPath } from '@/services/reports/handover';
 
+import { CorrectionNote } from './CorrectionNote';
 import { HandoverButtons } from './HandoverButtons';
 import { LetterheadToggle } from './LetterheadToggle';
 import { SendSheet } from './SendSheet';
@@ -59,6 +60,7 @@ function CurrentReport({ sample, report }: { sample: Sample; report: ReportPart 
       {sample.attention === 'resend' && (
         <WarningBar icon="alert-circle" title={headline(sample, now).text} />
       )}
+      <CorrectionNote part={report} />
       <PdfPane {...file} />
       {sending && (
         <SendSheet sample={sample} version={report.version} onClose={() => setSending(false)} />

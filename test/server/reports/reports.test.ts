@@ -61,7 +61,7 @@ test('the plain copy is byte for byte the upload, beside a stamped one', async (
   await addLetterhead(lab.admin);
   const [sample, pdf] = [await received('P-3'), await lockedPdf('Sample P-3')];
   await desk.publish(sample, pdf);
-  const { report } = await storedSample(sample.id);
+  const [report] = (await storedSample(sample.id)).parts;
   expect((await bytesAt(linkFor(client, report.plainPath))).equals(pdf)).toBe(true);
   const stamped = await bytesAt(linkFor(client, report.letterheadPath));
   expect(stamped.length).toBeGreaterThan(pdf.length);
