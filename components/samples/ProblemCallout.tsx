@@ -1,5 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
+import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { Text } from '@/components/ui/Text';
 import { useIsStaff } from '@/hooks/people/usePeople';
 import { useResolveRejection } from '@/hooks/samples/useResolveRejection';
@@ -20,20 +21,25 @@ function Reason({ sample }: { sample: Sample }) {
 }
 
 function Rejection({ sample }: { sample: Sample }) {
+  const { resolved } = sample;
   const resolve = useResolveRejection(sample);
   return (
-    <Callout tone="bad" title="A new sample is needed">
+    <Callout
+      tone={resolved ? 'neutral' : 'bad'}
+      title={resolved ? 'This rejection is dealt with' : 'A new sample is needed'}
+    >
       <Reason sample={sample} />
-      <Text color="muted">{adviceFor('reject', sample.statusReason)}</Text>
-      <Button
-        label="Mark as dealt with"
-        icon="checkmark"
-        className="mt-1"
-        variant="secondary"
-        disabled={useOffline()}
-        busy={resolve.busy}
-        onPress={resolve.run}
-      />
+      {!resolved && <Text color="muted">{adviceFor('reject', sample.statusReason)}</Text>}
+      <SecondTapGuard arrangement={String(resolved)} className="mt-1">
+        <Button
+          label={resolved ? 'Undo' : 'Mark as dealt with'}
+          icon={resolved ? 'arrow-undo' : 'checkmark'}
+          variant="secondary"
+          disabled={useOffline()}
+          busy={resolve.busy}
+          onPress={() => resolve.run(!resolved)}
+        />
+      </SecondTapGuard>
     </Callout>
   );
 }
@@ -43,7 +49,7 @@ export function ProblemCallout({ sample }: { sample: Sample }) {
   const isStaff = useIsStaff();
   const { attention } = sample;
   const report = reportOf(sample);
-  if (attention === 'rejected') return <Rejection sample={sample} />;
+  if (sample.status === 'rejected' && !sample.replacedBy) return <Rejection sample={sample} />;
   if (attention === 'on_hold') {
     return (
       <Callout

@@ -34,6 +34,7 @@ const EVENTS: Record<string, Look> = {
   edit: { title: 'Details corrected', icon: 'create', tone: 'neutral' },
   transfer: { title: 'Moved to this account', icon: 'swap-horizontal', tone: 'neutral' },
   resolve: { title: 'Marked as dealt with', icon: 'checkmark', tone: 'neutral' },
+  reopen: { title: 'Marked as not dealt with', icon: 'arrow-undo', tone: 'neutral' },
   replace: { title: 'Re-collected', icon: 'repeat', tone: 'info' },
   remind: { title: 'Reminder sent', icon: 'notifications', tone: 'neutral' },
 } satisfies Record<SampleEvent['kind'], Look>;
@@ -41,7 +42,7 @@ const EVENTS: Record<string, Look> = {
 const UNKNOWN: Look = { title: 'Update Vialine to see this step', icon: 'help', tone: 'neutral' };
 
 /** A centre wants to know which colleague did these. */
-const SHOWN_WITH_NAME = [...HANDOVER_KINDS, 'resolve', 'edit'];
+const SHOWN_WITH_NAME = [...HANDOVER_KINDS, 'resolve', 'reopen', 'edit'];
 
 function EventStep({
   sample,

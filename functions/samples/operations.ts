@@ -1,7 +1,7 @@
 import { defineOperations } from '@/functions/core/operation';
 import { recordHandover, withdrawReport } from '@/lib/reports/changes';
 import { sampleCalls } from '@/lib/samples/contract';
-import { remindOfProblem, resolveRejection } from '@/lib/samples/follow-ups';
+import { remindOfProblem, reopenRejection, resolveRejection } from '@/lib/samples/follow-ups';
 
 import { changeSample, changeSamples, firstPaths } from './change-samples';
 import { edit } from './edit';
@@ -40,6 +40,10 @@ export const sampleOperations = defineOperations(
 
     async resolve({ requestId, sampleId }, actor) {
       await changeSample(sampleId, { requestId, actor, decide: resolveRejection });
+    },
+
+    async reopen({ requestId, sampleId }, actor) {
+      await changeSample(sampleId, { requestId, actor, decide: reopenRejection });
     },
 
     async recordHandover({ requestId, kind, at, samples: handed }, actor) {

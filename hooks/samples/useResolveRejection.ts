@@ -1,9 +1,9 @@
 import { useSession } from '@/contexts/AppContext';
 import { useAction } from '@/hooks/useAction';
 import type { Sample } from '@/lib/samples/sample';
-import { resolveRejection } from '@/services/samples/rejections';
+import { setResolved } from '@/services/samples/rejections';
 
 export function useResolveRejection({ id }: Sample) {
   const session = useSession();
-  return useAction((_, requestId) => resolveRejection(session, id, requestId));
+  return useAction((resolved: boolean, requestId) => setResolved(session, id, resolved, requestId));
 }

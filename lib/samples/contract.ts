@@ -82,6 +82,7 @@ export const sampleCalls = defineCalls('samples', {
   ).returns<number>(),
 
   resolve: action('resolveRejections', aboutSample).returns(),
+  reopen: action('resolveRejections', aboutSample).returns(),
 
   recordHandover: action(
     'handOverReports',

@@ -10,17 +10,26 @@ function checkRejected(sample: Sample) {
     throw new AppError('invalid', `${sample.code} is not rejected.`);
 }
 
-export function resolveRejection(sample: Sample): Change | null {
-  checkRejected(sample);
-  return sample.resolved ? null : { set: { resolved: true }, event: { kind: 'resolve' } };
-}
-
-export function replaceSample(sample: Sample, replacement: Sample): Change {
+function checkNotReplaced(sample: Sample) {
   checkRejected(sample);
   if (sample.replacedBy) {
     const message = `${sample.code} was already re-collected as ${sample.replacedBy.code}.`;
     throw new AppError('conflict', message);
   }
+}
+
+export function resolveRejection(sample: Sample): Change | null {
+  checkRejected(sample);
+  return sample.resolved ? null : { set: { resolved: true }, event: { kind: 'resolve' } };
+}
+
+export function reopenRejection(sample: Sample): Change | null {
+  checkNotReplaced(sample);
+  return sample.resolved ? { set: { resolved: false }, event: { kind: 'reopen' } } : null;
+}
+
+export function replaceSample(sample: Sample, replacement: Sample): Change {
+  checkNotReplaced(sample);
   if (sample.clientAccountId !== replacement.clientAccountId) {
     throw new AppError('invalid', `${sample.code} belongs to another account.`, 'clientAccountId');
   }

@@ -32,6 +32,7 @@ export const sampleEventSchema = z.object({
     'edit',
     'transfer',
     'resolve',
+    'reopen',
     'replace',
     'remind',
   ]),

@@ -9,7 +9,7 @@ import { STATUS_LABELS } from './sample-event';
  */
 export function transferSample(sample: Sample, clientAccountId: string): Change | null {
   if (sample.clientAccountId === clientAccountId) return null;
-  const firstAccountsOwn = [...HANDOVER_KINDS, 'resolve', 'replace', 'remind'];
+  const firstAccountsOwn = [...HANDOVER_KINDS, 'resolve', 'reopen', 'replace', 'remind'];
   return {
     set: {
       clientAccountId,

@@ -1,5 +1,9 @@
 import { sampleCalls } from '@/lib/samples/contract';
 import type { Session } from '@/services/session/session';
 
-export const resolveRejection = ({ call }: Session, sampleId: string, requestId: string) =>
-  call(sampleCalls.resolve, { requestId, sampleId });
+export const setResolved = (
+  { call }: Session,
+  sampleId: string,
+  resolved: boolean,
+  requestId: string
+) => call(resolved ? sampleCalls.resolve : sampleCalls.reopen, { requestId, sampleId });

@@ -224,3 +224,12 @@ test('a client marks its own rejection dealt with, and no one else’s', async (
   await resolveAs(lab.client);
   expect(await storedSample(sampleId)).toMatchObject({ status: 'rejected', attention: null });
 });
+
+test('“dealt with” can be undone, by its own account alone', async () => {
+  const { id: sampleId } = await sampleThat('reject', 'resolve');
+  const undoAs = async user =>
+    (await openApp(user)).call(sampleCalls.reopen, request({ sampleId }));
+  await expect(undoAs(lab.hospitalClient)).rejects.toMatchObject({ kind: 'not_found' });
+  await undoAs(lab.client);
+  expect(await storedSample(sampleId)).toMatchObject({ resolved: false, attention: 'rejected' });
+});
