@@ -6,19 +6,39 @@ import { openCount } from '@/services/live/live-count';
 import { openList } from '@/services/live/live-list';
 import { openRow } from '@/services/live/live-row';
 import type { LiveStore } from '@/services/live/live-store';
+import { openRankedList } from '@/services/live/ranked-list';
 
 import { useSignal } from './useSignal';
 
-/** A live, paged list. The view must keep its identity between renders. */
-export function useLiveList<T extends Row>(store: LiveStore<T>, view: View<T>) {
-  const list = useMemo(() => openList(store, view), [store, view]);
+/** What is listed. Unlike the view, it stays the same as the clock moves on. */
+const subjectOf = <T>(view?: View<T>): unknown =>
+  view?.matches ?? JSON.stringify([view?.where, view?.orderBy]);
+
+function useOpenList<T extends Row>(list: ReturnType<typeof openRankedList<T>>, view?: View<T>) {
   const { loadMore, refresh, retry } = list;
-  // What is listed. Unlike the view, it stays the same as the clock moves on.
-  const subject: unknown = view.matches ?? JSON.stringify([view.where, view.orderBy]);
-  return { ...useSignal(list), subject, loadMore, refresh, retry };
+  return { ...useSignal(list), subject: subjectOf(view), loadMore, refresh, retry };
 }
 
-export type LiveList<T extends Row> = ReturnType<typeof useLiveList<T>>;
+/** A live, paged list. The view must keep its identity between renders. */
+export const useLiveList = <T extends Row>(store: LiveStore<T>, view: View<T>) =>
+  useOpenList(
+    useMemo(() => openList(store, view), [store, view]),
+    view
+  );
+
+/** Several views as one list, best first. They must keep their identity between renders. */
+export const useRankedList = <T extends Row>(store: LiveStore<T>, views: View<T>[]) =>
+  useOpenList(
+    useMemo(() => openRankedList(store, views), [store, views]),
+    views[0]
+  );
+
+export type LiveList<T extends Row> = ReturnType<typeof useLiveList<T>> & {
+  /** Headings to put above some rows, by the row's id. */
+  headings?: Record<string, string>;
+  /** For a search: what it covers while the server is out of reach. */
+  offlineNote?: string;
+};
 
 export function useLiveRow<T extends Row>(store: LiveStore<T>, id: string | null) {
   const reader = useMemo(() => openRow(store, id), [store, id]);

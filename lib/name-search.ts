@@ -6,16 +6,17 @@ import { searchWords } from './text';
 // a search asks for its most telling key, and the phone checks the rest of what was typed.
 
 const LONGEST_KEY = 12;
-const PAIR_STEM = 2;
+/** How many letters of two words make their key. Each length that is added costs a key a pair. */
+const PAIR_STEMS = [2];
 const MOST_WORDS = 12;
 
-export const prefixes = (word: string): string[] =>
+const prefixes = (word: string): string[] =>
   [...word].map((_, end, letters) => letters.slice(0, end + 1).join(''));
 
 const start = (word: string, length: number) => [...word].slice(0, length).join('');
-const pairKey = (...words: string[]) =>
+const pairKey = (stem: number, ...words: string[]) =>
   words
-    .map(word => start(word, PAIR_STEM))
+    .map(word => start(word, stem))
     .sort()
     .join('+');
 
@@ -23,22 +24,25 @@ const pairKey = (...words: string[]) =>
 export const spellings = (name: string) =>
   [name, ...(name.match(/\S+['’]\S+/g) ?? []).map(word => word.replace(/['’]/g, ' '))].join(' ');
 
-export function nameKeys(name: string): string[] {
+export function nameKeys(name: string, stems = PAIR_STEMS): string[] {
   const words = searchWords(name);
-  const paired = words.filter(word => [...word].length >= PAIR_STEM).slice(0, MOST_WORDS);
-  return uniq([
-    ...words.flatMap(word => prefixes(start(word, LONGEST_KEY))),
-    ...paired.flatMap((word, at) => paired.slice(at + 1).map(other => pairKey(word, other))),
-  ]);
+  const pairs = stems.flatMap(stem =>
+    words
+      .filter(word => [...word].length >= stem)
+      .slice(0, MOST_WORDS)
+      .flatMap((word, at, paired) => paired.slice(at + 1).map(other => pairKey(stem, word, other)))
+  );
+  return uniq([...words.flatMap(word => prefixes(start(word, LONGEST_KEY))), ...pairs]);
 }
 
 const longestFirst = (query: string) =>
   searchWords(query).sort((a, b) => [...b].length - [...a].length);
 
 /** The key to ask for. Two words narrow a common name far better than either alone. */
-export function nameKeyFor(query: string): string {
+export function nameKeyFor(query: string, stems = PAIR_STEMS): string {
   const [first = '', second = ''] = longestFirst(query);
-  return [...second].length >= PAIR_STEM ? pairKey(first, second) : start(first, LONGEST_KEY);
+  const stem = stems.filter(length => length <= [...second].length).at(-1);
+  return stem ? pairKey(stem, first, second) : start(first, LONGEST_KEY);
 }
 
 /** Whether each typed word starts a different word of the name, in any order. */

@@ -17,7 +17,7 @@ export function SamplePicker({ onPick }: { onPick(code: string): void }) {
   return (
     <>
       <View className="px-4">
-        <SearchField label="Patient name or sample code" value={typed} onChangeText={setTyped} />
+        <SearchField label="Name, code or mobile" value={typed} onChangeText={setTyped} />
       </View>
       <PagedList
         list={list}

@@ -1,6 +1,7 @@
 import { FilterTabs } from '@/components/lists/FilterTabs';
 import type { EmptyProps } from '@/components/ui/States';
 import { useSampleCount } from '@/hooks/samples/useSamples';
+import type { SampleFilter } from '@/lib/samples/filter';
 
 const emptyQueue = (title: string, message: string): EmptyProps => ({
   icon: 'checkmark-done-outline',
@@ -30,8 +31,14 @@ export const EMPTY_QUEUES = {
 
 export type DeskTab = keyof typeof EMPTY_QUEUES;
 
-export function DeskTabs(props: { value: DeskTab; onChange(tab: DeskTab): void }) {
-  const count = useSampleCount('withdrawn');
+interface Props {
+  value: DeskTab;
+  filter: SampleFilter;
+  onChange(tab: DeskTab): void;
+}
+
+export function DeskTabs({ filter, ...props }: Props) {
+  const count = useSampleCount('withdrawn', filter);
   // Rare and pressing, so it leads the queues while it holds anything, and takes no room otherwise.
   const withdrawn = count > 0 || props.value === 'withdrawn';
   return (
@@ -39,10 +46,10 @@ export function DeskTabs(props: { value: DeskTab; onChange(tab: DeskTab): void }
       options={[
         { value: 'justHandled', label: 'Find' },
         ...(withdrawn ? [{ value: 'withdrawn' as const, label: 'Withdrawn', count }] : []),
-        { value: 'awaited', label: 'Awaited', count: useSampleCount('awaited') },
-        { value: 'inLab', label: 'In lab', count: useSampleCount('inLab') },
-        { value: 'overdue', label: 'Overdue', count: useSampleCount('overdue') },
-        { value: 'onHold', label: 'On hold', count: useSampleCount('onHold') },
+        { value: 'awaited', label: 'Awaited', count: useSampleCount('awaited', filter) },
+        { value: 'inLab', label: 'In lab', count: useSampleCount('inLab', filter) },
+        { value: 'overdue', label: 'Overdue', count: useSampleCount('overdue', filter) },
+        { value: 'onHold', label: 'On hold', count: useSampleCount('onHold', filter) },
       ]}
       {...props}
     />

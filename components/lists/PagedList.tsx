@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Missing, type EmptyProps } from '@/components/ui/States';
+import { EmptyState, Missing, type EmptyProps } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import type { LiveList } from '@/hooks/useLive';
@@ -14,6 +14,12 @@ interface Props<Item> extends ListProps<Item> {
   empty: EmptyProps;
 }
 
+const NONE_SO_FAR: EmptyProps = {
+  icon: 'search-outline',
+  title: 'None so far',
+  message: 'The search has not reached the end. Type more, or search further.',
+};
+
 function More({ list }: { list: LiveList<Row> }) {
   if (list.complete || (list.rows.length === 0 && (list.loading || list.error))) return null;
   return (
@@ -21,7 +27,7 @@ function More({ list }: { list: LiveList<Row> }) {
       {list.error && (
         <Text variant="caption" className="text-center">
           {list.error.kind === 'offline'
-            ? 'This is all that is saved on this phone.'
+            ? (list.offlineNote ?? 'This is all that is saved on this phone.')
             : list.error.message}
         </Text>
       )}
@@ -35,6 +41,42 @@ function More({ list }: { list: LiveList<Row> }) {
   );
 }
 
+/** An empty list says that there is nothing only when it has been read to its end. */
+function NoRows({ list, empty }: Pick<Props<Row>, 'list' | 'empty'>) {
+  if (list.error?.kind === 'offline' && list.offlineNote) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="warning"
+        title="Not on this phone"
+        message={list.offlineNote}
+      >
+        <Button label="Retry" icon="refresh" variant="secondary" onPress={list.retry} />
+      </EmptyState>
+    );
+  }
+  return <Missing state={list} {...(list.complete ? empty : NONE_SO_FAR)} />;
+}
+
+function withHeadings<Item extends { id: string }>(
+  renderItem: Props<Item>['renderItem'],
+  headings: Record<string, string>
+): Props<Item>['renderItem'] {
+  return function renderWithHeading(row) {
+    const heading = headings[row.item.id];
+    return (
+      <>
+        {heading ? (
+          <Text variant="heading" role="heading" className={row.index > 0 ? 'mb-3 mt-2' : 'mb-3'}>
+            {heading}
+          </Text>
+        ) : null}
+        {renderItem?.(row)}
+      </>
+    );
+  };
+}
+
 /** A live list in each of its states, with paging and pull to refresh. */
 export function PagedList<Item extends { id: string }>({ list, empty, ...props }: Props<Item>) {
   const refresh = useAction(list.refresh);
@@ -42,13 +84,14 @@ export function PagedList<Item extends { id: string }>({ list, empty, ...props }
     <List
       countsNew
       subject={list.subject}
-      ListEmptyComponent={<Missing state={list} {...empty} />}
+      ListEmptyComponent={<NoRows list={list} empty={empty} />}
       ListFooterComponent={<More list={list} />}
       onEndReached={list.rows.length > 0 ? list.loadMore : null}
       onEndReachedThreshold={1}
       refreshing={refresh.busy}
       onRefresh={refresh.run}
       {...props}
+      renderItem={list.headings ? withHeadings(props.renderItem, list.headings) : props.renderItem}
     />
   );
 }

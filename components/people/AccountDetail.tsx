@@ -64,6 +64,12 @@ export function AccountDetail({ account }: { account: Account }) {
             detail="The most off any of its quotes"
           />
           <ListRow
+            icon="flask-outline"
+            title="Samples"
+            detail="All that it has sent"
+            onPress={() => router.push(`/staff/samples/${id}`)}
+          />
+          <ListRow
             icon="chatbubble-ellipses-outline"
             title="Chat or call"
             detail="Its conversation with support"

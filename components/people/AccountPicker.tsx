@@ -7,11 +7,13 @@ import { SearchSheet } from './SearchSheet';
 interface Props {
   title: string;
   except?: string;
+  /** Lets a disabled account be picked. */
+  disabledToo?: boolean;
   onPick(account: Account): void;
   onClose(): void;
 }
 
-export function AccountPicker({ except, onPick, ...sheet }: Props) {
+export function AccountPicker({ except, disabledToo, onPick, ...sheet }: Props) {
   return (
     <SearchSheet {...sheet} searchBy="Account name">
       {typed => (
@@ -19,7 +21,11 @@ export function AccountPicker({ except, onPick, ...sheet }: Props) {
           typed={typed}
           except={except}
           renderRow={it => (
-            <AccountRow account={it} disabled={!it.active} onPress={() => onPick(it)} />
+            <AccountRow
+              account={it}
+              disabled={!it.active && !disabledToo}
+              onPress={() => onPick(it)}
+            />
           )}
           whenNone={{ message: 'Issue one on the Accounts tab first.' }}
         />

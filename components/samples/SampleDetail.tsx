@@ -10,6 +10,7 @@ import { reportOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
 import { chatAbout } from './chat-about';
+import { EarlierSamples } from './EarlierSamples';
 import { ProblemCallout } from './ProblemCallout';
 import { SampleFacts } from './SampleFacts';
 import { lookOf } from './status-look';
@@ -65,6 +66,7 @@ export function SampleDetail({ sample, footer, children }: Props) {
       <Timeline sample={sample} />
       <SampleFacts sample={sample} />
       {children}
+      <EarlierSamples sample={sample} />
     </Screen>
   );
 }

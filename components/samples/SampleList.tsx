@@ -2,12 +2,14 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PagedList } from '@/components/lists/PagedList';
+import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import type { EmptyProps } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import type { LiveList } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
 import { withDayHeadings, type DayHeading } from '@/lib/day-groups';
+import { isFiltered, type SampleFilter } from '@/lib/samples/filter';
 import type { Sample } from '@/lib/samples/sample';
 import { formatDay } from '@/lib/time';
 
@@ -31,11 +33,26 @@ const kindOf = (item: Item) => (isHeading(item) ? 'day' : 'sample');
 const renderItem = ({ item }: { item: Item }) =>
   isHeading(item) ? <Heading {...item} /> : <SampleCard sample={item} />;
 
-export const noMatch = (query: string): EmptyProps => ({
-  icon: 'search-outline',
-  title: 'No sample found',
-  message: `Nothing matches “${query}”. Try a word of the name, or the last digits of the code.`,
-});
+/** What a list says when a search or a filter has left it empty, or null if neither is on. */
+export function noMatch(
+  query: string,
+  filter: SampleFilter,
+  clearFilter: () => void
+): EmptyProps | null {
+  const title = 'No sample found';
+  if (isFiltered(filter)) {
+    return {
+      icon: 'options-outline',
+      title,
+      message: query
+        ? `Nothing matches “${query}” with these filters.`
+        : 'Nothing in this list fits these filters.',
+      children: <Button label="Clear filters" variant="secondary" onPress={clearFilter} />,
+    };
+  }
+  const message = `Nothing matches “${query}”. Try one word of the name, or the last digits of the code or mobile.`;
+  return query ? { icon: 'search-outline', title, message } : null;
+}
 
 interface Props {
   list: LiveList<Sample>;

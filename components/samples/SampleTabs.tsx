@@ -1,6 +1,7 @@
 import { FilterTabs } from '@/components/lists/FilterTabs';
 import type { EmptyProps } from '@/components/ui/States';
 import { useSampleCount } from '@/hooks/samples/useSamples';
+import type { SampleFilter } from '@/lib/samples/filter';
 
 export const EMPTY_TABS = {
   all: {
@@ -16,7 +17,7 @@ export const EMPTY_TABS = {
   ready: {
     icon: 'document-text-outline',
     title: 'No reports yet',
-    message: 'You will be told as soon as a report is ready.',
+    message: 'Each report shows here as soon as it is ready.',
   },
   problems: {
     icon: 'checkmark-done-outline',
@@ -28,14 +29,20 @@ export const EMPTY_TABS = {
 
 export type SampleTab = keyof typeof EMPTY_TABS;
 
-export function SampleTabs(props: { value: SampleTab; onChange(tab: SampleTab): void }) {
+interface Props {
+  value: SampleTab;
+  filter: SampleFilter;
+  onChange(tab: SampleTab): void;
+}
+
+export function SampleTabs({ filter, ...props }: Props) {
   return (
     <FilterTabs<SampleTab>
       options={[
         { value: 'all', label: 'All' },
-        { value: 'inProgress', label: 'In progress', count: useSampleCount('inProgress') },
+        { value: 'inProgress', label: 'In progress', count: useSampleCount('inProgress', filter) },
         { value: 'ready', label: 'Ready' },
-        { value: 'problems', label: 'Problems', count: useSampleCount('openProblems') },
+        { value: 'problems', label: 'Problems', count: useSampleCount('openProblems', filter) },
       ]}
       {...props}
     />

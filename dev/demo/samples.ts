@@ -37,6 +37,16 @@ const history = (client: Profile, prefix: string, lastNumber: number, count: num
     steps: stepsAtAge(6 + n * 2.1, n, client),
   }));
 
+/** Mira Rao has been before, once under another spelling. */
+const earlierVisits = (client: Profile): Story[] =>
+  ['Mira Rao', 'Meera Rao'].map((patientName, n) => ({
+    clientAccountId: client.clientAccountId ?? '',
+    code: `LV-${239_410 - n * 655}`,
+    patientName,
+    collectedAt: hoursAgo((n + 1) * 2000),
+    steps: stepsAtAge(2000, n, client),
+  }));
+
 /** Ten days of work. Resolves to a sample that is still on its way, for a newcomer to move. */
 export async function seedSamples({
   lakeview,
@@ -49,6 +59,7 @@ export async function seedSamples({
     ...history(client, 'LV-', 240179, 110),
     ...history(hospitalClient, 'CH-', 77412, 70).map((it, n) => ({ ...it, ...demoAdmission(n) })),
     ...history(labClient, 'ND/27/', 1340, 36),
+    ...earlierVisits(client),
   ]);
 
   const today = (code: string, patientName: string, hours: number, story: Partial<Story>) =>

@@ -13,7 +13,7 @@ import {
 import { codeKey } from '@/lib/codes';
 import type { Changed } from '@/lib/samples/change';
 import { sampleSchema, type Sample } from '@/lib/samples/sample';
-import { sampleKeys } from '@/lib/samples/search';
+import { storedKeys } from '@/lib/samples/stored-keys';
 import { readStored } from '@/lib/stored';
 
 const samplePath = (id: string) => `samples/${id}`;
@@ -54,7 +54,7 @@ export async function lookUpCodes(reader: Reader, codes: string[]): Promise<Map<
 
 export const storedSample = (sample: Sample) => ({
   ...toStored(sample),
-  searchKeys: sampleKeys(sample),
+  ...storedKeys(sample),
 });
 
 export function writeChange(writer: Writer, { sample, event }: Changed) {

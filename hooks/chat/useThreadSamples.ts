@@ -1,14 +1,5 @@
-import { useMemo } from 'react';
-
-import { useSession } from '@/contexts/AppContext';
 import { useIsStaff } from '@/hooks/people/usePeople';
-import { useSampleByCode } from '@/hooks/samples/useSamples';
-import { useDebounced } from '@/hooks/useDebounced';
-import { useLiveList } from '@/hooks/useLive';
-import type { View } from '@/lib/live/row-set';
-import type { Sample } from '@/lib/samples/sample';
-import { SAMPLE_VIEWS, sampleSearch } from '@/lib/samples/views';
-import { samplesOf } from '@/services/samples/store';
+import { useSampleByCode, useSamples } from '@/hooks/samples/useSamples';
 
 import { useThreadId } from './useThreads';
 
@@ -20,19 +11,7 @@ export function useThreadSample(code: string) {
   return { sample: row?.clientAccountId === accountId ? row : null, settled: !loading && !error };
 }
 
-const within = (accountId: string, view: View<Sample>): View<Sample> => ({
-  ...view,
-  where: [['clientAccountId', '==', accountId], ...(view.where ?? [])],
-  matches: sample => sample.clientAccountId === accountId && (view.matches?.(sample) ?? true),
-});
-
 export function useThreadSamples(typed: string) {
   const accountId = useThreadId();
-  const isStaff = useIsStaff();
-  const query = useDebounced(typed.trim());
-  const view = useMemo(() => {
-    const wanted = query ? sampleSearch(query) : SAMPLE_VIEWS.all();
-    return isStaff ? within(accountId, wanted) : wanted;
-  }, [accountId, isStaff, query]);
-  return useLiveList(samplesOf(useSession()), view);
+  return useSamples('all', typed, useIsStaff() ? { client: accountId } : {});
 }

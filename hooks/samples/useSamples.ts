@@ -1,18 +1,17 @@
-import { uniq } from 'es-toolkit/array/uniq';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useMemo } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
+import { useIsStaff } from '@/hooks/people/usePeople';
 import { useDebounced } from '@/hooks/useDebounced';
-import { useLiveCount, useLiveList, useLiveRow } from '@/hooks/useLive';
+import { useLiveCount, useLiveList, useLiveRow, useRankedList } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
-import {
-  collectedIn,
-  SAMPLE_VIEWS,
-  sampleSearch,
-  sampleWithCode,
-  type Period,
-  type SampleViewName,
-} from '@/lib/samples/views';
+import type { SampleFilter } from '@/lib/samples/filter';
+import { earlierSamples, filtered, passesFilter, sampleSearch } from '@/lib/samples/find-views';
+import type { Sample } from '@/lib/samples/sample';
+import { similarHeading } from '@/lib/samples/search';
+import { SAMPLE_VIEWS, sampleWithCode, type SampleViewName } from '@/lib/samples/views';
+import { countOf } from '@/lib/text';
 import { samplesOf } from '@/services/samples/store';
 
 export const useSample = (id: string | null) => useLiveRow(samplesOf(useSession()), id);
@@ -25,22 +24,49 @@ export function useSampleByCode(code: string) {
   return { ...list, row: list.rows[0] ?? null };
 }
 
-/** A named list or, once something is typed, a search of the whole history. */
-export function useSamples(name: SampleViewName, typed = '', period: Period | null = null) {
+/** A named list or, once something is typed, a search of the whole history. A filter narrows both. */
+export function useSamples(name: SampleViewName, typed = '', filter: SampleFilter = {}) {
+  const store = samplesOf(useSession());
   const now = useNow();
   const settled = useDebounced(typed.trim());
   const query = typed.trim() && settled;
-  const search = useMemo(() => (query ? sampleSearch(query) : null), [query]);
-  const named = useMemo(
-    () => (period ? collectedIn(SAMPLE_VIEWS[name](now), period) : SAMPLE_VIEWS[name](now)),
-    [name, period, now]
+  const filterKey = JSON.stringify(filter);
+  const search = useMemo(
+    () => (query ? sampleSearch(query, JSON.parse(filterKey)) : null),
+    [query, filterKey]
   );
-  const list = useLiveList(samplesOf(useSession()), search ?? named);
-  // LV-12 comes before LV-123, however much older it is.
-  const exact = useSampleByCode(query).row;
-  const rows = useMemo(() => (exact ? uniq([exact, ...list.rows]) : list.rows), [exact, list.rows]);
-  return { ...list, rows, query };
+  const named = useMemo(
+    () => [filtered(SAMPLE_VIEWS[name](now), JSON.parse(filterKey))],
+    [name, filterKey, now]
+  );
+  const list = useRankedList(store, search ?? named);
+
+  // 12-345 comes before 123-45, however much older it is.
+  const coded = useSampleByCode(query).row;
+  const exact = coded && passesFilter(coded, filter) ? coded : null;
+  const rows = useMemo(
+    () => (exact ? uniqBy([exact, ...list.rows], sample => sample.id) : list.rows),
+    [exact, list.rows]
+  );
+  const similar = search && rows.find(row => row !== exact && search.at(-1)?.matches?.(row));
+  return {
+    ...list,
+    rows,
+    query,
+    headings: similar ? { [similar.id]: similarHeading(similar, query) } : undefined,
+    offlineNote: search
+      ? `The search covered only the ${countOf(store.rows.all().length, 'sample')} saved on this phone.`
+      : undefined,
+  };
 }
 
-export const useSampleCount = (name: SampleViewName) =>
-  useLiveCount(samplesOf(useSession()), SAMPLE_VIEWS[name](useNow()));
+export const useSampleCount = (name: SampleViewName, filter: SampleFilter = {}) =>
+  useLiveCount(samplesOf(useSession()), filtered(SAMPLE_VIEWS[name](useNow()), filter));
+
+export function useEarlierSamples(sample: Sample) {
+  const client = useIsStaff() ? sample.clientAccountId : undefined;
+  return useLiveList(
+    samplesOf(useSession()),
+    useMemo(() => earlierSamples(sample, { client }), [sample, client])
+  );
+}

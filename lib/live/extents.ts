@@ -107,7 +107,14 @@ export class Extents {
   }
 
   cut(lost: Row[], kept: Row[]) {
-    this.replace([...this.byView.values()].flatMap(extent => without(extent, lost, kept)));
+    const all = [...this.byView.values()];
+    this.replace(all.flatMap(extent => (extent.search ? extent : without(extent, lost, kept))));
+  }
+
+  /** Rows come without their search keys, so there is no telling which search a lost one was in. */
+  forgetSearches(except: ViewQuery[]) {
+    const spared = except.map(keyOf);
+    this.replace([...this.byView.values()].filter(it => !it.search || spared.includes(keyOf(it))));
   }
 
   /** The extents that hold for a copy of the rows that has `kept` and lacks `lost`. */

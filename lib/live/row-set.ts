@@ -32,6 +32,8 @@ export class RowSet<T extends Row> {
   private unreadable = new Map<string, Row>();
   private removedAt = new RecentMap<number>(REMOVALS_REMEMBERED);
   private lists = new Set<SortedRows<T>>();
+  /** Open searches that have kept only their matches, so that no other can share their pages. */
+  private thinned = new Set<SortedRows<T>>();
   private pins = new Set<{ id: string }>();
   private sizeAfterTrim = 0;
 
@@ -83,6 +85,7 @@ export class RowSet<T extends Row> {
     this.lists.add(list);
     return () => {
       this.lists.delete(list);
+      if (this.thinned.delete(list)) this.extents.forget(view);
       this.sizeAfterTrim = 0;
     };
   }
@@ -125,14 +128,18 @@ export class RowSet<T extends Row> {
     if (this.openViews().some(this.extents.isRechecking)) return;
 
     const current = this.all().filter(row => this.checked(row.id));
-    const listed = this.openViews().flatMap(({ where, orderBy }) => {
-      const sorted = new SortedRows({ where, orderBy }, current);
+    const listed = this.openViews().flatMap(({ where, orderBy, matches }) => {
+      const sorted = new SortedRows({ where, orderBy, matches }, current);
       const extent = this.extents.get(sorted.view);
       const most = (extent?.depth ?? 0) + HEADROOM;
       return sorted.rows.slice(0, Math.min(most, countWithin(sorted, extent)));
     });
     const { kept, lost, holes } = this.choose(current, keep, listed);
     this.extents.cut(holes, kept);
+    if (holes.length > 0) {
+      this.extents.forgetSearches(this.openViews());
+      this.thinned = new Set([...this.lists].filter(list => list.view.matches));
+    }
     lost.forEach(row => this.replace(row.id, undefined));
     this.sizeAfterTrim = this.rows.size;
   }

@@ -16,7 +16,7 @@ const namesIn = ({ recipientName, items }: QuoteContent) => [
 ];
 
 export const quoteKeys = (quote: QuoteContent): string[] =>
-  uniq(namesIn(quote).flatMap(nameKeys)).slice(0, MOST_KEYS);
+  uniq(namesIn(quote).flatMap(name => nameKeys(name))).slice(0, MOST_KEYS);
 
 /** Newest first, narrowed by the recipient's name or by one test's name or code. */
 export function quotesMatching(query: string): View<Quote> {

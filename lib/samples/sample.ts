@@ -53,6 +53,8 @@ export const sampleSchema = z.object({
   lateAt: orNull(time),
   attention: orNull(z.enum(['on_hold', 'rejected', 'to_send', 'resend'])),
   awaitsCorrection: z.boolean().default(false),
+  /** Its doctor and ward, as a filter asks for them. They are worked out at each write. */
+  referrerKeys: z.array(z.string()).optional(),
   createdAt: time.optional(),
   updatedAt: time,
 });

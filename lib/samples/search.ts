@@ -1,32 +1,57 @@
 import { uniq } from 'es-toolkit/array/uniq';
 
-import { nameKeyFor, nameKeys, nameMatches, prefixes, spellings } from '@/lib/name-search';
-import { searchWords } from '@/lib/text';
+import {
+  nameInInitials,
+  partOfName,
+  patientNameKeys,
+  similarName,
+  wholeName,
+} from './search-by-name';
+import { numberKeys, partOfCode, similarNumber, wholeNumber } from './search-by-number';
+import { anyOf, NOTHING, type Findable, type Probe } from './search-probe';
+import { hasDigit, wordsOf } from './search-words';
 
-import type { Sample } from './sample';
+/** From this many digits on, a number narrows a search better than the name beside it. */
+const TELLING_DIGITS = 4;
 
-type Findable = Pick<Sample, 'code' | 'patientName'>;
+export const searchKeys = (sample: Findable): string[] =>
+  uniq([...patientNameKeys(sample), ...numberKeys(sample)]);
 
-const compact = (text: string) => searchWords(text).join('');
-
-/** A code is found by its start, and by its end, which is what people read off a tube. */
-function codeKeys(code: string): string[] {
-  const letters = compact(code);
-  return [...prefixes(letters), ...[...letters].map((_, from) => letters.slice(from))];
+/** "Radha 7788". The word before the digits may belong to either: "Radha RB-3077". */
+function nameWithNumber(words: string[], byName: (words: string[]) => Probe) {
+  const digits = words.map(hasDigit);
+  const [first, end] = [digits.indexOf(true), digits.lastIndexOf(true) + 1];
+  const cuts = [first, first - 1].filter(from => from >= 0 && end - from < words.length);
+  return cuts.map((from): Probe => {
+    const typed = words.slice(from, end);
+    const name = byName([...words.slice(0, from), ...words.slice(end)]);
+    const number = anyOf([wholeNumber(typed), partOfCode(typed)]);
+    const isTelling = typed.join('').replace(/\D/g, '').length >= TELLING_DIGITS;
+    return {
+      keys: (isTelling ? number : name).keys,
+      fits: sample => number.fits(sample) && name.fits(sample),
+    };
+  });
 }
 
-export const sampleKeys = ({ code, patientName }: Findable): string[] =>
-  uniq([...nameKeys(spellings(patientName)), ...codeKeys(code)]);
-
-/** What was typed may be a name or a code, so the query asks for either key. */
-export const sampleKeysFor = (query: string): string[] => uniq([nameKeyFor(query), compact(query)]);
-
-export function sampleMatches({ code, patientName }: Findable, query: string): boolean {
-  const [letters, typed] = [compact(code), compact(query)];
-  if (!typed) return false;
-  return (
-    letters.startsWith(typed) ||
-    letters.endsWith(typed) ||
-    nameMatches(spellings(patientName), query)
-  );
+/**
+ * What was typed, read in three ways, best first. Each is a query of its own, so that no number of
+ * newer, poorer matches can hide a better one.
+ */
+export function searchProbes(query: string): Record<'whole' | 'part' | 'similar', Probe> {
+  const words = wordsOf(query);
+  if (words.length === 0) return { whole: NOTHING, part: NOTHING, similar: NOTHING };
+  return {
+    whole: anyOf([wholeName(words), wholeNumber(words)]),
+    part: anyOf([partOfName(words), partOfCode(words), ...nameWithNumber(words, partOfName)]),
+    similar: anyOf(
+      words.some(hasDigit)
+        ? [similarNumber(words), ...nameWithNumber(words, similarName)]
+        : [similarName(words), nameInInitials(words)]
+    ),
+  };
 }
+
+/** What to call a sample that is only like what was typed. */
+export const similarHeading = (sample: Findable, query: string): string =>
+  similarNumber(wordsOf(query)).fits(sample) ? 'Similar number' : 'Similar spelling';

@@ -1,11 +1,9 @@
-import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Filter, Order } from '@/lib/live/query';
 import type { View } from '@/lib/live/row-set';
 
 import { sampleCodeSchema, type Sample } from './sample';
-import { sampleKeysFor, sampleMatches } from './search';
 
 // A whole box can share one time, and then goes by its codes.
 const NEWEST: Order[] = [
@@ -17,7 +15,7 @@ const SOONEST_LATE: Order[] = [
   ['code', 'asc'],
 ];
 
-const newest = (...where: Filter[]): View<Sample> => ({ where, orderBy: NEWEST });
+export const newest = (...where: Filter[]): View<Sample> => ({ where, orderBy: NEWEST });
 const queue = (status: Sample['status']): View<Sample> => ({
   where: [['status', '==', status]],
   orderBy: SOONEST_LATE,
@@ -47,27 +45,6 @@ export const SAMPLE_VIEWS = {
 } satisfies Record<string, (now: number) => View<Sample>>;
 
 export type SampleViewName = keyof typeof SAMPLE_VIEWS;
-
-/** Whole days, each given by its midnight. */
-export interface Period {
-  first: number;
-  last: number;
-}
-
-export const collectedIn = (view: View<Sample>, { first, last }: Period): View<Sample> => ({
-  ...view,
-  where: [
-    ...(view.where ?? []),
-    ['collectedAt', '>=', first],
-    ['collectedAt', '<=', endOfDay(last).getTime()],
-  ],
-});
-
-export const sampleSearch = (query: string): View<Sample> => ({
-  where: [['searchKeys', 'array-contains-any', sampleKeysFor(query)]],
-  orderBy: NEWEST,
-  matches: sample => sampleMatches(sample, query),
-});
 
 export function sampleWithCode(typed: string): View<Sample> {
   const code = sampleCodeSchema.safeParse(typed).data ?? null;

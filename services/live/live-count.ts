@@ -17,6 +17,8 @@ const RECOUNT_DELAY = 400;
 export function openCount<T extends Row>(store: LiveStore<T>, view: CountedView) {
   const { session, source, counts, rows } = store;
   const where = [...source.scope, ...filtersOf(view)];
+  // Beyond plain equalities a count needs an index, and in the list's order it shares the list's.
+  const orderBy = where.every(([, test]) => test === '==' || test === 'in') ? [] : view.orderBy;
   const key = JSON.stringify([source.name, where]);
   // A tab's badge and its screen show the same count, and ask for it once.
   const running = session.own('running counts', () => new Map<string, Promise<() => void>>());
@@ -24,7 +26,11 @@ export function openCount<T extends Row>(store: LiveStore<T>, view: CountedView)
   async function count() {
     if (counts.has(view)) await delay(RECOUNT_DELAY);
     const finish = counts.begin(view);
-    const value = await countOnServer(session.db, { collection: source.collection, where });
+    const value = await countOnServer(session.db, {
+      collection: source.collection,
+      where,
+      orderBy,
+    });
     return () => finish(value);
   }
 

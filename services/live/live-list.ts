@@ -25,11 +25,20 @@ export interface ListState<T> {
   complete: boolean;
 }
 
+export const sameListState = <T>(a: ListState<T>, b: ListState<T>): boolean =>
+  a.loading === b.loading &&
+  a.complete === b.complete &&
+  a.error?.message === b.error?.message &&
+  a.rows.length === b.rows.length &&
+  a.rows.every((row, index) => row === b.rows[index]);
+
+export const pageSizeOf = <T>(view: View<T>): number => view.pageSize ?? PAGE_SIZE;
+
 /** A view of a store, read a page at a time. Every page stays live through the store. */
 export function openList<T extends Row>(store: LiveStore<T>, view: View<T>) {
   const { session, source, rows } = store;
   const { extents } = rows;
-  const pageSize = view.pageSize ?? PAGE_SIZE;
+  const pageSize = pageSizeOf(view);
   // A page can add no row to a search, so the goal is a number of rows, not of pages.
   let wanted = 1;
   let pagesLeft = PAGES_UNASKED;
@@ -78,12 +87,7 @@ export function openList<T extends Row>(store: LiveStore<T>, view: View<T>) {
         complete: extents.isComplete(view) && unreadable === 0,
       };
     },
-    same: (a, b) =>
-      a.loading === b.loading &&
-      a.complete === b.complete &&
-      a.error?.message === b.error?.message &&
-      a.rows.length === b.rows.length &&
-      a.rows.every((row, index) => row === b.rows[index]),
+    same: sameListState,
   });
 
   function loadMore() {

@@ -149,9 +149,9 @@ test('a message written offline is pending, then sent on reconnect @check11', as
   await button(agent, /^Sample/).click();
   const choices = button(agent.getByRole('dialog'), /^Mira Rao/);
   await expect(choices).toHaveCount(1);
-  await field(agent, 'Patient name or sample code').fill('CH-1');
+  await field(agent, 'Name, code or mobile').fill('CH-1');
   await expect(text(agent, 'No sample found')).toBeVisible();
-  await field(agent, 'Patient name or sample code').fill('mira');
+  await field(agent, 'Name, code or mobile').fill('mira');
   await choices.click();
   await send(agent, 'It is here');
   await expect(bubble(agent, 'It is here')).toContainText('Read');

@@ -114,10 +114,10 @@ test('further down, a list keeps its place and counts only what is new', async (
   await expect(pill).toBeHidden();
 
   // A wider search puts rows above the reader's, but they are not news.
-  await field(page, 'Patient name or sample code').fill('LV-');
+  await field(page, 'Name, code or mobile').fill('LV-');
   await expect(card(page, 'LATER-1')).toBeHidden();
   await scrollTo(card(page, 'LV-15'));
-  await field(page, 'Patient name or sample code').fill('Mira');
+  await field(page, 'Name, code or mobile').fill('Mira');
   await expect(card(page, 'LATER-1')).toBeInViewport(WHOLE);
   await expect(pill).toBeHidden();
 });

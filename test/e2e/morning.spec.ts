@@ -102,7 +102,7 @@ test('a morning at the lab, with a client watching', async ({ lab, phone }) => {
   });
 
   await test.step('one shared, and then corrected while it is open', async () => {
-    await field(client, 'Patient name or sample code').fill('103');
+    await field(client, 'Name, code or mobile').fill('103');
     await expect(card(client, 'LV-\\d+')).toHaveCount(1);
     await dismissBanners(client);
     await card(client, 'LV-103').click();

@@ -176,7 +176,7 @@ test("another account's sample is not found, by code or by link @check8", async 
 }) => {
   const theirs = await addSample({ clientAccountId: lab.hospital.id, code: 'CH-7' });
   const page = await phone(lab.client);
-  await field(page, 'Patient name or sample code').fill('CH-7');
+  await field(page, 'Name, code or mobile').fill('CH-7');
   await expect(text(page, 'No sample found')).toBeVisible();
   await page.goto(`/sample/${theirs.id}`);
   await expect(text(page, 'Sample not found')).toBeVisible();
@@ -197,7 +197,8 @@ test('a sample collected at 00:10 in India is listed, and filtered, under that d
   const page = await phone(lab.client);
   await expect(page.getByRole('heading', { name: /^(Today|Yesterday)$/ })).toHaveCount(2);
 
-  await button(page, 'Filter by date').click();
+  await button(page, 'Filter samples').click();
+  await page.getByRole('radio', { name: 'Choose days' }).click();
   await page.getByRole('checkbox', { disabled: false }).last().click();
   await button(page, 'Show samples').click();
   await expect(card(page, 'LV-\\d')).toContainText(['LV-2']);

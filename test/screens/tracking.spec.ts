@@ -110,13 +110,14 @@ test("a client's day", async ({ lab, phone }) => {
   await visit(button(page, '1 rejected'), 'to-do', /^LV-/);
   await visit(card(page, 'LV-\\d+'), 'sample-rejected', 'Timeline');
   await page.goto('/');
-  await button(page, 'Filter by date').click();
+  await button(page, 'Filter samples').click();
+  await page.getByRole('radio', { name: 'Choose days' }).click();
   await page.getByRole('checkbox').first().click();
   await visit(page.getByRole('checkbox', { disabled: false }).last(), 'samples-dates', 'Any date');
-  await button(page, 'Any date').click();
+  await button(page, 'Clear all').click();
   await visit(button(page, 'Scan a label'), 'samples-scan', /^Hold the barcode/);
   await button(page, 'Close').click();
-  await field(page, 'Patient name or sample code').fill('nobody');
+  await field(page, 'Name, code or mobile').fill('nobody');
   await shown(page, 'No sample found');
   await shoot(page, 'samples-no-match');
   await tab(page, 'Ready').click();

@@ -8,7 +8,7 @@ export const trayOf = page =>
 
 export async function findAtDesk(page, code) {
   await tab(page, 'Desk').click();
-  await field(page, 'Sample code or patient name').fill(code);
+  await field(page, 'Name, code or mobile').fill(code);
   await expect(text(page, 'Just handled')).toBeHidden();
   await expect(card(page, '[A-Z]+-\\d+')).toHaveCount(1);
   await expect(card(page, code)).toBeVisible();

@@ -7,22 +7,29 @@ import { DeskHome } from '@/components/desk/DeskHome';
 import { DeskTabs, EMPTY_QUEUES, type DeskTab } from '@/components/desk/DeskTabs';
 import { MoveButtons, NextStep } from '@/components/desk/MoveButtons';
 import { PagedList } from '@/components/lists/PagedList';
-import { SearchField } from '@/components/lists/SearchField';
 import { SampleChoices } from '@/components/samples/SampleChoices';
 import { noMatch } from '@/components/samples/SampleList';
-import { ScanButton } from '@/components/samples/ScanButton';
+import { SampleSearch } from '@/components/samples/SampleSearch';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useSampleCount, useSamples } from '@/hooks/samples/useSamples';
 import { formatCount } from '@/lib/money';
+import { ANY_DAY, isFiltered, periodOf, type SampleFilter } from '@/lib/samples/filter';
 
 export default function Desk() {
   const [typed, setTyped] = useState('');
   const [tab, setTab] = useState<DeskTab>('justHandled');
-  const list = useSamples(tab, typed);
+  const [filter, setFilter] = useState<SampleFilter>({});
+  // A queue is work to do, whenever it was collected.
+  const undated = { ...filter, ...ANY_DAY };
+  const finding = tab === 'justHandled' || typed.trim() !== '';
+  const view = tab === 'justHandled' && isFiltered(filter) ? 'all' : tab;
+  const list = useSamples(view, typed, finding ? filter : undated);
   const several = useChooseSeveral(list.rows);
   const receivedToday = useSampleCount('receivedToday');
-  const empty = list.query ? noMatch(list.query) : EMPTY_QUEUES[tab];
+  const empty =
+    noMatch(list.query, finding ? filter : undated, () => setFilter({})) ?? EMPTY_QUEUES[tab];
 
   const openTab = (next: DeskTab) => {
     setTyped('');
@@ -53,20 +60,19 @@ export default function Desk() {
       {...(several.active ? several.screen : otherwise)}
       tools={
         <>
-          <SearchField
-            label="Sample code or patient name"
-            placeholder="Code or patient"
-            value={typed}
-            onChangeText={setTyped}
-            end={<ScanButton onCode={setTyped} />}
-          />
-          <DeskTabs value={list.query ? 'justHandled' : tab} onChange={openTab} />
+          <SampleSearch typed={typed} onType={setTyped} filter={filter} onFilter={setFilter} />
+          <DeskTabs value={finding ? 'justHandled' : tab} filter={undated} onChange={openTab} />
+          {periodOf(filter) && (
+            <Text variant="caption" capped>
+              Dates narrow Find only. Queues show every day.
+            </Text>
+          )}
         </>
       }
     >
       {several.active ? (
         <SampleChoices list={list} selection={several.selection} empty={empty} />
-      ) : !list.query && tab === 'justHandled' ? (
+      ) : !list.query && view === 'justHandled' ? (
         <DeskHome list={list} />
       ) : (
         <PagedList
@@ -75,7 +81,11 @@ export default function Desk() {
           data={list.rows}
           empty={empty}
           renderItem={({ item, index }) => (
-            <DeskCard sample={item} index={index} moves={list.query ? MoveButtons : NextStep} />
+            <DeskCard
+              sample={item}
+              index={index}
+              moves={list.query || view === 'all' ? MoveButtons : NextStep}
+            />
           )}
         />
       )}

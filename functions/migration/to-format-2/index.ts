@@ -5,11 +5,13 @@ import { hospitalDetails } from './hospital-details';
 import { messageFields } from './message-fields';
 import { movedSamples } from './moved-samples';
 import { quoteTimes } from './quote-times';
+import { sampleKeys } from './sample-keys';
 
 /** A collection's passes run in this order, and collections in the order of their first pass. */
 export const TO_FORMAT_2: Pass[] = [
   movedSamples,
   hospitalDetails,
+  sampleKeys,
   messageFields,
   quoteTimes,
   deletionCounts,

@@ -137,3 +137,29 @@ test('a list with an end is complete once its pages pass that end', () => {
   expect(rows.select({ ...due, upTo: 2 })).toHaveLength(2);
   expect([2, 3].map(upTo => rows.extents.isComplete({ ...due, upTo }))).toEqual([true, false]);
 });
+
+test('a search keeps its old matches through a trim, and is read again once they are let go', () => {
+  const search = {
+    where: [['searchKeys', 'array-contains', 'old']],
+    orderBy: view.orderBy,
+    matches: ({ id }) => id === 'old',
+  };
+  const rows = new RowSet();
+  const crowdOut = () => {
+    for (let n = 1; n < 20; n++) rows.put({ id: `new${n}`, rank: n, updatedAt: n });
+    rows.trim(4);
+  };
+  const read = () => {
+    rows.put({ id: 'old', rank: 0, updatedAt: 0 });
+    rows.addPage(search, { after: null, last: [0, 'old'], size: 1, complete: true });
+  };
+
+  const close = rows.open(search);
+  read();
+  crowdOut();
+  expect([rows.select(search).length, rows.extents.isComplete(search)]).toEqual([1, true]);
+  close();
+  read();
+  crowdOut();
+  expect([rows.select(search).length, rows.extents.isComplete(search)]).toEqual([0, false]);
+});

@@ -4,8 +4,9 @@ import fc from 'fast-check';
 import { addSamples } from '@/dev/lab/samples';
 import { db, serverTime } from '@/functions/core/firestore';
 import { sampleCalls } from '@/lib/samples/contract';
+import { sampleSearch } from '@/lib/samples/find-views';
 import { MOVES } from '@/lib/samples/moves';
-import { SAMPLE_VIEWS, sampleSearch } from '@/lib/samples/views';
+import { SAMPLE_VIEWS } from '@/lib/samples/views';
 import { readStored } from '@/lib/stored';
 import { HOUR, MINUTE } from '@/lib/time';
 import { openCount } from '@/services/live/live-count';
@@ -27,7 +28,7 @@ const VIEWS = [
     samplesOf,
     SAMPLE_VIEWS[name](NOW),
   ]),
-  [samplesOf, sampleSearch('zubin')],
+  [samplesOf, sampleSearch('zubin')[0]],
   [notificationsOf, NEWS],
 ];
 

@@ -19,6 +19,7 @@ import { auditEntrySchema } from '@/lib/people/audit-entry';
 import { nameSchema, userRecordSchema } from '@/lib/people/profile';
 import { quoteSchema } from '@/lib/quotes/quote';
 import { letterheadSchema, reportSchema } from '@/lib/reports/report';
+import { filtered, sampleSearch } from '@/lib/samples/find-views';
 import { sampleSchema } from '@/lib/samples/sample';
 import { sampleEventSchema } from '@/lib/samples/sample-event';
 import { SAMPLE_VIEWS } from '@/lib/samples/views';
@@ -131,6 +132,22 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
       'samples'
     )) {
       expect(migrated[`samples/${id}`]).toMatchObject({ hospitalNumber, ward, urgent });
+    }
+  });
+
+  test('an old sample is found by its mobile, by a near spelling and by its doctor', async () => {
+    const store = samplesOf((await openApp(frozen.people.admin)).session);
+    const old = rowsIn(frozen.documents, 'samples').find(
+      it => it.patientMobile && it.referringDoctor
+    );
+    const filter = { client: old.clientAccountId, doctor: old.referringDoctor.toUpperCase() };
+    for (const view of [
+      sampleSearch(old.patientMobile.slice(-5))[0],
+      sampleSearch(old.patientName.replace(/a/, 'aa'))[2],
+      filtered(SAMPLE_VIEWS.all(), filter),
+    ]) {
+      const { rows } = await until(openList(store, { ...view, pageSize: 100 }), it => it.complete);
+      expect(idsOf(rows)).toContain(old.id);
     }
   });
 

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { SamplesScreen } from '@/components/samples/SamplesScreen';
+import { useAccount } from '@/hooks/people/usePeople';
+
+export default function AccountSamples() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <SamplesScreen title="Samples" subtitle={useAccount(id).row?.name} client={id} />;
+}

@@ -1,0 +1,43 @@
+import { GroupedList } from '@/components/lists/GroupedList';
+import { SearchSheet } from '@/components/people/SearchSheet';
+import { ListRow } from '@/components/ui/ListRow';
+import { useReferrers } from '@/hooks/samples/useReferrers';
+import type { ReferrerKind } from '@/lib/samples/referrers';
+
+export const REFERRER_LOOKS = {
+  doctor: { label: 'Doctor', icon: 'medkit-outline' },
+  ward: { label: 'Ward', icon: 'bed-outline' },
+} as const;
+
+interface Props {
+  kind: ReferrerKind;
+  /** The account's id, for staff. */
+  client?: string;
+  onPick(name: string): void;
+}
+
+function Referrers({ kind, client, onPick, typed }: Props & { typed: string }) {
+  const { icon } = REFERRER_LOOKS[kind];
+  return (
+    <GroupedList
+      list={useReferrers(kind, client, typed)}
+      renderRow={({ name }) => <ListRow icon={icon} title={name} onPress={() => onPick(name)} />}
+      empty={{
+        icon,
+        title: `No ${kind} found`,
+        message: typed
+          ? `No sample names a ${kind} like “${typed}”.`
+          : `A ${kind} shows here once a sample names one.`,
+      }}
+    />
+  );
+}
+
+export function ReferrerPicker({ onClose, ...props }: Props & { onClose(): void }) {
+  const { label } = REFERRER_LOOKS[props.kind];
+  return (
+    <SearchSheet title={`Choose a ${props.kind}`} searchBy={`${label} name`} onClose={onClose}>
+      {typed => <Referrers {...props} typed={typed.trim()} />}
+    </SearchSheet>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+
+import type { HeaderProps } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { useSamples } from '@/hooks/samples/useSamples';
+import type { SampleFilter } from '@/lib/samples/filter';
+import type { Sample } from '@/lib/samples/sample';
+
+import { noMatch, SampleList } from './SampleList';
+import { SampleSearch } from './SampleSearch';
+import { EMPTY_TABS, SampleTabs, type SampleTab } from './SampleTabs';
+
+interface Props extends HeaderProps {
+  /** For staff: the account's id. */
+  client?: string;
+  /** What stands above the list, except during a search. */
+  above?(shown: { tab: SampleTab; filter: SampleFilter; rows: Sample[] }): ReactElement;
+}
+
+/** One account's samples, with search, filters and tabs. */
+export function SamplesScreen({ client, above, ...header }: Props) {
+  const [typed, setTyped] = useState('');
+  const [tab, setTab] = useState<SampleTab>('all');
+  const [filter, setFilter] = useState<SampleFilter>({});
+  const scoped = { ...filter, client };
+  const list = useSamples(tab, typed, scoped);
+  const { query, rows } = list;
+
+  // A search covers every tab, so choosing one ends it.
+  const openTab = (next: SampleTab) => {
+    setTyped('');
+    setTab(next);
+  };
+
+  return (
+    <Screen
+      fill
+      {...header}
+      tools={
+        <>
+          <SampleSearch
+            client={client}
+            typed={typed}
+            onType={setTyped}
+            filter={filter}
+            onFilter={setFilter}
+          />
+          <SampleTabs value={query ? 'all' : tab} filter={scoped} onChange={openTab} />
+        </>
+      }
+    >
+      <SampleList
+        key={query ? 'search' : JSON.stringify([tab, filter])}
+        list={list}
+        undated={query !== ''}
+        empty={noMatch(query, filter, () => setFilter({})) ?? EMPTY_TABS[tab]}
+        header={query ? null : above?.({ tab, filter, rows })}
+      />
+    </Screen>
+  );
+}
