@@ -15,12 +15,12 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
 export default function AddManifest() {
   const adding = useManifest();
-  const { file, form, box, preview, result } = adding;
+  const { file, form, namesClients, box, preview, result } = adding;
   const template = useShareTemplate();
   useLeaveGuard(file.opened !== null && !result);
 
   if (result) return <ManifestResult {...result} />;
-  if (box) return <ManifestPreview {...adding} />;
+  if (box && file.opened) return <ManifestPreview {...adding} box={box} opened={file.opened} />;
   return (
     <Screen
       title="Add a manifest"
@@ -30,6 +30,9 @@ export default function AddManifest() {
       <FormProvider {...form}>
         <Card title="The box">
           <AccountField />
+          {namesClients && (
+            <Text variant="caption">The file names its clients, so you need not choose one.</Text>
+          )}
           <CollectedField />
           <Text variant="caption">This day and time go to any row that has none of its own.</Text>
         </Card>

@@ -1,98 +1,127 @@
-import { Outcome, Problems } from '@/components/tables/Outcome';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { NotRead } from '@/components/tables/NotRead';
 import { PreviewFooter } from '@/components/tables/PreviewFooter';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
-import { ListRow, Rows } from '@/components/ui/ListRow';
+import { Headline } from '@/components/ui/Headline';
+import { Rows } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { ErrorState, Skeleton } from '@/components/ui/States';
-import type { useManifest } from '@/hooks/desk/useManifest';
-import { useMenu } from '@/hooks/menu/useMenu';
-import { useAccount } from '@/hooks/people/usePeople';
+import { Text } from '@/components/ui/Text';
+import type { Box, useManifest } from '@/hooks/desk/useManifest';
+import { useManifestPreview } from '@/hooks/desk/useManifestPreview';
+import type { OpenedTable } from '@/hooks/tables/useTableFile';
 import { useOffline } from '@/hooks/useOffline';
-import { serverNow } from '@/lib/clock';
-import type { Manifest } from '@/lib/desk/manifest';
-import { ageAndSex } from '@/lib/samples/patient';
-import { countOf, dotted } from '@/lib/text';
-import { formatMoment } from '@/lib/time';
+import { MANIFEST_LAYOUT, verdictOn, type ManifestField } from '@/lib/desk/manifest';
+import { setAsideRows } from '@/lib/tables';
+import { countOf } from '@/lib/text';
 
+import { ManifestChanges } from './ManifestChanges';
+import { ManifestOutcomes } from './ManifestOutcomes';
+import { NewSampleRow } from './ManifestRows';
 import { QuestionCard } from './QuestionCard';
 
-const sampleRow = ({ registration, tests }: Manifest['samples'][number]) => (
-  <ListRow
-    title={dotted(registration.code, registration.patientName, ageAndSex(registration))}
-    detail={dotted(
-      formatMoment(registration.collectedAt, serverNow()),
-      ...tests.map(test => test.name)
-    )}
-  />
-);
+interface Props extends ReturnType<typeof useManifest> {
+  opened: OpenedTable<ManifestField>;
+  box: Box;
+}
 
-export function ManifestPreview(adding: ReturnType<typeof useManifest>) {
-  const { file, box, stepBack, manifest, answers, answer, register, done } = adding;
-  const { samples = [], problems = [], questions = [] } = manifest ?? {};
-  const account = useAccount(box?.clientAccountId ?? null).row;
-  const menu = useMenu();
-  const noMenu = !menu.loading && menu.menu.size === 0;
-  const unanswered = questions.filter(question => !question.answered).length;
-  const blocked = useOffline() || unanswered > 0 || samples.length === 0;
+const OPEN_AT_ONCE = 5;
+const SAMPLES_SHOWN = 4;
+
+export function ManifestPreview({ file, opened, box, stepBack, answers, answer, finish }: Props) {
+  const { table } = opened;
+  const preview = useManifestPreview(table, box, answers, finish);
+  const { checked, failure, applying } = preview;
+  const { fresh = [], changed = [], kept = [], problems = [], questions = [] } = checked ?? {};
+  const setAside = useMemo(() => setAsideRows(table, MANIFEST_LAYOUT), [table]);
+  const offline = useOffline();
+
+  const open = questions.filter(question => !question.answered);
+  const later = new Set(open.slice(OPEN_AT_ONCE));
+  const decisions = changed.map(preview.decisionOn);
+  const updates = decisions.filter(Boolean).length;
+  const verdict = verdictOn({
+    fresh: fresh.length,
+    updates,
+    differing: kept.length + changed.length - updates,
+    unanswered: open.length + Number(decisions.includes(undefined)),
+    problems: problems.length,
+    rowsLeftOut: setAside.filter(({ putBack }) => !putBack).length,
+  });
 
   return (
     <Screen
       title="Check the manifest"
-      subtitle={dotted(account?.name, file.opened?.file.name)}
+      subtitle={opened.file.name}
       footer={
         <>
-          {register.busy && (
-            <ProgressBar label="Samples registered" fraction={done / samples.length} />
-          )}
+          {applying && <ProgressBar label="Samples saved" fraction={preview.progress} />}
           <PreviewFooter
-            label={
-              unanswered > 0
-                ? `${countOf(unanswered, 'question')} to answer`
-                : `Register ${countOf(samples.length, 'sample')}`
-            }
-            disabled={blocked}
-            busy={register.busy}
-            onPress={register.run}
+            label={checked ? verdict.button : 'Register'}
+            disabled={offline || !verdict.canApply}
+            busy={applying}
+            onPress={preview.apply}
             onPrevious={stepBack}
           />
         </>
       }
     >
-      {noMenu && (
+      {preview.noMenu && (
         <Callout tone="warning" title="The test menu is empty">
           An admin must add the tests before any sample can be registered.
         </Callout>
       )}
-      {questions.map(question => (
-        <QuestionCard
-          key={question.kind + question.typed}
-          question={question}
-          answers={answers}
-          onAnswer={answer}
-        />
-      ))}
-      {!manifest &&
-        (menu.error ? (
-          <ErrorState error={menu.error} onRetry={menu.retry} />
+      {!checked &&
+        (failure?.error ? (
+          <ErrorState error={failure.error} onRetry={failure.retry} />
         ) : (
-          <Skeleton cards={1} />
+          <Skeleton cards={3} />
         ))}
-      {manifest && (
-        <Card>
-          <Rows>
-            <Outcome
-              icon="flask-outline"
-              tone="good"
-              title={`${countOf(samples.length, 'sample')} ready`}
-              detail="None is registered twice"
-              items={samples}
-              renderItem={sampleRow}
-            />
-            <Problems problems={problems} />
-          </Rows>
-        </Card>
+      {checked && (
+        // What is being written must stay what is shown.
+        <View className="gap-3" pointerEvents={applying ? 'none' : 'auto'}>
+          <Headline
+            above={`${countOf(table.rows.length, 'row')} in the file`}
+            title={verdict.title}
+            below={verdict.summary}
+          />
+          {questions
+            .filter(question => !later.has(question))
+            .map(question => (
+              <QuestionCard
+                key={question.kind === 'date' ? question.kind : question.key}
+                question={question}
+                answers={answers}
+                onAnswer={answer}
+              />
+            ))}
+          {later.size > 0 && (
+            <Text variant="caption" className="text-center">
+              {countOf(later.size, 'more question')} will show as you answer these.
+            </Text>
+          )}
+          {changed.length > 0 && <ManifestChanges changed={changed} {...preview} />}
+          <ManifestOutcomes {...checked} />
+          <NotRead
+            table={table}
+            rows={setAside}
+            columns={checked.unreadColumns}
+            onPutBack={file.setPutBack}
+          />
+          {fresh.length > 0 && (
+            <Card title={fresh.length > SAMPLES_SHOWN ? 'The first new samples' : 'To register'}>
+              <Rows>
+                {fresh.slice(0, SAMPLES_SHOWN).map(sample => (
+                  <NewSampleRow key={sample.row} {...sample} />
+                ))}
+              </Rows>
+            </Card>
+          )}
+        </View>
       )}
     </Screen>
   );

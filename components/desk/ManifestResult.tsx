@@ -6,19 +6,24 @@ import { Card } from '@/components/ui/Card';
 import { goBack } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
-import type { Tally } from '@/hooks/desk/useManifest';
-import { countOf } from '@/lib/text';
+import { countOf, dotted } from '@/lib/text';
+import type { Tally } from '@/services/desk/manifest';
 
-function whatNow({ registered, already }: Tally) {
+function whatNow({ registered, updated, already }: Tally) {
   if (already > 0) return `${countOf(already, 'was', 'were')} already registered.`;
-  return registered > 0
-    ? 'Find them under Awaited until the box is received.'
+  if (registered > 0) return 'Find them under Awaited until the box is received.';
+  return updated > 0
+    ? 'Each timeline shows the old and new values.'
     : 'Correct the file, and add it again.';
 }
 
 export function ManifestResult(result: Tally) {
-  const { registered, already, problems } = result;
-  const anyKnown = registered + already > 0;
+  const { registered, updated, already, problems } = result;
+  const anyKnown = registered + updated + already > 0;
+  const title = dotted(
+    registered > 0 && `${countOf(registered, 'sample')} registered`,
+    updated > 0 && `${countOf(updated, 'sample')} updated`
+  );
   return (
     <Screen
       title="Add a manifest"
@@ -40,7 +45,7 @@ export function ManifestResult(result: Tally) {
       <EmptyState
         icon={anyKnown ? 'checkmark-done-outline' : 'alert-circle-outline'}
         tone={anyKnown ? 'good' : 'bad'}
-        title={registered > 0 ? `${countOf(registered, 'sample')} registered` : 'No new samples'}
+        title={title || 'No new samples'}
         message={whatNow(result)}
       />
       {problems.length > 0 && (

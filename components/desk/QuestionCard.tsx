@@ -1,90 +1,108 @@
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { xorBy } from 'es-toolkit/array/xorBy';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { TestPicker } from '@/components/menu/TestPicker';
+import { AccountPicker } from '@/components/people/AccountPicker';
 import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
-import { Pill } from '@/components/ui/Pill';
-import { Text } from '@/components/ui/Text';
-import { useNow } from '@/hooks/useNow';
+import { useAccount } from '@/hooks/people/usePeople';
+import { serverNow } from '@/lib/clock';
 import {
   DATE_ORDERS,
+  type ChoiceQuestion,
   type DateQuestion,
   type ManifestAnswers,
   type ManifestQuestion,
   type TestQuestion,
 } from '@/lib/desk/manifest';
 import type { LabTest } from '@/lib/menu/lab-test';
+import { quoted } from '@/lib/tables';
 import { countOf } from '@/lib/text';
 import { formatDate } from '@/lib/time';
 
-interface Props<Question> {
-  question: Question;
+import { Choices, Question } from './Question';
+
+interface Props<Asked> {
+  question: Asked;
   answers: ManifestAnswers;
   onAnswer(answers: ManifestAnswers): void;
 }
 
-const CHOICES = 'flex-row flex-wrap gap-x-2';
+const SEARCH = { icon: 'search', variant: 'quiet', className: '-my-2 -ml-3 self-start' } as const;
+const codeOf = (test: LabTest) => test.code;
 
 function DateChoices({ question, answers, onAnswer }: Props<DateQuestion>) {
-  const now = useNow();
   return (
-    <View role="radiogroup" aria-label={question.typed} className={CHOICES}>
-      {DATE_ORDERS.map(dateOrder => (
-        <Pill
-          key={dateOrder}
-          role="radio"
-          label={formatDate(question.readings[dateOrder], now)}
-          chosen={answers.dateOrder === dateOrder}
-          onPress={() => onAnswer({ ...answers, dateOrder })}
-        />
-      ))}
-    </View>
+    <Choices
+      label={question.typed}
+      options={DATE_ORDERS.map(value => ({
+        value,
+        label: formatDate(question.readings[value], serverNow()),
+      }))}
+      isChosen={order => answers.dateOrder === order}
+      onChoose={dateOrder => onAnswer({ ...answers, dateOrder })}
+    />
   );
 }
 
-function TestChoices({
-  question: { key, typed, candidates, answered },
-  answers,
-  onAnswer,
-}: Props<TestQuestion>) {
+function TestChoices({ question, answers, onAnswer }: Props<TestQuestion>) {
+  const { key, typed, candidates, answered } = question;
   const [searching, setSearching] = useState(false);
   const chosen = answers.tests?.[key] ?? [];
-  const codes = chosen.map(test => test.code);
+  const codes = chosen.map(codeOf);
   const choose = (tests: LabTest[]) =>
     onAnswer({ ...answers, tests: { ...answers.tests, [key]: tests } });
-  const toggle = (test: LabTest) =>
-    choose(
-      codes.includes(test.code) ? chosen.filter(it => it.code !== test.code) : [...chosen, test]
-    );
-  const offered = new Map([...candidates, ...chosen].map(test => [test.code, test]));
+  const offered = uniqBy([...candidates, ...chosen], codeOf);
   return (
     <>
-      <View role="radiogroup" aria-label={typed} className={CHOICES}>
-        {[...offered.values()].map(test => (
-          <Pill
-            key={test.code}
-            role="radio"
-            label={`${test.name} (${test.code})`}
-            chosen={codes.includes(test.code)}
-            onPress={() => choose([test])}
-          />
-        ))}
-        <Pill
-          role="radio"
-          label="Leave it out"
-          chosen={answered && chosen.length === 0}
-          onPress={() => choose([])}
-        />
-      </View>
-      <Button
-        label="Search the menu"
-        icon="search"
-        variant="secondary"
-        onPress={() => setSearching(true)}
+      <Choices<LabTest | null>
+        label={typed}
+        options={[
+          ...offered.map(test => ({ value: test, label: `${test.name} (${test.code})` })),
+          { value: null, label: 'Leave it out' },
+        ]}
+        isChosen={test => (test ? codes.includes(test.code) : answered && chosen.length === 0)}
+        onChoose={test => choose(test ? [test] : [])}
       />
+      <Button label="Search the menu" {...SEARCH} onPress={() => setSearching(true)} />
       {searching && (
-        <TestPicker chosen={codes} onToggle={toggle} onClose={() => setSearching(false)} />
+        <TestPicker
+          chosen={codes}
+          onToggle={test => choose(xorBy(chosen, [test], codeOf))}
+          onClose={() => setSearching(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function OtherChoices({ question, answers, onAnswer }: Props<ChoiceQuestion>) {
+  const { kind, key, title, options } = question;
+  const [searching, setSearching] = useState(false);
+  const chosen = answers.choices?.[key] ?? null;
+  const isOffered = options.some(({ value }) => value === chosen);
+  const found = useAccount(kind === 'account' && !isOffered ? chosen : null).row;
+  function choose(value: string) {
+    setSearching(false);
+    onAnswer({ ...answers, choices: { ...answers.choices, [key]: value } });
+  }
+  return (
+    <>
+      <Choices
+        label={title}
+        options={found ? [{ value: found.id, label: found.name }, ...options] : options}
+        isChosen={value => value === chosen}
+        onChoose={choose}
+      />
+      {kind === 'account' && (
+        <Button label="Search the accounts" {...SEARCH} onPress={() => setSearching(true)} />
+      )}
+      {searching && (
+        <AccountPicker
+          title={title}
+          onPick={({ id }) => choose(id)}
+          onClose={() => setSearching(false)}
+        />
       )}
     </>
   );
@@ -92,20 +110,18 @@ function TestChoices({
 
 /** Something in a manifest that can be read in two ways, put to the agent. */
 export function QuestionCard({ question, ...props }: Props<ManifestQuestion>) {
-  const { kind, typed, rows, answered } = question;
+  const { kind, rows, answered } = question;
+  const where =
+    rows.length === 1 ? `Row ${rows[0]}` : `${countOf(rows.length, 'row')}, from row ${rows[0]}`;
   return (
-    <Callout tone={answered ? 'good' : 'warning'} title={`Which ${kind} is “${typed}”?`}>
-      <Text variant="caption">
-        In{' '}
-        {rows.length === 1
-          ? `row ${rows[0]}`
-          : `${countOf(rows.length, 'row')}, from row ${rows[0]}`}
-      </Text>
-      {question.kind === 'date' ? (
-        <DateChoices question={question} {...props} />
-      ) : (
-        <TestChoices question={question} {...props} />
-      )}
-    </Callout>
+    <Question
+      title={'title' in question ? question.title : `Which ${kind} is ${quoted(question.typed)}?`}
+      note={'note' in question && question.note ? `${where}. ${question.note}` : where}
+      answered={answered}
+    >
+      {question.kind === 'date' && <DateChoices question={question} {...props} />}
+      {question.kind === 'test' && <TestChoices question={question} {...props} />}
+      {'options' in question && <OtherChoices question={question} {...props} />}
+    </Question>
   );
 }

@@ -5,13 +5,14 @@ import { Text } from '@/components/ui/Text';
 
 interface Props {
   label: string;
+  detail?: string;
   on: boolean;
   disabled?: boolean;
   onChange(on: boolean): void;
 }
 
 /** The whole row is the switch, for a thumb and for a screen reader. */
-export function SwitchRow({ label, on, disabled, onChange }: Props) {
+export function SwitchRow({ label, detail, on, disabled, onChange }: Props) {
   const still = useReducedMotion();
   return (
     <Pressable
@@ -21,9 +22,10 @@ export function SwitchRow({ label, on, disabled, onChange }: Props) {
       onPress={() => onChange(!on)}
       className={`min-h-12 flex-row items-center gap-3 py-2 active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
     >
-      <Text variant="strong" className="flex-1">
-        {label}
-      </Text>
+      <View className="flex-1">
+        <Text variant="strong">{label}</Text>
+        {detail ? <Text variant="caption">{detail}</Text> : null}
+      </View>
       <View className={`w-12 flex-row rounded-full p-1 ${on ? 'bg-action' : 'bg-field'}`}>
         <Animated.View
           style={{

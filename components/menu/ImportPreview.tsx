@@ -1,3 +1,6 @@
+import { useMemo } from 'react';
+
+import { NotRead } from '@/components/tables/NotRead';
 import { PreviewFooter } from '@/components/tables/PreviewFooter';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
@@ -5,7 +8,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { useMenuImport } from '@/hooks/menu/useMenuImport';
 import type { OpenedTable } from '@/hooks/tables/useTableFile';
-import type { MenuField } from '@/lib/menu/file';
+import { MENU_LAYOUT, type MenuField } from '@/lib/menu/file';
+import { setAsideRows, unreadColumns } from '@/lib/tables';
 import { countOf } from '@/lib/text';
 
 import { MenuLoading } from './MenuLoading';
@@ -14,6 +18,7 @@ import { TestProgress } from './TestProgress';
 
 interface Props {
   opened: OpenedTable<MenuField>;
+  onPutBack(rows: number[]): void;
   onPrevious(): void;
   onDone(): void;
 }
@@ -23,9 +28,12 @@ const IF_ABSENT = [
   { value: true, label: 'Deactivate' },
 ];
 
-export function ImportPreview({ opened, onPrevious, onDone }: Props) {
+export function ImportPreview({ opened, onPutBack, onPrevious, onDone }: Props) {
   const importing = useMenuImport(opened, onDone);
   const { plan, changeCount, apply, progress, failure } = importing;
+  const { table } = opened;
+  const setAside = useMemo(() => setAsideRows(table, MENU_LAYOUT), [table]);
+  const unread = useMemo(() => unreadColumns(table, MENU_LAYOUT), [table]);
   return (
     <Screen
       title="Preview the import"
@@ -47,7 +55,14 @@ export function ImportPreview({ opened, onPrevious, onDone }: Props) {
       )}
       {progress && <TestProgress title="Importing" note="Keep Vialine open." {...progress} />}
       {!progress && !plan && <MenuLoading />}
-      {plan && <PlanSummary plan={plan} deactivateAbsent={importing.deactivateAbsent} />}
+      {plan && (
+        <PlanSummary
+          plan={plan}
+          deactivateAbsent={importing.deactivateAbsent}
+          rowsLeftOut={setAside.some(({ putBack }) => !putBack)}
+        />
+      )}
+      {plan && <NotRead table={table} rows={setAside} columns={unread} onPutBack={onPutBack} />}
       {plan && plan.absent.length > 0 && (
         <Card title={`${countOf(plan.absent.length, 'test')} not in the file`}>
           <Segmented

@@ -25,9 +25,12 @@ const renderChange = ({ before, after }: MenuChange) => (
 export function PlanSummary({
   plan,
   deactivateAbsent,
+  rowsLeftOut,
 }: {
   plan: MenuPlan;
   deactivateAbsent: boolean;
+  /** Some rows were not read, so nothing is known of their problems. */
+  rowsLeftOut: boolean;
 }) {
   const { added, changed, unchanged, absent, problems } = plan;
   return (
@@ -67,7 +70,7 @@ export function PlanSummary({
           items={absent}
           renderItem={renderTest}
         />
-        <Problems problems={problems} />
+        {(problems.length > 0 || !rowsLeftOut) && <Problems problems={problems} />}
       </Rows>
     </Card>
   );

@@ -4,7 +4,14 @@ import { Sheet } from '@/components/modals/Sheet';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow, Rows } from '@/components/ui/ListRow';
-import { fieldsOf, missingColumns, quoted, type Layout, type Table } from '@/lib/tables';
+import {
+  exampleIn,
+  fieldsOf,
+  missingColumns,
+  sourcesOf,
+  type Layout,
+  type Table,
+} from '@/lib/tables';
 import { dotted } from '@/lib/text';
 
 interface Props<Field extends string> {
@@ -19,29 +26,49 @@ const FOUND = { icon: 'checkmark', tone: 'good' } as const;
 const LEFT_OUT = { icon: 'remove', tone: 'neutral', detail: NO_COLUMN } as const;
 const NEEDED = { icon: 'alert', tone: 'bad', detail: 'Needed: choose its column' } as const;
 
-function describeColumn({ headings, rows }: Table<string>, index: number | undefined) {
-  if (index === undefined) return {};
-  const cell = rows.find(row => row.cells[index])?.cells[index];
-  return { heading: headings[index], example: cell ? quoted(cell) : 'Empty' };
-}
+const describeColumn = (table: Table<string>, index: number | undefined) =>
+  index === undefined ? {} : { heading: table.headings[index], example: exampleIn(table, index) };
+
+/** More absent fields than this fold into one line. */
+const MOST_ABSENT_SHOWN = 7;
 
 /** Which column of a file each field is read from, for the user to check and correct. */
 export function ColumnMapping<Field extends string>({ layout, table, onChange }: Props<Field>) {
   const [choosing, setChoosing] = useState<Field | null>(null);
   const missing = missingColumns(table.columns, layout);
+  const [unfolded, setUnfolded] = useState(false);
+  const absent = fieldsOf(layout).filter(
+    field => table.columns[field] === undefined && !layout[field].required
+  );
+  const folded = unfolded || absent.length <= MOST_ABSENT_SHOWN ? [] : absent;
   return (
     <Card title="Check the columns">
       <Rows>
-        {fieldsOf(layout).map(field => {
-          const { label } = layout[field];
-          const { heading, example } = describeColumn(table, table.columns[field]);
-          const row = example
-            ? { ...FOUND, detail: `${heading}: ${example}` }
-            : missing.includes(field)
-              ? NEEDED
-              : LEFT_OUT;
-          return <ListRow key={field} title={label} {...row} onPress={() => setChoosing(field)} />;
-        })}
+        {fieldsOf(layout)
+          .filter(field => !folded.includes(field))
+          .map(field => {
+            const { label } = layout[field];
+            const { example } = describeColumn(table, table.columns[field]);
+            const heading = sourcesOf(field, table, layout)
+              .map(at => table.headings[at])
+              .join(', ');
+            const row = example
+              ? { ...FOUND, detail: `${heading}: ${example}` }
+              : missing.includes(field)
+                ? NEEDED
+                : LEFT_OUT;
+            return (
+              <ListRow key={field} title={label} {...row} onPress={() => setChoosing(field)} />
+            );
+          })}
+        {folded.length > 0 && (
+          <ListRow
+            {...LEFT_OUT}
+            title={NO_COLUMN}
+            detail={folded.map(field => layout[field].label).join(', ')}
+            onPress={() => setUnfolded(true)}
+          />
+        )}
       </Rows>
       {choosing && (
         <Sheet title={`Column for ${layout[choosing].label}`} onClose={() => setChoosing(null)}>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { grouped } from '@/components/lists/GroupedList';
 import { List } from '@/components/lists/List';
 import { Sheet } from '@/components/modals/Sheet';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Problem } from '@/lib/tables';
@@ -15,12 +16,16 @@ interface Props<Item> {
   tone: Tone;
   title: string;
   detail: string;
+  /** In place of `detail`, once it is open. */
+  subtitle?: string;
+  /** A button for all the rows. */
+  action?: ReactElement;
   items: Item[];
   renderItem(item: Item): ReactElement;
 }
 
 /** One line of an import's preview. It opens the rows that it counts. */
-export function Outcome<Item>({ items, renderItem, ...row }: Props<Item>) {
+export function Outcome<Item>({ items, renderItem, subtitle, action, ...row }: Props<Item>) {
   const [open, setOpen] = useState(false);
   const rows = useMemo(() => items.map((item, index) => ({ id: String(index), item })), [items]);
   if (items.length === 0) return <ListRow {...row} tone="neutral" />;
@@ -28,7 +33,20 @@ export function Outcome<Item>({ items, renderItem, ...row }: Props<Item>) {
     <>
       <ListRow {...row} onPress={() => setOpen(true)} />
       {open && (
-        <Sheet fill title={row.title} subtitle={row.detail} onClose={() => setOpen(false)}>
+        <Sheet
+          fill
+          title={row.title}
+          subtitle={subtitle ?? row.detail}
+          onClose={() => setOpen(false)}
+          footer={
+            action && (
+              <ButtonRow>
+                {action}
+                <Button label="Done" className="grow" onPress={() => setOpen(false)} />
+              </ButtonRow>
+            )
+          }
+        >
           <View className="flex-1 border-t border-hairline bg-page">
             <List tabIndex={0} {...grouped(rows, ({ item }) => renderItem(item))} />
           </View>

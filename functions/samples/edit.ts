@@ -13,6 +13,8 @@ export const edit: Work<typeof sampleCalls.edit> = async (input, actor) => {
     requestId,
     actor,
     decide(sample) {
+      const finished = sample.status === 'report_ready' || sample.status === 'rejected';
+      if (input.onlyIfOpen && finished) throw new AppError('conflict');
       if (sample.detailsVersion !== seenVersion) throw new AppError('conflict');
       return editDetails(sample, details, orderTests(details.testCodes, sample.tests));
     },

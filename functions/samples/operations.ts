@@ -6,7 +6,7 @@ import { remindOfProblem, reopenRejection, resolveRejection } from '@/lib/sample
 import { changeSample, changeSamples, firstPaths } from './change-samples';
 import { edit } from './edit';
 import { move, receiveByCode } from './move';
-import { register } from './register';
+import { checkCodes, register } from './register';
 import { updateReportAccess } from './report-access';
 import { transfer } from './transfer';
 
@@ -14,6 +14,7 @@ export const sampleOperations = defineOperations(
   sampleCalls,
   {
     register,
+    checkCodes,
     move,
     receiveByCode,
     edit,

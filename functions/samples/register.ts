@@ -6,24 +6,30 @@ import type { Work } from '@/functions/core/operation';
 import { toRefusal } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
 import { applyChange, registerSample } from '@/lib/samples/change';
+import { codeClash } from '@/lib/samples/code-clash';
 import type { Registered, sampleCalls } from '@/lib/samples/contract';
 import { replaceSample } from '@/lib/samples/follow-ups';
 import type { Registration, Sample } from '@/lib/samples/sample';
-import { searchWords } from '@/lib/text';
 
 import { sampleNotFound, SAMPLES_PER_COMMIT } from './change-samples';
 import { readAccounts, readMenu } from './order';
-import { lookUpCodes, readForRequest, writeChange } from './records';
+import { lookUpCodes, readForRequest, readSamples, writeChange } from './records';
 
 function answerForTakenCode(holder: Sample, entry: Registration, repeat: boolean): Registered {
-  const identity = (it: Sample | Registration) =>
-    [it.clientAccountId, ...searchWords(it.patientName)].join();
-  if (identity(holder) !== identity(entry)) {
-    const message = `${holder.code} is already registered for ${holder.patientName}.`;
-    throw new AppError('conflict', message, 'code');
-  }
+  const clash = codeClash(holder, entry);
+  if (clash) throw new AppError('conflict', clash, 'code');
   return { outcome: repeat ? 'registered' : 'already', sampleId: holder.id };
 }
+
+export const checkCodes: Work<typeof sampleCalls.checkCodes> = async ({ codes }, actor) => {
+  const taken = await lookUpCodes(db, codes);
+  const holders = await readSamples(db, [...taken.values()]);
+  return codes.map(code => {
+    const holder = holders.get(taken.get(code) ?? '');
+    if (!holder) return null;
+    return actor.reaches(holder.clientAccountId) ? { ...holder, timeline: [] } : 'taken';
+  });
+};
 
 export const register: Work<typeof sampleCalls.register> = async (input, actor) => {
   const { requestId, samples: entries } = input;

@@ -44,14 +44,14 @@ export function useTableFile<Field extends string>(layout: Layout<Field>) {
     if (opened) await open(opened.file, options);
   }, setRefusal);
 
-  function setColumn(field: Field, index: number | undefined) {
-    if (!opened) return;
-    const columns = { ...opened.table.columns, [field]: index };
-    setOpened({ ...opened, table: { ...opened.table, columns } });
-  }
+  const amend = (change: Partial<Table<Field>>) =>
+    setOpened(opened && { ...opened, table: { ...opened.table, ...change } });
+  const setColumn = (field: Field, index: number | undefined) =>
+    amend({ columns: { ...opened?.table.columns, [field]: index } as Table<Field>['columns'] });
+  const setPutBack = (rows: number[]) => amend({ putBack: new Set(rows) });
 
   const summary = opened && dotted(opened.file.name, countOf(opened.table.rows.length, 'row'));
-  return { layout, opened, summary, refusal, choose, reopen, setColumn };
+  return { layout, opened, summary, refusal, choose, reopen, setColumn, setPutBack };
 }
 
 export type TableFile<Field extends string> = ReturnType<typeof useTableFile<Field>>;

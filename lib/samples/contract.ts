@@ -6,7 +6,7 @@ import { MAX_NOTE, MAX_REASON, id, optionalText, orNull, requiredText, time } fr
 import { MOVES } from './moves';
 import { NOTIFICATION_KINDS } from './news';
 import { HANDOVER_KINDS } from './report-part';
-import { registrationSchema, sampleDetailsSchema } from './sample';
+import { registrationSchema, sampleDetailsSchema, type Sample } from './sample';
 import { statusSchema } from './sample-event';
 
 export const MAX_BATCH = 500;
@@ -24,6 +24,9 @@ export type Registered =
   | { outcome: 'registered' | 'already'; sampleId: string }
   | { outcome: 'refused'; refusal: Refusal };
 
+/** The sample that holds a code, `taken` if the asker may not see it, or null if the code is free. */
+export type CodeHolder = Sample | 'taken' | null;
+
 export type Scanned =
   | { outcome: 'unknown' }
   | {
@@ -38,6 +41,12 @@ export const sampleCalls = defineCalls('samples', {
     'registerSamples',
     request.extend({ samples: batchOf(registrationSchema) })
   ).returns<Registered[]>(),
+
+  /** What registering would meet under each of these codes. It changes nothing. */
+  checkCodes: action(
+    'registerSamples',
+    z.object({ codes: batchOf(registrationSchema.shape.code) })
+  ).returns<CodeHolder[]>(),
 
   move: action(
     'moveSamples',
@@ -65,6 +74,8 @@ export const sampleCalls = defineCalls('samples', {
       details: sampleDetailsSchema,
       /** The `detailsVersion` that the agent was looking at. */
       seenVersion: z.number().int().nonnegative(),
+      /** Refuses a sample that has since been reported or rejected. */
+      onlyIfOpen: z.boolean().optional(),
     })
   ).returns(),
 

@@ -95,6 +95,10 @@ export const enteredDetails = mapValues(DETAILS, it => it.entered) as Column<'en
 type Patient = { [F in Field]: z.output<Column<'stored'>[F]> };
 type FormValues = { [F in Field]: NonNullable<Patient[F]> | Column<'blank'>[F] };
 
+/** These details alone, out of a sample or a registration. */
+export const patientOf = (record: Patient) =>
+  mapValues(DETAILS, (_, field) => record[field]) as Patient;
+
 export const patientFormValues = (patient?: Patient) =>
   mapValues(DETAILS, ({ blank }, field) => patient?.[field] ?? blank) as FormValues;
 

@@ -26,8 +26,8 @@ export function toRow(number: number, rawCells: string[]): Row | null {
   const texts = rawCells.map(raw => withoutInvisible(raw).trim());
   const cells = texts.map(cellValue);
   if (!cells.some(Boolean)) return null;
-  const failedFormula = texts.some(text => FAILED_FORMULA.test(text));
-  return { number, cells, ...(failedFormula && { failedFormula }) };
+  const failedColumns = texts.flatMap((text, at) => (FAILED_FORMULA.test(text) ? at : []));
+  return { number, cells, ...(failedColumns.length > 0 && { failedColumns }) };
 }
 
 export const isAmount = (cell: string): boolean => /^(?:₹|rs\.?)? ?\d[\d\s.,/-]*$/i.test(cell);

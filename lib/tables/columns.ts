@@ -1,3 +1,4 @@
+import { quoted } from './cells';
 import type { ColumnRule, Columns, Layout, Table } from './types';
 
 const LONGEST_HEADING = 80;
@@ -55,3 +56,31 @@ export const missingColumns = <Field extends string>(
 
 /** What a column with no heading is called. */
 export const unnamedColumn = (index: number) => `Column ${index + 1}`;
+
+/** The columns that a field is read from: its own, then any that continue it. */
+export function sourcesOf<Field extends string>(
+  field: Field,
+  { columns, headings }: Table<Field>,
+  layout: Layout<Field>
+): number[] {
+  const own = columns[field];
+  if (own === undefined) return [];
+  const { continuedIn, spillsOver } = layout[field];
+  const taken = new Set(Object.values(columns));
+  const sources = new Set<number>([own]);
+  for (const [index, heading] of headings.entries()) {
+    const spilt = spillsOver && heading === unnamedColumn(index) && sources.has(index - 1);
+    if (!taken.has(index) && (spilt || continuedIn?.test(headingWords(heading))))
+      sources.add(index);
+  }
+  return [...sources];
+}
+
+export const readColumns = <Field extends string>(table: Table<Field>, layout: Layout<Field>) =>
+  fieldsOf(layout).flatMap(field => sourcesOf(field, table, layout));
+
+/** A column's first value, to know it by. */
+export function exampleIn({ rows }: Table<string>, at: number): string {
+  const cell = rows.find(({ cells }) => cells[at])?.cells[at];
+  return cell ? quoted(cell) : 'Empty';
+}

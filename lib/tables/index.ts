@@ -1,5 +1,6 @@
 export { valueOrBlank, nameOrBlank, oneLine, quoted, spoiledCode } from './cells';
-export { fieldsOf, headingOf, missingColumns } from './columns';
+export { exampleIn, fieldsOf, headingOf, headingWords, missingColumns, sourcesOf } from './columns';
+export { type SetAsideRow, setAsideRows, unreadColumns } from './left-out';
 export { checkTableSize, MAX_TABLE_BYTES, MAX_TABLE_ROWS } from './limits';
 export { openTable } from './open-table';
 export { inRowOrder, listProblems } from './problems';

@@ -8,7 +8,7 @@ import { findHeader } from './header';
 import { checkRowCount, checkTableSize } from './limits';
 import { emptyFile, lockedWorkbook, noRows, oldWorkbook } from './refusals';
 import { markShiftedRows } from './shifted-rows';
-import type { Layout, Row, Table, TableOptions } from './types';
+import type { Layout, Row, Sheet, Table, TableOptions } from './types';
 import { readWorkbook } from './workbook';
 
 /** A name for every column that holds something, so that the user can choose among them. */
@@ -41,12 +41,14 @@ export async function openTable<Field extends string>(
 
   const isWorkbook = signature === 'zip';
   const score = (rows: Row[]) => findHeader(rows, layout).score;
-  const read = isWorkbook
+  const read: Sheet[] = isWorkbook
     ? await readWorkbook(bytes)
     : [{ name: '', rows: readDelimited(bytes, options.encoding, score) }];
 
   const sheets = read
     .filter(({ rows }) => rows.length > 0)
+    // A hidden sheet is often last week's, so it is never the first choice.
+    .sort((a, b) => Number(a.hidden ?? false) - Number(b.hidden ?? false))
     .map(sheet => ({ ...sheet, header: findHeader(sheet.rows, layout) }));
   const fitting = sheets.filter(({ header }) => !missingColumns(header.columns, layout).length);
   const sheet = sheets.find(({ name }) => name === options.sheet) ?? fitting[0] ?? sheets[0];

@@ -1,7 +1,8 @@
 import { AppError } from '@/lib/errors';
 
 import { DITTO, isGarbled, quoted } from './cells';
-import { fieldsOf, headingWords, missingColumns, unnamedColumn } from './columns';
+import { fieldsOf, missingColumns, sourcesOf } from './columns';
+import { whySetAside } from './left-out';
 import { MAX_CELL_LENGTH } from './limits';
 import type { Layout, Row, Table } from './types';
 
@@ -11,7 +12,11 @@ export interface TableRecord<Field extends string> {
   values: Record<Field, string>;
   /** Why this row must be reported and not imported. */
   fault: string | null;
-  failedFormula: boolean;
+  /** It is hidden or struck out, and must not be imported. */
+  setAside: boolean;
+  /** The whole row, with its dittos written out. */
+  cells: string[];
+  failedColumns: number[];
 }
 
 const SHOWN_HEADINGS = 15;
@@ -26,25 +31,6 @@ function checkColumns<Field extends string>(table: Table<Field>, layout: Layout<
     `It is not clear which column is ${label}. The file has ${found}. Give exactly one the heading ${label}.`,
     field
   );
-}
-
-/** The columns that a field is read from: its own, then any that continue it. */
-function sourcesOf<Field extends string>(
-  field: Field,
-  { columns, headings }: Table<Field>,
-  layout: Layout<Field>
-): number[] {
-  const own = columns[field];
-  if (own === undefined) return [];
-  const { continuedIn, spillsOver } = layout[field];
-  const taken = new Set(Object.values(columns));
-  const sources = new Set<number>([own]);
-  for (const [index, heading] of headings.entries()) {
-    const spilt = spillsOver && heading === unnamedColumn(index) && sources.has(index - 1);
-    if (!taken.has(index) && (spilt || continuedIn?.test(headingWords(heading))))
-      sources.add(index);
-  }
-  return [...sources];
 }
 
 /** Replaces each ditto with the cell straight above it. */
@@ -86,7 +72,8 @@ export function readRecords<Field extends string>(
     indexes: sourcesOf(field, table, layout),
   }));
   const read = sources.flatMap(({ indexes }) => indexes);
-  return withoutDittos(table.rows).map(({ number, cells, ...row }) => {
+  return withoutDittos(table.rows).map(row => {
+    const { number, cells, failedColumns = [] } = row;
     const values = {} as Record<Field, string>;
     for (const { field, indexes } of sources) {
       values[field] = indexes
@@ -98,7 +85,8 @@ export function readRecords<Field extends string>(
     }
     const fault =
       headingsFault(row.otherHeadings, read) ?? row.fault ?? textFault(Object.values(values));
-    return { row: number, values, fault, failedFormula: row.failedFormula ?? false };
+    const setAside = !table.putBack?.has(number) && whySetAside(row, read) !== null;
+    return { row: number, values, fault, setAside, cells, failedColumns };
   });
 }
 

@@ -20,7 +20,20 @@ export function withoutEmptyCells(xml: string): string {
 /** Has a failed formula read as its text, such as #N/A. The parser would leave no sign of it. */
 export const withErrorsAsText = (xml: string) => xml.replace(/ t="e"(?=[^<>]*>)/g, ' t="str"');
 
-const columnNumber = (letters: string) =>
+/** An attribute of an element's own tag. */
+export const attribute = (element: string, name: string): string | undefined =>
+  new RegExp(`^[^>]*?\\b${name}=["']([^"']*)`).exec(element)?.[1];
+
+/** Each element of this name, from its attributes to its end. They must not nest. */
+export function elements(xml: string, name: string): string[] {
+  const end = new RegExp(`</(?:\\w+:)?${name}>`);
+  return xml
+    .split(new RegExp(`<(?:\\w+:)?${name}(?=[\\s/>])`))
+    .slice(1)
+    .map(rest => rest.split(end, 1)[0] ?? '');
+}
+
+export const columnNumber = (letters: string) =>
   [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 
 /** The size of a sheet's grid, in cells. Throws an AppError if it has too many rows. */

@@ -1,4 +1,4 @@
-const attribute = (tag: string, name: string) => new RegExp(`\\b${name}="([^"]*)"`).exec(tag)?.[1];
+import { attribute } from './sheet-xml';
 
 /** For each cell style, how many digits a format such as `00000` pads a number to; else 0. */
 export function paddedWidths(stylesXml: string): number[] {

@@ -6,12 +6,17 @@ export interface Row {
   fault?: string;
   /** The headings above it, where they are not the table's, and the columns that they change. */
   otherHeadings?: { row: number; changed: number[] };
-  /** Some cell is empty only because its formula failed. */
-  failedFormula?: boolean;
+  /** The cells that are empty only because their formulas failed. */
+  failedColumns?: number[];
+  /** In a workbook: by hand, or by a filter. */
+  hidden?: boolean;
+  /** The cells that have a line through all or part of them. */
+  struckColumns?: number[];
 }
 
 export interface Sheet {
   name: string;
+  hidden?: boolean;
   /** Only the rows that hold something. */
   rows: Row[];
 }
@@ -47,6 +52,8 @@ export interface Table<Field extends string> {
   columns: Columns<Field>;
   /** The rows below the headings. */
   rows: Row[];
+  /** The numbers of the hidden or struck-out rows that the user wants read after all. */
+  putBack?: ReadonlySet<number>;
 }
 
 export interface TableOptions {

@@ -5,6 +5,7 @@ import { AppError } from '@/lib/errors';
 
 import { toRow } from './cells';
 import { checkGridSize, checkSheetCount, checkStylesSize, checkUnpackedSize } from './limits';
+import { createMarkReader, listSheets, type RowMarks } from './marks';
 import { damagedWorkbook, notATable } from './refusals';
 import { gridSize, withErrorsAsText, withoutEmptyCells } from './sheet-xml';
 import { paddedWidths, withShownZeros } from './shown-zeros';
@@ -49,25 +50,34 @@ function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
 
 /**
  * The workbook's checked parts, packed again without compression: the parser would inflate any
- * large part in a Worker, which a phone does not have.
+ * large part in a Worker, which a phone does not have. With them comes what the parser would not
+ * tell of each sheet.
  */
-function repackForReading(bytes: Uint8Array): Uint8Array {
+function repackForReading(bytes: Uint8Array) {
   const parts = unpack(bytes);
   if (!parts['xl/workbook.xml']) throw notATable();
 
-  const styles = parts['xl/styles.xml'] ?? new Uint8Array();
-  checkStylesSize(styles.length);
-  const widths = paddedWidths(strFromU8(styles));
+  const textOf = (path: string) => strFromU8(parts[`xl/${path}`] ?? new Uint8Array());
+  checkStylesSize(parts['xl/styles.xml']?.length ?? 0);
+  const styles = textOf('styles.xml');
+  const widths = paddedWidths(styles);
+  const readMarks = createMarkReader(styles, textOf('sharedStrings.xml'));
+  const marks = new Map<string, RowMarks>();
   let cells = 0;
   for (const [path, part] of Object.entries(parts)) {
     if (!isSheet(path)) continue;
     const stored = strFromU8(part);
     const trimmed = withoutEmptyCells(stored);
     checkGridSize((cells += gridSize(trimmed)));
+    marks.set(path, readMarks(trimmed));
     const xml = withShownZeros(withErrorsAsText(trimmed), widths);
     if (xml !== stored) parts[path] = strToU8(xml);
   }
-  return zipSync(parts, { level: 0 });
+  const listed = listSheets(textOf('workbook.xml'), textOf('_rels/workbook.xml.rels'));
+  return {
+    packed: zipSync(parts, { level: 0 }),
+    marked: listed.map(({ path, hidden }) => ({ hidden, rows: marks.get(path) })),
+  };
 }
 
 /** A number as Excel shows it, which is to 15 digits: 0.30000000000000004 is 0.3. */
@@ -99,12 +109,17 @@ function textLength(rows: unknown[][]): number {
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const sheets = await readXlsxFile(repackForReading(bytes), { parseNumber: numberText });
+    const { packed, marked } = repackForReading(bytes);
+    const sheets = await readXlsxFile(packed, { parseNumber: numberText });
     // A workbook stores a text once, however many cells show it.
     checkUnpackedSize(textLength(sheets.flatMap(({ data }) => data)));
-    return sheets.map(({ sheet, data }) => ({
+    return sheets.map(({ sheet, data }, at) => ({
       name: sheet,
-      rows: data.flatMap((cells, index) => toRow(index + 1, cells.map(cellText)) ?? []),
+      hidden: marked[at]?.hidden,
+      rows: data.flatMap((cells, index) => {
+        const row = toRow(index + 1, cells.map(cellText));
+        return row ? { ...row, ...marked[at]?.rows?.get(row.number) } : [];
+      }),
     }));
   } catch (error) {
     throw error instanceof AppError ? error : Object.assign(damagedWorkbook(), { cause: error });

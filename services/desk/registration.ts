@@ -7,7 +7,7 @@ import type { Registration } from '@/lib/samples/sample';
 import type { Session } from '@/services/session/session';
 
 /** Small enough for a weak network, and for a progress bar that moves. */
-const SAMPLES_PER_CALL = 200;
+export const SAMPLES_PER_CALL = 200;
 
 /** Resolves to the new sample's id. */
 export async function registerOne({ call }: Session, entry: Registration, requestId: string) {

@@ -35,7 +35,7 @@ test('a morning at the lab, with a client watching', async ({ lab, phone }) => {
   };
 
   await test.step('a manifest of 60, twice', async () => {
-    for (const outcome of ['60 samples registered', '60 were already registered']) {
+    for (const outcome of ['60 samples registered', '60 already registered']) {
       await openTool('Add manifest');
       await button(agent, /^Account:/).click();
       await button(agent, /Lakeview/).click();
@@ -48,7 +48,9 @@ test('a morning at the lab, with a client watching', async ({ lab, phone }) => {
       await agent.getByRole('radio', { name: 'Renal Function Tests' }).click();
       await button(agent, 'Previous').click();
       await button(agent, 'Preview').click();
-      await button(agent, 'Register 60 samples').click();
+      if (outcome.includes('already'))
+        await expect(button(agent, 'Nothing to register')).toBeDisabled();
+      else await button(agent, 'Register 60 samples').click();
       await expect(text(agent, new RegExp(outcome))).toBeVisible();
     }
     await expect(tab(client, 'In progress 60')).toBeVisible();

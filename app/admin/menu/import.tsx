@@ -23,6 +23,7 @@ export default function ImportMenu() {
     return (
       <ImportPreview
         opened={opened}
+        onPutBack={file.setPutBack}
         onPrevious={() => setPreviewing(false)}
         onDone={() => leave(goBack)}
       />

@@ -1,62 +1,80 @@
-import { parseSex, type Sex } from '@/lib/samples/patient';
+import { parseAge, parseSex, saysNotStated, type Sex } from '@/lib/samples/patient';
 import { quoted } from '@/lib/tables';
 
-const SEX_LAST = /^(.*[^a-z]|.*\dy|)(male|female|other|[mfo])$/i;
-const SEX_FIRST = /^(male|female|other|[mfo])([^a-z].*)$/i;
+import type { Entry } from './entries';
+import type { Questions } from './questions';
+
+const SEX = '(male|female|other|transgender|unknown|[mfou])';
+const SEX_LAST = new RegExp(`^(.*[^a-z]|.*\\dy|)${SEX}\\.?$`, 'is');
+const SEX_FIRST = new RegExp(`^${SEX}([^a-z].*)$`, 'is');
 
 /** The two halves of "34/F", "34 Y Male" or "F 34". */
 function splitCell(cell: string): { age: string; sex: string } {
   const first = SEX_FIRST.exec(cell);
   const last = SEX_LAST.exec(cell);
   const [age = cell, sex = ''] = first ? [first[2], first[1]] : [last?.[1], last?.[2]];
-  return { age: age.replace(/^[\s/,-]+|[\s/,-]+$/g, ''), sex };
+  return { age: age.replace(/^[\s/.-]+|[\s/.-]+$/g, ''), sex };
 }
 
-interface Cells {
-  patientAge: string;
-  patientSex: string;
-}
-
-interface AgeColumn {
-  /** Whether "9 M" is a boy of nine, and not a baby. */
-  holdsSex: boolean;
-  /** The unit of a bare number, unless it is years. */
-  unit?: string;
-}
-
-/** How to read the ages, from the words of their heading and from any such as "34F". */
-export const describeAgeColumn = (heading: string, rows: Cells[]): AgeColumn => ({
-  holdsSex:
-    /\b(sex|gender)\b/.test(heading) ||
-    (rows.every(row => !row.patientSex) &&
-      rows.some(row => /^f/i.test(splitCell(row.patientAge).sex))),
-  unit: /\bage (?:in )?(months?|mths|weeks?|wks|days?)$/.exec(heading)?.[1],
-});
-
-/** Past this, few give an age in months, so "45 M" may well be a man. */
+/** The one age that reads two ways: so many months, or so many years and male. */
+const NUMBER_AND_M = /^(\d+(?:\.\d)?)[ -]*m\.?$/i;
+/** Past this, few give an age in months, so "45 M" may well be a man even beside a Sex column. */
 const INFANT_MONTHS = 24;
 
-function problemWith(age: string, sex: string): string | null {
-  if (sex) return parseSex(sex) ? null : `Sex ${quoted(sex)}: Write F, M or Other.`;
-  const [, number] = /^(\d+) ?m$/i.exec(age) ?? [];
-  return Number(number) > INFANT_MONTHS
-    ? `Age ${quoted(age)}: Write ${number} months, or head the column Age/Sex.`
-    : null;
+function ageCell({ values: { patientAge } }: Entry): string {
+  // A column of units can be filled in where the age is not.
+  if (/^(?:y|yrs?|years?)$/i.test(patientAge) || saysNotStated(patientAge)) return '';
+  return patientAge.normalize('NFKC').replace(/(\d),/, '$1.').replace(',', ' ');
 }
 
-/** A row's age, still as text, and its sex. */
-export function readAgeAndSex(
-  cells: Cells,
-  { holdsSex, unit }: AgeColumn
-): { patientAge: string; patientSex: Sex | null; problem: string | null } {
-  // A column of units can be filled in where the age is not.
-  const cell = cells.patientAge.replace(/^(?:y|yrs?|years?)$/i, '');
-  const { age, sex } = holdsSex ? splitCell(cell) : { age: cell, sex: '' };
-  const amount = age.normalize('NFKC').replace(',', '.');
-  const typedSex = sex || cells.patientSex;
-  return {
-    patientAge: unit && /\d$/.test(amount) ? `${amount} ${unit}` : amount,
-    patientSex: parseSex(typedSex),
-    problem: problemWith(amount, typedSex),
+function problemWith(sexes: string[]): string | undefined {
+  const unknown = sexes.find(sex => !parseSex(sex));
+  if (unknown) return `Sex ${quoted(unknown)}: Write F, M or Other.`;
+  return new Set(sexes.map(parseSex)).size > 1
+    ? `The sex is given as both ${sexes.map(quoted).join(' and ')}.`
+    : undefined;
+}
+
+/**
+ * Returns a reader of an entry's sex, and of its age as text. `heading` is the age column's, in
+ * words. The reader gives undefined while it is asking what "22 M" means.
+ */
+export function createAgeAndSexReader(heading: string, entries: Entry[], questions: Questions) {
+  const unit = /\bage (?:in )?(months?|mths|weeks?|wks|days?)$/.exec(heading)?.[1];
+  const holdsSex =
+    /\b(sex|gender)\b/.test(heading) ||
+    (entries.every(({ values }) => !values.patientSex) &&
+      entries.map(ageCell).some(cell => !parseAge(cell) && splitCell(cell).sex));
+
+  function endsInSex(entry: Entry, cell: string): boolean | undefined {
+    if (!parseAge(cell)) return true;
+    const [, number] = NUMBER_AND_M.exec(cell) ?? [];
+    if (!number) return false;
+    if (holdsSex) return true;
+    const sex = parseSex(entry.values.patientSex);
+    if (sex && (sex !== 'M' || Number(number) <= INFANT_MONTHS)) return false;
+    const answer = questions.choose(entry.row, {
+      kind: 'detail',
+      key: 'ages that end in M',
+      title: `Which age is ${quoted(cell)}?`,
+      options: [
+        { value: 'male', label: `${number} ${unit ?? 'years'}, male` },
+        { value: 'months', label: `${number} months` },
+      ],
+    });
+    return answer === undefined ? undefined : answer === 'male';
+  }
+
+  return (entry: Entry): { age: string; sex: Sex | null; problem?: string } | undefined => {
+    const cell = ageCell(entry);
+    const isSplit = endsInSex(entry, cell);
+    if (isSplit === undefined) return undefined;
+    const { age, sex } = isSplit ? splitCell(cell) : { age: cell, sex: '' };
+    const sexes = [sex, entry.values.patientSex].filter(it => !saysNotStated(it));
+    return {
+      age: unit && /\d$/.test(age) ? `${age} ${unit}` : age,
+      sex: parseSex(sexes[0] ?? ''),
+      problem: problemWith(sexes),
+    };
   };
 }

@@ -5,7 +5,7 @@ import { quoted } from '@/lib/tables';
 import { readCollected, type Readings } from './dates';
 import type { Entry } from './entries';
 
-type DatedEntry = Entry & { readings: Readings };
+export type DatedEntry = Entry & { readings: Readings };
 
 const momentsOf = ({ readings }: DatedEntry) => Object.values(readings).filter(at => at !== null);
 

@@ -24,7 +24,7 @@ const SPELLINGS: [
   (a: string, b: string, c: string | undefined, order: DateOrder) => Day,
 ][] = [
   [/\b(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?:t|\b)/, (year, month, day = '') => [year, month, day]],
-  [/\b(20\d\d)(\d\d)(\d\d)\b/, (year, month, day = '') => [year, month, day]],
+  [/\b((?:19|20)\d\d)(\d\d)(\d\d)\b/, (year, month, day = '') => [year, month, day]],
   [
     new RegExp(`\\b${DAY_OF_MONTH}[-/. ]?${MONTH}${YEAR}`),
     (day, month, year) => [year, monthNumber(month), day],
@@ -43,6 +43,7 @@ const SPELLINGS: [
 const WITH_ZONE = /^\d{4}-\d\d-\d\d[t ]\d\d:[\d:.]+(?:z|[+-]\d\d:\d\d)$/;
 /** What a spreadsheet shows for a date that has lost its format: days since 1900. */
 const SERIAL = /^([45]\d{4})(\.\d+)?$/;
+const serialDay = (days: string) => new Date(1899, 11, 30 + Number(days));
 /** How a database writes a date that has no time. */
 const MIDNIGHT = /[ t](?:0?0:00(?::00(?:\.0+)?)?|12:00(?::00)? am)$/i;
 const RECENT = 7 * DAY;
@@ -73,11 +74,35 @@ function asTypedDayFirst(date: string, usual: Date): string {
   );
 }
 
-function atTime(day: Date, text: string, usual: Date): number | null {
-  const typed = text
+const clockText = (text: string) =>
+  text
     .replace(FILLER, ' ')
     .replace(/(:\d\d):\d\d(?:\.\d+)?/, '$1')
     .trim();
+
+/** The day that some text spells, if any, and the text without it. */
+function findDay(text: string, order: DateOrder): { day?: Day; rest: string } {
+  for (const [spelling, toDay] of SPELLINGS) {
+    const [written, a = '', b = '', c] = spelling.exec(text) ?? [];
+    if (written) return { day: toDay(a, b, c, order), rest: text.replace(written, ' ') };
+  }
+  return { rest: text };
+}
+
+function joinCells(date: string, time: string): string {
+  const parts = time ? [date.replace(MIDNIGHT, ''), time] : [date];
+  return oneLine(parts.filter(Boolean).join(' at ')).toLowerCase();
+}
+
+/** A row's time of day, with its text in lower case, or null if it has none. */
+export function writtenClock(date: string, time: string) {
+  const typed = clockText(findDay(joinCells(date.replace(SERIAL, ''), time), 'day-first').rest);
+  const clock = parseClock(typed);
+  return clock && { ...clock, typed };
+}
+
+function atTime(day: Date, text: string, usual: Date): number | null {
+  const typed = clockText(text);
   const clock = typed
     ? parseClock(typed)
     : { hours: usual.getHours(), minutes: usual.getMinutes() };
@@ -87,21 +112,19 @@ function atTime(day: Date, text: string, usual: Date): number | null {
 function readMoment(date: string, time: string, order: DateOrder, usual: Date): number | null {
   const [, days, ownFraction] = SERIAL.exec(date) ?? [];
   if (days) {
-    const day = new Date(1899, 11, 30 + Number(days));
+    const day = serialDay(days);
     const fraction = time ? /^0\.\d+$/.exec(time)?.[0] : ownFraction;
     return fraction
       ? day.setMinutes(Math.round((Number(fraction) * DAY) / MINUTE))
       : atTime(day, time, usual);
   }
 
-  const parts = time ? [date.replace(MIDNIGHT, ''), time] : [date];
-  const text = oneLine(parts.filter(Boolean).join(' at ')).toLowerCase();
+  const text = joinCells(date, time);
   if (WITH_ZONE.test(text)) return Date.parse(text.toUpperCase().replace(' ', 'T')) || null;
-  for (const [spelling, toDay] of SPELLINGS) {
-    const [written, a = '', b = '', c] = spelling.exec(text) ?? [];
-    if (!written) continue;
-    const day = readDay(toDay(a, b, c, order), usual);
-    return day && atTime(day, text.replace(written, ' '), usual);
+  const found = findDay(text, order);
+  if (found.day) {
+    const day = readDay(found.day, usual);
+    return day && atTime(day, found.rest, usual);
   }
   // A time alone must look like one if it stands under the date: "8.01" may be 8 January.
   return !date || /:|[ap]\.?m/i.test(date) ? atTime(usual, text, usual) : null;
@@ -117,6 +140,19 @@ export const readCollected = (date: string, time: string, usual: number): Readin
   ),
   'month-first': readMoment(date, time, 'month-first', new Date(usual)),
 });
+
+/** A date of birth needs its year. Of two digits, it is the latest that is not after `usual`'s. */
+export function readBirthDate(typed: string, usual: number): Readings {
+  const today = new Date(usual);
+  function read(order: DateOrder) {
+    if (/^\d{5}$/.test(typed)) return serialDay(typed).getTime();
+    const [year, month = '', day = ''] = findDay(joinCells(typed, ''), order).day ?? [];
+    if (!year) return null;
+    const century = Number(year) > today.getFullYear() % 100 ? '19' : '20';
+    return readDay([year.padStart(4, century), month, day], today)?.getTime() ?? null;
+  }
+  return { 'day-first': read('day-first'), 'month-first': read('month-first') };
+}
 
 export const readsTwoWays = (readings: Readings): readings is Record<DateOrder, number> =>
   DATE_ORDERS.every(order => readings[order] !== null) &&

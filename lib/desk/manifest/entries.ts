@@ -1,14 +1,24 @@
 import { normalizeCode } from '@/lib/codes';
-import { fieldsOf, valueOrBlank, quoted, spoiledCode, type TableRecord } from '@/lib/tables';
+import { sampleCodeSchema } from '@/lib/samples/sample';
+import {
+  fieldsOf,
+  headingWords,
+  quoted,
+  spoiledCode,
+  type TableRecord,
+  valueOrBlank,
+} from '@/lib/tables';
 
-import { MANIFEST_LAYOUT, type ManifestField } from './layout';
+import { ABOUT_A_TEST, MANIFEST_LAYOUT, type ManifestField, REMARKS } from './layout';
 
+type FileRow = TableRecord<ManifestField>;
 type Values = Record<ManifestField, string>;
 
 /** One sample as the file has it, which may be on a row for each of its tests. */
 export interface Entry {
   /** Its first row. */
   row: number;
+  rows: FileRow[];
   values: Values;
   /** Any of these withholds the whole sample, or it would be registered short of a test. */
   faults: { row: number; message: string }[];
@@ -16,6 +26,14 @@ export interface Entry {
 
 const DETAILS = fieldsOf(MANIFEST_LAYOUT).filter(field => field !== 'testCodes');
 
+/** A blank form may come with these filled in on every row. */
+const PREFILLED: ManifestField[] = ['client', 'ward', 'urgent'];
+/** Headings of what tells one line of a sheet from the next, such as a serial or bill number. */
+const IDENTIFIES = /\b(no|number|id|name|sr|sl|sno|serial)\b|^$/;
+
+const TEST_UNKNOWN = 'A formula has failed where this row names a test.';
+const NO_OWNER =
+  'This row has tests but no sample code or patient. Repeat the code if they belong to the sample above.';
 const OWNER_UNKNOWN = 'A formula has failed in this row, so it is not clear whose tests these are.';
 
 /** A code or phone number that a spreadsheet wrote as an amount: "9,87,65,43,210.00". */
@@ -23,6 +41,8 @@ const plainDigits = (text: string) =>
   /^(?:\d{4,}|\d{1,3}(?:,\d{2,3})+,\d{3})(?:\.0+)?$/.test(text)
     ? text.replace(/,|\.0+$/g, '')
     : text;
+
+export const storedCode = (cell: string) => sampleCodeSchema.safeParse(plainDigits(cell)).data;
 
 function cleanValues(values: Values): Values {
   const cleaned = { ...values };
@@ -33,46 +53,83 @@ function cleanValues(values: Values): Values {
   return {
     ...cleaned,
     code: plainDigits(cleaned.code),
+    hospitalNumber: plainDigits(cleaned.hospitalNumber),
     patientMobile: plainDigits(cleaned.patientMobile),
   };
 }
 
-/** Adds a further row's tests and details. Returns how it contradicts the entry, if it does. */
+/** Adds a further row's details. Returns how it contradicts the entry, if it does. */
 function mergeRowInto(entry: Entry, values: Values): string | null {
-  for (const field of DETAILS) {
+  // Each test may have a priority of its own.
+  entry.values.urgent += `\n${values.urgent}`;
+  for (const field of DETAILS.filter(it => it !== 'urgent')) {
     entry.values[field] ||= values[field];
     const [before, now] = [entry.values[field], values[field]];
     if (now && normalizeCode(now) !== normalizeCode(before)) {
       return `Row ${entry.row} has the same sample code, but ${quoted(before)} where this row has ${quoted(now)}.`;
     }
   }
-  entry.values.testCodes += `\n${values.testCodes}`;
   return null;
 }
 
-export function gatherEntries(records: TableRecord<ManifestField>[]): Entry[] {
+/**
+ * Merged cells leave a sample's further tests on the rows straight below it, with nothing before
+ * them. Anything else in such a row, even a serial number or "NA", may make it another patient's.
+ */
+function createContinuationTest(headings: string[], testColumns: number[]) {
+  const first = Math.min(...testColumns);
+  const mayBeFilled = headings
+    .map(headingWords)
+    .map(
+      (words, at) =>
+        testColumns.includes(at) ||
+        ABOUT_A_TEST.test(words) ||
+        REMARKS.test(words) ||
+        (at > first && !IDENTIFIES.test(words))
+    );
+  return ({ cells, values }: FileRow) =>
+    DETAILS.every(field => field === 'urgent' || !values[field]) &&
+    cells.every((cell, at) => !cell || mayBeFilled[at]);
+}
+
+export function gatherEntries(
+  records: FileRow[],
+  headings: string[],
+  testColumns: number[]
+): Entry[] {
+  const continuesAbove = createContinuationTest(headings, testColumns);
   const entries: Entry[] = [];
   const byCode = new Map<string, Entry>();
-  const byRow = new Map<number, Entry>();
+  const byRow = new Map<number, Entry | undefined>();
 
-  for (const { row, values: written, fault, failedFormula } of records) {
-    const values = cleanValues(written);
-    const hasDetails = DETAILS.some(field => values[field]);
-    if (!hasDetails && !values.testCodes) continue;
+  for (const record of records) {
+    const { row, cells, failedColumns } = record;
+    const above = continuesAbove(record) ? byRow.get(row - 1) : undefined;
+    if (record.setAside) {
+      byRow.set(row, above);
+      continue;
+    }
+    const values = cleanValues(record.values);
+    const hasDetails = DETAILS.some(field => values[field] && !PREFILLED.includes(field));
+    if (!hasDetails && !testColumns.some(at => cells[at])) continue;
 
-    // Merged cells leave a sample's further tests alone on the rows straight below it.
-    const code = normalizeCode(values.code);
-    const earlier = hasDetails ? byCode.get(code) : byRow.get(row - 1);
-    const entry = earlier ?? { row, values, faults: [] };
+    const code = storedCode(values.code) ?? normalizeCode(values.code);
+    const earlier = above ?? byCode.get(code);
+    const entry = earlier ?? { row, rows: [], values, faults: [] };
     if (!earlier) entries.push(entry);
     if (code) byCode.set(code, entry);
     byRow.set(row, entry);
+    entry.rows.push(record);
 
-    const ownerless = failedFormula && !hasDetails ? OWNER_UNKNOWN : null;
-    const message =
-      fault ?? ownerless ?? spoiledCode(code) ?? (earlier && mergeRowInto(earlier, values));
-    const effect = earlier ? ` Row ${earlier.row} is left out with it.` : '';
-    if (message) entry.faults.push({ row, message: message + effect });
+    const message = [
+      record.fault,
+      !hasDetails && failedColumns.length > 0 && OWNER_UNKNOWN,
+      !hasDetails && !earlier && NO_OWNER,
+      failedColumns.some(at => testColumns.includes(at)) && TEST_UNKNOWN,
+      spoiledCode(code),
+      earlier && mergeRowInto(earlier, values),
+    ].find(Boolean);
+    if (message) entry.faults.push({ row, message });
   }
   return entries;
 }

@@ -1,5 +1,15 @@
 export { DATE_ORDERS } from './dates';
-export { MANIFEST_LAYOUT } from './layout';
-export type { DateQuestion, ManifestAnswers, ManifestQuestion, TestQuestion } from './questions';
-export { type Manifest, readManifest } from './read-manifest';
+export { MANIFEST_LAYOUT, type ManifestField } from './layout';
+export { createMenuLookup } from './menu-lookup';
+export { type KnownSample, type ManifestPlan, planManifest } from './plan';
+export type {
+  ChoiceQuestion,
+  DateQuestion,
+  ManifestAnswers,
+  ManifestQuestion,
+  TestQuestion,
+} from './questions';
+export type { ManifestSample } from './read-entry';
+export { readManifest } from './read-manifest';
 export { manifestTemplate } from './template';
+export { verdictOn } from './verdict';

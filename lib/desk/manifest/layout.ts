@@ -9,7 +9,12 @@ export type ManifestField =
   | 'testCodes'
   | 'date'
   | 'time'
-  | 'referringDoctor';
+  | 'referringDoctor'
+  | 'hospitalNumber'
+  | 'ward'
+  | 'urgent'
+  | 'birthDate'
+  | 'client';
 
 const NOT_THE_PATIENT =
   /\b(tests?|investigations?|client|account|cent(re|er)|hospital|doctor|dr|ref\w*|phlebo\w*|father|husband)\b/;
@@ -17,6 +22,15 @@ const NOT_COLLECTION = /\b(birth|report\w*|due|dispatch\w*|receiv\w+|bill\w*|lmp
 
 const PATIENTS = '((patients?|pt) )?';
 const TESTS = '(test|investigation)s?';
+const ORDERS = '(test|investigation|profile|package|panel)s?';
+const FURTHER = '(additional|other|extra|special|add ?on|outsourced?)';
+const CLIENT = '(client|account|customer|franchisee?|(collection )?cent(re|er))';
+
+export const TEST_WORD = new RegExp(`\\b${ORDERS}\\d*\\b|\\badd ?ons?\\b`);
+export const REMARKS = /\b(remark|note|comment|instruction)s?\b/;
+/** Headings of what a sheet says about each test, which name neither a test nor a patient. */
+export const ABOUT_A_TEST =
+  /\b((sample|specimen) type|type of (sample|specimen)|containers?|dept|department|method|price|rate|amount|mrp|cost|charges?|qty|count|tat|status|date|(no|number) of)\b|^(sample|specimen|tube|vial)s?( type)?$/;
 
 /** The report is sent to this number, so a heading with any other word may be someone else's. */
 const patientsPhone = (kinds: string) =>
@@ -61,13 +75,13 @@ export const MANIFEST_LAYOUT: Layout<ManifestField> = {
     label: 'Tests',
     required: true,
     headings: [
-      /^(test|investigation) ?codes?$/,
+      /^(test|investigation) ?codes?( ?1)?$/,
       new RegExp(
         `^${TESTS}( ?(names?|code|required|requested|ordered|advised))?( ?1)?$|^name of (the )?tests?$`
       ),
     ],
     continuedIn: new RegExp(
-      `^${TESTS}( ?(name|code))? ?\\d+$|^(additional|other|extra) ${TESTS}$|^(profile|package)s?( name)?$`
+      `^(${FURTHER} )?${ORDERS}( ?(names?|codes?|required|requested|ordered|advised))?( ?\\d+)?$|^name of (the )?tests?$`
     ),
     spillsOver: true,
   },
@@ -93,5 +107,25 @@ export const MANIFEST_LAYOUT: Layout<ManifestField> = {
     label: 'Referring doctor',
     headings: [/\b(doctor|dr|physician|consultant|referrer)\b|\bref\w* by\b/],
     except: /\b(mobile|mob|phone|contact|code|id|email)\b/,
+  },
+  hospitalNumber: {
+    label: 'Hospital number',
+    headings: [
+      /\b(uhid|mrn)\b|^(hospital|hosp|mr|mrd|cr|medical record) (no|number|id)$/,
+      /^(patient|pt) ?id$/,
+    ],
+  },
+  ward: { label: 'Ward', headings: [/\bward\b/] },
+  urgent: { label: 'Priority', headings: [/\b(priority|urgent|urgency|stat)\b/] },
+  birthDate: {
+    label: 'Date of birth',
+    headings: [new RegExp(`^${PATIENTS}(dob|birth ?date|date of birth)\\b`)],
+  },
+  client: {
+    label: 'Client',
+    headings: [
+      new RegExp(`^${CLIENT}( name)?$|^name of (the )?${CLIENT}$`),
+      new RegExp(`^${CLIENT} (code|id)$`),
+    ],
   },
 };

@@ -1,54 +1,44 @@
-import type { z } from 'zod';
+import { uniq } from 'es-toolkit/array/uniq';
 
-import type { LabTest } from '@/lib/menu/lab-test';
-import { type Registration, registrationSchema } from '@/lib/samples/sample';
-import {
-  headingOf,
-  listProblems,
-  oneLine,
-  type Problem,
-  quoted,
-  readRecords,
-  type Table,
-} from '@/lib/tables';
+import { listProblems, type Problem, readRecords, type Table } from '@/lib/tables';
 
-import { describeAgeColumn, readAgeAndSex } from './age-and-sex';
+import { type NamedAccount, NO_ACCOUNT, settleAccounts } from './clients';
 import { withDates } from './dated-entries';
-import { provenOrder } from './dates';
-import { type Entry, gatherEntries } from './entries';
+import { type Entry, gatherEntries, storedCode } from './entries';
 import { MANIFEST_LAYOUT, type ManifestField } from './layout';
+import type { MenuLookup } from './menu-lookup';
 import { type ManifestAnswers, type ManifestQuestion, Questions } from './questions';
-import { createTestListReader, type ResolveTest } from './test-list';
+import { createEntryReader, type ManifestSample } from './read-entry';
+import { settleTestColumns } from './test-columns';
 
 export interface ManifestContext {
+  /** The account that the agent chose for the box. It may be empty if the file names its clients. */
   clientAccountId: string;
+  /** The accounts that a Client column may name. */
+  accounts: NamedAccount[];
   /** The agent's date and time for the box. A row takes from it whichever it leaves out. */
   collectedAt: number;
-  resolveTest: ResolveTest;
+  menu: MenuLookup;
 }
 
 export interface Manifest {
-  /** Ready to register. A sample with a problem or an open question is not among them. */
-  samples: { row: number; registration: Registration; tests: LabTest[] }[];
+  /** Read in full. A sample with a problem or an open question is not among them. */
+  samples: ManifestSample[];
   problems: Problem[];
   questions: ManifestQuestion[];
+  /** Every sample code in the file, whatever is answered or put back. */
+  codes: string[];
+  unreadColumns: number[];
 }
 
-/** The registration form's own message, led by the column and the cell that it is about. */
-function describeIssue({ path, message, code }: z.core.$ZodIssue, { values }: Entry): string {
-  if (path[0] === 'collectedAt') {
-    const advice = code === 'invalid_type' ? 'Write it like 14 Mar 2026, 8:05 am.' : message;
-    return `Collected ${quoted(`${values.date} ${values.time}`)}: ${advice}`;
-  }
-  const field = path[0] as ManifestField;
-  return values[field]
-    ? `${MANIFEST_LAYOUT[field].label} ${quoted(values[field])}: ${message}`
-    : message;
+/** A problem withholds its whole sample, so the first one names the sample's other rows. */
+function withOtherRows({ rows }: Entry, problems: Problem[]): Problem[] {
+  const [first, ...rest] = problems;
+  const others = rows.map(({ row }) => row).filter(row => !problems.some(it => it.row === row));
+  if (!first || others.length === 0) return problems;
+  const subject = others.length === 1 ? `Row ${others[0]} is` : `Rows ${others.join(', ')} are`;
+  return [{ ...first, message: `${first.message} ${subject} left out with it.` }, ...rest];
 }
-
-const oncePerCode = (tests: LabTest[]) => [
-  ...new Map(tests.map(test => [test.code, test])).values(),
-];
 
 /**
  * Reads a table opened with `MANIFEST_LAYOUT`, again with each answer. Throws an AppError if the
@@ -59,48 +49,43 @@ export function readManifest(
   context: ManifestContext,
   answers: ManifestAnswers = {}
 ): Manifest {
+  const questions = new Questions(answers);
   const records = readRecords(table, MANIFEST_LAYOUT);
-  const entries = withDates(gatherEntries(records), context.collectedAt);
-  const problems: Problem[] = entries.flatMap(({ faults }) => faults);
-  const sound = entries.filter(({ faults }) => faults.length === 0);
-
-  const questions = new Questions(answers, provenOrder(sound.map(({ readings }) => readings)));
-  const readTestList = createTestListReader(context.resolveTest);
-  const ageColumn = describeAgeColumn(
-    headingOf(table, 'patientAge'),
-    entries.map(({ values }) => values)
+  const {
+    read: testColumns,
+    unread,
+    undecided,
+  } = settleTestColumns(table, records, context.menu, questions);
+  const entries = withDates(
+    gatherEntries(records, table.headings, [...testColumns, ...undecided]),
+    context.collectedAt
   );
-  const samples: Manifest['samples'] = [];
+  const accountIds = settleAccounts(entries, context, questions);
+  const sound = entries.filter(({ faults }) => faults.length === 0);
+  const readEntry = createEntryReader(
+    { ...context, table, testColumns, entries: sound },
+    questions
+  );
 
-  for (const entry of sound) {
-    const { row, values, readings } = entry;
-    const collectedAt = questions.settleDate(
-      row,
-      oneLine(`${values.date} ${values.time}`),
-      readings
-    );
-    const chosen = readTestList(values.testCodes).map(listed => questions.settleTest(row, listed));
-    const tests = oncePerCode(chosen.flatMap(answer => answer ?? []));
-    const { problem, ...ageAndSex } = readAgeAndSex(values, ageColumn);
-    const { data: registration, error } = registrationSchema.safeParse({
-      ...values,
-      ...ageAndSex,
-      clientAccountId: context.clientAccountId,
-      testCodes: tests.map(({ code }) => code),
-      collectedAt,
-    });
-
-    // Each field gets one message at most, and none while it waits for an answer.
-    const unsettled = new Set<PropertyKey | undefined>();
-    if (collectedAt === undefined) unsettled.add('collectedAt');
-    if (chosen.includes(undefined)) unsettled.add('testCodes');
-    for (const issue of error?.issues ?? []) {
-      if (!unsettled.has(issue.path[0]))
-        problems.push({ row, message: describeIssue(issue, entry) });
-      unsettled.add(issue.path[0]);
-    }
-    if (problem) problems.push({ row, message: problem });
-    else if (registration && unsettled.size === 0) samples.push({ row, registration, tests });
+  const samples: ManifestSample[] = [];
+  function problemsOf(entry: (typeof entries)[number], accountId: string | undefined): Problem[] {
+    const { row, rows, faults } = entry;
+    if (faults.length > 0) return faults;
+    if (accountId === NO_ACCOUNT) return [{ row, message: 'You chose no account for this row.' }];
+    const { sample, problems } = readEntry(entry, accountId);
+    if (rows.some(({ cells }) => undecided.some(at => cells[at]))) return [];
+    if (sample) samples.push(sample);
+    return problems.map(message => ({ row, message }));
   }
-  return { samples, problems: listProblems(table, problems), questions: questions.list() };
+  const problems = entries.flatMap((entry, at) =>
+    withOtherRows(entry, problemsOf(entry, accountIds[at]))
+  );
+
+  return {
+    samples,
+    problems: listProblems(table, problems),
+    questions: questions.list(),
+    codes: uniq(records.flatMap(({ values }) => storedCode(values.code) ?? [])),
+    unreadColumns: unread,
+  };
 }

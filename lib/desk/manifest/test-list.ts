@@ -3,8 +3,9 @@ import { memoize } from 'es-toolkit/function/memoize';
 import type { Resolution } from '@/lib/menu/search';
 import { oneLine } from '@/lib/tables';
 
-export type ResolveTest = (typed: string) => Resolution;
-export type ListedTest = Resolution & { typed: string };
+type ResolveTest = (typed: string) => Resolution;
+/** `note` says why a wording is in doubt, where the menu alone would not doubt it. */
+export type ListedTest = Resolution & { typed: string; note?: string };
 
 /** The most comma-separated parts that are tried as one name. */
 const LONGEST_NAME = 4;
@@ -19,12 +20,6 @@ function commaParts(text: string): string[] {
   }
   return parts;
 }
-
-/** Alone in a further column, "NA" is sodium or no test at all. */
-const doubtNA = (listed: ListedTest): ListedTest =>
-  listed.sure && listed.typed === 'NA'
-    ? { typed: listed.typed, sure: false, candidates: [listed.test] }
-    : listed;
 
 /** Returns a reader of cells that list tests. It looks each wording up only once. */
 export function createTestListReader(resolve: ResolveTest): (cell: string) => ListedTest[] {
@@ -52,12 +47,10 @@ export function createTestListReader(resolve: ResolveTest): (cell: string) => Li
     return listed;
   }
 
-  return cell => {
-    const listed = cell
+  return cell =>
+    cell
       .split(/[;|\n]/)
       .map(oneLine)
       .filter(text => /[^-–—. ]/.test(text))
       .flatMap(readCommaList);
-    return /\nNA$/m.test(cell) ? listed.map(doubtNA) : listed;
-  };
 }

@@ -15,7 +15,7 @@ export interface MenuPlan {
   added: LabTest[];
   changed: MenuChange[];
   unchanged: LabTest[];
-  /** Active tests that the file does not mention, not even in a row with a problem. */
+  /** Active tests that the file does not mention, not even in a row that is left out. */
   absent: LabTest[];
   /** The file's own, and rows left out because it is unclear which test they are. */
   problems: Problem[];
@@ -25,8 +25,9 @@ export interface MenuPlan {
 export function planMenuImport(stored: LabTest[], file: MenuFile): MenuPlan {
   const { namesakes, match, withDerivedCode } = createMatcher(stored, file.rows);
   const uncoded = file.rows.filter(row => !row.states.code).map(row => row.test);
-  const byName = [...uncoded, ...file.problems].flatMap(({ code = '' }) => namesakes(code));
-  const mentioned = new Set([...file.tests, ...file.problems, ...byName].map(({ code }) => code));
+  const leftOut = [...file.problems, ...file.setAside];
+  const byName = [...uncoded, ...leftOut].flatMap(({ code = '' }) => namesakes(code));
+  const mentioned = new Set([...file.tests, ...leftOut, ...byName].map(({ code }) => code));
 
   const added: LabTest[] = [];
   const updates: Omit<MenuChange, 'fields'>[] = [];

@@ -21,6 +21,8 @@ export interface MenuFile {
   problems: (Problem & Pick<RowProblem, 'code'>)[];
   /** The row behind each test, from which an import is planned. */
   rows: MenuRow[];
+  /** The tests of hidden and struck-out rows, which are neither imported nor absent. */
+  setAside: Pick<RowProblem, 'code'>[];
 }
 
 /** Why a later row with the same code is not a plain repeat. */
@@ -64,6 +66,7 @@ export function readMenuTable(table: Table<MenuField>): MenuFile {
     aliases: headingOf(table, 'aliases'),
   };
   const problems: RowProblem[] = [];
+  const setAside: MenuFile['setAside'] = [];
   const byCode = new Map<string, { first: MenuRow; repeats: MenuRow[] }>();
 
   for (const record of readRecords(table, MENU_LAYOUT)) {
@@ -71,7 +74,8 @@ export function readMenuTable(table: Table<MenuField>): MenuFile {
     // A department's heading or a page number, in a column of its own.
     if (!code && !name && !mrp) continue;
     const read = readRow(record, headings);
-    if ('message' in read) problems.push(read);
+    if (record.setAside) setAside.push('message' in read ? read : read.test);
+    else if ('message' in read) problems.push(read);
     else if (byCode.has(read.test.code)) byCode.get(read.test.code)?.repeats.push(read);
     else byCode.set(read.test.code, { first: read, repeats: [] });
   }
@@ -81,6 +85,7 @@ export function readMenuTable(table: Table<MenuField>): MenuFile {
   return {
     tests: rows.map(({ test }) => test),
     rows,
+    setAside,
     problems: listProblems(table, problems.concat(settled.flatMap(code => code.problems))),
   };
 }

@@ -17,3 +17,13 @@ export function withSheetXml(bytes, rewrite) {
   const parts = unzipSync(bytes);
   return zipSync({ ...parts, [FIRST_SHEET]: strToU8(rewrite(strFromU8(parts[FIRST_SHEET]))) });
 }
+
+/** The workbook with these rows of its first sheet hidden, as a filter leaves them. */
+export const withHiddenRows = (bytes, ...rows) =>
+  withSheetXml(bytes, xml =>
+    xml.replace(/<row r="(\d+)"/g, (tag, row) =>
+      rows.includes(Number(row)) ? `${tag} hidden="1"` : tag
+    )
+  );
+
+export const struck = value => ({ value, textDecoration: { strikethrough: true } });

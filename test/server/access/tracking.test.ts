@@ -19,6 +19,7 @@ afterAll(closeApps);
 test('who may call samples', async () => {
   expect(await whoMayCall(callers, sampleCalls)).toEqual({
     register: STAFF,
+    checkCodes: STAFF,
     move: STAFF,
     receiveByCode: STAFF,
     edit: STAFF,

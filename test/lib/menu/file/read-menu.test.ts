@@ -61,6 +61,7 @@ describe('a laboratory’s own price list', () => {
     expect(await readMenuFile(await bytes(), `rates.${format}`)).toStrictEqual({
       problems: [],
       rows: expect.any(Array),
+      setAside: [],
       tests: [
         {
           code: '0071',

@@ -1,0 +1,58 @@
+import { addHours } from 'date-fns/addHours';
+
+import { serverNow } from '@/lib/clock';
+import { quoted } from '@/lib/tables';
+import { formatClock } from '@/lib/time';
+
+import { writtenClock } from './dates';
+import type { Entry } from './entries';
+import type { Questions } from './questions';
+
+/** One sheet can run from 9:00 to 2:30, so an answer serves only the hours near its own. */
+const SPANS = [
+  [1, 4],
+  [5, 7],
+  [8, 11],
+] as const;
+const FIRST_USUAL_HOUR = 6;
+const saysHalf = ({ typed }: { typed: string }) => /[ap]/.test(typed);
+
+/**
+ * Returns a function that takes an entry's time as read on a 24-hour clock, and settles whether a
+ * bare "2:30" is after noon. It gives undefined while that is being asked.
+ */
+export function createHalfOfDayReader(entries: Entry[], questions: Questions) {
+  const clockOf = ({ values }: Entry) => writtenClock(values.date, values.time);
+  const clocks = entries.flatMap(entry => clockOf(entry) ?? []);
+  const stated = clocks.filter(saysHalf).map(({ hours }) => hours);
+  const counts24 = stated.length === 0 && clocks.some(({ hours }) => hours > 12);
+  const padsHours = stated.length === 0 && clocks.some(({ typed }) => /^0[6-9]/.test(typed));
+  const amongStated = (hour: number) =>
+    stated.some(it => it <= hour + 1) && stated.some(it => it >= hour - 1);
+
+  return (entry: Entry, morning: number): number | undefined => {
+    const clock = clockOf(entry);
+    if (!clock || saysHalf(clock) || counts24) return morning;
+    const { hours, typed } = clock;
+    const span = SPANS.find(([first, last]) => hours >= first && hours <= last);
+    if (!span) return morning;
+
+    const evening = addHours(morning, 12).getTime();
+    if (amongStated(hours) !== amongStated(hours + 12))
+      return amongStated(hours) ? morning : evening;
+    if (hours >= FIRST_USUAL_HOUR && (padsHours || evening > serverNow())) return morning;
+
+    const half = questions.choose(entry.row, {
+      kind: 'detail',
+      key: `hours from ${span[0]}`,
+      title: `Which time is ${quoted(typed)}?`,
+      note: `The answer serves every time from ${span[0]}:00 to ${span[1]}:59.`,
+      options: [
+        { value: 'am', label: formatClock(morning) },
+        { value: 'pm', label: formatClock(evening) },
+      ],
+    });
+    if (!half) return undefined;
+    return half === 'pm' ? evening : morning;
+  };
+}

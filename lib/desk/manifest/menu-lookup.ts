@@ -1,0 +1,23 @@
+import { memoize } from 'es-toolkit/function/memoize';
+
+import { normalizeCode } from '@/lib/codes';
+import type { LabTest } from '@/lib/menu/lab-test';
+import type { MenuSearch } from '@/lib/menu/search';
+
+import { createTestListReader } from './test-list';
+
+export const namesOf = ({ code, name, aliases }: LabTest) => [code, name, ...aliases];
+
+/** What a manifest asks of the menu. It remembers, because the file is read again at each answer. */
+export function createMenuLookup(tests: LabTest[], search: MenuSearch) {
+  const names = new Set(tests.flatMap(namesOf).map(normalizeCode));
+  return {
+    readList: createTestListReader(search.resolve),
+    /** Whether a test is called exactly this. It is cheap enough to ask of every cell. */
+    names: (text: string) => names.has(normalizeCode(text)),
+    /** Whether a search for it finds any test. */
+    finds: memoize((text: string) => search(text, { limit: 1 }).length > 0),
+  };
+}
+
+export type MenuLookup = ReturnType<typeof createMenuLookup>;
