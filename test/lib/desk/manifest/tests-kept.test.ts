@@ -135,7 +135,8 @@ test('no test is moved to another patient, or dropped in silence', async () => {
         const rows = [{ start: 'patient', tests: ['CBC', ''] }, ...rest].map(
           ({ start, tests }, at) => {
             const row = at + 2;
-            if (start !== 'blank') owner = `S${row}`;
+            // An empty row ends a sample too.
+            if (start !== 'blank' || !tests.some(Boolean)) owner = `S${row}`;
             const cells = {
               patient: `${at},S${row},Asha`,
               blank: ',,',
