@@ -37,3 +37,13 @@ export const splitSampleCodes = (list: string): string[] =>
     .split(/[\t\n\r,;]/)
     .flatMap(line => normalizeCode(line).match(CODE_IN_LINE) ?? [])
     .map(cleanSampleCode);
+
+/** What codes share if they differ only in separators or leading zeros. It never identifies one. */
+export const looseCode = (code: string): string =>
+  code.replace(/[^A-Z0-9]/g, '').replace(/(^|[A-Z])0+(?=\d)/g, '$1');
+
+/** The loose codes that a scan may stand for: also without a pasted heading, or Codabar's end letters. */
+export const looseReadings = (scanned: string): string[] =>
+  [scanned, scanned.replace(/^\S+ /, ''), scanned.replace(/^[A-D](\d+)[A-D]$/, '$1')]
+    .map(looseCode)
+    .filter(code => /\d/.test(code));

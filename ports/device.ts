@@ -86,8 +86,12 @@ export interface PdfViewProps {
 }
 
 export interface ScannerProps {
+  /** A code counts only if its middle is at least this far inside the view's edges. */
+  margin: number;
   /** Fires for as long as a code is in view, so the same code can come many times. */
   onCode(code: string): void;
+  /** The same for a code that was read with no position, and so may lie outside the view. */
+  onUnplaced(code: string): void;
   onDenied(): void;
 }
 

@@ -1,8 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
 import { FormProvider } from 'react-hook-form';
 
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useRegistration } from '@/hooks/desk/useSampleForms';
+import { useRegistration } from '@/hooks/desk/useRegistration';
 import type { Sample } from '@/lib/samples/sample';
 
 import { DetailFields } from './DetailFields';
@@ -10,7 +11,8 @@ import { OriginFields } from './OriginFields';
 
 /** With a rejected sample, the form starts from its details and registers its replacement. */
 export function RegisterSample({ sample: rejected }: { sample?: Sample }) {
-  const { form, andOpen, andNext } = useRegistration(rejected);
+  const { scanned } = useLocalSearchParams<{ scanned?: string }>();
+  const { form, andOpen, andNext } = useRegistration(rejected, scanned);
   return (
     <FormProvider {...form}>
       <Screen
@@ -18,10 +20,10 @@ export function RegisterSample({ sample: rejected }: { sample?: Sample }) {
         subtitle={rejected ? `For ${rejected.code}` : 'From the client’s requisition'}
         footer={
           <ButtonRow>
-            {!rejected && (
+            {!rejected && !scanned && (
               <Button label="Register and next" variant="secondary" className="grow" {...andNext} />
             )}
-            <Button label="Register" icon="checkmark" className="grow" {...andOpen} />
+            <Button label={scanned ? 'Register and receive' : 'Register'} icon="checkmark" className="grow" {...andOpen} />
           </ButtonRow>
         }
       >

@@ -61,7 +61,7 @@ interface Props {
 /** What is ticked but not in the list on screen, as after another search. */
 function AlsoChosen({ samples, onToggle }: { samples: Sample[]; onToggle(id: string): void }) {
   return (
-    <View className="border-t border-hairline pt-2">
+    <View className="border-t border-hairline bg-surface pt-2">
       <Text variant="label" color="muted" capped className="px-4">
         Also chosen
       </Text>

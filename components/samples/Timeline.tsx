@@ -20,6 +20,7 @@ type Look = { title: string; icon: IconName; tone: Tone };
 
 const EVENTS: Record<string, Look> = {
   register: { title: 'Collected', icon: 'water', tone: 'info' },
+  arrive: { title: 'Arrived at the lab', icon: 'cube', tone: 'info' },
   receive: { title: 'Received', icon: 'flask', tone: 'info' },
   hold: { title: 'On hold', icon: 'pause', tone: 'warning' },
   release: { title: 'Hold released', icon: 'play', tone: 'info' },

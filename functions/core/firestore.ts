@@ -56,3 +56,6 @@ export function leaveTombstone(writer: Writer, row: DocumentReference, clientAcc
     updatedAt: serverTime(),
   });
 }
+
+/** How many values an `in` filter takes. */
+export const MOST_IN_VALUES = 30;

@@ -18,6 +18,8 @@ export interface Plan {
   actor: CheckedActor;
   /** May read through the transaction. Null leaves the sample as it is; an AppError refuses it. */
   decide(sample: Sample, now: number, tx: Transaction): Change | null | Promise<Change | null>;
+  /** A second change that the first may call for. It has an event and news of its own. */
+  andThen?(sample: Sample, now: number): Change | null;
   /** Writes that must land together with the change. */
   alsoWrite?(tx: Transaction, before: Sample, after: Sample): void;
   /** Narrows who is notified. */
@@ -45,14 +47,25 @@ async function changeGroup(tx: Transaction, ids: string[], read: DocumentSnapsho
   const results = new Map<string, Result | AppError>();
   const changes: (Changed & { before: Sample })[] = [];
 
+  function record(before: Sample, change: Change, eventId: string) {
+    const changed = applyChange(before, change, { ...act, id: eventId });
+    changes.push({ ...changed, before });
+    return changed.sample;
+  }
+
   for (const id of ids) {
     try {
       const sample = samples.get(id);
       if (!sample || !plan.actor.reaches(sample.clientAccountId)) throw sampleNotFound();
       const repeat = handled.has(id);
       const change = repeat ? null : await plan.decide(sample, act.at, tx);
-      if (change) changes.push({ ...applyChange(sample, change, act), before: sample });
-      else results.set(id, { sample, changed: repeat, told: 0 });
+      if (!change) {
+        results.set(id, { sample, changed: repeat, told: 0 });
+        continue;
+      }
+      const after = record(sample, change, act.id);
+      const second = plan.andThen?.(after, act.at);
+      if (second) record(after, second, `${act.id}-then`);
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
       results.set(id, error);

@@ -2,14 +2,12 @@ import { chunk } from 'es-toolkit/array/chunk';
 import { uniq } from 'es-toolkit/array/uniq';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { db, serverTime, type Writer } from '@/functions/core/firestore';
+import { db, MOST_IN_VALUES, serverTime, type Writer } from '@/functions/core/firestore';
 import { users } from '@/functions/core/records';
 import { PREF_OF_KIND } from '@/lib/notifications/notification';
 import { isLockedOut, userRecordSchema, type Profile } from '@/lib/people/profile';
 import type { Changed } from '@/lib/samples/change';
 import { readStored } from '@/lib/stored';
-
-const MOST_IN_VALUES = 30;
 
 export async function readAudience(tx: Transaction, changes: Changed[]): Promise<Profile[]> {
   const accountIds = uniq(changes.filter(it => it.news).map(it => it.sample.clientAccountId));

@@ -5,7 +5,8 @@ import { remindOfProblem, reopenRejection, resolveRejection } from '@/lib/sample
 
 import { changeSample, changeSamples, firstPaths } from './change-samples';
 import { edit } from './edit';
-import { move, receiveByCode } from './move';
+import { move } from './move';
+import { receiveByCode } from './receive';
 import { checkCodes, register } from './register';
 import { updateReportAccess } from './report-access';
 import { transfer } from './transfer';

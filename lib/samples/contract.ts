@@ -8,6 +8,7 @@ import { NOTIFICATION_KINDS } from './news';
 import { HANDOVER_KINDS } from './report-part';
 import { registrationSchema, sampleDetailsSchema, type Sample } from './sample';
 import { statusSchema } from './sample-event';
+import type { Scanned } from './scanned';
 
 export const MAX_BATCH = 500;
 
@@ -26,14 +27,6 @@ export type Registered =
 
 /** The sample that holds a code, `taken` if the asker may not see it, or null if the code is free. */
 export type CodeHolder = Sample | 'taken' | null;
-
-export type Scanned =
-  | { outcome: 'unknown' }
-  | {
-      outcome: 'received' | 'already' | 'on_hold' | 'rejected';
-      sampleId: string;
-      patientName: string;
-    };
 
 /** Batch actions answer item by item, in the order asked. */
 export const sampleCalls = defineCalls('samples', {

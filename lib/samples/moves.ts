@@ -22,7 +22,7 @@ export const MOVES: Record<Move, MoveRule> = {
     from: ['collected'],
     needsReason: false,
     verb: 'Mark received',
-    set: (_, now) => ({ status: 'received', receivedAt: now }),
+    set: ({ receivedAt }, now) => ({ status: 'received', receivedAt: receivedAt ?? now, arrivedOnHold: false }),
     news: { kind: 'received', title: 'Sample received' },
   },
   publish: {
@@ -36,10 +36,13 @@ export const MOVES: Record<Move, MoveRule> = {
     from: ['on_hold'],
     needsReason: false,
     verb: 'Release hold',
-    set: ({ receivedAt, heldAt, pausedMs }, now) =>
+    set: ({ receivedAt, heldAt, pausedMs, arrivedOnHold }, now) =>
       receivedAt === null
         ? { status: 'collected' }
-        : { status: 'received', pausedMs: pausedMs + now - (heldAt ?? now) },
+        : {
+            status: arrivedOnHold ? 'collected' : 'received',
+            pausedMs: pausedMs + now - Math.max(heldAt ?? now, receivedAt),
+          },
     news: { kind: 'on_hold', title: 'Hold released' },
   },
   hold: {
@@ -95,3 +98,15 @@ export function moveSample(sample: Sample, request: MoveRequest, now: number): C
     news: rule.news,
   };
 }
+
+/** What scanning its tube does to a sample. A held one keeps its status. */
+export function recordArrival(sample: Sample, now: number): Change | null {
+  const { status, receivedAt } = sample;
+  if (status === 'collected') return moveSample(sample, { move: 'receive', seen: status }, now);
+  if (status !== 'on_hold' || receivedAt !== null) return null;
+  return { set: { receivedAt: now, arrivedOnHold: true }, event: { kind: 'arrive' } };
+}
+
+/** A hold can only go back to the status before it, so a tube that came meanwhile takes two moves. */
+export const receiveIfArrived = (sample: Sample, now: number): Change | null =>
+  sample.arrivedOnHold ? recordArrival(sample, now) : null;

@@ -21,6 +21,7 @@ export const sampleEventSchema = z.object({
   id: z.string(),
   kind: z.enum([
     'register',
+    'arrive',
     'receive',
     'hold',
     'release',

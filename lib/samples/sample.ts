@@ -36,6 +36,8 @@ export const sampleSchema = z.object({
   collectedAt: time,
   receivedAt: orNull(time),
   heldAt: orNull(time),
+  /** Its tube came during the present hold, at `receivedAt`, so the release also receives it. */
+  arrivedOnHold: z.boolean().default(false),
   /** Time spent on hold since receipt, which does not count towards the turnaround. */
   pausedMs: z.number().default(0),
   /** Its report. Empty until one is published. */

@@ -1,6 +1,7 @@
-import { isClient } from '@/lib/roles';
+import { isClient, isStaff } from '@/lib/roles';
 import { followRemovals } from '@/services/chat/removals';
 import { messageOutbox } from '@/services/chat/send';
+import { scanLogOf } from '@/services/desk/scan-log';
 import { menuOf } from '@/services/menu/sync';
 import { quoteOutbox } from '@/services/quotes/changes';
 import { handoverOutbox } from '@/services/reports/handover';
@@ -18,6 +19,7 @@ export function startBackgroundWork(session: Session) {
   clockOf(session);
   messageOutbox(session);
   followRemovals(session);
+  if (isStaff(session.user)) scanLogOf(session);
   if (!isClient(session.user)) return;
 
   quoteOutbox(session);

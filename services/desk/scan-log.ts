@@ -1,75 +1,93 @@
 import { uniq } from 'es-toolkit/array/uniq';
 
-import { normalizeCode } from '@/lib/codes';
-import { MAX_BATCH, sampleCalls, type Scanned } from '@/lib/samples/contract';
-import { createSignal } from '@/lib/signal';
+import { serverNow } from '@/lib/clock';
+import { openBoxSchema, sortIntoPiles, type Outcome, type Scan } from '@/lib/desk/open-box';
+import { MAX_BATCH, sampleCalls } from '@/lib/samples/contract';
+import { createEmitter } from '@/lib/signal';
+import { savedValue } from '@/services/session/saved-value';
 import type { Session } from '@/services/session/session';
 
-export interface Scan {
-  /** The code. */
-  id: string;
-  answer: Scanned | { outcome: 'checking' | 'failed' };
-}
-
 const LONGEST_SCAN = 200;
+const CHECKING = { outcome: 'checking' } as const;
 
-/** The codes in what a scanner typed or an agent pasted. */
-const splitCodes = (text: string) =>
-  uniq(
-    text
-      .split(/[\s,;]+/)
-      .filter(Boolean)
-      .map(code => normalizeCode(code).slice(0, LONGEST_SCAN))
-  );
-
-/** Receives a box. Codes that are scanned while a call is on its way go together in the next. */
-export function createScanLog(
-  { call, ports }: Session,
-  onAnswers: (answers: Scan['answer'][]) => void
-) {
-  const scans = createSignal<Scan[]>([]);
-  const waiting: string[] = [];
-  let requestId = ports.newId();
+function createScanLog(session: Session) {
+  const { call, ports, connection } = session;
+  const box = savedValue(session, 'open-box', openBoxSchema.nullable(), null);
+  const answered = createEmitter<[Scan['answer'][]]>();
+  const notSaved = createEmitter<[unknown]>();
   let sending: Promise<void> | null = null;
 
-  async function send() {
-    while (waiting.length > 0) {
-      const codes = waiting.splice(0, MAX_BATCH);
-      let answers: Scan['answer'][];
-      try {
-        answers = await call(sampleCalls.receiveByCode, { requestId, codes });
-        requestId = ports.newId();
-      } catch {
-        answers = codes.map(() => ({ outcome: 'failed' }));
-      }
-      scans.set(
-        scans.get().map(({ id, answer }) => ({ id, answer: answers[codes.indexOf(id)] ?? answer }))
-      );
-      onAnswers(answers);
-    }
+  const opened = new Promise<void>(resolve => {
+    box.subscribe(resolve);
+  });
+  const scans = () => box.get().value?.scans ?? [];
+  const codesThat = (outcome: Outcome) =>
+    scans().flatMap(scan => (scan.answer.outcome === outcome ? [scan.id] : []));
+
+  function save(next: Scan[], requestId = box.get().value?.requestId ?? ports.newId()) {
+    if (session.ended) return;
+    const startedAt = box.get().value?.startedAt ?? serverNow();
+    box.set(next.length > 0 ? { startedAt, requestId, scans: next } : null).catch(notSaved.emit);
   }
 
-  function add(text: string) {
-    const checking = scans.get().filter(scan => scan.answer.outcome === 'checking');
-    const codes = splitCodes(text).filter(code => !checking.some(scan => scan.id === code));
-    waiting.push(...codes);
-    scans.set([
-      ...codes.map((id): Scan => ({ id, answer: { outcome: 'checking' } })),
-      ...scans.get().filter(scan => !codes.includes(scan.id)),
-    ]);
-    return (sending ??= send().finally(() => (sending = null)));
+  async function sendBatch(requestId: string, codes: string[]) {
+    const heard = await call(sampleCalls.receiveByCode, { requestId, codes }).catch(() => null);
+    const answers = heard ?? codes.map((): Scan['answer'] => ({ outcome: 'failed' }));
+    save(
+      scans().map(({ id, answer }) => ({ id, answer: answers[codes.indexOf(id)] ?? answer })),
+      heard ? ports.newId() : requestId
+    );
+    answered.emit(answers);
   }
+
+  /** Codes that are scanned while a call is on its way go together in the next. */
+  async function send(): Promise<void> {
+    const { value } = box.get();
+    const codes = codesThat('checking').slice(-MAX_BATCH);
+    if (!value || codes.length === 0 || session.ended) return;
+    await (sending ??= sendBatch(value.requestId, codes).finally(() => (sending = null)));
+    return send();
+  }
+
+  /** Waits for the saved list, which an early scan would otherwise replace. */
+  async function change(next: (known: Scan[]) => Scan[]) {
+    await opened;
+    save(next(scans()));
+    await send();
+  }
+
+  /** `instead` names a scan that these put right. */
+  function add(scanned: string[], instead?: string) {
+    const codes = uniq(scanned.filter(Boolean).map(code => code.slice(0, LONGEST_SCAN)));
+    const replaced = new Set([...codes, instead]);
+    return change(known => [
+      ...codes.map(id => ({ id, answer: CHECKING })),
+      ...known.filter(scan => !replaced.has(scan.id)),
+    ]);
+  }
+
+  const askAgain = (outcome: 'failed' | 'unknown') =>
+    change(known =>
+      known.map(scan => (scan.answer.outcome === outcome ? { ...scan, answer: CHECKING } : scan))
+    );
+
+  const unsentCount = () => sortIntoPiles(scans()).unsent.length;
+  const resume = () => unsentCount() > 0 && askAgain('failed');
+  opened.then(resume);
 
   return {
-    scans,
+    get: box.get,
+    subscribe: box.subscribe,
+    onAnswers: answered.subscribe,
+    onNotSaved: notSaved.subscribe,
     add,
-    retry: () =>
-      add(
-        scans
-          .get()
-          .filter(scan => scan.answer.outcome === 'failed')
-          .map(scan => scan.id)
-          .join(' ')
-      ),
+    askAgain,
+    remove: (code: string) => add([], code),
+    finish: () => change(() => []),
+    unsentCount,
+    stop: connection.offline.subscribe(() => connection.offline.get() || resume()),
   };
 }
+
+/** The box being received. It stays on the phone, unanswered scans too, until it is finished. */
+export const scanLogOf = (session: Session) => session.own('scan-log', () => createScanLog(session));

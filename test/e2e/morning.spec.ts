@@ -6,6 +6,7 @@ import {
   findAtDesk,
   giveReason,
   openShareSheet,
+  scanOf,
   trayOf,
 } from '@/test/support/desk-steps';
 import { button, expect, field, pick, tab, test, text } from '@/test/support/e2e';
@@ -60,11 +61,12 @@ test('a morning at the lab, with a client watching', async ({ lab, phone }) => {
     await openTool('Receive a box');
     await field(agent, 'Code in view').fill(CODES[0]);
     await agent.keyboard.press('Enter');
-    await expect(card(agent, CODES[0])).toContainText('Received');
+    await expect(scanOf(agent, CODES[0])).toContainText('Received');
     await field(agent, 'Sample codes').fill(['XX-1', ...CODES].join(', '));
     await agent.keyboard.press('Enter');
-    await expect(text(agent, '60 in the lab · 1 to set aside')).toBeVisible();
-    await expect(card(agent, CODES[0])).toContainText('Already received');
+    await expect(text(agent, '60 in the lab')).toBeVisible();
+    await expect(text(agent, '1 to set aside')).toBeVisible();
+    await expect(scanOf(agent, CODES[0])).toContainText('Already received');
     await expect
       .poll(() => trayOf(client))
       .toEqual([expect.stringMatching('^60 samples received')]);

@@ -38,3 +38,22 @@ export async function openShareSheet(page) {
   await button(page, 'Choose an app').click();
   return page.getByRole('dialog', { name: 'Share sheet' });
 }
+
+export const scanOf = (page, code) =>
+  page.getByTestId('scan').filter({ hasText: code, visible: true });
+
+export async function enterCodes(page, codes) {
+  await field(page, 'Sample codes').fill(codes);
+  await page.keyboard.press('Enter');
+}
+
+/** Fills in all that a registration needs besides its code, and taps this button. */
+export async function registerPatient(page, name, verb) {
+  await button(page, /^Account:/).click();
+  await button(page.getByRole('dialog'), /Lakeview/).click();
+  await field(page, 'Patient name').fill(name);
+  await button(page, /^Tests:/).click();
+  await page.getByRole('dialog').getByRole('checkbox').first().click();
+  await button(page, /^Done/).click();
+  await button(page, verb).click();
+}

@@ -7,7 +7,7 @@ import type { ScannerProps } from '@/ports/device';
 const colors = PALETTES.dark;
 
 /** Stands in for the camera: what is typed here is what the lens would see. */
-export function Scanner({ onCode }: ScannerProps) {
+export function Scanner({ margin, onCode }: ScannerProps) {
   const [code, setCode] = useState('');
 
   function scan() {
@@ -16,7 +16,7 @@ export function Scanner({ onCode }: ScannerProps) {
   }
 
   return (
-    <View style={styles.viewfinder}>
+    <View style={[styles.viewfinder, { paddingHorizontal: margin + 16 }]}>
       <TextInput
         aria-label="Code in view"
         placeholder="Code in view"
@@ -39,10 +39,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    backgroundColor: colors.page,
+    backgroundColor: colors.well,
   },
   field: {
     width: 220,
+    maxWidth: '100%',
     height: 48,
     borderWidth: 1,
     borderRadius: 16,
@@ -52,5 +53,5 @@ const styles = StyleSheet.create({
     fontSize: 16,
     textAlign: 'center',
   },
-  hint: { color: colors.muted, fontSize: 12 },
+  hint: { color: colors.muted, fontSize: 12, textAlign: 'center' },
 });

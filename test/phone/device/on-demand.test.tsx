@@ -58,15 +58,29 @@ describe('PdfView', () => {
 });
 
 describe('Scanner', () => {
-  test('asks for the camera, and passes on what it reads', async () => {
-    mockPermission.mockReturnValue([{ granted: true }]);
-    const onCode = jest.fn();
-    render(<Scanner onCode={onCode} onDenied={jest.fn()} />);
+  const at = (x, y, width, height) => ({ origin: { x, y }, size: { width, height } });
 
-    fireEvent(await shown('CameraView'), 'barcodeScanned', { type: 'code128', data: 'LV-240183' });
+  test.each([
+    ['in the frame', at(80, 100, 200, 50), 'onCode'],
+    ['in the frame, as the line that iOS gives', at(80, 120, 200, 0), 'onCode'],
+    ['above the view', at(80, -90, 200, 50), null],
+    ['below the view', at(80, 270, 200, 50), null],
+    ['at the edge, outside the frame', at(330, 100, 40, 40), null],
+    ['with no bounds', undefined, 'onUnplaced'],
+    ['with empty bounds', at(0, 0, 0, 0), 'onUnplaced'],
+  ])('asks for the camera, and sorts a code %s', async (_, bounds, told) => {
+    mockPermission.mockReturnValue([{ granted: true }]);
+    const handlers = { onCode: jest.fn(), onUnplaced: jest.fn() };
+    render(<Scanner margin={36} {...handlers} onDenied={jest.fn()} />);
+    const camera = await shown('CameraView');
+
+    fireEvent(camera, 'layout', { nativeEvent: { layout: { width: 360, height: 250 } } });
+    fireEvent(camera, 'barcodeScanned', { data: 'LV-240183', bounds });
 
     expect(mockPermission).toHaveBeenCalledWith({ request: true });
-    expect(onCode).toHaveBeenCalledWith('LV-240183');
+    for (const [name, handler] of Object.entries(handlers)) {
+      expect(handler.mock.calls).toEqual(name === told ? [['LV-240183']] : []);
+    }
   });
 
   test('waits for the answer, and reports a refusal once', async () => {

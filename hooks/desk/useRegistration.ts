@@ -11,15 +11,25 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { collectedJustNow, detailsOf, registrationFormSchema } from '@/lib/desk/registration-form';
 import type { Sample } from '@/lib/samples/sample';
 import { registerOne } from '@/services/desk/registration';
+import { scanLogOf } from '@/services/desk/scan-log';
 
-export function useRegistration(replacing?: Sample) {
+const closeForm = () => (router.canGoBack() ? router.back() : router.replace('/staff/desk'));
+
+/** A sample's screen is in another navigator, so `replace` would throw the staff's tabs away too. */
+function openInstead(sampleId: string) {
+  closeForm();
+  router.push(`/sample/${sampleId}`);
+}
+
+/** `scanned` is a code in the open box that no sample has. Its tube is received once registered. */
+export function useRegistration(replacing?: Sample, scanned?: string) {
   const session = useSession();
   const { toast } = useFeedback();
   const [defaultValues] = useState(() => ({
     ...detailsOf(replacing),
     clientAccountId: replacing?.clientAccountId ?? '',
     replacesId: replacing?.id ?? null,
-    code: '',
+    code: scanned ?? '',
     collectedAt: collectedJustNow(),
   }));
   const form = useForm({ resolver: zodResolver(registrationFormSchema), defaultValues });
@@ -32,7 +42,11 @@ export function useRegistration(replacing?: Sample) {
     await checkClock();
     const sampleId = await registerOne(session, entry, requestId);
     toast({ id: 'registered', title: `${entry.code} registered` });
-    if (wanted.current === 'open') return leave(() => router.replace(`/sample/${sampleId}`));
+    if (scanned) {
+      scanLogOf(session).add([entry.code], scanned);
+      return leave(closeForm);
+    }
+    if (wanted.current === 'open') return leave(() => openInstead(sampleId));
     // The next tube in the box comes from the same account, at about the same time.
     form.reset({ ...form.getValues(), ...detailsOf(), code: '' }, { keepFieldsRef: true });
     form.setFocus('code');

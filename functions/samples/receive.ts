@@ -1,0 +1,49 @@
+import { chunk } from 'es-toolkit/array/chunk';
+import { uniq } from 'es-toolkit/array/uniq';
+
+import { db, MOST_IN_VALUES } from '@/functions/core/firestore';
+import type { Work } from '@/functions/core/operation';
+import { cleanSampleCode, looseCode, looseReadings } from '@/lib/codes';
+import { AppError } from '@/lib/errors';
+import type { sampleCalls } from '@/lib/samples/contract';
+import { recordArrival } from '@/lib/samples/moves';
+import { sampleCodeSchema, sampleSchema } from '@/lib/samples/sample';
+import { scanOutcome, tubeOf, type Scanned } from '@/lib/samples/scanned';
+import { readKnown } from '@/lib/stored';
+
+import { changeSamples } from './change-samples';
+import { lookUpCodes } from './records';
+
+async function samplesLike(codes: string[]) {
+  const pages = await Promise.all(
+    chunk(uniq(codes.flatMap(looseReadings)), MOST_IN_VALUES).map(group =>
+      db.collection('samples').where('looseCode', 'in', group).get()
+    )
+  );
+  return pages.flatMap(page => readKnown(sampleSchema, page.docs));
+}
+
+export const receiveByCode: Work<typeof sampleCalls.receiveByCode> = async (input, actor) => {
+  const codes = input.codes.map(cleanSampleCode);
+  const ids = await lookUpCodes(db, codes.filter(code => sampleCodeSchema.safeParse(code).success));
+  const [results, similar] = await Promise.all([
+    changeSamples([...ids.values()], { requestId: input.requestId, actor, decide: recordArrival }),
+    samplesLike(codes.filter(code => !ids.has(code))),
+  ]);
+
+  function answerWithoutSample(code: string): Scanned {
+    const readings = looseReadings(code);
+    const offers = similar
+      .filter(it => actor.reaches(it.clientAccountId) && readings.includes(looseCode(it.code)))
+      .sort((one, other) => one.code.localeCompare(other.code))
+      .map(tubeOf);
+    return offers.length > 0 ? { outcome: 'similar', offers } : { outcome: 'unknown' };
+  }
+
+  return codes.map((code, position): Scanned => {
+    const result = results.get(ids.get(code) ?? '');
+    if (!result || result instanceof AppError) return answerWithoutSample(code);
+    const byThisScan = result.changed && codes.indexOf(code) === position;
+    return { ...tubeOf(result.sample), outcome: scanOutcome(result.sample, byThisScan, Date.now()) };
+  });
+};

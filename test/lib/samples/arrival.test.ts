@@ -1,0 +1,69 @@
+import fc from 'fast-check';
+
+import { looseCode, looseReadings } from '@/lib/codes';
+import { headline, reportOutlook } from '@/lib/samples/describe';
+import { legalMoves, receiveIfArrived, recordArrival } from '@/lib/samples/moves';
+import { scanOutcome } from '@/lib/samples/scanned';
+import { expectedAt } from '@/lib/samples/turnaround';
+import { DAY, HOUR } from '@/lib/time';
+import { changed, MORNING, moved, newSample, published } from '@/test/support/sample';
+
+const after = (sample, rule, now) => {
+  const change = rule(sample, now);
+  return change ? changed(sample, change, now) : sample;
+};
+
+test('a tube that comes during a hold is received by the release', () => {
+  const held = after(moved(newSample(), 'hold'), recordArrival, MORNING + HOUR);
+  expect(held.status).toBe('on_hold');
+  expect(reportOutlook(held, MORNING)).toBe('About 6 h after the hold is released');
+  expect(recordArrival(held, MORNING + 2 * HOUR)).toBeNull();
+
+  const now = MORNING + 3 * HOUR;
+  const released = after(moved(held, 'release', now), receiveIfArrived, now);
+  expect(released.receivedAt).toBe(MORNING + HOUR);
+  expect(headline(released, now).text).toBe('Expected by 5:00 pm');
+});
+
+test('in any history, a scanned tube is never on its way, and no hold counts as work', () => {
+  const step = fc.tuple(fc.constantFrom('scan', 'hold', 'release', 'receive'), fc.nat(9 * HOUR));
+  fc.assert(
+    fc.property(fc.array(step, { maxLength: 14 }), steps => {
+      let [sample, now, worked, scanned, beforeHold] = [newSample(), MORNING, 0, false, null];
+      for (const [act, wait] of steps) {
+        now += wait;
+        if (sample.status === 'received') worked += wait;
+        if (act === 'scan') [sample, scanned] = [after(sample, recordArrival, now), true];
+        else if (legalMoves(sample.status).includes(act)) {
+          if (act === 'hold') beforeHold = sample.status;
+          sample = moved(sample, act, now);
+          if (act === 'release') expect(sample.status).toBe(beforeHold);
+          sample = after(sample, receiveIfArrived, now);
+        }
+        expect(scanned && sample.status === 'collected').toBe(false);
+        expect(expectedAt(sample)).toBe(sample.status === 'received' ? now + 6 * HOUR - worked : null);
+      }
+    })
+  );
+});
+
+test('a tube that came in an earlier box is not counted in this one', () => {
+  const received = moved(newSample(), 'receive');
+  expect(scanOutcome(received, false, MORNING + HOUR)).toBe('already');
+  expect(scanOutcome(received, false, MORNING + 7 * DAY)).toBe('long_ago');
+  expect(scanOutcome(published(received), false, MORNING + 7 * DAY)).toBe('reported');
+});
+
+test.each([
+  ['0850076', '850076', true],
+  ['850076', '00850076', true],
+  ['BX5003', 'BX-5003', true],
+  ['ES1', 'ES 000001', true],
+  ['LV240183', 'LV/24/0183', true],
+  ['A850076B', '850076', true],
+  ['CODE 850076', '850076', true],
+  ['85076', '850076', false],
+  ['5003', 'BX-5003', false],
+])('%s is like %s: %s', (scanned, stored, alike) => {
+  expect(looseReadings(scanned).includes(looseCode(stored))).toBe(alike);
+});

@@ -1,0 +1,29 @@
+import './native-parts';
+
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { scanLogOf } from '@/services/desk/scan-log';
+import { newHandset } from '@/test/support/handset';
+
+import { launch, settle } from './launch';
+import { PEOPLE } from './yesterday';
+
+test('a label that the camera cannot place is received only when the agent taps it', async () => {
+  const device = { ...newHandset().device, Scanner: 'Scanner' };
+  const { sessions } = await launch(PEOPLE.agent, { link: '/staff/receive', device });
+  const scanned = () => scanLogOf(sessions.get().session).get().value?.scans.map(it => it.id);
+  const sees = code => fireEvent(screen.UNSAFE_getByType('Scanner'), 'unplaced', code);
+
+  ['LV-12', 'LV-13'].forEach(sees);
+  await settle();
+  expect(screen.getByRole('button', { name: 'Use LV-12' })).toBeOnTheScreen();
+  expect(scanned()).toBeUndefined();
+
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  sees('LV-13');
+  fireEvent.press(screen.getByRole('button', { name: 'Use LV-13' }));
+  sees('LV-13');
+  await settle();
+  expect(scanned()).toEqual(['LV-13']);
+  expect(screen.queryByRole('button', { name: /^Use/ })).toBeNull();
+});

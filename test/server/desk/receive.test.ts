@@ -1,0 +1,79 @@
+import { addSample } from '@/dev/lab/samples';
+import { sampleCalls } from '@/lib/samples/contract';
+import { scanLogOf } from '@/services/desk/scan-log';
+import { closeApps, eventually, openApp, until } from '@/test/support/app';
+import { freshLab } from '@/test/support/lab';
+import { openLink } from '@/test/support/link';
+import { eventsOf, notificationsFor, request, storedSample } from '@/test/support/tracking';
+
+let lab, agent;
+beforeAll(async () => {
+  lab = await freshLab();
+  agent = await openApp(lab.agent);
+});
+afterAll(closeApps);
+
+const sample = (code, fields) => addSample({ clientAccountId: lab.lakeview.id, code, ...fields });
+const scan = (...codes) => agent.call(sampleCalls.receiveByCode, request({ codes }));
+const statusOf = async ({ id }) => (await storedSample(id)).status;
+const listOf = log => log.get().value?.scans.map(it => `${it.id} ${it.answer.outcome}`);
+
+test('the release of a scanned tube makes two moves, once, each with its event and news', async () => {
+  const held = await sample('HD-1', { steps: ['hold'] });
+  for (const code of [']C1HD-1', 'hd-1']) expect(await scan(code)).toMatchObject([{ outcome: 'on_hold' }]);
+  const release = request({ move: 'release', samples: [{ id: held.id, seen: 'on_hold' }] });
+  await agent.call(sampleCalls.move, release);
+  expect(await agent.call(sampleCalls.move, release)).toEqual([null]);
+
+  const { timeline, ...stored } = await storedSample(held.id);
+  expect(timeline.slice(2).map(it => [it.kind, it.status])).toEqual([
+    ['arrive', 'on_hold'],
+    ['release', 'collected'],
+    ['receive', 'received'],
+  ]);
+  expect(await eventsOf(held)).toHaveLength(5);
+  const [arrived, released] = [timeline[2].at, timeline[3].at];
+  expect(stored).toMatchObject({ status: 'received', receivedAt: arrived, pausedMs: released - arrived });
+  const news = (await notificationsFor(lab.client)).filter(it => it.eventKind !== 'hold');
+  expect(news.map(it => it.title).sort()).toEqual(['Hold released', 'Sample received']);
+});
+
+test('every loose match is offered by name, and none is received', async () => {
+  const names = { 850076: 'Asha Rao', 'BX-5003': 'Dev Shah', '12-345': 'Omar Ali', '123-45': 'Ira Sen' };
+  const samples = await Promise.all(Object.entries(names).map(([code, patientName]) => sample(code, { patientName })));
+  const answers = await scan('0850076', 'BX5003', '12345', '5003');
+  expect(answers.map(it => it.offers?.map(offer => offer.patientName) ?? it.outcome)).toEqual([
+    ['Asha Rao'],
+    ['Dev Shah'],
+    ['Omar Ali', 'Ira Sen'],
+    'unknown',
+  ]);
+  expect(await scan('123-45')).toMatchObject([{ outcome: 'received', patientName: 'Ira Sen' }]);
+  expect(await Promise.all(samples.map(statusOf))).toEqual(['collected', 'collected', 'collected', 'received']);
+});
+
+test('a box survives a restart with its unanswered scans, until it is finished', async () => {
+  const [, second] = await Promise.all(['ES 000001', 'KP-2', 'KP-3'].map(code => sample(code)));
+  const link = await openLink();
+  const before = await openApp(lab.admin, { link });
+  const { handset } = before;
+  await scanLogOf(before.session).add(['ES 000001', 'TYPO-1', 'KP3']);
+  link.cut();
+  await scanLogOf(before.session).add(['KP-2']);
+  expect([before.session.unsentCount(), await statusOf(second)]).toEqual([1, 'collected']);
+  await before.kill();
+  await link.close();
+
+  const restarted = await openApp(lab.admin, { handset });
+  await eventually(async () => expect(await statusOf(second)).toBe('received'));
+  const log = scanLogOf(restarted.session);
+  await log.remove('TYPO-1');
+  await log.add(['KP-3'], 'KP3');
+  expect(listOf(log)).toEqual(['KP-3 received', 'KP-2 received', 'ES 000001 received']);
+
+  await log.finish();
+  await eventually(() => expect([...handset.storage.entries.values()].join()).not.toMatch('"scans"'));
+  await restarted.kill();
+  const { session } = await openApp(lab.admin, { handset });
+  expect((await until(scanLogOf(session), it => it.loaded)).value).toBeNull();
+});
