@@ -61,6 +61,8 @@ service cloud.firestore {
       return value is string && value.trim().size() > 0 && value.size() <= longest;
     }
 
+    function isId(value) { return value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}'); }
+
     function isTextOrNull(value, longest) { return value == null || isText(value, longest); }
 
     // `stored` holds the format number. No document has a number for its id: being allowed to ask
@@ -192,7 +194,7 @@ service cloud.firestore {
 
       function validMessage(message) {
         return holdsOnly(message, ['clientAccountId', 'senderId', 'body', 'attachmentPath',
-            'attachmentKind', 'sampleCode', 'sentAt', 'readAt',
+            'attachmentKind', 'sampleId', 'sampleCode', 'sentAt', 'readAt',
             'side', 'attachment', 'removed', 'updatedAt'])
           && message.sentAt == request.time
           && message.updatedAt == request.time
@@ -200,6 +202,9 @@ service cloud.firestore {
           && message.readAt == null && message.removed == null
           && isTextOrNull(message.body, 4000)
           && isTextOrNull(message.sampleCode, 32)
+          // The sample is not looked up: one that moves while its message waits must not stop it.
+          && (message.sampleId == null
+            || (message.sampleCode != null && isId(message.sampleId)))
           && (message.attachmentPath == null
             ? message.attachmentKind == null && message.attachment == null
               && (message.body != null || message.sampleCode != null)
@@ -215,7 +220,7 @@ service cloud.firestore {
 
       allow read: if staffOrOwnAccount();
       allow create: if writesAs(request.resource.data.senderId)
-        && id.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}')
+        && isId(id)
         && mayWriteTo(request.resource.data.clientAccountId)
         && validMessage(request.resource.data);
     }

@@ -38,7 +38,11 @@ export default function Receive() {
     <Screen
       fill
       title="Receive a box"
-      subtitle={log.startedAt ? `Started ${formatWhen(log.startedAt, now)}` : 'Each code is received at once'}
+      subtitle={
+        log.startedAt
+          ? `Started ${formatWhen(log.startedAt, now)}`
+          : 'Each code is received at once'
+      }
       end={
         <IconButton
           icon={camera ? 'videocam-off-outline' : 'videocam-outline'}

@@ -6,6 +6,7 @@ import { ListRow, Rows } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/States';
 import type { DraftControl } from '@/hooks/chat/useDraft';
 import { usePickedFiles, type FileSource } from '@/hooks/chat/usePickedFiles';
+import type { SampleMention } from '@/lib/chat/message';
 import { MAX_DOCUMENT_BYTES, MAX_IMAGE_BYTES } from '@/lib/media/file-types';
 import { countOf, formatBytes } from '@/lib/text';
 
@@ -68,8 +69,8 @@ export function AttachSheet({ menu, draft, onClose }: Props) {
   const [findingSample, setFindingSample] = useState(false);
   const [sending, setSending] = useState(false);
 
-  function attachSample(sampleCode: string) {
-    draft.change({ sampleCode });
+  function attachSample(sample: SampleMention) {
+    draft.change(sample);
     onClose();
   }
 

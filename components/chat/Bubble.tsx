@@ -43,7 +43,7 @@ export function Bubble({ line, onMenu }: { line: Line; onMenu(): void }) {
       className={`gap-1 p-1.5 active:opacity-80 ${look} ${attachment || sampleCode ? 'w-72' : ''}`}
     >
       {!own && startsRun && <Sender {...message} />}
-      {sampleCode ? <SampleLink code={sampleCode} onLongPress={onMenu} /> : null}
+      {sampleCode ? <SampleLink about={message} onLongPress={onMenu} /> : null}
       {attachment && (
         <BubbleFile
           message={message}

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import type { DraftControl } from '@/hooks/chat/useDraft';
 import { useAction } from '@/hooks/useAction';
+import { NO_SAMPLE } from '@/lib/chat/message';
 
 import { AttachedSample } from './SampleTag';
 
@@ -30,9 +31,7 @@ export function DraftField({ draft, label, sendLabel, onSend, buttons }: Props) 
   });
   return (
     <>
-      {sampleCode ? (
-        <AttachedSample code={sampleCode} onRemove={() => change({ sampleCode: null })} />
-      ) : null}
+      {sampleCode ? <AttachedSample about={draft} onRemove={() => change(NO_SAMPLE)} /> : null}
       <View className="flex-row items-end gap-2">
         <View className="flex-1">
           {/* An unseen copy of the text gives the field its height, on every platform alike. */}

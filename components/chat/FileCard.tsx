@@ -6,9 +6,9 @@ import { Text } from '@/components/ui/Text';
 import { openAttachment } from '@/hooks/chat/useMessageActions';
 import { useSentBy } from '@/hooks/chat/useThreads';
 import type { Message } from '@/lib/chat/message';
-import { dotted } from '@/lib/text';
 
 import { fileFacts, fileIcon, Thumbnail } from './FileParts';
+import { SampleCode } from './SampleTag';
 
 export function FileCard({ message }: { message: Message }) {
   const { attachment, sampleCode } = message;
@@ -23,7 +23,15 @@ export function FileCard({ message }: { message: Message }) {
       )}
       <View className="flex-1">
         <Text variant="strong">{attachment.name}</Text>
-        <Text variant="caption">{dotted(fileFacts(attachment), sampleCode)}</Text>
+        <Text variant="caption">
+          {fileFacts(attachment)}
+          {sampleCode ? (
+            <>
+              {' '}
+              · <SampleCode about={message} />
+            </>
+          ) : null}
+        </Text>
         <Text variant="caption">{sentBy}</Text>
       </View>
     </Card>

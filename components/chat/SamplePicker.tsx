@@ -6,12 +6,13 @@ import { SearchField } from '@/components/lists/SearchField';
 import { StatusChip } from '@/components/samples/StatusChip';
 import { ListRow } from '@/components/ui/ListRow';
 import { useThreadSamples } from '@/hooks/chat/useThreadSamples';
+import type { SampleMention } from '@/lib/chat/message';
 import { ageAndSex } from '@/lib/samples/patient';
 import { dotted } from '@/lib/text';
 
 const Hairline = () => <View className="border-t border-hairline" />;
 
-export function SamplePicker({ onPick }: { onPick(code: string): void }) {
+export function SamplePicker({ onPick }: { onPick(sample: SampleMention): void }) {
   const [typed, setTyped] = useState('');
   const list = useThreadSamples(typed);
   return (
@@ -28,7 +29,7 @@ export function SamplePicker({ onPick }: { onPick(code: string): void }) {
             title={item.patientName}
             detail={dotted(item.code, ageAndSex(item))}
             chip={<StatusChip sample={item} />}
-            onPress={() => onPick(item.code)}
+            onPress={() => onPick({ sampleId: item.id, sampleCode: item.code })}
           />
         )}
         empty={{

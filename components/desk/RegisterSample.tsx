@@ -23,7 +23,12 @@ export function RegisterSample({ sample: rejected }: { sample?: Sample }) {
             {!rejected && !scanned && (
               <Button label="Register and next" variant="secondary" className="grow" {...andNext} />
             )}
-            <Button label={scanned ? 'Register and receive' : 'Register'} icon="checkmark" className="grow" {...andOpen} />
+            <Button
+              label={scanned ? 'Register and receive' : 'Register'}
+              icon="checkmark"
+              className="grow"
+              {...andOpen}
+            />
           </ButtonRow>
         }
       >

@@ -28,15 +28,35 @@ function Tally({ scans, piles, askAgain }: ScanLog) {
   useAnnounce(dotted(inLab, aside, failed > 0 && `${failed} not sent`));
   return (
     <Card>
-      <WithAside aside={aside && <Text variant="label" color="warning">{aside}</Text>}>
-        <Text variant="display" capped>{inLab}</Text>
+      <WithAside
+        aside={
+          aside && (
+            <Text variant="label" color="warning">
+              {aside}
+            </Text>
+          )
+        }
+      >
+        <Text variant="display" capped>
+          {inLab}
+        </Text>
       </WithAside>
       {failed > 0 && (
-        <Button label={`Retry ${failed} not sent`} icon="refresh" variant="caution" onPress={() => askAgain('failed')} />
+        <Button
+          label={`Retry ${failed} not sent`}
+          icon="refresh"
+          variant="caution"
+          onPress={() => askAgain('failed')}
+        />
       )}
       {/* For a box that was scanned before its manifest was added. */}
       {unknown > 2 && (
-        <Button label={`Look up ${unknown} unknown again`} icon="refresh" variant="secondary" onPress={() => askAgain('unknown')} />
+        <Button
+          label={`Look up ${unknown} unknown again`}
+          icon="refresh"
+          variant="secondary"
+          onPress={() => askAgain('unknown')}
+        />
       )}
     </Card>
   );
@@ -50,11 +70,17 @@ export function ScanList({ log, empty }: { log: ScanLog; empty: ReactElement }) 
     if (earlier.length === 0) return [];
     const { renderItem } = grouped(earlier, scan => <ScanRow scan={scan} />);
     const heading = () => (
-      <Text variant="heading" role="heading" className="pb-2 pt-4">{title}</Text>
+      <Text variant="heading" role="heading" className="pb-2 pt-4">
+        {title}
+      </Text>
     );
     return [
       { id: pile, type: 'heading', draw: heading },
-      ...earlier.map((item, index) => ({ id: item.id, type: 'scan', draw: () => renderItem({ item, index }) })),
+      ...earlier.map((item, index) => ({
+        id: item.id,
+        type: 'scan',
+        draw: () => renderItem({ item, index }),
+      })),
     ];
   });
   return (
@@ -73,7 +99,9 @@ export function ScanList({ log, empty }: { log: ScanLog; empty: ReactElement }) 
             <ScanRow latest scan={latest} />
             <Tally {...log} />
           </View>
-        ) : log.loaded ? empty : null
+        ) : log.loaded ? (
+          empty
+        ) : null
       }
     />
   );

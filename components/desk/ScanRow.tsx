@@ -43,7 +43,13 @@ function Offer({ tube, onAccept }: { tube: Tube; onAccept(): void }) {
       onPress={onAccept}
       className="mb-1.5 min-h-11 rounded-xl border border-edge bg-surface px-3 py-2 active:opacity-70"
     >
-      <WithAside aside={<Text variant="strong" color="action">Receive</Text>}>
+      <WithAside
+        aside={
+          <Text variant="strong" color="action">
+            Receive
+          </Text>
+        }
+      >
         <Text variant="strong">
           {tube.patientName} <Text variant="caption">{tube.ageAndSex}</Text>
         </Text>
@@ -58,8 +64,14 @@ export function ScanRow({ scan, latest }: { scan: Scan; latest?: boolean }) {
   const { id, answer } = scan;
   const { accept, remove } = useScanActions(scan);
   const look = OUTCOMES[answer.outcome];
-  const name = latest ? ({ variant: 'title', color: look.tone } as const) : ({ variant: 'strong' } as const);
-  const verdict = <Text variant="label" color={look.tone}>{look.label}</Text>;
+  const name = latest
+    ? ({ variant: 'title', color: look.tone } as const)
+    : ({ variant: 'strong' } as const);
+  const verdict = (
+    <Text variant="label" color={look.tone}>
+      {look.label}
+    </Text>
+  );
   const register = (answer.outcome === 'unknown' || answer.outcome === 'similar') && (
     <Button
       label="Register"
@@ -68,7 +80,10 @@ export function ScanRow({ scan, latest }: { scan: Scan; latest?: boolean }) {
     />
   );
   return (
-    <View testID="scan" className={latest ? `rounded-2xl border px-4 py-2 ${TONE_BOX[look.tone]}` : ''}>
+    <View
+      testID="scan"
+      className={latest ? `rounded-2xl border px-4 py-2 ${TONE_BOX[look.tone]}` : ''}
+    >
       <View className="-mr-3 flex-row items-center">
         {latest && (
           <View className="pr-3">
@@ -84,11 +99,17 @@ export function ScanRow({ scan, latest }: { scan: Scan; latest?: boolean }) {
             <WithAside aside={!latest && <Chip key={id} {...look} />}>
               {latest && verdict}
               <Text {...name}>
-                {answer.patientName} <Text variant="label" color="neutral">{answer.ageAndSex}</Text>
+                {answer.patientName}{' '}
+                <Text variant="label" color="neutral">
+                  {answer.ageAndSex}
+                </Text>
               </Text>
             </WithAside>
             <Text variant="caption" color="neutral">
-              <Text variant="label" color={latest ? 'neutral' : 'action'}>{answer.code}</Text> · {noteOn(answer)}
+              <Text variant="label" color={latest ? 'neutral' : 'action'}>
+                {answer.code}
+              </Text>{' '}
+              · {noteOn(answer)}
             </Text>
           </Pressable>
         ) : (
@@ -109,7 +130,9 @@ export function ScanRow({ scan, latest }: { scan: Scan; latest?: boolean }) {
         />
       </View>
       {answer.outcome === 'similar' &&
-        answer.offers.map(tube => <Offer key={tube.sampleId} tube={tube} onAccept={() => accept(tube.code)} />)}
+        answer.offers.map(tube => (
+          <Offer key={tube.sampleId} tube={tube} onAccept={() => accept(tube.code)} />
+        ))}
     </View>
   );
 }

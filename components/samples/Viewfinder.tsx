@@ -26,7 +26,9 @@ export function Viewfinder({ onCode }: { onCode(code: string): void }) {
 
   // A second label waits its turn, so that the button does not change under the thumb.
   const propose = (code: string) =>
-    setOffer(shown => (shown?.code === code ? { ...shown } : shown && !shown.taken ? shown : { code }));
+    setOffer(shown =>
+      shown?.code === code ? { ...shown } : shown && !shown.taken ? shown : { code }
+    );
 
   if (denied) {
     return (
@@ -38,7 +40,12 @@ export function Viewfinder({ onCode }: { onCode(code: string): void }) {
   }
   return (
     <View className="overflow-hidden rounded-2xl bg-scrim" style={{ height }}>
-      <Scanner margin={FRAME_MARGIN} onCode={onCode} onUnplaced={propose} onDenied={() => setDenied(true)} />
+      <Scanner
+        margin={FRAME_MARGIN}
+        onCode={onCode}
+        onUnplaced={propose}
+        onDenied={() => setDenied(true)}
+      />
       <View
         className="pointer-events-none absolute inset-0 rounded-2xl border-[3px]"
         style={{ margin: FRAME_MARGIN, borderColor: PALETTES.dark.good }}

@@ -6,7 +6,8 @@ import sharp from 'sharp';
 import { messageRef, refreshThread } from '@/functions/chat/threads';
 import { db, toStored } from '@/functions/core/firestore';
 import { claimFile, storeFile } from '@/functions/media/files';
-import { filesOf, NO_FILE, type Message } from '@/lib/chat/message';
+import { lookUpCodes } from '@/functions/samples/records';
+import { filesOf, NO_FILE, NO_SAMPLE, type Message } from '@/lib/chat/message';
 import { sideOf } from '@/lib/chat/sides';
 import { checkFile, isImage, MIME } from '@/lib/media/file-types';
 import type { User } from '@/lib/people/profile';
@@ -47,6 +48,11 @@ async function attach({ from, file }: Said) {
   } as const;
 }
 
+export const mentionOf = async (sampleCode: string) => ({
+  sampleId: (await lookUpCodes(db, [sampleCode])).get(sampleCode) ?? null,
+  sampleCode,
+});
+
 async function messageOf(clientAccountId: string, said: Said, latestAt: number): Promise<Message> {
   const { from, text, sampleCode, minutesAgo = 1, unread } = said;
   const sentAt = latestAt - minutesAgo * MINUTE;
@@ -56,7 +62,7 @@ async function messageOf(clientAccountId: string, said: Said, latestAt: number):
     senderId: from.id,
     side: sideOf(from),
     body: text ?? null,
-    sampleCode: sampleCode ?? null,
+    ...(sampleCode ? await mentionOf(sampleCode) : NO_SAMPLE),
     ...(await attach(said)),
     removed: null,
     sentAt,

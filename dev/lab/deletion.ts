@@ -65,7 +65,7 @@ export async function addFootprint(
     const batch = db.batch();
     const add = async (age: number) => {
       const [id, at] = [randomUUID(), now - age];
-      const shared = { id, sampleCode: 'LV-240183', readAt: at, updatedAt: at };
+      const shared = { id, sampleId: null, sampleCode: 'LV-240183', readAt: at, updatedAt: at };
       if (age < notifications) {
         const news = { userId: user.id, sampleId: id, kind: 'received', title: 'Sample received' };
         batch.create(

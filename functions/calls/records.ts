@@ -23,6 +23,7 @@ function addToThread(writer: Writer, record: CallRecord) {
     side: call.fromClient && missed ? 'client' : 'support',
     call,
     body: null,
+    sampleId: null,
     sampleCode: null,
     removed: null,
     sentAt: serverTime(),

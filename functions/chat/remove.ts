@@ -2,7 +2,14 @@ import { db, serverTime, type Writer } from '@/functions/core/firestore';
 import type { Handler } from '@/functions/core/serve';
 import { removeFile, withdrawFile } from '@/functions/media/files';
 import type { chatCalls } from '@/lib/chat/contract';
-import { filesOf, messageSchema, NO_FILE, type Message, type Removal } from '@/lib/chat/message';
+import {
+  filesOf,
+  messageSchema,
+  NO_FILE,
+  NO_SAMPLE,
+  type Message,
+  type Removal,
+} from '@/lib/chat/message';
 import { AppError } from '@/lib/errors';
 import { readStored } from '@/lib/stored';
 
@@ -11,7 +18,7 @@ import { messageRef, refreshThread } from './threads';
 const EMPTIED: Record<Removal, Partial<Message>> = {
   attachment: NO_FILE,
   // With no side, it counts neither as unread, nor as a question, nor as a reply.
-  message: { ...NO_FILE, body: null, sampleCode: null, side: null },
+  message: { ...NO_FILE, ...NO_SAMPLE, body: null, side: null },
 };
 
 /** Empties a message and stops its files' links. Follow the commit with `refreshThread`. */

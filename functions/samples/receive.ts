@@ -25,7 +25,10 @@ async function samplesLike(codes: string[]) {
 
 export const receiveByCode: Work<typeof sampleCalls.receiveByCode> = async (input, actor) => {
   const codes = input.codes.map(cleanSampleCode);
-  const ids = await lookUpCodes(db, codes.filter(code => sampleCodeSchema.safeParse(code).success));
+  const ids = await lookUpCodes(
+    db,
+    codes.filter(code => sampleCodeSchema.safeParse(code).success)
+  );
   const [results, similar] = await Promise.all([
     changeSamples([...ids.values()], { requestId: input.requestId, actor, decide: recordArrival }),
     samplesLike(codes.filter(code => !ids.has(code))),
@@ -44,6 +47,9 @@ export const receiveByCode: Work<typeof sampleCalls.receiveByCode> = async (inpu
     const result = results.get(ids.get(code) ?? '');
     if (!result || result instanceof AppError) return answerWithoutSample(code);
     const byThisScan = result.changed && codes.indexOf(code) === position;
-    return { ...tubeOf(result.sample), outcome: scanOutcome(result.sample, byThisScan, Date.now()) };
+    return {
+      ...tubeOf(result.sample),
+      outcome: scanOutcome(result.sample, byThisScan, Date.now()),
+    };
   });
 };

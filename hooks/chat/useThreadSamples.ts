@@ -1,14 +1,20 @@
 import { useIsStaff } from '@/hooks/people/usePeople';
-import { useSampleByCode, useSamples } from '@/hooks/samples/useSamples';
+import { useSample, useSamples } from '@/hooks/samples/useSamples';
+import type { SampleMention } from '@/lib/chat/message';
 
 import { useThreadId } from './useThreads';
 
 // Staff can read every account's samples, and a thread must show only its own.
 
-export function useThreadSample(code: string) {
-  const { row, loading, error } = useSampleByCode(code);
+export function useThreadSample({ sampleId, sampleCode }: SampleMention) {
+  const { row, loading, error } = useSample(sampleId);
   const accountId = useThreadId();
-  return { sample: row?.clientAccountId === accountId ? row : null, settled: !loading && !error };
+  const sample = row?.clientAccountId === accountId ? row : null;
+  return {
+    sample,
+    code: sample?.code ?? sampleCode,
+    gone: sampleId !== null && !sample && !loading && !error,
+  };
 }
 
 export function useThreadSamples(typed: string) {

@@ -24,7 +24,10 @@ function useWithHoldsFollowed(scans: Scan[]) {
   return scans.map((scan): Scan => {
     const sample = held.find(it => it.id === heldId(scan));
     if (!sample?.receivedAt) return scan;
-    return { ...scan, answer: { ...tubeOf(sample), outcome: scanOutcome(sample, true, serverNow()) } };
+    return {
+      ...scan,
+      answer: { ...tubeOf(sample), outcome: scanOutcome(sample, true, serverNow()) },
+    };
   });
 }
 
@@ -43,11 +46,13 @@ export function useScanLog(onAnswers: (answers: Scan['answer'][]) => void) {
   async function finish() {
     const { aside, unsent, inLab } = piles;
     const left = [
-      unsent.length > 0 && `${countOf(unsent.length, 'scan')} got no answer and will not be sent again.`,
+      unsent.length > 0 &&
+        `${countOf(unsent.length, 'scan')} got no answer and will not be sent again.`,
       aside.length > 0 && `${countOf(aside.length, 'tube')} to set aside will no longer be listed.`,
     ].filter(Boolean);
     const question = { title: 'Finish this box?', message: left.join(' '), verb: 'Finish' };
-    if (left.length > 0 && !(await confirm({ ...question, danger: unsent.length > 0 }))) return false;
+    if (left.length > 0 && !(await confirm({ ...question, danger: unsent.length > 0 })))
+      return false;
     await log.finish();
     toast({ title: dotted('Box finished', `${inLab.length} in the lab`) });
     return true;
@@ -62,7 +67,8 @@ export function useScanLog(onAnswers: (answers: Scan['answer'][]) => void) {
     askAgain: log.askAgain,
     addList: (text: string) => log.add(splitSampleCodes(text)),
     addFromCamera(label: string) {
-      if (stopwatch() - (lastSeen.get(label) ?? -Infinity) > OUT_OF_VIEW) log.add([cleanSampleCode(label)]);
+      if (stopwatch() - (lastSeen.get(label) ?? -Infinity) > OUT_OF_VIEW)
+        log.add([cleanSampleCode(label)]);
       lastSeen.set(label, stopwatch());
     },
   };
@@ -76,7 +82,8 @@ export function useScanActions({ id, answer }: Scan) {
   const recorded = answer.outcome === 'received' || answer.outcome === 'on_hold';
   const question = {
     title: `Take ${id} off this list?`,
-    message: 'Its arrival stays recorded. If the tube is not here, open the sample and hold or reject it.',
+    message:
+      'Its arrival stays recorded. If the tube is not here, open the sample and hold or reject it.',
     verb: 'Take off',
   };
   return {

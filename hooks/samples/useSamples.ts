@@ -16,7 +16,7 @@ import { samplesOf } from '@/services/samples/store';
 
 export const useSample = (id: string | null) => useLiveRow(samplesOf(useSession()), id);
 
-export function useSampleByCode(code: string) {
+function useSampleByCode(code: string) {
   const list = useLiveList(
     samplesOf(useSession()),
     useMemo(() => sampleWithCode(code), [code])

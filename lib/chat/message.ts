@@ -26,6 +26,9 @@ export const messageSchema = z.object({
   body: z.string().nullable(),
   attachmentPath: z.string().nullable(),
   attachmentKind: z.enum(['image', 'document']).nullable(),
+  /** The link. A code can be corrected and then given to another patient, so none is followed. */
+  sampleId: z.string().nullable(),
+  /** The sample's code when the message was written. */
   sampleCode: z.string().nullable(),
   sentAt: time,
   readAt: time.nullable(),
@@ -42,6 +45,9 @@ export type Message = z.infer<typeof messageSchema>;
 export type Attachment = z.infer<typeof attachmentSchema>;
 
 export const NO_FILE = { attachmentPath: null, attachmentKind: null, attachment: null };
+export const NO_SAMPLE = { sampleId: null, sampleCode: null };
+
+export type SampleMention = Pick<Message, keyof typeof NO_SAMPLE>;
 
 /** Every stored file that a message points at. */
 export const filesOf = ({ attachmentPath, attachment }: Message): string[] =>

@@ -22,7 +22,11 @@ export const MOVES: Record<Move, MoveRule> = {
     from: ['collected'],
     needsReason: false,
     verb: 'Mark received',
-    set: ({ receivedAt }, now) => ({ status: 'received', receivedAt: receivedAt ?? now, arrivedOnHold: false }),
+    set: ({ receivedAt }, now) => ({
+      status: 'received',
+      receivedAt: receivedAt ?? now,
+      arrivedOnHold: false,
+    }),
     news: { kind: 'received', title: 'Sample received' },
   },
   publish: {

@@ -1,6 +1,8 @@
 import { compact } from 'es-toolkit/array/compact';
 import { uniq } from 'es-toolkit/array/uniq';
 
+import { looseCode } from '@/lib/codes';
+
 import { referrerKey, REFERRERS } from './referrers';
 import { patientKeys } from './same-patient';
 import type { Sample } from './sample';
@@ -13,6 +15,7 @@ export type Keyed = Findable & Pick<Sample, 'referringDoctor' | 'ward'>;
 export function storedKeys(sample: Keyed) {
   const { referringDoctor: doctor, ward } = sample;
   return {
+    looseCode: looseCode(sample.code),
     searchKeys: [...searchKeys(sample), ...patientKeys(sample)],
     referrerKeys: uniq(
       compact([referrerKey(doctor, null), referrerKey(null, ward), referrerKey(doctor, ward)])

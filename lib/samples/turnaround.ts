@@ -24,7 +24,9 @@ export function expectedAt({ status, receivedAt, pausedMs, tests }: Sample): num
 export function timeLeft({ receivedAt, heldAt, pausedMs, tests }: Sample): number | null {
   const span = turnaround(tests);
   if (span === null) return null;
-  return receivedAt && heldAt ? Math.max(0, span - Math.max(0, heldAt - receivedAt - pausedMs)) : span;
+  return receivedAt && heldAt
+    ? Math.max(0, span - Math.max(0, heldAt - receivedAt - pausedMs))
+    : span;
 }
 
 /** When a sample that stays as it is starts to count as late. */

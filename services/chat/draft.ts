@@ -1,4 +1,4 @@
-import { sampleCodeSchema } from '@/lib/samples/sample';
+import { NO_SAMPLE, type SampleMention } from '@/lib/chat/message';
 import { savedValue } from '@/services/session/saved-value';
 import type { Session } from '@/services/session/session';
 
@@ -10,7 +10,7 @@ export const draftOf = (session: Session, accountId: string) =>
   session.own(`draft/${accountId}`, () => {
     const kept = savedValue(session, `draft/${accountId}`, draftSchema, {
       text: '',
-      sampleCode: null,
+      ...NO_SAMPLE,
     });
     const current = () => kept.get().value;
     const change = (fields: Partial<Draft>) => kept.set({ ...current(), ...fields });
@@ -20,11 +20,11 @@ export const draftOf = (session: Session, accountId: string) =>
       change,
 
       /** Adds what another screen suggests to whatever is already written. */
-      prefill(words = '', code?: string) {
-        const { text, sampleCode } = current();
+      prefill(words = '', sample?: SampleMention) {
+        const { text } = current();
         return change({
           text: text.includes(words) ? text : `${text}\n${words}`.trimStart(),
-          sampleCode: sampleCodeSchema.safeParse(code).data ?? sampleCode,
+          ...sample,
         });
       },
 
@@ -32,7 +32,7 @@ export const draftOf = (session: Session, accountId: string) =>
       async send(file?: PreparedFile) {
         const sent = current();
         await sendMessage(session, accountId, sent, file);
-        change({ text: current().text.replace(sent.text, ''), sampleCode: null }).catch(() => {});
+        change({ text: current().text.replace(sent.text, ''), ...NO_SAMPLE }).catch(() => {});
       },
     };
   });

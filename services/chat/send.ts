@@ -1,18 +1,27 @@
 import { z } from 'zod';
 
-import { filesOf, messageBodySchema, NO_FILE, type Message } from '@/lib/chat/message';
+import {
+  filesOf,
+  messageBodySchema,
+  messageSchema,
+  NO_FILE,
+  type Message,
+} from '@/lib/chat/message';
 import { sideOf } from '@/lib/chat/sides';
 import { serverNow } from '@/lib/clock';
 import { parseInput } from '@/lib/contract';
 import { downloadsOf } from '@/services/media/downloads';
 import { newMediaPath } from '@/services/media/uploads';
 import { outboxOf } from '@/services/outbox/outbox';
+import { samplesOf } from '@/services/samples/store';
 import type { Session } from '@/services/session/session';
 
 import type { PreparedFile } from './attachments';
 import { MESSAGES } from './deliver';
 
-export const draftSchema = z.object({ text: z.string(), sampleCode: z.string().nullable() });
+export const draftSchema = messageSchema
+  .pick({ sampleId: true, sampleCode: true })
+  .extend({ text: z.string() });
 export type Draft = z.infer<typeof draftSchema>;
 
 export const messageOutbox = (session: Session) => outboxOf(session, MESSAGES);
@@ -32,17 +41,20 @@ function attachmentFields(file: PreparedFile | undefined, newPath: () => string)
 export async function sendMessage(
   session: Session,
   clientAccountId: string,
-  { text, sampleCode = null }: Partial<Draft>,
+  { text, sampleId = null, sampleCode = null }: Partial<Draft>,
   file?: PreparedFile
 ): Promise<Message> {
   const { user, ports } = session;
+  const sample = sampleId ? samplesOf(session).rows.get(sampleId) : null;
   const message: Message = {
     id: ports.newId(),
     clientAccountId,
     senderId: user.id,
     side: sideOf(user),
     body: parseInput(messageBodySchema, text),
-    sampleCode,
+    sampleId,
+    // The code may have been corrected while the draft lay unsent.
+    sampleCode: sample?.clientAccountId === clientAccountId ? sample.code : sampleCode,
     ...attachmentFields(file, () => newMediaPath(session, 'chat', clientAccountId)),
     removed: null,
     sentAt: serverNow(),

@@ -72,7 +72,7 @@ function createScanLog(session: Session) {
     );
 
   const unsentCount = () => sortIntoPiles(scans()).unsent.length;
-  const resume = () => unsentCount() > 0 && askAgain('failed');
+  const resume = async () => unsentCount() > 0 && askAgain('failed');
   opened.then(resume);
 
   return {
@@ -90,4 +90,5 @@ function createScanLog(session: Session) {
 }
 
 /** The box being received. It stays on the phone, unanswered scans too, until it is finished. */
-export const scanLogOf = (session: Session) => session.own('scan-log', () => createScanLog(session));
+export const scanLogOf = (session: Session) =>
+  session.own('scan-log', () => createScanLog(session));

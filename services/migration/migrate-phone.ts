@@ -11,49 +11,86 @@ import { TO_FORMAT_2 } from './to-format-2';
 
 const STEPS = [TO_FORMAT_2];
 
-function changed({ changes }: PhoneStep, [name, value]: Entry) {
+/** An entry's key, and the keys of its rows. */
+type Stored = [key: string, keys: string[]];
+
+const entriesIn = (keys: string[]): Stored[] => Object.entries(groupBy(keys, entryKeyOf));
+
+function changed({ changes }: PhoneStep, [name, value]: Entry, consulted: unknown[]) {
   const [, change] =
     Object.entries(changes).find(([it]) =>
       it.endsWith('/') ? name.startsWith(it) : name === it
     ) ?? [];
   try {
-    return change && value !== null ? change(value as never) : value;
+    return change && value !== null ? change(value as never, consulted) : value;
   } catch {
     // It was not of the old shape. Its schema will find it damaged, and it holds up nothing else.
     return value;
   }
 }
 
-/** An entry is written anew before the old one goes, so a step can be cut off and run again. */
-async function moveEntry(storage: KeyValueStore, step: PhoneStep, key: string, keys: string[]) {
-  const { userId, name } = parseKey(key);
-  const root = rootOf(step.to) + (userId ? `${userId}/` : '');
+async function readEntry(storage: KeyValueStore, step: PhoneStep, [key, keys]: Stored) {
   const partNumber = (partKey: string) => Number(partKey.slice(key.length + 1));
   const parts = keys.filter(it => it !== key).sort((a, b) => partNumber(a) - partNumber(b));
+  const old = new Map(await storage.multiGet(keys));
+  const texts = [key, ...parts].map(it => old.get(it) ?? null);
+  return step.read(parseKey(key).name, texts);
+}
+
+/** An entry is written anew before the old one goes, so a step can be cut off and run again. */
+async function moveEntry(
+  storage: KeyValueStore,
+  step: PhoneStep,
+  old: Stored,
+  consulted: unknown[],
+  write: KeyValueStore['multiSet']
+) {
+  const [key, keys] = old;
+  const { userId } = parseKey(key);
+  const root = rootOf(step.to) + (userId ? `${userId}/` : '');
+  const parts = keys.filter(it => it !== key);
 
   if (keys.includes(key)) {
-    const old = new Map(await storage.multiGet(keys));
-    const texts = [key, ...parts].map(it => old.get(it) ?? null);
-    const rows = step.read(name, texts).flatMap(entry => {
-      const value = changed(step, entry);
+    const rows = (await readEntry(storage, step, old)).flatMap(entry => {
+      const value = changed(step, entry, consulted);
       return value === null ? [] : toRows(root + entry[0], JSON.stringify(value));
     });
-    if (rows.length > 0) await storage.multiSet(rows);
+    if (rows.length > 0) await write(rows);
     // By itself, since only Android removes several keys at once: half an entry would look damaged.
     await storage.multiRemove([key]);
   }
   if (parts.length > 0) await storage.multiRemove(parts);
 }
 
+/** A step that is cut off needs what it consults again, so that goes early only if a write fails. */
+const makingRoom =
+  (storage: KeyValueStore, spare: string[]): KeyValueStore['multiSet'] =>
+  rows =>
+    storage.multiSet(rows).catch(async error => {
+      if (spare.length === 0) throw error;
+      // Emptied, not removed: a phone that cannot write at all then keeps it.
+      await storage.multiSet(spare.map(key => [key, '']));
+      await storage.multiSet(rows);
+    });
+
 async function runStep(storage: KeyValueStore, step: PhoneStep, keys: string[]) {
   const [thrownAway, kept] = partition(keys, key =>
     step.fetchedAgain.some(prefix => parseKey(key).name.startsWith(prefix))
   );
+  const [goLast, goFirst] = partition(
+    thrownAway,
+    key => parseKey(entryKeyOf(key)).name === step.consults
+  );
+  const remove = (some: string[]) => some.length > 0 && storage.multiRemove(some);
+  const reads = entriesIn(goLast).map(old => readEntry(storage, step, old).catch(() => []));
+  const consulted = (await Promise.all(reads)).flat().map(([, value]) => value);
+
   // First, and then one entry at a time, so that a full phone has room for each copy.
-  if (thrownAway.length > 0) await storage.multiRemove(thrownAway);
-  for (const [key, rowKeys] of Object.entries(groupBy(kept, entryKeyOf))) {
-    await moveEntry(storage, step, key, rowKeys);
+  await remove(goFirst);
+  for (const old of entriesIn(kept)) {
+    await moveEntry(storage, step, old, consulted, makingRoom(storage, goLast));
   }
+  await remove(goLast);
 }
 
 /** Brings what every user has stored on this phone to today's format. */

@@ -15,10 +15,10 @@ type Item = z.infer<typeof itemSchema>;
 const REFUSED_BY_RULES = 'Your account is not allowed to do this.';
 
 const unsent =
-  (change: (payload: Item['payload']) => object) =>
-  ({ payload, failure, ...rest }: Item) => ({
+  (change: (payload: Item['payload'], caches: unknown[]) => object) =>
+  ({ payload, failure, ...rest }: Item, caches: unknown[]) => ({
     ...rest,
-    payload: change(payload),
+    payload: change(payload, caches),
     failure: failure === REFUSED_BY_RULES ? null : failure,
   });
 
@@ -42,9 +42,21 @@ function withParts(payload: object) {
   return { at: null, ...old, kind: old.kind === 'share' ? 'send' : old.kind, samples };
 }
 
+const samplesCache = z.object({ rows: z.array(z.object({ id: z.string(), code: z.string() })) });
+
+/**
+ * A draft or a message had only its sample's code. On the server that code may be another patient's
+ * by now, so the id comes from the phone's old samples. Without one, the code goes as plain words.
+ */
+function withSampleId(old: Record<string, unknown>, caches: unknown[]) {
+  const samples = caches.flatMap(cache => samplesCache.safeParse(cache).data?.rows ?? []);
+  return { ...old, sampleId: samples.find(it => it.code === old.sampleCode)?.id ?? null };
+}
+
 export const TO_FORMAT_2: PhoneStep = {
   to: 2,
   fetchedAgain: ['cache/', 'kept/menu'],
+  consults: 'cache/samples',
 
   read(name, [own, ...parts]) {
     // An entry's own row held only the number of its parts.
@@ -56,7 +68,8 @@ export const TO_FORMAT_2: PhoneStep = {
   },
 
   changes: {
-    'unsent/messages/': unsent(message => message),
+    'unsent/messages/': unsent(withSampleId),
+    'kept/draft/': withSampleId,
     'unsent/quotes/': unsent(change => change),
     'unsent/handovers/': unsent(withParts),
   },

@@ -110,7 +110,7 @@ test('a message written offline is pending, then sent on reconnect @check11', as
   lab,
   phone,
 }) => {
-  await addSample({ clientAccountId: lab.lakeview.id, code: 'LV-1' });
+  const { id } = await addSample({ clientAccountId: lab.lakeview.id, code: 'LV-1' });
   await addSample({ clientAccountId: lab.hospital.id, code: 'CH-1' });
   const permissions = ['clipboard-read', 'clipboard-write'];
   const [client, agent] = await Promise.all([phone(lab.client, { permissions }), phone(lab.agent)]);
@@ -119,7 +119,7 @@ test('a message written offline is pending, then sent on reconnect @check11', as
 
   await tab(client, 'Chat').click();
   await field(client, 'Message').fill('Good morning.');
-  await client.goto(`/thread/${lab.lakeview.id}?sample=LV-1&draft=Has it arrived?`);
+  await client.goto(`/thread/${lab.lakeview.id}?sample=${id}&code=LV-1&draft=Has it arrived?`);
   await expect(field(client, 'Message')).toHaveValue('Good morning.\nHas it arrived?');
   await expect(text(client, 'Mira Rao')).toBeVisible();
 

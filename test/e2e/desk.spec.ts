@@ -47,11 +47,17 @@ test('an awkward box is put right without losing its list', async ({ lab, phone 
   await expect(text(page, 'Scan the first tube')).toBeVisible();
 });
 
-test('ticks outlast a search, and Back after Register leads to the Desk', async ({ lab, phone }) => {
+test('ticks outlast a search, and Back after Register leads to the Desk', async ({
+  lab,
+  phone,
+}) => {
   const samples = await samplesOf(lab, { code: 'LV-11' }, { code: 'LV-22' }, { code: 'LV-33' });
   const [page, colleague] = await Promise.all([phone(lab.agent), openApp(lab.admin)]);
   const move = (name, { id }) =>
-    colleague.call(sampleCalls.move, request({ move: name, reason: 'Leaked', samples: [{ id, seen: 'collected' }] }));
+    colleague.call(
+      sampleCalls.move,
+      request({ move: name, reason: 'Leaked', samples: [{ id, seen: 'collected' }] })
+    );
   await tab(page, 'Desk').click();
   await button(page, 'Choose several').click();
   for (const { code } of samples) {

@@ -10,9 +10,17 @@ test('an awkward box, and ticks from two searches', async ({ lab, phone }) => {
       { code: 'LV-240184' },
       { code: 'LV-240185', patientName: 'Ramesh Kumar' },
       { code: '12-345', patientName: 'Anjali Das' },
-      { code: '123-45', patientName: 'B/O Venkatanarasimharajuvaripeta Lakshmi Sai Annapurna Reddy' },
+      {
+        code: '123-45',
+        patientName: 'B/O Venkatanarasimharajuvaripeta Lakshmi Sai Annapurna Reddy',
+      },
       { code: 'LV-240166', patientName: 'Yusuf Khan', steps: ['hold'] },
-      { code: 'LV-240101', patientName: 'Kavya Iyer', steps: ['receive', 'publish'], collectedAt: Date.now() - 7 * DAY },
+      {
+        code: 'LV-240101',
+        patientName: 'Kavya Iyer',
+        steps: ['receive', 'publish'],
+        collectedAt: Date.now() - 7 * DAY,
+      },
     ].map(entry => ({ clientAccountId: lab.lakeview.id, ...entry }))
   );
   const page = await phone(lab.agent);

@@ -21,6 +21,7 @@ export const plainMessage = (sender, fields) => ({
   body: null,
   attachmentPath: null,
   attachmentKind: null,
+  sampleId: null,
   sampleCode: null,
   sentAt: serverTimestamp(),
   readAt: null,

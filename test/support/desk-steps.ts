@@ -51,9 +51,9 @@ export async function enterCodes(page, codes) {
 export async function registerPatient(page, name, verb) {
   await button(page, /^Account:/).click();
   await button(page.getByRole('dialog'), /Lakeview/).click();
-  await field(page, 'Patient name').fill(name);
-  await button(page, /^Tests:/).click();
-  await page.getByRole('dialog').getByRole('checkbox').first().click();
-  await button(page, /^Done/).click();
+  await field(page, "Patient's name").fill(name);
+  await button(page, 'Add tests').click();
+  await button(page.getByRole('dialog'), /^Add /).first().click();
+  await button(page, 'Done').click();
   await button(page, verb).click();
 }

@@ -3,6 +3,7 @@ import type { Pass } from '@/functions/migration/pass';
 import { deletionCounts } from './deletion-counts';
 import { hospitalDetails } from './hospital-details';
 import { messageFields } from './message-fields';
+import { messageSamples } from './message-samples';
 import { movedSamples } from './moved-samples';
 import { quoteTimes } from './quote-times';
 import { sampleKeys } from './sample-keys';
@@ -13,6 +14,7 @@ export const TO_FORMAT_2: Pass[] = [
   hospitalDetails,
   sampleKeys,
   messageFields,
+  messageSamples,
   quoteTimes,
   deletionCounts,
 ];

@@ -44,6 +44,21 @@ test('a phone that 1.1.0 left opens whole, without its caches', async () => {
   expect(left.filter(it => it.format !== FORMAT || it.name.startsWith('cache/'))).toEqual([]);
 });
 
+test('a draft and an unsent message get their sample’s id from the old cache, or no link', async () => {
+  const { id } = oldValue('cache/samples').rows.find(it => it.code === 'LV-1002');
+  for (const sampleId of [id, null]) {
+    const { handset } = frozenPhone(1);
+    if (!sampleId) handset.storage.entries.delete(oldKey('cache/samples'));
+    await migratePhone(handset.storage);
+    const { draft, unsent } = await openStored(handset, user);
+    const mention = { sampleId, sampleCode: 'LV-1002' };
+    expect([draft, ...payloads(unsent.messages).filter(it => it.sampleCode)]).toMatchObject([
+      mention,
+      mention,
+    ]);
+  }
+});
+
 test('what the rules refused an old app is tried again, and other refusals stand', async () => {
   const { handset } = frozenPhone(1);
   const [refused, second] = oldValue('unsent/messages');
@@ -98,6 +113,16 @@ test('a phone with no byte to spare is migrated, and one that cannot write loses
   storage.capacity = 0;
   expect(await migratePhone(storage)).toBe('not_migrated');
   storage.capacity = Infinity;
+  expect([await migratePhone(storage), storage.entries]).toEqual([null, expected]);
+});
+
+test('a phone whose only spare room is its samples is migrated with its links', async () => {
+  const expected = (await migrated()).storage.entries;
+  const { storage } = frozenPhone(1).handset;
+  await storage.multiRemove(
+    [...storage.entries.keys()].filter(key => /\/cache\/(?!samples)|\/kept\/menu/.test(key))
+  );
+  storage.capacity = Buffer.byteLength([...storage.entries.values()].join(''));
   expect([await migratePhone(storage), storage.entries]).toEqual([null, expected]);
 });
 

@@ -41,7 +41,9 @@ test('in any history, a scanned tube is never on its way, and no hold counts as 
           sample = after(sample, receiveIfArrived, now);
         }
         expect(scanned && sample.status === 'collected').toBe(false);
-        expect(expectedAt(sample)).toBe(sample.status === 'received' ? now + 6 * HOUR - worked : null);
+        expect(expectedAt(sample)).toBe(
+          sample.status === 'received' ? now + 6 * HOUR - worked : null
+        );
       }
     })
   );

@@ -11,7 +11,10 @@ import { PEOPLE } from './yesterday';
 test('a label that the camera cannot place is received only when the agent taps it', async () => {
   const device = { ...newHandset().device, Scanner: 'Scanner' };
   const { sessions } = await launch(PEOPLE.agent, { link: '/staff/receive', device });
-  const scanned = () => scanLogOf(sessions.get().session).get().value?.scans.map(it => it.id);
+  const scanned = () =>
+    scanLogOf(sessions.state.get().session)
+      .get()
+      .value?.scans.map(it => it.id);
   const sees = code => fireEvent(screen.UNSAFE_getByType('Scanner'), 'unplaced', code);
 
   ['LV-12', 'LV-13'].forEach(sees);

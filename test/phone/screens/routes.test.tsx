@@ -156,8 +156,8 @@ test('the second of two quick taps does not reach the screen that was left', asy
 });
 
 test('a draft never moves to another sample, and a double tap cannot discard it', async () => {
-  await launch(client, { link: '/thread/a1?sample=LV-12&draft=She fasted' });
-  act(() => router.push('/thread/a1?sample=LV-13'));
+  await launch(client, { link: '/thread/a1?sample=s1&code=LV-12&draft=She fasted' });
+  act(() => router.push('/thread/a1?sample=s2&code=LV-13'));
   await press('Discard');
   expect(screen.getByText('Discard your unsent message?')).toBeOnTheScreen();
   await pause();
@@ -165,7 +165,7 @@ test('a draft never moves to another sample, and a double tap cannot discard it'
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('She fasted');
   expect(screen.queryByText('Omar Ali')).toBeNull();
 
-  act(() => router.push('/thread/a1?sample=LV-13'));
+  act(() => router.push('/thread/a1?sample=s2&code=LV-13'));
   await pause();
   await press('Discard');
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');

@@ -62,6 +62,7 @@ const STORES = {
       senderId: 'client',
       side: 'client',
       body: QUESTION,
+      sampleId: 's1',
       sampleCode: 'LV-12',
       sentAt: MORNING,
       readAt: MORNING,

@@ -84,7 +84,9 @@ test('a message has its own fields only, and none that the server sets', async (
   expect(
     await accepted({
       longest: { body: 'अ'.repeat(4000) },
-      sampleAlone: { body: null, sampleCode: 'LV-1' },
+      sampleAlone: { body: null, sampleId: 's1', sampleCode: 'LV-1' },
+      idWithoutCode: { sampleId: 's1' },
+      pathForId: { sampleId: 's1/events/e1', sampleCode: 'LV-1' },
       tooLong: { body: 'a'.repeat(4001) },
       blank: { body: '  ' },
       empty: { body: null },

@@ -8,6 +8,7 @@ import { chatCalls } from '@/lib/chat/contract';
 import { FILES, INBOX_VIEWS } from '@/lib/chat/views';
 import { threadsInView } from '@/services/chat/notices';
 import { followRemovals } from '@/services/chat/removals';
+import { sendMessage } from '@/services/chat/send';
 import { messagesOf, threadsOf } from '@/services/chat/stores';
 import { openList } from '@/services/live/live-list';
 import { downloadsOf } from '@/services/media/downloads';
@@ -121,6 +122,14 @@ test('a message’s file is kept for good, and the message is written only once'
   expect((await fileRef(attachmentPath).get()).get('expiresAt')).toBeNull();
   const { createTime, updateTime } = await messageRef(id).get();
   expect(updateTime).toEqual(createTime);
+});
+
+test('an unsend takes the link to the sample', async () => {
+  const mention = { sampleId: 's1', sampleCode: 'LV-1' };
+  const message = await sendMessage(client.session, account, mention);
+  await eventually(async () => expect(await storedMessages(account)).toMatchObject([mention]));
+  await unsend(client, message);
+  expect(await storedMessages(account)).toMatchObject([{ sampleId: null, sampleCode: null }]);
 });
 
 test('an unsend takes the words and the file from the server and from other phones', async () => {

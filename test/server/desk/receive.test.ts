@@ -20,7 +20,8 @@ const listOf = log => log.get().value?.scans.map(it => `${it.id} ${it.answer.out
 
 test('the release of a scanned tube makes two moves, once, each with its event and news', async () => {
   const held = await sample('HD-1', { steps: ['hold'] });
-  for (const code of [']C1HD-1', 'hd-1']) expect(await scan(code)).toMatchObject([{ outcome: 'on_hold' }]);
+  for (const code of [']C1HD-1', 'hd-1'])
+    expect(await scan(code)).toMatchObject([{ outcome: 'on_hold' }]);
   const release = request({ move: 'release', samples: [{ id: held.id, seen: 'on_hold' }] });
   await agent.call(sampleCalls.move, release);
   expect(await agent.call(sampleCalls.move, release)).toEqual([null]);
@@ -33,14 +34,25 @@ test('the release of a scanned tube makes two moves, once, each with its event a
   ]);
   expect(await eventsOf(held)).toHaveLength(5);
   const [arrived, released] = [timeline[2].at, timeline[3].at];
-  expect(stored).toMatchObject({ status: 'received', receivedAt: arrived, pausedMs: released - arrived });
+  expect(stored).toMatchObject({
+    status: 'received',
+    receivedAt: arrived,
+    pausedMs: released - arrived,
+  });
   const news = (await notificationsFor(lab.client)).filter(it => it.eventKind !== 'hold');
   expect(news.map(it => it.title).sort()).toEqual(['Hold released', 'Sample received']);
 });
 
 test('every loose match is offered by name, and none is received', async () => {
-  const names = { 850076: 'Asha Rao', 'BX-5003': 'Dev Shah', '12-345': 'Omar Ali', '123-45': 'Ira Sen' };
-  const samples = await Promise.all(Object.entries(names).map(([code, patientName]) => sample(code, { patientName })));
+  const names = {
+    850076: 'Asha Rao',
+    'BX-5003': 'Dev Shah',
+    '12-345': 'Omar Ali',
+    '123-45': 'Ira Sen',
+  };
+  const samples = await Promise.all(
+    Object.entries(names).map(([code, patientName]) => sample(code, { patientName }))
+  );
   const answers = await scan('0850076', 'BX5003', '12345', '5003');
   expect(answers.map(it => it.offers?.map(offer => offer.patientName) ?? it.outcome)).toEqual([
     ['Asha Rao'],
@@ -49,7 +61,12 @@ test('every loose match is offered by name, and none is received', async () => {
     'unknown',
   ]);
   expect(await scan('123-45')).toMatchObject([{ outcome: 'received', patientName: 'Ira Sen' }]);
-  expect(await Promise.all(samples.map(statusOf))).toEqual(['collected', 'collected', 'collected', 'received']);
+  expect(await Promise.all(samples.map(statusOf))).toEqual([
+    'collected',
+    'collected',
+    'collected',
+    'received',
+  ]);
 });
 
 test('a box survives a restart with its unanswered scans, until it is finished', async () => {
@@ -72,7 +89,9 @@ test('a box survives a restart with its unanswered scans, until it is finished',
   expect(listOf(log)).toEqual(['KP-3 received', 'KP-2 received', 'ES 000001 received']);
 
   await log.finish();
-  await eventually(() => expect([...handset.storage.entries.values()].join()).not.toMatch('"scans"'));
+  await eventually(() =>
+    expect([...handset.storage.entries.values()].join()).not.toMatch('"scans"')
+  );
   await restarted.kill();
   const { session } = await openApp(lab.admin, { handset });
   expect((await until(scanLogOf(session), it => it.loaded)).value).toBeNull();

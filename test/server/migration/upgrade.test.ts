@@ -25,6 +25,7 @@ import { sampleEventSchema } from '@/lib/samples/sample-event';
 import { SAMPLE_VIEWS } from '@/lib/samples/views';
 import { readStored } from '@/lib/stored';
 import { messageOutbox } from '@/services/chat/send';
+import { scanLogOf } from '@/services/desk/scan-log';
 import { openList } from '@/services/live/live-list';
 import { downloadsOf } from '@/services/media/downloads';
 import { samplesOf } from '@/services/samples/store';
@@ -273,6 +274,25 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
       rowsIn(migrated, 'media').find(it => it.path === file.attachmentPath).expiresAt
     ).toBeNull();
     expect(rowsIn(migrated, 'messages').find(it => it.removed).side).toBeNull();
+  });
+
+  test('a message links to the sample that had its code, if any did', () => {
+    const about = rowsIn(migrated, 'messages').filter(it => it.sampleCode);
+    const linked = about.map(it => [
+      it.sampleCode,
+      it.sampleId && migrated[`samples/${it.sampleId}`].code,
+    ]);
+    expect(linked.sort()).toEqual([
+      ['CH-9999', null],
+      ['LV-1003', 'LV-1003'],
+      ['LV-1015', 'LV-1015'],
+    ]);
+  });
+
+  test('an old sample is offered for a code that is nearly its own', async () => {
+    const log = scanLogOf((await openApp(frozen.people.admin)).session);
+    await log.add(['LV01003']);
+    expect(log.get().value.scans).toMatchObject([{ answer: { offers: [{ code: 'LV-1003' }] } }]);
   });
 
   test("a deletion request's counts have their new name", () => {

@@ -130,7 +130,14 @@ test("one client's flurry does not push out another's message", async () => {
   [lab.hospitalClient, ...Array(8).fill(lab.client)].forEach(({ id, clientAccountId }, n) => {
     const sentAt = Date.now() - HOUR + n * 1000;
     const message = { clientAccountId, senderId: id, side: 'client', body: 'Hello', sentAt };
-    const rest = { ...NO_FILE, sampleCode: null, removed: null, readAt: null, updatedAt: sentAt };
+    const rest = {
+      ...NO_FILE,
+      sampleId: null,
+      sampleCode: null,
+      removed: null,
+      readAt: null,
+      updatedAt: sentAt,
+    };
     batch.create(db.collection('messages').doc(), toStored({ ...message, ...rest }));
   });
   await batch.commit();

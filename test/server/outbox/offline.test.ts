@@ -84,10 +84,11 @@ test('with the server unreachable, the history and the draft read from the phone
   expect(rows).toMatchObject([{ body: 'Earlier' }]);
   const draft = draftOf(app.session, account);
   await until(draft, ({ loaded }) => loaded);
-  await draft.prefill('Do you test for B12?', 'lv-1');
+  await draft.prefill('Do you test for B12?', { sampleId: 's1', sampleCode: 'LV-1' });
   await draft.prefill('Do you test for B12?');
   expect(draft.get().value).toEqual({
     text: 'Half a thought\nDo you test for B12?',
+    sampleId: 's1',
     sampleCode: 'LV-1',
   });
   await until(app.session.connection.offline, Boolean);
