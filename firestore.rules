@@ -113,6 +113,10 @@ service cloud.firestore {
       }
     }
 
+    match /movedSamples/{id} {
+      allow read: if staffOrOwnAccount();
+    }
+
     match /reports/{id} {
       allow read: if staffOrOwnAccount();
     }

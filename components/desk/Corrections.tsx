@@ -7,10 +7,9 @@ import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { useTransfer, useWithdrawReport } from '@/hooks/desk/useSampleActions';
 import { useOffline } from '@/hooks/useOffline';
+import { WITHDRAWAL_REASONS } from '@/lib/samples/reasons';
 import { reportOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
-
-const WITHDRAWAL_REASONS = ['Wrong patient', 'Wrong result', 'Report incomplete'];
 
 export function Corrections({ sample }: { sample: Sample }) {
   const { id, code } = sample;

@@ -10,6 +10,7 @@ import { useOffline } from '@/hooks/useOffline';
 import type { Sample } from '@/lib/samples/sample';
 
 import { Corrections } from './Corrections';
+import { WholeRecord } from './WholeRecord';
 
 /** What staff have at the foot of a sample: its client, and the ways to put it right. */
 export function StaffTools({ sample }: { sample: Sample }) {
@@ -38,6 +39,7 @@ export function StaffTools({ sample }: { sample: Sample }) {
           )}
         </Rows>
       </Card>
+      <WholeRecord sample={sample} />
       <Corrections sample={sample} />
       <ReportVersions sample={sample} />
     </>

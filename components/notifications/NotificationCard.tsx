@@ -15,6 +15,7 @@ import { dotted } from '@/lib/text';
 import { formatMoment } from '@/lib/time';
 
 const ICON_EXCEPTIONS: Record<string, IconName> = {
+  transfer: 'swap-horizontal',
   release: 'play-circle',
   correct_report: 'refresh-circle',
   withdraw_report: 'arrow-undo-circle',
@@ -29,7 +30,10 @@ export function NotificationCard({ notification }: { notification: Notification 
       className="flex-row items-center gap-3"
     >
       <IconTile
-        icon={ICON_EXCEPTIONS[eventKind] ?? STATUS_LOOK[kind].icon}
+        icon={
+          ICON_EXCEPTIONS[eventKind] ??
+          (notification.tone ? 'alert-circle' : STATUS_LOOK[kind].icon)
+        }
         tone={notificationTone(notification)}
       />
       <View className="flex-1">

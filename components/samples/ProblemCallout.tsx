@@ -5,11 +5,10 @@ import { Text } from '@/components/ui/Text';
 import { useIsStaff } from '@/hooks/people/usePeople';
 import { useResolveRejection } from '@/hooks/samples/useResolveRejection';
 import { useOffline } from '@/hooks/useOffline';
-import { headline, whatLeft } from '@/lib/samples/describe';
-import { deliveryOf } from '@/lib/samples/handovers';
 import { adviceFor } from '@/lib/samples/reasons';
-import { reportOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
+
+import { ReportCallout } from './ReportCallout';
 
 function Reason({ sample }: { sample: Sample }) {
   return (
@@ -48,7 +47,6 @@ function Rejection({ sample }: { sample: Sample }) {
 export function ProblemCallout({ sample }: { sample: Sample }) {
   const isStaff = useIsStaff();
   const { attention } = sample;
-  const report = reportOf(sample);
   if (sample.status === 'rejected' && !sample.replacedBy) return <Rejection sample={sample} />;
   if (attention === 'on_hold') {
     return (
@@ -62,21 +60,5 @@ export function ProblemCallout({ sample }: { sample: Sample }) {
       </Callout>
     );
   }
-  if (report?.withdrawnReason) {
-    const { handover } = deliveryOf(report, sample.patientMobile);
-    return (
-      <Callout tone="bad" title="This report was withdrawn">
-        <Text variant="strong">{report.withdrawnReason}</Text>
-        <Text color="muted">
-          A corrected one is coming.
-          {handover ? ` ${whatLeft(handover)}: tell the patient not to use it.` : ''}
-        </Text>
-      </Callout>
-    );
-  }
-  return (
-    attention === 'resend' && (
-      <Callout tone="warning" title={headline(sample, sample.updatedAt).text} />
-    )
-  );
+  return <ReportCallout sample={sample} />;
 }

@@ -27,7 +27,7 @@ export const TO_DO_LISTS = {
   toSend: {
     title: 'Ready to send',
     short: 'to send',
-    tone: 'good',
+    tone: 'info',
     icon: 'paper-plane',
   },
 } satisfies Partial<

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addSample, addSamples, type Step, type Story } from '@/dev/lab/samples';
+import { addSample, addSamples, transferSample, type Step, type Story } from '@/dev/lab/samples';
 import { actorOf } from '@/functions/core/actor';
 import { sampleOperations } from '@/functions/samples/operations';
 import type { Profile } from '@/lib/people/profile';
@@ -25,7 +25,9 @@ function stepsAtAge(hours: number, n: number, client: Profile): Step[] {
   if (n === 4) return [receive, { do: 'hold', after: 15, reason: reasonFrom(REASONS.hold) }];
   if (hours < 9) return [receive];
   const published: Step[] = [receive, { do: 'publish', after: 200 + ((n * 29) % 150) }];
-  return hours < 13 ? published : [...published, { do: 'send', after: 35, actorId: client.id }];
+  if (hours < 12) return published;
+  const handover = hours < 13 ? 'download' : n % 6 === 0 ? 'by_hand' : 'send';
+  return [...published, { do: handover, after: 35, actorId: client.id }];
 }
 
 const history = (client: Profile, prefix: string, lastNumber: number, count: number): Story[] =>
@@ -47,14 +49,30 @@ const earlierVisits = (client: Profile): Story[] =>
     steps: stepsAtAge(2000, n, client),
   }));
 
+/** What has gone wrong lately, in accounts other than the one that a newcomer starts in. */
+async function seedRecalls({ hospital, hospitalClient, labClient, agent }: DemoPeople) {
+  const sentBy = ({ id, clientAccountId }: Profile, n: number, code: string, ...then: Step[]) =>
+    addSample({
+      ...demoPatient(n),
+      code,
+      clientAccountId: clientAccountId ?? '',
+      collectedAt: hoursAgo(8),
+      steps: [
+        { do: 'receive', after: 90 },
+        { do: 'publish', after: 240 },
+        { do: 'send', after: 20, actorId: id },
+        ...then,
+      ],
+    });
+  await sentBy(hospitalClient, 77413, 'CH-77413', { do: 'withdraw' });
+  await sentBy(hospitalClient, 77414, 'CH-77414', { do: 'correct_mobile', actorId: agent.id });
+  await transferSample(agent, await sentBy(labClient, 77415, 'CH-77415'), hospital.id);
+}
+
 /** Ten days of work. Resolves to a sample that is still on its way, for a newcomer to move. */
-export async function seedSamples({
-  lakeview,
-  client,
-  hospitalClient,
-  labClient,
-  agent,
-}: DemoPeople) {
+export async function seedSamples(people: DemoPeople) {
+  const { lakeview, client, hospitalClient, labClient, agent } = people;
+  await seedRecalls(people);
   await addSamples([
     ...history(client, 'LV-', 240179, 110),
     ...history(hospitalClient, 'CH-', 77412, 70).map((it, n) => ({ ...it, ...demoAdmission(n) })),

@@ -4,24 +4,29 @@ import { chunk } from 'es-toolkit/array/chunk';
 
 import { DEMO_MENU } from '@/dev/demo/menu';
 import { demoReport } from '@/dev/demo/report-pdf';
-import { db, toStored } from '@/functions/core/firestore';
+import { actorOf } from '@/functions/core/actor';
+import { db } from '@/functions/core/firestore';
 import { storeFile } from '@/functions/media/files';
 import { stampLetterhead } from '@/functions/pdf/stamp-letterhead';
 import { activeLetterheadPath, letterheadAt } from '@/functions/reports/letterhead';
 import { writeReport } from '@/functions/reports/publish';
-import { codeRef, sampleRef, storedSample } from '@/functions/samples/records';
+import { sampleOperations } from '@/functions/samples/operations';
+import { codeRef, sampleRef, storedSample, writeEvent } from '@/functions/samples/records';
+import { updateReportAccess } from '@/functions/samples/report-access';
 import { MIME } from '@/lib/media/file-types';
-import { publishReport, recordHandover } from '@/lib/reports/changes';
+import type { Profile } from '@/lib/people/profile';
+import { publishReport, recordHandover, withdrawReport } from '@/lib/reports/changes';
 import { applyChange, registerSample, type Change } from '@/lib/samples/change';
+import { editDetails } from '@/lib/samples/edit-details';
 import { resolveRejection } from '@/lib/samples/follow-ups';
 import { moveSample, type Move } from '@/lib/samples/moves';
 import { ageAndSex } from '@/lib/samples/patient';
-import { FIRST_PART_ID, isHandover, type HandoverKind } from '@/lib/samples/report-part';
+import { FIRST_PART_ID, isHandover, reportOf, type HandoverKind } from '@/lib/samples/report-part';
 import type { Registration, Sample } from '@/lib/samples/sample';
 import { HOUR, MINUTE } from '@/lib/time';
 
 export interface Step {
-  do: Move | HandoverKind | 'resolve';
+  do: Move | HandoverKind | 'resolve' | 'withdraw' | 'correct' | 'correct_mobile';
   /** Minutes after the step before. */
   after?: number;
   reason?: string;
@@ -53,11 +58,16 @@ async function changeFor(
 ): Promise<Change | null> {
   const { reason, note, actorId = SEED_ACTOR } = step;
   if (step.do === 'resolve') return resolveRejection(sample);
+  const version = reportOf(sample)?.version ?? 0;
+  if (step.do === 'withdraw') return withdrawReport(sample, version, reason ?? 'Wrong result');
+  if (step.do === 'correct_mobile') {
+    return editDetails(sample, { ...sample, patientMobile: '+919123456789' }, sample.tests);
+  }
   if (isHandover(step.do)) {
-    const handed = { partId: FIRST_PART_ID, version: 1, mobile: sample.patientMobile };
+    const handed = { partId: FIRST_PART_ID, version, mobile: sample.patientMobile };
     return recordHandover(sample, { kind: step.do, actorId, at }, [handed]);
   }
-  if (step.do !== 'publish') {
+  if (step.do !== 'publish' && step.do !== 'correct') {
     const usual = step.do === 'hold' ? 'Paperwork incomplete' : 'Haemolysed';
     return moveSample(
       sample,
@@ -73,12 +83,18 @@ async function changeFor(
     : plainPath;
   return publishReport(
     sample,
-    { plainPath, letterheadPath, seenVersion: 0, reason: null, confirmedByAgent: false },
+    {
+      plainPath,
+      letterheadPath,
+      seenVersion: version,
+      reason: reason ?? 'A unit was wrong',
+      confirmedByAgent: false,
+    },
     at
   );
 }
 
-async function tell({ steps = [], ...fields }: Story, letterhead: Buffer | null): Promise<Sample> {
+async function tell({ steps = [], ...fields }: Story, letterhead: Buffer | null) {
   const id = randomUUID();
   const registration = {
     id,
@@ -104,13 +120,16 @@ async function tell({ steps = [], ...fields }: Story, letterhead: Buffer | null)
     actorId: SEED_ACTOR,
     at,
   });
+  const publications: [before: Sample, after: Sample][] = [];
   for (const step of steps.map((it): Step => (typeof it === 'string' ? { do: it } : it))) {
     at = Math.min(Date.now(), at + (step.after ?? 5) * MINUTE);
     const change = await changeFor(sample, step, at, letterhead);
     const act = { id: randomUUID(), actorId: step.actorId ?? SEED_ACTOR, at };
+    const before = sample;
     if (change) ({ sample } = applyChange(sample, change, act));
+    if (['publish', 'correct'].includes(step.do)) publications.push([before, sample]);
   }
-  return sample;
+  return { sample, publications };
 }
 
 /**
@@ -123,17 +142,16 @@ export async function addSamples(stories: Story[]): Promise<Sample[]> {
   const added: Sample[] = [];
   for (const group of chunk(stories, 50)) {
     const batch = db.batch();
-    for (const sample of await Promise.all(group.map(story => tell(story, letterhead)))) {
+    const told = await Promise.all(group.map(story => tell(story, letterhead)));
+    for (const { sample, publications } of told) {
       const ref = sampleRef(sample.id);
       batch.create(ref, storedSample(sample));
       batch.create(codeRef(sample.code), { sampleId: sample.id });
-      for (const event of sample.timeline) {
-        batch.create(ref.collection('events').doc(event.id), {
-          ...toStored(event),
-          sampleId: sample.id,
-        });
+      for (const event of sample.timeline) writeEvent(batch, sample.id, event);
+      for (const [before, after] of publications) {
+        writeReport(batch, before, after);
+        if (sample.awaitsCorrection) updateReportAccess(batch, after, sample);
       }
-      if (sample.parts.length > 0) writeReport(batch, sample, sample);
       added.push(sample);
     }
     await batch.commit();
@@ -142,3 +160,11 @@ export async function addSamples(stories: Story[]): Promise<Sample[]> {
 }
 
 export const addSample = async (story: Story) => (await addSamples([story]))[0] as Sample;
+
+/** Moves a sample to another account now, through the server's own code. */
+export const transferSample = (agent: Profile, { id }: Sample, clientAccountId: string) =>
+  sampleOperations.transfer.run(actorOf(agent), {
+    requestId: randomUUID(),
+    sampleId: id,
+    clientAccountId,
+  });

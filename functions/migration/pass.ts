@@ -4,6 +4,8 @@ export interface PassContext {
   ref: DocumentReference;
   /** Changes another document in the same commit, provided that this one changes. */
   alsoUpdate(ref: DocumentReference, fields: DocumentData): void;
+  /** The same, for a whole document that may not exist yet. */
+  alsoSet(ref: DocumentReference, fields: DocumentData): void;
 }
 
 /** One change to the documents of one collection. It may read anything, and writes nothing. */

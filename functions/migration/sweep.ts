@@ -7,6 +7,7 @@ import {
   type DocumentData,
   type Query,
   type QueryDocumentSnapshot,
+  type WriteBatch,
 } from 'firebase-admin/firestore';
 
 import { db } from '@/functions/core/firestore';
@@ -30,8 +31,12 @@ const changedFields = (before: DocumentData, after: DocumentData) =>
 
 async function planFor(document: QueryDocumentSnapshot, passes: Pass[]) {
   const stored = document.data();
-  const others: Parameters<PassContext['alsoUpdate']>[] = [];
-  const context: PassContext = { ref: document.ref, alsoUpdate: (...it) => void others.push(it) };
+  const others: ((batch: WriteBatch) => unknown)[] = [];
+  const context: PassContext = {
+    ref: document.ref,
+    alsoUpdate: (ref, fields) => void others.push(batch => batch.update(ref, fields)),
+    alsoSet: (ref, fields) => void others.push(batch => batch.set(ref, fields)),
+  };
   const changedBy: Pass[] = [];
   let fields = stored;
   for (const pass of passes) {
@@ -65,7 +70,7 @@ async function migratePage(page: Query, passes: Pass[], dryRun = false) {
     const batch = db.batch();
     for (const { document, update, others } of plans) {
       batch.update(document.ref, update, { lastUpdateTime: document.updateTime });
-      for (const [ref, fields] of others) batch.update(ref, fields);
+      for (const write of others) write(batch);
     }
     try {
       if (!dryRun && plans.length > 0) await batch.commit();

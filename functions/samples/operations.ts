@@ -1,11 +1,13 @@
 import { defineOperations } from '@/functions/core/operation';
-import { recordHandover, withdrawReport } from '@/lib/reports/changes';
+import { withdrawReport } from '@/lib/reports/changes';
 import { sampleCalls } from '@/lib/samples/contract';
 import { remindOfProblem, reopenRejection, resolveRejection } from '@/lib/samples/follow-ups';
 
-import { changeSample, changeSamples, firstPaths } from './change-samples';
+import { changeSample, firstPaths } from './change-samples';
 import { edit } from './edit';
+import { handOver } from './handover';
 import { move } from './move';
+import { markRecall } from './moved-samples';
 import { receiveByCode } from './receive';
 import { checkCodes, register } from './register';
 import { updateReportAccess } from './report-access';
@@ -20,6 +22,8 @@ export const sampleOperations = defineOperations(
     receiveByCode,
     edit,
     transfer,
+    markRecall,
+    recordHandover: handOver,
 
     async withdrawReport({ requestId, sampleId, version, reason }, actor) {
       await changeSample(sampleId, {
@@ -46,22 +50,6 @@ export const sampleOperations = defineOperations(
 
     async reopen({ requestId, sampleId }, actor) {
       await changeSample(sampleId, { requestId, actor, decide: reopenRejection });
-    },
-
-    async recordHandover({ requestId, kind, at, samples: handed }, actor) {
-      await changeSamples(
-        handed.map(it => it.id),
-        {
-          requestId,
-          actor,
-          decide: (sample, now) =>
-            recordHandover(
-              sample,
-              { kind, actorId: actor.id, at: Math.min(at ?? now, now) },
-              handed.filter(it => it.id === sample.id)
-            ),
-        }
-      );
     },
   },
   {

@@ -13,6 +13,7 @@ import {
 import { codeKey } from '@/lib/codes';
 import type { Changed } from '@/lib/samples/change';
 import { sampleSchema, type Sample } from '@/lib/samples/sample';
+import type { TimelineEvent } from '@/lib/samples/sample-event';
 import { storedKeys } from '@/lib/samples/stored-keys';
 import { readStored } from '@/lib/stored';
 
@@ -61,9 +62,10 @@ export function writeChange(writer: Writer, { sample, event }: Changed) {
   const ref = sampleRef(sample.id);
   const created = event.kind === 'register' && { createdAt: serverTime() };
   writer.set(ref, { ...storedSample(sample), ...created, updatedAt: serverTime() });
-  writer.create(db.doc(eventPath(sample.id, event.id)), {
-    ...toStored(event),
-    sampleId: sample.id,
-  });
+  writeEvent(writer, sample.id, event);
   if (created) writer.create(codeRef(sample.code), { sampleId: sample.id });
+}
+
+export function writeEvent(writer: Writer, sampleId: string, event: TimelineEvent) {
+  writer.create(db.doc(eventPath(sampleId, event.id)), { ...toStored(event), sampleId });
 }

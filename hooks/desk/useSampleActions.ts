@@ -53,9 +53,9 @@ export function useTransfer({ id: sampleId, code, status, parts }: Sample) {
   const { toast, confirm } = useFeedback();
   const undo = legalMoves(status).includes('reject') ? 'reject it and ' : '';
   const message = [
-    'That account will see this patient’s details. The first one loses the sample and its report.',
+    'That account will see this patient’s details, but no notes or typed reasons. The first one loses the sample and its report, and is told so.',
     parts.some(part => part.handovers.length > 0) &&
-      'The first has already downloaded or shared the report, so tell them.',
+      'The report has already left the first account, which will be asked to recall it.',
     `If it was registered for the wrong patient, ${undo}register it afresh instead.`,
   ]
     .filter(Boolean)

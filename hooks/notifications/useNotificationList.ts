@@ -22,7 +22,7 @@ export function useMarkAllRead() {
 }
 
 /** Looking at a sample reads its news. More comes only with a change to the sample. */
-export function useMarkNewsRead({ id, updatedAt }: Sample) {
+export function useMarkNewsRead({ id, updatedAt }: Pick<Sample, 'id' | 'updatedAt'>) {
   const session = useSession();
   const offline = useOffline();
   const inView = useInView();

@@ -1,11 +1,10 @@
 import { useName } from '@/hooks/people/usePeople';
 import { useNow } from '@/hooks/useNow';
-import { headline, type Line } from '@/lib/samples/describe';
+import { doneBy, headline, type Line } from '@/lib/samples/describe';
 import type { Sample } from '@/lib/samples/sample';
 
 /** A sample's headline, ending in the name of whoever did what it tells. */
 export function useHeadline(sample: Sample): Line {
   const { text, tone, actorId } = headline(sample, useNow());
-  const name = useName(actorId ?? null);
-  return { text: name ? `${text} by ${name}` : text, tone };
+  return { text: doneBy(text, useName(actorId ?? null)), tone };
 }

@@ -21,6 +21,7 @@ export const notificationSchema = z.object({
   title: z.string(),
   /** Finer than `kind`: a released hold and a new one share a toggle, but are different news. */
   eventKind: z.string().optional(),
+  tone: z.enum(['warning', 'bad']).optional(),
   readAt: time.nullable(),
   createdAt: time,
   updatedAt: time.default(0),

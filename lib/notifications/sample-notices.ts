@@ -23,8 +23,8 @@ const TONE_EXCEPTIONS: Record<string, Tone> = {
   withdraw_report: 'bad',
 };
 
-export const notificationTone = ({ kind, eventKind }: Notification): Tone =>
-  TONE_EXCEPTIONS[eventKind ?? ''] ?? TONES[kind];
+export const notificationTone = ({ kind, eventKind, tone }: Notification): Tone =>
+  tone ?? TONE_EXCEPTIONS[eventKind ?? ''] ?? TONES[kind];
 
 /** Only routine news is grouped; a problem or a correction stands alone. */
 const GROUPS: Record<string, { noun: string; state: string; tone: Tone }> = {

@@ -83,17 +83,18 @@ export function recordHandover(
   sample: Sample,
   act: Pick<Handover, 'kind' | 'actorId' | 'at'>,
   handed: HandedPart[]
-): Change | null {
+): (Change & { set: Pick<Sample, 'parts'> }) | null {
   let { parts } = sample;
   let event: Change['event'] | null = null;
   for (const { partId, version, ...shown } of handed) {
     const part = parts.find(it => it.id === partId);
     if (!part || version > part.version) throw new AppError('not_found');
     const mobile = act.kind === 'send' ? shown.mobile : null;
-    const handovers = withHandover(part.handovers, { ...act, version, mobile });
-    if (!handovers) continue;
+    // A phone's clock can be behind, but nothing leaves before it is published.
+    const at = version === part.version ? Math.max(act.at, part.publishedAt + 1) : act.at;
+    const handovers = withHandover(part.handovers, { ...act, at, version, mobile });
     parts = withPart(parts, { ...part, handovers });
-    event = { ...act, version, ...(mobile && { mobile }) };
+    event = { ...act, at, version, ...(mobile && { mobile }) };
   }
   return event && { set: { parts }, event };
 }

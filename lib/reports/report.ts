@@ -6,7 +6,12 @@ import { reportPartSchema } from '@/lib/samples/report-part';
 /** One version of a sample's report. */
 export const reportSchema = reportPartSchema
   .pick({ plainPath: true, letterheadPath: true, publishedAt: true, version: true })
-  .extend({ id: z.string(), sampleId: z.string(), clientAccountId: z.string() });
+  .extend({
+    id: z.string(),
+    sampleId: z.string(),
+    /** Null for a version that was replaced before the sample moved: it is left to staff. */
+    clientAccountId: z.string().nullable(),
+  });
 
 export type Report = z.infer<typeof reportSchema>;
 

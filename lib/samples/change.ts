@@ -1,8 +1,9 @@
-import { deliveryOf, isRecall } from './handovers';
+import { reportAttention } from './handovers';
 import type { News } from './news';
+import { recallNews } from './recall-news';
 import type { OrderedTest, Registration, Sample } from './sample';
 import { sampleSchema } from './sample';
-import type { SampleEvent } from './sample-event';
+import { TIMELINE_LENGTH, type SampleEvent } from './sample-event';
 import { lateAt } from './turnaround';
 
 /** One thing that happens to a sample: new values, the event to record and the news to send. */
@@ -21,14 +22,10 @@ export interface Changed {
   news?: News;
 }
 
-const TIMELINE_LENGTH = 100;
-
-function attention({ status, resolved, parts, patientMobile }: Sample): Sample['attention'] {
-  if (status === 'on_hold') return 'on_hold';
-  if (status === 'rejected') return resolved ? null : 'rejected';
-  const deliveries = parts.map(part => deliveryOf(part, patientMobile));
-  if (deliveries.some(isRecall)) return 'resend';
-  return deliveries.some(it => it.state === 'to_send') ? 'to_send' : null;
+function attention(sample: Sample): Sample['attention'] {
+  if (sample.status === 'on_hold') return 'on_hold';
+  if (sample.status === 'rejected') return sample.resolved ? null : 'rejected';
+  return reportAttention(sample);
 }
 
 export function applyChange(before: Sample, change: Change, act: Act): Changed {
@@ -41,7 +38,8 @@ export function applyChange(before: Sample, change: Change, act: Act): Changed {
     awaitsCorrection: after.parts.some(part => part.withdrawnReason),
     updatedAt: act.at,
   };
-  return { sample: { ...after, ...derived, timeline }, event, news: change.news };
+  const sample = { ...after, ...derived, timeline };
+  return { sample, event, news: change.news ?? recallNews(before, sample) };
 }
 
 export function registerSample(

@@ -74,6 +74,12 @@ export const sampleCalls = defineCalls('samples', {
 
   transfer: action('transferSamples', aboutSample.extend({ clientAccountId: id })).returns(),
 
+  /** For an account that has lost a sample whose report had left it. */
+  markRecall: action(
+    'handOverReports',
+    aboutSample.extend({ recall: z.enum(['open', 'closed']) })
+  ).returns(),
+
   withdrawReport: action(
     'withdrawReports',
     aboutSample.extend({ version, reason: requiredText(MAX_REASON, 'Give a reason.') })

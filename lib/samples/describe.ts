@@ -18,6 +18,9 @@ export interface Line {
 export const whatLeft = ({ version, kind }: Handover): string =>
   `Version ${version} was ${HANDOVER_LABELS[kind].toLowerCase()}`;
 
+/** "Sent by Priya Sharma", or "Sent" while the name loads. */
+export const doneBy = (what: string, name: string): string => (name ? `${what} by ${name}` : what);
+
 function reportLine(sample: Sample): Line {
   const report = reportOf(sample);
   if (!report) return { text: 'Report ready', tone: 'good' };
@@ -25,13 +28,16 @@ function reportLine(sample: Sample): Line {
   switch (state) {
     case 'withdrawn':
     case 'recalled':
-      return { text: 'Withdrawn; a corrected one is coming', tone: 'bad' };
+      return {
+        text: dotted(report.withdrawnReason, handover ? whatLeft(handover) : 'Awaiting correction'),
+        tone: 'bad',
+      };
     case 'outdated':
       return { text: `${whatLeft(handover)}; send the corrected report`, tone: 'warning' };
     case 'wrong_mobile':
       return { text: 'Mobile corrected; send the report again', tone: 'warning' };
   }
-  const tone = state === 'done' ? 'neutral' : 'good';
+  const tone = state === 'done' ? 'good' : 'info';
   if (!handover) return { text: 'To send', tone };
   const text = HANDOVER_LABELS[handover.kind];
   return reachesPatient(handover)

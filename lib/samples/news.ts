@@ -5,6 +5,8 @@ export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 export interface News {
   kind: NotificationKind;
   title: string;
+  /** Where the kind of event does not show that the news is pressing. */
+  tone?: 'warning' | 'bad';
   /** Overrides their notification toggles. */
   always?: boolean;
 }

@@ -24,6 +24,12 @@ export const REASONS = {
   },
 } satisfies Record<string, Record<string, string>>;
 
+export const WITHDRAWAL_REASONS = ['Wrong patient', 'Wrong result', 'Report incomplete'];
+
+/** Whether it was picked from a list, and not typed. */
+export const isListedReason = (reason: string): boolean =>
+  [...Object.values(REASONS).flatMap(Object.keys), ...WITHDRAWAL_REASONS].includes(reason);
+
 export type ProblemMove = keyof typeof REASONS;
 
 const GENERAL_ADVICE: Record<ProblemMove, string> = {

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { z } from 'zod';
 
 import { time } from '@/lib/fields';
@@ -32,6 +33,8 @@ export const sampleEventSchema = z.object({
     ...HANDOVER_KINDS,
     'edit',
     'transfer',
+    'close_recall',
+    'reopen_recall',
     'resolve',
     'reopen',
     'replace',
@@ -43,6 +46,8 @@ export const sampleEventSchema = z.object({
   note: z.string().nullable(),
   actorId: z.string(),
   at: time,
+  /** The account that had the sample then. It is set when the sample leaves that account. */
+  formerAccountId: z.string().optional(),
   version: z.number().optional(),
   /** The number that the phone showed for a send. */
   mobile: z.string().optional(),
@@ -71,3 +76,9 @@ export const timelineEventSchema = sampleEventSchema.loose().extend({
 });
 
 export type TimelineEvent = z.infer<typeof timelineEventSchema>;
+
+export const TIMELINE_LENGTH = 100;
+
+/** As they happened, which is not always as they were recorded. */
+export const inOrder = (events: TimelineEvent[]): TimelineEvent[] =>
+  sortBy(events, [event => (event.kind === 'register' ? 0 : event.at)]);

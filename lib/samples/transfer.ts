@@ -1,35 +1,38 @@
+import { accountView } from './account-view';
 import type { Change } from './change';
-import { HANDOVER_KINDS } from './report-part';
+import { partsFor, type MovedSample } from './moved-sample';
+import type { News } from './news';
 import type { Sample } from './sample';
-import { STATUS_LABELS } from './sample-event';
+import { STATUS_LABELS, type TimelineEvent } from './sample-event';
 
-/**
- * The new account starts afresh. It sees nothing that the first account's users did, and no detail
- * that was corrected, which may be another patient's.
- */
-export function transferSample(sample: Sample, clientAccountId: string): Change | null {
-  if (sample.clientAccountId === clientAccountId) return null;
-  const firstAccountsOwn = [...HANDOVER_KINDS, 'resolve', 'reopen', 'replace', 'remind'];
+export interface Destination extends Pick<Sample, 'clientAccountId' | 'replaces' | 'replacedBy'> {
+  /** What the account kept, if it has had the sample before. */
+  kept: MovedSample | null;
+}
+
+function newsOfArriving({ status, awaitsCorrection }: Sample, back: boolean): News | undefined {
+  const state = awaitsCorrection ? 'report withdrawn' : STATUS_LABELS[status].toLowerCase();
+  const kind = status === 'collected' ? 'received' : status;
+  // Whoever was told that it had gone must hear that it is back.
+  if (back) return { kind, title: `Moved back to your account: ${state}`, always: true };
+  return status === 'collected' ? undefined : { kind, title: `Moved to your account: ${state}` };
+}
+
+/** An account gets nothing that was another's, and all that was its own. `events` is the full record. */
+export function transferSample(sample: Sample, events: TimelineEvent[], to: Destination): Change {
+  const { kept, ...fields } = to;
+  const closed = events.map(event => ({ formerAccountId: sample.clientAccountId, ...event }));
+  const view = accountView(sample, closed, to.clientAccountId);
   return {
     set: {
-      clientAccountId,
+      ...fields,
+      ...view,
+      parts: partsFor(view.parts, kept),
       transferred: true,
-      resolved: false,
+      resolved: kept?.resolved ?? false,
       remindedAt: null,
-      replaces: null,
-      replacedBy: null,
-      parts: sample.parts.map(part => ({ ...part, handovers: [] })),
-      timeline: sample.timeline
-        .filter(event => !firstAccountsOwn.includes(event.kind))
-        .map(({ edits: _edits, ...event }) => event),
     },
     event: { kind: 'transfer' },
-    news:
-      sample.status === 'collected'
-        ? undefined
-        : {
-            kind: sample.status,
-            title: `Moved to your account: ${STATUS_LABELS[sample.status].toLowerCase()}`,
-          },
+    news: newsOfArriving(sample, kept !== null),
   };
 }

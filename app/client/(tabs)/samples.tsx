@@ -1,6 +1,7 @@
 import { Bell } from '@/components/notifications/Bell';
 import { PermissionBanner } from '@/components/notifications/PermissionBanner';
 import { SeveralReportsLink } from '@/components/reports/SeveralReportsLink';
+import { Recalls } from '@/components/samples/Recalls';
 import { SamplesScreen } from '@/components/samples/SamplesScreen';
 import { ToDoSummary } from '@/components/samples/ToDoSummary';
 import { useOwnAccount } from '@/hooks/people/usePeople';
@@ -16,6 +17,7 @@ export default function Samples() {
       above={({ tab, filter, rows }) => (
         <>
           <PermissionBanner />
+          <Recalls />
           {tab === 'all' && !isFiltered(filter) && <ToDoSummary />}
           {tab === 'ready' && rows.length > 1 && <SeveralReportsLink />}
         </>

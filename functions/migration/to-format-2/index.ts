@@ -6,10 +6,12 @@ import { messageFields } from './message-fields';
 import { messageSamples } from './message-samples';
 import { movedSamples } from './moved-samples';
 import { quoteTimes } from './quote-times';
+import { reportParts } from './report-parts';
 import { sampleKeys } from './sample-keys';
 
 /** A collection's passes run in this order, and collections in the order of their first pass. */
 export const TO_FORMAT_2: Pass[] = [
+  reportParts,
   movedSamples,
   hospitalDetails,
   sampleKeys,

@@ -31,9 +31,17 @@ test('a phone that 1.1.0 left opens whole, without its caches', async () => {
     downloads: oldValue('kept/downloads'),
     lost: [],
   });
-  for (const kind of ['messages', 'quotes', 'handovers']) {
+  for (const kind of ['messages', 'quotes']) {
     expect(payloads(found.unsent[kind])).toMatchObject(payloads(oldValue(`unsent/${kind}`)));
   }
+  expect(payloads(found.unsent.handovers)).toEqual(
+    payloads(oldValue('unsent/handovers')).map(({ id, samples }, n) => ({
+      id,
+      kind: ['send', 'download'][n],
+      at: null,
+      samples: samples.map(sample => ({ ...sample, partId: '1', mobile: null })),
+    }))
+  );
   for (const name of ['plain-reports', 'test-usage', 'announced/notifications']) {
     expect(await found.session.mirror.read(`kept/${name}`, z.any())).toEqual(
       oldValue(`kept/${name}`)

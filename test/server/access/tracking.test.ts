@@ -24,6 +24,7 @@ test('who may call samples', async () => {
     receiveByCode: STAFF,
     edit: STAFF,
     transfer: STAFF,
+    markRecall: CLIENTS,
     withdrawReport: STAFF,
     remind: STAFF,
     resolve: EVERYONE,

@@ -20,6 +20,7 @@ import { nameSchema, userRecordSchema } from '@/lib/people/profile';
 import { quoteSchema } from '@/lib/quotes/quote';
 import { letterheadSchema, reportSchema } from '@/lib/reports/report';
 import { filtered, sampleSearch } from '@/lib/samples/find-views';
+import { movedSampleSchema } from '@/lib/samples/moved-sample';
 import { sampleSchema } from '@/lib/samples/sample';
 import { sampleEventSchema } from '@/lib/samples/sample-event';
 import { SAMPLE_VIEWS } from '@/lib/samples/views';
@@ -43,6 +44,7 @@ const SCHEMAS = {
   events: sampleEventSchema,
   letterheads: letterheadSchema,
   messages: messageSchema,
+  movedSamples: movedSampleSchema,
   names: nameSchema,
   notifications: notificationSchema,
   quotes: quoteSchema,
@@ -64,6 +66,7 @@ const NOT_RECORDS = [
 
 /** The server works these out from other fields, so a step may replace them. */
 const DERIVED = ['searchKeys', 'lateAt', 'attention', 'expiresAt'];
+const RENAMED = new Map([['share', 'send']]);
 
 const collectionOf = path => path.split('/').at(-2);
 const allDocuments = async () => (await dumpLab()).documents;
@@ -76,7 +79,7 @@ const idsOf = rows => rows.map(row => row.id).sort();
 /** Every text, number and time in a document, wherever a step may have put it. */
 function valuesIn(value) {
   if (value === null || typeof value === 'boolean') return [];
-  if (typeof value !== 'object') return [value];
+  if (typeof value !== 'object') return [RENAMED.get(value) ?? value];
   return Object.entries(value).flatMap(([key, it]) => (DERIVED.includes(key) ? [] : valuesIn(it)));
 }
 
@@ -92,7 +95,8 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
   });
 
   async function unmigrate() {
-    await db.doc(STORED_FORMAT_PATH).delete();
+    const added = Object.keys(migrated).filter(path => !frozen.documents[path]);
+    await Promise.all([STORED_FORMAT_PATH, ...added].map(path => db.doc(path).delete()));
     const changed = (fields, path) =>
       path === STORED_FORMAT_PATH || !isEqual(fields, migrated[path]);
     await restoreDocuments(pickBy(frozen.documents, changed));
@@ -259,6 +263,34 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
       [false, true],
       [true],
     ]);
+  });
+
+  test('each report is one part that says what happened to it, and none is back on the list', () => {
+    const found = {};
+    for (const [name, id] of Object.entries(frozen.samples)) {
+      const { parts, attention, awaitsCorrection } = migrated[`samples/${id}`];
+      const left = parts.flatMap(part => part.handovers.map(it => `${it.kind} ${it.version}`));
+      if (parts.length > 0) found[name] = [attention, ...left];
+      expect(awaitsCorrection).toBe(name === 'withdrawn');
+    }
+    expect(found).toEqual({
+      published: ['to_send'],
+      shared: [null, 'send 1'],
+      downloaded: [null, 'download 1'],
+      correctedAfterShare: ['resend', 'send 1'],
+      withdrawn: ['resend', 'send 1'],
+      moved: ['to_send'],
+      longHistory: [null, 'send 1'],
+    });
+    const { lakeview, colleague } = frozen.people;
+    const send = { actorId: colleague.id, mobile: '+919876543210' };
+    expect(migrated[`samples/${frozen.samples.correctedAfterShare}`].parts).toMatchObject([
+      { testCodes: ['LIP', 'A1C'], correctedReason: 'Wrong units', handovers: [send] },
+    ]);
+    expect(migrated[`movedSamples/${frozen.samples.moved}_${lakeview.id}`]).toMatchObject({
+      recall: 'open',
+      handovers: { 1: [send] },
+    });
   });
 
   test('a bare message is filled in and keeps its file, and an unsent one gains no side', () => {

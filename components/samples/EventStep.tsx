@@ -1,0 +1,75 @@
+import { Step } from '@/components/ui/Step';
+import { Text } from '@/components/ui/Text';
+import { useIsStaff, useName } from '@/hooks/people/usePeople';
+import { useNow } from '@/hooks/useNow';
+import { isSystemId } from '@/lib/people/profile';
+import { doneBy } from '@/lib/samples/describe';
+import { formatMobile } from '@/lib/samples/patient';
+import { HANDOVER_KINDS, isHandover } from '@/lib/samples/report-part';
+import type { Sample } from '@/lib/samples/sample';
+import type { TimelineEvent } from '@/lib/samples/sample-event';
+import { dotted } from '@/lib/text';
+import { formatMoment, formatSpan } from '@/lib/time';
+
+import { eventLook } from './event-look';
+
+/** A centre wants to know which colleague did these. */
+const SHOWN_WITH_NAME = [
+  ...HANDOVER_KINDS,
+  'close_recall',
+  'reopen_recall',
+  'resolve',
+  'reopen',
+  'edit',
+];
+
+export function EventStep({
+  sample,
+  event,
+  last,
+}: {
+  sample: Sample;
+  event: TimelineEvent;
+  last: boolean;
+}) {
+  const { kind, at, version, reason, note, edits } = event;
+  const name = useName(
+    SHOWN_WITH_NAME.includes(kind) || isSystemId(event.actorId) ? event.actorId : null
+  );
+  const isStaff = useIsStaff();
+  const since =
+    kind === 'receive' ? sample.collectedAt : kind === 'publish' ? sample.receivedAt : null;
+  const detail = dotted(
+    formatMoment(at, useNow()),
+    since !== null && `${formatSpan(at - since)} later`,
+    version !== undefined && kind !== 'publish' && `Version ${version}`,
+    event.mobile && `For ${formatMobile(event.mobile)}`,
+    !isHandover(kind) && name,
+    isStaff && event.confirmedByAgent && 'Patient confirmed by the agent'
+  );
+  const { title, ...look } = eventLook(kind);
+  return (
+    <Step
+      {...look}
+      title={isHandover(kind) ? doneBy(title, name) : title}
+      detail={detail}
+      last={last}
+    >
+      {reason ? (
+        <Text variant="label" className="mt-0.5">
+          {reason}
+        </Text>
+      ) : null}
+      {note ? (
+        <Text variant="caption" color="ink">
+          {note}
+        </Text>
+      ) : null}
+      {edits?.map(({ label, from, to }) => (
+        <Text key={label} variant="caption" color="ink">
+          <Text variant="label">{label}:</Text> {to || 'none'} (was {from || 'none'})
+        </Text>
+      ))}
+    </Step>
+  );
+}

@@ -1,0 +1,34 @@
+import type { IconName } from '@/components/ui/Icon';
+import { HANDOVER_LABELS } from '@/lib/samples/handovers';
+import type { SampleEvent } from '@/lib/samples/sample-event';
+import type { Tone } from '@/lib/tone';
+
+type Look = { title: string; icon: IconName; tone: Tone };
+
+const EVENTS: Record<string, Look> = {
+  register: { title: 'Collected', icon: 'water', tone: 'info' },
+  arrive: { title: 'Arrived at the lab', icon: 'cube', tone: 'info' },
+  receive: { title: 'Received', icon: 'flask', tone: 'info' },
+  hold: { title: 'On hold', icon: 'pause', tone: 'warning' },
+  release: { title: 'Hold released', icon: 'play', tone: 'info' },
+  reject: { title: 'Rejected', icon: 'close', tone: 'bad' },
+  publish: { title: 'Report ready', icon: 'document-text', tone: 'good' },
+  correct_report: { title: 'Report corrected', icon: 'document-text', tone: 'warning' },
+  withdraw_report: { title: 'Report withdrawn', icon: 'arrow-undo', tone: 'bad' },
+  send: { title: HANDOVER_LABELS.send, icon: 'paper-plane', tone: 'neutral' },
+  download: { title: HANDOVER_LABELS.download, icon: 'download', tone: 'neutral' },
+  print: { title: HANDOVER_LABELS.print, icon: 'print', tone: 'neutral' },
+  by_hand: { title: HANDOVER_LABELS.by_hand, icon: 'hand-left', tone: 'neutral' },
+  edit: { title: 'Details corrected', icon: 'create', tone: 'neutral' },
+  transfer: { title: 'Moved to this account', icon: 'swap-horizontal', tone: 'neutral' },
+  close_recall: { title: 'Recall dealt with', icon: 'checkmark', tone: 'neutral' },
+  reopen_recall: { title: 'Recall reopened', icon: 'arrow-undo', tone: 'neutral' },
+  resolve: { title: 'Marked as dealt with', icon: 'checkmark', tone: 'neutral' },
+  reopen: { title: 'Marked as not dealt with', icon: 'arrow-undo', tone: 'neutral' },
+  replace: { title: 'Re-collected', icon: 'repeat', tone: 'info' },
+  remind: { title: 'Reminder sent', icon: 'notifications', tone: 'neutral' },
+} satisfies Record<SampleEvent['kind'], Look>;
+
+const UNKNOWN: Look = { title: 'Update Vialine to see this step', icon: 'help', tone: 'neutral' };
+
+export const eventLook = (kind: string): Look => EVENTS[kind] ?? UNKNOWN;

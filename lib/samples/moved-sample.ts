@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+import { time } from '@/lib/fields';
+
+import { weightiest } from './handovers';
+import type { News } from './news';
+import { handoverSchema, type ReportPart } from './report-part';
+import { sampleSchema, type Sample } from './sample';
+
+/**
+ * What an account keeps of a sample that was moved out of it: the code and its own acts, but not
+ * the patient's name. The sample takes these up again if it comes back.
+ */
+export const movedSampleSchema = sampleSchema
+  .pick({ clientAccountId: true, code: true, resolved: true, replaces: true, replacedBy: true })
+  .extend({
+    id: z.string(),
+    sampleId: z.string(),
+    /** Null once it has come back. */
+    movedAt: time.nullable(),
+    /** By the id of their part. */
+    handovers: z.record(z.string(), z.array(handoverSchema)),
+    /** Null if the report never left the app from this account. */
+    recall: z.enum(['open', 'closed']).nullable(),
+    updatedAt: time,
+  });
+
+export type MovedSample = z.infer<typeof movedSampleSchema>;
+
+export const movedSampleId = (sampleId: string, accountId: string) => `${sampleId}_${accountId}`;
+
+export function handoversKept(parts: ReportPart[]): Pick<MovedSample, 'handovers' | 'recall'> {
+  const left = parts.filter(part => part.handovers.length > 0);
+  return {
+    handovers: Object.fromEntries(left.map(part => [part.id, part.handovers])),
+    recall: left.length > 0 ? 'open' : null,
+  };
+}
+
+/** The parts with that account's handovers, or none for an account that is new to the sample. */
+export const partsFor = (parts: ReportPart[], moved: MovedSample | null): ReportPart[] =>
+  parts.map(part => ({ ...part, handovers: moved?.handovers[part.id] ?? [] }));
+
+export const leftBehind = (sample: Sample, now: number): MovedSample =>
+  movedSampleSchema.parse({
+    ...sample,
+    ...handoversKept(sample.parts),
+    id: movedSampleId(sample.id, sample.clientAccountId),
+    sampleId: sample.id,
+    movedAt: now,
+    updatedAt: now,
+  });
+
+export const handoversOf = (moved: MovedSample) => Object.values(moved.handovers).flat();
+
+/** The handover that a recall is mainly about. */
+export const recalledHandover = (moved: MovedSample) => weightiest(handoversOf(moved));
+
+/** What the account that lost the sample is told, whatever its users' toggles. */
+export const newsOfLeaving = ({ recall }: MovedSample): News =>
+  recall === 'open'
+    ? { kind: 'report_ready', title: 'Report recalled: not your sample', tone: 'bad', always: true }
+    : { kind: 'received', title: 'Moved to another account', tone: 'warning', always: true };
