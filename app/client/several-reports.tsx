@@ -1,40 +1,63 @@
-import { HandoverButtons } from '@/components/reports/HandoverButtons';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { SearchField } from '@/components/lists/SearchField';
+import { DownloadButton } from '@/components/reports/DownloadButton';
+import { HandoverQuestion } from '@/components/reports/HandoverQuestion';
 import { LetterheadToggle } from '@/components/reports/LetterheadToggle';
+import { SelectAll } from '@/components/reports/SelectAll';
+import { ShareTogetherSheet } from '@/components/reports/ShareTogetherSheet';
 import { SampleChoices } from '@/components/samples/SampleChoices';
-import { EMPTY_TABS } from '@/components/samples/SampleTabs';
+import { noMatch } from '@/components/samples/SampleList';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import type { EmptyProps } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import { useFeedback } from '@/contexts/FeedbackContext';
-import { useHandover } from '@/hooks/reports/useReports';
 import { useSampleSelection } from '@/hooks/samples/useChosenSamples';
 import { useSamples } from '@/hooks/samples/useSamples';
-import { currentReportPaths } from '@/lib/reports/changes';
-import { countOf, dotted } from '@/lib/text';
+import { useNow } from '@/hooks/useNow';
+import { useOffline } from '@/hooks/useOffline';
+import { currentParts } from '@/lib/reports/handed-report';
+import { describePeriod, sampleFilterSchema, type SampleFilter } from '@/lib/samples/filter';
+import type { Sample } from '@/lib/samples/sample';
+import { dotted } from '@/lib/text';
 import { MAX_REPORTS_AT_ONCE } from '@/services/reports/handover';
 
-export default function SeveralReports() {
-  const list = useSamples('ready');
-  const selection = useSampleSelection(sample => currentReportPaths(sample).length > 0);
-  const { chosen } = selection;
-  const { share } = useHandover(chosen, selection.clear);
-  const { confirm } = useFeedback();
-  const tooMany = chosen.length > MAX_REPORTS_AT_ONCE;
+const NONE: EmptyProps = {
+  icon: 'document-text-outline',
+  title: 'No reports in this list',
+  message: 'Search for a patient, or go back and choose another list.',
+};
 
-  async function checkAndShare() {
-    const agreed = await confirm({
-      title: `Send ${countOf(chosen.length, 'report')} to one recipient?`,
-      message: chosen.map(sample => dotted(sample.patientName, sample.code)).join('\n'),
-      verb: 'Send',
-    });
-    if (agreed) await share.run();
+export default function SeveralReports() {
+  const params = useLocalSearchParams();
+  const toSend = params.list === 'toSend';
+  const [filter, setFilter] = useState<SampleFilter>(() => sampleFilterSchema.parse(params));
+  const [typed, setTyped] = useState('');
+  const [sharing, setSharing] = useState<Sample[] | null>(null);
+  const list = useSamples(toSend ? 'toSend' : 'ready', typed, filter);
+  const selection = useSampleSelection(sample => currentParts(sample).length > 0);
+  const { chosen } = selection;
+  const tooMany = chosen.length > MAX_REPORTS_AT_ONCE;
+  const unusable = chosen.length === 0 || tooMany;
+  const listed = dotted(!list.query && (toSend ? 'To send' : 'Ready'), describePeriod(filter, useNow()), filter.doctor, filter.ward);
+
+  function endSharing(shared: boolean) {
+    setSharing(null);
+    if (shared) selection.clear();
   }
 
   return (
     <Screen
       fill
       title="Several reports"
-      subtitle={chosen.length > 0 ? `${chosen.length} chosen` : 'Tick the reports to share or save'}
-      tools={<LetterheadToggle />}
+      subtitle={dotted(chosen.length > 0 && `${chosen.length} chosen`, listed)}
+      tools={
+        <>
+          <SearchField label="Find a report" value={typed} onChangeText={setTyped} />
+          <LetterheadToggle />
+        </>
+      }
       footer={
         <>
           {tooMany && (
@@ -42,18 +65,16 @@ export default function SeveralReports() {
               Choose at most {MAX_REPORTS_AT_ONCE} at a time.
             </Text>
           )}
-          <HandoverButtons
-            samples={chosen}
-            label="Share"
-            icon="share-social"
-            disabled={chosen.length === 0 || tooMany}
-            busy={share.busy}
-            onPress={checkAndShare}
-          />
+          <ButtonRow>
+            <DownloadButton samples={chosen} disabled={unusable} />
+            <Button label="Share" icon="share-social" className="grow-[3]" disabled={useOffline() || unusable} onPress={() => setSharing(chosen)} />
+          </ButtonRow>
         </>
       }
     >
-      <SampleChoices list={list} selection={selection} empty={EMPTY_TABS.ready} />
+      <SelectAll list={list} selection={selection} />
+      <SampleChoices list={list} selection={selection} empty={noMatch(list.query, filter, () => setFilter({})) ?? NONE} />
+      {sharing ? <ShareTogetherSheet samples={sharing} onEnd={endSharing} /> : <HandoverQuestion />}
     </Screen>
   );
 }

@@ -1,28 +1,60 @@
-import { Button, ButtonRow, type ButtonProps } from '@/components/ui/Button';
-import { useHandover } from '@/hooks/reports/useReports';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { lightTap } from '@/components/ui/haptics';
+import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
+import { useIsStaff } from '@/hooks/people/usePeople';
+import { useChatApps, useHandover, type Way } from '@/hooks/reports/useHandover';
+import { useInView } from '@/hooks/useInView';
 import { useOffline } from '@/hooks/useOffline';
+import { whatIsChecked } from '@/lib/reports/handed-report';
 import type { Sample } from '@/lib/samples/sample';
 
-/** Download, beside the button that sends these reports on. Both need the network. */
-export function HandoverButtons({
-  samples,
-  disabled,
-  ...send
-}: ButtonProps & { samples: Sample[] }) {
-  const { save } = useHandover(samples);
-  const blocked = useOffline() || disabled;
+interface Props {
+  sample: Sample;
+  /** The report is on screen, so the user can see what would go. */
+  shown: boolean;
+  /** A button to set beside Send to patient. */
+  children?: ReactNode;
+}
+
+const ROOMY_WIDTH = 360;
+
+/** The ways in which one report reaches its patient. */
+export function HandoverButtons({ sample, shown, children }: Props) {
+  const handover = useHandover(sample);
+  const chatApps = useChatApps();
+  const isStaff = useIsStaff();
+  const blocked = useOffline() || !shown;
+  const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
+
+  const buttonFor = (way: Way) => ({
+    variant: 'secondary' as const,
+    className: 'grow',
+    disabled: blocked && way !== 'by_hand',
+    busy: handover.busy && handover.input === way,
+    onPress() {
+      lightTap();
+      handover.run(way);
+    },
+  });
+
   return (
-    <ButtonRow>
-      <Button
-        label="Download"
-        icon="download-outline"
-        variant="secondary"
-        className="grow"
-        disabled={blocked}
-        busy={save.busy}
-        onPress={save.run}
-      />
-      <Button className="grow-[3]" disabled={blocked} {...send} />
-    </ButtonRow>
+    // A tap that was meant for the other app, or for the number before it changed, must not send.
+    <SecondTapGuard key={String(useInView())} live arrangement={whatIsChecked(sample)} className="gap-2">
+      <ButtonRow>
+        {sample.patientMobile &&
+          chatApps.map(app => (
+            <Button key={app} label={chatApps.length > 1 ? app : 'WhatsApp'} icon={roomy ? 'logo-whatsapp' : undefined} {...buttonFor(app)} />
+          ))}
+        <Button label="Print" {...buttonFor('print')} />
+        {!isStaff && <Button label={roomy ? 'Given by hand' : 'By hand'} {...buttonFor('by_hand')} />}
+      </ButtonRow>
+      <ButtonRow>
+        {children}
+        <Button {...buttonFor('share')} label="Send to patient" icon="paper-plane" variant="primary" className="grow-[3]" />
+      </ButtonRow>
+    </SecondTapGuard>
   );
 }

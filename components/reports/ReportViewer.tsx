@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { ProblemCallout } from '@/components/samples/ProblemCallout';
 import { sampleHeading } from '@/components/samples/WithSample';
 import { Chip } from '@/components/ui/Chip';
@@ -8,25 +6,27 @@ import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { WarningBar } from '@/components/ui/WarningBar';
-import { useMediaFile } from '@/hooks/media/useMediaFile';
-import { usePlainReports } from '@/hooks/reports/useReports';
+import { useMarkNewsRead } from '@/hooks/notifications/useNotificationList';
+import { useReportFile } from '@/hooks/reports/useReports';
+import { useHeadline } from '@/hooks/samples/useHeadline';
 import { useNow } from '@/hooks/useNow';
-import { headline } from '@/lib/samples/describe';
 import { reportOf, type ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
 import { formatWhen } from '@/lib/time';
-import { reportPath } from '@/services/reports/handover';
 
 import { CorrectionNote } from './CorrectionNote';
+import { DownloadButton } from './DownloadButton';
 import { HandoverButtons } from './HandoverButtons';
+import { HandoverQuestion } from './HandoverQuestion';
 import { LetterheadToggle } from './LetterheadToggle';
-import { SendSheet } from './SendSheet';
+import { PatientMobile } from './PatientMobile';
 
 function CurrentReport({ sample, report }: { sample: Sample; report: ReportPart }) {
-  const [plain, , choiceKnown] = usePlainReports();
-  const file = useMediaFile(choiceKnown ? reportPath(report, plain) : null);
-  const [sending, setSending] = useState(false);
+  const file = useReportFile(sample);
+  const { text } = useHeadline(sample);
+  const recalled = sample.attention === 'resend';
+  const note = !recalled && report.handovers.length > 0 ? text : undefined;
   const now = useNow();
   const stamped = report.letterheadPath !== report.plainPath;
   return (
@@ -38,40 +38,32 @@ function CurrentReport({ sample, report }: { sample: Sample; report: ReportPart 
       chip={
         <Chip label={`Version ${report.version}`} tone={report.version > 1 ? 'warning' : 'good'} />
       }
-      tools={
-        stamped ? (
+      tools={<>{        stamped ? (
           <LetterheadToggle />
         ) : (
           <Text capped variant="caption">
             This report has no letterhead.
           </Text>
-        )
-      }
+        )}
+<PatientMobile mobile={sample.patientMobile} note={note} /></>}
       footer={
-        <HandoverButtons
-          samples={[sample]}
-          label="Send to patient"
-          icon="paper-plane"
-          disabled={!file.uri}
-          onPress={() => setSending(true)}
-        />
+        <HandoverButtons sample={sample} shown={Boolean(file.uri)}><DownloadButton samples={[sample]} disabled={!file.uri} /></HandoverButtons>
       }
     >
-      {sample.attention === 'resend' && (
-        <WarningBar icon="alert-circle" title={headline(sample, now).text} />
+      {recalled && (
+        <WarningBar icon="alert-circle" title={text} />
       )}
       <CorrectionNote part={report} />
       <PdfPane {...file} />
-      {sending && (
-        <SendSheet sample={sample} version={report.version} onClose={() => setSending(false)} />
-      )}
+      <HandoverQuestion about={it => it.sampleId === sample.id} />
     </Screen>
   );
 }
 
 export function ReportViewer({ sample }: { sample: Sample }) {
   const report = reportOf(sample);
-  // Keyed by version, so that a correction also closes a Send that was begun on the old one.
+  useMarkNewsRead(sample);
+  // Keyed by version, so that a correction also stops a send that was begun on the old one.
   if (report && !report.withdrawnReason)
     return <CurrentReport key={report.version} sample={sample} report={report} />;
   return (

@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import { Pressable, ScrollView, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TONE_BOX } from '@/components/ui/tones';
 import { useSampleCount } from '@/hooks/samples/useSamples';
 import { formatCount } from '@/lib/money';
+import { countOf } from '@/lib/text';
 
 import { TO_DO_LISTS, TO_DO_NAMES, type ToDoName } from './to-do-lists';
 
@@ -49,8 +51,16 @@ export function ToDoSummary() {
     notArrived: useSampleCount('notArrived'),
     toSend: useSampleCount('toSend'),
   };
-  const open = TO_DO_NAMES.filter(name => counts[name] > 0);
-  if (open.length === 0) return null;
+  const open = TO_DO_NAMES.filter(name => name !== 'toSend' && counts[name] > 0);
+  if (open.length + counts.toSend === 0) return null;
+  const send = counts.toSend > 0 && (
+    <Button
+      label={`Send ${countOf(counts.toSend, 'report')}`}
+      icon="paper-plane"
+      className="min-h-14 grow"
+      onPress={() => router.push('/client/send-reports')}
+    />
+  );
   return (
     <ScrollView
       horizontal
@@ -61,8 +71,9 @@ export function ToDoSummary() {
       className="-mx-4 mb-3"
       contentContainerClassName="grow gap-1.5 px-4"
     >
+      {send}
       {open.map(name => (
-        <Tile key={name} name={name} count={formatCount(counts[name])} roomy={open.length <= 2} />
+        <Tile key={name} name={name} count={formatCount(counts[name])} roomy={open.length <= (send ? 1 : 2)} />
       ))}
     </ScrollView>
   );

@@ -14,6 +14,8 @@ export interface HeaderProps {
   subtitle?: string | null;
   /** A tab's own screen: it has no Back, and the tab bar lies under it. */
   tab?: boolean;
+  /** A task with steps, which is left by a cross: an arrow would read as one step back. */
+  closes?: boolean;
   end?: ReactNode;
   /** A status: beside the title, or under it where both do not fit. */
   chip?: ReactNode;
@@ -26,14 +28,15 @@ const LONG_TITLE = 24;
 /** A screen that a notification opened has nothing behind it, so Back leads home. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
-export function Header({ title, titleLines, subtitle, tab, end, chip, tools }: HeaderProps) {
+export function Header({ title, titleLines, subtitle, tab, closes, end, chip, tools }: HeaderProps) {
   const { top } = useSafeAreaInsets();
   const variant = title.length > LONG_TITLE ? 'heading' : 'title';
   return (
     <View className="border-b border-hairline bg-surface" style={{ paddingTop: top }}>
       <Column className="gap-3 px-4 py-3">
         <View className="flex-row items-start gap-3">
-          {!tab && <IconButton icon="arrow-back" label="Back" onPress={goBack} />}
+          {closes && <IconButton icon="close" label="Close" variant="bare" onPress={goBack} />}
+          {!tab && !closes && <IconButton icon="arrow-back" label="Back" onPress={goBack} />}
           <View className="min-h-11 flex-1 justify-center">
             <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
               <View className="max-w-full grow">

@@ -23,7 +23,7 @@ export function SecondTapGuard({ arrangement = 0, live, ...props }: Props) {
   return (
     <View
       collapsable={false}
-      pointerEvents={settled === arrangement ? 'auto' : 'none'}
+      pointerEvents={settled === arrangement ? undefined : 'none'}
       {...props}
     />
   );

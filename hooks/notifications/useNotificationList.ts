@@ -7,6 +7,7 @@ import { useLiveCount, useLiveList } from '@/hooks/useLive';
 import { useOffline } from '@/hooks/useOffline';
 import type { View } from '@/lib/live/row-set';
 import type { Notification } from '@/lib/notifications/notification';
+import { can } from '@/lib/roles';
 import type { Sample } from '@/lib/samples/sample';
 import { markNewsRead, notificationsOf, markAllRead } from '@/services/notifications/store';
 
@@ -25,9 +26,9 @@ export function useMarkAllRead() {
 export function useMarkNewsRead({ id, updatedAt }: Pick<Sample, 'id' | 'updatedAt'>) {
   const session = useSession();
   const offline = useOffline();
-  const inView = useInView();
+  const reading = useInView() && can(session.user, 'readNotifications');
   useEffect(() => {
     // If this never arrives, the notifications only stay unread.
-    if (inView && !offline) markNewsRead(session, id).catch(() => {});
-  }, [session, id, updatedAt, inView, offline]);
+    if (reading && !offline) markNewsRead(session, id).catch(() => {});
+  }, [session, id, updatedAt, reading, offline]);
 }

@@ -3,43 +3,32 @@ import { useEffect } from 'react';
 import { z } from 'zod';
 
 import { useSession } from '@/contexts/AppContext';
-import { useFeedback } from '@/contexts/FeedbackContext';
-import { useAction } from '@/hooks/useAction';
-import { useInFront } from '@/hooks/useInFront';
+import { useMediaFile } from '@/hooks/media/useMediaFile';
 import { useSavedValue } from '@/hooks/useSavedValue';
 import { reportOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { downloadsOf } from '@/services/media/downloads';
-import { reportPath, saveReports, shareReports } from '@/services/reports/handover';
+import { reportPath } from '@/services/reports/handover';
 import { reportVersions } from '@/services/reports/versions';
 
 /** Whether the user last chose reports without the letterhead. */
 export const usePlainReports = () => useSavedValue('plain-reports', z.boolean(), false);
 
-export function usePreparedReport(sample: Sample) {
-  const report = reportOf(sample);
-  const session = useSession();
+/** The copy that the user has chosen of a sample's report, if there is one to open. */
+function useReportPath(sample: Sample | undefined): string | null {
+  const report = sample && reportOf(sample);
   const [plain, , choiceKnown] = usePlainReports();
-  const path = choiceKnown && report && !report.withdrawnReason && reportPath(report, plain);
+  return choiceKnown && report && !report.withdrawnReason ? reportPath(report, plain) : null;
+}
+
+export const useReportFile = (sample: Sample | undefined) => useMediaFile(useReportPath(sample));
+
+export function usePreparedReport(sample: Sample) {
+  const session = useSession();
+  const path = useReportPath(sample);
   useEffect(() => {
     if (path) downloadsOf(session).prepare(path);
   }, [session, path]);
-}
-
-export function useHandover(samples: Sample[], onShared?: () => void) {
-  const session = useSession();
-  const { toast } = useFeedback();
-  const [plain] = usePlainReports();
-  const handing = { samples, plain, stillWanted: useInFront() };
-  return {
-    share: useAction(async () => {
-      if (await shareReports(session, handing)) onShared?.();
-    }),
-    save: useAction(async () => {
-      const place = await saveReports(session, handing);
-      if (place) toast({ title: `Saved to ${place}` });
-    }),
-  };
 }
 
 export function useReportVersions(sample: Sample) {

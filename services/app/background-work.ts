@@ -4,7 +4,7 @@ import { messageOutbox } from '@/services/chat/send';
 import { scanLogOf } from '@/services/desk/scan-log';
 import { menuOf } from '@/services/menu/sync';
 import { quoteOutbox } from '@/services/quotes/changes';
-import { handoverOutbox } from '@/services/reports/handover';
+import { handoverOutbox, handoverRecords } from '@/services/reports/handover-records';
 import { dropStaleReports } from '@/services/reports/saved-reports';
 import { clockOf } from '@/services/session/clock';
 import type { Session } from '@/services/session/session';
@@ -24,6 +24,7 @@ export function startBackgroundWork(session: Session) {
 
   quoteOutbox(session);
   handoverOutbox(session);
+  handoverRecords(session);
   session.own('saved reports', () => ({ stop: dropStaleReports(session) }));
   session.own('menu prefetch', () => {
     const timer = setTimeout(() => menuOf(session), MENU_DELAY);

@@ -1,22 +1,21 @@
 import { doc, getDocFromServer } from 'firebase/firestore';
 import pLimit from 'p-limit';
-import { z } from 'zod';
 
 import { serverNow } from '@/lib/clock';
-import { AppError } from '@/lib/errors';
+import { AppError, toAppError } from '@/lib/errors';
 import { MIME } from '@/lib/media/file-types';
-import { currentReportPaths } from '@/lib/reports/changes';
+import { currentParts, whatIsChecked, type HandedReport } from '@/lib/reports/handed-report';
 import { can } from '@/lib/roles';
-import { sampleCalls } from '@/lib/samples/contract';
 import { reportFileName } from '@/lib/samples/describe';
 import { formatMobile } from '@/lib/samples/patient';
-import { reportOf } from '@/lib/samples/report-part';
+import { reportOf, type HandoverKind } from '@/lib/samples/report-part';
 import { sampleSchema, type Sample } from '@/lib/samples/sample';
 import { readStored } from '@/lib/stored';
-import type { NamedFile } from '@/ports/device';
+import type { ChatApp, NamedFile, Outcome } from '@/ports/device';
 import { downloadsOf } from '@/services/media/downloads';
-import { outboxOf, type OutboxKind } from '@/services/outbox/outbox';
 import type { Session } from '@/services/session/session';
+
+import { handoverRecords } from './handover-records';
 
 export const MAX_REPORTS_AT_ONCE = 30;
 const DOWNLOADS_AT_ONCE = 3;
@@ -27,6 +26,7 @@ export const reportPath = (
 ) => (plain ? report.plainPath : report.letterheadPath);
 
 export interface HandoverRequest {
+  /** As the user saw them when they agreed. */
   samples: Sample[];
   plain: boolean;
   /** False once the user has left: a late share sheet would open over another patient's screen. */
@@ -40,73 +40,97 @@ async function reportFile(session: Session, sample: Sample, plain: boolean): Pro
   return { uri, name: reportFileName(sample, report.version, plain), mime: MIME.pdf };
 }
 
-const whatTheUserSaw = (sample: Sample) =>
-  [...currentReportPaths(sample), sample.patientName, sample.patientMobile].join();
-
 /** The mirror can be behind, and no withdrawn report or old number may go out on its word. */
-async function checkUnchanged({ db }: Session, sample: Sample) {
-  const latest = readStored(sampleSchema, await getDocFromServer(doc(db, 'samples', sample.id)));
-  if (whatTheUserSaw(latest) !== whatTheUserSaw(sample)) {
+async function checkUnchanged({ db }: Session, sample: Sample, kind: HandoverKind) {
+  const latest = await getDocFromServer(doc(db, 'samples', sample.id)).then(
+    found => readStored(sampleSchema, found),
+    error => {
+      // The rules refuse a sample that has left the account.
+      if (toAppError(error).kind !== 'forbidden') throw error;
+    }
+  );
+  if (!latest || whatIsChecked(latest) !== whatIsChecked(sample)) {
     throw new AppError('conflict', `${sample.code} has just changed. Look at it again.`);
+  }
+  if (kind === 'send' && sample.attention && !latest.attention) {
+    throw new AppError('conflict', `${sample.code} has just been sent or given by hand.`);
   }
 }
 
-async function reportFiles(session: Session, { samples, plain, stillWanted }: HandoverRequest) {
+interface Way {
+  kind: HandoverKind;
+  mobile?: string | null;
+}
+
+/** What to record. The laboratory's own copies are not recorded. */
+const recordsFor = ({ user, ports }: Session, samples: Sample[], { kind, mobile = null }: Way, at = serverNow()) =>
+  (can(user, 'handOverReports') ? samples : []).map((sample): HandedReport => ({
+    id: ports.newId(),
+    kind,
+    at,
+    mobile,
+    sampleId: sample.id,
+    code: sample.code,
+    parts: currentParts(sample).map(({ id, version }) => ({ partId: id, version })),
+  }));
+
+async function handOver(
+  session: Session,
+  { samples, plain, stillWanted }: HandoverRequest,
+  way: Way,
+  open: (files: [NamedFile, ...NamedFile[]]) => Promise<Outcome>
+): Promise<Outcome> {
   const limit = pLimit(DOWNLOADS_AT_ONCE);
-  const files = await Promise.all(samples.map(it => limit(() => reportFile(session, it, plain))));
-  // After the downloads, which can take minutes.
-  await Promise.all(samples.map(sample => checkUnchanged(session, sample)));
-  return stillWanted() ? files : null;
+  const [first, ...others] = await Promise.all(samples.map(it => limit(() => reportFile(session, it, plain))))
+    // After the downloads, which can take minutes. A change is also why one may have failed.
+    .finally(() => Promise.all(samples.map(it => checkUnchanged(session, it, way.kind))));
+  if (!first) return 'cancelled';
+
+  const records = handoverRecords(session);
+  const reports = recordsFor(session, samples, way);
+  // If even this cannot be stored, nothing leaves: no recall could find it.
+  await records.note(reports);
+  let outcome: Outcome = 'cancelled';
+  try {
+    if (stillWanted()) outcome = await open([first, ...others]);
+  } finally {
+    if (outcome === 'cancelled') await records.forget(reports);
+  }
+  if (outcome === 'unknown') records.ask(reports);
+  if (outcome === 'done') await records.settle(reports).catch(() => records.ask(reports));
+  return outcome;
 }
 
-const handoverSchema = sampleCalls.recordHandover.input
-  .omit({ requestId: true })
-  .extend({ id: z.string() });
-
-type Handover = z.infer<typeof handoverSchema>;
-
-/** Through the outbox, because a recall depends on knowing which version left the app. */
-export const HANDOVERS: OutboxKind<Handover> = {
-  name: 'handovers',
-  schema: handoverSchema,
-  whenLost: {
-    one: 'record of a shared or saved report',
-    many: 'records of shared or saved reports',
-    advice: 'A report that you sent may not be marked as shared.',
-  },
-  laneOf: ({ id }) => id,
-  keepsTrying: true,
-  send: ({ call }, { id, ...handover }) =>
-    call(sampleCalls.recordHandover, { ...handover, requestId: id }),
-};
-
-export const handoverOutbox = (session: Session) => outboxOf(session, HANDOVERS);
-
-async function recordHandover(session: Session, kind: Handover['kind'], handed: Sample[]) {
-  if (!can(session.user, 'handOverReports')) return;
-  const samples = handed.flatMap(({ id, parts, patientMobile }) => {
-    const mobile = handed.length === 1 ? patientMobile : null;
-    return parts.map(({ id: partId, version }) => ({ id, partId, version, mobile }));
-  });
-  await handoverOutbox(session).add({ id: session.ports.newId(), kind, at: serverNow(), samples });
+/** Sends one report: to its patient's chat in `app`, or by the share sheet with the number as its text. */
+export function sendToPatient(session: Session, request: HandoverRequest, app?: ChatApp) {
+  const { sharing } = session.ports.device;
+  const mobile = request.samples[0]?.patientMobile;
+  return handOver(session, request, { kind: 'send', mobile }, files =>
+    app && mobile
+      ? sharing.shareToChat(files[0], mobile, app)
+      : sharing.share(files, mobile ? formatMobile(mobile) : undefined)
+  );
 }
 
-/** Opens the share sheet. One report's text is its patient's mobile number. */
-export async function shareReports(session: Session, handing: HandoverRequest) {
-  const { samples } = handing;
-  const mobile = samples.length === 1 && samples[0]?.patientMobile;
-  const files = await reportFiles(session, handing);
-  const text = mobile ? formatMobile(mobile) : undefined;
-  const shared =
-    files !== null && (await session.ports.device.sharing.share(files, text)) !== 'cancelled';
-  if (shared) await recordHandover(session, 'send', samples);
-  return shared;
-}
+/** Shares reports with one recipient. Unless the user counts that as sending, they are only copies. */
+export const shareTogether = (session: Session, request: HandoverRequest, asSent: boolean) =>
+  handOver(session, request, { kind: asSent ? 'send' : 'download' }, files =>
+    session.ports.device.sharing.share(files)
+  );
+
+export const printReport = (session: Session, request: HandoverRequest) =>
+  handOver(session, request, { kind: 'print' }, ([file]) => session.ports.device.sharing.print(file));
 
 /** Resolves to where they were saved, or null if the user backed out. */
-export async function saveReports(session: Session, handing: HandoverRequest) {
-  const files = await reportFiles(session, handing);
-  const place = files && (await session.ports.device.sharing.save(files));
-  if (place) await recordHandover(session, 'download', handing.samples);
+export async function saveReports(session: Session, request: HandoverRequest): Promise<string | null> {
+  let place: string | null = null;
+  await handOver(session, request, { kind: 'download' }, async files => {
+    place = await session.ports.device.sharing.save(files);
+    return place ? 'done' : 'cancelled';
+  });
   return place;
 }
+
+/** It has already happened, so it needs neither the file nor the network. */
+export const recordGivenByHand = (session: Session, sample: Sample) =>
+  handoverRecords(session).settle(recordsFor(session, [sample], { kind: 'by_hand' }));

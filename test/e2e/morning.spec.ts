@@ -102,7 +102,7 @@ test('a morning at the lab, with a client watching', async ({ lab, phone }) => {
     );
     await button(agent, 'Publish 60 reports').click({ timeout: 90_000 });
     await expect(text(agent, '60 published · 1 to look at')).toBeVisible({ timeout: 90_000 });
-    await expect(button(client, '60 to send')).toBeVisible();
+    await expect(button(client, 'Send 60 reports')).toBeVisible();
   });
 
   await test.step('one shared, and then corrected while it is open', async () => {

@@ -2,7 +2,9 @@ import { readFileSync } from 'node:fs';
 
 import { demoLetterhead } from '@/dev/demo/letterhead';
 import { addSample, addSamples } from '@/dev/lab/samples';
+import { days } from '@/lib/samples/filter';
 import { adviceFor } from '@/lib/samples/reasons';
+import { DAY } from '@/lib/time';
 import {
   card,
   dismissBanners,
@@ -157,13 +159,19 @@ test('several reports go out together, and nothing meant for staff is asked for'
   await addSamples(
     ['LV-1', 'LV-2'].map(code => ({ clientAccountId: lab.lakeview.id, code, steps }))
   );
+  const collectedAt = Date.now() - 9 * DAY;
+  await addSample({ clientAccountId: lab.lakeview.id, code: 'LV-3', steps, collectedAt });
   const page = await phone(lab.client);
   const asked = [];
   page.on('request', request => asked.push(request.postData()));
-  await page.goto('/client/several-reports');
-  for (const name of [/^LV-1/, /^LV-2/]) await page.getByRole('checkbox', { name }).click();
+  await page.goto(`/client/several-reports?${new URLSearchParams(days(Date.now() - DAY, Date.now() + DAY))}`);
+  await field(page, 'Find a report').fill('LV-2');
+  await expect(page.getByRole('checkbox')).toHaveCount(1);
+  await page.getByRole('checkbox', { name: /^LV-2/ }).click();
+  await button(page, 'Clear search').click();
+  await button(page, 'Select all').click();
   await button(page, 'Share').click();
-  await button(page, 'Send').click();
+  await button(page, 'Choose an app').click();
   await expect(page.getByRole('dialog', { name: 'Share sheet' }).getByRole('link')).toHaveCount(2);
   const listed = collection =>
     asked.join().includes(encodeURIComponent(`"collectionId":"${collection}"`));

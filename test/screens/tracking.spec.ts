@@ -122,13 +122,12 @@ test("a client's day", async ({ lab, phone }) => {
   await shoot(page, 'samples-no-match');
   await tab(page, 'Ready').click();
   await button(page, 'Share or save several').click();
-  await visit(page.getByRole('checkbox').first(), 'several-reports', '1 chosen');
-  await visit(button(page, 'Share'), 'several-reports-question', /to one recipient/);
-  await button(page, 'Cancel').click();
+  await visit(page.getByRole('checkbox').first(), 'several-reports', /^1 chosen/);
+  await visit(button(page, 'Share'), 'several-reports-question', /with one recipient/);
+  await button(page, 'Close').click();
   await back();
   await card(page, 'LV-240182').click();
   await visit(button(page, 'View report'), 'report', 'Laboratory report');
-  await visit(button(page, 'Send to patient'), 'report-send', 'Choose an app');
   await page.goto('/');
   await shown(page, 'LV-240183');
   await page.context().setOffline(true);

@@ -35,7 +35,6 @@ export async function dismissBanners(page) {
 
 export async function openShareSheet(page) {
   await button(page, 'Send to patient').click();
-  await button(page, 'Choose an app').click();
   return page.getByRole('dialog', { name: 'Share sheet' });
 }
 

@@ -7,7 +7,7 @@ import { downloadsOf } from '@/services/media/downloads';
 import { lossesOf } from '@/services/outbox/losses';
 import { openQueue } from '@/services/outbox/queue';
 import { QUOTE_CHANGES } from '@/services/quotes/deliver';
-import { HANDOVERS } from '@/services/reports/handover';
+import { HANDOVERS } from '@/services/reports/handover-records';
 import { savedValue } from '@/services/session/saved-value';
 import { savedProfile } from '@/services/storage/saved-profile';
 

@@ -1,5 +1,6 @@
 import { Bell } from '@/components/notifications/Bell';
 import { PermissionBanner } from '@/components/notifications/PermissionBanner';
+import { HandoverQuestion } from '@/components/reports/HandoverQuestion';
 import { SeveralReportsLink } from '@/components/reports/SeveralReportsLink';
 import { Recalls } from '@/components/samples/Recalls';
 import { SamplesScreen } from '@/components/samples/SamplesScreen';
@@ -9,7 +10,7 @@ import { isFiltered } from '@/lib/samples/filter';
 
 export default function Samples() {
   return (
-    <SamplesScreen
+<><SamplesScreen
       tab
       title="Samples"
       subtitle={useOwnAccount()?.name}
@@ -19,9 +20,9 @@ export default function Samples() {
           <PermissionBanner />
           <Recalls />
           {tab === 'all' && !isFiltered(filter) && <ToDoSummary />}
-          {tab === 'ready' && rows.length > 1 && <SeveralReportsLink />}
+          {tab === 'ready' && rows.length > 1 && <SeveralReportsLink list="ready" filter={filter} />}
         </>
       )}
-    />
-  );
+/>
+<HandoverQuestion /></>);
 }

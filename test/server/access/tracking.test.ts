@@ -28,6 +28,7 @@ test('who may call samples', async () => {
     withdrawReport: STAFF,
     remind: STAFF,
     resolve: EVERYONE,
+    reopen: EVERYONE,
     recordHandover: CLIENTS,
   });
 });

@@ -1,7 +1,7 @@
 import { db } from '@/functions/core/firestore';
 import { sendMessage } from '@/services/chat/send';
 import { saveQuote } from '@/services/quotes/changes';
-import { handoverOutbox } from '@/services/reports/handover';
+import { handoverOutbox } from '@/services/reports/handover-records';
 import { closeApps, eventually, openApp } from '@/test/support/app';
 import { storedTexts } from '@/test/support/chat';
 import { freshLab } from '@/test/support/lab';

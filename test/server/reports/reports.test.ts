@@ -12,7 +12,7 @@ import { DAY } from '@/lib/time';
 import { openRow } from '@/services/live/live-row';
 import { downloadsOf } from '@/services/media/downloads';
 import { createReportBatch } from '@/services/reports/batch';
-import { shareReports } from '@/services/reports/handover';
+import { sendToPatient } from '@/services/reports/handover';
 import { dropStaleReports } from '@/services/reports/saved-reports';
 import { reportVersions } from '@/services/reports/versions';
 import { samplesOf } from '@/services/samples/store';
@@ -210,15 +210,15 @@ test('a correction needs a reason, is always announced, and leaves version 1 to 
 test('a withdrawn report cannot be opened or shared, and leaves the phone', async () => {
   const sample = await ready('W-1');
   const { session, handset } = client;
-  const share = (handset.device.sharing = { share: jest.fn(async () => true) }).share;
+  const share = (handset.device.sharing = { share: jest.fn(async () => 'done') }).share;
   await until(openRow(samplesOf(session), sample.id), state => state.row);
   dropStaleReports(session);
 
   const handing = { samples: [sample], plain: false, stillWanted: () => true };
-  expect(await shareReports(session, { ...handing, stillWanted: () => false })).toBe(false);
+  expect(await sendToPatient(session, { ...handing, stillWanted: () => false })).toBe('cancelled');
   const withOldNumber = { ...handing, samples: [{ ...sample, patientMobile: '+919876500000' }] };
-  await expect(shareReports(session, withOldNumber)).rejects.toThrow('has just changed');
-  await shareReports(session, handing);
+  await expect(sendToPatient(session, withOldNumber)).rejects.toThrow('has just changed');
+  await sendToPatient(session, handing);
   expect(share).toHaveBeenCalledWith(
     [expect.objectContaining({ name: 'Mira Rao W-1.pdf' })],
     '+91 98765 43210'
@@ -237,7 +237,7 @@ test('a withdrawn report cannot be opened or shared, and leaves the phone', asyn
     request({ sampleId: sample.id, version: 1, reason: 'Wrong patient' })
   );
   expect((await fetch(link)).status).toBe(404);
-  await expect(shareReports(session, handing)).rejects.toThrow(/has just changed|no longer/);
+  await expect(sendToPatient(session, handing)).rejects.toThrow(/has just changed|no longer/);
   await eventually(async () => expect(await downloadsOf(session).paths()).toEqual([]));
   expect([share.mock.calls.length, handset.device.files.contents.size]).toEqual([1, 0]);
 });

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { HANDOVER_KINDS } from '@/lib/samples/report-part';
+import type { Sample } from '@/lib/samples/sample';
+
+import { currentReportPaths } from './changes';
+
+/** One sample's report on its way out of this phone. */
+export const handedReportSchema = z.object({
+  id: z.string(),
+  kind: z.enum(HANDOVER_KINDS),
+  at: z.number(),
+  sampleId: z.string(),
+  code: z.string(),
+  /** The number that the screen told the user to send it to. */
+  mobile: z.string().nullable(),
+  parts: z.array(z.object({ partId: z.string(), version: z.number() })),
+});
+
+export type HandedReport = z.infer<typeof handedReportSchema>;
+
+export const currentParts = ({ parts }: Sample) => parts.filter(part => !part.withdrawnReason);
+
+/** All that a user checks before a report goes. If it differs, they must look again. */
+export const whatIsChecked = (sample: Sample): string =>
+  [sample.code, sample.patientName, sample.patientMobile, ...currentReportPaths(sample)].join();

@@ -1,0 +1,61 @@
+import * as fc from 'fast-check';
+
+import { droppedOut, NEW_QUEUE, turnsThatAre, withDue, withProgress, withState } from '@/lib/reports/send-queue';
+import { moved, newSample, published } from '@/test/support/sample';
+import '@/test/support/seeded-properties';
+
+const MOBILE = '+919876543210';
+const REPORTS = [...'abcde'].map(id => published(moved(newSample({ id, code: id, patientMobile: MOBILE }), 'receive')));
+const [a, b, c] = REPORTS;
+
+const due = (queue, ...samples) => withDue(queue, samples, true, []);
+const states = ({ turns }) => turns.map(it => `${it.sample.id} ${it.state}`).join(', ');
+const progress = ({ id }, state) => ({ sampleId: id, mobile: MOBILE, parts: [{ partId: '1', version: 1 }], state });
+const current = queue => turnsThatAre(queue, 'waiting')[0];
+const skip = queue => withState(queue, turn => turn === current(queue), 'left');
+
+test('an arrival joins at the end, and a later report that is no longer due drops out', () => {
+  const queue = due(due(NEW_QUEUE, a, b), c, a);
+  expect(states(queue)).toBe('a waiting, b gone, c waiting');
+  expect(droppedOut(queue)).toEqual([b]);
+});
+
+test('a sent report does not come again while the server has yet to hear of it', () => {
+  expect(states(due(withProgress(due(NEW_QUEUE, a, b), progress(a, 'sent')), a, b))).toBe('a sent, b waiting');
+  expect(states(withDue(NEW_QUEUE, [a, b], true, [progress(a, 'unconfirmed')]))).toBe('a unconfirmed, b waiting');
+});
+
+test.each([
+  ['report', published(a)],
+  ['number', { ...a, patientMobile: '+919876500000' }],
+])('a corrected %s is sent anew', (_, corrected) => {
+  const sent = progress(a, 'sent');
+  const queue = withDue(withProgress(due(NEW_QUEUE, a, b), sent), [corrected, b], true, [sent]);
+  expect(states(queue)).toBe('a sent, b waiting, a waiting');
+  expect(droppedOut(due(due(NEW_QUEUE, b, a), b, corrected))).toEqual([]);
+});
+
+test('it ends only after the last page, and a late arrival is then listed as left', () => {
+  const skipped = skip(withDue(NEW_QUEUE, [a], false, []));
+  expect(withDue(skipped, [a], false, []).finished).toBe(false);
+  expect(states(due(skipped, a, b))).toBe('a left, b waiting');
+  expect(states(due(due(skipped, a), a, b))).toBe('a left, b left');
+  expect(states(due(due(NEW_QUEUE), a))).toBe('a waiting');
+});
+
+test('whatever others do, the patient on screen stays, and each due report has one turn', () => {
+  fc.assert(
+    fc.property(fc.array(fc.tuple(fc.shuffledSubarray(REPORTS), fc.boolean())), steps => {
+      let queue = NEW_QUEUE;
+      for (const [samples, skips] of steps) {
+        const before = current(queue);
+        queue = due(queue, ...samples);
+        if (before) expect(current(queue)).toBe(before);
+        for (const sample of samples) {
+          expect(queue.turns.filter(it => it.sample === sample && it.state !== 'gone')).toHaveLength(1);
+        }
+        if (skips) queue = skip(queue);
+      }
+    })
+  );
+});
