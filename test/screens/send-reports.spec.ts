@@ -18,7 +18,7 @@ async function snap(page, name, words) {
 }
 
 test('Send reports, from the button to the ending', async ({ lab, phone }) => {
-  await addLetterhead(lab.admin.id);
+  await addLetterhead(lab.admin);
   const samples = await addReportsToSend(lab, [
     { patientName: 'Joseph Mathew', patientAge: '58', patientSex: 'M' },
     {
