@@ -31,25 +31,35 @@ export default function SendReports() {
   const loading = !turn && !queue.finished && !list.error;
   const previewed = Boolean(sample) || loading;
   const arrangement = turn ? `${turn.key} ${previewed}` : `${left.length} ${unconfirmed.length}`;
-  useAnnounce(dotted(place, turn?.sample.patientName, turn && !sample && 'has changed') || 'End of the reports');
+  useAnnounce(
+    dotted(place, turn?.sample.patientName, turn && !sample && 'has changed') ||
+      'End of the reports'
+  );
 
   function content() {
     if (sample) return <DueTurn key={sample.id} sample={sample} />;
     if (turn) return <LapsedTurn turn={turn} />;
     if (queue.finished) return <SendEnding queue={queue} />;
-    return list.error ? <ErrorState error={list.error} onRetry={list.retry} /> : <Skeleton cards={1} lines={3} />;
+    return list.error ? (
+      <ErrorState error={list.error} onRetry={list.retry} />
+    ) : (
+      <Skeleton cards={1} lines={3} />
+    );
   }
 
   function buttons() {
     // Keyed, so that a send which is still being checked stops when the user moves on.
-    if (sample) return <HandoverButtons key={turn?.key} sample={sample} shown={Boolean(file.uri)} />;
+    if (sample)
+      return <HandoverButtons key={turn?.key} sample={sample} shown={Boolean(file.uri)} />;
     if (turn) return <Button label="Next" icon="arrow-forward" onPress={skip} />;
     if (unconfirmed.length > 0) {
       return <Button label="Confirm what was sent" onPress={() => setTimesAsked(timesAsked + 1)} />;
     }
     return (
       <>
-        {left.length > 0 && <Button label="Go through the rest" variant="secondary" onPress={() => goBackTo(left)} />}
+        {left.length > 0 && (
+          <Button label="Go through the rest" variant="secondary" onPress={() => goBackTo(left)} />
+        )}
         <Button label="Done" onPress={goBack} />
       </>
     );
@@ -64,7 +74,12 @@ export default function SendReports() {
       end={
         sample && (
           <>
-            <IconButton icon="list" label="Show as a list" variant="bare" onPress={() => router.push('/client/to-do/toSend')} />
+            <IconButton
+              icon="list"
+              label="Show as a list"
+              variant="bare"
+              onPress={() => router.push('/client/to-do/toSend')}
+            />
             <SecondTapGuard arrangement={arrangement}>
               <Button label="Skip" variant="quiet" className="-my-0.5 -mr-3" onPress={skip} />
             </SecondTapGuard>
@@ -74,24 +89,41 @@ export default function SendReports() {
       tools={turn && <ProgressBar label="Reports gone through" fraction={(behind + 1) / total} />}
       footer={
         (turn || queue.finished) && (
-          <SecondTapGuard live arrangement={arrangement} className="gap-2">{buttons()}</SecondTapGuard>
+          <SecondTapGuard live arrangement={arrangement} className="gap-2">
+            {buttons()}
+          </SecondTapGuard>
         )
       }
     >
-      {previous?.state === 'unconfirmed' && <PreviousTurn turn={previous} onNotSent={() => goBackTo([previous])} />}
-      {sample?.parts.map(part => <CorrectionNote key={part.id} part={part} />)}
-      <ScrollView tabIndex={0} className={previewed ? 'shrink grow-0' : 'flex-1'} contentContainerClassName="gap-3 px-4 py-3">
+      {previous?.state === 'unconfirmed' && (
+        <PreviousTurn turn={previous} onNotSent={() => goBackTo([previous])} />
+      )}
+      {sample?.parts.map(part => (
+        <CorrectionNote key={part.id} part={part} />
+      ))}
+      <ScrollView
+        tabIndex={0}
+        className={previewed ? 'shrink grow-0' : 'flex-1'}
+        contentContainerClassName="gap-3 px-4 py-3"
+      >
         {content()}
       </ScrollView>
       {/* Hidden and not removed, so that the pane can close its last PDF safely. */}
       <View
         collapsable={false}
         aria-hidden={!previewed}
-        className={previewed ? 'mx-4 mb-3 min-h-20 flex-1 overflow-hidden rounded-2xl' : 'pointer-events-none absolute inset-0 opacity-0'}
+        className={
+          previewed
+            ? 'mx-4 mb-3 min-h-20 flex-1 overflow-hidden rounded-2xl'
+            : 'pointer-events-none absolute inset-0 opacity-0'
+        }
       >
         <PdfPane {...file} />
       </View>
-      <HandoverQuestion key={timesAsked} about={report => queue.finished || report.kind !== 'send'} />
+      <HandoverQuestion
+        key={timesAsked}
+        about={report => queue.finished || report.kind !== 'send'}
+      />
     </Screen>
   );
 }

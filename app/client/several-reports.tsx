@@ -40,7 +40,12 @@ export default function SeveralReports() {
   const { chosen } = selection;
   const tooMany = chosen.length > MAX_REPORTS_AT_ONCE;
   const unusable = chosen.length === 0 || tooMany;
-  const listed = dotted(!list.query && (toSend ? 'To send' : 'Ready'), describePeriod(filter, useNow()), filter.doctor, filter.ward);
+  const listed = dotted(
+    !list.query && (toSend ? 'To send' : 'Ready'),
+    describePeriod(filter, useNow()),
+    filter.doctor,
+    filter.ward
+  );
 
   function endSharing(shared: boolean) {
     setSharing(null);
@@ -67,13 +72,23 @@ export default function SeveralReports() {
           )}
           <ButtonRow>
             <DownloadButton samples={chosen} disabled={unusable} />
-            <Button label="Share" icon="share-social" className="grow-[3]" disabled={useOffline() || unusable} onPress={() => setSharing(chosen)} />
+            <Button
+              label="Share"
+              icon="share-social"
+              className="grow-[3]"
+              disabled={useOffline() || unusable}
+              onPress={() => setSharing(chosen)}
+            />
           </ButtonRow>
         </>
       }
     >
       <SelectAll list={list} selection={selection} />
-      <SampleChoices list={list} selection={selection} empty={noMatch(list.query, filter, () => setFilter({})) ?? NONE} />
+      <SampleChoices
+        list={list}
+        selection={selection}
+        empty={noMatch(list.query, filter, () => setFilter({})) ?? NONE}
+      />
       {sharing ? <ShareTogetherSheet samples={sharing} onEnd={endSharing} /> : <HandoverQuestion />}
     </Screen>
   );

@@ -42,18 +42,36 @@ export function HandoverButtons({ sample, shown, children }: Props) {
 
   return (
     // A tap that was meant for the other app, or for the number before it changed, must not send.
-    <SecondTapGuard key={String(useInView())} live arrangement={whatIsChecked(sample)} className="gap-2">
+    <SecondTapGuard
+      key={String(useInView())}
+      live
+      arrangement={whatIsChecked(sample)}
+      className="gap-2"
+    >
       <ButtonRow>
         {sample.patientMobile &&
           chatApps.map(app => (
-            <Button key={app} label={chatApps.length > 1 ? app : 'WhatsApp'} icon={roomy ? 'logo-whatsapp' : undefined} {...buttonFor(app)} />
+            <Button
+              key={app}
+              label={chatApps.length > 1 ? app : 'WhatsApp'}
+              icon={roomy ? 'logo-whatsapp' : undefined}
+              {...buttonFor(app)}
+            />
           ))}
         <Button label="Print" {...buttonFor('print')} />
-        {!isStaff && <Button label={roomy ? 'Given by hand' : 'By hand'} {...buttonFor('by_hand')} />}
+        {!isStaff && (
+          <Button label={roomy ? 'Given by hand' : 'By hand'} {...buttonFor('by_hand')} />
+        )}
       </ButtonRow>
       <ButtonRow>
         {children}
-        <Button {...buttonFor('share')} label="Send to patient" icon="paper-plane" variant="primary" className="grow-[3]" />
+        <Button
+          {...buttonFor('share')}
+          label="Send to patient"
+          icon="paper-plane"
+          variant="primary"
+          className="grow-[3]"
+        />
       </ButtonRow>
     </SecondTapGuard>
   );

@@ -15,7 +15,12 @@ import type { HandoverKind } from '@/lib/samples/report-part';
 import { dotted } from '@/lib/text';
 import { formatWhen } from '@/lib/time';
 
-const VERBS: Record<HandoverKind, string> = { send: 'sent', print: 'printed', download: 'shared or saved', by_hand: 'given' };
+const VERBS: Record<HandoverKind, string> = {
+  send: 'sent',
+  print: 'printed',
+  download: 'shared or saved',
+  by_hand: 'given',
+};
 
 function ReportRow({ report, ticked }: { report: HandedReport; ticked?: boolean }) {
   const { sampleId, code, mobile, at } = report;
@@ -28,7 +33,15 @@ function ReportRow({ report, ticked }: { report: HandedReport; ticked?: boolean 
   );
 }
 
-function Question({ asked, verb, onClose }: { asked: HandedReport[]; verb: string; onClose(): void }) {
+function Question({
+  asked,
+  verb,
+  onClose,
+}: {
+  asked: HandedReport[];
+  verb: string;
+  onClose(): void;
+}) {
   const { answer } = useUnconfirmed();
   const [done, setDone] = useState(asked);
   const several = asked.length > 1;
@@ -39,7 +52,12 @@ function Question({ asked, verb, onClose }: { asked: HandedReport[]; verb: strin
       onClose={onClose}
       footer={
         <ButtonRow>
-          <Button label={several ? 'None were' : 'No'} variant="secondary" className="grow" onPress={() => answer.run({ asked, done: [] })} />
+          <Button
+            label={several ? 'None were' : 'No'}
+            variant="secondary"
+            className="grow"
+            onPress={() => answer.run({ asked, done: [] })}
+          />
           <Button
             label={several ? `Yes, ${done.length} ${verb}` : `Yes, ${verb}`}
             icon="checkmark"
@@ -54,7 +72,13 @@ function Question({ asked, verb, onClose }: { asked: HandedReport[]; verb: strin
       <Rows>
         {asked.map(report =>
           several ? (
-            <Pressable key={report.id} role="checkbox" aria-checked={done.includes(report)} onPress={() => setDone(xor(done, [report]))} className="active:opacity-60">
+            <Pressable
+              key={report.id}
+              role="checkbox"
+              aria-checked={done.includes(report)}
+              onPress={() => setDone(xor(done, [report]))}
+              className="active:opacity-60"
+            >
               <ReportRow report={report} ticked={done.includes(report)} />
             </Pressable>
           ) : (
@@ -67,13 +91,22 @@ function Question({ asked, verb, onClose }: { asked: HandedReport[]; verb: strin
 }
 
 /** Asks what became of the reports that another app was given. Closing it only puts that off. */
-export function HandoverQuestion({ about = () => true }: { about?(report: HandedReport): boolean }) {
+export function HandoverQuestion({
+  about = () => true,
+}: {
+  about?(report: HandedReport): boolean;
+}) {
   const [putOff, setPutOff] = useState<HandedReport[]>([]);
   const open = useUnconfirmed().reports.filter(it => about(it) && !putOff.includes(it));
   const kind = open[0]?.kind;
   if (!kind) return null;
   const asked = open.filter(it => it.kind === kind);
   return (
-    <Question key={asked.map(it => it.id).join()} asked={asked} verb={VERBS[kind]} onClose={() => setPutOff([...putOff, ...asked])} />
+    <Question
+      key={asked.map(it => it.id).join()}
+      asked={asked}
+      verb={VERBS[kind]}
+      onClose={() => setPutOff([...putOff, ...asked])}
+    />
   );
 }

@@ -18,15 +18,33 @@ export function PatientMobile({ mobile, note }: { mobile: string | null; note?: 
   if (!mobile) {
     return (
       <View className="min-h-12 justify-center">
-        <Text capped variant="strong" color="warning">No mobile number recorded</Text>
-        <Text capped variant="caption">{note ?? 'Pick the contact in the app that you choose.'}</Text>
+        <Text capped variant="strong" color="warning">
+          No mobile number recorded
+        </Text>
+        <Text capped variant="caption">
+          {note ?? 'Pick the contact in the app that you choose.'}
+        </Text>
       </View>
     );
   }
   return (
     <View className="flex-row items-center gap-3">
-      <View className="flex-1"><Text capped variant="heading">{formatMobile(mobile)}</Text>{note ? <Text capped variant="caption">{note}</Text> : null}</View>
-      <Button label={copied === mobile ? 'Copied' : 'Copy'} variant="secondary" className="min-w-20" onPress={() => copy.run(mobile)} />
+      <View className="flex-1">
+        <Text capped variant="heading">
+          {formatMobile(mobile)}
+        </Text>
+        {note ? (
+          <Text capped variant="caption">
+            {note}
+          </Text>
+        ) : null}
+      </View>
+      <Button
+        label={copied === mobile ? 'Copied' : 'Copy'}
+        variant="secondary"
+        className="min-w-20"
+        onPress={() => copy.run(mobile)}
+      />
     </View>
   );
 }

@@ -38,21 +38,25 @@ function CurrentReport({ sample, report }: { sample: Sample; report: ReportPart 
       chip={
         <Chip label={`Version ${report.version}`} tone={report.version > 1 ? 'warning' : 'good'} />
       }
-      tools={<>{        stamped ? (
-          <LetterheadToggle />
-        ) : (
-          <Text capped variant="caption">
-            This report has no letterhead.
-          </Text>
-        )}
-<PatientMobile mobile={sample.patientMobile} note={note} /></>}
+      tools={
+        <>
+          {stamped ? (
+            <LetterheadToggle />
+          ) : (
+            <Text capped variant="caption">
+              This report has no letterhead.
+            </Text>
+          )}
+          <PatientMobile mobile={sample.patientMobile} note={note} />
+        </>
+      }
       footer={
-        <HandoverButtons sample={sample} shown={Boolean(file.uri)}><DownloadButton samples={[sample]} disabled={!file.uri} /></HandoverButtons>
+        <HandoverButtons sample={sample} shown={Boolean(file.uri)}>
+          <DownloadButton samples={[sample]} disabled={!file.uri} />
+        </HandoverButtons>
       }
     >
-      {recalled && (
-        <WarningBar icon="alert-circle" title={text} />
-      )}
+      {recalled && <WarningBar icon="alert-circle" title={text} />}
       <CorrectionNote part={report} />
       <PdfPane {...file} />
       <HandoverQuestion about={it => it.sampleId === sample.id} />

@@ -8,14 +8,21 @@ import type { Sample } from '@/lib/samples/sample';
 import { MAX_REPORTS_AT_ONCE } from '@/services/reports/handover';
 
 /** Says "all" only where that is so. A longer list is taken a batch at a time. */
-export function SelectAll({ list, selection }: { list: LiveList<Sample>; selection: Selection<Sample> }) {
+export function SelectAll({
+  list,
+  selection,
+}: {
+  list: LiveList<Sample>;
+  selection: Selection<Sample>;
+}) {
   const [taken, setTaken] = useState<string[]>([]);
   const { chosen, qualifies } = selection;
   const room = Math.max(0, MAX_REPORTS_AT_ONCE - chosen.length);
   const unticked = list.rows.filter(row => qualifies(row) && !chosen.some(it => it.id === row.id));
   const untaken = unticked.filter(row => !taken.includes(row.id));
   const allFit = list.complete && unticked.length <= room;
-  const goesOn = !allFit && untaken.length > 0 && (untaken.length < unticked.length || chosen.length > 0);
+  const goesOn =
+    !allFit && untaken.length > 0 && (untaken.length < unticked.length || chosen.length > 0);
   const batch = (goesOn ? untaken : unticked).slice(0, room);
 
   function select() {
@@ -33,7 +40,9 @@ export function SelectAll({ list, selection }: { list: LiveList<Sample>; selecti
           onPress={select}
         />
       )}
-      {chosen.length > 0 && <Button label="Select none" variant="quiet" className="ml-auto" onPress={selection.clear} />}
+      {chosen.length > 0 && (
+        <Button label="Select none" variant="quiet" className="ml-auto" onPress={selection.clear} />
+      )}
     </View>
   );
 }

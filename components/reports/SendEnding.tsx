@@ -29,7 +29,11 @@ function Group({ title, samples }: { title: string; samples: Sample[] }) {
   if (samples.length === 0) return null;
   return (
     <Card title={title}>
-      <Rows>{samples.map(({ id, code }) => <SampleRow key={id} id={id} code={code} />)}</Rows>
+      <Rows>
+        {samples.map(({ id, code }) => (
+          <SampleRow key={id} id={id} code={code} />
+        ))}
+      </Rows>
     </Card>
   );
 }
@@ -49,7 +53,10 @@ export function SendEnding({ queue }: { queue: SendQueue }) {
         icon={open ? 'paper-plane-outline' : 'checkmark-done-outline'}
         tone={open ? 'info' : 'good'}
         title={open || 'Nothing left to send'}
-        message={done || (open ? 'None is marked as sent yet.' : 'Reports come here as soon as they are ready.')}
+        message={
+          done ||
+          (open ? 'None is marked as sent yet.' : 'Reports come here as soon as they are ready.')
+        }
       />
       <Group title="Still to send" samples={turnsThatAre(queue, 'left').map(turn => turn.sample)} />
       <Group title="Taken off the list meanwhile" samples={droppedOut(queue)} />

@@ -28,10 +28,14 @@ function Patient({ sample }: { sample: Sample }) {
       <View className="flex-1 gap-1">
         <Text capped variant="title">
           {sample.patientName}{' '}
-          <Text capped variant="label" color="muted">{ageAndSex(sample)}</Text>
+          <Text capped variant="label" color="muted">
+            {ageAndSex(sample)}
+          </Text>
         </Text>
         <Text capped variant="caption">
-          <Text capped variant="label" color="action">{sample.code}</Text>
+          <Text capped variant="label" color="action">
+            {sample.code}
+          </Text>
           {` · ${testSummary(sample)}`}
         </Text>
       </View>
@@ -47,7 +51,9 @@ export function DueTurn({ sample }: { sample: Sample }) {
     <Card className="gap-2.5">
       <Patient sample={sample} />
       {sample.parts.some(part => part.handovers.length > 0) && (
-        <Text capped variant="label" color={sample.attention === 'resend' ? 'warning' : 'muted'}>{text}</Text>
+        <Text capped variant="label" color={sample.attention === 'resend' ? 'warning' : 'muted'}>
+          {text}
+        </Text>
       )}
       <View className="border-t border-hairline pt-2.5">
         <PatientMobile mobile={sample.patientMobile} />
@@ -58,8 +64,18 @@ export function DueTurn({ sample }: { sample: Sample }) {
 
 function WhatChanged({ sample }: { sample: Sample }) {
   const { text } = useHeadline(sample);
-  if (sample.awaitsCorrection) return <Callout tone="bad" title="Do not send this report">{text}</Callout>;
-  if (!sample.attention) return <Callout tone="good" title="Already done">{text}</Callout>;
+  if (sample.awaitsCorrection)
+    return (
+      <Callout tone="bad" title="Do not send this report">
+        {text}
+      </Callout>
+    );
+  if (!sample.attention)
+    return (
+      <Callout tone="good" title="Already done">
+        {text}
+      </Callout>
+    );
   return (
     <Callout tone="warning" title="This has just been corrected">
       It comes again at the end, as it now stands.
@@ -71,11 +87,17 @@ function WhatChanged({ sample }: { sample: Sample }) {
 export function LapsedTurn({ turn }: { turn: Turn }) {
   const { row, loading } = useSample(turn.sample.id);
   if (!row) {
-    return !loading && <Callout tone="warning" title={`${turn.sample.code} is no longer in your account`} />;
+    return (
+      !loading && (
+        <Callout tone="warning" title={`${turn.sample.code} is no longer in your account`} />
+      )
+    );
   }
   return (
     <>
-      <Card><Patient sample={row} /></Card>
+      <Card>
+        <Patient sample={row} />
+      </Card>
       <WhatChanged sample={row} />
     </>
   );
@@ -90,14 +112,23 @@ export function PreviousTurn({ turn, onNotSent }: { turn: Turn; onNotSent(): voi
   const { reports, answer } = useUnconfirmed();
   const asked = reports.filter(it => it.kind === 'send' && it.sampleId === id).slice(-1);
   return (
-    <SecondTapGuard arrangement={turn.key} className="flex-row items-center border-b border-hairline bg-surface pl-4 pr-1">
+    <SecondTapGuard
+      arrangement={turn.key}
+      className="flex-row items-center border-b border-hairline bg-surface pl-4 pr-1"
+    >
       <View className="flex-1 py-1">
-        <Text capped variant="label">Before this: {patientName}</Text>
+        <Text capped variant="label">
+          Before this: {patientName}
+        </Text>
         <Text capped variant="caption">
           {dotted(patientMobile && formatMobile(patientMobile), 'Confirm at the end')}
         </Text>
       </View>
-      <Button label="Not sent?" variant="quiet" onPress={() => answer.run({ asked, done: [] }).then(onNotSent)} />
+      <Button
+        label="Not sent?"
+        variant="quiet"
+        onPress={() => answer.run({ asked, done: [] }).then(onNotSent)}
+      />
     </SecondTapGuard>
   );
 }

@@ -23,17 +23,20 @@ export function ShareTogetherSheet({ samples, onEnd }: Props) {
       onClose={() => onEnd(false)}
       footer={
         <>
-          <SwitchRow
-            label="Count as sent to the patients"
-            on={asSent}
-            onChange={setAsSent}
+          <SwitchRow label="Count as sent to the patients" on={asSent} onChange={setAsSent} />
+          <Button
+            label="Choose an app"
+            icon="share-social"
+            busy={share.busy}
+            onPress={() => share.run(asSent)}
           />
-          <Button label="Choose an app" icon="share-social" busy={share.busy} onPress={() => share.run(asSent)} />
         </>
       }
     >
       <Rows>
-        {samples.map(({ id, patientName, code }) => <ListRow key={id} title={patientName} detail={code} />)}
+        {samples.map(({ id, patientName, code }) => (
+          <ListRow key={id} title={patientName} detail={code} />
+        ))}
       </Rows>
     </Sheet>
   );

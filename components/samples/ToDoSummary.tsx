@@ -73,7 +73,12 @@ export function ToDoSummary() {
     >
       {send}
       {open.map(name => (
-        <Tile key={name} name={name} count={formatCount(counts[name])} roomy={open.length <= (send ? 1 : 2)} />
+        <Tile
+          key={name}
+          name={name}
+          count={formatCount(counts[name])}
+          roomy={open.length <= (send ? 1 : 2)}
+        />
       ))}
     </ScrollView>
   );

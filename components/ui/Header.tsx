@@ -28,7 +28,16 @@ const LONG_TITLE = 24;
 /** A screen that a notification opened has nothing behind it, so Back leads home. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
-export function Header({ title, titleLines, subtitle, tab, closes, end, chip, tools }: HeaderProps) {
+export function Header({
+  title,
+  titleLines,
+  subtitle,
+  tab,
+  closes,
+  end,
+  chip,
+  tools,
+}: HeaderProps) {
   const { top } = useSafeAreaInsets();
   const variant = title.length > LONG_TITLE ? 'heading' : 'title';
   return (

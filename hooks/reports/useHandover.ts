@@ -9,7 +9,13 @@ import type { HandedReport } from '@/lib/reports/handed-report';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
 import type { ChatApp } from '@/ports/device';
-import { printReport, recordGivenByHand, saveReports, sendToPatient, shareTogether } from '@/services/reports/handover';
+import {
+  printReport,
+  recordGivenByHand,
+  saveReports,
+  sendToPatient,
+  shareTogether,
+} from '@/services/reports/handover';
 import { handoverRecords } from '@/services/reports/handover-records';
 
 import { useCopiedMobile } from './useCopiedMobile';
@@ -76,6 +82,8 @@ export function useUnconfirmed() {
   const { unconfirmed, settle } = handoverRecords(useSession());
   return {
     reports: useSignal(unconfirmed),
-    answer: useAction(({ asked, done }: Record<'asked' | 'done', HandedReport[]>) => settle(asked, done)),
+    answer: useAction(({ asked, done }: Record<'asked' | 'done', HandedReport[]>) =>
+      settle(asked, done)
+    ),
   };
 }

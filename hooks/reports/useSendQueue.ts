@@ -3,7 +3,17 @@ import { useEffect, useState } from 'react';
 import { useSession } from '@/contexts/AppContext';
 import { useSampleCount, useSamples } from '@/hooks/samples/useSamples';
 import { whatIsChecked, type HandedReport } from '@/lib/reports/handed-report';
-import { NEW_QUEUE, turnsThatAre, withDue, withProgress, withState, type Progress, type SendQueue, type Turn, type TurnState } from '@/lib/reports/send-queue';
+import {
+  NEW_QUEUE,
+  turnsThatAre,
+  withDue,
+  withProgress,
+  withState,
+  type Progress,
+  type SendQueue,
+  type Turn,
+  type TurnState,
+} from '@/lib/reports/send-queue';
 import { handoverOutbox, handoverRecords } from '@/services/reports/handover-records';
 import type { Session } from '@/services/session/session';
 
@@ -23,10 +33,16 @@ function progressOf(
 }
 
 const notYetOnServer = (session: Session): Progress[] => [
-  ...handoverOutbox(session).get().flatMap(({ payload: { kind, samples } }) =>
-    samples.flatMap(it => progressOf({ kind, sampleId: it.id, mobile: it.mobile, parts: [it] }, 'done'))
-  ),
-  ...handoverRecords(session).unconfirmed.get().flatMap(it => progressOf(it, 'unknown')),
+  ...handoverOutbox(session)
+    .get()
+    .flatMap(({ payload: { kind, samples } }) =>
+      samples.flatMap(it =>
+        progressOf({ kind, sampleId: it.id, mobile: it.mobile, parts: [it] }, 'done')
+      )
+    ),
+  ...handoverRecords(session)
+    .unconfirmed.get()
+    .flatMap(it => progressOf(it, 'unknown')),
 ];
 
 export function useSendQueue() {
@@ -46,7 +62,9 @@ export function useSendQueue() {
   useEffect(
     () =>
       handoverRecords(session).onOutcome((report, outcome) =>
-        setState(known => ({ queue: progressOf(report, outcome).reduce(withProgress, known.queue) }))
+        setState(known => ({
+          queue: progressOf(report, outcome).reduce(withProgress, known.queue),
+        }))
       ),
     [session]
   );

@@ -42,7 +42,12 @@ const isAbout = ({ sampleId, mobile, parts }: Progress, sample: Sample) =>
  * Brings the queue in line with the reports that are due, which are `complete` once every page is
  * in. The turn on screen never gives way: only the user moves on.
  */
-export function withDue(queue: SendQueue, due: Sample[], complete: boolean, known: Progress[]): SendQueue {
+export function withDue(
+  queue: SendQueue,
+  due: Sample[],
+  complete: boolean,
+  known: Progress[]
+): SendQueue {
   const [current] = turnsThatAre(queue, 'waiting');
   const dueKeys = new Set(due.map(whatIsChecked));
   const kept = queue.turns.flatMap((turn): Turn[] => {
@@ -62,7 +67,11 @@ export function withDue(queue: SendQueue, due: Sample[], complete: boolean, know
   return { turns, finished: complete && turns.every(turn => turn.state !== 'waiting') };
 }
 
-export const withState = (queue: SendQueue, which: (turn: Turn) => boolean, state: TurnState): SendQueue => ({
+export const withState = (
+  queue: SendQueue,
+  which: (turn: Turn) => boolean,
+  state: TurnState
+): SendQueue => ({
   turns: queue.turns.map(turn => (which(turn) ? { ...turn, state } : turn)),
   finished: queue.finished && state !== 'waiting',
 });
@@ -70,7 +79,11 @@ export const withState = (queue: SendQueue, which: (turn: Turn) => boolean, stat
 const UNDECIDED: TurnState[] = ['waiting', 'unconfirmed', 'left'];
 
 export const withProgress = (queue: SendQueue, progress: Progress): SendQueue =>
-  withState(queue, turn => UNDECIDED.includes(turn.state) && isAbout(progress, turn.sample), progress.state);
+  withState(
+    queue,
+    turn => UNDECIDED.includes(turn.state) && isAbout(progress, turn.sample),
+    progress.state
+  );
 
 /** The samples that dropped out for good. A corrected one has come back, and is not among them. */
 export function droppedOut(queue: SendQueue): Sample[] {

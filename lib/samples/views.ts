@@ -31,7 +31,8 @@ export const SAMPLE_VIEWS = {
   onHold: () => newest(['attention', '==', 'on_hold']),
   rejected: () => newest(['attention', '==', 'rejected']),
   resend: () => newest(['attention', '==', 'resend']),
-  toSend: () => newest(['attention', 'in', ['to_send', 'resend']], ['awaitsCorrection', '==', false]),
+  toSend: () =>
+    newest(['attention', 'in', ['to_send', 'resend']], ['awaitsCorrection', '==', false]),
   withdrawn: () => newest(['awaitsCorrection', '==', true]),
   awaited: () => queue('collected'),
   inLab: () => queue('received'),

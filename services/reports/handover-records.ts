@@ -42,7 +42,9 @@ async function record(session: Session, reports: HandedReport[]) {
     );
     const handover = { id, kind, at, samples };
     // A phone that is too full for the outbox can still reach the server.
-    await handoverOutbox(session).add(handover).catch(() => tellServer(session, handover));
+    await handoverOutbox(session)
+      .add(handover)
+      .catch(() => tellServer(session, handover));
   }
 }
 

@@ -63,7 +63,12 @@ interface Way {
 }
 
 /** What to record. The laboratory's own copies are not recorded. */
-const recordsFor = ({ user, ports }: Session, samples: Sample[], { kind, mobile = null }: Way, at = serverNow()) =>
+const recordsFor = (
+  { user, ports }: Session,
+  samples: Sample[],
+  { kind, mobile = null }: Way,
+  at = serverNow()
+) =>
   (can(user, 'handOverReports') ? samples : []).map((sample): HandedReport => ({
     id: ports.newId(),
     kind,
@@ -81,7 +86,9 @@ async function handOver(
   open: (files: [NamedFile, ...NamedFile[]]) => Promise<Outcome>
 ): Promise<Outcome> {
   const limit = pLimit(DOWNLOADS_AT_ONCE);
-  const [first, ...others] = await Promise.all(samples.map(it => limit(() => reportFile(session, it, plain))))
+  const [first, ...others] = await Promise.all(
+    samples.map(it => limit(() => reportFile(session, it, plain)))
+  )
     // After the downloads, which can take minutes. A change is also why one may have failed.
     .finally(() => Promise.all(samples.map(it => checkUnchanged(session, it, way.kind))));
   if (!first) return 'cancelled';
@@ -119,10 +126,15 @@ export const shareTogether = (session: Session, request: HandoverRequest, asSent
   );
 
 export const printReport = (session: Session, request: HandoverRequest) =>
-  handOver(session, request, { kind: 'print' }, ([file]) => session.ports.device.sharing.print(file));
+  handOver(session, request, { kind: 'print' }, ([file]) =>
+    session.ports.device.sharing.print(file)
+  );
 
 /** Resolves to where they were saved, or null if the user backed out. */
-export async function saveReports(session: Session, request: HandoverRequest): Promise<string | null> {
+export async function saveReports(
+  session: Session,
+  request: HandoverRequest
+): Promise<string | null> {
   let place: string | null = null;
   await handOver(session, request, { kind: 'download' }, async files => {
     place = await session.ports.device.sharing.save(files);

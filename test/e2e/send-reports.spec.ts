@@ -47,7 +47,10 @@ test("the day's reports go out in turn, while others change them", async ({ lab,
   await sees('6 of 7');
   const sent = [{ id: samples[5].id, partId: '1', version: 1 }];
   await colleague.call(sampleCalls.recordHandover, request({ kind: 'send', samples: sent }));
-  await agent.call(sampleCalls.withdrawReport, request({ sampleId: samples[6].id, version: 1, reason: 'Wrong unit' }));
+  await agent.call(
+    sampleCalls.withdrawReport,
+    request({ sampleId: samples[6].id, version: 1, reason: 'Wrong unit' })
+  );
   await sees('Already done');
   await sees('6 of 6');
   await expect(button(page, 'Send to patient')).toBeHidden();
@@ -62,10 +65,21 @@ test("the day's reports go out in turn, while others change them", async ({ lab,
   await button(page, 'Done').click();
   await expect(button(page, 'Send 2 reports')).toBeVisible();
   const stored = await Promise.all(samples.map(it => storedSample(it.id)));
-  expect(stored.map(it => it.parts[0].handovers.map(({ kind }) => kind).join())).toEqual(['send', 'print,by_hand', '', 'send', '', 'send', '']);
+  expect(stored.map(it => it.parts[0].handovers.map(({ kind }) => kind).join())).toEqual([
+    'send',
+    'print,by_hand',
+    '',
+    'send',
+    '',
+    'send',
+    '',
+  ]);
 });
 
-test('more reports than a page are chosen in batches, and all get their turn', async ({ lab, phone }) => {
+test('more reports than a page are chosen in batches, and all get their turn', async ({
+  lab,
+  phone,
+}) => {
   await addReportsToSend(lab, Array(32).fill({ patientMobile: null }));
   const page = await phone(lab.client);
   await button(page, 'Send 32 reports').click();
@@ -77,7 +91,12 @@ test('more reports than a page are chosen in batches, and all get their turn', a
   await expect(text(page, '32 reports still to send')).toBeVisible();
   await button(page, 'Go through the rest').click();
   await button(page, 'Show as a list').click();
-  for (const name of ['Share or save several', 'Select the first 30', 'Select none', 'Select the next 2']) {
+  for (const name of [
+    'Share or save several',
+    'Select the first 30',
+    'Select none',
+    'Select the next 2',
+  ]) {
     await button(page, name).click();
   }
   await expect(text(page, '2 chosen · To send')).toBeVisible();
@@ -89,7 +108,9 @@ test('news of the open sample is read, and “dealt with” is undone', async ({
   await card(page, 'LV-1').click();
   const samples = [{ id, seen: 'collected' }];
   await agent.call(sampleCalls.move, request({ move: 'reject', samples, reason: 'Clotted' }));
-  await expect.poll(async () => (await notificationsFor(lab.client)).map(it => Boolean(it.readAt))).toEqual([true]);
+  await expect
+    .poll(async () => (await notificationsFor(lab.client)).map(it => Boolean(it.readAt)))
+    .toEqual([true]);
   await dismissBanners(page);
   await button(page, 'Mark as dealt with').click();
   await button(page, 'Undo').click();

@@ -164,7 +164,9 @@ test('several reports go out together, and nothing meant for staff is asked for'
   const page = await phone(lab.client);
   const asked = [];
   page.on('request', request => asked.push(request.postData()));
-  await page.goto(`/client/several-reports?${new URLSearchParams(days(Date.now() - DAY, Date.now() + DAY))}`);
+  await page.goto(
+    `/client/several-reports?${new URLSearchParams(days(Date.now() - DAY, Date.now() + DAY))}`
+  );
   await field(page, 'Find a report').fill('LV-2');
   await expect(page.getByRole('checkbox')).toHaveCount(1);
   await page.getByRole('checkbox', { name: /^LV-2/ }).click();

@@ -41,7 +41,10 @@ test('Send reports, from the button to the ending', async ({ lab, phone }) => {
   await button(page, 'Skip').click();
   await handOver(page, 'WhatsApp');
   await expect(text(page, '4 of 4')).toBeVisible();
-  await agent.call(sampleCalls.withdrawReport, request({ sampleId: samples[3].id, version: 1, reason: 'Wrong unit' }));
+  await agent.call(
+    sampleCalls.withdrawReport,
+    request({ sampleId: samples[3].id, version: 1, reason: 'Wrong unit' })
+  );
   await snap(page, 'withdrawn', 'Do not send this report');
   await button(page, 'Next').click();
   await snap(page, 'question', 'Were these reports sent?');

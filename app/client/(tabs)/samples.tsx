@@ -10,19 +10,24 @@ import { isFiltered } from '@/lib/samples/filter';
 
 export default function Samples() {
   return (
-<><SamplesScreen
-      tab
-      title="Samples"
-      subtitle={useOwnAccount()?.name}
-      end={<Bell />}
-      above={({ tab, filter, rows }) => (
-        <>
-          <PermissionBanner />
-          <Recalls />
-          {tab === 'all' && !isFiltered(filter) && <ToDoSummary />}
-          {tab === 'ready' && rows.length > 1 && <SeveralReportsLink list="ready" filter={filter} />}
-        </>
-      )}
-/>
-<HandoverQuestion /></>);
+    <>
+      <SamplesScreen
+        tab
+        title="Samples"
+        subtitle={useOwnAccount()?.name}
+        end={<Bell />}
+        above={({ tab, filter, rows }) => (
+          <>
+            <PermissionBanner />
+            <Recalls />
+            {tab === 'all' && !isFiltered(filter) && <ToDoSummary />}
+            {tab === 'ready' && rows.length > 1 && (
+              <SeveralReportsLink list="ready" filter={filter} />
+            )}
+          </>
+        )}
+      />
+      <HandoverQuestion />
+    </>
+  );
 }

@@ -21,7 +21,9 @@ export default function ToDo() {
       <SampleList
         undated
         list={list}
-        header={name === 'toSend' && list.rows.length > 1 ? <SeveralReportsLink list="toSend" /> : null}
+        header={
+          name === 'toSend' && list.rows.length > 1 ? <SeveralReportsLink list="toSend" /> : null
+        }
         empty={{
           icon: 'checkmark-done-outline',
           tone: 'good',

@@ -1,16 +1,30 @@
 import * as fc from 'fast-check';
 
-import { droppedOut, NEW_QUEUE, turnsThatAre, withDue, withProgress, withState } from '@/lib/reports/send-queue';
+import {
+  droppedOut,
+  NEW_QUEUE,
+  turnsThatAre,
+  withDue,
+  withProgress,
+  withState,
+} from '@/lib/reports/send-queue';
 import { moved, newSample, published } from '@/test/support/sample';
 import '@/test/support/seeded-properties';
 
 const MOBILE = '+919876543210';
-const REPORTS = [...'abcde'].map(id => published(moved(newSample({ id, code: id, patientMobile: MOBILE }), 'receive')));
+const REPORTS = [...'abcde'].map(id =>
+  published(moved(newSample({ id, code: id, patientMobile: MOBILE }), 'receive'))
+);
 const [a, b, c] = REPORTS;
 
 const due = (queue, ...samples) => withDue(queue, samples, true, []);
 const states = ({ turns }) => turns.map(it => `${it.sample.id} ${it.state}`).join(', ');
-const progress = ({ id }, state) => ({ sampleId: id, mobile: MOBILE, parts: [{ partId: '1', version: 1 }], state });
+const progress = ({ id }, state) => ({
+  sampleId: id,
+  mobile: MOBILE,
+  parts: [{ partId: '1', version: 1 }],
+  state,
+});
 const current = queue => turnsThatAre(queue, 'waiting')[0];
 const skip = queue => withState(queue, turn => turn === current(queue), 'left');
 
@@ -21,8 +35,12 @@ test('an arrival joins at the end, and a later report that is no longer due drop
 });
 
 test('a sent report does not come again while the server has yet to hear of it', () => {
-  expect(states(due(withProgress(due(NEW_QUEUE, a, b), progress(a, 'sent')), a, b))).toBe('a sent, b waiting');
-  expect(states(withDue(NEW_QUEUE, [a, b], true, [progress(a, 'unconfirmed')]))).toBe('a unconfirmed, b waiting');
+  expect(states(due(withProgress(due(NEW_QUEUE, a, b), progress(a, 'sent')), a, b))).toBe(
+    'a sent, b waiting'
+  );
+  expect(states(withDue(NEW_QUEUE, [a, b], true, [progress(a, 'unconfirmed')]))).toBe(
+    'a unconfirmed, b waiting'
+  );
 });
 
 test.each([
@@ -52,7 +70,9 @@ test('whatever others do, the patient on screen stays, and each due report has o
         queue = due(queue, ...samples);
         if (before) expect(current(queue)).toBe(before);
         for (const sample of samples) {
-          expect(queue.turns.filter(it => it.sample === sample && it.state !== 'gone')).toHaveLength(1);
+          expect(
+            queue.turns.filter(it => it.sample === sample && it.state !== 'gone')
+          ).toHaveLength(1);
         }
         if (skips) queue = skip(queue);
       }

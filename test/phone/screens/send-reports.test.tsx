@@ -17,7 +17,8 @@ test('a second tap never lands on the next patient', async () => {
   const device = { files: memoryFiles(), sharing: { chatApps: async () => [] } };
   const { sessions } = await launch(PEOPLE.client, { device });
   const { rows } = samplesOf(sessions.state.get().session);
-  for (const id of ['r1', 'r2', 'r3']) rows.put(published(moved(newSample({ id, code: id }), 'receive')));
+  for (const id of ['r1', 'r2', 'r3'])
+    rows.put(published(moved(newSample({ id, code: id }), 'receive')));
   act(() => router.push('/client/send-reports'));
   await wait(1000);
   await wait(1000);

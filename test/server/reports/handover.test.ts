@@ -1,5 +1,10 @@
 import { addSample } from '@/dev/lab/samples';
-import { printReport, recordGivenByHand, sendToPatient, shareTogether } from '@/services/reports/handover';
+import {
+  printReport,
+  recordGivenByHand,
+  sendToPatient,
+  shareTogether,
+} from '@/services/reports/handover';
 import { handoverRecords } from '@/services/reports/handover-records';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
@@ -81,7 +86,9 @@ test('reports shared together, or printed, are still to send unless the user say
 
 test('nothing goes if one report has changed since the user agreed, or has reached its patient', async () => {
   const seen = requestFor(await ready(), { ...sample, patientName: 'Meera Roy' });
-  await expect(shareTogether(session, seen, false)).rejects.toThrow(`${sample.code} has just changed`);
+  await expect(shareTogether(session, seen, false)).rejects.toThrow(
+    `${sample.code} has just changed`
+  );
   await recordGivenByHand(session, sample);
   await recorded(sample, [{ kind: 'by_hand' }], null);
   await expect(sendToPatient(session, requestFor(sample))).rejects.toThrow('has just been sent');
