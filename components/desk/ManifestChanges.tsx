@@ -33,8 +33,8 @@ export function ManifestChanges({ changed, decisionOn, accept }: Props) {
           <Outcome
             icon="list-outline"
             tone="info"
-            title={`Choose among all ${changed.length}`}
-            detail={`${decisions.filter(Boolean).length} to apply`}
+            title="Choose one by one"
+            detail={`${decisions.filter(Boolean).length} of ${changed.length} to apply`}
             items={changed}
             renderItem={known => (
               <SwitchRow

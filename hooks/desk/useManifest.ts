@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useSession } from '@/contexts/AppContext';
+import { useMenuSearch } from '@/hooks/menu/useMenu';
 import { useTableFile } from '@/hooks/tables/useTableFile';
 import { useAction } from '@/hooks/useAction';
 import { useDefaultNow } from '@/hooks/useDefaultNow';
@@ -22,6 +23,8 @@ const UNANSWERED: ManifestAnswers = {};
 
 /** The steps of adding a manifest. It is in preview once it has a `box`, and done with a `result`. */
 export function useManifest() {
+  // The menu loads while the agent is choosing the file.
+  useMenuSearch();
   const file = useTableFile(MANIFEST_LAYOUT);
   const { table, options } = file.opened ?? {};
   const namesClients = table?.columns.client !== undefined;

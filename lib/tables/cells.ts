@@ -14,7 +14,12 @@ export const NEEDS_APOSTROPHE = new RegExp(`^'*(?:[-=+@\\t\\r]|0\\d|\\d{12}|${DI
 
 const FAILED_FORMULA = /^#(?:N\/A|NAME\?|(?:DIV\/0|REF|VALUE|NUM|NULL|ERROR|SPILL|CALC)!)$/;
 
+const SCIENTIFIC = /^\d\.(\d+)E\+(\d\d)$/;
+
 function cellValue(text: string): string {
+  // With all of its digits there, such a number has lost nothing.
+  const [, decimals, power] = SCIENTIFIC.exec(text) ?? [];
+  if (decimals && Number(power) <= Math.min(decimals.length, 14)) return String(Number(text));
   if (FAILED_FORMULA.test(text)) return '';
   if (IS_DITTO.test(text)) return DITTO;
   return text.startsWith("'") && NEEDS_APOSTROPHE.test(text) ? text.slice(1) : text;

@@ -48,7 +48,7 @@ test('a manifest of two clients, with doubts, changes and hidden rows', async ({
   for (const answer of [hospital, '22 years, male', 'Renal Function', 'Apply the changes']) {
     await choose(page, answer);
   }
-  await button(page, /^Choose among all 2/).click();
+  await button(page, /^Choose one by one/).click();
   await page.getByRole('switch', { name: 'LV-4' }).click();
   await button(page, 'Close').last().click();
   await snap(page, 'manifest-changes', 'Keep as registered');
@@ -84,12 +84,16 @@ test('a clean manifest of 500, which is not called clean while offline', async (
   await pick(button(page, 'Choose file'), { name: 'Camp.csv', mime: MIME.csv, bytes });
   await snap(page, 'manifest-columns', 'Not in this file');
 
+  await button(page, 'Preview').click();
+  await snap(page, 'manifest-clean', 'No problems found');
+  await button(page, 'Previous').click();
+
   await page.context().setOffline(true);
   await button(page, 'Preview').click();
   await snap(page, 'manifest-offline', 'No connection');
   await expect(text(page, 'No problems found')).toBeHidden();
   await page.context().setOffline(false);
+  await expect(text(page, 'Offline')).toBeHidden();
   await button(page, 'Retry').click();
-  await snap(page, 'manifest-clean', 'No problems found');
   await expect(button(page, 'Register 500 samples')).toBeEnabled();
 });

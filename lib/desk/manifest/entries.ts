@@ -4,7 +4,9 @@ import {
   fieldsOf,
   headingWords,
   quoted,
+  readColumns,
   spoiledCode,
+  type Table,
   type TableRecord,
   valueOrBlank,
 } from '@/lib/tables';
@@ -31,7 +33,6 @@ const PREFILLED: ManifestField[] = ['client', 'ward', 'urgent'];
 /** Headings of what tells one line of a sheet from the next, such as a serial or bill number. */
 const IDENTIFIES = /\b(no|number|id|name|sr|sl|sno|serial)\b|^$/;
 
-const TEST_UNKNOWN = 'A formula has failed where this row names a test.';
 const NO_OWNER =
   'This row has tests but no sample code or patient. Repeat the code if they belong to the sample above.';
 const OWNER_UNKNOWN = 'A formula has failed in this row, so it is not clear whose tests these are.';
@@ -93,10 +94,12 @@ function createContinuationTest(headings: string[], testColumns: number[]) {
 }
 
 export function gatherEntries(
+  table: Table<ManifestField>,
   records: FileRow[],
-  headings: string[],
   testColumns: number[]
 ): Entry[] {
+  const { headings } = table;
+  const read = [...readColumns(table, MANIFEST_LAYOUT), ...testColumns];
   const continuesAbove = createContinuationTest(headings, testColumns);
   const entries: Entry[] = [];
   const byCode = new Map<string, Entry>();
@@ -125,7 +128,12 @@ export function gatherEntries(
       record.fault,
       !hasDetails && failedColumns.length > 0 && OWNER_UNKNOWN,
       !hasDetails && !earlier && NO_OWNER,
-      failedColumns.some(at => testColumns.includes(at)) && TEST_UNKNOWN,
+      ...failedColumns
+        .filter(at => read.includes(at))
+        .map(
+          at =>
+            `A formula has failed under ${quoted(headings[at] ?? '')}. Fill the cell in, or clear it.`
+        ),
       spoiledCode(code),
       earlier && mergeRowInto(earlier, values),
     ].find(Boolean);

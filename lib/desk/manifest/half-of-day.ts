@@ -21,7 +21,7 @@ const saysHalf = ({ typed }: { typed: string }) => /[ap]/.test(typed);
  * Returns a function that takes an entry's time as read on a 24-hour clock, and settles whether a
  * bare "2:30" is after noon. It gives undefined while that is being asked.
  */
-export function createHalfOfDayReader(entries: Entry[], questions: Questions) {
+export function createHalfOfDayReader(entries: Entry[], inWorkbook: boolean, questions: Questions) {
   const clockOf = ({ values }: Entry) => writtenClock(values.date, values.time);
   const clocks = entries.flatMap(entry => clockOf(entry) ?? []);
   const stated = clocks.filter(saysHalf).map(({ hours }) => hours);
@@ -32,15 +32,17 @@ export function createHalfOfDayReader(entries: Entry[], questions: Questions) {
 
   return (entry: Entry, morning: number): number | undefined => {
     const clock = clockOf(entry);
-    if (!clock || saysHalf(clock) || counts24) return morning;
+    if (!clock || saysHalf(clock)) return morning;
     const { hours, typed } = clock;
     const span = SPANS.find(([first, last]) => hours >= first && hours <= last);
-    if (!span) return morning;
+    // A workbook puts every time on a 24-hour clock, however it was typed.
+    if (!span || (counts24 && !inWorkbook)) return morning;
 
     const evening = addHours(morning, 12).getTime();
     if (amongStated(hours) !== amongStated(hours + 12))
       return amongStated(hours) ? morning : evening;
-    if (hours >= FIRST_USUAL_HOUR && (padsHours || evening > serverNow())) return morning;
+    if (hours >= FIRST_USUAL_HOUR && (counts24 || padsHours || evening > serverNow()))
+      return morning;
 
     const half = questions.choose(entry.row, {
       kind: 'detail',

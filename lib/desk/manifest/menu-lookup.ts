@@ -15,8 +15,13 @@ export function createMenuLookup(tests: LabTest[], search: MenuSearch) {
     readList: createTestListReader(search.resolve),
     /** Whether a test is called exactly this. It is cheap enough to ask of every cell. */
     names: (text: string) => names.has(normalizeCode(text)),
-    /** Whether a search for it finds any test. */
-    finds: memoize((text: string) => search(text, { limit: 1 }).length > 0),
+    /** Whether a search finds it. An everyday name must be whole: "checked" is no "health check". */
+    finds: memoize((text: string) =>
+      search(text, { limit: 1 }).some(
+        ({ via }) =>
+          via?.kind !== 'everyday' || normalizeCode(via.text).includes(normalizeCode(text))
+      )
+    ),
   };
 }
 

@@ -51,7 +51,7 @@ export function createEntryReader(file: File, questions: Questions) {
   const { table, entries, collectedAt: usual } = file;
   const order = provenOrder(entries.map(({ readings }) => readings));
   const readTests = createTestsReader(table.headings, file.testColumns, file.menu);
-  const settleHalfOfDay = createHalfOfDayReader(entries, questions);
+  const settleHalfOfDay = createHalfOfDayReader(entries, table.sheet !== '', questions);
   const readAgeAndSex = createAgeAndSexReader(headingOf(table, 'patientAge'), entries, questions);
   const settleAge = createBirthDateReader(entries, usual, questions);
 

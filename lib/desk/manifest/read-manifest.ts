@@ -57,7 +57,7 @@ export function readManifest(
     undecided,
   } = settleTestColumns(table, records, context.menu, questions);
   const entries = withDates(
-    gatherEntries(records, table.headings, [...testColumns, ...undecided]),
+    gatherEntries(table, records, [...testColumns, ...undecided]),
     context.collectedAt
   );
   const accountIds = settleAccounts(entries, context, questions);

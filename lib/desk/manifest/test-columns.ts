@@ -14,9 +14,13 @@ import {
 import { ABOUT_A_TEST, MANIFEST_LAYOUT, type ManifestField, REMARKS, TEST_WORD } from './layout';
 import type { MenuLookup } from './menu-lookup';
 import type { Questions } from './questions';
+import { QUALIFIER } from './test-list';
 
 /** How many of a column's wordings are put to the menu's search, which costs more than a lookup. */
 const WORDINGS_SEARCHED = 12;
+
+/** A search takes their "Mr" for MRSA, and their "Card" for Cardiolipin. */
+const ABOUT_THE_VISIT = /\b(title|salutation|prefix|payment|paid|mode|(patient|visit) type)\b/;
 
 /** Numbers, initials and "NA" fill many columns, and are also the codes of some tests. */
 const isWording = (text: string) =>
@@ -31,8 +35,8 @@ function mayHoldTests(heading: string, cells: string[], menu: MenuLookup): boole
   if ([heading, ...cells, ...wordings, ...inRemarks].filter(isWording).some(menu.names))
     return true;
   // A search finds tests by their sample type or department too.
-  if (ABOUT_A_TEST.test(words)) return false;
-  const searched = wordings.slice(0, WORDINGS_SEARCHED);
+  if (ABOUT_A_TEST.test(words) || ABOUT_THE_VISIT.test(words)) return false;
+  const searched = wordings.filter(it => !QUALIFIER.test(it)).slice(0, WORDINGS_SEARCHED);
   return (
     TEST_WORD.test(words) || searched.filter(it => menu.finds(it)).length > searched.length / 3
   );

@@ -10,7 +10,7 @@ export type ListedTest = Resolution & { typed: string; note?: string };
 /** The most comma-separated parts that are tried as one name. */
 const LONGEST_NAME = 4;
 /** After a comma, these narrow the test before them: "Calcium, urine" is not a serum calcium. */
-const QUALIFIER =
+export const QUALIFIER =
   /^(?:serum|plasma|blood|(?:spot |24 ?h\w* )?urine|stool|csf|fluid|fasting|f|pp|post.?prandial|random|total|free|direct|ioni[sz]ed|ig[agm]|quantitative|qualitative)$/i;
 
 function commaParts(text: string): string[] {

@@ -27,14 +27,16 @@ function title({ fresh, updates, unanswered }: Counts): string {
 export function verdictOn(counts: Counts) {
   const { fresh, updates, differing, unanswered, problems, rowsLeftOut } = counts;
   const concerns = dotted(
-    unanswered > 0 && 'Nothing is saved yet',
     problems > 0 && countOf(problems, 'problem'),
     rowsLeftOut > 0 && `${countOf(rowsLeftOut, 'row')} left out`,
     differing > 0 && `${countOf(differing, 'differs', 'differ')} from the file`
   );
   return {
     title: title(counts),
-    summary: concerns || 'No problems found',
+    summary:
+      unanswered > 0
+        ? 'Nothing is saved until you have answered.'
+        : concerns || 'No problems found',
     button: buttonLabel(counts),
     canApply: unanswered === 0 && fresh + updates > 0,
   };

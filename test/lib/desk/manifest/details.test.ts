@@ -1,4 +1,6 @@
-import { at, like, messages, read, registered } from './reading';
+import { workbook } from '@/test/lib/tables/files';
+
+import { at, like, messages, read, readBytes, registered } from './reading';
 
 const sheet = (headings, ...cells) => [
   `Code,Name,Tests,${headings}`,
@@ -76,6 +78,8 @@ test.each([
   ['Age,Sex', ['2Y 6M,Transgender'], [], { patientAge: '2 y 6 mo', patientSex: 'O' }],
   ['Age,Sex', ['0 Years 0 Months 12 Days,U'], [], { patientAge: '12 d', patientSex: null }],
   ['Age,Sex', ['6 hrs,Unknown'], [], { patientAge: 'under a day', patientSex: null }],
+  ['Mobile', ['9.123456789E+09'], [], { patientMobile: '+919123456789' }],
+  ['Remarks', ['checked', 'Fasting'], [], { testCodes: ['CBC'] }],
   ['Mobile', ['0', 'Nil', '0000000000'], [], { patientMobile: null }],
   ['Mobile', ['\u202a98765\u200b43210\u202c'], [], { patientMobile: '+919876543210' }],
   ['Mobile', ['9876543210/9123456789'], ['+91 91234 56789'], { patientMobile: '+919123456789' }],
@@ -86,6 +90,8 @@ test.each([
 });
 
 test.each([
+  ['Mobile', '9.12346E+09', /Mobile/],
+  ['Priority', '#REF!', /formula has failed under “Priority”/],
   ['DOB', '25/03/2030', /Date of birth/],
   ['Age,DOB', '62,25/03/1990', /makes the age 35/],
   ['Age,Sex', '34/F,M', /both “F” and “M”/],
@@ -113,4 +119,14 @@ test.each([
   expect(registered(manifest, 'collectedAt')).toEqual(
     moments.map(time => at(`2026-03-19T${time}`))
   );
+});
+
+test('a workbook’s afternoon does not prove that its 2:30 is at night', async () => {
+  const time = clock => ({ value: new Date(`2026-03-19T${clock}Z`), format: 'd mmm h:mm' });
+  const Box = [
+    ['Code', 'Name', 'Tests', 'Date'],
+    ['S1', 'Asha', 'CBC', time('14:10')],
+    ['S2', 'Ravi', 'CBC', time('02:30')],
+  ];
+  expect((await readBytes(await workbook({ Box }))).questions).toMatchObject([{ rows: [3] }]);
 });
