@@ -2,15 +2,16 @@ import { type Engine, readBox } from './engine';
 import { type Box, overlap } from './geometry';
 
 /** PDFium joins a word that wraps at a hyphen, and leaves this mark in the hyphen's place. */
-const WRAPPED_HYPHEN = '\u0002';
+export const WRAPPED_HYPHEN = '\u0002';
 /** Some fonts call their hyphen a soft one. */
-const HYPHENS = new RegExp(`[${WRAPPED_HYPHEN}\u00ad]`, 'g');
+export const HYPHENS = new RegExp(`[${WRAPPED_HYPHEN}\u00ad]`, 'g');
 const WORD_AND_SPACE = new RegExp(`([^\\s${WRAPPED_HYPHEN}]+${WRAPPED_HYPHEN}?)(\\s*)`, 'g');
 
-interface Word {
+export interface Word {
   text: string;
   space: string;
-  upright: boolean;
+  /** Clockwise, in radians. */
+  angle: number;
   /** The boxes of its first and last letters. */
   first: Box;
   last: Box;
@@ -24,9 +25,7 @@ export const visibleBox = (engine: Engine, page: number): Box =>
  * The text drawn on a page. Pieces that touch are one word in whatever order they were drawn, as
  * when a template prints "LV-" and the number is filled in afterwards.
  */
-export function pageText(engine: Engine, page: number): string {
-  const visible = visibleBox(engine, page);
-  const words = wordsOn(engine, page).filter(word => overlap(word.first, visible));
+export function textOf(words: Word[]): string {
   const next = continuations(words);
   const tails = new Set(next.values());
   const whole = (word: Word): string => {
@@ -41,7 +40,9 @@ export function pageText(engine: Engine, page: number): string {
     .trim();
 }
 
-function wordsOn(engine: Engine, page: number): Word[] {
+/** The words that a reader sees on a page, in the order that PDFium gives them. */
+export function wordsOn(engine: Engine, page: number): Word[] {
+  const visible = visibleBox(engine, page);
   const { FPDFText_GetUnicode, FPDFText_GetCharAngle, FPDFText_GetLooseCharBox } = engine.direct;
   const letters = engine.FPDFText_LoadPage(page);
   const boxAt = (at: number) => readBox(engine, out => FPDFText_GetLooseCharBox(letters, at, out));
@@ -53,18 +54,18 @@ function wordsOn(engine: Engine, page: number): Word[] {
     ({ 1: text = '', 2: space = '', index }) => ({
       text,
       space,
-      upright: FPDFText_GetCharAngle(letters, index) === 0,
+      angle: FPDFText_GetCharAngle(letters, index),
       first: boxAt(index),
       last: boxAt(index + text.length - 1),
     })
   );
   engine.FPDFText_ClosePage(letters);
-  return words;
+  return words.filter(word => overlap(word.first, visible));
 }
 
 /** For each word that has one, the word that starts where it ends. */
 function continuations(words: Word[]): Map<Word, Word> {
-  const upright = words.filter(word => word.upright);
+  const upright = words.filter(word => word.angle === 0);
   const startingAt: Record<number, Word[]> = {};
   for (const word of upright) (startingAt[Math.round(word.first.x)] ??= []).push(word);
   const next = new Map<Word, Word>();

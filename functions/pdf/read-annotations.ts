@@ -2,7 +2,7 @@ import { AnnotationFlags } from '@cantoo/pdf-lib';
 
 import { type Engine, readBox, readOut } from './engine';
 import { type Box, overlap } from './geometry';
-import { pageText, visibleBox } from './page-text';
+import { textOf, visibleBox, wordsOn } from './page-text';
 
 export const UNSEEN = AnnotationFlags.Hidden | AnnotationFlags.NoView;
 /** PDFium's numbers for the kinds of annotation that put nothing on the page. */
@@ -56,7 +56,7 @@ function drawnText(engine: Engine, note: number): string {
   const drawing = engine.EPDFAnnot_ExportAppearanceAsDocument(note);
   if (!drawing) return '';
   const page = engine.FPDF_LoadPage(drawing, 0);
-  const text = pageText(engine, page);
+  const text = textOf(wordsOn(engine, page));
   engine.FPDF_ClosePage(page);
   engine.FPDF_CloseDocument(drawing);
   return text;

@@ -1,7 +1,13 @@
+import { readPage } from '@/lib/reports/patient-check/read-pages';
+
+import { timeAllowance } from './engine';
 import { surveyReport } from './survey-report';
 
-/** A report and the text that its reader sees. A file that cannot serve is refused. */
+/** A report, the text that its reader sees, and whom each page names. A file that cannot serve is refused. */
 export async function readReport(pdf: Uint8Array) {
   const survey = await surveyReport(pdf);
-  return { survey, text: survey.pages.map(page => page.text).join('\n') };
+  const timed = timeAllowance(pdf.length);
+  const pages = [];
+  for (const { lines, ink } of survey.pages) pages.push(await timed(() => readPage({ lines, blank: !ink })));
+  return { survey, pages, text: survey.pages.map(page => page.text).join('\n') };
 }

@@ -1,7 +1,10 @@
+import type { Line } from '@/lib/reports/patient-check/printed-page';
+
 import { type Engine, readOut } from './engine';
 import { type Box, boxAround, transformBox, type View, viewOf } from './geometry';
 import { inkBox } from './ink';
-import { pageText, visibleBox } from './page-text';
+import { linesOf } from './page-lines';
+import { textOf, visibleBox, wordsOn } from './page-text';
 import { readAnnotations } from './read-annotations';
 import { damaged } from './refusals';
 
@@ -15,6 +18,7 @@ export interface PageFacts {
   ink: Box | undefined;
   view: View;
   text: string;
+  lines: Line[];
 }
 
 export function surveyPage(engine: Engine, file: number, form: number, index: number): PageFacts {
@@ -23,12 +27,13 @@ export function surveyPage(engine: Engine, file: number, form: number, index: nu
   const box = visibleBox(engine, page);
   const view = viewOf(box, engine.FPDFPage_GetRotation(page));
   const notes = readAnnotations(engine, form, page);
-  const text = [pageText(engine, page), ...notes.map(note => note.text)].filter(Boolean).join('\n');
+  const words = wordsOn(engine, page);
+  const text = [textOf(words), ...notes.map(note => note.text)].filter(Boolean).join('\n');
   const ink = notes
     .filter(note => note.leftToViewer)
     .reduce((all, note) => boxAround(all ?? note.box, note.box), findInk(engine, page, view));
   engine.FPDF_ClosePage(page);
-  return { box, view, ink, text };
+  return { box, view, ink, text, lines: linesOf(words, notes) };
 }
 
 /** Draws the page small. Only pixels can tell a scan's margin, or white paint, from content. */

@@ -15,7 +15,7 @@ const MOST_CODE_LOOKUPS = 3000;
 
 /** The registered codes in a text, with their sample ids; null if there are too many to check. */
 async function codesIn(text: string, expectedCode?: string) {
-  const mentions = codeMentions(text, expectedCode);
+  const mentions = codeMentions(text, Math.min(5, expectedCode?.length ?? 5));
   if (mentions.flat().length > MOST_CODE_LOOKUPS) return null;
   const registered = await lookUpCodes(db, mentions.flat());
   const codes = registeredCodes(mentions, new Set(registered.keys()));

@@ -28,21 +28,29 @@ function readings(run: string): Mention {
   return found.sort((a, b) => b.length - a.length);
 }
 
-const shape = (code: string) => code.replace(/\d/g, '9');
 const isMeasurement = (run: string) => /^\d+\.\d+(-[\d.]+)?$|^\d+-\d+\.\d+$/.test(run);
 
+/** A code can hold spaces, as "ES 000001" and "LV 24 0183" do. */
+const SPACED = /(?<![A-Z0-9][-/._]?)[A-Z]{1,5}(?: \d+(?![A-Z0-9]|[-/._]\d)){1,3}/g;
+
+/** "ES 000001 23" is read as that, as "ES 000001", and as the number that follows the letters. */
+function spacedReadings(run: string): Mention {
+  const words = run.split(' ');
+  const starts = words.map((_, at) => words.slice(0, words.length - at).join(' '));
+  return [...starts.filter(code => /\d{3}/.test(code)), ...words.slice(1, 2)];
+}
+
 /**
- * Everything in a report's text or file name that could be a whole sample code. Short bare numbers
- * are results, not codes, unless the code that is expected looks like that too.
+ * Everything in some text or a file name that could be a whole sample code, from the left. A bare
+ * number of fewer digits than `fewestDigits` is taken for a result.
  */
-export function codeMentions(text: string, expectedCode = ''): Mention[] {
-  const plausible = (code: string) =>
-    /[A-Z]/.test(code) ||
-    code.replace(/\D/g, '').length >= 5 ||
-    shape(code) === shape(expectedCode);
-  return uniq(normalizeCode(text).match(RUN) ?? [])
-    .filter(run => run.length <= LONGEST_RUN && /\d/.test(run) && !isMeasurement(run))
-    .map(run => readings(run).filter(plausible))
+export function codeMentions(text: string, fewestDigits = 5): Mention[] {
+  const plausible = (code: string) => /[A-Z]/.test(code) || code.replace(/\D/g, '').length >= fewestDigits;
+  const clean = normalizeCode(text);
+  const spaced = new Map([...clean.matchAll(SPACED)].map(it => [it.index + it[0].indexOf(' ') + 1, it[0]]));
+  return [...clean.matchAll(RUN)]
+    .filter(([run]) => run.length <= LONGEST_RUN && /\d/.test(run) && !isMeasurement(run))
+    .map(({ 0: run, index }) => (spaced.has(index) ? spacedReadings(spaced.get(index)!) : readings(run)).filter(plausible))
     .filter(mention => mention.length > 0);
 }
 
@@ -51,7 +59,7 @@ export function registeredCodes(mentions: Mention[], registered: Set<string>): s
   return uniq(
     mentions.flatMap(mention => {
       const codes = mention.filter(code => registered.has(code));
-      const pieces = (code: string) => `-${code.replace(/[/._]/g, '-')}-`;
+      const pieces = (code: string) => `-${code.replace(/[/._ ]/g, '-')}-`;
       return codes.filter(
         code => !codes.some(other => other !== code && pieces(other).includes(pieces(code)))
       );
