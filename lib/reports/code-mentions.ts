@@ -30,15 +30,8 @@ function readings(run: string): Mention {
 
 const isMeasurement = (run: string) => /^\d+\.\d+(-[\d.]+)?$|^\d+-\d+\.\d+$/.test(run);
 
-/** A code can hold spaces, as "ES 000001" and "LV 24 0183" do. */
-const SPACED = /(?<![A-Z0-9][-/._]?)[A-Z]{1,5}(?: \d+(?![A-Z0-9]|[-/._]\d)){1,3}/g;
-
-/** "ES 000001 23" is read as that, as "ES 000001", and as the number that follows the letters. */
-function spacedReadings(run: string): Mention {
-  const words = run.split(' ');
-  const starts = words.map((_, at) => words.slice(0, words.length - at).join(' '));
-  return [...starts.filter(code => /\d{3}/.test(code)), ...words.slice(1, 2)];
-}
+/** A code's first letters can stand apart from the rest, as in "ES 000001". */
+const LETTERS_BEFORE = /(?<![A-Z0-9])[A-Z][A-Z/._-]{0,7} $/;
 
 /**
  * Everything in some text or a file name that could be a whole sample code, from the left. A bare
@@ -47,10 +40,13 @@ function spacedReadings(run: string): Mention {
 export function codeMentions(text: string, fewestDigits = 5): Mention[] {
   const plausible = (code: string) => /[A-Z]/.test(code) || code.replace(/\D/g, '').length >= fewestDigits;
   const clean = normalizeCode(text);
-  const spaced = new Map([...clean.matchAll(SPACED)].map(it => [it.index + it[0].indexOf(' ') + 1, it[0]]));
+  const spaced = (run: string, at: number) => {
+    const letters = /^\d.{2}/.test(run) && LETTERS_BEFORE.exec(clean.slice(Math.max(0, at - 10), at));
+    return letters ? readings(run).map(code => letters[0] + code) : [];
+  };
   return [...clean.matchAll(RUN)]
     .filter(([run]) => run.length <= LONGEST_RUN && /\d/.test(run) && !isMeasurement(run))
-    .map(({ 0: run, index }) => (spaced.has(index) ? spacedReadings(spaced.get(index)!) : readings(run)).filter(plausible))
+    .map(({ 0: run, index }) => [...spaced(run, index), ...readings(run)].filter(plausible))
     .filter(mention => mention.length > 0);
 }
 

@@ -1,4 +1,4 @@
-import type { Sex } from '@/lib/samples/patient';
+import { ageInDays, type Sex } from '@/lib/samples/patient';
 
 /** In days, from and up to: "23" is any day of the 24th year. */
 export type AgeSpan = [from: number, to: number];
@@ -14,6 +14,7 @@ const BETWEEN = String.raw`[ ,/()–-]{0,4}`;
 
 const AGE_THEN_SEX = new RegExp(String.raw`(?<![\w-])(${AGE})${BETWEEN}(${SEX})`, 'i');
 const SEX_THEN_AGE = new RegExp(String.raw`(?<!\d ?)(${SEX})${BETWEEN}(${AGE})`, 'i');
+const RANGE = /[<>≤≥]|\b(?:above|below|over|under|older|up ?to)\b|^[\d.]+ ?[a-z]* ?(?:to|–| - ) ?\d|^[\d.]+-[\d.]+(?![\d-])/i;
 const [ANY_AGE, ANY_SEX] = [new RegExp(AGE, 'i'), new RegExp(SEX, 'i')];
 
 /** An age as it is stored or printed: "34", "9 mo", "2Y 6M". Null if the text holds none. */
@@ -22,7 +23,8 @@ export function ageSpan(text: string): AgeSpan | null {
     ([, amount, unit = 'y']) => ({ amount: Number(amount), days: DAYS[unit]! })
   );
   const from = parts.reduce((sum, { amount, days }) => sum + amount * days, 0);
-  return parts.length > 0 ? [from, from + Math.min(...parts.map(it => it.days))] : null;
+  if (parts.length === 0) return ageInDays(text) === 0 ? [0, 1] : null;
+  return [from, from + Math.min(...parts.map(it => it.days))];
 }
 
 /** Only the year is read, since a date's day and month can be in either order. */
@@ -60,7 +62,7 @@ export function findSex(text: string): Sex | null {
 
 /** The value of a label such as "Age" or "Age / Sex". A range of ages is not anyone's age. */
 export function readAgeAndSex(text: string): AgeAndSex {
-  if (/^(?:[<>≤≥]|above|below|over|under|up ?to)/i.test(text)) return { age: null, sex: null };
+  if (RANGE.test(text)) return { age: null, sex: null };
   const age = ANY_AGE.exec(text)?.[0].replace(/[ ,]+$/, '') ?? null;
   return findAgeWithSex(text) ?? { age, sex: findSex(text.replace(ANY_AGE, ' ')) };
 }

@@ -7,14 +7,14 @@ import { REPORT_WORDS } from './report-words';
 const WORD = String.raw`[\p{L}\p{M}][\p{L}\p{M}'’.-]*`;
 const CAPITALISED = String.raw`(?:[Bb] ?/ ?[Oo]\b|Baby of\b|[\p{Lu}\p{Lo}][\p{L}\p{M}'’.-]*)(?![\p{L}\p{M}'’.-]*[/_]?\d)`;
 const NAME_AT_START = new RegExp(
-  String.raw`^(?:(?:b ?/ ?o\b\.?|\(?twin\W?\w{1,3}\b\)?|\((?:mrs?|ms|miss|dr)\.?\)|${WORD}(?![\p{L}\p{M}'’.-]*[/_]?\d{4}))[ ,]*)+`,
+  String.raw`^(?:(?:b ?/ ?o\b\.?|\(?twin\W?\w{1,3}\b\)?|\((?:mrs?|ms|miss|dr)\.?\)|${WORD}(?![\p{L}\p{M}'’.-]*[/_]?\d{4}))[ ,.]*)+`,
   'iu'
 );
-const CAPITALISED_RUN = new RegExp(String.raw`(?<![\p{L}\d])${CAPITALISED}(?:,? ${CAPITALISED})*`, 'gu');
+const CAPITALISED_RUN = new RegExp(String.raw`(?<![\p{L}\d])${CAPITALISED}(?:(?:,| \.)? ${CAPITALISED})*`, 'gu');
 const RELATIVE = new RegExp(`${RELATION.source}[^,(\\d]*`, 'gi');
 
 const isReportWord = (word: string) => REPORT_WORDS.has(searchWords(word).join(''));
-const tidy = (name: string) => name.replace(/[ ,-]+$/, '');
+const tidy = (name: string) => name.replace(/ +\./g, '.').replace(/[ ,-]+$/, '');
 
 export const withoutRelatives = (text: string) => text.replace(RELATIVE, ' ');
 export const hasTitle = (name: string) => /^(?:mrs?|ms|miss|smt|shri|master|baby|b\/o)\b[. ]+\S/i.test(name);
@@ -38,5 +38,5 @@ export const possibleNames = (text: string): string[] =>
 /** Whether a text is two to five capitalised words and nothing else. */
 export function isWhollyAName(text: string): boolean {
   const words = searchWords(text).length;
-  return words >= 2 && words <= 5 && possibleNames(text)[0] === tidy(text);
+  return words >= 2 && words <= 5 && searchWords(possibleNames(text)[0] ?? '').length === words;
 }

@@ -37,8 +37,10 @@ function codesIn(field: Field): PrintedCode[] {
   }
   const [first] = codeMentions(field.text, 1);
   if (!first || DATE.test(first[0]!)) return [];
+  // The digits that end "MR-10452" are not the number 10452.
+  const readings = first.filter(code => !isNumber(code) || first[0]!.startsWith(code));
   // The label may be the code's own letters, as in "SID 1042".
-  const readings = field.label?.colon === false ? [...first, `${label.text.toUpperCase()} ${first[0]}`] : first;
+  if (/^[A-Z]+$/.test(label.text) && !label.colon) readings.push(`${label.text} ${first[0]}`);
   const rest = lettered.filter(it => !it.some(code => first.includes(code)));
   return [{ readings, label: label.kind === 'sample' ? label.text.toLowerCase() : null }, ...unlabelled(rest)];
 }

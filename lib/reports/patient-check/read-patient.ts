@@ -1,5 +1,7 @@
 import { uniq } from 'es-toolkit/array/uniq';
 
+import { searchWords } from '@/lib/text';
+
 import { findAgeWithSex, findSex, readAgeAndSex, type AgeAndSex } from './ages';
 import { labelOf, type Field } from './fields';
 import type { LabelKind } from './labels';
@@ -69,12 +71,13 @@ function labelledNames(fields: Field[]): Naming[] {
 /** A name with no label is known by the age and sex straight after it. */
 function namesByAge(fields: Field[]): Naming[] {
   return fields.filter(isFree).flatMap(field => {
-    const text = withoutRelatives(field.text);
+    const { after } = field;
+    const text = withoutRelatives(field.text) + (isFree(after) && after.joined ? ` / ${after.text}` : '');
     const found = findAgeWithSex(text);
     if (!found) return [];
     const lead = text.slice(0, found.start).replace(/(?:[ ,/(–-]|\b(?:an?|aged)\b)+$/, '');
     const name = possibleNames(lead).pop();
-    if (name && lead.endsWith(name) && (hasTitle(name) || isWhollyAName(name))) {
+    if (name && searchWords(lead).pop() === searchWords(name).pop() && (hasTitle(name) || isWhollyAName(name))) {
       return /^\s*(?:[a-zµ%]+\/|%)/i.test(text.slice(found.end)) ? [] : { field, readings: [name] };
     }
     const alone = !lead && /y|male/i.test(text.slice(found.start, found.end));
@@ -120,6 +123,7 @@ export function readPatient(fields: Field[]): PrintedPatient {
   // The first of each is the patient's. Any further down belong to the normal ranges.
   const details = [
     { age: null, sex: labelledSex },
+    ...named.flatMap(it => findAgeWithSex(it.field.text) ?? []),
     ...ages.slice(0, 2).map(readAgeAndSex),
     ...named.flatMap(it => besideName(it.field)),
     ...unnamed.filter(it => isWhollyAName(it.text) || possibleNames(it.text).some(hasTitle)).slice(0, 3).flatMap(besideName),

@@ -1,6 +1,9 @@
 import { degrees, PDFString } from '@cantoo/pdf-lib';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import fc from 'fast-check';
 
+import { reportCases } from '@/bench/patient-check/reports';
+import { tryCase } from '@/bench/patient-check/score';
 import { demoReport } from '@/dev/demo/report-pdf';
 import { readReport } from '@/functions/pdf/read-report';
 import { checkReport } from '@/lib/reports/patient-check/check-report';
@@ -23,7 +26,7 @@ const pageOf = (text: string) =>
       cells: line.split('\t').map((cell, at) => ({ text: cell, left: at * 200, right: at * 200 + cell.length * 5 })).filter(cell => cell.text),
     })),
   });
-const doubtOf = (texts, sample = {}) => checkReport({ pages: [texts].flat(2).map(pageOf), owners: OWNERS }, { ...DIVYA, ...sample });
+const doubtOf = (texts, sample = {}) => checkReport({ pages: [texts].flat().map(pageOf), owners: OWNERS }, { ...DIVYA, ...sample });
 
 test("another patient's report under the right code shows both names", () => {
   expect(doubtOf('Mr Ramesh Chandra 67 Y / Male, Sample ID: BX-5004')).toEqual({
@@ -55,12 +58,16 @@ test.each([
   'Name: Divya Iyer D/O Ramesh Iyer\nSample BX-5004',
   'Name:\tMiss Divya\tSample ID: BX-5004\n\tIyer',
   'Patient: Divya Iyer\nSample ID: BX-5040',
+  'Divya Iyer (23 Y/F)\tBX-5004\nTSH\t2.4\tAge: 21 - 54 Years 0.4 - 4.2',
+  'Patient: Divya Iyer\tBX-5004\nTSH\t2.4\tAge: 55 years and above',
+  'Name\tMs . Divya.Iyer .\nSample ID\tBX-5004',
+  'Dr Divya Iyer\n23Y 0M 0D | Female | BX-5004',
   `${HERS}\nFather's Name: Mr Ramesh Iyer\nDoctor Name: Anil Rao\nTest Name: Widal`,
   `${HERS}\nName\tResult\tUnit\nFerritin\t88731\tng/mL\nAge: 40 - 60 years\tMale: 13 - 17`,
   `${HERS}\nLab No: 7710021\nBill No: 88731\nPrevious sample: BX-4001\nGestational age: 12 weeks`,
   `${HERS}\nReferring doctor\nName: Anil Rao`,
-  [[HERS, 'Ferritin\t40\nMr Suresh Nair\nLab Technician']],
-  [[`${HERS}\nLab No: 7710021`, 'Divya Iyer\tLab No: 7710021\tPage 2 of 2']],
+  [HERS, 'Ferritin\t40\nMr Suresh Nair\nLab Technician'],
+  [`${HERS}\nLab No: 7710021`, 'Divya Iyer\tLab No: 7710021\tPage 2 of 2'],
 ])('her own report goes unasked: %j', text => expect(doubtOf(text)).toBeNull());
 
 test.each([
@@ -90,6 +97,7 @@ test.each([
   ['10452', 'Order No: 10452\nSample ID: 77001', false],
   ['10452', 'Bill No\tSample ID\n10452\t77001', false],
   ['10452', 'UHID 10452', false],
+  ['10452', 'Reg. No: MR-10452', false],
   ['250000', 'Platelets 250000', false],
   ['250000', 'Folic acid 250000', false],
   ['250000', 'Platelet count\t250000\t/cumm', false],
@@ -114,6 +122,7 @@ test.each([
   ['2 y 6 mo', 'M', 'Age/Sex: 2Y 6M 3D/M', true],
   ['23', 'F', 'Age: 23 Y 4 M', true],
   ['3 d', 'F', 'Age: 0 Years 0 Months 5 Days', true],
+  ['under a day', 'F', 'Age: 24 Y', false],
   [null, null, 'Age/Sex: 67 Y / M', true],
 ])('registered as %s %s, %j fits: %s', (patientAge, patientSex, text, fits) =>
   expect(doubtOf(`Patient: Divya Iyer\nSample: BX-5004\n${text}`, { patientAge, patientSex }) === null).toBe(fits)
@@ -191,6 +200,13 @@ describe('in a real PDF', () => {
     expect(await messageOf(pdfOf(hers, scanned(50)))).toBe('There is no text to check on page 2.');
     expect(await messageOf(pdfOf(scanned(50)))).toMatch('It may be a scan');
   });
+
+  test('one measured report of each kind is judged as it is labelled', async () => {
+    for (const report of uniqBy(reportCases(), it => it.kind)) {
+      const { id, doubt, samePatient } = await tryCase(report);
+      expect({ id, passes: !doubt }).toEqual({ id, passes: samePatient });
+    }
+  }, 60_000);
 
   test("the demo's report fits", async () => {
     const testNames = Array(3).fill('Complete Blood Count');
