@@ -41,7 +41,7 @@ export default function PublishMany() {
           ready > 0 && `${ready} matched`,
           published > 0 && `${published} published`,
           unsure.length > 0 && `${unsure.length} to look at`
-        ) || 'Matched by their sample codes'
+        ) || 'Matched by code and patient'
       }
       footer={
         <>

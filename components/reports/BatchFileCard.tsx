@@ -15,6 +15,8 @@ function statusChipOf(entry: BatchFile): { label: string; tone: Tone; icon: Icon
   if (stage === 'published') return { label: 'Published', tone: 'good', icon: 'checkmark-circle' };
   if (canRetry(entry)) return { label: 'Not sent', tone: 'bad', icon: 'cloud-offline' };
   if (error) return { label: 'Failed', tone: 'bad', icon: 'close-circle' };
+  if (verdict?.sample?.awaitsCorrection)
+    return { label: 'Correction', tone: 'info', icon: 'create' };
   if (verdict?.sample) return { label: 'Matched', tone: 'info', icon: 'link' };
   return { label: 'Needs a look', tone: 'warning', icon: 'eye' };
 }
@@ -44,6 +46,9 @@ export function BatchFileCard({ entry, onPress }: { entry: BatchFile; onPress():
           </Text>
         </View>
       )}
+      {verdict?.sample && verdict.request.reason ? (
+        <Text variant="caption">{verdict.request.reason}</Text>
+      ) : null}
       {problem ? (
         <View className="flex-row items-center gap-2">
           <Text color={chip.tone} className="flex-1">

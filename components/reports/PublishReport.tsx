@@ -1,60 +1,53 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useForm } from 'react-hook-form';
+import { router } from 'expo-router';
+import { FormProvider } from 'react-hook-form';
 import { ScrollView } from 'react-native';
-import { z } from 'zod';
 
-import { TextField } from '@/components/form/TextField';
 import { sampleHeading } from '@/components/samples/WithSample';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { Column } from '@/components/ui/Column';
 import { goBack } from '@/components/ui/Header';
 import { PdfPane } from '@/components/ui/PdfPane';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
 import { usePublish } from '@/hooks/reports/usePublish';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOffline } from '@/hooks/useOffline';
 import { useSubmit } from '@/hooks/useSubmit';
-import { MAX_REASON, optionalText } from '@/lib/fields';
 import { MAX_DOCUMENT_BYTES } from '@/lib/media/file-types';
-import { whyUnpublishable } from '@/lib/reports/batch';
-import { WHY_CORRECTED } from '@/lib/reports/changes';
+import { versionOf, whyUnpublishable } from '@/lib/reports/batch';
 import { testSummary } from '@/lib/samples/describe';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted, formatBytes } from '@/lib/text';
 
+import { DoubtCallout } from './DoubtCallout';
+import { PdfNote } from './PdfNote';
+import { ReasonField, useReasonForm } from './ReasonField';
 import { UploadProgress } from './UploadProgress';
 
-const reasonSchema = (needed: boolean) =>
-  z.object({ reason: optionalText(MAX_REASON).refine(reason => reason || !needed, WHY_CORRECTED) });
-
 export function PublishReport({ sample }: { sample: Sample }) {
-  const { upload, pick, publish, published, correcting, doubt } = usePublish(sample, () =>
-    leave(goBack)
-  );
+  const { upload, pick, publish, published, correcting, doubt, overtaken, correctTheirs } =
+    usePublish(sample, () => leave(goBack));
   const { picked } = upload;
   const leave = useLeaveGuard(picked !== null);
-  const form = useForm({ resolver: zodResolver(reasonSchema(correcting)) });
+  const form = useReasonForm(correcting);
   const { submit, busy } = useSubmit(form, ({ reason }) => publish(reason));
   const offline = useOffline();
   const { title, subtitle } = sampleHeading(sample);
   // A colleague can hold, reject or publish the sample while this screen is open.
   const obstacle = correcting || busy || published ? null : whyUnpublishable(sample);
+  const clash = overtaken && !busy;
 
   const change = { label: 'Change', disabled: busy, busy: pick.busy, onPress: pick.run };
-  const send = { disabled: offline || pick.busy || obstacle !== null, busy, onPress: submit };
+  const send = {
+    disabled: offline || pick.busy || clash || obstacle !== null,
+    busy,
+    onPress: submit,
+  };
 
   const footer = picked ? (
     <FormProvider {...form}>
-      {correcting && doubt === null && (
-        <TextField
-          name="reason"
-          label="What was corrected?"
-          placeholder="The client reads this"
-          returnKeyType="done"
-        />
-      )}
+      {correcting && doubt === null && <ReasonField />}
       {busy && (
         <UploadProgress
           fraction={upload.fraction}
@@ -89,14 +82,23 @@ export function PublishReport({ sample }: { sample: Sample }) {
     />
   );
 
-  const warning = obstacle ? (
+  const warning = clash ? (
+    <Callout tone="warning" title="A colleague has just published a report">
+      <Text>{`${sample.code} now has version ${versionOf(sample)}. Yours can only replace it.`}</Text>
+      <ButtonRow>
+        <Button
+          label="See theirs"
+          variant="secondary"
+          className="grow"
+          onPress={() => router.push(`/report/${sample.id}`)}
+        />
+        <Button label="Correct it" variant="secondary" className="grow" onPress={correctTheirs} />
+      </ButtonRow>
+    </Callout>
+  ) : obstacle ? (
     <Callout tone="warning" title={obstacle} />
   ) : (
-    doubt !== null && (
-      <Callout tone="bad" icon="help-circle" title="Is this the right patient?">
-        {`${doubt} Check the name in ${picked?.name}.`}
-      </Callout>
-    )
+    doubt && <DoubtCallout doubt={doubt} />
   );
 
   return (
@@ -118,11 +120,7 @@ export function PublishReport({ sample }: { sample: Sample }) {
           />
         </ScrollView>
       )}
-      {warning && (
-        <ScrollView tabIndex={0} className="max-h-[50%] shrink-0 grow-0">
-          <Column className="px-4 py-2">{warning}</Column>
-        </ScrollView>
-      )}
+      {warning && <PdfNote>{warning}</PdfNote>}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useIsStaff, useName } from '@/hooks/people/usePeople';
 import { useNow } from '@/hooks/useNow';
 import { isSystemId } from '@/lib/people/profile';
 import { doneBy } from '@/lib/samples/describe';
+import { describeEdit } from '@/lib/samples/edit-details';
 import { formatMobile } from '@/lib/samples/patient';
 import { HANDOVER_KINDS, isHandover } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
@@ -37,10 +38,11 @@ export function EventStep({
     SHOWN_WITH_NAME.includes(kind) || isSystemId(event.actorId) ? event.actorId : null
   );
   const isStaff = useIsStaff();
+  const now = useNow();
   const since =
     kind === 'receive' ? sample.collectedAt : kind === 'publish' ? sample.receivedAt : null;
   const detail = dotted(
-    formatMoment(at, useNow()),
+    formatMoment(at, now),
     since !== null && `${formatSpan(at - since)} later`,
     version !== undefined && kind !== 'publish' && `Version ${version}`,
     event.mobile && `For ${formatMobile(event.mobile)}`,
@@ -65,9 +67,9 @@ export function EventStep({
           {note}
         </Text>
       ) : null}
-      {edits?.map(({ label, from, to }) => (
-        <Text key={label} variant="caption" color="ink">
-          <Text variant="label">{label}:</Text> {to || 'none'} (was {from || 'none'})
+      {edits?.map(edit => (
+        <Text key={edit.label} variant="caption" color="ink">
+          <Text variant="label">{edit.label}:</Text> {describeEdit(edit, now)}
         </Text>
       ))}
     </Step>

@@ -27,10 +27,17 @@ function placeNote({ box, text }: SeenAnnotation): Run[] {
   const lines = text.split(/[\r\n]+/).filter(Boolean);
   const height = NOTE_LINE_HEIGHT;
   const top = -(box.y + box.height / 2) - (lines.length * height) / 2;
-  return lines.map((line, index) => ({ text: line, left: box.x, right: box.x + box.width, y: top + (index + 1 - DESCENT) * height, height }));
+  return lines.map((line, index) => ({
+    text: line,
+    left: box.x,
+    right: box.x + box.width,
+    y: top + (index + 1 - DESCENT) * height,
+    height,
+  }));
 }
 
-const onOneLine = (a: Omit<Line, 'cells'>, b: Run) => Math.abs(a.y - b.y) < SAME_LINE * Math.min(a.height, b.height);
+const onOneLine = (a: Omit<Line, 'cells'>, b: Run) =>
+  Math.abs(a.y - b.y) < SAME_LINE * Math.min(a.height, b.height);
 
 /** Joins each run to the one before it, where no more than a space parts them. */
 function joinNeighbours(runs: Run[]): Run[] {
@@ -60,5 +67,8 @@ export function linesOf(words: Word[], notes: SeenAnnotation[]): Line[] {
     if (line && onOneLine(line, run)) line.cells.push(run);
     else lines.push({ y: run.y, height: run.height, cells: [run] });
   }
-  return lines.map(line => ({ ...line, cells: joinNeighbours(line.cells.sort((a, b) => a.left - b.left)) }));
+  return lines.map(line => ({
+    ...line,
+    cells: joinNeighbours(line.cells.sort((a, b) => a.left - b.left)),
+  }));
 }

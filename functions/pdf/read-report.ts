@@ -8,6 +8,7 @@ export async function readReport(pdf: Uint8Array) {
   const survey = await surveyReport(pdf);
   const timed = timeAllowance(pdf.length);
   const pages = [];
-  for (const { lines, ink } of survey.pages) pages.push(await timed(() => readPage({ lines, blank: !ink })));
+  for (const { lines, ink } of survey.pages)
+    pages.push(await timed(() => readPage({ lines, blank: !ink })));
   return { survey, pages, text: survey.pages.map(page => page.text).join('\n') };
 }

@@ -1,53 +1,47 @@
+import { uniq } from 'es-toolkit/array/uniq';
+
 import { db } from '@/functions/core/firestore';
 import type { Work } from '@/functions/core/operation';
 import { lookUpCodes, readSamples } from '@/functions/samples/records';
-import {
-  codeMentions,
-  couldBeAResult,
-  doubtAbout,
-  registeredCodes,
-} from '@/lib/reports/code-mentions';
+import { codeMentions, registeredCodes, type Mention } from '@/lib/reports/code-mentions';
 import type { reportCalls } from '@/lib/reports/contract';
+import type { CodeOwners } from '@/lib/reports/patient-check/check-codes';
 
 import { findUpload, prepareUpload } from './prepare';
-
-const MOST_CODE_LOOKUPS = 3000;
-
-/** The registered codes in a text, with their sample ids; null if there are too many to check. */
-async function codesIn(text: string, expectedCode?: string) {
-  const mentions = codeMentions(text, Math.min(5, expectedCode?.length ?? 5));
-  if (mentions.flat().length > MOST_CODE_LOOKUPS) return null;
-  const registered = await lookUpCodes(db, mentions.flat());
-  const codes = registeredCodes(mentions, new Set(registered.keys()));
-  return { codes, ids: codes.flatMap(code => registered.get(code) ?? []) };
-}
-
-/** Why an agent must vouch for this report, or null if its text names this sample and no other. */
-export async function findDoubt(text: string, code: string): Promise<string | null> {
-  if (!text.trim()) return `This PDF has no text to check for ${code}. It may be a scan.`;
-  const found = await codesIn(text, code);
-  if (found?.codes.join() === code && couldBeAResult(code, text)) {
-    return `This PDF holds the number ${code}, but does not call it a sample code.`;
-  }
-  return found
-    ? doubtAbout(code, found.codes)
-    : 'This PDF holds too many numbers to check them all for other samples.';
-}
+import { evidenceIn, questionAboutUpload } from './question';
 
 const MOST_CANDIDATES = 5;
 
+const sampleIdsIn = (mentions: Mention[], owners: CodeOwners | null) =>
+  registeredCodes(mentions, new Set(owners?.keys())).flatMap(code => owners?.get(code) ?? []);
+
+async function sampleIdsInName(fileName: string) {
+  // A second copy of a file is called "report (1).pdf".
+  const mentions = codeMentions(fileName.replace(/( ?\(\d{1,2}\))?\.pdf$/i, ''), 1);
+  return sampleIdsIn(mentions, await lookUpCodes(db, mentions.flat()));
+}
+
 export const match: Work<typeof reportCalls.match> = async ({ path, fileName }, actor) => {
-  const { text, keep } = await prepareUpload(await findUpload(path), actor);
-  await keep();
-  const stem = fileName.replace(/\.pdf$/i, '');
-  const inName = await codesIn(stem, /\d+/.exec(stem)?.[0]);
-  const inText = await codesIn(text, inName?.codes[0]);
-  const ids = [...(inName?.ids ?? []), ...(inText?.ids ?? [])].slice(0, MOST_CANDIDATES);
-  const samples = [...(await readSamples(db, ids)).values()];
-  return {
-    samples: samples
+  const { pages, keep } = await prepareUpload(await findUpload(path), actor);
+  const [inName, evidence] = await Promise.all([
+    sampleIdsInName(fileName),
+    evidenceIn(pages),
+    keep(),
+  ]);
+  const codes = pages.flatMap(page => page.codes);
+  const labelledFirst = [...codes.filter(code => code.label), ...codes].map(code => code.readings);
+  const ids = uniq([...inName, ...sampleIdsIn(labelledFirst, evidence.owners)]);
+  const samples = [...(await readSamples(db, ids.slice(0, MOST_CANDIDATES))).values()];
+  const candidates = await Promise.all(
+    samples
       .filter(sample => actor.reaches(sample.clientAccountId))
-      .map(sample => ({ ...sample, timeline: [] })),
-    codesInText: inText?.codes ?? [],
-  };
+      .map(async sample => ({
+        sample: { ...sample, timeline: [] },
+        doubt: await questionAboutUpload(path, evidence, sample),
+      }))
+  );
+  // Once the text is known to be one sample's, only the file's name can speak for another.
+  return candidates.every(it => it.doubt)
+    ? candidates
+    : candidates.filter(it => !it.doubt || inName.includes(it.sample.id));
 };

@@ -7,6 +7,7 @@ export const reportOperations = defineOperations(reportCalls, {
   publish: async (...call) => (await import('./publish')).publish(...call),
   publishMany: async (...call) => (await import('./publish')).publishMany(...call),
   match: async (...call) => (await import('./match')).match(...call),
+  editReported: async (...call) => (await import('./edit-reported')).editReported(...call),
   previewLetterhead: async (...call) => (await import('./letterhead')).previewLetterhead(...call),
   activateLetterhead: async (...call) => (await import('./letterhead')).activateLetterhead(...call),
 });

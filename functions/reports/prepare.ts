@@ -11,6 +11,7 @@ import { readReport } from '@/functions/pdf/read-report';
 import { stampSurveyed } from '@/functions/pdf/stamp-letterhead';
 import { MIME } from '@/lib/media/file-types';
 import type { reportCalls } from '@/lib/reports/contract';
+import type { PageReading } from '@/lib/reports/patient-check/read-pages';
 
 import { activeLetterheadPath, letterheadAt } from './letterhead';
 import { ownUpload } from './own-upload';
@@ -21,28 +22,28 @@ interface Upload {
   imagePath: string | null;
 }
 
-/** An upload that has been read and stamped. Nothing in it says whose report it is. */
+/** An upload that has been read and stamped. It is not yet any sample's. */
 interface Prepared {
-  text: string;
+  pages: PageReading[];
   letterheadPath: string;
   /** Notes the work on the upload's record, so that no later request repeats it. */
   keep(): Promise<void>;
 }
 
 /** Each file can take an engine's whole memory, and one request can bring many files. */
-const fewAtOnce = pLimit(4);
+export const fewAtOnce = pLimit(4);
 /** A record holds 1 MiB. A file with more text than this, packed, is read again. */
 const MOST_TEXT_KEPT = 900_000;
 
 async function readAndStamp({ path, imagePath }: Upload, actor: CheckedActor) {
-  const [{ survey, text }, letterhead] = await Promise.all([
+  const [{ survey, pages }, letterhead] = await Promise.all([
     ownUpload(path, 'report', actor).then(readBytes).then(readReport),
     imagePath ? letterheadAt(imagePath).then(prepareLetterhead) : null,
   ]);
   const letterheadPath = letterhead
     ? await storeFile('report', actor.id, await stampSurveyed(survey, letterhead), MIME.pdf)
     : path;
-  return { text, letterheadPath };
+  return { pages, letterheadPath };
 }
 
 /** An upload's record, and the letterhead that it would get now. */
@@ -56,15 +57,15 @@ export async function prepareUpload(upload: Upload, actor: CheckedActor): Promis
   const { path, record, imagePath } = upload;
   const madeFor = [path, imagePath, actor.id].join(' ');
   const kept = record.get('prepared');
-  if (kept?.madeFor === madeFor) {
-    const text = gunzipSync(kept.text).toString();
-    return { text, letterheadPath: kept.letterheadPath, keep: async () => {} };
+  if (kept?.madeFor === madeFor && kept.pages) {
+    const pages = JSON.parse(gunzipSync(kept.pages).toString());
+    return { pages, letterheadPath: kept.letterheadPath, keep: async () => {} };
   }
 
   const made = await fewAtOnce(readAndStamp, upload, actor);
   async function keep() {
-    const prepared = { ...made, text: gzipSync(made.text), madeFor };
-    if (!record.updateTime || prepared.text.length > MOST_TEXT_KEPT) return;
+    const prepared = { ...made, pages: gzipSync(JSON.stringify(made.pages)), madeFor };
+    if (!record.updateTime || prepared.pages.length > MOST_TEXT_KEPT) return;
     await record.ref.update({ prepared }, { lastUpdateTime: record.updateTime }).catch(error => {
       // The upload was published or removed meanwhile.
       if (![GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND].includes(error.code)) throw error;

@@ -12,13 +12,14 @@ import { AppError } from '@/lib/errors';
 import { parseMediaPath } from '@/lib/media/paths';
 import { publishReport } from '@/lib/reports/changes';
 import type { reportCalls } from '@/lib/reports/contract';
+import type { Question } from '@/lib/reports/patient-check/doubt';
 import { reportSchema } from '@/lib/reports/report';
 import { reportOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
-import { findDoubt } from './match';
 import { alreadyUsed } from './own-upload';
 import { findUpload, forgetPrepared, prepareUpload } from './prepare';
+import { evidenceIn, questionAboutUpload } from './question';
 
 export function writeReport(writer: Writer, before: Sample, after: Sample) {
   const { id: sampleId, clientAccountId } = after;
@@ -55,14 +56,15 @@ const tryToPublish: Work<typeof reportCalls.publish> = async (input, actor) => {
   // A dry run, to refuse before the slow work.
   publishReport(sample, draft, Date.now());
 
-  const { text, letterheadPath, keep } = await prepareUpload(upload, actor);
-  let doubt: string | null = null;
+  const { pages, letterheadPath, keep } = await prepareUpload(upload, actor);
+  let doubt: Question | null = null;
   const { changed } = await changeSample(sampleId, {
     requestId,
     actor,
     async decide(current, now, tx) {
-      [doubt] = await Promise.all([findDoubt(text, current.code), checkUnclaimed(tx, path)]);
-      if (doubt && !input.confirmed) return null;
+      const [evidence] = await Promise.all([evidenceIn(pages), checkUnclaimed(tx, path)]);
+      doubt = await questionAboutUpload(path, evidence, current);
+      if (doubt && doubt.key !== input.vouchedFor) return null;
       return publishReport(
         current,
         { ...draft, letterheadPath, confirmedByAgent: doubt !== null },
@@ -91,7 +93,7 @@ export const publishMany: Work<typeof reportCalls.publishMany> = ({ reports }, a
   Promise.all(
     reports.map(report =>
       publish(report, actor).then(
-        ({ doubt }) => (doubt ? toRefusal(new AppError('conflict', doubt)) : null),
+        ({ doubt }) => (doubt ? toRefusal(new AppError('conflict', doubt.message)) : null),
         error => toRefusal(toSafeError(error, { actorId: actor.id }))
       )
     )

@@ -1,22 +1,66 @@
-import type { Work } from '@/functions/core/operation';
+import type { z } from 'zod';
+
+import type { CheckedActor, Work } from '@/functions/core/operation';
 import { AppError } from '@/lib/errors';
+import { currentReportPaths, withdrawReport } from '@/lib/reports/changes';
+import { identityOf } from '@/lib/reports/patient-check/check-report';
 import type { sampleCalls } from '@/lib/samples/contract';
 import { editDetails } from '@/lib/samples/edit-details';
+import { reportOf } from '@/lib/samples/report-part';
+import type { Sample } from '@/lib/samples/sample';
 
 import { changeSample } from './change-samples';
+import { planCopies } from './edit-copies';
 import { readMenu } from './order';
+import { updateReportAccess } from './report-access';
 
-export const edit: Work<typeof sampleCalls.edit> = async (input, actor) => {
-  const { requestId, sampleId, details, seenVersion } = input;
+/** What becomes of a published report whose patient or code is corrected. */
+type ReportFate = 'fits' | 'keep' | 'withdraw' | 'undecided';
+
+const WHY_WITHDRAWN = "It does not match the patient's corrected details";
+
+/** Corrects a sample and settles its report in one transaction. If that is undecided, nothing changes. */
+export async function editSample(
+  input: z.output<typeof sampleCalls.edit.input>,
+  actor: CheckedActor,
+  fateOfReport: (edited: Sample) => ReportFate
+) {
+  const { requestId, sampleId, details, code, collectedAt, seenVersion } = input;
   const orderTests = await readMenu(details.testCodes);
-  await changeSample(sampleId, {
+  const plan = { fate: 'fits' as ReportFate, updateCopies: () => {} };
+  const { sample, changed } = await changeSample(sampleId, {
     requestId,
     actor,
-    decide(sample) {
-      const finished = sample.status === 'report_ready' || sample.status === 'rejected';
+    async decide(current, _now, tx) {
+      const finished = current.status === 'report_ready' || current.status === 'rejected';
       if (input.onlyIfOpen && finished) throw new AppError('conflict');
-      if (sample.detailsVersion !== seenVersion) throw new AppError('conflict');
-      return editDetails(sample, details, orderTests(details.testCodes, sample.tests));
+      if (current.detailsVersion !== seenVersion) throw new AppError('conflict');
+      const tests = orderTests(details.testCodes, current.tests);
+      const change = editDetails(current, { ...details, code, collectedAt }, tests);
+      const edited = { ...current, ...change?.set };
+      const atStake =
+        currentReportPaths(current).length > 0 && identityOf(edited) !== identityOf(current);
+      plan.updateCopies = await planCopies(tx, current, edited);
+      plan.fate = atStake ? fateOfReport(edited) : 'fits';
+      if (!change || plan.fate === 'undecided') return null;
+      return plan.fate === 'keep'
+        ? { ...change, event: { ...change.event, confirmedByAgent: true } }
+        : change;
+    },
+    andThen: edited =>
+      plan.fate === 'withdraw'
+        ? withdrawReport(edited, reportOf(edited)?.version ?? 0, WHY_WITHDRAWN)
+        : null,
+    alsoWrite(tx, before, after) {
+      if (before.detailsVersion !== after.detailsVersion) plan.updateCopies();
+      if (before.parts !== after.parts) updateReportAccess(tx, before, after);
     },
   });
+  return { sample, undecided: !changed && plan.fate === 'undecided' };
+}
+
+/** This function cannot read a PDF, so it leaves a correction that needs one read to `editReported`. */
+export const edit: Work<typeof sampleCalls.edit> = async (input, actor) => {
+  const { undecided } = await editSample(input, actor, () => 'undecided');
+  return { needsReportCheck: undecided };
 };

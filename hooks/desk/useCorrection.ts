@@ -1,28 +1,77 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { isSameMinute } from 'date-fns/isSameMinute';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
+import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
-import { detailsOf } from '@/lib/desk/registration-form';
-import { sampleDetailsSchema, type Sample } from '@/lib/samples/sample';
-import { correctDetails } from '@/services/desk/sample-changes';
+import { correctionFormSchema, correctionOf, keepTyped } from '@/lib/desk/correction-form';
+import { editsBetween } from '@/lib/samples/edit-details';
+import type { Sample } from '@/lib/samples/sample';
+import { correctDetails, ReportInDoubt, type Correction } from '@/services/desk/sample-changes';
 
 export function useCorrection(sample: Sample, onSaved: () => void) {
   const session = useSession();
   const { toast } = useFeedback();
-  const [seenVersion] = useState(sample.detailsVersion);
+  const [opened] = useState(sample);
   const form = useForm({
-    resolver: zodResolver(sampleDetailsSchema),
-    defaultValues: detailsOf(sample),
+    resolver: zodResolver(correctionFormSchema),
+    defaultValues: correctionOf(opened),
   });
   const leave = useLeaveGuard(form.formState.isDirty);
-  const save = useSubmit(form, async (details, requestId) => {
-    await correctDetails(session, { requestId, sampleId: sample.id, details, seenVersion });
-    toast({ title: 'Details corrected' });
-    leave(onSaved);
+  const [asked, setAsked] = useState<{ correction: Correction; report: ReportInDoubt } | null>(
+    null
+  );
+
+  /** The sample that the form's untouched fields show. */
+  const shown = useRef(sample);
+  useEffect(() => {
+    if (sample.detailsVersion === shown.current.detailsVersion) return;
+    const merged = keepTyped(correctionOf(shown.current), form.getValues(), correctionOf(sample));
+    form.reset(correctionOf(sample), { keepFieldsRef: true });
+    form.reset(merged, { keepFieldsRef: true, keepDefaultValues: true });
+    shown.current = sample;
+  }, [form, sample]);
+
+  async function send(correction: Correction) {
+    try {
+      const { withdrawn } = await correctDetails(session, correction);
+      toast({
+        title: withdrawn ? 'Details corrected, and the report withdrawn' : 'Details corrected',
+      });
+      leave(onSaved);
+    } catch (error) {
+      if (!(error instanceof ReportInDoubt)) throw error;
+      setAsked({ correction, report: error });
+    }
+  }
+
+  const save = useSubmit(form, ({ code, collectedAt, ...details }, requestId) =>
+    send({
+      requestId,
+      sampleId: sample.id,
+      seenVersion: shown.current.detailsVersion,
+      details,
+      code,
+      ...(!isSameMinute(collectedAt, shown.current.collectedAt) && { collectedAt }),
+    })
+  );
+
+  const answer = useAction(async (choice: 'keep' | 'withdraw') => {
+    if (asked) await send({ ...asked.correction, answer: { key: asked.report.doubt.key, choice } });
   });
-  return { form, save };
+
+  const busy = save.busy || answer.busy;
+  const stillAsked = busy || asked?.correction.seenVersion === sample.detailsVersion;
+  return {
+    form,
+    save,
+    /** What was corrected elsewhere while the form was open. */
+    meanwhile: busy ? [] : editsBetween(opened, sample),
+    question:
+      asked && stillAsked ? { report: asked.report, answer, onClose: () => setAsked(null) } : null,
+  };
 }

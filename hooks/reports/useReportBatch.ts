@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { useAction } from '@/hooks/useAction';
@@ -9,6 +9,7 @@ import { createReportBatch } from '@/services/reports/batch';
 export function useReportBatch() {
   const session = useSession();
   const [batch] = useState(() => createReportBatch(session));
+  useEffect(() => batch.follow(), [batch]);
   return {
     batch,
     files: useSignal(batch.files),

@@ -38,10 +38,12 @@ const LETTERS_BEFORE = /(?<![A-Z0-9])[A-Z][A-Z/._-]{0,7} $/;
  * number of fewer digits than `fewestDigits` is taken for a result.
  */
 export function codeMentions(text: string, fewestDigits = 5): Mention[] {
-  const plausible = (code: string) => /[A-Z]/.test(code) || code.replace(/\D/g, '').length >= fewestDigits;
+  const plausible = (code: string) =>
+    /[A-Z]/.test(code) || code.replace(/\D/g, '').length >= fewestDigits;
   const clean = normalizeCode(text);
   const spaced = (run: string, at: number) => {
-    const letters = /^\d.{2}/.test(run) && LETTERS_BEFORE.exec(clean.slice(Math.max(0, at - 10), at));
+    const letters =
+      /^\d.{2}/.test(run) && LETTERS_BEFORE.exec(clean.slice(Math.max(0, at - 10), at));
     return letters ? readings(run).map(code => letters[0] + code) : [];
   };
   return [...clean.matchAll(RUN)]
@@ -61,20 +63,4 @@ export function registeredCodes(mentions: Mention[], registered: Set<string>): s
       );
     })
   );
-}
-
-/** A code of digits alone could be a result, such as a platelet count, unless it is labelled. */
-export const couldBeAResult = (code: string, text: string): boolean =>
-  /^\d+$/.test(code) &&
-  !new RegExp(
-    `\\b(sample|specimen|accession|barcode|code|s?id|no|number)\\W{0,8}${code}\\b`,
-    'i'
-  ).test(text);
-
-/** Why an agent must vouch for this report, or null if it names this sample and no other. */
-export function doubtAbout(code: string, codesInReport: string[]): string | null {
-  const others = codesInReport.filter(found => found !== code);
-  const named = others.slice(0, 3).join(', ') + (others.length > 3 ? ' and more' : '');
-  if (codesInReport.includes(code)) return named ? `This PDF also mentions ${named}.` : null;
-  return named ? `This PDF mentions ${named}, not ${code}.` : `This PDF does not mention ${code}.`;
 }

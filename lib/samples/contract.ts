@@ -61,16 +61,20 @@ export const sampleCalls = defineCalls('samples', {
     request.extend({ codes: batchOf(z.string().max(200)) })
   ).returns<Scanned[]>(),
 
+  /** With `needsReportCheck`, nothing was written, and the request is one for `editReported`. */
   edit: action(
     'correctSamples',
     aboutSample.extend({
       details: sampleDetailsSchema,
+      /** Each stays as it is if left out. */
+      code: registrationSchema.shape.code.optional(),
+      collectedAt: registrationSchema.shape.collectedAt.optional(),
       /** The `detailsVersion` that the agent was looking at. */
       seenVersion: z.number().int().nonnegative(),
       /** Refuses a sample that has since been reported or rejected. */
       onlyIfOpen: z.boolean().optional(),
     })
-  ).returns(),
+  ).returns<{ needsReportCheck: boolean }>(),
 
   transfer: action('transferSamples', aboutSample.extend({ clientAccountId: id })).returns(),
 

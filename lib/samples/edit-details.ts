@@ -1,22 +1,77 @@
+import { AppError } from '@/lib/errors';
+import { formatMoment } from '@/lib/time';
+
 import type { Change } from './change';
+import { reportAttention } from './handovers';
+import type { News } from './news';
 import { patientInWords } from './patient-details';
+import { recallNews } from './recall-news';
 import type { OrderedTest, Sample, SampleDetails } from './sample';
+import type { SampleEvent } from './sample-event';
+
+export type Edit = NonNullable<SampleEvent['edits']>[number];
+
+/** The server knows no time zone, so this edit holds ISO times, which each phone puts in its own. */
+const COLLECTED = 'Collected';
 
 const inWords = (sample: Sample): Record<string, string> => ({
+  Code: sample.code,
+  [COLLECTED]: new Date(sample.collectedAt).toISOString(),
   ...patientInWords(sample),
   Tests: sample.tests.map(test => `${test.name} (${test.code})`).join(', '),
 });
 
+export function editsBetween(before: Sample, after: Sample): Edit[] {
+  const now = inWords(after);
+  return Object.entries(inWords(before))
+    .map(([label, from]) => ({ label, from, to: now[label] ?? '' }))
+    .filter(edit => edit.from !== edit.to);
+}
+
+/** "Meera Rao (was Mira Rao)" */
+export function describeEdit({ label, from, to }: Edit, now: number): string {
+  const show = (value: string) =>
+    label === COLLECTED ? formatMoment(Date.parse(value), now) : value || 'none';
+  return `${show(to)} (was ${show(from)})`;
+}
+
+/** A client knows a sample by its code and its time, so a change to either is news. */
+function newsOf(before: Sample, after: Sample): News | undefined {
+  const title =
+    before.code !== after.code
+      ? `Code corrected from ${before.code}`
+      : before.collectedAt !== after.collectedAt && 'Collection time corrected';
+  if (!title) return undefined;
+  // One change has one notification, and a corrected mobile's recall must not be lost to this.
+  const recall = recallNews(before, { ...after, attention: reportAttention(after) });
+  return recall
+    ? { ...recall, title: `${recall.title}. ${title}` }
+    : { kind: 'received', title, tone: 'warning', always: true };
+}
+
 export function editDetails(
   sample: Sample,
-  details: SampleDetails,
+  details: SampleDetails & Partial<Pick<Sample, 'code' | 'collectedAt'>>,
   tests: OrderedTest[]
 ): Change | null {
-  const testCodes = tests.map(test => test.code);
-  const set = { ...details, tests, testCodes, detailsVersion: sample.detailsVersion + 1 };
-  const after = inWords({ ...sample, ...set });
-  const edits = Object.entries(inWords(sample))
-    .map(([label, from]) => ({ label, from, to: after[label] ?? '' }))
-    .filter(edit => edit.from !== edit.to);
-  return edits.length > 0 ? { set, event: { kind: 'edit', edits } } : null;
+  const { code = sample.code, collectedAt = sample.collectedAt } = details;
+  if (collectedAt !== sample.collectedAt && collectedAt > (sample.receivedAt ?? Infinity)) {
+    throw new AppError('invalid', 'This is after the sample was received.', 'collectedAt');
+  }
+  const set = {
+    ...details,
+    code,
+    collectedAt,
+    tests,
+    testCodes: tests.map(test => test.code),
+    detailsVersion: sample.detailsVersion + 1,
+    timeline: sample.timeline.map(event =>
+      event.kind === 'register' ? { ...event, at: collectedAt } : event
+    ),
+  };
+  const after = { ...sample, ...set };
+  const edits = editsBetween(sample, after);
+  return edits.length > 0
+    ? { set, event: { kind: 'edit', edits }, news: newsOf(sample, after) }
+    : null;
 }

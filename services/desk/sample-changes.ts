@@ -1,4 +1,7 @@
 import { fromRefusal, type InputOf } from '@/lib/contract';
+import { AppError } from '@/lib/errors';
+import { reportCalls } from '@/lib/reports/contract';
+import type { Question } from '@/lib/reports/patient-check/doubt';
 import { sampleCalls } from '@/lib/samples/contract';
 import type { Sample } from '@/lib/samples/sample';
 import type { Session } from '@/services/session/session';
@@ -24,8 +27,33 @@ export async function moveSamples(
   };
 }
 
-export const correctDetails = ({ call }: Session, input: InputOf<Calls['edit']>) =>
-  call(sampleCalls.edit, input);
+export type Correction = InputOf<typeof reportCalls.editReported>;
+
+/** A correction that was not made, because the published PDF at `path` does not fit it. */
+export class ReportInDoubt extends AppError {
+  readonly doubt: Question;
+  readonly path: string;
+
+  constructor(doubt: Question, path: string) {
+    super(
+      'invalid',
+      'Its published report does not fit these details. Correct them from the sample.'
+    );
+    this.doubt = doubt;
+    this.path = path;
+  }
+}
+
+/** Throws `ReportInDoubt` until the correction carries the agent's answer to that doubt. */
+export async function correctDetails({ call }: Session, correction: Correction) {
+  const { needsReportCheck } = correction.answer
+    ? { needsReportCheck: true }
+    : await call(sampleCalls.edit, correction);
+  if (!needsReportCheck) return { withdrawn: false };
+  const { doubt, path, withdrawn } = await call(reportCalls.editReported, correction);
+  if (doubt) throw new ReportInDoubt(doubt, path);
+  return { withdrawn };
+}
 
 export const transferSample = ({ call }: Session, input: InputOf<Calls['transfer']>) =>
   call(sampleCalls.transfer, input);

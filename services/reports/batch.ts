@@ -3,12 +3,22 @@ import pLimit from 'p-limit';
 
 import { fromRefusal } from '@/lib/contract';
 import { AppError, toAppError } from '@/lib/errors';
-import { judgeFile, type MatchedFile, type ReportMatch, type Verdict } from '@/lib/reports/batch';
+import {
+  answerFor,
+  judgeFile,
+  versionOf,
+  type Answer,
+  type Candidate,
+  type MatchedFile,
+  type Verdict,
+} from '@/lib/reports/batch';
 import { reportCalls, REPORTS_PER_CALL } from '@/lib/reports/contract';
+import { identityOf } from '@/lib/reports/patient-check/check-report';
 import type { Sample } from '@/lib/samples/sample';
 import { createSignal } from '@/lib/signal';
 import type { LocalFile } from '@/ports/device';
 import { newMediaPath, uploadFile } from '@/services/media/uploads';
+import { samplesOf } from '@/services/samples/store';
 import type { Session } from '@/services/session/session';
 
 export const MAX_BATCH_FILES = 100;
@@ -19,26 +29,32 @@ export interface BatchFile {
   id: string;
   file: LocalFile;
   stage: 'matching' | 'waiting' | 'publishing' | 'published';
-  match: ReportMatch | null;
-  vouchedFor: Sample | null;
+  candidates: Candidate[] | null;
+  answer: Answer | null;
   verdict: Verdict | null;
   error: AppError | null;
 }
 
-const isMatched = (entry: BatchFile): entry is BatchFile & MatchedFile => entry.match !== null;
+const isMatched = (entry: BatchFile): entry is BatchFile & MatchedFile => entry.candidates !== null;
 export const isReady = ({ stage, verdict }: BatchFile) =>
   stage === 'waiting' && Boolean(verdict?.sample);
 
-export const canRetry = ({ match, error }: BatchFile) => !match && error?.retryable === true;
+export const canRetry = ({ candidates, error }: BatchFile) =>
+  !candidates && error?.retryable === true;
+
+/** What the server's check of a file against a sample depends on. */
+const checkedAs = (sample: Sample) => `${identityOf(sample)} ${versionOf(sample)}`;
 
 /** PDFs on their way to being reports. Each file succeeds or fails by itself. */
 export function createReportBatch(session: Session) {
   const files = createSignal<BatchFile[]>([]);
+  const store = samplesOf(session);
+  const uploaded = new Set<string>();
   // Only a file that is being sent is in memory, and the next is sent while the server reads it.
   const [sending, reading] = [pLimit(FILES_AT_ONCE), pLimit(FILES_AT_ONCE)];
 
   function show(entries: BatchFile[]) {
-    const matched = entries.filter(isMatched);
+    const matched = entries.filter(isMatched).filter(it => it.stage !== 'published');
     files.set(
       entries.map(it =>
         isMatched(it) && it.stage === 'waiting' ? { ...it, verdict: judgeFile(it, matched) } : it
@@ -52,22 +68,42 @@ export function createReportBatch(session: Session) {
   async function match({ id, file }: BatchFile) {
     update(id, { stage: 'matching', error: null });
     try {
-      await sending(uploadFile, session, id, file);
+      if (!uploaded.has(id)) await sending(uploadFile, session, id, file);
+      uploaded.add(id);
       const request = { path: id, fileName: file.name };
-      const found = await reading(() => session.call(reportCalls.match, request));
-      update(id, { stage: 'waiting', match: found });
+      const candidates = await reading(() => session.call(reportCalls.match, request));
+      update(id, { stage: 'waiting', candidates });
     } catch (error) {
-      update(id, { stage: 'waiting', error: toAppError(error) });
+      update(id, { stage: 'waiting', candidates: null, verdict: null, error: toAppError(error) });
+    }
+    catchUp();
+  }
+
+  /** Brings each waiting file up to date with what the phone has since heard of its samples. */
+  function catchUp() {
+    for (const entry of files
+      .get()
+      .filter(isMatched)
+      .filter(it => it.stage === 'waiting')) {
+      const known = entry.candidates.map(it => it.sample);
+      const candidates = entry.candidates.map(it => {
+        const sample = store.rows.get(it.sample.id);
+        return sample && sample.updatedAt > it.sample.updatedAt ? { ...it, sample } : it;
+      });
+      const latest = candidates.map(it => it.sample);
+      if (latest.every(sample => known.includes(sample))) continue;
+      // It was published, though the answer never came.
+      const isOut = latest.some(({ parts }) => parts.some(part => part.plainPath === entry.id));
+      if (isOut) update(entry.id, { stage: 'published', error: null });
+      else if (latest.map(checkedAs).join() !== known.map(checkedAs).join()) match(entry);
+      else update(entry.id, { candidates, error: null });
     }
   }
 
   async function publish(group: BatchFile[]) {
-    const reports = group.map(({ id, verdict, vouchedFor }) => ({
-      sampleId: verdict?.sample?.id ?? '',
-      path: id,
-      seenVersion: 0,
-      confirmed: vouchedFor !== null,
-    }));
+    const reports = group.flatMap(({ id, verdict }) =>
+      verdict?.sample ? { ...verdict.request, path: id } : []
+    );
     const errors = await session.call(reportCalls.publishMany, { reports }).then(
       refusals => refusals.map(refusal => refusal && fromRefusal(refusal)),
       error => group.map(() => toAppError(error))
@@ -76,13 +112,25 @@ export function createReportBatch(session: Session) {
       const error = errors[index] ?? null;
       update(id, { stage: error ? 'waiting' : 'published', error });
     });
+    await Promise.all(group.filter((_, index) => errors[index]?.kind === 'conflict').map(match));
+    catchUp();
   }
 
   return {
     files,
+    match,
     retryFailed: () => Promise.all(files.get().filter(canRetry).map(match)),
-    vouch: (id: string, sample: Sample) => update(id, { vouchedFor: sample, error: null }),
     remove: (id: string) => show(files.get().filter(entry => entry.id !== id)),
+
+    /** The agent's word that a file is this candidate's. A correction needs its reason. */
+    choose: (id: string, candidate: Candidate, reason: string | null = null) =>
+      update(id, { answer: answerFor(candidate, reason), error: null }),
+
+    /** Follows the files' samples, until the returned function is called. */
+    follow() {
+      const stops = [store.hold(), store.updated.subscribe(catchUp)];
+      return () => stops.forEach(stop => stop());
+    },
 
     async publishReady() {
       const ready = files.get().filter(isReady);
@@ -96,8 +144,8 @@ export function createReportBatch(session: Session) {
       }
       const blank = {
         stage: 'matching',
-        match: null,
-        vouchedFor: null,
+        candidates: null,
+        answer: null,
         verdict: null,
         error: null,
       } as const;

@@ -10,7 +10,7 @@ import {
   trayOf,
 } from '@/test/support/desk-steps';
 import { button, expect, field, pick, tab, test, text } from '@/test/support/e2e';
-import { textPdf } from '@/test/support/pdfs';
+import { reportText, textPdf } from '@/test/support/pdfs';
 
 const CODES = Array.from({ length: 60 }, (_, n) => `LV-${101 + n}`);
 const MANIFEST = [
@@ -22,9 +22,12 @@ const MANIFEST = [
   ),
 ].join('\r\n');
 
-const reportFile = async (code, words = 'Results') => ({
+// LV-200 is drawn again from the patient of LV-102.
+const patientOf = code => demoPatient(CODES.indexOf(code === 'LV-200' ? 'LV-102' : code));
+
+const reportFile = async code => ({
   name: `${code}.pdf`,
-  bytes: await textPdf(`${words} for ${code}`),
+  bytes: await textPdf(reportText(code, patientOf(code).patientName)),
 });
 
 test('a morning at the lab, with a client watching', async ({ lab, phone }) => {

@@ -14,7 +14,7 @@ import {
   trayOf,
 } from '@/test/support/desk-steps';
 import { button, expect, field, pick, tab, test, text } from '@/test/support/e2e';
-import { textPdf } from '@/test/support/pdfs';
+import { reportText, textPdf } from '@/test/support/pdfs';
 
 test('a sample is registered and received while the client watches @check3', async ({
   lab,
@@ -107,7 +107,7 @@ test('a report is published, shown both ways, downloaded and sent @check5 @check
   await button(admin, 'Use this').click();
   await expect(text(admin, 'In use')).toBeVisible();
 
-  const pdf = await textPdf('Results for LV-1');
+  const pdf = await textPdf(reportText('LV-1'));
   await button(admin, 'Back').click();
   await findAtDesk(admin, 'LV-1');
   await button(admin, 'Publish report').click();

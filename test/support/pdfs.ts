@@ -43,6 +43,10 @@ export const annotate = (page: PDFPage, note: object) => {
 /** A PDF with one page for each text. */
 export const textPdf = (...texts: string[]) => pdfOf(...texts.map(writes));
 
+/** The least that a report says to be taken, unasked, for a sample's. */
+export const reportText = (code: string, patientName = 'Mira Rao') =>
+  `Patient: ${patientName}\nResults for ${code}`;
+
 /** Locked against editing. Given a `userPassword`, it needs that to open. */
 export const lockedPdf = (text: string, userPassword = '') =>
   pdfOf((page, pdf) => {

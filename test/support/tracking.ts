@@ -69,7 +69,6 @@ export const deskOf = ({ call, session }) => ({
       sampleId: sample.id,
       path,
       seenVersion,
-      confirmed: false,
       ...fields,
     });
   },

@@ -1,17 +1,25 @@
 import { FormProvider } from 'react-hook-form';
 
+import { CodeField } from '@/components/desk/CodeField';
+import { CollectedField } from '@/components/desk/CollectedField';
 import { DetailFields } from '@/components/desk/DetailFields';
+import { ReportFitSheet } from '@/components/desk/ReportFitSheet';
 import { WithSample } from '@/components/samples/WithSample';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
 import { goBack } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useCorrection } from '@/hooks/desk/useCorrection';
+import { useNow } from '@/hooks/useNow';
+import { currentReportPaths } from '@/lib/reports/changes';
+import { describeEdit } from '@/lib/samples/edit-details';
 import type { Sample } from '@/lib/samples/sample';
 
 function CorrectDetails({ sample }: { sample: Sample }) {
-  const { form, save } = useCorrection(sample, goBack);
+  const { form, save, meanwhile, question } = useCorrection(sample, goBack);
+  const now = useNow();
   return (
     <FormProvider {...form}>
       <Screen
@@ -27,16 +35,27 @@ function CorrectDetails({ sample }: { sample: Sample }) {
           />
         }
       >
-        {sample.parts.length > 0 && (
-          <Callout
-            tone="warning"
-            title="This does not change the published PDF. Correct the report too if it is wrong."
-          />
+        {meanwhile.length > 0 && (
+          <Callout tone="warning" title="Corrected while you were here">
+            {meanwhile.map(edit => (
+              <Text key={edit.label}>
+                <Text variant="strong">{edit.label}:</Text> {describeEdit(edit, now)}
+              </Text>
+            ))}
+            <Text variant="caption">The form has these now, and keeps whatever you changed.</Text>
+          </Callout>
         )}
+        <Card>
+          <CodeField />
+          <CollectedField />
+        </Card>
         <DetailFields ordered={sample.tests} />
         <Text variant="caption" className="text-center">
           The client sees the old and new values in the timeline.
+          {currentReportPaths(sample).length > 0 &&
+            ' The published report is checked against a new name, age, sex or code.'}
         </Text>
+        {question && <ReportFitSheet {...question} />}
       </Screen>
     </FormProvider>
   );

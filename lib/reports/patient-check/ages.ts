@@ -14,7 +14,8 @@ const BETWEEN = String.raw`[ ,/()–-]{0,4}`;
 
 const AGE_THEN_SEX = new RegExp(String.raw`(?<![\w-])(${AGE})${BETWEEN}(${SEX})`, 'i');
 const SEX_THEN_AGE = new RegExp(String.raw`(?<!\d ?)(${SEX})${BETWEEN}(${AGE})`, 'i');
-const RANGE = /[<>≤≥]|\b(?:above|below|over|under|older|up ?to)\b|^[\d.]+ ?[a-z]* ?(?:to|–| - ) ?\d|^[\d.]+-[\d.]+(?![\d-])/i;
+const RANGE =
+  /[<>≤≥]|\b(?:above|below|over|under|older|up ?to)\b|^[\d.]+ ?[a-z]* ?(?:to|–| - ) ?\d|^[\d.]+-[\d.]+(?![\d-])/i;
 const [ANY_AGE, ANY_SEX] = [new RegExp(AGE, 'i'), new RegExp(SEX, 'i')];
 
 /** An age as it is stored or printed: "34", "9 mo", "2Y 6M". Null if the text holds none. */
@@ -52,7 +53,12 @@ export function findAgeWithSex(text: string): (AgeAndSex & { start: number; end:
   const match = ageFirst ?? sexFirst;
   if (!match) return null;
   const [age = '', sex = ''] = ageFirst ? match.slice(1) : match.slice(1).reverse();
-  return { age: age.replace(/[ ,]+$/, ''), sex: sexOf(sex), start: match.index, end: match.index + match[0].length };
+  return {
+    age: age.replace(/[ ,]+$/, ''),
+    sex: sexOf(sex),
+    start: match.index,
+    end: match.index + match[0].length,
+  };
 }
 
 export function findSex(text: string): Sex | null {

@@ -18,16 +18,22 @@ export interface PageCodes {
 const shape = (code: string) => code.replace(/\d/g, '9');
 
 /** For each page, whether it has this sample's code, and which other samples' codes it has. */
-export function checkCodes(pages: PageReading[], sample: Pick<Sample, 'id' | 'code'>, owners: CodeOwners): PageCodes[] {
+export function checkCodes(
+  pages: PageReading[],
+  sample: Pick<Sample, 'id' | 'code'>,
+  owners: CodeOwners
+): PageCodes[] {
   const known = new Set([...owners.keys(), sample.code]);
   const isOwn = (code: string) => code === sample.code || owners.get(code) === sample.id;
   const registered = ({ readings }: PrintedCode) => registeredCodes([readings], known);
-  const alike = ({ readings }: PrintedCode) => readings.find(it => shape(it) === shape(sample.code));
+  const alike = ({ readings }: PrintedCode) =>
+    readings.find(it => shape(it) === shape(sample.code));
 
   const ownOn = ({ codes }: PageReading) => {
     const own = codes.filter(code => registered(code).some(isOwn));
     // Where a page says which number is the sample's, no other number on it is.
-    const counts = (code: PrintedCode) => !registered(code).every(isNumber) || !codes.some(it => it.label);
+    const counts = (code: PrintedCode) =>
+      !registered(code).every(isNumber) || !codes.some(it => it.label);
     return own.find(code => code.label) ?? own.find(counts);
   };
   const owns = pages.map(ownOn);
@@ -41,7 +47,9 @@ export function checkCodes(pages: PageReading[], sample: Pick<Sample, 'id' | 'co
   const companions = new Set(
     pages.flatMap(({ codes }, index) => {
       const own = owns[index];
-      return own ? codes.filter(code => isCompanion(code, own)).map(code => `${code.label} ${code.readings}`) : [];
+      return own
+        ? codes.filter(code => isCompanion(code, own)).map(code => `${code.label} ${code.readings}`)
+        : [];
     })
   );
 

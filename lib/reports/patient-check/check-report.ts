@@ -10,10 +10,14 @@ import { pagesInWords, type Compared, type Comparison, type Doubt } from './doub
 import { sameName, sexOfTitle } from './names';
 import type { PageReading } from './read-pages';
 
-/** The details that say whose sample it is. A report is checked again when one of them changes. */
-export const IDENTIFIERS = ['code', 'patientName', 'patientAge', 'patientSex'] as const;
+type Identified = Pick<
+  Sample,
+  'id' | 'code' | 'patientName' | 'patientAge' | 'patientSex' | 'collectedAt'
+>;
 
-type Identified = Pick<Sample, (typeof IDENTIFIERS)[number] | 'id' | 'collectedAt'>;
+/** The details that say whose sample it is. A report is checked again when they change. */
+export const identityOf = ({ id, code, patientName, patientAge, patientSex }: Identified): string =>
+  JSON.stringify([id, code, patientName, patientAge, patientSex]);
 
 export interface Evidence {
   pages: PageReading[];
@@ -28,16 +32,28 @@ function compareName(page: PageReading, { patientName }: Identified): Compared {
   const stranger = page.names.find(readings => !readings.some(fits))?.[0];
   const own = [...page.names.flat(), ...page.possibleNames].find(fits);
   const printed = stranger ?? own ?? page.likelyNames[0] ?? null;
-  return { label: 'Name', registered: patientName, printed, differs: printed !== null && printed !== own };
+  return {
+    label: 'Name',
+    registered: patientName,
+    printed,
+    differs: printed !== null && printed !== own,
+  };
 }
 
 function compareAgeAndSex(page: PageReading, sample: Identified, name: string | null): Compared[] {
   const { patientAge, patientSex, collectedAt } = sample;
   const registered = ageSpan(patientAge ?? '');
-  const inMonths = page.monthsOrMale && registered && agesAgree(registered, ageSpan(`${page.age} m`)!);
+  const inMonths =
+    page.monthsOrMale && registered && agesAgree(registered, ageSpan(`${page.age} m`)!);
   const age = inMonths ? `${page.age} months` : page.age;
-  const span = age ? ageSpan(age) : page.birthYear ? ageIfBornIn(page.birthYear, collectedAt) : null;
-  const sex = inMonths ? page.labelledSex : (page.sex ?? (patientSex === 'O' ? null : sexOfTitle(name ?? '')));
+  const span = age
+    ? ageSpan(age)
+    : page.birthYear
+      ? ageIfBornIn(page.birthYear, collectedAt)
+      : null;
+  const sex = inMonths
+    ? page.labelledSex
+    : (page.sex ?? (patientSex === 'O' ? null : sexOfTitle(name ?? '')));
   return [
     {
       label: 'Age',
@@ -54,13 +70,21 @@ function compareAgeAndSex(page: PageReading, sample: Identified, name: string | 
   ];
 }
 
-const listed = (codes: string[]) => codes.slice(0, 3).join(', ') + (codes.length > 3 ? ' and more' : '');
+const listed = (codes: string[]) =>
+  codes.slice(0, 3).join(', ') + (codes.length > 3 ? ' and more' : '');
 
-function comparePage(page: PageReading, { own, others }: PageCodes, sample: Identified): Compared[] {
+function comparePage(
+  page: PageReading,
+  { own, others }: PageCodes,
+  sample: Identified
+): Compared[] {
   const name = compareName(page, sample);
   const printed = listed(own ? [own, ...others] : others) || null;
   // On a page that names nobody, an age or a sex is part of some explanation.
-  const about = name.printed || printed ? page : { ...page, age: null, sex: null, birthYear: null, monthsOrMale: false };
+  const about =
+    name.printed || printed
+      ? page
+      : { ...page, age: null, sex: null, birthYear: null, monthsOrMale: false };
   return [
     name,
     ...compareAgeAndSex(about, sample, name.printed),
@@ -71,32 +95,46 @@ function comparePage(page: PageReading, { own, others }: PageCodes, sample: Iden
 function aboutCodes(code: string, codes: PageCodes[]): string | false {
   const others = listed(uniq(codes.flatMap(page => page.others)));
   if (codes.some(page => page.own)) return others !== '' && `This PDF also mentions ${others}.`;
-  return others ? `This PDF mentions ${others}, not ${code}.` : `This PDF does not mention ${code}.`;
+  return others
+    ? `This PDF mentions ${others}, not ${code}.`
+    : `This PDF does not mention ${code}.`;
 }
 
 function aboutPatient(name: string, comparisons: Comparison[]): string | false {
-  const details = comparisons.flatMap(({ pages, details }) => details.map(it => ({ ...it, pages })));
-  const wrong = ['Name', 'Sex', 'Age'].flatMap(label => details.filter(it => it.differs && it.label === label))[0];
+  const details = comparisons.flatMap(({ pages, details }) =>
+    details.map(it => ({ ...it, pages }))
+  );
+  const wrong = ['Name', 'Sex', 'Age'].flatMap(label =>
+    details.filter(it => it.differs && it.label === label)
+  )[0];
   if (wrong) {
     const { label, pages, printed, registered } = wrong;
     return `The ${label.toLowerCase()} on ${pagesInWords(pages)} is ${printed}, not ${registered}.`;
   }
-  return !details.some(it => it.label === 'Name' && it.printed) && `${name} was not found in it as the patient.`;
+  return (
+    !details.some(it => it.label === 'Name' && it.printed) &&
+    `${name} was not found in it as the patient.`
+  );
 }
 
 /**
  * The one rule for whose report a PDF is. It must give the sample's code and the patient's name, and
  * no page may give another code, name, age or sex. Null means that it is this sample's.
  */
-export function checkReport({ pages, owners, publishedBefore }: Evidence, sample: Identified): Doubt | null {
+export function checkReport(
+  { pages, owners, publishedBefore }: Evidence,
+  sample: Identified
+): Doubt | null {
   const codes = checkCodes(pages, sample, owners ?? new Map());
   const compared = pages
     .map((page, index) => ({ page: index + 1, details: comparePage(page, codes[index]!, sample) }))
     .filter(({ details }) => details.some(it => it.printed));
-  const comparisons = Object.values(groupBy(compared, it => JSON.stringify(it.details))).map(alike => ({
-    pages: alike.map(it => it.page),
-    details: alike[0]!.details,
-  }));
+  const comparisons = Object.values(groupBy(compared, it => JSON.stringify(it.details))).map(
+    alike => ({
+      pages: alike.map(it => it.page),
+      details: alike[0]!.details,
+    })
+  );
   const pictures = pages.flatMap((page, index) => (page.picture ? index + 1 : []));
   const reasons = [
     publishedBefore && 'This is the very file that was published for this sample before.',

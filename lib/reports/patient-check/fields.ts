@@ -36,7 +36,10 @@ function endedAtCode(field: Field): Field[] {
   const isCode = ['sample', 'reference', 'other'].includes(field.label?.kind ?? '');
   const [, code, rest] = (isCode && /^(\S*\d\S*) (.*\p{L}{2}.*)/u.exec(field.text)) || [];
   if (!code || !rest) return [field];
-  return [{ ...field, text: code }, { ...field, label: null, text: rest, joined: true }];
+  return [
+    { ...field, text: code },
+    { ...field, label: null, text: rest, joined: true },
+  ];
 }
 
 function fieldsIn(cell: Cell): Field[] {
@@ -46,7 +49,10 @@ function fieldsIn(cell: Cell): Field[] {
     const labels = labelsIn(part.trimEnd());
     return [null, ...labels].flatMap((label, at) => {
       const [start, end] = [index + (label?.start ?? 0), labels[at]?.start ?? part.length];
-      const text = part.slice(label?.end ?? 0, end).replace(/_{2,}|\.{3,}/g, ' ').trim();
+      const text = part
+        .slice(label?.end ?? 0, end)
+        .replace(/_{2,}|\.{3,}/g, ' ')
+        .trim();
       const place = { left: xAt(start), right: xAt(index + end), joined: start > 0 };
       return label || text ? endedAtCode({ label, text, values: [], ...place }) : [];
     });
@@ -76,20 +82,25 @@ function placesOfValue(field: Field): (Field | undefined)[] {
   if (text) return [];
   // In a row of headings, a heading that is not known here is still not its neighbour's value.
   const heads = isFree(below) && (!label?.colon || !isFree(after));
-  const amongHeadings = heads && [before, after?.after].some(it => it?.label && !it.text && isFree(it.below));
+  const amongHeadings =
+    heads && [before, after?.after].some(it => it?.label && !it.text && isFree(it.below));
   return amongHeadings ? [below] : [after, heads ? below : undefined];
 }
 
 /** A page's text as labels and their values, whether a value follows its label or is under it. */
 export function fieldsOn({ lines }: PrintedPage): Field[] {
-  const rows = lines.map(line => ({ ...line, fields: withColonsJoined(line.cells).flatMap(fieldsIn) }));
+  const rows = lines.map(line => ({
+    ...line,
+    fields: withColonsJoined(line.cells).flatMap(fieldsIn),
+  }));
   linkNeighbours(rows);
   const fields = rows.flatMap(row => row.fields);
   const labelled = fields.filter(field => field.label);
   for (const field of labelled) field.values = placesOfValue(field).filter(isFree);
   for (const field of labelled) {
     // A label beside a value has a better claim to it than one above, or than a signatory's role.
-    for (const value of field.values) if (!value.owner || value === field.after) value.owner = field;
+    for (const value of field.values)
+      if (!value.owner || value === field.after) value.owner = field;
   }
   for (const field of labelled) {
     field.values = field.text ? [field] : field.values.filter(value => value.owner === field);

@@ -92,8 +92,12 @@ export function labelsIn(cell: string): Label[] {
     (text, { start, end }) => text.slice(0, start) + '_'.repeat(end - start) + text.slice(end),
     cell
   );
-  const unknown = [...masked.matchAll(UNKNOWN)].map(
-    ({ 0: text, index: start }): Label => ({ kind: 'unknown', text, colon: true, start, end: start + text.length })
-  );
+  const unknown = [...masked.matchAll(UNKNOWN)].map(({ 0: text, index: start }): Label => ({
+    kind: 'unknown',
+    text,
+    colon: true,
+    start,
+    end: start + text.length,
+  }));
   return [...known, ...unknown].sort((a, b) => a.start - b.start);
 }

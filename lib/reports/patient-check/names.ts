@@ -4,7 +4,8 @@ import { searchWords } from '@/lib/text';
 /** Titles wherever they stand, as in "IYER, Mrs Divya". */
 const TITLES = /^(mr|mrs|ms|miss|mx|smt|shrimati|srimati|dr|prof|master|mstr|mast|mst)$/;
 /** Titles only at the start: each is also a name, or part of one. */
-const OPENING_TITLES = /^(shri|sri|shree|sh|kumari|kum|km|baby|baba|thiru|tmt|selvi|sr|sister|fr|rev|capt|col|maj|lt|adv|er)$/;
+const OPENING_TITLES =
+  /^(shri|sri|shree|sh|kumari|kum|km|baby|baba|thiru|tmt|selvi|sr|sister|fr|rev|capt|col|maj|lt|adv|er)$/;
 const SHORT_FORMS: [RegExp, string][] = [
   [/^(md|mohd)$/, '^m[ou]h[ae]mm?[ae]d$'],
   [/^kr$/, '^kumar$'],
@@ -37,7 +38,7 @@ const splitInitials = (words: string[], others: string[]) =>
 /** Joins the neighbours that the other name writes as one word: Raj Kumar and Rajkumar. */
 function joinedLike(words: string[], others: string[]): string[] {
   const joined: string[] = [];
-  for (let at = 0; at < words.length; ) {
+  for (let at = 0; at < words.length;) {
     const run = (length: number) => words.slice(at, at + length).join('');
     const length = [3, 2].find(it => others.includes(run(it))) ?? 1;
     joined.push(run(length));
@@ -71,7 +72,8 @@ function sameWords(first: string[], second: string[]): boolean {
   if (restA.length > 0 && restB.length > 0) return false;
   // One of the two may leave out an initial or a middle name, but not a first or last name.
   const [extra, longer] = restA.length > 0 ? [restA, a] : [restB, b];
-  const isMiddle = (word: string) => shared > 1 && !/\d|^twin$/.test(word) && longer.slice(1, -1).includes(word);
+  const isMiddle = (word: string) =>
+    shared > 1 && !/\d|^twin$/.test(word) && longer.slice(1, -1).includes(word);
   return extra.every(word => isInitial(word) || isMiddle(word));
 }
 

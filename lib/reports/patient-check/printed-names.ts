@@ -10,14 +10,18 @@ const NAME_AT_START = new RegExp(
   String.raw`^(?:(?:b ?/ ?o\b\.?|\(?twin\W?\w{1,3}\b\)?|\((?:mrs?|ms|miss|dr)\.?\)|${WORD}(?![\p{L}\p{M}'’.-]*[/_]?\d{4}))[ ,.]*)+`,
   'iu'
 );
-const CAPITALISED_RUN = new RegExp(String.raw`(?<![\p{L}\d])${CAPITALISED}(?:(?:,| \.)? ${CAPITALISED})*`, 'gu');
+const CAPITALISED_RUN = new RegExp(
+  String.raw`(?<![\p{L}\d])${CAPITALISED}(?:(?:,| \.)? ${CAPITALISED})*`,
+  'gu'
+);
 const RELATIVE = new RegExp(`${RELATION.source}[^,(\\d]*`, 'gi');
 
 const isReportWord = (word: string) => REPORT_WORDS.has(searchWords(word).join(''));
 const tidy = (name: string) => name.replace(/ +\./g, '.').replace(/[ ,-]+$/, '');
 
 export const withoutRelatives = (text: string) => text.replace(RELATIVE, ' ');
-export const hasTitle = (name: string) => /^(?:mrs?|ms|miss|smt|shri|master|baby|b\/o)\b[. ]+\S/i.test(name);
+export const hasTitle = (name: string) =>
+  /^(?:mrs?|ms|miss|smt|shri|master|baby|b\/o)\b[. ]+\S/i.test(name);
 
 /** The name that a label's value starts with, or '' if it starts with something else. */
 export function nameAtStart(value: string): string {
@@ -30,8 +34,18 @@ export function nameAtStart(value: string): string {
 
 /** The runs of capitalised words in text that has no label. Any of them could be a name. */
 export const possibleNames = (text: string): string[] =>
-  (withoutRelatives(text).replace(/\bpage \d+/gi, '#').match(CAPITALISED_RUN) ?? [])
-    .flatMap(run => run.split(' ').map(word => (isReportWord(word) ? '|' : word)).join(' ').split('|'))
+  (
+    withoutRelatives(text)
+      .replace(/\bpage \d+/gi, '#')
+      .match(CAPITALISED_RUN) ?? []
+  )
+    .flatMap(run =>
+      run
+        .split(' ')
+        .map(word => (isReportWord(word) ? '|' : word))
+        .join(' ')
+        .split('|')
+    )
     .map(name => tidy(name.trim()))
     .filter(name => /\p{L}{2}/u.test(name));
 

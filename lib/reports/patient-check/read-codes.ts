@@ -42,7 +42,10 @@ function codesIn(field: Field): PrintedCode[] {
   // The label may be the code's own letters, as in "SID 1042".
   if (/^[A-Z]+$/.test(label.text) && !label.colon) readings.push(`${label.text} ${first[0]}`);
   const rest = lettered.filter(it => !it.some(code => first.includes(code)));
-  return [{ readings, label: label.kind === 'sample' ? label.text.toLowerCase() : null }, ...unlabelled(rest)];
+  return [
+    { readings, label: label.kind === 'sample' ? label.text.toLowerCase() : null },
+    ...unlabelled(rest),
+  ];
 }
 
 /** A number is left out where it is labelled as something else, such as a bill or a result. */

@@ -14,7 +14,11 @@ export interface PageReading extends PrintedPatient {
 
 export function readPage(page: PrintedPage): PageReading {
   const fields = fieldsOn(page);
-  return { ...readPatient(fields), codes: readCodes(fields), picture: !page.blank && fields.length === 0 };
+  return {
+    ...readPatient(fields),
+    codes: readCodes(fields),
+    picture: !page.blank && fields.length === 0,
+  };
 }
 
 /** Every code that a report could be naming, to look up among those that are registered. */

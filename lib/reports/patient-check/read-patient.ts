@@ -5,7 +5,13 @@ import { searchWords } from '@/lib/text';
 import { findAgeWithSex, findSex, readAgeAndSex, type AgeAndSex } from './ages';
 import { labelOf, type Field } from './fields';
 import type { LabelKind } from './labels';
-import { hasTitle, isWhollyAName, nameAtStart, possibleNames, withoutRelatives } from './printed-names';
+import {
+  hasTitle,
+  isWhollyAName,
+  nameAtStart,
+  possibleNames,
+  withoutRelatives,
+} from './printed-names';
 
 /** What a page says about whom it is for. */
 export interface PrintedPatient extends AgeAndSex {
@@ -26,22 +32,33 @@ const isFree = (field?: Field): field is Field => Boolean(field && !labelOf(fiel
 const isDoctor = (name: string) => /^(dr|prof)\b/i.test(name);
 const ofKind = (fields: Field[], kind: LabelKind) => fields.filter(it => it.label?.kind === kind);
 const valuesOf = (fields: Field[], kind: LabelKind) =>
-  ofKind(fields, kind).filter(field => !headsResults(field)).flatMap(field => field.values.map(value => value.text));
+  ofKind(fields, kind)
+    .filter(field => !headsResults(field))
+    .flatMap(field => field.values.map(value => value.text));
 
 /** A table of results or of normal ranges can have a column called Name, Age or Sex. */
 function headsResults(field: Field): boolean {
   if (field.label?.colon || field.text) return false;
   const row = [field.before, field.after, field.after?.after];
-  return row.some(it => isFreeOrOwn(it, field) && /\b(results?|units?|values?|ranges?|intervals?|control)\b|\/[dm]?l\b/i.test(it.text));
+  return row.some(
+    it =>
+      isFreeOrOwn(it, field) &&
+      /\b(results?|units?|values?|ranges?|intervals?|control)\b|\/[dm]?l\b/i.test(it.text)
+  );
 }
 
-const isFreeOrOwn = (it: Field | undefined, field: Field): it is Field => it?.owner === field || isFree(it);
+const isFreeOrOwn = (it: Field | undefined, field: Field): it is Field =>
+  it?.owner === field || isFree(it);
 
 /** A long name runs on under its own start. */
 function readingsOf(value: Field): string[] {
   const { text, below } = value;
   const name = nameAtStart(text);
-  return name && isFree(below) ? uniq([name, nameAtStart(`${text} ${below.text}`)]) : name ? [name] : [];
+  return name && isFree(below)
+    ? uniq([name, nameAtStart(`${text} ${below.text}`)])
+    : name
+      ? [name]
+      : [];
 }
 
 interface Naming {
@@ -58,31 +75,45 @@ function labelledNames(fields: Field[]): Naming[] {
   const isOthers = ({ field: { label, above }, readings }: Naming) =>
     /^name$/i.test(label?.text ?? '') &&
     ((found.length > 1 && isDoctor(readings[0]!)) ||
-      (['person', 'role'].includes(above?.label?.kind ?? '') && above?.values.every(it => !nameAtStart(it.text) && !/self/i.test(it.text))));
+      (['person', 'role'].includes(above?.label?.kind ?? '') &&
+        above?.values.every(it => !nameAtStart(it.text) && !/self/i.test(it.text))));
   const [given, surname] = [valuesOf(fields, 'givenName'), valuesOf(fields, 'surname')];
-  const whole = [given[0], surname[0]].map(part => nameAtStart(part ?? '')).join(' ').trim();
+  const whole = [given[0], surname[0]]
+    .map(part => nameAtStart(part ?? ''))
+    .join(' ')
+    .trim();
   const [field] = [...ofKind(fields, 'givenName'), ...ofKind(fields, 'surname')];
   const named = found.filter(it => !isOthers(it));
   if (!field || !whole) return named;
   if (given[0] && surname[0]) return [...named, { field, readings: [whole] }];
-  return named.map(it => ({ ...it, readings: it.readings.flatMap(name => [`${name} ${whole}`, name]) }));
+  return named.map(it => ({
+    ...it,
+    readings: it.readings.flatMap(name => [`${name} ${whole}`, name]),
+  }));
 }
 
 /** A name with no label is known by the age and sex straight after it. */
 function namesByAge(fields: Field[]): Naming[] {
   return fields.filter(isFree).flatMap(field => {
     const { after } = field;
-    const text = withoutRelatives(field.text) + (isFree(after) && after.joined ? ` / ${after.text}` : '');
+    const text =
+      withoutRelatives(field.text) + (isFree(after) && after.joined ? ` / ${after.text}` : '');
     const found = findAgeWithSex(text);
     if (!found) return [];
     const lead = text.slice(0, found.start).replace(/(?:[ ,/(–-]|\b(?:an?|aged)\b)+$/, '');
     const name = possibleNames(lead).pop();
-    if (name && searchWords(lead).pop() === searchWords(name).pop() && (hasTitle(name) || isWhollyAName(name))) {
+    if (
+      name &&
+      searchWords(lead).pop() === searchWords(name).pop() &&
+      (hasTitle(name) || isWhollyAName(name))
+    ) {
       return /^\s*(?:[a-zµ%]+\/|%)/i.test(text.slice(found.end)) ? [] : { field, readings: [name] };
     }
     const alone = !lead && /y|male/i.test(text.slice(found.start, found.end));
     const beside = [field.before, field.above].find(it => isFree(it) && isWhollyAName(it.text));
-    return beside && (alone || (!lead && field.joined)) ? { field, readings: [nameAtStart(beside.text)] } : [];
+    return beside && (alone || (!lead && field.joined))
+      ? { field, readings: [nameAtStart(beside.text)] }
+      : [];
   });
 }
 
@@ -91,7 +122,8 @@ function likelyNames(fields: Field[]): string[] {
   const marks = (field?: Field) =>
     field &&
     (['age', 'sex', 'born', 'sample', 'reference'].includes(field.label?.kind ?? '') ||
-      (isFree(field) && (/^[A-Z/-]*\d[\d/-]{3,}$/.test(field.text) || findAgeWithSex(field.text)?.start === 0)));
+      (isFree(field) &&
+        (/^[A-Z/-]*\d[\d/-]{3,}$/.test(field.text) || findAgeWithSex(field.text)?.start === 0)));
   return fields.filter(isFree).flatMap(field => {
     const names = possibleNames(field.text);
     const bare = field.text.replace(/[ ,/(–-]*\b[A-Z/-]*\d[\d/-]{3,}\b[ ,/)–-]*/, '');
@@ -103,7 +135,10 @@ function likelyNames(fields: Field[]): string[] {
 /** The age and sex that are printed with a name, and have no label of their own. */
 function besideName(field: Field): AgeAndSex[] {
   return [field, ...field.values].flatMap(value => {
-    const rows = [[value, value.after, value.after?.after], [value.below, value.below?.after]];
+    const rows = [
+      [value, value.after, value.after?.after],
+      [value.below, value.below?.after],
+    ];
     return rows.flatMap((row): AgeAndSex | [] => {
       const text = row.flatMap(it => (it === value || isFree(it) ? it.text : [])).join(' / ');
       const years = /(?<![\d.-])\d{1,3} ?(?:y|yrs?|years?)\b/i.exec(text)?.[0] ?? null;
@@ -126,13 +161,18 @@ export function readPatient(fields: Field[]): PrintedPatient {
     ...named.flatMap(it => findAgeWithSex(it.field.text) ?? []),
     ...ages.slice(0, 2).map(readAgeAndSex),
     ...named.flatMap(it => besideName(it.field)),
-    ...unnamed.filter(it => isWhollyAName(it.text) || possibleNames(it.text).some(hasTitle)).slice(0, 3).flatMap(besideName),
+    ...unnamed
+      .filter(it => isWhollyAName(it.text) || possibleNames(it.text).some(hasTitle))
+      .slice(0, 3)
+      .flatMap(besideName),
   ];
   const birthYear = /\b(?:19|20)\d\d\b/.exec(valuesOf(fields, 'born')[0] ?? '')?.[0];
   return {
     names: named.map(it => it.readings),
     likelyNames: likelyNames(unnamed).filter(name => !isDoctor(name)),
-    possibleNames: uniq(unnamed.flatMap(it => possibleNames(it.text))).filter(name => !isDoctor(name)),
+    possibleNames: uniq(unnamed.flatMap(it => possibleNames(it.text))).filter(
+      name => !isDoctor(name)
+    ),
     age: details.find(it => it.age)?.age ?? null,
     sex: details.find(it => it.sex)?.sex ?? null,
     monthsOrMale: /^\d+ ?m$/i.test(ages[0] ?? ''),

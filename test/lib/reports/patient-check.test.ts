@@ -12,9 +12,20 @@ import { sameName } from '@/lib/reports/patient-check/names';
 import { readPage } from '@/lib/reports/patient-check/read-pages';
 import { addField, instructions, pdfOf, scanned } from '@/test/support/pdfs';
 
-const DIVYA = { id: 'divya', code: 'BX-5004', patientName: 'Divya Iyer', patientAge: '23', patientSex: 'F', collectedAt: Date.UTC(2027, 0, 9) };
+const DIVYA = {
+  id: 'divya',
+  code: 'BX-5004',
+  patientName: 'Divya Iyer',
+  patientAge: '23',
+  patientSex: 'F',
+  collectedAt: Date.UTC(2027, 0, 9),
+};
 const HERS = 'Patient: Divya Iyer\tAge/Sex: 23 Y / F\nSample ID: BX-5004';
-const OWNERS = new Map([['BX-4001', 'another'], ['88731', 'another'], ['BX-5040', 'divya']]);
+const OWNERS = new Map([
+  ['BX-4001', 'another'],
+  ['88731', 'another'],
+  ['BX-5040', 'divya'],
+]);
 
 /** A page from its text, in which a tab starts the next column. */
 const pageOf = (text: string) =>
@@ -23,10 +34,14 @@ const pageOf = (text: string) =>
     lines: text.split('\n').map((line, row) => ({
       y: row * 14,
       height: 11,
-      cells: line.split('\t').map((cell, at) => ({ text: cell, left: at * 200, right: at * 200 + cell.length * 5 })).filter(cell => cell.text),
+      cells: line
+        .split('\t')
+        .map((cell, at) => ({ text: cell, left: at * 200, right: at * 200 + cell.length * 5 }))
+        .filter(cell => cell.text),
     })),
   });
-const doubtOf = (texts, sample = {}) => checkReport({ pages: [texts].flat().map(pageOf), owners: OWNERS }, { ...DIVYA, ...sample });
+const doubtOf = (texts, sample = {}) =>
+  checkReport({ pages: [texts].flat().map(pageOf), owners: OWNERS }, { ...DIVYA, ...sample });
 
 test("another patient's report under the right code shows both names", () => {
   expect(doubtOf('Mr Ramesh Chandra 67 Y / Male, Sample ID: BX-5004')).toEqual({
@@ -125,7 +140,9 @@ test.each([
   ['under a day', 'F', 'Age: 24 Y', false],
   [null, null, 'Age/Sex: 67 Y / M', true],
 ])('registered as %s %s, %j fits: %s', (patientAge, patientSex, text, fits) =>
-  expect(doubtOf(`Patient: Divya Iyer\nSample: BX-5004\n${text}`, { patientAge, patientSex }) === null).toBe(fits)
+  expect(
+    doubtOf(`Patient: Divya Iyer\nSample: BX-5004\n${text}`, { patientAge, patientSex }) === null
+  ).toBe(fits)
 );
 
 test.each([
@@ -143,7 +160,9 @@ test.each([
   ['Divya Iyer', 'D I', false],
   ['Divya Iyer', 'R. Iyer', false],
   ['B/O Mira Rao Twin 1', 'B/O Mira Rao Twin 2', false],
-])('%s and %s are one name: %s', (a, b, same) => expect([sameName(a, b), sameName(b, a)]).toEqual([same, same]));
+])('%s and %s are one name: %s', (a, b, same) =>
+  expect([sameName(a, b), sameName(b, a)]).toEqual([same, same])
+);
 
 test('a name fits itself in any order and case, and never with a letter added', () => {
   const words = fc.shuffledSubarray(['Divya', 'Iyer', 'Anand', 'Rao', 'Lakshmi'], { minLength: 1 });
@@ -157,21 +176,42 @@ test('a name fits itself in any order and case, and never with a letter added', 
 });
 
 test('no text is taken for her report, or breaks the check', () => {
-  const pieces = ['Name', 'Age', ':', '\t', '\n', ' ', '9 M', 'Mr', 'Sample ID', 'BX-5004', '|', 'Iyer', '(', 'Sex'];
+  const pieces = [
+    'Name',
+    'Age',
+    ':',
+    '\t',
+    '\n',
+    ' ',
+    '9 M',
+    'Mr',
+    'Sample ID',
+    'BX-5004',
+    '|',
+    'Iyer',
+    '(',
+    'Sex',
+  ];
   fc.assert(
-    fc.property(fc.array(fc.oneof(fc.constantFrom(...pieces), fc.string()), { maxLength: 30, size: 'max' }), parts => {
-      expect(doubtOf(parts.join(''))).not.toBeNull();
-    })
+    fc.property(
+      fc.array(fc.oneof(fc.constantFrom(...pieces), fc.string()), { maxLength: 30, size: 'max' }),
+      parts => {
+        expect(doubtOf(parts.join(''))).not.toBeNull();
+      }
+    )
   );
 });
 
-test('pages are listed in runs', () => expect([[2], [1, 2, 3, 7]].map(pagesInWords)).toEqual(['page 2', 'pages 1–3, 7']));
+test('pages are listed in runs', () =>
+  expect([[2], [1, 2, 3, 7]].map(pagesInWords)).toEqual(['page 2', 'pages 1–3, 7']));
 
 describe('in a real PDF', () => {
   const at = (x, y, words) => `BT /F 10 Tf ${x} ${y} Td (${words}) Tj ET `;
-  const messageOf = async pdf => checkReport({ ...(await readReport(await pdf)), owners: OWNERS }, DIVYA)?.message;
+  const messageOf = async pdf =>
+    checkReport({ ...(await readReport(await pdf)), owners: OWNERS }, DIVYA)?.message;
   const labels = at(50, 500, 'Patient') + at(50, 485, 'Doctor') + at(300, 500, 'Sample ID');
-  const form = (patient, doctor) => labels + at(120, 485, doctor) + at(380, 500, 'BX-5004') + at(120, 500.8, patient);
+  const form = (patient, doctor) =>
+    labels + at(120, 485, doctor) + at(380, 500, 'BX-5004') + at(120, 500.8, patient);
 
   test.each([
     ['upright', '', 0],

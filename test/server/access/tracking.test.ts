@@ -43,6 +43,7 @@ test('who may call reports', async () => {
     publish: STAFF,
     publishMany: STAFF,
     match: STAFF,
+    editReported: STAFF,
     previewLetterhead: ['admin'],
     activateLetterhead: ['admin'],
   });

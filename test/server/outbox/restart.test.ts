@@ -6,7 +6,7 @@ import { closeApps, eventually, openApp } from '@/test/support/app';
 import { storedTexts } from '@/test/support/chat';
 import { freshLab } from '@/test/support/lab';
 import { openLink } from '@/test/support/link';
-import { textPdf } from '@/test/support/pdfs';
+import { reportText, textPdf } from '@/test/support/pdfs';
 import { CONTENT } from '@/test/support/quotes';
 import { deskOf, entryFor, eventsOf, storedSample } from '@/test/support/tracking';
 
@@ -18,7 +18,7 @@ test('messages, quotes and handovers go out after a restart, with no screen open
   await desk.register(entryFor(lab.lakeview, 'R-1'));
   const [{ id }] = (await db.collection('samples').get()).docs;
   await desk.move('receive', await storedSample(id));
-  await desk.publish({ id }, await textPdf('Sample R-1'));
+  await desk.publish({ id }, await textPdf(reportText('R-1')));
 
   const { session, handset, kill } = await openApp(lab.client, { link });
   await link.close();

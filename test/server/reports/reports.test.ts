@@ -19,7 +19,7 @@ import { samplesOf } from '@/services/samples/store';
 import { mediaOf } from '@/services/session/session';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
-import { lockedPdf, photo, textPdf } from '@/test/support/pdfs';
+import { lockedPdf, photo, reportText, textPdf } from '@/test/support/pdfs';
 import { deskOf, eventsOf, notificationsFor, request, storedSample } from '@/test/support/tracking';
 
 let lab, agent, client, desk;
@@ -36,12 +36,12 @@ const bytesAt = async link => Buffer.from(await (await fetch(await link)).arrayB
 
 async function ready(code) {
   const sample = await received(code);
-  await desk.publish(sample, await textPdf(`Sample ${code}`));
+  await desk.publish(sample, await textPdf(reportText(code)));
   return storedSample(sample.id);
 }
 
 test('with no letterhead, the upload itself is published, once', async () => {
-  const [sample, pdf] = [await received('P-1'), await textPdf('Sample P-1')];
+  const [sample, pdf] = [await received('P-1'), await textPdf(reportText('P-1'))];
   const path = await desk.upload(pdf);
   for (const _retry of [1, 2]) expect(await desk.publish(sample, path)).toEqual({ doubt: null });
   expect((await storedSample(sample.id)).parts[0]).toMatchObject({
@@ -52,14 +52,12 @@ test('with no letterhead, the upload itself is published, once', async () => {
   expect((await eventsOf(sample)).slice(2)).toMatchObject([
     { status: 'report_ready', confirmedByAgent: false },
   ]);
-  await expect(desk.publish(await received('P-2'), path, { confirmed: true })).rejects.toThrow(
-    'already in use'
-  );
+  await expect(desk.publish(await received('P-2'), path)).rejects.toThrow('already in use');
 });
 
 test('the plain copy is byte for byte the upload, beside a stamped one', async () => {
   await addLetterhead(lab.admin);
-  const [sample, pdf] = [await received('P-3'), await lockedPdf('Sample P-3')];
+  const [sample, pdf] = [await received('P-3'), await lockedPdf(reportText('P-3'))];
   await desk.publish(sample, pdf);
   const [report] = (await storedSample(sample.id)).parts;
   expect((await bytesAt(linkFor(client, report.plainPath))).equals(pdf)).toBe(true);
@@ -73,12 +71,11 @@ test('the plain copy is byte for byte the upload, beside a stamped one', async (
 
 test("another sample's code needs the agent's word, which the event records", async () => {
   const [sample] = await Promise.all([received('LV-12'), received('LV-123')]);
-  const path = await desk.upload(await textPdf('Sample LV-123'));
-  expect(await desk.publish(sample, path)).toEqual({
-    doubt: 'This PDF mentions LV-123, not LV-12.',
-  });
+  const path = await desk.upload(await textPdf(reportText('LV-123')));
+  const { doubt } = await desk.publish(sample, path);
+  expect(doubt.message).toBe('This PDF mentions LV-123, not LV-12.');
   expect(await storedSample(sample.id)).toEqual(sample);
-  await desk.publish(sample, path, { confirmed: true });
+  await desk.publish(sample, path, { vouchedFor: doubt.key });
   expect((await eventsOf(sample)).pop()).toMatchObject({ kind: 'publish', confirmedByAgent: true });
 });
 
@@ -88,12 +85,12 @@ test.each([
   ['a picture, not a PDF', photo],
 ])('a file refused for "%s" leaves the sample as it was', async (cause, make) => {
   const sample = await received(`F-${cause.length}`);
-  await expect(desk.publish(sample, await make(), { confirmed: true })).rejects.toThrow(cause);
+  await expect(desk.publish(sample, await make())).rejects.toThrow(cause);
   expect(await storedSample(sample.id)).toEqual(sample);
 });
 
 describe('an upload that is prepared before the tap', () => {
-  const first = ({ id }) => ({ sampleId: id, seenVersion: 0, confirmed: false });
+  const first = ({ id }) => ({ sampleId: id, seenVersion: 0 });
   const noteOn = async path => (await fileRef(path).get()).get('prepared');
   async function prepared(...pages) {
     const path = await desk.upload(await textPdf(...pages));
@@ -102,16 +99,19 @@ describe('an upload that is prepared before the tap', () => {
   }
 
   test('shows a client nothing until its copy is published, and then keeps no text', async () => {
-    const [sample, { path, copy }] = [await received('E-1'), await prepared('Sample E-1')];
+    const [sample, { path, copy }] = [await received('E-1'), await prepared(reportText('E-1'))];
     await expect(linkFor(client, copy)).rejects.toMatchObject({ kind: 'not_found' });
     for (const _retry of [1, 2]) expect(await desk.publish(sample, path)).toEqual({ doubt: null });
     expect((await storedSample(sample.id)).parts[0].letterheadPath).toBe(copy);
-    expect((await readReport(await bytesAt(linkFor(client, copy)))).text).toBe('Sample E-1');
+    expect((await readReport(await bytesAt(linkFor(client, copy)))).text).toBe(reportText('E-1'));
     expect(await noteOn(path)).toBeUndefined();
   });
 
   test('keeps no text if the tap overtakes the work', async () => {
-    const [sample, path] = [await received('E-8'), await desk.upload(await textPdf('E-8'))];
+    const [sample, path] = [
+      await received('E-8'),
+      await desk.upload(await textPdf(reportText('E-8'))),
+    ];
     const overtaken = await prepareUpload(await findUpload(path), lab.agent);
     await desk.publish(sample, path);
     await overtaken.keep();
@@ -119,14 +119,17 @@ describe('an upload that is prepared before the tap', () => {
   });
 
   test('is checked on every page against the samples that there are at the tap', async () => {
-    const [sample, { path }] = [await received('E-2'), await prepared('E-2', 'E-2', 'E-3')];
-    await received('E-3');
-    expect(await desk.publish(sample, path)).toEqual({ doubt: 'This PDF also mentions E-3.' });
+    const [sample, { path }] = [
+      await received('E-2'),
+      await prepared(reportText('E-2'), 'E-2', 'XE-3'),
+    ];
+    await received('XE-3');
+    expect((await desk.publish(sample, path)).doubt.message).toBe('This PDF also mentions XE-3.');
     expect(await storedSample(sample.id)).toEqual(sample);
   });
 
   test('is stamped again if the letterhead has changed', async () => {
-    const [sample, { path, copy }] = [await received('E-4'), await prepared('Sample E-4')];
+    const [sample, { path, copy }] = [await received('E-4'), await prepared(reportText('E-4'))];
     await addLetterhead(lab.admin);
     await desk.publish(sample, path);
     expect([path, copy]).not.toContain((await storedSample(sample.id)).parts[0].letterheadPath);
@@ -135,7 +138,13 @@ describe('an upload that is prepared before the tap', () => {
   test("becomes one patient's report, and only by the hand that uploaded it", async () => {
     const samples = await Promise.all(['E-5', 'E-6'].map(received));
     const { path } = await prepared('A report with no code');
-    const reports = samples.map(sample => ({ ...first(sample), path, confirmed: true }));
+    const reports = await Promise.all(
+      samples.map(async sample => ({
+        ...first(sample),
+        path,
+        vouchedFor: (await desk.publish(sample, path)).doubt.key,
+      }))
+    );
     await expect(
       (await openApp(lab.admin)).call(reportCalls.publish, reports[0])
     ).rejects.toMatchObject({ kind: 'not_found' });
@@ -148,7 +157,7 @@ describe('an upload that is prepared before the tap', () => {
   test('counts as published for a repeat that its own first try overtakes', async () => {
     const [sample, path] = [
       await received('E-20'),
-      await desk.upload(await textPdf('Sample E-20')),
+      await desk.upload(await textPdf(reportText('E-20'))),
     ];
     const reads = jest.spyOn(db, 'getAll').mockImplementationOnce(async (...refs) => {
       reads.mockRestore();
@@ -162,7 +171,7 @@ describe('an upload that is prepared before the tap', () => {
   });
 
   test('is refused once abandoned, and swept with its copy', async () => {
-    const [sample, { path, copy }] = [await received('E-7'), await prepared('Sample E-7')];
+    const [sample, { path, copy }] = [await received('E-7'), await prepared(reportText('E-7'))];
     for (const record of await db.getAll(fileRef(path), fileRef(copy))) {
       await record.ref.update({
         expiresAt: new Date(record.get('expiresAt').toMillis() - 3 * DAY),
@@ -184,7 +193,7 @@ describe('an upload that is prepared before the tap', () => {
       return draft.publish(first(sample));
     }
     await expect(tap(lockedPdf(sample.code, 'secret'))).rejects.toThrow('password');
-    expect(await tap(textPdf(sample.code))).toEqual({ doubt: null });
+    expect(await tap(textPdf(reportText(sample.code)))).toEqual({ doubt: null });
     expect((await storedSample(sample.id)).status).toBe('report_ready');
   });
 });
@@ -193,7 +202,7 @@ test('a correction needs a reason, is always announced, and leaves version 1 to 
   await db.doc(`users/${lab.colleague.id}`).update({ 'notifyPrefs.reportReady': false });
   const sample = await ready('C-1');
   const oldLink = await linkFor(client, sample.parts[0].letterheadPath);
-  const path = await desk.upload(await textPdf('Sample C-1, corrected'));
+  const path = await desk.upload(await textPdf(`${reportText('C-1')}, corrected`));
   await expect(desk.publish(sample, path)).rejects.toMatchObject({ field: 'reason' });
   await desk.publish(sample, path, { reason: 'Unit was wrong' });
 
@@ -266,11 +275,11 @@ test("a sample moved to another account leaves the first one's phones, links and
 test('of a batch, only sure matches are published, and a bad file stops nothing', async () => {
   const samples = await Promise.all(['K-12', 'K-123', 'K-7', 'K-8', 'K-9'].map(received));
   const pdfs = {
-    'one.pdf': textPdf('Sample K-123'),
+    'one.pdf': textPdf(reportText('K-123')),
     'K-12.pdf': textPdf('A report with no code'),
-    'K-7.pdf': textPdf('Sample K-8'),
+    'K-7.pdf': textPdf(reportText('K-8')),
     'locked.pdf': lockedPdf('K-9', 'secret'),
-    'stray.pdf': textPdf('Sample Z-1'),
+    'stray.pdf': textPdf(reportText('Z-1')),
   };
   const files = await Promise.all(
     Object.entries(pdfs).map(async ([name, pdf]) => desk.save(name, await pdf))
@@ -290,6 +299,6 @@ test('of a batch, only sure matches are published, and a bad file stops nothing'
     'It names K-7 and K-8.',
     expect.stringMatching('password'),
   ]);
-  batch.vouch(nameOnly.id, nameOnly.match.samples[0]);
+  batch.choose(nameOnly.id, nameOnly.candidates[0]);
   expect(await publishedCodes()).toEqual(['K-12', 'K-123']);
 });

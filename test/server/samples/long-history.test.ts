@@ -9,7 +9,7 @@ import { detailsOf } from '@/lib/desk/registration-form';
 import { MIME } from '@/lib/media/file-types';
 import { applyChange } from '@/lib/samples/change';
 import { freshLab } from '@/test/support/lab';
-import { textPdf } from '@/test/support/pdfs';
+import { reportText, textPdf } from '@/test/support/pdfs';
 import { entryFor, request, storedSample } from '@/test/support/tracking';
 
 let lab;
@@ -50,8 +50,13 @@ describe('after 100 later events', () => {
     const registration = request({ samples: [entryFor(lab.lakeview, 'OLD-1')] });
     const [{ sampleId }] = await run('register', registration);
     await run('receiveByCode', request({ codes: ['OLD-1'] }));
-    const path = await storeFile('report', lab.agent.id, await textPdf('Sample OLD-1'), MIME.pdf);
-    const publication = { sampleId, path, seenVersion: 0, confirmed: false };
+    const path = await storeFile(
+      'report',
+      lab.agent.id,
+      await textPdf(reportText('OLD-1')),
+      MIME.pdf
+    );
+    const publication = { sampleId, path, seenVersion: 0 };
     await run('publish', publication);
     await addLaterEvents(sampleId);
     expect(await run('register', registration)).toEqual([{ outcome: 'registered', sampleId }]);

@@ -15,7 +15,7 @@ import { rightsOf } from '@/lib/roles';
 import { sampleCalls } from '@/lib/samples/contract';
 import { closeApps, openApp } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
-import { textPdf } from '@/test/support/pdfs';
+import { reportText, textPdf } from '@/test/support/pdfs';
 import { everything } from '@/test/support/sweep';
 import { entryFor, eventsOf, request, storedSample } from '@/test/support/tracking';
 
@@ -36,8 +36,8 @@ const collected = (account = lab.lakeview) => addSample({ clientAccountId: accou
 const receipt = ({ id }) => request({ move: 'receive', samples: [{ id, seen: 'collected' }] });
 
 async function publish(sampleId, code) {
-  const path = await storeFile('report', system.id, await textPdf(`Sample ${code}`), MIME.pdf);
-  return reportOperations.publish.run(system, { sampleId, path, seenVersion: 0, confirmed: false });
+  const path = await storeFile('report', system.id, await textPdf(reportText(code)), MIME.pdf);
+  return reportOperations.publish.run(system, { sampleId, path, seenVersion: 0 });
 }
 
 test('an actor that is no user takes a sample to its report, and the client sees its name', async () => {

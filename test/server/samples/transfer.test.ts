@@ -14,7 +14,7 @@ import { movedSamplesOf } from '@/services/samples/moved-samples';
 import { samplesOf } from '@/services/samples/store';
 import { closeApps, openApp, until } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
-import { textPdf } from '@/test/support/pdfs';
+import { reportText, textPdf } from '@/test/support/pdfs';
 import { deskOf, entryFor, notificationsFor, request, storedSample } from '@/test/support/tracking';
 
 const RECALL = 'Report recalled: not your sample';
@@ -216,10 +216,7 @@ test('a withdrawn report waits in its Desk queue until it is corrected', async (
     reason: 'Wrong result',
   });
   await queued(true);
-  await deskOf(agent).publish(sample, await textPdf(sample.code), {
-    reason: 'Rerun',
-    confirmed: true,
-  });
+  await deskOf(agent).publish(sample, await textPdf(reportText(sample.code)), { reason: 'Rerun' });
   await queued(false);
   expect((await storedSample(sample.id)).parts).toMatchObject([{ correctedReason: 'Rerun' }]);
 });

@@ -1,0 +1,23 @@
+import { useFormContext } from 'react-hook-form';
+
+import { TextField } from '@/components/form/TextField';
+import { ScanButton } from '@/components/samples/ScanButton';
+
+export function CodeField() {
+  const { setValue } = useFormContext();
+  return (
+    <TextField
+      name="code"
+      next="patientName"
+      label="Sample code"
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      end={
+        <ScanButton
+          onCode={code => setValue('code', code, { shouldDirty: true, shouldValidate: true })}
+        />
+      }
+    />
+  );
+}
