@@ -3,7 +3,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { passesAll, type Filter } from '@/lib/live/query';
 import type { View } from '@/lib/live/view';
 
-import { periodOf, type SampleFilter } from './filter';
+import { ANY_DAY, periodOf, type SampleFilter } from './filter';
 import { referrerKey } from './referrers';
 import { patientKeys, samePatient } from './same-patient';
 import type { Sample } from './sample';
@@ -28,11 +28,12 @@ function conditions(filter: SampleFilter): Filter[] {
   return [...where, ['referrerKeys', 'array-contains', referrerKey(doctor, ward)]];
 }
 
-/** A period suits only a view that is in order of collection. */
-export const filtered = (view: View<Sample>, filter: SampleFilter): View<Sample> => ({
-  ...view,
-  where: [...(view.where ?? []), ...conditions(filter)],
-});
+/** Only a view that is in order of collection has an index for a period. */
+export function filtered(view: View<Sample>, filter: SampleFilter): View<Sample> {
+  const isDated = view.orderBy[0]?.[0] === 'collectedAt';
+  const narrowing = conditions(isDated ? filter : { ...filter, ...ANY_DAY });
+  return { ...view, where: [...(view.where ?? []), ...narrowing] };
+}
 
 export const passesFilter = (sample: Sample, filter: SampleFilter): boolean =>
   passesAll(sample, conditions(filter));

@@ -57,11 +57,10 @@ function indicSound(letter: string): string {
   return place === NUKTA ? '' : String.fromCharCode(code - place + (INDIC_ALIKE[place] ?? place));
 }
 
-const wordSound = (word: string) =>
+/** What the usual spellings of a search word have in common: lakshmi and laxmi give the same. */
+export const wordSound = (word: string): string =>
   [...KNOWN, ...RULES].reduce(
     (text, [pattern, sound]) => text.replace(pattern, sound),
     word.replace(INDIC, indicSound)
   );
 
-/** What the usual spellings of these search words have in common: Lakshmi and Laxmi give the same. */
-export const nameSound = (words: string[]): string => words.map(wordSound).join('');

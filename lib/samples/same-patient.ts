@@ -2,7 +2,7 @@ import { partition } from 'es-toolkit/array/partition';
 
 import { DAY } from '@/lib/time';
 
-import { nameSound } from './name-sound';
+import { wordSound } from './name-sound';
 import { ageInDays } from './patient';
 import type { Sample } from './sample';
 import { similarName, wholeName } from './search-by-name';
@@ -30,7 +30,8 @@ const IDENTIFIERS = [
 
 /** The name with each identifier, so that a number that a whole centre uses brings no strangers. */
 export function patientKeys(sample: Findable): string[] {
-  const letters = [...new Set(nameSound(nameOf(sample).words))].sort().join('');
+  // The name's letters alone, since its words may come in any order, joined or split.
+  const letters = [...new Set(nameOf(sample).words.map(wordSound).join(''))].sort().join('');
   return IDENTIFIERS.flatMap(({ of }) => (letters && of(sample) ? `${letters}:${of(sample)}` : []));
 }
 

@@ -1,7 +1,9 @@
+import { memoize } from 'es-toolkit/function/memoize';
+
 import { nameKeyFor, nameKeys, nameMatches } from '@/lib/name-search';
 
-import { nameSound } from './name-sound';
-import { anyOf, byKeys, type Findable, type Probe } from './search-probe';
+import { wordSound } from './name-sound';
+import { anyOf, byKeys, oncePerSample, type Findable, type Probe } from './search-probe';
 import { withoutAnyTitle, withoutTitles, wordsOf } from './search-words';
 
 /** Every choice among this many words is a key, so each further word would double them. */
@@ -12,11 +14,12 @@ const LONG_NAME = '+';
 const PAIR_STEMS = [2, 3, 4];
 
 const wholeKey = (words: string[]) => `=${words.join('')}`;
-const soundKey = (words: string[]) => `~${nameSound(words)}`;
+const soundKey = (sounds: string[]) => `~${sounds.join('')}`;
+const nameWords = oncePerSample(sample => wordsOf(sample.patientName));
 
 /** The whole name, and each choice of its words. A key has no spaces, so joins do not matter. */
-function choices({ patientName }: Findable): string[][] {
-  const written = wordsOf(patientName);
+function choices(sample: Findable): string[][] {
+  const written = nameWords(sample);
   const words = withoutTitles(written);
   const combined = words
     .filter((_, at) => at < WORDS_COMBINED - 1 || at === words.length - 1)
@@ -24,14 +27,17 @@ function choices({ patientName }: Findable): string[][] {
   return [written, words, ...combined, ...words.slice(0, MOST_WORDS).map(word => [word])];
 }
 
-const wholeKeys = (sample: Findable) => choices(sample).map(wholeKey);
-const soundKeys = (sample: Findable) => choices(sample).map(soundKey);
+const wholeKeys = oncePerSample(sample => choices(sample).map(wholeKey));
+const soundKeys = oncePerSample(sample => {
+  const soundOf = memoize(wordSound);
+  return choices(sample).map(words => soundKey(words.map(soundOf)));
+});
 
 /** The name from each of its words on, without spaces. */
 const joinedTails = (words: string[]) => words.map((_, from) => words.slice(from).join(''));
 
-function startKeys({ patientName }: Findable): string[] {
-  const words = wordsOf(patientName);
+function startKeys(sample: Findable): string[] {
+  const words = nameWords(sample);
   if (words.length > MOST_WORDS) return [LONG_NAME];
   return [words.join(' '), ...joinedTails(words)].flatMap(name => nameKeys(name, PAIR_STEMS));
 }
@@ -54,9 +60,12 @@ const readings = (typed: string[]) => [typed, ...orders(withoutTitles(typed))];
 export const wholeName = (typed: string[]): Probe =>
   byKeys(readings(typed).map(wholeKey), wholeKeys);
 
+const bySound = (names: string[][]) =>
+  byKeys(names.map(words => soundKey(words.map(wordSound))), soundKeys);
+
 /** The same, however they are spelt. */
 export const similarName = (typed: string[]): Probe =>
-  byKeys(readings(typed).map(soundKey), soundKeys);
+  bySound(readings(typed));
 
 /** R. Kulkarni, for "Radha Kulkarni". */
 export function nameInInitials(typed: string[]): Probe {
@@ -64,12 +73,12 @@ export function nameInInitials(typed: string[]): Probe {
   const shortened = words.map((_, kept) =>
     words.map((word, at) => (at === kept ? word : word.replace(/^([a-z]).*/, '$1')))
   );
-  return byKeys(words.length > 3 ? [] : shortened.flatMap(turns).map(soundKey), soundKeys);
+  return bySound(words.length > 3 ? [] : shortened.flatMap(turns));
 }
 
 const starts = (typed: string, fits: (words: string[]) => boolean): Probe => ({
   keys: [nameKeyFor(typed, PAIR_STEMS), LONG_NAME],
-  fits: sample => fits(wordsOf(sample.patientName)),
+  fits: sample => fits(nameWords(sample)),
 });
 
 const asInitials = (word: string) => (/^[b-df-hj-np-tv-z]{2,3}$/.test(word) ? [...word] : [word]);

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit/math/range';
 
-import { byKeys, NOTHING, type Findable, type Probe } from './search-probe';
+import { byKeys, NOTHING, oncePerSample, type Findable, type Probe } from './search-probe';
 import { compact, hasDigit, wordsOf } from './search-words';
 
 /** Fewer characters than this are found only at either end of a code. */
@@ -14,15 +14,16 @@ const endings = (text: string, shortest: number, longest: number) =>
   range(shortest, longest + 1).map(length => text.slice(-length));
 
 /** The code and the hospital number, as words. */
-const labels = ({ code, hospitalNumber }: Findable) =>
-  [code, hospitalNumber].map(wordsOf).filter(words => words.length > 0);
+const labels = oncePerSample(({ code, hospitalNumber }) =>
+  [code, hospitalNumber].map(wordsOf).filter(words => words.length > 0));
+const codeOf = oncePerSample(sample => compact(sample.code));
 
 const endingKey = (ending: string) => `#${ending}`;
 const mobileKey = (ending: string) => `@${ending}`;
 const pieceKey = (piece: string) => `*${piece}`;
 const zerolessKey = (words: string[]) => `0:${words.join('').replace(/0/g, '')}`;
 
-const endingKeys = (sample: Findable) => [
+const endingKeys = oncePerSample(sample => [
   ...labels(sample)
     .map(words => words.join(''))
     .flatMap(label => [label, ...endings(label, SHORTEST_PIECE, LONGEST_ENDING).filter(hasDigit)])
@@ -30,7 +31,7 @@ const endingKeys = (sample: Findable) => [
   ...endings(compact(sample.patientMobile), MOBILE_ENDING, MOBILE_DIGITS)
     .filter(hasDigit)
     .map(mobileKey),
-];
+]);
 
 function pieces(code: string): string[] {
   const inside = range(SHORTEST_PIECE, LONGEST_PIECE + 1).flatMap(length =>
@@ -41,7 +42,7 @@ function pieces(code: string): string[] {
 
 export const numberKeys = (sample: Findable): string[] => [
   ...endingKeys(sample),
-  ...pieces(compact(sample.code)).map(pieceKey),
+  ...pieces(codeOf(sample)).map(pieceKey),
   ...labels(sample).map(zerolessKey),
 ];
 
@@ -60,7 +61,7 @@ export function partOfCode(typed: string[]): Probe {
     text.length < SHORTEST_PIECE
       ? code.startsWith(text) || code.endsWith(text)
       : code.includes(text);
-  return { keys: [pieceKey(text.slice(-LONGEST_PIECE))], fits: it => holds(compact(it.code)) };
+  return { keys: [pieceKey(text.slice(-LONGEST_PIECE))], fits: it => holds(codeOf(it)) };
 }
 
 const unpadded = (words: string[]) =>

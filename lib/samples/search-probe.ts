@@ -17,6 +17,15 @@ export const anyOf = (probes: Probe[]): Probe => ({
 
 export const NOTHING = anyOf([]);
 
+/** Every search looks at every saved sample, so what it works out is kept while the row lasts. */
+export function oncePerSample<Result>(work: (sample: Findable) => Result) {
+  const results = new WeakMap<Findable, Result>();
+  return (sample: Findable): Result => {
+    if (!results.has(sample)) results.set(sample, work(sample));
+    return results.get(sample) as Result;
+  };
+}
+
 /** Fits just the samples that the server returns, so it reads none in vain. */
 export const byKeys = (keys: string[], keysOf: (sample: Findable) => string[]): Probe => ({
   keys,

@@ -1,7 +1,6 @@
 import { demoPatient } from '@/dev/demo/patients';
 import { addSamples } from '@/dev/lab/samples';
 import { db } from '@/functions/core/firestore';
-import { filtersOf } from '@/lib/live/view';
 import { sampleCalls } from '@/lib/samples/contract';
 import { sampleSearch } from '@/lib/samples/find-views';
 import { SAMPLE_VIEWS, sampleWithCode } from '@/lib/samples/views';
@@ -9,6 +8,7 @@ import { HOUR } from '@/lib/time';
 import { accountScope } from '@/services/live/account-scope';
 import { countOnServer } from '@/services/live/count-on-server';
 import { followChanges } from '@/services/live/follow-changes';
+import { countQuery } from '@/services/live/live-count';
 import { openRow } from '@/services/live/live-row';
 import { openRankedList } from '@/services/live/ranked-list';
 import { samplesOf } from '@/services/samples/store';
@@ -88,7 +88,7 @@ test('every list can be asked for by a client and by staff', async () => {
       views.map(view =>
         countOnServer(session.db, {
           collection: 'samples',
-          where: [...accountScope(session), ...filtersOf(view)],
+          ...countQuery(accountScope(session), view),
         })
       )
     );
