@@ -7,13 +7,11 @@ import { SearchSheet } from './SearchSheet';
 interface Props {
   title: string;
   except?: string;
-  /** Lets a disabled account be picked. */
-  disabledToo?: boolean;
   onPick(account: Account): void;
   onClose(): void;
 }
 
-export function AccountPicker({ except, disabledToo, onPick, ...sheet }: Props) {
+export function AccountPicker({ except, onPick, ...sheet }: Props) {
   return (
     <SearchSheet {...sheet} searchBy="Account name">
       {typed => (
@@ -21,11 +19,7 @@ export function AccountPicker({ except, disabledToo, onPick, ...sheet }: Props) 
           typed={typed}
           except={except}
           renderRow={it => (
-            <AccountRow
-              account={it}
-              disabled={!it.active && !disabledToo}
-              onPress={() => onPick(it)}
-            />
+            <AccountRow account={it} disabled={!it.active} onPress={() => onPick(it)} />
           )}
           whenNone={{ message: 'Issue one on the Accounts tab first.' }}
         />

@@ -11,15 +11,24 @@ interface Props {
   children(typed: string): ReactNode;
 }
 
-/** A sheet for picking one of a long list. */
-export function SearchSheet({ searchBy, children, ...sheet }: Props) {
+/** A search field over the list that it narrows. */
+export function SearchPane({ searchBy, children }: Pick<Props, 'searchBy' | 'children'>) {
   const [typed, setTyped] = useState('');
   return (
-    <Sheet fill {...sheet}>
+    <>
       <View className="border-b border-hairline px-4 pb-3">
         <SearchField label={searchBy} value={typed} onChangeText={setTyped} />
       </View>
       <View className="flex-1 bg-page">{children(typed)}</View>
+    </>
+  );
+}
+
+/** A sheet for picking one of a long list. */
+export function SearchSheet({ title, onClose, ...pane }: Props) {
+  return (
+    <Sheet fill title={title} onClose={onClose}>
+      <SearchPane {...pane} />
     </Sheet>
   );
 }

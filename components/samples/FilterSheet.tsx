@@ -2,14 +2,16 @@ import { useState } from 'react';
 
 import { PickerField } from '@/components/form/PickerField';
 import { Sheet } from '@/components/modals/Sheet';
-import { AccountPicker } from '@/components/people/AccountPicker';
+import { AccountList } from '@/components/people/AccountList';
+import { AccountRow } from '@/components/people/AccountRow';
+import { SearchPane } from '@/components/people/SearchSheet';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { useAccount, useIsStaff } from '@/hooks/people/usePeople';
 import type { SampleFilter } from '@/lib/samples/filter';
 import type { ReferrerKind } from '@/lib/samples/referrers';
 
 import { PeriodField } from './PeriodField';
-import { REFERRER_LOOKS, ReferrerPicker } from './ReferrerPicker';
+import { REFERRER_LOOKS, ReferrerList } from './ReferrerList';
 
 function ClientField({ id, onPress }: { id?: string; onPress(): void }) {
   return (
@@ -39,6 +41,35 @@ export function FilterSheet({ client, value, onDone }: Props) {
     setDraft({ ...draft, ...fields });
     stopPicking();
   };
+  // Doctors and wards belong to one account.
+  const pickClient = (id: string) =>
+    change(id === draft.client ? {} : { client: id, doctor: undefined, ward: undefined });
+
+  // A list to pick from takes over this same sheet, so that none is stacked on another.
+  if (picking) {
+    return (
+      <Sheet fill title={`Choose a ${picking}`} onClose={stopPicking}>
+        <SearchPane searchBy={`Find a ${picking}`}>
+          {typed =>
+            picking === 'client' ? (
+              <AccountList
+                typed={typed}
+                renderRow={it => <AccountRow account={it} onPress={() => pickClient(it.id)} />}
+                whenNone={{ message: 'A client shows here once it has an account.' }}
+              />
+            ) : (
+              <ReferrerList
+                kind={picking}
+                client={client ?? draft.client}
+                typed={typed.trim()}
+                onPick={name => change({ [picking]: name })}
+              />
+            )
+          }
+        </SearchPane>
+      </Sheet>
+    );
+  }
 
   return (
     <Sheet
@@ -68,25 +99,6 @@ export function FilterSheet({ client, value, onDone }: Props) {
             onPress={() => setPicking(kind)}
           />
         ))}
-      {picking === 'client' && (
-        <AccountPicker
-          title="Choose a client"
-          disabledToo
-          onClose={stopPicking}
-          // Doctors and wards belong to one account.
-          onPick={({ id }) =>
-            change(id === draft.client ? {} : { client: id, doctor: undefined, ward: undefined })
-          }
-        />
-      )}
-      {picking !== null && picking !== 'client' && (
-        <ReferrerPicker
-          kind={picking}
-          client={client ?? draft.client}
-          onClose={stopPicking}
-          onPick={name => change({ [picking]: name })}
-        />
-      )}
     </Sheet>
   );
 }

@@ -24,6 +24,16 @@ function useSampleByCode(code: string) {
   return { ...list, row: list.rows[0] ?? null };
 }
 
+/** A heading wherever the group changes. Plain matches need none at the top. */
+function headingsFor(rows: Sample[], groupOf: (row: Sample) => string | null) {
+  const groups = [null, ...rows.map(groupOf)];
+  return Object.fromEntries(
+    rows.flatMap(({ id }, at) =>
+      groups[at + 1] === groups[at] ? [] : [[id, groups[at + 1] ?? 'Other matches']]
+    )
+  );
+}
+
 /** A named list or, once something is typed, a search of the whole history. A filter narrows both. */
 export function useSamples(name: SampleViewName, typed = '', filter: SampleFilter = {}) {
   const store = samplesOf(useSession());
@@ -41,19 +51,22 @@ export function useSamples(name: SampleViewName, typed = '', filter: SampleFilte
   );
   const list = useRankedList(store, search ?? named);
 
-  // 12-345 comes before 123-45, however much older it is.
+  // 12-345 comes before 123-45, however much older it is. Only another account can hide a tube.
   const coded = useSampleByCode(query).row;
-  const exact = coded && passesFilter(coded, filter) ? coded : null;
+  const exact = coded && passesFilter(coded, { client: filter.client }) ? coded : null;
   const rows = useMemo(
     () => (exact ? uniqBy([exact, ...list.rows], sample => sample.id) : list.rows),
     [exact, list.rows]
   );
-  const similar = search && rows.find(row => row !== exact && search.at(-1)?.matches?.(row));
+  function groupOf(row: Sample) {
+    if (row === exact) return passesFilter(row, filter) ? null : 'Outside these filters';
+    return search?.at(-1)?.matches?.(row) ? similarHeading(row, query) : null;
+  }
   return {
     ...list,
     rows,
     query,
-    headings: similar ? { [similar.id]: similarHeading(similar, query) } : undefined,
+    headings: search ? headingsFor(rows, groupOf) : undefined,
     offlineNote: search
       ? `The search covered only the ${countOf(store.rows.all().length, 'sample')} saved on this phone.`
       : undefined,

@@ -63,4 +63,3 @@ export const wordSound = (word: string): string =>
     (text, [pattern, sound]) => text.replace(pattern, sound),
     word.replace(INDIC, indicSound)
   );
-

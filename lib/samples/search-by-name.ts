@@ -61,11 +61,13 @@ export const wholeName = (typed: string[]): Probe =>
   byKeys(readings(typed).map(wholeKey), wholeKeys);
 
 const bySound = (names: string[][]) =>
-  byKeys(names.map(words => soundKey(words.map(wordSound))), soundKeys);
+  byKeys(
+    names.map(words => soundKey(words.map(wordSound))),
+    soundKeys
+  );
 
 /** The same, however they are spelt. */
-export const similarName = (typed: string[]): Probe =>
-  bySound(readings(typed));
+export const similarName = (typed: string[]): Probe => bySound(readings(typed));
 
 /** R. Kulkarni, for "Radha Kulkarni". */
 export function nameInInitials(typed: string[]): Probe {

@@ -15,7 +15,8 @@ const endings = (text: string, shortest: number, longest: number) =>
 
 /** The code and the hospital number, as words. */
 const labels = oncePerSample(({ code, hospitalNumber }) =>
-  [code, hospitalNumber].map(wordsOf).filter(words => words.length > 0));
+  [code, hospitalNumber].map(wordsOf).filter(words => words.length > 0)
+);
 const codeOf = oncePerSample(sample => compact(sample.code));
 
 const endingKey = (ending: string) => `#${ending}`;

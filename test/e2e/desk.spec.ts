@@ -61,7 +61,7 @@ test('ticks outlast a search, and Back after Register leads to the Desk', async 
   await tab(page, 'Desk').click();
   await button(page, 'Choose several').click();
   for (const { code } of samples) {
-    await field(page, 'Sample code or patient name').fill(code);
+    await field(page, 'Name, code or mobile').fill(code);
     await expect(page.getByRole('checkbox')).toHaveText([new RegExp(code)]);
     await page.getByRole('checkbox').click();
   }

@@ -220,4 +220,5 @@ test('a sample collected at 00:10 in India is listed, and filtered, under that d
   await page.keyboard.press('Enter');
   const top = async code => (await card(page, code).boundingBox()).y;
   await expect.poll(async () => (await top('LV-1')) < (await top('LV-19'))).toBe(true);
+  await expect(text(page, 'Outside these filters')).toBeVisible();
 });

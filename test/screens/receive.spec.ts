@@ -37,7 +37,7 @@ test('an awkward box, and ticks from two searches', async ({ lab, phone }) => {
   await button(page, 'Back').click();
   await button(page, 'Choose several').click();
   for (const code of ['LV-240184', '123-45', 'LV-240185']) {
-    await field(page, 'Sample code or patient name').fill(code);
+    await field(page, 'Name, code or mobile').fill(code);
     await page.getByRole('checkbox', { name: new RegExp(code) }).click();
   }
   await expect(button(page, 'Untick 123-45')).toBeVisible();

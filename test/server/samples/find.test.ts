@@ -91,7 +91,7 @@ test('offline, a search covers the saved samples and does not claim to be whole'
   await closeApps().then(link.close);
 });
 
-const TABS = ['all', 'inProgress', 'ready', 'problems', 'openProblems'];
+const TABS = ['all', 'inProgress', 'ready', 'problems', 'openProblems', 'toSend'];
 const QUEUES = ['awaited', 'inLab', 'overdue', 'onHold', 'withdrawn'];
 const combinations = parts =>
   parts.reduce((all, part) => [...all, ...all.map(it => ({ ...it, ...part }))], [{}]);

@@ -1,5 +1,4 @@
 import { GroupedList } from '@/components/lists/GroupedList';
-import { SearchSheet } from '@/components/people/SearchSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { useReferrers } from '@/hooks/samples/useReferrers';
 import type { ReferrerKind } from '@/lib/samples/referrers';
@@ -13,10 +12,11 @@ interface Props {
   kind: ReferrerKind;
   /** The account's id, for staff. */
   client?: string;
+  typed: string;
   onPick(name: string): void;
 }
 
-function Referrers({ kind, client, onPick, typed }: Props & { typed: string }) {
+export function ReferrerList({ kind, client, onPick, typed }: Props) {
   const { icon } = REFERRER_LOOKS[kind];
   return (
     <GroupedList
@@ -30,14 +30,5 @@ function Referrers({ kind, client, onPick, typed }: Props & { typed: string }) {
           : `A ${kind} shows here once a sample names one.`,
       }}
     />
-  );
-}
-
-export function ReferrerPicker({ onClose, ...props }: Props & { onClose(): void }) {
-  const { label } = REFERRER_LOOKS[props.kind];
-  return (
-    <SearchSheet title={`Choose a ${props.kind}`} searchBy={`${label} name`} onClose={onClose}>
-      {typed => <Referrers {...props} typed={typed.trim()} />}
-    </SearchSheet>
   );
 }
