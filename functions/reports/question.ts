@@ -1,8 +1,9 @@
 import { db } from '@/functions/core/firestore';
 import { fileRef, sha256Of } from '@/functions/media/files';
 import { lookUpCodes } from '@/functions/samples/records';
-import { checkReport, identityOf, type Evidence } from '@/lib/reports/patient-check/check-report';
+import { checkReport, type Evidence } from '@/lib/reports/patient-check/check-report';
 import type { Question } from '@/lib/reports/patient-check/doubt';
+import { identityOf } from '@/lib/reports/patient-check/identity';
 import { possibleCodes, type PageReading } from '@/lib/reports/patient-check/read-pages';
 import type { Sample } from '@/lib/samples/sample';
 

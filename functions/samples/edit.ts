@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { CheckedActor, Work } from '@/functions/core/operation';
 import { AppError } from '@/lib/errors';
 import { currentReportPaths, withdrawReport } from '@/lib/reports/changes';
-import { identityOf } from '@/lib/reports/patient-check/check-report';
+import { identityOf } from '@/lib/reports/patient-check/identity';
 import type { sampleCalls } from '@/lib/samples/contract';
 import { editDetails } from '@/lib/samples/edit-details';
 import { reportOf } from '@/lib/samples/report-part';

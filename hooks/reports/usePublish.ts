@@ -6,8 +6,8 @@ import { useUpload } from '@/hooks/media/useUpload';
 import { useAction } from '@/hooks/useAction';
 import { MIME } from '@/lib/media/file-types';
 import { versionOf } from '@/lib/reports/batch';
-import { identityOf } from '@/lib/reports/patient-check/check-report';
 import type { Question } from '@/lib/reports/patient-check/doubt';
+import { identityOf } from '@/lib/reports/patient-check/identity';
 import type { Sample } from '@/lib/samples/sample';
 import { draftReport, type ReportDraft } from '@/services/reports/publish';
 

@@ -13,7 +13,7 @@ import {
   type Verdict,
 } from '@/lib/reports/batch';
 import { reportCalls, REPORTS_PER_CALL } from '@/lib/reports/contract';
-import { identityOf } from '@/lib/reports/patient-check/check-report';
+import { identityOf } from '@/lib/reports/patient-check/identity';
 import type { Sample } from '@/lib/samples/sample';
 import { createSignal } from '@/lib/signal';
 import type { LocalFile } from '@/ports/device';

@@ -13,7 +13,11 @@ const SEX = String.raw`(?<![a-z])(?:female|male|other|transgender|f|m)(?![a-z])`
 const BETWEEN = String.raw`[ ,/()–-]{0,4}`;
 
 const AGE_THEN_SEX = new RegExp(String.raw`(?<![\w-])(${AGE})${BETWEEN}(${SEX})`, 'i');
-const SEX_THEN_AGE = new RegExp(String.raw`(?<!\d ?)(${SEX})${BETWEEN}(${AGE})`, 'i');
+// In "Divya M (23 Y)", the M is an initial.
+const SEX_THEN_AGE = new RegExp(
+  String.raw`(?<!\d ?)(?![mf] ?[(\d])(${SEX})${BETWEEN}(${AGE})`,
+  'i'
+);
 const RANGE =
   /[<>≤≥]|\b(?:above|below|over|under|older|up ?to)\b|^[\d.]+ ?[a-z]* ?(?:to|–| - ) ?\d|^[\d.]+-[\d.]+(?![\d-])/i;
 const [ANY_AGE, ANY_SEX] = [new RegExp(AGE, 'i'), new RegExp(SEX, 'i')];

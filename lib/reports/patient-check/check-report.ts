@@ -2,22 +2,13 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import { uniq } from 'es-toolkit/array/uniq';
 
 import { SEX_LABELS } from '@/lib/samples/patient';
-import type { Sample } from '@/lib/samples/sample';
 
 import { ageIfBornIn, agesAgree, ageSpan } from './ages';
 import { checkCodes, type CodeOwners, type PageCodes } from './check-codes';
 import { pagesInWords, type Compared, type Comparison, type Doubt } from './doubt';
+import type { Identified } from './identity';
 import { sameName, sexOfTitle } from './names';
 import type { PageReading } from './read-pages';
-
-type Identified = Pick<
-  Sample,
-  'id' | 'code' | 'patientName' | 'patientAge' | 'patientSex' | 'collectedAt'
->;
-
-/** The details that say whose sample it is. A report is checked again when they change. */
-export const identityOf = ({ id, code, patientName, patientAge, patientSex }: Identified): string =>
-  JSON.stringify([id, code, patientName, patientAge, patientSex]);
 
 export interface Evidence {
   pages: PageReading[];
@@ -80,14 +71,17 @@ function comparePage(
 ): Compared[] {
   const name = compareName(page, sample);
   const printed = listed(own ? [own, ...others] : others) || null;
-  // On a page that names nobody, an age or a sex is part of some explanation.
+  // On a page that names nobody, an age or a sex by itself is part of some explanation.
   const about =
-    name.printed || printed
+    name.printed || printed || (page.age && page.sex)
       ? page
       : { ...page, age: null, sex: null, birthYear: null, monthsOrMale: false };
+  const patients = [about, ...page.furtherAges].map(it =>
+    compareAgeAndSex({ ...about, ...it }, sample, name.printed)
+  );
   return [
     name,
-    ...compareAgeAndSex(about, sample, name.printed),
+    ...(patients.find(details => details.some(it => it.differs)) ?? patients[0]!),
     { label: 'Code', registered: sample.code, printed, differs: others.length > 0 },
   ];
 }

@@ -81,7 +81,7 @@ function placesOfValue(field: Field): (Field | undefined)[] {
   if (label?.kind === 'role' && !label.colon) return field.joined ? [before] : [above, below];
   if (text) return [];
   // In a row of headings, a heading that is not known here is still not its neighbour's value.
-  const heads = isFree(below) && (!label?.colon || !isFree(after));
+  const heads = isFree(below) && (!isFree(after) || (!label?.colon && isFree(after.below)));
   const amongHeadings =
     heads && [before, after?.after].some(it => it?.label && !it.text && isFree(it.below));
   return amongHeadings ? [below] : [after, heads ? below : undefined];

@@ -75,7 +75,9 @@ function knownLabels(cell: string): Label[] {
     if (!colon) {
       // The letters of a code such as "SID-1042" are no label.
       const startsCode = /^\p{L}+$/u.test(match[0]) && /^[-/._]\w/.test(after) && kind !== 'age';
-      const inSentence = kind === 'name' && start > 0 && !/name/i.test(text);
+      // Nor is the first word of "Patient source:" or "Patient identity is presumed".
+      const runsOn = start > 0 || /^\S+(?: ?:| (?!of )[a-z])/.test(after);
+      const inSentence = kind === 'name' && runsOn && !/name/i.test(text);
       if (startsCode || inSentence || (after && !VALUE_FOLLOWS[kind]?.test(after))) return [];
       // A surname can be a label's word: Mr Sam Doctor.
       if (!after && kind !== 'role' && !text.includes(' ') && /\p{L} $/u.test(before)) return [];

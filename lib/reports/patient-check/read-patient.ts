@@ -21,12 +21,16 @@ export interface PrintedPatient extends AgeAndSex {
   likelyNames: string[];
   /** Likewise, whatever could be a name and is not marked as someone else's. */
   possibleNames: string[];
+  /** Those under any further names, where one page holds several reports. */
+  furtherAges: AgeAndSex[];
   /** "Age: 9 M" is nine months, or a boy of nine. */
   monthsOrMale: boolean;
   /** The sex where it has a label of its own. */
   labelledSex: AgeAndSex['sex'];
   birthYear: number | null;
 }
+
+const YEARS = /(?<![\d.-])\d{1,3} ?(?:y|yrs?|years?)\b/i;
 
 const isFree = (field?: Field): field is Field => Boolean(field && !labelOf(field));
 const isDoctor = (name: string) => /^(dr|prof)\b/i.test(name);
@@ -50,15 +54,14 @@ function headsResults(field: Field): boolean {
 const isFreeOrOwn = (it: Field | undefined, field: Field): it is Field =>
   it?.owner === field || isFree(it);
 
-/** A long name runs on under its own start. */
-function readingsOf(value: Field): string[] {
-  const { text, below } = value;
+/** A long name runs on under its own start, and an odd one may hold any word: "Unknown Male". */
+function readingsOf({ text, left, owner, before, below }: Field): string[] {
   const name = nameAtStart(text);
-  return name && isFree(below)
-    ? uniq([name, nameAtStart(`${text} ${below.text}`)])
-    : name
-      ? [name]
-      : [];
+  const wrapped = isFree(below) ? nameAtStart(`${text} ${below.text}`) : name;
+  if (!name) return [];
+  // In a column of values, a line with no label of its own can only be the rest of the name.
+  const inColumn = owner && owner === before && below && Math.abs(below.left - left) < 2;
+  return inColumn && wrapped !== name ? [wrapped] : uniq([name, wrapped, text]);
 }
 
 interface Naming {
@@ -123,7 +126,9 @@ function likelyNames(fields: Field[]): string[] {
     field &&
     (['age', 'sex', 'born', 'sample', 'reference'].includes(field.label?.kind ?? '') ||
       (isFree(field) &&
-        (/^[A-Z/-]*\d[\d/-]{3,}$/.test(field.text) || findAgeWithSex(field.text)?.start === 0)));
+        (/^[A-Z/-]*\d[\d/-]{3,}$/.test(field.text) ||
+          field.text.search(YEARS) === 0 ||
+          findAgeWithSex(field.text)?.start === 0)));
   return fields.filter(isFree).flatMap(field => {
     const names = possibleNames(field.text);
     const bare = field.text.replace(/[ ,/(–-]*\b[A-Z/-]*\d[\d/-]{3,}\b[ ,/)–-]*/, '');
@@ -141,7 +146,7 @@ function besideName(field: Field): AgeAndSex[] {
     ];
     return rows.flatMap((row): AgeAndSex | [] => {
       const text = row.flatMap(it => (it === value || isFree(it) ? it.text : [])).join(' / ');
-      const years = /(?<![\d.-])\d{1,3} ?(?:y|yrs?|years?)\b/i.exec(text)?.[0] ?? null;
+      const years = YEARS.exec(text)?.[0] ?? null;
       const sex = findSex(/\b(?:fe)?male\b/i.exec(text)?.[0] ?? /\([mf]\)/i.exec(text)?.[0] ?? '');
       return findAgeWithSex(text) ?? (years || sex ? { age: years, sex } : []);
     });
@@ -150,9 +155,17 @@ function besideName(field: Field): AgeAndSex[] {
 
 export function readPatient(fields: Field[]): PrintedPatient {
   const labelled = labelledNames(fields);
-  const byAge = namesByAge(fields).filter(it => labelled.length === 0 || hasTitle(it.readings[0]!));
+  const byAge = namesByAge(fields).filter(
+    it => labelled.length === 0 || hasTitle(it.readings[0]!) || YEARS.test(it.field.text)
+  );
   const named = [...labelled, ...byAge];
   const unnamed = named.length === 0 ? fields.filter(isFree) : [];
+  // Some laboratories call the patient their client. Most mean the centre that sent the sample.
+  const clients = ofKind(named.length === 0 ? fields : [], 'unknown')
+    .filter(it => /^(client|customer|member|subject)( name)? ?:/i.test(it.label?.text ?? ''))
+    .flatMap(it => it.values.flatMap(readingsOf));
+  const loose =
+    clients.length > 0 ? likelyNames(unnamed) : unnamed.flatMap(it => possibleNames(it.text));
   const ages = valuesOf(fields, 'age');
   const labelledSex = findSex(valuesOf(fields, 'sex')[0] ?? '');
   // The first of each is the patient's. Any further down belong to the normal ranges.
@@ -169,10 +182,9 @@ export function readPatient(fields: Field[]): PrintedPatient {
   const birthYear = /\b(?:19|20)\d\d\b/.exec(valuesOf(fields, 'born')[0] ?? '')?.[0];
   return {
     names: named.map(it => it.readings),
-    likelyNames: likelyNames(unnamed).filter(name => !isDoctor(name)),
-    possibleNames: uniq(unnamed.flatMap(it => possibleNames(it.text))).filter(
-      name => !isDoctor(name)
-    ),
+    likelyNames: [...clients, ...likelyNames(unnamed)].filter(name => !isDoctor(name)),
+    possibleNames: uniq([...clients, ...loose]).filter(name => !isDoctor(name)),
+    furtherAges: ages.slice(1, labelled.length).map(readAgeAndSex),
     age: details.find(it => it.age)?.age ?? null,
     sex: details.find(it => it.sex)?.sex ?? null,
     monthsOrMale: /^\d+ ?m$/i.test(ages[0] ?? ''),
