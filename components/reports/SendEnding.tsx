@@ -13,7 +13,7 @@ function PresentRow({ sample }: { sample: Sample }) {
   return (
     <ListRow
       title={sample.patientName}
-      detail={dotted(sample.code, useHeadline(sample).text)}
+      detail={dotted(sample.code, sample.awaitsCorrection && 'Withdrawn', useHeadline(sample).text)}
       onPress={() => router.push(`/sample/${sample.id}`)}
     />
   );

@@ -66,7 +66,7 @@ function WhatChanged({ sample }: { sample: Sample }) {
   const { text } = useHeadline(sample);
   if (sample.awaitsCorrection)
     return (
-      <Callout tone="bad" title="Do not send this report">
+      <Callout tone="bad" title="Withdrawn: do not send it">
         {text}
       </Callout>
     );

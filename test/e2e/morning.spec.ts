@@ -119,7 +119,7 @@ test('a morning at the lab, with a client watching', async ({ lab, phone }) => {
     await button(agent, 'Back').click();
     await findAtDesk(agent, 'LV-103');
     await card(agent, 'LV-103').click();
-    await expect(text(agent, /Version 1 · Priya Sharma/)).toBeVisible();
+    await expect(text(agent, 'Sent by Priya Sharma')).toBeVisible();
     await button(agent, /^Correct the report/).click();
     await pick(button(agent, 'Choose PDF'), {
       name: 'scan.pdf',

@@ -45,7 +45,7 @@ test('Send reports, from the button to the ending', async ({ lab, phone }) => {
     sampleCalls.withdrawReport,
     request({ sampleId: samples[3].id, version: 1, reason: 'Wrong unit' })
   );
-  await snap(page, 'withdrawn', 'Do not send this report');
+  await snap(page, 'withdrawn', 'Withdrawn: do not send it');
   await button(page, 'Next').click();
   await snap(page, 'question', 'Were these reports sent?');
   await button(page, 'Yes, 2 sent').click();
