@@ -23,6 +23,7 @@ import { moveSample, type Move } from '@/lib/samples/moves';
 import { ageAndSex } from '@/lib/samples/patient';
 import { FIRST_PART_ID, isHandover, reportOf, type HandoverKind } from '@/lib/samples/report-part';
 import type { Registration, Sample } from '@/lib/samples/sample';
+import { storedKeys } from '@/lib/samples/stored-keys';
 import { HOUR, MINUTE } from '@/lib/time';
 
 export interface Step {
@@ -152,7 +153,7 @@ export async function addSamples(stories: Story[]): Promise<Sample[]> {
         writeReport(batch, before, after);
         if (sample.awaitsCorrection) updateReportAccess(batch, after, sample);
       }
-      added.push(sample);
+      added.push({ ...sample, referrerKeys: storedKeys(sample).referrerKeys });
     }
     await batch.commit();
   }

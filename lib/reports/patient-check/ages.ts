@@ -13,9 +13,9 @@ const SEX = String.raw`(?<![a-z])(?:female|male|other|transgender|f|m)(?![a-z])`
 const BETWEEN = String.raw`[ ,/()–-]{0,4}`;
 
 const AGE_THEN_SEX = new RegExp(String.raw`(?<![\w-])(${AGE})${BETWEEN}(${SEX})`, 'i');
-// In "Divya M (23 Y)", the M is an initial.
+// In "Divya M (23 Y)", the M is an initial, and "M-104" is a code.
 const SEX_THEN_AGE = new RegExp(
-  String.raw`(?<!\d ?)(?![mf] ?[(\d])(${SEX})${BETWEEN}(${AGE})`,
+  String.raw`(?<!\d ?)(?![mf] ?[(\d]|[mf]-)(${SEX})${BETWEEN}(${AGE})`,
   'i'
 );
 const RANGE =

@@ -132,6 +132,7 @@ test.each([
   ['417', 'Sample No: 417', true],
   ['ES 000001', 'Sample ID: ES 000001', true],
   ['ES 000001', 'Sample ID: ES 000002', false],
+  ['M-104', 'Results for M-104', true],
   ['SID-1042', 'SID-1042', true],
 ])('the code %s in %j: %s', (code, text, found) =>
   expect(doubtOf(`Patient: Divya Iyer\n${text}`, { code }) === null).toBe(found)
