@@ -18,7 +18,7 @@ export function ReportFitSheet({ report, answer, onClose }: Props) {
   return (
     <Sheet
       fill
-      title="Check the published report"
+      title="Check its report"
       subtitle="Nothing is saved yet"
       onClose={onClose}
       footer={
@@ -35,7 +35,7 @@ export function ReportFitSheet({ report, answer, onClose }: Props) {
     >
       <PdfPane {...file} />
       <PdfNote>
-        <DoubtCallout doubt={report.doubt} registeredAs="Corrected to" />
+        <DoubtCallout doubt={report.doubt} registeredAs="Corrected" />
       </PdfNote>
     </Sheet>
   );

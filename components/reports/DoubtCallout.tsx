@@ -52,7 +52,7 @@ function SideBySide({ pages, details, registeredAs }: Comparison & { registeredA
               aria-label={`${label}${differs ? ' differs' : ''}. ${registeredAs}: ${registered}. ${source}: ${printed}`}
               className={`${ROW} border-t border-hairline`}
             >
-              <Text variant="caption" className={labelWidth}>
+              <Text variant="caption" className={labelWidth} capped>
                 {label}
               </Text>
               <Text

@@ -26,13 +26,21 @@ function CorrectDetails({ sample }: { sample: Sample }) {
         title="Correct details"
         subtitle={sample.code}
         footer={
-          <Button
-            label="Save"
-            icon="checkmark"
-            disabled={!form.formState.isDirty}
-            busy={save.busy}
-            onPress={save.submit}
-          />
+          <>
+            {meanwhile.length > 0 && (
+              // The callout can be scrolled out of sight.
+              <Text variant="label" color="warning" role="alert" capped>
+                {`Changed meanwhile: ${meanwhile.map(edit => edit.label).join(', ')}`}
+              </Text>
+            )}
+            <Button
+              label="Save"
+              icon="checkmark"
+              disabled={!form.formState.isDirty}
+              busy={save.busy}
+              onPress={save.submit}
+            />
+          </>
         }
       >
         {meanwhile.length > 0 && (
