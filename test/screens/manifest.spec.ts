@@ -97,3 +97,22 @@ test('a clean manifest of 500, which is not called clean while offline', async (
   await button(page, 'Retry').click();
   await expect(button(page, 'Register 500 samples')).toBeEnabled();
 });
+
+test('a price list with a hidden row and an unread column', async ({ lab, phone }) => {
+  const List = [
+    ['Test name', 'MRP', 'Department'],
+    ['Chromogranin A', 4200, 'Immunology'],
+    ['Gastrin', 1500, 'Hormones'],
+  ];
+  const bytes = withHiddenRows(await workbook({ List }), 3);
+  const page = await phone(lab.admin);
+  await page.goto('/admin/menu/import');
+  await pick(button(page, 'Choose file'), { name: 'Rates.xlsx', mime: MIME.xlsx, bytes });
+  await button(page, 'Preview').click();
+  await snap(page, 'import-left-out', '1 column not read');
+  await expect(text(page, 'No problems found')).toBeHidden();
+  await button(page, /^1 row left out/).click();
+  await button(page, 'Put all back').click();
+  await button(page, 'Done').click();
+  await expect(button(page, 'Apply 2 changes')).toBeEnabled();
+});
