@@ -2,11 +2,17 @@ import { memoize } from 'es-toolkit/function/memoize';
 
 import { normalizeCode } from '@/lib/codes';
 import type { LabTest } from '@/lib/menu/lab-test';
-import type { MenuSearch } from '@/lib/menu/search';
+import type { MenuHit, MenuSearch } from '@/lib/menu/search';
 
 import { createTestListReader } from './test-list';
 
 export const namesOf = ({ code, name, aliases }: LabTest) => [code, name, ...aliases];
+
+/** "Checked" is near enough to "checkup" to find every profile, which shows nothing. */
+const isVague = ({ test, nameRanges }: MenuHit) =>
+  /^(profile|panel|package|check.?up)$/i.test(
+    nameRanges.map(range => test.name.slice(...range)).join()
+  );
 
 /** What a manifest asks of the menu. It remembers, because the file is read again at each answer. */
 export function createMenuLookup(tests: LabTest[], search: MenuSearch) {
@@ -15,13 +21,8 @@ export function createMenuLookup(tests: LabTest[], search: MenuSearch) {
     readList: createTestListReader(search.resolve),
     /** Whether a test is called exactly this. It is cheap enough to ask of every cell. */
     names: (text: string) => names.has(normalizeCode(text)),
-    /** Whether a search finds it. An everyday name must be whole: "checked" is no "health check". */
-    finds: memoize((text: string) =>
-      search(text, { limit: 1 }).some(
-        ({ via }) =>
-          via?.kind !== 'everyday' || normalizeCode(via.text).includes(normalizeCode(text))
-      )
-    ),
+    /** Whether a search for it finds some test in particular. */
+    finds: memoize((text: string) => search(text, { limit: 1 }).some(hit => !isVague(hit))),
   };
 }
 

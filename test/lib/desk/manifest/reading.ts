@@ -17,6 +17,7 @@ export const MENU = Object.entries({
   VDRL: 'Syphilis Screen',
   PT: 'Prothrombin Time',
   UPT: 'Pregnancy Test',
+  LIP: 'Lipid Profile',
   VITD: 'Vitamin D',
 }).map(([code, name]) => ({
   code,
