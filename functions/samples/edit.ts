@@ -6,6 +6,7 @@ import { currentReportPaths, withdrawReport } from '@/lib/reports/changes';
 import { identityOf } from '@/lib/reports/patient-check/identity';
 import type { sampleCalls } from '@/lib/samples/contract';
 import { editDetails } from '@/lib/samples/edit-details';
+import { NO_LONGER_MATCHES } from '@/lib/samples/reasons';
 import { reportOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
@@ -16,8 +17,6 @@ import { updateReportAccess } from './report-access';
 
 /** What becomes of a published report whose patient or code is corrected. */
 type ReportFate = 'fits' | 'keep' | 'withdraw' | 'undecided';
-
-const WHY_WITHDRAWN = "It does not match the patient's corrected details";
 
 /** Corrects a sample and settles its report in one transaction. If that is undecided, nothing changes. */
 export async function editSample(
@@ -49,7 +48,7 @@ export async function editSample(
     },
     andThen: edited =>
       plan.fate === 'withdraw'
-        ? withdrawReport(edited, reportOf(edited)?.version ?? 0, WHY_WITHDRAWN)
+        ? withdrawReport(edited, reportOf(edited)?.version ?? 0, NO_LONGER_MATCHES)
         : null,
     alsoWrite(tx, before, after) {
       if (before.detailsVersion !== after.detailsVersion) plan.updateCopies();

@@ -26,9 +26,11 @@ export const REASONS = {
 
 export const WITHDRAWAL_REASONS = ['Wrong patient', 'Wrong result', 'Report incomplete'];
 
-/** Whether it was picked from a list, and not typed. */
+export const NO_LONGER_MATCHES = "It does not match the patient's corrected details";
+
+/** Whether these are the app's own words, which nobody typed. */
 export const isListedReason = (reason: string): boolean =>
-  [...Object.values(REASONS).flatMap(Object.keys), ...WITHDRAWAL_REASONS].includes(reason);
+  [...Object.values(REASONS).flatMap(Object.keys), ...WITHDRAWAL_REASONS, NO_LONGER_MATCHES].includes(reason);
 
 export type ProblemMove = keyof typeof REASONS;
 
