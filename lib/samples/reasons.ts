@@ -30,7 +30,11 @@ export const NO_LONGER_MATCHES = "It does not match the patient's corrected deta
 
 /** Whether these are the app's own words, which nobody typed. */
 export const isListedReason = (reason: string): boolean =>
-  [...Object.values(REASONS).flatMap(Object.keys), ...WITHDRAWAL_REASONS, NO_LONGER_MATCHES].includes(reason);
+  [
+    ...Object.values(REASONS).flatMap(Object.keys),
+    ...WITHDRAWAL_REASONS,
+    NO_LONGER_MATCHES,
+  ].includes(reason);
 
 export type ProblemMove = keyof typeof REASONS;
 

@@ -33,7 +33,7 @@ test('what happened to a report, recalls and the whole record', async ({ lab, ph
     ['LV-240104', 'recall-none-downloaded', 'Downloaded by Priya Sharma'],
     ['LV-240103', 'recall-mobile', 'The mobile was corrected'],
   ]) {
-    await card(client, code).click();
+    await button(client, new RegExp(code)).click();
     await snap(client, name, words);
     await button(client, 'Back').click();
   }
@@ -45,7 +45,7 @@ test('what happened to a report, recalls and the whole record', async ({ lab, ph
   await tab(agent, 'Withdrawn 1').click();
   await snap(agent, 'recall-desk-queue', 'Publish corrected report');
   await tab(agent, 'Find').click();
-  await card(agent, moved.code).click();
+  await button(agent, new RegExp(moved.code)).click();
   await button(agent, /Whole record/).scrollIntoViewIfNeeded();
   await snap(agent, 'recall-history', 'Recall open');
   await button(agent, /Whole record/).click();
