@@ -12,7 +12,7 @@ test('a client finds a patient by mobile or by sound, and sees her earlier sampl
   await addLakshmis(lab);
   const page = await phone(lab.client);
   const search = field(page, 'Name, code or mobile');
-  const top = async row => (await row.boundingBox()).y;
+  const top = async row => (await row.boundingBox())?.y;
 
   await search.fill('laxmi');
   const mark = page.getByRole('heading', { name: 'Similar spelling' });
