@@ -18,7 +18,7 @@ test('messages, quotes and handovers go out after a restart, with no screen open
   await desk.register(entryFor(lab.lakeview, 'R-1'));
   const [{ id }] = (await db.collection('samples').get()).docs;
   await desk.move('receive', await storedSample(id));
-  await desk.publish({ id }, await textPdf(reportText('R-1')));
+  await desk.publish(await storedSample(id), await textPdf(reportText('R-1')));
 
   const { session, handset, kill } = await openApp(lab.client, { link });
   await link.close();
