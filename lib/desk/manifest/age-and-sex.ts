@@ -35,16 +35,29 @@ function problemWith(sexes: string[]): string | undefined {
     : undefined;
 }
 
+/** The unit of every age under a heading that says no more than "Age (Mths)/Sex" does. */
+function unitIn(heading: string): string | undefined {
+  const rest = heading.replace(/^.*\bage\b|\b(in|and|sex|gender|m f)\b/g, '').trim();
+  return /^[a-z]+$/.test(rest) && parseAge(`1 ${rest}`) ? rest : undefined;
+}
+
+const showsSex = (cell: string) => !parseAge(cell) && splitCell(cell).sex !== '';
+const mayBeAMan = (cell: string) => Number(NUMBER_AND_M.exec(cell)?.[1]) > INFANT_MONTHS;
+
 /**
  * Returns a reader of an entry's sex, and of its age as text. `heading` is the age column's, in
  * words. The reader gives undefined while it is asking what "22 M" means.
  */
 export function createAgeAndSexReader(heading: string, entries: Entry[], questions: Questions) {
-  const unit = /\bage (?:in )?(months?|mths|weeks?|wks|days?)$/.exec(heading)?.[1];
+  const unit = unitIn(heading);
+  const someShowSex = entries.map(ageCell).some(showsSex);
   const holdsSex =
     /\b(sex|gender)\b/.test(heading) ||
-    (entries.every(({ values }) => !values.patientSex) &&
-      entries.map(ageCell).some(cell => !parseAge(cell) && splitCell(cell).sex));
+    (entries.every(({ values }) => !values.patientSex) && someShowSex);
+  // A sheet that repeats the sex after one age may do so after every age.
+  const mayRepeatSex =
+    someShowSex ||
+    entries.some(entry => parseSex(entry.values.patientSex) === 'M' && mayBeAMan(ageCell(entry)));
 
   function endsInSex(entry: Entry, cell: string): boolean | undefined {
     if (!parseAge(cell)) return true;
@@ -52,7 +65,7 @@ export function createAgeAndSexReader(heading: string, entries: Entry[], questio
     if (!number) return false;
     if (holdsSex) return true;
     const sex = parseSex(entry.values.patientSex);
-    if (sex && (sex !== 'M' || Number(number) <= INFANT_MONTHS)) return false;
+    if (sex && (sex !== 'M' || !mayRepeatSex)) return false;
     const answer = questions.choose(entry.row, {
       kind: 'detail',
       key: 'ages that end in M',

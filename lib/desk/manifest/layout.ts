@@ -64,7 +64,7 @@ export const MANIFEST_LAYOUT: Layout<ManifestField> = {
     label: 'Age',
     headings: [/\bage\b/],
     except: /\b(gest\w*|fo?etal|sample|units?|type|group)\b/,
-    continuedIn: /^age (units?|type|in)$/,
+    continuedIn: /^age (units?|type|in)$|^(age )?y m d$/,
   },
   patientSex: { label: 'Sex', headings: [/\b(sex|gender)\b|^m f$/] },
   patientMobile: {
