@@ -87,10 +87,11 @@ export const saysNoMobile = (typed: string): boolean =>
 
 /** A number in E.164, or null if the text is not one. With no country code it is Indian. */
 export function parseMobile(typed: string): string | null {
-  // The library would take what follows a comma or semicolon for an extension, and drop it.
-  if (/[,;]/.test(typed)) return null;
-  const number = parsePhoneNumberFromString(plain(typed), { defaultCountry: 'IN', extract: false });
-  return number?.isValid() ? number.number : null;
+  const text = plain(typed);
+  // The library would drop what follows a comma, and read "9198765432/10" as +91 98765 43210.
+  if (/[,;]|(\d[ -]*){10}\//.test(text)) return null;
+  const number = parsePhoneNumberFromString(text, { defaultCountry: 'IN', extract: false });
+  return number?.isValid() && !number.ext ? number.number : null;
 }
 
 /** Each number in "9876543210/9123456789", once. None if any part is not a number. */

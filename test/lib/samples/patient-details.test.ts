@@ -77,3 +77,9 @@ test('a hospital number, a ward and urgency are optional', () => {
     urgent: true,
   });
 });
+
+test.each(['9198765432/10', '91987 65432 / 10', '9876543210 x12'])(
+  'no digit of %j is dropped or made part of another number',
+  patientMobile =>
+    expect(enter({ patientMobile }).error.issues).toMatchObject([{ path: ['patientMobile'] }])
+);
