@@ -30,8 +30,8 @@ const DETAILS = fieldsOf(MANIFEST_LAYOUT).filter(field => field !== 'testCodes')
 
 /** A blank form may come with these filled in on every row. */
 const PREFILLED: ManifestField[] = ['client', 'ward', 'urgent'];
-/** Headings of what tells one line of a sheet from the next, such as a serial or bill number. */
-const IDENTIFIES = /\b(no|number|id|name|sr|sl|sno|serial)\b|^$/;
+/** Headings of what tells one line of a sheet from the next, such as a serial number or a bed. */
+const IDENTIFIES = /\b(no|number|id|name|sr|sl|sno|serial|bed|room|address)\b|^$/;
 
 const NO_OWNER =
   'This row has tests but no sample code or patient. Repeat the code if they belong to the sample above.';
@@ -135,6 +135,7 @@ export function gatherEntries(
             `A formula has failed under ${quoted(headings[at] ?? '')}. Fill the cell in, or clear it.`
         ),
       spoiledCode(code),
+      spoiledCode(values.hospitalNumber),
       earlier && mergeRowInto(earlier, values),
     ].find(Boolean);
     if (message) entry.faults.push({ row, message });

@@ -58,6 +58,12 @@ test('a hospital’s columns are read', async () => {
   ]);
 });
 
+test('a test for another bed does not go to the patient above', async () => {
+  const manifest = await read(['Tests,Code,Name,Bed', 'CBC,S1,Asha,4', 'HIV,,,7']);
+  expect(registered(manifest, 'testCodes')).toEqual([['CBC']]);
+  expect(messages(manifest)).toEqual(like(/^3 .*no sample code/));
+});
+
 test('a sample is urgent if one of its tests is', async () => {
   const manifest = await read([...sheet('Priority', 'Routine'), 'S0,Asha,ESR,Urgent']);
   expect(registered(manifest, 'urgent')).toEqual([true]);
@@ -101,6 +107,7 @@ test.each([
 test.each([
   ['Mobile', '9.12346E+09', /Mobile/],
   ['Priority', '#REF!', /formula has failed under “Priority”/],
+  ['UHID', '1.23457E+11', /spreadsheet has changed/],
   ['DOB', '25/03/2030', /Date of birth/],
   ['Age,DOB', '62,25/03/1990', /makes the age 35/],
   ['Age,Sex', '34/F,M', /both “F” and “M”/],
