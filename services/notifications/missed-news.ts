@@ -1,15 +1,11 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
-import {
-  getCountFromServer,
-  getDocsFromServer,
-  type Firestore,
-  type QueryDocumentSnapshot,
-} from 'firebase/firestore';
+import { getDocsFromServer, type Firestore, type QueryDocumentSnapshot } from 'firebase/firestore';
 
 import type { Filter, Position } from '@/lib/live/query';
 import { newestAnnounced, type Announced } from '@/lib/notifications/announced';
 import type { Backlog } from '@/lib/notifications/notice';
 import { buildQuery, type QuerySpec } from '@/services/live/build-query';
+import { countOnServer } from '@/services/live/count-on-server';
 
 import type { NoticeSource } from './notice-source';
 
@@ -52,10 +48,8 @@ export async function findMissedNews(
     orderBy: [[timeField, 'desc']],
   });
 
-  async function count(span: Span, filters: Filter[]) {
-    if (isEmpty(span)) return 0;
-    return (await getCountFromServer(buildQuery(db, over(span, filters)))).data().count;
-  }
+  const count = async (span: Span, filters: Filter[]) =>
+    isEmpty(span) ? 0 : countOnServer(db, over(span, filters));
 
   async function read(span: Span, filters: Filter[], after?: Position): Promise<NewsRow[]> {
     if (isEmpty(span)) return [];
