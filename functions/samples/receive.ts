@@ -30,7 +30,11 @@ export const receiveByCode: Work<typeof sampleCalls.receiveByCode> = async (inpu
     codes.filter(code => sampleCodeSchema.safeParse(code).success)
   );
   const [results, similar] = await Promise.all([
-    changeSamples([...ids.values()], { requestId: input.requestId, actor, decide: recordArrival }),
+    changeSamples([...ids.values()], {
+      requestId: input.requestId,
+      actor,
+      decide: (sample, now) => (codes.includes(sample.code) ? recordArrival(sample, now) : null),
+    }),
     samplesLike(codes.filter(code => !ids.has(code))),
   ]);
 
@@ -46,6 +50,8 @@ export const receiveByCode: Work<typeof sampleCalls.receiveByCode> = async (inpu
   return codes.map((code, position): Scanned => {
     const result = results.get(ids.get(code) ?? '');
     if (!result || result instanceof AppError) return answerWithoutSample(code);
+    // A sample keeps a code that a report went out under, but this tube may be its true owner's.
+    if (result.sample.code !== code) return { outcome: 'similar', offers: [tubeOf(result.sample)] };
     const byThisScan = result.changed && codes.indexOf(code) === position;
     return {
       ...tubeOf(result.sample),

@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { z } from 'zod';
 
 import { scannedSchema } from '@/lib/samples/scanned';
@@ -38,3 +39,7 @@ export function sortIntoPiles(scans: Scan[]): Record<Pile, Scan[]> {
   const pile = (name: Pile) => scans.filter(scan => PILE_OF[scan.answer.outcome] === name);
   return { aside: pile('aside'), unsent: pile('unsent'), inLab: pile('inLab') };
 }
+
+/** A sample whose code was corrected may be scanned under both, and is still one tube. */
+export const oncePerSample = (scans: Scan[]): Scan[] =>
+  uniqBy(scans, scan => ('sampleId' in scan.answer ? scan.answer.sampleId : scan));

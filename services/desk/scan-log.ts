@@ -1,7 +1,13 @@
 import { uniq } from 'es-toolkit/array/uniq';
 
 import { serverNow } from '@/lib/clock';
-import { openBoxSchema, sortIntoPiles, type Outcome, type Scan } from '@/lib/desk/open-box';
+import {
+  oncePerSample,
+  openBoxSchema,
+  sortIntoPiles,
+  type Outcome,
+  type Scan,
+} from '@/lib/desk/open-box';
 import { MAX_BATCH, sampleCalls } from '@/lib/samples/contract';
 import { createEmitter } from '@/lib/signal';
 import { savedValue } from '@/services/session/saved-value';
@@ -33,10 +39,8 @@ function createScanLog(session: Session) {
   async function sendBatch(requestId: string, codes: string[]) {
     const heard = await call(sampleCalls.receiveByCode, { requestId, codes }).catch(() => null);
     const answers = heard ?? codes.map((): Scan['answer'] => ({ outcome: 'failed' }));
-    save(
-      scans().map(({ id, answer }) => ({ id, answer: answers[codes.indexOf(id)] ?? answer })),
-      heard ? ports.newId() : requestId
-    );
+    const next = scans().map(it => ({ ...it, answer: answers[codes.indexOf(it.id)] ?? it.answer }));
+    save(oncePerSample(next), heard ? ports.newId() : requestId);
     answered.emit(answers);
   }
 

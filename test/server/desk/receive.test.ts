@@ -1,4 +1,5 @@
 import { addSample } from '@/dev/lab/samples';
+import { codeRef } from '@/functions/samples/records';
 import { sampleCalls } from '@/lib/samples/contract';
 import { scanLogOf } from '@/services/desk/scan-log';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
@@ -67,6 +68,24 @@ test('every loose match is offered by name, and none is received', async () => {
     'collected',
     'received',
   ]);
+});
+
+test('a code that a sample no longer has only offers that sample', async () => {
+  const corrected = await sample('NEW-7');
+  await codeRef('OLD-1').set({ sampleId: corrected.id });
+  expect(await scan('OLD-1')).toMatchObject([{ outcome: 'similar', offers: [{ code: 'NEW-7' }] }]);
+  expect(await statusOf(corrected)).toBe('collected');
+});
+
+test('a tube scanned before and after its code is corrected counts once', async () => {
+  const { id: sampleId } = await sample('TW-1');
+  const log = scanLogOf(agent.session);
+  await log.add(['TW-1']);
+  const { patientName, testCodes } = await storedSample(sampleId);
+  const details = { patientName, testCodes };
+  await agent.call(sampleCalls.edit, request({ sampleId, seenVersion: 0, details, code: 'TW-7' }));
+  await log.add(['TW-7']);
+  expect(listOf(log)).toEqual(['TW-7 already']);
 });
 
 test('a box survives a restart with its unanswered scans, until it is finished', async () => {
