@@ -18,7 +18,11 @@ test("the day's reports go out in turn, while others change them", async ({ lab,
   const sees = words => expect(text(page, words)).toBeVisible();
   const clipboard = () => page.evaluate(() => navigator.clipboard.readText());
   const fetched = [];
-  page.on('response', it => it.headers()['content-type'] === 'application/pdf' && fetched.push(it));
+  page.on('response', it => {
+    // The preview reads the phone's own copy through a blob: address.
+    const isDownload = it.url().startsWith('http');
+    if (isDownload && it.headers()['content-type'] === 'application/pdf') fetched.push(it);
+  });
   await button(page, 'Send 7 reports').click();
   await expect.poll(() => fetched.length, 'this report and the next').toBe(2);
   await button(page, 'Copy').click();
