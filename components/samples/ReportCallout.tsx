@@ -9,8 +9,10 @@ import type { Sample } from '@/lib/samples/sample';
 const takeBack = (handover: Handover) =>
   `${whatLeft(handover)}: ${reachesPatient(handover) ? 'tell the patient not to use it' : 'make sure that nobody uses it'}.`;
 
+const onOneLine = (mobile: string) => formatMobile(mobile).replace(/ /g, '\u00a0');
+
 function OtherMobiles({ sample }: { sample: Sample }) {
-  const numbers = sentToOtherMobiles(sample).map(formatMobile).join(' and ');
+  const numbers = sentToOtherMobiles(sample).map(onOneLine).join(' and ');
   if (!numbers) return null;
   return (
     <Text color="muted">
@@ -48,7 +50,7 @@ export function ReportCallout({ sample }: { sample: Sample }) {
     <Callout tone={state === 'done' ? 'neutral' : 'warning'} title="The mobile was corrected">
       {state !== 'done' && (
         <Text variant="strong">
-          Send the report again{patientMobile && `, to ${formatMobile(patientMobile)}`}.
+          Send the report again{patientMobile && `, to ${onOneLine(patientMobile)}`}.
         </Text>
       )}
       <OtherMobiles sample={sample} />

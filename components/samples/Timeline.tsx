@@ -51,7 +51,7 @@ export function Timeline({ sample }: { sample: Sample }) {
             icon="paper-plane-outline"
             tone="neutral"
             title="To send"
-            detail="Not yet sent or given to the patient"
+            detail="Not yet recorded as sent or given by hand"
           />
         )}
       </View>
