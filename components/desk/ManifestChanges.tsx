@@ -5,7 +5,7 @@ import type { KnownSample } from '@/lib/desk/manifest';
 import { countOf, dotted } from '@/lib/text';
 
 import { KnownSampleRow } from './ManifestRows';
-import { Choices, Question } from './Question';
+import { Choices, Question } from '@/components/tables/Question';
 
 interface Props {
   changed: KnownSample[];

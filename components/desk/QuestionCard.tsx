@@ -20,7 +20,7 @@ import { quoted } from '@/lib/tables';
 import { countOf } from '@/lib/text';
 import { formatDate } from '@/lib/time';
 
-import { Choices, Question } from './Question';
+import { Choices, Question } from '@/components/tables/Question';
 
 interface Props<Asked> {
   question: Asked;

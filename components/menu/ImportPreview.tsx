@@ -12,6 +12,7 @@ import { MENU_LAYOUT, type MenuField } from '@/lib/menu/file';
 import { setAsideRows, unreadColumns } from '@/lib/tables';
 import { countOf } from '@/lib/text';
 
+import { ImportQuestions } from './ImportQuestions';
 import { MenuLoading } from './MenuLoading';
 import { PlanSummary } from './PlanSummary';
 import { TestProgress } from './TestProgress';
@@ -30,17 +31,18 @@ const IF_ABSENT = [
 
 export function ImportPreview({ opened, onPutBack, onPrevious, onDone }: Props) {
   const importing = useMenuImport(opened, onDone);
-  const { plan, changeCount, apply, progress, failure } = importing;
+  const { questions, answers, settled, plan, changeCount, apply, progress, failure } = importing;
   const { table } = opened;
   const setAside = useMemo(() => setAsideRows(table, MENU_LAYOUT), [table]);
   const unread = useMemo(() => unreadColumns(table, MENU_LAYOUT), [table]);
+  const noChanges = settled ? 'Nothing to apply' : 'Apply';
   return (
     <Screen
       title="Preview the import"
       subtitle={opened.file.name}
       footer={
         <PreviewFooter
-          label={changeCount ? `Apply ${countOf(changeCount, 'change')}` : 'Nothing to apply'}
+          label={changeCount ? `Apply ${countOf(changeCount, 'change')}` : noChanges}
           disabled={!importing.canApply && !apply.busy}
           busy={apply.busy}
           onPress={apply.run}
@@ -54,7 +56,8 @@ export function ImportPreview({ opened, onPutBack, onPrevious, onDone }: Props) 
         </Callout>
       )}
       {progress && <TestProgress title="Importing" note="Keep Vialine open." {...progress} />}
-      {!progress && !plan && <MenuLoading />}
+      {!progress && <ImportQuestions questions={questions} answers={answers} onAnswer={importing.setAnswers} />}
+      {!progress && settled && !plan && <MenuLoading />}
       {plan && (
         <PlanSummary
           plan={plan}

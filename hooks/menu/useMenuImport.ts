@@ -5,7 +5,7 @@ import { useFeedback } from '@/contexts/FeedbackContext';
 import type { OpenedTable } from '@/hooks/tables/useTableFile';
 import { useAction } from '@/hooks/useAction';
 import type { AppError } from '@/lib/errors';
-import { planMenuImport, readMenuTable, testsToWrite, type MenuField } from '@/lib/menu/file';
+import { mayImport, menuQuestions, planMenuImport, readMenuTable, testsToWrite, type MenuAnswers, type MenuField } from '@/lib/menu/file';
 import { countOf } from '@/lib/text';
 import { importTests } from '@/services/menu/import-tests';
 
@@ -19,10 +19,13 @@ export function useMenuImport({ file, table }: OpenedTable<MenuField>, onDone: (
   const [deactivateAbsent, setDeactivateAbsent] = useState(false);
   const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
   const [failure, setFailure] = useState<AppError | null>(null);
+  const [answers, setAnswers] = useState<MenuAnswers>({});
 
-  const read = useMemo(() => readMenuTable(table), [table]);
+  const questions = useMemo(() => menuQuestions(table), [table]);
+  const settled = mayImport(questions, answers);
+  const read = useMemo(() => (settled ? readMenuTable(table, answers) : null), [settled, table, answers]);
   const plan = useMemo(
-    () => (loading || progress ? null : planMenuImport([...menu.values()], read)),
+    () => (loading || progress || !read ? null : planMenuImport([...menu.values()], read)),
     [loading, progress, menu, read]
   );
   const changes = plan ? testsToWrite(plan, { deactivateAbsent }) : [];
@@ -42,6 +45,10 @@ export function useMenuImport({ file, table }: OpenedTable<MenuField>, onDone: (
   );
 
   return {
+    questions,
+    answers,
+    setAnswers,
+    settled,
     plan,
     deactivateAbsent,
     setDeactivateAbsent,

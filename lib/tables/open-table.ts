@@ -60,11 +60,14 @@ export async function openTable<Field extends string>(
   if (!firstRow) throw noRows();
   checkRowCount(rows.length);
   const required = requiredFields(layout).flatMap(field => columns[field] ?? []);
+  const top = sheet.header.upper ?? header ?? firstRow;
+  const above = sheet.rows.filter(({ number }) => number < top.number);
 
   return {
     sheet: sheet.name,
     sheets: sheets.map(({ name }) => name),
     unreadSheets: fitting.filter(other => other !== sheet).map(({ name }) => name),
+    titles: [...above.map(({ cells }) => oneLine(cells.join(' ')).trim()), sheet.name, fileName],
     headings: headingsOf(header, rows),
     columns,
     rows: isWorkbook ? rows : markShiftedRows(rows, (header ?? firstRow).cells, required),

@@ -47,6 +47,8 @@ export interface Table<Field extends string> {
   sheets: string[];
   /** The other sheets that have the required columns too. */
   unreadSheets: string[];
+  /** What the table is called: the rows above its headings, then its sheet's and file's names. */
+  titles: string[];
   headings: string[];
   /** The guess. To correct it, pass on a copy of the table with other columns. */
   columns: Columns<Field>;

@@ -113,3 +113,23 @@ test("the Desk's test picker", async ({ lab, phone }) => {
     .click();
   await shoot(page, 'menu-picker');
 });
+
+test('a price list in doubt', async ({ lab, phone }) => {
+  const page = await phone(lab.admin);
+  await tab(page, 'Admin').click();
+  await button(page, /^Test menu/).click();
+  await button(page, 'Import').click();
+  const bytes = 'B2B RATE LIST\nCode,Test,Rate,TAT\nSE1,Selenium,900,4';
+  await pick(button(page, 'Choose file'), { name: 'April.csv', bytes });
+  await button(page, 'Preview').click();
+  const choose = name => page.getByRole('radio', { name, exact: true }).click();
+  await choose('No');
+  await expect(button(page, 'Apply')).toBeDisabled();
+  await shoot(page, 'menu-import-questions');
+  await choose('Yes, patients pay this');
+  await choose('Days');
+  await button(page, 'Apply 1 change').click();
+  await expect
+    .poll(async () => (await db.doc('tests/SE1').get()).data())
+    .toMatchObject({ mrp: 900, turnaroundHours: 96 });
+});

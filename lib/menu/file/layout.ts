@@ -23,6 +23,12 @@ const SURCHARGE = '([csi]?gst|tax|courier|urgent|emergency|extra|(home )?visit|i
 const TRADE_BUYER =
   '(lab|laboratory|cent(re|er)|collection|[ps]?cc|ref|referr(al|er|ing)|doctor|dr|hospital|clinic|corporate|institution(al)?|agent|distributor|vendor|outsourced?|contract)s?';
 
+export const NAMES_PATIENT_PRICE = new RegExp(`\\b(m ?r ?p|b2c|${PATIENT})\\b`);
+/** For a title, where "Laboratory" or "Hospital" alone is only the name of whoever made the list. */
+export const NAMES_TRADE_PRICE = new RegExp(
+  `\\b(${NOT_MRP}s?|${TRADE_BUYER} ${MONEY}|(for|to) (\\w+ )?${TRADE_BUYER})\\b`
+);
+
 export const MENU_LAYOUT: Layout<MenuField> = {
   code: {
     label: 'Code',

@@ -14,6 +14,7 @@ import {
 
 import { deriveCode } from './derived-code';
 import { MENU_LAYOUT, type MenuField } from './layout';
+import type { MenuAnswers } from './questions';
 import { type MenuRow, readRow, type RowProblem } from './read-row';
 
 export interface MenuFile {
@@ -59,10 +60,10 @@ function settleRepeats(first: MenuRow, repeats: MenuRow[]) {
 }
 
 /** Reads a table opened with `MENU_LAYOUT`. Throws an AppError if the name or MRP has no column. */
-export function readMenuTable(table: Table<MenuField>): MenuFile {
+export function readMenuTable(table: Table<MenuField>, { unit }: MenuAnswers = {}): MenuFile {
   const headings = {
     sampleType: headingOf(table, 'sampleType'),
-    turnaround: headingOf(table, 'turnaround'),
+    turnaround: unit ?? headingOf(table, 'turnaround'),
     aliases: headingOf(table, 'aliases'),
   };
   const problems: RowProblem[] = [];

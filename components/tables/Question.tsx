@@ -14,7 +14,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A card that waits for the agent's answer. It stays in place, so that the answer can be changed. */
+/** A card that waits for an answer. It stays in place, so that the answer can be changed. */
 export function Question({ title, note, answered, children }: Props) {
   return (
     <Card className="gap-2">
