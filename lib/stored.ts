@@ -29,3 +29,7 @@ export const readKnown = <T>(schema: z.ZodType<T>, documents: StoredDocument[]):
 
 /** Times are named `at` or `somethingAt`, which is how they turn back into timestamps. */
 export const isTimeField = (field: string): boolean => field === 'at' || field.endsWith('At');
+
+/** A row that leaves an account has one tombstone there. */
+export const tombstoneId = (collection: string, rowId: string, clientAccountId: string): string =>
+  `${collection}_${rowId}_${clientAccountId}`;

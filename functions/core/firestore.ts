@@ -8,7 +8,7 @@ import {
   type DocumentSnapshot,
 } from 'firebase-admin/firestore';
 
-import { isTimeField } from '@/lib/stored';
+import { isTimeField, tombstoneId } from '@/lib/stored';
 
 export const app = getApps()[0] ?? initializeApp();
 export const db = getFirestore(app);
@@ -49,7 +49,7 @@ export const toStored = <T extends { id: string }>({ id: _id, ...fields }: T) =>
 /** Tells an account's phones to drop a row that they can no longer read. */
 export function leaveTombstone(writer: Writer, row: DocumentReference, clientAccountId: string) {
   const collection = row.parent.id;
-  writer.set(db.collection('tombstones').doc(`${collection}_${row.id}_${clientAccountId}`), {
+  writer.set(db.collection('tombstones').doc(tombstoneId(collection, row.id, clientAccountId)), {
     collection,
     rowId: row.id,
     clientAccountId,

@@ -3,7 +3,7 @@ import { useFeedback, type Question } from '@/contexts/FeedbackContext';
 import { useAction } from '@/hooks/useAction';
 import type { Quote } from '@/lib/quotes/quote';
 import type { QuoteChange } from '@/lib/quotes/unsent';
-import { deleteQuote, quoteOutbox } from '@/services/quotes/changes';
+import { deleteQuote, queueChange, quoteOutbox } from '@/services/quotes/changes';
 
 import { useShareQuote } from './useShareQuote';
 
@@ -44,5 +44,17 @@ export function useRefusedChange(change: QuoteChange) {
   return {
     retry: useAction(() => outbox.retry(change)),
     discard: useAction(async () => (await confirm(DISCARD)) && outbox.discard(change)),
+  };
+}
+
+/** The choice between this phone's change and another's version, which is null if it was deleted. */
+export function useConflict(change: QuoteChange, other: Quote | null, onGiveWay: () => void) {
+  const session = useSession();
+  return {
+    insist: useAction(() => queueChange(session, change.action, change.quote, other)),
+    giveWay: useAction(() => {
+      onGiveWay();
+      return quoteOutbox(session).discard(change);
+    }),
   };
 }

@@ -25,4 +25,6 @@ export type QuoteItem = z.infer<typeof quoteItemSchema>;
 export type Quote = z.infer<typeof quoteSchema>;
 
 /** The part of a quote that its creator chooses. */
-export type QuoteContent = Pick<Quote, 'recipientName' | 'items' | 'discountPct'>;
+export const quoteContentSchema = quoteSchema.pick({ recipientName: true, items: true, discountPct: true });
+
+export type QuoteContent = z.infer<typeof quoteContentSchema>;

@@ -1,15 +1,30 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 
-import { quoteSchema, type Quote } from './quote';
+import { quoteContentSchema, quoteSchema, type Quote, type QuoteContent } from './quote';
 
 /** A save or a deletion on its way to the server. Its id is its own, not the quote's. */
 export const quoteChangeSchema = z.object({
   id: z.string(),
   action: z.enum(['save', 'delete']),
   quote: quoteSchema,
+  /** The versions that the user knew of when they made it. Null is no quote at all. */
+  replaces: z.array(quoteContentSchema.nullable()),
 });
 
 export type QuoteChange = z.infer<typeof quoteChangeSchema>;
+
+/** A change also meets its own version, when it is sent again after a lost answer. */
+export const mayReplace = ({ quote, replaces }: QuoteChange, stored: QuoteContent | null) =>
+  [...replaces, quoteContentSchema.parse(quote)].some(known => isEqual(known, stored));
+
+/** Why a change waits for the user to choose between it and another phone's. */
+export const CONFLICTS = {
+  changed: 'This quote was changed on another phone meanwhile.',
+  deleted: 'This quote was deleted on another phone meanwhile.',
+};
+
+export const isConflict = (failure: string) => Object.values(CONFLICTS).includes(failure);
 
 interface Unsent {
   payload: QuoteChange;

@@ -79,7 +79,7 @@ async function runStep(storage: KeyValueStore, step: PhoneStep, keys: string[]) 
   );
   const [goLast, goFirst] = partition(
     thrownAway,
-    key => parseKey(entryKeyOf(key)).name === step.consults
+    key => step.consults?.includes(parseKey(entryKeyOf(key)).name) ?? false
   );
   const remove = (some: string[]) => some.length > 0 && storage.multiRemove(some);
   const reads = entriesIn(goLast).map(old => readEntry(storage, step, old).catch(() => []));

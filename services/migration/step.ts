@@ -8,8 +8,8 @@ export interface PhoneStep {
   to: number;
   /** Prefixes of the entries that are thrown away, because they can be fetched again. */
   fetchedAgain: string[];
-  /** One of those, which every change is first given, as each user had it. */
-  consults?: string;
+  /** Some of those, which every change is first given, as each user had it. */
+  consults?: string[];
   /** What an old entry's rows hold, as one entry or several. Its own row is first. */
   read(name: string, rows: (string | null)[]): Entry[];
   /** By an entry's name, or by a prefix that ends in a slash. Other entries are kept as they are. */

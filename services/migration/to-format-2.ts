@@ -53,10 +53,22 @@ function withSampleId(old: Record<string, unknown>, caches: unknown[]) {
   return { ...old, sampleId: samples.find(it => it.code === old.sampleCode)?.id ?? null };
 }
 
+const withId = z.looseObject({ id: z.string() });
+const quotesCache = z.object({ rows: z.array(withId.extend({ discountPct: z.number() })) });
+
+/** A change to a quote did not say which version it replaces. That is the one the phone held. */
+function withReplaced(old: Record<string, unknown>, caches: unknown[]) {
+  const quotes = caches.flatMap(cache => quotesCache.safeParse(cache).data?.rows ?? []);
+  const quote = withId.safeParse(old.quote).data;
+  const held = quotes.filter(it => it.id === quote?.id);
+  const isNew = held.length === 0 && quote?.updatedAt === 0;
+  return { ...old, replaces: isNew ? [null] : held };
+}
+
 export const TO_FORMAT_2: PhoneStep = {
   to: 2,
   fetchedAgain: ['cache/', 'kept/menu'],
-  consults: 'cache/samples',
+  consults: ['cache/samples', 'cache/quotes'],
 
   read(name, [own, ...parts]) {
     // An entry's own row held only the number of its parts.
@@ -70,7 +82,7 @@ export const TO_FORMAT_2: PhoneStep = {
   changes: {
     'unsent/messages/': unsent(withSampleId),
     'kept/draft/': withSampleId,
-    'unsent/quotes/': unsent(change => change),
+    'unsent/quotes/': unsent(withReplaced),
     'unsent/handovers/': unsent(withParts),
   },
 };

@@ -1,18 +1,29 @@
 import { serverNow } from '@/lib/clock';
 import { quoteSchema, type Quote, type QuoteContent } from '@/lib/quotes/quote';
-import type { QuoteChange } from '@/lib/quotes/unsent';
+import { quoteChangeSchema, type QuoteChange } from '@/lib/quotes/unsent';
 import { outboxOf } from '@/services/outbox/outbox';
 import type { Session } from '@/services/session/session';
 
-import { QUOTE_CHANGES } from './deliver';
+import { neverTried, QUOTE_CHANGES } from './deliver';
 
 export const quoteOutbox = (session: Session) => outboxOf(session, QUOTE_CHANGES);
 
-/** A change carries the whole quote, so it takes the place of any that is waiting or was refused. */
-async function queue(session: Session, action: QuoteChange['action'], fields: object) {
+/**
+ * Queues a change to the version that the user saw. It carries the whole quote, so it takes the place
+ * of any that is waiting or was refused, whether or not that one reached the server.
+ */
+export async function queueChange(
+  session: Session,
+  action: QuoteChange['action'],
+  fields: object,
+  seen: QuoteContent | null
+) {
   const quote = quoteSchema.parse(fields);
-  const change = { id: session.ports.newId(), action, quote };
   const outbox = quoteOutbox(session);
+  const earlier = outbox.get().filter(({ payload }) => payload.quote.id === quote.id);
+  const replaces = [seen, ...earlier.flatMap(({ payload }) => payload.replaces)];
+  const change = quoteChangeSchema.parse({ id: session.ports.newId(), action, quote, replaces });
+  if (!seen) neverTried.add(change);
   await outbox.add(change);
   for (const { payload } of outbox.get()) {
     if (payload.id === change.id) break;
@@ -32,7 +43,7 @@ export function saveQuote(session: Session, content: QuoteContent, saved?: Quote
     createdAt: serverNow(),
     updatedAt: 0,
   };
-  return queue(session, 'save', { ...origin, ...content });
+  return queueChange(session, 'save', { ...origin, ...content }, saved ?? null);
 }
 
-export const deleteQuote = (session: Session, quote: Quote) => queue(session, 'delete', quote);
+export const deleteQuote = (session: Session, quote: Quote) => queueChange(session, 'delete', quote, quote);

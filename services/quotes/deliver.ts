@@ -2,9 +2,10 @@ import { doc, serverTimestamp, type DocumentReference, type Transaction } from '
 
 import { AppError, toAppError } from '@/lib/errors';
 import { describeCap } from '@/lib/quotes/draft';
-import type { Quote } from '@/lib/quotes/quote';
+import { quoteContentSchema, type Quote } from '@/lib/quotes/quote';
 import { storedFields } from '@/lib/quotes/stored-fields';
-import { quoteChangeSchema, type QuoteChange } from '@/lib/quotes/unsent';
+import { CONFLICTS, mayReplace, quoteChangeSchema, type QuoteChange } from '@/lib/quotes/unsent';
+import { tombstoneId } from '@/lib/stored';
 import type { OutboxKind } from '@/services/outbox/outbox';
 import { tryOnce } from '@/services/outbox/try-once';
 import { withFormat } from '@/services/session/format';
@@ -42,26 +43,57 @@ const tryTo = (write: Write, session: Session, quote: Quote) =>
 const readAccount = (session: Session, { clientAccountId }: Quote) =>
   tryOnce(session, tx => tx.get(doc(session.db, 'clientAccounts', clientAccountId)));
 
-async function save(session: Session, quote: Quote) {
-  const { rows } = quotesOf(session);
-  const known = rows.get(quote.id);
-  // A new quote is there already if an answer was lost, and an old one is gone if another phone
-  // deleted it. The rules refuse both as they do a bad quote.
-  const [likely, otherwise] = known ? [update, create] : [create, update];
-  if (!(await tryTo(likely, session, quote)) && !(await tryTo(otherwise, session, quote))) {
-    const cap: number = (await readAccount(session, quote)).get('maxDiscountPct');
-    if (quote.discountPct <= cap) throw new AppError('forbidden');
-    throw new AppError('invalid', `The discount limit has changed. ${describeCap(cap)}`);
-  }
-  // Just new enough to show until the listener brings the server's copy.
-  rows.put({ ...quote, updatedAt: (known?.updatedAt ?? 0) + MICROSECOND });
+/** Writes over the stored quote, unless that is a version which the user has not seen. */
+async function tryOverStored(write: Write, session: Session, change: QuoteChange) {
+  let found = false;
+  const checked: Write = async (tx, ref, quote) => {
+    // The rules refuse to read a quote that is not there.
+    const stored = quoteContentSchema.parse((await tx.get(ref)).data());
+    found = true;
+    if (!mayReplace(change, stored)) throw new AppError('conflict', CONFLICTS.changed);
+    write(tx, ref, quote);
+  };
+  const written = await tryTo(checked, session, change.quote);
+  return { written, found };
 }
 
-async function remove(session: Session, quote: Quote) {
-  const deleted = await tryTo((tx, ref) => tx.delete(ref), session, quote);
+/** Saves for which the user saw no quote, until their first try. They need no look for a deletion. */
+export const neverTried = new WeakSet<QuoteChange>();
+
+/** An earlier try may have arrived unheard, and another phone may have deleted it since. */
+async function isNew(session: Session, change: QuoteChange) {
+  if (neverTried.delete(change)) return true;
+  const { id, clientAccountId } = change.quote;
+  const tombstone = doc(session.db, 'tombstones', tombstoneId('quotes', id, clientAccountId));
+  return mayReplace(change, null) && !(await tryTo(tx => tx.get(tombstone), session, change.quote));
+}
+
+async function store(session: Session, change: QuoteChange) {
+  const { quote } = change;
+  const mayCreate = await isNew(session, change);
+  if (mayCreate && (await tryTo(create, session, quote))) return;
+  // Also for a new quote, which is there already if an answer was lost.
+  const { written, found } = await tryOverStored(update, session, change);
+  if (written) return;
+  const cap: number = (await readAccount(session, quote)).get('maxDiscountPct');
+  if (!found && !mayCreate) throw new AppError('conflict', CONFLICTS.deleted);
+  if (quote.discountPct <= cap) throw new AppError('forbidden');
+  throw new AppError('invalid', `The discount limit has changed. ${describeCap(cap)}`);
+}
+
+async function save(session: Session, change: QuoteChange) {
+  const { rows } = quotesOf(session);
+  const known = rows.get(change.quote.id);
+  await store(session, change);
+  // Just new enough to show until the listener brings the server's copy.
+  rows.put({ ...change.quote, updatedAt: (known?.updatedAt ?? 0) + MICROSECOND });
+}
+
+async function remove(session: Session, change: QuoteChange) {
+  const { written } = await tryOverStored((tx, ref) => tx.delete(ref), session, change);
   // A creator in good standing is refused only what is gone already.
-  if (!deleted) await readAccount(session, quote);
-  quotesOf(session).rows.remove(quote.id, Infinity);
+  if (!written) await readAccount(session, change.quote);
+  quotesOf(session).rows.remove(change.quote.id, Infinity);
 }
 
 export const QUOTE_CHANGES: OutboxKind<QuoteChange> = {
@@ -70,8 +102,8 @@ export const QUOTE_CHANGES: OutboxKind<QuoteChange> = {
   whenLost: { one: 'change to a quote', many: 'changes to quotes', advice: 'Check your quotes.' },
   laneOf: change => change.quote.id,
 
-  async send(session, { action, quote }) {
-    await (action === 'save' ? save : remove)(session, quote);
+  async send(session, change) {
+    await (change.action === 'save' ? save : remove)(session, change);
     quotesOf(session).commit();
   },
 };

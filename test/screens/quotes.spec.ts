@@ -79,3 +79,21 @@ test('saved quotes', async ({ lab, phone }) => {
   await expect(text(page, 'A quote needs your attention')).toBeHidden();
   await shoot(page, 'quote-refused');
 });
+
+test('a quote changed on two phones', async ({ lab, phone }) => {
+  const [{ id }] = await addQuotes(lab.client, [{ recipientName: 'Mira Rao' }]);
+  const stored = db.doc(`quotes/${id}`);
+  const page = await phone(lab.client);
+  await tab(page, 'Quotes').click();
+  await button(page, /^Mira Rao/).click();
+  await button(page, 'Edit').click();
+  await field(page, 'Discount').fill('10');
+  await stored.update({ discountPct: 5, updatedAt: new Date() });
+  await button(page, 'Save').click();
+  await expect(text(page, /^The other version.*5% off/)).toBeVisible();
+  await expect(text(page, 'A quote needs your attention')).toBeHidden();
+  await shoot(page, 'quote-conflict');
+  await button(page, 'Keep this one').click();
+  await expect(text(page, 'Saved')).toBeVisible();
+  expect((await stored.get()).get('discountPct')).toBe(10);
+});

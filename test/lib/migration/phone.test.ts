@@ -125,11 +125,11 @@ test('a phone with no byte to spare is migrated, and one that cannot write loses
 });
 
 test('a phone whose only spare room is its samples is migrated with its links', async () => {
-  const expected = (await migrated()).storage.entries;
-  const { storage } = frozenPhone(1).handset;
-  await storage.multiRemove(
-    [...storage.entries.keys()].filter(key => /\/cache\/(?!samples)|\/kept\/menu/.test(key))
-  );
+  const [storage, roomy] = [frozenPhone(1), frozenPhone(1)].map(it => it.handset.storage);
+  const others = [...storage.entries.keys()].filter(key => /\/cache\/(?!samples)|\/kept\/menu/.test(key));
+  await Promise.all([storage, roomy].map(it => it.multiRemove(others)));
+  expect(await migratePhone(roomy)).toBeNull();
+  const expected = roomy.entries;
   storage.capacity = Buffer.byteLength([...storage.entries.values()].join(''));
   expect([await migratePhone(storage), storage.entries]).toEqual([null, expected]);
 });

@@ -3,7 +3,8 @@ import { addDoc, collection } from 'firebase/firestore';
 import { addQuotes, demoItems } from '@/dev/lab/quotes';
 import { db } from '@/functions/core/firestore';
 import { announceDeletion } from '@/functions/quotes/announce-deletion';
-import { deleteQuote, quoteOutbox, saveQuote } from '@/services/quotes/changes';
+import { CONFLICTS } from '@/lib/quotes/unsent';
+import { deleteQuote, queueChange, quoteOutbox, saveQuote } from '@/services/quotes/changes';
 import { QUOTE_CHANGES } from '@/services/quotes/deliver';
 import { quotesOf } from '@/services/quotes/store';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
@@ -65,24 +66,49 @@ test('a cap lowered meanwhile sends the quote back to be fixed, and holds up no 
   expect(await stored()).toMatchObject([{ total: 760 }, { total: 760 }]);
 });
 
-test('every change is safe to repeat, and an edit outlives a deletion on another phone', async () => {
+test('every change is safe to repeat, and only the user brings a deleted quote back', async () => {
   const quote = await save();
   await settled();
   const [{ createdAt }] = await stored();
   const { session } = await openApp(lab.client);
-  await QUOTE_CHANGES.send(session, { action: 'save', quote });
+  await QUOTE_CHANGES.send(session, { action: 'save', quote, replaces: [null] });
   expect(await stored()).toMatchObject([{ createdAt }]);
-  await QUOTE_CHANGES.send(session, { action: 'delete', quote });
-  await QUOTE_CHANGES.send(session, { action: 'delete', quote });
+  await QUOTE_CHANGES.send(session, { action: 'delete', quote, replaces: [CONTENT] });
+  await QUOTE_CHANGES.send(session, { action: 'delete', quote, replaces: [CONTENT] });
+  await announceDeletion(quote.id, lab.lakeview.id);
+  const repeated = QUOTE_CHANGES.send(session, { action: 'save', quote, replaces: [null] });
+  await expect(repeated).rejects.toThrow(CONFLICTS.deleted);
   expect(await stored()).toEqual([]);
 
-  await save({ recipientName: 'Dev' }, quote);
+  const edited = await save({ recipientName: 'Dev' }, quote);
+  expect(await settled()).toMatchObject([{ failure: CONFLICTS.deleted }]);
+  expect(await stored()).toEqual([]);
+
+  await queueChange(app.session, 'save', edited, null);
   await settled();
   await announceDeletion(quote.id, lab.lakeview.id);
   const [{ recipientName, updatedAt }] = await stored();
   const { docs } = await db.collection('tombstones').where('rowId', '==', quote.id).get();
   const later = docs.filter(tombstone => tombstone.get('updatedAt') > updatedAt);
   expect([recipientName, later.length]).toEqual(['Dev', 0]);
+});
+
+test.each([
+  ['save', [{ recipientName: 'Late' }]],
+  ['delete', []],
+])('a late %s waits until the user has seen the newer edit', async (action, chosen) => {
+  const [old] = await addQuotes(lab.client, [{}]);
+  link.cut();
+  const late = { ...old, recipientName: 'Late' };
+  await queueChange(app.session, action, late, await save({}, old));
+  await db.doc(`quotes/${old.id}`).update({ recipientName: 'Newer' });
+  link.mend();
+  expect(await settled()).toMatchObject([{ failure: CONFLICTS.changed }]);
+  expect(await stored()).toMatchObject([{ recipientName: 'Newer' }]);
+
+  await queueChange(app.session, action, late, { ...old, recipientName: 'Newer' });
+  expect(await settled()).toEqual([]);
+  expect(await stored()).toMatchObject(chosen);
 });
 
 test('a colleague hears of a new, changed and deleted quote, even with the app closed', async () => {
@@ -92,9 +118,9 @@ test('a colleague hears of a new, changed and deleted quote, even with the app c
   await listed(list, ['Old']);
   const quote = await save();
   await listed(list, ['Mira Rao', 'Old']);
-  await save({ recipientName: 'Dev' }, quote);
+  const edited = await save({ recipientName: 'Dev' }, quote);
   await listed(list, ['Dev', 'Old']);
-  await deleteQuote(app.session, quote);
+  await deleteQuote(app.session, edited);
   await listed(list, ['Old']);
 
   const mirrored = () => onDisk(quotesOf(colleague.session));

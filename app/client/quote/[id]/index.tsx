@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { CollectionPlan } from '@/components/quotes/CollectionPlan';
+import { Conflict } from '@/components/quotes/Conflict';
 import { QuoteItems } from '@/components/quotes/QuoteItems';
 import { QuoteTotals } from '@/components/quotes/QuoteTotals';
 import { Refusal } from '@/components/quotes/Refusal';
@@ -13,6 +14,7 @@ import { useSession } from '@/contexts/AppContext';
 import { useByline } from '@/hooks/quotes/useByline';
 import { useQuoteActions } from '@/hooks/quotes/useQuoteActions';
 import { describeTotals } from '@/lib/quotes/totals';
+import { isConflict } from '@/lib/quotes/unsent';
 import { dotted } from '@/lib/text';
 
 function SavedQuote({ quote }: QuoteScreenProps) {
@@ -21,7 +23,9 @@ function SavedQuote({ quote }: QuoteScreenProps) {
   const { share, remove } = useQuoteActions(quote, goBack);
   const edit = () => router.push(`/client/quote/${id}/edit`);
   const duplicate = () => router.push(`/client/quote/${id}/duplicate`);
-  const needsFixing = unsent?.failure && unsent.payload.action === 'save';
+  const inConflict = isConflict(unsent?.failure ?? '');
+  const Failure = inConflict ? Conflict : Refusal;
+  const needsFixing = unsent?.failure && !inConflict && unsent.payload.action === 'save';
 
   return (
     <Screen
@@ -46,7 +50,7 @@ function SavedQuote({ quote }: QuoteScreenProps) {
         )
       }
     >
-      {unsent?.failure ? <Refusal change={unsent.payload} reason={unsent.failure} /> : null}
+      {unsent?.failure ? <Failure change={unsent.payload} reason={unsent.failure} /> : null}
       <QuoteItems items={items} />
       <QuoteTotals items={items} discountPct={discountPct} />
       <CollectionPlan items={items} />
