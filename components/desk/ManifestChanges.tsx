@@ -1,11 +1,11 @@
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { Outcome } from '@/components/tables/Outcome';
+import { Choices, Question } from '@/components/tables/Question';
 import { Rows } from '@/components/ui/ListRow';
 import type { KnownSample } from '@/lib/desk/manifest';
 import { countOf, dotted } from '@/lib/text';
 
 import { KnownSampleRow } from './ManifestRows';
-import { Choices, Question } from '@/components/tables/Question';
 
 interface Props {
   changed: KnownSample[];

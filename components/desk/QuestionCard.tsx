@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { TestPicker } from '@/components/menu/TestPicker';
 import { AccountPicker } from '@/components/people/AccountPicker';
+import { Choices, Question } from '@/components/tables/Question';
 import { Button } from '@/components/ui/Button';
 import { useAccount } from '@/hooks/people/usePeople';
 import { serverNow } from '@/lib/clock';
@@ -19,8 +20,6 @@ import type { LabTest } from '@/lib/menu/lab-test';
 import { quoted } from '@/lib/tables';
 import { countOf } from '@/lib/text';
 import { formatDate } from '@/lib/time';
-
-import { Choices, Question } from '@/components/tables/Question';
 
 interface Props<Asked> {
   question: Asked;

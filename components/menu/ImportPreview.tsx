@@ -56,7 +56,9 @@ export function ImportPreview({ opened, onPutBack, onPrevious, onDone }: Props) 
         </Callout>
       )}
       {progress && <TestProgress title="Importing" note="Keep Vialine open." {...progress} />}
-      {!progress && <ImportQuestions questions={questions} answers={answers} onAnswer={importing.setAnswers} />}
+      {!progress && (
+        <ImportQuestions questions={questions} answers={answers} onAnswer={importing.setAnswers} />
+      )}
       {!progress && settled && !plan && <MenuLoading />}
       {plan && (
         <PlanSummary

@@ -5,7 +5,15 @@ import { useFeedback } from '@/contexts/FeedbackContext';
 import type { OpenedTable } from '@/hooks/tables/useTableFile';
 import { useAction } from '@/hooks/useAction';
 import type { AppError } from '@/lib/errors';
-import { mayImport, menuQuestions, planMenuImport, readMenuTable, testsToWrite, type MenuAnswers, type MenuField } from '@/lib/menu/file';
+import {
+  mayImport,
+  menuQuestions,
+  planMenuImport,
+  readMenuTable,
+  testsToWrite,
+  type MenuAnswers,
+  type MenuField,
+} from '@/lib/menu/file';
 import { countOf } from '@/lib/text';
 import { importTests } from '@/services/menu/import-tests';
 
@@ -23,7 +31,10 @@ export function useMenuImport({ file, table }: OpenedTable<MenuField>, onDone: (
 
   const questions = useMemo(() => menuQuestions(table), [table]);
   const settled = mayImport(questions, answers);
-  const read = useMemo(() => (settled ? readMenuTable(table, answers) : null), [settled, table, answers]);
+  const read = useMemo(
+    () => (settled ? readMenuTable(table, answers) : null),
+    [settled, table, answers]
+  );
   const plan = useMemo(
     () => (loading || progress || !read ? null : planMenuImport([...menu.values()], read)),
     [loading, progress, menu, read]

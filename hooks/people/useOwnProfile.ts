@@ -6,9 +6,9 @@ import { useFeedback } from '@/contexts/FeedbackContext';
 import { useAction } from '@/hooks/useAction';
 import { useShowError } from '@/hooks/useShowError';
 import { useSubmit } from '@/hooks/useSubmit';
+import { signOutWarning } from '@/lib/outbox/sign-out-warning';
 import { userFields } from '@/lib/people/contract';
 import type { NotifyPrefs } from '@/lib/people/profile';
-import { countOf } from '@/lib/text';
 import { rename, setNotifyPref } from '@/services/people/own-profile';
 import { emailPasswordLink } from '@/services/session/sign-in';
 
@@ -47,14 +47,8 @@ export function useSignOut() {
   const session = useSession();
   const { confirm } = useFeedback();
   return useAction(async () => {
-    const unsent = session.unsentCount();
-    const question = {
-      title: `Sign out with ${countOf(unsent, 'unsent item')}?`,
-      message: 'What has not reached the laboratory yet will be erased from this phone.',
-      verb: 'Sign out',
-      cancel: 'Stay',
-      danger: true,
-    };
-    if (unsent === 0 || (await confirm(question))) await sessions.signOut();
+    const warning = signOutWarning(session.unsentCount(), session.isTakingBack());
+    const buttons = { verb: 'Sign out', cancel: 'Stay', danger: true };
+    if (!warning || (await confirm({ ...warning, ...buttons }))) await sessions.signOut();
   });
 }

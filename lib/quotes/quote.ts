@@ -25,6 +25,10 @@ export type QuoteItem = z.infer<typeof quoteItemSchema>;
 export type Quote = z.infer<typeof quoteSchema>;
 
 /** The part of a quote that its creator chooses. */
-export const quoteContentSchema = quoteSchema.pick({ recipientName: true, items: true, discountPct: true });
+export const quoteContentSchema = quoteSchema.pick({
+  recipientName: true,
+  items: true,
+  discountPct: true,
+});
 
 export type QuoteContent = z.infer<typeof quoteContentSchema>;

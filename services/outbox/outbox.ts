@@ -124,6 +124,7 @@ function createOutbox<T extends Payload>(session: Session, kind: OutboxKind<T>) 
     },
 
     unsentCount: () => waiting.get().length,
+    isTakingBack: () => queue.items.get().some(item => item.discarded && kind.takeBack),
     stop: () => lanes.forEach(({ stopper }) => stopper.abort()),
   };
 }

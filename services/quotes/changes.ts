@@ -46,4 +46,5 @@ export function saveQuote(session: Session, content: QuoteContent, saved?: Quote
   return queueChange(session, 'save', { ...origin, ...content }, saved ?? null);
 }
 
-export const deleteQuote = (session: Session, quote: Quote) => queueChange(session, 'delete', quote, quote);
+export const deleteQuote = (session: Session, quote: Quote) =>
+  queueChange(session, 'delete', quote, quote);

@@ -15,6 +15,8 @@ interface Service {
   stop?(): void;
   /** How many of the user's items have not reached the laboratory yet. */
   unsentCount?(): number;
+  /** Whether something that the user discarded may still be at the laboratory. */
+  isTakingBack?(): boolean;
 }
 
 /** One user's time in the app. Every service hangs off it, so that none outlives a sign-out. */
@@ -29,6 +31,7 @@ export interface Session {
   /** The session's one service of this name, made on first use and stopped with the session. */
   own<T extends object>(name: string, create: () => T & Service): T;
   unsentCount(): number;
+  isTakingBack(): boolean;
   ended: boolean;
   end(): void;
 }
@@ -58,6 +61,7 @@ export function createSession(ports: Ports, profile: Profile): Session {
     },
     unsentCount: () =>
       [...services.values()].reduce((sum, it) => sum + (it.unsentCount?.() ?? 0), 0),
+    isTakingBack: () => [...services.values()].some(it => it.isTakingBack?.()),
     ended: false,
     end() {
       session.ended = true;

@@ -126,7 +126,9 @@ test('a phone with no byte to spare is migrated, and one that cannot write loses
 
 test('a phone whose only spare room is its samples is migrated with its links', async () => {
   const [storage, roomy] = [frozenPhone(1), frozenPhone(1)].map(it => it.handset.storage);
-  const others = [...storage.entries.keys()].filter(key => /\/cache\/(?!samples)|\/kept\/menu/.test(key));
+  const others = [...storage.entries.keys()].filter(key =>
+    /\/cache\/(?!samples)|\/kept\/menu/.test(key)
+  );
   await Promise.all([storage, roomy].map(it => it.multiRemove(others)));
   expect(await migratePhone(roomy)).toBeNull();
   const expected = roomy.entries;

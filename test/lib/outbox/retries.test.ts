@@ -2,6 +2,7 @@ import { delay } from 'es-toolkit/promise/delay';
 import { z } from 'zod';
 
 import { AppError } from '@/lib/errors';
+import { signOutWarning } from '@/lib/outbox/sign-out-warning';
 import { createSignal } from '@/lib/signal';
 import { HOUR } from '@/lib/time';
 import { outboxOf } from '@/services/outbox/outbox';
@@ -120,6 +121,18 @@ test('a discarded item is taken back through failures and a restart, out of sigh
   const idsGivenTo = ({ mock }) => mock.calls.map(([, { id }]) => id);
   expect([idsGivenTo(takeBack), idsGivenTo(send)]).toEqual([['a'], ['b']]);
   expect(handset.storage.entries.size).toBe(0);
+});
+
+test('signing out asks first until a discarded item has been taken back', async () => {
+  const takeBack = jest.fn().mockRejectedValue(new AppError('offline'));
+  const { outbox } = await failingWith('offline', takeBack);
+  const warning = () => signOutWarning(outbox.unsentCount(), outbox.isTakingBack());
+  expect(warning().title).toBe('Sign out with 1 unsent item?');
+  await outbox.discard({ id: 'a' });
+  expect(warning().message).toMatch(/you discarded/);
+  takeBack.mockReset();
+  await jest.advanceTimersByTimeAsync(HOUR);
+  expect(warning()).toBeNull();
 });
 
 test('an item discarded while it is being sent is taken back after that try', async () => {

@@ -6,9 +6,13 @@ const open = (rows, name = 'menu.csv') => openTable(lines(...rows), name, MENU_L
 const asked = async (rows, name) => menuQuestions(await open(rows, name)).map(({ key }) => key);
 
 describe('whose price it is', () => {
-  it.each(['B2B RATE LIST', 'Lab-to-lab tariff', 'Rates for collection centres', ',Doctor’s rates'])(
-    'is asked under the title %j',
-    async title => expect(await asked([title, 'Test,Rate', 'Urea,60'])).toEqual(['payer'])
+  it.each([
+    'B2B RATE LIST',
+    'Lab-to-lab tariff',
+    'Rates for collection centres',
+    ',Doctor’s rates',
+  ])('is asked under the title %j', async title =>
+    expect(await asked([title, 'Test,Rate', 'Urea,60'])).toEqual(['payer'])
   );
 
   it('is asked when only the file’s name tells', async () => {

@@ -1,0 +1,14 @@
+import { countOf } from '@/lib/text';
+
+const ERASED = 'What has not reached the laboratory yet will be erased from this phone.';
+const STAYS =
+  'A message that you discarded may have reached the laboratory. Stay signed in until you are online, and it will be taken back.';
+
+/** What signing out now would cost, or null if the outboxes have nothing left to do. */
+export function signOutWarning(unsent: number, takingBack: boolean) {
+  if (unsent === 0) return takingBack ? { title: 'Sign out now?', message: STAYS } : null;
+  return {
+    title: `Sign out with ${countOf(unsent, 'unsent item')}?`,
+    message: takingBack ? `${ERASED} ${STAYS}` : ERASED,
+  };
+}
