@@ -1,4 +1,4 @@
-import { getCountFromServer, getDocsFromServer, type Firestore } from 'firebase/firestore';
+import { getDocsFromServer, type Firestore } from 'firebase/firestore';
 
 import type { Position } from '@/lib/live/query';
 import { labTestSchema, type LabTest } from '@/lib/menu/lab-test';
@@ -22,9 +22,6 @@ interface Page {
   tests: LabTest[];
   next: Cursor;
 }
-
-export const countTests = async (db: Firestore) =>
-  (await getCountFromServer(buildQuery(db, { collection: 'tests' }))).data().count;
 
 async function read(db: Firestore, spec: Partial<QuerySpec>) {
   const query = buildQuery(db, { ...spec, collection: 'tests', limit: PAGE_SIZE });

@@ -1,6 +1,7 @@
 import { chunk } from 'es-toolkit/array/chunk';
 import { z } from 'zod';
 
+import { positionSchema } from '@/lib/live/query';
 import { labTestSchema, type LabTest } from '@/lib/menu/lab-test';
 import type { Mirror } from '@/services/storage/mirror';
 
@@ -8,7 +9,6 @@ import type { Cursor } from './pages';
 
 const PART_SIZE = 500;
 
-const positionSchema = z.array(z.union([z.string(), z.number(), z.boolean()]));
 const headSchema = z.object({
   cursor: z.object({
     revision: z.number(),

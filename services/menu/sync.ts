@@ -5,10 +5,11 @@ import { toAppError, type AppError } from '@/lib/errors';
 import type { LabTest } from '@/lib/menu/lab-test';
 import { MENU_SUMMARY, type Menu } from '@/lib/menu/menu';
 import { createSignal } from '@/lib/signal';
+import { countOnServer } from '@/services/live/count-on-server';
 import { listen } from '@/services/live/listen';
 import type { Session } from '@/services/session/session';
 
-import { countTests, fetchPage, hasReached, type Cursor } from './pages';
+import { fetchPage, hasReached, type Cursor } from './pages';
 import { savedMenu } from './saved-menu';
 
 interface MenuState {
@@ -50,7 +51,7 @@ function syncMenu(session: Session) {
       cursor = { revision: target, copying: { after: null } };
       tests.clear();
     }
-    const total = cursor.copying ? await countTests(db) : 0;
+    const total = cursor.copying ? await countOnServer(db, { collection: 'tests' }) : 0;
     while (!hasReached(cursor, target) && !session.ended) {
       update({ error: null, progress: total ? { done: tests.size, total } : null });
       const page = await fetchPage(db, cursor, target);
