@@ -1,5 +1,5 @@
-import { useSavedValue } from '@/hooks/useSavedValue';
-import { EMPTY_DRAFT, savedDraftSchema } from '@/lib/quotes/draft';
+import { useSession } from '@/contexts/AppContext';
+import { useSaved } from '@/hooks/useSavedValue';
+import { quoteInProgressOf } from '@/services/quotes/in-progress';
 
-/** The quote that + in the menu adds to. It survives a restart, and saved quotes never touch it. */
-export const useQuoteInProgress = () => useSavedValue('quote', savedDraftSchema, EMPTY_DRAFT);
+export const useQuoteInProgress = () => useSaved(quoteInProgressOf(useSession()));

@@ -1,5 +1,5 @@
 import { NO_SAMPLE, type SampleMention } from '@/lib/chat/message';
-import { savedValue } from '@/services/session/saved-value';
+import { savedWork } from '@/services/outbox/saved-work';
 import type { Session } from '@/services/session/session';
 
 import type { PreparedFile } from './attachments';
@@ -8,9 +8,11 @@ import { draftSchema, sendMessage, type Draft } from './send';
 /** What the user has written in a thread and not yet sent. It survives a restart. */
 export const draftOf = (session: Session, accountId: string) =>
   session.own(`draft/${accountId}`, () => {
-    const kept = savedValue(session, `draft/${accountId}`, draftSchema, {
-      text: '',
-      ...NO_SAMPLE,
+    const kept = savedWork(session, {
+      entry: `kept/draft/${accountId}`,
+      schema: draftSchema,
+      initial: { text: '', ...NO_SAMPLE },
+      whenLost: 'A message that you had begun in chat could not be opened. Write it again.',
     });
     const current = () => kept.get().value;
     const change = (fields: Partial<Draft>) => kept.set({ ...current(), ...fields });

@@ -10,7 +10,7 @@ import {
 } from '@/lib/desk/open-box';
 import { MAX_BATCH, sampleCalls } from '@/lib/samples/contract';
 import { createEmitter } from '@/lib/signal';
-import { savedValue } from '@/services/session/saved-value';
+import { savedWork } from '@/services/outbox/saved-work';
 import type { Session } from '@/services/session/session';
 
 const LONGEST_SCAN = 200;
@@ -18,7 +18,13 @@ const CHECKING = { outcome: 'checking' } as const;
 
 function createScanLog(session: Session) {
   const { call, ports, connection } = session;
-  const box = savedValue(session, 'open-box', openBoxSchema.nullable(), null);
+  const box = savedWork(session, {
+    entry: 'unsent/open-box',
+    schema: openBoxSchema.nullable(),
+    initial: null,
+    whenLost:
+      'The list of the box that you were receiving could not be opened, and some scans may not have been sent. Scan its tubes again.',
+  });
   const answered = createEmitter<[Scan['answer'][]]>();
   const notSaved = createEmitter<[unknown]>();
   let sending: Promise<void> | null = null;

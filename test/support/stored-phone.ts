@@ -1,14 +1,13 @@
 import { delay } from 'es-toolkit/promise/delay';
 
-import { EMPTY_DRAFT, savedDraftSchema } from '@/lib/quotes/draft';
 import { MESSAGES } from '@/services/chat/deliver';
 import { draftOf } from '@/services/chat/draft';
 import { downloadsOf } from '@/services/media/downloads';
 import { lossesOf } from '@/services/outbox/losses';
 import { openQueue } from '@/services/outbox/queue';
 import { QUOTE_CHANGES } from '@/services/quotes/deliver';
+import { quoteInProgressOf } from '@/services/quotes/in-progress';
 import { HANDOVERS } from '@/services/reports/handover-records';
-import { savedValue } from '@/services/session/saved-value';
 import { savedProfile } from '@/services/storage/saved-profile';
 
 import { bareSession } from './bare-session';
@@ -19,7 +18,7 @@ export async function openStored(handset, user) {
   const kinds = [MESSAGES, QUOTE_CHANGES, HANDOVERS];
   const queues = Object.fromEntries(kinds.map(kind => [kind.name, openQueue(session, kind)]));
   const draft = draftOf(session, user.clientAccountId);
-  const quote = savedValue(session, 'quote', savedDraftSchema, EMPTY_DRAFT);
+  const quote = quoteInProgressOf(session);
   const downloads = await downloadsOf(session).paths();
   await delay(0);
   return {

@@ -17,6 +17,7 @@ beforeAll(async () => {
   before = await openStored(healthy, user);
 });
 
+const OWN_WORK = /\/(unsent\/|kept\/draft\/|kept\/quote$)/;
 const inHalf = text => text.slice(0, text.length / 2);
 const keyOf = item => userRoot(user.id) + item.entry;
 const allUnsent = ({ unsent }) => Object.values(unsent).flat();
@@ -45,7 +46,7 @@ test('whichever entry is damaged, it takes no other with it, and everything work
 
         const spared = allUnsent(before).filter(item => keyOf(item) !== key);
         expect(allUnsent(found)).toEqual(spared);
-        expect(found.lost).toMatchObject(key.includes('/unsent/') ? [{ count: 1 }] : []);
+        expect(found.lost).toMatchObject(OWN_WORK.test(key) ? [{ count: 1 }] : []);
         expect(found.downloads).toEqual(key.endsWith('/downloads') ? [] : before.downloads);
         const savedFiles = await handset.device.files.list(`${user.id}/cache/media`);
         expect(savedFiles).toHaveLength(found.downloads.length);
@@ -73,6 +74,17 @@ test('a loss is told at every start until it is acknowledged, and then its files
   await lossesOf(session).acknowledge(lost);
   expect([lossesOf(session).get(), (await openStored(handset, user)).lost]).toEqual([[], []]);
   expect(await handset.device.files.list(`${user.id}/unsent`)).toEqual([]);
+});
+
+test('a damaged draft and quote are told of, and acknowledging spares what was typed since', async () => {
+  const keys = [...healthy.storage.entries.keys()].filter(key => /kept\/(draft|quote)/.test(key));
+  const handset = phoneWith(inHalf, keys);
+  const { session, lost } = await openStored(handset, user);
+  expect(describeLosses(lost).message).toMatch(/begun in chat[^]+quote that you had begun/);
+
+  await draftOf(session, user.clientAccountId).change({ text: 'Again' });
+  await lossesOf(session).acknowledge(lost);
+  expect(await openStored(handset, user)).toMatchObject({ lost: [], draft: { text: 'Again' } });
 });
 
 test('nobody is told to write again what they had discarded', async () => {
