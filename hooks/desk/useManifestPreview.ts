@@ -7,6 +7,7 @@ import { queryState } from '@/hooks/query-state';
 import { useAction } from '@/hooks/useAction';
 import {
   createMenuLookup,
+  mayNameClients,
   planManifest,
   readManifest,
   type KnownSample,
@@ -45,7 +46,7 @@ export function useManifestPreview(
     [tests, search]
   );
 
-  const namesClients = table.columns.client !== undefined;
+  const namesClients = useMemo(() => mayNameClients(table), [table]);
   const accounts = useQuery({
     ...NOT_KEPT,
     queryKey: ['manifest accounts', namesClients],

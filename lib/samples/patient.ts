@@ -23,6 +23,14 @@ const AGE_UNITS = [
   { spelling: /^(d|days?)$/, suffix: 'd', days: 1, max: 366 },
   { spelling: /^(h|hrs?|hours?)$/, suffix: 'h', days: 1 / 24, max: 240 },
 ];
+export type AgeUnit = (typeof AGE_UNITS)[number];
+
+/** The unit that a word such as "Yrs." or "Month(s)" names, if any. */
+export function ageUnit(typed: string): AgeUnit | undefined {
+  const word = plain(typed).replace(/\(s\)$|\.$/, '');
+  return AGE_UNITS.find(({ spelling }) => spelling.test(word));
+}
+
 const NEWBORN = 'under a day';
 const AGE_PART = /(\d{1,3}(?:\.\d)?)[\s-]*([a-z]+)\.?(?:[\s,/-]|and\b)*/g;
 
@@ -36,7 +44,7 @@ function ageParts(typed: string) {
   const parts = [];
   let larger = Infinity;
   for (const [, digits, word = ''] of text.matchAll(AGE_PART)) {
-    const unit = AGE_UNITS.find(({ spelling }) => spelling.test(word));
+    const unit = ageUnit(word);
     if (!unit || unit.days >= larger || Number(digits) > unit.max) return null;
     parts.push({ ...unit, amount: Number(digits) });
     larger = unit.days;

@@ -1,7 +1,9 @@
 import { parseAge, parseSex, saysNotStated, type Sex } from '@/lib/samples/patient';
-import { quoted } from '@/lib/tables';
+import { headingOf, quoted, type Table } from '@/lib/tables';
 
+import { createAgeCompleter, unitIn } from './age-columns';
 import type { Entry } from './entries';
+import type { ManifestField } from './layout';
 import type { Questions } from './questions';
 
 const SEX = '(male|female|other|transgender|unknown|[mfou])';
@@ -35,20 +37,21 @@ function problemWith(sexes: string[]): string | undefined {
     : undefined;
 }
 
-/** The unit of every age under a heading that says no more than "Age (Mths)/Sex" does. */
-function unitIn(heading: string): string | undefined {
-  const rest = heading.replace(/^.*\bage\b|\b(in|and|sex|gender|m f)\b/g, '').trim();
-  return /^[a-z]+$/.test(rest) && parseAge(`1 ${rest}`) ? rest : undefined;
-}
-
 const showsSex = (cell: string) => !parseAge(cell) && splitCell(cell).sex !== '';
 const mayBeAMan = (cell: string) => Number(NUMBER_AND_M.exec(cell)?.[1]) > INFANT_MONTHS;
 
 /**
- * Returns a reader of an entry's sex, and of its age as text. `heading` is the age column's, in
- * words. The reader gives undefined while it is asking what "22 M" means.
+ * Returns a reader of an entry's sex, and of its age as text. The age goes on in `ageColumns`.
+ * The reader gives undefined while it is asking what "22 M" means.
  */
-export function createAgeAndSexReader(heading: string, entries: Entry[], questions: Questions) {
+export function createAgeAndSexReader(
+  table: Table<ManifestField>,
+  ageColumns: number[],
+  entries: Entry[],
+  questions: Questions
+) {
+  const heading = headingOf(table, 'patientAge');
+  const complete = createAgeCompleter(table, ageColumns);
   const unit = unitIn(heading);
   const someShowSex = entries.map(ageCell).some(showsSex);
   const holdsSex =
@@ -84,10 +87,11 @@ export function createAgeAndSexReader(heading: string, entries: Entry[], questio
     if (isSplit === undefined) return undefined;
     const { age, sex } = isSplit ? splitCell(cell) : { age: cell, sex: '' };
     const sexes = [sex, entry.values.patientSex].filter(it => !saysNotStated(it));
+    const whole = complete(entry, age, unit);
     return {
-      age: unit && /\d$/.test(age) ? `${age} ${unit}` : age,
+      age: whole.age,
       sex: parseSex(sexes[0] ?? ''),
-      problem: problemWith(sexes),
+      problem: whole.problem ?? problemWith(sexes),
     };
   };
 }

@@ -14,7 +14,7 @@ export type NamedAccount = Pick<Account, 'id' | 'name'>;
 export const NO_ACCOUNT = '-';
 
 const MOST_OFFERED = 4;
-const spelling = (name: string) => searchWords(name).join('').replace('center', 'centre');
+export const spelling = (name: string) => searchWords(name).join('').replace('center', 'centre');
 
 /**
  * Each entry's account, or undefined while that is being asked. The wrong account would see another's

@@ -11,6 +11,7 @@ import {
   valueOrBlank,
 } from '@/lib/tables';
 
+import type { FurtherColumns } from './further-columns';
 import { ABOUT_A_TEST, MANIFEST_LAYOUT, type ManifestField, REMARKS } from './layout';
 
 type FileRow = TableRecord<ManifestField>;
@@ -96,10 +97,11 @@ function createContinuationTest(headings: string[], testColumns: number[]) {
 export function gatherEntries(
   table: Table<ManifestField>,
   records: FileRow[],
-  testColumns: number[]
+  further: FurtherColumns
 ): Entry[] {
   const { headings } = table;
-  const read = [...readColumns(table, MANIFEST_LAYOUT), ...testColumns];
+  const testColumns = [...further.tests, ...further.maybeTests];
+  const read = [...readColumns(table, MANIFEST_LAYOUT), ...further.read, ...further.undecided];
   const continuesAbove = createContinuationTest(headings, testColumns);
   const entries: Entry[] = [];
   const byCode = new Map<string, Entry>();
@@ -114,7 +116,11 @@ export function gatherEntries(
     }
     const values = cleanValues(record.values);
     const hasDetails = DETAILS.some(field => values[field] && !PREFILLED.includes(field));
-    if (!hasDetails && !testColumns.some(at => cells[at])) continue;
+    if (!hasDetails && !testColumns.some(at => cells[at])) {
+      // A remark on a line of its own may still ask for a test.
+      if (further.remarks.some(at => cells[at])) above?.rows.push(record);
+      continue;
+    }
 
     const code = storedCode(values.code) ?? normalizeCode(values.code);
     const earlier = above ?? byCode.get(code);

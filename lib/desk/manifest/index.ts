@@ -1,3 +1,4 @@
+export { mayNameClients } from './client-columns';
 export { DATE_ORDERS } from './dates';
 export { MANIFEST_LAYOUT, type ManifestField } from './layout';
 export { createMenuLookup } from './menu-lookup';

@@ -62,7 +62,7 @@ export const MANIFEST_LAYOUT: Layout<ManifestField> = {
   },
   patientAge: {
     label: 'Age',
-    headings: [/\bage\b/],
+    headings: [/\bage\b/, /^(years|yrs)$/],
     except: /\b(gest\w*|fo?etal|sample|units?|type|group)\b/,
     continuedIn: /^age (units?|type|in)$|^(age )?y m d$/,
   },

@@ -17,12 +17,19 @@ const isVague = ({ test, nameRanges }: MenuHit) =>
 /** What a manifest asks of the menu. It remembers, because the file is read again at each answer. */
 export function createMenuLookup(tests: LabTest[], search: MenuSearch) {
   const names = new Set(tests.flatMap(namesOf).map(normalizeCode));
+  const bestHit = memoize((text: string) => search(text, { limit: 1 }).find(hit => !isVague(hit)));
   return {
     readList: createTestListReader(search.resolve),
     /** Whether a test is called exactly this. It is cheap enough to ask of every cell. */
     names: (text: string) => names.has(normalizeCode(text)),
     /** Whether a search for it finds some test in particular. */
-    finds: memoize((text: string) => search(text, { limit: 1 }).some(hit => !isVague(hit))),
+    finds: (text: string) => bestHit(text) !== undefined,
+    /** Whether a word starts a test's name, as "sugar" does Glucose, or is an everyday name in full. */
+    findsByName(word: string) {
+      const { nameRanges = [], via } = bestHit(word) ?? {};
+      if (via && normalizeCode(via.text) === normalizeCode(word)) return true;
+      return word.length > 3 && nameRanges[0]?.[0] === 0;
+    },
   };
 }
 

@@ -3,13 +3,14 @@ import type { z } from 'zod';
 
 import type { LabTest } from '@/lib/menu/lab-test';
 import { type Registration, registrationSchema } from '@/lib/samples/sample';
-import { headingOf, oneLine, quoted, type Table } from '@/lib/tables';
+import { oneLine, quoted, type Table } from '@/lib/tables';
 
 import { createAgeAndSexReader } from './age-and-sex';
 import { createBirthDateReader } from './birth-dates';
 import { settleMobile, settleUrgency } from './cell-choices';
 import type { DatedEntry } from './dated-entries';
 import { provenOrder, writtenClock } from './dates';
+import type { FurtherColumns } from './further-columns';
 import { createHalfOfDayReader } from './half-of-day';
 import { MANIFEST_LAYOUT, type ManifestField } from './layout';
 import type { MenuLookup } from './menu-lookup';
@@ -40,7 +41,7 @@ interface File {
   table: Table<ManifestField>;
   /** Every entry, since one can settle how another is read. */
   entries: DatedEntry[];
-  testColumns: number[];
+  columns: FurtherColumns;
   menu: MenuLookup;
   /** The agent's date and time for the box. */
   collectedAt: number;
@@ -50,9 +51,9 @@ interface File {
 export function createEntryReader(file: File, questions: Questions) {
   const { table, entries, collectedAt: usual } = file;
   const order = provenOrder(entries.map(({ readings }) => readings));
-  const readTests = createTestsReader(table.headings, file.testColumns, file.menu);
+  const readTests = createTestsReader(table.headings, file.columns, file.menu);
   const settleHalfOfDay = createHalfOfDayReader(entries, table.sheet !== '', questions);
-  const readAgeAndSex = createAgeAndSexReader(headingOf(table, 'patientAge'), entries, questions);
+  const readAgeAndSex = createAgeAndSexReader(table, file.columns.ages, entries, questions);
   const settleAge = createBirthDateReader(entries, usual, questions);
 
   return (

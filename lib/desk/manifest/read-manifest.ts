@@ -2,19 +2,20 @@ import { uniq } from 'es-toolkit/array/uniq';
 
 import { listProblems, type Problem, readRecords, type Table } from '@/lib/tables';
 
+import { withClientFrom } from './client-columns';
 import { type NamedAccount, NO_ACCOUNT, settleAccounts } from './clients';
 import { withDates } from './dated-entries';
 import { type Entry, gatherEntries, storedCode } from './entries';
+import { settleFurtherColumns } from './further-columns';
 import { MANIFEST_LAYOUT, type ManifestField } from './layout';
 import type { MenuLookup } from './menu-lookup';
 import { type ManifestAnswers, type ManifestQuestion, Questions } from './questions';
 import { createEntryReader, type ManifestSample } from './read-entry';
-import { settleTestColumns } from './test-columns';
 
 export interface ManifestContext {
   /** The account that the agent chose for the box. It may be empty if the file names its clients. */
   clientAccountId: string;
-  /** The accounts that a Client column may name. */
+  /** The accounts that the file may name. */
   accounts: NamedAccount[];
   /** The agent's date and time for the box. A row takes from it whichever it leaves out. */
   collectedAt: number;
@@ -51,21 +52,12 @@ export function readManifest(
 ): Manifest {
   const questions = new Questions(answers);
   const records = readRecords(table, MANIFEST_LAYOUT);
-  const {
-    read: testColumns,
-    unread,
-    undecided,
-  } = settleTestColumns(table, records, context.menu, questions);
-  const entries = withDates(
-    gatherEntries(table, records, [...testColumns, ...undecided]),
-    context.collectedAt
-  );
+  const columns = settleFurtherColumns(table, records, context, questions);
+  const withClients = records.map(record => withClientFrom(columns.clients, record));
+  const entries = withDates(gatherEntries(table, withClients, columns), context.collectedAt);
   const accountIds = settleAccounts(entries, context, questions);
   const sound = entries.filter(({ faults }) => faults.length === 0);
-  const readEntry = createEntryReader(
-    { ...context, table, testColumns, entries: sound },
-    questions
-  );
+  const readEntry = createEntryReader({ ...context, table, columns, entries: sound }, questions);
 
   const samples: ManifestSample[] = [];
   function problemsOf(entry: (typeof entries)[number], accountId: string | undefined): Problem[] {
@@ -73,7 +65,7 @@ export function readManifest(
     if (faults.length > 0) return faults;
     if (accountId === NO_ACCOUNT) return [{ row, message: 'You chose no account for this row.' }];
     const { sample, problems } = readEntry(entry, accountId);
-    if (rows.some(({ cells }) => undecided.some(at => cells[at]))) return [];
+    if (rows.some(({ cells }) => columns.undecided.some(at => cells[at]))) return [];
     if (sample) samples.push(sample);
     return problems.map(message => ({ row, message }));
   }
@@ -86,6 +78,6 @@ export function readManifest(
     problems: listProblems(table, problems),
     questions: questions.list(),
     codes: uniq(records.flatMap(({ values }) => storedCode(values.code) ?? [])),
-    unreadColumns: unread,
+    unreadColumns: columns.unread,
   };
 }

@@ -3,11 +3,13 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { zip } from 'es-toolkit/array/zip';
 
 import type { LabTest } from '@/lib/menu/lab-test';
-import { headingWords } from '@/lib/tables';
+import { headingWords, quoted } from '@/lib/tables';
 import { searchWords } from '@/lib/text';
 
-import { MANIFEST_LAYOUT } from './layout';
+import type { FurtherColumns } from './further-columns';
+import { MANIFEST_LAYOUT, REMARKS } from './layout';
 import { type MenuLookup, namesOf } from './menu-lookup';
+import { ordersIn } from './remarks';
 import type { ListedTest } from './test-list';
 
 const candidatesOf = (listed: ListedTest) => (listed.sure ? [listed.test] : listed.candidates);
@@ -68,7 +70,11 @@ const pairKey = (words: string) =>
   );
 
 /** Returns a reader of the tests in a sample's rows, from these columns. */
-export function createTestsReader(headings: string[], columns: number[], menu: MenuLookup) {
+export function createTestsReader(
+  headings: string[],
+  { tests: columns, remarks }: FurtherColumns,
+  menu: MenuLookup
+) {
   const words = (at: number) => headingWords(headings[at] ?? '');
   const [codeColumns, unpaired] = partition(columns, at => /codes? ?\d*$|\bid\b/.test(words(at)));
   const pairs = codeColumns.map(code => {
@@ -91,13 +97,26 @@ export function createTestsReader(headings: string[], columns: number[], menu: M
       return reconcile(codes, names, menu);
     });
 
+  /** A remark is never sure, and one that only speaks of an ordered test is no order. */
+  const readRemarks = (cells: string[], ordered: LabTest[]) =>
+    remarks.flatMap(at => {
+      const cell = cells[at] ?? '';
+      const { adds, wordings } = ordersIn(cell, REMARKS.test(words(at)), menu);
+      return wordings
+        .flatMap(menu.readList)
+        .filter(it => (adds && !it.sure) || !candidatesOf(it).some(test => ordered.includes(test)))
+        .map(it => doubted(`The column ${quoted(headings[at] ?? '')} has ${quoted(cell)}.`, it));
+    });
+
   return (rows: string[][]): ListedTest[] => {
     const lists = rows.flatMap(readRow).filter(list => list.length > 0);
     // Alone in a cell beside other tests, "NA" is sodium or no test at all.
-    return lists.flatMap(list =>
+    const listed = lists.flatMap(list =>
       lists.length > 1 && list.every(({ typed }) => typed === 'NA')
         ? doubted('It may mean no test.', ...list)
         : list
     );
+    const ordered = listed.flatMap(it => (it.sure ? it.test : []));
+    return [...listed, ...rows.flatMap(cells => readRemarks(cells, ordered))];
   };
 }

@@ -1,19 +1,11 @@
 import { uniq } from 'es-toolkit/array/uniq';
 
-import {
-  headingWords,
-  nameOrBlank,
-  oneLine,
-  quoted,
-  sourcesOf,
-  type Table,
-  type TableRecord,
-  unreadColumns,
-} from '@/lib/tables';
+import { headingWords, nameOrBlank, oneLine } from '@/lib/tables';
 
-import { ABOUT_A_TEST, MANIFEST_LAYOUT, type ManifestField, REMARKS, TEST_WORD } from './layout';
+import { ABOUT_A_TEST, REMARKS, TEST_WORD } from './layout';
 import type { MenuLookup } from './menu-lookup';
 import type { Questions } from './questions';
+import { type Column, settleColumns } from './spare-columns';
 import { QUALIFIER } from './test-list';
 
 /** How many of a column's wordings are put to the menu's search, which costs more than a lookup. */
@@ -26,7 +18,7 @@ const ABOUT_THE_VISIT = /\b(title|salutation|prefix|payment|paid|mode|(patient|v
 const isWording = (text: string) =>
   /\p{L}.|.\p{L}/u.test(nameOrBlank(text)) && !/^(yes|no)$/i.test(text);
 
-function mayHoldTests(heading: string, cells: string[], menu: MenuLookup): boolean {
+function mayHoldTests({ heading, cells }: Column, menu: MenuLookup): boolean {
   const words = headingWords(heading);
   const split = (at: RegExp) =>
     uniq(cells.flatMap(cell => cell.split(at)).map(oneLine)).filter(isWording);
@@ -42,39 +34,16 @@ function mayHoldTests(heading: string, cells: string[], menu: MenuLookup): boole
   );
 }
 
-const READ_OR_NOT = [
-  { value: 'read', label: 'Yes, add them' },
-  { value: 'skip', label: 'No, leave it out' },
-];
-
-/**
- * The columns that tests are read from, and those that nothing is. A column that may hold tests
- * under some other heading is put to the agent, and the rows that fill it wait.
- */
-export function settleTestColumns(
-  table: Table<ManifestField>,
-  records: TableRecord<ManifestField>[],
-  menu: MenuLookup,
-  questions: Questions
-) {
-  const read = sourcesOf('testCodes', table, MANIFEST_LAYOUT);
-  const others = unreadColumns(table, MANIFEST_LAYOUT);
-  const undecided: number[] = [];
-  for (const at of others) {
-    const heading = table.headings[at] ?? '';
-    const filled = records.filter(({ cells, setAside }) => cells[at] && !setAside);
-    const cells = uniq(filled.map(record => record.cells[at] ?? ''));
-    if (!mayHoldTests(heading, cells, menu)) continue;
-    const doubt = {
-      kind: 'column' as const,
-      key: `column ${at}`,
-      title: `Does the column ${quoted(heading)} order tests?`,
-      note: `It has ${cells.slice(0, 3).map(quoted).join(', ')}${cells.length > 3 ? ' and more' : ''}.`,
-      options: READ_OR_NOT,
-    };
-    const [answer] = filled.map(({ row }) => questions.choose(row, doubt));
-    if (answer === 'read') read.push(at);
-    if (!answer) undecided.push(at);
-  }
-  return { read, unread: others.filter(at => !read.includes(at)), undecided };
-}
+/** A column that may hold tests under some other heading is put to the agent. */
+export const settleTestColumns = (spare: Column[], menu: MenuLookup, questions: Questions) =>
+  settleColumns(
+    spare,
+    {
+      key: 'column',
+      does: 'order tests',
+      yes: 'Yes, add them',
+      no: 'No, leave it out',
+      fits: column => (mayHoldTests(column, menu) ? 'maybe' : 'no'),
+    },
+    questions
+  );
