@@ -9,6 +9,7 @@ import { accountScope } from '@/services/live/account-scope';
 import { countOnServer } from '@/services/live/count-on-server';
 import { followChanges } from '@/services/live/follow-changes';
 import { countQuery } from '@/services/live/live-count';
+import { openList } from '@/services/live/live-list';
 import { openRow } from '@/services/live/live-row';
 import { openRankedList } from '@/services/live/ranked-list';
 import { samplesOf } from '@/services/samples/store';
