@@ -137,6 +137,14 @@ function likelyNames(fields: Field[]): string[] {
   });
 }
 
+/** A doctor can be the patient: alone at the start of a row, straight above the age. */
+const doctorsAsPatients = (fields: Field[]) =>
+  fields
+    .filter(({ text, before, below }) => isDoctor(text) && !before && below?.label?.kind === 'age')
+    .filter(({ text, above }) => isWhollyAName(text) && !isFree(above))
+    .filter(({ above }) => !above || labelOf(above)?.kind !== 'person')
+    .map(field => nameAtStart(field.text));
+
 /** The age and sex that are printed with a name, and have no label of their own. */
 function besideName(field: Field): AgeAndSex[] {
   return [field, ...field.values].flatMap(value => {
@@ -166,6 +174,8 @@ export function readPatient(fields: Field[]): PrintedPatient {
     .flatMap(it => it.values.flatMap(readingsOf));
   const loose =
     clients.length > 0 ? likelyNames(unnamed) : unnamed.flatMap(it => possibleNames(it.text));
+  const likely = [...clients, ...likelyNames(unnamed)].filter(name => !isDoctor(name));
+  const doctors = likely.length === 0 ? doctorsAsPatients(unnamed) : [];
   const ages = valuesOf(fields, 'age');
   const labelledSex = findSex(valuesOf(fields, 'sex')[0] ?? '');
   // The first of each is the patient's. Any further down belong to the normal ranges.
@@ -182,8 +192,8 @@ export function readPatient(fields: Field[]): PrintedPatient {
   const birthYear = /\b(?:19|20)\d\d\b/.exec(valuesOf(fields, 'born')[0] ?? '')?.[0];
   return {
     names: named.map(it => it.readings),
-    likelyNames: [...clients, ...likelyNames(unnamed)].filter(name => !isDoctor(name)),
-    possibleNames: uniq([...clients, ...loose]).filter(name => !isDoctor(name)),
+    likelyNames: [...likely, ...doctors],
+    possibleNames: [...uniq([...clients, ...loose]).filter(name => !isDoctor(name)), ...doctors],
     furtherAges: ages.slice(1, labelled.length).map(readAgeAndSex),
     age: details.find(it => it.age)?.age ?? null,
     sex: details.find(it => it.sex)?.sex ?? null,

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 
 import { reportCases } from '@/bench/patient-check/reports';
 import { tryCase } from '@/bench/patient-check/score';
+import { secondSet } from '@/bench/patient-check/second-set';
 import { demoReport } from '@/dev/demo/report-pdf';
 import { readReport } from '@/functions/pdf/read-report';
 import { checkReport } from '@/lib/reports/patient-check/check-report';
@@ -78,6 +79,7 @@ test.each([
   'Divya Iyer (23 Y/F)\tBX-5004\nTSH\t2.4\tAge: 21 - 54 Years 0.4 - 4.2',
   'Patient: Divya Iyer\tBX-5004\nTSH\t2.4\tAge: 55 years and above',
   'Name\tMs . Divya.Iyer .\nSample ID\tBX-5004',
+  'Branch\t: Adyar\tSID No: BX-5004\nDR. DIVYA IYER\nAge / Sex\t: 23Y / Female',
   'Dr Divya Iyer\n23Y 0M 0D | Female | BX-5004',
   `${HERS}\nFather's Name: Mr Ramesh Iyer\nDoctor Name: Anil Rao\nTest Name: Widal`,
   `${HERS}\nName\tResult\tUnit\nFerritin\t88731\tng/mL\nAge: 40 - 60 years\tMale: 13 - 17`,
@@ -100,6 +102,11 @@ test.each([
   ['Sample ID: BX-5004\nReferred by\tDivya Iyer', 'Divya Iyer was not found'],
   ['Sample ID: BX-5004\n\n\nDivya Iyer\nConsultant Pathologist', 'Divya Iyer was not found'],
   ['Sample ID: BX-5004\nDr. Divya Iyer', 'Divya Iyer was not found'],
+  ['Anu\tSample ID: BX-5004\nDr. Divya Iyer\nAge: 23', 'Divya Iyer was not found'],
+  ['Anu\tDr. Divya Iyer\nSample ID: BX-5004\tAge: 23', 'Divya Iyer was not found'],
+  ['Ref. by: City Hospital\nDr. Divya Iyer\nAge: 23\tSample ID: BX-5004', 'was not found'],
+  ['Dr. Divya Iyer\tMs Anu Rao\nAge: 23\tSample ID: BX-5004', 'is Ms Anu Rao'],
+  [[HERS, 'Dr. Anu Rao\nAge: 23'], 'page 2 is Dr. Anu Rao'],
   ['Name: Anu Iyer D/O Divya Iyer\nSample ID: BX-5004', 'is Anu Iyer'],
   ['Patient: Divya Iyer\nPrevious Sample ID: BX-5004', 'does not mention BX-5004'],
   [`${HERS}\nPatient: Ramesh Chandra`, 'is Ramesh Chandra'],
@@ -251,12 +258,19 @@ describe('in a real PDF', () => {
     expect(await messageOf(pdfOf(scanned(50)))).toMatch('It may be a scan');
   });
 
-  test('one measured report of each kind is judged as it is labelled', async () => {
-    for (const report of uniqBy(reportCases(), it => it.kind)) {
-      const { id, doubt, samePatient } = await tryCase(report);
-      expect({ id, passes: !doubt }).toEqual({ id, passes: samePatient });
-    }
-  }, 60_000);
+  test.each([
+    ['first', reportCases],
+    ['second', secondSet],
+  ])(
+    'a report of each kind in the %s set is judged as it is labelled',
+    async (_, set) => {
+      for (const report of uniqBy(set(), it => it.kind)) {
+        const { id, doubt, samePatient } = await tryCase(report);
+        expect({ id, passes: !doubt }).toEqual({ id, passes: samePatient });
+      }
+    },
+    60_000
+  );
 
   test("the demo's report fits", async () => {
     const testNames = Array(3).fill('Complete Blood Count');
