@@ -1,6 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { serverTime } from '@/functions/core/firestore';
+import { attentionOf } from '@/lib/samples/change';
 import type { MovedSample } from '@/lib/samples/moved-sample';
 import type { Sample } from '@/lib/samples/sample';
 
@@ -34,10 +35,14 @@ export async function planLinks(tx: Transaction, sample: Sample, kept: MovedSamp
       [otherSide]: { id: sample.id, code: sample.code },
       ...(otherSide === 'replacedBy' && { resolved: true }),
     };
-    updates.push({
-      ref: isHere ? sampleRef(id) : movedSampleRef(id, kept.clientAccountId),
-      fields,
-    });
+    updates.push(
+      isHere
+        ? {
+            ref: sampleRef(id),
+            fields: { ...fields, attention: attentionOf({ ...other, ...fields }) },
+          }
+        : { ref: movedSampleRef(id, kept.clientAccountId), fields }
+    );
     if (isHere) links[side] = { id, code: other.code };
   }
   return {

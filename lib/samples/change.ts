@@ -22,7 +22,8 @@ export interface Changed {
   news?: News;
 }
 
-function attention(sample: Sample): Sample['attention'] {
+/** Whoever changes what this depends on must store it again, since lists ask for it. */
+export function attentionOf(sample: Sample): Sample['attention'] {
   if (sample.status === 'on_hold') return 'on_hold';
   if (sample.status === 'rejected') return sample.resolved ? null : 'rejected';
   return reportAttention(sample);
@@ -34,7 +35,7 @@ export function applyChange(before: Sample, change: Change, act: Act): Changed {
   const timeline = [...after.timeline, event].slice(-TIMELINE_LENGTH);
   const derived = {
     lateAt: lateAt(after),
-    attention: attention(after),
+    attention: attentionOf(after),
     awaitsCorrection: after.parts.some(part => part.withdrawnReason),
     updatedAt: act.at,
   };

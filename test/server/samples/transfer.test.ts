@@ -190,6 +190,17 @@ test.each(['0 0', '1 1', '0 1 0 1', '0 1 1 0'])(
   }
 );
 
+test('a rejection that was reopened while its replacement was away is settled by its return', async () => {
+  const rejected = await sampleThat('reject');
+  const entry = entryFor(lab.lakeview, `${rejected.code}-R`, { replacesId: rejected.id });
+  const [{ sampleId: id }] = await run(lab.agent, 'register', { samples: [entry] });
+  await moveTo(lab.hospital, { id });
+  await run(lab.client, 'reopen', { sampleId: rejected.id });
+  expect((await storedSample(rejected.id)).attention).toBe('rejected');
+  await moveTo(lab.lakeview, { id });
+  expect(await storedSample(rejected.id)).toMatchObject({ resolved: true, attention: null });
+});
+
 test('a mobile corrected after sending is announced, and the new send is recorded', async () => {
   const sample = await sampleThat('receive', 'publish', { do: 'send', actorId: lab.client.id });
   await correct(sample, { patientMobile: '9123456789' });
