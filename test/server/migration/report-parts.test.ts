@@ -40,6 +40,7 @@ const STORIES = {
   ],
   'CORRECTED-1': [{ clientAccountId: 'b', ...report({ version: 2 }) }, [corrected, move], ['a']],
   'BACK-1': [report({}), [share, move, { kind: 'download', version: 1 }, move], ['a', 'b']],
+  'BACK-2': [{ ...rejected, attention: 'rejected' }, [{ kind: 'resolve' }, move, move], ['a', 'b']],
   'LEFT-1': [
     { clientAccountId: 'b', ...rejected },
     [{ kind: 'replace', note: 'NEW-1' }, move],
@@ -115,6 +116,10 @@ test('a sample that was moved back has its own send again, and the other account
     recall: 'open',
     handovers: { 1: [{ kind: 'download' }] },
   });
+});
+
+test('a rejection that was dealt with, moved and moved back is off the list again', async () => {
+  expect(await storedSample('BACK-2')).toMatchObject({ resolved: true, attention: null });
 });
 
 test('the links that a move cut wait for the sample to come back', async () => {
