@@ -1,5 +1,6 @@
 import { accountView } from './account-view';
 import type { Change } from './change';
+import { reportAttention } from './handovers';
 import { partsFor, type MovedSample } from './moved-sample';
 import type { News } from './news';
 import type { Sample } from './sample';
@@ -10,8 +11,16 @@ export interface Destination extends Pick<Sample, 'clientAccountId' | 'replaces'
   kept: MovedSample | null;
 }
 
-function newsOfArriving({ status, awaitsCorrection }: Sample, back: boolean): News | undefined {
-  const state = awaitsCorrection ? 'report withdrawn' : STATUS_LABELS[status].toLowerCase();
+/** The report or the number can be corrected while the account that sent it does not have it. */
+function stateOnArriving(sample: Sample): string {
+  if (sample.awaitsCorrection) return 'report withdrawn';
+  if (reportAttention(sample) === 'resend') return 'send the report again';
+  return STATUS_LABELS[sample.status].toLowerCase();
+}
+
+function newsOfArriving(sample: Sample, back: boolean): News | undefined {
+  const { status } = sample;
+  const state = stateOnArriving(sample);
   const kind = status === 'collected' ? 'received' : status;
   // Whoever was told that it had gone must hear that it is back.
   if (back) return { kind, title: `Moved back to your account: ${state}`, always: true };
@@ -23,16 +32,17 @@ export function transferSample(sample: Sample, events: TimelineEvent[], to: Dest
   const { kept, ...fields } = to;
   const closed = events.map(event => ({ formerAccountId: sample.clientAccountId, ...event }));
   const view = accountView(sample, closed, to.clientAccountId);
+  const parts = partsFor(view.parts, kept);
   return {
     set: {
       ...fields,
       ...view,
-      parts: partsFor(view.parts, kept),
+      parts,
       transferred: true,
       resolved: kept?.resolved ?? false,
       remindedAt: null,
     },
     event: { kind: 'transfer' },
-    news: newsOfArriving(sample, kept !== null),
+    news: newsOfArriving({ ...sample, parts }, kept !== null),
   };
 }
