@@ -5,7 +5,7 @@ import { AppError } from '@/lib/errors';
 import { currentReportPaths, withdrawReport } from '@/lib/reports/changes';
 import { identityOf } from '@/lib/reports/patient-check/identity';
 import type { sampleCalls } from '@/lib/samples/contract';
-import { editDetails } from '@/lib/samples/edit-details';
+import { editDetails, newsOfEdit } from '@/lib/samples/edit-details';
 import { NO_LONGER_MATCHES } from '@/lib/samples/reasons';
 import { reportOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
@@ -42,6 +42,10 @@ export async function editSample(
       plan.updateCopies = await planCopies(tx, current, edited);
       plan.fate = atStake ? fateOfReport(edited) : 'fits';
       if (!change || plan.fate === 'undecided') return null;
+      // Its news must not ask for another send of the report that is about to be withdrawn.
+      if (plan.fate === 'withdraw') {
+        return { ...change, news: newsOfEdit(current, { ...edited, awaitsCorrection: true }) };
+      }
       return plan.fate === 'keep'
         ? { ...change, event: { ...change.event, confirmedByAgent: true } }
         : change;

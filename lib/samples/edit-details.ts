@@ -36,14 +36,14 @@ export function describeEdit({ label, from, to }: Edit, now: number): string {
 }
 
 /** A client knows a sample by its code and its time, so a change to either is news. */
-function newsOf(before: Sample, after: Sample): News | undefined {
+export function newsOfEdit(before: Sample, after: Sample): News | undefined {
   const title =
     before.code !== after.code
       ? `Code corrected from ${before.code}`
       : before.collectedAt !== after.collectedAt && 'Collection time corrected';
-  if (!title) return undefined;
   // One change has one notification, and a corrected mobile's recall must not be lost to this.
   const recall = recallNews(before, { ...after, attention: reportAttention(after) });
+  if (!title) return recall;
   return recall
     ? { ...recall, title: `${recall.title}. ${title}` }
     : { kind: 'received', title, tone: 'warning', always: true };
@@ -72,6 +72,6 @@ export function editDetails(
   const after = { ...sample, ...set };
   const edits = editsBetween(sample, after);
   return edits.length > 0
-    ? { set, event: { kind: 'edit', edits }, news: newsOf(sample, after) }
+    ? { set, event: { kind: 'edit', edits }, news: newsOfEdit(sample, after) }
     : null;
 }

@@ -159,6 +159,22 @@ describe('correcting the patient of a published report', () => {
     expect((await fetch(link)).status).toBe(404);
   });
 
+  test('does not ask for the withdrawn report to be sent to a number corrected with it', async () => {
+    const ready = await sampleThat('N-4', 'receive', 'publish');
+    const sample = await correct(ready, { patientMobile: '+919876543210' });
+    const samples = [{ id: sample.id, partId: '1', version: 1, mobile: sample.patientMobile }];
+    const client = await openApp(lab.client);
+    await client.call(sampleCalls.recordHandover, request({ kind: 'send', samples }));
+
+    const details = { ...BINA, patientMobile: '+919123456789' };
+    const { key } = await doubtOn(sample, details);
+    await correct(sample, details, { answer: { key, choice: 'withdraw' } });
+    expect((await newsOf(sample)).map(it => it.title).sort()).toEqual([
+      'Mobile corrected after sending',
+      'Report withdrawn',
+    ]);
+  });
+
   test("keeps it on the agent's word, for the name that they were asked about", async () => {
     const sample = await sampleThat('N-3', 'receive', 'publish');
     const answer = { key: (await doubtOn(sample, BINA)).key, choice: 'keep' };
