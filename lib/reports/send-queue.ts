@@ -63,7 +63,11 @@ export function withDue(
     if (keptKeys.has(key)) return [];
     return [{ key, sample, state: known.find(it => isAbout(it, sample))?.state ?? arriving }];
   });
-  const turns = [...kept, ...joined];
+  // A report that rejoins as already sent, under a corrected code or name, was still sent once.
+  const carried = known.filter(it => joined.some(turn => isAbout(it, turn.sample)));
+  const isRepeated = ({ sample, state }: Turn) =>
+    carried.some(it => it.state === state && isAbout(it, sample));
+  const turns = [...kept.filter(turn => !isRepeated(turn)), ...joined];
   return { turns, finished: complete && turns.every(turn => turn.state !== 'waiting') };
 }
 

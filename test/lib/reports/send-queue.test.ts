@@ -53,6 +53,16 @@ test.each([
   expect(droppedOut(due(due(NEW_QUEUE, b, a), b, corrected))).toEqual([]);
 });
 
+test.each([
+  ['unconfirmed', { code: 'a2' }],
+  ['sent', { patientName: 'Mira S Rao' }],
+])('a report that is %s counts once after the correction %j', (state, correction) => {
+  const known = progress(a, state);
+  const before = withProgress(due(NEW_QUEUE, a, b), known);
+  const queue = withDue(before, [{ ...a, ...correction }, b], true, [known]);
+  expect(states(queue)).toBe(`b waiting, a ${state}`);
+});
+
 test('it ends only after the last page, and a late arrival is then listed as left', () => {
   const skipped = skip(withDue(NEW_QUEUE, [a], false, []));
   expect(withDue(skipped, [a], false, []).finished).toBe(false);
