@@ -14,14 +14,18 @@ import { fewAtOnce } from './prepare';
 import { evidenceIn, questionAbout } from './question';
 
 /** Nothing of a report's text is kept once it is published, so the PDF is read again. */
+export async function evidenceInPublished(path: string) {
+  const { pages } = await fewAtOnce(() => readyFile(path).then(readBytes).then(readReport));
+  return evidenceIn(pages);
+}
+
 export const editReported: Work<typeof reportCalls.editReported> = async (input, actor) => {
   const { sampleId, answer } = input;
   const before = (await readSamples(db, [sampleId])).get(sampleId);
   if (!before || !actor.reaches(before.clientAccountId)) throw sampleNotFound();
   const path = reportOf(before)?.plainPath;
   if (!path) throw new AppError('invalid', `${before.code} has no report.`);
-  const { pages } = await fewAtOnce(() => readyFile(path).then(readBytes).then(readReport));
-  const evidence = await evidenceIn(pages);
+  const evidence = await evidenceInPublished(path);
 
   let doubt: Question | null = null;
   const { sample, undecided } = await editSample(input, actor, edited => {

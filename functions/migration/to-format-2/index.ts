@@ -1,5 +1,6 @@
 import type { Pass } from '@/functions/migration/pass';
 
+import { correctedPatients } from './corrected-patients';
 import { deletionCounts } from './deletion-counts';
 import { hospitalDetails } from './hospital-details';
 import { messageFields } from './message-fields';
@@ -13,6 +14,7 @@ import { sampleKeys } from './sample-keys';
 export const TO_FORMAT_2: Pass[] = [
   reportParts,
   movedSamples,
+  correctedPatients,
   hospitalDetails,
   sampleKeys,
   messageFields,
