@@ -25,7 +25,9 @@ const isPublication = ({ kind }: DocumentData) => kind === 'publish' || kind ===
 
 /** Spares nearly every sample a read of its events. A timeline loses only its start. */
 function mayBeCorrected({ parts, timeline = [] }: DocumentData) {
-  const last = timeline.filter((it: DocumentData) => isPublication(it) || it.kind === 'edit').at(-1);
+  const last = timeline
+    .filter((it: DocumentData) => isPublication(it) || it.kind === 'edit')
+    .at(-1);
   return parts.length > 0 && !(last && isPublication(last));
 }
 

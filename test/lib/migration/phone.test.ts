@@ -5,7 +5,7 @@ import { FORMAT } from '@/lib/format';
 import { migratePhone } from '@/services/migration/migrate-phone';
 import { parseKey, rootOf } from '@/services/storage/layout';
 import { createMirror } from '@/services/storage/mirror';
-import { frozenPhone } from '@/test/support/frozen';
+import { FROZEN_FORMATS, frozenPhone } from '@/test/support/frozen';
 import { openStored } from '@/test/support/stored-phone';
 
 const FROZEN = frozenPhone(1);
@@ -19,6 +19,22 @@ async function migrated() {
   expect(await migratePhone(handset.storage)).toBeNull();
   return handset;
 }
+
+test.each(FROZEN_FORMATS)('a phone of format %s keeps its work and its files', async format => {
+  const { handset, user } = frozenPhone(format);
+  expect(await migratePhone(handset.storage)).toBeNull();
+  const { unsent, ...found } = await openStored(handset, user);
+  expect(found).toMatchObject({
+    profile: { id: user.id },
+    draft: { text: 'Can you add a', sampleCode: 'LV-1002' },
+    quote: { recipientName: 'Half typed' },
+    lost: [],
+  });
+  expect([unsent.messages, unsent.quotes, unsent.handovers].map(it => it.length)).toEqual([
+    4, 3, 2,
+  ]);
+  expect(handset.device.files.contents).toEqual(frozenPhone(format).handset.device.files.contents);
+});
 
 test('a phone that 1.1.0 left opens whole, without its caches', async () => {
   const handset = await migrated();

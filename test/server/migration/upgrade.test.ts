@@ -29,6 +29,7 @@ import { messageOutbox } from '@/services/chat/send';
 import { scanLogOf } from '@/services/desk/scan-log';
 import { openList } from '@/services/live/live-list';
 import { downloadsOf } from '@/services/media/downloads';
+import { handoverRecords } from '@/services/reports/handover-records';
 import { samplesOf } from '@/services/samples/store';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import { history, storedMessages } from '@/test/support/chat';
@@ -67,6 +68,9 @@ const NOT_RECORDS = [
 /** The server works these out from other fields, so a step may replace them. */
 const DERIVED = ['searchKeys', 'lateAt', 'attention', 'expiresAt'];
 const RENAMED = new Map([['share', 'send']]);
+
+/** A send that is not confirmed waits for its user's answer, and a box for its agent. */
+const SENT_UNASKED = /\/unsent\/(?!unconfirmed\/|open-box)/;
 
 const collectionOf = path => path.split('/').at(-2);
 const allDocuments = async () => (await dumpLab()).documents;
@@ -204,7 +208,7 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
     }
   );
 
-  // Last, since it adds to the laboratory.
+  // From here on, a test adds to the laboratory.
   test("the phone's unsent items arrive once, also if every answer was lost", async () => {
     const { lakeview } = frozen.people;
     const added = async collection =>
@@ -215,8 +219,7 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
 
     for (const { handset, user } of [frozenPhone(format), frozenPhone(format)]) {
       const app = await openApp(user, { handset });
-      const unsent = () =>
-        [...handset.storage.entries.keys()].filter(it => it.includes('/unsent/'));
+      const unsent = () => [...handset.storage.entries.keys()].filter(it => SENT_UNASKED.test(it));
       const outbox = messageOutbox(app.session);
       const held = () => outbox.get().filter(item => item.failure);
       await eventually(() => expect(unsent()).toHaveLength(held().length), 60_000);
@@ -244,9 +247,26 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
       ]);
       const quotes = rowsIn(await allDocuments(), 'quotes').map(it => it.recipientName);
       expect(quotes.sort()).toEqual(['Edited offline', 'Mira Rao', 'Written offline']);
+      expect(handoverRecords(app.session).unconfirmed.get()).toMatchObject(
+        format === 1 ? [] : [{ kind: 'send', sampleId: frozen.samples.downloaded }]
+      );
       await app.kill();
     }
   });
+
+  if (format > 1) {
+    test("an agent's open box is whole, and its unanswered scan is sent", async () => {
+      const { agent } = frozen.people;
+      const { handset } = frozenPhone(format);
+      const { entries } = handset.storage;
+      for (const key of entries.keys()) if (!key.includes(agent.id)) entries.delete(key);
+      const log = scanLogOf((await openApp(agent, { handset })).session);
+      const { value } = await until(log, box => box.value && log.unsentCount() === 0);
+      expect(idsOf(value.scans)).toEqual(['LV-1001', 'LV-1002']);
+      const scanned = await db.doc(`samples/${frozen.samples.collected}`).get();
+      expect(scanned.get('status')).toBe('received');
+    });
+  }
 
   if (format !== 1) return;
 
