@@ -35,6 +35,8 @@ const phoneClock = [
   message: "A phone's clock can be wrong. Use useNow, or serverNow or stopwatch from lib/clock.",
 }));
 
+const TEST_GLOBALS = 'Buffer __dirname jest describe test it expect beforeAll beforeEach afterAll afterEach'.split(' ');
+
 module.exports = defineConfig([
   {
     ignores: [
@@ -95,10 +97,10 @@ module.exports = defineConfig([
       ],
     },
   },
-  // Neither tsc nor a test run would notice a missing name here.
+  // tsc would not notice a missing name here.
   {
-    files: ['bench/**'],
-    languageOptions: { globals: { Buffer: 'readonly' } },
+    files: ['{bench,test}/**'],
+    languageOptions: { globals: Object.fromEntries(TEST_GLOBALS.map(name => [name, 'readonly'])) },
     rules: { 'no-undef': 'error' },
   },
   // pdf.js is copied there only when the app is served.

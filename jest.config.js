@@ -16,13 +16,13 @@ const FOR_NODE = [
   },
 ];
 
-const onNode = name => ({
+const onNode = (name, ...setUp) => ({
   ...shared,
   displayName: name,
   testEnvironment: 'node',
   testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
   setupFiles: ['<rootDir>/test/support/point-at-emulators.ts'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/seeded-properties.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/seeded-properties.ts', ...setUp],
   transform: { '\\.[jt]sx?$': FOR_NODE },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
 });
@@ -50,7 +50,8 @@ const onPhone = platform => ({
 
 module.exports = {
   projects: [
-    ...['lib', 'server', 'release', 'indexes'].map(onNode),
+    ...['lib', 'release', 'indexes'].map(name => onNode(name)),
+    onNode('server', '<rootDir>/test/support/tidy-streams.ts'),
     ...['ios', 'android'].map(onPhone),
   ],
   testTimeout: 90_000,

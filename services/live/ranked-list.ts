@@ -53,7 +53,7 @@ export function openRankedList<T extends Row>(store: LiveStore<T>, views: View<T
 
   return {
     get: state.get,
-    loadMore: () => lists.find(list => !list.get().complete)?.loadMore(),
+    loadMore: () => inReach().forEach(list => list.loadMore()),
     retry: () => inReach().forEach(list => list.retry()),
     async refresh() {
       await Promise.all(inReach().map(list => list.refresh()));

@@ -1,9 +1,11 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
+import { retry } from 'es-toolkit/function/retry';
 import { delay } from 'es-toolkit/promise/delay';
 
 import { LOOPBACK } from '@/dev/addresses';
+import { db } from '@/functions/core/firestore';
 
 import { PORTS } from './lab';
 
@@ -12,7 +14,7 @@ import { PORTS } from './lab';
  * ports mirror the lab's, twenty higher, so a browser that opens `ports.app` uses it throughout.
  */
 export async function openLink({ roundTrip = 0, megabits = Infinity } = {}) {
-  const sockets = new Set();
+  const [sockets, lingering] = [new Set(), new Set()];
   const busyUntil = new Map();
   let flowing = Promise.resolve();
   let release;
@@ -41,6 +43,12 @@ export async function openLink({ roundTrip = 0, megabits = Infinity } = {}) {
     async close() {
       link.cut();
       await Promise.all(relays.map(relay => new Promise(closed => relay.close(closed))));
+      if (lingering.size === 0) return;
+      lingering.forEach(socket => socket.destroy());
+      // The write that fails for it had better be this one than the test's.
+      await delay(200);
+      const scratch = db.doc('scratch/link');
+      await retry(() => scratch.set({}).then(() => scratch.delete()), 100);
     },
   };
 
@@ -53,6 +61,8 @@ export async function openLink({ roundTrip = 0, megabits = Infinity } = {}) {
   function relayFor(service) {
     // The app itself is on the phone, so its files are never slowed or cut off.
     const remote = service !== 'app';
+    // As in life, Firestore does not learn of a cut. Its emulator would fail the next write.
+    const lingers = socket => socket.toFirestore;
     const carry = (from, to, counter) => {
       let inOrder = Promise.resolve();
       const later = (step, byteCount = 0) => {
@@ -61,20 +71,21 @@ export async function openLink({ roundTrip = 0, megabits = Infinity } = {}) {
           .then(() => remote && flowing)
           .then(step);
       };
-      sockets.add(from);
+      (lingers(from) ? lingering : sockets).add(from);
       from.on('data', bytes => {
         counter[service] += bytes.length;
         later(() => to.write(bytes), bytes.length);
       });
-      from.on('error', () => to.destroy());
+      from.on('error', () => lingers(to) || to.destroy());
       from.on('close', () => {
         sockets.delete(from);
-        later(() => to.end());
+        if (!lingers(to)) later(() => to.end());
       });
     };
     return createServer({ noDelay: true }, phone => {
       if (remote && !link.up) return phone.destroy();
       const server = connect({ port: PORTS[service], host: LOOPBACK, noDelay: true });
+      server.toFirestore = service === 'firestore';
       carry(phone, server, link.sent);
       carry(server, phone, link.received);
     }).listen(link.ports[service], LOOPBACK);
