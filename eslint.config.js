@@ -35,7 +35,10 @@ const phoneClock = [
   message: "A phone's clock can be wrong. Use useNow, or serverNow or stopwatch from lib/clock.",
 }));
 
-const TEST_GLOBALS = 'Buffer __dirname jest describe test it expect beforeAll beforeEach afterAll afterEach'.split(' ');
+const TEST_GLOBALS =
+  'Buffer __dirname jest describe test it expect beforeAll beforeEach afterAll afterEach'.split(
+    ' '
+  );
 
 module.exports = defineConfig([
   {

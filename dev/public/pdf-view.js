@@ -73,7 +73,8 @@ class PdfView extends HTMLElement {
 
   disconnectedCallback() {
     this.#resizes.disconnect();
-    this.#loading.destroy();
+    // Destroying a document that is still loading throws inside the worker.
+    Promise.allSettled([this.#loading.promise]).then(() => this.#loading.destroy());
   }
 
   async #open() {
