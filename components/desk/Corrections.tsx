@@ -27,7 +27,7 @@ export function Corrections({ sample }: { sample: Sample }) {
         <ListRow
           icon="create-outline"
           title="Correct details"
-          detail="Patient, doctor or tests"
+          detail="Code, time, patient or tests"
           onPress={() => router.push(`/staff/edit/${id}`)}
         />
         <ListRow

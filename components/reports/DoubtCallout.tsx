@@ -12,6 +12,8 @@ import {
 } from '@/lib/reports/patient-check/doubt';
 
 const ROW = 'flex-row flex-wrap items-center gap-x-2 px-3 py-1';
+/** A long word breaks inside its column, where it would otherwise push the other one down. */
+const CELL = 'min-w-0 flex-1';
 
 function Mark({ registered, printed, differs }: Compared) {
   if (differs) return <Icon name="close-circle" color="bad" size={16} />;
@@ -29,7 +31,7 @@ function SideBySide({ pages, details, registeredAs }: Comparison & { registeredA
       <View className={ROW}>
         <View className={labelWidth} />
         {[registeredAs, source].map(heading => (
-          <Text key={heading} variant="label" color="muted" className="flex-1" capped>
+          <Text key={heading} variant="label" color="muted" className={CELL} capped>
             {heading}
           </Text>
         ))}
@@ -58,7 +60,7 @@ function SideBySide({ pages, details, registeredAs }: Comparison & { registeredA
               <Text
                 variant={variant}
                 color={detail.registered ? 'ink' : 'muted'}
-                className="flex-1"
+                className={CELL}
                 capped
               >
                 {registered}
@@ -66,7 +68,7 @@ function SideBySide({ pages, details, registeredAs }: Comparison & { registeredA
               <Text
                 variant={variant}
                 color={differs ? 'bad' : detail.printed ? 'ink' : 'muted'}
-                className="flex-1"
+                className={CELL}
                 capped
               >
                 {printed}

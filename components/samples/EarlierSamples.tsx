@@ -7,6 +7,7 @@ import { ListRow, Rows } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useEarlierSamples } from '@/hooks/samples/useSamples';
 import { useNow } from '@/hooks/useNow';
+import { testSummary } from '@/lib/samples/describe';
 import { samePatient } from '@/lib/samples/same-patient';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
@@ -37,7 +38,7 @@ export function EarlierSamples({ sample }: { sample: Sample }) {
             key={other.id}
             title={dotted(formatDate(other.collectedAt, now), other.code)}
             detail={[
-              other.tests.map(test => test.name).join(', '),
+              testSummary(other),
               dotted(
                 other.patientName !== sample.patientName && other.patientName,
                 samePatient(sample, other)

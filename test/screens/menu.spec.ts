@@ -50,7 +50,7 @@ test('an empty menu and a first sync', async ({ lab, phone }) => {
   const page = await phone(lab.client);
   // The count is asked for just before the first page.
   await page.route(/runAggregationQuery/, async route => {
-    await page.route(/Listen/, () => {});
+    if (route.request().postData()?.includes('"tests"')) await page.route(/Listen/, () => {});
     await route.continue();
   });
   await tab(page, 'Tests').click();
