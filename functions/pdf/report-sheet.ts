@@ -32,7 +32,9 @@ function layOut({ title, details, sections, signOff }: ReportSheet): string[] {
     text(title, LEFT, TOP, { bold: true, size: 14 }),
     ...details.flatMap(([label, value], index) => {
       const [x, y] = [index % 2 ? 350 : LEFT, TOP - 26 - Math.floor(index / 2) * LINE];
-      return [text(label, x, y, small), text(value, x + 62, y, { bold: true })];
+      // A long value would print over the next column.
+      const size = Math.min(10, Math.floor(400 / value.length));
+      return [text(label, x, y, small), text(value, x + 62, y, { bold: true, size })];
     }),
     bar(tableTop + 15, 0.6, MUTED),
     ...['Test', 'Result', 'Unit', 'Reference range'].map((name, index) =>
