@@ -104,6 +104,10 @@ test('further down, a list keeps its place and counts only what is new', async (
 
   await card(page, 'LV-40').click();
   await expect(page.getByRole('heading', { name: 'Timeline' })).toBeVisible();
+  // As when a row is tapped just after a scroll, whose last event then finds the list hidden.
+  await page.getByText('LV-41', { exact: true }).evaluate(row => {
+    for (let box = row; box; box = box.parentElement) box.dispatchEvent(new Event('scroll'));
+  });
   await addSamples(series(lab.lakeview, 'LATER', 2, Date.now()));
   await button(page, 'Back').click();
   await expect(pill).toContainText('5 new');

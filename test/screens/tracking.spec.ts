@@ -163,7 +163,9 @@ test('a long name with twelve tests, whose report is withdrawn and corrected', a
   await shown(page, 'Withdrawn');
   await shoot(page, 'sample-withdrawn');
   await button(page, 'View report').click();
-  await deskOf(agent).publish(sample, await reportFor(sample), { reason: 'A unit was wrong' });
+  // The very file that was withdrawn would be questioned.
+  const corrected = await reportFor({ ...sample, referringDoctor: 'Dr Bhat' });
+  await deskOf(agent).publish(sample, corrected, { reason: 'A unit was wrong' });
   await shown(page, 'Laboratory report');
   await dismissBanners(page);
   await shoot(page, 'report-corrected');
