@@ -1,4 +1,4 @@
-import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firestore';
+import { doc, onSnapshot } from 'firebase/firestore';
 
 import { backoff } from '@/lib/backoff';
 import { AppError } from '@/lib/errors';
@@ -12,6 +12,7 @@ import {
 import { parseJson } from '@/lib/json';
 import { createSignal } from '@/lib/signal';
 import { MINUTE } from '@/lib/time';
+import { restartNetwork } from '@/services/session/connection';
 import { fetchStoredFormat, isRefusal } from '@/services/session/format';
 import type { Ports } from '@/services/session/ports';
 
@@ -57,7 +58,7 @@ export function createFormatWatch({ firebase: { db }, storage, network }: Ports)
 
   /** During a gap there is no session to follow the format, or to notice a stalled connection. */
   function followAlone() {
-    const restart = async () => disableNetwork(db).then(() => enableNetwork(db));
+    const restart = async () => restartNetwork(db);
     const reconnect = () => void restart().catch(() => {});
     const timer = setInterval(reconnect, MINUTE);
     return [follow(), network.onWake(reconnect), () => clearInterval(timer)];

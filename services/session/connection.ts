@@ -20,6 +20,9 @@ export type ConnectionTimings = Partial<typeof TIMINGS>;
 
 const NOTE_EVERY = 30_000;
 
+/** Firestore waits up to a minute between its own tries; a restart makes it try now. */
+export const restartNetwork = (db: Firestore) => disableNetwork(db).then(() => enableNetwork(db));
+
 /** Whether the laboratory can be reached, judged by the network, the listeners and a heartbeat. */
 export function createConnection(
   network: Network,
@@ -72,8 +75,7 @@ export function createConnection(
     forget(listener);
   }
 
-  // Firestore waits up to a minute between its own tries; a restart makes it try now.
-  const reconnect = () => disableNetwork(db).then(() => enableNetwork(db));
+  const reconnect = () => restartNetwork(db);
 
   // A connection can stall without failing. The wait doubles, so that a slow answer gets through.
   let restart: ReturnType<typeof setTimeout> | undefined;
