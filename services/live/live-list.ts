@@ -41,12 +41,15 @@ export function openList<T extends Row>(store: LiveStore<T>, view: View<T>) {
   const pageSize = pageSizeOf(view);
   // A page can add no row to a search, so the goal is a number of rows, not of pages.
   let wanted = 1;
-  let pagesLeft = PAGES_UNASKED;
+  let pagesAllowed = PAGES_UNASKED;
+  // Kept with the extent, so that a list which a gap sends back to its start can get as far again.
+  const spent = new WeakMap<object, number>();
+  const pagesSpent = () => spent.get(extents.get(view) ?? {}) ?? 0;
 
   const needsFetch = () =>
     extents.isRechecking(view) ||
     (!extents.isComplete(view) &&
-      (!extents.get(view) || (pagesLeft > 0 && rows.select(view).length < wanted)));
+      (!extents.get(view) || (pagesSpent() < pagesAllowed && rows.select(view).length < wanted)));
 
   async function fetchPage(after: Position | null, limit: number) {
     const { docs, size } = await getDocsFromServer(
@@ -63,10 +66,10 @@ export function openList<T extends Row>(store: LiveStore<T>, view: View<T>) {
         .filter(document => !document.metadata.hasPendingWrites)
         .map(document => store.putDocument(document));
       const mayAddNothing = view.matches || !found.some(({ id }) => rows.get(id));
-      if (mayAddNothing && !extents.isRechecking(view)) pagesLeft--;
       const lastRow = found.at(-1);
       const last = lastRow ? positionOf(lastRow, view.orderBy) : null;
       rows.addPage(view, { after, last, size, complete: size < limit });
+      if (mayAddNothing) spent.set(extents.get(view) ?? {}, pagesSpent() + 1);
     };
   }
 
@@ -92,7 +95,7 @@ export function openList<T extends Row>(store: LiveStore<T>, view: View<T>) {
 
   function loadMore() {
     wanted = rows.select(view).length + 1;
-    pagesLeft = PAGES_UNASKED;
+    pagesAllowed = pagesSpent() + PAGES_UNASKED;
     reader.update();
   }
 

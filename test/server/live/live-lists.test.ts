@@ -222,3 +222,16 @@ test('a search among many near misses stops, and goes further only when asked', 
   list.loadMore();
   expect(await settled(list)).toMatchObject({ rows: [], complete: true });
 });
+
+test('a search that a gap sends back to its start gets as far as it was', async () => {
+  const app = await openApp(lab.labClient);
+  const list = show(app, sampleSearch('radha kulkarni'));
+  await settled(list);
+  // As when the store's first cursor comes after the search's first pages.
+  const store = samplesOf(app.session);
+  store.rows.markGap(false);
+  store.commit();
+  expect(await settled(list)).toMatchObject({ rows: [], complete: false });
+  list.loadMore();
+  expect(await settled(list)).toMatchObject({ rows: [], complete: true });
+});
