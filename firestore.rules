@@ -140,6 +140,10 @@ service cloud.firestore {
       allow read: if signedIn();
     }
 
+    match /settings/{id} {
+      allow read: if signedIn();
+    }
+
     match /menu/{id} {
       allow read: if signedIn();
     }

@@ -73,3 +73,17 @@ const dark: Palette = {
 };
 
 export const PALETTES = { light, dark };
+
+/** The caps of tubes, which are the same in both themes. */
+export const CAP_COLORS = {
+  'Royal blue': '#1d4ed8',
+  'Light blue': '#7dd3fc',
+  Lavender: '#a78bfa',
+  Gold: '#eab308',
+  Yellow: '#facc15',
+  Red: '#ef4444',
+  Green: '#22c55e',
+  Grey: '#9ca3af',
+  Black: '#111827',
+  Pink: '#f9a8d4',
+};

@@ -14,7 +14,7 @@ const FOLDERS = [
   ...['core', 'ui', 'form', 'lists', 'modals', 'storage', 'session', 'live', 'outbox'],
   ...['media', 'tables', 'pdf'],
   // The features.
-  ...['people', 'menu', 'samples', 'notifications', 'reports', 'desk'],
+  ...['people', 'laboratory', 'menu', 'samples', 'notifications', 'reports', 'desk'],
   ...['quotes', 'calls', 'chat', 'deletion'],
   // What puts the features together.
   ...['profile', 'admin', 'migration', 'shell', 'app'],

@@ -99,7 +99,7 @@ export default function SendReports() {
         <PreviousTurn turn={previous} onNotSent={() => goBackTo([previous])} />
       )}
       {sample?.parts.map(part => (
-        <CorrectionNote key={part.id} part={part} />
+        <CorrectionNote key={part.version} part={part} />
       ))}
       <ScrollView
         tabIndex={0}

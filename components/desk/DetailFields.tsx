@@ -8,8 +8,8 @@ import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
+import type { MenuFacts } from '@/lib/samples/ordered-test';
 import { formatMobile, mobilesIn, SEX_LABELS, SEXES } from '@/lib/samples/patient';
-import type { OrderedTest } from '@/lib/samples/sample';
 
 import { TestsField } from './TestsField';
 
@@ -83,7 +83,7 @@ function HospitalFields() {
 }
 
 /** What a requisition says, with all that is required first. */
-export function DetailFields({ ordered }: { ordered?: OrderedTest[] }) {
+export function DetailFields({ ordered }: { ordered?: MenuFacts[] }) {
   const nameAtFirst: string = useFormState().defaultValues?.patientName ?? '';
   return (
     <>

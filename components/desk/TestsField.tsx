@@ -8,11 +8,11 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow, Rows } from '@/components/ui/ListRow';
-import type { OrderedTest } from '@/lib/samples/sample';
+import type { MenuFacts } from '@/lib/samples/ordered-test';
 import { dotted } from '@/lib/text';
 
 /** `ordered` are the tests that the form starts with, which the menu may have dropped since. */
-export function TestsField({ ordered = [] }: { ordered?: OrderedTest[] }) {
+export function TestsField({ ordered = [] }: { ordered?: MenuFacts[] }) {
   const { field, fieldState } = useController<{ testCodes: string[] }, 'testCodes'>({
     name: 'testCodes',
   });
@@ -21,7 +21,7 @@ export function TestsField({ ordered = [] }: { ordered?: OrderedTest[] }) {
   const tests = codes.flatMap(code => known.find(test => test.code === code) ?? []);
   const [picking, setPicking] = useState(false);
 
-  function toggle(test: OrderedTest) {
+  function toggle(test: MenuFacts) {
     setKnown([...known, test]);
     field.onChange(
       codes.includes(test.code) ? codes.filter(code => code !== test.code) : [...codes, test.code]

@@ -15,8 +15,9 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOffline } from '@/hooks/useOffline';
 import { useSubmit } from '@/hooks/useSubmit';
 import { MAX_DOCUMENT_BYTES } from '@/lib/media/file-types';
-import { versionOf, whyUnpublishable } from '@/lib/reports/batch';
+import { whyUnpublishable } from '@/lib/reports/batch';
 import { testSummary } from '@/lib/samples/describe';
+import { versionOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted, formatBytes } from '@/lib/text';
 

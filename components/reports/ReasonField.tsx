@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { TextField } from '@/components/form/TextField';
 import { MAX_REASON, optionalText } from '@/lib/fields';
-import { WHY_CORRECTED } from '@/lib/reports/changes';
+import { WHY_CORRECTED } from '@/lib/reports/publish';
 
 export const useReasonForm = (needed: boolean, reason = '') =>
   useForm({

@@ -15,7 +15,7 @@ import { useOffline } from '@/hooks/useOffline';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { doneBy } from '@/lib/samples/describe';
 import { mobilesSentTo } from '@/lib/samples/handovers';
-import { handoversOf, type MovedSample } from '@/lib/samples/moved-sample';
+import type { MovedSample } from '@/lib/samples/moved-sample';
 import { formatMobile } from '@/lib/samples/patient';
 import type { Handover } from '@/lib/samples/report-part';
 import { formatMoment, formatWhen } from '@/lib/time';
@@ -36,7 +36,7 @@ function HandoverRow({ handover }: { handover: Handover }) {
 
 function Recall({ moved }: { moved: MovedSample }) {
   const open = useOpenLink();
-  const handovers = handoversOf(moved);
+  const { handovers } = moved;
   return (
     <>
       {moved.recall === 'open' ? (

@@ -22,6 +22,10 @@ export interface ButtonProps {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
+  /** For a row's action. */
+  small?: boolean;
+  /** For screen readers, where the label alone would not say which row is meant. */
+  spoken?: string;
   className?: string;
 }
 
@@ -33,11 +37,11 @@ export function Button(props: ButtonProps) {
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={props.spoken ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-2xl border px-3 py-2 active:opacity-70 ${box} ${disabled ? 'opacity-40' : ''} ${className}`}
+      className={`${props.small ? 'min-h-11 rounded-xl px-3.5' : 'min-h-12 rounded-2xl px-3'} max-w-full flex-row items-center justify-center gap-2 border py-2 active:opacity-70 ${box} ${disabled ? 'opacity-40' : ''} ${className}`}
     >
       {busy ? (
         <ActivityIndicator color={colors[color]} aria-hidden />

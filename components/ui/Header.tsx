@@ -44,8 +44,10 @@ export function Header({
     <View className="border-b border-hairline bg-surface" style={{ paddingTop: top }}>
       <Column className="gap-3 px-4 py-3">
         <View className="flex-row items-start gap-3">
-          {closes && <IconButton icon="close" label="Close" variant="bare" onPress={goBack} />}
-          {!tab && !closes && <IconButton icon="arrow-back" label="Back" onPress={goBack} />}
+          {closes && <IconButton icon="close" label="Close" variant="ink" onPress={goBack} />}
+          {!tab && !closes && (
+            <IconButton icon="arrow-back" label="Back" variant="ink" onPress={goBack} />
+          )}
           <View className="min-h-11 flex-1 justify-center">
             <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
               <View className="max-w-full grow">

@@ -7,6 +7,8 @@ const VARIANTS = {
   tile: { box: 'border border-edge bg-info-fill', color: 'action' },
   filled: { box: 'bg-action', color: 'on-action' },
   bare: { box: '', color: 'muted' },
+  /** The way out of a screen, which lines up with the page's margin. */
+  ink: { box: '-mx-1.5', color: 'ink' },
 } as const;
 
 interface Props {

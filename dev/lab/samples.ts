@@ -13,42 +13,51 @@ import { writeReport } from '@/functions/reports/publish';
 import { sampleOperations } from '@/functions/samples/operations';
 import { codeRef, sampleRef, storedSample, writeEvent } from '@/functions/samples/records';
 import { updateReportAccess } from '@/functions/samples/report-access';
+import { DEFAULT_LAB_SETTINGS } from '@/lib/laboratory/settings';
 import { MIME } from '@/lib/media/file-types';
 import type { Profile } from '@/lib/people/profile';
-import { publishReport, recordHandover, withdrawReport } from '@/lib/reports/changes';
-import { applyChange, registerSample, type Change } from '@/lib/samples/change';
+import { recordHandover, withdrawReport } from '@/lib/reports/changes';
+import { publishReport } from '@/lib/reports/publish';
+import { applyChange, registerSample, type Change, type Changed } from '@/lib/samples/change';
 import { editDetails } from '@/lib/samples/edit-details';
 import { resolveRejection } from '@/lib/samples/follow-ups';
 import { moveSample, type Move } from '@/lib/samples/moves';
+import { testsWithCodes } from '@/lib/samples/ordered-test';
 import { ageAndSex } from '@/lib/samples/patient';
-import { FIRST_PART_ID, isHandover, reportOf, type HandoverKind } from '@/lib/samples/report-part';
+import { isHandover, versionOf, type HandoverKind } from '@/lib/samples/report-part';
 import type { Registration, Sample } from '@/lib/samples/sample';
 import { storedKeys } from '@/lib/samples/stored-keys';
 import { HOUR, MINUTE } from '@/lib/time';
 
+/** Any other change, as the function in lib/ that decides it. */
+type Rule = (sample: Sample, at: number) => Change | null;
+
 export interface Step {
-  do: Move | HandoverKind | 'resolve' | 'withdraw' | 'correct' | 'correct_mobile';
+  do: Move | HandoverKind | 'resolve' | 'withdraw' | 'correct' | 'correct_mobile' | Rule;
   /** Minutes after the step before. */
   after?: number;
   reason?: string;
   note?: string;
   actorId?: string;
+  /** The tests that a publication or a rejection is about. All of them, if left out. */
+  testCodes?: string[];
+  preliminary?: boolean;
 }
 
 /** A sample and what has happened to it so far. */
 export type Story = Partial<Registration> & {
   clientAccountId: string;
-  steps?: (Step | Step['do'])[];
+  steps?: (Step | Exclude<Step['do'], Rule>)[];
 };
 
 const SEED_ACTOR = 'seed';
 
-export const reportFor = (sample: Sample) =>
+export const reportFor = (sample: Sample, testCodes = sample.testCodes) =>
   demoReport({
     ...sample,
     ageAndSex: ageAndSex(sample),
     doctor: sample.referringDoctor ?? 'Self',
-    testNames: sample.tests.map(test => test.name),
+    testNames: testsWithCodes(sample, testCodes).map(test => test.name),
   });
 
 async function changeFor(
@@ -57,27 +66,28 @@ async function changeFor(
   at: number,
   letterhead: Buffer | null
 ): Promise<Change | null> {
-  const { reason, note, actorId = SEED_ACTOR } = step;
+  const { reason, note, testCodes, preliminary, actorId = SEED_ACTOR } = step;
+  if (typeof step.do === 'function') return step.do(sample, at);
   if (step.do === 'resolve') return resolveRejection(sample);
-  const version = reportOf(sample)?.version ?? 0;
+  const version = versionOf(sample);
   if (step.do === 'withdraw') return withdrawReport(sample, version, reason ?? 'Wrong result');
   if (step.do === 'correct_mobile') {
     return editDetails(sample, { ...sample, patientMobile: '+919123456789' }, sample.tests);
   }
   if (isHandover(step.do)) {
-    const handed = { partId: FIRST_PART_ID, version, mobile: sample.patientMobile };
+    const handed = { version, mobile: sample.patientMobile };
     return recordHandover(sample, { kind: step.do, actorId, at }, [handed]);
   }
   if (step.do !== 'publish' && step.do !== 'correct') {
     const usual = step.do === 'hold' ? 'Paperwork incomplete' : 'Haemolysed';
     return moveSample(
       sample,
-      { move: step.do, seen: sample.status, reason: reason ?? usual, note },
+      { move: step.do, seen: sample.status, reason: reason ?? usual, note, testCodes },
       at
     );
   }
   const store = (pdf: Uint8Array) => storeFile('report', actorId, pdf, MIME.pdf);
-  const pdf = await reportFor(sample);
+  const pdf = await reportFor(sample, testCodes);
   const plainPath = await store(pdf);
   const letterheadPath = letterhead
     ? await store(await stampLetterhead(pdf, letterhead))
@@ -88,6 +98,8 @@ async function changeFor(
       plainPath,
       letterheadPath,
       seenVersion: version,
+      testCodes,
+      preliminary,
       reason: reason ?? 'A unit was wrong',
       confirmedByAgent: false,
     },
@@ -121,16 +133,15 @@ async function tell({ steps = [], ...fields }: Story, letterhead: Buffer | null)
     actorId: SEED_ACTOR,
     at,
   });
-  const publications: [before: Sample, after: Sample][] = [];
+  const history: Changed[] = [];
   for (const step of steps.map((it): Step => (typeof it === 'string' ? { do: it } : it))) {
     at = Math.min(Date.now(), at + (step.after ?? 5) * MINUTE);
     const change = await changeFor(sample, step, at, letterhead);
     const act = { id: randomUUID(), actorId: step.actorId ?? SEED_ACTOR, at };
-    const before = sample;
-    if (change) ({ sample } = applyChange(sample, change, act));
-    if (['publish', 'correct'].includes(step.do)) publications.push([before, sample]);
+    if (change) history.push(...applyChange(sample, change, act, DEFAULT_LAB_SETTINGS));
+    sample = history.at(-1)?.sample ?? sample;
   }
-  return { sample, publications };
+  return { sample, history };
 }
 
 /**
@@ -144,14 +155,14 @@ export async function addSamples(stories: Story[]): Promise<Sample[]> {
   for (const group of chunk(stories, 50)) {
     const batch = db.batch();
     const told = await Promise.all(group.map(story => tell(story, letterhead)));
-    for (const { sample, publications } of told) {
+    for (const { sample, history } of told) {
       const ref = sampleRef(sample.id);
       batch.create(ref, storedSample(sample));
       batch.create(codeRef(sample.code), { sampleId: sample.id });
       for (const event of sample.timeline) writeEvent(batch, sample.id, event);
-      for (const [before, after] of publications) {
-        writeReport(batch, before, after);
-        if (sample.awaitsCorrection) updateReportAccess(batch, after, sample);
+      for (const { before, sample: after } of history) {
+        if (versionOf(after) > versionOf(before)) writeReport(batch, after);
+        updateReportAccess(batch, before, after);
       }
       added.push({ ...sample, referrerKeys: storedKeys(sample).referrerKeys });
     }

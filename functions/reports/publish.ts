@@ -6,28 +6,26 @@ import type { Work } from '@/functions/core/operation';
 import { fileGone, fileRef } from '@/functions/media/files';
 import { changeSample, sampleNotFound } from '@/functions/samples/change-samples';
 import { readForRequest } from '@/functions/samples/records';
-import { updateReportAccess } from '@/functions/samples/report-access';
 import { toRefusal } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
 import { parseMediaPath } from '@/lib/media/paths';
-import { publishReport } from '@/lib/reports/changes';
 import type { reportCalls } from '@/lib/reports/contract';
 import type { Question } from '@/lib/reports/patient-check/doubt';
+import { publishReport } from '@/lib/reports/publish';
 import { reportSchema } from '@/lib/reports/report';
-import { reportOf } from '@/lib/samples/report-part';
+import { versionOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
 import { alreadyUsed } from './own-upload';
 import { findUpload, forgetPrepared, prepareUpload } from './prepare';
 import { evidenceIn, questionAboutUpload } from './question';
 
-export function writeReport(writer: Writer, before: Sample, after: Sample) {
-  const { id: sampleId, clientAccountId } = after;
-  const report = reportOf(after);
-  const id = `${sampleId}_${report?.version}`;
-  const record = reportSchema.parse({ ...report, id, sampleId, clientAccountId });
+/** Records the PDF that the sample has just been given. */
+export function writeReport(writer: Writer, sample: Sample) {
+  const { id: sampleId, clientAccountId, parts } = sample;
+  const id = `${sampleId}_${versionOf(sample)}`;
+  const record = reportSchema.parse({ ...parts.at(-1), id, sampleId, clientAccountId });
   writer.create(db.collection('reports').doc(id), toStored(record));
-  updateReportAccess(writer, before, after);
 }
 
 /** Read in the transaction, so that one upload can never become two patients' reports. */
@@ -72,7 +70,8 @@ const tryToPublish: Work<typeof reportCalls.publish> = async (input, actor) => {
       );
     },
     alsoWrite(tx, before, after) {
-      writeReport(tx, before, after);
+      if (versionOf(before) === versionOf(after)) return;
+      writeReport(tx, after);
       forgetPrepared(tx, path);
     },
   });

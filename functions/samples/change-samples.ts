@@ -5,11 +5,12 @@ import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import type { CheckedActor } from '@/functions/core/operation';
 import { AppError } from '@/lib/errors';
 import type { Profile } from '@/lib/people/profile';
-import { applyChange, type Change, type Changed } from '@/lib/samples/change';
+import { applyChange, sampleAfter, type Change, type Changed } from '@/lib/samples/change';
 import type { Sample } from '@/lib/samples/sample';
 
 import { notify, readAudience } from './notify';
 import { parseRequestReads, requestPaths, writeChange } from './records';
+import { updateReportAccess } from './report-access';
 
 export const SAMPLES_PER_COMMIT = 100;
 
@@ -18,9 +19,9 @@ export interface Plan {
   actor: CheckedActor;
   /** May read through the transaction. Null leaves the sample as it is; an AppError refuses it. */
   decide(sample: Sample, now: number, tx: Transaction): Change | null | Promise<Change | null>;
-  /** A second change that the first may call for. It has an event and news of its own. */
+  /** Further changes, asked for until it gives none. Each has an event and news of its own. */
   andThen?(sample: Sample, now: number): Change | null;
-  /** Writes that must land together with the change. */
+  /** Writes that must land together with the change. It is called for each of its steps. */
   alsoWrite?(tx: Transaction, before: Sample, after: Sample): void;
   /** Narrows who is notified. */
   tells?(user: Profile): boolean;
@@ -42,15 +43,16 @@ export const firstPaths = (ids: string[], requestId: string) =>
   requestPaths(commitsOf(ids)[0] ?? [], requestId);
 
 async function changeGroup(tx: Transaction, ids: string[], read: DocumentSnapshot[], plan: Plan) {
-  const { samples, handled } = parseRequestReads(read);
+  const { samples, handled, lab } = parseRequestReads(read);
   const act = { id: plan.requestId, actorId: plan.actor.id, at: Date.now() };
   const results = new Map<string, Result | AppError>();
-  const changes: (Changed & { before: Sample })[] = [];
+  const changes: Changed[] = [];
 
-  function record(before: Sample, change: Change, eventId: string) {
-    const changed = applyChange(before, change, { ...act, id: eventId });
-    changes.push({ ...changed, before });
-    return changed.sample;
+  function stepsOf(before: Sample, change: Change, count = 0): Changed[] {
+    const id = count > 0 ? `${act.id}-${count}` : act.id;
+    const steps = applyChange(before, change, { ...act, id }, lab);
+    const further = plan.andThen?.(sampleAfter(steps), act.at);
+    return further ? [...steps, ...stepsOf(sampleAfter(steps), further, count + 1)] : steps;
   }
 
   for (const id of ids) {
@@ -63,9 +65,7 @@ async function changeGroup(tx: Transaction, ids: string[], read: DocumentSnapsho
         results.set(id, { sample, changed: repeat, told: 0 });
         continue;
       }
-      const after = record(sample, change, act.id);
-      const second = plan.andThen?.(after, act.at);
-      if (second) record(after, second, `${act.id}-then`);
+      changes.push(...stepsOf(sample, change));
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
       results.set(id, error);
@@ -76,6 +76,7 @@ async function changeGroup(tx: Transaction, ids: string[], read: DocumentSnapsho
   for (const changed of changes) {
     const { before, sample } = changed;
     writeChange(tx, changed);
+    updateReportAccess(tx, before, sample);
     plan.alsoWrite?.(tx, before, sample);
     results.set(sample.id, { sample, changed: true, told: notify(tx, changed, audience) });
   }

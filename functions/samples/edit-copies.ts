@@ -3,6 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { db, serverTime, toStored } from '@/functions/core/firestore';
 import { users } from '@/functions/core/records';
 import { AppError } from '@/lib/errors';
+import { versionOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import type { SampleEvent } from '@/lib/samples/sample-event';
 
@@ -20,7 +21,7 @@ const planRegistry: Planner = async (tx, before, after) => {
   if (wanted?.exists && wanted.get('sampleId') !== after.id) {
     throw new AppError('conflict', `${after.code} belongs to another sample.`, 'code');
   }
-  const reportsBefore = before.parts.reduce((sum, part) => sum + part.version, 0);
+  const reportsBefore = versionOf(before);
   return () => {
     if (!wanted?.exists) tx.create(codeRef(after.code), { sampleId: after.id, reportsBefore });
     if (reportsBefore === (old?.get('reportsBefore') ?? 0)) tx.delete(codeRef(before.code));

@@ -13,7 +13,6 @@ import type { Sample } from '@/lib/samples/sample';
 import { changeSample } from './change-samples';
 import { planCopies } from './edit-copies';
 import { readMenu } from './order';
-import { updateReportAccess } from './report-access';
 
 /** What becomes of a published report whose patient or code is corrected. */
 type ReportFate = 'fits' | 'keep' | 'withdraw' | 'undecided';
@@ -54,9 +53,8 @@ export async function editSample(
       plan.fate === 'withdraw'
         ? withdrawReport(edited, reportOf(edited)?.version ?? 0, NO_LONGER_MATCHES)
         : null,
-    alsoWrite(tx, before, after) {
+    alsoWrite(_tx, before, after) {
       if (before.detailsVersion !== after.detailsVersion) plan.updateCopies();
-      if (before.parts !== after.parts) updateReportAccess(tx, before, after);
     },
   });
   return { sample, undecided: !changed && plan.fate === 'undecided' };

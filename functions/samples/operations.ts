@@ -10,7 +10,6 @@ import { move } from './move';
 import { markRecall } from './moved-samples';
 import { receiveByCode } from './receive';
 import { checkCodes, register } from './register';
-import { updateReportAccess } from './report-access';
 import { transfer } from './transfer';
 
 export const sampleOperations = defineOperations(
@@ -30,7 +29,6 @@ export const sampleOperations = defineOperations(
         requestId,
         actor,
         decide: sample => withdrawReport(sample, version, reason),
-        alsoWrite: updateReportAccess,
       });
     },
 

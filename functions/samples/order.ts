@@ -6,7 +6,7 @@ import { accounts } from '@/functions/core/records';
 import { testRef } from '@/functions/menu/write-tests';
 import { AppError } from '@/lib/errors';
 import { labTestSchema } from '@/lib/menu/lab-test';
-import type { OrderedTest } from '@/lib/samples/sample';
+import { orderTest, type OrderedTest } from '@/lib/samples/ordered-test';
 
 /** Reads these tests from the menu, and gives a function that turns codes into a sample's tests. */
 export async function readMenu(codes: string[]) {
@@ -18,10 +18,11 @@ export async function readMenu(codes: string[]) {
   /** A test that the sample already has stays as it was ordered, even if the menu dropped it. */
   return (wanted: string[], alreadyOrdered: OrderedTest[] = []): OrderedTest[] =>
     uniq(wanted).map(code => {
-      const test = [...alreadyOrdered, ...offered].find(it => it.code === code);
+      const ordered = alreadyOrdered.find(it => it.code === code);
+      if (ordered) return ordered;
+      const test = offered.find(it => it.code === code);
       if (!test) throw new AppError('invalid', `${code} is not on the test menu.`, 'testCodes');
-      const { name, sampleType, turnaroundHours } = test;
-      return { code, name, sampleType, turnaroundHours };
+      return orderTest(test);
     });
 }
 

@@ -11,11 +11,12 @@ import {
   type Writer,
 } from '@/functions/core/firestore';
 import { codeKey } from '@/lib/codes';
+import { LAB_SETTINGS_PATH, labSettingsSchema } from '@/lib/laboratory/settings';
 import type { Changed } from '@/lib/samples/change';
 import { sampleSchema, type Sample } from '@/lib/samples/sample';
 import type { TimelineEvent } from '@/lib/samples/sample-event';
 import { storedKeys } from '@/lib/samples/stored-keys';
-import { readStored } from '@/lib/stored';
+import { fieldsOf, readStored } from '@/lib/stored';
 
 const samplePath = (id: string) => `samples/${id}`;
 const eventPath = (sampleId: string, id: string) => `${samplePath(sampleId)}/events/${id}`;
@@ -31,15 +32,21 @@ const samplesIn = (documents: DocumentSnapshot[]) =>
 export const readSamples = async (reader: Reader, ids: string[]): Promise<Map<string, Sample>> =>
   samplesIn(await readPaths(reader, uniq(ids).map(samplePath)));
 
-/** What a request reads before it changes samples: each one, and any event that it left there. */
-export const requestPaths = (ids: string[], requestId: string) =>
-  uniq(ids).flatMap(id => [samplePath(id), eventPath(id, requestId)]);
+/** What a request reads first: the settings, each sample, and any event that it left there. */
+export const requestPaths = (ids: string[], requestId: string) => [
+  LAB_SETTINGS_PATH,
+  ...uniq(ids).flatMap(id => [samplePath(id), eventPath(id, requestId)]),
+];
 
-/** The documents at `requestPaths`: the samples, and the ids of those that an earlier try changed. */
-export function parseRequestReads(documents: DocumentSnapshot[]) {
+/** The documents at `requestPaths`: `handled` has the samples that an earlier try changed. */
+export function parseRequestReads([settings, ...documents]: DocumentSnapshot[]) {
   const [events, samples] = partition(documents, it => it.ref.parent.id === 'events');
   const handled = new Set<string>(events.filter(it => it.exists).map(it => it.get('sampleId')));
-  return { samples: samplesIn(samples), handled };
+  return {
+    samples: samplesIn(samples),
+    handled,
+    lab: labSettingsSchema.parse(settings && fieldsOf(settings)),
+  };
 }
 
 export const readForRequest = async (reader: Reader, ids: string[], requestId: string) =>

@@ -5,7 +5,7 @@ import { db } from '@/functions/core/firestore';
 import type { Work } from '@/functions/core/operation';
 import { toRefusal } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
-import { applyChange, registerSample } from '@/lib/samples/change';
+import { applyChange, registerSample, sampleAfter } from '@/lib/samples/change';
 import { codeClash } from '@/lib/samples/code-clash';
 import type { Registered, sampleCalls } from '@/lib/samples/contract';
 import { replaceSample } from '@/lib/samples/follow-ups';
@@ -48,7 +48,7 @@ export const register: Work<typeof sampleCalls.register> = async (input, actor) 
     );
     const replacedIds = group.flatMap(entry => entry.replacesId ?? []);
     const ids = [...taken.values(), ...replacedIds];
-    const { samples: known, handled } = await readForRequest(tx, ids, requestId);
+    const { samples: known, handled, lab } = await readForRequest(tx, ids, requestId);
     const act = { id: requestId, actorId: actor.id, at: Date.now() };
 
     function registerOne(entry: Registration): Registered {
@@ -69,9 +69,9 @@ export const register: Work<typeof sampleCalls.register> = async (input, actor) 
       const { id } = db.collection('samples').doc();
       const created = registerSample({ ...entry, id, replaces }, orderTests(entry.testCodes), act);
       if (replaces) {
-        const replaced = applyChange(replaces, replaceSample(replaces, created.sample), act);
-        known.set(replaces.id, replaced.sample);
-        writeChange(tx, replaced);
+        const steps = applyChange(replaces, replaceSample(replaces, created.sample), act, lab);
+        known.set(replaces.id, sampleAfter(steps));
+        steps.forEach(step => writeChange(tx, step));
       }
       writeChange(tx, created);
       return { outcome: 'registered', sampleId: id };

@@ -1,9 +1,9 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { serverTime } from '@/functions/core/firestore';
-import { attentionOf } from '@/lib/samples/change';
 import type { MovedSample } from '@/lib/samples/moved-sample';
 import type { Sample } from '@/lib/samples/sample';
+import { summaryOf } from '@/lib/samples/summary';
 
 import { movedSampleRef, readMovedSample } from './moved-samples';
 import { readSamples, sampleRef } from './records';
@@ -39,7 +39,7 @@ export async function planLinks(tx: Transaction, sample: Sample, kept: MovedSamp
       isHere
         ? {
             ref: sampleRef(id),
-            fields: { ...fields, attention: attentionOf({ ...other, ...fields }) },
+            fields: { ...fields, attention: summaryOf({ ...other, ...fields }).attention },
           }
         : { ref: movedSampleRef(id, kept.clientAccountId), fields }
     );

@@ -15,7 +15,6 @@ import { notify, readUsers } from './notify';
 import { readAccounts } from './order';
 import { sampleRef } from './records';
 import { planLinks } from './replacement-links';
-import { updateReportAccess } from './report-access';
 
 /** Reads all that a move touches. Gives the sample's change, and the writes that go with it. */
 async function planTransfer(tx: Transaction, sample: Sample, clientAccountId: string, now: number) {
@@ -81,9 +80,6 @@ export const transfer: Work<typeof sampleCalls.transfer> = async (input, actor) 
       plan = await planTransfer(tx, sample, clientAccountId, now);
       return plan.change;
     },
-    alsoWrite(tx, before, after) {
-      plan.write();
-      updateReportAccess(tx, before, after);
-    },
+    alsoWrite: () => plan.write(),
   });
 };

@@ -5,9 +5,9 @@ import { useFeedback } from '@/contexts/FeedbackContext';
 import { useUpload } from '@/hooks/media/useUpload';
 import { useAction } from '@/hooks/useAction';
 import { MIME } from '@/lib/media/file-types';
-import { versionOf } from '@/lib/reports/batch';
 import type { Question } from '@/lib/reports/patient-check/doubt';
 import { identityOf } from '@/lib/reports/patient-check/identity';
+import { versionOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { draftReport, type ReportDraft } from '@/services/reports/publish';
 

@@ -24,7 +24,7 @@ const READ_AHEAD = 3;
 
 /** A print or a download leaves a report where it is in the queue. */
 function progressOf(
-  report: Pick<HandedReport, 'kind' | 'sampleId' | 'mobile' | 'parts'>,
+  report: Pick<HandedReport, 'kind' | 'sampleId' | 'mobile' | 'versions'>,
   outcome: 'done' | 'not_done' | 'unknown'
 ): Progress[] {
   if (report.kind === 'by_hand') return [{ ...report, state: 'by_hand' }];
@@ -37,7 +37,7 @@ const notYetOnServer = (session: Session): Progress[] => [
     .get()
     .flatMap(({ payload: { kind, samples } }) =>
       samples.flatMap(it =>
-        progressOf({ kind, sampleId: it.id, mobile: it.mobile, parts: [it] }, 'done')
+        progressOf({ kind, sampleId: it.id, mobile: it.mobile, versions: [it.version] }, 'done')
       )
     ),
   ...handoverRecords(session)

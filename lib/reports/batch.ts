@@ -1,5 +1,5 @@
 import { legalMoves } from '@/lib/samples/moves';
-import { reportOf } from '@/lib/samples/report-part';
+import { versionOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { STATUS_LABELS } from '@/lib/samples/sample-event';
 
@@ -31,8 +31,6 @@ export type Verdict =
   { sample: Sample; request: Answer; held: null } | { sample: null; held: string };
 
 const heldBack = (held: string): Verdict => ({ sample: null, held });
-
-export const versionOf = (sample: Sample) => reportOf(sample)?.version ?? 0;
 
 export const answerFor = ({ sample, doubt }: Candidate, reason: string | null): Answer => ({
   sampleId: sample.id,

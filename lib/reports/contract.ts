@@ -4,6 +4,7 @@ import { action, defineCalls, type Refusal } from '@/lib/contract';
 import { id, optionalText, orNull, MAX_REASON } from '@/lib/fields';
 import { mediaPathSchema } from '@/lib/media/paths';
 import { sampleCalls } from '@/lib/samples/contract';
+import { sampleDetailsSchema } from '@/lib/samples/sample';
 
 import type { Candidate } from './batch';
 import type { Question } from './patient-check/doubt';
@@ -16,7 +17,12 @@ const publication = z.object({
   sampleId: id,
   path: mediaPathSchema,
   seenVersion: z.number().int().nonnegative(),
+  // `Publication` says what each of these means.
+  testCodes: sampleDetailsSchema.shape.testCodes.optional(),
+  preliminary: z.boolean().optional(),
   reason: optionalText(MAX_REASON),
+  unchanged: z.boolean().optional(),
+  overlap: z.enum(['keep', 'withdraw']).optional(),
   /** The key of the doubt that the agent saw and overruled. It answers no other. */
   vouchedFor: orNull(doubtKey),
 });

@@ -14,12 +14,11 @@ export const handedReportSchema = z.object({
   code: z.string(),
   /** The number that the screen told the user to send it to. */
   mobile: z.string().nullable(),
-  parts: z.array(z.object({ partId: z.string(), version: z.number() })),
+  /** One for each part. */
+  versions: z.array(z.number()),
 });
 
 export type HandedReport = z.infer<typeof handedReportSchema>;
-
-export const currentParts = ({ parts }: Sample) => parts.filter(part => !part.withdrawnReason);
 
 /** All that a user checks before a report goes. If it differs, they must look again. */
 export const whatIsChecked = (sample: Sample): string =>

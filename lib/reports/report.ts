@@ -3,9 +3,16 @@ import { z } from 'zod';
 import { time } from '@/lib/fields';
 import { reportPartSchema } from '@/lib/samples/report-part';
 
-/** One version of a sample's report. */
+/** One PDF that a sample has had. */
 export const reportSchema = reportPartSchema
-  .pick({ plainPath: true, letterheadPath: true, publishedAt: true, version: true })
+  .pick({
+    plainPath: true,
+    letterheadPath: true,
+    publishedAt: true,
+    version: true,
+    testCodes: true,
+    preliminary: true,
+  })
   .extend({
     id: z.string(),
     sampleId: z.string(),

@@ -1,8 +1,9 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
+import { currentParts } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
-import { currentParts, whatIsChecked, type HandedReport } from './handed-report';
+import { whatIsChecked, type HandedReport } from './handed-report';
 
 /**
  * `unconfirmed`: another app has it, and the user has yet to say that it went. `left`: skipped or
@@ -24,19 +25,19 @@ export interface SendQueue {
 }
 
 /** What this phone knows of a report before the server does. */
-export type Progress = Pick<HandedReport, 'sampleId' | 'mobile' | 'parts'> & { state: TurnState };
+export type Progress = Pick<HandedReport, 'sampleId' | 'mobile' | 'versions'> & {
+  state: TurnState;
+};
 
 export const NEW_QUEUE: SendQueue = { turns: [], finished: false };
 
 export const turnsThatAre = ({ turns }: SendQueue, state: TurnState) =>
   turns.filter(turn => turn.state === state);
 
-const isAbout = ({ sampleId, mobile, parts }: Progress, sample: Sample) =>
+const isAbout = ({ sampleId, mobile, versions }: Progress, sample: Sample) =>
   sampleId === sample.id &&
   (!mobile || mobile === sample.patientMobile) &&
-  currentParts(sample).every(({ id, version }) =>
-    parts.some(it => it.partId === id && it.version === version)
-  );
+  currentParts(sample).every(part => versions.includes(part.version));
 
 /**
  * Brings the queue in line with the reports that are due, which are `complete` once every page is

@@ -8,8 +8,11 @@ import { inOrder, TIMELINE_LENGTH, type TimelineEvent } from './sample-event';
 /** What the laboratory did to the sample. Any other event is its own account's business. */
 const LABORATORY_STEPS = [
   ...['register', 'arrive', 'receive', 'hold', 'release', 'reject', 'edit'],
-  ...['publish', 'correct_report', 'withdraw_report'],
+  ...['reject_tests', 'cancel', 'cancel_tests'],
+  ...['publish_preliminary', 'publish_part', 'publish', 'correct_report', 'withdraw_report'],
 ];
+
+const DROPS = ['reject', 'reject_tests', 'cancel', 'cancel_tests'];
 
 export const HIDDEN_REASON = 'Ask the laboratory for the reason';
 
@@ -21,18 +24,18 @@ function eventFor(accountId: string, event: TimelineEvent): TimelineEvent[] {
   const { formerAccountId = accountId, ...own } = event;
   if (formerAccountId === accountId) return [omit(own, ['sampleId']) as TimelineEvent];
   if (!LABORATORY_STEPS.includes(event.kind)) return [];
-  const bare = pick(event, ['id', 'kind', 'status', 'actorId', 'at', 'version']);
+  const bare = pick(event, ['id', 'kind', 'status', 'actorId', 'at', 'version', 'testCodes']);
   return [{ ...bare, reason: withoutTyping(event.reason), note: null }];
 }
 
-type Told = Pick<Sample, 'timeline' | 'statusReason' | 'statusNote' | 'parts'>;
+type Told = Pick<Sample, 'timeline' | 'statusReason' | 'statusNote' | 'parts' | 'tests'>;
 
 /**
  * A moved sample's timeline, reasons and note as this account may read them, from the full record
  * of events. Of its time in other accounts, only the laboratory's bare steps show.
  */
 export function accountView(
-  sample: Pick<Sample, 'statusReason' | 'parts'>,
+  sample: Pick<Sample, 'statusReason' | 'parts' | 'tests'>,
   events: TimelineEvent[],
   accountId: string
 ): Told {
@@ -41,11 +44,18 @@ export function accountView(
     seen.filter(event => kinds.includes(event.kind) && event.version === version).at(-1);
   const reasonIn = (event: TimelineEvent | undefined, given: string | null) =>
     given && (event?.reason ?? withoutTyping(given));
-  const problem = last(['hold', 'reject']);
+  const problem = last(['hold', 'reject', 'cancel']);
   return {
     timeline: seen.slice(-TIMELINE_LENGTH),
     statusReason: reasonIn(problem, sample.statusReason),
     statusNote: (sample.statusReason && problem?.note) ?? null,
+    tests: sample.tests.map(test => {
+      const drop = seen
+        .filter(it => DROPS.includes(it.kind) && (it.testCodes?.includes(test.code) ?? true))
+        .at(-1);
+      const note = (test.reason && drop?.note) ?? null;
+      return { ...test, reason: reasonIn(drop, test.reason), note };
+    }),
     parts: sample.parts.map(part => ({
       ...part,
       correctedReason: reasonIn(last(['correct_report'], part.version), part.correctedReason),

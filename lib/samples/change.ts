@@ -1,10 +1,14 @@
-import { reportAttention } from './handovers';
+import type { LabSettings } from '@/lib/laboratory/settings';
+
+import { nextMove } from './moves';
 import type { News } from './news';
+import { codesOf, isDropped, orderTest, type MenuFacts, type OrderedTest } from './ordered-test';
 import { recallNews } from './recall-news';
-import type { OrderedTest, Registration, Sample } from './sample';
-import { sampleSchema } from './sample';
+import { partOfTest } from './report-part';
+import { sampleSchema, type Registration, type Sample } from './sample';
 import { TIMELINE_LENGTH, type SampleEvent } from './sample-event';
-import { lateAt } from './turnaround';
+import { summaryOf } from './summary';
+import { withDueTime } from './turnaround';
 
 /** One thing that happens to a sample: new values, the event to record and the news to send. */
 export interface Change {
@@ -17,44 +21,54 @@ export interface Change {
 export type Act = Pick<SampleEvent, 'id' | 'actorId' | 'at'>;
 
 export interface Changed {
+  before: Sample;
   sample: Sample;
   event: SampleEvent;
   news?: News;
 }
 
-/** Whoever changes what this depends on must store it again, since lists ask for it. */
-export function attentionOf(sample: Sample): Sample['attention'] {
-  if (sample.status === 'on_hold') return 'on_hold';
-  if (sample.status === 'rejected') return sample.resolved ? null : 'rejected';
-  return reportAttention(sample);
+function withResult(test: OrderedTest, sample: Sample): OrderedTest {
+  const part = partOfTest(sample, test.code);
+  if (!part || isDropped(test)) return test;
+  const state = part.withdrawnReason ? 'withdrawn' : part.preliminary ? 'preliminary' : 'ready';
+  return { ...test, state, readyAt: test.readyAt ?? (part.preliminary ? null : part.publishedAt) };
 }
 
-export function applyChange(before: Sample, change: Change, act: Act): Changed {
-  const after = { ...before, ...change.set };
+function record(before: Sample, after: Sample, change: Omit<Change, 'set'>, act: Act): Changed {
   const event = { reason: null, note: null, status: after.status, ...act, ...change.event };
   const timeline = [...after.timeline, event].slice(-TIMELINE_LENGTH);
-  const derived = {
-    lateAt: lateAt(after),
-    attention: attentionOf(after),
-    awaitsCorrection: after.parts.some(part => part.withdrawnReason),
-    updatedAt: act.at,
-  };
-  const sample = { ...after, ...derived, timeline };
-  return { sample, event, news: change.news ?? recallNews(before, sample) };
+  const sample = { ...after, ...summaryOf(after), timeline, updatedAt: act.at };
+  return { before, sample, event, news: change.news ?? recallNews(before, sample) };
 }
+
+/**
+ * A change, followed by each move that it calls for: a release can receive the sample, and then
+ * complete it. Each has its own event, and the last holds the sample as it ends up.
+ */
+export function applyChange(before: Sample, change: Change, act: Act, lab: LabSettings): Changed[] {
+  const set = { ...before, ...change.set };
+  const tests = set.tests.map(it => withDueTime(withResult(it, set), [before, set], act.at, lab));
+  const changed = record(before, { ...set, tests, testCodes: codesOf(tests) }, change, act);
+  const next = nextMove(changed.sample, act.at);
+  const then = { ...act, id: `${act.id}-then` };
+  return [changed, ...(next ? applyChange(changed.sample, next, then, lab) : [])];
+}
+
+/** The sample after these steps, which `applyChange` never leaves empty. */
+export const sampleAfter = (steps: Changed[]): Sample => (steps.at(-1) as Changed).sample;
 
 export function registerSample(
   fields: Registration & Pick<Sample, 'id'> & Partial<Pick<Sample, 'replaces'>>,
-  tests: OrderedTest[],
+  tests: MenuFacts[],
   act: Act
 ): Changed {
   const sample = sampleSchema.parse({
     ...fields,
-    tests,
-    testCodes: tests.map(test => test.code),
+    tests: tests.map(orderTest),
+    testCodes: codesOf(tests),
     status: 'collected',
     createdAt: act.at,
     updatedAt: act.at,
   });
-  return applyChange(sample, { set: {}, event: { kind: 'register', at: sample.collectedAt } }, act);
+  return record(sample, sample, { event: { kind: 'register', at: sample.collectedAt } }, act);
 }

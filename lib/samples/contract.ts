@@ -46,7 +46,14 @@ export const sampleCalls = defineCalls('samples', {
     request
       .extend({
         move: z.enum(['receive', 'hold', 'release', 'reject']),
-        samples: batchOf(z.object({ id, seen: statusSchema })),
+        samples: batchOf(
+          z.object({
+            id,
+            seen: statusSchema,
+            /** For a rejection: which tests. All the open ones, if left out. */
+            testCodes: sampleDetailsSchema.shape.testCodes.optional(),
+          })
+        ),
         reason: optionalText(MAX_REASON),
         note: optionalText(MAX_NOTE),
       })
@@ -105,7 +112,7 @@ export const sampleCalls = defineCalls('samples', {
       /** When it happened, since an outbox may bring it days later. Null means now. */
       at: orNull(time),
       /** One for each part. `mobile` is the number that the phone showed for a send, as stored. */
-      samples: batchOf(z.object({ id, partId: id, version, mobile: orNull(z.e164()) })),
+      samples: batchOf(z.object({ id, version, mobile: orNull(z.e164()) })),
     })
   ).returns(),
 });

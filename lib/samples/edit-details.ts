@@ -3,10 +3,12 @@ import { formatMoment } from '@/lib/time';
 
 import type { Change } from './change';
 import { reportAttention } from './handovers';
+import { legalMoves } from './moves';
 import type { News } from './news';
+import { isDropped, type OrderedTest } from './ordered-test';
 import { patientInWords } from './patient-details';
 import { recallNews } from './recall-news';
-import type { OrderedTest, Sample, SampleDetails } from './sample';
+import type { Sample, SampleDetails } from './sample';
 import type { SampleEvent } from './sample-event';
 
 export type Edit = NonNullable<SampleEvent['edits']>[number];
@@ -49,6 +51,16 @@ export function newsOfEdit(before: Sample, after: Sample): News | undefined {
     : { kind: 'received', title, tone: 'warning', always: true };
 }
 
+/** A correction is for a test that was mistyped. It never makes or unmakes a result. */
+function checkTests(sample: Sample, tests: OrderedTest[]) {
+  const removed = sample.tests.find(test => test.state !== 'pending' && !tests.includes(test));
+  const finished = legalMoves(sample.status).length === 0;
+  const message = removed
+    ? `${removed.name} ${isDropped(removed) ? `was ${removed.state}` : 'has a result'}, so it stays on this sample.`
+    : finished && tests.length > sample.tests.length && 'This sample is closed to more tests.';
+  if (message) throw new AppError('invalid', message, 'testCodes');
+}
+
 export function editDetails(
   sample: Sample,
   details: SampleDetails & Partial<Pick<Sample, 'code' | 'collectedAt'>>,
@@ -58,12 +70,12 @@ export function editDetails(
   if (collectedAt !== sample.collectedAt && collectedAt > (sample.receivedAt ?? Infinity)) {
     throw new AppError('invalid', 'This is after the sample was received.', 'collectedAt');
   }
+  checkTests(sample, tests);
   const set = {
     ...details,
     code,
     collectedAt,
     tests,
-    testCodes: tests.map(test => test.code),
     detailsVersion: sample.detailsVersion + 1,
     timeline: sample.timeline.map(event =>
       event.kind === 'register' ? { ...event, at: collectedAt } : event

@@ -3,16 +3,17 @@ import { MINUTE } from '@/lib/time';
 
 import type { Change } from './change';
 import type { NotificationKind } from './news';
+import { testsToRedraw } from './ordered-test';
 import type { Sample } from './sample';
 
-function checkRejected(sample: Sample) {
-  if (sample.status !== 'rejected')
-    throw new AppError('invalid', `${sample.code} is not rejected.`);
+function checkRejected({ code, tests }: Sample) {
+  if (!tests.some(test => test.state === 'rejected'))
+    throw new AppError('invalid', `${code} is not rejected.`);
 }
 
 function checkNotReplaced(sample: Sample) {
   checkRejected(sample);
-  if (sample.replacedBy) {
+  if (sample.replacedBy && testsToRedraw(sample).length === 0) {
     const message = `${sample.code} was already re-collected as ${sample.replacedBy.code}.`;
     throw new AppError('conflict', message);
   }
@@ -34,8 +35,10 @@ export function replaceSample(sample: Sample, replacement: Sample): Change {
     throw new AppError('invalid', `${sample.code} belongs to another account.`, 'clientAccountId');
   }
   const { id, code } = replacement;
+  const redrawn = testsToRedraw(sample);
+  const tests = sample.tests.map(it => (redrawn.includes(it) ? { ...it, redrawId: id } : it));
   return {
-    set: { resolved: true, replacedBy: { id, code } },
+    set: { tests, resolved: true, replacedBy: { id, code } },
     event: { kind: 'replace', note: code },
   };
 }

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniq } from 'es-toolkit/array/uniq';
 
-import type { Handover, HandoverKind, ReportPart } from './report-part';
+import { testsOfPart, type Handover, type HandoverKind, type ReportPart } from './report-part';
 import type { Sample } from './sample';
 
 export const HANDOVER_LABELS: Record<HandoverKind, string> = {
@@ -25,8 +25,19 @@ export type Delivery =
   | { state: 'to_send'; handover: Handover | undefined }
   /** Taken back before it left the app. */
   | { state: 'withdrawn'; handover: undefined }
-  /** `recalled`: it left, and was withdrawn. `outdated`: only an earlier version was delivered. */
+  /** `recalled`: it left, and was withdrawn. `outdated`: a version left that was since corrected. */
   | { state: 'done' | 'recalled' | 'outdated' | 'wrong_mobile'; handover: Handover };
+
+/** Whether that version was wrong, and no sound one on its tests has reached the patient since. */
+function isStillWrong({ earlier, handovers }: ReportPart, version: number): boolean {
+  const wrong = earlier.find(it => it.version === version && it.wrong);
+  if (!wrong) return false;
+  const putRight = earlier
+    .filter(it => !it.wrong && it.version > version)
+    .filter(it => handovers.some(one => one.version === it.version && reachesPatient(one)))
+    .flatMap(it => it.testCodes);
+  return !wrong.testCodes.every(code => putRight.includes(code));
+}
 
 export function deliveryOf(part: ReportPart, mobile: string | null): Delivery {
   if (part.withdrawnReason) {
@@ -40,19 +51,33 @@ export function deliveryOf(part: ReportPart, mobile: string | null): Delivery {
   const done = right.at(-1) ?? current.find(it => it.settled && it.at >= (last?.at ?? 0));
   if (done) return { state: 'done', handover: done };
   if (last) return { state: 'wrong_mobile', handover: last };
-  const earlier = weightiest(part.handovers.filter(it => it.version < part.version));
+  const earlier = weightiest(part.handovers.filter(it => isStillWrong(part, it.version)));
   return earlier
     ? { state: 'outdated', handover: earlier }
     : { state: 'to_send', handover: current.at(-1) };
 }
 
-type Reported = Pick<Sample, 'parts' | 'patientMobile'>;
+type Reported = Pick<Sample, 'parts' | 'tests' | 'patientMobile'>;
+
+/** A part whose tests were all rejected will never be corrected, and the rejection speaks for it. */
+const deliveries = (sample: Reported) =>
+  sample.parts
+    .filter(part => testsOfPart(sample, part).length > 0)
+    .map(part => ({ part, ...deliveryOf(part, sample.patientMobile) }));
+
+/** The parts that the patient should get. A preliminary one can be sent, but is not asked for. */
+export const partsToSend = (sample: Reported): ReportPart[] =>
+  deliveries(sample)
+    .filter(({ part, state }) =>
+      state === 'to_send' ? !part.preliminary : state === 'outdated' || state === 'wrong_mobile'
+    )
+    .map(it => it.part);
 
 /** `resend` means that something wrong is out there, which the client must put right. */
-export function reportAttention({ parts, patientMobile }: Reported): 'resend' | 'to_send' | null {
-  const states = parts.map(part => deliveryOf(part, patientMobile).state);
+export function reportAttention(sample: Reported): 'resend' | 'to_send' | null {
+  const states = deliveries(sample).map(it => it.state);
   if (states.some(it => ['recalled', 'outdated', 'wrong_mobile'].includes(it))) return 'resend';
-  return states.includes('to_send') ? 'to_send' : null;
+  return partsToSend(sample).length > 0 ? 'to_send' : null;
 }
 
 export const mobilesSentTo = (handovers: Handover[]): string[] =>

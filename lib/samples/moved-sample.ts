@@ -4,7 +4,7 @@ import { time } from '@/lib/fields';
 
 import { weightiest } from './handovers';
 import type { News } from './news';
-import { handoverSchema, type ReportPart } from './report-part';
+import { handoverSchema, holdsVersion, type ReportPart } from './report-part';
 import { sampleSchema, type Sample } from './sample';
 
 /**
@@ -18,8 +18,7 @@ export const movedSampleSchema = sampleSchema
     sampleId: z.string(),
     /** Null once it has come back. */
     movedAt: time.nullable(),
-    /** By the id of their part. */
-    handovers: z.record(z.string(), z.array(handoverSchema)),
+    handovers: z.array(handoverSchema),
     /** Null if the report never left the app from this account. */
     recall: z.enum(['open', 'closed']).nullable(),
     updatedAt: time,
@@ -30,16 +29,16 @@ export type MovedSample = z.infer<typeof movedSampleSchema>;
 export const movedSampleId = (sampleId: string, accountId: string) => `${sampleId}_${accountId}`;
 
 export function handoversKept(parts: ReportPart[]): Pick<MovedSample, 'handovers' | 'recall'> {
-  const left = parts.filter(part => part.handovers.length > 0);
-  return {
-    handovers: Object.fromEntries(left.map(part => [part.id, part.handovers])),
-    recall: left.length > 0 ? 'open' : null,
-  };
+  const handovers = parts.flatMap(part => part.handovers);
+  return { handovers, recall: handovers.length > 0 ? 'open' : null };
 }
 
 /** The parts with that account's handovers, or none for an account that is new to the sample. */
 export const partsFor = (parts: ReportPart[], moved: MovedSample | null): ReportPart[] =>
-  parts.map(part => ({ ...part, handovers: moved?.handovers[part.id] ?? [] }));
+  parts.map(part => ({
+    ...part,
+    handovers: moved?.handovers.filter(it => holdsVersion(part, it.version)) ?? [],
+  }));
 
 export const leftBehind = (sample: Sample, now: number): MovedSample =>
   movedSampleSchema.parse({
@@ -51,10 +50,8 @@ export const leftBehind = (sample: Sample, now: number): MovedSample =>
     updatedAt: now,
   });
 
-export const handoversOf = (moved: MovedSample) => Object.values(moved.handovers).flat();
-
 /** The handover that a recall is mainly about. */
-export const recalledHandover = (moved: MovedSample) => weightiest(handoversOf(moved));
+export const recalledHandover = (moved: MovedSample) => weightiest(moved.handovers);
 
 /** What the account that lost the sample is told, whatever its users' toggles. */
 export const newsOfLeaving = ({ recall }: MovedSample): News =>

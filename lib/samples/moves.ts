@@ -1,7 +1,9 @@
 import { AppError } from '@/lib/errors';
 
 import type { Change } from './change';
+import { dropTests } from './drop-tests';
 import type { News } from './news';
+import { isDropped, isOpen, testsWithCodes } from './ordered-test';
 import type { Sample } from './sample';
 import { STATUS_LABELS, type Status } from './sample-event';
 
@@ -76,6 +78,8 @@ export interface MoveRequest {
   seen: Status;
   reason?: string | null;
   note?: string | null;
+  /** For a rejection: which tests. All the open ones, if left out. */
+  testCodes?: string[];
 }
 
 export function moveSample(sample: Sample, request: MoveRequest, now: number): Change {
@@ -91,6 +95,11 @@ export function moveSample(sample: Sample, request: MoveRequest, now: number): C
   }
   const reason = (rule.needsReason && request.reason?.trim()) || null;
   if (rule.needsReason && !reason) throw new AppError('invalid', 'Give a reason.', 'reason');
+  if (move === 'reject' && reason) {
+    const { testCodes } = request;
+    const tests = testCodes ? testsWithCodes(sample, testCodes) : sample.tests.filter(isOpen);
+    return dropTests(sample, tests, 'rejected', { reason, note }, now);
+  }
   return {
     set: {
       statusReason: reason,
@@ -111,6 +120,20 @@ export function recordArrival(sample: Sample, now: number): Change | null {
   return { set: { receivedAt: now, arrivedOnHold: true }, event: { kind: 'arrive' } };
 }
 
-/** A hold can only go back to the status before it, so a tube that came meanwhile takes two moves. */
-export const receiveIfArrived = (sample: Sample, now: number): Change | null =>
-  sample.arrivedOnHold ? recordArrival(sample, now) : null;
+/** The move that a sample makes by itself, since its status only sums up its tube and its tests. */
+export function nextMove(sample: Sample, now: number): Change | null {
+  const { status, tests } = sample;
+  if (legalMoves(status).includes('reject') && tests.every(isDropped)) {
+    const { reason = null, note = null } = tests.at(-1) ?? {};
+    const { set, news } = MOVES.reject;
+    return {
+      set: { ...set(sample, now), statusReason: reason, statusNote: note, heldAt: null },
+      event: { kind: 'reject', reason, note },
+      news,
+    };
+  }
+  // A hold can only go back to the status before it, so a tube that came meanwhile takes two moves.
+  if (sample.arrivedOnHold) return recordArrival(sample, now);
+  if (status !== 'received' || tests.some(isOpen)) return null;
+  return moveSample(sample, { move: 'publish', seen: status }, now);
+}

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { time } from '@/lib/fields';
 
+import { isDropped, type OrderedTest } from './ordered-test';
+
 export const HANDOVER_KINDS = ['send', 'download', 'print', 'by_hand'] as const;
 export type HandoverKind = (typeof HANDOVER_KINDS)[number];
 
@@ -22,31 +24,58 @@ export const handoverSchema = z.object({
 
 export type Handover = z.infer<typeof handoverSchema>;
 
-/** One PDF of a report, at its latest version. It is kept on its sample, so one listener has both. */
+/**
+ * One PDF of a report. It is kept on its sample, so one listener has both. Every PDF that a sample
+ * gets takes the next version, so a version also says which part is meant.
+ */
 export const reportPartSchema = z.object({
-  /** Unique within the sample, and the same through every correction. */
-  id: z.string(),
+  version: z.number().int(),
   testCodes: z.array(z.string()),
+  preliminary: z.boolean(),
   plainPath: z.string(),
   /** The plain path again where there was no letterhead to stamp. */
   letterheadPath: z.string(),
   publishedAt: time,
-  version: z.number().int(),
-  /** Why this version replaced the one before. */
+  /** What it puts right. Null for a part that only adds results. */
   correctedReason: z.string().nullable(),
   withdrawnReason: z.string().nullable(),
-  /** Of every version, by the sample's present account. Oldest version first, then by time. */
+  /** The PDFs whose place it took. A `wrong` one was corrected or withdrawn. */
+  earlier: z.array(
+    z.object({ version: z.number().int(), testCodes: z.array(z.string()), wrong: z.boolean() })
+  ),
+  /** Of all those versions, by the sample's present account. Oldest version first, then by time. */
   handovers: z.array(handoverSchema),
 });
 
 export type ReportPart = z.infer<typeof reportPartSchema>;
 
-export const FIRST_PART_ID = '1';
+interface Reported {
+  /** Oldest first. */
+  parts: ReportPart[];
+  tests: OrderedTest[];
+}
 
-/** A sample's report, which is published as one part that covers all its tests. */
-export const reportOf = ({ parts }: { parts: ReportPart[] }): ReportPart | null => parts[0] ?? null;
+/** The newest part. */
+export const reportOf = ({ parts }: Pick<Reported, 'parts'>): ReportPart | null =>
+  parts.at(-1) ?? null;
+
+/** The version of the sample's newest PDF, or 0 if it has had none. */
+export const versionOf = ({ parts }: Pick<Reported, 'parts'>) => parts.at(-1)?.version ?? 0;
+
+/** The part that has a test's latest result. */
+export const partOfTest = ({ parts }: Pick<Reported, 'parts'>, code: string): ReportPart | null =>
+  parts.filter(part => part.testCodes.includes(code)).at(-1) ?? null;
+
+/** The tests that depend on this part: no later one covers them, and they have not been dropped. */
+export const testsOfPart = (sample: Reported, { version }: ReportPart): OrderedTest[] =>
+  sample.tests.filter(it => !isDropped(it) && partOfTest(sample, it.code)?.version === version);
+
+/** The parts that the sample's account may open. */
+export const currentParts = ({ parts }: Pick<Reported, 'parts'>) =>
+  parts.filter(part => !part.withdrawnReason);
+
+export const holdsVersion = (part: ReportPart, version: number) =>
+  [part, ...part.earlier].some(it => it.version === version);
 
 export const withPart = (parts: ReportPart[], part: ReportPart): ReportPart[] =>
-  parts.some(it => it.id === part.id)
-    ? parts.map(it => (it.id === part.id ? part : it))
-    : [...parts, part];
+  parts.map(it => (it.version === part.version ? part : it));

@@ -27,6 +27,11 @@ export const sampleEventSchema = z.object({
     'hold',
     'release',
     'reject',
+    'reject_tests',
+    'cancel',
+    'cancel_tests',
+    'publish_preliminary',
+    'publish_part',
     'publish',
     'correct_report',
     'withdraw_report',
@@ -49,6 +54,8 @@ export const sampleEventSchema = z.object({
   /** The account that had the sample then. It is set when the sample leaves that account. */
   formerAccountId: z.string().optional(),
   version: z.number().optional(),
+  /** The tests that it was about. */
+  testCodes: z.array(z.string()).optional(),
   /** The number that the phone showed for a send. */
   mobile: z.string().optional(),
   /** The PDF did not prove whose report it is, and the agent vouched for it. */
@@ -58,7 +65,7 @@ export const sampleEventSchema = z.object({
 
 export type SampleEvent = z.infer<typeof sampleEventSchema>;
 
-const { version, mobile, edits } = sampleEventSchema.shape;
+const { version, testCodes, mobile, edits } = sampleEventSchema.shape;
 
 /**
  * An event as its sample carries it, for display. It may be of a kind that a later version added,
@@ -71,6 +78,7 @@ export const timelineEventSchema = sampleEventSchema.loose().extend({
   note: z.string().nullable().catch(null),
   actorId: z.string().catch(''),
   version: version.catch(undefined),
+  testCodes: testCodes.catch(undefined),
   mobile: mobile.catch(undefined),
   edits: edits.catch(undefined),
 });

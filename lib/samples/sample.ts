@@ -5,6 +5,9 @@ import { cleanSampleCode, normalizeCode } from '@/lib/codes';
 import { id, orNull, requiredText, time } from '@/lib/fields';
 import { DAY, MINUTE } from '@/lib/time';
 
+import { clientRequestSchema } from './client-request';
+import { criticalSchema } from './critical';
+import { orderedTestSchema } from './ordered-test';
 import { enteredDetails, storedDetails } from './patient-details';
 import { reportPartSchema } from './report-part';
 import { statusSchema, timelineEventSchema } from './sample-event';
@@ -19,17 +22,7 @@ export const sampleSchema = z.object({
   /** How often the details were corrected, so that one correction does not undo another. */
   detailsVersion: z.number().default(0),
   testCodes: z.array(z.string()),
-  /** As the menu had them at registration, so that a list of samples needs no menu. */
-  tests: z
-    .array(
-      z.object({
-        code: z.string(),
-        name: z.string(),
-        sampleType: z.string(),
-        turnaroundHours: z.number().nullable(),
-      })
-    )
-    .default([]),
+  tests: z.array(orderedTestSchema),
   status: statusSchema,
   statusReason: orNull(z.string()),
   statusNote: orNull(z.string()),
@@ -42,7 +35,9 @@ export const sampleSchema = z.object({
   pausedMs: z.number().default(0),
   /** Its report. Empty until one is published. */
   parts: z.array(reportPartSchema).default([]),
-  /** A rejection that was re-collected or otherwise dealt with. */
+  criticals: z.array(criticalSchema).default([]),
+  requests: z.array(clientRequestSchema).default([]),
+  /** Every rejection so far was re-collected or otherwise dealt with. */
   resolved: z.boolean().default(false),
   remindedAt: orNull(time),
   replaces: orNull(sampleLink),
@@ -51,10 +46,14 @@ export const sampleSchema = z.object({
   transferred: z.boolean().default(false),
   /** The latest events again, so that Sample Detail opens at once and offline. For display only. */
   timeline: z.array(timelineEventSchema).default([]),
-  // The server works these out from the rest, so that queries can use them.
+  // `summaryOf` works these out from the rest, so that queries can use them.
   lateAt: orNull(time),
   attention: orNull(z.enum(['on_hold', 'rejected', 'to_send', 'resend'])),
   awaitsCorrection: z.boolean().default(false),
+  toSend: z.boolean().default(false),
+  hasProblem: z.boolean().default(false),
+  criticalAt: orNull(time),
+  askedAt: orNull(time),
   /** Its doctor and ward, as a filter asks for them. They are worked out at each write. */
   referrerKeys: z.array(z.string()).optional(),
   createdAt: time.optional(),
@@ -62,10 +61,9 @@ export const sampleSchema = z.object({
 });
 
 export type Sample = z.infer<typeof sampleSchema>;
-export type OrderedTest = Sample['tests'][number];
 
 export const MAX_CODE_LENGTH = 32;
-const MAX_TESTS = 60;
+export const MAX_TESTS = 60;
 
 export const sampleCodeSchema = z
   .string('Enter the sample code.')

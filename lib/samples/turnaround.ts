@@ -1,5 +1,8 @@
+import { dueAfterHold, dueFrom } from '@/lib/laboratory/due-time';
+import type { LabSettings } from '@/lib/laboratory/settings';
 import { DAY, HOUR } from '@/lib/time';
 
+import { isOpen, type OrderedTest } from './ordered-test';
 import type { Sample } from './sample';
 
 const LATE_IN_TRANSIT = DAY;
@@ -7,33 +10,51 @@ const LATE_WITH_UNKNOWN_TURNAROUND = 3 * DAY;
 
 type Timed = { turnaroundHours: number | null };
 
-const longestKnown = (tests: Timed[]) =>
-  Math.max(0, ...tests.map(test => test.turnaroundHours ?? 0)) * HOUR;
-
 /** How long the slowest test takes, or null if that is unknown for any of them. */
 export const turnaround = (tests: Timed[]): number | null =>
-  tests.length > 0 && tests.every(test => test.turnaroundHours) ? longestKnown(tests) : null;
+  tests.length > 0 && tests.every(test => test.turnaroundHours)
+    ? Math.max(...tests.map(test => test.turnaroundHours ?? 0)) * HOUR
+    : null;
 
-/** When the report should be ready: known only while the laboratory is working on it. */
-export function expectedAt({ status, receivedAt, pausedMs, tests }: Sample): number | null {
-  const span = turnaround(tests);
-  return status === 'received' && receivedAt && span ? receivedAt + pausedMs + span : null;
+/** A test's clock starts when the laboratory can work on it, and a hold stops it. */
+export function withDueTime(
+  test: OrderedTest,
+  [before, after]: [Sample, Sample],
+  now: number,
+  lab: LabSettings
+): OrderedTest {
+  if (after.status !== 'received' || !isOpen(test)) return test;
+  const { startsAt } = test;
+  if (startsAt === null) {
+    const from = before.status === 'collected' ? (after.receivedAt ?? now) + after.pausedMs : now;
+    return { ...test, ...dueFrom(test, from, lab) };
+  }
+  return before.heldAt === null
+    ? test
+    : { ...test, ...dueAfterHold({ ...test, startsAt }, before.heldAt, now, lab) };
+}
+
+/** When the whole report should be ready: known only while the laboratory is working on it. */
+export function expectedAt({ status, tests }: Sample): number | null {
+  const times = tests.filter(isOpen).map(test => test.dueAt ?? NaN);
+  return (status === 'received' && times.length > 0 && Math.max(...times)) || null;
 }
 
 /** The work still ahead of a sample that is on its way or on hold. */
-export function timeLeft({ receivedAt, heldAt, pausedMs, tests }: Sample): number | null {
-  const span = turnaround(tests);
-  if (span === null) return null;
-  return receivedAt && heldAt
-    ? Math.max(0, span - Math.max(0, heldAt - receivedAt - pausedMs))
-    : span;
+export function timeLeft({ heldAt, tests }: Sample): number | null {
+  const left = tests
+    .filter(isOpen)
+    .map(test => (test.dueAt && heldAt ? test.dueAt - heldAt : (turnaround([test]) ?? NaN)));
+  return left.some(Number.isNaN) ? null : Math.max(0, ...left);
 }
 
-/** When a sample that stays as it is starts to count as late. */
-export function lateAt(sample: Sample): number | null {
-  const { status, collectedAt, receivedAt, pausedMs, tests } = sample;
+/** When an open test starts to count as late. */
+export const testLateAt = ({ startsAt, dueAt }: OrderedTest): number | null =>
+  dueAt ?? (startsAt && startsAt + LATE_WITH_UNKNOWN_TURNAROUND);
+
+/** When a sample that stays as it is starts to count as late, which is when its first test does. */
+export function lateAt({ status, collectedAt, tests }: Sample): number | null {
   if (status === 'collected') return collectedAt + LATE_IN_TRANSIT;
-  if (status !== 'received' || receivedAt === null) return null;
-  const byAge = Math.max(LATE_WITH_UNKNOWN_TURNAROUND, longestKnown(tests));
-  return expectedAt(sample) ?? receivedAt + pausedMs + byAge;
+  const times = tests.filter(isOpen).flatMap(test => testLateAt(test) ?? []);
+  return status === 'received' && times.length > 0 ? Math.min(...times) : null;
 }

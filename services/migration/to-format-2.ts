@@ -34,11 +34,11 @@ function splitOutbox(kind: string, text: string): Entry[] {
 
 const oldHandover = z.looseObject({ kind: z.string(), samples: z.array(z.looseObject({})) });
 
-/** 1.1.0 noted neither the time of a handover nor the number shown, and a report had no parts. */
-function withParts(payload: object) {
+/** 1.1.0 noted neither the time of a handover nor the number shown. */
+function withTimeAndMobile(payload: object) {
   const old = oldHandover.safeParse(payload).data;
   if (!old) return payload;
-  const samples = old.samples.map(sample => ({ partId: '1', mobile: null, ...sample }));
+  const samples = old.samples.map(sample => ({ mobile: null, ...sample }));
   return { at: null, ...old, kind: old.kind === 'share' ? 'send' : old.kind, samples };
 }
 
@@ -83,6 +83,6 @@ export const TO_FORMAT_2: PhoneStep = {
     'unsent/messages/': unsent(withSampleId),
     'kept/draft/': withSampleId,
     'unsent/quotes/': unsent(withReplaced),
-    'unsent/handovers/': unsent(withParts),
+    'unsent/handovers/': unsent(withTimeAndMobile),
   },
 };

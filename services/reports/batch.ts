@@ -6,7 +6,6 @@ import { AppError, toAppError } from '@/lib/errors';
 import {
   answerFor,
   judgeFile,
-  versionOf,
   type Answer,
   type Candidate,
   type MatchedFile,
@@ -14,6 +13,7 @@ import {
 } from '@/lib/reports/batch';
 import { reportCalls, REPORTS_PER_CALL } from '@/lib/reports/contract';
 import { identityOf } from '@/lib/reports/patient-check/identity';
+import { versionOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { createSignal } from '@/lib/signal';
 import type { LocalFile } from '@/ports/device';

@@ -4,11 +4,11 @@ import pLimit from 'p-limit';
 import { serverNow } from '@/lib/clock';
 import { AppError, toAppError } from '@/lib/errors';
 import { MIME } from '@/lib/media/file-types';
-import { currentParts, whatIsChecked, type HandedReport } from '@/lib/reports/handed-report';
+import { whatIsChecked, type HandedReport } from '@/lib/reports/handed-report';
 import { can } from '@/lib/roles';
 import { reportFileName } from '@/lib/samples/describe';
 import { formatMobile } from '@/lib/samples/patient';
-import { reportOf, type HandoverKind } from '@/lib/samples/report-part';
+import { currentParts, reportOf, type HandoverKind } from '@/lib/samples/report-part';
 import { sampleSchema, type Sample } from '@/lib/samples/sample';
 import { readStored } from '@/lib/stored';
 import type { ChatApp, NamedFile, Outcome } from '@/ports/device';
@@ -76,7 +76,7 @@ const recordsFor = (
     mobile,
     sampleId: sample.id,
     code: sample.code,
-    parts: currentParts(sample).map(({ id, version }) => ({ partId: id, version })),
+    versions: currentParts(sample).map(part => part.version),
   }));
 
 async function handOver(

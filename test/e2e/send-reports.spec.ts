@@ -49,7 +49,7 @@ test("the day's reports go out in turn, while others change them", async ({ lab,
   await handOver(page, 'WhatsApp');
 
   await sees('6 of 7');
-  const sent = [{ id: samples[5].id, partId: '1', version: 1 }];
+  const sent = [{ id: samples[5].id, version: 1 }];
   await colleague.call(sampleCalls.recordHandover, request({ kind: 'send', samples: sent }));
   await agent.call(
     sampleCalls.withdrawReport,

@@ -1,6 +1,8 @@
-import { publishReport } from '@/lib/reports/changes';
-import { applyChange, registerSample } from '@/lib/samples/change';
+import { DEFAULT_LAB_SETTINGS } from '@/lib/laboratory/settings';
+import { publishReport } from '@/lib/reports/publish';
+import { applyChange, registerSample, sampleAfter } from '@/lib/samples/change';
 import { moveSample } from '@/lib/samples/moves';
+import { versionOf } from '@/lib/samples/report-part';
 
 export const MORNING = new Date(2027, 0, 8, 8, 0).getTime();
 
@@ -27,19 +29,23 @@ export const newSample = (fields = {}, turnarounds = [6, 4]) =>
   ).sample;
 
 export const changed = (sample, change, at = MORNING) =>
-  applyChange(sample, change, act(at)).sample;
+  sampleAfter(applyChange(sample, change, act(at), DEFAULT_LAB_SETTINGS));
 
 export const moved = (sample, move, at = MORNING) =>
   changed(sample, moveSample(sample, { move, seen: sample.status, reason: 'Clotted' }, at), at);
 
-export function published(sample, reason = 'Typing error') {
-  const seenVersion = sample.parts[0]?.version ?? 0;
+export function published(sample, reason = 'Typing error', fields = {}) {
+  const seenVersion = versionOf(sample);
   const paths = {
     plainPath: `plain-${seenVersion + 1}`,
     letterheadPath: `stamped-${seenVersion + 1}`,
   };
   return changed(
     sample,
-    publishReport(sample, { ...paths, seenVersion, reason, confirmedByAgent: false }, MORNING)
+    publishReport(
+      sample,
+      { ...paths, seenVersion, reason, confirmedByAgent: false, ...fields },
+      MORNING
+    )
   );
 }

@@ -64,7 +64,7 @@ export const deskOf = ({ call, session }) => ({
 
   async publish(sample, pdf, fields = {}) {
     const path = typeof pdf === 'string' ? pdf : await this.upload(pdf);
-    const seenVersion = sample.parts?.[0]?.version ?? 0;
+    const seenVersion = sample.parts?.at(-1)?.version ?? 0;
     return call(reportCalls.publish, {
       sampleId: sample.id,
       path,

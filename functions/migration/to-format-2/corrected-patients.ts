@@ -5,12 +5,13 @@ import { names } from '@/functions/core/records';
 import { fileRef } from '@/functions/media/files';
 import type { Pass, PassContext } from '@/functions/migration/pass';
 import { evidenceInPublished } from '@/functions/reports/edit-reported';
+import { DEFAULT_LAB_SETTINGS } from '@/lib/laboratory/settings';
 import { STAFF_TEAM, systemId } from '@/lib/people/profile';
 import { currentReportPaths, withdrawReport } from '@/lib/reports/changes';
 import { checkReport } from '@/lib/reports/patient-check/check-report';
-import { applyChange } from '@/lib/samples/change';
+import { applyChange, sampleAfter } from '@/lib/samples/change';
 import { NO_LONGER_MATCHES } from '@/lib/samples/reasons';
-import { reportOf, type ReportPart } from '@/lib/samples/report-part';
+import type { ReportPart } from '@/lib/samples/report-part';
 import { sampleSchema, type Sample } from '@/lib/samples/sample';
 import type { TimelineEvent } from '@/lib/samples/sample-event';
 import { readStored } from '@/lib/stored';
@@ -55,18 +56,21 @@ function withdraw(before: Sample, report: ReportPart, at: number, context: PassC
   const { ref, alsoSet, alsoUpdate } = context;
   const change = withdrawReport(before, report.version, NO_LONGER_MATCHES);
   if (!change) return null;
-  const { sample, event } = applyChange(
+  const steps = applyChange(
     before,
     { ...change, event: { ...change.event, note: NOTE } },
-    { id: 'withdrawn-at-format-2', actorId: UPGRADE.id, at }
+    { id: 'withdrawn-at-format-2', actorId: UPGRADE.id, at },
+    DEFAULT_LAB_SETTINGS
   );
-  alsoSet(ref.collection('events').doc(event.id), { ...toStored(event), sampleId: ref.id });
+  for (const { event } of steps) {
+    alsoSet(ref.collection('events').doc(event.id), { ...toStored(event), sampleId: ref.id });
+  }
   alsoSet(names.doc(UPGRADE.id), toStored({ ...UPGRADE, updatedAt: at }));
   for (const path of currentReportPaths(before)) {
     alsoUpdate(fileRef(path), { clientAccountId: null });
   }
-  const { id, parts, timeline, attention, awaitsCorrection } = sample;
-  return toStored({ id, parts, timeline, attention, awaitsCorrection });
+  const { id, parts, tests, timeline } = sampleAfter(steps);
+  return toStored({ id, parts, tests, timeline });
 }
 
 /** Format 1 let a patient be corrected without a second look at the report that was published. */
@@ -76,7 +80,7 @@ export const correctedPatients: Pass = {
   async update(old, context) {
     if (!mayBeCorrected(old)) return null;
     const sample = readStored(sampleSchema, { id: context.ref.id, data: () => old });
-    const report = reportOf(sample);
+    const [report] = sample.parts;
     if (!report || report.withdrawnReason) return null;
     const events = await readEvents(context.ref);
     if (await stillFits(sample, report, events)) return null;

@@ -9,14 +9,18 @@ import { movedSamples } from './moved-samples';
 import { quoteTimes } from './quote-times';
 import { reportParts } from './report-parts';
 import { sampleKeys } from './sample-keys';
+import { reportTests, sampleSummaries, testStates } from './test-states';
 
 /** A collection's passes run in this order, and collections in the order of their first pass. */
 export const TO_FORMAT_2: Pass[] = [
   reportParts,
+  testStates,
   movedSamples,
   correctedPatients,
   hospitalDetails,
   sampleKeys,
+  sampleSummaries,
+  reportTests,
   messageFields,
   messageSamples,
   quoteTimes,

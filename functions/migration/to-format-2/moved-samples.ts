@@ -5,7 +5,6 @@ import type { Pass, PassContext } from '@/functions/migration/pass';
 import { movedSampleRef } from '@/functions/samples/moved-samples';
 import { codeRef } from '@/functions/samples/records';
 import { accountView } from '@/lib/samples/account-view';
-import { attentionOf } from '@/lib/samples/change';
 import { leftBehind } from '@/lib/samples/moved-sample';
 import { sampleSchema, type Sample } from '@/lib/samples/sample';
 import type { TimelineEvent } from '@/lib/samples/sample-event';
@@ -68,11 +67,10 @@ async function separateAccounts(sample: Sample, { ref, alsoUpdate, alsoSet }: Pa
     if (!isLatest) alsoUpdate(report.ref, { clientAccountId: null });
   }
   const own = events.filter(event => !event.formerAccountId);
-  const fields = {
+  return {
     ...accountView(sample, events.map(withNewKind), sample.clientAccountId),
     resolved: own.some(event => ['resolve', 'replace'].includes(event.kind)),
   };
-  return { ...fields, attention: attentionOf({ ...sample, ...fields }) };
 }
 
 /** Format 1 let a sample's new account read its first account's notes, and told the first nothing. */

@@ -1,9 +1,10 @@
+import { range } from 'es-toolkit/math/range';
 import type { DocumentData } from 'firebase-admin/firestore';
 
 import { toStored } from '@/functions/core/firestore';
 import type { Pass } from '@/functions/migration/pass';
-import { deliveryOf, reportAttention, weightiest } from '@/lib/samples/handovers';
-import { FIRST_PART_ID, type ReportPart } from '@/lib/samples/report-part';
+import { deliveryOf, weightiest } from '@/lib/samples/handovers';
+import type { ReportPart } from '@/lib/samples/report-part';
 import type { TimelineEvent } from '@/lib/samples/sample-event';
 
 import { readHistory } from './former-accounts';
@@ -15,7 +16,8 @@ function partOf(old: DocumentData, events: TimelineEvent[], mobile: string | nul
   const correction = events.find(it => it.kind === 'correct_report' && it.version === version);
   const part: ReportPart = {
     ...report,
-    id: FIRST_PART_ID,
+    preliminary: false,
+    earlier: range(1, version).map(it => ({ version: it, testCodes: old.testCodes, wrong: true })),
     testCodes: old.testCodes,
     publishedAt: publishedAt.toMillis(),
     correctedReason: correction?.reason ?? null,
@@ -35,7 +37,7 @@ export const reportParts: Pass = {
   collection: 'samples',
   async update(old, { ref, alsoUpdate }) {
     if (old.parts) return null;
-    if (!old.report) return { report: undefined, parts: [], awaitsCorrection: false };
+    if (!old.report) return { report: undefined, parts: [] };
 
     const { events } = await readHistory(ref, old.clientAccountId);
     for (const { id } of events.filter(isShare)) {
@@ -47,8 +49,6 @@ export const reportParts: Pass = {
       ...toStored({ id: ref.id, parts }),
       report: undefined,
       timeline: timeline.map(withNewKind),
-      attention: reportAttention({ parts, patientMobile }),
-      awaitsCorrection: Boolean(old.report.withdrawnReason),
     };
   },
 };

@@ -55,7 +55,7 @@ test('a phone that 1.1.0 left opens whole, without its caches', async () => {
       id,
       kind: ['send', 'download'][n],
       at: null,
-      samples: samples.map(sample => ({ ...sample, partId: '1', mobile: null })),
+      samples: samples.map(sample => ({ ...sample, mobile: null })),
     }))
   );
   for (const name of ['plain-reports', 'test-usage', 'announced/notifications']) {

@@ -34,7 +34,7 @@ test('a sent report that is corrected asks to be sent again, until it is', () =>
     changed(
       sample,
       recordHandover(sample, { kind: 'send', actorId: 'u', at: MORNING }, [
-        { partId: '1', version, mobile: null },
+        { version, mobile: null },
       ])
     );
   const first = published(moved(newSample(), 'receive'));
@@ -48,7 +48,7 @@ test('a sent report that is corrected asks to be sent again, until it is', () =>
   expect(headline(second, MORNING).text).toBe('Version 1 was sent; send the corrected report');
   const downloaded = changed(
     second,
-    recordHandover(second, { kind: 'download', at: MORNING }, [{ partId: '1', version: 2 }])
+    recordHandover(second, { kind: 'download', at: MORNING }, [{ version: 2 }])
   );
   expect([withdrawn, downloaded, share(second, 1)].map(it => it.attention)).toEqual(
     Array(3).fill('resend')

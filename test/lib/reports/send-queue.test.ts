@@ -22,7 +22,7 @@ const states = ({ turns }) => turns.map(it => `${it.sample.id} ${it.state}`).joi
 const progress = ({ id }, state) => ({
   sampleId: id,
   mobile: MOBILE,
-  parts: [{ partId: '1', version: 1 }],
+  versions: [1],
   state,
 });
 const current = queue => turnsThatAre(queue, 'waiting')[0];

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { DEFAULT_LAB_SETTINGS } from '@/lib/laboratory/settings';
 import { recordHandover, withdrawReport } from '@/lib/reports/changes';
 import { applyChange } from '@/lib/samples/change';
 import { headline } from '@/lib/samples/describe';
@@ -12,11 +13,18 @@ const ready = (patientMobile = OLD) => published(moved(newSample({ patientMobile
 
 let clock = MORNING;
 const apply = (sample, change) =>
-  change ? applyChange(sample, change, { id: `r${++clock}`, actorId: 'u', at: clock }) : { sample };
+  change
+    ? applyChange(
+        sample,
+        change,
+        { id: `r${++clock}`, actorId: 'u', at: clock },
+        DEFAULT_LAB_SETTINGS
+      )[0]
+    : { sample };
 
 function handing(sample, kind, fields = {}) {
   const { version = sample.parts[0].version, mobile = sample.patientMobile, ...act } = fields;
-  const handed = [{ partId: '1', version, mobile }];
+  const handed = [{ version, mobile }];
   return apply(sample, recordHandover(sample, { kind, actorId: 'u', at: ++clock, ...act }, handed));
 }
 const hand = (...how) => handing(...how).sample;
@@ -26,7 +34,7 @@ const withdrawn = sample => changed(sample, withdrawReport(sample, 1, 'Wrong res
 const says = sample => [sample.attention, headline(sample, MORNING).text];
 
 test('a report is one part that covers every test, and waits to be sent', () => {
-  expect(ready().parts).toMatchObject([{ id: '1', testCodes: ['T0', 'T1'], handovers: [] }]);
+  expect(ready().parts).toMatchObject([{ testCodes: ['T0', 'T1'], handovers: [] }]);
   expect(says(ready())).toEqual(['to_send', 'To send']);
 });
 
@@ -67,7 +75,7 @@ test('a withdrawn report awaits its correction, which keeps its reason', () => {
   expect(published(taken, 'A unit was wrong')).toMatchObject({
     awaitsCorrection: false,
     attention: 'to_send',
-    parts: [{ id: '1', version: 2, correctedReason: 'A unit was wrong', withdrawnReason: null }],
+    parts: [{ version: 2, correctedReason: 'A unit was wrong', withdrawnReason: null }],
   });
   expect(ready().parts[0].correctedReason).toBeNull();
 });

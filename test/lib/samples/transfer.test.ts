@@ -6,7 +6,7 @@ import { changed, MORNING, moved, newSample, published } from '@/test/support/sa
 const mobile = '+919876543210';
 const ready = published(moved(newSample({ patientMobile: mobile }), 'receive'));
 const send = { kind: 'send', actorId: 'priya', at: MORNING };
-const sent = changed(ready, recordHandover(ready, send, [{ partId: '1', version: 1, mobile }]));
+const sent = changed(ready, recordHandover(ready, send, [{ version: 1, mobile }]));
 
 const moveTo = (sample, clientAccountId, kept = null) =>
   transferSample(sample, sample.timeline, {

@@ -114,7 +114,7 @@ test('a sample that was moved back has its own send again, and the other account
   expect(await kept('BACK-1', 'a')).toBeUndefined();
   expect(await kept('BACK-1', 'b')).toMatchObject({
     recall: 'open',
-    handovers: { 1: [{ kind: 'download' }] },
+    handovers: [{ kind: 'download' }],
   });
 });
 

@@ -309,7 +309,7 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
     ]);
     expect(migrated[`movedSamples/${frozen.samples.moved}_${lakeview.id}`]).toMatchObject({
       recall: 'open',
-      handovers: { 1: [send] },
+      handovers: [send],
     });
   });
 

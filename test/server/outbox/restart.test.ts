@@ -24,7 +24,7 @@ test('messages, quotes and handovers go out after a restart, with no screen open
   await link.close();
   await sendMessage(session, lab.lakeview.id, { text: 'Written offline' });
   const quote = await saveQuote(session, CONTENT);
-  const samples = [{ id, partId: '1', version: 1 }];
+  const samples = [{ id, version: 1 }];
   await handoverOutbox(session).add({ id: crypto.randomUUID(), kind: 'send', samples });
   expect(session.unsentCount()).toBe(3);
   await kill();

@@ -162,7 +162,7 @@ describe('correcting the patient of a published report', () => {
   test('does not ask for the withdrawn report to be sent to a number corrected with it', async () => {
     const ready = await sampleThat('N-4', 'receive', 'publish');
     const sample = await correct(ready, { patientMobile: '+919876543210' });
-    const samples = [{ id: sample.id, partId: '1', version: 1, mobile: sample.patientMobile }];
+    const samples = [{ id: sample.id, version: 1, mobile: sample.patientMobile }];
     const client = await openApp(lab.client);
     await client.call(sampleCalls.recordHandover, request({ kind: 'send', samples }));
 

@@ -44,7 +44,7 @@ const correct = (sample, details) =>
 const handOver = (user, kind, { id, patientMobile: mobile }, fields = {}) =>
   run(user, 'recordHandover', {
     kind,
-    samples: [{ id, partId: '1', version: 1, mobile }],
+    samples: [{ id, version: 1, mobile }],
     ...fields,
   });
 const told = async ({ id }) =>
@@ -91,7 +91,7 @@ test('a send that arrives after the move raises the recall once, and the second 
   await send();
   expect(await kept(sample)).toMatchObject({
     recall: 'open',
-    handovers: { 1: [{ kind: 'send' }] },
+    handovers: [{ kind: 'send' }],
   });
 
   await run(lab.client, 'markRecall', { sampleId: sample.id, recall: 'closed' });

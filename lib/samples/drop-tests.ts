@@ -1,0 +1,68 @@
+import { AppError } from '@/lib/errors';
+import { countOf } from '@/lib/text';
+
+import type { Change } from './change';
+import { codesOf, isDropped, isOpen, type OrderedTest } from './ordered-test';
+import { testsOfPart } from './report-part';
+import type { Sample } from './sample';
+
+export interface Grounds {
+  reason: string;
+  note: string | null;
+}
+
+const KINDS = {
+  rejected: { whole: 'reject', some: 'reject_tests', tone: undefined },
+  cancelled: { whole: 'cancel', some: 'cancel_tests', tone: 'warning' },
+} as const;
+
+function whyKept(test: OrderedTest, state: keyof typeof KINDS): string | null {
+  if (isDropped(test)) return `is already ${test.state}`;
+  const hasResult = state === 'cancelled' ? test.state !== 'pending' : !isOpen(test);
+  return hasResult ? `has a result, so it cannot be ${state}` : null;
+}
+
+/**
+ * Rejects or cancels these tests, and the rest go on. With no test left, the sample is stored as
+ * rejected. A preliminary report on a rejected test is withdrawn with it.
+ */
+export function dropTests(
+  sample: Sample,
+  dropped: OrderedTest[],
+  state: keyof typeof KINDS,
+  { reason, note }: Grounds,
+  now: number
+): Change {
+  if (dropped.length === 0) {
+    throw new AppError('conflict', `Every test of ${sample.code} has its result.`);
+  }
+  for (const test of dropped) {
+    const why = whyKept(test, state);
+    if (why) throw new AppError('conflict', `${test.name} on ${sample.code} ${why}.`);
+  }
+  const tests = sample.tests.map(test =>
+    dropped.includes(test) ? { ...test, state, reason, note, droppedAt: now } : test
+  );
+  const parts = sample.parts.map(part =>
+    !part.withdrawnReason && testsOfPart(sample, part).some(test => dropped.includes(test))
+      ? { ...part, withdrawnReason: reason }
+      : part
+  );
+  const whole = tests.every(isDropped);
+  const { tone, ...kinds } = KINDS[state];
+  return {
+    set: {
+      tests,
+      parts,
+      ...(state === 'rejected' && { resolved: false }),
+      ...(whole && { status: 'rejected', statusReason: reason, statusNote: note, heldAt: null }),
+    },
+    event: { kind: whole ? kinds.whole : kinds.some, reason, note, testCodes: codesOf(dropped) },
+    news: {
+      kind: 'rejected',
+      title: `${whole ? 'Sample' : countOf(dropped.length, 'test')} ${state}`,
+      ...(tone && { tone }),
+      ...(parts.some(part => !sample.parts.includes(part)) && { always: true }),
+    },
+  };
+}
