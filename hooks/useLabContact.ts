@@ -1,4 +1,5 @@
 import { usePorts } from '@/contexts/AppContext';
+import { dialLink } from '@/lib/phone';
 
 import { useOpenLink } from './useOpenLink';
 
@@ -8,7 +9,7 @@ export function useLabContact() {
   const open = useOpenLink();
   return {
     ...lab,
-    dial: () => open(`tel:${lab.phone.replace(/[^+\d]/g, '')}`),
+    dial: () => open(dialLink(lab.phone)),
     write: () => open(`mailto:${lab.email}`),
   };
 }

@@ -10,7 +10,9 @@ import { Screen } from '@/components/ui/Screen';
 import { useSetAccountActive } from '@/hooks/people/useAccountActions';
 import { useNow } from '@/hooks/useNow';
 import { useOffline } from '@/hooks/useOffline';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { ACCOUNT_TYPE_LABELS, type Account } from '@/lib/people/account';
+import { dialLink, formatPhone } from '@/lib/phone';
 import { formatDate } from '@/lib/time';
 
 import { AccountSheet } from './AccountSheet';
@@ -19,10 +21,11 @@ import { ACCOUNT_ICONS } from './icons';
 import { AddUserButton, Team } from './Team';
 
 export function AccountDetail({ account }: { account: Account }) {
-  const { id, name, type, active, maxDiscountPct, createdAt } = account;
+  const { id, name, type, phone, active, maxDiscountPct, createdAt } = account;
   const [editing, setEditing] = useState(false);
   const setActive = useSetAccountActive(account);
   const offline = useOffline();
+  const openLink = useOpenLink();
   return (
     <Screen
       title={name}
@@ -58,6 +61,30 @@ export function AccountDetail({ account }: { account: Account }) {
             title={ACCOUNT_TYPE_LABELS[type]}
             detail={`Issued on ${formatDate(createdAt, useNow())}`}
           />
+          {phone ? (
+            <ListRow
+              icon="call-outline"
+              title={formatPhone(phone)}
+              detail="For critical results"
+              chip={
+                <Button
+                  small
+                  label="Ring"
+                  spoken={`Ring ${name}`}
+                  variant="secondary"
+                  onPress={() => openLink(dialLink(phone))}
+                />
+              }
+            />
+          ) : (
+            <ListRow
+              icon="call-outline"
+              title="Add a phone number"
+              detail="To ring about a critical result"
+              disabled={offline}
+              onPress={() => setEditing(true)}
+            />
+          )}
           <ListRow
             icon="pricetag-outline"
             title={`Discount cap ${maxDiscountPct}%`}

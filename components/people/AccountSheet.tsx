@@ -17,10 +17,12 @@ export function AccountSheet({ account, onClose }: { account?: Account; onClose(
       verb={account ? 'Save' : 'Issue account'}
       onClose={onClose}
     >
+      <TextField name="name" next="phone" label="Name" autoCapitalize="words" autoComplete="off" />
       <TextField
-        name="name"
-        label="Name"
-        autoCapitalize="words"
+        name="phone"
+        label="Phone (optional)"
+        hint="A mobile or landline to ring about a critical result."
+        inputMode="tel"
         autoComplete="off"
         returnKeyType="done"
       />

@@ -3,8 +3,13 @@ import { LOGINS } from '@/dev/logins';
 
 export async function seedPeople() {
   const [lakeview, hospital, northside] = await Promise.all([
-    addAccount(),
-    addAccount({ name: 'City Hospital', type: 'hospital', maxDiscountPct: 25 }),
+    addAccount({ phone: '+919876500101' }),
+    addAccount({
+      name: 'City Hospital',
+      type: 'hospital',
+      maxDiscountPct: 25,
+      phone: '+918025550102',
+    }),
     addAccount({ name: 'Northside Diagnostics', type: 'referring_lab', maxDiscountPct: 30 }),
   ]);
   const [client, colleague, hospitalClient, labClient, agent, admin] = await Promise.all([

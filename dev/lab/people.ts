@@ -16,6 +16,7 @@ export async function addAccount(fields: Partial<Account> = {}): Promise<Account
     name: 'Lakeview Collection Centre',
     type: 'collection_centre',
     maxDiscountPct: 15,
+    phone: null,
     active: true,
     createdAt: Date.now(),
     updatedAt: Date.now(),

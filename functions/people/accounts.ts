@@ -50,6 +50,7 @@ export const issueAccount: Handler<Calls['issueAccount']> = ({ accountId: id, ..
       ...given,
       id,
       maxDiscountPct,
+      phone: given.phone ?? null,
       active: true,
       createdAt: now,
       updatedAt: now,
@@ -60,14 +61,15 @@ export const issueAccount: Handler<Calls['issueAccount']> = ({ accountId: id, ..
 export const editAccount: Handler<Calls['editAccount']> = ({ accountId, ...given }, caller) =>
   changeAccount(accountId, caller, async tx => {
     const account = await readAccount(tx, accountId);
-    const { name, type } = { ...account, ...given };
+    const { name = account.name, type = account.type, phone = account.phone } = given;
     const maxDiscountPct = allowedCap(caller, account.maxDiscountPct, given.maxDiscountPct);
     if (name !== account.name) await checkNameFree(tx, name);
-    writeAccount(tx, { ...account, name, type, maxDiscountPct });
+    writeAccount(tx, { ...account, name, type, phone, maxDiscountPct });
     return [
       name !== account.name && 'Renamed an account',
       type !== account.type &&
         `Changed an account’s type to ${ACCOUNT_TYPE_LABELS[type].toLowerCase()}`,
+      phone !== account.phone && 'Changed an account’s phone number',
       maxDiscountPct !== account.maxDiscountPct &&
         `Changed the discount cap from ${account.maxDiscountPct}% to ${maxDiscountPct}%`,
     ];

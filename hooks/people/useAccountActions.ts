@@ -10,6 +10,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 import type { Account } from '@/lib/people/account';
 import { accountFormSchema } from '@/lib/people/account-form';
 import { editsTo } from '@/lib/people/edits';
+import { formatPhone } from '@/lib/phone';
 import { can } from '@/lib/roles';
 import { editAccount, issueAccount, setAccountActive } from '@/services/people/accounts';
 
@@ -27,6 +28,7 @@ export function useAccountForm(live: Account | undefined, onSaved: () => void) {
     defaultValues: {
       name: account?.name ?? '',
       type: account?.type ?? 'collection_centre',
+      phone: formatPhone(account?.phone ?? ''),
       maxDiscountPct: String(account?.maxDiscountPct ?? 0),
     },
   });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { time } from '@/lib/fields';
+import { orNull, time } from '@/lib/fields';
 
 export const ACCOUNT_TYPES = ['collection_centre', 'hospital', 'referring_lab'] as const;
 export type AccountType = (typeof ACCOUNT_TYPES)[number];
@@ -16,6 +16,8 @@ export const accountSchema = z.object({
   name: z.string(),
   type: z.enum(ACCOUNT_TYPES),
   maxDiscountPct: z.number(),
+  /** In E.164. The laboratory rings it about a critical result. */
+  phone: orNull(z.string()),
   active: z.boolean(),
   createdAt: time,
   updatedAt: time.default(0),

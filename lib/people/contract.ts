@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { action, defineCalls } from '@/lib/contract';
 import { email, id, requiredText } from '@/lib/fields';
+import { phoneOrNone } from '@/lib/phone';
 import { ROLES } from '@/lib/roles';
 
 import { ACCOUNT_TYPES } from './account';
@@ -19,6 +20,8 @@ export const discountCap = z
 export const accountFields = z.object({
   name: requiredText(120, 'Enter the account’s name.'),
   type: z.enum(ACCOUNT_TYPES, 'Choose a type.'),
+  /** Null removes it, and without it the number stays as it is. */
+  phone: phoneOrNone.optional(),
   /** Only an admin may give it. Without it the cap stays as it is, which at first is 0. */
   maxDiscountPct: discountCap.nullish(),
 });

@@ -26,3 +26,21 @@ test.each(['', ' ', '-1', '30.01', '1e1', '0x10', 'ten', '1.234', '1,2,3', '5 5'
     expect(capOf(typed)).toBeUndefined();
   }
 );
+
+const phoneOf = phone =>
+  accountFormSchema.safeParse({ name: 'Hill Clinic', type: 'hospital', maxDiscountPct: '0', phone })
+    .data?.phone;
+
+test.each([
+  ['98765 43210', '+919876543210'],
+  ['080-2555 0102', '+918025550102'],
+  ['(022) 2345 6789', '+912223456789'],
+  ['\u202a+44 20 7946 0958\u202c', '+442079460958'],
+  ['  ', null],
+  ['2555 0102', undefined],
+  ['080 2555 0102 ext 12', undefined],
+  ['9876543210, 9123456789', undefined],
+  ['9198765432/10', undefined],
+])('the phone number %j reads as %j', (typed, stored) => {
+  expect(phoneOf(typed)).toBe(stored);
+});
