@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications';
 
 import type { Tray } from '@/ports/push-service';
 
-const { HIGH, LOW } = Notifications.AndroidImportance;
+const { MAX, HIGH, LOW } = Notifications.AndroidImportance;
 
 export function createPhoneTray(): Tray {
   const shown = new Set<string>();
@@ -25,6 +25,10 @@ export function createPhoneTray(): Tray {
         name: 'Samples and messages',
         importance: HIGH,
       });
+      await Notifications.setNotificationChannelAsync('critical', {
+        name: 'Critical results',
+        importance: MAX,
+      });
       await Notifications.setNotificationChannelAsync('counts', {
         name: 'Running counts',
         importance: LOW,
@@ -38,14 +42,14 @@ export function createPhoneTray(): Tray {
       return answer.granted ? 'granted' : 'denied';
     },
 
-    async show({ id, title, body, link }, userId) {
+    async show({ id, title, body, link, critical }, userId) {
       // A box of samples rings once, and then counts up quietly.
       const update = shown.has(id);
       shown.add(id);
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, data: { link, userId }, sound: !update },
-        trigger: { channelId: update ? 'counts' : 'news' },
+        trigger: { channelId: update ? 'counts' : critical ? 'critical' : 'news' },
       });
     },
 

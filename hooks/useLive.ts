@@ -14,7 +14,10 @@ import { useSignal } from './useSignal';
 const subjectOf = <T>(view?: View<T>): unknown =>
   view?.matches ?? JSON.stringify([view?.where, view?.orderBy]);
 
-function useOpenList<T extends Row>(list: ReturnType<typeof openRankedList<T>>, view?: View<T>) {
+export function useOpenList<T extends Row>(
+  list: ReturnType<typeof openRankedList<T>>,
+  view?: View<T>
+) {
   const { loadMore, refresh, retry } = list;
   return { ...useSignal(list), subject: subjectOf(view), loadMore, refresh, retry };
 }

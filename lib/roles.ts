@@ -2,7 +2,12 @@ export const ROLES = ['client', 'agent', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
 
 const EVERYONE = ['chat', 'call', 'useFiles', 'manageOwnData', 'resolveRejections'] as const;
-const CLIENT = [...EVERYONE, 'readNotifications', 'handOverReports'] as const;
+const CLIENT = [
+  ...EVERYONE,
+  'readNotifications',
+  'acknowledgeCriticals',
+  'handOverReports',
+] as const;
 const AGENT = [
   ...EVERYONE,
   'registerSamples',
@@ -12,6 +17,7 @@ const AGENT = [
   'remindClients',
   'publishReports',
   'withdrawReports',
+  'raiseCriticals',
   'manageClients',
 ] as const;
 const ADMIN = [

@@ -1,5 +1,5 @@
-import { PagedList } from '@/components/lists/PagedList';
-import { NotificationCard } from '@/components/notifications/NotificationCard';
+import { GroupedList } from '@/components/lists/GroupedList';
+import { NotificationRow, ReceiptsRow } from '@/components/notifications/NotificationRow';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import {
@@ -35,10 +35,15 @@ export default function Notifications() {
         )
       }
     >
-      <PagedList
+      <GroupedList
         list={list}
-        data={list.rows}
-        renderItem={({ item }) => <NotificationCard notification={item} />}
+        renderRow={news =>
+          news.routine === 'receive' ? (
+            <ReceiptsRow last={news} />
+          ) : (
+            <NotificationRow notification={news} />
+          )
+        }
         empty={{
           icon: 'notifications-outline',
           title: 'No notifications yet',

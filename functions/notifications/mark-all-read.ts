@@ -4,13 +4,22 @@ import { notificationCalls } from '@/lib/notifications/contract';
 
 const MARKED_AT_ONCE = 400;
 
-export const markAllRead: Handler<typeof notificationCalls.markAllRead> = async (_, caller) => {
-  const unread = db
+export const markAllRead: Handler<typeof notificationCalls.markAllRead> = async (
+  { receipts },
+  caller
+) => {
+  const all = db
     .collection('notifications')
     .where('userId', '==', caller.id)
-    .where('readAt', '==', null)
-    .select()
-    .limit(MARKED_AT_ONCE);
+    .where('readAt', '==', null);
+  const wanted = receipts
+    ? all
+        .where('routine', '==', 'receive')
+        .where('createdAt', '>=', new Date(receipts.from))
+        .where('createdAt', '<', new Date(receipts.before))
+        .orderBy('createdAt', 'desc')
+    : all;
+  const unread = wanted.select().limit(MARKED_AT_ONCE);
   for (let more = true; more;) {
     const { docs } = await unread.get();
     const batch = db.batch();

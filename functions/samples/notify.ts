@@ -4,7 +4,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { db, MOST_IN_VALUES, serverTime, type Writer } from '@/functions/core/firestore';
 import { users } from '@/functions/core/records';
-import { PREF_OF_KIND } from '@/lib/notifications/notification';
+import { PREF_OF_KIND, routineOf } from '@/lib/notifications/notification';
 import { isLockedOut, userRecordSchema, type Profile } from '@/lib/people/profile';
 import type { Change, Changed } from '@/lib/samples/change';
 import type { Sample } from '@/lib/samples/sample';
@@ -39,6 +39,7 @@ export function notify(writer: Writer, { sample, event, news }: Announcement, au
       sampleId: sample.id,
       sampleCode: sample.code,
       eventKind: event.kind,
+      routine: routineOf(event.kind),
       kind: news.kind,
       title: news.title,
       ...(news.tone && { tone: news.tone }),

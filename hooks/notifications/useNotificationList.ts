@@ -1,21 +1,45 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { useAction } from '@/hooks/useAction';
 import { useInView } from '@/hooks/useInView';
-import { useLiveCount, useLiveList } from '@/hooks/useLive';
+import { useLiveCount, useLiveList, useOpenList } from '@/hooks/useLive';
 import { useOffline } from '@/hooks/useOffline';
-import type { View } from '@/lib/live/row-set';
-import type { Notification } from '@/lib/notifications/notification';
+import { dayAround, receiptsIn, unreadIn } from '@/lib/notifications/views';
 import { can } from '@/lib/roles';
 import type { Sample } from '@/lib/samples/sample';
+import { openNewsList } from '@/services/notifications/news-list';
 import { markNewsRead, notificationsOf, markAllRead } from '@/services/notifications/store';
 
-const NEWEST: View<Notification> = { orderBy: [['createdAt', 'desc']] };
-const UNREAD: View<Notification> = { ...NEWEST, where: [['readAt', '==', null]] };
+export function useNotificationList() {
+  const store = notificationsOf(useSession());
+  return useOpenList(useMemo(() => openNewsList(store), [store]));
+}
 
-export const useNotificationList = () => useLiveList(notificationsOf(useSession()), NEWEST);
-export const useUnreadNotifications = () => useLiveCount(notificationsOf(useSession()), UNREAD);
+export const useUnreadNotifications = () => useLiveCount(notificationsOf(useSession()), unreadIn());
+
+/** How many receipts the day of this time has, and how many of them are unread. */
+export function useReceiptCounts(time: number) {
+  const store = notificationsOf(useSession());
+  const view = receiptsIn(dayAround(time));
+  return { total: useLiveCount(store, view), unread: useLiveCount(store, unreadIn(view)) };
+}
+
+/** A day's receipts. They are one piece of news, so opening them reads them all. */
+export function useReceipts(time: number) {
+  const session = useSession();
+  const day = useMemo(() => dayAround(time), [time]);
+  const list = useLiveList(
+    notificationsOf(session),
+    useMemo(() => receiptsIn(day), [day])
+  );
+  const offline = useOffline();
+  const newest = useInView() && !offline && list.rows[0]?.id;
+  useEffect(() => {
+    if (newest) markAllRead(session, day).catch(() => {});
+  }, [session, day, newest]);
+  return list;
+}
 
 export function useMarkAllRead() {
   const session = useSession();

@@ -6,6 +6,8 @@ export const noticeSchema = z.object({
   title: z.string(),
   body: z.string(),
   tone: z.enum(['info', 'good', 'warning', 'bad']),
+  /** A phone gives it a channel of its own, so that muting other news does not mute it. */
+  critical: z.boolean().optional(),
   /** The screen that a tap opens. */
   link: z.string(),
   /** What is new in a running count, with the title and link of its latest piece. */

@@ -11,6 +11,12 @@ export const PREF_OF_KIND: Record<NotificationKind, keyof NotifyPrefs> = {
   on_hold: 'onHold',
 };
 
+/** News that is only counted when there is much of it. */
+export const ROUTINE_KINDS = ['receive', 'publish'] as const;
+
+export const routineOf = (eventKind: string | undefined) =>
+  ROUTINE_KINDS.find(kind => kind === eventKind) ?? 'no';
+
 /** It names the sample by code alone, since its words reach the lock screen. */
 export const notificationSchema = z.object({
   id: z.string(),
@@ -21,7 +27,9 @@ export const notificationSchema = z.object({
   title: z.string(),
   /** Finer than `kind`: a released hold and a new one share a toggle, but are different news. */
   eventKind: z.string().optional(),
-  tone: z.enum(['warning', 'bad']).optional(),
+  tone: z.enum(['warning', 'bad', 'critical']).optional(),
+  /** Its `eventKind` if that is routine, so that one query can ask for all the others. */
+  routine: z.enum([...ROUTINE_KINDS, 'no']).default('no'),
   readAt: time.nullable(),
   createdAt: time,
   updatedAt: time.default(0),

@@ -24,14 +24,18 @@ const TONE_EXCEPTIONS: Record<string, Tone> = {
 };
 
 export const notificationTone = ({ kind, eventKind, tone }: Notification): Tone =>
-  tone ?? TONE_EXCEPTIONS[eventKind ?? ''] ?? TONES[kind];
+  tone === 'critical' ? 'bad' : (tone ?? TONE_EXCEPTIONS[eventKind ?? ''] ?? TONES[kind]);
+
+const isCritical = ({ tone }: Notification) => tone === 'critical';
+
+export const notificationLink = (news: Notification) =>
+  `/${isCritical(news) ? 'critical' : 'sample'}/${news.sampleId}` as const;
 
 /** Only routine news is grouped; a problem or a correction stands alone. */
 const GROUPS: Record<string, { noun: string; state: string; tone: Tone }> = {
   receive: { noun: 'sample', state: 'received', tone: TONES.received },
   publish: { noun: 'report', state: 'ready', tone: TONES.report_ready },
 };
-export const ROUTINE_KINDS = Object.keys(GROUPS);
 const GROUP_GAP = 2 * MINUTE;
 const CODES_SHOWN = 3;
 /** More banners than this at once, as after days away, would bury each other. */
@@ -57,7 +61,8 @@ const noticeFor = (news: Notification): Notice => ({
   tone: notificationTone(news),
   title: news.title,
   body: news.sampleCode,
-  link: `/sample/${news.sampleId}`,
+  link: notificationLink(news),
+  ...(isCritical(news) && { critical: true }),
 });
 
 /** The words for what a count has just added, together with these earlier codes. */
@@ -120,7 +125,7 @@ export function createSampleNotices(isRead: (id: string) => boolean = () => fals
     return count;
   }
 
-  return function toNotices(fresh: Notification[], backlog: Backlog[] = []): Notice[] {
+  function toNotices(fresh: Notification[], backlog: Backlog[] = []): Notice[] {
     if (backlog.length > 0) {
       const standalone = fresh.filter(({ eventKind = '' }) => !(eventKind in GROUPS));
       return [...toNotices(standalone), ...totalsOf(fresh, backlog)];
@@ -135,6 +140,12 @@ export function createSampleNotices(isRead: (id: string) => boolean = () => fals
       const added = { kind, codes: codesOf(now), title: notice.title, link: notice.link };
       return { ...notice, ...counting(added, codesOf(earlier)), id, added };
     });
+  }
+
+  // No digest swallows a critical result.
+  return (fresh: Notification[], backlog?: Backlog[]): Notice[] => {
+    const [critical, others] = partition(fresh, isCritical);
+    return [...critical.map(noticeFor), ...toNotices(others, backlog)];
   };
 }
 

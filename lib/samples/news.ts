@@ -6,7 +6,14 @@ export interface News {
   kind: NotificationKind;
   title: string;
   /** Where the kind of event does not show that the news is pressing. */
-  tone?: 'warning' | 'bad';
+  tone?: 'warning' | 'bad' | 'critical';
   /** Overrides their notification toggles. */
   always?: boolean;
 }
+
+export const CRITICAL_NEWS: News = {
+  kind: 'report_ready',
+  title: 'Critical result',
+  tone: 'critical',
+  always: true,
+};

@@ -1,8 +1,9 @@
 import { accountView } from './account-view';
 import type { Change } from './change';
+import { criticalsForNewAccount } from './critical';
 import { reportAttention } from './handovers';
 import { partsFor, type MovedSample } from './moved-sample';
-import type { News } from './news';
+import { CRITICAL_NEWS, type News } from './news';
 import type { Sample } from './sample';
 import { STATUS_LABELS, type TimelineEvent } from './sample-event';
 
@@ -33,16 +34,21 @@ export function transferSample(sample: Sample, events: TimelineEvent[], to: Dest
   const closed = events.map(event => ({ formerAccountId: sample.clientAccountId, ...event }));
   const view = accountView(sample, closed, to.clientAccountId);
   const parts = partsFor(view.parts, kept);
+  const criticals = criticalsForNewAccount(sample.criticals);
   return {
     set: {
       ...fields,
       ...view,
       parts,
+      criticals,
       transferred: true,
       resolved: kept?.resolved ?? false,
       remindedAt: null,
     },
     event: { kind: 'transfer' },
-    news: newsOfArriving({ ...sample, parts }, kept !== null),
+    news:
+      criticals.length > 0
+        ? { ...CRITICAL_NEWS, title: 'Moved to your account: critical result' }
+        : newsOfArriving({ ...sample, parts }, kept !== null),
   };
 }

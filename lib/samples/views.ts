@@ -24,6 +24,7 @@ const queue = (status: Sample['status']): View<Sample> => ({
 /** Every list of samples in the app. */
 export const SAMPLE_VIEWS = {
   all: () => newest(),
+  critical: () => ({ where: [['criticalAt', '>', 0]], orderBy: [['criticalAt', 'asc']] }),
   inProgress: () => newest(['status', 'in', ['collected', 'received']]),
   ready: () => newest(['status', '==', 'report_ready']),
   problems: () => newest(['hasProblem', '==', true]),

@@ -1,11 +1,14 @@
-import { difference } from 'es-toolkit/array/difference';
 import { getDocsFromServer, serverTimestamp, updateDoc } from 'firebase/firestore';
 
 import type { Filter } from '@/lib/live/query';
 import { notificationCalls } from '@/lib/notifications/contract';
-import { notificationSchema, type Notification } from '@/lib/notifications/notification';
-import { createSampleNotices, ROUTINE_KINDS } from '@/lib/notifications/sample-notices';
-import { sampleEventSchema } from '@/lib/samples/sample-event';
+import {
+  notificationSchema,
+  ROUTINE_KINDS,
+  type Notification,
+} from '@/lib/notifications/notification';
+import { createSampleNotices } from '@/lib/notifications/sample-notices';
+import type { Period } from '@/lib/notifications/views';
 import { buildQuery } from '@/services/live/build-query';
 import { liveStore } from '@/services/live/live-store';
 import { withFormat } from '@/services/session/format';
@@ -28,7 +31,8 @@ const ownUnread = ({ user }: Session): Filter[] => [
   ['readAt', '==', null],
 ];
 
-export const markAllRead = ({ call }: Session) => call(notificationCalls.markAllRead, {});
+export const markAllRead = ({ call }: Session, receipts?: Period) =>
+  call(notificationCalls.markAllRead, receipts ? { receipts } : {});
 
 export async function markNewsRead(session: Session, sampleId: string) {
   const where: Filter[] = [...ownUnread(session), ['sampleId', '==', sampleId]];
@@ -44,10 +48,6 @@ export const sampleNotices = (session: Session): NoticeSource<Notification> => (
   where: ownUnread(session),
   schema: notificationSchema,
   timeField: 'createdAt',
-  backlog: {
-    field: 'eventKind',
-    counted: ROUTINE_KINDS,
-    read: difference(sampleEventSchema.shape.kind.options, ROUTINE_KINDS),
-  },
+  backlog: { field: 'routine', counted: [...ROUTINE_KINDS], read: ['no'] },
   toNotices: createSampleNotices(id => Boolean(notificationsOf(session).rows.get(id)?.readAt)),
 });

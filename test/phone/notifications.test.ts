@@ -13,7 +13,7 @@ jest.mock('expo-background-task', () => ({
 }));
 jest.mock('@/adapters/firestore-push', () => ({ firestorePush: session => session.push }));
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6, LOW: 4 },
+  AndroidImportance: { MAX: 7, HIGH: 6, LOW: 4 },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -38,10 +38,12 @@ test('a notice rings once, updates quietly, and its tap is heard after a cold st
   for (const title of ['Sample received', '2 samples received']) {
     await tray.show({ id: 'n1', title, body: 'LV-1', link: '/sample/s1' }, 'u1');
   }
+  await tray.show({ id: 'n2', title: 'Critical result', link: '/', critical: true }, 'u1');
   const requests = Notifications.scheduleNotificationAsync.mock.calls.flat();
   expect(requests).toMatchObject([
     { identifier: 'n1', content: { sound: true }, trigger: { channelId: 'news' } },
     { identifier: 'n1', content: { sound: false }, trigger: { channelId: 'counts' } },
+    { identifier: 'n2', content: { sound: true }, trigger: { channelId: 'critical' } },
   ]);
 
   const onTap = jest.fn();

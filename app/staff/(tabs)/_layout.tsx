@@ -2,12 +2,13 @@ import { RoleTabs, type Tab } from '@/components/shell/RoleTabs';
 import { useSession } from '@/contexts/AppContext';
 import { useThreadCount } from '@/hooks/chat/useThreads';
 import { usePendingDeletions } from '@/hooks/deletion/useDeletionRequests';
+import { useSampleCount } from '@/hooks/samples/useSamples';
 
 export default function StaffTabs() {
   const isAdmin = useSession().user.role === 'admin';
   const tabs: Tab[] = [
     { name: 'inbox', label: 'Inbox', icon: 'file-tray-full', unread: useThreadCount('unread') },
-    { name: 'desk', label: 'Desk', icon: 'barcode' },
+    { name: 'desk', label: 'Desk', icon: 'barcode', unread: useSampleCount('critical') },
     { name: 'accounts', label: 'Accounts', icon: 'business' },
     {
       name: 'admin',

@@ -8,6 +8,7 @@ import { messageSamples } from './message-samples';
 import { movedSamples } from './moved-samples';
 import { quoteTimes } from './quote-times';
 import { reportParts } from './report-parts';
+import { routineNews } from './routine-news';
 import { sampleKeys } from './sample-keys';
 import { reportTests, sampleSummaries, testStates } from './test-states';
 
@@ -21,6 +22,7 @@ export const TO_FORMAT_2: Pass[] = [
   sampleKeys,
   sampleSummaries,
   reportTests,
+  routineNews,
   messageFields,
   messageSamples,
   quoteTimes,

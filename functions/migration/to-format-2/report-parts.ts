@@ -49,6 +49,8 @@ export const reportParts: Pass = {
       ...toStored({ id: ref.id, parts }),
       report: undefined,
       timeline: timeline.map(withNewKind),
+      // Its old values are not read by today's schema. A later pass works it out again.
+      attention: null,
     };
   },
 };

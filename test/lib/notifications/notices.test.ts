@@ -90,3 +90,14 @@ test('news that has been read leaves the running count', () => {
   read.add('n2').add('n3');
   expect(toNotices([news(4)])).toMatchObject([{ id: 'n4', body: 'LV-4' }]);
 });
+
+test('a critical result stands alone and first, however much else there is', () => {
+  const holds = Array.from({ length: 50 }, (_, n) => news(n, 'hold'));
+  const critical = { ...news(99, 'raise_critical'), tone: 'critical' };
+  for (const backlog of [[], [{ kind: 'receive', count: 500, upTo: 9 }]]) {
+    expect(createSampleNotices()([...holds, critical], backlog).slice(0, 2)).toMatchObject([
+      { body: 'LV-99', link: '/critical/s99', tone: 'bad', critical: true },
+      { title: 'Problems or corrections on 50 samples' },
+    ]);
+  }
+});

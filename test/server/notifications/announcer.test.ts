@@ -2,6 +2,7 @@ import { firestorePush } from '@/adapters/firestore-push';
 import { addAccount, addClient } from '@/dev/lab/people';
 import { db, toStored } from '@/functions/core/firestore';
 import { NO_FILE } from '@/lib/chat/message';
+import { routineOf } from '@/lib/notifications/notification';
 import { HOUR, MINUTE } from '@/lib/time';
 import { closeApps, eventually, openApp } from '@/test/support/app';
 import { documentsRead } from '@/test/support/documents-read';
@@ -37,7 +38,14 @@ async function tell(eventKind, length, createdAt = Date.now()) {
     const about = { userId: user.id, sampleId: ref.id, sampleCode: `LV-${ref.id}` };
     batch.create(
       ref,
-      toStored({ ...about, ...NEWS[eventKind], eventKind, readAt: null, createdAt })
+      toStored({
+        ...about,
+        ...NEWS[eventKind],
+        eventKind,
+        routine: routineOf(eventKind),
+        readAt: null,
+        createdAt,
+      })
     );
   }
   await batch.commit();

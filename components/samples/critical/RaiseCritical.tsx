@@ -1,0 +1,54 @@
+import { useState } from 'react';
+
+import { FormChoice } from '@/components/form/FormChoice';
+import { TextField } from '@/components/form/TextField';
+import { FormSheet } from '@/components/modals/FormSheet';
+import { ListRow } from '@/components/ui/ListRow';
+import { useRaiseForm } from '@/hooks/samples/useCriticalActions';
+import { useOffline } from '@/hooks/useOffline';
+import type { Sample } from '@/lib/samples/sample';
+import { dotted } from '@/lib/text';
+
+function RaiseSheet({ sample, onClose }: { sample: Sample; onClose(): void }) {
+  const { tests, ...form } = useRaiseForm(sample, onClose);
+  return (
+    <FormSheet
+      {...form}
+      title="Raise a critical result"
+      subtitle={dotted(sample.patientName, sample.code)}
+      verb="Alert the client"
+      onClose={onClose}
+    >
+      <FormChoice
+        name="testCode"
+        label="Test"
+        options={tests.map(test => ({ value: test.code, label: test.name }))}
+      />
+      <TextField
+        name="value"
+        label="Result"
+        hint="With its unit."
+        autoCorrect={false}
+        next="note"
+      />
+      <TextField name="note" label="Note (optional)" multiline />
+    </FormSheet>
+  );
+}
+
+/** A row for staff, on a sample whose tube the laboratory has. */
+export function RaiseCritical({ sample }: { sample: Sample }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="warning-outline"
+        tone="bad"
+        title="Raise a critical result"
+        disabled={useOffline()}
+        onPress={() => setOpen(true)}
+      />
+      {open && <RaiseSheet sample={sample} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
