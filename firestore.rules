@@ -200,10 +200,26 @@ service cloud.firestore {
           && validThumbnail(attachment.thumbnail);
       }
 
+      function validSeenUpTo(time) {
+        return time == null
+          || (time is number && time >= 0 && time <= request.time.toMillis() + 60000);
+      }
+
+      // Staff can read every thread, so a quote of another would show them the wrong client's words.
+      function quotesOwnThread(message) {
+        return message.replyToId == null || (isId(message.replyToId)
+          && record('messages', message.replyToId).clientAccountId == message.clientAccountId);
+      }
+
       function validMessage(message) {
         return holdsOnly(message, ['clientAccountId', 'senderId', 'body', 'attachmentPath',
             'attachmentKind', 'sampleId', 'sampleCode', 'sentAt', 'readAt',
-            'side', 'attachment', 'removed', 'updatedAt'])
+            'side', 'attachment', 'removed', 'updatedAt',
+            'replyToId', 'seenUpTo', 'writtenAt', 'searchKeys'])
+          && message.writtenAt is timestamp
+          && validSeenUpTo(message.seenUpTo)
+          && quotesOwnThread(message)
+          && message.searchKeys is list && message.searchKeys.join('').size() <= 200000
           && message.sentAt == request.time
           && message.updatedAt == request.time
           && message.side == (hasStaffRole() ? 'support' : 'client')

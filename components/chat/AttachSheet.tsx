@@ -74,12 +74,12 @@ export function AttachSheet({ menu, draft, onClose }: Props) {
     onClose();
   }
 
-  /** The caption goes with the first. If the phone fills up midway, the rest stay here. */
+  /** The caption goes with the first and the sample with each. If the phone fills up, the rest stay. */
   async function sendFiles() {
     setSending(true);
     try {
       for (const file of files) {
-        await draft.send(file);
+        await draft.send(file, file !== files.at(-1));
         remove(file);
       }
     } finally {

@@ -8,6 +8,7 @@ import { db, toStored } from '@/functions/core/firestore';
 import { claimFile, storeFile } from '@/functions/media/files';
 import { lookUpCodes } from '@/functions/samples/records';
 import { filesOf, NO_FILE, NO_SAMPLE, type Message } from '@/lib/chat/message';
+import { withKeys } from '@/lib/chat/search';
 import { sideOf } from '@/lib/chat/sides';
 import { checkFile, isImage, MIME } from '@/lib/media/file-types';
 import type { User } from '@/lib/people/profile';
@@ -19,6 +20,8 @@ export interface Said {
   text?: string;
   sampleCode?: string;
   file?: { name: string; bytes: Uint8Array };
+  /** The place in the conversation of the message that it quotes. */
+  replyTo?: number;
   minutesAgo?: number;
   unread?: boolean;
 }
@@ -64,6 +67,8 @@ async function messageOf(clientAccountId: string, said: Said, latestAt: number):
     body: text ?? null,
     ...(sampleCode ? await mentionOf(sampleCode) : NO_SAMPLE),
     ...(await attach(said)),
+    replyToId: null,
+    seenUpTo: null,
     removed: null,
     sentAt,
     readAt: unread ? null : sentAt + MINUTE,
@@ -74,13 +79,17 @@ async function messageOf(clientAccountId: string, said: Said, latestAt: number):
 /** Writes a past conversation, oldest first. Add it before a phone signs in, as with samples. */
 export async function addMessages(accountId: string, conversation: Said[]): Promise<Message[]> {
   const start = Date.now() - conversation.length;
-  const messages = await Promise.all(
+  const written = await Promise.all(
     conversation.map((said, index) => messageOf(accountId, said, start + index))
   );
+  const messages = written.map((message, index) => ({
+    ...message,
+    replyToId: written[conversation[index]?.replyTo ?? -1]?.id ?? null,
+  }));
   for (const group of chunk(messages, 500)) {
     const batch = db.batch();
     for (const message of group) {
-      batch.create(messageRef(message.id), toStored(message));
+      batch.create(messageRef(message.id), toStored(withKeys(message)));
       for (const path of filesOf(message)) claimFile(batch, path, accountId);
     }
     await batch.commit();

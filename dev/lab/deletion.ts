@@ -8,17 +8,22 @@ import { messageRef, refreshThread } from '@/functions/chat/threads';
 import { db, toStored } from '@/functions/core/firestore';
 import { fileRef, newFile, sha256Of, writeBytes, type StoredFile } from '@/functions/media/files';
 import { NO_FILE, type Message } from '@/lib/chat/message';
+import { withKeys } from '@/lib/chat/search';
 import { sideOf } from '@/lib/chat/sides';
 import { MIME } from '@/lib/media/file-types';
 import { mediaPath, type Purpose } from '@/lib/media/paths';
 import type { Profile } from '@/lib/people/profile';
+
+/** A word that only this user's file names have. Names hold it in capitals, and search keys do not. */
+const wordOf = (userId: string) => `zz${sha256Of(Buffer.from(userId)).slice(0, 10)}`;
 
 /** Everything of a user's that a deletion must leave no copy of, as text to search for. */
 export const tracesOf = ({ id, displayName, email }: Profile) => ({
   displayName,
   email,
   pushToken: `push-token-${id}`,
-  fileName: `file-name-${id}`,
+  fileName: `file-name-${id} ${wordOf(id).toUpperCase()}`,
+  fileSearchKey: wordOf(id),
   fileBytes: `file-bytes-${id}`,
 });
 
@@ -81,11 +86,13 @@ export async function addFootprint(
         side: sideOf(user),
         body: `Message ${age}`,
         ...NO_FILE,
+        replyToId: null,
+        seenUpTo: null,
         removed: null,
         sentAt: at,
         ...(age < files && (await attach(user, clientAccountId, age % 2 === 1))),
       };
-      batch.create(messageRef(id), toStored(message));
+      batch.create(messageRef(id), toStored(withKeys(message)));
     };
     await Promise.all(ages.map(add));
     await batch.commit();

@@ -10,6 +10,7 @@ import {
   type Message,
   type Removal,
 } from '@/lib/chat/message';
+import { messageKeys } from '@/lib/chat/search';
 import { AppError } from '@/lib/errors';
 import { readStored } from '@/lib/stored';
 
@@ -18,7 +19,7 @@ import { messageRef, refreshThread } from './threads';
 const EMPTIED: Record<Removal, Partial<Message>> = {
   attachment: NO_FILE,
   // With no side, it counts neither as unread, nor as a question, nor as a reply.
-  message: { ...NO_FILE, ...NO_SAMPLE, body: null, side: null },
+  message: { ...NO_FILE, ...NO_SAMPLE, body: null, replyToId: null, side: null },
 };
 
 /** Empties a message and stops its files' links. Follow the commit with `refreshThread`. */
@@ -28,6 +29,7 @@ export function removeFrom(writer: Writer, message: Message, removed: Removal) {
   removedPaths.forEach(path => withdrawFile(writer, path));
   writer.update(messageRef(message.id), {
     ...EMPTIED[removed],
+    searchKeys: messageKeys({ ...message, ...EMPTIED[removed] }),
     removed,
     removedPaths,
     updatedAt: serverTime(),

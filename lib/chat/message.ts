@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { callSummarySchema } from '@/lib/calls/call';
-import { optionalText, time } from '@/lib/fields';
+import { optionalText, orNull, time } from '@/lib/fields';
 
 export const sideSchema = z.enum(['client', 'support']);
 export type Side = z.infer<typeof sideSchema>;
@@ -30,6 +30,15 @@ export const messageSchema = z.object({
   sampleId: z.string().nullable(),
   /** The sample's code when the message was written. */
   sampleCode: z.string().nullable(),
+  /** The message that it quotes. No word of that is copied, so an unsend reaches every quote. */
+  replyToId: orNull(z.string()),
+  /**
+   * The `sentAt` of the other side's newest message on the writer's phone when this was written,
+   * or 0 if it had none. Null where that is not known.
+   */
+  seenUpTo: orNull(z.number()),
+  /** When its writer pressed Send. Offline, that can be hours before `sentAt`. */
+  writtenAt: time.optional(),
   sentAt: time,
   readAt: time.nullable(),
   /** An unsent message has none. */

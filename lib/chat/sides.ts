@@ -2,7 +2,7 @@ import { AppError } from '@/lib/errors';
 import type { Filter } from '@/lib/live/query';
 import { isClient, isStaff, type Role } from '@/lib/roles';
 
-import type { Side } from './message';
+import type { Message, Side } from './message';
 
 export function sideOf(user: { role: Role }): Side {
   if (isClient(user)) return 'client';
@@ -10,8 +10,14 @@ export function sideOf(user: { role: Role }): Side {
   throw new AppError('forbidden');
 }
 
+const otherSide = (side: Side): Side => (side === 'client' ? 'support' : 'client');
+
+/** When the other side's newest of these messages was sent, or 0 if there is none. */
+export const lastHeardAt = (reader: Side, messages: Message[]): number =>
+  messages.reduce((at, it) => (it.side === otherSide(reader) ? Math.max(at, it.sentAt) : at), 0);
+
 /** The messages that a side has yet to read. An unsent one has no side, and so is left out. */
 export const unreadBy = (reader: Side): Filter[] => [
-  ['side', '==', reader === 'client' ? 'support' : 'client'],
+  ['side', '==', otherSide(reader)],
   ['readAt', '==', null],
 ];

@@ -1,6 +1,7 @@
 import { doc, getDocFromServer, serverTimestamp } from 'firebase/firestore';
 
 import { filesOf, messageSchema, type Message } from '@/lib/chat/message';
+import { withKeys } from '@/lib/chat/search';
 import { serverNow } from '@/lib/clock';
 import { AppError, toAppError } from '@/lib/errors';
 import { MIME } from '@/lib/media/file-types';
@@ -23,7 +24,12 @@ async function upload(session: Session, message: Message, attempt: Attempt) {
 }
 
 function create(session: Session, { id, ...fields }: Message) {
-  const stamped = { ...fields, sentAt: serverTimestamp(), updatedAt: serverTimestamp() };
+  const stamped = {
+    ...withKeys(fields),
+    writtenAt: new Date(fields.sentAt),
+    sentAt: serverTimestamp(),
+    updatedAt: serverTimestamp(),
+  };
   return tryOnce(session, tx => tx.set(doc(session.db, 'messages', id), withFormat(stamped)));
 }
 

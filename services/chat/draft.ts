@@ -11,7 +11,7 @@ export const draftOf = (session: Session, accountId: string) =>
     const kept = savedWork(session, {
       entry: `kept/draft/${accountId}`,
       schema: draftSchema,
-      initial: { text: '', ...NO_SAMPLE },
+      initial: { text: '', replyToId: null, ...NO_SAMPLE },
       whenLost: 'A message that you had begun in chat could not be opened. Write it again.',
     });
     const current = () => kept.get().value;
@@ -30,11 +30,15 @@ export const draftOf = (session: Session, accountId: string) =>
         });
       },
 
-      /** Empties the draft only once its message is safe, and keeps what was typed meanwhile. */
-      async send(file?: PreparedFile) {
+      /**
+       * Empties the draft only once its message is safe, and keeps what was typed meanwhile. While
+       * `moreFiles` follow, the sample stays, so that each of them carries it.
+       */
+      async send(file?: PreparedFile, moreFiles = false) {
         const sent = current();
         await sendMessage(session, accountId, sent, file);
-        change({ text: current().text.replace(sent.text, ''), ...NO_SAMPLE }).catch(() => {});
+        const text = current().text.replace(sent.text, '');
+        change({ text, replyToId: null, ...(!moreFiles && NO_SAMPLE) }).catch(() => {});
       },
     };
   });

@@ -7,7 +7,7 @@ import {
   NO_FILE,
   type Message,
 } from '@/lib/chat/message';
-import { sideOf } from '@/lib/chat/sides';
+import { lastHeardAt, sideOf } from '@/lib/chat/sides';
 import { serverNow } from '@/lib/clock';
 import { parseInput } from '@/lib/contract';
 import { downloadsOf } from '@/services/media/downloads';
@@ -18,9 +18,10 @@ import type { Session } from '@/services/session/session';
 
 import type { PreparedFile } from './attachments';
 import { MESSAGES } from './deliver';
+import { messagesOf } from './stores';
 
 export const draftSchema = messageSchema
-  .pick({ sampleId: true, sampleCode: true })
+  .pick({ sampleId: true, sampleCode: true, replyToId: true })
   .extend({ text: z.string() });
 export type Draft = z.infer<typeof draftSchema>;
 
@@ -41,7 +42,7 @@ function attachmentFields(file: PreparedFile | undefined, newPath: () => string)
 export async function sendMessage(
   session: Session,
   clientAccountId: string,
-  { text, sampleId = null, sampleCode = null }: Partial<Draft>,
+  { text, sampleId = null, sampleCode = null, replyToId = null }: Partial<Draft>,
   file?: PreparedFile
 ): Promise<Message> {
   const { user, ports } = session;
@@ -56,6 +57,8 @@ export async function sendMessage(
     // The code may have been corrected while the draft lay unsent.
     sampleCode: sample?.clientAccountId === clientAccountId ? sample.code : sampleCode,
     ...attachmentFields(file, () => newMediaPath(session, 'chat', clientAccountId)),
+    replyToId,
+    seenUpTo: lastHeardAt(sideOf(user), messagesOf(session, clientAccountId).rows.all()),
     removed: null,
     sentAt: serverNow(),
     readAt: null,

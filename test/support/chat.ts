@@ -2,6 +2,7 @@ import { serverTimestamp } from 'firebase/firestore';
 
 import { db } from '@/functions/core/firestore';
 import { messageSchema } from '@/lib/chat/message';
+import { messageKeys } from '@/lib/chat/search';
 import { threadSchema } from '@/lib/chat/thread';
 import { HISTORY } from '@/lib/chat/views';
 import { isStaff } from '@/lib/roles';
@@ -23,6 +24,10 @@ export const plainMessage = (sender, fields) => ({
   attachmentKind: null,
   sampleId: null,
   sampleCode: null,
+  replyToId: null,
+  seenUpTo: null,
+  searchKeys: messageKeys({ ...fields }),
+  writtenAt: new Date(),
   sentAt: serverTimestamp(),
   readAt: null,
   side: isStaff(sender) ? 'support' : 'client',

@@ -5,6 +5,7 @@ import { deletionCounts } from './deletion-counts';
 import { hospitalDetails } from './hospital-details';
 import { messageFields } from './message-fields';
 import { messageSamples } from './message-samples';
+import { messageSearch } from './message-search';
 import { movedSamples } from './moved-samples';
 import { quoteTimes } from './quote-times';
 import { reportParts } from './report-parts';
@@ -25,6 +26,7 @@ export const TO_FORMAT_2: Pass[] = [
   routineNews,
   messageFields,
   messageSamples,
+  messageSearch,
   quoteTimes,
   deletionCounts,
 ];

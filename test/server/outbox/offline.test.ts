@@ -90,6 +90,7 @@ test('with the server unreachable, the history and the draft read from the phone
     text: 'Half a thought\nDo you test for B12?',
     sampleId: 's1',
     sampleCode: 'LV-1',
+    replyToId: null,
   });
   await until(app.session.connection.offline, Boolean);
   expect(history(app, account).get().rows).toHaveLength(1);
