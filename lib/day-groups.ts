@@ -3,8 +3,9 @@ import { startOfDay } from 'date-fns/startOfDay';
 export interface DayHeading {
   id: string;
   day: number;
-  /** Null while later pages may hold more of this day. */
-  count: number | null;
+  count: number;
+  /** Later pages may hold more of this day. */
+  partial?: boolean;
 }
 
 /** Rows in time order, with a heading before each day's, in the phone's time zone. */
@@ -14,9 +15,9 @@ export function withDayHeadings<T>(rows: T[], timeOf: (row: T) => number, comple
   for (const row of rows) {
     const day = startOfDay(timeOf(row)).getTime();
     if (heading?.day !== day) items.push((heading = { id: `day-${day}`, day, count: 0 }));
-    heading.count = (heading.count ?? 0) + 1;
+    heading.count++;
     items.push(row);
   }
-  if (heading && !complete) heading.count = null;
+  if (heading && !complete) heading.partial = true;
   return items;
 }

@@ -32,6 +32,19 @@ export function formatWhen(time: number, now: number): string {
   return `${NEAR_DAYS[days]?.toLowerCase() ?? formatDate(time, now)}, ${formatClock(time)}`;
 }
 
+/** "Tuesday" within the week ahead, and otherwise "Sat 16 Jan". */
+export function formatDueDay(time: number, now: number): string {
+  const days = differenceInCalendarDays(time, now);
+  const near = NEAR_DAYS[days]?.toLowerCase() ?? (days > 0 && days < 7 && format(time, 'EEEE'));
+  return near || `${format(time, 'EEE')} ${formatDate(time, now)}`;
+}
+
+/** A promised time, to follow "by": "6 pm", "tomorrow, 9:30 am", "Sat 16 Jan, 6 pm". */
+export function formatDue(time: number, now: number): string {
+  const clock = formatClock(time).replace(':00', '');
+  return differenceInCalendarDays(time, now) === 0 ? clock : `${formatDueDay(time, now)}, ${clock}`;
+}
+
 export function formatAgo(time: number, now: number): string {
   const age = now - time;
   if (age < MINUTE) return 'just now';

@@ -13,10 +13,10 @@ import { useAccount } from '@/hooks/people/usePeople';
 import { useAllEvents } from '@/hooks/samples/useAllEvents';
 import { useFormerAccounts } from '@/hooks/samples/useMovedSamples';
 import { useNow } from '@/hooks/useNow';
-import { whatLeft } from '@/lib/samples/describe';
 import { recalledHandover, type MovedSample } from '@/lib/samples/moved-sample';
 import type { Sample } from '@/lib/samples/sample';
 import { TIMELINE_LENGTH } from '@/lib/samples/sample-event';
+import { whatLeft } from '@/lib/samples/words/report-lines';
 import { dotted } from '@/lib/text';
 import { formatWhen } from '@/lib/time';
 

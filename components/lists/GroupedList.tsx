@@ -8,19 +8,40 @@ import type { Row } from '@/lib/live/row-set';
 
 import { PagedList } from './PagedList';
 
-/** A list's props for showing its rows as one card, with a hairline between them. */
-export const grouped = <Item,>(data: Item[], renderRow: (item: Item) => ReactNode) => ({
+interface CardRowProps {
+  first: boolean;
+  last: boolean;
+  children: ReactNode;
+}
+
+/** One row's slice of a card. A list draws its rows one by one, so no card can hold them all. */
+export function CardRow({ first, last, children }: CardRowProps) {
+  const top = first ? 'rounded-t-2xl border-t pt-1' : '';
+  const bottom = last ? 'rounded-b-2xl border-b pb-1' : '';
+  return (
+    <View className={`border-x border-hairline bg-surface px-4 ${top} ${bottom}`}>
+      <View className={`border-hairline py-1 ${first ? '' : 'border-t'}`}>{children}</View>
+    </View>
+  );
+}
+
+/** A list's props for showing its rows as one card, or as a card for each group that starts. */
+export const grouped = <Item,>(
+  data: Item[],
+  renderRow: (item: Item, index: number) => ReactNode,
+  startsGroup?: (item: Item) => boolean
+) => ({
   data,
   ItemSeparatorComponent: null,
   renderItem({ item, index }: { item: Item; index: number }) {
-    const top = index === 0 ? 'rounded-t-2xl border-t pt-1' : '';
-    const bottom = index === data.length - 1 ? 'rounded-b-2xl border-b pb-1' : '';
+    const next = data[index + 1];
     return (
-      <View className={`border-x border-hairline bg-surface px-4 ${top} ${bottom}`}>
-        <View className={`border-hairline py-1 ${index > 0 ? 'border-t' : ''}`}>
-          {renderRow(item)}
-        </View>
-      </View>
+      <CardRow
+        first={index === 0 || Boolean(startsGroup?.(item))}
+        last={next === undefined || Boolean(startsGroup?.(next))}
+      >
+        {renderRow(item, index)}
+      </CardRow>
     );
   },
 });
@@ -49,12 +70,17 @@ interface Props<Item extends Row> extends Omit<
   'data' | 'renderItem'
 > {
   list: LiveList<Item>;
-  renderRow(item: Item): ReactNode;
+  renderRow(item: Item, index: number): ReactNode;
 }
 
 /** A live list of short rows, which would waste the screen as a card each. */
 export function GroupedList<Item extends Row>({ renderRow, ...props }: Props<Item>) {
-  const { rows, loading } = props.list;
-  const whileLoading = loading && { ListEmptyComponent: <RowsSkeleton /> };
-  return <PagedList {...props} {...grouped(rows, renderRow)} {...whileLoading} />;
+  const { rows, headings = {} } = props.list;
+  return (
+    <PagedList
+      skeleton={<RowsSkeleton />}
+      {...props}
+      {...grouped(rows, renderRow, ({ id }) => id in headings)}
+    />
+  );
 }

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -12,6 +13,8 @@ import { List, type ListProps } from './List';
 interface Props<Item> extends ListProps<Item> {
   list: LiveList<Row>;
   empty: EmptyProps;
+  /** What shows while the first rows load, in their shape. */
+  skeleton?: ReactElement;
 }
 
 const NONE_SO_FAR: EmptyProps = {
@@ -42,7 +45,8 @@ function More({ list }: { list: LiveList<Row> }) {
 }
 
 /** An empty list says that there is nothing only when it has been read to its end. */
-function NoRows({ list, empty }: Pick<Props<Row>, 'list' | 'empty'>) {
+function NoRows({ list, empty, skeleton }: Pick<Props<Row>, 'list' | 'empty' | 'skeleton'>) {
+  if (skeleton && list.loading && !list.error) return skeleton;
   if (list.error?.kind === 'offline' && list.offlineNote) {
     return (
       <EmptyState
@@ -78,13 +82,18 @@ function withHeadings<Item extends { id: string }>(
 }
 
 /** A live list in each of its states, with paging and pull to refresh. */
-export function PagedList<Item extends { id: string }>({ list, empty, ...props }: Props<Item>) {
+export function PagedList<Item extends { id: string }>({
+  list,
+  empty,
+  skeleton,
+  ...props
+}: Props<Item>) {
   const refresh = useAction(list.refresh);
   return (
     <List
       countsNew
       subject={list.subject}
-      ListEmptyComponent={<NoRows list={list} empty={empty} />}
+      ListEmptyComponent={<NoRows list={list} empty={empty} skeleton={skeleton} />}
       ListFooterComponent={<More list={list} />}
       onEndReached={list.rows.length > 0 ? list.loadMore : null}
       onEndReachedThreshold={1}

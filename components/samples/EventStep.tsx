@@ -5,8 +5,9 @@ import { useNow } from '@/hooks/useNow';
 import { isSystemId } from '@/lib/people/profile';
 import { doneBy } from '@/lib/samples/describe';
 import { describeEdit } from '@/lib/samples/edit-details';
+import { namesOf } from '@/lib/samples/ordered-test';
 import { formatMobile } from '@/lib/samples/patient';
-import { HANDOVER_KINDS, isHandover } from '@/lib/samples/report-part';
+import { HANDOVER_KINDS, holdsVersion, isHandover } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import type { TimelineEvent } from '@/lib/samples/sample-event';
 import { dotted } from '@/lib/text';
@@ -23,6 +24,19 @@ const SHOWN_WITH_NAME = [
   'reopen',
   'edit',
 ];
+
+/** Every PDF takes the next version, so the number matters only among corrections of one another. */
+const wasCorrected = ({ parts }: Sample, version: number) =>
+  parts.some(
+    part =>
+      holdsVersion(part, version) && (part.correctedReason || part.earlier.some(it => it.wrong))
+  );
+
+/** The tests that an event was about, unless it was about them all. */
+function testsNamed({ tests }: Sample, { testCodes = [] }: TimelineEvent): string {
+  if (tests.every(test => testCodes.includes(test.code))) return '';
+  return namesOf(testCodes.map(code => tests.find(test => test.code === code) ?? { name: code }));
+}
 
 export function EventStep({
   sample,
@@ -44,12 +58,13 @@ export function EventStep({
   const detail = dotted(
     formatMoment(at, now),
     since !== null && `${formatSpan(at - since)} later`,
-    version !== undefined && kind !== 'publish' && `Version ${version}`,
+    version !== undefined && wasCorrected(sample, version) && `Version ${version}`,
     event.mobile && `For ${formatMobile(event.mobile)}`,
     !isHandover(kind) && name,
     isStaff && event.confirmedByAgent && 'Patient confirmed by the agent'
   );
   const { title, ...look } = eventLook(kind);
+  const tests = testsNamed(sample, event);
   return (
     <Step
       {...look}
@@ -57,6 +72,11 @@ export function EventStep({
       detail={detail}
       last={last}
     >
+      {tests ? (
+        <Text variant="caption" color="ink">
+          {tests}
+        </Text>
+      ) : null}
       {reason ? (
         <Text variant="label" className="mt-0.5">
           {reason}

@@ -1,3 +1,6 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { View } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
@@ -5,36 +8,68 @@ import { Text } from '@/components/ui/Text';
 import { useIsStaff } from '@/hooks/people/usePeople';
 import { useResolveRejection } from '@/hooks/samples/useResolveRejection';
 import { useOffline } from '@/hooks/useOffline';
+import { namesOf, testsToRedraw, type OrderedTest } from '@/lib/samples/ordered-test';
 import { adviceFor } from '@/lib/samples/reasons';
 import type { Sample } from '@/lib/samples/sample';
+import { inBrief } from '@/lib/samples/words/line';
+import { openRejections } from '@/lib/samples/words/standing';
 
 import { ReportCallout } from './ReportCallout';
 
-function Reason({ sample }: { sample: Sample }) {
+/** What the laboratory is waiting for, and how to answer. */
+function HoldCallout({ sample }: { sample: Sample }) {
+  const { status, statusReason, statusNote } = sample;
+  const isStaff = useIsStaff();
+  if (status !== 'on_hold') return null;
   return (
-    <>
-      <Text variant="strong">{sample.statusReason}</Text>
-      {sample.statusNote ? <Text className="-mt-1.5">{sample.statusNote}</Text> : null}
-    </>
+    <Callout tone="warning" icon="pause-circle" title={statusReason ?? 'On hold'}>
+      {statusNote ? <Text>{statusNote}</Text> : null}
+      <Text color="muted">
+        {isStaff
+          ? 'Release the hold once the client has answered.'
+          : adviceFor('hold', statusReason)}
+      </Text>
+    </Callout>
   );
 }
 
-function Rejection({ sample }: { sample: Sample }) {
+/** Tests that were rejected on the same grounds. */
+function Grounds(props: { tests: OrderedTest[]; named: boolean; advised: boolean }) {
+  const { reason = null, note } = props.tests[0] ?? {};
+  return (
+    <View className="gap-0.5">
+      {props.named && <Text variant="caption">{namesOf(props.tests)}</Text>}
+      <Text variant="strong">{reason}</Text>
+      {note ? <Text>{note}</Text> : null}
+      {props.advised && <Text color="muted">{adviceFor('reject', reason)}</Text>}
+    </View>
+  );
+}
+
+/** Why tests were rejected and how to draw them better, until they have been drawn again. */
+export function RejectionCallout({ sample }: { sample: Sample }) {
   const { resolved } = sample;
   const resolve = useResolveRejection(sample);
+  const offline = useOffline();
+  const tests = resolved ? testsToRedraw(sample) : openRejections(sample);
+  if (tests.length === 0) return null;
+  const groups = Object.entries(groupBy(tests, test => `${test.reason} ${test.note}`));
+  const what = tests.length === sample.tests.length ? 'it' : inBrief(tests);
   return (
     <Callout
       tone={resolved ? 'neutral' : 'bad'}
-      title={resolved ? 'This rejection is dealt with' : 'A new sample is needed'}
+      title={resolved ? 'This rejection is dealt with' : `Why the lab rejected ${what}`}
     >
-      <Reason sample={sample} />
-      {!resolved && <Text color="muted">{adviceFor('reject', sample.statusReason)}</Text>}
+      {groups.map(([key, group]) => (
+        <Grounds key={key} tests={group} named={groups.length > 1} advised={!resolved} />
+      ))}
       <SecondTapGuard arrangement={String(resolved)} className="mt-1">
         <Button
+          small
           label={resolved ? 'Undo' : 'Mark as dealt with'}
           icon={resolved ? 'arrow-undo' : 'checkmark'}
           variant="secondary"
-          disabled={useOffline()}
+          disabled={offline}
           busy={resolve.busy}
           onPress={() => resolve.run(!resolved)}
         />
@@ -43,22 +78,13 @@ function Rejection({ sample }: { sample: Sample }) {
   );
 }
 
-/** What is wrong with a sample, if anything, and what to do next. */
+/** What has stopped a sample or is wrong with its report, if anything, and what to do next. */
 export function ProblemCallout({ sample }: { sample: Sample }) {
-  const isStaff = useIsStaff();
-  const { attention } = sample;
-  if (sample.status === 'rejected' && !sample.replacedBy) return <Rejection sample={sample} />;
-  if (attention === 'on_hold') {
-    return (
-      <Callout
-        tone="warning"
-        icon="pause-circle"
-        title={isStaff ? 'Waiting for the client' : 'The lab needs an answer'}
-      >
-        <Reason sample={sample} />
-        {!isStaff && <Text color="muted">{adviceFor('hold', sample.statusReason)}</Text>}
-      </Callout>
-    );
-  }
-  return <ReportCallout sample={sample} />;
+  return (
+    <>
+      <HoldCallout sample={sample} />
+      <ReportCallout sample={sample} />
+      {sample.status === 'rejected' && <RejectionCallout sample={sample} />}
+    </>
+  );
 }

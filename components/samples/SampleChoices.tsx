@@ -2,7 +2,7 @@ import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { memo, type ComponentProps } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
-import { PagedList } from '@/components/lists/PagedList';
+import { GroupedList } from '@/components/lists/GroupedList';
 import { Callout } from '@/components/ui/Callout';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,6 +15,7 @@ import type { Sample } from '@/lib/samples/sample';
 import { countOf, dotted } from '@/lib/text';
 
 import { SampleSummary } from './SampleSummary';
+import { SamplesSkeleton } from './Skeletons';
 
 /** For staff alone: the rules refuse a client the list of accounts, which then shows as Offline. */
 function SummaryWithAccount(props: ComponentProps<typeof SampleSummary>) {
@@ -42,7 +43,7 @@ const SampleChoice = memo(function SampleChoice({
       aria-checked={chosen}
       disabled={disabled}
       onPress={() => onToggle(sample.id)}
-      className={`rounded-2xl border bg-surface p-4 active:bg-tint ${chosen ? 'border-action' : 'border-hairline'} ${disabled ? 'opacity-40' : ''}`}
+      className={`active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
     >
       <Summary
         sample={sample}
@@ -94,11 +95,11 @@ export function SampleChoices({ list, selection, empty }: Props) {
   const unlisted = differenceBy(chosen, list.rows, sample => sample.id).reverse();
   return (
     <>
-      <PagedList
+      <GroupedList
         list={list}
         empty={empty}
-        data={list.rows}
-        renderItem={({ item }) => (
+        skeleton={<SamplesSkeleton />}
+        renderRow={item => (
           <SampleChoice
             sample={item}
             chosen={chosen.some(sample => sample.id === item.id)}

@@ -1,68 +1,82 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { useLabSettings } from '@/hooks/laboratory/useLabSettings';
 import { useMarkNewsRead } from '@/hooks/notifications/useNotificationList';
 import { usePreparedReport } from '@/hooks/reports/useReports';
 import { useAnnounce } from '@/hooks/useAnnounce';
-import { reportOf } from '@/lib/samples/report-part';
+import { useNow } from '@/hooks/useNow';
+import { describeSample } from '@/lib/samples/describe';
+import { namesOf, testsToRedraw } from '@/lib/samples/ordered-test';
+import { currentParts } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
+import { dotted } from '@/lib/text';
 
 import { chatAbout } from './chat-about';
 import { EarlierSamples } from './EarlierSamples';
-import { ProblemCallout } from './ProblemCallout';
+import { ProblemCallout, RejectionCallout } from './ProblemCallout';
+import { SampleAnswer } from './SampleAnswer';
 import { SampleFacts } from './SampleFacts';
-import { lookOf } from './status-look';
 import { StatusChip } from './StatusChip';
+import { TestsCard } from './TestsCard';
 import { Timeline } from './Timeline';
 import { sampleHeading } from './WithSample';
 
-const NEW_DRAW = 'We will draw a new sample for this patient. When can it be picked up?';
+const newDraw = (sample: Sample) =>
+  `We will draw a new sample for ${namesOf(testsToRedraw(sample))}. When can it be picked up?`;
 
 function ClientButtons({ sample }: { sample: Sample }) {
   usePreparedReport(sample);
   useMarkNewsRead(sample);
   const ready = sample.status === 'report_ready';
   return (
-    <>
-      {sample.attention === 'rejected' && (
-        <Button
-          label="Arrange a new draw"
-          icon="repeat"
-          onPress={() => chatAbout(sample, NEW_DRAW)}
-        />
-      )}
+    <ButtonRow>
       <Button
         label="Chat about this sample"
-        icon="chatbubbles-outline"
-        variant={sample.attention === 'on_hold' ? 'primary' : 'secondary'}
+        variant={sample.status === 'on_hold' ? 'primary' : 'secondary'}
+        className="grow"
         onPress={() => chatAbout(sample)}
       />
-      {sample.status !== 'rejected' && (
-        <Button
-          label="View report"
-          icon="document-text-outline"
-          variant={ready && !reportOf(sample)?.withdrawnReason ? 'primary' : 'secondary'}
-          disabled={!ready}
-          onPress={() => router.push(`/report/${sample.id}`)}
-        />
-      )}
-    </>
+      <Button
+        label="View report"
+        variant={ready && currentParts(sample).length > 0 ? 'primary' : 'secondary'}
+        disabled={!ready}
+        className="grow"
+        onPress={() => router.push(`/report/${sample.id}`)}
+      />
+    </ButtonRow>
   );
 }
 
 interface Props {
   sample: Sample;
   footer: ReactNode;
+  /** Rows at the foot of the tests' card. */
+  underTests?: ReactNode;
+  /** Arranges a new draw for the rejected tests. */
+  onRedraw?(): void;
   children?: ReactNode;
 }
 
-export function SampleDetail({ sample, footer, children }: Props) {
-  useAnnounce(`${sample.code}: ${lookOf(sample).label}`);
+export function SampleDetail({ sample, footer, underTests, onRedraw, children }: Props) {
+  const words = describeSample(sample, useNow(), useLabSettings());
+  useAnnounce(`${sample.code}: ${words.label}. ${words.answer.above}`);
+  const { title, subtitle } = sampleHeading(sample);
   return (
-    <Screen {...sampleHeading(sample)} chip={<StatusChip sample={sample} />} footer={footer}>
+    <Screen
+      title={title}
+      subtitle={dotted(subtitle, sample.ward)}
+      chip={<StatusChip sample={sample} />}
+      footer={footer}
+    >
+      <SampleAnswer sample={sample} words={words} />
       <ProblemCallout sample={sample} />
+      <TestsCard sample={sample} words={words} onRedraw={onRedraw}>
+        {underTests}
+      </TestsCard>
+      {sample.status !== 'rejected' && <RejectionCallout sample={sample} />}
       <Timeline sample={sample} />
       <SampleFacts sample={sample} />
       {children}
@@ -72,5 +86,11 @@ export function SampleDetail({ sample, footer, children }: Props) {
 }
 
 export function ClientSampleDetail({ sample }: { sample: Sample }) {
-  return <SampleDetail sample={sample} footer={<ClientButtons sample={sample} />} />;
+  return (
+    <SampleDetail
+      sample={sample}
+      footer={<ClientButtons sample={sample} />}
+      onRedraw={() => chatAbout(sample, newDraw(sample))}
+    />
+  );
 }

@@ -5,11 +5,9 @@ import { ListRow, Rows } from '@/components/ui/ListRow';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { formatMobile } from '@/lib/samples/patient';
 import type { Sample } from '@/lib/samples/sample';
-import { dotted } from '@/lib/text';
-import { formatTurnaround } from '@/lib/time';
 
 export function SampleFacts({ sample }: { sample: Sample }) {
-  const { tests, patientMobile, replaces, replacedBy } = sample;
+  const { patientMobile, replaces, replacedBy } = sample;
   const open = useOpenLink();
   const facts = [
     { icon: 'medkit-outline', title: sample.referringDoctor, detail: 'Referring doctor' },
@@ -18,51 +16,34 @@ export function SampleFacts({ sample }: { sample: Sample }) {
   ] as const;
   const links = [
     { other: replaces, detail: 'The rejected sample that this one replaces' },
-    { other: replacedBy, detail: 'The new sample that replaces this one' },
+    { other: replacedBy, detail: 'The new sample for the rejected tests' },
   ];
   return (
-    <>
-      <Card title="Tests">
-        <Rows>
-          {sample.urgent && (
-            <ListRow icon="flash" tone="warning" title="Urgent" detail="Priority" />
-          )}
-          {tests.map(({ code, name, sampleType, turnaroundHours }) => (
-            <ListRow
-              key={code}
-              icon="flask-outline"
-              title={name}
-              detail={dotted(sampleType, formatTurnaround(turnaroundHours))}
-            />
-          ))}
-        </Rows>
-      </Card>
-      <Card title="Details">
-        <Rows>
-          <ListRow
-            icon="call-outline"
-            title={patientMobile ? formatMobile(patientMobile) : 'Not recorded'}
-            detail="Patient’s mobile"
-            onPress={patientMobile ? () => open(`tel:${patientMobile}`) : undefined}
-          />
-          {facts.map(
-            ({ title, ...row }) =>
-              title !== null && <ListRow key={row.detail} title={title} {...row} />
-          )}
-          {links.map(
-            ({ other, detail }) =>
-              other && (
-                <ListRow
-                  key={other.id}
-                  icon="repeat"
-                  title={other.code}
-                  detail={detail}
-                  onPress={() => router.push(`/sample/${other.id}`)}
-                />
-              )
-          )}
-        </Rows>
-      </Card>
-    </>
+    <Card title="Details">
+      <Rows>
+        <ListRow
+          icon="call-outline"
+          title={patientMobile ? formatMobile(patientMobile) : 'Not recorded'}
+          detail="Patient’s mobile"
+          onPress={patientMobile ? () => open(`tel:${patientMobile}`) : undefined}
+        />
+        {facts.map(
+          ({ title, ...row }) =>
+            title !== null && <ListRow key={row.detail} title={title} {...row} />
+        )}
+        {links.map(
+          ({ other, detail }) =>
+            other && (
+              <ListRow
+                key={other.id}
+                icon="repeat"
+                title={other.code}
+                detail={detail}
+                onPress={() => router.push(`/sample/${other.id}`)}
+              />
+            )
+        )}
+      </Rows>
+    </Card>
   );
 }

@@ -5,22 +5,28 @@ import { useMovedSample } from '@/hooks/samples/useMovedSamples';
 import type { useSample } from '@/hooks/samples/useSamples';
 
 import { MovedAway } from './MovedAway';
+import { DetailSkeleton } from './Skeletons';
 
 type State = Omit<ReturnType<typeof useSample>, 'row'>;
 
 export function SampleMissing({ state }: { state: State }) {
+  const isStaff = useIsStaff();
   return (
     <Screen title="Sample">
-      <Missing
-        state={state}
-        icon="search-outline"
-        title="Sample not found"
-        message={
-          useIsStaff()
-            ? 'Search for its code at the Desk.'
-            : 'It is not in your account. Search for its code, or ask the laboratory.'
-        }
-      />
+      {state.loading && !state.error ? (
+        <DetailSkeleton />
+      ) : (
+        <Missing
+          state={state}
+          icon="search-outline"
+          title="Sample not found"
+          message={
+            isStaff
+              ? 'Search for its code at the Desk.'
+              : 'It is not in your account. Search for its code, or ask the laboratory.'
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -1,37 +1,23 @@
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { PagedList } from '@/components/lists/PagedList';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import type { EmptyProps } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
 import type { LiveList } from '@/hooks/useLive';
-import { useNow } from '@/hooks/useNow';
 import { withDayHeadings, type DayHeading } from '@/lib/day-groups';
 import { isFiltered, type SampleFilter } from '@/lib/samples/filter';
 import type { Sample } from '@/lib/samples/sample';
-import { formatDay } from '@/lib/time';
 
-import { SampleCard } from './SampleCard';
+import { SampleRow } from './SampleRow';
+import { SamplesSkeleton } from './Skeletons';
 
 type Item = Sample | DayHeading;
 
-function Heading({ day, count }: DayHeading) {
-  return (
-    <View className="flex-row items-center gap-2">
-      <Text variant="heading" role="heading">
-        {formatDay(day, useNow())}
-      </Text>
-      {count !== null && <Chip label={String(count)} tone="info" />}
-    </View>
-  );
-}
+/** A day's heading is tall enough to hold a link, so it brings its own space above. */
+const ABOVE_A_DAY = { marginBottom: -12 };
 
 const isHeading = (item: Item) => 'day' in item;
 const kindOf = (item: Item) => (isHeading(item) ? 'day' : 'sample');
-const renderItem = ({ item }: { item: Item }) =>
-  isHeading(item) ? <Heading {...item} /> : <SampleCard sample={item} />;
 
 /** What a list says when a search or a filter has left it empty, or null if neither is on. */
 export function noMatch(
@@ -58,25 +44,40 @@ interface Props {
   list: LiveList<Sample>;
   empty: EmptyProps;
   header?: ReactElement | null;
-  /** For a list that is not in order of collection. */
-  undated?: boolean;
+  /** For a list in order of collection: what stands above each day's samples. */
+  renderDay?(heading: DayHeading, first: boolean): ReactElement;
 }
 
-export function SampleList({ list, empty, header, undated }: Props) {
-  const { rows, complete } = list;
+/** Samples as dense rows, in one card under each heading. */
+export function SampleList({ list, empty, header, renderDay }: Props) {
+  const { rows, complete, headings = {} } = list;
+  const dated = renderDay !== undefined;
   const items = useMemo(
-    () => (undated ? rows : withDayHeadings(rows, sample => sample.collectedAt, complete)),
-    [rows, complete, undated]
+    () => (dated ? withDayHeadings(rows, sample => sample.collectedAt, complete) : rows),
+    [rows, complete, dated]
   );
+  const breaksBefore = (index: number) => {
+    const [above, item] = [items[index - 1], items[index]];
+    return !above || !item || isHeading(above) || isHeading(item) || item.id in headings;
+  };
   return (
-    <PagedList
+    <PagedList<Item>
       list={list}
       empty={empty}
+      skeleton={<SamplesSkeleton />}
       data={items}
-      renderItem={renderItem}
+      renderItem={({ item, index }) =>
+        isHeading(item) ? (
+          (renderDay?.(item, index === 0) ?? null)
+        ) : (
+          <SampleRow sample={item} first={breaksBefore(index)} last={breaksBefore(index + 1)} />
+        )
+      }
       isHeading={isHeading}
       getItemType={kindOf}
+      ItemSeparatorComponent={null}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={dated && rows.length > 0 ? ABOVE_A_DAY : undefined}
     />
   );
 }

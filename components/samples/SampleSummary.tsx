@@ -1,73 +1,94 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Fragment, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
-import { useHeadline } from '@/hooks/samples/useHeadline';
-import { useColors } from '@/hooks/useColors';
+import { useName } from '@/hooks/people/usePeople';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useNow } from '@/hooks/useNow';
-import { stepsDone, testSummary } from '@/lib/samples/describe';
+import { describeSample, doneBy, testSummary } from '@/lib/samples/describe';
 import { ageAndSex } from '@/lib/samples/patient';
 import type { Sample } from '@/lib/samples/sample';
-import { dotted } from '@/lib/text';
+import type { Line } from '@/lib/samples/words/line';
 import { formatAgo } from '@/lib/time';
 
-import { lookOf } from './status-look';
 import { StatusChip } from './StatusChip';
+import { ToneText } from './ToneText';
 
-function Progress({ sample }: { sample: Sample }) {
-  const colors = useColors();
-  const done = colors[lookOf(sample).tone];
+interface Props {
+  sample: Sample;
+  /** Makes it the Desk's row, even while the name is still undefined. */
+  accountName?: string;
+  /** Before the words, such as a tick box. */
+  start?: ReactNode;
+  /** The row's action, in place of the chip and the time. */
+  end?: ReactNode;
+  /** Makes the words a button. `end` stays beside it, since one button cannot hold another. */
+  onPress?(): void;
+}
+
+function Words({ sample, start, end, ...props }: Props) {
+  const now = useNow();
+  const largeText = useLargeText();
+  const atDesk = 'accountName' in props;
+  const { label, row, deskRow } = describeSample(sample, now);
+  const { marks, line, also } = atDesk ? deskRow : row;
+  const text = doneBy(line.text, useName(line.actorId ?? null));
+  const underWay = sample.status === 'collected' || sample.status === 'received';
+  const status: Line[] =
+    end && !underWay && !text.startsWith(label) ? [{ text: label, tone: line.tone }] : [];
   return (
-    <View aria-hidden className="my-1 flex-row gap-1">
-      {[1, 2, 3].map(step => (
-        <View
-          key={step}
-          className="h-1 flex-1 rounded-full"
-          style={{ backgroundColor: step <= stepsDone(sample) ? done : colors.hairline }}
-        />
-      ))}
+    <View className="flex-row items-center gap-3 py-1">
+      {start}
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="heading" className="max-w-full grow">
+            {sample.patientName}{' '}
+            <Text variant="label" color="muted">
+              {ageAndSex(sample)}
+            </Text>
+          </Text>
+          {!end && <StatusChip sample={sample} />}
+        </View>
+        <Text variant="caption" numberOfLines={largeText ? 3 : 1}>
+          <Text variant="label" color="action" testID="sample-code">
+            {sample.code}
+          </Text>
+          {` · ${props.accountName ?? testSummary(sample, 4)}`}
+        </Text>
+        <View className="flex-row gap-3">
+          <Text variant="caption" className="flex-1">
+            {[...marks, ...status, { ...line, text }, ...also].map((piece, n) => (
+              <Fragment key={n}>
+                {n > 0 && ' · '}
+                <ToneText line={piece} />
+              </Fragment>
+            ))}
+          </Text>
+          {!end && (
+            <Text variant="caption">{formatAgo(sample.updatedAt, now).replace(' ago', '')}</Text>
+          )}
+        </View>
+      </View>
     </View>
   );
 }
 
-interface Props {
-  sample: Sample;
-  accountName?: string;
-  /** Before the code, such as a tick box. */
-  start?: ReactNode;
-}
-
-/** The inside of a sample's card, the same for clients and staff. */
-export function SampleSummary({ sample, accountName, start }: Props) {
-  const now = useNow();
-  const line = useHeadline(sample);
+/** The inside of a sample's row, for clients and staff. */
+export function SampleSummary(props: Props) {
+  const { end, onPress } = props;
+  const stacked = useLargeText();
+  const words = onPress ? (
+    <Pressable role="button" onPress={() => onPress()} className="active:opacity-60">
+      <Words {...props} />
+    </Pressable>
+  ) : (
+    <Words {...props} />
+  );
+  if (!end) return words;
   return (
-    <View className="gap-1">
-      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        {start}
-        <Text variant="label" color="action" className="grow">
-          {sample.code}
-        </Text>
-        {sample.urgent && <Chip label="Urgent" tone="warning" icon="flash" />}
-        <StatusChip sample={sample} />
-      </View>
-      <Text variant="heading">
-        {sample.patientName}{' '}
-        <Text variant="label" color="muted">
-          {ageAndSex(sample)}
-        </Text>
-      </Text>
-      <Text variant="caption" numberOfLines={2}>
-        {dotted(accountName, testSummary(sample))}
-      </Text>
-      <Progress sample={sample} />
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text variant="label" color={line.tone} className="shrink">
-          {line.text}
-        </Text>
-        <Text variant="caption">{formatAgo(sample.updatedAt, now)}</Text>
-      </View>
+    <View className={stacked ? 'gap-1 pb-1' : 'flex-row items-center gap-3'}>
+      <View className={stacked ? '' : 'flex-1'}>{words}</View>
+      {end}
     </View>
   );
 }

@@ -23,7 +23,7 @@ export const EMPTY_TABS = {
     icon: 'checkmark-done-outline',
     tone: 'good',
     title: 'No problems',
-    message: 'Samples that are put on hold or rejected show here.',
+    message: 'Samples that are put on hold or have a test rejected show here.',
   },
 } satisfies Record<string, EmptyProps>;
 

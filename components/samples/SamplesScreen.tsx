@@ -3,9 +3,11 @@ import { useState, type ReactElement } from 'react';
 import type { HeaderProps } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useSamples } from '@/hooks/samples/useSamples';
-import type { SampleFilter } from '@/lib/samples/filter';
+import type { DayHeading } from '@/lib/day-groups';
+import { isFiltered, type SampleFilter } from '@/lib/samples/filter';
 import type { Sample } from '@/lib/samples/sample';
 
+import { DayTitle } from './DayTitle';
 import { noMatch, SampleList } from './SampleList';
 import { SampleSearch } from './SampleSearch';
 import { EMPTY_TABS, SampleTabs, type SampleTab } from './SampleTabs';
@@ -15,10 +17,12 @@ interface Props extends HeaderProps {
   client?: string;
   /** What stands above the list, except during a search. */
   above?(shown: { tab: SampleTab; filter: SampleFilter; rows: Sample[] }): ReactElement;
+  /** A link beside the first day's heading, while nothing narrows the list. */
+  aside?: ReactElement;
 }
 
 /** One account's samples, with search, filters and tabs. */
-export function SamplesScreen({ client, above, ...header }: Props) {
+export function SamplesScreen({ client, above, aside, ...header }: Props) {
   const [typed, setTyped] = useState('');
   const [tab, setTab] = useState<SampleTab>('all');
   const [filter, setFilter] = useState<SampleFilter>({});
@@ -31,6 +35,16 @@ export function SamplesScreen({ client, above, ...header }: Props) {
     setTyped('');
     setTab(next);
   };
+
+  const renderDay = (heading: DayHeading, first: boolean) => (
+    <DayTitle
+      heading={heading}
+      first={first}
+      view={tab}
+      filter={scoped}
+      aside={first && tab === 'all' && !isFiltered(filter) && aside}
+    />
+  );
 
   return (
     <Screen
@@ -52,7 +66,7 @@ export function SamplesScreen({ client, above, ...header }: Props) {
       <SampleList
         key={query ? 'search' : JSON.stringify([tab, filter])}
         list={list}
-        undated={query !== ''}
+        renderDay={query ? undefined : renderDay}
         empty={noMatch(query, filter, () => setFilter({})) ?? EMPTY_TABS[tab]}
         header={query ? null : above?.({ tab, filter, rows })}
       />

@@ -1,85 +1,54 @@
 import { router } from 'expo-router';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { TONE_BOX } from '@/components/ui/tones';
-import { useSampleCount } from '@/hooks/samples/useSamples';
+import { useToDoCounts } from '@/hooks/samples/useToDoCounts';
 import { formatCount } from '@/lib/money';
 import { countOf } from '@/lib/text';
 
-import { TO_DO_LISTS, TO_DO_NAMES, type ToDoName } from './to-do-lists';
-
-interface TileProps {
-  name: ToDoName;
-  count: string;
-  /** It is wide enough to say everything on one line. */
-  roomy: boolean;
+/** The client's two jobs: reports to send, and problems to put right. */
+export function ToDoSummary() {
+  const { toSend, needsYou } = useToDoCounts();
+  if (toSend + needsYou === 0) return null;
+  return (
+    <View className="mb-3 flex-row flex-wrap gap-2">
+      {toSend > 0 && (
+        <Button
+          label={`Send ${countOf(toSend, 'report')}`}
+          icon="paper-plane"
+          className="grow-[6]"
+          onPress={() => router.push('/client/send-reports')}
+        />
+      )}
+      {needsYou > 0 && (
+        <Button
+          label={`${countOf(needsYou, 'needs', 'need')} you`}
+          icon="alert-circle"
+          variant="warning"
+          className="grow"
+          onPress={() => router.push('/client/to-do/needsYou')}
+        />
+      )}
+    </View>
+  );
 }
 
-function Tile({ name, count, roomy }: TileProps) {
-  const { short, tone, icon } = TO_DO_LISTS[name];
+/** A delay is worth knowing of, but it is not the client's job, so it is counted apart. */
+export function LateLink() {
+  const { late } = useToDoCounts();
+  if (late === 0) return null;
   return (
     <Pressable
       role="button"
-      aria-label={`${count} ${short}`}
-      onPress={() => router.push(`/client/to-do/${name}`)}
-      className={`min-h-14 grow justify-center rounded-2xl border py-1.5 active:opacity-60 ${TONE_BOX[tone]} ${roomy ? 'flex-row items-center gap-1.5 px-4' : 'px-2.5'}`}
+      onPress={() => router.push('/client/to-do/late')}
+      className="min-h-11 flex-row items-center gap-0.5 active:opacity-60"
     >
-      <View className="flex-row items-center gap-1">
-        <Icon name={icon} color={tone} size={16} />
-        <Text variant="title" color={tone}>
-          {count}
-        </Text>
-      </View>
-      <Text variant={roomy ? 'strong' : 'label'} color={tone} className="mr-auto">
-        {short}
+      <Text variant="label" color="action">
+        {formatCount(late)} running late
       </Text>
-      {roomy && <Icon name="chevron-forward" color={tone} size={16} />}
+      <Icon name="chevron-forward" size={14} />
     </Pressable>
-  );
-}
-
-/** What needs the client today. It is one row high, so the list holds still as the counts change. */
-export function ToDoSummary() {
-  const counts: Record<ToDoName, number> = {
-    resend: useSampleCount('resend'),
-    onHold: useSampleCount('onHold'),
-    rejected: useSampleCount('rejected'),
-    overdue: useSampleCount('overdue'),
-    notArrived: useSampleCount('notArrived'),
-    toSend: useSampleCount('toSend'),
-  };
-  const open = TO_DO_NAMES.filter(name => name !== 'toSend' && counts[name] > 0);
-  if (open.length + counts.toSend === 0) return null;
-  const send = counts.toSend > 0 && (
-    <Button
-      label={`Send ${countOf(counts.toSend, 'report')}`}
-      icon="paper-plane"
-      className="min-h-14 grow"
-      onPress={() => router.push('/client/send-reports')}
-    />
-  );
-  return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label="Needs your attention"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="-mx-4 mb-3"
-      contentContainerClassName="grow gap-1.5 px-4"
-    >
-      {send}
-      {open.map(name => (
-        <Tile
-          key={name}
-          name={name}
-          count={formatCount(counts[name])}
-          roomy={open.length <= (send ? 1 : 2)}
-        />
-      ))}
-    </ScrollView>
   );
 }

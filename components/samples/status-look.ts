@@ -1,7 +1,8 @@
 import type { IconName } from '@/components/ui/Icon';
-import { reportOf } from '@/lib/samples/report-part';
+import { isCancelled } from '@/lib/samples/ordered-test';
 import type { Sample } from '@/lib/samples/sample';
-import { STATUS_LABELS, type Status } from '@/lib/samples/sample-event';
+import type { Status } from '@/lib/samples/sample-event';
+import { labelOf } from '@/lib/samples/words/standing';
 import type { Tone } from '@/lib/tone';
 
 export const STATUS_LOOK: Record<Status, { tone: Tone; icon: IconName }> = {
@@ -12,10 +13,11 @@ export const STATUS_LOOK: Record<Status, { tone: Tone; icon: IconName }> = {
   rejected: { tone: 'bad', icon: 'close-circle' },
 };
 
-const WITHDRAWN = { label: 'Withdrawn', tone: 'bad', icon: 'arrow-undo-circle' } as const;
+const WITHDRAWN = { tone: 'bad', icon: 'arrow-undo-circle' } as const;
+const CANCELLED = { tone: 'neutral', icon: 'ban' } as const;
 
-/** A withdrawal leaves the status as it is, but the sample must not look ready. */
-export const lookOf = (sample: Sample) =>
-  reportOf(sample)?.withdrawnReason
-    ? WITHDRAWN
-    : { label: STATUS_LABELS[sample.status], ...STATUS_LOOK[sample.status] };
+export function lookOf(sample: Sample) {
+  const withdrawn = sample.status === 'report_ready' && sample.awaitsCorrection;
+  const look = isCancelled(sample) ? CANCELLED : withdrawn ? WITHDRAWN : STATUS_LOOK[sample.status];
+  return { label: labelOf(sample), ...look };
+}

@@ -1,38 +1,36 @@
-import type { IconName } from '@/components/ui/Icon';
 import type { SampleViewName } from '@/lib/samples/views';
-import type { Tone } from '@/lib/tone';
 
-/** The lists that ask a client to act, most pressing first. */
+interface ToDoList {
+  title: string;
+  /** What it says when it is empty. */
+  clear: string;
+  /** Most pressing first. No sample is in two of them, so their counts add up. */
+  groups: { view: SampleViewName; heading: string }[];
+}
+
 export const TO_DO_LISTS = {
-  resend: {
-    title: 'Recalled reports',
-    short: 'recalled',
-    tone: 'warning',
-    icon: 'refresh-circle',
+  needsYou: {
+    title: 'Needs you',
+    clear: 'Recalls, holds and rejections show here until they are dealt with.',
+    groups: [
+      { view: 'resend', heading: 'Recalled reports' },
+      { view: 'onHold', heading: 'Waiting for your answer' },
+      { view: 'rejected', heading: 'To draw again' },
+    ],
   },
-  onHold: { title: 'On hold', short: 'on hold', tone: 'warning', icon: 'pause-circle' },
-  rejected: {
-    title: 'Rejected, not dealt with',
-    short: 'rejected',
-    tone: 'bad',
-    icon: 'close-circle',
-  },
-  overdue: { title: 'Overdue', short: 'overdue', tone: 'warning', icon: 'time' },
-  notArrived: {
-    title: 'Not arrived after a day',
-    short: 'not arrived',
-    tone: 'neutral',
-    icon: 'help-circle',
+  late: {
+    title: 'Running late',
+    clear: 'No test is overdue, and no sample has been on its way for over a day.',
+    groups: [
+      { view: 'notArrived', heading: 'Not arrived after a day' },
+      { view: 'overdue', heading: 'Overdue at the laboratory' },
+    ],
   },
   toSend: {
     title: 'Ready to send',
-    short: 'to send',
-    tone: 'info',
-    icon: 'paper-plane',
+    clear: 'Reports come here as soon as they are ready.',
+    groups: [{ view: 'toSend', heading: 'Ready to send' }],
   },
-} satisfies Partial<
-  Record<SampleViewName, { title: string; short: string; tone: Tone; icon: IconName }>
->;
+} satisfies Record<string, ToDoList>;
 
-export type ToDoName = keyof typeof TO_DO_LISTS;
-export const TO_DO_NAMES = Object.keys(TO_DO_LISTS) as ToDoName[];
+export const TO_DO_NAMES = Object.keys(TO_DO_LISTS) as (keyof typeof TO_DO_LISTS)[];

@@ -10,6 +10,7 @@ import { Text } from './Text';
 const VARIANTS = {
   primary: { box: 'border-action bg-action', color: 'on-action' },
   secondary: { box: 'border-edge bg-surface', color: 'action' },
+  warning: { box: 'border-warning-edge bg-warning-fill', color: 'warning' },
   caution: { box: 'border-bad-edge bg-surface', color: 'bad' },
   danger: { box: 'border-alert bg-alert', color: 'on-deep' },
   quiet: { box: 'border-transparent', color: 'action' },

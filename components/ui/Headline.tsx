@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useColors } from '@/hooks/useColors';
@@ -8,11 +9,14 @@ import { Text } from './Text';
 interface Props {
   above: string;
   title: string;
-  below: string;
+  below?: string;
+  /** For words that change with the clock, which a screen reader should not keep repeating. */
+  silent?: boolean;
+  children?: ReactNode;
 }
 
 /** The answer that a screen opens with, large, on the deep gradient. One to a screen. */
-export function Headline({ above, title, below }: Props) {
+export function Headline({ above, title, below, silent, children }: Props) {
   const colors = useColors();
   return (
     <LinearGradient
@@ -22,15 +26,16 @@ export function Headline({ above, title, below }: Props) {
       style={{ borderRadius: 16, overflow: 'hidden' }}
     >
       <View className="absolute -right-14 -top-20 h-40 w-40 rounded-full bg-on-deep/10" />
-      <View accessible aria-live="polite" className="gap-1 p-4">
+      <View accessible aria-live={silent ? 'off' : 'polite'} className="gap-1 p-4">
         <Text variant="strong" color="on-deep">
           {above}
         </Text>
         <Text variant="display" color="on-deep" capped>
           {title}
         </Text>
-        <Text color="on-deep">{below}</Text>
+        {below ? <Text color="on-deep">{below}</Text> : null}
       </View>
+      {children ? <View className="-mt-1 gap-3 px-4 pb-4">{children}</View> : null}
     </LinearGradient>
   );
 }

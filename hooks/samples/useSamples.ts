@@ -6,6 +6,8 @@ import { useIsStaff } from '@/hooks/people/usePeople';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useLiveCount, useLiveList, useLiveRow, useRankedList } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
+import { passesAll } from '@/lib/live/query';
+import type { View } from '@/lib/live/view';
 import type { SampleFilter } from '@/lib/samples/filter';
 import { earlierSamples, filtered, passesFilter, sampleSearch } from '@/lib/samples/find-views';
 import type { Sample } from '@/lib/samples/sample';
@@ -71,6 +73,19 @@ export function useSamples(name: SampleViewName, typed = '', filter: SampleFilte
       ? `The search covered only the ${countOf(store.rows.all().length, 'sample')} saved on this phone.`
       : undefined,
   };
+}
+
+/** Lists that have no sample in common, one after another, each under its heading. */
+export function useSampleGroups(groups: readonly { view: SampleViewName; heading: string }[]) {
+  const now = useNow();
+  const views = useMemo(
+    (): View<Sample>[] => groups.map(({ view }) => SAMPLE_VIEWS[view](now)),
+    [groups, now]
+  );
+  const list = useRankedList(samplesOf(useSession()), views);
+  const groupOf = (row: Sample) =>
+    groups[views.findIndex(view => passesAll(row, view.where))]?.heading ?? null;
+  return { ...list, headings: groups.length > 1 ? headingsFor(list.rows, groupOf) : undefined };
 }
 
 export const useSampleCount = (name: SampleViewName, filter: SampleFilter = {}) =>

@@ -60,7 +60,7 @@ export function deliveryOf(part: ReportPart, mobile: string | null): Delivery {
 type Reported = Pick<Sample, 'parts' | 'tests' | 'patientMobile'>;
 
 /** A part whose tests were all rejected will never be corrected, and the rejection speaks for it. */
-const deliveries = (sample: Reported) =>
+export const deliveries = (sample: Reported) =>
   sample.parts
     .filter(part => testsOfPart(sample, part).length > 0)
     .map(part => ({ part, ...deliveryOf(part, sample.patientMobile) }));

@@ -34,19 +34,27 @@ export function withDueTime(
     : { ...test, ...dueAfterHold({ ...test, startsAt }, before.heldAt, now, lab) };
 }
 
-/** When the whole report should be ready: known only while the laboratory is working on it. */
-export function expectedAt({ status, tests }: Sample): number | null {
-  const times = tests.filter(isOpen).map(test => test.dueAt ?? NaN);
-  return (status === 'received' && times.length > 0 && Math.max(...times)) || null;
+/** When the last of these tests is due. A withdrawn result has no time for its correction. */
+function lastOf(tests: OrderedTest[], dueOf: (test: OrderedTest) => number | null) {
+  const times = tests.filter(isOpen).map(it => (it.state !== 'withdrawn' && dueOf(it)) || NaN);
+  return Math.max(0, ...times) || null;
 }
 
-/** The work still ahead of a sample that is on its way or on hold. */
-export function timeLeft({ heldAt, tests }: Sample): number | null {
-  const left = tests
-    .filter(isOpen)
-    .map(test => (test.dueAt && heldAt ? test.dueAt - heldAt : (turnaround([test]) ?? NaN)));
-  return left.some(Number.isNaN) ? null : Math.max(0, ...left);
+/** When the whole report should be ready: known only while the laboratory is working on it. */
+export const expectedAt = ({ status, tests }: Sample): number | null =>
+  status === 'received' ? lastOf(tests, test => test.dueAt) : null;
+
+/** For a sample that is on its way or on hold: when a test would be due if work began now. */
+export function estimateFor(test: OrderedTest, { heldAt }: Sample, now: number, lab: LabSettings) {
+  const { startsAt } = test;
+  return startsAt === null || heldAt === null
+    ? dueFrom(test, now, lab).dueAt
+    : dueAfterHold({ ...test, startsAt }, heldAt, Math.max(now, heldAt), lab).dueAt;
 }
+
+/** The same for its whole report. */
+export const estimatedAt = (sample: Sample, now: number, lab: LabSettings): number | null =>
+  lastOf(sample.tests, test => estimateFor(test, sample, now, lab));
 
 /** When an open test starts to count as late. */
 export const testLateAt = ({ startsAt, dueAt }: OrderedTest): number | null =>

@@ -79,21 +79,21 @@ test('a morning at the lab, with a client watching', async ({ lab, phone }) => {
   await test.step('one held and released, one rejected and re-collected', async () => {
     await findAtDesk(agent, 'LV-101');
     await giveReason(agent, 'Put on hold', 'Unclear order');
-    await expect(button(client, '1 on hold')).toBeVisible();
+    await expect(button(client, '1 needs you')).toBeVisible();
     await button(agent, 'Release hold').click();
-    await expect(button(client, '1 on hold')).toBeHidden();
+    await expect(button(client, '1 needs you')).toBeHidden();
 
     await findAtDesk(agent, 'LV-102');
     await button(agent, 'Choose several').click();
     await agent.getByRole('checkbox').click();
     await giveReason(agent, 'Reject', 'Clotted');
-    await expect(button(client, '1 rejected')).toBeVisible();
+    await expect(button(client, '1 needs you')).toBeVisible();
     await button(agent, 'Register replacement').click();
     await field(agent, 'Sample code').fill('LV-200');
     await button(agent, 'Register').click();
     await button(agent, 'Mark received').click();
     await expect(button(agent, /^LV-102 The rejected sample/)).toBeVisible();
-    await expect(button(client, '1 rejected')).toBeHidden();
+    await expect(button(client, '1 needs you')).toBeHidden();
     await expect(button(agent, 'Publish report')).toBeVisible();
   });
 

@@ -38,7 +38,7 @@ test('a sample is registered and received while the client watches @check3', asy
   await button(agent, 'Register').click();
 
   await expect(card(client, 'LV-240183')).toContainText(
-    /Collected.*Anne-Marie D'Souza 34 F.*Lipid Profile/
+    /Anne-Marie D'Souza 34 F.*Collected.*Lipid Profile/
   );
   await button(agent, 'Mark received').click();
   await expect(text(agent, 'LV-240183 received')).toBeVisible();
@@ -169,7 +169,7 @@ test('several reports go out together, and nothing meant for staff is asked for'
   );
   await field(page, 'Find a report').fill('LV-2');
   await expect(page.getByRole('checkbox')).toHaveCount(1);
-  await page.getByRole('checkbox', { name: /^LV-2/ }).click();
+  await page.getByRole('checkbox', { name: /LV-2 / }).click();
   await button(page, 'Clear search').click();
   await button(page, 'Select all').click();
   await button(page, 'Share').click();

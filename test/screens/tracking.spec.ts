@@ -48,7 +48,7 @@ test('screens that are slow, fail, or have nothing to show', async ({ lab, phone
   for (const [link, name, words] of [
     ['/nowhere', 'link-not-found', 'This link does not work'],
     ['/sample/none', 'sample-not-found', 'Sample not found'],
-    ['/client/to-do/onHold', 'to-do-empty', 'All clear'],
+    ['/client/to-do/needsYou', 'to-do-empty', 'All clear'],
   ]) {
     await page.goto(link);
     await shown(page, words);
@@ -107,8 +107,8 @@ test("a client's day", async ({ lab, phone }) => {
   await back();
   await visit(button(page, /^Notifications/), 'notifications', 'Sample on hold');
   await back();
-  await visit(button(page, '1 rejected'), 'to-do', /^LV-/);
-  await visit(card(page, 'LV-\\d+'), 'sample-rejected', 'Timeline');
+  await visit(button(page, /need you$/), 'to-do', 'To draw again');
+  await visit(card(page, 'LV-240172'), 'sample-rejected', 'Timeline');
   await page.goto('/');
   await button(page, 'Filter samples').click();
   await page.getByRole('radio', { name: 'Choose days' }).click();

@@ -2,7 +2,14 @@ import { expect } from '@playwright/test';
 
 import { button, field, tab, text } from './browser';
 
-export const card = (page, code) => page.getByRole('button', { name: new RegExp(`^${code} `) });
+/** The row of each sample whose whole code fits this pattern. */
+export const card = (page, code) =>
+  page
+    .getByRole('button')
+    .filter({ has: page.getByTestId('sample-code').filter({ hasText: new RegExp(`^${code}$`) }) });
+/** A test's row on Sample Detail. */
+export const testRow = (page, name) =>
+  page.getByTestId('test-row').filter({ hasText: name, visible: true });
 export const trayOf = page =>
   page.evaluate(() => window.tray.map(({ title, body }) => `${title}: ${body}`));
 

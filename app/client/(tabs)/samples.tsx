@@ -4,7 +4,7 @@ import { HandoverQuestion } from '@/components/reports/HandoverQuestion';
 import { SeveralReportsLink } from '@/components/reports/SeveralReportsLink';
 import { Recalls } from '@/components/samples/Recalls';
 import { SamplesScreen } from '@/components/samples/SamplesScreen';
-import { ToDoSummary } from '@/components/samples/ToDoSummary';
+import { LateLink, ToDoSummary } from '@/components/samples/ToDoSummary';
 import { useOwnAccount } from '@/hooks/people/usePeople';
 import { isFiltered } from '@/lib/samples/filter';
 
@@ -16,6 +16,7 @@ export default function Samples() {
         title="Samples"
         subtitle={useOwnAccount()?.name}
         end={<Bell />}
+        aside={<LateLink />}
         above={({ tab, filter, rows }) => (
           <>
             <PermissionBanner />

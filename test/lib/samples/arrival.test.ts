@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { looseCode, looseReadings } from '@/lib/codes';
-import { headline, reportOutlook } from '@/lib/samples/describe';
+import { DEFAULT_LAB_SETTINGS } from '@/lib/laboratory/settings';
+import { describeSample, headline } from '@/lib/samples/describe';
 import { legalMoves, recordArrival } from '@/lib/samples/moves';
 import { scanOutcome } from '@/lib/samples/scanned';
 import { expectedAt } from '@/lib/samples/turnaround';
@@ -16,13 +17,15 @@ const after = (sample, rule, now) => {
 test('a tube that comes during a hold is received by the release', () => {
   const held = after(moved(newSample(), 'hold'), recordArrival, MORNING + HOUR);
   expect(held.status).toBe('on_hold');
-  expect(reportOutlook(held, MORNING)).toBe('About 6 h after the hold is released');
+  expect(describeSample(held, MORNING + HOUR, DEFAULT_LAB_SETTINGS).answer.below).toBe(
+    'Report by 3 pm if it is released now.'
+  );
   expect(recordArrival(held, MORNING + 2 * HOUR)).toBeNull();
 
   const now = MORNING + 3 * HOUR;
   const released = moved(held, 'release', now);
   expect(released.receivedAt).toBe(MORNING + HOUR);
-  expect(headline(released, now).text).toBe('Expected by 5:00 pm');
+  expect(headline(released, now).text).toBe('Expected by 5 pm');
 });
 
 test('in any history, a scanned tube is never on its way, and no hold counts as work', () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { reasonFormSchema } from '@/lib/reason-form';
-import { headline, reportOutlook } from '@/lib/samples/describe';
+import { headline } from '@/lib/samples/describe';
 import { legalMoves, moveSample, MOVES } from '@/lib/samples/moves';
 import { STATUSES } from '@/lib/samples/sample-event';
 import { expectedAt } from '@/lib/samples/turnaround';
@@ -70,17 +70,14 @@ test('the headline says what matters now', () => {
   expect(said(newSample(), 1)).toBe('On its way to the lab');
   expect(said(newSample(), 25)).toBe('Not arrived a day after collection');
   expect(said(received, 5)).toBe('Expected by 6:30 pm');
-  expect(said(received, 20)).toBe('Overdue since yesterday, 6:30 pm');
+  expect(said(received, 20)).toBe('2 tests are up to 11 h 30 min late');
   expect(said(moved(received, 'reject'), 5)).toBe('Clotted');
-  expect(reportOutlook(moved(received, 'hold', MORNING + 6.5 * HOUR), MORNING)).toBe(
-    'About 4 h after the hold is released'
-  );
 });
 
-test('one unknown turnaround means no promise, and lateness by age', () => {
+test('one unknown turnaround means no promise for the whole, and lateness by age', () => {
   const sample = moved(newSample({}, [6, null]), 'receive');
   expect(expectedAt(sample)).toBeNull();
   expect(sample.lateAt).toBe(MORNING + 6 * HOUR);
   expect(published(sample, null, { testCodes: ['T0'] }).lateAt).toBe(MORNING + 3 * DAY);
-  expect(headline(sample, MORNING).text).toBe('Being tested');
+  expect(headline(sample, MORNING).text).toBe('First by 2 pm');
 });

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { useSampleCount } from '@/hooks/samples/useSamples';
+import { useNow } from '@/hooks/useNow';
+import { useOffline } from '@/hooks/useOffline';
+import type { DayHeading } from '@/lib/day-groups';
+import { formatCount } from '@/lib/money';
+import { days, type SampleFilter } from '@/lib/samples/filter';
+import type { SampleViewName } from '@/lib/samples/views';
+import { countOf } from '@/lib/text';
+import { formatDay } from '@/lib/time';
+
+interface Props {
+  heading: DayHeading;
+  view: SampleViewName;
+  filter: SampleFilter;
+  first: boolean;
+  aside?: ReactNode;
+}
+
+/** The list holds only the start of this day, so the server counts it. */
+function WholeDay({ heading: { day, count }, view, filter }: Props) {
+  const total = useSampleCount(view, { ...filter, ...days(day) });
+  const offline = useOffline();
+  return total > count && !offline ? countOf(total, 'sample') : `${formatCount(count)}+ samples`;
+}
+
+export function DayTitle(props: Props) {
+  const { heading, first, aside } = props;
+  return (
+    <View className={`min-h-11 flex-row flex-wrap items-center gap-x-2.5 ${first ? '' : 'mt-1'}`}>
+      <Text variant="heading" role="heading">
+        {formatDay(heading.day, useNow())}
+      </Text>
+      <Text variant="caption" className="grow">
+        {heading.partial ? <WholeDay {...props} /> : countOf(heading.count, 'sample')}
+      </Text>
+      {aside}
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import { Text } from '@/components/ui/Text';
+import type { Line } from '@/lib/samples/words/line';
+
+/** News stands out in its colour, and what needs no attention is a plain caption. */
+export function ToneText({ line: { text, tone } }: { line: Line }) {
+  return tone === 'neutral' ? (
+    <Text variant="caption">{text}</Text>
+  ) : (
+    <Text variant="label" color={tone}>
+      {text}
+    </Text>
+  );
+}
