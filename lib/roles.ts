@@ -7,12 +7,14 @@ const CLIENT = [
   'readNotifications',
   'acknowledgeCriticals',
   'handOverReports',
+  'askForChanges',
 ] as const;
 const AGENT = [
   ...EVERYONE,
   'registerSamples',
   'moveSamples',
   'correctSamples',
+  'changeOrders',
   'transferSamples',
   'remindClients',
   'publishReports',

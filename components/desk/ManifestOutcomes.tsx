@@ -51,7 +51,7 @@ export function ManifestOutcomes({ fresh, same, kept, problems }: ManifestPlan) 
             icon="swap-horizontal"
             tone="warning"
             title={`${formatCount(kept.length)} kept as registered`}
-            detail="The file has fewer tests or another time"
+            detail="The file has other tests or another time"
             items={kept}
             renderItem={renderKnown}
           />

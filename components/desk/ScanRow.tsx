@@ -24,6 +24,7 @@ const OUTCOMES: Record<Outcome, Required<ComponentProps<typeof Chip>>> = {
   reported: { label: 'Reported', tone: 'warning', icon: 'alert-circle' },
   on_hold: { label: 'On hold', tone: 'warning', icon: 'pause-circle' },
   rejected: { label: 'Rejected', tone: 'bad', icon: 'close-circle' },
+  cancelled: { label: 'Cancelled', tone: 'warning', icon: 'ban' },
   similar: { label: 'No exact match', tone: 'warning', icon: 'help-circle' },
   unknown: { label: 'Unknown code', tone: 'bad', icon: 'help-circle' },
   failed: { label: 'Not sent', tone: 'bad', icon: 'cloud-offline' },

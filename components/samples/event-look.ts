@@ -15,6 +15,14 @@ const EVENTS: Record<string, Look> = {
   reject_tests: { title: 'Tests rejected', icon: 'close', tone: 'bad' },
   cancel: { title: 'Cancelled', icon: 'ban', tone: 'neutral' },
   cancel_tests: { title: 'Tests cancelled', icon: 'ban', tone: 'neutral' },
+  add_tests: { title: 'Tests added', icon: 'add', tone: 'info' },
+  follow_on: { title: 'Tests added on a follow-on sample', icon: 'git-branch', tone: 'info' },
+  mark_urgent: { title: 'Marked urgent', icon: 'flash', tone: 'warning' },
+  ask: { title: 'Request made', icon: 'hand-right', tone: 'neutral' },
+  take_back: { title: 'Request taken back', icon: 'arrow-undo', tone: 'neutral' },
+  accept: { title: 'Request accepted', icon: 'checkmark', tone: 'info' },
+  decline: { title: 'Request declined', icon: 'remove', tone: 'warning' },
+  lapse: { title: 'Request can no longer be met', icon: 'remove', tone: 'warning' },
   publish_preliminary: { title: 'Preliminary report', icon: 'document-text', tone: 'info' },
   publish_part: { title: 'Part report ready', icon: 'document-text', tone: 'good' },
   publish: { title: 'Report ready', icon: 'document-text', tone: 'good' },
@@ -35,6 +43,7 @@ const EVENTS: Record<string, Look> = {
   resolve: { title: 'Marked as dealt with', icon: 'checkmark', tone: 'neutral' },
   reopen: { title: 'Marked as not dealt with', icon: 'arrow-undo', tone: 'neutral' },
   replace: { title: 'Re-collected', icon: 'repeat', tone: 'info' },
+  lose_redraw: { title: 'No longer on the new sample', icon: 'repeat', tone: 'warning' },
   remind: { title: 'Reminder sent', icon: 'notifications', tone: 'neutral' },
 } satisfies Record<SampleEvent['kind'], Look>;
 

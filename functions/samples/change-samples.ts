@@ -4,12 +4,15 @@ import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import type { CheckedActor } from '@/functions/core/operation';
 import { AppError } from '@/lib/errors';
+import type { LabSettings } from '@/lib/laboratory/settings';
 import type { Profile } from '@/lib/people/profile';
 import { applyChange, sampleAfter, type Change, type Changed } from '@/lib/samples/change';
 import type { Sample } from '@/lib/samples/sample';
+import type { SampleEvent } from '@/lib/samples/sample-event';
 
 import { notify, readAudience } from './notify';
 import { parseRequestReads, requestPaths, writeChange } from './records';
+import { planRejectedSample } from './redraws';
 import { updateReportAccess } from './report-access';
 
 export const SAMPLES_PER_COMMIT = 100;
@@ -18,11 +21,16 @@ export interface Plan {
   requestId: string;
   actor: CheckedActor;
   /** May read through the transaction. Null leaves the sample as it is; an AppError refuses it. */
-  decide(sample: Sample, now: number, tx: Transaction): Change | null | Promise<Change | null>;
+  decide(
+    sample: Sample,
+    now: number,
+    tx: Transaction,
+    lab: LabSettings
+  ): Change | null | Promise<Change | null>;
   /** Further changes, asked for until it gives none. Each has an event and news of its own. */
   andThen?(sample: Sample, now: number): Change | null;
   /** Writes that must land together with the change. It is called for each of its steps. */
-  alsoWrite?(tx: Transaction, before: Sample, after: Sample): void;
+  alsoWrite?(tx: Transaction, before: Sample, after: Sample, event: SampleEvent): void;
   /** Narrows who is notified. */
   tells?(user: Profile): boolean;
 }
@@ -60,12 +68,17 @@ async function changeGroup(tx: Transaction, ids: string[], read: DocumentSnapsho
       const sample = samples.get(id);
       if (!sample || !plan.actor.reaches(sample.clientAccountId)) throw sampleNotFound();
       const repeat = handled.has(id);
-      const change = repeat ? null : await plan.decide(sample, act.at, tx);
+      const change = repeat ? null : await plan.decide(sample, act.at, tx, lab);
       if (!change) {
         results.set(id, { sample, changed: repeat, told: 0 });
         continue;
       }
-      changes.push(...stepsOf(sample, change));
+      const steps = stepsOf(sample, change);
+      const rejected = await planRejectedSample(tx, sample, sampleAfter(steps));
+      changes.push(
+        ...steps,
+        ...(rejected ? applyChange(rejected.sample, rejected.change, act, lab) : [])
+      );
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
       results.set(id, error);
@@ -74,10 +87,10 @@ async function changeGroup(tx: Transaction, ids: string[], read: DocumentSnapsho
 
   const audience = (await readAudience(tx, changes)).filter(user => plan.tells?.(user) ?? true);
   for (const changed of changes) {
-    const { before, sample } = changed;
+    const { before, sample, event } = changed;
     writeChange(tx, changed);
     updateReportAccess(tx, before, sample);
-    plan.alsoWrite?.(tx, before, sample);
+    plan.alsoWrite?.(tx, before, sample, event);
     results.set(sample.id, { sample, changed: true, told: notify(tx, changed, audience) });
   }
   return results;

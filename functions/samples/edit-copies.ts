@@ -5,15 +5,16 @@ import { users } from '@/functions/core/records';
 import { AppError } from '@/lib/errors';
 import { versionOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
-import type { SampleEvent } from '@/lib/samples/sample-event';
+import { LINKING_KINDS, withCodeCorrected } from '@/lib/samples/sample-event';
 
-import { codeRef, readSamples, sampleRef } from './records';
+import { codeRef, readSameTube, readSamples, sampleRef } from './records';
+import { readRedraws } from './redraws';
 
 // A transaction reads before it writes, so each of these reads and then gives its writes.
 type Planner = (tx: Transaction, before: Sample, after: Sample) => Promise<() => void>;
 
-const eventsOfKind = async (tx: Transaction, sampleId: string, kind: SampleEvent['kind']) =>
-  (await tx.get(sampleRef(sampleId).collection('events').where('kind', '==', kind))).docs;
+const eventsOfKinds = async (tx: Transaction, sampleId: string, kinds: string[]) =>
+  (await tx.get(sampleRef(sampleId).collection('events').where('kind', 'in', kinds))).docs;
 
 /** A code under which a report went out is on paper somewhere, so it stays this sample's. */
 const planRegistry: Planner = async (tx, before, after) => {
@@ -28,22 +29,26 @@ const planRegistry: Planner = async (tx, before, after) => {
   };
 };
 
-const planLinks: Planner = async (tx, { replaces, replacedBy }, { id, code }) => {
-  const rejected = replaces && (await readSamples(tx, [replaces.id])).get(replaces.id);
-  const events = replaces ? await eventsOfKind(tx, replaces.id, 'replace') : [];
+/** The code is also on the sample that this one replaces, its redraws and those on its tube. */
+const planLinkedSamples: Planner = async (tx, before, { id, code }) => {
+  const linked = [
+    ...(await readSamples(tx, before.replaces ? [before.replaces.id] : [])).values(),
+    ...(await readRedraws(tx, id)),
+    ...(await readSameTube(tx, before)),
+  ];
+  const events = await Promise.all(linked.map(it => eventsOfKinds(tx, it.id, LINKING_KINDS)));
+  const naming = events.flat().filter(it => it.get('note') === before.code);
   return () => {
-    const updatedAt = serverTime();
-    if (replacedBy) tx.update(sampleRef(replacedBy.id), { replaces: { id, code }, updatedAt });
-    if (!rejected) return;
-    const naming = events.filter(event => event.get('note') === rejected.replacedBy?.code);
-    const timeline = rejected.timeline.map(event =>
-      naming.some(it => it.id === event.id) ? { ...event, note: code } : event
-    );
-    tx.update(sampleRef(rejected.id), {
-      ...toStored({ id: rejected.id, timeline }),
-      replacedBy: { id, code },
-      updatedAt,
-    });
+    for (const other of linked) {
+      const timeline = withCodeCorrected(other.timeline, before.code, code);
+      tx.update(sampleRef(other.id), {
+        ...toStored({ id: other.id, timeline }),
+        ...(other.replaces?.id === id && { replaces: { id, code } }),
+        ...(other.replacedBy?.id === id && { replacedBy: { id, code } }),
+        ...(other.followsId === id && { tubeLabel: code }),
+        updatedAt: serverTime(),
+      });
+    }
     for (const event of naming) tx.update(event.ref, { note: code });
   };
 };
@@ -62,7 +67,7 @@ const planNotifications: Planner = async (tx, { id, clientAccountId }, { code })
 };
 
 const planCollection: Planner = async (tx, { id }, { collectedAt }) => {
-  const events = await eventsOfKind(tx, id, 'register');
+  const events = await eventsOfKinds(tx, id, ['register']);
   return () =>
     events.forEach(({ ref }) => tx.update(ref, toStored({ id: ref.id, at: collectedAt })));
 };
@@ -70,7 +75,7 @@ const planCollection: Planner = async (tx, { id }, { collectedAt }) => {
 /** Keeps every other record of a sample's code and collection time true when they are corrected. */
 export const planCopies: Planner = async (tx, before, after) => {
   const planners = [
-    ...(before.code === after.code ? [] : [planRegistry, planLinks, planNotifications]),
+    ...(before.code === after.code ? [] : [planRegistry, planLinkedSamples, planNotifications]),
     ...(before.collectedAt === after.collectedAt ? [] : [planCollection]),
   ];
   const writes: (() => void)[] = [];

@@ -13,6 +13,7 @@ import {
 import { codeKey } from '@/lib/codes';
 import { LAB_SETTINGS_PATH, labSettingsSchema } from '@/lib/laboratory/settings';
 import type { Changed } from '@/lib/samples/change';
+import { idsOnSameTube } from '@/lib/samples/follow-on';
 import { sampleSchema, type Sample } from '@/lib/samples/sample';
 import type { TimelineEvent } from '@/lib/samples/sample-event';
 import { storedKeys } from '@/lib/samples/stored-keys';
@@ -31,6 +32,13 @@ const samplesIn = (documents: DocumentSnapshot[]) =>
 
 export const readSamples = async (reader: Reader, ids: string[]): Promise<Map<string, Sample>> =>
   samplesIn(await readPaths(reader, uniq(ids).map(samplePath)));
+
+/** The other samples on this one's tube. For most there are none, and nothing is read. */
+export async function readSameTube(reader: Reader, sample: Sample): Promise<Sample[]> {
+  const { followsId } = sample;
+  const first = (followsId && (await readSamples(reader, [followsId])).get(followsId)) || sample;
+  return [...(await readSamples(reader, idsOnSameTube(sample, first))).values()];
+}
 
 /** What a request reads first: the settings, each sample, and any event that it left there. */
 export const requestPaths = (ids: string[], requestId: string) => [

@@ -13,7 +13,7 @@ import { changeSample } from './change-samples';
 import { readMovedSample, writeMovedSample } from './moved-samples';
 import { notify, readUsers } from './notify';
 import { readAccounts } from './order';
-import { sampleRef } from './records';
+import { readSameTube, sampleRef } from './records';
 import { planLinks } from './replacement-links';
 
 /** Reads all that a move touches. Gives the sample's change, and the writes that go with it. */
@@ -28,7 +28,7 @@ async function planTransfer(tx: Transaction, sample: Sample, clientAccountId: st
     readUsers(tx, [from]),
     readMovedSample(tx, sample.id, clientAccountId),
   ]);
-  const { links, updates } = await planLinks(tx, sample, kept);
+  const { links, writeLinks } = await planLinks(tx, sample, kept);
   const record = readKnown(timelineEventSchema, events.docs);
   const change = transferSample(sample, record, { clientAccountId, kept, ...links });
 
@@ -61,7 +61,7 @@ async function planTransfer(tx: Transaction, sample: Sample, clientAccountId: st
     write() {
       leave();
       arrive();
-      for (const { ref, fields } of updates) tx.update(ref, fields);
+      writeLinks();
     },
   };
 }
@@ -70,16 +70,24 @@ export const transfer: Work<typeof sampleCalls.transfer> = async (input, actor) 
   const { requestId, sampleId, clientAccountId } = input;
   const checkAccount = await readAccounts([clientAccountId], actor);
   checkAccount(clientAccountId);
-  let plan: Awaited<ReturnType<typeof planTransfer>>;
 
-  await changeSample(sampleId, {
-    requestId,
-    actor,
-    async decide(sample, now, tx) {
-      if (sample.clientAccountId === clientAccountId) return null;
-      plan = await planTransfer(tx, sample, clientAccountId, now);
-      return plan.change;
-    },
-    alsoWrite: () => plan.write(),
-  });
+  function moveTo(accountId: string, id: string) {
+    let plan: Awaited<ReturnType<typeof planTransfer>>;
+    return changeSample(id, {
+      requestId,
+      actor,
+      async decide(sample, now, tx) {
+        if (sample.clientAccountId === accountId) return null;
+        plan = await planTransfer(tx, sample, accountId, now);
+        return plan.change;
+      },
+      alsoWrite(_tx, _before, _after, event) {
+        if (event.kind === 'transfer') plan.write();
+      },
+    });
+  }
+
+  const { sample } = await moveTo(clientAccountId, sampleId);
+  // One tube is one patient's, so its other samples go wherever this one is now.
+  for (const { id } of await readSameTube(db, sample)) await moveTo(sample.clientAccountId, id);
 };

@@ -33,6 +33,7 @@ const PILE_OF: Record<Outcome, Pile> = {
   reported: 'aside',
   on_hold: 'aside',
   rejected: 'aside',
+  cancelled: 'aside',
 };
 
 export function sortIntoPiles(scans: Scan[]): Record<Pile, Scan[]> {

@@ -8,7 +8,7 @@ import { inOrder, TIMELINE_LENGTH, type TimelineEvent } from './sample-event';
 /** What the laboratory did to the sample. Any other event is its own account's business. */
 const LABORATORY_STEPS = [
   ...['register', 'arrive', 'receive', 'hold', 'release', 'reject', 'edit'],
-  ...['reject_tests', 'cancel', 'cancel_tests'],
+  ...['reject_tests', 'cancel', 'cancel_tests', 'add_tests', 'follow_on', 'mark_urgent'],
   ...['publish_preliminary', 'publish_part', 'publish', 'correct_report', 'withdraw_report'],
 ];
 
@@ -35,7 +35,7 @@ type Told = Pick<Sample, 'timeline' | 'statusReason' | 'statusNote' | 'parts' | 
  * of events. Of its time in other accounts, only the laboratory's bare steps show.
  */
 export function accountView(
-  sample: Pick<Sample, 'statusReason' | 'parts' | 'tests'>,
+  sample: Pick<Sample, 'status' | 'statusReason' | 'parts' | 'tests'>,
   events: TimelineEvent[],
   accountId: string
 ): Told {
@@ -44,7 +44,9 @@ export function accountView(
     seen.filter(event => kinds.includes(event.kind) && event.version === version).at(-1);
   const reasonIn = (event: TimelineEvent | undefined, given: string | null) =>
     given && (event?.reason ?? withoutTyping(given));
-  const problem = last(['hold', 'reject', 'cancel']);
+  const problem = last(
+    sample.status === 'on_hold' ? ['hold'] : ['reject', 'reject_tests', 'cancel']
+  );
   return {
     timeline: seen.slice(-TIMELINE_LENGTH),
     statusReason: reasonIn(problem, sample.statusReason),

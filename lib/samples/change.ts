@@ -3,6 +3,7 @@ import type { LabSettings } from '@/lib/laboratory/settings';
 import { nextMove } from './moves';
 import type { News } from './news';
 import { codesOf, isDropped, orderTest, type MenuFacts, type OrderedTest } from './ordered-test';
+import { closeOvertaken } from './overtaken-requests';
 import { recallNews } from './recall-news';
 import { partOfTest } from './report-part';
 import { sampleSchema, type Registration, type Sample } from './sample';
@@ -43,13 +44,14 @@ function record(before: Sample, after: Sample, change: Omit<Change, 'set'>, act:
 
 /**
  * A change, followed by each move that it calls for: a release can receive the sample, and then
- * complete it. Each has its own event, and the last holds the sample as it ends up.
+ * complete it, and so close a request. Each has its own event, and the last holds the sample as it
+ * ends up.
  */
 export function applyChange(before: Sample, change: Change, act: Act, lab: LabSettings): Changed[] {
   const set = { ...before, ...change.set };
   const tests = set.tests.map(it => withDueTime(withResult(it, set), [before, set], act.at, lab));
   const changed = record(before, { ...set, tests, testCodes: codesOf(tests) }, change, act);
-  const next = nextMove(changed.sample, act.at);
+  const next = nextMove(changed.sample, act.at) ?? closeOvertaken(changed.sample);
   const then = { ...act, id: `${act.id}-then` };
   return [changed, ...(next ? applyChange(changed.sample, next, then, lab) : [])];
 }

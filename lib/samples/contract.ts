@@ -3,10 +3,12 @@ import { z } from 'zod';
 import { action, defineCalls, type Refusal } from '@/lib/contract';
 import { MAX_NOTE, MAX_REASON, id, optionalText, orNull, requiredText, time } from '@/lib/fields';
 
+import { REQUEST_KINDS } from './client-request';
 import { MOVES } from './moves';
 import { NOTIFICATION_KINDS } from './news';
+import { orderedTestSchema } from './ordered-test';
 import { HANDOVER_KINDS } from './report-part';
-import { registrationSchema, sampleDetailsSchema, type Sample } from './sample';
+import { MAX_TESTS, registrationSchema, sampleDetailsSchema, type Sample } from './sample';
 import { statusSchema } from './sample-event';
 import type { Scanned } from './scanned';
 
@@ -19,6 +21,18 @@ const batchOf = <Item extends z.ZodType>(item: Item) =>
 const request = z.object({ requestId: id });
 const aboutSample = request.extend({ sampleId: id });
 const version = z.number().int().positive();
+
+const aboutRequest = aboutSample.extend({ askId: id });
+const { testCodes } = sampleDetailsSchema.shape;
+const grounds = {
+  reason: requiredText(MAX_REASON, 'Give a reason.'),
+  note: optionalText(MAX_NOTE),
+};
+
+/** `followOn` is the sample that the tests went on, if the one asked about was already reported. */
+export interface Added {
+  followOn: Pick<Sample, 'id' | 'code'> | null;
+}
 
 export type Registered =
   /** `already`: this account has this code for this patient, as when a manifest comes twice. */
@@ -51,7 +65,12 @@ export const sampleCalls = defineCalls('samples', {
             id,
             seen: statusSchema,
             /** For a rejection: which tests. All the open ones, if left out. */
-            testCodes: sampleDetailsSchema.shape.testCodes.optional(),
+            testCodes: testCodes.optional(),
+            /** Those tests as the agent saw them. The rejection is refused if they now differ. */
+            seenTests: z
+              .array(orderedTestSchema.pick({ code: true, state: true }))
+              .max(MAX_TESTS)
+              .optional(),
           })
         ),
         reason: optionalText(MAX_REASON),
@@ -82,6 +101,24 @@ export const sampleCalls = defineCalls('samples', {
       onlyIfOpen: z.boolean().optional(),
     })
   ).returns<{ needsReportCheck: boolean }>(),
+
+  addTests: action('changeOrders', aboutSample.extend({ testCodes })).returns<Added>(),
+  cancelTests: action('changeOrders', aboutSample.extend({ testCodes, ...grounds })).returns(),
+  cancelSample: action('changeOrders', aboutSample.extend(grounds)).returns(),
+
+  /** A client's request. Its `requestId` is the `askId` by which it is answered or taken back. */
+  ask: action(
+    'askForChanges',
+    aboutSample
+      .extend({ kind: z.enum(REQUEST_KINDS), testCodes: testCodes.optional(), note: grounds.note })
+      .refine(it => (it.kind === 'urgent') === !it.testCodes, {
+        path: ['testCodes'],
+        message: 'Name tests to add or cancel them. Urgency is for the whole sample.',
+      })
+  ).returns(),
+  takeBackRequest: action('askForChanges', aboutRequest).returns(),
+  acceptRequest: action('changeOrders', aboutRequest).returns<Added>(),
+  declineRequest: action('changeOrders', aboutRequest.extend(grounds)).returns(),
 
   transfer: action('transferSamples', aboutSample.extend({ clientAccountId: id })).returns(),
 

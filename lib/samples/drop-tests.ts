@@ -2,6 +2,7 @@ import { AppError } from '@/lib/errors';
 import { countOf } from '@/lib/text';
 
 import type { Change } from './change';
+import { stands } from './critical';
 import { codesOf, isDropped, isOpen, type OrderedTest } from './ordered-test';
 import { testsOfPart } from './report-part';
 import type { Sample } from './sample';
@@ -16,10 +17,15 @@ const KINDS = {
   cancelled: { whole: 'cancel', some: 'cancel_tests', tone: 'warning' },
 } as const;
 
-function whyKept(test: OrderedTest, state: keyof typeof KINDS): string | null {
+/** Whether the client has been told anything of the test's result, even a critical value alone. */
+export const hasResult = ({ criticals }: Sample, test: OrderedTest) =>
+  (test.state !== 'pending' && !isDropped(test)) ||
+  criticals.some(it => it.testCode === test.code && stands(it));
+
+function whyKept(sample: Sample, test: OrderedTest, state: keyof typeof KINDS): string | null {
   if (isDropped(test)) return `is already ${test.state}`;
-  const hasResult = state === 'cancelled' ? test.state !== 'pending' : !isOpen(test);
-  return hasResult ? `has a result, so it cannot be ${state}` : null;
+  const tooLate = state === 'cancelled' ? hasResult(sample, test) : !isOpen(test);
+  return tooLate ? `has a result, so it cannot be ${state}` : null;
 }
 
 /**
@@ -37,7 +43,7 @@ export function dropTests(
     throw new AppError('conflict', `Every test of ${sample.code} has its result.`);
   }
   for (const test of dropped) {
-    const why = whyKept(test, state);
+    const why = whyKept(sample, test, state);
     if (why) throw new AppError('conflict', `${test.name} on ${sample.code} ${why}.`);
   }
   const tests = sample.tests.map(test =>
@@ -48,21 +54,31 @@ export function dropTests(
       ? { ...part, withdrawnReason: reason }
       : part
   );
-  const whole = tests.every(isDropped);
+  const noneLeft = tests.every(isDropped);
+  // A rejection that came before the last cancellation is what the client still has to act on.
+  const rejection = state === 'cancelled' && tests.find(test => test.state === 'rejected');
+  const ending = rejection || { reason, note };
+  const whole = noneLeft && !rejection;
   const { tone, ...kinds } = KINDS[state];
+  const always = state === 'cancelled' || parts.some(part => !sample.parts.includes(part));
   return {
     set: {
       tests,
       parts,
-      ...(state === 'rejected' && { resolved: false }),
-      ...(whole && { status: 'rejected', statusReason: reason, statusNote: note, heldAt: null }),
+      ...(state === 'rejected' && { resolved: false, remindedAt: null }),
+      ...(noneLeft && {
+        status: 'rejected',
+        statusReason: ending.reason,
+        statusNote: ending.note,
+        heldAt: null,
+      }),
     },
     event: { kind: whole ? kinds.whole : kinds.some, reason, note, testCodes: codesOf(dropped) },
     news: {
       kind: 'rejected',
       title: `${whole ? 'Sample' : countOf(dropped.length, 'test')} ${state}`,
       ...(tone && { tone }),
-      ...(parts.some(part => !sample.parts.includes(part)) && { always: true }),
+      ...(always && { always }),
     },
   };
 }

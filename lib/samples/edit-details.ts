@@ -2,8 +2,9 @@ import { AppError } from '@/lib/errors';
 import { formatMoment } from '@/lib/time';
 
 import type { Change } from './change';
+import { hasResult } from './drop-tests';
 import { reportAttention } from './handovers';
-import { legalMoves } from './moves';
+import { isFinished } from './moves';
 import type { News } from './news';
 import { isDropped, type OrderedTest } from './ordered-test';
 import { patientInWords } from './patient-details';
@@ -51,14 +52,25 @@ export function newsOfEdit(before: Sample, after: Sample): News | undefined {
     : { kind: 'received', title, tone: 'warning', always: true };
 }
 
-/** A correction is for a test that was mistyped. It never makes or unmakes a result. */
+/** Why a correction cannot take this test away, or null. It is only for one that was mistyped. */
+export function whyItStays(sample: Sample, test: OrderedTest): string | null {
+  if (isDropped(test)) return `was ${test.state}`;
+  if (hasResult(sample, test)) return 'has a result';
+  return test.addedAt === null ? null : 'was added later';
+}
+
 function checkTests(sample: Sample, tests: OrderedTest[]) {
-  const removed = sample.tests.find(test => test.state !== 'pending' && !tests.includes(test));
-  const finished = legalMoves(sample.status).length === 0;
-  const message = removed
-    ? `${removed.name} ${isDropped(removed) ? `was ${removed.state}` : 'has a result'}, so it stays on this sample.`
-    : finished && tests.length > sample.tests.length && 'This sample is closed to more tests.';
-  if (message) throw new AppError('invalid', message, 'testCodes');
+  const refusal = (message: string) => new AppError('invalid', message, 'testCodes');
+  for (const test of sample.tests.filter(it => !tests.includes(it))) {
+    const why = whyItStays(sample, test);
+    if (why) throw refusal(`${test.name} ${why}, so a correction cannot remove it.`);
+  }
+  if (isFinished(sample) && tests.some(test => !sample.tests.includes(test))) {
+    throw refusal('This sample is finished, so a correction cannot change its tests.');
+  }
+  if (!isFinished(sample) && tests.every(isDropped)) {
+    throw refusal('No test would be left to run. Cancel the last one instead.');
+  }
 }
 
 export function editDetails(

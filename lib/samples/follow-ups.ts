@@ -1,9 +1,10 @@
 import { AppError } from '@/lib/errors';
+import { countOf } from '@/lib/text';
 import { MINUTE } from '@/lib/time';
 
 import type { Change } from './change';
 import type { NotificationKind } from './news';
-import { testsToRedraw } from './ordered-test';
+import { codesOf, namesOf, testsToRedraw } from './ordered-test';
 import type { Sample } from './sample';
 
 function checkRejected({ code, tests }: Sample) {
@@ -35,13 +36,27 @@ export function replaceSample(sample: Sample, replacement: Sample): Change {
     throw new AppError('invalid', `${sample.code} belongs to another account.`, 'clientAccountId');
   }
   const { id, code } = replacement;
-  const redrawn = testsToRedraw(sample);
-  const tests = sample.tests.map(it => (redrawn.includes(it) ? { ...it, redrawId: id } : it));
+  const wanted = testsToRedraw(sample);
+  const redrawn = wanted.filter(test => replacement.testCodes.includes(test.code));
+  if (redrawn.length === 0) {
+    const message = `A redraw needs at least one of the rejected tests: ${namesOf(wanted)}.`;
+    throw new AppError('invalid', message, 'testCodes');
+  }
   return {
-    set: { tests, resolved: true, replacedBy: { id, code } },
-    event: { kind: 'replace', note: code },
+    set: {
+      tests: sample.tests.map(it => (redrawn.includes(it) ? { ...it, redrawId: id } : it)),
+      resolved: sample.resolved || redrawn.length === wanted.length,
+      replacedBy: { id, code },
+    },
+    event: { kind: 'replace', note: code, testCodes: codesOf(redrawn) },
   };
 }
+
+/** What the laboratory is waiting on the client for, most pressing first. */
+export const openProblems = (sample: Sample): NotificationKind[] => [
+  ...(sample.status === 'on_hold' ? (['on_hold'] as const) : []),
+  ...(testsToRedraw(sample).length > 0 && !sample.resolved ? (['rejected'] as const) : []),
+];
 
 const REMINDER_GAP = 5 * MINUTE;
 
@@ -49,9 +64,10 @@ export function remindOfProblem(sample: Sample, kind: NotificationKind, now: num
   if (sample.remindedAt !== null && now - sample.remindedAt < REMINDER_GAP) {
     throw new AppError('conflict', 'The client was reminded a moment ago.');
   }
-  if (sample.attention !== kind) {
+  if (!openProblems(sample).includes(kind)) {
     throw new AppError('conflict', `${sample.code} no longer has this problem.`);
   }
-  const title = `Reminder: sample ${kind === 'on_hold' ? 'on hold' : 'rejected'}`;
+  const what = sample.status === kind ? 'sample' : countOf(testsToRedraw(sample).length, 'test');
+  const title = `Reminder: ${what} ${kind === 'on_hold' ? 'on hold' : 'rejected'}`;
   return { set: { remindedAt: now }, event: { kind: 'remind' }, news: { kind, title } };
 }

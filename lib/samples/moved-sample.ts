@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
 
 import { time } from '@/lib/fields';
@@ -12,10 +14,12 @@ import { sampleSchema, type Sample } from './sample';
  * the patient's name. The sample takes these up again if it comes back.
  */
 export const movedSampleSchema = sampleSchema
-  .pick({ clientAccountId: true, code: true, resolved: true, replaces: true, replacedBy: true })
+  .pick({ clientAccountId: true, code: true, resolved: true, replaces: true, requests: true })
   .extend({
     id: z.string(),
     sampleId: z.string(),
+    /** The samples that the account drew to replace it. */
+    redrawIds: z.array(z.string()).default([]),
     /** Null once it has come back. */
     movedAt: time.nullable(),
     handovers: z.array(handoverSchema),
@@ -46,6 +50,7 @@ export const leftBehind = (sample: Sample, now: number): MovedSample =>
     ...handoversKept(sample.parts),
     id: movedSampleId(sample.id, sample.clientAccountId),
     sampleId: sample.id,
+    redrawIds: uniq(compact([...sample.tests.map(it => it.redrawId), sample.replacedBy?.id])),
     movedAt: now,
     updatedAt: now,
   });

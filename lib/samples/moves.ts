@@ -1,11 +1,13 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+
 import { AppError } from '@/lib/errors';
 
 import type { Change } from './change';
 import { dropTests } from './drop-tests';
 import type { News } from './news';
-import { isDropped, isOpen, testsWithCodes } from './ordered-test';
+import { isOpen, testsWithCodes, type OrderedTest } from './ordered-test';
 import type { Sample } from './sample';
-import { STATUS_LABELS, type Status } from './sample-event';
+import { statusLabel, type Status } from './sample-event';
 
 interface MoveRule {
   from: Status[];
@@ -70,7 +72,18 @@ export const MOVES: Record<Move, MoveRule> = {
 export const legalMoves = (status: Status): Move[] =>
   (Object.keys(MOVES) as Move[]).filter(move => MOVES[move].from.includes(status));
 
-const statusWords = (sample: Sample) => `“${STATUS_LABELS[sample.status]}”`;
+/** Report ready and Rejected are final. */
+export const isFinished = ({ status }: Pick<Sample, 'status'>) => legalMoves(status).length === 0;
+
+const statusWords = (sample: Sample) => `“${statusLabel(sample)}”`;
+
+type SeenTest = Pick<OrderedTest, 'code' | 'state'>;
+
+export const asSeen = (tests: SeenTest[]) => tests.map(({ code, state }) => ({ code, state }));
+
+/** The tests that a rejection takes: these, or else all the open ones. */
+export const testsToReject = (sample: Sample, testCodes?: string[]) =>
+  testCodes ? testsWithCodes(sample, testCodes) : sample.tests.filter(isOpen);
 
 export interface MoveRequest {
   move: Move;
@@ -80,6 +93,8 @@ export interface MoveRequest {
   note?: string | null;
   /** For a rejection: which tests. All the open ones, if left out. */
   testCodes?: string[];
+  /** Those tests as the agent saw them. */
+  seenTests?: SeenTest[];
 }
 
 export function moveSample(sample: Sample, request: MoveRequest, now: number): Change {
@@ -96,8 +111,11 @@ export function moveSample(sample: Sample, request: MoveRequest, now: number): C
   const reason = (rule.needsReason && request.reason?.trim()) || null;
   if (rule.needsReason && !reason) throw new AppError('invalid', 'Give a reason.', 'reason');
   if (move === 'reject' && reason) {
-    const { testCodes } = request;
-    const tests = testCodes ? testsWithCodes(sample, testCodes) : sample.tests.filter(isOpen);
+    const tests = testsToReject(sample, request.testCodes);
+    if (!isEqual(asSeen(request.seenTests ?? tests), asSeen(tests))) {
+      const message = `The tests of ${sample.code} have just changed. Look again before you reject.`;
+      throw new AppError('conflict', message);
+    }
     return dropTests(sample, tests, 'rejected', { reason, note }, now);
   }
   return {
@@ -123,15 +141,6 @@ export function recordArrival(sample: Sample, now: number): Change | null {
 /** The move that a sample makes by itself, since its status only sums up its tube and its tests. */
 export function nextMove(sample: Sample, now: number): Change | null {
   const { status, tests } = sample;
-  if (legalMoves(status).includes('reject') && tests.every(isDropped)) {
-    const { reason = null, note = null } = tests.at(-1) ?? {};
-    const { set, news } = MOVES.reject;
-    return {
-      set: { ...set(sample, now), statusReason: reason, statusNote: note, heldAt: null },
-      event: { kind: 'reject', reason, note },
-      news,
-    };
-  }
   // A hold can only go back to the status before it, so a tube that came meanwhile takes two moves.
   if (sample.arrivedOnHold) return recordArrival(sample, now);
   if (status !== 'received' || tests.some(isOpen)) return null;

@@ -26,6 +26,19 @@ export const REASONS = {
 
 export const WITHDRAWAL_REASONS = ['Wrong patient', 'Wrong result', 'Report incomplete'];
 
+export const AT_CLIENTS_REQUEST = "Client's request";
+
+export const CANCEL_REASONS = {
+  tests: [AT_CLIENTS_REQUEST, 'Ordered by mistake', 'Ordered twice', 'Test not available'],
+  sample: ['Registered by mistake', 'Registered twice', 'Wrong patient', AT_CLIENTS_REQUEST],
+};
+
+export const DECLINE_REASONS = {
+  add: ['Not enough sample left', 'Sample is too old', 'Needs another tube', 'Test not available'],
+  cancel: ['Testing has begun', 'Sent to another laboratory'],
+  urgent: ['It cannot be done sooner', 'Already being run'],
+};
+
 export const NO_LONGER_MATCHES = "It does not match the patient's corrected details";
 
 /** Whether these are the app's own words, which nobody typed. */
@@ -33,6 +46,7 @@ export const isListedReason = (reason: string): boolean =>
   [
     ...Object.values(REASONS).flatMap(Object.keys),
     ...WITHDRAWAL_REASONS,
+    ...Object.values(CANCEL_REASONS).flat(),
     NO_LONGER_MATCHES,
   ].includes(reason);
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { time } from '@/lib/fields';
 
+import { isCancelled, type OrderedTest } from './ordered-test';
 import { HANDOVER_KINDS } from './report-part';
 
 export const STATUSES = ['collected', 'received', 'report_ready', 'rejected', 'on_hold'] as const;
@@ -17,6 +18,9 @@ export const STATUS_LABELS: Record<Status, string> = {
   on_hold: 'On hold',
 };
 
+export const statusLabel = (sample: { status: Status; tests: OrderedTest[] }): string =>
+  isCancelled(sample) ? 'Cancelled' : STATUS_LABELS[sample.status];
+
 export const sampleEventSchema = z.object({
   /** The id of the request that caused it, so that a repeat is recognised. */
   id: z.string(),
@@ -30,6 +34,14 @@ export const sampleEventSchema = z.object({
     'reject_tests',
     'cancel',
     'cancel_tests',
+    'add_tests',
+    'follow_on',
+    'mark_urgent',
+    'ask',
+    'take_back',
+    'accept',
+    'decline',
+    'lapse',
     'publish_preliminary',
     'publish_part',
     'publish',
@@ -47,6 +59,7 @@ export const sampleEventSchema = z.object({
     'resolve',
     'reopen',
     'replace',
+    'lose_redraw',
     'remind',
   ]),
   /** The sample's status after the event. */
@@ -60,6 +73,8 @@ export const sampleEventSchema = z.object({
   version: z.number().optional(),
   /** The tests that it was about. */
   testCodes: z.array(z.string()).optional(),
+  /** What it was about in words, where that need not be the sample's own tests. */
+  about: z.string().optional(),
   /** The number that the phone showed for a send. */
   mobile: z.string().optional(),
   /** The PDF did not prove whose report it is, and the agent vouched for it. */
@@ -69,7 +84,7 @@ export const sampleEventSchema = z.object({
 
 export type SampleEvent = z.infer<typeof sampleEventSchema>;
 
-const { version, testCodes, mobile, edits } = sampleEventSchema.shape;
+const { version, testCodes, about, mobile, edits } = sampleEventSchema.shape;
 
 /**
  * An event as its sample carries it, for display. It may be of a kind that a later version added,
@@ -83,6 +98,7 @@ export const timelineEventSchema = sampleEventSchema.loose().extend({
   actorId: z.string().catch(''),
   version: version.catch(undefined),
   testCodes: testCodes.catch(undefined),
+  about: about.catch(undefined),
   mobile: mobile.catch(undefined),
   edits: edits.catch(undefined),
 });
@@ -90,6 +106,14 @@ export const timelineEventSchema = sampleEventSchema.loose().extend({
 export type TimelineEvent = z.infer<typeof timelineEventSchema>;
 
 export const TIMELINE_LENGTH = 100;
+
+/** The note of one of these is the code of another sample. */
+export const LINKING_KINDS = ['replace', 'follow_on'];
+
+export const withCodeCorrected = (events: TimelineEvent[], from: string, to: string) =>
+  events.map(it =>
+    LINKING_KINDS.includes(it.kind) && it.note === from ? { ...it, note: to } : it
+  );
 
 /** As they happened, which is not always as they were recorded. */
 export const inOrder = (events: TimelineEvent[]): TimelineEvent[] =>

@@ -19,7 +19,7 @@ export const sampleSchema = z.object({
   clientAccountId: z.string(),
   code: z.string(),
   ...storedDetails,
-  /** How often the details were corrected, so that one correction does not undo another. */
+  /** How often the details have changed, so that a correction undoes nothing unseen. */
   detailsVersion: z.number().default(0),
   testCodes: z.array(z.string()),
   tests: z.array(orderedTestSchema),
@@ -41,7 +41,13 @@ export const sampleSchema = z.object({
   resolved: z.boolean().default(false),
   remindedAt: orNull(time),
   replaces: orNull(sampleLink),
+  /** Its latest redraw. Each rejected test names its own. */
   replacedBy: orNull(sampleLink),
+  /** On a follow-on, which holds tests that were added after a report: the code on its tube. */
+  tubeLabel: orNull(z.string()),
+  /** On a follow-on: the sample that its tube came as, which lists them all in `followOnIds`. */
+  followsId: orNull(z.string()),
+  followOnIds: z.array(z.string()).default([]),
   /** It came from another account, so the rules leave its full record of events to staff. */
   transferred: z.boolean().default(false),
   /** The latest events again, so that Sample Detail opens at once and offline. For display only. */

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { DAY } from '@/lib/time';
 
 import { testSummary } from './describe';
+import { isCancelled } from './ordered-test';
 import { ageAndSex } from './patient';
 import type { Sample } from './sample';
 
@@ -22,7 +23,15 @@ export const scannedSchema = z.discriminatedUnion('outcome', [
   /** No sample has the code, but these have one like it. Nothing was received. */
   z.object({ outcome: z.literal('similar'), offers: z.array(tubeSchema) }),
   tubeSchema.extend({
-    outcome: z.enum(['received', 'already', 'long_ago', 'reported', 'on_hold', 'rejected']),
+    outcome: z.enum([
+      'received',
+      'already',
+      'long_ago',
+      'reported',
+      'on_hold',
+      'rejected',
+      'cancelled',
+    ]),
   }),
 ]);
 
@@ -39,7 +48,9 @@ export const tubeOf = (sample: Sample): Tube => ({
 });
 
 /** A sample that came days ago cannot be in today's box, so its label may have been used again. */
-export function scanOutcome({ status, receivedAt }: Sample, byThisScan: boolean, now: number) {
+export function scanOutcome(sample: Sample, byThisScan: boolean, now: number) {
+  const { status, receivedAt } = sample;
+  if (isCancelled(sample)) return 'cancelled';
   if (status === 'on_hold' || status === 'rejected') return status;
   if (byThisScan) return 'received';
   if (status === 'report_ready') return 'reported';

@@ -4,10 +4,13 @@ import { criticalsForNewAccount } from './critical';
 import { reportAttention } from './handovers';
 import { partsFor, type MovedSample } from './moved-sample';
 import { CRITICAL_NEWS, type News } from './news';
+import { redrawLinks } from './redraws';
 import type { Sample } from './sample';
-import { STATUS_LABELS, type TimelineEvent } from './sample-event';
+import { statusLabel, type TimelineEvent } from './sample-event';
 
-export interface Destination extends Pick<Sample, 'clientAccountId' | 'replaces' | 'replacedBy'> {
+export interface Destination extends Pick<Sample, 'clientAccountId' | 'replaces'> {
+  /** The sample's redraws that are in that account. */
+  redraws: Sample[];
   /** What the account kept, if it has had the sample before. */
   kept: MovedSample | null;
 }
@@ -16,7 +19,7 @@ export interface Destination extends Pick<Sample, 'clientAccountId' | 'replaces'
 function stateOnArriving(sample: Sample): string {
   if (sample.awaitsCorrection) return 'report withdrawn';
   if (reportAttention(sample) === 'resend') return 'send the report again';
-  return STATUS_LABELS[sample.status].toLowerCase();
+  return statusLabel(sample).toLowerCase();
 }
 
 function newsOfArriving(sample: Sample, back: boolean): News | undefined {
@@ -30,11 +33,12 @@ function newsOfArriving(sample: Sample, back: boolean): News | undefined {
 
 /** An account gets nothing that was another's, and all that was its own. `events` is the full record. */
 export function transferSample(sample: Sample, events: TimelineEvent[], to: Destination): Change {
-  const { kept, ...fields } = to;
+  const { kept, redraws, ...fields } = to;
   const closed = events.map(event => ({ formerAccountId: sample.clientAccountId, ...event }));
   const view = accountView(sample, closed, to.clientAccountId);
   const parts = partsFor(view.parts, kept);
   const criticals = criticalsForNewAccount(sample.criticals);
+  const resolved = kept?.resolved ?? false;
   return {
     set: {
       ...fields,
@@ -42,7 +46,8 @@ export function transferSample(sample: Sample, events: TimelineEvent[], to: Dest
       parts,
       criticals,
       transferred: true,
-      resolved: kept?.resolved ?? false,
+      ...redrawLinks({ ...sample, tests: view.tests, resolved }, redraws),
+      requests: kept?.requests ?? [],
       remindedAt: null,
     },
     event: { kind: 'transfer' },

@@ -34,6 +34,7 @@ export const SAMPLE_VIEWS = {
   resend: () => newest(['attention', '==', 'resend']),
   toSend: () => newest(['toSend', '==', true]),
   withdrawn: () => newest(['awaitsCorrection', '==', true]),
+  requests: () => ({ where: [['askedAt', '>', 0]], orderBy: [['askedAt', 'asc']] }),
   awaited: () => queue('collected'),
   inLab: () => queue('received'),
   notArrived: now => ({ ...queue('collected'), upTo: now }),
@@ -46,6 +47,13 @@ export const SAMPLE_VIEWS = {
 } satisfies Record<string, (now: number) => View<Sample>>;
 
 export type SampleViewName = keyof typeof SAMPLE_VIEWS;
+
+/** A queue as two ranked views, so that an urgent sample leads it however far down it would be. */
+export const urgentFirst = (view: View<Sample>): View<Sample>[] =>
+  [true, false].map(urgent => ({
+    ...view,
+    where: [...(view.where ?? []), ['urgent', '==', urgent]],
+  }));
 
 export function sampleWithCode(typed: string): View<Sample> {
   const code = sampleCodeSchema.safeParse(typed).data ?? null;

@@ -3,6 +3,7 @@ import { pickBy } from 'es-toolkit/object/pickBy';
 
 import { codeClash } from '@/lib/samples/code-clash';
 import type { CodeHolder } from '@/lib/samples/contract';
+import { isCancelled, isDropped } from '@/lib/samples/ordered-test';
 import { patientInWords, patientOf } from '@/lib/samples/patient-details';
 import type { Sample, SampleDetails } from '@/lib/samples/sample';
 import { inRowOrder, type Problem } from '@/lib/tables';
@@ -54,7 +55,8 @@ function compare(
     ...pickBy(given, (value, field) => value !== null && !isSame(value, stored[field])),
   };
   const added = tests.filter(({ code }) => !sample.testCodes.includes(code));
-  const missing = sample.tests.filter(({ code }) => !registration.testCodes.includes(code));
+  const isListed = ({ code }: { code: string }) => registration.testCodes.includes(code);
+  const missing = sample.tests.filter(test => !isListed(test) && !isDropped(test));
 
   const before = patientInWords(stored);
   const changes = Object.entries(patientInWords(patient))
@@ -63,6 +65,9 @@ function compare(
   if (added.length > 0) changes.unshift(`Adds ${namesOf(added)}`);
 
   const kept = missing.length > 0 ? [`Not in the file, and kept: ${namesOf(missing)}`] : [];
+  for (const { name, state } of sample.tests.filter(isListed).filter(isDropped)) {
+    kept.push(`In the file, but stays ${state}: ${name}`);
+  }
   const [own, written] = [sample, registration].map(it => formatClock(it.collectedAt));
   if (states.clock && own !== written)
     kept.push(`Stays collected at ${own}; the file says ${written}`);
@@ -78,9 +83,11 @@ function clashWith({ registration, states }: ManifestSample, { sample, changes }
   if (states.day && !isSameDay(collectedAt, registration.collectedAt)) {
     return `${code} is this patient’s sample of ${formatDate(collectedAt, registration.collectedAt)}. A new tube needs a new code.`;
   }
-  if (status === 'rejected') return `${code} was rejected. A new tube needs a new code.`;
+  if (status === 'rejected') {
+    return `${code} was ${isCancelled(sample) ? 'cancelled' : status}. A new tube needs a new code.`;
+  }
   return status === 'report_ready' && changes.length > 0
-    ? `${code} is already reported, so this is not applied: ${changes.join('; ')}. Register a new sample, or correct this one on its own page.`
+    ? `${code} is already reported, so this is not applied: ${changes.join('; ')}. Open the sample to add a test or to correct it.`
     : null;
 }
 

@@ -13,7 +13,7 @@ const moveTo = (sample, clientAccountId, kept = null) =>
     clientAccountId,
     kept,
     replaces: null,
-    replacedBy: null,
+    redraws: [],
   });
 const withNewMobile = sample =>
   changed(sample, { set: { patientMobile: '+919123456789' }, event: { kind: 'edit' } });

@@ -123,6 +123,6 @@ test('a rejection that was dealt with, moved and moved back is off the list agai
 });
 
 test('the links that a move cut wait for the sample to come back', async () => {
-  expect(await kept('LEFT-1', 'a')).toMatchObject({ resolved: true, replacedBy: { id: 'NEW-1' } });
+  expect(await kept('LEFT-1', 'a')).toMatchObject({ resolved: true, redrawIds: ['NEW-1'] });
   expect(await kept('NEW-2', 'a')).toMatchObject({ replaces: { id: 'STAYED-2' } });
 });
