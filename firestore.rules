@@ -238,7 +238,7 @@ service cloud.firestore {
 
       function mayWriteTo(account) {
         return hasStaffRole()
-          ? exists(/databases/$(database)/documents/clientAccounts/$(account))
+          ? record('clientAccounts', account).active == true
           : account == accountId();
       }
 
@@ -251,6 +251,14 @@ service cloud.firestore {
 
     match /threads/{id} {
       allow read: if staffOrOwnAccount();
+    }
+
+    match /savedReplies/{id} {
+      allow read: if isStaff();
+    }
+
+    match /labNotices/{id} {
+      allow read: if signedIn();
     }
 
     match /calls/{id} {

@@ -8,11 +8,12 @@ import { CallLayer } from '@/components/calls/CallLayer';
 import { FormatGapScreen } from '@/components/migration/FormatGapScreen';
 import { FeedbackLayer } from '@/components/modals/FeedbackLayer';
 import { ToastClocks } from '@/components/modals/ToastClocks';
+import { NewsStrip } from '@/components/modals/Toasts';
 import { CrashScreen } from '@/components/shell/CrashScreen';
 import { NAVIGATOR_DEFAULTS } from '@/components/shell/navigator-defaults';
 import { Providers } from '@/components/shell/Providers';
 import { SessionToasts } from '@/components/shell/SessionToasts';
-import { UnderHeader } from '@/components/ui/Screen';
+import { AboveFooter, UnderHeader } from '@/components/ui/Screen';
 import { useApp, useSessionState } from '@/contexts/AppContext';
 import { useNotificationTaps } from '@/hooks/notifications/useNotificationTaps';
 import { useAppFonts } from '@/hooks/useAppFonts';
@@ -24,6 +25,7 @@ preventAutoHideAsync();
 export const ErrorBoundary = CrashScreen;
 
 const CALL_BAR = <CallBar />;
+const NEWS_STRIP = <NewsStrip />;
 
 /** One guard for each role's folder. The rules and functions stand behind it. */
 function Routes({ role }: { role?: Role }) {
@@ -60,7 +62,9 @@ export default function RootLayout() {
     <Providers>
       <StatusBar style="auto" />
       <UnderHeader value={CALL_BAR}>
-        {formatGap ? <FormatGapScreen gap={formatGap} /> : <Routes role={session?.user.role} />}
+        <AboveFooter value={NEWS_STRIP}>
+          {formatGap ? <FormatGapScreen gap={formatGap} /> : <Routes role={session?.user.role} />}
+        </AboveFooter>
       </UnderHeader>
       {session && <SessionToasts />}
       {session && <CallLayer />}

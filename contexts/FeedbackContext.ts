@@ -10,6 +10,8 @@ export interface Toast {
   title: string;
   body?: string;
   tone?: Tone;
+  /** It came unasked, so it takes a strip of its own and covers nothing. */
+  news?: boolean;
   onPress?(): void;
 }
 

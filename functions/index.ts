@@ -1,6 +1,7 @@
 export * from './calls';
 export * from './chat';
 export * from './deletion';
+export { labNotice } from './laboratory/notice';
 export * from './media';
 export * from './menu';
 export * from './notifications';

@@ -21,12 +21,14 @@ const AGENT = [
   'withdrawReports',
   'raiseCriticals',
   'manageClients',
+  'workInbox',
 ] as const;
 const ADMIN = [
   ...AGENT,
   'manageStaff',
   'setDiscountCaps',
   'editMenu',
+  'postNotices',
   'changeLetterhead',
   'processDeletions',
 ] as const;

@@ -15,6 +15,7 @@ const SUBJECTS: Option<Subject>[] = [
   { value: 'account', label: 'Accounts' },
   { value: 'user', label: 'Users' },
   { value: 'deletion', label: 'Deletions' },
+  { value: 'notice', label: 'Notices' },
   { value: 'menu', label: 'Menu' },
   { value: 'letterhead', label: 'Letterhead' },
 ];

@@ -10,7 +10,7 @@ import { useIsStaff } from '@/hooks/people/usePeople';
 import { useLabContact } from '@/hooks/useLabContact';
 import type { CallView } from '@/lib/calls/view';
 import type { AppError } from '@/lib/errors';
-import { threadsInView } from '@/services/chat/notices';
+import { isThreadInView } from '@/services/chat/notices';
 
 import { CallStage } from './CallStage';
 import { CornerButton } from './Controls';
@@ -51,8 +51,7 @@ export function CallFailure({ call: { clientAccountId, peerId }, failure }: Prop
 
   function openChat() {
     dismiss();
-    const inView = [...threadsInView(session)].some(it => it.accountId === clientAccountId);
-    if (!inView) router.push(`/thread/${clientAccountId}`);
+    if (!isThreadInView(session, clientAccountId)) router.push(`/thread/${clientAccountId}`);
   }
 
   return (

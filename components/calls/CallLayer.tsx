@@ -7,6 +7,7 @@ import { useSignal } from '@/hooks/useSignal';
 import { wasHungUp } from '@/lib/calls/view';
 
 import { CallFailure } from './CallFailure';
+import { CallTaken } from './CallTaken';
 import { InCall } from './InCall';
 
 /** How long "Call ended" stays on screen. */
@@ -45,7 +46,11 @@ export function CallLayer() {
   if (call?.ending && !wasHungUp(call.ending)) {
     return (
       <Cover onBack={line.dismiss}>
-        <CallFailure call={call} failure={call.ending} />
+        {call.takenBy ? (
+          <CallTaken call={call} takenBy={call.takenBy} />
+        ) : (
+          <CallFailure call={call} failure={call.ending} />
+        )}
       </Cover>
     );
   }

@@ -1,23 +1,26 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { useDraft } from '@/hooks/chat/useDraft';
+import { useTeamDraft } from '@/hooks/chat/useTeamDraft';
 
 import { AttachSheet, type AttachMenu } from './AttachSheet';
 import { DraftField } from './DraftField';
+import { SavedRepliesButton } from './SavedReplies';
 
 export function Composer({ accountId }: { accountId: string }) {
-  const draft = useDraft(accountId);
+  const draft = useTeamDraft(accountId);
   const [menu, setMenu] = useState<AttachMenu | null>(null);
   return (
-    <>
+    <View className="gap-2" onFocus={draft.onOpen}>
       <DraftField
         draft={draft}
         label="Message"
         sendLabel="Send"
-        onSend={draft.text.trim() || draft.sampleCode ? draft.send : null}
+        onSend={draft.text.trim() || draft.sampleCode ? draft.sendText : null}
         buttons={
           <>
+            {!draft.text && <SavedRepliesButton accountId={accountId} />}
             <IconButton
               icon="attach"
               label="Attach a file or sample"
@@ -37,6 +40,6 @@ export function Composer({ accountId }: { accountId: string }) {
         }
       />
       {menu && <AttachSheet menu={menu} draft={draft} onClose={() => setMenu(null)} />}
-    </>
+    </View>
   );
 }

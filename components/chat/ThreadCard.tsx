@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
-import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { Bone } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/contexts/AppContext';
@@ -11,51 +10,50 @@ import { useThread } from '@/hooks/chat/useThreads';
 import { useAccount, useName } from '@/hooks/people/usePeople';
 import { useNow } from '@/hooks/useNow';
 import type { Thread } from '@/lib/chat/thread';
-import { formatAgo, formatSpan, MINUTE } from '@/lib/time';
+import { formatAgo } from '@/lib/time';
 
-const LONG_WAIT = 30 * MINUTE;
+import { Standing, WaitingFor, WhoHasIt } from './ThreadStanding';
 
-function LatestMessage({ thread }: { thread: Thread }) {
-  const { preview, lastSenderId, askedAt, unread } = thread;
-  const { count } = unread.support;
-  const name = useName(lastSenderId);
-  const sender = lastSenderId === useSession().user.id ? 'You' : name;
-  const now = useNow();
+function UnreadMark({ count }: { count: number }) {
   return (
-    <>
-      <View className="flex-row items-center gap-3">
-        <Text color={count > 0 ? 'ink' : 'muted'} numberOfLines={2} className="flex-1">
-          {sender ? `${sender}: ${preview}` : preview}
-        </Text>
-        {count > 0 && (
-          <View role="img" aria-label={`${count} unread`}>
-            <Badge count={count} />
-          </View>
-        )}
-      </View>
-      {askedAt !== null && (
-        <View className="mt-1 flex-row">
-          <Chip
-            icon="time"
-            tone={now - askedAt >= LONG_WAIT ? 'warning' : 'info'}
-            label={`Waiting ${formatSpan(now - askedAt)}`}
-          />
-        </View>
+    <View role="img" aria-label={count > 0 ? `${count} unread` : 'Marked unread'}>
+      {count > 0 ? (
+        <Badge count={count} />
+      ) : (
+        <View className="m-1 h-3 w-3 rounded-full bg-action" />
       )}
-    </>
+    </View>
   );
 }
 
-/** An account in the Inbox. A search also finds those that have no thread yet. */
-export function ThreadCard({ accountId }: { accountId: string }) {
+function LatestMessage({ thread }: { thread: Thread }) {
+  const { preview, lastSenderId, awaitingRead, unread } = thread;
+  const name = useName(lastSenderId);
+  const sender = lastSenderId === useSession().user.id ? 'You' : name;
+  return (
+    <View className="flex-row items-center gap-3">
+      <Text color={awaitingRead ? 'ink' : 'muted'} numberOfLines={1} className="flex-1">
+        {sender ? `${sender}: ${preview}` : preview}
+      </Text>
+      {awaitingRead && <UnreadMark count={unread.support.count} />}
+    </View>
+  );
+}
+
+/** An account's row in the Inbox. A search also finds those that have no thread yet. */
+export const ThreadCard = memo(function ThreadCard({ accountId }: { accountId: string }) {
   const account = useAccount(accountId);
   const { row: thread, loading, error } = useThread(accountId);
   const now = useNow();
   return (
-    <Card onPress={() => router.push(`/thread/${accountId}`)} className="gap-1">
+    <Pressable
+      role="button"
+      onPress={() => router.push(`/thread/${accountId}`)}
+      className="min-h-11 gap-px py-1.5 active:opacity-60"
+    >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        {account.loading ? (
-          <Bone className="my-0.5 h-4 w-1/2" />
+        {account.loading && !account.row ? (
+          <Bone className="my-0.5 h-[17px] w-1/2" />
         ) : (
           <Text variant="heading" className="shrink">
             {account.row?.name ?? 'A client'}
@@ -68,6 +66,11 @@ export function ThreadCard({ accountId }: { accountId: string }) {
       ) : (
         <Text color="muted">{loading || error ? 'Open the chat' : 'No messages yet'}</Text>
       )}
-    </Card>
+      <View className="flex-row flex-wrap gap-x-3">
+        {account.row?.active === false && <Standing icon="ban" tone="bad" label="Disabled" />}
+        {thread && <WaitingFor thread={thread} />}
+        {thread && <WhoHasIt thread={thread} />}
+      </View>
+    </Pressable>
   );
-}
+});

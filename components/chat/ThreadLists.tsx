@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { PagedList } from '@/components/lists/PagedList';
+import { GroupedList } from '@/components/lists/GroupedList';
 import { noAccountMatches } from '@/components/people/AccountList';
 import type { EmptyProps } from '@/components/ui/States';
 import { useInbox } from '@/hooks/chat/useThreads';
 import { useAccountSearch } from '@/hooks/people/usePeople';
+import type { LiveList } from '@/hooks/useLive';
+import type { Thread } from '@/lib/chat/thread';
 import type { InboxViewName } from '@/lib/chat/views';
 
 import { ThreadCard } from './ThreadCard';
@@ -25,11 +27,17 @@ const EMPTY: Record<InboxViewName, EmptyProps> = {
     icon: 'checkmark-done',
     tone: 'good',
     title: 'Nobody is waiting',
-    message: 'Every client has had a reply.',
+    message: 'Every question has been answered or marked done.',
   },
 };
 
-const renderItem = ({ item }: { item: { id: string } }) => <ThreadCard accountId={item.id} />;
+const NONE_OF_MINE: EmptyProps = {
+  icon: 'person-outline',
+  title: 'No chats with you',
+  message: 'A chat is yours for a while after you reply or call, or a colleague hands it on.',
+};
+
+const renderRow = ({ id }: { id: string }) => <ThreadCard accountId={id} />;
 
 interface Props {
   view: InboxViewName;
@@ -41,18 +49,21 @@ export function Threads({ view, whileUnused }: Props) {
   const list = useInbox(view);
   const unused = view === 'all' && list.complete && list.rows.length === 0;
   return (
-    <PagedList
+    <GroupedList
       list={list}
-      data={list.rows}
-      renderItem={renderItem}
+      renderRow={renderRow}
       empty={EMPTY[view]}
       ListHeaderComponent={unused ? whileUnused : null}
     />
   );
 }
 
+export function OwnThreads({ list }: { list: LiveList<Thread> }) {
+  return <GroupedList list={list} renderRow={renderRow} empty={NONE_OF_MINE} />;
+}
+
 export function FoundThreads({ query }: { query: string }) {
   const list = useAccountSearch(query);
   const empty = noAccountMatches(query);
-  return <PagedList list={list} data={list.rows} renderItem={renderItem} empty={empty} />;
+  return <GroupedList list={list} renderRow={renderRow} empty={empty} />;
 }

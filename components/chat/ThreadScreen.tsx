@@ -1,25 +1,31 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 
 import { CallButton } from '@/components/calls/CallButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { usePorts } from '@/contexts/AppContext';
-import { useThreadId } from '@/hooks/chat/useThreads';
+import { useThread, useThreadId } from '@/hooks/chat/useThreads';
 import { useAccount, useIsStaff } from '@/hooks/people/usePeople';
 import { ACCOUNT_TYPE_LABELS } from '@/lib/people/account';
 import { dotted } from '@/lib/text';
 
+import { ClosedThread, IsClosed } from './ClosedThread';
 import { Composer } from './Composer';
 import { Conversation } from './Conversation';
+import { TeamBar } from './TeamBar';
 
 interface Props {
   accountId: string;
   title: string;
   subtitle: string | null;
   tab?: boolean;
+  /** Its account is disabled. */
+  closed?: boolean;
+  teamBar?: ReactNode;
 }
 
-function Thread({ accountId, ...header }: Props) {
+function Thread({ accountId, closed = false, teamBar, ...header }: Props) {
   return (
     <Screen
       {...header}
@@ -33,23 +39,29 @@ function Thread({ accountId, ...header }: Props) {
             label="Files in this chat"
             onPress={() => router.push(`/thread/${accountId}/files`)}
           />
-          <CallButton accountId={accountId} />
+          {!closed && <CallButton accountId={accountId} />}
         </>
       }
-      footer={<Composer accountId={accountId} />}
+      footer={closed ? <ClosedThread accountId={accountId} /> : <Composer accountId={accountId} />}
     >
-      <Conversation accountId={accountId} />
+      {!closed && teamBar}
+      <IsClosed value={closed}>
+        <Conversation accountId={accountId} />
+      </IsClosed>
     </Screen>
   );
 }
 
 function AgentThread({ accountId }: { accountId: string }) {
   const account = useAccount(accountId).row;
+  const thread = useThread(accountId).row;
   return (
     <Thread
       accountId={accountId}
       title={account?.name ?? 'Chat'}
       subtitle={account && dotted(ACCOUNT_TYPE_LABELS[account.type], !account.active && 'Disabled')}
+      closed={account?.active === false}
+      teamBar={thread && <TeamBar thread={thread} />}
     />
   );
 }

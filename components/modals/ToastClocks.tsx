@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useFeedback, type ShownToast } from '@/contexts/FeedbackContext';
+import { useSignal } from '@/hooks/useSignal';
 import { dotted } from '@/lib/text';
 
 import { staysLonger, useToastsInView } from './Toasts';
@@ -18,5 +19,10 @@ function Clock({ toast }: { toast: ShownToast }) {
 
 /** Announces and ends each toast. Its card cannot: that is drawn afresh over every sheet. */
 export function ToastClocks() {
-  return useToastsInView().map(toast => <Clock key={toast.id} toast={toast} />);
+  const [results, news] = [useToastsInView(false), useToastsInView(true)];
+  // A sheet hides the news, which waits for it to close.
+  const underSheet = useSignal(useFeedback().layers).length > 1;
+  return (underSheet ? results : [...results, ...news]).map(toast => (
+    <Clock key={toast.id} toast={toast} />
+  ));
 }

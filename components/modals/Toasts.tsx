@@ -1,10 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Column } from '@/components/ui/Column';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { Text } from '@/components/ui/Text';
-import { TONE_ICON } from '@/components/ui/tones';
+import { TONE_BOX, TONE_ICON } from '@/components/ui/tones';
 import { useFeedback, type ShownToast } from '@/contexts/FeedbackContext';
 import { useColors } from '@/hooks/useColors';
 import { useSignal } from '@/hooks/useSignal';
@@ -19,14 +22,15 @@ const isBad = (toast: ShownToast) => toast.tone === 'bad';
 /** It stays longer, and can be dismissed. */
 export const staysLonger = (toast: ShownToast) => isBad(toast) || Boolean(toast.onPress);
 
-/** A failure never waits behind good news. */
-export const useToastsInView = () =>
-  [...useSignal(useFeedback().toasts)]
+/** News, or else the results of what the user did. A failure never waits behind good news. */
+export const useToastsInView = (news: boolean) =>
+  useSignal(useFeedback().toasts)
+    .filter(toast => Boolean(toast.news) === news)
     .sort((a, b) => Number(isBad(b)) - Number(isBad(a)))
     .slice(0, SHOWN_AT_ONCE);
 
 function ToastCard({ toast }: { toast: ShownToast }) {
-  const { id, title, body, tone = 'good', onPress } = toast;
+  const { id, title, body, tone = 'good', news, onPress } = toast;
   const { dismiss } = useFeedback();
   const colors = useColors();
 
@@ -34,8 +38,14 @@ function ToastCard({ toast }: { toast: ShownToast }) {
     <View className="min-h-12 flex-row items-center gap-2.5 px-3 py-2.5">
       <Icon name={TONE_ICON[tone]} color={tone} size={22} />
       <View className="flex-1">
-        <Text variant="strong">{title}</Text>
-        {body ? <Text variant="caption">{body}</Text> : null}
+        <Text variant="strong" capped={news}>
+          {title}
+        </Text>
+        {body ? (
+          <Text variant="caption" capped={news}>
+            {body}
+          </Text>
+        ) : null}
       </View>
     </View>
   );
@@ -48,8 +58,8 @@ function ToastCard({ toast }: { toast: ShownToast }) {
     <View
       role="status"
       pointerEvents={staysLonger(toast) ? 'auto' : 'none'}
-      className="w-full max-w-md flex-row items-center overflow-hidden rounded-2xl border border-edge bg-surface"
-      style={{ boxShadow: `0 6px 20px ${colors.scrim}33` }}
+      className={`w-full flex-row items-center overflow-hidden rounded-2xl border ${news ? TONE_BOX[tone] : 'max-w-md border-edge bg-surface'}`}
+      style={news ? undefined : { boxShadow: `0 6px 20px ${colors.scrim}33` }}
     >
       <View className="w-1.5 self-stretch" style={{ backgroundColor: colors[tone] }} />
       {onPress ? (
@@ -66,8 +76,23 @@ function ToastCard({ toast }: { toast: ShownToast }) {
   );
 }
 
+/** News has a strip under a screen's content, so that it covers no control and moves no row. */
+export function NewsStrip() {
+  const news = useToastsInView(true);
+  if (!useIsFocused() || news.length === 0) return null;
+  return (
+    <SecondTapGuard className="border-t border-hairline bg-page">
+      <Column className="gap-1.5 px-3 py-1.5">
+        {news.map(toast => (
+          <ToastCard key={toast.id} toast={toast} />
+        ))}
+      </Column>
+    </SecondTapGuard>
+  );
+}
+
 export function Toasts() {
-  const toasts = useToastsInView();
+  const toasts = useToastsInView(false);
   const { top } = useSafeAreaInsets();
   return (
     <View

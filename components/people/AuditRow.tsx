@@ -12,6 +12,7 @@ import { formatMoment } from '@/lib/time';
 const ICONS: Record<AuditEntry['subject'], IconName> = {
   account: 'business-outline',
   user: 'person-outline',
+  notice: 'megaphone-outline',
   menu: 'list-outline',
   letterhead: 'document-text-outline',
   deletion: 'trash-outline',

@@ -24,6 +24,9 @@ interface Props extends HeaderProps {
 /** What every screen shows under its header, such as the way back to a call. */
 export const UnderHeader = createContext<ReactNode>(null);
 
+/** What every screen shows between its content and its footer. */
+export const AboveFooter = createContext<ReactNode>(null);
+
 const FIELD_CLEARANCE = 40;
 
 export function Screen({ fill, wide, footer, children, ...header }: Props) {
@@ -33,12 +36,14 @@ export function Screen({ fill, wide, footer, children, ...header }: Props) {
   const Body = wide ? View : Column;
 
   const foot = (
-    <View
-      className={footer ? 'border-t border-hairline bg-surface' : ''}
-      style={{ paddingBottom: bottom }}
-      onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-    >
-      {footer ? <Column className="gap-2 px-4 py-3">{footer}</Column> : null}
+    <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+      {use(AboveFooter)}
+      <View
+        className={footer ? 'border-t border-hairline bg-surface' : ''}
+        style={{ paddingBottom: bottom }}
+      >
+        {footer ? <Column className="gap-2 px-4 py-3">{footer}</Column> : null}
+      </View>
     </View>
   );
 

@@ -6,6 +6,7 @@ import { FORMAT } from '@/lib/format';
 
 import { seedChats } from './chat';
 import { seedDeletionRequests } from './deletion';
+import { seedInbox } from './inbox';
 import { DEMO_MENU } from './menu';
 import { seedPeople } from './people';
 import { seedQuotes } from './quotes';
@@ -18,5 +19,6 @@ export async function seedDemoLab() {
   await Promise.all([addTests(DEMO_MENU), addLetterhead(people.admin)]);
   const awaited = await seedSamples(people);
   await Promise.all([seedChats(people), seedQuotes(people), seedDeletionRequests(people)]);
+  await seedInbox(people);
   return { people, code: awaited.code, pdf: await reportFor(awaited) };
 }

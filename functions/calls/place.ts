@@ -2,11 +2,14 @@ import { canAccessAccount } from '@/functions/core/caller';
 import { db, toStored } from '@/functions/core/firestore';
 import { accounts } from '@/functions/core/records';
 import type { Handler } from '@/functions/core/serve';
+import { changeThread } from '@/functions/core/threads';
 import { callSchema, type CallRecord } from '@/lib/calls/call';
 import type { voiceCalls } from '@/lib/calls/contract';
 import { applyMove, expire, newCall, OPEN_STATES } from '@/lib/calls/moves';
+import { moveHandler } from '@/lib/chat/handler';
 import { AppError } from '@/lib/errors';
 import type { User } from '@/lib/people/profile';
+import { isStaff } from '@/lib/roles';
 import { readStored } from '@/lib/stored';
 
 import { iceServersFor } from './ice-servers';
@@ -36,6 +39,10 @@ export const place: Handler<typeof voiceCalls.place> = async (input, caller) => 
   if (earlier?.exists) throw new AppError('conflict', 'This call has already been placed.');
 
   await closeStaleCalls(caller);
-  await callRef(callId).create(toStored(newCall(callId, clientAccountId, caller, Date.now())));
+  const now = Date.now();
+  await Promise.all([
+    callRef(callId).create(toStored(newCall(callId, clientAccountId, caller, now))),
+    isStaff(caller) && changeThread(clientAccountId, it => moveHandler(it, 'call', caller.id, now)),
+  ]);
   return { iceServers: iceServersFor(callId), offer: null };
 };

@@ -1,66 +1,70 @@
 import type { DocumentSnapshot, Query, Timestamp } from 'firebase-admin/firestore';
 
-import { db, serverTime, toStored } from '@/functions/core/firestore';
-import { isMissed } from '@/lib/calls/describe';
+import { db } from '@/functions/core/firestore';
+import { threads, writeThread } from '@/functions/core/threads';
 import { messageSchema, type Side } from '@/lib/chat/message';
 import { previewOf } from '@/lib/chat/preview';
 import { unreadBy } from '@/lib/chat/sides';
-import type { Thread } from '@/lib/chat/thread';
+import { threadSchema, type Thread } from '@/lib/chat/thread';
 import { readStored } from '@/lib/stored';
 
 export const messageRef = (id: string) => db.collection('messages').doc(id);
 
-const firstOf = async (messages: Query, direction: 'asc' | 'desc') =>
-  (await messages.orderBy('sentAt', direction).limit(1).get()).docs[0];
+const messagesTo = (accountId: string) =>
+  db.collection('messages').where('clientAccountId', '==', accountId);
+
+const firstOf = async (messages: Query, direction: 'asc' | 'desc', field = 'sentAt') =>
+  (await messages.orderBy(field, direction).limit(1).get()).docs[0];
 
 const sentAt = (message?: DocumentSnapshot): number | null =>
   message?.get('sentAt').toMillis() ?? null;
 
-async function unreadOf(messages: Query, reader: Side) {
+export async function unreadOf(accountId: string, reader: Side) {
   const unread = unreadBy(reader).reduce(
     (query, [field, operator, value]) => query.where(field, operator, value),
-    messages
+    messagesTo(accountId)
   );
   const first = await firstOf(unread, 'asc');
   return { count: first ? (await unread.count().get()).data().count : 0, firstAt: sentAt(first) };
 }
 
-/** A call that the client missed has answered nothing. */
-async function lastReply(
-  replies: Query,
-  before?: Timestamp
-): Promise<DocumentSnapshot | undefined> {
-  const reply = await firstOf(before ? replies.where('sentAt', '<', before) : replies, 'desc');
-  const call = reply?.get('call');
-  return call && isMissed(call) ? lastReply(replies, reply?.get('sentAt')) : reply;
+/** A reply answers what its writer's phone had. One from an app that did not say answers all before it. */
+function answersUpTo(reply?: DocumentSnapshot): number {
+  const at = sentAt(reply) ?? 0;
+  return Math.min(reply?.get('seenUpTo') ?? at, at);
 }
 
-async function firstUnanswered(messages: Query) {
+async function repliesTo(messages: Query, doneUpTo: number) {
   const from = (side: Side) => messages.where('side', '==', side);
-  const reply = await lastReply(from('support'));
-  return firstOf(from('client').where('sentAt', '>', reply?.get('sentAt') ?? new Date(0)), 'asc');
+  // A reply that was written offline can be the newest, and have seen the least.
+  const replies = await Promise.all([
+    firstOf(from('support'), 'desc'),
+    firstOf(from('support'), 'desc', 'seenUpTo'),
+    firstOf(from('support').where('seenUpTo', '==', null), 'desc'),
+  ]);
+  const settled = Math.floor(Math.max(doneUpTo, ...replies.map(answersUpTo)));
+  const unanswered = from('client').where('sentAt', '>=', new Date(settled + 1));
+  return { repliedAt: sentAt(replies[0]), question: await firstOf(unanswered, 'asc') };
 }
 
-async function summarise(id: string): Promise<Omit<Thread, 'updatedAt'> | null> {
-  const messages = db.collection('messages').where('clientAccountId', '==', id);
-  const [newest, client, support, question] = await Promise.all([
-    firstOf(messages, 'desc'),
-    unreadOf(messages, 'client'),
-    unreadOf(messages, 'support'),
-    firstUnanswered(messages),
+async function summarise(id: string, doneUpTo = 0): Promise<Partial<Thread> | null> {
+  const [newest, client, support, { question, repliedAt }] = await Promise.all([
+    firstOf(messagesTo(id), 'desc'),
+    unreadOf(id, 'client'),
+    unreadOf(id, 'support'),
+    repliesTo(messagesTo(id), doneUpTo),
   ]);
   if (!newest) return null;
-  const last = readStored(messageSchema, newest);
+  const hidesQuestion = question && newest.get('side') === 'support';
+  const shown = readStored(messageSchema, hidesQuestion ? question : newest);
   return {
-    id,
     clientAccountId: id,
-    preview: previewOf(last),
-    lastSenderId: last.senderId,
-    lastAt: last.sentAt,
+    preview: previewOf(shown),
+    lastSenderId: shown.senderId,
+    lastAt: newest.get('sentAt').toMillis(),
     unread: { client, support },
     askedAt: sentAt(question),
-    awaitingRead: support.count > 0,
-    awaitingReply: question !== undefined,
+    repliedAt,
   };
 }
 
@@ -73,13 +77,12 @@ const countedAfter = (thread: DocumentSnapshot, time: Timestamp) =>
  * With `changedAt`, a burst of messages shares one run.
  */
 export async function refreshThread(accountId: string, changedAt?: Timestamp) {
-  const ref = db.collection('threads').doc(accountId);
-  const before = await ref.get();
-  if (changedAt && countedAfter(before, changedAt)) return;
-  const summary = await summarise(accountId);
-  if (!summary) return;
-  await db.runTransaction(async tx => {
-    if (countedAfter(await tx.get(ref), before.readTime)) return;
-    tx.set(ref, { ...toStored(summary), countedAt: before.readTime, updatedAt: serverTime() });
+  const before = await threads.doc(accountId).get();
+  if (changedAt && countedAfter(before, changedAt)) return readStored(threadSchema, before);
+  const countedAt = before.readTime;
+  const summary = await summarise(accountId, before.get('doneUpTo'));
+  if (!summary) return null;
+  return writeThread(accountId, it => (countedAfter(it, countedAt) ? null : summary), {
+    countedAt,
   });
 }

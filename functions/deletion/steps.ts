@@ -7,6 +7,7 @@ import { removeFrom } from '@/functions/chat/remove';
 import { refreshThread } from '@/functions/chat/threads';
 import { db, serverTime } from '@/functions/core/firestore';
 import { names, users } from '@/functions/core/records';
+import { freeThreadsOf } from '@/functions/core/threads';
 import { removeFile, sweepAbandonedFiles } from '@/functions/media/files';
 import { findSignIn, removeSignIn } from '@/functions/people/sign-ins';
 import { expire, OPEN_STATES } from '@/lib/calls/moves';
@@ -60,13 +61,14 @@ export const STEPS: Record<DeletionStep, (userId: string) => Promise<number>> = 
     return stripped.length;
   },
 
-  // If the step above was cut short, a file's name may still be in a thread's summary.
+  // If the step above was cut short, a file's name may still be in a thread's summary. The
+  // threads that the user was handling are freed here too.
   async previews(userId) {
     const stale: boolean[] = [];
     for (const threads of chunk((await personalDataOf(userId).threads.get()).docs, AT_ONCE)) {
       stale.push(...(await Promise.all(threads.map(previewWasStale))));
     }
-    return stale.filter(Boolean).length;
+    return stale.filter(Boolean).length + (await freeThreadsOf(userId));
   },
 
   files: userId => removeFiles(personalDataOf(userId).chatFiles),

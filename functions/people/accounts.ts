@@ -4,6 +4,7 @@ import { audit } from '@/functions/core/audit';
 import { db, serverTime } from '@/functions/core/firestore';
 import { accounts, users } from '@/functions/core/records';
 import type { Handler } from '@/functions/core/serve';
+import { relistThread } from '@/functions/core/threads';
 import { AppError } from '@/lib/errors';
 import { ACCOUNT_TYPE_LABELS } from '@/lib/people/account';
 import type { peopleCalls } from '@/lib/people/contract';
@@ -88,4 +89,4 @@ export const setAccountActive: Handler<Calls['setAccountActive']> = (
       tx.update(member.ref, { lockedBy: active ? null : 'account', updatedAt: serverTime() });
     }
     return [active ? 'Enabled an account' : 'Disabled an account'];
-  });
+  }).then(() => relistThread(accountId));

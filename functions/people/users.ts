@@ -5,6 +5,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { audit } from '@/functions/core/audit';
 import { db } from '@/functions/core/firestore';
 import type { Handler } from '@/functions/core/serve';
+import { freeThreadsOf } from '@/functions/core/threads';
 import { AppError } from '@/lib/errors';
 import type { peopleCalls } from '@/lib/people/contract';
 import { isLockedOut, ROLE_LABELS, type Profile } from '@/lib/people/profile';
@@ -81,6 +82,7 @@ export const setUserDisabled: Handler<Calls['setUserDisabled']> = async (
     writeProfile(tx, { ...user, disabled });
     return [disabled ? 'Disabled a user' : 'Enabled a user'];
   });
+  if (disabled) await freeThreadsOf(userId);
 };
 
 export const preparePasswordEmail: Handler<Calls['preparePasswordEmail']> = async (

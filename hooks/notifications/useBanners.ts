@@ -5,7 +5,10 @@ import { AppState } from 'react-native';
 
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
+import { createChatBanner } from '@/lib/chat/banner';
+import type { Notice } from '@/lib/notifications/notice';
 import { createBanners } from '@/lib/notifications/sample-notices';
+import { clientName, inboxInView } from '@/services/chat/notices';
 import { pushOf } from '@/services/session/session';
 
 /** Whether the phone allows notifications. Checked again on each return, as from Settings. */
@@ -21,15 +24,22 @@ export function usePushPermission() {
 
 /** Starts notifications, and shows each as a banner in the app. */
 export function useBanners() {
-  const push = pushOf(useSession());
+  const session = useSession();
   const { toast, toasts, question } = useFeedback();
   usePushPermission();
 
   useEffect(() => {
-    const bannerFor = createBanners(id => toasts.get().some(it => it.id === id));
-    const stop = push.onReceive(notice => {
-      const { link, ...banner } = bannerFor(notice);
-      toast({ ...banner, onPress: () => router.navigate(link as Href) });
+    const isShowing = (id: string) => toasts.get().some(it => it.id === id);
+    const [sampleBanner, chatBanner] = [createBanners(isShowing), createChatBanner(isShowing)];
+    const show = ({ link, ...banner }: Notice) =>
+      toast({ ...banner, news: true, onPress: () => router.navigate(link as Href) });
+
+    const stop = pushOf(session).onReceive(async notice => {
+      const { fromClient } = notice;
+      if (!fromClient) return show(sampleBanner(notice));
+      if (fromClient.kind !== 'handed' && inboxInView(session).get()) return;
+      const name = await clientName(session, fromClient.accountId);
+      if (!session.ended) show(chatBanner(notice, fromClient, name));
     });
     return () => {
       stop();
@@ -37,5 +47,5 @@ export function useBanners() {
       toasts.set([]);
       question.get()?.answer(false);
     };
-  }, [push, toast, toasts, question]);
+  }, [session, toast, toasts, question]);
 }

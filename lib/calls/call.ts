@@ -21,8 +21,6 @@ export const callSchema = z.object({
   startedAt: time,
   durationSec: z.number(),
   fromClient: z.boolean().default(true),
-  /** The users whose apps have rung, and those who then declined. */
-  rung: z.array(z.string()).default([]),
   declinedBy: z.array(z.string()).default([]),
   answeredBy: orNull(z.string()),
   answeredAt: orNull(time),
@@ -33,8 +31,12 @@ export const callSchema = z.object({
 
 /** What a thread keeps of a call. */
 export const callSummarySchema = callSchema
-  .pick({ startedBy: true, fromClient: true, durationSec: true })
-  .extend({ outcome: outcomeSchema });
+  .pick({ startedBy: true, fromClient: true, durationSec: true, answeredBy: true })
+  .extend({
+    outcome: outcomeSchema,
+    /** On a missed call: who spoke to its caller later, and whether by calling back. */
+    followUp: orNull(z.object({ userId: z.string(), calledBack: z.boolean() })),
+  });
 
 /** All that one end has to tell the other. Each replaces the last, so none can come out of order. */
 export const handshakeSchema = z.object({

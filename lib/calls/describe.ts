@@ -1,10 +1,27 @@
 import { dotted } from '@/lib/text';
 
-import type { CallSummary } from './call';
+import type { CallSummary, Outcome } from './call';
 
-/** Whether the two sides never got to speak. */
-export const isMissed = ({ outcome }: CallSummary) =>
-  outcome !== 'completed' && outcome !== 'dropped';
+/** Those in which the two sides never got to speak. */
+export const MISSED_OUTCOMES: Outcome[] = [
+  'cancelled',
+  'crossed',
+  'unanswered',
+  'declined',
+  'unconnected',
+];
+
+export const isMissed = ({ outcome }: CallSummary) => MISSED_OUTCOMES.includes(outcome);
+
+/**
+ * How a later call that got through settles a missed one: it came back the other way, or the same
+ * person tried again. Their colleague's call may be about something else.
+ */
+export function followUpOf(missed: CallSummary, later: CallSummary): CallSummary['followUp'] {
+  if (later.fromClient !== missed.fromClient) return { userId: later.startedBy, calledBack: true };
+  const triedAgain = later.startedBy === missed.startedBy;
+  return triedAgain && later.answeredBy ? { userId: later.answeredBy, calledBack: false } : null;
+}
 
 /** "02:14", or "1:02:14" after an hour. */
 export function formatTimer(seconds: number): string {

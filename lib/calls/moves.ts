@@ -4,6 +4,8 @@ import { isClient, isStaff } from '@/lib/roles';
 import type { CallRecord, Outcome } from './call';
 
 export const RING_TIME = 45_000;
+/** Phones have this long to say that they are ringing, before declines can end a call. */
+export const ROLL_CALL = 10_000;
 /** An answered call lasts this long after either end last said that it was there. */
 export const LEASE = 60_000;
 
@@ -13,12 +15,19 @@ const FAILURES: Outcome[] = ['unanswered', 'declined', 'unconnected'];
 /** What an app can tell the server about a call without needing anything back. */
 export const CALL_EVENTS = ['decline', 'alive', 'hangUp', 'giveWay', 'noSound', 'lost'] as const;
 export type CallEvent = (typeof CALL_EVENTS)[number];
-export type Move = CallEvent | 'ready' | 'rung' | 'accept';
+export type Move = CallEvent | 'ready' | 'accept';
 
 export const isOpen = (call: CallRecord) => OPEN_STATES.includes(call.state);
 
 export const isOn = (call: CallRecord, { id }: User) =>
   call.startedBy === id || call.answeredBy === id;
+
+/** Whoever of the staff is on one of these open calls with an account, or is ringing it. */
+export const staffOnCall = (open: CallRecord[], accountId: string, now: number): string | null =>
+  open
+    .filter(call => call.clientAccountId === accountId && now < call.expiresAt)
+    .map(call => (call.fromClient ? call.answeredBy : call.startedBy))
+    .find(Boolean) ?? null;
 
 export const ringsFor = (call: CallRecord, user: User) =>
   call.state === 'ringing' &&
@@ -47,17 +56,22 @@ export function expire(call: CallRecord, now: number): CallRecord {
   return close(call, call.state === 'active' ? 'dropped' : 'unanswered', call.expiresAt - LEASE);
 }
 
+export const rollCallEnd = (ringing: CallRecord) => ringing.expiresAt - RING_TIME + ROLL_CALL;
+
+/** Ends a call that everyone who was rung has declined, once slower phones have had their say. */
+export function closeIfDeclined(call: CallRecord, rung: string[], now: number): CallRecord {
+  const { state, declinedBy } = call;
+  const nobodyLeft = declinedBy.length > 0 && rung.every(id => declinedBy.includes(id));
+  const isOver = state === 'ringing' && now >= rollCallEnd(call) && nobodyLeft;
+  return isOver ? close(call, 'declined', now) : call;
+}
+
 function byCallee(call: CallRecord, move: Move, { id }: User, now: number): CallRecord {
   switch (move) {
-    case 'rung':
-      return call.rung.includes(id) ? call : { ...call, rung: [...call.rung, id] };
     case 'accept':
       return { ...call, state: 'active', answeredBy: id, answeredAt: now, expiresAt: now + LEASE };
-    case 'decline': {
-      const declined = { ...call, declinedBy: [...call.declinedBy, id] };
-      const nobodyLeft = call.rung.every(other => declined.declinedBy.includes(other));
-      return nobodyLeft ? close(declined, 'declined', now) : declined;
-    }
+    case 'decline':
+      return { ...call, declinedBy: [...call.declinedBy, id] };
     default:
       return call;
   }
@@ -104,7 +118,6 @@ export const newCall = (
   startedAt: now,
   durationSec: 0,
   fromClient: isClient(caller),
-  rung: [],
   declinedBy: [],
   answeredBy: null,
   answeredAt: null,

@@ -12,6 +12,8 @@ export interface CallView {
   phase: Phase;
   /** Why it ended: in one of a call's own ways, or with an error before it began. */
   ending: Outcome | AppError | null;
+  /** Who got the call, if this phone accepted it too late. */
+  takenBy: string | null;
   /** When sound first got through and when the call ended, by this phone's clock. */
   connectedAt: number | null;
   endedAt: number | null;
@@ -34,6 +36,7 @@ export const firstView = (clientAccountId: string, peerId: string | null): CallV
   peerId,
   phase: 'connecting',
   ending: null,
+  takenBy: null,
   connectedAt: null,
   endedAt: null,
   muted: false,

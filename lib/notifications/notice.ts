@@ -10,6 +10,10 @@ export const noticeSchema = z.object({
   critical: z.boolean().optional(),
   /** The screen that a tap opens. */
   link: z.string(),
+  /** For staff, on news from a client's chat: what the banner in the app needs to name them. */
+  fromClient: z
+    .object({ accountId: z.string(), kind: z.enum(['message', 'call', 'handed']) })
+    .optional(),
   /** What is new in a running count, with the title and link of its latest piece. */
   added: z
     .object({ kind: z.string(), codes: z.array(z.string()), title: z.string(), link: z.string() })

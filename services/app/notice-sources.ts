@@ -1,5 +1,5 @@
 import { can } from '@/lib/roles';
-import { messageNotices } from '@/services/chat/notices';
+import { handedNotices, messageNotices } from '@/services/chat/notices';
 import type { NoticeSource } from '@/services/notifications/notice-source';
 import { sampleNotices } from '@/services/notifications/store';
 import type { Session } from '@/services/session/session';
@@ -8,4 +8,4 @@ import type { Session } from '@/services/session/session';
 export const noticeSourcesFor = (session: Session): NoticeSource[] =>
   can(session.user, 'readNotifications')
     ? [sampleNotices(session), messageNotices(session)]
-    : [messageNotices(session)];
+    : [messageNotices(session), handedNotices(session)];

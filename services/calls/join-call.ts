@@ -1,4 +1,4 @@
-import { doc } from 'firebase/firestore';
+import { doc, getDocFromServer } from 'firebase/firestore';
 
 import { callSchema, type CallRecord, type Handshake } from '@/lib/calls/call';
 import { voiceCalls, type CallSetup } from '@/lib/calls/contract';
@@ -28,6 +28,7 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
   const { id: callId, clientAccountId, startedBy } = target;
   const outgoing = startedBy === session.user.id;
   const view = createSignal(firstView(clientAccountId, outgoing ? null : startedBy));
+  const callDoc = doc(session.db, 'calls', callId);
   const audio = session.ports.callAudio();
   const signalling = openSignalling(session, callId, outgoing);
   const received = createEmitter<[Handshake]>();
@@ -73,7 +74,14 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
     else if (state === 'ringing' && phase === 'connecting') enter('ringing');
   }
 
-  const fail = (error: unknown) => end(toAppError(error), 'noSound');
+  async function fail(thrown: unknown) {
+    const error = toAppError(thrown);
+    if (!outgoing && error.kind === 'conflict') {
+      const stored = await getDocFromServer(callDoc).catch(() => null);
+      if (!isOver()) show({ takenBy: stored?.get('answeredBy') ?? null });
+    }
+    end(error, 'noSound');
+  }
 
   /** Nobody is rung until there is an offer to answer. */
   async function sendOffer(offer: Handshake) {
@@ -98,7 +106,7 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
     cleanUps.push(
       () => clearInterval(heartbeat),
       signalling.follow(received.emit),
-      listen(session, doc(session.db, 'calls', callId), record => {
+      listen(session, callDoc, record => {
         if (record.exists()) onRecord(readStored(callSchema, record));
       })
     );

@@ -15,7 +15,7 @@ import { buildQuery } from '@/services/live/build-query';
 import { listen } from '@/services/live/listen';
 import type { Session } from '@/services/session/session';
 
-import { endInterruptedCall, sendCallEvent } from './call-events';
+import { endInterruptedCall, sendCallEvent, withRetries } from './call-events';
 import { joinCall, type JoinedCall, type Target } from './join-call';
 
 function createLine(session: Session) {
@@ -25,14 +25,15 @@ function createLine(session: Session) {
   const current = createSignal<JoinedCall | null>(null);
   /** Calls that this phone has joined or declined, which the server may not have heard yet. */
   const handled = new Set<string>();
-  let open: CallRecord[] = [];
+  /** Every open call that this user may know of, longest waiting first. */
+  const open = createSignal<CallRecord[]>([]);
   let stopRinging: (() => void) | undefined;
   /** Fetched while the phone rings, so that Accept does not wait for it. */
   let setup: Promise<CallSetup | null> | undefined;
 
   const fetchSetup = ({ id }: CallRecord) => session.call(voiceCalls.ring, { callId: id });
   const isBusy = () => current.get()?.isOver() === false;
-  const others = () => open.filter(call => !handled.has(call.id));
+  const others = () => open.get().filter(call => !handled.has(call.id));
   const waiting = () => others().filter(call => ringsFor(call, user));
 
   function updateRinging() {
@@ -45,7 +46,9 @@ function createLine(session: Session) {
   }
 
   function ring(call: CallRecord) {
-    setup = fetchSetup(call).catch(() => null);
+    // Unless the server hears of this phone, a colleague's Decline could end the call.
+    const stillRinging = () => incoming.get()?.id === call.id;
+    setup = withRetries(() => fetchSetup(call), stillRinging).catch(() => null);
     const stopTone = ports.ring();
     // In case the server has not ended it, or cannot be heard. Any event closes an expired call.
     const limit = setTimeout(() => silence(call, 'alive'), RING_TIME);
@@ -78,7 +81,7 @@ function createLine(session: Session) {
   /** Two people who call each other at once would both be busy. */
   function answerCrossedCall() {
     const joined = current.get();
-    const mine = open.find(call => call.id === joined?.callId && call.startedBy === user.id);
+    const mine = open.get().find(call => call.id === joined?.callId && call.startedBy === user.id);
     const theirs = mine && waiting().find(call => givesWayTo(mine, call));
     if (!joined || joined.isOver() || !theirs) return;
     const { muted, speaker } = joined.view.get();
@@ -94,13 +97,14 @@ function createLine(session: Session) {
     where: [...accountScope(session), ['state', 'in', OPEN_STATES]],
   });
   const stopListening = listen(session, openCalls, ({ docs }) => {
-    open = docs.map(it => readStored(callSchema, it)).sort((a, b) => a.startedAt - b.startedAt);
+    open.set(docs.map(it => readStored(callSchema, it)).sort((a, b) => a.startedAt - b.startedAt));
     answerCrossedCall();
     updateRinging();
   });
   endInterruptedCall(session);
 
   return {
+    open,
     incoming,
     current,
     accept,

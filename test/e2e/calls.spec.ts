@@ -102,6 +102,7 @@ test('a call is blocked offline or with no microphone, and leads to the chat whe
   await button(client, /^Attach/).click();
   await button(agent, 'Call back').click();
   await button(client, 'Decline').click();
+  await age(10);
   await expect(text(agent, 'Busy')).toBeVisible();
   // The sheet that the call rang over is still there.
   await expect(button(client, /^Document/)).toBeVisible();

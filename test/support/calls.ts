@@ -1,6 +1,6 @@
 import { delay } from 'es-toolkit/promise/delay';
 
-import { callRef } from '@/functions/calls/records';
+import { callRef, rungFor } from '@/functions/calls/records';
 import { db } from '@/functions/core/firestore';
 import { callSchema } from '@/lib/calls/call';
 import { ringerCalls, voiceCalls } from '@/lib/calls/contract';
@@ -29,5 +29,9 @@ export async function age(seconds) {
   const earlier = time => time && new Date(time - seconds * 1000);
   await callRef(id).update({ expiresAt: earlier(expiresAt), answeredAt: earlier(answeredAt) });
 }
+
+/** The users whose phones have said that the last call is ringing. */
+export const whoWasRung = async () =>
+  (await rungFor((await lastCall()).id).get()).docs.map(user => user.id);
 
 export const signalCount = async ({ id }) => (await callRef(id).collection('signals').get()).size;

@@ -1,3 +1,4 @@
+import { LabNotice } from '@/components/laboratory/LabNotice';
 import { Bell } from '@/components/notifications/Bell';
 import { PermissionBanner } from '@/components/notifications/PermissionBanner';
 import { HandoverQuestion } from '@/components/reports/HandoverQuestion';
@@ -21,6 +22,7 @@ export default function Samples() {
           <>
             <PermissionBanner />
             <Recalls />
+            <LabNotice />
             {tab === 'all' && !isFiltered(filter) && <ToDoSummary />}
             {tab === 'ready' && rows.length > 1 && (
               <SeveralReportsLink list="ready" filter={filter} />

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { FirstSteps } from '@/components/admin/FirstSteps';
 import { LetterheadLink, MenuLink } from '@/components/admin/LabLinks';
 import { QueueLink } from '@/components/deletion/QueueLink';
+import { LabNoticeLink } from '@/components/laboratory/LabNoticeLink';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -25,6 +26,7 @@ export default function Admin() {
       </Card>
       <Card title="Laboratory">
         <Rows>
+          <LabNoticeLink />
           <MenuLink />
           <LetterheadLink />
           <ListRow

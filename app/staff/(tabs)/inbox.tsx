@@ -2,23 +2,29 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { FirstSteps } from '@/components/admin/FirstSteps';
-import { FoundThreads, Threads } from '@/components/chat/ThreadLists';
+import { RefusedMessages } from '@/components/chat/RefusedMessages';
+import { FoundThreads, OwnThreads, Threads } from '@/components/chat/ThreadLists';
 import { FilterTabs } from '@/components/lists/FilterTabs';
 import { SearchField } from '@/components/lists/SearchField';
 import { AccountPicker } from '@/components/people/AccountPicker';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useSession } from '@/contexts/AppContext';
-import { useThreadCount } from '@/hooks/chat/useThreads';
+import { useWithoutChatBanner } from '@/hooks/chat/useInboxNews';
+import { useOwnThreads, useThreadCount } from '@/hooks/chat/useThreads';
 import type { InboxViewName } from '@/lib/chat/views';
 import { countOf } from '@/lib/text';
 
+type InboxTab = InboxViewName | 'mine';
+
 export default function Inbox() {
   const [typed, setTyped] = useState('');
-  const [view, setView] = useState<InboxViewName>('all');
+  const [view, setView] = useState<InboxTab>('all');
   const [starting, setStarting] = useState(false);
   const unread = useThreadCount('unread');
   const waiting = useThreadCount('awaitingReply');
+  const mine = useOwnThreads();
+  useWithoutChatBanner();
   const query = typed.trim();
   // The Inbox is the first thing that a new laboratory's admin sees.
   const firstSteps = useSession().user.role === 'admin' ? <FirstSteps /> : null;
@@ -40,11 +46,12 @@ export default function Inbox() {
       tools={
         <>
           <SearchField label="Search by account" value={typed} onChangeText={setTyped} />
-          <FilterTabs<InboxViewName>
+          <FilterTabs<InboxTab>
             options={[
               { value: 'all', label: 'All' },
               { value: 'unread', label: 'Unread', count: unread },
               { value: 'awaitingReply', label: 'Awaiting reply', count: waiting },
+              { value: 'mine', label: 'Mine', count: mine.rows.length },
             ]}
             value={query ? 'all' : view}
             onChange={chosen => {
@@ -55,8 +62,11 @@ export default function Inbox() {
         </>
       }
     >
+      <RefusedMessages />
       {query ? (
         <FoundThreads query={query} />
+      ) : view === 'mine' ? (
+        <OwnThreads list={mine} />
       ) : (
         <Threads key={view} view={view} whileUnused={firstSteps} />
       )}

@@ -12,6 +12,7 @@ import { reportParts } from './report-parts';
 import { routineNews } from './routine-news';
 import { sampleKeys } from './sample-keys';
 import { reportTests, sampleSummaries, testStates } from './test-states';
+import { callEntries, threadStates } from './thread-states';
 
 /** A collection's passes run in this order, and collections in the order of their first pass. */
 export const TO_FORMAT_2: Pass[] = [
@@ -27,6 +28,8 @@ export const TO_FORMAT_2: Pass[] = [
   messageFields,
   messageSamples,
   messageSearch,
+  callEntries,
+  threadStates,
   quoteTimes,
   deletionCounts,
 ];

@@ -16,7 +16,8 @@ import {
 import { addMessages } from '@/dev/lab/chat';
 import { toStored } from '@/functions/core/firestore';
 import { fileRef, newFile } from '@/functions/media/files';
-import { chatCalls } from '@/lib/chat/contract';
+import { chatCalls, inboxCalls } from '@/lib/chat/contract';
+import { labNoticeCalls } from '@/lib/laboratory/notice';
 import { MIME } from '@/lib/media/file-types';
 import { withFormat } from '@/services/session/format';
 import { closeApps } from '@/test/support/app';
@@ -55,6 +56,18 @@ async function upload({ account = lab.lakeview, user = lab.client, ...fields } =
 
 test('who may call chat', async () => {
   expect(await whoMayCall(callers, chatCalls)).toEqual({ markRead: EVERYONE, unsend: EVERYONE });
+});
+
+test('staff work the Inbox, and an admin posts notices', async () => {
+  expect(await whoMayCall(callers, inboxCalls)).toEqual(mapValues(inboxCalls, () => STAFF));
+  expect(await whoMayCall(callers, labNoticeCalls)).toEqual({
+    postNotice: ['admin'],
+    removeNotice: ['admin'],
+  });
+});
+
+test('nobody writes to a disabled account', async () => {
+  expect(await whoMay(callers, it => send(it, { clientAccountId: lab.northside.id }))).toEqual([]);
 });
 
 test.each(['messages', 'threads'])('%s are read by the account and staff', async name => {

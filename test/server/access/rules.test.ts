@@ -32,7 +32,10 @@ const READERS = {
   reports: [BOTH_SIDES, STAFF],
   messages: [BOTH_SIDES, STAFF],
   threads: [BOTH_SIDES, STAFF],
+  savedReplies: [STAFF, STAFF],
+  labNotices: [EVERYONE, EVERYONE],
   calls: [BOTH_SIDES, STAFF],
+  rung: [[], []],
   tests: [EVERYONE, EVERYONE],
   menu: [EVERYONE, EVERYONE],
   quotes: [ACCOUNT, []],
@@ -69,6 +72,7 @@ beforeAll(async () => {
     names: `names/${id}`,
     samples: `samples/${sample.id}`,
     events: `samples/${sample.id}/events/${sample.timeline[0].id}`,
+    rung: `calls/row/rung/${id}`,
     chunks: 'media/row/chunks/0',
   };
   for (const name of Object.keys(READERS)) {

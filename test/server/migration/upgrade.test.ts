@@ -9,9 +9,11 @@ import { sha256Of } from '@/functions/media/files';
 import { migrate } from '@/functions/migration/migrate';
 import { callSchema } from '@/lib/calls/call';
 import { filesOf, messageSchema } from '@/lib/chat/message';
+import { savedReplySchema } from '@/lib/chat/saved-reply';
 import { threadSchema } from '@/lib/chat/thread';
 import { deletionRequestSchema } from '@/lib/deletion/deletion-request';
 import { STORED_FORMAT_PATH } from '@/lib/format';
+import { labNoticeSchema } from '@/lib/laboratory/notice';
 import { labTestSchema } from '@/lib/menu/lab-test';
 import { notificationSchema } from '@/lib/notifications/notification';
 import { accountSchema } from '@/lib/people/account';
@@ -43,6 +45,7 @@ const SCHEMAS = {
   clientAccounts: accountSchema,
   deletionRequests: deletionRequestSchema,
   events: sampleEventSchema,
+  labNotices: labNoticeSchema,
   letterheads: letterheadSchema,
   messages: messageSchema,
   movedSamples: movedSampleSchema,
@@ -52,6 +55,7 @@ const SCHEMAS = {
   reports: reportSchema,
   samples: sampleSchema,
   tests: labTestSchema,
+  savedReplies: savedReplySchema,
   threads: threadSchema,
   users: userRecordSchema,
 };
@@ -61,6 +65,7 @@ const NOT_RECORDS = [
   'formerUsers',
   'media',
   'menu',
+  'rung',
   'sampleCodes',
   'tombstones',
 ];

@@ -1,0 +1,58 @@
+import { useEffect, useRef, useSyncExternalStore } from 'react';
+
+import { useSession } from '@/contexts/AppContext';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useAction } from '@/hooks/useAction';
+import { useInView } from '@/hooks/useInView';
+import type { Thread } from '@/lib/chat/thread';
+import type { Profile } from '@/lib/people/profile';
+import {
+  handleThread,
+  handThreadOn,
+  markDone,
+  markUnread,
+  receivedUpTo,
+  reopenThread,
+} from '@/services/chat/inbox';
+import { messagesOf } from '@/services/chat/stores';
+
+/** Marking a thread as needing no answer. It covers only the messages that this screen has drawn. */
+export function useDone({ id, unread, lastAt }: Thread) {
+  const session = useSession();
+  const { toast } = useFeedback();
+  const { updated } = messagesOf(session, id);
+  const upTo = useSyncExternalStore(updated.subscribe, () => receivedUpTo(session, id));
+  return {
+    upTo,
+    allRead: unread.support.count === 0 && upTo >= lastAt,
+    mark: useAction(async () => {
+      if (!(await markDone(session, id, upTo)).stillWaiting) return;
+      toast({ tone: 'warning', title: 'Still waiting', body: 'The client has written again.' });
+    }),
+    undo: useAction(() => reopenThread(session, id)),
+  };
+}
+
+/** Opening a thread takes its unread mark off. One that is put on during the visit stays. */
+export function useClearUnreadMark({ id, markedUnread }: Thread) {
+  const session = useSession();
+  const inView = useInView();
+  const wasInView = useRef(false);
+  useEffect(() => {
+    // If this fails, the mark is still there to see.
+    if (inView && !wasInView.current && markedUnread)
+      markUnread(session, id, false).catch(() => {});
+    wasInView.current = inView;
+  }, [session, id, inView, markedUnread]);
+}
+
+export function useThreadActions(accountId: string, onDone: () => void, leave: () => void) {
+  const session = useSession();
+  return {
+    handOn: useAction(({ id }: Pick<Profile, 'id'>) =>
+      handThreadOn(session, accountId, id).then(onDone)
+    ),
+    release: useAction(() => handleThread(session, accountId, 'release').then(onDone)),
+    markUnread: useAction(() => markUnread(session, accountId, true).then(leave).then(onDone)),
+  };
+}
