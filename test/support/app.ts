@@ -17,6 +17,8 @@ import { PORTS } from './lab';
 setLogLevel('silent');
 
 export const SETTINGS = emulatedSettings(LOOPBACK, PORTS);
+/** Only a link can stall. Without one, a busy emulator must not be taken for a lost connection. */
+const NEVER_STALLS = { patience: 60_000, heartbeatPatience: 60_000 };
 const closers = new Set<() => Promise<void>>();
 
 export function newFirebase(local = PORTS) {
@@ -36,6 +38,7 @@ export async function openApp(user, { handset = newHandset(), link, ...overrides
     ...webPorts(emulatedSettings(LOOPBACK, local)),
     ...handset,
     firebase,
+    ...(!link && { connectionTimings: NEVER_STALLS }),
     ...overrides,
   };
   const restarting = [...handset.storage.entries].some(

@@ -126,6 +126,29 @@ test('with Wi-Fi up and the server unreachable, a restart shows the mirror, then
   await until(app.session.connection.offline, offline => !offline);
 });
 
+test('a search among many near misses stops, and goes further only when asked', async () => {
+  await addSamples(
+    Array(50).fill({ clientAccountId: lab.northside.id, patientName: 'Radhika Kulkarni' })
+  );
+  const list = show(await openApp(lab.labClient), sampleSearch('radha kulkarni'));
+  expect(await settled(list)).toMatchObject({ rows: [], error: null, complete: false });
+  list.loadMore();
+  expect(await settled(list)).toMatchObject({ rows: [], error: null, complete: true });
+});
+
+test('a search that a gap sends back to its start gets as far as it was', async () => {
+  const app = await openApp(lab.labClient);
+  const list = show(app, sampleSearch('radha kulkarni'));
+  await settled(list);
+  // As when the store's first cursor comes after the search's first pages.
+  const store = samplesOf(app.session);
+  store.rows.markGap(false);
+  store.commit();
+  expect(await settled(list)).toMatchObject({ rows: [], error: null, complete: false });
+  list.loadMore();
+  expect(await settled(list)).toMatchObject({ rows: [], error: null, complete: true });
+});
+
 test('after more changes than it can follow, a phone starts afresh and shows nothing stale', async () => {
   const first = await openApp(lab.client);
   const stale = (await settled(show(first))).rows[5];
@@ -211,27 +234,4 @@ test('a row that this version cannot read is neither shown stale nor left out in
     show(await openApp(lab.hospitalClient, { handset: first.handset })),
     hasStatus(sample, 'received')
   );
-});
-
-test('a search among many near misses stops, and goes further only when asked', async () => {
-  await addSamples(
-    Array(50).fill({ clientAccountId: lab.northside.id, patientName: 'Radhika Kulkarni' })
-  );
-  const list = show(await openApp(lab.labClient), sampleSearch('radha kulkarni'));
-  expect(await settled(list)).toMatchObject({ rows: [], complete: false });
-  list.loadMore();
-  expect(await settled(list)).toMatchObject({ rows: [], complete: true });
-});
-
-test('a search that a gap sends back to its start gets as far as it was', async () => {
-  const app = await openApp(lab.labClient);
-  const list = show(app, sampleSearch('radha kulkarni'));
-  await settled(list);
-  // As when the store's first cursor comes after the search's first pages.
-  const store = samplesOf(app.session);
-  store.rows.markGap(false);
-  store.commit();
-  expect(await settled(list)).toMatchObject({ rows: [], complete: false });
-  list.loadMore();
-  expect(await settled(list)).toMatchObject({ rows: [], complete: true });
 });

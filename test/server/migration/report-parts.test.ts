@@ -2,6 +2,7 @@ import { db, leaveTombstone, toStored } from '@/functions/core/firestore';
 import { sweep } from '@/functions/migration/sweep';
 import { movedSamples } from '@/functions/migration/to-format-2/moved-samples';
 import { reportParts } from '@/functions/migration/to-format-2/report-parts';
+import { sampleSummaries, testStates } from '@/functions/migration/to-format-2/test-states';
 import { movedSampleRef } from '@/functions/samples/moved-samples';
 import { codeRef, sampleRef, writeEvent } from '@/functions/samples/records';
 import { HIDDEN_REASON } from '@/lib/samples/account-view';
@@ -80,7 +81,7 @@ beforeAll(async () => {
     });
   }
   await batch.commit();
-  const run = () => sweep('samples', [reportParts, movedSamples], {});
+  const run = () => sweep('samples', [reportParts, testStates, movedSamples, sampleSummaries], {});
   expect((await run()).failures).toEqual([]);
   expect(await run()).toMatchObject({ changed: 0, failures: [] });
 });

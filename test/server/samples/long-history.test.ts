@@ -6,6 +6,7 @@ import { reportOperations } from '@/functions/reports/operations';
 import { sampleOperations } from '@/functions/samples/operations';
 import { writeChange } from '@/functions/samples/records';
 import { detailsOf } from '@/lib/desk/registration-form';
+import { DEFAULT_LAB_SETTINGS } from '@/lib/laboratory/settings';
 import { MIME } from '@/lib/media/file-types';
 import { applyChange } from '@/lib/samples/change';
 import { freshLab } from '@/test/support/lab';
@@ -27,7 +28,12 @@ async function addLaterEvents(id) {
   const batch = db.batch();
   for (let n = 0; n < 100; n++) {
     const act = { id: `later-${n}`, actorId: lab.client.id, at: Date.now() };
-    const changed = applyChange(sample, { set: {}, event: { kind: 'download' } }, act);
+    const [changed] = applyChange(
+      sample,
+      { set: {}, event: { kind: 'download' } },
+      act,
+      DEFAULT_LAB_SETTINGS
+    );
     writeChange(batch, changed);
     ({ sample } = changed);
   }
