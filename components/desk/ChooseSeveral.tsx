@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSampleSelection } from '@/hooks/samples/useChosenSamples';
 import { useOffline } from '@/hooks/useOffline';
-import { legalMoves } from '@/lib/samples/moves';
+import { isFinished } from '@/lib/samples/moves';
 import type { Sample } from '@/lib/samples/sample';
 
 import { ProblemButtons } from './ProblemButtons';
@@ -11,7 +11,7 @@ import { ProblemButtons } from './ProblemButtons';
 /** The Desk's way to hold or reject many samples: its button, and what the screen becomes. */
 export function useChooseSeveral(listed: Sample[]) {
   const [active, setActive] = useState(false);
-  const selection = useSampleSelection(sample => legalMoves(sample.status).length > 0);
+  const selection = useSampleSelection(sample => !isFinished(sample));
   const offline = useOffline();
   const { chosen } = selection;
   const stop = () => {

@@ -7,9 +7,13 @@ import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { useTransfer, useWithdrawReport } from '@/hooks/desk/useSampleActions';
 import { useOffline } from '@/hooks/useOffline';
+import { isFinished } from '@/lib/samples/moves';
+import { canCancelSample } from '@/lib/samples/order-changes';
 import { WITHDRAWAL_REASONS } from '@/lib/samples/reasons';
 import { reportOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
+
+import { CancelSampleRow } from './CancelSampleRow';
 
 export function Corrections({ sample }: { sample: Sample }) {
   const { id, code } = sample;
@@ -27,7 +31,9 @@ export function Corrections({ sample }: { sample: Sample }) {
         <ListRow
           icon="create-outline"
           title="Correct details"
-          detail="Code, time, patient or tests"
+          detail={
+            isFinished(sample) ? 'Code, time or patient' : 'Code, time, patient or a mistyped test'
+          }
           onPress={() => router.push(`/staff/edit/${id}`)}
         />
         <ListRow
@@ -55,6 +61,7 @@ export function Corrections({ sample }: { sample: Sample }) {
             onPress={() => setWithdrawing(report.version)}
           />
         )}
+        {canCancelSample(sample) && <CancelSampleRow sample={sample} />}
       </Rows>
       {transferring && (
         <AccountPicker

@@ -14,15 +14,19 @@ export const EMPTY_QUEUES = {
   justHandled: {
     icon: 'barcode-outline',
     title: 'No samples yet',
-    message: 'Register the first one with the plus button, or add a manifest.',
+    message: 'The plus button registers the first one, or adds a manifest.',
   },
   awaited: emptyQueue('Nothing awaited', 'Every registered sample has arrived.'),
   inLab: emptyQueue(
     'Nothing in the lab',
-    'Received samples wait here for their reports, soonest due first.'
+    'Received samples wait here for their reports. The plus button registers and receives them.'
   ),
   onHold: emptyQueue('Nothing on hold', 'Samples wait here until their hold is released.'),
   overdue: emptyQueue('Nothing overdue', 'Every sample in the lab is within its time.'),
+  requests: emptyQueue(
+    'No requests',
+    'A client’s request to add, cancel or hurry a test waits here for an answer.'
+  ),
   withdrawn: emptyQueue(
     'Nothing to correct',
     'A withdrawn report waits here until it is corrected.'
@@ -32,24 +36,26 @@ export const EMPTY_QUEUES = {
 export type DeskTab = keyof typeof EMPTY_QUEUES;
 
 interface Props {
-  value: DeskTab;
+  value: DeskTab | null;
   filter: SampleFilter;
   onChange(tab: DeskTab): void;
 }
 
 export function DeskTabs({ filter, ...props }: Props) {
-  const count = useSampleCount('withdrawn', filter);
-  // Rare and pressing, so it leads the queues while it holds anything, and takes no room otherwise.
-  const withdrawn = count > 0 || props.value === 'withdrawn';
+  // These come early while they hold anything, and take no room otherwise.
+  const occasional = [
+    { value: 'withdrawn' as const, label: 'Withdrawn', count: useSampleCount('withdrawn', filter) },
+    { value: 'requests' as const, label: 'Requests', count: useSampleCount('requests', filter) },
+  ].filter(({ value, count }) => count > 0 || value === props.value);
   return (
     <FilterTabs<DeskTab>
       options={[
-        { value: 'justHandled', label: 'Find' },
-        ...(withdrawn ? [{ value: 'withdrawn' as const, label: 'Withdrawn', count }] : []),
-        { value: 'awaited', label: 'Awaited', count: useSampleCount('awaited', filter) },
         { value: 'inLab', label: 'In lab', count: useSampleCount('inLab', filter) },
+        ...occasional,
+        { value: 'awaited', label: 'Awaited', count: useSampleCount('awaited', filter) },
         { value: 'overdue', label: 'Overdue', count: useSampleCount('overdue', filter) },
         { value: 'onHold', label: 'On hold', count: useSampleCount('onHold', filter) },
+        { value: 'justHandled', label: 'All' },
       ]}
       {...props}
     />

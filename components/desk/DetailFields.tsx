@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -8,7 +8,6 @@ import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
-import type { MenuFacts } from '@/lib/samples/ordered-test';
 import { formatMobile, mobilesIn, SEX_LABELS, SEXES } from '@/lib/samples/patient';
 
 import { TestsField } from './TestsField';
@@ -83,7 +82,7 @@ function HospitalFields() {
 }
 
 /** What a requisition says, with all that is required first. */
-export function DetailFields({ ordered }: { ordered?: MenuFacts[] }) {
+export function DetailFields(tests: ComponentProps<typeof TestsField>) {
   const nameAtFirst: string = useFormState().defaultValues?.patientName ?? '';
   return (
     <>
@@ -106,7 +105,7 @@ export function DetailFields({ ordered }: { ordered?: MenuFacts[] }) {
         />
         <FormChoice name="patientSex" label="Sex" options={SEX_OPTIONS} optional />
       </Card>
-      <TestsField ordered={ordered} />
+      <TestsField {...tests} />
       <Card>
         <TextField
           name="patientMobile"

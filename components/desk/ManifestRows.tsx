@@ -7,7 +7,7 @@ import { serverNow } from '@/lib/clock';
 import type { KnownSample, ManifestSample } from '@/lib/desk/manifest';
 import { ageAndSex, formatMobile } from '@/lib/samples/patient';
 import type { Registration } from '@/lib/samples/sample';
-import { STATUS_LABELS } from '@/lib/samples/sample-event';
+import { statusLabel } from '@/lib/samples/sample-event';
 import { dotted } from '@/lib/text';
 import { formatMoment } from '@/lib/time';
 
@@ -59,10 +59,7 @@ export function NewSampleRow({ registration, tests }: ManifestSample) {
 
 /** A registered sample, and how its row differs from it. */
 export function KnownSampleRow({ sample, changes, kept }: KnownSample) {
-  const detail = dotted(
-    formatMoment(sample.collectedAt, serverNow()),
-    STATUS_LABELS[sample.status]
-  );
+  const detail = dotted(formatMoment(sample.collectedAt, serverNow()), statusLabel(sample));
   return (
     <PatientRow patient={sample} detail={detail}>
       {[...changes, ...kept].map(line => (

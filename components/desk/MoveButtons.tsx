@@ -1,68 +1,60 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
 import { useMoveSamples } from '@/hooks/desk/useSampleActions';
 import { useAction } from '@/hooks/useAction';
 import { useOffline } from '@/hooks/useOffline';
-import { legalMoves, MOVES } from '@/lib/samples/moves';
-import { reportOf } from '@/lib/samples/report-part';
+import { nextStep, partToCorrect, type NextStep } from '@/lib/desk/next-step';
+import { MOVES } from '@/lib/samples/moves';
 import type { Sample } from '@/lib/samples/sample';
 
 import { ProblemButtons } from './ProblemButtons';
 
-function QuickMove({ sample, move }: { sample: Sample; move: 'receive' | 'release' }) {
-  const { run, busy } = useAction(useMoveSamples([sample]));
-  return (
-    <Button
-      label={MOVES[move].verb}
-      icon={move === 'receive' ? 'flask' : 'play'}
-      disabled={useOffline()}
-      busy={busy}
-      onPress={() => run({ move })}
-    />
-  );
+const STEPS: Record<NextStep, { label: string; short: string; icon: IconName }> = {
+  receive: { label: MOVES.receive.verb, short: 'Receive', icon: 'flask' },
+  release: { label: MOVES.release.verb, short: 'Release', icon: 'play' },
+  publish: { label: MOVES.publish.verb, short: 'Publish', icon: 'cloud-upload' },
+  correct: { label: 'Publish corrected report', short: 'Correct', icon: 'cloud-upload' },
+  view: { label: 'View report', short: 'View', icon: 'document-text-outline' },
+  redraw: { label: 'Register replacement', short: 'Redraw', icon: 'repeat' },
+};
+
+function screenFor(sample: Sample, step: NextStep): Href {
+  const { id } = sample;
+  if (step === 'view') return `/report/${id}`;
+  if (step === 'redraw') return `/staff/replace/${id}`;
+  if (step === 'correct') return `/staff/publish/${id}?correct=${partToCorrect(sample)?.version}`;
+  return `/staff/publish/${id}`;
 }
 
-/** What usually happens to a sample next. */
-export function NextStep({ sample }: { sample: Sample }) {
-  const { id, status, replacedBy } = sample;
-  const report = reportOf(sample);
-  const move = legalMoves(status).find(legal => !MOVES[legal].needsReason);
-  if (move === 'receive' || move === 'release')
-    return <QuickMove key={id + move} sample={sample} move={move} />;
-  if (move || report?.withdrawnReason) {
-    const label = move ? MOVES[move].verb : 'Publish corrected report';
-    return (
-      <Button
-        label={label}
-        icon="cloud-upload"
-        onPress={() => router.push(`/staff/publish/${id}`)}
-      />
-    );
-  }
-  if (report) {
-    return (
-      <Button
-        label="View report"
-        icon="document-text-outline"
-        variant="secondary"
-        onPress={() => router.push(`/report/${id}`)}
-      />
-    );
-  }
-  return replacedBy ? (
-    <Button
-      label={`Open ${replacedBy.code}`}
-      icon="repeat"
-      variant="secondary"
-      onPress={() => router.push(`/sample/${replacedBy.id}`)}
-    />
+interface QuickProps extends Omit<ButtonProps, 'onPress'> {
+  sample: Sample;
+  move: 'receive' | 'release';
+}
+
+function QuickMove({ sample, move, ...look }: QuickProps) {
+  const { run, busy } = useAction(useMoveSamples([sample]));
+  return <Button {...look} disabled={useOffline()} busy={busy} onPress={() => run({ move })} />;
+}
+
+/** What usually happens to a sample next: a screen's filled button, or a row's small one. */
+export function NextStepButton({ sample, inRow }: { sample: Sample; inRow?: boolean }) {
+  const step = nextStep(sample);
+  if (!step) return null;
+  const { short, ...full } = STEPS[step];
+  const look = inRow
+    ? ({
+        small: true,
+        variant: 'secondary',
+        label: short,
+        spoken: `${short} ${sample.code}`,
+      } as const)
+    : full;
+  return step === 'receive' || step === 'release' ? (
+    <QuickMove key={sample.id + step} sample={sample} move={step} {...look} />
   ) : (
-    <Button
-      label="Register replacement"
-      icon="repeat"
-      onPress={() => router.push(`/staff/replace/${id}`)}
-    />
+    <Button {...look} onPress={() => router.push(screenFor(sample, step))} />
   );
 }
 
@@ -70,7 +62,7 @@ export function NextStep({ sample }: { sample: Sample }) {
 export function MoveButtons({ sample }: { sample: Sample }) {
   return (
     <>
-      <NextStep sample={sample} />
+      <NextStepButton sample={sample} />
       <ProblemButtons samples={[sample]} />
     </>
   );

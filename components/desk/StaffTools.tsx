@@ -7,6 +7,7 @@ import { ListRow, Rows } from '@/components/ui/ListRow';
 import { useRemind } from '@/hooks/desk/useSampleActions';
 import { useAccount } from '@/hooks/people/usePeople';
 import { useOffline } from '@/hooks/useOffline';
+import { openProblems } from '@/lib/samples/follow-ups';
 import type { Sample } from '@/lib/samples/sample';
 
 import { Corrections } from './Corrections';
@@ -14,7 +15,6 @@ import { WholeRecord } from './WholeRecord';
 
 /** What staff have at the foot of a sample: its client, and the ways to put it right. */
 export function StaffTools({ sample }: { sample: Sample }) {
-  const { attention } = sample;
   const account = useAccount(sample.clientAccountId).row;
   const remind = useRemind(sample);
   const offline = useOffline();
@@ -28,7 +28,7 @@ export function StaffTools({ sample }: { sample: Sample }) {
             title="Chat about this sample"
             onPress={() => chatAbout(sample)}
           />
-          {(attention === 'on_hold' || attention === 'rejected') && (
+          {openProblems(sample).length > 0 && (
             <ListRow
               icon="notifications-outline"
               title="Remind the client"

@@ -23,6 +23,8 @@ const SHOWN_WITH_NAME = [
   'resolve',
   'reopen',
   'edit',
+  'ask',
+  'take_back',
 ];
 
 /** Every PDF takes the next version, so the number matters only among corrections of one another. */
@@ -64,7 +66,7 @@ export function EventStep({
     isStaff && event.confirmedByAgent && 'Patient confirmed by the agent'
   );
   const { title, ...look } = eventLook(kind);
-  const tests = testsNamed(sample, event);
+  const tests = event.about ?? testsNamed(sample, event);
   return (
     <Step
       {...look}

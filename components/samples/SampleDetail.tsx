@@ -17,6 +17,7 @@ import { dotted } from '@/lib/text';
 import { chatAbout } from './chat-about';
 import { EarlierSamples } from './EarlierSamples';
 import { ProblemCallout, RejectionCallout } from './ProblemCallout';
+import { RequestRows } from './requests/RequestRows';
 import { SampleAnswer } from './SampleAnswer';
 import { SampleFacts } from './SampleFacts';
 import { StatusChip } from './StatusChip';
@@ -90,6 +91,7 @@ export function ClientSampleDetail({ sample }: { sample: Sample }) {
     <SampleDetail
       sample={sample}
       footer={<ClientButtons sample={sample} />}
+      underTests={<RequestRows sample={sample} />}
       onRedraw={() => chatAbout(sample, newDraw(sample))}
     />
   );

@@ -2,22 +2,20 @@ import { router } from 'expo-router';
 
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
+import { useLinkedSamples } from '@/hooks/samples/useLinkedSamples';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { formatMobile } from '@/lib/samples/patient';
 import type { Sample } from '@/lib/samples/sample';
 
 export function SampleFacts({ sample }: { sample: Sample }) {
-  const { patientMobile, replaces, replacedBy } = sample;
+  const { patientMobile } = sample;
   const open = useOpenLink();
   const facts = [
     { icon: 'medkit-outline', title: sample.referringDoctor, detail: 'Referring doctor' },
     { icon: 'id-card-outline', title: sample.hospitalNumber, detail: 'Hospital number' },
     { icon: 'bed-outline', title: sample.ward, detail: 'Ward' },
   ] as const;
-  const links = [
-    { other: replaces, detail: 'The rejected sample that this one replaces' },
-    { other: replacedBy, detail: 'The new sample for the rejected tests' },
-  ];
+  const links = useLinkedSamples(sample);
   return (
     <Card title="Details">
       <Rows>

@@ -1,16 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { isSameMinute } from 'date-fns/isSameMinute';
+import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
+import { useSameTube } from '@/hooks/samples/useLinkedSamples';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
 import { correctionFormSchema, correctionOf, keepTyped } from '@/lib/desk/correction-form';
 import { editsBetween } from '@/lib/samples/edit-details';
 import type { Sample } from '@/lib/samples/sample';
+import { correctSameTube } from '@/services/desk/correct-same-tube';
 import { correctDetails, ReportInDoubt, type Correction } from '@/services/desk/sample-changes';
 
 export function useCorrection(sample: Sample, onSaved: () => void) {
@@ -36,12 +39,26 @@ export function useCorrection(sample: Sample, onSaved: () => void) {
     shown.current = sample;
   }, [form, sample]);
 
+  const sameTube = useSameTube(sample);
+  async function carryOver(correction: Correction, before: Sample) {
+    for (const { id, code } of await correctSameTube(session, sameTube, correction, before)) {
+      toast({
+        tone: 'bad',
+        title: `Correct ${code} too`,
+        body: 'It is on the same tube, and still has the old details.',
+        onPress: () => router.push(`/staff/edit/${id}`),
+      });
+    }
+  }
+
   async function send(correction: Correction) {
+    const before = shown.current;
     try {
       const { withdrawn } = await correctDetails(session, correction);
       toast({
         title: withdrawn ? 'Details corrected, and the report withdrawn' : 'Details corrected',
       });
+      await carryOver(correction, before);
       leave(onSaved);
     } catch (error) {
       if (!(error instanceof ReportInDoubt)) throw error;

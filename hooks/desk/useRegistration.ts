@@ -9,6 +9,7 @@ import { useDefaultNow } from '@/hooks/useDefaultNow';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
 import { collectedJustNow, detailsOf, registrationFormSchema } from '@/lib/desk/registration-form';
+import { codesOf, testsToRedraw } from '@/lib/samples/ordered-test';
 import type { Sample } from '@/lib/samples/sample';
 import { registerOne } from '@/services/desk/registration';
 import { scanLogOf } from '@/services/desk/scan-log';
@@ -27,6 +28,7 @@ export function useRegistration(replacing?: Sample, scanned?: string) {
   const { toast } = useFeedback();
   const [defaultValues] = useState(() => ({
     ...detailsOf(replacing),
+    testCodes: replacing ? codesOf(testsToRedraw(replacing)) : [],
     clientAccountId: replacing?.clientAccountId ?? '',
     replacesId: replacing?.id ?? null,
     code: scanned ?? '',

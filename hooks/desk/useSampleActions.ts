@@ -1,8 +1,12 @@
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback, type Toast } from '@/contexts/FeedbackContext';
+import { useSameTube } from '@/hooks/samples/useLinkedSamples';
 import { useAction } from '@/hooks/useAction';
+import { keepsResults } from '@/lib/desk/rejection';
 import type { Account } from '@/lib/people/account';
-import { legalMoves } from '@/lib/samples/moves';
+import { openProblems } from '@/lib/samples/follow-ups';
+import { testsToReject } from '@/lib/samples/moves';
+import { canCancelSample } from '@/lib/samples/order-changes';
 import type { Sample } from '@/lib/samples/sample';
 import { countOf } from '@/lib/text';
 import {
@@ -27,7 +31,11 @@ export function useMoveSamples(samples: Sample[]) {
     const { moved, refused } = await moveSamples(session, samples, input, requestId);
     if (moved.length > 0) {
       const which = moved.length === 1 ? moved[0]?.code : countOf(moved.length, 'sample');
-      toast({ id: 'moved', title: `${which} ${DONE[input.move]}` });
+      const { move, testCodes } = input;
+      const inPart = move === 'reject' && (testCodes || moved.some(keepsResults));
+      const tests = moved.flatMap(sample => testsToReject(sample, testCodes));
+      const what = inPart ? `${countOf(tests.length, 'test')} of ${which}` : which;
+      toast({ id: 'moved', title: `${what} ${DONE[move]}` });
     }
     if (refused) throw refused;
   };
@@ -39,21 +47,26 @@ const NOBODY_REMINDED: Toast = {
   body: 'They have turned these notifications off.',
 };
 
-export function useRemind({ id, status }: Sample) {
+export function useRemind(sample: Sample) {
   const session = useSession();
   const { toast } = useFeedback();
   return useAction(async () => {
-    const told = await pushOf(session).send(null, status === 'on_hold' ? status : 'rejected', id);
+    const told = await pushOf(session).send(null, openProblems(sample)[0] ?? 'rejected', sample.id);
     toast(told > 0 ? { title: `Reminded ${countOf(told, 'user')}` } : NOBODY_REMINDED);
   });
 }
 
-export function useTransfer({ id: sampleId, code, status, parts }: Sample) {
+export function useTransfer(sample: Sample) {
+  const { id: sampleId, code, parts } = sample;
   const session = useSession();
   const { toast, confirm } = useFeedback();
-  const undo = legalMoves(status).includes('reject') ? 'reject it and ' : '';
+  const sameTube = useSameTube(sample)
+    .map(it => it.code)
+    .join(' and ');
+  const undo = canCancelSample(sample) ? 'cancel it and ' : '';
   const message = [
     'That account will see this patient’s details, but no notes or typed reasons. The first one loses the sample and its report, and is told so.',
+    sameTube && `${sameTube}, on the same tube, will move with it.`,
     parts.some(part => part.handovers.length > 0) &&
       'The report has already left the first account, which will be asked to recall it.',
     `If it was registered for the wrong patient, ${undo}register it afresh instead.`,

@@ -36,8 +36,16 @@ function headingsFor(rows: Sample[], groupOf: (row: Sample) => string | null) {
   );
 }
 
-/** A named list or, once something is typed, a search of the whole history. A filter narrows both. */
-export function useSamples(name: SampleViewName, typed = '', filter: SampleFilter = {}) {
+/**
+ * A named list or, once something is typed, a search of the whole history. A filter narrows both.
+ * `rank` splits the named list into views that show one after another.
+ */
+export function useSamples(
+  name: SampleViewName,
+  typed = '',
+  filter: SampleFilter = {},
+  rank?: (view: View<Sample>) => View<Sample>[]
+) {
   const store = samplesOf(useSession());
   const now = useNow();
   const settled = useDebounced(typed.trim());
@@ -47,10 +55,10 @@ export function useSamples(name: SampleViewName, typed = '', filter: SampleFilte
     () => (query ? sampleSearch(query, JSON.parse(filterKey)) : null),
     [query, filterKey]
   );
-  const named = useMemo(
-    () => [filtered(SAMPLE_VIEWS[name](now), JSON.parse(filterKey))],
-    [name, filterKey, now]
-  );
+  const named = useMemo(() => {
+    const view = filtered(SAMPLE_VIEWS[name](now), JSON.parse(filterKey));
+    return rank?.(view) ?? [view];
+  }, [name, filterKey, now, rank]);
   const list = useRankedList(store, search ?? named);
 
   // 12-345 comes before 123-45, however much older it is. Only another account can hide a tube.

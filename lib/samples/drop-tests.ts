@@ -4,7 +4,6 @@ import { countOf } from '@/lib/text';
 import type { Change } from './change';
 import { stands } from './critical';
 import { codesOf, isDropped, isOpen, type OrderedTest } from './ordered-test';
-import { testsOfPart } from './report-part';
 import type { Sample } from './sample';
 
 export interface Grounds {
@@ -30,7 +29,7 @@ function whyKept(sample: Sample, test: OrderedTest, state: keyof typeof KINDS): 
 
 /**
  * Rejects or cancels these tests, and the rest go on. With no test left, the sample is stored as
- * rejected. A preliminary report on a rejected test is withdrawn with it.
+ * rejected. Every report that still shows a rejected test is withdrawn with it.
  */
 export function dropTests(
   sample: Sample,
@@ -50,7 +49,7 @@ export function dropTests(
     dropped.includes(test) ? { ...test, state, reason, note, droppedAt: now } : test
   );
   const parts = sample.parts.map(part =>
-    !part.withdrawnReason && testsOfPart(sample, part).some(test => dropped.includes(test))
+    !part.withdrawnReason && dropped.some(test => part.testCodes.includes(test.code))
       ? { ...part, withdrawnReason: reason }
       : part
   );

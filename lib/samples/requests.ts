@@ -11,7 +11,13 @@ import {
   type Wish,
 } from './client-request';
 import type { Grounds } from './drop-tests';
-import { cancelTests, checkAddable, markUrgent, orderNews } from './order-changes';
+import {
+  cancellableTests,
+  cancelTests,
+  checkAddable,
+  markUrgent,
+  orderNews,
+} from './order-changes';
 import { codesOf } from './ordered-test';
 import { AT_CLIENTS_REQUEST } from './reasons';
 import type { Sample } from './sample';
@@ -39,6 +45,10 @@ export const closeAsMet = (sample: Sample, wish: Wish): Change =>
     set: { requests: withoutWish(sample.requests, wish) },
     event: { kind: 'accept', about: describeRequest(wish) },
   });
+
+/** The tests that a client can still ask to cancel. */
+export const testsToAskAbout = (sample: Sample) =>
+  cancellableTests(sample).filter(test => !isAskedFor(sample, 'cancel', test.code));
 
 export function askFor(sample: Sample, asked: Asked, sameTube: Sample[] = []): Change {
   const { kind, tests, note, askedAt } = asked;

@@ -3,21 +3,30 @@ import { AppError } from '@/lib/errors';
 import { reportCalls } from '@/lib/reports/contract';
 import type { Question } from '@/lib/reports/patient-check/doubt';
 import { sampleCalls } from '@/lib/samples/contract';
+import { asSeen, testsToReject } from '@/lib/samples/moves';
 import type { Sample } from '@/lib/samples/sample';
 import type { Session } from '@/services/session/session';
 
 type Calls = typeof sampleCalls;
 
-export type MoveInput = Omit<InputOf<Calls['move']>, 'requestId' | 'samples'>;
+export type MoveInput = Omit<InputOf<Calls['move']>, 'requestId' | 'samples'> & {
+  /** For rejecting only some tests of one sample. */
+  testCodes?: string[];
+};
 
-/** Moves samples from the status that they have here. `refused` names any that could not move. */
+/** Moves samples from how they stand here. `refused` names any that could not move. */
 export async function moveSamples(
   { call }: Session,
   samples: Sample[],
-  input: MoveInput,
+  { testCodes, ...input }: MoveInput,
   requestId: string
 ) {
-  const seen = samples.map(({ id, status }) => ({ id, seen: status }));
+  const seen = samples.map(sample => ({
+    id: sample.id,
+    seen: sample.status,
+    ...(testCodes && { testCodes }),
+    ...(input.move === 'reject' && { seenTests: asSeen(testsToReject(sample, testCodes)) }),
+  }));
   const answers = await call(sampleCalls.move, { ...input, requestId, samples: seen });
   const refusals = answers.filter(answer => answer !== null);
   const message = refusals.map(it => it.message).join('\n');

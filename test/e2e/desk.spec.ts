@@ -1,8 +1,18 @@
 import { addSamples } from '@/dev/lab/samples';
 import { sampleCalls } from '@/lib/samples/contract';
+import { HOUR } from '@/lib/time';
 import { closeApps, openApp } from '@/test/support/app';
-import { enterCodes, registerPatient, scanOf } from '@/test/support/desk-steps';
+import {
+  card,
+  chooseFurtherTests,
+  enterCodes,
+  openDeskTool,
+  registerPatient,
+  scanOf,
+  testRow,
+} from '@/test/support/desk-steps';
 import { button, expect, field, tab, test, text } from '@/test/support/e2e';
+import { topOf } from '@/test/support/list-steps';
 import { request, storedSample } from '@/test/support/tracking';
 
 test.afterEach(closeApps);
@@ -79,10 +89,59 @@ test('ticks outlast a search, and Back after Register leads to the Desk', async 
   const stored = await Promise.all(samples.map(it => storedSample(it.id)));
   expect(stored.map(it => it.statusReason)).toEqual(['Clotted', 'Leaked', 'Clotted']);
 
-  await button(page, 'Register a sample').click();
+  await openDeskTool(page, 'Register a sample');
   await field(page, 'Sample code').fill('*LV44*');
   await registerPatient(page, 'Ira Sen', 'Register');
   await expect(button(page, 'Mark received')).toBeVisible();
   await button(page, 'Back').click();
   await expect(text(page, 'Sample desk')).toBeVisible();
+});
+
+test('requests are answered from their queue, and one tube is rejected and redrawn', async ({
+  lab,
+  phone,
+}) => {
+  const [, { id }] = await samplesOf(
+    lab,
+    { code: 'LV-1', steps: ['receive'], testCodes: ['CBC'], collectedAt: Date.now() - 3 * HOUR },
+    { code: 'LV-2', steps: ['receive'] }
+  );
+  const [client, agent] = await Promise.all([phone(lab.client), phone(lab.agent)]);
+  await card(client, 'LV-2').click();
+  const asking = await chooseFurtherTests(client, 'Ask to add a test', 'Vitamin D');
+  await expect(asking).toContainText('₹1,200');
+  await button(asking, 'Send request').click();
+  await button(client, 'Ask for urgent').click();
+  await button(asking, 'Send request').click();
+  await expect(client.getByTestId('request')).toHaveCount(2);
+
+  await tab(agent, 'Desk').click();
+  await tab(agent, 'Requests 1').click();
+  await button(agent, 'Accept: Make it urgent').click();
+  await expect(button(agent, 'Accept: Make it urgent')).toBeHidden();
+  await button(agent, 'Decline: Add Vitamin D').click();
+  const sheet = agent.getByRole('dialog');
+  await sheet.getByRole('radio', { name: 'Not enough sample left' }).click();
+  await button(sheet, 'Decline').click();
+  await expect(text(agent, 'No requests')).toBeVisible();
+  await expect(client.getByTestId('request')).toHaveText([/Vitamin D.*Declined: Not enough/]);
+
+  await tab(agent, 'In lab').click();
+  await expect(card(agent, 'LV-.')).toHaveCount(2);
+  await expect
+    .poll(async () => (await topOf(card(agent, 'LV-2'))) - (await topOf(card(agent, 'LV-1'))))
+    .toBeLessThan(0);
+  await card(agent, 'LV-2').click();
+  await button(agent, 'Reject').click();
+  await sheet.getByRole('checkbox', { name: /^HbA1c/ }).click();
+  await sheet.getByRole('radio', { name: 'Haemolysed' }).click();
+  await button(sheet, 'Reject 1 test').click();
+  await expect(testRow(client, 'Lipid Profile')).toContainText(/Rejected/);
+
+  await button(agent, 'Redraw Lipid Profile').click();
+  await field(agent, 'Sample code').fill('LV-3');
+  await button(agent, 'Register').click();
+  await expect(button(client, /^LV-3 The new sample for Lipid Profile/)).toBeVisible();
+  const { status, replacedBy } = await storedSample(id);
+  expect([status, (await storedSample(replacedBy.id)).testCodes]).toEqual(['received', ['LIP']]);
 });

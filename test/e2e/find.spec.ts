@@ -42,6 +42,7 @@ test('the Desk filters by client, and an account leads to its samples', async ({
   const page = await phone(lab.agent);
   await tab(page, 'Desk').click();
   await expect(tab(page, 'Awaited 4')).toBeVisible();
+  await tab(page, 'All').click();
   await filterBy(page, { client: lab.hospital.name });
   await listed(page, 'CH-1');
   await tab(page, 'Awaited 1').click();

@@ -5,6 +5,7 @@ import {
   dismissBanners,
   findAtDesk,
   giveReason,
+  openDeskTool,
   openShareSheet,
   scanOf,
   trayOf,
@@ -35,7 +36,7 @@ test('a morning at the lab, with a client watching', async ({ lab, phone }) => {
   const [client, agent] = await Promise.all([phone(lab.client), phone(lab.agent)]);
   const openTool = async name => {
     await agent.goto('/staff/desk');
-    await button(agent, name).click();
+    await openDeskTool(agent, name);
   };
 
   await test.step('a manifest of 60, twice', async () => {

@@ -10,6 +10,7 @@ import {
   dismissBanners,
   findAtDesk,
   giveReason,
+  openDeskTool,
   openShareSheet,
   trayOf,
 } from '@/test/support/desk-steps';
@@ -22,7 +23,7 @@ test('a sample is registered and received while the client watches @check3', asy
 }) => {
   const [client, agent] = await Promise.all([phone(lab.client), phone(lab.agent)]);
   await tab(agent, 'Desk').click();
-  await button(agent, 'Register a sample').click();
+  await openDeskTool(agent, 'Register a sample');
   await button(agent, /^Account:/).click();
   await button(agent, /Lakeview/).click();
   await field(agent, 'Sample code').fill(' lv-240183 ');

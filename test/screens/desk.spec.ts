@@ -20,7 +20,7 @@ test("the laboratory's side", async ({ lab, phone }) => {
   const snap = cameraOn(page);
 
   await page.goto('/staff/desk');
-  await snap('desk-empty', 'No samples yet');
+  await snap('desk-empty', 'Nothing in the lab');
   await page.goto('/admin/letterhead');
   await snap('letterhead-empty', 'No letterhead yet');
   await pick(button(page, 'Choose image'), {
@@ -42,9 +42,10 @@ test("the laboratory's side", async ({ lab, phone }) => {
     )
   );
   await page.goto('/staff/desk');
-  await snap('desk', 'LV-240183');
+  await tab(page, 'All').click();
+  await snap('desk-all', 'LV-240183');
   await tab(page, 'In lab').click();
-  await snap('desk-queue', 'Publish report');
+  await snap('desk', 'Publish');
   await button(page, 'Choose several').click();
   for (const nth of [3, 2, 1, 0]) await page.getByRole('checkbox').nth(nth).click();
   await snap('desk-several', '4 chosen');

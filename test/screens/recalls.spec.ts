@@ -56,8 +56,8 @@ test('the queue of withdrawn reports, and the whole record of a moved sample', a
   const agent = await phone(lab.agent);
   await tab(agent, 'Desk').click();
   await tab(agent, 'Withdrawn 1').click();
-  await snap(agent, 'recall-desk-queue', 'Publish corrected report');
-  await tab(agent, 'Find').click();
+  await snap(agent, 'recall-desk-queue', 'Correct');
+  await tab(agent, 'All').click();
   await button(agent, /LV-240100/).click();
   await button(agent, /Whole record/).scrollIntoViewIfNeeded();
   await snap(agent, 'recall-history', 'Recall open');

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { button, field, tab, text } from './browser';
+import { button, field, tab } from './browser';
 
 /** The row of each sample whose whole code fits this pattern. */
 export const card = (page, code) =>
@@ -16,9 +16,27 @@ export const trayOf = page =>
 export async function findAtDesk(page, code) {
   await tab(page, 'Desk').click();
   await field(page, 'Name, code or mobile').fill(code);
-  await expect(text(page, 'Just handled')).toBeHidden();
+  await expect(button(page, 'Publish many')).toBeHidden();
   await expect(card(page, '[A-Z]+-\\d+')).toHaveCount(1);
   await expect(card(page, code)).toBeVisible();
+}
+
+/** Opens one of the tools behind the Desk's plus button. */
+export async function openDeskTool(page, name) {
+  await button(page, 'New').click();
+  await button(page.getByRole('dialog'), new RegExp(`^${name}`)).click();
+}
+
+/** Opens the sheet that adds a test or asks for one, and chooses these. */
+export async function chooseFurtherTests(page, action, ...names) {
+  await button(page, action).click();
+  const sheet = page.getByRole('dialog');
+  for (const name of names) {
+    await field(sheet, 'Test name, code or alias').fill(name);
+    await button(sheet, `Add ${name}`).click();
+  }
+  await button(sheet, /^Go on with/).click();
+  return sheet;
 }
 
 /** Taps a button that asks for a reason, and gives one. */

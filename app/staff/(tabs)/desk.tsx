@@ -1,40 +1,54 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useChooseSeveral } from '@/components/desk/ChooseSeveral';
-import { DeskCard } from '@/components/desk/DeskCard';
-import { DeskHome } from '@/components/desk/DeskHome';
+import { DeskRow } from '@/components/desk/DeskRow';
 import { DeskTabs, EMPTY_QUEUES, type DeskTab } from '@/components/desk/DeskTabs';
-import { MoveButtons, NextStep } from '@/components/desk/MoveButtons';
-import { PagedList } from '@/components/lists/PagedList';
+import { DeskTools, QuickTools } from '@/components/desk/DeskTools';
+import { GroupedList } from '@/components/lists/GroupedList';
 import { SampleChoices } from '@/components/samples/SampleChoices';
 import { noMatch } from '@/components/samples/SampleList';
 import { SampleSearch } from '@/components/samples/SampleSearch';
-import { IconButton } from '@/components/ui/IconButton';
+import { SamplesSkeleton } from '@/components/samples/Skeletons';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSampleCount, useSamples } from '@/hooks/samples/useSamples';
+import { cleanSampleCode } from '@/lib/codes';
 import { formatCount } from '@/lib/money';
 import { ANY_DAY, isFiltered, periodOf, type SampleFilter } from '@/lib/samples/filter';
+import type { Sample } from '@/lib/samples/sample';
+import { urgentFirst } from '@/lib/samples/views';
 
 export default function Desk() {
   const [typed, setTyped] = useState('');
-  const [tab, setTab] = useState<DeskTab>('justHandled');
+  const [tab, setTab] = useState<DeskTab>('inLab');
   const [filter, setFilter] = useState<SampleFilter>({});
+  const isQueue = tab !== 'justHandled';
+  const searching = typed.trim() !== '';
   // A queue is work to do, whenever it was collected.
   const undated = { ...filter, ...ANY_DAY };
-  const finding = tab === 'justHandled' || typed.trim() !== '';
-  const view = tab === 'justHandled' && isFiltered(filter) ? 'all' : tab;
-  const list = useSamples(view, typed, finding ? filter : undated);
-  const several = useChooseSeveral(list.rows);
+  const narrowing = isQueue && !searching ? undated : filter;
+  const view = !isQueue && isFiltered(filter) ? 'all' : tab;
+  const list = useSamples(view, typed, narrowing, isQueue ? urgentFirst : undefined);
+  const { query, rows } = list;
+  const several = useChooseSeveral(rows);
   const receivedToday = useSampleCount('receivedToday');
-  const empty =
-    noMatch(list.query, finding ? filter : undated, () => setFilter({})) ?? EMPTY_QUEUES[tab];
+  const empty = noMatch(query, narrowing, () => setFilter({})) ?? EMPTY_QUEUES[tab];
 
-  const openTab = (next: DeskTab) => {
+  function openTab(next: DeskTab) {
     setTyped('');
     setTab(next);
-  };
+  }
+
+  function applyFilter(next: SampleFilter) {
+    setFilter(next);
+    if (periodOf(next) && !periodOf(filter)) setTab('justHandled');
+  }
+
+  function offerFor({ code }: Sample) {
+    if (!query) return tab === 'requests' ? tab : isQueue ? 'step' : 'status';
+    const isTheOne = code === cleanSampleCode(query) || (rows.length === 1 && list.complete);
+    return isTheOne ? 'moves' : 'status';
+  }
 
   const otherwise = {
     title: 'Sample desk',
@@ -43,12 +57,7 @@ export default function Desk() {
     end: (
       <>
         {several.button}
-        <IconButton
-          icon="add"
-          label="Register a sample"
-          variant="filled"
-          onPress={() => router.push('/staff/register')}
-        />
+        <DeskTools />
       </>
     ),
   };
@@ -60,11 +69,11 @@ export default function Desk() {
       {...(several.active ? several.screen : otherwise)}
       tools={
         <>
-          <SampleSearch typed={typed} onType={setTyped} filter={filter} onFilter={setFilter} />
-          <DeskTabs value={finding ? 'justHandled' : tab} filter={undated} onChange={openTab} />
-          {periodOf(filter) && (
+          <SampleSearch typed={typed} onType={setTyped} filter={filter} onFilter={applyFilter} />
+          <DeskTabs value={searching ? null : tab} filter={undated} onChange={openTab} />
+          {periodOf(filter) && !periodOf(narrowing) && (
             <Text variant="caption" capped>
-              Dates narrow Find only. Queues show every day.
+              A queue shows every day. Dates narrow All and searches.
             </Text>
           )}
         </>
@@ -72,20 +81,15 @@ export default function Desk() {
     >
       {several.active ? (
         <SampleChoices list={list} selection={several.selection} empty={empty} />
-      ) : !list.query && view === 'justHandled' ? (
-        <DeskHome list={list} />
       ) : (
-        <PagedList
-          key={list.query ? 'search' : tab}
+        <GroupedList
+          key={query ? 'search' : tab}
           list={list}
-          data={list.rows}
           empty={empty}
-          renderItem={({ item, index }) => (
-            <DeskCard
-              sample={item}
-              index={index}
-              moves={list.query || view === 'all' ? MoveButtons : NextStep}
-            />
+          skeleton={<SamplesSkeleton />}
+          ListHeaderComponent={query ? null : <QuickTools />}
+          renderRow={(sample, index) => (
+            <DeskRow sample={sample} index={index} offers={offerFor(sample)} />
           )}
         />
       )}

@@ -57,7 +57,7 @@ function CorrectDetails({ sample }: { sample: Sample }) {
           <CodeField />
           <CollectedField />
         </Card>
-        <DetailFields ordered={sample.tests} />
+        <DetailFields ordered={sample.tests} correcting={sample} />
         <Text variant="caption" className="text-center">
           The client sees the old and new values in the timeline.
           {currentReportPaths(sample).length > 0 &&

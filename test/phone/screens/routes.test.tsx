@@ -86,6 +86,7 @@ test("an agent's inbox, thread and desk open from the mirror", async () => {
   expect(screen.getByLabelText('Message')).toBeOnTheScreen();
   await press('Back');
   await press('Desk', 'tab');
+  await press('All', 'tab');
   expect(screen.getByText(/Mira Rao/)).toBeOnTheScreen();
 });
 

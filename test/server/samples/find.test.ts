@@ -1,7 +1,7 @@
 import { addSamples } from '@/dev/lab/samples';
 import { days } from '@/lib/samples/filter';
 import { earlierSamples, filtered, sampleSearch } from '@/lib/samples/find-views';
-import { SAMPLE_VIEWS } from '@/lib/samples/views';
+import { SAMPLE_VIEWS, urgentFirst } from '@/lib/samples/views';
 import { DAY, MINUTE } from '@/lib/time';
 import { openCount } from '@/services/live/live-count';
 import { openRankedList } from '@/services/live/ranked-list';
@@ -37,6 +37,7 @@ beforeAll(async () => {
     Array.from({ length: 16 }, (_, n) => ({
       referringDoctor: ['Dr. Bhat', 'Dr Nair', 'dr bhat'][n % 3],
       ward: n % 5 < 3 ? 'ICU' : null,
+      urgent: n % 7 < 2,
       collectedAt: n < 10 ? THEN : THEN - 2 * DAY,
       steps: [[], ['receive'], ['receive', 'hold'], ['reject']][n % 4],
     }))
@@ -92,7 +93,7 @@ test('offline, a search covers the saved samples and does not claim to be whole'
 });
 
 const TABS = ['all', 'inProgress', 'ready', 'problems', 'openProblems', 'toSend'];
-const QUEUES = ['awaited', 'inLab', 'overdue', 'onHold', 'withdrawn'];
+const QUEUES = ['awaited', 'inLab', 'overdue', 'onHold', 'withdrawn', 'requests'];
 const combinations = parts =>
   parts.reduce((all, part) => [...all, ...all.map(it => ({ ...it, ...part }))], [{}]);
 
@@ -115,6 +116,12 @@ test('every tab, queue, count and search agrees with every combination of filter
         expect([store.counts.holds(view), count.get()]).toEqual([true, rows.length])
       );
       count.close();
+      if (QUEUES.includes(name)) {
+        const ranked = [...rows.filter(it => it.urgent), ...rows.filter(it => !it.urgent)];
+        expect(codesOf(await settled(show(app, urgentFirst(view))))).toEqual(
+          codesOf({ rows: ranked })
+        );
+      }
       if (name !== 'all') return;
       expect(codesOf(await toTheEnd(show(app, sampleSearch('mira', scope))))).toEqual(
         codesOf({ rows })
@@ -131,6 +138,21 @@ test('every tab, queue, count and search agrees with every combination of filter
   for (const views of [[filtered(SAMPLE_VIEWS.all(), dayBefore)], sampleSearch('ram', dayBefore)])
     expect(codesOf(await settled(show(agent, views)))).toEqual(['RB-1']);
 }, 120_000);
+
+test('urgent samples lead each queue of every account, however many are due before them', async () => {
+  const agent = await openApp(lab.agent);
+  for (const name of QUEUES) {
+    const view = SAMPLE_VIEWS[name](NOW);
+    const urgent = codesOf({
+      rows: listOf(
+        old.filter(it => it.urgent),
+        view
+      ),
+    });
+    const listed = codesOf(await settled(show(agent, urgentFirst(view))));
+    expect(listed.slice(0, urgent.length)).toEqual(urgent);
+  }
+});
 
 test("an account's doctors cost one read each, however many samples name them", async () => {
   const { session } = await openApp(lab.client);

@@ -13,7 +13,10 @@ async function planAfterFirst(row, since) {
     actorId: 'a',
     at: 1,
   });
-  return planManifest(await read([HEADINGS, row]), new Map([['S1', { ...sample, ...since }]]));
+  return planManifest(
+    await read([HEADINGS, row]),
+    new Map([['S1', { ...sample, ...(typeof since === 'function' ? since(sample) : since) }]])
+  );
 }
 
 test.each([FIRST, 's1,ASHA RAO,ESR;CBC,,,,'])('%s is already registered', async row => {
@@ -36,6 +39,14 @@ test('fewer tests and another time are shown, and change nothing', async () => {
     changed: [],
     kept: [{ kept: like(/Erythrocyte/, /9:00 am; the file says 10:00 am/) }],
   });
+});
+
+test('a test that was cancelled since stays cancelled, and the preview says so', async () => {
+  const since = ({ tests: [cbc, esr] }) => ({ tests: [cbc, { ...esr, state: 'cancelled' }] });
+  expect((await planAfterFirst(FIRST, since)).kept).toMatchObject([
+    { kept: ['In the file, but stays cancelled: Erythrocyte Sedimentation Rate'] },
+  ]);
+  expect((await planAfterFirst('S1,Asha Rao,CBC,,,,', since)).same).toHaveLength(1);
 });
 
 test.each([
