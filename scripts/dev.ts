@@ -24,9 +24,10 @@ const address = `http://${host}:${ports.app}`;
 async function seed() {
   // Loaded only now, since the Admin SDK reads the emulators' addresses as it starts.
   const { seedDemoLab } = await import('@/dev/demo/seed');
-  const { code, pdf } = await seedDemoLab();
+  const reports = await seedDemoLab();
   mkdirSync(join(ROOT, 'dev/public/demo'), { recursive: true });
-  writeFileSync(join(ROOT, `dev/public/demo/${code}.pdf`), pdf);
+  for (const [name, pdf] of Object.entries(reports))
+    writeFileSync(join(ROOT, 'dev/public/demo', name), pdf);
 }
 
 function serveApp() {

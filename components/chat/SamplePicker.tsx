@@ -3,12 +3,10 @@ import { View } from 'react-native';
 
 import { PagedList } from '@/components/lists/PagedList';
 import { SearchField } from '@/components/lists/SearchField';
-import { StatusChip } from '@/components/samples/StatusChip';
-import { ListRow } from '@/components/ui/ListRow';
+import { SampleSummary } from '@/components/samples/SampleSummary';
+import { SamplesSkeleton } from '@/components/samples/Skeletons';
 import { useThreadSamples } from '@/hooks/chat/useThreadSamples';
 import type { SampleMention } from '@/lib/chat/message';
-import { ageAndSex } from '@/lib/samples/patient';
-import { dotted } from '@/lib/text';
 
 const Hairline = () => <View className="border-t border-hairline" />;
 
@@ -23,12 +21,11 @@ export function SamplePicker({ onPick }: { onPick(sample: SampleMention): void }
       <PagedList
         list={list}
         data={list.rows}
+        skeleton={<SamplesSkeleton />}
         ItemSeparatorComponent={Hairline}
         renderItem={({ item }) => (
-          <ListRow
-            title={item.patientName}
-            detail={dotted(item.code, ageAndSex(item))}
-            chip={<StatusChip sample={item} />}
+          <SampleSummary
+            sample={item}
             onPress={() => onPick({ sampleId: item.id, sampleCode: item.code })}
           />
         )}

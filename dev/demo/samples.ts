@@ -5,12 +5,10 @@ import { actorOf } from '@/functions/core/actor';
 import { sampleOperations } from '@/functions/samples/operations';
 import type { Profile } from '@/lib/people/profile';
 import { REASONS } from '@/lib/samples/reasons';
-import { HOUR } from '@/lib/time';
 
 import { demoAdmission, demoPatient } from './patients';
 import type { DemoPeople } from './people';
-
-const hoursAgo = (hours: number) => Math.round(Date.now() - hours * HOUR);
+import { hoursAgo, stages } from './stages';
 
 function stepsAtAge(hours: number, n: number, client: Profile): Step[] {
   const receive: Step = { do: 'receive', after: 100 + ((n * 13) % 90) };
@@ -78,6 +76,7 @@ export async function seedSamples(people: DemoPeople) {
     ...history(hospitalClient, 'CH-', 77412, 70).map((it, n) => ({ ...it, ...demoAdmission(n) })),
     ...history(labClient, 'ND/27/', 1340, 36),
     ...earlierVisits(client),
+    ...stages(client),
   ]);
 
   const today = (code: string, patientName: string, hours: number, story: Partial<Story>) =>
@@ -101,9 +100,14 @@ export async function seedSamples(people: DemoPeople) {
     }),
     today('LV-240181', 'Farah Siddiqui', 4.5, {
       patientAge: '27',
-      testCodes: ['TFT', 'VITD', 'CBC', 'LFT'],
+      urgent: true,
+      testCodes: ['TROPI'],
     }),
-    today('LV-240180', 'Arjun Nair', 4.8, { patientAge: '9', patientSex: 'M', testCodes: ['NS1'] }),
+    today('LV-240180', 'Arjun Nair', 4.8, {
+      patientAge: '9',
+      patientSex: 'M',
+      testCodes: ['CBC', 'K', 'CS-U'],
+    }),
   ]);
 
   // These go through the server's own code, so that the client has notifications waiting.

@@ -12,7 +12,7 @@ import { seedPeople } from './people';
 import { seedQuotes } from './quotes';
 import { seedSamples } from './samples';
 
-/** Fills the emulators with a demo laboratory, and makes a report for its one awaited sample. */
+/** Fills the emulators with a demo laboratory, and makes the two parts of a report to publish. */
 export async function seedDemoLab() {
   await writeStoredFormat(FORMAT);
   const people = await seedPeople();
@@ -20,5 +20,9 @@ export async function seedDemoLab() {
   const awaited = await seedSamples(people);
   await Promise.all([seedChats(people), seedQuotes(people), seedDeletionRequests(people)]);
   await seedInbox(people);
-  return { people, code: awaited.code, pdf: await reportFor(awaited) };
+  const { code, testCodes } = awaited;
+  return {
+    [`${code}-blood-count.pdf`]: await reportFor(awaited, testCodes.slice(0, 1)),
+    [`${code}-the-rest.pdf`]: await reportFor(awaited, testCodes.slice(1)),
+  };
 }

@@ -24,14 +24,17 @@
       width: 270px;
     }
     ol {
+      margin: 0 0 16px;
       padding-left: 20px;
     }
     li {
-      margin-bottom: 10px;
+      margin-bottom: 6px;
     }
     h2 {
       margin: 0 0 8px;
       font-size: 14px;
+    }
+    section h2 {
       text-align: center;
     }
     iframe {
@@ -43,13 +46,31 @@
   </style>
   <aside>
     <h1>Vialine</h1>
+    <h2>A report in parts</h2>
     <ol>
-      <li>On the staff phone, open <b>Desk</b> and find <b>LV-240180</b>.</li>
-      <li>Tap <b>Mark received</b>, and watch its chip move on the client's phone.</li>
+      <li>On the staff phone, open <b>Desk</b>, find <b>LV-240180</b> and open it.</li>
+      <li>Tap <b>Mark received</b>, and watch Arjun Nair's row change on the client's phone.</li>
       <li>
-        Tap <b>Publish report</b> and choose <a href="/demo/LV-240180.pdf" download>this PDF</a>.
+        Tap <b>Publish report</b> and choose
+        <a href="/demo/LV-240180-blood-count.pdf" download>the blood count</a>.
       </li>
-      <li>On the client's phone, open the report and send it to the patient.</li>
+      <li>
+        The client reads “1 of 3 ready”. Open the sample there, and tap <b>Send what is ready</b>.
+      </li>
+    </ol>
+    <h2>A critical result</h2>
+    <ol start="5">
+      <li>
+        On the staff phone, tap <b>Raise a critical result</b>, for a potassium of 7.1 mmol/L.
+      </li>
+      <li>
+        On the client's <b>Samples</b>, tap the red banner, give a full name and tap
+        <b>Acknowledge</b>.
+      </li>
+      <li>
+        Publish <a href="/demo/LV-240180-the-rest.pdf" download>the rest</a>, and the report is
+        ready.
+      </li>
     </ol>
     <p>
       The terminal lists every test login. <a href="/" target="_blank">Open a third phone</a> to use

@@ -5,7 +5,7 @@ import { addSamples } from '@/dev/lab/samples';
 import { audit } from '@/functions/core/audit';
 import { db } from '@/functions/core/firestore';
 import { sampleCalls } from '@/lib/samples/contract';
-import { HOUR } from '@/lib/time';
+import { HOUR, MINUTE } from '@/lib/time';
 import { closeApps, openApp } from '@/test/support/app';
 import { card, dismissBanners } from '@/test/support/desk-steps';
 import { button, expect, field, tab, test, text } from '@/test/support/e2e';
@@ -92,8 +92,11 @@ test("a colleague's quote shows at the top of the quotes", async ({ lab, phone }
 });
 
 test('further down, a list keeps its place and counts only what is new', async ({ lab, phone }) => {
-  await addSamples(series(lab.lakeview, 'LV', 60, Date.now() - HOUR));
+  // Half past a minute, so that no midnight falls among them.
+  const newestAt = Math.floor(Date.now() / MINUTE) * MINUTE - HOUR + MINUTE / 2;
+  await addSamples(series(lab.lakeview, 'LV', 60, newestAt));
   const page = await phone(lab.client);
+  await expect(text(page, '60 samples')).toBeVisible();
   const pill = button(page, /^\d+ new/);
   const place = await scrollTo(card(page, 'LV-40'));
   await expect(pill).toBeHidden();

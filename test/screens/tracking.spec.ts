@@ -9,6 +9,7 @@ import { openPhone } from '@/test/support/browser';
 import { card, dismissBanners } from '@/test/support/desk-steps';
 import { button, expect, field, signIn, tab, test, text } from '@/test/support/e2e';
 import { openLink } from '@/test/support/link';
+import { scrollTo } from '@/test/support/list-steps';
 import { shoot } from '@/test/support/shoot';
 import { deskOf, request } from '@/test/support/tracking';
 
@@ -90,6 +91,34 @@ test('a screen that crashes', async ({ lab, browser }) => {
   await page.context().close();
 });
 
+test('samples at every stage', async ({ lab, phone }) => {
+  await seedSamples(lab);
+  const page = await phone(lab.client);
+  async function open(code, name) {
+    await card(page, code).click();
+    await shown(page, 'Timeline');
+    await shoot(page, name);
+  }
+  const back = () => button(page, 'Back').click();
+
+  await shown(page, /running late$/);
+  await shoot(page, 'samples');
+  await open('LV-240185', 'sample-parts');
+  await text(page, 'Part report ready').scrollIntoViewIfNeeded();
+  await shoot(page, 'sample-parts-timeline');
+  await back();
+  await scrollTo(card(page, 'LV-240188'));
+  await open('LV-240188', 'sample-part-withdrawn');
+  await back();
+  await shoot(page, 'samples-further');
+  await page.goto('/client/to-do/needsYou');
+  await shown(page, 'To draw again');
+  await shoot(page, 'to-do');
+  await open('LV-240183', 'sample-on-hold');
+  await back();
+  await open('LV-240172', 'sample-rejected');
+});
+
 test("a client's day", async ({ lab, phone }) => {
   await addLetterhead(lab.admin);
   await seedSamples(lab);
@@ -102,14 +131,8 @@ test("a client's day", async ({ lab, phone }) => {
   const back = () => button(page, 'Back').click();
 
   await shown(page, 'LV-240183');
-  await shoot(page, 'samples');
-  await visit(card(page, 'LV-240183'), 'sample-on-hold', 'Timeline');
-  await back();
   await visit(button(page, /^Notifications/), 'notifications', 'Sample on hold');
   await back();
-  await visit(button(page, /need you$/), 'to-do', 'To draw again');
-  await visit(card(page, 'LV-240172'), 'sample-rejected', 'Timeline');
-  await page.goto('/');
   await button(page, 'Filter samples').click();
   await page.getByRole('radio', { name: 'Choose days' }).click();
   await page.getByRole('checkbox').first().click();

@@ -39,14 +39,14 @@ function estimate({ sample, now, lab }: Standing): string | null {
 }
 
 function whileTesting(standing: Standing): Answer {
-  const { next, togetherBy, ready, preliminary, running, now } = standing;
+  const { next, togetherBy, ready, inPlay, running, now } = standing;
   const late = lateness(standing);
   if (late) return [late, next && `${next.name} is due by ${formatDue(next.dueAt, now)}.`];
   const untimed = running.filter(test => test.dueAt === null);
   const noTime = untimed.length > 0 && `The laboratory has given no time for ${inBrief(untimed)}.`;
   if (!next) return [running.length > 0 ? 'Being tested' : CORRECTION, noTime];
   if (ready.length === 0 && togetherBy) return [`Report by ${formatDue(togetherBy, now)}`];
-  const which = ready.length + preliminary.length > 0 ? 'Next' : 'First';
+  const which = inPlay.every(test => test.state === 'pending') ? 'First' : 'Next';
   return [`${which} by ${formatDue(next.dueAt, now)}`, noTime];
 }
 

@@ -1,10 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { tubeOfTest } from '@/lib/menu/tube';
-import { openRequests } from '@/lib/samples/client-request';
+import { isAskedFor } from '@/lib/samples/client-request';
 import { openCriticals } from '@/lib/samples/critical';
 import { deliveryOf, HANDOVER_LABELS, partsToSend } from '@/lib/samples/handovers';
-import { codesOf, isDropped, type OrderedTest } from '@/lib/samples/ordered-test';
+import { isDropped, type OrderedTest } from '@/lib/samples/ordered-test';
 import { partOfTest, type ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { estimateFor } from '@/lib/samples/turnaround';
@@ -86,9 +86,6 @@ export function describeTest(test: OrderedTest, standing: Standing) {
   const tube = tubeOfTest(test);
   const line = lineOf(test, part, standing);
   const critical: Line = { text: dotted('Critical result', line.text), tone: 'bad' };
-  const askedOff = openRequests(sample).some(
-    it => it.kind === 'cancel' && codesOf(it.tests).includes(code)
-  );
   return {
     code,
     name,
@@ -99,7 +96,7 @@ export function describeTest(test: OrderedTest, standing: Standing) {
       tube.name ?? (test.sampleType || 'Tube not stated'),
       addedAt !== null && `added ${at(addedAt, now)}`,
       viewable && sending(sample, part),
-      askedOff && 'asked to cancel'
+      isAskedFor(sample, 'cancel', code) && 'asked to cancel'
     ),
   };
 }

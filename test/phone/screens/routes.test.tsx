@@ -7,7 +7,9 @@ import { Linking } from 'react-native';
 import { AppError } from '@/lib/errors';
 import { FORMAT } from '@/lib/format';
 import { ownAccountOf } from '@/services/people/accounts';
+import { samplesOf } from '@/services/samples/store';
 import { memoryFiles, memoryTray } from '@/test/support/handset';
+import { published } from '@/test/support/sample';
 
 import { launch, settle } from './launch';
 import { PEOPLE } from './yesterday';
@@ -22,6 +24,19 @@ jest.mock('@/components/samples/SampleDetail', () => {
     ClientSampleDetail(props) {
       if (mockCrashing) throw new Error('A fault in one screen');
       return actual.ClientSampleDetail(props);
+    },
+  };
+});
+
+/** A row describes its sample each time that it renders. */
+const mockDescribed = [];
+jest.mock('@/lib/samples/describe', () => {
+  const actual = jest.requireActual('@/lib/samples/describe');
+  return {
+    ...actual,
+    describeSample(sample, ...rest) {
+      mockDescribed.push(sample.id);
+      return actual.describeSample(sample, ...rest);
     },
   };
 });
@@ -77,6 +92,21 @@ test("a client's samples, menu and chat open from the mirror", async () => {
   expect(screen.getByText('Thyroid Stimulating Hormone')).toBeOnTheScreen();
   await press('Chat', 'tab');
   expect(screen.getByText('Is fasting needed?')).toBeOnTheScreen();
+});
+
+test('a change to one test renders one row again', async () => {
+  const { sessions } = await launch(client);
+  const store = samplesOf(sessions.state.get().session);
+  const sample = store.rows.get('s2');
+  expect(screen.getByText(/Mira Rao/)).toBeOnTheScreen();
+  mockDescribed.length = 0;
+  act(() => {
+    const updatedAt = sample.updatedAt + 1;
+    store.rows.put({ ...published(sample, null, { testCodes: ['T0'] }), updatedAt });
+    store.commit();
+  });
+  expect(screen.getByText(/^1 of 2 ready/)).toBeOnTheScreen();
+  expect(mockDescribed).toEqual(['s2']);
 });
 
 test("an agent's inbox, thread and desk open from the mirror", async () => {
