@@ -29,6 +29,7 @@ const ADMIN = [
   'setDiscountCaps',
   'editMenu',
   'postNotices',
+  'changeLabSettings',
   'changeLetterhead',
   'processDeletions',
 ] as const;

@@ -17,6 +17,7 @@ const SUBJECTS: Option<Subject>[] = [
   { value: 'deletion', label: 'Deletions' },
   { value: 'notice', label: 'Notices' },
   { value: 'menu', label: 'Menu' },
+  { value: 'laboratory', label: 'Hours' },
   { value: 'letterhead', label: 'Letterhead' },
 ];
 

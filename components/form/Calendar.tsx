@@ -15,22 +15,28 @@ interface Props {
   /** The first and last chosen days, each at its midnight. */
   first?: number;
   last?: number;
+  /** Single days that are chosen, in place of a range. */
+  marked?: number[];
+  /** It offers today and the days to come, in place of those that are past. */
+  ahead?: boolean;
   onPick(day: number): void;
 }
 
 const CELL = 'w-[14.28%] items-center justify-center';
 
-/** A month of days up to today. It marks a range, which neither system's own picker can. */
-export function Calendar({ first, last = first, onPick }: Props) {
+/** A month of days. It marks a range or several days, which neither system's own picker can. */
+export function Calendar({ first, last = first, marked, ahead, onPick }: Props) {
   const now = useNow();
   const [month, setMonth] = useState(startOfMonth(last ?? now));
   const days = eachDayOfInterval({ start: month, end: endOfMonth(month) }).map(Number);
+  const isOffered = (day: number) => (ahead ? day > now || isSameDay(day, now) : day <= now);
   return (
     <View>
       <View className="flex-row items-center justify-between">
         <IconButton
           icon="chevron-back"
           label="Month before"
+          disabled={ahead && month.getTime() <= now}
           onPress={() => setMonth(addMonths(month, -1))}
         />
         <Text variant="heading" aria-live="polite" capped>
@@ -39,7 +45,7 @@ export function Calendar({ first, last = first, onPick }: Props) {
         <IconButton
           icon="chevron-forward"
           label="Month after"
-          disabled={endOfMonth(month).getTime() > now}
+          disabled={!ahead && endOfMonth(month).getTime() > now}
           onPress={() => setMonth(addMonths(month, 1))}
         />
       </View>
@@ -53,17 +59,17 @@ export function Calendar({ first, last = first, onPick }: Props) {
           </View>
         ))}
         {days.map(day => {
-          const isEnd = day === first || day === last;
+          const isEnd = day === first || day === last || Boolean(marked?.includes(day));
           const chosen = first !== undefined && last !== undefined && day >= first && day <= last;
           return (
             <Pressable
               key={day}
               role="checkbox"
-              aria-checked={chosen}
+              aria-checked={chosen || isEnd}
               aria-label={format(day, 'd MMMM')}
-              disabled={day > now}
+              disabled={!isOffered(day)}
               onPress={() => onPick(day)}
-              className={`${CELL} h-11 active:opacity-60 ${day > now ? 'opacity-30' : ''}`}
+              className={`${CELL} h-11 active:opacity-60 ${isOffered(day) ? '' : 'opacity-30'}`}
             >
               {chosen && (
                 <View

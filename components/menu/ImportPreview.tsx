@@ -14,6 +14,7 @@ import { countOf } from '@/lib/text';
 
 import { ImportQuestions } from './ImportQuestions';
 import { MenuLoading } from './MenuLoading';
+import { PlanQuestions } from './PlanQuestions';
 import { PlanSummary } from './PlanSummary';
 import { TestProgress } from './TestProgress';
 
@@ -32,17 +33,18 @@ const IF_ABSENT = [
 export function ImportPreview({ opened, onPutBack, onPrevious, onDone }: Props) {
   const importing = useMenuImport(opened, onDone);
   const { questions, answers, settled, plan, changeCount, apply, progress, failure } = importing;
+  const { choices, choose, undecided } = importing;
   const { table } = opened;
   const setAside = useMemo(() => setAsideRows(table, MENU_LAYOUT), [table]);
   const unread = useMemo(() => unreadColumns(table, MENU_LAYOUT), [table]);
-  const noChanges = settled ? 'Nothing to apply' : 'Apply';
+  const verb = changeCount ? `Apply ${countOf(changeCount, 'change')}` : 'Nothing to apply';
   return (
     <Screen
       title="Preview the import"
       subtitle={opened.file.name}
       footer={
         <PreviewFooter
-          label={changeCount ? `Apply ${countOf(changeCount, 'change')}` : noChanges}
+          label={(plan && !undecided) || progress ? verb : 'Apply'}
           disabled={!importing.canApply && !apply.busy}
           busy={apply.busy}
           onPress={apply.run}
@@ -60,10 +62,11 @@ export function ImportPreview({ opened, onPutBack, onPrevious, onDone }: Props) 
         <ImportQuestions questions={questions} answers={answers} onAnswer={importing.setAnswers} />
       )}
       {!progress && settled && !plan && <MenuLoading />}
+      {plan && <PlanQuestions plan={plan} choices={choices} onChoose={choose} />}
       {plan && (
         <PlanSummary
           plan={plan}
-          deactivateAbsent={importing.deactivateAbsent}
+          choices={choices}
           rowsLeftOut={setAside.some(({ putBack }) => !putBack)}
         />
       )}
@@ -73,8 +76,8 @@ export function ImportPreview({ opened, onPutBack, onPrevious, onDone }: Props) 
           <Segmented
             label="Tests not in the file"
             options={IF_ABSENT}
-            value={importing.deactivateAbsent}
-            onChange={importing.setDeactivateAbsent}
+            value={choices.deactivateAbsent}
+            onChange={deactivateAbsent => choose({ deactivateAbsent })}
           />
         </Card>
       )}

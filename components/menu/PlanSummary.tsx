@@ -1,38 +1,39 @@
-import { Outcome, Problems } from '@/components/tables/Outcome';
+import { Outcome, Problems, renderProblem } from '@/components/tables/Outcome';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
-import { describeChanges, sampleAndTurnaround } from '@/lib/menu/describe';
-import type { MenuChange, MenuPlan } from '@/lib/menu/file';
+import { describeChanges, sampleAndTurnaround, shownCode } from '@/lib/menu/describe';
+import type { MenuChange, MenuPlan, PlanChoices } from '@/lib/menu/file';
 import type { LabTest } from '@/lib/menu/lab-test';
 import { formatCount, formatPrice } from '@/lib/money';
-import { dotted } from '@/lib/text';
+import { countOf, dotted } from '@/lib/text';
 
 import { WithPrice } from './WithPrice';
 
 const renderTest = (test: LabTest) => (
   <WithPrice price={formatPrice(test.mrp)}>
-    <ListRow title={test.name} detail={dotted(test.code, sampleAndTurnaround(test))} />
+    <ListRow title={test.name} detail={dotted(shownCode(test), sampleAndTurnaround(test))} />
   </WithPrice>
 );
 
 const renderChange = ({ before, after }: MenuChange) => (
   <ListRow
-    title={dotted(after.name, after.code)}
+    title={dotted(after.name, shownCode(after))}
     detail={describeChanges(before, after).join('\n')}
   />
 );
 
 export function PlanSummary({
   plan,
-  deactivateAbsent,
+  choices: { deactivateAbsent, reactivate },
   rowsLeftOut,
 }: {
   plan: MenuPlan;
-  deactivateAbsent: boolean;
+  choices: PlanChoices;
   /** Some rows were not read, so nothing is known of their problems. */
   rowsLeftOut: boolean;
 }) {
-  const { added, changed, unchanged, absent, problems } = plan;
+  const { added, changed, unchanged, inactive, absent, problems, notes } = plan;
+  const allRead = !rowsLeftOut && notes.length === 0;
   return (
     <Card title="What this file will do">
       <Rows>
@@ -52,6 +53,16 @@ export function PlanSummary({
           items={changed}
           renderItem={renderChange}
         />
+        {inactive.length > 0 && (
+          <Outcome
+            icon={reactivate ? 'eye-outline' : 'eye-off-outline'}
+            tone={reactivate ? 'good' : 'warning'}
+            title={`${formatCount(inactive.length)} ${reactivate ? 'brought back' : 'inactive'}`}
+            detail={reactivate ? 'Offered to clients again' : 'In the file, but hidden from search'}
+            items={inactive}
+            renderItem={renderTest}
+          />
+        )}
         <Outcome
           icon="checkmark"
           tone="neutral"
@@ -70,7 +81,17 @@ export function PlanSummary({
           items={absent}
           renderItem={renderTest}
         />
-        {(problems.length > 0 || !rowsLeftOut) && <Problems problems={problems} />}
+        {notes.length > 0 && (
+          <Outcome
+            icon="help"
+            tone="warning"
+            title={`${countOf(notes.length, 'cell')} not used in full`}
+            detail="The rest of each row is imported"
+            items={notes}
+            renderItem={renderProblem}
+          />
+        )}
+        {(problems.length > 0 || allRead) && <Problems problems={problems} />}
       </Rows>
     </Card>
   );

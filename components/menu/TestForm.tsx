@@ -2,7 +2,10 @@ import { FormChoice } from '@/components/form/FormChoice';
 import { TextField } from '@/components/form/TextField';
 import { FormSheet } from '@/components/modals/FormSheet';
 import { useTestForm } from '@/hooks/menu/useTestForm';
+import { shownCode } from '@/lib/menu/describe';
 import type { LabTest } from '@/lib/menu/lab-test';
+
+import { ScheduleFields } from './ScheduleFields';
 
 const STATUSES = [
   { value: 'yes', label: 'Active' },
@@ -20,7 +23,7 @@ export function TestForm({ seen, onClose }: Props) {
     <FormSheet
       {...useTestForm(seen, onClose)}
       title={seen ? 'Edit test' : 'New test'}
-      subtitle={seen && `Code ${seen.code}`}
+      subtitle={seen && shownCode(seen) && `Code ${seen.code}`}
       verb="Save test"
       onClose={onClose}
     >
@@ -39,12 +42,7 @@ export function TestForm({ seen, onClose }: Props) {
       {seen && <FormChoice name="active" label="Status" options={STATUSES} />}
       <TextField name="sampleType" label="Sample type (optional)" next="tube" />
       <TextField name="tube" label="Tube (optional)" next="turnaroundHours" />
-      <TextField
-        name="turnaroundHours"
-        label="Turnaround (optional)"
-        hint="Such as 6 hours, same day or 3 days."
-        next="preparation"
-      />
+      <ScheduleFields />
       <TextField name="preparation" label="Preparation (optional)" multiline />
       <TextField
         name="aliases"

@@ -14,6 +14,7 @@ const ICONS: Record<AuditEntry['subject'], IconName> = {
   user: 'person-outline',
   notice: 'megaphone-outline',
   menu: 'list-outline',
+  laboratory: 'calendar-outline',
   letterhead: 'document-text-outline',
   deletion: 'trash-outline',
 };

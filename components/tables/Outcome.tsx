@@ -56,6 +56,10 @@ export function Outcome<Item>({ items, renderItem, subtitle, action, ...row }: P
   );
 }
 
+export const renderProblem = ({ row, message }: Problem) => (
+  <ListRow title={row ? `Row ${row}` : 'This file'} detail={message} />
+);
+
 export function Problems({ problems }: { problems: Problem[] }) {
   if (problems.length === 0)
     return <ListRow icon="checkmark" tone="good" title="No problems found" />;
@@ -66,9 +70,7 @@ export function Problems({ problems }: { problems: Problem[] }) {
       title={countOf(problems.length, 'problem')}
       detail="Left out until corrected"
       items={problems}
-      renderItem={({ row, message }) => (
-        <ListRow title={row ? `Row ${row}` : 'This file'} detail={message} />
-      )}
+      renderItem={renderProblem}
     />
   );
 }

@@ -6,6 +6,7 @@ import { HORMONES } from './menu/hormones';
 import { IMMUNOLOGY } from './menu/immunology';
 import { MICROBIOLOGY } from './menu/microbiology';
 import { toTest } from './menu/row';
+import { withSchedule } from './menu/schedules';
 import { SPECIALISED } from './menu/specialised';
 
 /** An invented laboratory's menu. Its prices and instructions are not for clinical use. */
@@ -16,4 +17,4 @@ export const DEMO_MENU: LabTest[] = [
   ...IMMUNOLOGY,
   ...MICROBIOLOGY,
   ...SPECIALISED,
-].map(toTest);
+].map(row => withSchedule(toTest(row)));

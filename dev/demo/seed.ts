@@ -6,6 +6,7 @@ import { FORMAT } from '@/lib/format';
 
 import { seedChats } from './chat';
 import { seedDeletionRequests } from './deletion';
+import { seedHours } from './hours';
 import { seedInbox } from './inbox';
 import { DEMO_MENU } from './menu';
 import { seedPeople } from './people';
@@ -16,7 +17,7 @@ import { seedSamples } from './samples';
 export async function seedDemoLab() {
   await writeStoredFormat(FORMAT);
   const people = await seedPeople();
-  await Promise.all([addTests(DEMO_MENU), addLetterhead(people.admin)]);
+  await Promise.all([addTests(DEMO_MENU), addLetterhead(people.admin), seedHours()]);
   const awaited = await seedSamples(people);
   await Promise.all([seedChats(people), seedQuotes(people), seedDeletionRequests(people)]);
   await seedInbox(people);

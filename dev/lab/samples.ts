@@ -6,6 +6,7 @@ import { DEMO_MENU } from '@/dev/demo/menu';
 import { demoReport } from '@/dev/demo/report-pdf';
 import { actorOf } from '@/functions/core/actor';
 import { db } from '@/functions/core/firestore';
+import { readLabSettings } from '@/functions/laboratory/settings';
 import { storeFile } from '@/functions/media/files';
 import { stampLetterhead } from '@/functions/pdf/stamp-letterhead';
 import { activeLetterheadPath, letterheadAt } from '@/functions/reports/letterhead';
@@ -13,7 +14,7 @@ import { writeReport } from '@/functions/reports/publish';
 import { sampleOperations } from '@/functions/samples/operations';
 import { codeRef, sampleRef, storedSample, writeEvent } from '@/functions/samples/records';
 import { updateReportAccess } from '@/functions/samples/report-access';
-import { DEFAULT_LAB_SETTINGS } from '@/lib/laboratory/settings';
+import type { LabSettings } from '@/lib/laboratory/settings';
 import { MIME } from '@/lib/media/file-types';
 import type { Profile } from '@/lib/people/profile';
 import { recordHandover, withdrawReport } from '@/lib/reports/changes';
@@ -107,7 +108,7 @@ async function changeFor(
   );
 }
 
-async function tell({ steps = [], ...fields }: Story, letterhead: Buffer | null) {
+async function tell({ steps = [], ...fields }: Story, letterhead: Buffer | null, lab: LabSettings) {
   const id = randomUUID();
   const registration = {
     id,
@@ -138,7 +139,7 @@ async function tell({ steps = [], ...fields }: Story, letterhead: Buffer | null)
     at = Math.min(Date.now(), at + (step.after ?? 5) * MINUTE);
     const change = await changeFor(sample, step, at, letterhead);
     const act = { id: randomUUID(), actorId: step.actorId ?? SEED_ACTOR, at };
-    if (change) history.push(...applyChange(sample, change, act, DEFAULT_LAB_SETTINGS));
+    if (change) history.push(...applyChange(sample, change, act, lab));
     sample = history.at(-1)?.sample ?? sample;
   }
   return { sample, history };
@@ -151,10 +152,11 @@ async function tell({ steps = [], ...fields }: Story, letterhead: Buffer | null)
 export async function addSamples(stories: Story[]): Promise<Sample[]> {
   const imagePath = await activeLetterheadPath();
   const letterhead = imagePath ? await letterheadAt(imagePath) : null;
+  const lab = await readLabSettings(db);
   const added: Sample[] = [];
   for (const group of chunk(stories, 50)) {
     const batch = db.batch();
-    const told = await Promise.all(group.map(story => tell(story, letterhead)));
+    const told = await Promise.all(group.map(story => tell(story, letterhead, lab)));
     for (const { sample, history } of told) {
       const ref = sampleRef(sample.id);
       batch.create(ref, storedSample(sample));

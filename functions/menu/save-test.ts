@@ -4,7 +4,7 @@ import type { Handler } from '@/functions/core/serve';
 import { AppError } from '@/lib/errors';
 import type { menuCalls } from '@/lib/menu/contract';
 import { describeChanges } from '@/lib/menu/describe';
-import { labTestSchema, type LabTest } from '@/lib/menu/lab-test';
+import { formerNamesAfter, labTestSchema, type LabTest } from '@/lib/menu/lab-test';
 import { formatPrice } from '@/lib/money';
 import { readStored } from '@/lib/stored';
 
@@ -22,14 +22,14 @@ export const saveTest: Handler<typeof menuCalls.saveTest> = ({ test, seen }, cal
     const record = await tx.get(testRef(test.code));
     const label = `${test.name} (${test.code})`;
     let summary = `Added ${label} at ${formatPrice(test.mrp)}`;
-    if (record.exists) {
-      const stored = readStored(labTestSchema, record);
+    const stored = record.exists ? readStored(labTestSchema, record) : null;
+    if (stored) {
       const changes = describeChanges(stored, test).join('; ');
       // A retry finds its work done.
       if (!changes) return;
       checkWasSeen(stored, seen);
       summary = `Changed ${label}. ${changes}`;
     }
-    await writeTests(tx, [test]);
+    await writeTests(tx, [{ ...test, ...(stored && formerNamesAfter(stored, test.name)) }]);
     audit(tx, { actorId: caller.id, subject: 'menu', targetId: record.id, summary });
   });

@@ -11,20 +11,28 @@ import {
   planMenuImport,
   readMenuTable,
   testsToWrite,
+  type IfCodeClashes,
   type MenuAnswers,
   type MenuField,
+  type PlanChoices,
 } from '@/lib/menu/file';
 import { countOf } from '@/lib/text';
 import { importTests } from '@/services/menu/import-tests';
 
 import { useMenu } from './useMenu';
 
+export type ImportChoices = PlanChoices & { ifClash: IfCodeClashes };
+
 /** What a table would do to the live menu. After a failure, that is what is left to do. */
 export function useMenuImport({ file, table }: OpenedTable<MenuField>, onDone: () => void) {
   const session = useSession();
   const { toast } = useFeedback();
   const { menu, loading, current } = useMenu();
-  const [deactivateAbsent, setDeactivateAbsent] = useState(false);
+  const [choices, setChoices] = useState<ImportChoices>({
+    deactivateAbsent: false,
+    ifClash: 'leave',
+  });
+  const { ifClash } = choices;
   const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
   const [failure, setFailure] = useState<AppError | null>(null);
   const [answers, setAnswers] = useState<MenuAnswers>({});
@@ -36,10 +44,11 @@ export function useMenuImport({ file, table }: OpenedTable<MenuField>, onDone: (
     [settled, table, answers]
   );
   const plan = useMemo(
-    () => (loading || progress || !read ? null : planMenuImport([...menu.values()], read)),
-    [loading, progress, menu, read]
+    () => (loading || progress || !read ? null : planMenuImport([...menu.values()], read, ifClash)),
+    [loading, progress, menu, read, ifClash]
   );
-  const changes = plan ? testsToWrite(plan, { deactivateAbsent }) : [];
+  const changes = plan ? testsToWrite(plan, choices) : [];
+  const undecided = Boolean(plan?.inactive.length) && choices.reactivate === undefined;
 
   const apply = useAction(
     async () => {
@@ -61,11 +70,13 @@ export function useMenuImport({ file, table }: OpenedTable<MenuField>, onDone: (
     setAnswers,
     settled,
     plan,
-    deactivateAbsent,
-    setDeactivateAbsent,
+    choices,
+    choose: (choice: Partial<ImportChoices>) => setChoices({ ...choices, ...choice }),
+    /** The admin has yet to say whether the list's inactive tests come back. */
+    undecided,
     changeCount: progress?.total ?? changes.length,
     /** A plan against an older menu could undo someone's edit. */
-    canApply: current && changes.length > 0,
+    canApply: current && !undecided && changes.length > 0,
     apply,
     progress,
     failure,

@@ -1,7 +1,8 @@
 import { quoted } from './cells';
-import type { ColumnRule, Columns, Layout, Table } from './types';
+import type { ColumnRule, Columns, Layout, Row, Table } from './types';
 
 const LONGEST_HEADING = 80;
+const CELLS_LOOKED_AT = 200;
 
 export const fieldsOf = <Field extends string>(layout: Layout<Field>) =>
   Object.keys(layout) as Field[];
@@ -21,10 +22,19 @@ export const headingWords = (heading: string): string =>
 export const headingOf = <Field extends string>(table: Table<Field>, field: Field): string =>
   headingWords(table.headings[table.columns[field] ?? -1] ?? '');
 
-function chooseColumn(rule: ColumnRule, headings: string[]): number | undefined {
+function cellsSuit({ suits }: ColumnRule, rows: Row[], index: number): boolean {
+  if (!suits) return true;
+  const filled = rows.filter(({ cells }) => cells[index]).slice(0, CELLS_LOOKED_AT);
+  const starts = filled.map(({ cells }) => cells[index]?.slice(0, LONGEST_HEADING) ?? '');
+  return starts.length === 0 || suits(starts);
+}
+
+function chooseColumn(rule: ColumnRule, headings: string[], rows: Row[]): number | undefined {
   for (const pattern of rule.headings) {
     const matches = headings.flatMap((words, index) =>
-      pattern.test(words) && !rule.except?.test(words) ? [index] : []
+      pattern.test(words) && !rule.except?.test(words) && cellsSuit(rule, rows, index)
+        ? [index]
+        : []
     );
     // "MRP 2025" beside "MRP 2026" is for the user to settle.
     if (matches.length > 1 && rule.required) return undefined;
@@ -33,11 +43,16 @@ function chooseColumn(rule: ColumnRule, headings: string[]): number | undefined 
   return undefined;
 }
 
-export function guessColumns<Field extends string>(cells: string[], layout: Layout<Field>) {
+/** By the headings and, once they are known, by the rows under them. */
+export function guessColumns<Field extends string>(
+  cells: string[],
+  layout: Layout<Field>,
+  rows: Row[] = []
+) {
   const free = cells.map(cell => (cell.length > LONGEST_HEADING ? '' : headingWords(cell)));
   const columns: Columns<Field> = {};
   for (const field of fieldsOf(layout)) {
-    const index = chooseColumn(layout[field], free);
+    const index = chooseColumn(layout[field], free, rows);
     if (index === undefined) continue;
     columns[field] = index;
     free[index] = '';

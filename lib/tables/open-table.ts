@@ -2,7 +2,7 @@ import { signatureOf } from '@/lib/media/content-type';
 
 import { bodyOf } from './body';
 import { oneLine } from './cells';
-import { missingColumns, requiredFields, unnamedColumn } from './columns';
+import { guessColumns, missingColumns, requiredFields, unnamedColumn } from './columns';
 import { readDelimited } from './delimited';
 import { findHeader } from './header';
 import { checkRowCount, checkTableSize } from './limits';
@@ -54,11 +54,12 @@ export async function openTable<Field extends string>(
   const sheet = sheets.find(({ name }) => name === options.sheet) ?? fitting[0] ?? sheets[0];
   if (!sheet) throw emptyFile();
 
-  const { row: header, columns } = sheet.header;
+  const header = sheet.header.row;
   const rows = bodyOf(sheet.rows, sheet.header, layout);
   const [firstRow] = rows;
   if (!firstRow) throw noRows();
   checkRowCount(rows.length);
+  const columns = guessColumns(header?.cells ?? [], layout, rows);
   const required = requiredFields(layout).flatMap(field => columns[field] ?? []);
   const top = sheet.header.upper ?? header ?? firstRow;
   const above = sheet.rows.filter(({ number }) => number < top.number);

@@ -29,6 +29,8 @@ export interface ColumnRule {
   headings: RegExp[];
   /** Look-alike headings that mean something else. */
   except?: RegExp;
+  /** Whether a column's first values can be this field's. If not, its heading is passed over. */
+  suits?(cells: string[]): boolean;
   /** Further columns that hold more of the same, such as "Test 2". Each adds a line. */
   continuedIn?: RegExp;
   /** Columns straight after it that have no heading continue it too. */

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { time } from '@/lib/fields';
-import { labSettingsSchema } from '@/lib/laboratory/settings';
+import { laboratoryCalls } from '@/lib/laboratory/contract';
+import { labSettingsSchema, type LabSettings } from '@/lib/laboratory/settings';
 import { liveStore } from '@/services/live/live-store';
 import type { Session } from '@/services/session/session';
 
@@ -13,3 +14,7 @@ export const labSettingsOf = (session: Session) =>
     schema: labSettingsSchema.extend({ id: z.string(), updatedAt: time }),
     keep: 1,
   });
+
+/** `seen` is the settings as the admin opened them. */
+export const saveLabSettings = ({ call }: Session, settings: LabSettings, seen: LabSettings) =>
+  call(laboratoryCalls.saveSettings, { settings, seen });

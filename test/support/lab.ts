@@ -11,7 +11,7 @@ import { localPorts } from '@/scripts/support/emulator-env';
 export const PORTS = localPorts(TEST_PORT);
 
 /** Those whose documents phones follow singly, at paths that the next test can use again. */
-const FOLLOWED = ['format', 'menu', 'users', 'clientAccounts'];
+const FOLLOWED = ['format', 'menu', 'settings', 'users', 'clientAccounts'];
 
 /**
  * The emulator can keep the listener of a stream that closed just as it opened. The next write to

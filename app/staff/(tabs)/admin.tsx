@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { FirstSteps } from '@/components/admin/FirstSteps';
 import { LetterheadLink, MenuLink } from '@/components/admin/LabLinks';
 import { QueueLink } from '@/components/deletion/QueueLink';
+import { HoursLink } from '@/components/laboratory/HoursLink';
 import { LabNoticeLink } from '@/components/laboratory/LabNoticeLink';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
@@ -28,6 +29,7 @@ export default function Admin() {
         <Rows>
           <LabNoticeLink />
           <MenuLink />
+          <HoursLink />
           <LetterheadLink />
           <ListRow
             icon="time-outline"

@@ -1,10 +1,14 @@
 import type { Layout } from '@/lib/tables';
 
+import { parseSchedule } from './schedule';
+
 export type MenuField =
   | 'code'
   | 'name'
   | 'mrp'
   | 'sampleType'
+  | 'runDays'
+  | 'cutOff'
   | 'turnaround'
   | 'aliases'
   | 'tube'
@@ -29,6 +33,14 @@ export const NAMES_TRADE_PRICE = new RegExp(
   `\\b(${NOT_MRP}s?|${TRADE_BUYER} ${MONEY}|(for|to) (\\w+ )?${TRADE_BUYER})\\b`
 );
 
+/** What a list of packages has under "Tests" or "Parameter": "12 included", "40", "Yes". */
+const COUNT_OR_TICK =
+  /^(?:yes|no|(?:[\d\s.,:+()-]|\b(?:includes?|included|covers|covered|total|up ?to|nos?)\b|(?:test|param(?:eter)?|item|analyte|marker|investigation)s?\b)+)$/i;
+
+const areNames = (cells: string[]) =>
+  cells.filter(cell => COUNT_OR_TICK.test(cell)).length <= cells.length / 2;
+const holdASchedule = (cells: string[]) => cells.some(parseSchedule);
+
 export const MENU_LAYOUT: Layout<MenuField> = {
   code: {
     label: 'Code',
@@ -44,8 +56,10 @@ export const MENU_LAYOUT: Layout<MenuField> = {
       /^name$/,
       /^(lab )?(tests?|investigations?)$/,
       new RegExp(`^${TEST}( ${TEST})?$`),
+      new RegExp(`^(${TEST} )?title$`),
       /\b(description|particulars)\b/,
     ],
+    suits: areNames,
     except: /\b(short|other|old|alternat\w+)\b/,
   },
   mrp: {
@@ -73,8 +87,19 @@ export const MENU_LAYOUT: Layout<MenuField> = {
       /\b(sample|specimen)s?\b/,
     ],
     except:
-      /^(sample|specimen) (volume|quantity|qty|temp\w*|stability|storage|report|id|no|tube|vial|container)\b/,
+      /^(sample|specimen) (volume|quantity|qty|temp\w*|stability|storage|report|cut ?off|schedule|id|no|tube|vial|container)\b/,
   },
+  runDays: {
+    label: 'Run days',
+    headings: [
+      /\b(run(ning)?|test(ing)?|process(ing)?|batch|set ?up) days?\b|\bdays? (of|performed|run)\b/,
+      /\bschedule\b|\b(run|performed|processed|done|set ?up) on\b/,
+      /\bfrequency\b|^days?$/,
+    ],
+    except: /\b(tat|turn ?around|report\w*|results?)\b/,
+    suits: holdASchedule,
+  },
+  cutOff: { label: 'Cut-off', headings: [/\bcut ?off\b/], suits: holdASchedule },
   turnaround: {
     label: 'Turnaround',
     headings: [

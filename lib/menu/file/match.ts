@@ -1,33 +1,44 @@
 import type { LabTest } from '@/lib/menu/lab-test';
-import { sampleKind } from '@/lib/menu/search';
+import { nameSameTest, sampleKind } from '@/lib/menu/search';
+import { append } from '@/lib/multimap';
 import { quoted } from '@/lib/tables';
-import { searchWords } from '@/lib/text';
 
 import { deriveCode } from './derived-code';
-import { differences, merge } from './merge';
 import type { MenuRow } from './read-row';
 
-/** Words that unrelated tests have in common. */
-const COMMON_WORD = /^(?:.|tests?|profile|panel|serum|blood|urine|total|level|and|for|of|with)$/;
-
-function sharesAWord(stored: LabTest, name: string): boolean {
-  if (name === stored.name || deriveCode(name) === deriveCode(stored.name)) return true;
-  const known = [stored.name, ...stored.aliases].flatMap(searchWords);
-  return searchWords(name).some(word => known.includes(word) && !COMMON_WORD.test(word));
+interface Match {
+  /** The test that the row updates. */
+  before?: LabTest;
+  /** The admin has mended the test's name, and the list has not caught up. */
+  keepsName?: boolean;
+  /** Why it is unclear which test the row is. */
+  doubt?: string;
+  /** The test of another name that has the row's own code. */
+  clash?: LabTest;
 }
 
-/** A code may pass to another test only if none of the old one's details would pass with it. */
-const mayUpdate = (holder: LabTest, row: MenuRow) =>
-  sharesAWord(holder, row.test.name) || differences(row.test, merge(holder, row)).length === 0;
+const isCalled = (test: LabTest, name: string) =>
+  name === test.name ||
+  [test.name, ...test.aliases].some(
+    own => deriveCode(own) === deriveCode(name) || nameSameTest(own, name)
+  );
 
 /** Finds the stored tests that a file's rows are about. */
 export function createMatcher(stored: LabTest[], rows: MenuRow[]) {
   const byCode = new Map(stored.map(test => [test.code, test]));
   const claimed = new Set(rows.filter(row => row.states.code).map(row => row.test.code));
+  const listed = new Set(rows.filter(row => !row.states.code).map(row => row.test.code));
   const byName = new Map<string, LabTest[]>();
+  const byFormerName = new Map<string, LabTest[]>();
   for (const test of stored.filter(({ code }) => !claimed.has(code))) {
     const key = deriveCode(test.name);
-    byName.set(key, [...(byName.get(key) ?? []), test]);
+    append(byName, key, test);
+    if (listed.has(key)) continue;
+    // A code that was made from a name outlives that name.
+    const former = [...(test.formerNames ?? []).map(deriveCode), test.code].find(it =>
+      listed.has(it)
+    );
+    if (former) append(byFormerName, former, test);
   }
 
   /** The tests whose name gives this code; the active ones, if there are any. */
@@ -36,18 +47,33 @@ export function createMatcher(stored: LabTest[], rows: MenuRow[]) {
     return all.some(test => test.active) ? all.filter(test => test.active) : all;
   }
 
-  /** The test that a row updates, if any, or why that is unclear. */
-  function match(row: MenuRow): { before?: LabTest; doubt?: string } {
-    const { code } = row.test;
-    const [namesake, another] = row.states.code ? [] : namesakes(code);
+  /** The tests that no row names as they are now, and that once had this row's name. */
+  function renamedFrom({ code, name }: LabTest): LabTest[] {
+    const cameFromRow = (test: LabTest) =>
+      test.code === code && test.formerNames?.some(it => deriveCode(it) === code);
+    return (byFormerName.get(code) ?? []).filter(test => cameFromRow(test) || isCalled(test, name));
+  }
+
+  function matchByName({ test }: MenuRow): Match | null {
+    const current = namesakes(test.code);
+    const [before, another] = current.length > 0 ? current : renamedFrom(test);
     if (another)
       return { doubt: 'The menu has several tests of this name. Give this row its code.' };
-    if (namesake) return { before: namesake };
+    return before ? { before, keepsName: current.length === 0 } : null;
+  }
+
+  function match(row: MenuRow): Match {
+    const { code, name } = row.test;
+    const named = row.states.code ? null : matchByName(row);
+    if (named) return named;
     const holder = byCode.get(code);
-    if (!holder || (row.states.code && mayUpdate(holder, row))) return { before: holder };
-    return {
-      doubt: `The menu uses the code ${code} for ${quoted(holder.name)}. If it is the same test, rename it in the menu first. If not, give this row another code.`,
-    };
+    if (!holder || (row.states.code && isCalled(holder, name))) return { before: holder };
+    const taken = `The menu uses the code ${code} for ${quoted(holder.name)}.`;
+    return row.states.code
+      ? { doubt: `${taken} Say in the preview whether it is the same test.`, clash: holder }
+      : {
+          doubt: `${taken} If it is the same test, give this row that code. If not, give it another.`,
+        };
   }
 
   /** The row's test as a list without codes left it, under a code made from its name. */

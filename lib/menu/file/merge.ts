@@ -1,14 +1,23 @@
+import { omitBy } from 'es-toolkit/object/omitBy';
+import { pick } from 'es-toolkit/object/pick';
+import { isNil } from 'es-toolkit/predicate/isNil';
+
 import { normalizeCode } from '@/lib/codes';
-import { type LabTest, labTestSchema } from '@/lib/menu/lab-test';
+import { formerNamesAfter, type LabTest, labTestSchema } from '@/lib/menu/lab-test';
 import { oneLine } from '@/lib/tables';
 
 import type { MenuRow } from './read-row';
+
+const TURNAROUND = ['turnaroundHours', 'inWorkingDays', 'reportBy'] as const;
+const CUT_OFF = ['cutOff', 'runsFrom'] as const;
 
 const COMPARED = [
   'name',
   'mrp',
   'sampleType',
-  'turnaroundHours',
+  ...TURNAROUND,
+  'runDays',
+  ...CUT_OFF,
   'aliases',
   'tube',
   'preparation',
@@ -38,18 +47,22 @@ function mergeAliases(stored: string[], { test: { aliases }, states }: MenuRow):
 /** What the row does not state stays as it is stored. */
 export function merge(stored: LabTest, row: MenuRow): LabTest {
   const { test: read, states } = row;
-  const tube = read.tube ?? stored.tube;
-  const preparation = read.preparation ?? stored.preparation;
   // A tube stands in for a sample type only where nothing better is known.
   const takesSample = states.sampleType || ['', stored.tube].includes(stored.sampleType);
+  const optional = {
+    tube: read.tube ?? stored.tube,
+    preparation: read.preparation ?? stored.preparation,
+    runDays: (states.runDays ? read : stored).runDays,
+  };
   return {
     ...read,
     code: stored.code,
     aliases: mergeAliases(stored.aliases, row),
     sampleType: (takesSample && read.sampleType) || stored.sampleType,
-    turnaroundHours: read.turnaroundHours ?? stored.turnaroundHours,
     active: states.active ? read.active : stored.active,
-    ...(tube && { tube }),
-    ...(preparation && { preparation }),
+    ...pick(isNil(read.turnaroundHours) ? stored : read, TURNAROUND),
+    ...pick(isNil(read.cutOff) ? stored : read, CUT_OFF),
+    ...omitBy(optional, isNil),
+    ...formerNamesAfter(stored, read.name),
   };
 }

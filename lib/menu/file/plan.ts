@@ -1,9 +1,12 @@
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+
 import type { LabTest } from '@/lib/menu/lab-test';
 import { inRowOrder, type Problem, quoted } from '@/lib/tables';
 
 import { createMatcher } from './match';
 import { differences, merge } from './merge';
 import type { MenuFile } from './read-menu';
+import type { MenuRow } from './read-row';
 
 export interface MenuChange {
   before: LabTest;
@@ -15,34 +18,61 @@ export interface MenuPlan {
   added: LabTest[];
   changed: MenuChange[];
   unchanged: LabTest[];
+  /** Tests that the file offers, and that clients would still not see. As the file leaves them. */
+  inactive: LabTest[];
   /** Active tests that the file does not mention, not even in a row that is left out. */
   absent: LabTest[];
+  /** How many rows have a stored code under what seems another test's name. */
+  clashes: number;
   /** The file's own, and rows left out because it is unclear which test they are. */
   problems: Problem[];
+  /** What is not used of the rows that are imported. */
+  notes: Problem[];
 }
 
+/** A renamed test keeps the details that its row does not give. A replaced one keeps none. */
+export type IfCodeClashes = 'leave' | 'rename' | 'replace';
+
+const about = ({ row, test }: MenuRow, message: string): Problem => ({
+  row,
+  message: `${quoted(test.name)}: ${message}`,
+});
+
 /** What importing a file would do to the stored menu, inactive tests included. */
-export function planMenuImport(stored: LabTest[], file: MenuFile): MenuPlan {
+export function planMenuImport(
+  stored: LabTest[],
+  file: MenuFile,
+  ifClash: IfCodeClashes = 'leave'
+): MenuPlan {
   const { namesakes, match, withDerivedCode } = createMatcher(stored, file.rows);
   const uncoded = file.rows.filter(row => !row.states.code).map(row => row.test);
   const leftOut = [...file.problems, ...file.setAside];
   const byName = [...uncoded, ...leftOut].flatMap(({ code = '' }) => namesakes(code));
-  const mentioned = new Set([...file.tests, ...leftOut, ...byName].map(({ code }) => code));
+  const matches = file.rows.map(row => ({ row, ...match(row) }));
+  const matched = matches.flatMap(({ before }) => before ?? []);
+  const mentioned = new Set([...file.tests, ...leftOut, ...byName, ...matched].map(it => it.code));
 
   const added: LabTest[] = [];
   const updates: Omit<MenuChange, 'fields'>[] = [];
+  const inactive = new Set<LabTest>();
   const problems: Problem[] = [...file.problems];
-  for (const row of file.rows) {
-    const { before, doubt } = match(row);
-    if (doubt) {
-      problems.push({ row: row.row, message: `${quoted(row.test.name)}: ${doubt}` });
+  const notes: Problem[] = [];
+  for (const { row, doubt, clash, before = clash, keepsName } of matches) {
+    if (doubt && (!clash || ifClash === 'leave')) {
+      problems.push(about(row, doubt));
       continue;
     }
+    notes.push(...row.notes.map(note => about(row, note)));
+    const { name } = (keepsName && before) || row.test;
+    if (keepsName) notes.push(about(row, `The menu now calls it ${quoted(name)}, which stays.`));
+
     const earlier = withDerivedCode(row);
-    const source = before ?? earlier;
-    const after = source ? { ...merge(source, row), code: (before ?? row.test).code } : row.test;
+    const source = (clash && ifClash === 'replace' ? undefined : before) ?? earlier;
+    const merged = source ? merge(source, { ...row, test: { ...row.test, name } }) : row.test;
+    const after = { ...merged, code: (before ?? row.test).code };
     if (before) updates.push({ before, after });
     else added.push(after);
+    if (!after.active && !row.states.active) inactive.add(after);
 
     // A stored code cannot change, so the test moves to the laboratory's code and retires its old one.
     if (after.active && earlier?.active && !mentioned.has(earlier.code)) {
@@ -52,18 +82,32 @@ export function planMenuImport(stored: LabTest[], file: MenuFile): MenuPlan {
   }
 
   const compared = updates.map(it => ({ ...it, fields: differences(it.before, it.after) }));
+  const same = compared.filter(({ fields, after }) => fields.length === 0 && !inactive.has(after));
   return {
     added,
     changed: compared.filter(({ fields }) => fields.length > 0),
-    unchanged: compared.filter(({ fields }) => fields.length === 0).map(({ before }) => before),
+    unchanged: same.map(({ before }) => before),
+    inactive: [...inactive],
     absent: stored.filter(test => test.active && !mentioned.has(test.code)),
+    clashes: matches.filter(({ clash }) => clash).length,
     problems: inRowOrder(problems),
+    notes,
   };
 }
 
+export interface PlanChoices {
+  deactivateAbsent: boolean;
+  /** Whether the file's inactive tests are brought back. Absent until the admin has said. */
+  reactivate?: boolean;
+}
+
 /** The whole tests to store. Writing some and planning again ends in the same menu. */
-export const testsToWrite = (plan: MenuPlan, options: { deactivateAbsent: boolean }): LabTest[] => [
-  ...plan.added,
-  ...plan.changed.map(({ after }) => after),
-  ...(options.deactivateAbsent ? plan.absent.map(test => ({ ...test, active: false })) : []),
-];
+export function testsToWrite(plan: MenuPlan, { deactivateAbsent, reactivate }: PlanChoices) {
+  const tests: LabTest[] = [
+    ...(reactivate ? plan.inactive.map(test => ({ ...test, active: true })) : []),
+    ...plan.added,
+    ...plan.changed.map(({ after }) => after),
+    ...(deactivateAbsent ? plan.absent.map(test => ({ ...test, active: false })) : []),
+  ];
+  return uniqBy(tests, test => test.code);
+}

@@ -5,7 +5,7 @@ import { parseTurnaround } from './turnaround';
 
 export interface MenuAnswers {
   payer?: 'patient' | 'client';
-  unit?: 'hours' | 'days' | 'unknown';
+  unit?: 'hours' | 'days' | 'working days' | 'unknown';
 }
 
 /** Something in a price list that can be read in two ways. It is asked once for the whole file. */
@@ -50,6 +50,7 @@ function askUnit(table: Table<MenuField>): MenuQuestion | null {
     options: [
       { value: 'hours', label: 'Hours' },
       { value: 'days', label: 'Days' },
+      { value: 'working days', label: 'Working days' },
       { value: 'unknown', label: 'Leave them out' },
     ],
   };

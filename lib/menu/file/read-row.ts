@@ -13,13 +13,15 @@ import { splitAliases } from './aliases';
 import { deriveCode } from './derived-code';
 import { MENU_LAYOUT, type MenuField } from './layout';
 import { parsePrice } from './price';
-import { parseTurnaround } from './turnaround';
+import { readTiming } from './read-timing';
 
 export interface MenuRow {
   row: number;
   test: LabTest;
   /** What the row itself says. The rest of `test` is a default, which is fit only for a new test. */
-  states: Record<'code' | 'sampleType' | 'active' | 'everyAlias', boolean>;
+  states: Record<'code' | 'sampleType' | 'runDays' | 'active' | 'everyAlias', boolean>;
+  /** What it says and is not used. */
+  notes: string[];
 }
 
 export interface RowProblem {
@@ -58,6 +60,7 @@ export function readRow(
   const sampleType = nameOrBlank(oneLine(values.sampleType));
   const tube = nameOrBlank(oneLine(values.tube));
   const preparation = valueOrBlank(values.preparation);
+  const { timing, statesDays, notes } = readTiming(values, headings.turnaround);
   const checked = labTestSchema.safeParse({
     code,
     name,
@@ -65,7 +68,7 @@ export function readRow(
     // Many lists name only the tube, which then says what to draw.
     sampleType: sampleType || (headings.sampleType ? '' : tube),
     mrp: parsed.price,
-    turnaroundHours: parseTurnaround(values.turnaround, headings.turnaround),
+    ...timing,
     active,
     ...(tube && { tube }),
     ...(preparation && { preparation }),
@@ -73,10 +76,11 @@ export function readRow(
   const states = {
     code: ownCode !== '',
     sampleType: sampleType !== '',
+    runDays: statesDays,
     active: values.active !== '',
     everyAlias: headings.aliases === MENU_LAYOUT.aliases.label.toLowerCase(),
   };
-  if (checked.success) return { row, test: checked.data, states };
+  if (checked.success) return { row, test: checked.data, states, notes };
   // Length is the one rule of the schema that has not been checked above.
   const field = checked.error.issues[0]?.path[0] as MenuField;
   return about(`The text under ${MENU_LAYOUT[field].label} is too long.`);

@@ -1,7 +1,8 @@
-import { z } from 'zod';
+import { isNil } from 'es-toolkit/predicate/isNil';
 
-/** "Same day" is a laboratory's working day. */
-const SAME_DAY_HOURS = 12;
+import { SAME_DAY_HOURS, type Schedule, type Turnaround } from '@/lib/laboratory/due-time';
+import { END_OF_DAY, formatTimeOfDay, parseTimeOfDay } from '@/lib/laboratory/week';
+
 const LONGEST_HOURS = 366 * 24;
 const LONGEST_TEXT = 200;
 
@@ -25,10 +26,18 @@ const IN_FIGURES = new Map<string, string>([
   ...ORDINALS.map((word, index) => [word, `${index + 1}th`] as const),
 ]);
 
-const CLOCK_TIME = /\d\d?(?:[:.]\d\d)? ?[ap]\.?m\b|\b(?:\d\d?:\d\d|(?:by|at) \d\d\.?\d\d) ?h\w*/g;
+const CLOCK_TIME =
+  /\d\d?(?:[:.]\d\d)? ?[ap]\.?m\b|\b(?:\d\d?:\d\d|(?:by|at) \d\d\.?\d\d) ?h\w*|\b\d\d:\d\d\b|\b(?:12 ?)?noon\b/g;
 /** How often a test is run says nothing of how long it takes. */
 const SCHEDULE = /\bevery [\d.]+ ?\w+|\d+ ?days? (?:a|per|in a) week/g;
-const NTH_DAY = /(\d+) ?(?:st|nd|rd|th|[rdh]) ?da\w+/g;
+const NTH_DAY = /(\d+) ?(?:st|nd|rd?|th) ?da\w+/g;
+/** "4h day" may be four hours, or the 4th day with a letter lost. */
+const READS_TWO_WAYS = /\d ?[dh] ?day/;
+const SAME_DAY = /\bsame ?(?:day|evening)|\btoday\b/;
+const WORKING = /\b(?:working|business)\b/;
+/** Beside these words, a time of day may be the sample's and not the report's. */
+const CONDITION = /\b(?:if|before|after|receiv|sample|collect|cut)/;
+const WEEKDAY = /\b(?:sun|mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?)(?:days?)?\b/;
 
 const plainWords = (text: string) =>
   text
@@ -58,12 +67,13 @@ function durationsIn(words: string): number[] {
 }
 
 function readHours(words: string, heading: string): number {
+  if (READS_TWO_WAYS.test(words)) return 0;
   const [, bare] = /^(?:[\d.]+ ?(?:[-–]|to) ?)?([\d.]+)$/.exec(words) ?? [];
   if (bare) return Number(bare) * unitHours(UNIT_ALONE.exec(heading)?.slice(1) ?? []);
 
   // The day of collection is the first day, so the 3rd day is two days on.
   const daysOn = [...words.matchAll(NTH_DAY)].map(([, nth]) => Number(nth) - 1);
-  if (/\bsame ?(?:day|evening)|\btoday\b/.test(words)) daysOn.push(0);
+  if (SAME_DAY.test(words)) daysOn.push(0);
   if (/\bnext ?(?:day|morning|evening)|\bovernight\b/.test(words)) daysOn.push(1);
 
   const durations = durationsIn(words.replace(NTH_DAY, ''));
@@ -82,18 +92,44 @@ export function parseTurnaround(text: string, heading = ''): number | null {
   return hours > 0 && hours <= LONGEST_HOURS ? hours : null;
 }
 
-/** Text that `parseTurnaround` reads back exactly, for a file or a form. */
-export function turnaroundText(hours: number | null): string {
-  if (hours === null) return '';
-  const [count, unit] = hours % 24 === 0 ? [hours / 24, 'day'] : [hours, 'hour'];
-  return `${count} ${unit}${count === 1 ? '' : 's'}`;
+/** The time of day that ends a turnaround, as in "3rd day (6 pm to 7 pm)". */
+function reportTimeIn(lower: string): number | null {
+  const time = lower.match(CLOCK_TIME)?.at(-1);
+  const rest = lower.split(CLOCK_TIME).at(-1) ?? '';
+  if (!time || /\w/.test(rest) || CONDITION.test(lower)) return null;
+  return parseTimeOfDay(time.replace(/^(?:by|at) /, ''));
 }
 
-/** `parseTurnaround` as a form's text field, where only a blank means unknown. */
-export const turnaroundField = z
-  .string()
-  .refine(
-    text => !text.trim() || parseTurnaround(text) !== null,
-    'Write a length of time, such as 6 hours, same day or 3 days.'
-  )
-  .transform(text => parseTurnaround(text));
+/** `parseTurnaround`, with working days and a time of day. `partly`: the text says still more. */
+export function readTurnaround(text: string, { cutOff }: Schedule = {}, heading = '') {
+  const hours = parseTurnaround(text, heading);
+  if (hours === null) return null;
+  const lower = text.toLowerCase().replace(/\s+/g, ' ');
+  const inWorkingDays = hours >= 24 && WORKING.test(`${lower} ${heading}`);
+  const turnaroundHours = inWorkingDays ? Math.ceil(hours / 24) * 24 : hours;
+  const sameDay = hours === SAME_DAY_HOURS && SAME_DAY.test(lower);
+  const stated = sameDay || turnaroundHours % 24 === 0 ? reportTimeIn(lower) : null;
+  // Only a cut-off says how late a sample can come and still be reported that day.
+  const reportBy = stated ?? (sameDay && !isNil(cutOff) ? END_OF_DAY : null);
+  const turnaround: Turnaround = {
+    turnaroundHours,
+    ...(inWorkingDays && { inWorkingDays }),
+    ...(reportBy !== null && { reportBy }),
+  };
+  const partly = WEEKDAY.test(lower) || (stated === null && lower.search(CLOCK_TIME) >= 0);
+  return { turnaround, partly };
+}
+
+/** Text that `readTurnaround` reads back exactly, for a file or a form. */
+export function turnaroundText(test: Turnaround & Schedule): string {
+  const { turnaroundHours: hours, inWorkingDays, reportBy, cutOff } = test;
+  if (hours === null) return '';
+  const day = inWorkingDays ? 'working day' : 'day';
+  const [count, unit] = hours % 24 === 0 ? [hours / 24, day] : [hours, 'hour'];
+  const length = `${count} ${unit}${count === 1 ? '' : 's'}`;
+  if (isNil(reportBy)) return length;
+  const time = formatTimeOfDay(reportBy);
+  if (hours > 24) return `${length}, at ${time}`;
+  if (hours === 24) return `Next ${day} at ${time}`;
+  return reportBy === END_OF_DAY && !isNil(cutOff) ? 'Same day' : `Same day at ${time}`;
+}

@@ -1,8 +1,10 @@
+import { formatWeekdays } from '@/lib/laboratory/week';
 import type { LabTest } from '@/lib/menu/lab-test';
 import { writeTable } from '@/lib/tables';
 
 import { joinAliases } from './aliases';
 import { MENU_LAYOUT } from './layout';
+import { cutOffText } from './schedule';
 import { turnaroundText } from './turnaround';
 
 /** The menu as a CSV file that imports back unchanged. */
@@ -14,7 +16,9 @@ export const writeMenuFile = (tests: LabTest[]): Uint8Array =>
       name: test.name,
       mrp: test.mrp.toFixed(2),
       sampleType: test.sampleType,
-      turnaround: turnaroundText(test.turnaroundHours),
+      runDays: test.runDays ? formatWeekdays(test.runDays) : '',
+      cutOff: cutOffText(test),
+      turnaround: turnaroundText(test),
       aliases: joinAliases(test.aliases),
       tube: test.tube ?? '',
       preparation: test.preparation ?? '',

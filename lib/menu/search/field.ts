@@ -4,6 +4,7 @@ import { memoize } from 'es-toolkit/function/memoize';
 import { append } from '@/lib/multimap';
 
 import { hasBit, maskOf } from './masks';
+import { combinedMembers } from './members';
 import { initialsOf, sampleTerm, spansOf } from './spans';
 import { intendedTerms } from './spelling';
 import { conceptsIn, type Mention } from './thesaurus';
@@ -27,6 +28,8 @@ export interface Field {
   mainWords: number;
   /** The words by which a package is asked for. */
   packageWords: number;
+  /** Each two types that it tests for together, as the 1 and 2 of "HSV 1+2". */
+  combined: number[];
   /** The terms whose opposite it says, even in an abbreviation: "FT4" rules out "total". */
   rulesOut: string[];
   routine: boolean;
@@ -78,6 +81,7 @@ export function toField(role: Field['role'], text: string, offset = 0): Field {
     weights,
     mainWords: maskOf(weights, weight => weight === WEIGHT.full),
     packageWords: maskOf(words, ({ term }) => term === 'profile' || term === 'function'),
+    combined: combinedMembers(words, text),
     rulesOut: uniq(says.flatMap(term => RULED_OUT_BY.get(term) ?? [])),
     routine: concepts.some(({ phrase }) => phrase.routine),
   };

@@ -10,6 +10,7 @@ import { suggest } from './suggest';
 export type { FindOptions } from './find';
 export type { MenuHit, TextRange } from './hit';
 export type { Resolution } from './resolve';
+export { nameSameTest } from './same-test';
 export { SAMPLE_KINDS, type SampleKind, sampleKind } from './sample-kind';
 
 export interface MenuSearch {

@@ -4,7 +4,7 @@ import { COST } from './costs';
 import { neighbourBits, hasBit, maskOf, bitCount, total, union } from './masks';
 import type { MenuIndex } from './menu-index';
 import { initialsTerm, sampleTerm, type Span, spansOf } from './spans';
-import { completions, mistypedCompletions } from './spelling';
+import { completions, mistypedCompletions, shortCorrections } from './spelling';
 import { conceptsIn, knownWords, type Lexicon, type Phrase, phrasesWith } from './thesaurus';
 import { isLetter, isMarker, toWords, WEIGHT, weightOf, type Word, wording } from './words';
 
@@ -39,6 +39,9 @@ function wholeReadings(words: Word[], index: MenuIndex): Reading[] {
     const mask = 1 << position;
     for (const [term, slips] of index.correctionsOf(word)) {
       readings.push({ term, mask, cost: slips * COST.slip });
+    }
+    for (const term of shortCorrections(words, position, index.words)) {
+      readings.push({ term, mask, cost: COST.slip });
     }
     readings.push({ term: sampleTerm(word.term), mask, cost: 0 });
     if (!knownWords.has(word.stem)) {

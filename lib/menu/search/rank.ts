@@ -1,7 +1,7 @@
 import { BONUS, COST } from './costs';
 import type { Entry } from './entry';
 import type { Field } from './field';
-import { hasBit, sumOver, total } from './masks';
+import { bitCount, hasBit, sumOver, total, union } from './masks';
 import type { Query, Reading } from './query';
 import type { SampleKind } from './sample-kind';
 import { isLetter, WEIGHT } from './words';
@@ -94,6 +94,13 @@ function nameCost(name: Field, typed: number, entry: Entry, query: Query): numbe
   return cost;
 }
 
+/** Whether the query names one member of a combined test, and not the other. */
+function asksForOneMember(name: Field, matches: Match[]): boolean {
+  if (name.combined.length === 0) return false;
+  const asked = union(matches.filter(it => it.field === name && !it.reading.phrase?.loose));
+  return name.combined.some(pair => bitCount(pair & asked) === 1);
+}
+
 /** Judges a test as if the query were an attempt at one of its names. */
 function rankAs(name: Field, entry: Entry, query: Query, all: Match[]): Ranked | undefined {
   const wordCosts = cheapestPerWord(query, all, name);
@@ -107,7 +114,12 @@ function rankAs(name: Field, entry: Entry, query: Query, all: Match[]): Ranked |
   );
   if (!typed && name.role === 'alias') return undefined;
   if (skipsALetter(query, wordCosts, name, typed)) return undefined;
-  return { entry, matches, cost: total(wordCosts) + nameCost(name, typed, entry, query) };
+  const cost = total(wordCosts) + nameCost(name, typed, entry, query);
+  return {
+    entry,
+    matches,
+    cost: cost + (asksForOneMember(name, matches) ? COST.unaskedMember : 0),
+  };
 }
 
 /** How well a test answers the query, or nothing if it leaves a telling word unexplained. */

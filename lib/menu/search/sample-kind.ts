@@ -43,12 +43,26 @@ function firstMentioned(text: string, clues: Clues): SampleKind | undefined {
     .sort((a, b) => a.at - b.at)[0]?.kind;
 }
 
-/** The first specimen that the sample type names, or else the one that its tube yields. */
-export const sampleKind = memoize(
-  ({ sampleType, tube }: Pick<LabTest, 'sampleType' | 'tube'>): SampleKind =>
-    firstMentioned(sampleType, SPECIMENS) ??
-    firstMentioned(`${sampleType} ${tube ?? ''}`, TUBES) ??
-    (/blood/i.test(sampleType) ? 'Whole blood' : 'Other'),
-  // Thousands of tests share a few dozen wordings.
-  { getCacheKey: ({ sampleType, tube }) => `${sampleType}\n${tube ?? ''}` }
-);
+/** "Plasma" and "WB" in a name are as often a protein's name or a western blot. */
+const IN_NAMES = SPECIMENS.filter(([kind]) => kind !== 'Plasma' && kind !== 'Whole blood');
+/** A container can be plain or have a red cap, and hold no blood. */
+const CONTAINER = /\b(container|cup|jar|pot)s?\b/i;
+
+// Thousands of tests share a few dozen wordings, and a list is sorted again at each change.
+const specimenIn = memoize((text: string) => firstMentioned(text, SPECIMENS));
+const yieldOf = memoize((tube: string) => firstMentioned(tube, TUBES));
+const namedIn = memoize((name: string) => firstMentioned(name, IN_NAMES));
+
+type Described = Pick<LabTest, 'sampleType' | 'tube'> & { name?: string };
+
+/** The first specimen that the sample type names, or else its tube's, or else the one in its name. */
+export function sampleKind({ sampleType, tube, name = '' }: Described): SampleKind {
+  const drawnIn = `${sampleType} ${tube ?? ''}`;
+  return (
+    specimenIn(drawnIn) ??
+    (CONTAINER.test(drawnIn) ? namedIn(name) : undefined) ??
+    yieldOf(drawnIn) ??
+    (/blood/i.test(sampleType) ? 'Whole blood' : namedIn(name)) ??
+    'Other'
+  );
+}

@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit/array/uniq';
 import { memoize } from 'es-toolkit/function/memoize';
 import SearchableMap from 'minisearch/SearchableMap';
 
-import { knownWords, type Lexicon } from './thesaurus';
+import { knownWords, type Lexicon, phrasesWith, shortWords } from './thesaurus';
 import type { Word } from './words';
 
 /** The terms of the words that start so. A number is always whole: B1 does not start B12. */
@@ -70,6 +70,25 @@ export function corrections(word: Word, menuWords: Lexicon): Map<string, number>
   }
   terms.delete(word.term);
   return terms;
+}
+
+/**
+ * Alone, a short word is too like others to correct. Beside a word that is spelt right it may lack
+ * a letter, as in "folic acd", or have a wrong one if the two words then make a known name.
+ */
+export function shortCorrections(words: Word[], at: number, menuWords: Lexicon): string[] {
+  const typed = words[at]?.typed ?? '';
+  if (!/^[a-z]{3,4}$/.test(typed) || knownWords.has(typed)) return [];
+  const beside = [words[at - 1], words[at + 1]].flatMap(word =>
+    word && (knownWords.has(word.stem) || menuWords.has(word.stem)) ? word.term : []
+  );
+  if (beside.length === 0) return [];
+  const makesAName = (term: string) =>
+    phrasesWith(term).some(({ terms }) => beside.some(it => it !== term && terms.includes(it)));
+  return [...shortWords.fuzzyGet(typed, 1)].flatMap(([meant, [term]]) => {
+    const isSlip = meant[0] === typed[0] && !meant.startsWith(typed);
+    return isSlip && (typed.length < meant.length || makesAName(term)) ? term : [];
+  });
 }
 
 /** For a word that is both mistyped and unfinished, such as "haemgl". */

@@ -34,6 +34,8 @@ export function addToLexicon(lexicon: Lexicon, words: Word[]) {
 }
 
 export const knownWords: Lexicon = new SearchableMap();
+/** Its ordinary words of four letters, such as "acid". An abbreviation has capitals. */
+export const shortWords: Lexicon = new SearchableMap();
 const byEveryTerm = new Map<string, Phrase[]>();
 const byLongestTerm = new Map<string, Phrase[]>();
 
@@ -52,6 +54,10 @@ function addLine(line: string, concept: string) {
       const phrase = { concept, text, means, routine, loose: side > 0 };
       const terms = words.map(word => word.term).filter(term => weightOf(term) > WEIGHT.glue);
       addToLexicon(knownWords, words);
+      addToLexicon(
+        shortWords,
+        words.filter(({ start, end }) => /^[a-z]{4}$/.test(text.slice(start, end)))
+      );
       addPhrase({ ...phrase, terms });
       const runTogether = spansOf(words).find(span => span.mask === 2 ** words.length - 1);
       if (runTogether && words.length > 1) addPhrase({ ...phrase, terms: [runTogether.term] });

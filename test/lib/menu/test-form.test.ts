@@ -29,6 +29,9 @@ test.each([
   ['mrp', 'call'],
   ['name', '  '],
   ['turnaroundHours', '6'],
+  ['turnaroundHours', '6 hours on Monday'],
+  ['cutOff', '2'],
+  ['cutOff', 'Tue 2 pm'],
   ['aliases', 'x'.repeat(121)],
 ])('a bad %s is refused at its field', (field, text) => {
   expect(parse({ [field]: text }).error.issues.map(issue => issue.path)).toEqual([[field]]);

@@ -38,6 +38,7 @@ const READERS = {
   rung: [[], []],
   tests: [EVERYONE, EVERYONE],
   menu: [EVERYONE, EVERYONE],
+  settings: [EVERYONE, EVERYONE],
   quotes: [ACCOUNT, []],
   tombstones: [ACCOUNT, []],
   notifications: [['owner'], []],

@@ -44,6 +44,17 @@ test('adding, editing and deactivating are each logged once, even if sent twice'
   ]);
 });
 
+test('a test remembers the name that it was imported under, through later edits', async () => {
+  const [typo, dearer] = [
+    { ...ZINC, name: 'Zink' },
+    { ...ZINC, mrp: 950 },
+  ];
+  await save(typo);
+  await save(ZINC, typo);
+  await save(dearer, ZINC);
+  expect(await storedTests()).toContainEqual({ ...dearer, formerNames: ['Zink'] });
+});
+
 test("a new test cannot take another's code", async () => {
   const before = await storedTests();
   await expect(save({ ...ZINC, code: 'cbc' })).rejects.toMatchObject({ field: 'code' });

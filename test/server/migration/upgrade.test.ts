@@ -14,6 +14,7 @@ import { threadSchema } from '@/lib/chat/thread';
 import { deletionRequestSchema } from '@/lib/deletion/deletion-request';
 import { STORED_FORMAT_PATH } from '@/lib/format';
 import { labNoticeSchema } from '@/lib/laboratory/notice';
+import { labSettingsSchema } from '@/lib/laboratory/settings';
 import { labTestSchema } from '@/lib/menu/lab-test';
 import { notificationSchema } from '@/lib/notifications/notification';
 import { accountSchema } from '@/lib/people/account';
@@ -54,6 +55,7 @@ const SCHEMAS = {
   quotes: quoteSchema,
   reports: reportSchema,
   samples: sampleSchema,
+  settings: labSettingsSchema,
   tests: labTestSchema,
   savedReplies: savedReplySchema,
   threads: threadSchema,

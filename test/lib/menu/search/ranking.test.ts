@@ -54,6 +54,35 @@ test.each([
   expect(namesOf(searchOf(name, plain)('ferritin'))).toEqual([plain, name]);
 });
 
+test.each([
+  [
+    'herpes 2 igm',
+    'HERPES SIMPLEX VIRUS (HSV) 2 IgM, SERUM',
+    'HERPES SIMPLEX VIRUS (HSV) 1+2, IgM, SERUM',
+  ],
+  ['herpes 1 igg', 'Herpes Simplex Virus 1 IgG by Chemiluminescence', 'HSV I & II IgG'],
+  ['hsv 2', 'HSV-2 Glycoprotein Specific Immunoblot', 'HSV-1 and HSV-2'],
+  ['mumps igm', 'Mumps Virus IgM Antibody, Capture Immunoassay', 'Mumps IgG/IgM'],
+  ['flu b', 'Influenza B, Nasopharyngeal Immunoassay', 'Influenza A + B'],
+  ['c4', 'Complement C4 by Immunoturbidimetric Technique', 'C3 & C4'],
+])('"%s" puts the single test above the combined one', (query, single, combined) => {
+  expect(namesOf(searchOf(combined, single)(query))).toEqual([single, combined]);
+  expect(namesOf(searchOf(single, combined)(combined))[0]).toBe(combined);
+});
+
+test.each([
+  ['folic acd', ['Folic Acid']],
+  ['urc acid', ['Uric Acid']],
+  ['folic acud', ['Folic Acid']],
+  ['hippuric acd', ['Hippuric Acid']],
+  ['serum irn', ['Iron']],
+  ['acd', []],
+  ['mumps igx', []],
+])('a slip in a short word counts only beside a word that fits: "%s"', (query, names) => {
+  const search = searchOf('Folic Acid', 'Uric Acid', 'Hippuric Acid', 'Iron', 'Mumps IgG');
+  expect(namesOf(search(query))).toEqual(names);
+});
+
 test('a specimen may be in the sample type alone', () => {
   const search = searchOf(
     { name: 'Amylase', sampleType: '2 ml serum' },

@@ -25,3 +25,13 @@ test.each([
 test('the tube decides where the sample type does not', () => {
   expect(sampleKind({ sampleType: 'Blood', tube: 'Yellow top' })).toBe('Serum');
 });
+
+test.each([
+  ['URINE ROUTINE', 'CONTAINER', 'Urine'],
+  ['Stool for occult blood', 'Plain container, red cap', 'Stool'],
+  ['Sputum AFB', '', 'Swab or sputum'],
+  ['Kidney profile with urine routine', 'Red top', 'Serum'],
+  ['Rapid plasma reagin', '', 'Other'],
+])('"%s" in "%s" is %s', (name, sampleType, kind) => {
+  expect(sampleKind({ name, sampleType })).toBe(kind);
+});
