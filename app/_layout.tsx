@@ -5,6 +5,8 @@ import { useEffect } from 'react';
 
 import { CallBar } from '@/components/calls/CallBar';
 import { CallLayer } from '@/components/calls/CallLayer';
+import { UnderTimer } from '@/components/calls/InCall';
+import { CallMessages } from '@/components/chat/CallMessages';
 import { FormatGapScreen } from '@/components/migration/FormatGapScreen';
 import { FeedbackLayer } from '@/components/modals/FeedbackLayer';
 import { ToastClocks } from '@/components/modals/ToastClocks';
@@ -26,6 +28,7 @@ export const ErrorBoundary = CrashScreen;
 
 const CALL_BAR = <CallBar />;
 const NEWS_STRIP = <NewsStrip />;
+const CALL_MESSAGES = <CallMessages />;
 
 /** One guard for each role's folder. The rules and functions stand behind it. */
 function Routes({ role }: { role?: Role }) {
@@ -67,7 +70,7 @@ export default function RootLayout() {
         </AboveFooter>
       </UnderHeader>
       {session && <SessionToasts />}
-      {session && <CallLayer />}
+      <UnderTimer value={CALL_MESSAGES}>{session && <CallLayer />}</UnderTimer>
       <FeedbackLayer />
       <ToastClocks />
     </Providers>

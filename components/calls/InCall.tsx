@@ -1,3 +1,5 @@
+import { createContext, use, type ReactNode } from 'react';
+
 import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { Text } from '@/components/ui/Text';
 import { useCallTimer } from '@/hooks/calls/useCallTimer';
@@ -8,6 +10,9 @@ import { dotted } from '@/lib/text';
 
 import { CallStage } from './CallStage';
 import { CornerButton, RoundButton, RoundButtons } from './Controls';
+
+/** What the call screen shows under its timer, such as word of new messages. */
+export const UnderTimer = createContext<ReactNode>(null);
 
 function Timer({ call }: { call: CurrentCall }) {
   return (
@@ -75,7 +80,12 @@ export function InCall({ call }: { call: CallRecord | CurrentCall }) {
           onPress={() => call.minimise(true)}
         />
       }
-      detail={<Timer call={call} />}
+      detail={
+        <>
+          <Timer call={call} />
+          {use(UnderTimer)}
+        </>
+      }
     >
       <SecondTapGuard>
         <TalkButtons call={call} />

@@ -12,7 +12,9 @@ import { dotted } from '@/lib/text';
 import { BUBBLE_LOOK } from './bubble-look';
 import { BubbleFile } from './BubbleFile';
 import { SendFailure, TimeAndDelivery } from './DeliveryState';
+import { HoldButtons } from './HoldButtons';
 import { LinkedText } from './LinkedText';
+import { Quote } from './Quote';
 import { SampleLink } from './SampleTag';
 
 function Sender({ senderId, side }: Message) {
@@ -27,7 +29,7 @@ function Sender({ senderId, side }: Message) {
 
 export function Bubble({ line, onMenu }: { line: Line; onMenu(): void }) {
   const { message, failure, startsRun } = line;
-  const { sampleCode, attachment, body, removed } = message;
+  const { sampleCode, attachment, body, removed, replyToId } = message;
   const own = message.senderId === useSession().user.id;
   const unsent = removed === 'message';
   const look = BUBBLE_LOOK[failure ? 'failed' : own ? 'own' : 'others'];
@@ -40,9 +42,10 @@ export function Bubble({ line, onMenu }: { line: Line; onMenu(): void }) {
       disabled={unsent}
       onPress={onMenu}
       onLongPress={onMenu}
-      className={`gap-1 p-1.5 active:opacity-80 ${look} ${attachment || sampleCode ? 'w-72' : ''}`}
+      className={`gap-1 p-1.5 active:opacity-80 ${look} ${attachment || sampleCode || replyToId ? 'w-72' : ''}`}
     >
       {!own && startsRun && <Sender {...message} />}
+      {replyToId ? <Quote id={replyToId} onLongPress={onMenu} /> : null}
       {sampleCode ? <SampleLink about={message} onLongPress={onMenu} /> : null}
       {attachment && (
         <BubbleFile
@@ -67,6 +70,7 @@ export function Bubble({ line, onMenu }: { line: Line; onMenu(): void }) {
         delivery={own && !unsent ? line.delivery : null}
         onPress={unsent ? undefined : onMenu}
       />
+      {line.lastAboutSample && <HoldButtons message={message} />}
       {failure ? <SendFailure message={message} reason={failure} /> : null}
     </Pressable>
   );

@@ -9,6 +9,7 @@ import { previewOf } from '@/lib/chat/preview';
 
 import { MessageList } from './MessageList';
 import { MessageMenu } from './MessageMenu';
+import { ShowMessage } from './Quote';
 
 const BONES = ['h-16 w-3/5', 'h-12 w-1/2 self-end', 'h-24 w-2/3 self-end', 'h-16 w-3/5'];
 
@@ -29,21 +30,21 @@ function BlankBubbles() {
 
 export function Conversation({ accountId }: { accountId: string }) {
   const transcript = useTranscript(accountId);
-  const { lines, history, reachingBack, startId } = transcript;
+  const { lines, latest, earlier, opening, place, toMessage } = transcript;
   const [menuId, setMenuId] = useState<string | null>(null);
   const chosen = lines.find(line => line.message.id === menuId);
-  const [newest] = history.rows;
+  const [newest] = latest.rows;
   useAnnounce(newest ? previewOf(newest) : '');
   const hint = useIsStaff()
     ? 'Everyone at this account will see what you write.'
     : 'Ask about a sample, a test or a report. You can send photos and documents too.';
 
-  if (reachingBack || (history.loading && lines.length === 0)) return <BlankBubbles />;
+  if (opening || (earlier.loading && lines.length === 0)) return <BlankBubbles />;
   if (lines.length === 0) {
     return (
       <ScrollView>
         <Missing
-          state={history}
+          state={earlier}
           icon="chatbubbles-outline"
           title="No messages yet"
           message={hint}
@@ -52,9 +53,9 @@ export function Conversation({ accountId }: { accountId: string }) {
     );
   }
   return (
-    <>
-      <MessageList key={startId} {...transcript} onMenu={setMenuId} />
+    <ShowMessage value={toMessage}>
+      <MessageList key={place.moves} {...transcript} onMenu={setMenuId} />
       {chosen && <MessageMenu line={chosen} onClose={() => setMenuId(null)} />}
-    </>
+    </ShowMessage>
   );
 }

@@ -9,6 +9,7 @@ import type { DraftControl } from '@/hooks/chat/useDraft';
 import { useAction } from '@/hooks/useAction';
 import { NO_SAMPLE } from '@/lib/chat/message';
 
+import { ReplyingTo } from './Quote';
 import { AttachedSample } from './SampleTag';
 
 interface Props {
@@ -23,7 +24,7 @@ interface Props {
 
 /** The draft's sample, its text and a Send button. */
 export function DraftField({ draft, label, sendLabel, onSend, buttons }: Props) {
-  const { text, sampleCode, change } = draft;
+  const { text, sampleCode, replyToId, change, cancelReply } = draft;
   const [height, setHeight] = useState<number>();
   const send = useAction(async () => {
     await onSend?.();
@@ -31,6 +32,7 @@ export function DraftField({ draft, label, sendLabel, onSend, buttons }: Props) 
   });
   return (
     <>
+      {replyToId ? <ReplyingTo id={replyToId} onCancel={cancelReply} /> : null}
       {sampleCode ? <AttachedSample about={draft} onRemove={() => change(NO_SAMPLE)} /> : null}
       <View className="flex-row items-end gap-2">
         <View className="flex-1">

@@ -4,30 +4,30 @@ import { View, type LayoutChangeEvent, type NativeScrollEvent } from 'react-nati
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { useSightings } from '@/hooks/chat/useSightings';
 import type { Transcript } from '@/hooks/chat/useTranscript';
 import type { Line } from '@/lib/chat/transcript';
 
 import { MessageRow } from './MessageRow';
 
-const FROM_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
-/** A message counts as seen once it is whole on screen, or fills a fifth of it. */
-const SEEN = { viewAreaCoveragePercentThreshold: 20, minimumViewTime: 250 };
+const IN_THE_PAST = { startRenderingFromBottom: true };
+const AT_THE_END = { ...IN_THE_PAST, autoscrollToBottomThreshold: 0.2 };
 
 const idOf = (line: Line) => line.message.id;
 const kindOf = ({ message }: Line) => (message.call ? 'call' : (message.attachmentKind ?? 'text'));
 const isAway = ({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent) =>
   contentSize.height - contentOffset.y >
-  layoutMeasurement.height * (1 + FROM_THE_END.autoscrollToBottomThreshold);
+  layoutMeasurement.height * (1 + AT_THE_END.autoscrollToBottomThreshold);
 
 /** Its height never changes, so that the last page arrives without a jump. */
-function Earlier({ history }: Pick<Transcript, 'history'>) {
-  const { complete, error, loading, retry, loadMore } = history;
+function More({ label, list }: { label: string; list: Transcript['earlier'] }) {
+  const { complete, error, loading, retry, loadMore } = list;
   return (
     <View className="min-h-12 items-center">
       {!complete && (
         <Button
           variant="quiet"
-          label={error ? 'Earlier messages did not load. Retry' : 'Earlier messages'}
+          label={error ? `${label} did not load. Retry` : label}
           busy={loading}
           onPress={error ? retry : loadMore}
         />
@@ -36,39 +36,48 @@ function Earlier({ history }: Pick<Transcript, 'history'>) {
   );
 }
 
-const Foot = () => <View className="h-3" />;
-
 interface Props extends Transcript {
   onMenu(messageId: string): void;
 }
 
-export function MessageList({ lines, history, startId, unseen, onVisible, onMenu }: Props) {
+export function MessageList(props: Props) {
+  const { lines, earlier, later, latest, place, looking, isUnseen, toLatest, onMenu } = props;
   const list = useRef<FlashListRef<Line>>(null);
   const [away, setAway] = useState(false);
-  const [start] = useState(() => lines.findIndex(line => idOf(line) === startId));
-  const toLatest = () => list.current?.scrollToEnd({ animated: false });
+  const [start] = useState(() => lines.findIndex(line => idOf(line) === place.startId));
+  const { frame, watch } = useSightings(looking && lines.some(line => isUnseen(line.message)));
+  const toEnd = () => list.current?.scrollToEnd({ animated: false });
 
   // Sending brings the thread to its end, wherever the user was.
   const last = lines.at(-1);
-  const justWritten = last?.delivery === 'pending' ? idOf(last) : null;
+  const pendingId = last?.delivery === 'pending' ? idOf(last) : null;
+  const [pendingAtFirst] = useState(pendingId);
   useEffect(() => {
-    if (justWritten) toLatest();
-  }, [justWritten]);
+    if (pendingId && pendingId !== pendingAtFirst) toEnd();
+  }, [pendingId, pendingAtFirst]);
 
   // When the keyboard takes its share of the screen, the newest message stays in view.
   const height = useRef(0);
   function holdEnd({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (layout.height > 0 && layout.height < height.current && !away) toLatest();
+    if (layout.height > 0 && layout.height < height.current && !away && !later) toEnd();
     height.current = layout.height;
   }
 
+  const soughtId = place.chosenBy === 'user' ? place.startId : null;
   const renderItem = useCallback(
-    ({ item }: { item: Line }) => <MessageRow {...item} onMenu={onMenu} />,
-    [onMenu]
+    ({ item }: { item: Line }) => (
+      <MessageRow
+        {...item}
+        sought={idOf(item) === soughtId}
+        watch={isUnseen(item.message) ? watch : null}
+        onMenu={onMenu}
+      />
+    ),
+    [soughtId, isUnseen, watch, onMenu]
   );
 
   return (
-    <View className="flex-1" onLayout={holdEnd}>
+    <View ref={frame} collapsable={false} className="flex-1" onLayout={holdEnd}>
       <FlashList
         ref={list}
         testID="messages"
@@ -78,21 +87,25 @@ export function MessageList({ lines, history, startId, unseen, onVisible, onMenu
         getItemType={kindOf}
         renderItem={renderItem}
         initialScrollIndex={start < 0 ? undefined : start}
-        maintainVisibleContentPosition={FROM_THE_END}
-        ListHeaderComponent={<Earlier history={history} />}
-        ListFooterComponent={Foot}
-        onStartReached={history.loadMore}
-        onStartReachedThreshold={0.5}
-        viewabilityConfig={SEEN}
-        onViewableItemsChanged={({ viewableItems }) =>
-          onVisible(viewableItems.map(({ key }) => key))
+        maintainVisibleContentPosition={later ? IN_THE_PAST : AT_THE_END}
+        ListHeaderComponent={<More label="Earlier messages" list={earlier} />}
+        ListFooterComponent={
+          later ? <More label="Later messages" list={later} /> : <View className="h-3" />
         }
+        onStartReached={earlier.loadMore}
+        onStartReachedThreshold={0.5}
+        onEndReached={later?.loadMore}
         onScroll={event => setAway(isAway(event.nativeEvent))}
         keyboardShouldPersistTaps="handled"
       />
-      {away && (
+      {(away || later) && (
         <View className="absolute bottom-3 right-4">
-          <IconButton icon="arrow-down" label="Jump to latest" unread={unseen} onPress={toLatest} />
+          <IconButton
+            icon="arrow-down"
+            label="Jump to latest"
+            unread={latest.rows.filter(isUnseen).length}
+            onPress={later ? toLatest : toEnd}
+          />
         </View>
       )}
     </View>

@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { View } from 'react-native';
 
 import { Sheet } from '@/components/modals/Sheet';
@@ -12,12 +13,16 @@ import { isQueued, type Line } from '@/lib/chat/transcript';
 import { dotted } from '@/lib/text';
 import { formatMoment, formatWhen } from '@/lib/time';
 
+import { IsClosed } from './ClosedThread';
+import { ManifestButton } from './ManifestButton';
+
 export function MessageMenu({ line, onClose }: { line: Line; onClose(): void }) {
   const { message } = line;
   const { body, sentAt, readAt } = message;
   const own = message.senderId === useSession().user.id;
-  const { copy, unsend } = useMessageActions(message, onClose);
+  const { reply, copy, unsend } = useMessageActions(message, onClose);
   const { discard } = useQueuedMessage(message);
+  const takesReply = !use(IsClosed) && !isQueued(line) && message.removed !== 'message';
   const now = useNow();
   const offline = useOffline();
   return (
@@ -32,6 +37,10 @@ export function MessageMenu({ line, onClose }: { line: Line; onClose(): void }) 
       <View className="rounded-xl bg-page px-3 py-2.5">
         <Text numberOfLines={2}>{previewOf(message)}</Text>
       </View>
+      {takesReply && (
+        <Button label="Reply" icon="arrow-undo-outline" variant="secondary" onPress={reply.run} />
+      )}
+      <ManifestButton message={message} variant="secondary" onOpen={onClose} />
       {body ? (
         <Button
           label="Copy text"
@@ -46,7 +55,7 @@ export function MessageMenu({ line, onClose }: { line: Line; onClose(): void }) 
       {own && !isQueued(line) && (
         <Button
           label="Unsend message"
-          icon="arrow-undo-outline"
+          icon="trash-outline"
           variant="caution"
           disabled={offline}
           busy={unsend.busy}

@@ -35,9 +35,9 @@ function Thread({ accountId, closed = false, teamBar, ...header }: Props) {
       end={
         <>
           <IconButton
-            icon="folder-open-outline"
-            label="Files in this chat"
-            onPress={() => router.push(`/thread/${accountId}/files`)}
+            icon="search"
+            label="Search and files"
+            onPress={() => router.push(`/thread/${accountId}/search`)}
           />
           {!closed && <CallButton accountId={accountId} />}
         </>

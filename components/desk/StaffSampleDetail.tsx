@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { PropsWithChildren } from 'react';
 
 import { SampleDetail } from '@/components/samples/SampleDetail';
 import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
@@ -9,7 +10,7 @@ import { MoveButtons } from './MoveButtons';
 import { OrderRows } from './OrderRows';
 import { StaffTools } from './StaffTools';
 
-export function StaffSampleDetail({ sample }: { sample: Sample }) {
+export function StaffSampleDetail({ sample, children }: PropsWithChildren<{ sample: Sample }>) {
   const step = nextStep(sample);
   const moves = step && (
     <SecondTapGuard live className="gap-2" arrangement={step}>
@@ -23,6 +24,7 @@ export function StaffSampleDetail({ sample }: { sample: Sample }) {
       underTests={<OrderRows sample={sample} />}
       onRedraw={() => router.push(`/staff/replace/${sample.id}`)}
     >
+      {children}
       <StaffTools sample={sample} />
     </SampleDetail>
   );

@@ -2,6 +2,8 @@ import { createContext, use, useEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { useCover } from '@/hooks/useCovered';
+
 interface Props {
   label: string;
   /** Android's Back. */
@@ -23,6 +25,7 @@ function OverTheWindow({ children }: { children: ReactNode }) {
  * leave one stuck when two close together, so there anything above the first is a plain view.
  */
 export function Overlay({ label, onClose, topmost, children }: Props) {
+  useCover();
   const stacked = use(InModal) || topmost;
   if (stacked && Platform.OS === 'ios') return <OverTheWindow>{children}</OverTheWindow>;
   return (

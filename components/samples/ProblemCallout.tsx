@@ -18,17 +18,23 @@ import { ReportCallout } from './ReportCallout';
 
 /** What the laboratory is waiting for, and how to answer. */
 function HoldCallout({ sample }: { sample: Sample }) {
-  const { status, statusReason, statusNote } = sample;
+  const { status, statusReason, statusNote, holdAnswered } = sample;
   const isStaff = useIsStaff();
   if (status !== 'on_hold') return null;
+  const [forStaff, forClient] = holdAnswered
+    ? [
+        'The client has answered in chat. Read it, then release the hold or ask again.',
+        'It stays on hold until the laboratory has checked your answer.',
+      ]
+    : ['Release the hold once the client has answered.', adviceFor('hold', statusReason)];
   return (
-    <Callout tone="warning" icon="pause-circle" title={statusReason ?? 'On hold'}>
+    <Callout
+      tone={holdAnswered ? 'info' : 'warning'}
+      icon="pause-circle"
+      title={statusReason ?? 'On hold'}
+    >
       {statusNote ? <Text>{statusNote}</Text> : null}
-      <Text color="muted">
-        {isStaff
-          ? 'Release the hold once the client has answered.'
-          : adviceFor('hold', statusReason)}
-      </Text>
+      <Text color="muted">{isStaff ? forStaff : forClient}</Text>
     </Callout>
   );
 }

@@ -36,7 +36,7 @@ function ClientButtons({ sample }: { sample: Sample }) {
     <ButtonRow>
       <Button
         label="Chat about this sample"
-        variant={sample.status === 'on_hold' ? 'primary' : 'secondary'}
+        variant={sample.attention === 'on_hold' ? 'primary' : 'secondary'}
         className="grow"
         onPress={() => chatAbout(sample)}
       />
@@ -86,13 +86,15 @@ export function SampleDetail({ sample, footer, underTests, onRedraw, children }:
   );
 }
 
-export function ClientSampleDetail({ sample }: { sample: Sample }) {
+export function ClientSampleDetail({ sample, children }: Pick<Props, 'sample' | 'children'>) {
   return (
     <SampleDetail
       sample={sample}
       footer={<ClientButtons sample={sample} />}
       underTests={<RequestRows sample={sample} />}
       onRedraw={() => chatAbout(sample, newDraw(sample))}
-    />
+    >
+      {children}
+    </SampleDetail>
   );
 }

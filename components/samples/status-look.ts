@@ -14,10 +14,11 @@ export const STATUS_LOOK: Record<Status, { tone: Tone; icon: IconName }> = {
 };
 
 const WITHDRAWN = { tone: 'bad', icon: 'arrow-undo-circle' } as const;
+const ANSWERED = { tone: 'info', icon: 'chatbubble' } as const;
 const CANCELLED = { tone: 'neutral', icon: 'ban' } as const;
 
 export function lookOf(sample: Sample) {
   const withdrawn = sample.status === 'report_ready' && sample.awaitsCorrection;
   const look = isCancelled(sample) ? CANCELLED : withdrawn ? WITHDRAWN : STATUS_LOOK[sample.status];
-  return { label: labelOf(sample), ...look };
+  return { label: labelOf(sample), ...(sample.holdAnswered ? ANSWERED : look) };
 }

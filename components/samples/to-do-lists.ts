@@ -14,7 +14,7 @@ export const TO_DO_LISTS = {
     clear: 'Recalls, holds and rejections show here until they are dealt with.',
     groups: [
       { view: 'resend', heading: 'Recalled reports' },
-      { view: 'onHold', heading: 'Waiting for your answer' },
+      { view: 'unanswered', heading: 'Waiting for your answer' },
       { view: 'rejected', heading: 'To draw again' },
     ],
   },

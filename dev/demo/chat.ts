@@ -46,10 +46,12 @@ export async function seedChats(people: DemoPeople) {
         sampleCode: 'LV-240183',
         text: 'Can this be ready by evening? The requisition is below.',
       },
-      { from: client, minutesAgo: 14, file: requisition },
+      { from: client, minutesAgo: 14, sampleCode: 'LV-240183', file: requisition },
       {
         from: agent,
         unread: true,
+        replyTo: 3,
+        sampleCode: 'LV-240183',
         text: 'Yes, if you can confirm that she was fasting. The form does not say.',
       },
     ]),

@@ -5,6 +5,7 @@ import { claimFile, fileRef } from '@/functions/media/files';
 import { filesOf, messageSchema } from '@/lib/chat/message';
 import { readStored } from '@/lib/stored';
 
+import { noteHoldAnswer } from './hold-answers';
 import { refreshThread } from './threads';
 
 const claimFilesOf = (ref: DocumentReference) =>
@@ -22,4 +23,5 @@ const claimFilesOf = (ref: DocumentReference) =>
 export async function processNewMessage(message: DocumentSnapshot) {
   if (message.get('attachmentPath')) await claimFilesOf(message.ref);
   await refreshThread(message.get('clientAccountId'), message.createTime);
+  await noteHoldAnswer(message);
 }

@@ -12,8 +12,10 @@ import {
 } from '@/lib/chat/message';
 import { messageKeys } from '@/lib/chat/search';
 import { AppError } from '@/lib/errors';
+import { isClient } from '@/lib/roles';
 import { readStored } from '@/lib/stored';
 
+import { takeBackHoldAnswer } from './hold-answers';
 import { messageRef, refreshThread } from './threads';
 
 const EMPTIED: Record<Removal, Partial<Message>> = {
@@ -47,5 +49,9 @@ export const unsend: Handler<typeof chatCalls.unsend> = async ({ messageId }, ca
     return message;
   });
   if (!unsent) return;
-  await Promise.all([refreshThread(unsent.clientAccountId), ...filesOf(unsent).map(removeFile)]);
+  await Promise.all([
+    refreshThread(unsent.clientAccountId),
+    isClient(caller) && takeBackHoldAnswer(unsent),
+    ...filesOf(unsent).map(removeFile),
+  ]);
 };

@@ -51,6 +51,7 @@ export function useDraft(accountId: string) {
   return {
     ...value,
     send: kept.send,
+    cancelReply: () => void kept.replyTo(null).catch(showError),
     change: (fields: Partial<Draft>) => void kept.change(fields).catch(showError),
   };
 }

@@ -7,6 +7,7 @@ import { useAction } from '@/hooks/useAction';
 import { useShowError } from '@/hooks/useShowError';
 import { useSignal } from '@/hooks/useSignal';
 import type { Message } from '@/lib/chat/message';
+import { draftOf } from '@/services/chat/draft';
 import { unsendMessage } from '@/services/chat/messages';
 import { messageOutbox } from '@/services/chat/send';
 
@@ -24,6 +25,10 @@ export function useMessageActions(message: Message, onDone: () => void) {
   const session = useSession();
   const { toast, confirm } = useFeedback();
   return {
+    reply: useAction(async () => {
+      await draftOf(session, message.clientAccountId).replyTo(message);
+      onDone();
+    }),
     copy: useAction(async (text: string) => {
       await setStringAsync(text);
       onDone();

@@ -1,35 +1,47 @@
 import { useQuery } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useSession } from '@/contexts/AppContext';
+import { useCovered } from '@/hooks/useCovered';
 import { useOffline } from '@/hooks/useOffline';
+import { useSnapshot } from '@/hooks/useSnapshot';
 import { stopwatch } from '@/lib/clock';
 import { threadsInView } from '@/services/chat/notices';
 import { lastSentAt } from '@/services/chat/stores';
 
-/** Since when the user has been looking at this thread, or null while it is out of sight. */
-export function useVisit(accountId: string): number | null {
+/**
+ * `looking` says whether the thread is on an uncovered screen. `visit` is when the user came to it,
+ * or null while they are elsewhere. A sheet or a call ends the visit only if `lastHeardAt` changes
+ * meanwhile: the next then starts at what arrived, and otherwise the thread keeps its place.
+ */
+export function useVisit(accountId: string, lastHeardAt: number) {
   const session = useSession();
-  const [since, setSince] = useState<number | null>(null);
+  const covered = useCovered();
+  const missedNews = useSnapshot(lastHeardAt, covered) < lastHeardAt && covered;
+  const [visit, setVisit] = useState<number | null>(null);
   useFocusEffect(
     useCallback(() => {
-      const thread = { accountId };
-      const show = (visible: boolean) => {
-        if (visible) threadsInView(session).add(thread);
-        else threadsInView(session).delete(thread);
-        setSince(visible ? stopwatch() : null);
-      };
-      show(AppState.currentState === 'active');
-      const watch = AppState.addEventListener('change', state => show(state === 'active'));
+      if (missedNews) return;
+      const show = (state: string) => setVisit(state === 'active' ? stopwatch() : null);
+      show(AppState.currentState);
+      const watch = AppState.addEventListener('change', show);
       return () => {
         watch.remove();
-        show(false);
+        setVisit(null);
       };
-    }, [session, accountId])
+    }, [missedNews])
   );
-  return since;
+
+  const looking = visit !== null && !covered;
+  useEffect(() => {
+    if (!looking) return;
+    const thread = { accountId };
+    threadsInView(session).add(thread);
+    return () => void threadsInView(session).delete(thread);
+  }, [session, accountId, looking]);
+  return { visit, looking };
 }
 
 /**

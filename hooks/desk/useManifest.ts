@@ -14,6 +14,8 @@ import { collectedJustNow, registrationFormSchema } from '@/lib/desk/registratio
 import { MIME } from '@/lib/media/file-types';
 import type { Tally } from '@/services/desk/manifest';
 
+import { useSentManifest } from './useSentManifest';
+
 /** What the agent says about the whole box. A file that names its clients needs no account. */
 const boxSchema = registrationFormSchema.pick({ clientAccountId: true, collectedAt: true });
 const mixedBoxSchema = boxSchema.extend({ clientAccountId: z.string() });
@@ -25,12 +27,13 @@ const UNANSWERED: ManifestAnswers = {};
 export function useManifest() {
   // The menu loads while the agent is choosing the file.
   useMenuSearch();
-  const file = useTableFile(MANIFEST_LAYOUT);
+  const sent = useSentManifest();
+  const file = useTableFile(MANIFEST_LAYOUT, sent?.download);
   const { table, options } = file.opened ?? {};
   const namesClients = table?.columns.client !== undefined;
   const form = useForm({
     resolver: zodResolver(namesClients ? mixedBoxSchema : boxSchema),
-    defaultValues: { clientAccountId: '', collectedAt: collectedJustNow() },
+    defaultValues: { clientAccountId: sent?.account ?? '', collectedAt: collectedJustNow() },
   });
   const checkClock = useDefaultNow(form, 'collectedAt', collectedJustNow);
   const [box, setBox] = useState<Box | null>(null);

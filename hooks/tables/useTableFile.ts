@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { usePorts } from '@/contexts/AppContext';
 import { useAction } from '@/hooks/useAction';
@@ -19,8 +19,11 @@ export interface OpenedTable<Field extends string> {
   table: Table<Field>;
 }
 
-/** A spreadsheet that the user picks, and their corrections to how it is read. */
-export function useTableFile<Field extends string>(layout: Layout<Field>) {
+/** A spreadsheet that the user picks or has `brought` along, and their corrections to how it is read. */
+export function useTableFile<Field extends string>(
+  layout: Layout<Field>,
+  brought?: () => Promise<LocalFile>
+) {
   const { files, pick } = usePorts().device;
   const [opened, setOpened] = useState<OpenedTable<Field> | null>(null);
   const [refusal, setRefusal] = useState<AppError | null>(null);
@@ -32,13 +35,18 @@ export function useTableFile<Field extends string>(layout: Layout<Field>) {
     setRefusal(null);
   }
 
-  const choose = useAction(async () => {
-    // Phones disagree on a CSV file's type, so its content decides.
-    const [file] = await pick.documents({ mimes: ['*/*'], multiple: false });
+  // Phones disagree on a CSV file's type, so its content decides.
+  const pickFile = async () => (await pick.documents({ mimes: ['*/*'], multiple: false }))[0];
+
+  const choose = useAction(async (fetchFile: typeof brought | void) => {
+    const file = await (fetchFile || pickFile)();
     if (!file) return;
     setOpened(null);
     await open(file, {});
   }, setRefusal);
+
+  const openBrought = useRef(() => brought && choose.run(brought));
+  useEffect(() => void openBrought.current(), []);
 
   const reopen = useAction(async (options: TableOptions) => {
     if (opened) await open(opened.file, options);

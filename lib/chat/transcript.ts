@@ -1,4 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Message } from './message';
 
@@ -13,6 +14,8 @@ export interface Line {
   startsUnread: boolean;
   /** The first of several in a row from one sender. */
   startsRun: boolean;
+  /** The client's newest message about its sample. */
+  lastAboutSample: boolean;
 }
 
 interface Parts {
@@ -30,6 +33,8 @@ export function transcript({ stored, queued, complete, firstUnreadId }: Parts): 
   // A message whose answer was lost is in both places for a while.
   const waiting = queued.filter(item => !storedIds.has(item.payload.id));
   const all = [...stored.map(payload => ({ payload, failure: null })).reverse(), ...waiting];
+  const aboutSamples = stored.filter(message => message.side === 'client' && message.sampleId);
+  const lastAboutSamples = new Set(uniqBy(aboutSamples, message => message.sampleId));
 
   return all.map(({ payload: message, failure }, index) => {
     const before = all[index - 1]?.payload;
@@ -46,6 +51,7 @@ export function transcript({ stored, queued, complete, firstUnreadId }: Parts): 
       startsDay,
       startsUnread,
       startsRun: startsDay || startsUnread || newSender || before?.call !== undefined,
+      lastAboutSample: lastAboutSamples.has(message),
     };
   });
 }

@@ -1,8 +1,9 @@
 import { AppError } from '@/lib/errors';
 import { formatBytes } from '@/lib/text';
 
-import { contentType, type ContentType } from './content-type';
+import { contentType } from './content-type';
 import type { Purpose } from './paths';
+import { explainFile } from './refused-files';
 
 export const MIME = {
   jpg: 'image/jpeg',
@@ -26,14 +27,6 @@ const ACCEPTED: Record<Purpose, { types: Extension[]; inWords: string }> = {
   report: { types: ['pdf'], inWords: 'a PDF' },
   letterhead: { types: ['png', 'jpg'], inWords: 'a PNG or JPEG image' },
   chat: { types: EXTENSIONS, inWords: 'a photo or a PDF, Word, Excel or CSV file' },
-};
-
-const REFUSED_AS: Partial<Record<ContentType, string>> = {
-  jpg: 'a picture',
-  png: 'a picture',
-  zip: 'a ZIP archive',
-  program: 'a program',
-  markup: 'a web page',
 };
 
 export const isImage = (mime: string) => mime.startsWith('image/');
@@ -60,6 +53,7 @@ export function checkFile(purpose: Purpose, bytes: Uint8Array, name = 'This file
   if (found === 'locked') {
     throw new AppError('invalid', `${name} has a password. Save a copy without one.`);
   }
-  const really = found && REFUSED_AS[found];
-  throw new AppError('invalid', `${name} is ${really ? `${really}, ` : ''}not ${inWords}.`);
+  const { is, instead } = explainFile(found, name) ?? {};
+  if (purpose === 'chat' && instead) throw new AppError('invalid', `${name} is ${is}. ${instead}`);
+  throw new AppError('invalid', `${name} is ${is ? `${is}, ` : ''}not ${inWords}.`);
 }

@@ -54,13 +54,17 @@ export function replaceSample(sample: Sample, replacement: Sample): Change {
 
 /** What the laboratory is waiting on the client for, most pressing first. */
 export const openProblems = (sample: Sample): NotificationKind[] => [
-  ...(sample.status === 'on_hold' ? (['on_hold'] as const) : []),
+  ...(sample.attention === 'on_hold' ? (['on_hold'] as const) : []),
   ...(testsToRedraw(sample).length > 0 && !sample.resolved ? (['rejected'] as const) : []),
 ];
 
 const REMINDER_GAP = 5 * MINUTE;
 
 export function remindOfProblem(sample: Sample, kind: NotificationKind, now: number): Change {
+  if (kind === 'on_hold' && sample.holdAnswered) {
+    const news = { kind, title: 'Still on hold: the laboratory needs more' };
+    return { set: { holdAnswered: false, askedAgainAt: now }, event: { kind: 'ask_again' }, news };
+  }
   if (sample.remindedAt !== null && now - sample.remindedAt < REMINDER_GAP) {
     throw new AppError('conflict', 'The client was reminded a moment ago.');
   }

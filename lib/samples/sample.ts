@@ -29,6 +29,9 @@ export const sampleSchema = z.object({
   collectedAt: time,
   receivedAt: orNull(time),
   heldAt: orNull(time),
+  /** The client has written about it since the present hold began, and since `askedAgainAt`. */
+  holdAnswered: z.boolean().default(false),
+  askedAgainAt: orNull(time),
   /** Its tube came during the present hold, at `receivedAt`, so the release also receives it. */
   arrivedOnHold: z.boolean().default(false),
   /** Time spent on hold since receipt, which does not count towards the turnaround. */

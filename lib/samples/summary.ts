@@ -8,7 +8,7 @@ const hasRejection = ({ tests }: Sample) => tests.some(test => test.state === 'r
 
 /** The most pressing thing that the client has to do. */
 function attentionOf(sample: Sample): Sample['attention'] {
-  if (sample.status === 'on_hold') return 'on_hold';
+  if (sample.status === 'on_hold' && !sample.holdAnswered) return 'on_hold';
   const report = reportAttention(sample);
   return report !== 'resend' && hasRejection(sample) && !sample.resolved ? 'rejected' : report;
 }
@@ -17,6 +17,7 @@ function attentionOf(sample: Sample): Sample['attention'] {
 export const summaryOf = (sample: Sample) => ({
   lateAt: lateAt(sample),
   attention: attentionOf(sample),
+  holdAnswered: sample.status === 'on_hold' && sample.holdAnswered,
   awaitsCorrection: sample.tests.some(test => test.state === 'withdrawn'),
   // A hold may be about who the patient is.
   toSend: sample.status !== 'on_hold' && partsToSend(sample).length > 0,

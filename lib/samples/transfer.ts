@@ -43,6 +43,7 @@ export function transferSample(sample: Sample, events: TimelineEvent[], to: Dest
     set: {
       ...fields,
       ...view,
+      holdAnswered: false,
       parts,
       criticals,
       transferred: true,

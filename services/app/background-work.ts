@@ -1,4 +1,5 @@
 import { isClient, isStaff } from '@/lib/roles';
+import { receiptsOf } from '@/services/chat/receipts';
 import { followRemovals } from '@/services/chat/removals';
 import { messageOutbox } from '@/services/chat/send';
 import { scanLogOf } from '@/services/desk/scan-log';
@@ -18,6 +19,7 @@ export function startBackgroundWork(session: Session) {
   session.ports.device.files.clearTemporary().catch(() => {});
   clockOf(session);
   messageOutbox(session);
+  receiptsOf(session);
   followRemovals(session);
   if (isStaff(session.user)) scanLogOf(session);
   if (!isClient(session.user)) return;

@@ -1,5 +1,5 @@
-import { attachmentName } from '@/lib/chat/attachment-name';
-import { checkSize, isImage } from '@/lib/media/file-types';
+import { attachmentName, checkIsTable } from '@/lib/chat/attachment-name';
+import { checkSize, isImage, MIME } from '@/lib/media/file-types';
 import type { LocalFile, LocalImage } from '@/ports/device';
 import { readChecked } from '@/services/media/uploads';
 import type { Session } from '@/services/session/session';
@@ -26,6 +26,7 @@ export async function prepareFile(session: Session, picked: LocalFile): Promise<
   }
   const { bytes, mime } = await readChecked(session, 'chat', picked);
   if (isImage(mime)) return preparePhoto(session, picked);
+  if (mime === MIME.csv) checkIsTable(picked.name, bytes);
   const name = attachmentName(picked.name, mime);
   return { uri: picked.uri, name, mime, size: bytes.length, thumbnail: null };
 }

@@ -1,9 +1,12 @@
-import { NO_SAMPLE, type SampleMention } from '@/lib/chat/message';
+import { pick } from 'es-toolkit/object/pick';
+
+import { NO_SAMPLE, type Message, type SampleMention } from '@/lib/chat/message';
 import { savedWork } from '@/services/outbox/saved-work';
 import type { Session } from '@/services/session/session';
 
 import type { PreparedFile } from './attachments';
 import { draftSchema, sendMessage, type Draft } from './send';
+import { messagesOf } from './stores';
 
 /** What the user has written in a thread and not yet sent. It survives a restart. */
 export const draftOf = (session: Session, accountId: string) =>
@@ -23,11 +26,21 @@ export const draftOf = (session: Session, accountId: string) =>
 
       /** Adds what another screen suggests to whatever is already written. */
       prefill(words = '', sample?: SampleMention) {
-        const { text } = current();
+        const { text, sampleId } = current();
         return change({
           text: text.includes(words) ? text : `${text}\n${words}`.trimStart(),
           ...sample,
+          ...(sample && sample.sampleId !== sampleId && { replyToId: null }),
         });
+      },
+
+      /** A reply is about the quoted message's sample, unless the user has attached another. */
+      replyTo(message: Message | null) {
+        const { sampleId, replyToId } = current();
+        const quoted = messagesOf(session, accountId).rows.get(replyToId ?? '');
+        const isOwnChoice = sampleId !== null && sampleId !== quoted?.sampleId;
+        const about = message?.sampleId ? pick(message, ['sampleId', 'sampleCode']) : NO_SAMPLE;
+        return change({ replyToId: message?.id ?? null, ...(!isOwnChoice && about) });
       },
 
       /**

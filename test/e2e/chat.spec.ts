@@ -92,7 +92,11 @@ test('a 25 MB PDF is refused, and a 2 MB photo reaches the agent @check9', async
   await expect(bubble(agent, 'Message unsent')).toBeVisible();
 
   await button(client, /^Attach/).click();
-  const list = { name: 'camp.csv', mime: 'application/vnd.ms-excel', bytes: 'Name,Age\nMira,34' };
+  const list = {
+    name: 'camp.csv',
+    mime: 'application/vnd.ms-excel',
+    bytes: 'Sample code,Patient,Tests\nLV-9,Mira Rao,LIP',
+  };
   await pick(button(client, /^Document/), list);
   const error = { status: 'NOT_FOUND', details: { kind: 'not_found', message: 'It is gone.' } };
   await client.route(/media$/, route => route.fulfill({ status: 404, json: { error } }), {
@@ -101,10 +105,18 @@ test('a 25 MB PDF is refused, and a 2 MB photo reaches the agent @check9', async
   await button(client, 'Send 1 file').click();
   await expect(bubble(client, 'camp.csv')).toContainText(/Not sent.*It is gone/);
   await button(client, 'Retry').click();
-  await button(agent, 'Files in this chat').click();
-  const opened = agent.waitForEvent('download');
+  await button(agent, 'Search and files').click();
   await button(agent, /^camp.csv CSV/).click();
+  const opened = agent.waitForEvent('download');
+  await button(agent, 'Open').click();
   expect((await opened).suggestedFilename()).toBe('camp.csv');
+
+  await button(agent, 'Add as a manifest').click();
+  await button(agent, 'Preview').click();
+  await button(agent, /^Register 1/).click();
+  await expect
+    .poll(async () => (await db.collection('samples').get()).docs.map(it => it.data()))
+    .toMatchObject([{ code: 'LV-9', clientAccountId: lab.lakeview.id }]);
 });
 
 test('a message written offline is pending, then sent on reconnect @check11', async ({

@@ -51,8 +51,8 @@ test('a client’s chat', async ({ lab, phone }) => {
   await button(page, /Sent, message options/).click();
   await shoot(page, 'chat-menu');
   await button(page, 'Close').click();
-  await button(page, 'Files in this chat').click();
-  await shoot(page, 'chat-files');
+  await button(page, 'Search and files').click();
+  await shoot(page, 'chat-files-long-name');
   await button(page, /^camp-list/).click();
   await expect(button(page, 'Open')).toBeVisible();
   await shoot(page, 'chat-document');
@@ -94,7 +94,7 @@ test('chat with nothing to show', async ({ lab, phone }) => {
   await page.reload();
   await expect(text(page, 'No messages yet')).toBeVisible();
   await shoot(page, 'chat-empty');
-  await button(page, 'Files in this chat').click();
+  await button(page, 'Search and files').click();
   await expect(text(page, 'No files yet')).toBeVisible();
   await shoot(page, 'chat-files-empty');
   await page.goto(`/thread/${lab.lakeview.id}/none`);

@@ -1,8 +1,19 @@
+import { SampleMessages } from '@/components/chat/SampleMessages';
 import { StaffSampleDetail } from '@/components/desk/StaffSampleDetail';
 import { ClientSampleDetail } from '@/components/samples/SampleDetail';
 import { WithSample } from '@/components/samples/WithSample';
 import { useIsStaff } from '@/hooks/people/usePeople';
+import type { Sample } from '@/lib/samples/sample';
+
+function DetailWithMessages({ sample }: { sample: Sample }) {
+  const Detail = useIsStaff() ? StaffSampleDetail : ClientSampleDetail;
+  return (
+    <Detail sample={sample}>
+      <SampleMessages sample={sample} />
+    </Detail>
+  );
+}
 
 export default function SampleRoute() {
-  return <WithSample screen={useIsStaff() ? StaffSampleDetail : ClientSampleDetail} />;
+  return <WithSample screen={DetailWithMessages} />;
 }

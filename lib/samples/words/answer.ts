@@ -69,7 +69,10 @@ function mainAnswer(standing: Standing): Answer {
         ? ['Not arrived after a day', 'Check with whoever carried it.']
         : ['On its way to the lab', estimate(standing)];
     case 'on_hold':
-      return ['Waiting for an answer', estimate(standing)];
+      return [
+        sample.holdAnswered ? 'Answered, awaiting release' : 'Waiting for an answer',
+        estimate(standing),
+      ];
     case 'received':
       return whileTesting(standing);
     case 'report_ready':

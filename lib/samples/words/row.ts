@@ -32,6 +32,7 @@ const readyCount = ({ ready, inPlay, preliminary }: Standing) =>
 /** Why work on the whole sample has stopped. */
 function stop({ sample, rejected }: Standing): Point | null {
   const { status, statusReason, replacedBy } = sample;
+  if (sample.holdAnswered) return { text: because('Still on hold', statusReason), tone: 'info' };
   if (status === 'on_hold') return { text: statusReason ?? 'On hold', tone: 'warning' };
   if (status !== 'rejected') return null;
   if (isCancelled(sample)) return { text: because('Cancelled', statusReason), tone: 'neutral' };

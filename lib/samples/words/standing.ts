@@ -26,10 +26,11 @@ export function openRejections(sample: Sample): OrderedTest[] {
   return undrawn.length > 0 ? undrawn : sample.tests.filter(test => test.state === 'rejected');
 }
 
-/** Its status, unless that would mislead: neither a cancellation nor a withdrawal has its own. */
+/** Its status, unless that would mislead: a cancellation, an answer and a withdrawal have none. */
 export function labelOf(sample: Sample): string {
   const { status, awaitsCorrection, tests } = sample;
   if (isCancelled(sample)) return 'Cancelled';
+  if (sample.holdAnswered) return 'Answered';
   if (status !== 'report_ready' || !awaitsCorrection) return STATUS_LABELS[status];
   return tests.some(test => test.state === 'ready') ? 'Part withdrawn' : 'Withdrawn';
 }

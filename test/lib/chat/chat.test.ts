@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { attachmentName } from '@/lib/chat/attachment-name';
+import { attachmentName, checkIsTable } from '@/lib/chat/attachment-name';
+import { isInSight } from '@/lib/chat/in-sight';
 import { textRuns } from '@/lib/chat/links';
 import { previewOf } from '@/lib/chat/preview';
 import { transcript } from '@/lib/chat/transcript';
@@ -47,9 +48,38 @@ describe('an attachment’s name', () => {
     expect(attachmentName(picked, MIME[type])).toBe(name);
   });
 
-  test('a text file is not passed off as a CSV', () => {
-    expect(() => attachmentName('notes.txt', MIME.csv)).toThrow('notes.txt is plain text');
+  const TABLE = 'Name,Tests\r\nMira,"LIP, A1C"\r\n';
+
+  test.each([
+    ['notes.txt', TABLE],
+    ['app.config', TABLE],
+    ['main.c', TABLE],
+    ['README', 'Bring the forms.'],
+    ['letter', 'Hello, Anita\nThanks, Priya'],
+    ['settings', '{"a":1,"b":2}\n{"a":1,"b":2}'],
+  ])('the text file %s is not passed off as a CSV', (name, text) => {
+    expect(() => checkIsTable(name, Buffer.from(text))).toThrow(`${name} is plain text`);
   });
+
+  test.each([
+    ['codes.CSV', 'LV-1\nLV-2'],
+    ['rates.xls', 'Test\tRate\nLIP\t500'],
+    ['DOC-20270108-0004', TABLE],
+    ['camp 8.1.2027', TABLE],
+  ])('%s is a table', (name, text) => {
+    expect(() => checkIsTable(name, Buffer.from(text))).not.toThrow();
+  });
+});
+
+test.each([
+  ['whole', 100.3, 77.1, true],
+  ['with only its time cut off', 640, 77, true],
+  ['with one line showing', 670, 77, false],
+  ['above the view', 20, 77, false],
+  ['taller than the view', -500, 2000, true],
+  ['with no size', 300, 0, false],
+])('a message %s is in sight, or not', (_, top, height, inSight) => {
+  expect(isInSight({ top, height }, { top: 100, height: 600 })).toBe(inSight);
 });
 
 test('a preview is one short line, and never half a character', () => {

@@ -25,6 +25,10 @@ function compound(stream) {
 test.each([
   ['pdf', raw('%PDF-1.4')],
   ['pdf', raw('\xef\xbb\xbf\r\n%PDF-1.4')],
+  ['pdf', raw('Content-Type: application/pdf\n\n%PDF-1.4\n1 0 obj')],
+  ['csv', raw('File,Starts with\na.pdf,%PDF-1.4\n')],
+  ['csv', raw('%PDF-1.4,a.pdf\n')],
+  ['csv', raw('BMI,ID3\n22,1')],
   ['jpg', raw('\xff\xd8\xff\xe1')],
   ['png', raw('\x89PNG\r\n\x1a\n')],
   ['docx', zipOf('[Content_Types].xml', 'word/document.xml', 'word/embeddings/sheet.xlsx')],
@@ -40,16 +44,35 @@ test.each([
 });
 
 test.each([
-  [zipOf('report.pdf'), 'a.pdf is a ZIP archive, not a photo or a PDF, Word, Excel or CSV file.'],
-  [raw('MZ\x90\0'), 'a.pdf is a program, not'],
-  [raw('<!DOCTYPE html>'), 'a.pdf is a web page, not'],
-  [raw('\0\0\0\x18ftypmp42'), 'a.pdf is not a photo'],
-  [compound('PowerPoint Document'), 'a.pdf is not a photo'],
+  [zipOf('report.pdf'), 'a.pdf is a ZIP archive. Unpack it and send the files inside.'],
+  [raw('Rar!\x1a\x07\0%PDF-1.4\n1 0 obj'), 'a.pdf is an archive. Unpack it'],
+  [raw('MZ\x90\0'), 'a.pdf is a program, not a photo or a PDF, Word, Excel or CSV file.'],
+  [raw('<!DOCTYPE html>'), 'a.pdf is a web page or XML file. Open it and print it to a PDF.'],
+  [raw('\0\0\0\x18ftypmp42'), 'a.pdf is a sound or video recording, not a photo'],
+  [raw('\0\0\0\x18ftypheic'), 'a.pdf is a picture of another format. Save it as a JPEG'],
+  [compound('PowerPoint Document'), 'a.pdf is a PowerPoint presentation. Open it and save it as'],
+  [zipOf('ppt/presentation.xml'), 'a.pdf is a PowerPoint presentation. Open it and save it as'],
+  [zipOf('content.xml', 'META-INF/manifest.xml'), 'a.pdf is an OpenDocument file. Open it and'],
+  [zipOf('Index/Document.iwa'), 'a.pdf is a Pages, Numbers or Keynote file.'],
+  [zipOf('xl/workbook.bin'), 'a.pdf is a binary Excel workbook.'],
+  [zipOf('xl/workbook.xml', 'xl/vbaProject.bin'), 'a.pdf is an Office file with macros.'],
+  [raw('{\\rtf1\\ansi'), 'a.pdf is a Rich Text document.'],
   [zipOf('word/document.xml').subarray(0, 60), 'a.pdf is not a photo'],
   [compound('EncryptedPackage'), 'a.pdf has a password.'],
   [raw(''), 'a.pdf is empty.'],
 ])('refuses another kind of file, and names it (%#)', (bytes, message) => {
   expect(() => checkFile('chat', bytes, 'a.pdf')).toThrow(message);
+});
+
+test.each([
+  raw('<html><table><tr><td>%PDF-1.4'),
+  raw('\xef\xbb\xbf<?xml version="1.0"?><Workbook>'),
+  raw('MIME-Version: 1.0\nContent-Type: multipart/related'),
+  Buffer.from('\ufeff\r\n<table>', 'utf16le'),
+])('says how to save a table that a billing system exported as .xls (%#)', bytes => {
+  expect(() => checkFile('chat', bytes, 'Bills.xls')).toThrow(
+    'Bills.xls is an HTML or XML table under a spreadsheet’s name. Open it in Excel and save it as'
+  );
 });
 
 test('a report must be a PDF, and a letterhead a picture', () => {

@@ -113,6 +113,21 @@ test('a message has its own fields only, and none that the server sets', async (
   ).toEqual(['longest', 'sampleAlone']);
 });
 
+test('a message quotes only its own thread, and cannot have seen the future', async () => {
+  const [elsewhere] = await addMessages(lab.hospital.id, [{ from: lab.agent, text: 'Hello' }]);
+  const messages = {
+    reply: { replyToId: paths.messages.split('/')[1], seenUpTo: Date.now() },
+    otherThread: { replyToId: elsewhere.id },
+    noSuchMessage: { replyToId: 'none' },
+    farSighted: { seenUpTo: 1e15 },
+    wordForTime: { seenUpTo: 'all' },
+    wordForKeys: { searchKeys: 'hello' },
+    hugeKeys: { searchKeys: ['a'.repeat(200_001)] },
+  };
+  expect(await accepted(messages)).toEqual(['reply']);
+  expect(await accepted(messages, callers.agent)).toEqual(['reply']);
+});
+
 test('a message that leaves out any field is refused', async () => {
   const whole = plainMessage(lab.client, { body: 'Hello' });
   const partial = mapValues(whole, (_, field) => omit(whole, [field]));

@@ -1,6 +1,7 @@
 import { getAuth } from 'firebase-admin/auth';
 import { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 
+import { addMessages } from '@/dev/lab/chat';
 import { addFile, addFootprint, tracesOf, withoutTriggers } from '@/dev/lab/deletion';
 import { addClient } from '@/dev/lab/people';
 import { addQuotes } from '@/dev/lab/quotes';
@@ -97,6 +98,19 @@ test('an agent’s reports stay whole, and two admins at once finish the deletio
     'Started a deletion',
     'Finished a deletion',
   ]);
+});
+
+test('a file’s name goes from the reply that quotes it, and from the keys that found it', async () => {
+  const { client, agent, admin, lakeview } = lab;
+  const file = { name: tracesOf(client).fileName, bytes: Buffer.from('a,b') };
+  const [{ id }] = await addMessages(lakeview.id, [
+    { from: client, text: 'Hi', file },
+    { from: agent, text: 'Thanks', replyTo: 0 },
+  ]);
+  expect(tracesIn(await everything(), client)).toContain('fileSearchKey');
+  await processDeletion(await ask(client), admin);
+  expect(tracesIn(await everything(), client)).toEqual([]);
+  expect((await db.doc(`messages/${id}`).get()).get('searchKeys')).toEqual(['h', 'hi']);
 });
 
 test('a call that runs out of time says so, and leaves the request pending', async () => {

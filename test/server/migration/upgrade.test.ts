@@ -335,6 +335,13 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
     expect(rowsIn(migrated, 'messages').find(it => it.removed).side).toBeNull();
   });
 
+  test('an old message has keys for its words and its file’s name, and an unsent one none', () => {
+    const messages = rowsIn(migrated, 'messages');
+    const form = messages.find(it => it.attachment?.name === 'Consent form.pdf');
+    expect(form.searchKeys).toEqual(expect.arrayContaining(['sign', 'धन्यवाद', 'cons']));
+    expect(messages.find(it => it.removed === 'message').searchKeys).toEqual([]);
+  });
+
   test('a message links to the sample that had its code, if any did', () => {
     const about = rowsIn(migrated, 'messages').filter(it => it.sampleCode);
     const linked = about.map(it => [

@@ -26,7 +26,7 @@ function Viewer({ message, attachment }: { message: Message; attachment: Attachm
         <IconButton icon="share-social-outline" label="Share" disabled={!uri} onPress={share.run} />
       }
     >
-      <AttachmentPane attachment={attachment} file={file} />
+      <AttachmentPane message={message} attachment={attachment} file={file} />
     </Screen>
   );
 }

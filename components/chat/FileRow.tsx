@@ -1,6 +1,5 @@
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { openAttachment } from '@/hooks/chat/useMessageActions';
@@ -10,12 +9,16 @@ import type { Message } from '@/lib/chat/message';
 import { fileFacts, fileIcon, Thumbnail } from './FileParts';
 import { SampleCode } from './SampleTag';
 
-export function FileCard({ message }: { message: Message }) {
+export function FileRow({ message }: { message: Message }) {
   const { attachment, sampleCode } = message;
   const sentBy = useSentBy(message);
   if (!attachment) return null;
   return (
-    <Card onPress={() => openAttachment(message)} className="flex-row items-center gap-3">
+    <Pressable
+      role="button"
+      onPress={() => openAttachment(message)}
+      className="flex-row items-center gap-3 py-2 active:opacity-60"
+    >
       {attachment.thumbnail ? (
         <Thumbnail path={attachment.thumbnail.path} aspectRatio={1} className="w-14" />
       ) : (
@@ -34,6 +37,6 @@ export function FileCard({ message }: { message: Message }) {
         </Text>
         <Text variant="caption">{sentBy}</Text>
       </View>
-    </Card>
+    </Pressable>
   );
 }
