@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { Field } from '@/components/form/Field';
 import { ReasonSheet } from '@/components/modals/ReasonSheet';
+import { RaiseCritical } from '@/components/samples/critical/RaiseCritical';
 import { AddTestsSheet } from '@/components/samples/requests/AddTestsSheet';
 import { CardActions } from '@/components/samples/requests/CardActions';
 import { TestTicks } from '@/components/samples/TestTicks';
@@ -41,7 +42,7 @@ function CancelTestsSheet({ sample, onClose }: { sample: Sample; onClose(): void
 
 /** What staff have under a sample's tests: the client's requests, and their own changes. */
 export function OrderRows({ sample }: { sample: Sample }) {
-  const [open, setOpen] = useState<'add' | 'cancel' | null>(null);
+  const [open, setOpen] = useState<'add' | 'cancel' | 'critical' | null>(null);
   const { addTests } = useOrderChanges(sample);
   const sheet = { sample, onClose: () => setOpen(null) };
   const requests = standingRequests(sample);
@@ -63,9 +64,16 @@ export function OrderRows({ sample }: { sample: Sample }) {
             label: 'Cancel a test',
             onPress: () => setOpen('cancel'),
           },
+          canAdd &&
+            sample.receivedAt !== null && {
+              icon: 'warning-outline',
+              label: 'Raise a critical result',
+              onPress: () => setOpen('critical'),
+            },
         ]}
       />
       {open === 'add' && <AddTestsSheet {...sheet} onChosen={addTests} />}
+      {open === 'critical' && <RaiseCritical {...sheet} />}
       {open === 'cancel' && <CancelTestsSheet {...sheet} />}
     </>
   );

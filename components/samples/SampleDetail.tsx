@@ -15,6 +15,8 @@ import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
 
 import { chatAbout } from './chat-about';
+import { CriticalBanner, openCritical } from './critical/CriticalBanner';
+import { ClosedCriticals } from './critical/CriticalResults';
 import { EarlierSamples } from './EarlierSamples';
 import { ProblemCallout, RejectionCallout } from './ProblemCallout';
 import { RequestRows } from './requests/RequestRows';
@@ -72,12 +74,14 @@ export function SampleDetail({ sample, footer, underTests, onRedraw, children }:
       chip={<StatusChip sample={sample} />}
       footer={footer}
     >
+      <CriticalBanner sample={sample} />
       <SampleAnswer sample={sample} words={words} />
       <ProblemCallout sample={sample} />
       <TestsCard sample={sample} words={words} onRedraw={onRedraw}>
         {underTests}
       </TestsCard>
       {sample.status !== 'rejected' && <RejectionCallout sample={sample} />}
+      <ClosedCriticals criticals={sample.criticals} onPress={() => openCritical(sample)} />
       <Timeline sample={sample} />
       <SampleFacts sample={sample} />
       {children}

@@ -7,6 +7,7 @@ import type { DayHeading } from '@/lib/day-groups';
 import { isFiltered, type SampleFilter } from '@/lib/samples/filter';
 import type { Sample } from '@/lib/samples/sample';
 
+import { PinnedCriticals } from './critical/CriticalBanner';
 import { DayTitle } from './DayTitle';
 import { noMatch, SampleList } from './SampleList';
 import { SampleSearch } from './SampleSearch';
@@ -68,7 +69,12 @@ export function SamplesScreen({ client, above, aside, ...header }: Props) {
         list={list}
         renderDay={query ? undefined : renderDay}
         empty={noMatch(query, filter, () => setFilter({})) ?? EMPTY_TABS[tab]}
-        header={query ? null : above?.({ tab, filter, rows })}
+        header={
+          <>
+            {!client && <PinnedCriticals />}
+            {!query && above?.({ tab, filter, rows })}
+          </>
+        }
       />
     </Screen>
   );

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { addSample, addSamples, transferSample, type Step, type Story } from '@/dev/lab/samples';
 import { actorOf } from '@/functions/core/actor';
+import { criticalOperations } from '@/functions/samples/criticals';
 import { sampleOperations } from '@/functions/samples/operations';
 import type { Profile } from '@/lib/people/profile';
 import { REASONS } from '@/lib/samples/reasons';
@@ -67,10 +68,27 @@ async function seedRecalls({ hospital, hospitalClient, labClient, agent }: DemoP
   await transferSample(agent, await sentBy(labClient, 77415, 'CH-77415'), hospital.id);
 }
 
+/** In the hospital's account, so that a newcomer sees it pinned on the Desk. */
+async function seedCritical({ hospital, agent }: DemoPeople) {
+  const { id: sampleId } = await addSample({
+    ...{ clientAccountId: hospital.id, code: 'CH-77416', testCodes: ['K', 'RFT'] },
+    ...{ patientName: 'Om Mehta', patientAge: '66', patientMobile: null, ward: 'ICU 2' },
+    patientSex: 'M',
+    referringDoctor: 'Dr S. Bhat',
+    collectedAt: hoursAgo(2),
+    steps: [{ do: 'receive', after: 45 }],
+  });
+  await criticalOperations.raiseCritical.run(actorOf(agent), {
+    ...{ requestId: randomUUID(), sampleId, testCode: 'K', value: '7.1 mmol/L' },
+    note: 'Repeated and confirmed. Not haemolysed.',
+  });
+}
+
 /** Ten days of work. Resolves to a sample that is still on its way, for a newcomer to move. */
 export async function seedSamples(people: DemoPeople) {
   const { lakeview, client, hospitalClient, labClient, agent } = people;
   await seedRecalls(people);
+  await seedCritical(people);
   await addSamples([
     ...history(client, 'LV-', 240179, 110),
     ...history(hospitalClient, 'CH-', 77412, 70).map((it, n) => ({ ...it, ...demoAdmission(n) })),

@@ -5,6 +5,7 @@ import { DeskRow } from '@/components/desk/DeskRow';
 import { DeskTabs, EMPTY_QUEUES, type DeskTab } from '@/components/desk/DeskTabs';
 import { DeskTools, QuickTools } from '@/components/desk/DeskTools';
 import { GroupedList } from '@/components/lists/GroupedList';
+import { PinnedCriticals } from '@/components/samples/critical/CriticalBanner';
 import { SampleChoices } from '@/components/samples/SampleChoices';
 import { noMatch } from '@/components/samples/SampleList';
 import { SampleSearch } from '@/components/samples/SampleSearch';
@@ -87,7 +88,12 @@ export default function Desk() {
           list={list}
           empty={empty}
           skeleton={<SamplesSkeleton />}
-          ListHeaderComponent={query ? null : <QuickTools />}
+          ListHeaderComponent={
+            <>
+              <PinnedCriticals />
+              {!query && <QuickTools />}
+            </>
+          }
           renderRow={(sample, index) => (
             <DeskRow sample={sample} index={index} offers={offerFor(sample)} />
           )}

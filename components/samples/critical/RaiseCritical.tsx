@@ -1,15 +1,11 @@
-import { useState } from 'react';
-
 import { FormChoice } from '@/components/form/FormChoice';
 import { TextField } from '@/components/form/TextField';
 import { FormSheet } from '@/components/modals/FormSheet';
-import { ListRow } from '@/components/ui/ListRow';
 import { useRaiseForm } from '@/hooks/samples/useCriticalActions';
-import { useOffline } from '@/hooks/useOffline';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
 
-function RaiseSheet({ sample, onClose }: { sample: Sample; onClose(): void }) {
+export function RaiseCritical({ sample, onClose }: { sample: Sample; onClose(): void }) {
   const { tests, ...form } = useRaiseForm(sample, onClose);
   return (
     <FormSheet
@@ -33,22 +29,5 @@ function RaiseSheet({ sample, onClose }: { sample: Sample; onClose(): void }) {
       />
       <TextField name="note" label="Note (optional)" multiline />
     </FormSheet>
-  );
-}
-
-/** A row for staff, on a sample whose tube the laboratory has. */
-export function RaiseCritical({ sample }: { sample: Sample }) {
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <ListRow
-        icon="warning-outline"
-        tone="bad"
-        title="Raise a critical result"
-        disabled={useOffline()}
-        onPress={() => setOpen(true)}
-      />
-      {open && <RaiseSheet sample={sample} onClose={() => setOpen(false)} />}
-    </>
   );
 }
