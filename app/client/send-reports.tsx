@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { CorrectionNote } from '@/components/reports/CorrectionNote';
 import { HandoverButtons } from '@/components/reports/HandoverButtons';
 import { HandoverQuestion } from '@/components/reports/HandoverQuestion';
+import { PartTabs } from '@/components/reports/PartTabs';
 import { SendEnding } from '@/components/reports/SendEnding';
 import { DueTurn, LapsedTurn, PreviousTurn } from '@/components/reports/SendTurn';
 import { Button } from '@/components/ui/Button';
@@ -21,7 +22,8 @@ import { turnsThatAre } from '@/lib/reports/send-queue';
 import { dotted } from '@/lib/text';
 
 export default function SendReports() {
-  const { list, queue, turn, sample, file, behind, total, skip, goBackTo } = useSendQueue();
+  const { list, queue, turn, sample, parts, part, showPart, file, behind, total, skip, goBackTo } =
+    useSendQueue();
   const [timesAsked, setTimesAsked] = useState(0);
   const left = turnsThatAre(queue, 'left');
   const unconfirmed = turnsThatAre(queue, 'unconfirmed');
@@ -29,6 +31,7 @@ export default function SendReports() {
   const previous = passed.filter(it => it.state !== 'gone').at(-1);
   const place = turn && `${behind + 1} of ${total}`;
   const loading = !turn && !queue.finished && !list.error;
+  const due = sample && part && { sample, parts, onScreen: part };
   const previewed = Boolean(sample) || loading;
   const arrangement = turn ? `${turn.key} ${previewed}` : `${left.length} ${unconfirmed.length}`;
   useAnnounce(
@@ -37,7 +40,7 @@ export default function SendReports() {
   );
 
   function content() {
-    if (sample) return <DueTurn key={sample.id} sample={sample} />;
+    if (due) return <DueTurn key={due.sample.id} {...due} />;
     if (turn) return <LapsedTurn turn={turn} />;
     if (queue.finished) return <SendEnding queue={queue} />;
     return list.error ? (
@@ -49,8 +52,7 @@ export default function SendReports() {
 
   function buttons() {
     // Keyed, so that a send which is still being checked stops when the user moves on.
-    if (sample)
-      return <HandoverButtons key={turn?.key} sample={sample} shown={Boolean(file.uri)} />;
+    if (due) return <HandoverButtons key={turn?.key} {...due} shown={Boolean(file.uri)} />;
     if (turn) return <Button label="Next" icon="arrow-forward" onPress={skip} />;
     if (unconfirmed.length > 0) {
       return <Button label="Confirm what was sent" onPress={() => setTimesAsked(timesAsked + 1)} />;
@@ -98,15 +100,14 @@ export default function SendReports() {
       {previous?.state === 'unconfirmed' && (
         <PreviousTurn turn={previous} onNotSent={() => goBackTo([previous])} />
       )}
-      {sample?.parts.map(part => (
-        <CorrectionNote key={part.version} part={part} />
-      ))}
+      {part && <CorrectionNote part={part} />}
       <ScrollView
         tabIndex={0}
         className={previewed ? 'shrink grow-0' : 'flex-1'}
         contentContainerClassName="gap-3 px-4 py-3"
       >
         {content()}
+        {due && <PartTabs {...due} onChange={showPart} />}
       </ScrollView>
       {/* Hidden and not removed, so that the pane can close its last PDF safely. */}
       <View

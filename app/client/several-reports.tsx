@@ -39,6 +39,7 @@ export default function SeveralReports() {
   const selection = useSampleSelection(sample => currentParts(sample).length > 0);
   const { chosen } = selection;
   const tooMany = chosen.length > MAX_REPORTS_AT_ONCE;
+  const files = chosen.flatMap(currentParts).length;
   const unusable = chosen.length === 0 || tooMany;
   const listed = dotted(
     !list.query && (toSend ? 'To send' : 'Ready'),
@@ -56,7 +57,11 @@ export default function SeveralReports() {
     <Screen
       fill
       title="Several reports"
-      subtitle={dotted(chosen.length > 0 && `${chosen.length} chosen`, listed)}
+      subtitle={dotted(
+        chosen.length > 0 && `${chosen.length} chosen`,
+        files > chosen.length && `${files} PDFs`,
+        listed
+      )}
       tools={
         <>
           <SearchField label="Find a report" value={typed} onChangeText={setTyped} />

@@ -1,5 +1,6 @@
 import { AccountRow } from '@/components/people/AccountRow';
 import { openAccount } from '@/components/people/links';
+import { PartTools } from '@/components/reports/PartTools';
 import { ReportVersions } from '@/components/reports/ReportVersions';
 import { chatAbout } from '@/components/samples/chat-about';
 import { Card } from '@/components/ui/Card';
@@ -40,6 +41,7 @@ export function StaffTools({ sample }: { sample: Sample }) {
         </Rows>
       </Card>
       <WholeRecord sample={sample} />
+      <PartTools sample={sample} />
       <Corrections sample={sample} />
       <ReportVersions sample={sample} />
     </>

@@ -4,6 +4,8 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { planOf } from '@/lib/reports/choice';
+import { isWhole, partName } from '@/lib/reports/part-names';
 import { ageAndSex } from '@/lib/samples/patient';
 import type { Tone } from '@/lib/tone';
 import { canRetry, type BatchFile } from '@/services/reports/batch';
@@ -15,10 +17,11 @@ function statusChipOf(entry: BatchFile): { label: string; tone: Tone; icon: Icon
   if (stage === 'published') return { label: 'Published', tone: 'good', icon: 'checkmark-circle' };
   if (canRetry(entry)) return { label: 'Not sent', tone: 'bad', icon: 'cloud-offline' };
   if (error) return { label: 'Failed', tone: 'bad', icon: 'close-circle' };
-  if (verdict?.sample?.awaitsCorrection)
-    return { label: 'Correction', tone: 'info', icon: 'create' };
-  if (verdict?.sample) return { label: 'Matched', tone: 'info', icon: 'link' };
-  return { label: 'Needs a look', tone: 'warning', icon: 'eye' };
+  if (!verdict?.sample) return { label: 'Needs a look', tone: 'warning', icon: 'eye' };
+  const { kind } = planOf(verdict.sample, verdict.request);
+  if (kind === 'correction') return { label: 'Correction', tone: 'info', icon: 'create' };
+  if (kind === 'preliminary') return { label: 'Preliminary', tone: 'info', icon: 'hourglass' };
+  return { label: kind === 'part' ? 'Part report' : 'Matched', tone: 'info', icon: 'link' };
 }
 
 export function BatchFileCard({ entry, onPress }: { entry: BatchFile; onPress(): void }) {
@@ -45,6 +48,9 @@ export function BatchFileCard({ entry, onPress }: { entry: BatchFile; onPress():
             {verdict.sample.code}
           </Text>
         </View>
+      )}
+      {verdict?.sample && !isWhole(verdict.sample, verdict.request) && (
+        <Text variant="caption">{partName(verdict.sample, verdict.request)}</Text>
       )}
       {verdict?.sample && verdict.request.reason ? (
         <Text variant="caption">{verdict.request.reason}</Text>

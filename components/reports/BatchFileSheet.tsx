@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -7,14 +6,15 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { PdfPane } from '@/components/ui/PdfPane';
 import { Pill } from '@/components/ui/Pill';
-import { whyUnpublishable } from '@/lib/reports/batch';
-import { reportOf } from '@/lib/samples/report-part';
+import { Text } from '@/components/ui/Text';
+import { useBatchAnswer } from '@/hooks/reports/useBatchAnswer';
 import { dotted } from '@/lib/text';
 import type { BatchFile, ReportBatch } from '@/services/reports/batch';
 
 import { DoubtCallout } from './DoubtCallout';
 import { PdfNote } from './PdfNote';
 import { ReasonField, useReasonForm } from './ReasonField';
+import { TestChoices } from './TestChoices';
 
 interface Props {
   entry: BatchFile;
@@ -22,26 +22,21 @@ interface Props {
   onClose(): void;
 }
 
-/** Shows one file of a batch, so that the agent can say whose it is or take it out. */
+/** Shows one file of a batch, so that the agent can say whose it is and what it covers, or take it out. */
 export function BatchFileSheet({ entry, batch, onClose }: Props) {
   const { id, file, verdict, error } = entry;
   const problem = error?.message ?? verdict?.held;
-  const open =
-    (verdict?.held && entry.candidates?.filter(it => !whyUnpublishable(it.sample))) || [];
-  const [pickedId, setPickedId] = useState('');
-  const picked =
-    open.find(it => it.sample.id === pickedId) ?? open.find(it => !it.doubt) ?? open[0];
-  const withdrawn = picked && reportOf(picked.sample)?.withdrawnReason;
-  const form = useReasonForm(Boolean(withdrawn), entry.answer?.reason ?? '');
+  const { open, picked, pick, tests, plan, choice } = useBatchAnswer(entry);
+  const withdrawn = plan?.replaced.find(part => part.withdrawnReason)?.withdrawnReason;
+  const form = useReasonForm(Boolean(plan?.corrects), entry.answer?.reason ?? '');
   const unmatched = entry.candidates?.length === 0;
-  // Of two files for one sample, one has to go: there is nothing to say of either.
-  const askable = picked && (picked.doubt || withdrawn || entry.candidates?.length !== 1);
+  const asksWhose = picked && (picked.doubt || plan?.corrects || entry.candidates?.length !== 1);
   const closing = (act: () => void) => () => {
     act();
     onClose();
   };
   const choose = form.handleSubmit(({ reason }) => {
-    if (picked) batch.choose(id, picked, withdrawn ? reason : null);
+    if (picked) batch.choose(id, picked, plan?.corrects ? reason : null, choice);
     onClose();
   });
 
@@ -57,10 +52,20 @@ export function BatchFileSheet({ entry, batch, onClose }: Props) {
       onClose={onClose}
       footer={
         <FormProvider {...form}>
-          {withdrawn ? <ReasonField /> : null}
-          {askable ? (
+          {plan?.corrects && <ReasonField />}
+          {tests && (
+            <Text capped variant="caption">
+              {plan?.missing ?? plan?.outcome}
+            </Text>
+          )}
+          {picked && (asksWhose || tests) ? (
             <Button
-              label={`It is for ${dotted(picked.sample.patientName, picked.sample.code)}`}
+              label={
+                asksWhose
+                  ? `It is for ${dotted(picked.sample.patientName, picked.sample.code)}`
+                  : 'Confirm what it covers'
+              }
+              disabled={Boolean(plan?.missing)}
               variant={picked.doubt ? 'caution' : 'primary'}
               onPress={() => choose()}
             />
@@ -82,7 +87,7 @@ export function BatchFileSheet({ entry, batch, onClose }: Props) {
       }
     >
       <PdfPane uri={file.uri} />
-      {problem ? (
+      {problem || tests ? (
         <PdfNote>
           {open.length > 1 && (
             <View role="radiogroup" aria-label="Sample" className="flex-row flex-wrap gap-x-2">
@@ -92,20 +97,20 @@ export function BatchFileSheet({ entry, batch, onClose }: Props) {
                   role="radio"
                   label={sample.code}
                   chosen={sample === picked?.sample}
-                  onPress={() => setPickedId(sample.id)}
+                  onPress={() => pick(sample.id)}
                 />
               ))}
             </View>
           )}
-          {picked?.doubt ? (
-            <DoubtCallout doubt={picked.doubt} />
-          ) : (
+          {picked?.doubt && <DoubtCallout doubt={picked.doubt} />}
+          {problem && !picked?.doubt && problem !== tests?.question ? (
             <Callout tone="warning" title={problem}>
               {unmatched
                 ? 'Register its sample and match it again, or publish it from its sample at the Desk.'
                 : withdrawn && `Withdrawn because: ${withdrawn}`}
             </Callout>
-          )}
+          ) : null}
+          {tests && <TestChoices {...tests} />}
         </PdfNote>
       ) : null}
     </Sheet>

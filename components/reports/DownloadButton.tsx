@@ -1,10 +1,18 @@
 import { Button } from '@/components/ui/Button';
 import { useSaveReports } from '@/hooks/reports/useHandover';
 import { useOffline } from '@/hooks/useOffline';
+import type { ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
-export function DownloadButton({ samples, disabled }: { samples: Sample[]; disabled: boolean }) {
-  const save = useSaveReports();
+interface Props {
+  samples: Sample[];
+  /** Of one sample. Every current part, if left out. */
+  parts?: ReportPart[];
+  disabled: boolean;
+}
+
+export function DownloadButton({ samples, parts, disabled }: Props) {
+  const save = useSaveReports(samples, parts);
   return (
     <Button
       label="Download"
@@ -13,7 +21,7 @@ export function DownloadButton({ samples, disabled }: { samples: Sample[]; disab
       className="grow"
       disabled={useOffline() || disabled}
       busy={save.busy}
-      onPress={() => save.run(samples)}
+      onPress={save.run}
     />
   );
 }

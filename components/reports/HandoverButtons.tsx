@@ -4,15 +4,20 @@ import { useWindowDimensions } from 'react-native';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { lightTap } from '@/components/ui/haptics';
 import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
+import { Text } from '@/components/ui/Text';
 import { useIsStaff } from '@/hooks/people/usePeople';
 import { useChatApps, useHandover, type Way } from '@/hooks/reports/useHandover';
 import { useInView } from '@/hooks/useInView';
 import { useOffline } from '@/hooks/useOffline';
 import { whatIsChecked } from '@/lib/reports/handed-report';
+import type { ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
 interface Props {
   sample: Sample;
+  /** The parts that go, and the one of them that is open. */
+  parts: ReportPart[];
+  onScreen: ReportPart;
   /** The report is on screen, so the user can see what would go. */
   shown: boolean;
   /** A button to set beside Send to patient. */
@@ -22,12 +27,14 @@ interface Props {
 const ROOMY_WIDTH = 360;
 
 /** The ways in which one report reaches its patient. */
-export function HandoverButtons({ sample, shown, children }: Props) {
-  const handover = useHandover(sample);
+export function HandoverButtons({ sample, parts, onScreen, shown, children }: Props) {
+  const handover = useHandover(sample, parts, onScreen);
   const chatApps = useChatApps();
   const isStaff = useIsStaff();
   const blocked = useOffline() || !shown;
   const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
+  const oneAtATime =
+    sample.patientMobile && chatApps.length > 0 ? 'WhatsApp and Print take' : 'Print takes';
 
   const buttonFor = (way: Way) => ({
     variant: 'secondary' as const,
@@ -45,9 +52,14 @@ export function HandoverButtons({ sample, shown, children }: Props) {
     <SecondTapGuard
       key={String(useInView())}
       live
-      arrangement={whatIsChecked(sample)}
+      arrangement={`${whatIsChecked(sample)} ${parts.length}`}
       className="gap-2"
     >
+      {parts.length > 1 && (
+        <Text capped variant="caption">
+          {`${parts.length} PDFs go together. ${oneAtATime} only the one on screen.`}
+        </Text>
+      )}
       <ButtonRow>
         {sample.patientMobile &&
           chatApps.map(app => (

@@ -10,6 +10,7 @@ import { useUnconfirmed } from '@/hooks/reports/useHandover';
 import { useSample } from '@/hooks/samples/useSamples';
 import { useNow } from '@/hooks/useNow';
 import type { HandedReport } from '@/lib/reports/handed-report';
+import { isWhole, partName } from '@/lib/reports/part-names';
 import { formatMobile } from '@/lib/samples/patient';
 import type { HandoverKind } from '@/lib/samples/report-part';
 import { dotted } from '@/lib/text';
@@ -23,11 +24,17 @@ const VERBS: Record<HandoverKind, string> = {
 };
 
 function ReportRow({ report, ticked }: { report: HandedReport; ticked?: boolean }) {
-  const { sampleId, code, mobile, at } = report;
+  const { sampleId, code, mobile, at, versions } = report;
+  const { row } = useSample(sampleId);
+  const pdfs = row?.parts.flatMap(part => [part, ...part.earlier]) ?? [];
+  const handed = {
+    testCodes: pdfs.flatMap(it => (versions.includes(it.version) ? it.testCodes : [])),
+  };
+  const tests = row && !isWhole(row, handed) && partName(row, handed);
   return (
     <ListRow
-      title={dotted(useSample(sampleId).row?.patientName, code)}
-      detail={dotted(mobile && formatMobile(mobile), formatWhen(at, useNow()))}
+      title={dotted(row?.patientName, code)}
+      detail={dotted(tests, mobile && formatMobile(mobile), formatWhen(at, useNow()))}
       end={ticked !== undefined && <Icon name={ticked ? 'checkbox' : 'square-outline'} size={24} />}
     />
   );

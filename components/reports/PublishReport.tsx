@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { FormProvider } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 
@@ -8,6 +8,7 @@ import { Callout } from '@/components/ui/Callout';
 import { goBack } from '@/components/ui/Header';
 import { PdfPane } from '@/components/ui/PdfPane';
 import { Screen } from '@/components/ui/Screen';
+import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { usePublish } from '@/hooks/reports/usePublish';
@@ -15,40 +16,51 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOffline } from '@/hooks/useOffline';
 import { useSubmit } from '@/hooks/useSubmit';
 import { MAX_DOCUMENT_BYTES } from '@/lib/media/file-types';
-import { whyUnpublishable } from '@/lib/reports/batch';
-import { testSummary } from '@/lib/samples/describe';
-import { versionOf } from '@/lib/samples/report-part';
+import { whyClosed } from '@/lib/reports/batch';
+import { partName } from '@/lib/reports/part-names';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted, formatBytes } from '@/lib/text';
 
 import { DoubtCallout } from './DoubtCallout';
+import { OvertakenCallout } from './OvertakenCallout';
 import { PdfNote } from './PdfNote';
 import { ReasonField, useReasonForm } from './ReasonField';
+import { TestChoices } from './TestChoices';
 import { UploadProgress } from './UploadProgress';
 
 export function PublishReport({ sample }: { sample: Sample }) {
-  const { upload, pick, publish, published, correcting, doubt, overtaken, correctTheirs } =
-    usePublish(sample, () => leave(goBack));
+  const { correct } = useLocalSearchParams<{ correct?: string }>();
+  const { upload, pick, publish, published, doubt, covers, overtaken, carryOn } = usePublish(
+    sample,
+    Number(correct),
+    () => leave(goBack)
+  );
+  const { plan, tests, correcting } = covers;
   const { picked } = upload;
   const leave = useLeaveGuard(picked !== null);
-  const form = useReasonForm(correcting);
+  const form = useReasonForm(plan.corrects);
   const { submit, busy } = useSubmit(form, ({ reason }) => publish(reason));
   const offline = useOffline();
   const { title, subtitle } = sampleHeading(sample);
   // A colleague can hold, reject or publish the sample while this screen is open.
-  const obstacle = correcting || busy || published ? null : whyUnpublishable(sample);
+  const obstacle = busy || published ? null : whyClosed(sample);
   const clash = overtaken && !busy;
 
   const change = { label: 'Change', disabled: busy, busy: pick.busy, onPress: pick.run };
   const send = {
-    disabled: offline || pick.busy || clash || obstacle !== null,
+    disabled: offline || pick.busy || clash || obstacle !== null || plan.missing !== null,
     busy,
     onPress: submit,
   };
 
   const footer = picked ? (
     <FormProvider {...form}>
-      {correcting && doubt === null && <ReasonField />}
+      {plan.corrects && !(correcting && doubt) && <ReasonField />}
+      {tests && !busy && (
+        <Text capped variant="caption">
+          {plan.missing ?? plan.outcome}
+        </Text>
+      )}
       {busy && (
         <UploadProgress
           fraction={upload.fraction}
@@ -56,15 +68,13 @@ export function PublishReport({ sample }: { sample: Sample }) {
         />
       )}
       {doubt === null ? (
-        <ButtonRow>
-          <Button {...change} variant="secondary" className="grow" />
-          <Button
-            {...send}
-            label={correcting ? 'Publish correction' : 'Publish'}
-            icon="cloud-upload"
-            className="grow-[3]"
-          />
-        </ButtonRow>
+        // A question about the tests can come back between the two halves of a double tap.
+        <SecondTapGuard arrangement={tests?.question ?? ''}>
+          <ButtonRow>
+            <Button {...change} variant="secondary" className="grow" />
+            <Button {...send} label={plan.verb} icon="cloud-upload" className="grow-[3]" />
+          </ButtonRow>
+        </SecondTapGuard>
       ) : (
         // The safe choice takes the place of Publish, so one tap too many confirms nothing.
         <>
@@ -84,22 +94,16 @@ export function PublishReport({ sample }: { sample: Sample }) {
   );
 
   const warning = clash ? (
-    <Callout tone="warning" title="A colleague has just published a report">
-      <Text>{`${sample.code} now has version ${versionOf(sample)}. Yours can only replace it.`}</Text>
-      <ButtonRow>
-        <Button
-          label="See theirs"
-          variant="secondary"
-          className="grow"
-          onPress={() => router.push(`/report/${sample.id}`)}
-        />
-        <Button label="Correct it" variant="secondary" className="grow" onPress={correctTheirs} />
-      </ButtonRow>
-    </Callout>
+    <OvertakenCallout sample={sample} onCarryOn={carryOn} />
   ) : obstacle ? (
     <Callout tone="warning" title={obstacle} />
   ) : (
-    doubt && <DoubtCallout doubt={doubt} />
+    (doubt || tests) && (
+      <>
+        {doubt && <DoubtCallout doubt={doubt} />}
+        {tests && <TestChoices {...tests} />}
+      </>
+    )
   );
 
   return (
@@ -107,7 +111,20 @@ export function PublishReport({ sample }: { sample: Sample }) {
       fill
       wide={picked !== null}
       title={title}
-      subtitle={dotted(subtitle, testSummary(sample))}
+      subtitle={dotted(subtitle, partName(sample, covers.awaited, 2))}
+      end={
+        picked &&
+        !tests && (
+          <Button
+            label="Tests"
+            spoken="Choose tests, or mark as preliminary"
+            variant="secondary"
+            small
+            disabled={busy}
+            onPress={covers.open}
+          />
+        )
+      }
       footer={footer}
     >
       {picked ? (

@@ -10,9 +10,11 @@ import { queryState } from '@/hooks/query-state';
 import { useReportVersions } from '@/hooks/reports/useReports';
 import { useNow } from '@/hooks/useNow';
 import { currentReportPaths } from '@/lib/reports/changes';
+import { isWhole, partName } from '@/lib/reports/part-names';
 import type { Report } from '@/lib/reports/report';
-import { reportOf } from '@/lib/samples/report-part';
+import { partHolding } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
+import { dotted } from '@/lib/text';
 import { formatMoment } from '@/lib/time';
 
 function VersionSheet({ report, onClose }: { report: Report; onClose(): void }) {
@@ -28,16 +30,19 @@ function VersionSheet({ report, onClose }: { report: Report; onClose(): void }) 
   );
 }
 
-/** Replaced and withdrawn versions, which are kept for staff alone. */
-export function ReportVersions({ sample }: { sample: Sample }) {
+function fateOf(sample: Sample, { version }: Report): string {
+  const before = partHolding(sample, version)?.earlier.find(it => it.version === version);
+  if (!before) return 'Withdrawn';
+  return before.wrong ? 'Corrected since' : 'Superseded';
+}
+
+function EarlierReports({ sample }: { sample: Sample }) {
   const versions = useReportVersions(sample);
   const { data = [] } = versions;
   const { error, retry } = queryState(versions);
   const [open, setOpen] = useState<Report | null>(null);
   const now = useNow();
   const earlier = data.filter(report => !currentReportPaths(sample).includes(report.plainPath));
-  const { version = 0, withdrawnReason } = reportOf(sample) ?? {};
-  if (version <= 1 && !withdrawnReason) return null;
   if (versions.isPending) return <Skeleton cards={1} />;
   return (
     <Card title="Earlier reports">
@@ -56,8 +61,15 @@ export function ReportVersions({ sample }: { sample: Sample }) {
             key={report.id}
             icon="document-outline"
             tone="neutral"
-            title={`Version ${report.version}`}
-            detail={formatMoment(report.publishedAt, now)}
+            title={dotted(
+              `Version ${report.version}`,
+              !isWhole(sample, report) && partName(sample, report)
+            )}
+            detail={dotted(
+              formatMoment(report.publishedAt, now),
+              report.preliminary && 'Preliminary',
+              fateOf(sample, report)
+            )}
             onPress={() => setOpen(report)}
           />
         ))}
@@ -65,4 +77,10 @@ export function ReportVersions({ sample }: { sample: Sample }) {
       {open && <VersionSheet report={open} onClose={() => setOpen(null)} />}
     </Card>
   );
+}
+
+/** Replaced and withdrawn versions, which are kept for staff alone. */
+export function ReportVersions({ sample }: { sample: Sample }) {
+  const hasAny = sample.parts.some(part => part.withdrawnReason || part.earlier.length > 0);
+  return hasAny ? <EarlierReports sample={sample} /> : null;
 }

@@ -1,16 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
+
 import { ProblemCallout } from '@/components/samples/ProblemCallout';
 import { sampleHeading } from '@/components/samples/WithSample';
 import { Chip } from '@/components/ui/Chip';
 import { PdfPane } from '@/components/ui/PdfPane';
 import { Screen } from '@/components/ui/Screen';
+import { Segmented } from '@/components/ui/Segmented';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { WarningBar } from '@/components/ui/WarningBar';
 import { useMarkNewsRead } from '@/hooks/notifications/useNotificationList';
+import { useDelivery } from '@/hooks/reports/useDelivery';
 import { useReportFile } from '@/hooks/reports/useReports';
-import { useHeadline } from '@/hooks/samples/useHeadline';
+import { useViewedParts, type ViewedParts } from '@/hooks/reports/useViewedParts';
 import { useNow } from '@/hooks/useNow';
-import { reportOf, type ReportPart } from '@/lib/samples/report-part';
+import { isWhole, partName } from '@/lib/reports/part-names';
+import { testsOfPart, type ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
 import { formatWhen } from '@/lib/time';
@@ -20,24 +25,48 @@ import { DownloadButton } from './DownloadButton';
 import { HandoverButtons } from './HandoverButtons';
 import { HandoverQuestion } from './HandoverQuestion';
 import { LetterheadToggle } from './LetterheadToggle';
+import { PartTabs } from './PartTabs';
 import { PatientMobile } from './PatientMobile';
 
-function CurrentReport({ sample, report }: { sample: Sample; report: ReportPart }) {
-  const file = useReportFile(sample);
-  const { text } = useHeadline(sample);
-  const recalled = sample.attention === 'resend';
-  const note = !recalled && report.handovers.length > 0 ? text : undefined;
+function PartChip({ sample, part }: { sample: Sample; part: ReportPart }) {
+  if (part.preliminary) return <Chip label="Preliminary" tone="warning" icon="hourglass" />;
+  if (part.correctedReason) return <Chip label={`Version ${part.version}`} tone="warning" />;
+  return isWhole(sample, part) ? (
+    <Chip label="Final" tone="good" icon="checkmark-circle" />
+  ) : (
+    <Chip label="Part report" tone="info" icon="documents" />
+  );
+}
+
+/** Why the user should think twice before sending, or will not find a part that was here. */
+function Warnings({ sample }: { sample: Sample }) {
+  const withdrawn = sample.parts.filter(
+    it => it.withdrawnReason && testsOfPart(sample, it).length > 0
+  );
+  const warnings = [
+    ...(sample.status === 'on_hold' ? [dotted('On hold', sample.statusReason)] : []),
+    ...withdrawn.map(it => `${partName(sample, it, 1)} was withdrawn: ${it.withdrawnReason}`),
+  ];
+  return warnings.map(title => <WarningBar key={title} icon="alert-circle" title={title} />);
+}
+
+function CurrentReport({ sample, viewed }: { sample: Sample; viewed: ViewedParts }) {
+  const { parts, onScreen, going, show, together, setTogether } = viewed;
+  const file = useReportFile(onScreen);
+  const { text, recalled } = useDelivery(sample, onScreen);
   const now = useNow();
-  const stamped = report.letterheadPath !== report.plainPath;
+  const stamped = going.some(part => part.letterheadPath !== part.plainPath);
+  const scopes = [
+    { value: true, label: parts.length > 2 ? `All ${parts.length} parts` : 'Both parts' },
+    { value: false, label: 'Only this part' },
+  ];
   return (
     <Screen
       fill
       wide
       title={sample.patientName}
-      subtitle={dotted(sample.code, `Published ${formatWhen(report.publishedAt, now)}`)}
-      chip={
-        <Chip label={`Version ${report.version}`} tone={report.version > 1 ? 'warning' : 'good'} />
-      }
+      subtitle={dotted(sample.code, `Published ${formatWhen(onScreen.publishedAt, now)}`)}
+      chip={<PartChip sample={sample} part={onScreen} />}
       tools={
         <>
           {stamped ? (
@@ -47,17 +76,31 @@ function CurrentReport({ sample, report }: { sample: Sample; report: ReportPart 
               This report has no letterhead.
             </Text>
           )}
-          <PatientMobile mobile={sample.patientMobile} note={note} />
+          <PatientMobile mobile={sample.patientMobile} note={recalled ? undefined : text} />
+          <PartTabs sample={sample} parts={parts} onScreen={onScreen} onChange={show} />
         </>
       }
       footer={
-        <HandoverButtons sample={sample} shown={Boolean(file.uri)}>
-          <DownloadButton samples={[sample]} disabled={!file.uri} />
-        </HandoverButtons>
+        <>
+          {parts.length > 1 && (
+            <Segmented label="What goes" options={scopes} value={together} onChange={setTogether} />
+          )}
+          {/* Keyed by versions, so that a correction also stops a send that was begun before it. */}
+          <HandoverButtons
+            key={going.map(part => part.version).join()}
+            sample={sample}
+            parts={going}
+            onScreen={onScreen}
+            shown={Boolean(file.uri)}
+          >
+            <DownloadButton samples={[sample]} parts={going} disabled={!file.uri} />
+          </HandoverButtons>
+        </>
       }
     >
-      {recalled && <WarningBar icon="alert-circle" title={text} />}
-      <CorrectionNote part={report} />
+      <Warnings sample={sample} />
+      {recalled && text ? <WarningBar icon="alert-circle" title={text} /> : null}
+      <CorrectionNote part={onScreen} />
       <PdfPane {...file} />
       <HandoverQuestion about={it => it.sampleId === sample.id} />
     </Screen>
@@ -65,11 +108,10 @@ function CurrentReport({ sample, report }: { sample: Sample; report: ReportPart 
 }
 
 export function ReportViewer({ sample }: { sample: Sample }) {
-  const report = reportOf(sample);
+  const { test } = useLocalSearchParams<{ test?: string }>();
+  const viewed = useViewedParts(sample, test);
   useMarkNewsRead(sample);
-  // Keyed by version, so that a correction also stops a send that was begun on the old one.
-  if (report && !report.withdrawnReason)
-    return <CurrentReport key={report.version} sample={sample} report={report} />;
+  if (viewed) return <CurrentReport sample={sample} viewed={viewed} />;
   return (
     <Screen {...sampleHeading(sample)}>
       <ProblemCallout sample={sample} />

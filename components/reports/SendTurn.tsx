@@ -7,18 +7,21 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { Text } from '@/components/ui/Text';
+import { useDelivery } from '@/hooks/reports/useDelivery';
 import { useUnconfirmed } from '@/hooks/reports/useHandover';
 import { useHeadline } from '@/hooks/samples/useHeadline';
 import { useSample } from '@/hooks/samples/useSamples';
+import { partName } from '@/lib/reports/part-names';
 import type { Turn } from '@/lib/reports/send-queue';
-import { testSummary } from '@/lib/samples/describe';
+import { isOpen } from '@/lib/samples/ordered-test';
 import { ageAndSex, formatMobile } from '@/lib/samples/patient';
+import { versionOf, type ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
-import { dotted } from '@/lib/text';
+import { countOf, dotted } from '@/lib/text';
 
 import { PatientMobile } from './PatientMobile';
 
-function Patient({ sample }: { sample: Sample }) {
+function Patient({ sample, tests }: { sample: Sample; tests: string }) {
   return (
     <Pressable
       role="button"
@@ -36,7 +39,7 @@ function Patient({ sample }: { sample: Sample }) {
           <Text capped variant="label" color="action">
             {sample.code}
           </Text>
-          {` · ${testSummary(sample)}`}
+          {` · ${tests}`}
         </Text>
       </View>
       <Icon name="chevron-forward" color="muted" size={18} />
@@ -45,16 +48,30 @@ function Patient({ sample }: { sample: Sample }) {
 }
 
 /** Whose report is about to go, and to which number. */
-export function DueTurn({ sample }: { sample: Sample }) {
-  const { text } = useHeadline(sample);
+export function DueTurn({
+  sample,
+  parts,
+  onScreen,
+}: {
+  sample: Sample;
+  parts: ReportPart[];
+  onScreen: ReportPart;
+}) {
+  const { text, recalled } = useDelivery(sample, onScreen);
+  const toCome = sample.tests.filter(isOpen).length;
+  const testCodes = parts.flatMap(part => part.testCodes);
   return (
     <Card className="gap-2.5">
-      <Patient sample={sample} />
-      {sample.parts.some(part => part.handovers.length > 0) && (
-        <Text capped variant="label" color={sample.attention === 'resend' ? 'warning' : 'muted'}>
-          {text}
+      <Patient sample={sample} tests={partName(sample, { testCodes })} />
+      {text || toCome > 0 ? (
+        <Text capped variant="label" color={recalled ? 'warning' : 'muted'}>
+          {dotted(
+            text,
+            onScreen.preliminary && 'Preliminary',
+            toCome > 0 && `${countOf(toCome, 'test')} still to come`
+          )}
         </Text>
-      )}
+      ) : null}
       <View className="border-t border-hairline pt-2.5">
         <PatientMobile mobile={sample.patientMobile} />
       </View>
@@ -62,22 +79,41 @@ export function DueTurn({ sample }: { sample: Sample }) {
   );
 }
 
-function WhatChanged({ sample }: { sample: Sample }) {
+function WhatChanged({ sample, was }: { sample: Sample; was: Sample }) {
   const { text } = useHeadline(sample);
-  if (sample.awaitsCorrection)
+  const withdrawal = sample.parts.find(
+    part =>
+      part.withdrawnReason &&
+      !was.parts.some(it => it.version === part.version && it.withdrawnReason)
+  );
+  if (withdrawal)
     return (
       <Callout tone="bad" title="Withdrawn: do not send it">
-        {text}
+        {dotted(
+          withdrawal.withdrawnReason,
+          sample.toSend && 'Its other parts come again at the end'
+        )}
       </Callout>
     );
-  if (!sample.attention)
+  if (sample.status === 'on_hold')
+    return (
+      <Callout tone="warning" title="On hold: do not send it yet">
+        {sample.statusReason}
+      </Callout>
+    );
+  if (!sample.toSend)
     return (
       <Callout tone="good" title="Already done">
         {text}
       </Callout>
     );
+  const added = sample.parts.filter(part => part.version > versionOf(was));
+  const onlyAdds = added.length > 0 && added.every(part => !part.correctedReason);
   return (
-    <Callout tone="warning" title="This has just been corrected">
+    <Callout
+      tone={onlyAdds ? 'info' : 'warning'}
+      title={onlyAdds ? 'More of this report has just come' : 'This has just been corrected'}
+    >
       It comes again at the end, as it now stands.
     </Callout>
   );
@@ -96,9 +132,9 @@ export function LapsedTurn({ turn }: { turn: Turn }) {
   return (
     <>
       <Card>
-        <Patient sample={row} />
+        <Patient sample={row} tests={partName(row, row)} />
       </Card>
-      <WhatChanged sample={row} />
+      <WhatChanged sample={row} was={turn.sample} />
     </>
   );
 }

@@ -5,13 +5,26 @@ import { Sheet } from '@/components/modals/Sheet';
 import { Button } from '@/components/ui/Button';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { useShareTogether } from '@/hooks/reports/useHandover';
+import { isOpen } from '@/lib/samples/ordered-test';
+import { currentParts } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
-import { countOf } from '@/lib/text';
+import { countOf, dotted } from '@/lib/text';
 
 interface Props {
   /** As they were when the sheet opened. If one has changed since, nothing goes. */
   samples: Sample[];
   onEnd(shared: boolean): void;
+}
+
+function whatItHolds(sample: Sample): string {
+  const parts = currentParts(sample);
+  const preliminary = parts.filter(part => part.preliminary).length;
+  return dotted(
+    sample.code,
+    parts.length > 1 && `${parts.length} PDFs`,
+    preliminary > 0 && `${preliminary} preliminary`,
+    sample.tests.some(isOpen) && 'more to come'
+  );
 }
 
 export function ShareTogetherSheet({ samples, onEnd }: Props) {
@@ -34,8 +47,8 @@ export function ShareTogetherSheet({ samples, onEnd }: Props) {
       }
     >
       <Rows>
-        {samples.map(({ id, patientName, code }) => (
-          <ListRow key={id} title={patientName} detail={code} />
+        {samples.map(sample => (
+          <ListRow key={sample.id} title={sample.patientName} detail={whatItHolds(sample)} />
         ))}
       </Rows>
     </Sheet>

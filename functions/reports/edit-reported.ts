@@ -8,7 +8,8 @@ import { readSamples } from '@/functions/samples/records';
 import { AppError } from '@/lib/errors';
 import type { reportCalls } from '@/lib/reports/contract';
 import type { Question } from '@/lib/reports/patient-check/doubt';
-import { reportOf } from '@/lib/samples/report-part';
+import { NO_LONGER_MATCHES } from '@/lib/samples/reasons';
+import { currentParts } from '@/lib/samples/report-part';
 
 import { fewAtOnce } from './prepare';
 import { evidenceIn, questionAbout } from './question';
@@ -20,19 +21,27 @@ export async function evidenceInPublished(path: string) {
 }
 
 export const editReported: Work<typeof reportCalls.editReported> = async (input, actor) => {
-  const { sampleId, answer } = input;
+  const { sampleId, answer, earlierAnswers = [] } = input;
+  const answers = answer ? [answer, ...earlierAnswers] : [];
   const before = (await readSamples(db, [sampleId])).get(sampleId);
   if (!before || !actor.reaches(before.clientAccountId)) throw sampleNotFound();
-  const path = reportOf(before)?.plainPath;
-  if (!path) throw new AppError('invalid', `${before.code} has no report.`);
-  const evidence = await evidenceInPublished(path);
+  const [first] = before.parts;
+  if (!first) throw new AppError('invalid', `${before.code} has no report.`);
+  const paths = currentParts(before).map(part => part.plainPath);
+  const evidences = await Promise.all(paths.map(evidenceInPublished));
 
-  let doubt: Question | null = null;
-  const { sample, undecided } = await editSample(input, actor, edited => {
-    if (reportOf(edited)?.plainPath !== path) throw new AppError('conflict');
-    doubt = questionAbout(path, evidence, edited);
+  const doubts = new Map<string, Question>();
+  const { sample, undecided } = await editSample(input, actor, (edited, { plainPath }) => {
+    const evidence = evidences[paths.indexOf(plainPath)];
+    if (!evidence) throw new AppError('conflict');
+    const doubt = questionAbout(plainPath, evidence, edited);
     if (!doubt) return 'fits';
-    return answer?.key === doubt.key ? answer.choice : 'undecided';
+    doubts.set(plainPath, doubt);
+    return answers.find(it => it.key === doubt.key)?.choice ?? 'undecided';
   });
-  return { path, doubt: undecided ? doubt : null, withdrawn: sample.awaitsCorrection };
+  const path = (undecided ?? first).plainPath;
+  const withdrawn =
+    answers.some(it => it.choice === 'withdraw') &&
+    sample.parts.some(part => part.withdrawnReason === NO_LONGER_MATCHES);
+  return { path, doubt: (undecided && doubts.get(path)) ?? null, withdrawn };
 };

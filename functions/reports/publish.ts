@@ -1,4 +1,6 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import type { Transaction } from 'firebase-admin/firestore';
+import pLimit from 'p-limit';
 
 import { toSafeError } from '@/functions/core/failures';
 import { db, toStored, type Writer } from '@/functions/core/firestore';
@@ -6,19 +8,21 @@ import type { Work } from '@/functions/core/operation';
 import { fileGone, fileRef } from '@/functions/media/files';
 import { changeSample, sampleNotFound } from '@/functions/samples/change-samples';
 import { readForRequest } from '@/functions/samples/records';
-import { toRefusal } from '@/lib/contract';
+import { toRefusal, type ResultOf } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
 import { parseMediaPath } from '@/lib/media/paths';
 import type { reportCalls } from '@/lib/reports/contract';
-import type { Question } from '@/lib/reports/patient-check/doubt';
-import { publishReport } from '@/lib/reports/publish';
+import { checkPublishable, publishReport, type Publication } from '@/lib/reports/publish';
+import { expectedTests, questionOfTests, type Reading } from '@/lib/reports/reading';
 import { reportSchema } from '@/lib/reports/report';
+import { codesOf } from '@/lib/samples/ordered-test';
 import { versionOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
 import { alreadyUsed } from './own-upload';
 import { findUpload, forgetPrepared, prepareUpload } from './prepare';
 import { evidenceIn, questionAboutUpload } from './question';
+import { readingFor } from './read-tests';
 
 /** Records the PDF that the sample has just been given. */
 export function writeReport(writer: Writer, sample: Sample) {
@@ -38,6 +42,15 @@ async function checkUnclaimed(tx: Transaction, path: string) {
 /** An upload is published once, so its id also tells a repeated request from a new one. */
 const requestIdOf = (path: string) => parseMediaPath(path).fileId;
 
+/** The tests to publish, or null if the request leaves open what the PDF does not make plain. */
+function testsMeant(sample: Sample, request: Publication, reading: Reading | null) {
+  const { testCodes, preliminary, corrects } = request;
+  if (reading?.preliminary && preliminary === undefined) return null;
+  if (testCodes || !reading) return testCodes ?? null;
+  const question = questionOfTests(sample, { ...reading, preliminary: false }, corrects);
+  return question ? null : codesOf(expectedTests(sample, corrects));
+}
+
 /** Nothing that a client can see changes before the one transaction at the end. */
 const tryToPublish: Work<typeof reportCalls.publish> = async (input, actor) => {
   const { sampleId, path } = input;
@@ -52,20 +65,25 @@ const tryToPublish: Work<typeof reportCalls.publish> = async (input, actor) => {
 
   const draft = { ...input, plainPath: path, letterheadPath: path, confirmedByAgent: false };
   // A dry run, to refuse before the slow work.
-  publishReport(sample, draft, Date.now());
+  (input.testCodes ? publishReport : checkPublishable)(sample, draft, Date.now());
 
   const { pages, letterheadPath, keep } = await prepareUpload(upload, actor);
-  let doubt: Question | null = null;
+  const isSaid = input.testCodes && input.preliminary !== undefined;
+  const reading = isSaid ? null : await readingFor(pages, sample);
+  let questions: ResultOf<typeof reportCalls.publish> = { doubt: null };
   const { changed } = await changeSample(sampleId, {
     requestId,
     actor,
     async decide(current, now, tx) {
       const [evidence] = await Promise.all([evidenceIn(pages), checkUnclaimed(tx, path)]);
-      doubt = await questionAboutUpload(path, evidence, current);
-      if (doubt && doubt.key !== input.vouchedFor) return null;
+      checkPublishable(current, draft, now);
+      const doubt = await questionAboutUpload(path, evidence, current);
+      const testCodes = testsMeant(current, draft, reading);
+      questions = { doubt, ...(!testCodes && reading && { reading }) };
+      if (!testCodes || (doubt && doubt.key !== input.vouchedFor)) return null;
       return publishReport(
         current,
-        { ...draft, letterheadPath, confirmedByAgent: doubt !== null },
+        { ...draft, testCodes, letterheadPath, confirmedByAgent: doubt !== null },
         now
       );
     },
@@ -77,7 +95,7 @@ const tryToPublish: Work<typeof reportCalls.publish> = async (input, actor) => {
   });
   if (changed) return { doubt: null };
   await keep();
-  return { doubt };
+  return questions;
 };
 
 export const publish: Work<typeof reportCalls.publish> = (input, actor) =>
@@ -88,12 +106,20 @@ export const publish: Work<typeof reportCalls.publish> = (input, actor) =>
     return { doubt: null };
   });
 
-export const publishMany: Work<typeof reportCalls.publishMany> = ({ reports }, actor) =>
-  Promise.all(
+const TESTS_UNCLEAR = 'Say which tests this PDF covers, and whether it is preliminary.';
+
+export const publishMany: Work<typeof reportCalls.publishMany> = ({ reports }, actor) => {
+  // The parts of one sample take turns, since their transactions would only fight over it.
+  const turnsOf = memoize((_sampleId: string) => pLimit(1));
+  return Promise.all(
     reports.map(report =>
-      publish(report, actor).then(
-        ({ doubt }) => (doubt ? toRefusal(new AppError('conflict', doubt.message)) : null),
+      turnsOf(report.sampleId)(() => publish(report, actor)).then(
+        ({ doubt, reading }) =>
+          doubt || reading
+            ? toRefusal(new AppError('conflict', doubt?.message ?? TESTS_UNCLEAR))
+            : null,
         error => toRefusal(toSafeError(error, { actorId: actor.id }))
       )
     )
   );
+};

@@ -11,6 +11,7 @@ import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
 import { correctionFormSchema, correctionOf, keepTyped } from '@/lib/desk/correction-form';
+import { isWhole, partName } from '@/lib/reports/part-names';
 import { editsBetween } from '@/lib/samples/edit-details';
 import type { Sample } from '@/lib/samples/sample';
 import { correctSameTube } from '@/services/desk/correct-same-tube';
@@ -55,8 +56,9 @@ export function useCorrection(sample: Sample, onSaved: () => void) {
     const before = shown.current;
     try {
       const { withdrawn } = await correctDetails(session, correction);
+      const what = sample.parts.length > 1 ? 'what did not fit' : 'the report';
       toast({
-        title: withdrawn ? 'Details corrected, and the report withdrawn' : 'Details corrected',
+        title: withdrawn ? `Details corrected, and ${what} withdrawn` : 'Details corrected',
       });
       await carryOver(correction, before);
       leave(onSaved);
@@ -78,17 +80,27 @@ export function useCorrection(sample: Sample, onSaved: () => void) {
   );
 
   const answer = useAction(async (choice: 'keep' | 'withdraw') => {
-    if (asked) await send({ ...asked.correction, answer: { key: asked.report.doubt.key, choice } });
+    if (!asked) return;
+    const { answer: last, earlierAnswers = [], ...correction } = asked.correction;
+    await send({
+      ...correction,
+      answer: { key: asked.report.doubt.key, choice },
+      earlierAnswers: last ? [last, ...earlierAnswers] : [],
+    });
   });
 
   const busy = save.busy || answer.busy;
   const stillAsked = busy || asked?.correction.seenVersion === sample.detailsVersion;
+  const part = sample.parts.find(it => it.plainPath === asked?.report.path);
+  const tests = part && !isWhole(sample, part) ? partName(sample, part) : null;
   return {
     form,
     save,
     /** What was corrected elsewhere while the form was open. */
     meanwhile: busy ? [] : editsBetween(opened, sample),
     question:
-      asked && stillAsked ? { report: asked.report, answer, onClose: () => setAsked(null) } : null,
+      asked && stillAsked
+        ? { report: asked.report, tests, answer, onClose: () => setAsked(null) }
+        : null,
   };
 }

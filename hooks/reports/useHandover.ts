@@ -6,6 +6,8 @@ import { useAction } from '@/hooks/useAction';
 import { useInFront } from '@/hooks/useInFront';
 import { useSignal } from '@/hooks/useSignal';
 import type { HandedReport } from '@/lib/reports/handed-report';
+import { isWhole, partName } from '@/lib/reports/part-names';
+import type { ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
 import type { ChatApp } from '@/ports/device';
@@ -24,7 +26,12 @@ import { usePlainReports } from './useReports';
 function useRequest() {
   const [plain] = usePlainReports();
   const stillWanted = useInFront();
-  return (samples: Sample[]) => ({ samples, plain, stillWanted });
+  return (samples: Sample[], parts?: ReportPart[]) => ({
+    samples,
+    versions: parts?.map(part => part.version),
+    plain,
+    stillWanted,
+  });
 }
 
 export function useChatApps(): ChatApp[] {
@@ -34,32 +41,41 @@ export function useChatApps(): ChatApp[] {
 
 export type Way = 'share' | 'print' | 'by_hand' | ChatApp;
 
-/** One action for every way to the patient, so that no two run at once. */
-export function useHandover(sample: Sample) {
+/**
+ * One action for every way to the patient, so that no two run at once. A chat and a printer take the
+ * part that is `onScreen`, and the other ways take all these `parts`.
+ */
+export function useHandover(sample: Sample, parts: ReportPart[], onScreen: ReportPart) {
   const session = useSession();
   const { confirm } = useFeedback();
   const clipboard = useCopiedMobile();
-  const request = useRequest()([sample]);
+  const requestFor = useRequest();
+  const [request, single] = [requestFor([sample], parts), requestFor([sample], [onScreen])];
+  const given = { testCodes: parts.flatMap(part => part.testCodes) };
   return useAction(async (way: Way) => {
     await clipboard.clearUnless(sample.patientMobile);
-    if (way === 'print') return printReport(session, request);
+    if (way === 'print') return printReport(session, single);
     if (way === 'share') return sendToPatient(session, request);
-    if (way !== 'by_hand') return sendToPatient(session, request, way);
+    if (way !== 'by_hand') return sendToPatient(session, single, way);
     const agreed = await confirm({
       title: 'Was this report given by hand?',
-      message: dotted(sample.patientName, sample.code),
+      message: dotted(
+        sample.patientName,
+        sample.code,
+        !isWhole(sample, given) && partName(sample, given)
+      ),
       verb: 'Yes, given',
     });
-    return agreed && recordGivenByHand(session, sample);
+    return agreed && recordGivenByHand(session, sample, request.versions);
   });
 }
 
-export function useSaveReports() {
+export function useSaveReports(samples: Sample[], parts?: ReportPart[]) {
   const session = useSession();
   const { toast } = useFeedback();
-  const requestFor = useRequest();
-  return useAction(async (samples: Sample[]) => {
-    const place = await saveReports(session, requestFor(samples));
+  const request = useRequest()(samples, parts);
+  return useAction(async () => {
+    const place = await saveReports(session, request);
     if (place) toast({ title: `Saved to ${place}` });
   });
 }

@@ -5,6 +5,7 @@ import { useSampleCount, useSamples } from '@/hooks/samples/useSamples';
 import { whatIsChecked, type HandedReport } from '@/lib/reports/handed-report';
 import {
   NEW_QUEUE,
+  partsLeft,
   turnsThatAre,
   withDue,
   withProgress,
@@ -14,6 +15,7 @@ import {
   type Turn,
   type TurnState,
 } from '@/lib/reports/send-queue';
+import type { ReportPart } from '@/lib/samples/report-part';
 import { handoverOutbox, handoverRecords } from '@/services/reports/handover-records';
 import type { Session } from '@/services/session/session';
 
@@ -77,9 +79,13 @@ export function useSendQueue() {
   }, [wantsMore, loadMore]);
 
   const sample = rows.find(row => whatIsChecked(row) === turn?.key);
-  const file = useReportFile(sample);
+  const parts = turn && sample ? partsLeft(turn) : [];
+  const [chosenPath, setChosenPath] = useState('');
+  const part = parts.find(it => it.plainPath === chosenPath) ?? parts[0];
+  const file = useReportFile(part);
+  const [upcoming] = [...parts.filter(it => it !== part), ...(next ? partsLeft(next) : [])];
   // The next is fetched only once this one is in, so that they do not share a weak network.
-  useReportFile(file.uri ? next?.sample : undefined);
+  useReportFile(file.uri ? upcoming : undefined);
 
   function move(turns: Turn[], to: TurnState) {
     const keys = turns.map(it => it.key);
@@ -93,6 +99,10 @@ export function useSendQueue() {
     turn,
     /** The turn's sample as it is now. There is none once that report is no longer due. */
     sample,
+    /** Its parts that have yet to go, and the one of them on screen. */
+    parts,
+    part,
+    showPart: (it: ReportPart) => setChosenPath(it.plainPath),
     file,
     behind: counted - waiting.length,
     total: counted + (complete ? 0 : Math.max(0, dueCount - rows.length)),

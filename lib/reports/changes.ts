@@ -1,19 +1,21 @@
 import { AppError } from '@/lib/errors';
 import type { Change } from '@/lib/samples/change';
 import { withHandover } from '@/lib/samples/handovers';
-import { currentParts, holdsVersion, withPart, type Handover } from '@/lib/samples/report-part';
+import { currentParts, partHolding, withPart, type Handover } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
+import { isWhole } from './part-names';
 import { hasMovedOn } from './publish';
 
 export function withdrawReport(sample: Sample, version: number, reason: string): Change | null {
   const part = sample.parts.find(it => it.version === version);
   if (!part) throw hasMovedOn(sample);
   if (part.withdrawnReason) return null;
+  const title = isWhole(sample, part) ? 'Report withdrawn' : 'Part report withdrawn';
   return {
     set: { parts: withPart(sample.parts, { ...part, withdrawnReason: reason }) },
     event: { kind: 'withdraw_report', version, reason, testCodes: part.testCodes },
-    news: { kind: 'report_ready', title: 'Report withdrawn', always: true },
+    news: { kind: 'report_ready', title, always: true },
   };
 }
 
@@ -30,8 +32,9 @@ export function recordHandover(
 ): (Change & { set: Pick<Sample, 'parts'> }) | null {
   let { parts } = sample;
   let event: Change['event'] | null = null;
+  const left = new Set<string>();
   for (const { version, ...shown } of handed) {
-    const part = parts.find(it => holdsVersion(it, version));
+    const part = partHolding({ parts }, version);
     if (!part) throw new AppError('not_found');
     const mobile = act.kind === 'send' ? shown.mobile : null;
     // A phone's clock can be behind, but nothing leaves before it is published.
@@ -39,8 +42,13 @@ export function recordHandover(
     const handovers = withHandover(part.handovers, { ...act, at, version, mobile });
     parts = withPart(parts, { ...part, handovers });
     event = { ...act, at, version, ...(mobile && { mobile }) };
+    const pdf = part.earlier.find(it => it.version === version) ?? part;
+    pdf.testCodes.forEach(code => left.add(code));
   }
-  return event && { set: { parts }, event };
+  const tests = { testCodes: [...left] };
+  return (
+    event && { set: { parts }, event: isWhole(sample, tests) ? event : { ...event, ...tests } }
+  );
 }
 
 /** The files that the sample's account may open. */

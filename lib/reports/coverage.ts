@@ -1,6 +1,9 @@
 import { isDropped, isOpen, testsWithCodes, type OrderedTest } from '@/lib/samples/ordered-test';
-import { partOfTest, testsOfPart } from '@/lib/samples/report-part';
+import { holdsVersion, partOfTest, testsOfPart, versionOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
+
+/** The tests that were neither rejected nor cancelled. */
+export const testsLeft = ({ tests }: Sample) => tests.filter(test => !isDropped(test));
 
 /** Whether the test has had its final result, even one that was withdrawn. */
 export const hadFinal = (sample: Sample, { code }: OrderedTest) =>
@@ -11,9 +14,7 @@ export const hadFinal = (sample: Sample, { code }: OrderedTest) =>
  * that is left. The Publish screen asks its questions from this, and the server checks the answers.
  */
 export function coverageOf(sample: Sample, testCodes?: string[]) {
-  const tests = testCodes
-    ? testsWithCodes(sample, testCodes)
-    : sample.tests.filter(test => !isDropped(test));
+  const tests = testCodes ? testsWithCodes(sample, testCodes) : testsLeft(sample);
   const touched = sample.parts.filter(part => tests.some(it => part.testCodes.includes(it.code)));
   const replaced = touched.filter(part =>
     testsOfPart(sample, part).every(it => tests.includes(it))
@@ -32,3 +33,24 @@ export function coverageOf(sample: Sample, testCodes?: string[]) {
 }
 
 export type Coverage = ReturnType<typeof coverageOf>;
+
+/** A withdrawn result is never taken as unchanged, nor is the part that staff came to correct. */
+export const mustCorrect = ({ again, replaced, overlapped }: Coverage, corrects?: number | null) =>
+  again.some(test => test.state !== 'ready') ||
+  [...replaced, ...overlapped].some(part => holdsVersion(part, corrects ?? 0));
+
+/** A part that holds a final result which is being corrected cannot stay in use. */
+export const overlapFor = ({ again, overlapped }: Coverage, corrects: boolean) =>
+  corrects && (again.length === 0 || overlapped.some(part => !part.preliminary))
+    ? ('withdraw' as const)
+    : ('keep' as const);
+
+/** Whether a PDF that the agent has not seen bears on these tests. One on other tests does not. */
+export const isOvertaken = (
+  sample: Sample,
+  { seenVersion, testCodes = sample.testCodes }: { seenVersion: number; testCodes?: string[] }
+) =>
+  seenVersion > versionOf(sample) ||
+  sample.parts.some(
+    part => part.version > seenVersion && part.testCodes.some(code => testCodes.includes(code))
+  );

@@ -5,10 +5,10 @@ import type { Change } from '@/lib/samples/change';
 import { withHandover } from '@/lib/samples/handovers';
 import { moveSample } from '@/lib/samples/moves';
 import { codesOf, isDropped, namesOf } from '@/lib/samples/ordered-test';
-import { versionOf, type ReportPart } from '@/lib/samples/report-part';
+import { holdsVersion, versionOf, type ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
-import { coverageOf, type Coverage } from './coverage';
+import { coverageOf, isOvertaken, mustCorrect, overlapFor, type Coverage } from './coverage';
 
 export interface Publication {
   plainPath: string;
@@ -18,12 +18,14 @@ export interface Publication {
   /** The tests that the PDF covers. Every one that is left, if left out. */
   testCodes?: string[];
   preliminary?: boolean;
+  /** The version that staff came to correct. Without it, a preliminary one is only superseded. */
+  corrects?: number | null;
   /** What was corrected. */
   reason: string | null;
   /** The final results that it repeats are as they were, so it is no correction. */
-  unchanged?: boolean;
+  unchanged?: boolean | null;
   /** What becomes of the parts that it covers only partly. */
-  overlap?: 'keep' | 'withdraw';
+  overlap?: 'keep' | 'withdraw' | null;
   confirmedByAgent: boolean;
 }
 
@@ -45,49 +47,65 @@ function checkTests({ tests, again }: Coverage, { preliminary }: Publication) {
   }
 }
 
-/** What the PDF corrects, or null if it only adds. A withdrawn result is never taken as unchanged. */
-function correctionIn({ again }: Coverage, { reason, unchanged }: Publication): string | null {
-  if (again.every(test => unchanged && test.state === 'ready')) return null;
+/** What the PDF corrects, or null if it only adds. */
+function correctionIn(coverage: Coverage, { reason, unchanged, corrects }: Publication) {
+  if (!mustCorrect(coverage, corrects) && (unchanged || coverage.again.length === 0)) return null;
   if (!reason) throw new AppError('invalid', WHY_CORRECTED, 'reason');
   return reason;
 }
 
-/** A part that holds a result which is being corrected cannot stay in use. */
-function checkOverlap({ overlapped }: Coverage, { overlap }: Publication, corrects: boolean) {
-  if (overlapped.length === 0 || overlap === (corrects ? 'withdraw' : 'keep')) return;
-  const fate = corrects ? 'must be withdrawn' : 'would stay in use';
+function checkOverlap(coverage: Coverage, { overlap }: Publication, corrects: boolean) {
+  const needed = overlapFor(coverage, corrects);
+  const agreed = overlap === needed || (corrects && overlap === 'withdraw');
+  if (coverage.overlapped.length === 0 || agreed) return;
+  const fate = needed === 'withdraw' ? 'must be withdrawn' : 'would stay in use';
   const message = `This PDF covers only some tests of an earlier one, which ${fate}. Confirm that first.`;
   throw new AppError('invalid', message, 'overlap');
 }
 
-function stepFor(sample: Sample, part: ReportPart, { stillOpen }: Coverage): Change {
-  // Even a part that moves nothing needs a sample that is being worked on.
-  const completion =
-    sample.status === 'report_ready'
-      ? null
-      : moveSample(sample, { move: 'publish', seen: sample.status }, part.publishedAt);
+/** Even a part that moves nothing needs a sample that is being worked on. */
+const completionOf = (sample: Sample, now: number) =>
+  sample.status === 'report_ready'
+    ? null
+    : moveSample(sample, { move: 'publish', seen: sample.status }, now);
+
+/** Refuses a sample that can take no PDF from this agent, whatever the PDF holds. */
+export function checkPublishable(sample: Sample, publication: Publication, now: number) {
+  if (isOvertaken(sample, publication)) throw hasMovedOn(sample);
+  completionOf(sample, now);
+}
+
+function stepFor(sample: Sample, part: ReportPart, coverage: Coverage): Change {
+  const { tests, again, stillOpen } = coverage;
+  const completion = completionOf(sample, part.publishedAt);
+  // Whoever was told of a withdrawal must hear of what follows it.
+  const always = Boolean(part.correctedReason) || tests.some(test => test.state === 'withdrawn');
   const step = (kind: Change['event']['kind'], title: string): Change => ({
     set: {},
     event: { kind, reason: part.correctedReason },
-    news: { kind: 'report_ready', title, ...(part.correctedReason && { always: true }) },
+    news: { kind: 'report_ready', title, ...(always && { always }) },
   });
   if (part.correctedReason) return step('correct_report', 'Report corrected');
   if (part.preliminary) return step('publish_preliminary', 'Preliminary report');
-  if (!completion) return step('publish_part', 'Report issued again, unchanged');
-  return stillOpen.length > 0 ? step('publish_part', 'Part report ready') : completion;
+  if (!completion || again.length === tests.length)
+    return step('publish_part', 'Report issued again, unchanged');
+  if (stillOpen.length > 0) return step('publish_part', 'Part report ready');
+  const { news } = completion;
+  return always && news ? { ...completion, news: { ...news, always } } : completion;
 }
 
 export function publishReport(sample: Sample, publication: Publication, now: number): Change {
-  const { plainPath, letterheadPath, seenVersion, confirmedByAgent } = publication;
-  if (seenVersion !== versionOf(sample)) throw hasMovedOn(sample);
+  const { plainPath, letterheadPath, confirmedByAgent, corrects, overlap } = publication;
+  checkPublishable(sample, publication, now);
   const coverage = coverageOf(sample, publication.testCodes);
   const { tests, again, replaced, overlapped } = coverage;
-  if (sample.status !== 'rejected') checkTests(coverage, publication);
+  checkTests(coverage, publication);
   const correctedReason = correctionIn(coverage, publication);
   checkOverlap(coverage, publication, correctedReason !== null);
 
-  const isCorrected = ({ testCodes }: ReportPart) =>
-    correctedReason !== null && again.some(test => testCodes.includes(test.code));
+  const isCorrected = (part: ReportPart) =>
+    correctedReason !== null &&
+    (holdsVersion(part, corrects ?? 0) || again.some(test => part.testCodes.includes(test.code)));
   const earlier = replaced.flatMap(it => [
     ...it.earlier.map(before => ({ ...before, wrong: before.wrong || isCorrected(it) })),
     {
@@ -97,7 +115,7 @@ export function publishReport(sample: Sample, publication: Publication, now: num
     },
   ]);
   const part: ReportPart = {
-    version: seenVersion + 1,
+    version: versionOf(sample) + 1,
     testCodes: codesOf(tests),
     preliminary: Boolean(publication.preliminary),
     plainPath,
@@ -108,9 +126,10 @@ export function publishReport(sample: Sample, publication: Publication, now: num
     earlier: sortBy(earlier, ['version']),
     handovers: replaced.flatMap(it => it.handovers).reduce(withHandover, []),
   };
+  const withdrawn = overlap === 'withdraw' ? overlapped : [];
   const others = sample.parts
     .filter(it => !replaced.includes(it))
-    .map(it => (overlapped.includes(it) ? { ...it, withdrawnReason: correctedReason } : it));
+    .map(it => (withdrawn.includes(it) ? { ...it, withdrawnReason: correctedReason } : it));
   const { set, event, news } = stepFor(sample, part, coverage);
   return {
     set: { ...set, parts: [...others, part] },

@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { omit } from 'es-toolkit/object/omit';
 
-import { currentParts } from '@/lib/samples/report-part';
+import { partsToSend } from '@/lib/samples/handovers';
 import type { Sample } from '@/lib/samples/sample';
 
 import { whatIsChecked, type HandedReport } from './handed-report';
@@ -16,6 +17,8 @@ export interface Turn {
   key: string;
   sample: Sample;
   state: TurnState;
+  /** By version, the parts that have gone so far. The turn waits until all have. */
+  handed: Partial<Record<number, TurnState>>;
 }
 
 export interface SendQueue {
@@ -34,10 +37,33 @@ export const NEW_QUEUE: SendQueue = { turns: [], finished: false };
 export const turnsThatAre = ({ turns }: SendQueue, state: TurnState) =>
   turns.filter(turn => turn.state === state);
 
-const isAbout = ({ sampleId, mobile, versions }: Progress, sample: Sample) =>
-  sampleId === sample.id &&
-  (!mobile || mobile === sample.patientMobile) &&
-  currentParts(sample).every(part => versions.includes(part.version));
+/** The parts of a turn that have yet to go. */
+export const partsLeft = ({ sample, handed }: Turn) =>
+  partsToSend(sample).filter(part => !handed[part.version]);
+
+const versionsOf = (sample: Sample) => partsToSend(sample).map(part => part.version);
+
+const UNDECIDED: TurnState[] = ['waiting', 'unconfirmed', 'left'];
+const LEAST_SURE_FIRST: TurnState[] = ['unconfirmed', 'sent', 'by_hand'];
+
+function settled(turn: Turn): Turn {
+  const states = Object.values(turn.handed);
+  const state = partsLeft(turn).length === 0 && LEAST_SURE_FIRST.find(it => states.includes(it));
+  return state ? { ...turn, state } : turn;
+}
+
+function advanced(turn: Turn, { sampleId, mobile, versions, state }: Progress): Turn {
+  const { sample } = turn;
+  const isAbout = sampleId === sample.id && (!mobile || mobile === sample.patientMobile);
+  if (!isAbout || !UNDECIDED.includes(turn.state)) return turn;
+  const touched = versionsOf(sample).filter(
+    it => versions.includes(it) && UNDECIDED.includes(turn.handed[it] ?? 'waiting')
+  );
+  if (touched.length === 0) return turn;
+  if (state === 'left') return { ...turn, state, handed: omit(turn.handed, touched) };
+  const handed = { ...turn.handed, ...Object.fromEntries(touched.map(it => [it, state])) };
+  return settled({ ...turn, handed });
+}
 
 /**
  * Brings the queue in line with the reports that are due, which are `complete` once every page is
@@ -50,11 +76,15 @@ export function withDue(
   known: Progress[]
 ): SendQueue {
   const [current] = turnsThatAre(queue, 'waiting');
-  const dueKeys = new Set(due.map(whatIsChecked));
+  const dueByKey = new Map(due.map(sample => [whatIsChecked(sample), sample]));
   const kept = queue.turns.flatMap((turn): Turn[] => {
-    if (dueKeys.has(turn.key)) return turn.state === 'gone' ? [] : [turn];
-    const isOpen = turn !== current && (turn.state === 'waiting' || turn.state === 'left');
-    return [isOpen ? { ...turn, state: 'gone' } : turn];
+    const sample = dueByKey.get(turn.key);
+    const isOpen = turn.state === 'waiting' || turn.state === 'left';
+    if (!sample) return [isOpen && turn !== current ? { ...turn, state: 'gone' } : turn];
+    if (turn.state === 'gone') return [];
+    // The server can have heard that some of its parts went.
+    const hasOtherParts = versionsOf(sample).join() !== versionsOf(turn.sample).join();
+    return [isOpen && hasOtherParts ? settled({ ...turn, sample }) : turn];
   });
   const keptKeys = new Set(kept.map(turn => turn.key));
   // A late arrival is listed on the ending, and does not take its place.
@@ -62,12 +92,16 @@ export function withDue(
   const joined = due.flatMap((sample): Turn[] => {
     const key = whatIsChecked(sample);
     if (keptKeys.has(key)) return [];
-    return [{ key, sample, state: known.find(it => isAbout(it, sample))?.state ?? arriving }];
+    return [known.reduce<Turn>(advanced, { key, sample, state: arriving, handed: {} })];
   });
   // A report that rejoins as already sent, under a corrected code or name, was still sent once.
-  const carried = known.filter(it => joined.some(turn => isAbout(it, turn.sample)));
   const isRepeated = ({ sample, state }: Turn) =>
-    carried.some(it => it.state === state && isAbout(it, sample));
+    joined.some(
+      it =>
+        it.sample.id === sample.id &&
+        it.state === state &&
+        versionsOf(sample).every(version => it.handed[version])
+    );
   const turns = [...kept.filter(turn => !isRepeated(turn)), ...joined];
   return { turns, finished: complete && turns.every(turn => turn.state !== 'waiting') };
 }
@@ -81,14 +115,10 @@ export const withState = (
   finished: queue.finished && state !== 'waiting',
 });
 
-const UNDECIDED: TurnState[] = ['waiting', 'unconfirmed', 'left'];
-
-export const withProgress = (queue: SendQueue, progress: Progress): SendQueue =>
-  withState(
-    queue,
-    turn => UNDECIDED.includes(turn.state) && isAbout(progress, turn.sample),
-    progress.state
-  );
+export const withProgress = (queue: SendQueue, progress: Progress): SendQueue => ({
+  ...queue,
+  turns: queue.turns.map(turn => advanced(turn, progress)),
+});
 
 /** The samples that dropped out for good. A corrected one has come back, and is not among them. */
 export function droppedOut(queue: SendQueue): Sample[] {

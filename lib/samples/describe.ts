@@ -1,5 +1,5 @@
 import type { LabSettings } from '@/lib/laboratory/settings';
-import { dotted, safeFileName } from '@/lib/text';
+import { dotted } from '@/lib/text';
 
 import { testsToRedraw } from './ordered-test';
 import type { Sample } from './sample';
@@ -43,14 +43,4 @@ export function testSummary(sample: Sample, shown = 2): string {
   const tests = [testsInPlay(sample), sample.tests].find(list => list.length > 0);
   const names = tests?.map(test => test.name) ?? sample.testCodes;
   return dotted(...names.slice(0, shown), names.length > shown && `+${names.length - shown}`);
-}
-
-export function reportFileName(sample: Sample, version: number, plain: boolean): string {
-  const parts = [
-    safeFileName(sample.patientName, 45),
-    sample.code.replace(/\//g, '-'),
-    version > 1 && `v${version}`,
-    plain && 'plain',
-  ];
-  return `${parts.filter(Boolean).join(' ')}.pdf`;
 }

@@ -73,10 +73,13 @@ export const partsToSend = (sample: Reported): ReportPart[] =>
     )
     .map(it => it.part);
 
+/** The parts of which something wrong is out there, each with what is wrong. */
+export const recallsOf = (sample: Reported) =>
+  deliveries(sample).filter(it => ['recalled', 'outdated', 'wrong_mobile'].includes(it.state));
+
 /** `resend` means that something wrong is out there, which the client must put right. */
 export function reportAttention(sample: Reported): 'resend' | 'to_send' | null {
-  const states = deliveries(sample).map(it => it.state);
-  if (states.some(it => ['recalled', 'outdated', 'wrong_mobile'].includes(it))) return 'resend';
+  if (recallsOf(sample).length > 0) return 'resend';
   return partsToSend(sample).length > 0 ? 'to_send' : null;
 }
 

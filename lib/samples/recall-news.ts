@@ -1,5 +1,6 @@
-import { sentToOtherMobiles } from './handovers';
+import { recallsOf, sentToOtherMobiles } from './handovers';
 import type { News } from './news';
+import { holdsVersion } from './report-part';
 import type { Sample } from './sample';
 
 const recall = (title: string): News => ({
@@ -14,11 +15,15 @@ const recall = (title: string): News => ({
  * record of a handover can reach the server in either order, so this looks only at the outcome.
  */
 export function recallNews(before: Sample, after: Sample): News | undefined {
+  const [recalls, announced] = [recallsOf(after), recallsOf(before)];
+  const fresh = recalls
+    .filter(({ part }) => !announced.some(it => holdsVersion(part, it.part.version)))
+    .map(it => it.state);
   const known = sentToOtherMobiles(before);
-  const mustResend = after.attention === 'resend' && !after.awaitsCorrection;
-  if (sentToOtherMobiles(after).some(mobile => !known.includes(mobile))) {
+  if (fresh.includes('wrong_mobile') || sentToOtherMobiles(after).some(it => !known.includes(it))) {
+    const mustResend = recalls.some(it => it.state !== 'recalled');
     return recall(`Mobile corrected${mustResend ? ': send the report again' : ' after sending'}`);
   }
-  if (after.attention !== 'resend' || before.attention === 'resend') return undefined;
-  return recall(`Report recalled: ${mustResend ? 'send the corrected one' : 'it was withdrawn'}`);
+  if (fresh.includes('recalled')) return recall('Report recalled: it was withdrawn');
+  return fresh.length > 0 ? recall('Report recalled: send the corrected one') : undefined;
 }

@@ -55,10 +55,6 @@ interface Reported {
   tests: OrderedTest[];
 }
 
-/** The newest part. */
-export const reportOf = ({ parts }: Pick<Reported, 'parts'>): ReportPart | null =>
-  parts.at(-1) ?? null;
-
 /** The version of the sample's newest PDF, or 0 if it has had none. */
 export const versionOf = ({ parts }: Pick<Reported, 'parts'>) => parts.at(-1)?.version ?? 0;
 
@@ -76,6 +72,10 @@ export const currentParts = ({ parts }: Pick<Reported, 'parts'>) =>
 
 export const holdsVersion = (part: ReportPart, version: number) =>
   [part, ...part.earlier].some(it => it.version === version);
+
+/** The part that is this version, or that took its place. */
+export const partHolding = ({ parts }: Pick<Reported, 'parts'>, version?: number | null) =>
+  parts.find(part => holdsVersion(part, version ?? 0)) ?? null;
 
 export const withPart = (parts: ReportPart[], part: ReportPart): ReportPart[] =>
   parts.map(it => (it.version === part.version ? part : it));

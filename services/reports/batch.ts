@@ -11,6 +11,7 @@ import {
   type MatchedFile,
   type Verdict,
 } from '@/lib/reports/batch';
+import type { Choice } from '@/lib/reports/choice';
 import { reportCalls, REPORTS_PER_CALL } from '@/lib/reports/contract';
 import { identityOf } from '@/lib/reports/patient-check/identity';
 import { versionOf } from '@/lib/samples/report-part';
@@ -43,13 +44,16 @@ export const canRetry = ({ candidates, error }: BatchFile) =>
   !candidates && error?.retryable === true;
 
 /** What the server's check of a file against a sample depends on. */
-const checkedAs = (sample: Sample) => `${identityOf(sample)} ${versionOf(sample)}`;
+const checkedAs = (sample: Sample) =>
+  [identityOf(sample), versionOf(sample), sample.testCodes, sample.followOnIds].join();
 
 /** PDFs on their way to being reports. Each file succeeds or fails by itself. */
 export function createReportBatch(session: Session) {
   const files = createSignal<BatchFile[]>([]);
   const store = samplesOf(session);
   const uploaded = new Set<string>();
+  /** For each file, what could be a code in it but was no sample's, and which have been tried since. */
+  const strayCodes = new Map<string, { codes: string[]; tried: string[] }>();
   // Only a file that is being sent is in memory, and the next is sent while the server reads it.
   const [sending, reading] = [pLimit(FILES_AT_ONCE), pLimit(FILES_AT_ONCE)];
 
@@ -71,12 +75,22 @@ export function createReportBatch(session: Session) {
       if (!uploaded.has(id)) await sending(uploadFile, session, id, file);
       uploaded.add(id);
       const request = { path: id, fileName: file.name };
-      const candidates = await reading(() => session.call(reportCalls.match, request));
-      update(id, { stage: 'waiting', candidates });
+      const found = await reading(() => session.call(reportCalls.match, request));
+      strayCodes.set(id, { codes: found.unknownCodes, tried: strayCodes.get(id)?.tried ?? [] });
+      update(id, { stage: 'waiting', candidates: found.candidates });
     } catch (error) {
       update(id, { stage: 'waiting', candidates: null, verdict: null, error: toAppError(error) });
     }
     catchUp();
+  }
+
+  /** Whether a sample has since been registered, or corrected, to a code in a file that is held. */
+  function hasNewOwner({ id, verdict }: BatchFile) {
+    const { codes = [], tried = [] } = strayCodes.get(id) ?? {};
+    const untried = verdict?.held ? codes.filter(code => !tried.includes(code)) : [];
+    const owner = untried.length > 0 && [...store.rows.all()].find(it => untried.includes(it.code));
+    if (owner) tried.push(owner.code);
+    return Boolean(owner);
   }
 
   /** Brings each waiting file up to date with what the phone has since heard of its samples. */
@@ -85,6 +99,10 @@ export function createReportBatch(session: Session) {
       .get()
       .filter(isMatched)
       .filter(it => it.stage === 'waiting')) {
+      if (hasNewOwner(entry)) {
+        match(entry);
+        continue;
+      }
       const known = entry.candidates.map(it => it.sample);
       const candidates = entry.candidates.map(it => {
         const sample = store.rows.get(it.sample.id);
@@ -122,9 +140,9 @@ export function createReportBatch(session: Session) {
     retryFailed: () => Promise.all(files.get().filter(canRetry).map(match)),
     remove: (id: string) => show(files.get().filter(entry => entry.id !== id)),
 
-    /** The agent's word that a file is this candidate's. A correction needs its reason. */
-    choose: (id: string, candidate: Candidate, reason: string | null = null) =>
-      update(id, { answer: answerFor(candidate, reason), error: null }),
+    /** The agent's word that a file is this candidate's, on these tests. A correction needs its reason. */
+    choose: (id: string, candidate: Candidate, reason: string | null = null, choice?: Choice) =>
+      update(id, { answer: answerFor(candidate, reason, choice), error: null }),
 
     /** Follows the files' samples, until the returned function is called. */
     follow() {

@@ -5,10 +5,11 @@ import { serverNow } from '@/lib/clock';
 import { AppError, toAppError } from '@/lib/errors';
 import { MIME } from '@/lib/media/file-types';
 import { whatIsChecked, type HandedReport } from '@/lib/reports/handed-report';
+import { reportFileName } from '@/lib/reports/part-names';
 import { can } from '@/lib/roles';
-import { reportFileName } from '@/lib/samples/describe';
+import { partsToSend } from '@/lib/samples/handovers';
 import { formatMobile } from '@/lib/samples/patient';
-import { currentParts, reportOf, type HandoverKind } from '@/lib/samples/report-part';
+import { currentParts, type HandoverKind, type ReportPart } from '@/lib/samples/report-part';
 import { sampleSchema, type Sample } from '@/lib/samples/sample';
 import { readStored } from '@/lib/stored';
 import type { ChatApp, NamedFile, Outcome } from '@/ports/device';
@@ -28,20 +29,39 @@ export const reportPath = (
 export interface HandoverRequest {
   /** As the user saw them when they agreed. */
   samples: Sample[];
+  /** For one sample, the parts that go. Every current part does, if this is left out. */
+  versions?: number[];
   plain: boolean;
   /** False once the user has left: a late share sheet would open over another patient's screen. */
   stillWanted(): boolean;
 }
 
-async function reportFile(session: Session, sample: Sample, plain: boolean): Promise<NamedFile> {
-  const report = reportOf(sample);
-  if (!report) throw new AppError('not_found');
-  const uri = await downloadsOf(session).open(reportPath(report, plain));
-  return { uri, name: reportFileName(sample, report.version, plain), mime: MIME.pdf };
+interface Going {
+  sample: Sample;
+  parts: ReportPart[];
 }
 
+const whatGoes = ({ samples, versions }: Pick<HandoverRequest, 'samples' | 'versions'>): Going[] =>
+  samples.map(sample => {
+    const parts = currentParts(sample).filter(it => versions?.includes(it.version) ?? true);
+    if (parts.length === 0) throw hasChanged(sample);
+    return { sample, parts };
+  });
+
+/** A chat and a printer take one file at a time, so only that one may be recorded. */
+const firstPartOf = (request: HandoverRequest): HandoverRequest => ({
+  ...request,
+  versions: (request.versions ?? request.samples.flatMap(currentParts).map(it => it.version)).slice(
+    0,
+    1
+  ),
+});
+
+const hasChanged = ({ code }: Sample) =>
+  new AppError('conflict', `${code} has just changed. Look at it again.`);
+
 /** The mirror can be behind, and no withdrawn report or old number may go out on its word. */
-async function checkUnchanged({ db }: Session, sample: Sample, kind: HandoverKind) {
+async function checkUnchanged({ db }: Session, { sample, parts }: Going, kind: HandoverKind) {
   const latest = await getDocFromServer(doc(db, 'samples', sample.id)).then(
     found => readStored(sampleSchema, found),
     error => {
@@ -49,10 +69,12 @@ async function checkUnchanged({ db }: Session, sample: Sample, kind: HandoverKin
       if (toAppError(error).kind !== 'forbidden') throw error;
     }
   );
-  if (!latest || whatIsChecked(latest) !== whatIsChecked(sample)) {
-    throw new AppError('conflict', `${sample.code} has just changed. Look at it again.`);
-  }
-  if (kind === 'send' && sample.attention && !latest.attention) {
+  if (!latest || whatIsChecked(latest) !== whatIsChecked(sample)) throw hasChanged(sample);
+  // A hold may be about who the patient is.
+  if (latest.status === 'on_hold' && sample.status !== 'on_hold') throw hasChanged(sample);
+  const isDue = (of: Sample, { version }: ReportPart) =>
+    partsToSend(of).some(it => it.version === version);
+  if (kind === 'send' && parts.some(part => isDue(sample, part) && !isDue(latest, part))) {
     throw new AppError('conflict', `${sample.code} has just been sent or given by hand.`);
   }
 }
@@ -65,36 +87,43 @@ interface Way {
 /** What to record. The laboratory's own copies are not recorded. */
 const recordsFor = (
   { user, ports }: Session,
-  samples: Sample[],
+  going: Going[],
   { kind, mobile = null }: Way,
   at = serverNow()
 ) =>
-  (can(user, 'handOverReports') ? samples : []).map((sample): HandedReport => ({
+  (can(user, 'handOverReports') ? going : []).map(({ sample, parts }): HandedReport => ({
     id: ports.newId(),
     kind,
     at,
     mobile,
     sampleId: sample.id,
     code: sample.code,
-    versions: currentParts(sample).map(part => part.version),
+    versions: parts.map(part => part.version),
   }));
 
 async function handOver(
   session: Session,
-  { samples, plain, stillWanted }: HandoverRequest,
+  request: HandoverRequest,
   way: Way,
   open: (files: [NamedFile, ...NamedFile[]]) => Promise<Outcome>
 ): Promise<Outcome> {
+  const { plain, stillWanted } = request;
+  const going = whatGoes(request);
   const limit = pLimit(DOWNLOADS_AT_ONCE);
+  const fileOf = async (sample: Sample, part: ReportPart): Promise<NamedFile> => ({
+    uri: await downloadsOf(session).open(reportPath(part, plain)),
+    name: reportFileName(sample, part, plain),
+    mime: MIME.pdf,
+  });
   const [first, ...others] = await Promise.all(
-    samples.map(it => limit(() => reportFile(session, it, plain)))
+    going.flatMap(({ sample, parts }) => parts.map(part => limit(fileOf, sample, part)))
   )
     // After the downloads, which can take minutes. A change is also why one may have failed.
-    .finally(() => Promise.all(samples.map(it => checkUnchanged(session, it, way.kind))));
+    .finally(() => Promise.all(going.map(it => checkUnchanged(session, it, way.kind))));
   if (!first) return 'cancelled';
 
   const records = handoverRecords(session);
-  const reports = recordsFor(session, samples, way);
+  const reports = recordsFor(session, going, way);
   // If even this cannot be stored, nothing leaves: no recall could find it.
   await records.note(reports);
   let outcome: Outcome = 'cancelled';
@@ -112,7 +141,8 @@ async function handOver(
 export function sendToPatient(session: Session, request: HandoverRequest, app?: ChatApp) {
   const { sharing } = session.ports.device;
   const mobile = request.samples[0]?.patientMobile;
-  return handOver(session, request, { kind: 'send', mobile }, files =>
+  const going = app && mobile ? firstPartOf(request) : request;
+  return handOver(session, going, { kind: 'send', mobile }, files =>
     app && mobile
       ? sharing.shareToChat(files[0], mobile, app)
       : sharing.share(files, mobile ? formatMobile(mobile) : undefined)
@@ -126,7 +156,7 @@ export const shareTogether = (session: Session, request: HandoverRequest, asSent
   );
 
 export const printReport = (session: Session, request: HandoverRequest) =>
-  handOver(session, request, { kind: 'print' }, ([file]) =>
+  handOver(session, firstPartOf(request), { kind: 'print' }, ([file]) =>
     session.ports.device.sharing.print(file)
   );
 
@@ -144,5 +174,7 @@ export async function saveReports(
 }
 
 /** It has already happened, so it needs neither the file nor the network. */
-export const recordGivenByHand = (session: Session, sample: Sample) =>
-  handoverRecords(session).settle(recordsFor(session, [sample], { kind: 'by_hand' }));
+export const recordGivenByHand = (session: Session, sample: Sample, versions?: number[]) =>
+  handoverRecords(session).settle(
+    recordsFor(session, whatGoes({ samples: [sample], versions }), { kind: 'by_hand' })
+  );

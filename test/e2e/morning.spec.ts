@@ -28,7 +28,7 @@ const patientOf = code => demoPatient(CODES.indexOf(code === 'LV-200' ? 'LV-102'
 
 const reportFile = async code => ({
   name: `${code}.pdf`,
-  bytes: await textPdf(reportText(code, patientOf(code).patientName)),
+  bytes: await textPdf(reportText(code, patientOf(code).patientName, ['CBC', 'KFT'])),
 });
 
 test('a morning at the lab, with a client watching', async ({ lab, phone }) => {

@@ -34,7 +34,7 @@ test('Send reports, from the button to the ending', async ({ lab, phone }) => {
   await button(page, 'Send 4 reports').click();
   await snap(page, 'turn', 'Laboratory report');
   await button(page, /^Joseph Mathew/).click();
-  await snap(page, 'viewer', 'Version 1');
+  await snap(page, 'viewer', 'Final');
   await button(page, 'Back').click();
   await handOver(page, 'WhatsApp');
   await snap(page, 'long-name', 'No mobile number recorded');

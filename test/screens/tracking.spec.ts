@@ -60,7 +60,7 @@ test('screens that are slow, fail, or have nothing to show', async ({ lab, phone
   const cut = new Promise(resolve => (cutOff = resolve));
   await page.route(/\/media/, route => cut.then(() => route.abort()));
   await page.goto(`/report/${sample.id}`);
-  await shown(page, 'Version 1');
+  await shown(page, 'Final');
   await shoot(page, 'report-loading');
   cutOff();
   await shown(page, 'Retry');

@@ -44,8 +44,14 @@ export const annotate = (page: PDFPage, note: object) => {
 export const textPdf = (...texts: string[]) => pdfOf(...texts.map(writes));
 
 /** The least that a report says to be taken, unasked, for a sample's. */
-export const reportText = (code: string, patientName = 'Mira Rao') =>
-  `Patient: ${patientName}\nResults for ${code}`;
+export const reportText = (
+  code: string,
+  patientName = 'Mira Rao',
+  tests = ['Lipid Profile', 'HbA1c']
+) =>
+  [`Patient: ${patientName}`, `Results for ${code}`, ...tests.map(test => `${test}: Normal`)].join(
+    '\n'
+  );
 
 /** Locked against editing. Given a `userPassword`, it needs that to open. */
 export const lockedPdf = (text: string, userPassword = '') =>

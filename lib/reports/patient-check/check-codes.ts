@@ -1,8 +1,8 @@
 import { uniq } from 'es-toolkit/array/uniq';
 
 import { registeredCodes } from '@/lib/reports/code-mentions';
-import type { Sample } from '@/lib/samples/sample';
 
+import type { Identified } from './identity';
 import { isNumber, type PrintedCode } from './read-codes';
 import type { PageReading } from './read-pages';
 
@@ -20,14 +20,15 @@ const shape = (code: string) => code.replace(/\d/g, '9');
 /** For each page, whether it has this sample's code, and which other samples' codes it has. */
 export function checkCodes(
   pages: PageReading[],
-  sample: Pick<Sample, 'id' | 'code'>,
+  sample: Identified,
   owners: CodeOwners
 ): PageCodes[] {
-  const known = new Set([...owners.keys(), sample.code]);
-  const isOwn = (code: string) => code === sample.code || owners.get(code) === sample.id;
+  const labels = [sample.code, sample.tubeLabel ?? sample.code];
+  const known = new Set([...owners.keys(), ...labels]);
+  const isOwn = (code: string) => labels.includes(code) || owners.get(code) === sample.id;
   const registered = ({ readings }: PrintedCode) => registeredCodes([readings], known);
   const alike = ({ readings }: PrintedCode) =>
-    readings.find(it => shape(it) === shape(sample.code));
+    readings.find(it => labels.map(shape).includes(shape(it)));
 
   const ownOn = ({ codes }: PageReading) => {
     const own = codes.filter(code => registered(code).some(isOwn));

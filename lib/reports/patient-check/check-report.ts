@@ -70,7 +70,8 @@ function comparePage(
   sample: Identified
 ): Compared[] {
   const name = compareName(page, sample);
-  const ours = own ? [own === sample.code ? own : `${own} (its earlier code)`] : [];
+  const other = own === sample.tubeLabel ? 'its tube’s label' : 'its earlier code';
+  const ours = own ? [own === sample.code ? own : `${own} (${other})`] : [];
   const printed = listed([...ours, ...others]) || null;
   // On a page that names nobody, an age or a sex by itself is part of some explanation.
   const about =

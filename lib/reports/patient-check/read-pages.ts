@@ -8,6 +8,8 @@ import { readPatient, type PrintedPatient } from './read-patient';
 /** Whom and what one page names. It is read once, before any sample is known. */
 export interface PageReading extends PrintedPatient {
   codes: PrintedCode[];
+  /** Its text, as the cells of each line. */
+  lines: string[][];
   /** Something is drawn on it, but no text. */
   picture: boolean;
 }
@@ -17,6 +19,7 @@ export function readPage(page: PrintedPage): PageReading {
   return {
     ...readPatient(fields),
     codes: readCodes(fields),
+    lines: page.lines.map(line => line.cells.map(cell => cell.text)),
     picture: !page.blank && fields.length === 0,
   };
 }

@@ -3,6 +3,7 @@ import { dropTests } from '@/lib/samples/drop-tests';
 import { editDetails } from '@/lib/samples/edit-details';
 import { moveSample } from '@/lib/samples/moves';
 import { isCancelled, testsToRedraw } from '@/lib/samples/ordered-test';
+import { recallNews } from '@/lib/samples/recall-news';
 import { HOUR } from '@/lib/time';
 import { changed, MORNING, moved, newSample, published } from '@/test/support/sample';
 
@@ -79,6 +80,30 @@ test('a withdrawn part keeps the sample open, and cannot come back as unchanged'
   const rest = part(changed(first, withdrawReport(first, 1, 'Wrong result')), ['T1', 'T2']);
   expect(rest).toMatchObject({ status: 'received', awaitsCorrection: true, toSend: true });
   expect(() => part(rest, ['T0'], { unchanged: true })).toThrow('Say why');
+});
+
+test('a preliminary part can itself be corrected, which recalls it', () => {
+  const early = sent(part(received(), ['T1'], { preliminary: true }), 1);
+  const again = fields => part(early, ['T1'], { preliminary: true, ...fields });
+  expect(again({}).attention).toBeNull();
+  expect(() => again({ corrects: 1 })).toThrow('Say why');
+  expect(again({ corrects: 1, reason: 'Wrong organism' }).attention).toBe('resend');
+});
+
+test('an unseen part stands in the way only of a PDF on the same tests', () => {
+  const first = part(received(), ['T0'], { preliminary: true });
+  expect(part(first, ['T1'], { seenVersion: 0 }).parts.map(it => it.version)).toEqual([1, 2]);
+  expect(() => part(first, ['T0', 'T1'], { seenVersion: 0 })).toThrow('Look again');
+});
+
+test('a late record of a send raises its recall during a hold, and beside another recall', () => {
+  const withdrawn = (sample, version) => changed(sample, withdrawReport(sample, version, 'Wrong'));
+  const two = sent(part(part(received(), ['T0']), ['T1']), 1);
+  for (const before of [moved(withdrawn(two, 2), 'hold'), withdrawn(withdrawn(two, 1), 2)]) {
+    const after = sent(before, 2);
+    expect(recallNews(before, after).title).toBe('Report recalled: it was withdrawn');
+    expect(recallNews(after, sent(after, 2))).toBeUndefined();
+  }
 });
 
 test('one rejected tube leaves the rest to go on', () => {

@@ -1,14 +1,16 @@
 import * as fc from 'fast-check';
 
+import { recordHandover } from '@/lib/reports/changes';
 import {
   droppedOut,
   NEW_QUEUE,
+  partsLeft,
   turnsThatAre,
   withDue,
   withProgress,
   withState,
 } from '@/lib/reports/send-queue';
-import { moved, newSample, published } from '@/test/support/sample';
+import { changed, MORNING, moved, newSample, published } from '@/test/support/sample';
 import '@/test/support/seeded-properties';
 
 const MOBILE = '+919876543210';
@@ -61,6 +63,34 @@ test.each([
   const before = withProgress(due(NEW_QUEUE, a, b), known);
   const queue = withDue(before, [{ ...a, ...correction }, b], true, [known]);
   expect(states(queue)).toBe(`b waiting, a ${state}`);
+});
+
+describe('a report in parts', () => {
+  const first = published(moved(newSample({ id: 'p', patientMobile: MOBILE }), 'receive'), null, {
+    testCodes: ['T0'],
+  });
+  const both = published(first, null, { testCodes: ['T1'] });
+  const went = (version, state) => ({ ...progress(both, state), versions: [version] });
+  const toGo = queue => partsLeft(current(queue)).map(part => part.version);
+
+  test('keeps its turn until every part has gone, and takes back one that did not', () => {
+    const half = withProgress(due(NEW_QUEUE, both), went(1, 'unconfirmed'));
+    expect(toGo(half)).toEqual([2]);
+    const all = withProgress(half, went(2, 'sent'));
+    expect(states(all)).toBe('p unconfirmed');
+    expect(states(withProgress(all, went(1, 'sent')))).toBe('p sent');
+    expect(toGo(withState(withProgress(all, went(1, 'left')), () => true, 'waiting'))).toEqual([1]);
+  });
+
+  test('offers no part that this phone or a colleague has already sent', () => {
+    expect(toGo(withDue(NEW_QUEUE, [both], true, [went(1, 'sent')]))).toEqual([2]);
+    expect(states(withDue(NEW_QUEUE, [both], true, [went(1, 'sent'), went(2, 'sent')]))).toBe(
+      'p sent'
+    );
+    const act = { kind: 'by_hand', actorId: 'u', at: MORNING };
+    const given = changed(both, recordHandover(both, act, [{ version: 2 }]));
+    expect(toGo(due(due(NEW_QUEUE, both), given))).toEqual([1]);
+  });
 });
 
 test('it ends only after the last page, and a late arrival is then listed as left', () => {

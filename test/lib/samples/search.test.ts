@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { reportFileName } from '@/lib/samples/describe';
+import { reportFileName } from '@/lib/reports/part-names';
 import { sampleCodeSchema } from '@/lib/samples/sample';
 import { searchKeys, searchProbes, similarHeading } from '@/lib/samples/search';
 import { storedKeys } from '@/lib/samples/stored-keys';
@@ -81,7 +81,9 @@ test.each([
 ])('%s is found, and is safe in a file name', (patientName, queries, inFileName) => {
   const sample = newSample({ patientName, code: 'LV/24/0183' });
   expect(queries.filter(query => !found(sample, query))).toEqual([]);
-  expect(reportFileName(sample, 1, false)).toBe(`${inFileName} LV-24-0183.pdf`);
+  expect(reportFileName(sample, { testCodes: sample.testCodes }, false)).toBe(
+    `${inFileName} LV-24-0183.pdf`
+  );
 });
 
 test('a code is found whole, by its start or by its last digits', () => {
@@ -178,5 +180,6 @@ test('codes ignore case and padding, and may hold slashes', () => {
 
 test('the longest name still makes a file name that every system accepts', () => {
   const sample = newSample({ patientName: 'श'.repeat(120), code: '9'.repeat(32) });
-  expect(Buffer.byteLength(reportFileName(sample, 12, true))).toBeLessThan(255);
+  const part = { testCodes: sample.testCodes, version: 12, correctedReason: 'Wrong unit' };
+  expect(Buffer.byteLength(reportFileName(sample, part, true))).toBeLessThan(255);
 });

@@ -202,7 +202,7 @@ test('a correction needs a reason, is always announced, and leaves version 1 to 
   await db.doc(`users/${lab.colleague.id}`).update({ 'notifyPrefs.reportReady': false });
   const sample = await ready('C-1');
   const oldLink = await linkFor(client, sample.parts[0].letterheadPath);
-  const path = await desk.upload(await textPdf(`${reportText('C-1')}, corrected`));
+  const path = await desk.upload(await textPdf(`${reportText('C-1')}\nCorrected`));
   await expect(desk.publish(sample, path)).rejects.toMatchObject({ field: 'reason' });
   await desk.publish(sample, path, { reason: 'Unit was wrong' });
 
