@@ -71,7 +71,11 @@ function withHeadings<Item extends { id: string }>(
     return (
       <>
         {heading ? (
-          <Text variant="heading" role="heading" className={row.index > 0 ? 'mb-3 mt-2' : 'mb-3'}>
+          <Text
+            variant="heading"
+            role="heading"
+            className={row.index > 0 ? 'mb-2.5 mt-4' : 'mb-2.5'}
+          >
             {heading}
           </Text>
         ) : null}

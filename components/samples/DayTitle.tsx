@@ -31,10 +31,10 @@ export function DayTitle(props: Props) {
   const { heading, first, aside } = props;
   return (
     <View className={`min-h-11 flex-row flex-wrap items-center gap-x-2.5 ${first ? '' : 'mt-1'}`}>
-      <Text variant="heading" role="heading">
+      <Text capped variant="heading" role="heading">
         {formatDay(heading.day, useNow())}
       </Text>
-      <Text variant="caption" className="grow">
+      <Text capped variant="caption" className="grow">
         {heading.partial ? <WholeDay {...props} /> : countOf(heading.count, 'sample')}
       </Text>
       {aside}

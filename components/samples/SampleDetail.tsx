@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useLabSettings } from '@/hooks/laboratory/useLabSettings';
 import { useMarkNewsRead } from '@/hooks/notifications/useNotificationList';
 import { usePreparedReport } from '@/hooks/reports/useReports';
 import { useAnnounce } from '@/hooks/useAnnounce';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useNow } from '@/hooks/useNow';
 import { describeSample } from '@/lib/samples/describe';
 import { namesOf, testsToRedraw } from '@/lib/samples/ordered-test';
@@ -35,11 +37,11 @@ function ClientButtons({ sample }: { sample: Sample }) {
   useMarkNewsRead(sample);
   const ready = sample.status === 'report_ready';
   return (
-    <ButtonRow>
+    <View className={useLargeText() ? 'gap-2' : 'flex-row gap-1.5'}>
       <Button
         label="Chat about this sample"
         variant={sample.attention === 'on_hold' ? 'primary' : 'secondary'}
-        className="grow"
+        className="shrink grow"
         onPress={() => chatAbout(sample)}
       />
       <Button
@@ -49,7 +51,7 @@ function ClientButtons({ sample }: { sample: Sample }) {
         className="grow"
         onPress={() => router.push(`/report/${sample.id}`)}
       />
-    </ButtonRow>
+    </View>
   );
 }
 

@@ -45,7 +45,7 @@ export function LateLink() {
       onPress={() => router.push('/client/to-do/late')}
       className="min-h-11 flex-row items-center gap-0.5 active:opacity-60"
     >
-      <Text variant="label" color="action">
+      <Text capped variant="label" color="action">
         {formatCount(late)} running late
       </Text>
       <Icon name="chevron-forward" size={14} />

@@ -15,6 +15,8 @@ interface Props {
   children?: ReactNode;
 }
 
+const LONG_TITLE = 21;
+
 /** The answer that a screen opens with, large, on the deep gradient. One to a screen. */
 export function Headline({ above, title, below, silent, children }: Props) {
   const colors = useColors();
@@ -30,7 +32,7 @@ export function Headline({ above, title, below, silent, children }: Props) {
         <Text variant="strong" color="on-deep">
           {above}
         </Text>
-        <Text variant="display" color="on-deep" capped>
+        <Text variant={title.length > LONG_TITLE ? 'lead' : 'display'} color="on-deep" capped>
           {title}
         </Text>
         {below ? <Text color="on-deep">{below}</Text> : null}

@@ -2,6 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 const VARIANTS = {
   display: 'font-heavy text-[28px] leading-[36px]',
+  lead: 'font-heavy text-[22px] leading-[30px]',
   title: 'font-heavy text-[18px] leading-[24px]',
   heading: 'font-heavy text-[15px] leading-[21px]',
   strong: 'font-strong text-[14px] leading-[20px]',

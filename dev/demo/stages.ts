@@ -77,7 +77,7 @@ export function stages(client: Profile): Story[] {
       ],
     },
     {
-      ...patient(240186, 'Anjali Das', 38, 'F', 5.2),
+      ...patient(240186, 'Nandini Bose', 41, 'F', 5.2),
       testCodes: ['A1C', 'VITD'],
       steps: [{ do: 'receive', after: 32 }],
     },

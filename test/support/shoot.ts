@@ -6,10 +6,10 @@ const OTHER_SIZES = { small: { width: 320, height: 568 }, tablet: { width: 820, 
 /** A browser has no text size setting, so this doubles every text, up to any limit that it has. */
 const LARGE_TEXT = [
   ':root { --text: 2 }',
-  ...[12, 14, 15, 18, 28].map(
+  ...[12, 14, 15, 18, 22, 28].map(
     size => `.text-\\[${size}px\\] { font-size: calc(${size}px * var(--text)) !important }`
   ),
-  ...[17, 20, 21, 24, 36].map(
+  ...[17, 20, 21, 24, 30, 36].map(
     line => `.leading-\\[${line}px\\] { line-height: calc(${line}px * var(--text)) !important }`
   ),
   ...[1.1, 1.2, 1.4].map(limit => `[data-testid="grows-to-${limit}"] { --text: ${limit} }`),

@@ -78,6 +78,7 @@ test.each([
   ['1 of 3 ready · next on Monday', 'Next by Monday, 8 am', 'Received', [receive, publish(0), hand(0)]],
   ['Preliminary out · next by 12 pm', 'Next by 12 pm', 'Received', [receive, preliminary(1)]],
   ['Clotted · 1 of 3 ready', 'Waiting for an answer', 'On hold', [receive, publish(0), hold]],
+  ['Still on hold: clotted · 1 of 3 ready', 'Answered, awaiting release', 'Answered', [receive, publish(0), hold, set({ holdAnswered: true })]],
   ['To send', 'Ready to send', 'Report ready', [receive, publish(0), publish(1, 2)]],
   ['2 tests to send', 'Ready to send', 'Report ready', [receive, publish(0), hand(0), publish(1, 2)]],
   ['Sent', 'Report sent', 'Report ready', [receive, publish(0), hand(0), publish(1, 2), hand(1)]],
@@ -165,6 +166,15 @@ test('a hold keeps the work that was done, and estimates no time that has passed
   expect(said(held(2), 5).answer.below).toBe('Report by 5 pm if it is released now.');
   expect(said(held(7), 8).answer.below).toBe('');
   expect(said(newSample(), 2).lines[1]).toBe('By 2 pm if it arrives now');
+});
+
+test("an estimate waits for the test's next run", () => {
+  const sample = newSample({}, [4]);
+  const onMondays = { ...sample, tests: [{ ...sample.tests[0], runDays: [1], cutOff: 11 * 60 }] };
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  expect(
+    describeSample(onMondays, MORNING, { ...DEFAULT_LAB_SETTINGS, timeZone }).answer.below
+  ).toBe('Report by Monday, 3 pm if it arrives now.');
 });
 
 test('after any history, the words agree with the lists that the sample is in', () => {
