@@ -12,10 +12,11 @@ service cloud.firestore {
     function hasStaffRole() { return role() in ['agent', 'admin']; }
     function accountId() { return request.auth.token.get('clientAccountId', null); }
 
-    // A token outlives a disabling by up to an hour, so its claims are checked against the records.
+    // A token outlives a lock-out by up to an hour, so its claims are checked against the records.
     function inGoodStanding(profile) {
       return profile.disabled == false
         && profile.get('lockedBy', null) == null
+        && request.auth.token.auth_time >= profile.get('minAuthTime', 0)
         && profile.role == role()
         && (!('email' in request.auth.token)
           || request.auth.token.email.lower() == profile.email.lower())
@@ -85,19 +86,15 @@ service cloud.firestore {
       // Always one's own: this is where a locked-out app learns why.
       allow get: if request.auth != null && request.auth.uid == id;
       allow read: if isStaff();
+      // A new name goes through a function, which logs it.
       allow update: if writesAs(id)
-        && changesOnly(['displayName', 'notifyPrefs', 'pushToken'])
-        && isText(request.resource.data.displayName, 80)
+        && changesOnly(['notifyPrefs', 'pushToken'])
         && isTextOrNull(request.resource.data.pushToken, 4096)
         && validPrefs(request.resource.data.notifyPrefs);
     }
 
     match /names/{id} {
       allow read: if isStaff() || (signedIn() && resource.data.team in ['staff', accountId()]);
-      allow update: if writesAs(id)
-        && changesOnly(['displayName'])
-        && request.resource.data.displayName
-          == getAfter(/databases/$(database)/documents/users/$(id)).data.displayName;
     }
 
     match /samples/{id} {

@@ -15,6 +15,7 @@ import { functionMediaStore } from './function-media-store';
 import { phoneNetwork } from './phone-network';
 import { createPhoneTray } from './phone-tray';
 import { askServerTime } from './server-time';
+import { sendSignInReport } from './sign-in-report';
 
 export const phonePorts = ({ lab, firebase, mediaUrl, updateUrls }: Settings): Ports => ({
   lab,
@@ -31,6 +32,7 @@ export const phonePorts = ({ lab, firebase, mediaUrl, updateUrls }: Settings): P
     sha256: bytes => digest(CryptoDigestAlgorithm.SHA256, bytes),
   }),
   serverTime: askServerTime,
+  reportSignIn: sendSignInReport,
   push: firestorePush,
   callAudio: phoneCallAudio,
   ring: ringPhone,

@@ -1,6 +1,7 @@
 import { firestorePush } from '@/adapters/firestore-push';
 import { functionMediaStore } from '@/adapters/function-media-store';
 import { askServerTime } from '@/adapters/server-time';
+import { sendSignInReport } from '@/adapters/sign-in-report';
 import type { Settings } from '@/config/settings';
 
 /** The ports that a browser and Node can both build from standard web APIs. */
@@ -13,5 +14,6 @@ export const webPorts = ({ lab, mediaUrl }: Settings) => ({
     sha256: bytes => crypto.subtle.digest('SHA-256', bytes),
   }),
   serverTime: askServerTime,
+  reportSignIn: sendSignInReport,
   push: firestorePush,
 });

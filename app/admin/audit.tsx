@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { FilterTabs } from '@/components/lists/FilterTabs';
 import { GroupedList } from '@/components/lists/GroupedList';
 import { AuditRow } from '@/components/people/AuditRow';
+import { AuditSheet } from '@/components/people/AuditSheet';
 import { Screen } from '@/components/ui/Screen';
 import type { Option } from '@/components/ui/Segmented';
 import { useAuditLog } from '@/hooks/people/useAuditLog';
@@ -23,6 +24,7 @@ const SUBJECTS: Option<Subject>[] = [
 
 export default function AuditLog() {
   const [subject, setSubject] = useState<Subject>(null);
+  const [opened, setOpened] = useState<AuditEntry | null>(null);
   const list = useAuditLog(subject);
   return (
     <Screen
@@ -34,7 +36,7 @@ export default function AuditLog() {
       <GroupedList
         key={subject}
         list={list}
-        renderRow={entry => <AuditRow entry={entry} />}
+        renderRow={entry => <AuditRow entry={entry} onPress={() => setOpened(entry)} />}
         tabIndex={0}
         empty={{
           icon: 'time-outline',
@@ -42,6 +44,7 @@ export default function AuditLog() {
           message: 'Each change appears here, with who made it and when.',
         }}
       />
+      {opened && <AuditSheet entry={opened} onClose={() => setOpened(null)} />}
     </Screen>
   );
 }

@@ -4,16 +4,13 @@ import { SwitchRow } from '@/components/form/SwitchRow';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { usePushPermission } from '@/hooks/notifications/useBanners';
-import { useSetNotifyPref } from '@/hooks/people/useOwnProfile';
+import { useNotifySwitches } from '@/hooks/people/useOwnProfile';
 import { useProfile } from '@/hooks/people/usePeople';
-import { useOffline } from '@/hooks/useOffline';
-import { NOTIFY_PREFS } from '@/lib/people/profile';
 
 export function NotificationSettings() {
-  const { role, notifyPrefs } = useProfile();
+  const { role } = useProfile();
   const permission = usePushPermission();
-  const setPref = useSetNotifyPref();
-  const offline = useOffline();
+  const switches = useNotifySwitches();
   return (
     <Card title="Notifications">
       <Rows>
@@ -29,16 +26,7 @@ export function NotificationSettings() {
             onPress={openSettings}
           />
         )}
-        {role === 'client' &&
-          NOTIFY_PREFS.map(({ pref, label }) => (
-            <SwitchRow
-              key={pref}
-              label={label}
-              on={notifyPrefs[pref]}
-              disabled={offline}
-              onChange={on => setPref(pref, on)}
-            />
-          ))}
+        {role === 'client' && switches.map(it => <SwitchRow key={it.label} {...it} />)}
       </Rows>
     </Card>
   );

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { useSetAccountActive } from '@/hooks/people/useAccountActions';
+import { useNamesakes } from '@/hooks/people/usePeople';
 import { useNow } from '@/hooks/useNow';
 import { useOffline } from '@/hooks/useOffline';
 import { useOpenLink } from '@/hooks/useOpenLink';
@@ -16,7 +17,7 @@ import { dialLink, formatPhone } from '@/lib/phone';
 import { formatDate } from '@/lib/time';
 
 import { AccountSheet } from './AccountSheet';
-import { DisableCard } from './DisableCard';
+import { DisableRow } from './DisableRow';
 import { ACCOUNT_ICONS } from './icons';
 import { AddUserButton, Team } from './Team';
 
@@ -26,6 +27,7 @@ export function AccountDetail({ account }: { account: Account }) {
   const setActive = useSetAccountActive(account);
   const offline = useOffline();
   const openLink = useOpenLink();
+  const [namesake] = useNamesakes(account);
   return (
     <Screen
       title={name}
@@ -53,6 +55,11 @@ export function AccountDetail({ account }: { account: Account }) {
     >
       {!active && (
         <Callout tone="warning" title="This account is disabled. None of its users can sign in." />
+      )}
+      {namesake && (
+        <Callout tone="warning" title={`Another account is named “${namesake.name}”`}>
+          Add the branch or town to one of them, so that no sample goes to the wrong one.
+        </Callout>
       )}
       <Card>
         <Rows>
@@ -106,12 +113,14 @@ export function AccountDetail({ account }: { account: Account }) {
       </Card>
       <Team accountId={id} />
       {active && (
-        <DisableCard
-          title="Disable account"
-          detail="Signs out all its users"
-          busy={setActive.busy && !setActive.input}
-          onPress={() => setActive.run(false)}
-        />
+        <Card className="py-2">
+          <DisableRow
+            title="Disable account"
+            detail="Signs out all its users"
+            busy={setActive.busy && !setActive.input}
+            onPress={() => setActive.run(false)}
+          />
+        </Card>
       )}
       {editing && <AccountSheet account={account} onClose={() => setEditing(false)} />}
     </Screen>

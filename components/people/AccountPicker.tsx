@@ -19,7 +19,7 @@ export function AccountPicker({ except, onPick, ...sheet }: Props) {
           typed={typed}
           except={except}
           renderRow={it => (
-            <AccountRow account={it} disabled={!it.active} onPress={() => onPick(it)} />
+            <AccountRow dense account={it} disabled={!it.active} onPress={() => onPick(it)} />
           )}
           whenNone={{ message: 'Issue one on the Accounts tab first.' }}
         />

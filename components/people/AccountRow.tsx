@@ -1,22 +1,27 @@
+import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { ACCOUNT_TYPE_LABELS, type Account } from '@/lib/people/account';
+import { formatPhone } from '@/lib/phone';
 import { dotted } from '@/lib/text';
 
 import { ACCOUNT_ICONS } from './icons';
 
 interface Props {
   account: Account;
+  /** For a list of accounts, where the name comes first and the phone number tells them apart. */
+  dense?: boolean;
   onPress?(): void;
   disabled?: boolean;
 }
 
-export function AccountRow({ account: { name, type, active }, ...press }: Props) {
+export function AccountRow({ account: { name, type, phone, active }, dense, ...press }: Props) {
   return (
     <ListRow
-      icon={active ? ACCOUNT_ICONS[type] : 'ban-outline'}
+      icon={dense ? undefined : ACCOUNT_ICONS[type]}
       tone={active ? 'info' : 'neutral'}
       title={name}
-      detail={dotted(!active && 'Disabled', ACCOUNT_TYPE_LABELS[type])}
+      detail={dotted(ACCOUNT_TYPE_LABELS[type], dense && phone && formatPhone(phone))}
+      chip={!active && <Chip icon="ban-outline" label="Disabled" />}
       {...press}
     />
   );

@@ -1,9 +1,8 @@
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import type { IconName } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useAccount, useName } from '@/hooks/people/usePeople';
+import { useAuditParties } from '@/hooks/people/useAuditLog';
 import { useNow } from '@/hooks/useNow';
 import type { AuditEntry } from '@/lib/people/audit-entry';
 import { dotted } from '@/lib/text';
@@ -19,26 +18,27 @@ const ICONS: Record<AuditEntry['subject'], IconName> = {
   deletion: 'trash-outline',
 };
 
-export function AuditRow({ entry }: { entry: AuditEntry }) {
-  const { subject, targetId, actorId, summary, updatedAt } = entry;
-  const account = useAccount(subject === 'account' ? targetId : null).row;
-  const user = useName(subject === 'user' || subject === 'deletion' ? targetId : null);
-  const actor = useName(actorId);
-  const target = account?.name ?? user;
+export function AuditRow({ entry, onPress }: { entry: AuditEntry; onPress(): void }) {
+  const { actor, user, account } = useAuditParties(entry);
+  const target = account?.name ?? user?.name;
+  const when = formatMoment(entry.updatedAt, useNow());
   return (
-    <View className="flex-row gap-3 py-2">
-      <IconTile icon={ICONS[subject]} />
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="min-h-11 flex-row items-center gap-3 py-2 active:opacity-60"
+    >
+      <Icon name={ICONS[entry.subject]} color="muted" />
       <View className="flex-1">
-        <Text variant="strong">{summary}</Text>
+        <Text variant="strong">{entry.summary}</Text>
         {target ? (
           <Text variant="caption" color="ink">
             {target}
           </Text>
         ) : null}
-        <Text variant="caption">
-          {dotted(actor && `By ${actor}`, formatMoment(updatedAt, useNow()))}
-        </Text>
+        <Text variant="caption">{dotted(actor && `By ${actor.name}`, actor?.role, when)}</Text>
       </View>
-    </View>
+      <Icon name="chevron-forward" color="muted" size={18} />
+    </Pressable>
   );
 }

@@ -2,7 +2,9 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { ListRow, Rows } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { useSession } from '@/contexts/AppContext';
 import { useAccount } from '@/hooks/people/usePeople';
@@ -12,7 +14,7 @@ import { ROLE_LABELS, type Profile } from '@/lib/people/profile';
 import { whyLockedOut } from '@/lib/people/standing';
 import { canManage } from '@/lib/roles';
 
-import { DisableCard } from './DisableCard';
+import { DisableRow } from './DisableRow';
 import { openAccount } from './links';
 import { PersonCard } from './PersonCard';
 import { UserSheet } from './UserSheet';
@@ -20,7 +22,7 @@ import { UserSheet } from './UserSheet';
 export function UserDetail({ user }: { user: Profile }) {
   const { id, role, clientAccountId, disabled, lockedBy } = user;
   const [editing, setEditing] = useState(false);
-  const { sendLink, setDisabled } = useUserActions(user);
+  const { sendLink, signOut, setDisabled } = useUserActions(user);
   const offline = useOffline();
   const viewer = useSession().user;
   const isSelf = viewer.id === id;
@@ -45,7 +47,7 @@ export function UserDetail({ user }: { user: Profile }) {
           <Button
             label="Send password email"
             icon="key-outline"
-            variant="secondary"
+            variant={user.needsPasswordEmail ? 'primary' : 'secondary'}
             disabled={offline}
             busy={sendLink.busy}
             onPress={sendLink.run}
@@ -64,6 +66,11 @@ export function UserDetail({ user }: { user: Profile }) {
       }
     >
       {lockOut && <Callout tone="warning" title={lockOut} />}
+      {manages && !lockOut && user.needsPasswordEmail && (
+        <Callout tone="warning" title="Their password email may not have gone out">
+          They cannot sign in without its link. Send it again.
+        </Callout>
+      )}
       {isSelf && (
         <Callout tone="info" title="This is you. Only another admin can change your access." />
       )}
@@ -73,12 +80,25 @@ export function UserDetail({ user }: { user: Profile }) {
         onOpenAccount={openAccount}
       />
       {changeable && !disabled && (
-        <DisableCard
-          title="Disable user"
-          detail="Signs them out, and deletes nothing"
-          busy={setDisabled.busy}
-          onPress={() => setDisabled.run(true)}
-        />
+        <Card>
+          <Rows>
+            {!lockOut && (
+              <ListRow
+                icon="phone-portrait-outline"
+                title="Sign out their phones"
+                detail={signOut.busy ? 'Signing out…' : 'If one is lost or was shared'}
+                disabled={offline || signOut.busy}
+                onPress={signOut.run}
+              />
+            )}
+            <DisableRow
+              title="Disable user"
+              detail="Signs them out, and deletes nothing"
+              busy={setDisabled.busy}
+              onPress={() => setDisabled.run(true)}
+            />
+          </Rows>
+        </Card>
       )}
       {editing && (
         <UserSheet accountId={clientAccountId} user={user} onClose={() => setEditing(false)} />

@@ -6,6 +6,7 @@ import { useAccount } from '@/hooks/people/usePeople';
 import { useUserForm } from '@/hooks/people/useUserActions';
 import { ROLE_LABELS, type Profile } from '@/lib/people/profile';
 import { isStaff, ROLES } from '@/lib/roles';
+import { LINK_LIFE } from '@/lib/session/credentials';
 
 const STAFF_ROLES = ROLES.filter(role => isStaff({ role })).map(value => ({
   value,
@@ -41,8 +42,8 @@ export function UserSheet({ accountId, user, onClose }: Props) {
         label="Email"
         hint={
           user
-            ? 'A new address is sent a link to set a new password.'
-            : 'They are sent a link to set their own password.'
+            ? 'A new address signs them out, and is sent a link to set a new password.'
+            : `They are sent a link to set their own password. It lasts ${LINK_LIFE}, and Forgot password, at Sign in, sends another.`
         }
         inputMode="email"
         autoCapitalize="none"

@@ -16,6 +16,8 @@ import { useOwnAccount, useProfile } from '@/hooks/people/usePeople';
 import { useLabContact } from '@/hooks/useLabContact';
 import { useOffline } from '@/hooks/useOffline';
 
+import { SignOutOthers } from './SignOutOthers';
+
 export function OwnProfile() {
   const lab = useLabContact();
   const { request } = useOwnRequest();
@@ -34,6 +36,7 @@ export function OwnProfile() {
             disabled={useOffline() || changePassword.busy}
             onPress={changePassword.run}
           />
+          <SignOutOthers />
           <ListRow
             icon="shield-outline"
             title="Your data"

@@ -7,11 +7,12 @@ import { PASSWORD } from '@/dev/logins';
 import { app, db } from '@/functions/core/firestore';
 import { newProfile, writeAccount, writeProfile } from '@/functions/people/write';
 import type { Account } from '@/lib/people/account';
+import { sortNameOf } from '@/lib/people/name-keys';
 import type { Profile } from '@/lib/people/profile';
 import type { Role } from '@/lib/roles';
 
 export async function addAccount(fields: Partial<Account> = {}): Promise<Account> {
-  const account: Account = {
+  const account: Omit<Account, 'sortName'> = {
     id: randomUUID(),
     name: 'Lakeview Collection Centre',
     type: 'collection_centre',
@@ -25,7 +26,7 @@ export async function addAccount(fields: Partial<Account> = {}): Promise<Account
   const batch = db.batch();
   writeAccount(batch, account);
   await batch.commit();
-  return account;
+  return { ...account, sortName: sortNameOf(account.name) };
 }
 
 /** A user who can sign in with the test password. */

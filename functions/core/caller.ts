@@ -1,5 +1,6 @@
 import { AppError } from '@/lib/errors';
 import { tokenMatches, userRecordSchema, type Claimed, type Profile } from '@/lib/people/profile';
+import { isRevoked } from '@/lib/people/revocation';
 import { isStaff, ROLES } from '@/lib/roles';
 import { readStored } from '@/lib/stored';
 
@@ -7,10 +8,16 @@ import { actorOf, reaches } from './actor';
 import { db } from './firestore';
 import { accounts, users } from './records';
 
-export type Claims = Claimed & { id: string };
+interface SignedIn {
+  /** The token's `auth_time`. Without one, a sign-in counts as older than any revocation. */
+  authTime?: number;
+}
 
-/** A token outlives a disabling by up to an hour, so its claims are checked against the records. */
-export async function checkCaller(claims: Claims): Promise<Profile> {
+export type Claims = Claimed & SignedIn & { id: string };
+export type Caller = Profile & SignedIn;
+
+/** A token outlives a lock-out by up to an hour, so its claims are checked against the records. */
+export async function checkCaller(claims: Claims): Promise<Caller> {
   const refs = [users.doc(claims.id)];
   if (typeof claims.clientAccountId === 'string') {
     refs.push(accounts.doc(claims.clientAccountId));
@@ -20,7 +27,8 @@ export async function checkCaller(claims: Claims): Promise<Profile> {
   const profile = readStored(userRecordSchema, user);
   const accountOpen = isStaff(profile) || account?.get('active') === true;
   if (!accountOpen || !tokenMatches(profile, claims)) throw new AppError('locked');
-  return profile;
+  if (isRevoked(profile, claims.authTime)) throw new AppError('signed_out');
+  return { ...profile, authTime: claims.authTime };
 }
 
 /** Staff work with every account, and a client with its own. */

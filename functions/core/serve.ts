@@ -8,11 +8,10 @@ import { z } from 'zod';
 
 import { parseInput, toRefusal, type Action, type InputOf, type ResultOf } from '@/lib/contract';
 import { AppError, type ErrorKind } from '@/lib/errors';
-import type { Profile } from '@/lib/people/profile';
 import { can, type Role } from '@/lib/roles';
 
 import { actorOf } from './actor';
-import { checkCaller } from './caller';
+import { checkCaller, type Caller } from './caller';
 import { toSafeError } from './failures';
 import { checkFormat } from './format';
 import { Operation } from './operation';
@@ -21,7 +20,7 @@ import { region } from './settings';
 /** An action that only a user can ask for. Like an operation, it starts once they are checked. */
 export type Handler<A extends Action> = (
   input: z.output<A['input']>,
-  caller: Profile
+  caller: Caller
 ) => Promise<ResultOf<A>>;
 
 type Served<A extends Action> = Handler<A> | Operation<A>;
@@ -55,7 +54,7 @@ export function serve<Calls extends Record<string, Action>>(
     action: z.enum(Object.keys(calls), 'Update Vialine to do this.'),
     input: z.unknown(),
   });
-  async function dispatch(data: unknown, role: Role, caller: Promise<Profile>) {
+  async function dispatch(data: unknown, role: Role, caller: Promise<Caller>) {
     const request = parseInput(envelope, data);
     const name: keyof Calls = request.action;
     const action = calls[name] as Calls[keyof Calls];
@@ -70,10 +69,10 @@ export function serve<Calls extends Record<string, Action>>(
   return onCall({ region, ...options }, async ({ auth, data }) => {
     try {
       if (!auth) throw new AppError('signed_out');
-      const { role, clientAccountId, email } = auth.token;
+      const { role, clientAccountId, email, auth_time: authTime } = auth.token;
       const caller = checkFormat(
         data?.format,
-        checkCaller({ id: auth.uid, role, clientAccountId, email })
+        checkCaller({ id: auth.uid, role, clientAccountId, email, authTime })
       );
       const [check, answer] = await Promise.allSettled([caller, dispatch(data, role, caller)]);
       // A caller who fails the check learns nothing else.

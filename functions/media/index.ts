@@ -38,6 +38,7 @@ export const media = onRequest(
     try {
       const grant = readTicket(request.query.ticket, request.method);
       if (grant.method === 'PUT') {
+        await checkCaller(grant.user);
         await receivePart(grant, Number(request.query.part), request.rawBody ?? Buffer.of());
         response.status(204).end();
         return;

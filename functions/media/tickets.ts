@@ -22,8 +22,12 @@ function sign(payload: string): string {
 }
 
 export function issueTicket({ user, ...allowed }: Grant, now = Date.now()): string {
-  const { id, role, clientAccountId } = user;
-  const grant = { ...allowed, user: { id, role, clientAccountId }, expiresAt: now + TICKET_LIFE };
+  const { id, role, clientAccountId, authTime } = user;
+  const grant = {
+    ...allowed,
+    user: { id, role, clientAccountId, authTime },
+    expiresAt: now + TICKET_LIFE,
+  };
   const payload = Buffer.from(JSON.stringify(grant)).toString('base64url');
   return `ticket=${payload}.${sign(payload)}`;
 }

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { audit } from '@/functions/core/audit';
@@ -8,13 +9,19 @@ import { relistThread } from '@/functions/core/threads';
 import { AppError } from '@/lib/errors';
 import { ACCOUNT_TYPE_LABELS } from '@/lib/people/account';
 import type { peopleCalls } from '@/lib/people/contract';
-import type { Profile } from '@/lib/people/profile';
+import { sortNameOf } from '@/lib/people/name-keys';
+import { userRecordSchema, type Profile } from '@/lib/people/profile';
+import { withSignInsEnded } from '@/lib/people/revocation';
 import { can } from '@/lib/roles';
+import { readKnown } from '@/lib/stored';
 
 import { readAccount } from './records';
+import { revokeEndedTokens } from './sign-ins';
 import { writeAccount } from './write';
 
 type Calls = typeof peopleCalls;
+
+const REVOKED_AT_ONCE = 20;
 
 /** Runs a change, which returns its acts for the audit log. */
 const changeAccount = (
@@ -36,16 +43,19 @@ function allowedCap(caller: Profile, current: number, asked?: number | null): nu
 }
 
 /** With two accounts of one name, a sample would sooner or later be registered to the wrong one. */
-async function checkNameFree(tx: Transaction, name: string) {
-  if ((await tx.get(accounts.where('name', '==', name).limit(1))).empty) return;
-  throw new AppError('conflict', 'Another account has this name. Add the branch or town.', 'name');
+async function checkNameFree(tx: Transaction, accountId: string, name: string) {
+  const { docs } = await tx.get(accounts.where('sortName', '==', sortNameOf(name)).limit(2));
+  const other = docs.find(it => it.id !== accountId);
+  if (!other) return;
+  const message = `Another account is named “${other.get('name')}”. Add the branch or town.`;
+  throw new AppError('conflict', message, 'name');
 }
 
 export const issueAccount: Handler<Calls['issueAccount']> = ({ accountId: id, ...given }, caller) =>
   changeAccount(id, caller, async tx => {
     const maxDiscountPct = allowedCap(caller, 0, given.maxDiscountPct);
     if ((await tx.get(accounts.doc(id))).exists) return [];
-    await checkNameFree(tx, given.name);
+    await checkNameFree(tx, id, given.name);
     const now = Date.now();
     writeAccount(tx, {
       ...given,
@@ -64,7 +74,7 @@ export const editAccount: Handler<Calls['editAccount']> = ({ accountId, ...given
     const account = await readAccount(tx, accountId);
     const { name = account.name, type = account.type, phone = account.phone } = given;
     const maxDiscountPct = allowedCap(caller, account.maxDiscountPct, given.maxDiscountPct);
-    if (name !== account.name) await checkNameFree(tx, name);
+    if (name !== account.name) await checkNameFree(tx, accountId, name);
     writeAccount(tx, { ...account, name, type, phone, maxDiscountPct });
     return [
       name !== account.name && 'Renamed an account',
@@ -76,17 +86,28 @@ export const editAccount: Handler<Calls['editAccount']> = ({ accountId, ...given
     ];
   });
 
-export const setAccountActive: Handler<Calls['setAccountActive']> = (
+export const setAccountActive: Handler<Calls['setAccountActive']> = async (
   { accountId, active },
   caller
-) =>
-  changeAccount(accountId, caller, async tx => {
+) => {
+  const team = users.where('clientAccountId', '==', accountId);
+  await changeAccount(accountId, caller, async tx => {
     const account = await readAccount(tx, accountId);
     if (account.active === active) return [];
-    const members = await tx.get(users.where('clientAccountId', '==', accountId));
+    const members = readKnown(userRecordSchema, (await tx.get(team)).docs);
     writeAccount(tx, { ...account, active });
-    for (const member of members.docs.filter(it => it.get('lockedBy') !== 'deletion')) {
-      tx.update(member.ref, { lockedBy: active ? null : 'account', updatedAt: serverTime() });
+    for (const member of members.filter(it => it.lockedBy !== 'deletion')) {
+      tx.update(users.doc(member.id), {
+        lockedBy: active ? null : 'account',
+        // Enabling ends them too, so that no sign-in that was made meanwhile comes to life.
+        minAuthTime: withSignInsEnded(member, Date.now()).minAuthTime,
+        updatedAt: serverTime(),
+      });
     }
     return [active ? 'Enabled an account' : 'Disabled an account'];
-  }).then(() => relistThread(accountId));
+  });
+  await relistThread(accountId);
+  const members = readKnown(userRecordSchema, (await team.get()).docs);
+  for (const some of chunk(members, REVOKED_AT_ONCE))
+    await Promise.all(some.map(revokeEndedTokens));
+};

@@ -2,7 +2,15 @@ import { serve } from '@/functions/core/serve';
 import { peopleCalls } from '@/lib/people/contract';
 
 import { editAccount, issueAccount, setAccountActive } from './accounts';
-import { editUser, issueUser, preparePasswordEmail, setUserDisabled } from './users';
+import { renameSelf, reportSignIn, signOutOtherPhones } from './own-profile';
+import {
+  editUser,
+  issueUser,
+  notePasswordEmail,
+  preparePasswordEmail,
+  setUserDisabled,
+  signOutUser,
+} from './users';
 
 export const people = serve(
   peopleCalls,
@@ -13,7 +21,12 @@ export const people = serve(
     issueUser,
     editUser,
     setUserDisabled,
+    signOutUser,
     preparePasswordEmail,
+    notePasswordEmail,
+    renameSelf,
+    reportSignIn,
+    signOutOtherPhones,
   },
   { memory: '512MiB' }
 );

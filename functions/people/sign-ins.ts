@@ -6,6 +6,7 @@ import { app } from '@/functions/core/firestore';
 import { users } from '@/functions/core/records';
 import { AppError } from '@/lib/errors';
 import { userRecordSchema, type Profile } from '@/lib/people/profile';
+import { toAuthTime } from '@/lib/people/revocation';
 import { readStored } from '@/lib/stored';
 
 const auth = getAuth(app);
@@ -14,6 +15,26 @@ export const emailTaken = () =>
   new AppError('conflict', 'Another user already has this email address.', 'email');
 
 export const findSignIn = async (by: UserIdentifier) => (await auth.getUsers([by])).users[0];
+
+/** The second in which Auth last revoked a user's tokens, as it does for a new password, or 0. */
+export async function lastRevocation(uid: string): Promise<number> {
+  const signIn = await findSignIn({ uid });
+  if (!signIn?.tokensValidAfterTime) return 0;
+  const validFrom = Date.parse(signIn.tokensValidAfterTime);
+  return validFrom > Date.parse(signIn.metadata.creationTime) ? toAuthTime(validFrom) : 0;
+}
+
+function unlessGone(error: { code?: string }) {
+  if (error.code !== 'auth/user-not-found') throw error;
+}
+
+export const revokeTokens = (uid: string) => auth.revokeRefreshTokens(uid).catch(unlessGone);
+
+/** Revokes the tokens of the sign-ins that a profile has ended, unless Auth has done so since. */
+export async function revokeEndedTokens({ id, minAuthTime }: Profile) {
+  const endedIn = minAuthTime - 1;
+  if (endedIn > 0 && (await lastRevocation(id)) < endedIn) await revokeTokens(id);
+}
 
 /** Nobody ever learns it. Its ending satisfies any password policy that a project can set. */
 const unknownPassword = () => `${randomBytes(18).toString('base64')}aA1!`;
@@ -38,12 +59,10 @@ async function writeSignIn(profile: Profile) {
     await (known ? auth.updateUser(uid, fresh) : auth.createUser({ uid, ...fresh }));
   }
   await auth.setCustomUserClaims(uid, { role, clientAccountId });
+  await revokeEndedTokens(profile);
 }
 
-export const removeSignIn = (uid: string) =>
-  auth.deleteUser(uid).catch((error: { code?: string }) => {
-    if (error.code !== 'auth/user-not-found') throw error;
-  });
+export const removeSignIn = (uid: string) => auth.deleteUser(uid).catch(unlessGone);
 
 /**
  * Makes Firebase Auth agree with a profile, which is the one truth about a user. Auth cannot join

@@ -9,6 +9,7 @@ import { freeThreadsOf } from '@/functions/core/threads';
 import { AppError } from '@/lib/errors';
 import type { peopleCalls } from '@/lib/people/contract';
 import { isLockedOut, ROLE_LABELS, type Profile } from '@/lib/people/profile';
+import { withSignInsEnded } from '@/lib/people/revocation';
 import { canManage, type Role } from '@/lib/roles';
 
 import { checkEmailFree, createUser } from './create-user';
@@ -46,18 +47,20 @@ export const issueUser: Handler<Calls['issueUser']> = async ({ requestId, ...fie
   checkManages(caller, fields.role);
   // A retry gets the same id, and yet no caller can choose one.
   const userId = hash('sha256', `${caller.id}/${requestId}`).slice(0, 32);
-  await createUser(newProfile({ id: userId, ...fields }), caller.id);
+  const profile = newProfile({ id: userId, ...fields });
+  await createUser({ ...profile, needsPasswordEmail: true }, caller.id);
   return { userId };
 };
 
 export const editUser: Handler<Calls['editUser']> = async ({ userId, ...edits }, caller) => {
   await changeUser(userId, caller, async (tx, user) => {
-    const edited = { ...user, ...edits };
+    let edited = { ...user, ...edits };
     const acts: string[] = [];
     if (edited.displayName !== user.displayName) acts.push('Changed a user’s name');
     if (edited.email !== user.email) {
       await checkAnAdminRemains(tx, user, caller);
       await checkEmailFree(tx, edited.email);
+      edited = { ...withSignInsEnded(edited, Date.now()), needsPasswordEmail: true };
       acts.push('Changed a user’s email');
     }
     if (edited.role !== user.role) {
@@ -65,6 +68,7 @@ export const editUser: Handler<Calls['editUser']> = async ({ userId, ...edits },
         throw new AppError('forbidden', 'A client user cannot become staff, nor staff a client.');
       }
       await checkAnAdminRemains(tx, user, caller);
+      edited.formerRoles = [...user.formerRoles, { role: user.role, untilAt: Date.now() }];
       acts.push(`Changed a role to ${ROLE_LABELS[edited.role].toLowerCase()}`);
     }
     writeProfile(tx, edited);
@@ -79,10 +83,18 @@ export const setUserDisabled: Handler<Calls['setUserDisabled']> = async (
   await changeUser(userId, caller, async (tx, user) => {
     if (user.disabled === disabled) return [];
     if (disabled) await checkAnAdminRemains(tx, user, caller);
-    writeProfile(tx, { ...user, disabled });
+    // Enabling ends them too, so that no sign-in that slipped in meanwhile comes to life.
+    writeProfile(tx, { ...withSignInsEnded(user, Date.now()), disabled });
     return [disabled ? 'Disabled a user' : 'Enabled a user'];
   });
   if (disabled) await freeThreadsOf(userId);
+};
+
+export const signOutUser: Handler<Calls['signOutUser']> = async ({ userId }, caller) => {
+  await changeUser(userId, caller, async (tx, user) => {
+    writeProfile(tx, withSignInsEnded(user, Date.now()));
+    return ['Signed out a user’s phones'];
+  });
 };
 
 export const preparePasswordEmail: Handler<Calls['preparePasswordEmail']> = async (
@@ -96,3 +108,12 @@ export const preparePasswordEmail: Handler<Calls['preparePasswordEmail']> = asyn
   });
   return { email };
 };
+
+export const notePasswordEmail: Handler<Calls['notePasswordEmail']> = ({ userId, email }, caller) =>
+  db.runTransaction(async tx => {
+    const user = await readUser(tx, userId);
+    checkManages(caller, user.role);
+    if (user.needsPasswordEmail && user.email === email) {
+      writeProfile(tx, { ...user, needsPasswordEmail: false });
+    }
+  });

@@ -14,8 +14,6 @@ import { formatPhone } from '@/lib/phone';
 import { can } from '@/lib/roles';
 import { editAccount, issueAccount, setAccountActive } from '@/services/people/accounts';
 
-import { useRefreshUsers } from './useUsers';
-
 /** Edits an account or, with none, issues one and opens it. */
 export function useAccountForm(live: Account | undefined, onSaved: () => void) {
   const [account] = useState(live);
@@ -49,18 +47,16 @@ export function useAccountForm(live: Account | undefined, onSaved: () => void) {
 export function useSetAccountActive({ id: accountId, name }: Account) {
   const session = useSession();
   const { toast, confirm } = useFeedback();
-  const refresh = useRefreshUsers();
   const question = {
     title: `Disable ${name}?`,
     message:
-      'All its users are signed out at once. Nothing is deleted, and you can enable it again.',
+      'All its users are signed out at once, on every phone. Nothing is deleted, and you can enable it again.',
     verb: 'Disable',
     danger: true,
   };
   return useAction(async (active: boolean) => {
     if (!active && !(await confirm(question))) return;
     await setAccountActive(session, accountId, active);
-    await refresh();
     toast({ title: active ? 'Account enabled' : 'Account disabled' });
   });
 }

@@ -4,9 +4,15 @@ import { useSession } from '@/contexts/AppContext';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useLiveList, useLiveRow } from '@/hooks/useLive';
 import { useSignal } from '@/hooks/useSignal';
+import type { Account } from '@/lib/people/account';
 import { FORMER_USER, STAFF_TEAM } from '@/lib/people/profile';
 import { isStaff } from '@/lib/roles';
-import { accountsByName, accountsOf, ownAccountOf } from '@/services/people/accounts';
+import {
+  accountsByName,
+  accountsNamed,
+  accountsOf,
+  ownAccountOf,
+} from '@/services/people/accounts';
 import { namesOf } from '@/services/people/names';
 
 export const useProfile = () => useSignal(useSession().profile);
@@ -25,6 +31,12 @@ export function useAccountSearch(typed: string) {
     accountsOf(useSession()),
     useMemo(() => accountsByName(query), [query])
   );
+}
+
+/** Other accounts with this one's name, which earlier releases allowed. */
+export function useNamesakes({ id, sortName }: Account) {
+  const view = useMemo(() => accountsNamed(sortName), [sortName]);
+  return useLiveList(accountsOf(useSession()), view).rows.filter(other => other.id !== id);
 }
 
 /** A colleague's or staff member's name: empty while it loads. */

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useApp, useSessionState } from '@/contexts/AppContext';
 import { useAction } from '@/hooks/useAction';
 import { AppError } from '@/lib/errors';
-import { credentialsSchema } from '@/lib/session/credentials';
+import { credentialsSchema, LINK_LIFE } from '@/lib/session/credentials';
 import { STORAGE_PROBLEMS } from '@/lib/session/storage-problems';
 import type { Tone } from '@/lib/tone';
 import type { Ending } from '@/services/app/session-manager';
@@ -24,6 +24,10 @@ const ENDINGS: Record<Ending, Message> = {
     title: 'Your account was deleted, and its data was removed from this phone.',
   },
   changed: { tone: 'info', title: 'Your access has changed. Sign in again.' },
+  revoked: {
+    tone: 'info',
+    title: 'You were signed out from another phone or by the laboratory. Sign in again.',
+  },
   expired: { tone: 'info', title: 'You were signed out. Sign in again.' },
   newer_format: { tone: 'warning', title: STORAGE_PROBLEMS.newer_format },
   not_migrated: { tone: 'warning', title: STORAGE_PROBLEMS.not_migrated },
@@ -56,7 +60,7 @@ export function useSignIn() {
     await emailPasswordLink(ports.firebase, email);
     setMessage({
       tone: 'good',
-      title: `If ${email} has an account, a link to set a new password is on its way.`,
+      title: `If ${email} has an account, a link to set a new password is on its way. It lasts ${LINK_LIFE}.`,
     });
   }, explain);
 

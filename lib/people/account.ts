@@ -14,6 +14,8 @@ export const ACCOUNT_TYPE_LABELS: Record<AccountType, string> = {
 export const accountSchema = z.object({
   id: z.string(),
   name: z.string(),
+  /** From `sortNameOf`. Only accounts from before format 2 can share one. */
+  sortName: z.string().default(''),
   type: z.enum(ACCOUNT_TYPES),
   maxDiscountPct: z.number(),
   /** In E.164. The laboratory rings it about a critical result. */

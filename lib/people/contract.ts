@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import { action, defineCalls } from '@/lib/contract';
-import { email, id, requiredText } from '@/lib/fields';
+import { email, id } from '@/lib/fields';
 import { phoneOrNone } from '@/lib/phone';
 import { ROLES } from '@/lib/roles';
 
 import { ACCOUNT_TYPES } from './account';
-import { displayName } from './profile';
+import { typedName } from './profile';
 
 export const HIGHEST_DISCOUNT_CAP = 30;
 const OUT_OF_RANGE = `Enter a number from 0 to ${HIGHEST_DISCOUNT_CAP}.`;
@@ -18,7 +18,7 @@ export const discountCap = z
   .multipleOf(0.01, 'Use at most two decimals.');
 
 export const accountFields = z.object({
-  name: requiredText(120, 'Enter the account’s name.'),
+  name: typedName(120, 'Enter the account’s name.'),
   type: z.enum(ACCOUNT_TYPES, 'Choose a type.'),
   /** Null removes it, and without it the number stays as it is. */
   phone: phoneOrNone.optional(),
@@ -26,7 +26,11 @@ export const accountFields = z.object({
   maxDiscountPct: discountCap.nullish(),
 });
 
-export const userFields = z.object({ displayName, email, role: z.enum(ROLES, 'Choose a role.') });
+export const userFields = z.object({
+  displayName: typedName(80, 'Enter a name.'),
+  email,
+  role: z.enum(ROLES, 'Choose a role.'),
+});
 
 /** Agents manage client users, and admins alone staff. An edit sends only what it changes. */
 export const peopleCalls = defineCalls('people', {
@@ -51,9 +55,17 @@ export const peopleCalls = defineCalls('people', {
     'manageClients',
     z.object({ userId: id, disabled: z.boolean() })
   ).returns(),
+  signOutUser: action('manageClients', z.object({ userId: id })).returns(),
 
   /** Readies the sign-in and logs the act. Only Firebase's app SDK can send the email itself. */
   preparePasswordEmail: action('manageClients', z.object({ userId: id })).returns<{
     email: string;
   }>(),
+  notePasswordEmail: action('manageClients', z.object({ userId: id, email })).returns(),
+
+  renameSelf: action('manageOwnData', userFields.pick({ displayName: true })).returns(),
+  /** Ends the sign-ins that were made with an earlier password. */
+  reportSignIn: action('manageOwnData', z.object({})).returns(),
+  /** Ends every sign-in before the caller's, which must have been made just now. */
+  signOutOtherPhones: action('manageOwnData', z.object({})).returns(),
 });

@@ -9,9 +9,11 @@ export const ROLE_LABELS: Record<Role, string> = {
   admin: 'Lab admin',
 };
 
-export const displayName = requiredText(80, 'Enter a name.');
+/** A typed name, with single spaces between its words. */
+export const typedName = (max: number, whenMissing: string) =>
+  requiredText(max, whenMissing).overwrite(name => name.replace(/\s+/g, ' '));
 
-const notifyPrefsSchema = z.object({
+export const notifyPrefsSchema = z.object({
   received: z.boolean(),
   reportReady: z.boolean(),
   rejected: z.boolean(),
@@ -29,6 +31,12 @@ export const userRecordSchema = z.object({
   disabled: z.boolean(),
   /** Any other lock-out. It is marked here because a user can always read their own profile. */
   lockedBy: orNull(z.enum(['account', 'deletion'])),
+  /** Sign-ins before this have been ended. It is in whole seconds, like a token's `auth_time`. */
+  minAuthTime: z.number().default(0),
+  /** No password link is known to have gone to this address, and nobody has signed in with it. */
+  needsPasswordEmail: z.boolean().default(false),
+  /** Oldest first. */
+  formerRoles: z.array(z.object({ role: z.enum(ROLES), untilAt: time })).default([]),
   updatedAt: time.default(0),
 });
 
@@ -64,10 +72,14 @@ export const tokenMatches = (profile: Profile, claims: Claimed): boolean =>
  * the name up here, so that a change or a deletion reaches every record at once.
  */
 export const nameSchema = userRecordSchema
-  .pick({ id: true, displayName: true, updatedAt: true })
-  .extend({ team: z.string(), former: z.boolean().default(false) });
+  .pick({ id: true, displayName: true, formerRoles: true, updatedAt: true })
+  .extend({ team: z.string(), role: orNull(z.enum(ROLES)), former: z.boolean().default(false) });
 
 export type Name = z.infer<typeof nameSchema>;
+
+/** The role that someone had at a time. A deleted user and a system have none. */
+export const roleAt = ({ role, formerRoles }: Name, at: number): Role | null =>
+  formerRoles.find(({ untilAt }) => at < untilAt)?.role ?? role;
 
 /** A name is readable within its team; the staff's are readable by everyone. */
 export const STAFF_TEAM = 'staff';

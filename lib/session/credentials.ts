@@ -8,3 +8,6 @@ export const credentialsSchema = z.object({
 });
 
 export type Credentials = z.infer<typeof credentialsSchema>;
+
+/** How long Firebase honours a password link. */
+export const LINK_LIFE = 'about an hour';

@@ -4,6 +4,7 @@ import { followRemovals } from '@/services/chat/removals';
 import { messageOutbox } from '@/services/chat/send';
 import { scanLogOf } from '@/services/desk/scan-log';
 import { menuOf } from '@/services/menu/sync';
+import { prefOutbox } from '@/services/people/notify-prefs';
 import { quoteOutbox } from '@/services/quotes/changes';
 import { handoverOutbox, handoverRecords } from '@/services/reports/handover-records';
 import { dropStaleReports } from '@/services/reports/saved-reports';
@@ -27,6 +28,7 @@ export function startBackgroundWork(session: Session) {
   quoteOutbox(session);
   handoverOutbox(session);
   handoverRecords(session);
+  prefOutbox(session);
   session.own('saved reports', () => ({ stop: dropStaleReports(session) }));
   session.own('menu prefetch', () => {
     const timer = setTimeout(() => menuOf(session), MENU_DELAY);

@@ -3,37 +3,31 @@ import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { doc } from 'firebase/firestore';
 
 import { AppError } from '@/lib/errors';
-import { isLockedOut, userRecordSchema, sameAccess, type Profile } from '@/lib/people/profile';
+import type { Profile } from '@/lib/people/profile';
 import type { Credentials } from '@/lib/session/credentials';
 import { STORAGE_PROBLEMS, type StorageProblem } from '@/lib/session/storage-problems';
 import { createSignal } from '@/lib/signal';
-import { readStored } from '@/lib/stored';
 import { eraseIfDeleted, usersOnPhone } from '@/services/deletion/erase-from-phone';
 import { listen } from '@/services/live/listen';
 import { createFormatWatch } from '@/services/migration/format-watch';
 import { migratePhone } from '@/services/migration/migrate-phone';
 import type { Ports } from '@/services/session/ports';
 import { createSession, type Session } from '@/services/session/session';
-import { authenticate } from '@/services/session/sign-in';
+import { authenticate, profileIn } from '@/services/session/sign-in';
+import { reportSignIn } from '@/services/session/sign-in-report';
+import { standingOf, type LockOut } from '@/services/session/standing';
 import { createMirror } from '@/services/storage/mirror';
 import { savedProfile } from '@/services/storage/saved-profile';
 
 import { startBackgroundWork } from './background-work';
 
 /** Why the app signed a user out without being asked. */
-export type Ending = 'locked' | 'deleted' | 'changed' | 'expired' | StorageProblem;
+export type Ending = LockOut | 'expired' | StorageProblem;
 
 export type SessionState =
   | { status: 'restoring'; session: null }
   | { status: 'signed_out'; session: null; ending: Ending | null }
   | { status: 'signed_in'; session: Session };
-
-function endingFor(profile: Profile | null, session: Session): Ending | null {
-  if (!profile || profile.lockedBy === 'deletion') return 'deleted';
-  if (isLockedOut(profile)) return 'locked';
-  const same = sameAccess(session.user, profile) && profile.email === session.profile.get().email;
-  return same ? null : 'changed';
-}
 
 /** Opens, restores and ends sessions. */
 export function createSessionManager(ports: Ports) {
@@ -84,8 +78,10 @@ export function createSessionManager(ports: Ports) {
     }
   }
 
-  function open(profile: Profile) {
+  function open(profile: Profile, { isNew = false } = {}) {
     const session = createSession(ports, profile);
+    const { lockOut, judge } = standingOf(session);
+    lockOut.subscribe(() => end(session, lockOut.get()));
     session.own('format watch', () => ({ stop: format.follow() }));
     session.own('sign-in watch', () => ({
       stop: onAuthStateChanged(firebase.auth, user => {
@@ -94,15 +90,16 @@ export function createSessionManager(ports: Ports) {
     }));
     session.own('profile watch', () => ({
       stop: listen(session, doc(firebase.db, 'users', profile.id), record => {
-        const latest = record.exists() ? readStored(userRecordSchema, record) : null;
-        const ending = endingFor(latest, session);
-        if (!latest || ending) return void end(session, ending);
+        const latest = profileIn(record);
+        judge(latest).catch(() => {});
+        if (!latest || session.ended) return;
         session.profile.set(latest);
         remembered.write(latest);
       }),
     }));
     startBackgroundWork(session);
     state.set({ status: 'signed_in', session });
+    reportSignIn(session, isNew);
   }
 
   // Firebase checks a stored sign-in over the network before it reports it. The mirror must not
@@ -155,7 +152,7 @@ export function createSessionManager(ports: Ports) {
       const profile = await authenticate(firebase, credentials, format.check);
       await wipeAllBut(profile.id);
       await remembered.write(profile);
-      open(profile);
+      open(profile, { isNew: true });
     },
 
     async signOut() {

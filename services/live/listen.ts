@@ -7,7 +7,9 @@ import {
 } from 'firebase/firestore';
 
 import { backoff } from '@/lib/backoff';
+import { isRefusal } from '@/services/session/format';
 import type { Session } from '@/services/session/session';
+import { standingOf } from '@/services/session/standing';
 
 type SnapshotOf<Target> = Target extends DocumentReference ? DocumentSnapshot : QuerySnapshot;
 
@@ -23,10 +25,11 @@ const bringsServerChange = (snapshot: DocumentSnapshot | QuerySnapshot) =>
  * Only what the server has confirmed is passed on, so an empty cache never empties a screen.
  */
 export function listen<Target extends DocumentReference | Query>(
-  { connection }: Session,
+  session: Session,
   target: Target,
   onData: (snapshot: SnapshotOf<Target>) => void
 ): () => void {
+  const { connection } = session;
   const self = {};
   let failures = 0;
   let cancel: () => void;
@@ -46,7 +49,12 @@ export function listen<Target extends DocumentReference | Query>(
         else connection.forget(self);
         onData(snapshot as SnapshotOf<Target>);
       },
-      () => {
+      error => {
+        // A lock-out must end the session, and not pass for a weak network.
+        if (isRefusal(error))
+          standingOf(session)
+            .recheck()
+            .catch(() => {});
         connection.awaitingServer(self);
         const retry = setTimeout(subscribe, backoff(++failures));
         cancel = () => clearTimeout(retry);

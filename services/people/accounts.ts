@@ -11,6 +11,8 @@ import { liveStore } from '@/services/live/live-store';
 import { savedValue } from '@/services/session/saved-value';
 import type { Session } from '@/services/session/session';
 
+import { ask } from './ask';
+
 /** Every account, for staff. */
 export const accountsOf = (session: Session) =>
   liveStore(session, {
@@ -24,13 +26,19 @@ export const accountsOf = (session: Session) =>
 /** A to Z, narrowed by any words of the name. */
 export function accountsByName(query: string): View<Account> {
   const key = nameKeyFor(query);
-  if (!key) return { orderBy: [['name', 'asc']] };
+  if (!key) return { orderBy: [['sortName', 'asc']] };
   return {
     where: [['searchKeys', 'array-contains', key]],
-    orderBy: [['name', 'asc']],
+    orderBy: [['sortName', 'asc']],
     matches: account => nameMatches(account.name, query),
   };
 }
+
+/** The accounts that have one name, oldest first. */
+export const accountsNamed = (sortName: string): View<Account> => ({
+  where: [['sortName', '==', sortName]],
+  orderBy: [['createdAt', 'asc']],
+});
 
 /** A client's own account, live and kept for offline use. Staff have none. */
 export const ownAccountOf = (session: Session) =>
@@ -47,10 +55,10 @@ export const ownAccountOf = (session: Session) =>
 export const issueAccount = (
   { call }: Session,
   account: InputOf<typeof peopleCalls.issueAccount>
-) => call(peopleCalls.issueAccount, account);
+) => ask(call(peopleCalls.issueAccount, account));
 
 export const editAccount = ({ call }: Session, edits: InputOf<typeof peopleCalls.editAccount>) =>
-  call(peopleCalls.editAccount, edits);
+  ask(call(peopleCalls.editAccount, edits));
 
 export const setAccountActive = ({ call }: Session, accountId: string, active: boolean) =>
-  call(peopleCalls.setAccountActive, { accountId, active });
+  ask(call(peopleCalls.setAccountActive, { accountId, active }));

@@ -1,42 +1,42 @@
-import { doc, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
-
 import type { InputOf } from '@/lib/contract';
-import type { Filter } from '@/lib/live/query';
 import { peopleCalls } from '@/lib/people/contract';
-import { userRecordSchema } from '@/lib/people/profile';
-import { readStored } from '@/lib/stored';
-import { buildQuery } from '@/services/live/build-query';
 import type { Session } from '@/services/session/session';
 import { emailPasswordLink } from '@/services/session/sign-in';
 
-// Other people's profiles are never mirrored, so that a deleted user's email stays on no phone.
+import { ask, askTwice } from './ask';
 
-export async function fetchUser({ db }: Session, id: string) {
-  const record = await getDocFromServer(doc(db, 'users', id));
-  return record.exists() ? readStored(userRecordSchema, record) : null;
+/** Until the server hears that the email went, the user's row and page ask staff to send one. */
+async function emailLink({ call, ports }: Session, userId: string, email: string) {
+  await ask(emailPasswordLink(ports.firebase, email));
+  await askTwice(() => call(peopleCalls.notePasswordEmail, { userId, email })).catch(() => {});
 }
 
-export async function fetchUsers({ db }: Session, filter: Filter) {
-  const { docs } = await getDocsFromServer(
-    buildQuery(db, { collection: 'users', where: [filter] })
+const tryToEmail = (session: Session, userId: string, email: string) =>
+  emailLink(session, userId, email).then(
+    () => ({ emailed: true }),
+    () => ({ emailed: false })
   );
-  return docs
-    .map(it => readStored(userRecordSchema, it))
-    .sort((a, b) => a.displayName.localeCompare(b.displayName));
+
+export async function issueUser(session: Session, user: InputOf<typeof peopleCalls.issueUser>) {
+  const { userId } = await askTwice(() => session.call(peopleCalls.issueUser, user));
+  return tryToEmail(session, userId, user.email);
 }
 
-export const issueUser = ({ call }: Session, user: InputOf<typeof peopleCalls.issueUser>) =>
-  call(peopleCalls.issueUser, user);
-
-export const editUser = ({ call }: Session, edits: InputOf<typeof peopleCalls.editUser>) =>
-  call(peopleCalls.editUser, edits);
+/** A new address is sent a password link. */
+export async function editUser(session: Session, edits: InputOf<typeof peopleCalls.editUser>) {
+  await askTwice(() => session.call(peopleCalls.editUser, edits));
+  return edits.email ? tryToEmail(session, edits.userId, edits.email) : { emailed: false };
+}
 
 export const setUserDisabled = ({ call }: Session, userId: string, disabled: boolean) =>
-  call(peopleCalls.setUserDisabled, { userId, disabled });
+  ask(call(peopleCalls.setUserDisabled, { userId, disabled }));
+
+export const signOutUser = ({ call }: Session, userId: string) =>
+  ask(call(peopleCalls.signOutUser, { userId }));
 
 /** Resolves to the address that the link went to. */
-export async function sendPasswordEmail({ call, ports }: Session, userId: string) {
-  const { email } = await call(peopleCalls.preparePasswordEmail, { userId });
-  await emailPasswordLink(ports.firebase, email);
+export async function sendPasswordEmail(session: Session, userId: string) {
+  const { email } = await ask(session.call(peopleCalls.preparePasswordEmail, { userId }));
+  await emailLink(session, userId, email);
   return email;
 }

@@ -9,7 +9,7 @@ import { entryKeyOf, fromRows, rowKeys, toRows, userRoot } from './layout';
 
 /**
  * `cache/` can be fetched again, and gives way when the phone is full. `kept/` stays until
- * sign-out. `unsent/` also outlasts a forced sign-out.
+ * sign-out. `unsent/`, and the drafts in `kept/`, also outlast a forced sign-out.
  */
 export type EntryName = `${'cache' | 'kept' | 'unsent'}/${string}`;
 
@@ -19,6 +19,8 @@ type Change = [name: EntryName, text: string];
 const REMOVED = '';
 
 const isCache = (name: string) => name.startsWith('cache/');
+/** What the user wrote, which no server could give back. */
+const isUnsent = (name: string) => /^(unsent\/|kept\/draft\/|kept\/quote$)/.test(name);
 
 /** One user's data on this phone. Operations run one at a time, in the order asked. */
 export function createMirror(storage: KeyValueStore, userId: string) {
@@ -117,7 +119,7 @@ export function createMirror(storage: KeyValueStore, userId: string) {
     wipe: ({ keepUnsent }: { keepUnsent: boolean }) =>
       inTurn(() => {
         wiped = true;
-        return removeWhere(name => !(keepUnsent && name.startsWith('unsent/')));
+        return removeWhere(name => !(keepUnsent && isUnsent(name)));
       }),
   };
 }

@@ -31,6 +31,8 @@ test('profile', async ({ lab, phone }) => {
   await tab(long, 'Profile').click();
   await expect(text(long, 'Collection centre')).toBeVisible();
   await long.context().setOffline(true);
+  await long.getByRole('switch').first().click();
+  await text(long, /^Pending/).waitFor();
   await shoot(long, 'profile-offline');
 });
 
@@ -85,6 +87,39 @@ test('accounts', async ({ lab, phone }) => {
   await shoot(page, 'staff');
   await button(page, 'Add user').click();
   await shoot(page, 'staff-form');
+});
+
+test('sign-ins, marks and the audit trail', async ({ lab, phone }) => {
+  await Promise.all([
+    addLongNames(),
+    addAccount({ name: 'CITY HOSPITAL', active: false }),
+    addClient(lab.hospital, { displayName: 'Farah Ali', needsPasswordEmail: true }),
+    addClient(lab.hospital, { displayName: 'dev malhotra', disabled: true }),
+  ]);
+  const page = await phone(lab.admin);
+  await tab(page, 'Accounts').click();
+  await button(page, /^City Hospital Hospital/).click();
+  await text(page, /^Another account is named/).waitFor();
+  await shoot(page, 'account-namesake');
+  await button(page, 'Back').click();
+  await tab(page, 'Users').click();
+  await button(page, /^Farah Ali.*City Hospital/).waitFor();
+  await shoot(page, 'users-marked');
+  await button(page, /^Farah Ali/).click();
+  await button(page, /^Sign out their phones/).waitFor();
+  await shoot(page, 'user-needs-link');
+  await button(page, /^Sign out their phones/).click();
+  await button(page, 'Sign out').click();
+  await text(page, 'Signed out on all phones').waitFor();
+  await page.goto('/admin/audit');
+  await button(page, /^Signed out a user’s phones.*Lab admin/).click();
+  await shoot(page, 'audit-entry');
+  await page.goto('/staff/profile');
+  await button(page, /^Sign out other phones/).click();
+  await field(page, 'Your password').fill('wrong');
+  await button(page, 'Sign them out').click();
+  await text(page, 'Wrong password.').waitFor();
+  await shoot(page, 'profile-other-phones');
 });
 
 test('an empty laboratory', async ({ phone }) => {

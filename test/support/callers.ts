@@ -3,6 +3,7 @@ import { createUserWithEmailAndPassword, signInWithEmailAndPassword } from 'fire
 import { addClient, addUser } from '@/dev/lab/people';
 import { PASSWORD } from '@/dev/logins';
 import { db } from '@/functions/core/firestore';
+import { toAuthTime } from '@/lib/people/revocation';
 import { createCall } from '@/services/session/call-function';
 
 import { newFirebase } from './app';
@@ -23,7 +24,8 @@ async function signedIn(user) {
  * The locked-out ones signed in first, so their tokens are still good. Northside is made inactive.
  */
 export async function everyCaller(lab) {
-  const [disabled, deleting, noProfile, demoted, unknownRole] = await Promise.all([
+  const [disabled, revoked, deleting, noProfile, demoted, unknownRole] = await Promise.all([
+    addClient(lab.lakeview),
     addClient(lab.lakeview),
     addClient(lab.lakeview),
     addClient(lab.lakeview),
@@ -38,6 +40,7 @@ export async function everyCaller(lab) {
     admin: lab.admin,
     inactiveAccount: lab.labClient,
     disabled,
+    revoked,
     deleting,
     noProfile,
     demoted,
@@ -56,6 +59,7 @@ export async function everyCaller(lab) {
 
   await Promise.all([
     db.doc(`users/${disabled.id}`).update({ disabled: true }),
+    db.doc(`users/${revoked.id}`).update({ minAuthTime: toAuthTime(Date.now()) + 1 }),
     db.doc(`users/${deleting.id}`).update({ lockedBy: 'deletion' }),
     db.doc(`users/${noProfile.id}`).delete(),
     db.doc(`users/${demoted.id}`).update({ role: 'agent' }),

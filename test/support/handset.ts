@@ -95,4 +95,5 @@ export const newHandset = () => ({
   network: manualNetwork(),
   // The emulator would start a process for each app that asks at the same moment.
   serverTime: async () => Date.now(),
+  reportSignIn: async () => {},
 });

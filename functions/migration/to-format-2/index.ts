@@ -7,6 +7,7 @@ import { messageFields } from './message-fields';
 import { messageSamples } from './message-samples';
 import { messageSearch } from './message-search';
 import { movedSamples } from './moved-samples';
+import { accountNames, userNames } from './people';
 import { quoteTimes } from './quote-times';
 import { reportParts } from './report-parts';
 import { routineNews } from './routine-news';
@@ -31,5 +32,7 @@ export const TO_FORMAT_2: Pass[] = [
   callEntries,
   threadStates,
   quoteTimes,
+  accountNames,
+  userNames,
   deletionCounts,
 ];

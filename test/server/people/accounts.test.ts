@@ -1,5 +1,7 @@
 import { db } from '@/functions/core/firestore';
 import { peopleCalls } from '@/lib/people/contract';
+import { openList } from '@/services/live/live-list';
+import { accountsByName, accountsNamed, accountsOf } from '@/services/people/accounts';
 import { closeApps, openApp, until } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
 
@@ -39,6 +41,39 @@ test('an agent issues and edits an account, and only an admin sets its cap', asy
     'Changed the discount cap from 0% to 12.5%',
     'Renamed an account',
   ]);
+});
+
+const issue = fields =>
+  agent.call(issueAccount, { accountId: crypto.randomUUID(), type: 'hospital', ...fields });
+
+test('an edit keeps an account’s phone number unless it changes or removes it', async () => {
+  const accountId = crypto.randomUUID();
+  const after = async edits => {
+    await agent.call(editAccount, { accountId, ...edits });
+    return (await db.doc(`clientAccounts/${accountId}`).get()).get('phone');
+  };
+  await issue({ accountId, name: 'Vale Lab', phone: '080 2555 0102' });
+  expect(await after({ type: 'referring_lab' })).toBe('+918025550102');
+  expect(await after({ phone: '98765 43210' })).toBe('+919876543210');
+  expect(await after({ phone: null })).toBeNull();
+});
+
+test('a name is one name in any case or spacing, and lists ignore case', async () => {
+  for (const name of ['CITY HOSPITAL', 'City  Hospital'])
+    await expect(issue({ name })).rejects.toThrow('Another account is named “City Hospital”');
+  await agent.call(editAccount, { accountId: lab.hospital.id, name: 'CITY Hospital' });
+  await issue({ name: 'apex hospital' });
+
+  const listed = async view => {
+    const { rows } = await until(openList(accountsOf(agent.session), view), it => it.complete);
+    return rows.map(account => account.name);
+  };
+  for (const typed of ['', 'hosp'])
+    expect((await listed(accountsByName(typed))).slice(0, 2)).toEqual([
+      'apex hospital',
+      'CITY Hospital',
+    ]);
+  expect(await listed(accountsNamed('city hospital'))).toEqual(['CITY Hospital']);
 });
 
 test('disabling an account signs its users out, and enabling it leaves a disabled user disabled', async () => {

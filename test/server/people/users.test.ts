@@ -11,9 +11,11 @@ import { addUser, setPasswordFromEmail } from '@/dev/lab/people';
 import { PASSWORD } from '@/dev/logins';
 import { app, db } from '@/functions/core/firestore';
 import * as server from '@/functions/people/users';
+import { AppError } from '@/lib/errors';
 import { FORMAT } from '@/lib/format';
 import { peopleCalls } from '@/lib/people/contract';
 import { editsTo } from '@/lib/people/edits';
+import * as phone from '@/services/people/users';
 import { emailPasswordLink } from '@/services/session/sign-in';
 import { closeApps, newFirebase, openApp, until } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
@@ -96,6 +98,33 @@ test('a retry that overtakes the first call keeps the user that it made', async 
   expect((await signInByLink()).id).toBe(userId);
 });
 
+test('a lost answer is asked for again, and a user who got no email is marked until one goes', async () => {
+  const losing = answers => ({
+    ...agent.session,
+    async call(action, input) {
+      const answer = await agent.call(action, input);
+      if (answers-- > 0) throw new AppError('offline');
+      return answer;
+    },
+  });
+  const stored = async address =>
+    (await db.collection('users').where('email', '==', address).get()).docs;
+  const marks = async address => (await stored(address)).map(it => it.get('needsPasswordEmail'));
+
+  expect(await phone.issueUser(losing(1), meena())).toEqual({ emailed: true });
+  await setPasswordFromEmail(email);
+  expect(await marks(email)).toEqual([false]);
+
+  const other = 'tara@lakeview.example';
+  await expect(phone.issueUser(losing(2), meena({ email: other }))).rejects.toThrow(
+    'may not have gone through'
+  );
+  expect(await marks(other)).toEqual([true]);
+  await phone.sendPasswordEmail(agent.session, (await stored(other))[0].id);
+  await setPasswordFromEmail(other);
+  expect(await marks(other)).toEqual([false]);
+});
+
 test('a form opened before another’s edit does not undo it', async () => {
   const seen = await addUser('admin');
   await admin.call(editUser, edited(seen, { role: 'agent', email }));
@@ -168,6 +197,7 @@ test('only an admin manages staff, and a new role holds from the next sign-in', 
     'forbidden',
     agent.call(setUserDisabled, { userId: lab.admin.id, disabled: true })
   );
+  await refusedAs('forbidden', phone.signOutUser(agent.session, lab.admin.id));
   await refusedAs('invalid', admin.call(issueUser, meena({ role: 'admin' })));
 
   await admin.call(editUser, promotion);
