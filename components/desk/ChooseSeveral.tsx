@@ -4,12 +4,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useSampleSelection } from '@/hooks/samples/useChosenSamples';
 import { useOffline } from '@/hooks/useOffline';
 import { isFinished } from '@/lib/samples/moves';
-import type { Sample } from '@/lib/samples/sample';
 
 import { ProblemButtons } from './ProblemButtons';
 
 /** The Desk's way to hold or reject many samples: its button, and what the screen becomes. */
-export function useChooseSeveral(listed: Sample[]) {
+export function useChooseSeveral() {
   const [active, setActive] = useState(false);
   const selection = useSampleSelection(sample => !isFinished(sample));
   const offline = useOffline();
@@ -25,7 +24,7 @@ export function useChooseSeveral(listed: Sample[]) {
       <IconButton
         icon="checkbox-outline"
         label="Choose several"
-        disabled={offline || !listed.some(selection.qualifies)}
+        disabled={offline}
         onPress={() => setActive(true)}
       />
     ),

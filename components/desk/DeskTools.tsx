@@ -63,7 +63,7 @@ export function DeskTools() {
 /** The two that are used all day, one tap away above a list. */
 export function QuickTools() {
   return (
-    <View className="-mx-3 -mt-2.5 mb-0.5 flex-row flex-wrap justify-between">
+    <View className="-mx-3 -mt-2 mb-0.5 flex-row flex-wrap justify-between">
       {[TOOLS.receive, TOOLS.publish].map(({ title, icon, href }) => (
         <Button
           key={href}

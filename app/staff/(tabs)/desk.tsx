@@ -31,7 +31,7 @@ export default function Desk() {
   const view = !isQueue && isFiltered(filter) ? 'all' : tab;
   const list = useSamples(view, typed, narrowing, isQueue ? urgentFirst : undefined);
   const { query, rows } = list;
-  const several = useChooseSeveral(rows);
+  const several = useChooseSeveral();
   const receivedToday = useSampleCount('receivedToday');
   const empty = noMatch(query, narrowing, () => setFilter({})) ?? EMPTY_QUEUES[tab];
 

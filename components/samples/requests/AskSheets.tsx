@@ -41,8 +41,11 @@ export function AskToCancel(props: Props) {
   });
   const { field, fieldState } = useController({ control: form.control, name: 'testCodes' });
   const ask = useAsk(props.sample, 'cancel');
-  const sending = useSubmit(form, (asked, id) => ask(asked, id).then(props.onClose));
+  // A test that gets its result while the sheet is open leaves the list, and so the request.
   const chosen = codesOf(tests).filter(code => field.value.includes(code));
+  const sending = useSubmit(form, ({ note }, id) =>
+    ask({ note, testCodes: chosen }, id).then(props.onClose)
+  );
   return (
     <FormSheet title="Ask to cancel" form={form} {...sheetFor(props)} {...sending}>
       <Field

@@ -43,7 +43,7 @@ export function RequestNote({ sample, request, aside, children }: Props) {
         <Text variant="caption" color="neutral">
           {asked}
         </Text>
-        {open && note ? <Text>{note}</Text> : null}
+        {open && note ? <Text className="my-1">“{note}”</Text> : null}
         {[...new Set(warnings)].map(warning => (
           <Text key={warning} variant="label" color="warning">
             {warning}
