@@ -69,11 +69,11 @@ test('while the sample is received, only its own account opens its parts, and on
     preliminary: true,
   });
   const before = await storedSample(id);
-  await desk.publish(before, await naming('P-2', 'Lipid Profile'), { testCodes: ['LIP'] });
   await agent.call(
     sampleCalls.withdrawReport,
     request({ sampleId: id, version: 2, reason: 'Wrong result' })
   );
+  await desk.publish(before, await naming('P-2', 'Lipid Profile'), { testCodes: ['LIP'] });
 
   const after = await storedSample(id);
   const opens = ({ session }) =>

@@ -142,6 +142,7 @@ describe('an upload that is prepared before the tap', () => {
       samples.map(async sample => ({
         ...first(sample),
         path,
+        testCodes: sample.testCodes,
         vouchedFor: (await desk.publish(sample, path)).doubt.key,
       }))
     );

@@ -71,9 +71,8 @@ describe('publishing', () => {
     const again = await desk.publish(sample, path, { vouchedFor: doubt.key });
     expect(again.doubt.message).toMatch('not Divya Iyer');
     expect((await storedSample(sample.id)).parts).toEqual([]);
-    expect(await desk.publish(sample, path, { vouchedFor: again.doubt.key })).toEqual({
-      doubt: null,
-    });
+    const word = { vouchedFor: again.doubt.key, testCodes: sample.testCodes };
+    expect(await desk.publish(sample, path, word)).toEqual({ doubt: null });
   });
 
   test('the very file that was withdrawn is questioned as its own correction', async () => {
