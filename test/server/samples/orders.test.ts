@@ -132,7 +132,10 @@ describe('a test that is added after the report', () => {
     expect(await told(first)).toEqual([`1 test added as ${followOn.code}`]);
     await expect(ask(first, 'add', ['VITD'])).rejects.toThrow(`already on ${followOn.code}`);
 
-    await deskOf(agent).publish(followOn, await textPdf(reportText(followOn.code)));
+    await deskOf(agent).publish(
+      followOn,
+      await textPdf(reportText(followOn.code, followOn.patientName, ['Vitamin D']))
+    );
     const second = await add(followOn, 'TFT');
     expect(second).toMatchObject({ code: `${first.code}-A2`, followsId: first.id });
     expect(await now(first)).toMatchObject({
