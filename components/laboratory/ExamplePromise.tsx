@@ -9,7 +9,7 @@ export function ExamplePromise({ lab }: { lab: LabCalendar }) {
   const now = useNow();
   function due(test: Timing) {
     const { dueAt } = dueFrom(test, now, lab);
-    return dueAt && formatLabTime(dueAt, now, lab.timeZone);
+    return dueAt && formatLabTime(dueAt, now, lab.timeZone).replace(/ (?=[ap]m$)/, '\u00A0');
   }
   const quick = due({ turnaroundHours: 6 });
   const slow = due({ turnaroundHours: 72, inWorkingDays: true });
@@ -17,7 +17,7 @@ export function ExamplePromise({ lab }: { lab: LabCalendar }) {
     <Headline
       above="A 6-hour test that is received now"
       title={quick ? `By ${quick}` : 'No promise'}
-      below={slow ? `One of 3 working days: by ${slow}` : 'The laboratory never opens.'}
+      below={slow ? `If it takes 3 working days: ${slow}` : 'The laboratory never opens.'}
     />
   );
 }

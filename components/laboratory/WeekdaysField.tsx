@@ -23,7 +23,7 @@ export function WeekdaysField({ name, ...words }: FieldProps & { name: string })
               aria-checked={chosen}
               aria-label={weekdayName(day)}
               onPress={() => toggle(day)}
-              className={`min-h-11 min-w-11 max-w-20 grow items-center justify-center rounded-xl border px-1 active:opacity-60 ${chosen ? 'border-action bg-action' : 'border-edge bg-surface'}`}
+              className={`min-h-11 min-w-11 max-w-14 grow items-center justify-center rounded-xl border px-1 active:opacity-60 ${chosen ? 'border-action bg-action' : 'border-edge bg-surface'}`}
             >
               <Text variant="label" color={chosen ? 'on-action' : 'neutral'} capped>
                 {shortWeekday(day)}

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit/function/memoize';
+
 import type { LabCalendar } from './settings';
 import { clockAt, dateOf, timeOn, weekdayOf } from './time-zone';
 import { DAY_MINUTES, END_OF_DAY } from './week';
@@ -46,15 +48,25 @@ function shiftOn(day: number, lab: LabCalendar): Shift | null {
   };
 }
 
+const knownShifts = new WeakMap<LabCalendar, (day: number) => Shift | null>();
+
+/** Every row of a list and every sample of a box asks about the same few days. */
+function shiftsOf(lab: LabCalendar) {
+  const shifts = knownShifts.get(lab) ?? memoize((day: number) => shiftOn(day, lab));
+  knownShifts.set(lab, shifts);
+  return shifts;
+}
+
 /** The first wanted shift of those that have not closed before this time. Each is offered in turn. */
 export function findShift(
   from: number,
   lab: LabCalendar,
   wanted: (shift: Shift) => boolean = () => true
 ): Shift | null {
+  const shiftOf = shiftsOf(lab);
   const today = clockAt(from, lab.timeZone).day;
   for (let day = today - 1; day < today + MOST_DAYS_AHEAD; day++) {
-    const shift = shiftOn(day, lab);
+    const shift = shiftOf(day);
     if (shift && shift.closesAt >= from && wanted(shift)) return shift;
   }
   return null;

@@ -3,7 +3,7 @@ import { nameSameTest, sampleKind } from '@/lib/menu/search';
 import { append } from '@/lib/multimap';
 import { quoted } from '@/lib/tables';
 
-import { deriveCode } from './derived-code';
+import { deriveCode, hasDerivedCode } from './derived-code';
 import type { MenuRow } from './read-row';
 
 interface Match {
@@ -49,9 +49,9 @@ export function createMatcher(stored: LabTest[], rows: MenuRow[]) {
 
   /** The tests that no row names as they are now, and that once had this row's name. */
   function renamedFrom({ code, name }: LabTest): LabTest[] {
-    const cameFromRow = (test: LabTest) =>
-      test.code === code && test.formerNames?.some(it => deriveCode(it) === code);
-    return (byFormerName.get(code) ?? []).filter(test => cameFromRow(test) || isCalled(test, name));
+    // "PT" may also be the laboratory's own code for Pregnancy Test.
+    const hadName = (test: LabTest) => test.code !== code || hasDerivedCode(test);
+    return (byFormerName.get(code) ?? []).filter(test => hadName(test) || isCalled(test, name));
   }
 
   function matchByName({ test }: MenuRow): Match | null {

@@ -4,7 +4,7 @@ import type { Schedule } from '@/lib/laboratory/due-time';
 import { formatTimeOfDay, parseTimeOfDay, WEEK, weekdayName } from '@/lib/laboratory/week';
 
 /** What a cell says of when a test is run. It may give the days, the times or both. */
-export interface StatedSchedule {
+interface StatedSchedule {
   days?: number[];
   times?: { cutOff: number; runsFrom?: number };
   /** It has several cut-offs, of which a test can keep one. */

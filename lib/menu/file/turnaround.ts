@@ -109,14 +109,14 @@ export function readTurnaround(text: string, { cutOff }: Schedule = {}, heading 
   const turnaroundHours = inWorkingDays ? Math.ceil(hours / 24) * 24 : hours;
   const sameDay = hours === SAME_DAY_HOURS && SAME_DAY.test(lower);
   const stated = sameDay || turnaroundHours % 24 === 0 ? reportTimeIn(lower) : null;
+  const partly = WEEKDAY.test(lower) || (stated === null && lower.search(CLOCK_TIME) >= 0);
   // Only a cut-off says how late a sample can come and still be reported that day.
-  const reportBy = stated ?? (sameDay && !isNil(cutOff) ? END_OF_DAY : null);
+  const reportBy = stated ?? (sameDay && !partly && !isNil(cutOff) ? END_OF_DAY : null);
   const turnaround: Turnaround = {
     turnaroundHours,
     ...(inWorkingDays && { inWorkingDays }),
     ...(reportBy !== null && { reportBy }),
   };
-  const partly = WEEKDAY.test(lower) || (stated === null && lower.search(CLOCK_TIME) >= 0);
   return { turnaround, partly };
 }
 

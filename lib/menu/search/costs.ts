@@ -25,8 +25,8 @@ export const COST = {
   /** Only an aside matched, as in "Insulin (after glucose challenge)". */
   noMainWord: 1.2,
   unaskedPackage: 1,
-  /** "HSV 1+2" is another test than the HSV 2 that was asked for, however wordy that one's name. */
-  unaskedMember: 2.5,
+  /** Enough to put "HSV 1+2" behind the HSV 2 that was asked for. */
+  behindMember: 0.01,
   unusualSample: 0.04,
 };
 

@@ -6,7 +6,7 @@ import { type MenuHit, toHit } from './hit';
 import { hasBit } from './masks';
 import type { MenuIndex } from './menu-index';
 import { type Query, readQuery, termsFor } from './query';
-import { bestOf, rank, type Ranked } from './rank';
+import { bestOf, rank, type Ranked, singleTestFirst } from './rank';
 import type { SampleKind } from './sample-kind';
 import { initialsTerm } from './spans';
 
@@ -48,7 +48,7 @@ export function find(
   { kind, limit = 50 }: FindOptions = {}
 ): MenuHit[] {
   const query = readQuery(text, index);
-  const ranked = bestOf(rankAll(index, query, kind), limit);
+  const ranked = bestOf(singleTestFirst(rankAll(index, query, kind)), limit);
   const matches = new Map(ranked.map(found => [found.entry, found.matches]));
   const coded = index.withCode(text);
   // "Vit B1" names a test, so it is not the start of the code VITB12.

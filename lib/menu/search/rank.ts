@@ -19,6 +19,10 @@ export interface Match {
 export interface Ranked {
   entry: Entry;
   cost: number;
+  /** The part of that which is for how the typed words were read. */
+  wordCost: number;
+  /** It combines the test that was asked for with another. */
+  partlyAsked: boolean;
   matches: Match[];
 }
 
@@ -114,12 +118,9 @@ function rankAs(name: Field, entry: Entry, query: Query, all: Match[]): Ranked |
   );
   if (!typed && name.role === 'alias') return undefined;
   if (skipsALetter(query, wordCosts, name, typed)) return undefined;
-  const cost = total(wordCosts) + nameCost(name, typed, entry, query);
-  return {
-    entry,
-    matches,
-    cost: cost + (asksForOneMember(name, matches) ? COST.unaskedMember : 0),
-  };
+  const wordCost = total(wordCosts);
+  const cost = wordCost + nameCost(name, typed, entry, query);
+  return { entry, matches, cost, wordCost, partlyAsked: asksForOneMember(name, matches) };
 }
 
 /** How well a test answers the query, or nothing if it leaves a telling word unexplained. */
@@ -134,6 +135,20 @@ export function rank(entry: Entry, query: Query): Ranked | undefined {
     if (ranked && (!best || ranked.cost < best.cost)) best = ranked;
   }
   return best;
+}
+
+const least = (ranked: Ranked[], key: 'cost' | 'wordCost') =>
+  ranked.reduce((lowest, it) => Math.min(lowest, it[key]), Infinity);
+
+/** Puts combined tests behind the best single one that fits the words as well, however wordy it is. */
+export function singleTestFirst(ranked: Ranked[]): Ranked[] {
+  const combined = ranked.filter(it => it.partlyAsked);
+  if (combined.length === 0) return ranked;
+  const worse = least(combined, 'wordCost') + COST.prefix;
+  const single = ranked.filter(it => !it.partlyAsked && it.wordCost < worse);
+  const gap = least(single, 'cost') + COST.behindMember - least(combined, 'cost');
+  if (single.length === 0 || gap <= 0) return ranked;
+  return ranked.map(it => (it.partlyAsked ? { ...it, cost: it.cost + gap } : it));
 }
 
 function bestFirst(a: Ranked, b: Ranked): number {

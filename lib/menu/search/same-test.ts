@@ -1,7 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
 import { type Field, toField } from './field';
-import { bitCount, maskOf } from './masks';
+import { bitCount, hasBit } from './masks';
 import { initialsTerm } from './spans';
 import { corrections, shortCorrections } from './spelling';
 import { addToLexicon, type Lexicon, loadVocabulary } from './thesaurus';
@@ -17,7 +17,7 @@ function readingsOf({ words, terms, masks }: Field, other: Field): Map<string, n
   for (const [at, word] of words.entries()) {
     if (other.terms.includes(word.term)) continue;
     const meant = [
-      ...corrections(word, lexicon).keys(),
+      ...[...corrections(word, lexicon)].flatMap(([term, slips]) => (slips === 1 ? term : [])),
       ...shortCorrections(words, at, lexicon),
       initialsTerm(word.typed),
     ];
@@ -40,22 +40,20 @@ function unmatched(own: Map<string, number>, other: Map<string, number>): number
   return ~matched;
 }
 
-const telling = ({ words }: Field) => maskOf(words, word => weightOf(word.term) >= WEIGHT.detail);
-
-const opposed = ({ words }: Field, other: Field) =>
-  maskOf(words, word => other.rulesOut.includes(word.term));
+/** The weight of the most telling of these words. */
+const heaviest = ({ words }: Field, mask: number) =>
+  Math.max(0, ...words.map((word, at) => (hasBit(mask, at) ? weightOf(word.term) : 0)));
 
 /**
- * Whether two names are of one test: they differ only in spelling, order, abbreviation, or words
- * such as "serum". Sharing a word is not enough, as Vitamin D and Vitamin B12 show.
+ * Whether two names are surely of one test: they differ only in spelling, order or abbreviation.
+ * Sharing a word is not enough, as Vitamin D and Vitamin B12 show.
  */
 export function nameSameTest(oneName: string, otherName: string): boolean {
   Array.from(loadVocabulary());
   const [one, other] = [toField('title', oneName), toField('title', otherName)];
   const [ofOne, ofOther] = [readingsOf(one, other), readingsOf(other, one)];
   const [onlyOne, onlyOther] = [unmatched(ofOne, ofOther), unmatched(ofOther, ofOne)];
-  if (onlyOne === ~0 || onlyOne & one.mainWords || onlyOther & other.mainWords) return false;
-  if (onlyOne & opposed(one, other) || onlyOther & opposed(other, one)) return false;
-  // One name may add a detail, but "(IgG)" in place of "(IgM)" is another test.
-  return !(onlyOne & telling(one) && onlyOther & telling(other));
+  const left = [heaviest(one, onlyOne), heaviest(other, onlyOther)];
+  // One name may add a word such as "serum", but "blood" in its place is another test.
+  return onlyOne !== ~0 && Math.max(...left) <= WEIGHT.filler && Math.min(...left) <= WEIGHT.glue;
 }

@@ -57,6 +57,9 @@ describe('a stored code under another name', () => {
     ['Herpes Simplex Virus IgG', 'Herpes Simplex Virus IgM'],
     ['Calcium, Serum', 'Calcium, Urine'],
     ['HCV RNA Qualitative', 'HCV RNA Quantitative'],
+    ['Selenium, Serum', 'Selenium, Blood'],
+    ['Platelet Count', 'Platelet Antibodies'],
+    ['CRP', 'CRP (High Sensitivity)'],
     ['HSV 2 IgM', 'HSV 1+2 IgM'],
     ['Rubella IgG', 'Rubeola IgG'],
   ])('is a clash between %j and %j', async (one, other) => {

@@ -70,6 +70,11 @@ test.each([
   expect(namesOf(searchOf(single, combined)(combined))[0]).toBe(combined);
 });
 
+test('a combined test stays first where no single one fits the words as well', () => {
+  const search = searchOf('HIV-1 RNA', 'HIV 1 and 2 Antibodies');
+  expect(namesOf(search('hiv 1 antibody'))[0]).toBe('HIV 1 and 2 Antibodies');
+});
+
 test.each([
   ['folic acd', ['Folic Acid']],
   ['urc acid', ['Uric Acid']],
