@@ -1,12 +1,13 @@
 import { addLetterhead } from '@/dev/lab/letterhead';
 import { addTests } from '@/dev/lab/menu';
 import { reportFor } from '@/dev/lab/samples';
+import { setLabSettings } from '@/dev/lab/settings';
 import { writeStoredFormat } from '@/functions/core/format';
 import { FORMAT } from '@/lib/format';
 
 import { seedChats } from './chat';
 import { seedDeletionRequests } from './deletion';
-import { seedHours } from './hours';
+import { demoHours } from './hours';
 import { seedInbox } from './inbox';
 import { DEMO_MENU } from './menu';
 import { seedPeople } from './people';
@@ -17,7 +18,11 @@ import { seedSamples } from './samples';
 export async function seedDemoLab() {
   await writeStoredFormat(FORMAT);
   const people = await seedPeople();
-  await Promise.all([addTests(DEMO_MENU), addLetterhead(people.admin), seedHours()]);
+  await Promise.all([
+    addTests(DEMO_MENU),
+    addLetterhead(people.admin),
+    setLabSettings(demoHours()),
+  ]);
   const awaited = await seedSamples(people);
   await Promise.all([seedChats(people), seedQuotes(people), seedDeletionRequests(people)]);
   await seedInbox(people);

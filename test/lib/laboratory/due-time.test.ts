@@ -1,6 +1,8 @@
+import { demoHours } from '@/dev/demo/hours';
 import { openFrom, weekOf } from '@/dev/lab/hours';
 import { dueAfterHold, dueFrom } from '@/lib/laboratory/due-time';
 import { ALL_DAY, DEFAULT_LAB_SETTINGS } from '@/lib/laboratory/settings';
+import { HOUR } from '@/lib/time';
 
 /** In India, in January 2027. The 8th is a Friday. */
 const at = (day, clock) => Date.parse(`2027-01-${String(day).padStart(2, '0')}T${clock}+05:30`);
@@ -108,4 +110,10 @@ describe('a hold', () => {
     const now = at(THU, '09:00');
     expect(released(BATCH, at(TUE, '09:00'), at(WED, '12:00'), now)).toBeLessThan(now);
   });
+});
+
+test('the demo has just worked for hours, whenever in the week it starts', () => {
+  for (let now = at(FRI, '00:20'); now < at(15, '00:20'); now += HOUR) {
+    expect(dueFrom(hours(4), now - 5 * HOUR, demoHours(now)).dueAt).toBe(now - HOUR);
+  }
 });
