@@ -8,8 +8,8 @@ const SCHEDULES: [codes: string, timing: Partial<LabTest>][] = [
   ],
   ['VZV-G MEAS-G MUMP-G EBV-M 17OHP ALDO RENIN', { runDays: [3, 6], cutOff: 15 * 60 }],
   ['BCR JAK2 FVL', { runDays: [1] }],
-  ['HP-S HP-M HP-L IHC1 ERPR', { inWorkingDays: true, reportBy: 18 * 60 }],
-  ['KARYO NIPT', { inWorkingDays: true }],
+  ['HP-S HP-M IHC1 ERPR', { inWorkingDays: true, reportBy: 18 * 60 }],
+  ['HP-L KARYO NIPT', { inWorkingDays: true }],
 ];
 
 /** Everyday tests are run as they come. These are run in batches, or read by a pathologist. */
