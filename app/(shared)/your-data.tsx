@@ -1,3 +1,4 @@
+import { EarlierRefusals } from '@/components/deletion/EarlierRefusals';
 import { CurrentPersonalData } from '@/components/deletion/PersonalData';
 import { RequestChip } from '@/components/deletion/RequestChip';
 import { RequestTimeline } from '@/components/deletion/RequestTimeline';
@@ -7,11 +8,13 @@ import { ListRow, Rows } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { useSession } from '@/contexts/AppContext';
 import { useOwnRequest } from '@/hooks/deletion/useDeletionRequests';
+import { useMarkRefusalsRead } from '@/hooks/deletion/useMarkRefusalsRead';
 import { useOwnDataActions } from '@/hooks/deletion/useOwnDataActions';
 import { useOffline } from '@/hooks/useOffline';
 
 export default function YourData() {
-  const { request, loading } = useOwnRequest();
+  const { request, earlierRefusals, unread, loading } = useOwnRequest();
+  useMarkRefusalsRead(unread);
   const { saveCopy, ask, withdraw } = useOwnDataActions();
   const offline = useOffline();
   return (
@@ -40,6 +43,7 @@ export default function YourData() {
       }
     >
       {request && <RequestTimeline request={request} />}
+      <EarlierRefusals refusals={earlierRefusals} />
       <Card>
         <Rows>
           <ListRow

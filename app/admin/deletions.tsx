@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { RequestCard } from '@/components/deletion/RequestCard';
+import { RequestRow } from '@/components/deletion/RequestRow';
 import { FilterTabs } from '@/components/lists/FilterTabs';
-import { PagedList } from '@/components/lists/PagedList';
+import { GroupedList } from '@/components/lists/GroupedList';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import type { EmptyProps } from '@/components/ui/States';
@@ -56,11 +56,10 @@ export default function Deletions() {
         />
       }
     >
-      <PagedList
+      <GroupedList
         key={queue}
         list={list}
-        data={list.rows}
-        renderItem={({ item }) => <RequestCard request={item} />}
+        renderRow={request => <RequestRow request={request} />}
         empty={EMPTY[queue]}
       />
     </Screen>

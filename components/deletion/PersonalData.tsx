@@ -13,6 +13,7 @@ const ICONS: Record<DataLine['kind'], IconName> = {
   files: 'images-outline',
   notifications: 'notifications-outline',
   samples: 'flask-outline',
+  reports: 'document-text-outline',
   messages: 'chatbubbles-outline',
   quotes: 'receipt-outline',
 };

@@ -3,7 +3,9 @@ import { router } from 'expo-router';
 import { ListRow } from '@/components/ui/ListRow';
 import { useDeletionQueue, usePendingDeletions } from '@/hooks/deletion/useDeletionRequests';
 import { useNow } from '@/hooks/useNow';
-import { DAYS_TO_PROCESS, timeLeft } from '@/lib/deletion/stage';
+import { DAYS_TO_PROCESS, timeLeft, urgencyOf } from '@/lib/deletion/stage';
+
+import { RequestChip } from './RequestChip';
 
 export function QueueLink() {
   const [soonest] = useDeletionQueue('pending').rows;
@@ -12,13 +14,13 @@ export function QueueLink() {
   return (
     <ListRow
       icon="trash-outline"
-      tone={soonest ? 'warning' : 'info'}
       title="Deletion requests"
       detail={
         soonest
           ? `${pending} pending · Next: ${timeLeft(soonest, now)}`
           : `Each is due within ${DAYS_TO_PROCESS} days`
       }
+      chip={soonest && urgencyOf(soonest, now) && <RequestChip request={soonest} />}
       onPress={() => router.push('/admin/deletions')}
     />
   );

@@ -2,11 +2,12 @@ import { Chip } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
 import { useNow } from '@/hooks/useNow';
 import type { DeletionRequest } from '@/lib/deletion/deletion-request';
-import { isOverdue, stageOf, type Stage } from '@/lib/deletion/stage';
+import { stageOf, urgencyOf, type Stage } from '@/lib/deletion/stage';
 import type { Tone } from '@/lib/tone';
 
-const STAGE_LOOK: Record<Stage | 'overdue', { label: string; tone: Tone; icon: IconName }> = {
-  waiting: { label: 'Pending', tone: 'warning', icon: 'time' },
+const STAGE_LOOK: Record<Stage | 'dueSoon' | 'overdue', { label: string; tone: Tone; icon: IconName }> = {
+  waiting: { label: 'Pending', tone: 'neutral', icon: 'time' },
+  dueSoon: { label: 'Due soon', tone: 'warning', icon: 'alert-circle' },
   overdue: { label: 'Overdue', tone: 'bad', icon: 'alert-circle' },
   started: { label: 'Started', tone: 'info', icon: 'sync' },
   done: { label: 'Done', tone: 'good', icon: 'checkmark-circle' },
@@ -15,7 +16,7 @@ const STAGE_LOOK: Record<Stage | 'overdue', { label: string; tone: Tone; icon: I
 };
 
 export const lookOf = (request: DeletionRequest, now: number) =>
-  STAGE_LOOK[isOverdue(request, now) ? 'overdue' : stageOf(request)];
+  STAGE_LOOK[urgencyOf(request, now) ?? stageOf(request)];
 
 export function RequestChip({ request }: { request: DeletionRequest }) {
   return <Chip {...lookOf(request, useNow())} />;

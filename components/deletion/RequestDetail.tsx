@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { ReasonSheet } from '@/components/modals/ReasonSheet';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -11,21 +10,24 @@ import { useRequestActions } from '@/hooks/deletion/useRequestActions';
 import { useName } from '@/hooks/people/usePeople';
 import { useOffline } from '@/hooks/useOffline';
 import type { DeletionRequest } from '@/lib/deletion/deletion-request';
-import { REFUSAL_REASONS, STEP_LABELS } from '@/lib/deletion/describe';
+import { OWN_REQUEST, STEP_LABELS } from '@/lib/deletion/describe';
 import { progressOf, stageOf } from '@/lib/deletion/stage';
 
+import { CorrectDate } from './CorrectDate';
 import { CurrentPersonalData, PersonalDataCards } from './PersonalData';
+import { RefusalDelivery, RefuseSheet } from './Refusal';
 import { RequestChip } from './RequestChip';
 import { Requester } from './Requester';
 import { RequestTimeline } from './RequestTimeline';
 
 export function RequestDetail({ request }: { request: DeletionRequest }) {
-  const { userId, dataCounts, step } = request;
+  const { userId, via, requestedAt, dataCounts, step } = request;
   const [refusing, setRefusing] = useState(false);
-  const { erase, refuse, share } = useRequestActions(request);
+  const { erase, redate, refuse, share } = useRequestActions(request);
   const offline = useOffline();
   const isOwn = useSession().user.id === userId;
   const stage = stageOf(request);
+  const mayRedate = stage === 'waiting' && via !== 'app' && !isOwn;
 
   const eraseButton = (label: string) => (
     <Button
@@ -44,7 +46,7 @@ export function RequestDetail({ request }: { request: DeletionRequest }) {
           label="Refuse"
           variant="secondary"
           className="grow"
-          disabled={offline || erase.busy}
+          disabled={offline || isOwn || erase.busy}
           onPress={() => setRefusing(true)}
         />
         {eraseButton('Delete data')}
@@ -74,22 +76,15 @@ export function RequestDetail({ request }: { request: DeletionRequest }) {
       footer={footers[stage]}
     >
       {isOwn && stage === 'waiting' && (
-        <Callout tone="info" title="This is your own request, so another admin must process it." />
+        <Callout tone="info" title={OWN_REQUEST} />
       )}
+      {stage === 'refused' && <RefusalDelivery request={request} />}
       {stage !== 'done' && <Requester userId={userId} />}
-      <RequestTimeline request={request} />
+      <RequestTimeline request={request} underDate={mayRedate && <CorrectDate requestedAt={requestedAt} busy={redate.busy} onPick={redate.run} />} />
       {stage === 'waiting' && <CurrentPersonalData userId={userId} />}
       {dataCounts && <PersonalDataCards dataCounts={dataCounts} done={stage === 'done'} />}
       {refusing && (
-        <ReasonSheet
-          danger
-          title="Refuse this request"
-          subtitle="The user sees your reason, and can ask again."
-          verb="Refuse request"
-          reasons={REFUSAL_REASONS}
-          onGiven={refuse}
-          onClose={() => setRefusing(false)}
-        />
+        <RefuseSheet userId={userId} onGiven={refuse} onClose={() => setRefusing(false)} />
       )}
     </Screen>
   );

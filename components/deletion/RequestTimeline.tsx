@@ -1,8 +1,11 @@
+import type { ReactNode } from 'react';
+
 import { Card } from '@/components/ui/Card';
 import { Step } from '@/components/ui/Step';
 import { Text } from '@/components/ui/Text';
 import { useName } from '@/hooks/people/usePeople';
 import { useNow } from '@/hooks/useNow';
+import { whenRequested } from '@/lib/deletion/arrival';
 import type { DeletionRequest } from '@/lib/deletion/deletion-request';
 import { REQUESTED_VIA } from '@/lib/deletion/describe';
 import { deadline } from '@/lib/deletion/stage';
@@ -11,7 +14,13 @@ import { formatMoment } from '@/lib/time';
 
 import { lookOf } from './RequestChip';
 
-export function RequestTimeline({ request }: { request: DeletionRequest }) {
+interface Props {
+  request: DeletionRequest;
+  /** What can be done about the request's date. */
+  underDate?: ReactNode;
+}
+
+export function RequestTimeline({ request, underDate }: Props) {
   const { status, via, requestedAt, startedAt, closedAt, closedBy, reason } = request;
   const now = useNow();
   const closer = useName(closedBy);
@@ -22,8 +31,10 @@ export function RequestTimeline({ request }: { request: DeletionRequest }) {
         icon="checkmark"
         tone="info"
         title={REQUESTED_VIA[via]}
-        detail={formatMoment(requestedAt, now)}
-      />
+        detail={whenRequested(request, now)}
+      >
+        {underDate}
+      </Step>
       {startedAt !== null && (
         <Step
           icon="lock-closed"

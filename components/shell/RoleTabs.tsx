@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import { Pressable, View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
+import { Badge, type BadgeTone } from '@/components/ui/Badge';
 import { Column } from '@/components/ui/Column';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { growsTo, Text } from '@/components/ui/Text';
@@ -17,6 +17,9 @@ export interface Tab {
   label: string;
   icon: Outlined<IconName>;
   unread?: number;
+  badgeTone?: BadgeTone;
+  /** What the badge's tone means, for screen readers. */
+  badgeNote?: string;
   /** Not for this user: neither the tab nor a link opens it. */
   hidden?: boolean;
 }
@@ -29,14 +32,15 @@ function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs:
   return (
     <View className="border-t border-hairline bg-surface" style={{ paddingBottom: insets.bottom }}>
       <Column role="tablist" className="flex-row">
-        {tabs.map(({ name, label, icon, unread = 0 }) => {
+        {tabs.map(({ name, label, icon, unread = 0, badgeTone, badgeNote }) => {
+          const note = badgeNote ? `, ${badgeNote}` : '';
           const active = name === current?.name;
           return (
             <Pressable
               key={name}
               role="tab"
               aria-selected={active}
-              aria-label={unread > 0 ? `${label}, ${unread} waiting` : label}
+              aria-label={unread > 0 ? `${label}, ${unread} waiting${note}` : label}
               onPress={active ? pressAgain : () => navigation.navigate(name)}
               className="flex-1 items-center gap-0.5 py-2 active:opacity-60"
             >
@@ -48,7 +52,7 @@ function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs:
                   color={active ? 'action' : 'muted'}
                   size={22}
                 />
-                <Badge count={unread} className="absolute -top-1 left-8" />
+                <Badge count={unread} tone={badgeTone} className="absolute -top-1 left-8" />
               </View>
               <Text variant="label" color={active ? 'action' : 'muted'} {...growsTo(1.1)}>
                 {label}

@@ -4,16 +4,17 @@ import { deletionCalls } from '@/lib/deletion/contract';
 import { copyOwnRecords } from './own-records';
 import { countPersonalData } from './personal-data';
 import { processDeletion } from './process';
-import { openRequest, refuseDeletion, withdrawDeletion } from './requests';
+import { correctDeletion, markRefusalRead, openRequest, refuseDeletion, requestDeletion, withdrawDeletion } from './requests';
 
 export const deletion = serve(
   deletionCalls,
   {
     countPersonalData,
     copyOwnRecords,
-    requestDeletion: (_, caller) =>
-      openRequest({ userId: caller.id, via: 'app', requestedAt: Date.now() }, caller),
+    requestDeletion,
     recordDeletion: openRequest,
+    correctDeletion,
+    markRefusalRead,
     withdrawDeletion,
     refuseDeletion,
     processDeletion,

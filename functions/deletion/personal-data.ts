@@ -39,14 +39,17 @@ export const countPersonalData: Handler<typeof deletionCalls.countPersonalData> 
   if (userId !== caller.id && !can(caller, 'processDeletions')) throw new AppError('forbidden');
   const { clientAccountId } = existing(userRecordSchema, await users.doc(userId).get());
   const data = personalDataOf(userId);
-  const [attachments, notifications, messages, quotes, samples] = await Promise.all([
+  const ofAccount = (collection: string) =>
+    clientAccountId
+      ? count(db.collection(collection).where('clientAccountId', '==', clientAccountId))
+      : null;
+  const [attachments, notifications, messages, quotes, samples, reports] = await Promise.all([
     count(data.attachments),
     count(data.notifications),
     count(data.messages),
     count(data.quotes),
-    clientAccountId
-      ? count(db.collection('samples').where('clientAccountId', '==', clientAccountId))
-      : null,
+    ofAccount('samples'),
+    ofAccount('reports'),
   ]);
-  return { attachments, notifications, messages, quotes, samples };
+  return { attachments, notifications, messages, quotes, samples, reports };
 };

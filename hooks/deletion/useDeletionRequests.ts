@@ -1,8 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { useLiveCount, useLiveList, useLiveRow } from '@/hooks/useLive';
+import { useNow } from '@/hooks/useNow';
 import type { DeletionRequest } from '@/lib/deletion/deletion-request';
+import { ownRequests } from '@/lib/deletion/refusals';
+import { timeLeft, urgencyOf } from '@/lib/deletion/stage';
 import type { View } from '@/lib/live/row-set';
 import { can } from '@/lib/roles';
 import { countPersonalData, ownRequestsOf, requestsOf } from '@/services/deletion/requests';
@@ -12,7 +16,7 @@ export type Queue = 'pending' | 'history';
 const VIEWS: Record<Queue | 'latest', View<DeletionRequest>> = {
   pending: { where: [['status', '==', 'pending']], orderBy: [['requestedAt', 'asc']] },
   history: { where: [['status', 'in', ['done', 'refused']]], orderBy: [['closedAt', 'desc']] },
-  latest: { orderBy: [['requestedAt', 'desc']] },
+  latest: { orderBy: [['updatedAt', 'desc']] },
 };
 
 export const useDeletionQueue = (queue: Queue) =>
@@ -27,12 +31,23 @@ export function usePendingDeletions(): number {
   return can(session.user, 'processDeletions') ? count : 0;
 }
 
-/** The user's pending request, or else their latest, unless they withdrew it. */
-export function useOwnRequest() {
-  const list = useLiveList(ownRequestsOf(useSession()), VIEWS.latest);
-  const request = list.rows.find(it => it.status === 'pending') ?? list.rows[0];
-  return { ...list, request: request?.withdrawn ? undefined : request };
+/** The queue's badge on its tab. It is calm until a request has a week left. */
+export function useQueueBadge() {
+  const [soonest] = useDeletionQueue('pending').rows;
+  const unread = usePendingDeletions();
+  const now = useNow();
+  return soonest && urgencyOf(soonest, now)
+    ? { unread, badgeTone: 'warning' as const, badgeNote: timeLeft(soonest, now) }
+    : { unread, badgeTone: 'calm' as const };
 }
+
+/** The user's own requests, as they are shown. */
+export function useOwnRequest() {
+  const { rows, loading } = useLiveList(ownRequestsOf(useSession()), VIEWS.latest);
+  return { loading, ...useMemo(() => ownRequests(rows), [rows]) };
+}
+
+export const useUnreadRefusals = (): number => useOwnRequest().unread.length;
 
 export function usePersonalDataCounts(userId: string) {
   const session = useSession();

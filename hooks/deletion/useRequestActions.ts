@@ -4,13 +4,15 @@ import { useName } from '@/hooks/people/usePeople';
 import { useRefreshUsers } from '@/hooks/people/useUsers';
 import { useAction } from '@/hooks/useAction';
 import { useInFront } from '@/hooks/useInFront';
+import { serverNow } from '@/lib/clock';
+import { corrected, describeArrival } from '@/lib/deletion/arrival';
 import type { DeletionRequest } from '@/lib/deletion/deletion-request';
 import { shareReceipt } from '@/services/deletion/documents';
-import { refuseDeletion, runDeletion } from '@/services/deletion/requests';
+import { correctDeletion, refuseDeletion, runDeletion } from '@/services/deletion/requests';
 
 /** What an admin can do with a request. */
 export function useRequestActions(request: DeletionRequest) {
-  const { id, userId, startedAt, closedBy } = request;
+  const { id, userId, via, startedAt, closedBy } = request;
   const session = useSession();
   const { toast, confirm } = useFeedback();
   const refresh = useRefreshUsers();
@@ -27,6 +29,15 @@ export function useRequestActions(request: DeletionRequest) {
       if (startedAt === null && !(await confirm(question))) return;
       await runDeletion(session, id).finally(refresh);
       toast({ title: 'Data deleted' });
+    }),
+    redate: useAction(async (requestedAt: number) => {
+      if (via === 'app') return;
+      const next = corrected(request, { via, requestedAt });
+      const why = next.via === 'app' ? 'The user had asked in the app by then. ' : '';
+      const message = `${why}The request becomes one ${describeArrival(next, serverNow())}.`;
+      if (!(await confirm({ title: 'Correct the date?', message, verb: 'Correct' }))) return;
+      await correctDeletion(session, { id, via, requestedAt });
+      toast({ title: 'Date corrected' });
     }),
     refuse: ({ reason }: { reason: string }) => refuseDeletion(session, id, reason),
     share: useAction(() => shareReceipt(session, request, admin, inFront)),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { action, defineCalls } from '@/lib/contract';
 import { id, requiredText, time, MAX_REASON } from '@/lib/fields';
 
-import type { DataCounts } from './deletion-request';
+import type { DataCounts, DeletionRequest } from './deletion-request';
 
 /** A user's own records, each list oldest first. */
 export interface OwnRecords {
@@ -27,11 +27,20 @@ export const deletionCalls = defineCalls('deletion', {
   countPersonalData: action('manageOwnData', z.object({ userId: id })).returns<DataCounts>(),
   copyOwnRecords: action('manageOwnData', z.object({})).returns<OwnRecords>(),
 
-  /** A user has one pending request at most, dated by the earliest time that they asked. */
+  /** A user has one pending request at most, and asking again changes nothing. */
   requestDeletion: action('manageOwnData', z.object({})).returns<{ id: string }>(),
   withdrawDeletion: action('manageOwnData', request).returns(),
+  markRefusalRead: action('manageOwnData', request).returns(),
 
-  recordDeletion: action('processDeletions', recordedRequestSchema).returns<{ id: string }>(),
+  /** If the user has a different request pending, nothing is written and that one is returned. */
+  recordDeletion: action('processDeletions', recordedRequestSchema).returns<{
+    id: string;
+    alreadyPending: DeletionRequest | null;
+  }>(),
+  correctDeletion: action(
+    'processDeletions',
+    recordedRequestSchema.omit({ userId: true }).extend({ id })
+  ).returns(),
   refuseDeletion: action(
     'processDeletions',
     request.extend({ reason: requiredText(MAX_REASON, 'Give a reason.') })

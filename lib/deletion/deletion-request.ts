@@ -10,6 +10,8 @@ const dataCountsSchema = z.object({
   quotes: z.number(),
   /** Those of the user's account. Staff have no account. */
   samples: z.number().nullable(),
+  /** Every PDF of those samples. Also null where they were not counted. */
+  reports: orNull(z.number()),
 });
 
 export type DataCounts = z.infer<typeof dataCountsSchema>;
@@ -34,11 +36,16 @@ export const deletionRequestSchema = z.object({
   id: z.string(),
   userId: z.string(),
   status: z.enum(['pending', 'done', 'refused']),
+  /** Of a request by phone or email, only the day is known. */
   requestedAt: time,
   via: z.enum(['app', 'phone', 'email']).default('app'),
+  /** When the user asked in the app, once an admin has put an earlier request in its place. */
+  askedInAppAt: orNull(time),
   /** A `refused` request that its own user took back. */
   withdrawn: z.boolean().default(false),
   reason: orNull(z.string()),
+  /** When the user was shown the refusal. */
+  readAt: orNull(time),
   /** When the user was locked out. From then on the request can only be finished. */
   startedAt: orNull(time),
   /** What there was at the start. */

@@ -9,6 +9,8 @@ export const REQUESTED_VIA: Record<DeletionRequest['via'], string> = {
   email: 'Requested by email',
 };
 
+export const OWN_REQUEST = 'This is your own request, so another admin must decide it.';
+
 export const REFUSAL_REASONS = [
   'We could not confirm who asked',
   'The law requires us to keep this data for now',
@@ -29,7 +31,7 @@ export const STEP_LABELS: Record<DeletionStep, string> = {
 };
 
 export interface DataLine {
-  kind: 'profile' | 'files' | 'notifications' | 'samples' | 'messages' | 'quotes';
+  kind: 'profile' | 'files' | 'notifications' | 'samples' | 'reports' | 'messages' | 'quotes';
   title: string;
   detail: string;
 }
@@ -42,7 +44,7 @@ export const removedData = ({ attachments, notifications }: DataCounts): DataLin
     ? {
         kind: 'files',
         title: countOf(attachments, 'photo or document', 'photos and documents'),
-        detail: 'Sent in chat, and any unfinished uploads',
+        detail: 'Sent in chat. Unfinished uploads go too.',
       }
     : none('files', 'Photos and documents'),
   notifications
@@ -54,25 +56,43 @@ export const removedData = ({ attachments, notifications }: DataCounts): DataLin
     : none('notifications', 'Notifications'),
 ];
 
-export function retainedData({ samples, messages, quotes }: DataCounts): DataLine[] {
-  const kept: DataLine[] = [
+const LABORATORY_RECORDS: DataLine = {
+  kind: 'samples',
+  title: 'Samples and reports',
+  detail: 'The laboratory must retain them',
+};
+
+function accountRecords(samples: number, reports: number | null): DataLine[] {
+  if (samples === 0) return [none('samples', 'Samples and reports')];
+  return [
     {
       kind: 'samples',
-      title: samples ? `${countOf(samples, 'sample')}, with reports` : 'Samples and reports',
-      detail: 'The laboratory must retain them',
+      title: countOf(samples, 'sample'),
+      detail: 'The whole account’s, which the laboratory must retain',
     },
-    messages
-      ? {
-          kind: 'messages',
-          title: `The text of ${countOf(messages, 'message')}`,
-          detail: `For the record, from “${FORMER_USER}”`,
-        }
-      : none('messages', 'Messages'),
+    reports === 0
+      ? none('reports', 'Reports')
+      : {
+          kind: 'reports',
+          title: reports === null ? 'Any reports' : countOf(reports, 'report PDF'),
+          detail: 'Every part and version that those samples have had',
+        },
   ];
-  if (samples === null) return kept;
-  const detail = 'The account’s own, with no author’s name';
+}
+
+export function retainedData({ samples, reports, messages, quotes }: DataCounts): DataLine[] {
+  const chat: DataLine = messages
+    ? {
+        kind: 'messages',
+        title: countOf(messages, 'chat entry', 'chat entries'),
+        detail: `Messages and calls, from “${FORMER_USER}” and without their files`,
+      }
+    : none('messages', 'Messages');
+  if (samples === null) return [LABORATORY_RECORDS, chat];
+  const detail = 'Made under this sign-in, and left to the account';
   return [
-    ...kept,
+    ...accountRecords(samples, reports),
+    chat,
     quotes ? { kind: 'quotes', title: countOf(quotes, 'quote'), detail } : none('quotes', 'Quotes'),
   ];
 }

@@ -1,8 +1,12 @@
+import { format } from 'date-fns/format';
+
 import { factTable, html, htmlPage, printedTime, type Lab } from '@/lib/html';
 
 import type { DeletionRequest } from './deletion-request';
 import { REQUESTED_VIA, removedData, retainedData, type DataLine } from './describe';
 import { dueAt } from './stage';
+
+const printedDay = (time: number) => format(time, 'd MMM yyyy');
 
 const section = (heading: string, lines: DataLine[]) =>
   html`<h2>${heading}</h2>
@@ -13,8 +17,8 @@ export function receiptPage(lab: Lab, request: DeletionRequest, admin: string): 
   const { id, via, requestedAt, closedAt, dataCounts } = request;
   const facts = factTable([
     ['Reference', id],
-    [REQUESTED_VIA[via], printedTime(requestedAt)],
-    ['Due by', printedTime(dueAt(request))],
+    [REQUESTED_VIA[via], (via === 'app' ? printedTime : printedDay)(requestedAt)],
+    ['Due by', printedDay(dueAt(request))],
     ['Finished', closedAt && printedTime(closedAt)],
     ['Processed by', admin],
   ]);

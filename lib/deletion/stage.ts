@@ -1,4 +1,6 @@
+import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfDay } from 'date-fns/endOfDay';
 
 import { countOf, dotted } from '@/lib/text';
 import { DAY, formatDate } from '@/lib/time';
@@ -6,6 +8,7 @@ import { DAY, formatDate } from '@/lib/time';
 import type { DeletionRequest } from './deletion-request';
 
 export const DAYS_TO_PROCESS = 30;
+const DAYS_OF_WARNING = 7;
 
 export type Stage = 'waiting' | 'started' | 'done' | 'refused' | 'withdrawn';
 
@@ -15,10 +18,24 @@ export function stageOf({ status, startedAt, withdrawn }: DeletionRequest): Stag
   return withdrawn ? 'withdrawn' : status;
 }
 
-export const dueAt = ({ requestedAt }: DeletionRequest) => requestedAt + DAYS_TO_PROCESS * DAY;
+/** How and when a request came. */
+export type Arrival = Pick<DeletionRequest, 'via' | 'requestedAt'>;
+
+/** A request that is known only by its day has the whole of its last day. */
+export const dueAt = ({ via, requestedAt }: Arrival): number =>
+  via === 'app'
+    ? requestedAt + DAYS_TO_PROCESS * DAY
+    : endOfDay(addDays(requestedAt, DAYS_TO_PROCESS)).getTime();
 
 export const isOverdue = (request: DeletionRequest, now: number): boolean =>
   request.status === 'pending' && now > dueAt(request);
+
+/** Null until a week before a pending request is due. */
+export function urgencyOf(request: DeletionRequest, now: number): 'dueSoon' | 'overdue' | null {
+  if (request.status !== 'pending') return null;
+  if (isOverdue(request, now)) return 'overdue';
+  return differenceInCalendarDays(dueAt(request), now) <= DAYS_OF_WARNING ? 'dueSoon' : null;
+}
 
 /** "30 days left", "Last day" or "2 days overdue", by the phone's calendar. */
 export function timeLeft(request: DeletionRequest, now: number): string {

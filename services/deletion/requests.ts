@@ -34,6 +34,14 @@ export const recordDeletion = (
   request: InputOf<typeof deletionCalls.recordDeletion>
 ) => call(deletionCalls.recordDeletion, request);
 
+export const correctDeletion = (
+  { call }: Session,
+  correction: InputOf<typeof deletionCalls.correctDeletion>
+) => call(deletionCalls.correctDeletion, correction);
+
+export const markRefusalRead = ({ call }: Session, id: string) =>
+  call(deletionCalls.markRefusalRead, { id });
+
 export const refuseDeletion = ({ call }: Session, id: string, reason: string) =>
   call(deletionCalls.refuseDeletion, { id, reason });
 

@@ -2,7 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import { demoLetterhead } from '@/dev/demo/letterhead';
 import { addFootprint } from '@/dev/lab/deletion';
-import { setPasswordFromEmail } from '@/dev/lab/people';
+import { addClient, setPasswordFromEmail } from '@/dev/lab/people';
+import { openRequest, refuseDeletion } from '@/functions/deletion/requests';
+import { DAY } from '@/lib/time';
 import { button, expect, field, pick, signIn, tab, test, text } from '@/test/support/e2e';
 
 const DELETED = 'Your account was deleted, and its data was removed from this phone.';
@@ -57,12 +59,53 @@ test('a confirmed request is pending in the admin’s queue @check12', async ({ 
   await text(admin, 'It is needed for an open dispute').click();
   await button(admin, 'Refuse request').click();
   await expect(text(client, 'It is needed for an open dispute')).toBeVisible();
+  await expect(text(admin, 'The user has seen the refusal')).toBeVisible();
 
   await requestDeletion(client);
   await button(client, 'Withdraw request').click();
   await button(admin, 'Back').click();
   await tab(admin, 'History').click();
   await expect(button(admin, /Priya Sharma.*(Withdrawn|Refused)/)).toHaveCount(2);
+});
+
+test('a request is replaced only when asked, redated, and its refusal passed on', async ({
+  lab,
+  phone,
+}) => {
+  const byEmail = (user, requestedAt) =>
+    openRequest({ userId: user.id, via: 'email', requestedAt }, lab.admin);
+  const leaver = await addClient(lab.hospital, { displayName: 'Aarti Bose', disabled: true });
+  await byEmail(leaver, Date.now() - 25 * DAY);
+  // Refused while its user was signed out.
+  await refuseDeletion({ ...(await byEmail(lab.admin, Date.now())), reason: 'No' }, lab.agent);
+  const admin = await phone(lab.admin);
+  await expect(tab(admin, 'Profile, 1 waiting')).toBeVisible();
+  await expect(tab(admin, 'Admin, 1 waiting, . days left')).toContainText('1!');
+
+  await openQueue(admin);
+  await expect(button(admin, /^Aarti Bose.*Due soon/)).toBeVisible();
+  await button(admin, 'Record a request').click();
+  await button(admin, /^Who asked/).click();
+  await button(admin.getByRole('dialog'), /^Aarti Bose/).click();
+  await text(admin, 'By phone').click();
+  await button(admin, /^When it came/).click();
+  for (let months = 0; months < 2; months++) await button(admin, 'Month before').click();
+  await admin.getByRole('checkbox', { name: /^3 / }).click();
+  await button(admin, 'Add to the queue').click();
+  await expect(text(admin, /made by email .* would become one made by phone on 3 /)).toBeVisible();
+  await button(admin, 'Replace it').click();
+  await expect(text(admin, /^3 \w{3}( \d{4})?$/)).toBeVisible();
+
+  await button(admin, 'Correct the date').click();
+  await admin.getByRole('checkbox', { name: /^13 / }).click();
+  await button(admin, 'Correct').click();
+  await expect(text(admin, /^13 \w{3}( \d{4})?$/)).toBeVisible();
+
+  await button(admin, 'Refuse').click();
+  await expect(text(admin, /cannot sign in, so you must pass your reason on/)).toBeVisible();
+  await text(admin, 'We could not confirm who asked').click();
+  await button(admin, 'Refuse request').click();
+  await expect(button(admin, 'Email the reason')).toBeVisible();
 });
 
 test('the whole life of an account, from its issue to its user’s deletion', async ({

@@ -3,7 +3,7 @@ import { addFootprint } from '@/dev/lab/deletion';
 import { addClient } from '@/dev/lab/people';
 import { db, serverTime } from '@/functions/core/firestore';
 import { countPersonalData } from '@/functions/deletion/personal-data';
-import { openRequest } from '@/functions/deletion/requests';
+import { openRequest, refuseDeletion } from '@/functions/deletion/requests';
 import { DAY } from '@/lib/time';
 import { button, expect, tab, test, text } from '@/test/support/e2e';
 import { shoot } from '@/test/support/shoot';
@@ -79,4 +79,20 @@ test('deletion', async ({ lab, phone }) => {
   await admin.goto('/admin/deletions');
   await tab(admin, 'History').click();
   await shoot(admin, 'deletions-history');
+});
+
+test('a refusal to pass on', async ({ lab, phone }) => {
+  const leaver = await addClient(lab.hospital, { displayName: 'Aarti Bose', disabled: true });
+  const record = ({ id }, daysAgo) =>
+    openRequest({ userId: id, via: 'email', requestedAt: Date.now() - daysAgo * DAY }, lab.admin);
+  const [request] = await Promise.all([record(leaver, 25), record(lab.client, 2)]);
+  const admin = await phone(lab.admin);
+  await tab(admin, 'Admin').click();
+  await expect(text(admin, 'Due soon')).toBeVisible();
+  await shoot(admin, 'deletion-due-soon');
+  await button(admin, /^Deletion requests/).click();
+  await button(admin, /^Aarti Bose/).click();
+  await refuseDeletion({ ...request, reason: 'We could not confirm who asked' }, lab.admin);
+  await expect(button(admin, 'Email the reason')).toBeVisible();
+  await shoot(admin, 'deletion-pass-on');
 });

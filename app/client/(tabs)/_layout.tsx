@@ -1,5 +1,6 @@
 import { RoleTabs, type Tab } from '@/components/shell/RoleTabs';
 import { useUnreadMessages } from '@/hooks/chat/useThreads';
+import { useUnreadRefusals } from '@/hooks/deletion/useDeletionRequests';
 import { useRefusedQuoteCount } from '@/hooks/quotes/useQuotes';
 import { useSampleCount } from '@/hooks/samples/useSamples';
 
@@ -9,7 +10,7 @@ export default function ClientTabs() {
     { name: 'tests', label: 'Tests', icon: 'search' },
     { name: 'quotes', label: 'Quotes', icon: 'receipt', unread: useRefusedQuoteCount() },
     { name: 'chat', label: 'Chat', icon: 'chatbubbles', unread: useUnreadMessages() },
-    { name: 'profile', label: 'Profile', icon: 'person' },
+    { name: 'profile', label: 'Profile', icon: 'person', unread: useUnreadRefusals() },
   ];
   return <RoleTabs tabs={tabs} />;
 }

@@ -1,7 +1,7 @@
 import { RoleTabs, type Tab } from '@/components/shell/RoleTabs';
 import { useSession } from '@/contexts/AppContext';
 import { useThreadCount } from '@/hooks/chat/useThreads';
-import { usePendingDeletions } from '@/hooks/deletion/useDeletionRequests';
+import { useQueueBadge, useUnreadRefusals } from '@/hooks/deletion/useDeletionRequests';
 import { useSampleCount } from '@/hooks/samples/useSamples';
 
 export default function StaffTabs() {
@@ -15,9 +15,9 @@ export default function StaffTabs() {
       label: 'Admin',
       icon: 'shield-checkmark',
       hidden: !isAdmin,
-      unread: usePendingDeletions(),
+      ...useQueueBadge(),
     },
-    { name: 'profile', label: 'Profile', icon: 'person' },
+    { name: 'profile', label: 'Profile', icon: 'person', unread: useUnreadRefusals() },
   ];
   return <RoleTabs tabs={tabs} />;
 }

@@ -43,16 +43,20 @@ test('a receipt gives the dates, the admin and the counts, and not the user', ()
     via: 'phone',
     requestedAt: new Date(2027, 0, 8).getTime(),
     closedAt: new Date(2027, 0, 20, 15, 5).getTime(),
-    dataCounts: { attachments: 23, notifications: 4120, messages: 1, quotes: 0, samples: 9 },
+    dataCounts: { attachments: 23, notifications: 4120, messages: 1, quotes: 0, samples: 9, reports: 2 },
   };
   const page = receiptPage({ name: 'Demo Lab' }, request, 'Rohan Kulkarni');
   for (const fact of [
     'REF1',
-    '7 Feb 2027',
+    '>7 Feb 2027<',
     '20 Jan 2027, 3:05 pm',
     'Rohan Kulkarni',
     '23 photos and documents',
     '4,120 notifications',
+    '>9 samples<',
+    '>2 report PDFs<',
+    '>1 chat entry<',
+    '>8 Jan 2027<',
   ]) {
     expect(page).toContain(fact);
   }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { deletionRequestSchema } from '@/lib/deletion/deletion-request';
-import { isOverdue, progressOf, stageOf, timeLeft } from '@/lib/deletion/stage';
+import { isOverdue, progressOf, stageOf, timeLeft, urgencyOf } from '@/lib/deletion/stage';
 import { DAY, HOUR } from '@/lib/time';
 
 const requestedAt = new Date(2027, 0, 8, 12, 30).getTime();
@@ -29,6 +29,22 @@ test.each([
 ])('%j is %s, and can be overdue: %s', (fields, stage, overdue) => {
   expect(stageOf(request(fields))).toBe(stage);
   expect(isOverdue(request(fields), requestedAt + 31 * DAY)).toBe(overdue);
+});
+
+test.each([
+  [22 * DAY, null],
+  [23 * DAY, 'dueSoon'],
+  [30 * DAY - HOUR, 'dueSoon'],
+  [30 * DAY + HOUR, 'overdue'],
+])('%d ms after the request its urgency is %s, until it is closed', (elapsed, urgency) => {
+  expect(urgencyOf(request(), requestedAt + elapsed)).toBe(urgency);
+  expect(urgencyOf(request({ status: 'done' }), requestedAt + elapsed)).toBeNull();
+});
+
+test('a request that is known by its day is not overdue during its last day', () => {
+  const recorded = request({ via: 'email', requestedAt: new Date(2027, 0, 8).getTime() });
+  expect(timeLeft(recorded, new Date(2027, 1, 7, 23).getTime())).toBe('Last day');
+  expect(timeLeft(recorded, new Date(2027, 1, 8, 1).getTime())).toBe('1 day overdue');
 });
 
 test('progress never goes back, and is full only when the request is done', () => {

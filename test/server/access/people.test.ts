@@ -30,7 +30,9 @@ test('who may call people', async () => {
     copyOwnRecords: EVERYONE,
     requestDeletion: EVERYONE,
     withdrawDeletion: EVERYONE,
+    markRefusalRead: EVERYONE,
     recordDeletion: ['admin'],
+    correctDeletion: ['admin'],
     refuseDeletion: ['admin'],
     processDeletion: ['admin'],
   });

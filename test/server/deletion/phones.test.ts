@@ -1,28 +1,41 @@
 import { signOut } from 'firebase/auth';
 import { z } from 'zod';
 
-import { addFootprint } from '@/dev/lab/deletion';
+import { addFootprint, tracesOf } from '@/dev/lab/deletion';
+import { timerCallAudio } from '@/dev/local/call-audio';
 import { db } from '@/functions/core/firestore';
 import { processDeletion } from '@/functions/deletion/process';
 import { openRequest } from '@/functions/deletion/requests';
 import { setUserDisabled } from '@/functions/people/users';
+import { lineOf } from '@/services/calls/line';
 import { followRemovals } from '@/services/chat/removals';
+import { sendMessage } from '@/services/chat/send';
 import { openRow } from '@/services/live/live-row';
 import { downloadsOf } from '@/services/media/downloads';
 import { namesOf } from '@/services/people/names';
 import { mediaOf } from '@/services/session/session';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
+import { lastCall, signalCount } from '@/test/support/calls';
+import { picked } from '@/test/support/chat';
 import { freshLab } from '@/test/support/lab';
 import { openLink } from '@/test/support/link';
+import { KB, pdfOfSize } from '@/test/support/media';
+import { everything, tracesIn } from '@/test/support/sweep';
 
-let lab, app;
+const callPorts = audio => ({ callAudio: () => audio, ring: () => () => {} });
+
+let lab, app, audio;
 beforeEach(async () => {
   lab = await freshLab();
-  app = await openApp(lab.client);
+  audio = timerCallAudio({});
+  app = await openApp(lab.client, callPorts(audio));
   await app.session.mirror.write('unsent/note', 'Not sent yet');
   await app.handset.device.files.write(`${lab.client.id}/unsent/photo`, new Uint8Array(1));
 });
-afterEach(closeApps);
+afterEach(() => {
+  jest.restoreAllMocks();
+  return closeApps();
+});
 
 async function deleteClient() {
   const asked = { userId: lab.client.id, via: 'phone', requestedAt: Date.now() };
@@ -59,6 +72,54 @@ test('the user’s phone wipes itself, links stop, and a colleague’s phone dro
   expect((await fetch(link)).status).toBe(404);
   await eventually(() => expect(handset.device.files.contents.size).toBe(0));
   await until(name, ({ row }) => row.displayName === 'Former user');
+});
+
+test('deleted in the middle of an upload, the parts that arrive late are not kept', async () => {
+  const [first, late] = [[], []];
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  const realFetch = fetch;
+  jest.spyOn(globalThis, 'fetch').mockImplementation((url, request) => {
+    if (request?.method !== 'PUT') return realFetch(url, request);
+    // These have left the phone, which can no longer call them back.
+    const send = () => realFetch(url, { ...request, signal: undefined });
+    const parts = first.length === 0 ? first : late;
+    parts.push(parts === first ? send() : released.then(send));
+    return parts.at(-1);
+  });
+  const storedParts = async () => (await db.collectionGroup('chunks').get()).size;
+  const file = await picked(app, `${tracesOf(lab.client).fileName}.pdf`, pdfOfSize(600 * KB));
+  await sendMessage(app.session, lab.lakeview.id, { text: '' }, file);
+  await eventually(() => expect(late).toHaveLength(2));
+  await first[0];
+  expect(await storedParts()).toBe(1);
+
+  await deleteClient();
+  release();
+
+  expect((await Promise.all(late)).map(answer => answer.ok)).toEqual([false, false]);
+  await expectWiped(app);
+  expect(await storedParts()).toBe(0);
+  expect((await db.collection('messages').get()).size).toBe(0);
+  expect(tracesIn(await everything(), lab.client)).toEqual([]);
+});
+
+test('deleted in the middle of a call, both ends are cut off with nobody hanging up', async () => {
+  const agent = await openApp(lab.agent, callPorts(timerCallAudio({})));
+  const [caller, callee] = [lineOf(app.session), lineOf(agent.session)];
+  caller.place(lab.lakeview.id);
+  callee.accept(await until(callee.incoming, Boolean));
+  const views = [caller, callee].map(line => line.current.get().view);
+  const reach = phase => Promise.all(views.map(view => until(view, it => it.phase === phase)));
+  await reach('active');
+
+  await deleteClient();
+
+  await reach('ended');
+  expect(audio.device.microphone).toBe('off');
+  await expectWiped(app);
+  expect(await signalCount(await lastCall())).toBe(0);
+  expect(tracesIn(await everything(), lab.client)).toEqual([]);
 });
 
 test('a phone that was off, and starts with no sign-in and no network, wipes itself on reconnecting', async () => {
