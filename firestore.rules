@@ -148,23 +148,44 @@ service cloud.firestore {
     match /quotes/{id} {
       function ownedBy(quote) { return inAccount(quote.clientAccountId) && isUser(quote.createdBy); }
 
+      function validItem(item) {
+        return item.keys().hasOnly(['testCode', 'name', 'mrp'])
+          && isText(item.testCode, 60) && isText(item.name, 300)
+          && item.mrp is number && item.mrp >= 0 && item.mrp <= 99999999.99;
+      }
+
+      // Rules have no loops, so they look at the two ends. A reader drops a list that is unsound.
+      function validItems(items) {
+        return items is list && items.size() > 0 && items.size() <= 200
+          && validItem(items[0]) && validItem(items[items.size() - 1]);
+      }
+
+      function validKeys(keys) {
+        return keys is list && keys.size() <= 10000 && keys.join('').size() <= 240000;
+      }
+
       function validQuote(quote) {
         return quote.updatedAt == request.time && isTextOrNull(quote.recipientName, 120)
-          && quote.items is list && quote.items.size() > 0 && quote.items.size() <= 200
+          && validItems(quote.items) && validKeys(quote.get('searchKeys', []))
           && quote.discountPct is number && quote.discountPct >= 0
           && quote.discountPct <= record('clientAccounts', accountId()).maxDiscountPct
-          && quote.subtotal is number && quote.subtotal >= 0 && quote.total is number
+          && quote.subtotal is number && quote.subtotal >= 0
+          && quote.subtotal <= quote.items.size() * 100000000.0 && quote.total is number
           && math.abs(quote.total * 100.0 - quote.subtotal * (100.0 - quote.discountPct)) <= 1.0001;
       }
 
       allow read: if inAccount(resource.data.clientAccountId);
       allow create: if ownedBy(request.resource.data) && inFormat()
         && holdsOnly(request.resource.data, ['clientAccountId', 'createdBy', 'recipientName',
-          'items', 'discountPct', 'subtotal', 'total', 'searchKeys', 'createdAt', 'updatedAt'])
+          'items', 'discountPct', 'subtotal', 'total', 'searchKeys', 'createdAt', 'revisedAt',
+          'updatedAt'])
+        && request.resource.data.get('revisedAt', null) in [null, request.time]
         && request.resource.data.createdAt == request.time
         && validQuote(request.resource.data);
       allow update: if ownedBy(resource.data) && inFormat()
-        && changesOnly(['recipientName', 'items', 'discountPct', 'subtotal', 'total', 'searchKeys'])
+        && changesOnly(['recipientName', 'items', 'discountPct', 'subtotal', 'total', 'searchKeys',
+          'revisedAt'])
+        && request.resource.data.revisedAt == request.time
         && validQuote(request.resource.data);
       // A delete carries no stamp, and means the same in every format.
       allow delete: if ownedBy(resource.data);

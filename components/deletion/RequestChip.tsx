@@ -5,7 +5,10 @@ import type { DeletionRequest } from '@/lib/deletion/deletion-request';
 import { stageOf, urgencyOf, type Stage } from '@/lib/deletion/stage';
 import type { Tone } from '@/lib/tone';
 
-const STAGE_LOOK: Record<Stage | 'dueSoon' | 'overdue', { label: string; tone: Tone; icon: IconName }> = {
+const STAGE_LOOK: Record<
+  Stage | 'dueSoon' | 'overdue',
+  { label: string; tone: Tone; icon: IconName }
+> = {
   waiting: { label: 'Pending', tone: 'neutral', icon: 'time' },
   dueSoon: { label: 'Due soon', tone: 'warning', icon: 'alert-circle' },
   overdue: { label: 'Overdue', tone: 'bad', icon: 'alert-circle' },

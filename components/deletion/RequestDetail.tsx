@@ -75,12 +75,17 @@ export function RequestDetail({ request }: { request: DeletionRequest }) {
       chip={<RequestChip request={request} />}
       footer={footers[stage]}
     >
-      {isOwn && stage === 'waiting' && (
-        <Callout tone="info" title={OWN_REQUEST} />
-      )}
+      {isOwn && stage === 'waiting' && <Callout tone="info" title={OWN_REQUEST} />}
       {stage === 'refused' && <RefusalDelivery request={request} />}
       {stage !== 'done' && <Requester userId={userId} />}
-      <RequestTimeline request={request} underDate={mayRedate && <CorrectDate requestedAt={requestedAt} busy={redate.busy} onPick={redate.run} />} />
+      <RequestTimeline
+        request={request}
+        underDate={
+          mayRedate && (
+            <CorrectDate requestedAt={requestedAt} busy={redate.busy} onPick={redate.run} />
+          )
+        }
+      />
       {stage === 'waiting' && <CurrentPersonalData userId={userId} />}
       {dataCounts && <PersonalDataCards dataCounts={dataCounts} done={stage === 'done'} />}
       {refusing && (

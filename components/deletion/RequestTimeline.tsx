@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function RequestTimeline({ request, underDate }: Props) {
-  const { status, via, requestedAt, startedAt, closedAt, closedBy, reason } = request;
+  const { status, via, startedAt, closedAt, closedBy, reason } = request;
   const now = useNow();
   const closer = useName(closedBy);
   const { label, ...look } = lookOf(request, now);

@@ -16,6 +16,7 @@ import {
   type ManifestQuestion,
   type TestQuestion,
 } from '@/lib/desk/manifest';
+import { shownCode } from '@/lib/menu/describe';
 import type { LabTest } from '@/lib/menu/lab-test';
 import { quoted } from '@/lib/tables';
 import { countOf } from '@/lib/text';
@@ -29,6 +30,7 @@ interface Props<Asked> {
 
 const SEARCH = { icon: 'search', variant: 'quiet', className: '-my-2 -ml-3 self-start' } as const;
 const codeOf = (test: LabTest) => test.code;
+const labelOf = (test: LabTest) => (shownCode(test) ? `${test.name} (${test.code})` : test.name);
 
 function DateChoices({ question, answers, onAnswer }: Props<DateQuestion>) {
   return (
@@ -57,7 +59,7 @@ function TestChoices({ question, answers, onAnswer }: Props<TestQuestion>) {
       <Choices<LabTest | null>
         label={typed}
         options={[
-          ...offered.map(test => ({ value: test, label: `${test.name} (${test.code})` })),
+          ...offered.map(test => ({ value: test, label: labelOf(test) })),
           { value: null, label: 'Leave it out' },
         ]}
         isChosen={test => (test ? codes.includes(test.code) : answered && chosen.length === 0)}

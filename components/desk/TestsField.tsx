@@ -8,6 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow, Rows } from '@/components/ui/ListRow';
+import { shownCode } from '@/lib/menu/describe';
+import { describeSpecimen } from '@/lib/menu/tube';
 import { whyItStays } from '@/lib/samples/edit-details';
 import { isFinished } from '@/lib/samples/moves';
 import type { MenuFacts } from '@/lib/samples/ordered-test';
@@ -65,7 +67,7 @@ export function TestsField({ ordered = [], correcting }: Props) {
                 <ListRow
                   key={test.code}
                   title={test.name}
-                  detail={dotted(test.code, test.sampleType, stays(test.code))}
+                  detail={dotted(shownCode(test), describeSpecimen(test), stays(test.code))}
                   end={
                     !closed &&
                     !stays(test.code) && (

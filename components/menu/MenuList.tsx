@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CardRow } from '@/components/lists/GroupedList';
 import { List } from '@/components/lists/List';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, type EmptyProps } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import type { MenuListState } from '@/hooks/menu/useMenuList';
 import { useAnnounce } from '@/hooks/useAnnounce';
-import type { Listing } from '@/lib/menu/lines';
+import type { Listing, MenuLine } from '@/lib/menu/lines';
 
 import { MenuLoading } from './MenuLoading';
 
@@ -19,6 +20,8 @@ interface Props {
   /** A way forward from a search with no match. */
   whenNoMatch?: ReactNode;
 }
+
+const startsCard = (line?: MenuLine) => !line || line.heading !== undefined;
 
 export function MenuList({
   list,
@@ -50,16 +53,19 @@ export function MenuList({
     <List
       subject={`${kind} ${query}`}
       data={list.lines}
-      getItemType={line => ('heading' in line ? 'heading' : 'test')}
-      renderItem={({ item }) =>
-        'heading' in item ? (
-          <Text variant="heading" role="heading">
-            {item.heading}
-          </Text>
-        ) : (
-          renderTest(item)
-        )
-      }
+      ItemSeparatorComponent={null}
+      renderItem={({ item, index }) => (
+        <>
+          {item.heading ? (
+            <Text variant="heading" role="heading" className={index > 0 ? 'mb-2 mt-4' : 'mb-2'}>
+              {item.heading}
+            </Text>
+          ) : null}
+          <CardRow first={startsCard(item)} last={startsCard(list.lines[index + 1])}>
+            {renderTest(item)}
+          </CardRow>
+        </>
+      )}
       ListEmptyComponent={
         list.waiting ? (
           <MenuLoading />

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { ErrorState, Skeleton } from '@/components/ui/States';
+import { RowsSkeleton } from '@/components/lists/GroupedList';
+import { ErrorState } from '@/components/ui/States';
 import { useMenu } from '@/hooks/menu/useMenu';
 
 import { TestProgress } from './TestProgress';
@@ -17,7 +18,7 @@ export function MenuLoading() {
           {...progress}
         />
       )}
-      {error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton cards={5} lines={1} />}
+      {error ? <ErrorState error={error} onRetry={retry} /> : <RowsSkeleton />}
     </View>
   );
 }

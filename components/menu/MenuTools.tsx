@@ -1,12 +1,20 @@
+import { useEffect, useRef } from 'react';
+import type { TextInput } from 'react-native';
+
 import { FilterTabs } from '@/components/lists/FilterTabs';
 import { SearchField } from '@/components/lists/SearchField';
 import type { MenuListState } from '@/hooks/menu/useMenuList';
 
 export function MenuTools({ list }: { list: MenuListState }) {
   const kinds = list.kinds.map(kind => ({ value: kind, label: kind }));
+  const field = useRef<TextInput>(null);
+  useEffect(() => {
+    if (list.restarts > 0) field.current?.focus();
+  }, [list.restarts]);
   return (
     <>
       <SearchField
+        ref={field}
         label="Test name, code or alias"
         value={list.typed}
         onChangeText={list.setTyped}

@@ -4,13 +4,14 @@ import { Keyboard } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { lightTap } from '@/components/ui/haptics';
 import { IconButton } from '@/components/ui/IconButton';
+import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { useMenu } from '@/hooks/menu/useMenu';
 import type { MenuListState } from '@/hooks/menu/useMenuList';
 import type { LabTest } from '@/lib/menu/lab-test';
 import type { Listing } from '@/lib/menu/lines';
 
 import { MenuList } from './MenuList';
-import { TestCard } from './TestCard';
+import { TestRow } from './TestRow';
 import { TestSheet } from './TestSheet';
 
 export interface TestSelection {
@@ -34,8 +35,13 @@ export function TestChoices({ list, chosen, onToggle, purpose, whenNoMatch }: Pr
 
   function toggle(test: LabTest) {
     lightTap();
-    if (!isChosen(test)) list.noteUse(test.code);
+    if (!isChosen(test)) list.restart();
     onToggle(test);
+  }
+
+  function toggleInRow(test: LabTest) {
+    if (!isChosen(test)) list.noteUse(test.code);
+    toggle(test);
   }
 
   // Looking up a price or a tube is a use too.
@@ -50,13 +56,16 @@ export function TestChoices({ list, chosen, onToggle, purpose, whenNoMatch }: Pr
     const look = isChosen(test)
       ? ({ icon: 'checkmark', variant: 'filled', label: `Remove ${test.name}` } as const)
       : ({ icon: 'add', label: `Add ${test.name}` } as const);
-    const end = <IconButton {...look} onPress={() => toggle(test)} />;
-    return <TestCard listing={listing} onPress={() => open(test)} end={end} />;
+    // The list reuses a row for another test. The key ends any press that began on the last one.
+    const end = <IconButton key={test.code} {...look} onPress={() => toggleInRow(test)} />;
+    return <TestRow listing={listing} onPress={() => open(test)} end={end} />;
   }
 
   return (
     <>
-      <MenuList list={list} renderTest={renderTest} whenNoMatch={whenNoMatch} />
+      <SecondTapGuard changesOnly arrangement={list.restarts} className="flex-1">
+        <MenuList list={list} renderTest={renderTest} whenNoMatch={whenNoMatch} />
+      </SecondTapGuard>
       {opened?.active && (
         <TestSheet
           test={opened}
@@ -66,7 +75,7 @@ export function TestChoices({ list, chosen, onToggle, purpose, whenNoMatch }: Pr
               label={`${isChosen(opened) ? 'Remove from' : 'Add to'} ${purpose}`}
               variant={isChosen(opened) ? 'secondary' : 'primary'}
               onPress={() => {
-                onToggle(opened);
+                toggle(opened);
                 setOpenCode('');
               }}
             />

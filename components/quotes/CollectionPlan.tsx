@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { TubeIcon } from '@/components/menu/TubeIcon';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Rows } from '@/components/ui/ListRow';
@@ -13,17 +14,19 @@ import { dotted } from '@/lib/text';
 export function CollectionPlan({ items }: { items: QuoteItem[] }) {
   const { menu, loading, error } = useMenu();
   if (loading && !error) return <Skeleton cards={1} />;
-  const { samples, ready } = collectionPlan(items, menu);
+  const samples = collectionPlan(items, menu);
+  if (samples.length === 0) return null;
   return (
-    <>
-      <Card title="What to collect">
-        <Rows>
-          {samples.map(({ sampleType, tube, tests, preparations }) => (
-            <View key={dotted(sampleType, tube)} className="gap-1 py-2">
+    <Card title="What to collect">
+      <Rows>
+        {samples.map(({ sampleType, instructions, tube, cap, tests, preparations }) => (
+          <View key={dotted(sampleType, tube, tests)} className="flex-row items-start gap-3 py-2.5">
+            <TubeIcon cap={cap} />
+            <View className="flex-1 gap-0.5">
               <Text variant="strong">{dotted(sampleType, tube)}</Text>
               <Text variant="caption">{tests}</Text>
-              {preparations.map(line => (
-                <View key={line} className="flex-row gap-1.5">
+              {[...(instructions ? [instructions] : []), ...preparations].map(line => (
+                <View key={line} className="mt-0.5 flex-row gap-1.5">
                   <Icon name="information-circle" color="warning" size={17} />
                   <Text variant="caption" color="ink" className="flex-1">
                     {line}
@@ -31,12 +34,9 @@ export function CollectionPlan({ items }: { items: QuoteItem[] }) {
                 </View>
               ))}
             </View>
-          ))}
-        </Rows>
-      </Card>
-      <Card title="Results" className="gap-1">
-        <Text>{ready}</Text>
-      </Card>
-    </>
+          </View>
+        ))}
+      </Rows>
+    </Card>
   );
 }

@@ -12,6 +12,7 @@ import { useFeedback, type Question } from '@/contexts/FeedbackContext';
 import { useMenu } from '@/hooks/menu/useMenu';
 import { useOwnAccount } from '@/hooks/people/usePeople';
 import { useQuoteForm, type QuoteSource } from '@/hooks/quotes/useQuoteForm';
+import { useReadyWords } from '@/hooks/quotes/useReadyWords';
 import { UPDATING_PRICES } from '@/lib/menu/describe';
 import { describeCap, EMPTY_DRAFT } from '@/lib/quotes/draft';
 import { describeTotals } from '@/lib/quotes/totals';
@@ -37,6 +38,7 @@ export function QuoteBuilder({ title, notice, ...source }: Props) {
   const cap = useOwnAccount()?.maxDiscountPct ?? 0;
   const { form, items, discountPct, choosing, remove, save, share } = useQuoteForm(source, cap);
   const { updating } = useMenu();
+  const ready = useReadyWords(items);
   const { confirm } = useFeedback();
   const [picking, setPicking] = useState(false);
   const pick = () => setPicking(true);
@@ -121,6 +123,9 @@ export function QuoteBuilder({ title, notice, ...source }: Props) {
       {!empty && (
         <>
           <QuoteTotals items={items} discountPct={discountPct} />
+          <Card title="When it would be ready" className="gap-1">
+            <Text>{ready}</Text>
+          </Card>
           <CollectionPlan items={items} />
           {source.keep && <Button label="Clear quote" variant="quiet" onPress={askToClear} />}
         </>

@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import type { QuoteItem } from '@/lib/quotes/quote';
-import { describeTotals } from '@/lib/quotes/totals';
+import { describeTotals, NO_TOTAL } from '@/lib/quotes/totals';
 
 const LINE = 'flex-row flex-wrap items-center gap-x-3';
 
@@ -17,7 +17,7 @@ interface Props {
 export function QuoteTotals({ items, discountPct }: Props) {
   const { steps, total } = describeTotals(items, discountPct ?? 0);
   const valid = discountPct !== null;
-  const outcome = valid ? total : 'Check the discount';
+  const outcome = valid ? total : NO_TOTAL;
   useAnnounce(`Total: ${outcome}`);
   return (
     <Card className="gap-2">

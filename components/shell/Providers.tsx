@@ -4,6 +4,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { TapShield } from '@/components/ui/TapShield';
 import { PALETTES } from '@/constants/colors';
 import { SessionContext, useSessionState } from '@/contexts/AppContext';
 import { FeedbackProvider } from '@/contexts/FeedbackContext';
@@ -65,7 +66,9 @@ export function Providers({ children }: { children: ReactNode }) {
         <ThemeProvider value={useNavigationTheme()}>
           <QueryClientProvider client={queryClient}>
             <SessionContext value={session}>
-              <FeedbackProvider>{children}</FeedbackProvider>
+              <FeedbackProvider>
+                <TapShield>{children}</TapShield>
+              </FeedbackProvider>
             </SessionContext>
           </QueryClientProvider>
         </ThemeProvider>

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './Column';
 import { Header, type HeaderProps } from './Header';
 import { OfflineBar } from './OfflineBar';
+import { useShieldOnArrival } from './TapShield';
 
 interface Props extends HeaderProps {
   /** For content that scrolls by itself, such as a list or a PDF. */
@@ -34,6 +35,7 @@ export function Screen({ fill, wide, footer, children, ...header }: Props) {
   const bottom = header.tab ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
   const Body = wide ? View : Column;
+  useShieldOnArrival();
 
   const foot = (
     <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>

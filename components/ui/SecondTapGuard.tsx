@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-const DOUBLE_TAP_TIME = 300;
+export const DOUBLE_TAP_TIME = 300;
 const TIME_TO_NOTICE = 700;
 
 interface Props extends ViewProps {
@@ -9,11 +9,13 @@ interface Props extends ViewProps {
   arrangement?: number | string;
   /** It can change unasked, so the user is given time to notice. */
   live?: boolean;
+  /** Only changes are guarded, and not the controls that it starts with. */
+  changesOnly?: boolean;
 }
 
 /** Controls that have just appeared under the finger do not take the second half of a double tap. */
-export function SecondTapGuard({ arrangement = 0, live, ...props }: Props) {
-  const [settled, setSettled] = useState<Props['arrangement']>();
+export function SecondTapGuard({ arrangement = 0, live, changesOnly, ...props }: Props) {
+  const [settled, setSettled] = useState(changesOnly ? arrangement : undefined);
   const wait = live && settled !== undefined ? TIME_TO_NOTICE : DOUBLE_TAP_TIME;
   useEffect(() => {
     const timer = setTimeout(() => setSettled(arrangement), wait);

@@ -4,7 +4,14 @@ import { deletionCalls } from '@/lib/deletion/contract';
 import { copyOwnRecords } from './own-records';
 import { countPersonalData } from './personal-data';
 import { processDeletion } from './process';
-import { correctDeletion, markRefusalRead, openRequest, refuseDeletion, requestDeletion, withdrawDeletion } from './requests';
+import {
+  correctDeletion,
+  markRefusalRead,
+  openRequest,
+  refuseDeletion,
+  requestDeletion,
+  withdrawDeletion,
+} from './requests';
 
 export const deletion = serve(
   deletionCalls,

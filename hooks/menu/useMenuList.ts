@@ -24,13 +24,14 @@ export function useMenuList(scope: MenuScope = 'active') {
   const query = useDebounced(typed.trim(), 0);
   const [extended, setExtended] = useState({ query, limit: AT_A_TIME });
   const limit = extended.query === query ? extended.limit : AT_A_TIME;
-  const { usage, noteUse } = useTestUsage(query);
+  const { favourites, noteUse } = useTestUsage(query, search, scope);
+  const [restarts, setRestarts] = useState(0);
 
   const { all, byKind } = useMemo(() => sortAndGroup(menu, scope), [menu, scope]);
   const browsed = useMemo(() => {
     const tests = kind ? (byKind.get(kind) ?? []) : all;
-    return { count: tests.length, lines: browseLines(tests, usage, limit) };
-  }, [all, byKind, kind, usage, limit]);
+    return favourites && { count: tests.length, lines: browseLines(tests, favourites, limit) };
+  }, [all, byKind, kind, favourites, limit]);
   const found = useMemo(
     () => (query && search ? searchLines(search, query, { menu, scope, kind, limit }) : null),
     [search, query, menu, scope, kind, limit]
@@ -54,6 +55,14 @@ export function useMenuList(scope: MenuScope = 'active') {
     notice,
     summary: loading ? null : dotted(notice, share + countOf(all.length, 'test')),
     noteUse,
+    /** Readies the search for the next test, once one has been added. */
+    restart() {
+      if (!typed) return;
+      setTyped('');
+      setRestarts(restarts + 1);
+    },
+    /** How often that has happened. Each time, other rows come under the finger. */
+    restarts,
     showMore() {
       if (shown && shown.count >= limit) setExtended({ query, limit: limit + AT_A_TIME });
     },

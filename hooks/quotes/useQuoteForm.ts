@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useSession } from '@/contexts/AppContext';
@@ -8,7 +8,7 @@ import { useMenu } from '@/hooks/menu/useMenu';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
 import { AppError } from '@/lib/errors';
-import { discountSchema, draftSchema, EMPTY_DRAFT, type QuoteDraft } from '@/lib/quotes/draft';
+import { draftSchema, EMPTY_DRAFT, readDiscount, type QuoteDraft } from '@/lib/quotes/draft';
 import { isWithdrawn, repriced, withoutTest } from '@/lib/quotes/items';
 import type { Quote, QuoteContent, QuoteItem } from '@/lib/quotes/quote';
 import { saveQuote } from '@/services/quotes/changes';
@@ -34,20 +34,33 @@ export function useQuoteForm({ initial, saved, keep }: QuoteSource, cap: number)
     mode: 'onChange',
   });
   const { control, getValues, trigger, watch } = form;
-  const leave = useLeaveGuard(form.formState.isDirty && !keep);
+  const [chosen, typedDiscount, typedName] = useWatch({
+    control,
+    name: ['items', 'discountPct', 'recipientName'],
+  });
+  // A quote in progress is kept only while it has a test.
+  const wouldBeLost = chosen.length === 0 && `${typedName}${typedDiscount}`.trim() !== '';
+  const { isDirty } = form.formState;
+  const leave = useLeaveGuard(keep ? wouldBeLost : isDirty);
+  // The form is still on screen for a moment after its save, and must not be stored again.
+  const stored = useRef(false);
 
-  useEffect(() => watch(() => keep?.(getValues())).unsubscribe, [watch, getValues, keep]);
+  useEffect(
+    () => watch(() => stored.current || keep?.(getValues())).unsubscribe,
+    [watch, getValues, keep]
+  );
   useEffect(() => void trigger('discountPct'), [trigger, cap]);
 
-  const [chosen, typedDiscount] = useWatch({ control, name: ['items', 'discountPct'] });
   const items = saved ? chosen : repriced(chosen, menu);
   const setItems = (next: QuoteItem[]) => form.setValue('items', next, { shouldDirty: true });
 
   async function save(content: QuoteContent, andThen?: (quote: Quote) => Promise<void>) {
+    if (stored.current) return;
     if (!saved && items.some(item => isWithdrawn(item, menu))) {
       throw new AppError('invalid', 'Remove the tests that are no longer offered.');
     }
     const quote = await saveQuote(session, { ...content, items }, saved);
+    stored.current = true;
     keep?.(EMPTY_DRAFT);
     try {
       await andThen?.(quote);
@@ -60,8 +73,7 @@ export function useQuoteForm({ initial, saved, keep }: QuoteSource, cap: number)
   return {
     form,
     items,
-    /** Null while what is typed is not allowed. */
-    discountPct: discountSchema(cap).safeParse(typedDiscount).data ?? null,
+    discountPct: readDiscount(typedDiscount, cap),
     choosing: useTestSelection(items, setItems),
     remove: (code: string) => setItems(withoutTest(items, code)),
     save: useSubmit(form, content => save(content)),

@@ -1,32 +1,55 @@
+import { uniq } from 'es-toolkit/array/uniq';
+
 import type { LabTest } from './lab-test';
 import { isInScope, type Menu, type MenuScope } from './menu';
 import type { FindOptions, MenuHit, MenuSearch } from './search';
-import { shortlists, type Usage } from './usage';
+import { SHORTLISTED, shortlists, type Usage } from './usage';
 
 /** A test in a list, with its marks if a search found it. */
 export type Listing = Pick<MenuHit, 'test'> & Partial<MenuHit>;
 
-export type MenuLine = { id: string } & (Listing | { heading: string });
+/** A section's first line carries its heading, which may be empty. */
+export type MenuLine = Listing & { id: string; heading?: string };
 
-function section(heading: string, listings: Listing[]): MenuLine[] {
-  const lines = listings.map(it => ({ ...it, id: `${heading}/${it.test.code}` }));
-  return heading && lines.length > 0 ? [{ id: heading, heading }, ...lines] : lines;
-}
+const section = (heading: string, listings: Listing[]): MenuLine[] =>
+  listings.map((it, index) => ({ ...it, id: it.test.code, ...(index === 0 && { heading }) }));
 
 const withoutHighlights = (test: LabTest): Listing => ({ test });
 
-/** Those of the tests that are recent or most used, then the first `limit` of them all. */
-export function browseLines(tests: LabTest[], usage: Usage, limit?: number): MenuLine[] {
-  const codes = new Set(usage.map(use => use.code));
-  const used = new Map(
-    tests.filter(it => codes.has(it.code)).map(it => [it.code, withoutHighlights(it)])
-  );
-  const { recent, mostUsed } = shortlists(usage.filter(use => used.has(use.code)));
-  const listed = (shortlist: string[]) => shortlist.flatMap(code => used.get(code) ?? []);
+interface Favourites {
+  usage: Usage;
+  /** Codes, likeliest first, for as much of the first screen as `usage` leaves empty. */
+  usual?: string[];
+  everyday?: string[];
+}
+
+/** A screenful of the likeliest tests, then the others among the first `limit`. None comes twice. */
+export function browseLines(
+  tests: LabTest[],
+  { usage, usual = [], everyday = [] }: Favourites,
+  limit?: number
+): MenuLine[] {
+  const wanted = new Set([...usage.map(use => use.code), ...usual, ...everyday]);
+  const offered = new Map(tests.filter(it => wanted.has(it.code)).map(it => [it.code, it]));
+  const { recent, mostUsed } = shortlists(usage.filter(use => offered.has(use.code)));
+  const listed = new Set<LabTest>();
+  function shortlist(heading: string, codes: string[]) {
+    const fresh = uniq(codes.flatMap(code => offered.get(code) ?? []))
+      .filter(test => !listed.has(test))
+      .slice(0, SHORTLISTED - listed.size);
+    fresh.forEach(test => listed.add(test));
+    return section(heading, fresh.map(withoutHighlights));
+  }
+  const first = [
+    ...shortlist('Recent', recent),
+    ...shortlist('Most used', mostUsed),
+    ...shortlist('Often ordered', usual),
+    ...shortlist('Everyday tests', everyday),
+  ];
+  const others = tests.slice(0, limit).filter(test => !listed.has(test));
   return [
-    ...section('Recent', listed(recent)),
-    ...section('Most used', listed(mostUsed)),
-    ...section(used.size > 0 ? 'A to Z' : '', tests.slice(0, limit).map(withoutHighlights)),
+    ...first,
+    ...section(listed.size > 0 ? 'Others, A to Z' : '', others.map(withoutHighlights)),
   ];
 }
 

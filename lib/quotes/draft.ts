@@ -16,6 +16,10 @@ export type QuoteDraft = z.infer<typeof savedDraftSchema>;
 
 export const EMPTY_DRAFT: QuoteDraft = { recipientName: '', items: [], discountPct: '' };
 
+/** With its last test a quote is over, so that its name and discount never pass to the next. */
+export const stillInProgress = (draft: QuoteDraft): QuoteDraft =>
+  draft.items.length > 0 ? draft : EMPTY_DRAFT;
+
 export const toDraft = ({ recipientName, items, discountPct }: QuoteContent): QuoteDraft => ({
   recipientName: recipientName ?? '',
   items,
@@ -34,6 +38,10 @@ export const discountSchema = (cap: number) =>
     .refine(typed => !/[.,]\d{3}/.test(typed), 'Use at most two decimal places.')
     .transform(typed => parsePercent(typed || '0'))
     .refine(percent => percent <= cap, describeCap(cap));
+
+/** Null while what is typed is not allowed. */
+export const readDiscount = (typed: string, cap: number): number | null =>
+  discountSchema(cap).safeParse(typed).data ?? null;
 
 export const draftSchema = (cap: number) =>
   z.object({

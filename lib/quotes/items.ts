@@ -34,6 +34,14 @@ export const repriced = (items: QuoteItem[], menu: Menu): QuoteItem[] =>
 export const isWithdrawn = (item: QuoteItem, menu: Menu): boolean =>
   menu.get(item.testCode)?.active === false;
 
+/** The warning for a saved quote with tests that have been retired since, or null. */
+export function describeWithdrawn(items: QuoteItem[], menu: Menu): string | null {
+  const names = items.filter(item => isWithdrawn(item, menu)).map(item => item.name);
+  if (names.length === 0) return null;
+  const them = names.length === 1 ? 'it' : 'them';
+  return `The laboratory no longer offers ${names.join(' · ')}. The total still includes ${them}.`;
+}
+
 /** A line for each way in which today's menu differs from these items. */
 export const changesSince = (items: QuoteItem[], menu: Menu): string[] =>
   items.flatMap(item => {

@@ -1,12 +1,15 @@
 import { format } from 'date-fns/format';
 
 import { PALETTES } from '@/constants/colors';
-import { factTable, html, htmlPage, type Lab } from '@/lib/html';
+import { factTable, html, htmlPage, printedTime, type Lab } from '@/lib/html';
+import type { LabSettings } from '@/lib/laboratory/settings';
+import { describeTiming, shownCode } from '@/lib/menu/describe';
 import type { Menu } from '@/lib/menu/menu';
 import { formatMoney } from '@/lib/money';
 import { safeFileName } from '@/lib/text';
 
-import { collectionPlan } from './collection';
+import { collectionPlan, describeReady } from './collection';
+import { describeWithdrawn } from './items';
 import type { Quote, QuoteItem } from './quote';
 import { describeTotals } from './totals';
 
@@ -21,19 +24,23 @@ const STYLE = `
   .collect th { color: ${ink}; }
   .collect p { margin: 3pt 0 0; }
   .number { width: 24pt; color: ${muted}; white-space: nowrap; }
-  .code { width: 20%; }
+  .timing { width: 30%; }
   .amount { width: 1%; padding-left: 8pt; padding-right: 0; text-align: right; white-space: nowrap; }
   .together { break-inside: avoid; }
   .sum > * { border: 0; padding-bottom: 0; text-align: right; }
   .total > * { font-size: 14pt; font-weight: 700; color: ${ink}; }`;
 
-const itemRow = ({ name, testCode, mrp }: QuoteItem, index: number) =>
-  html`<tr>
+function itemRow({ name, testCode, mrp }: QuoteItem, index: number, menu: Menu) {
+  const test = menu.get(testCode);
+  const code = test && shownCode(test);
+  const timing = test && (test.active ? describeTiming(test) : html`<b>No longer offered</b>`);
+  return html`<tr>
     <td class="number">${index + 1}</td>
-    <td>${name}</td>
-    <td class="code">${testCode}</td>
+    <td>${name} ${code && html`<small>${code}</small>`}</td>
+    <td class="timing">${timing}</td>
     <td class="amount">${formatMoney(mrp)}</td>
   </tr>`;
+}
 
 const sumRow = (label: string, amount: string, look = '') =>
   html`<tr class="sum ${look}">
@@ -42,15 +49,15 @@ const sumRow = (label: string, amount: string, look = '') =>
   </tr>`;
 
 /** The last test stays with the totals, so that they never open a page alone. */
-function priceTable({ items, discountPct }: Quote) {
-  const rows = items.map(itemRow);
+function priceTable({ items, discountPct }: Quote, menu: Menu) {
+  const rows = items.map((item, index) => itemRow(item, index, menu));
   const { steps, total } = describeTotals(items, discountPct);
   return html`<table>
     <thead>
       <tr>
         <th>#</th>
         <th>Test</th>
-        <th>Code</th>
+        <th>Turnaround</th>
         <th class="amount">MRP</th>
       </tr>
     </thead>
@@ -68,33 +75,47 @@ interface Context {
   lab: Lab;
   accountName: string;
   menu: Menu;
+  settings: LabSettings;
+  now: number;
 }
 
+const write = (time: number) => format(time, 'EEE d MMM yyyy, h:mm aaa');
+
 /** The page that becomes a quote's PDF. */
-export function quotePage(quote: Quote, { lab, accountName, menu }: Context): string {
-  const { samples, ready } = collectionPlan(quote.items, menu);
+export function quotePage(quote: Quote, { lab, accountName, menu, ...outlook }: Context): string {
+  const { items, createdAt, revisedAt } = quote;
+  const withdrawn = describeWithdrawn(items, menu);
   const facts = factTable([
     ['Prepared for', quote.recipientName && html`<bdi>${quote.recipientName}</bdi>`],
     ['Prepared by', accountName],
-    ['Date', format(quote.createdAt, 'd MMMM yyyy')],
-    ['Results', ready],
+    ['Revised', revisedAt && printedTime(revisedAt)],
+    [revisedAt ? 'First quoted' : 'Date', format(createdAt, 'd MMMM yyyy')],
+    ['Results', describeReady(items, menu, { ...outlook, write })],
+    ['Please note', withdrawn && html`<b>${withdrawn}</b>`],
   ]);
-  const sampleRows = samples.map(
-    ({ sampleType, tube, tests, preparations }) =>
+  const sampleRows = collectionPlan(items, menu).map(
+    ({ sampleType, instructions, tube, tests, preparations }) =>
       html`<tr>
         <th>${sampleType}<br /><small>${tube}</small></th>
-        <td>${tests}${preparations.map(line => html`<p><b>Preparation.</b> ${line}</p>`)}</td>
+        <td>
+          ${tests}${instructions && html`<p><b>Sample.</b> ${instructions}</p>`}${preparations.map(line => html`<p><b>Preparation.</b> ${line}</p>`)}
+        </td>
       </tr>`
   );
   const body = html`${facts}
     <h2>Tests</h2>
-    ${priceTable(quote)}
+    ${priceTable(quote, menu)}
     <h2>What to collect</h2>
     <table class="collect">
       ${sampleRows}
     </table>`;
-  return htmlPage({ lab, title: 'Quote', body, style: STYLE });
+  return htmlPage({ lab, title: revisedAt ? 'Revised quote' : 'Quote', body, style: STYLE });
 }
 
-export const quoteFileName = ({ recipientName, createdAt }: Quote): string =>
-  `${safeFileName(`Quote ${recipientName ?? ''}`)} ${format(createdAt, 'yyyy-MM-dd')}.pdf`;
+/** A revision has its time too, so that it never takes the name of the file that it replaces. */
+export function quoteFileName({ recipientName, createdAt, revisedAt }: Quote): string {
+  const dated = revisedAt
+    ? `revised ${format(revisedAt, 'yyyy-MM-dd HH-mm-ss')}`
+    : format(createdAt, 'yyyy-MM-dd');
+  return `${safeFileName(`Quote ${recipientName ?? ''}`)} ${dated}.pdf`;
+}

@@ -1,6 +1,7 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 
-import { time } from '@/lib/fields';
+import { orNull, time } from '@/lib/fields';
 
 export const quoteItemSchema = z.object({
   testCode: z.string(),
@@ -14,10 +15,12 @@ export const quoteSchema = z.object({
   clientAccountId: z.string(),
   createdBy: z.string(),
   recipientName: z.string().nullable(),
-  // Nor can they look inside the list, and one bad quote must not stop a colleague's whole tab.
+  // Nor can they look all through the list, and one bad quote must not stop a colleague's whole tab.
   items: z.array(quoteItemSchema).catch([]),
   discountPct: z.number(),
   createdAt: time,
+  /** When it was last edited. */
+  revisedAt: orNull(time),
   updatedAt: time,
 });
 
@@ -32,3 +35,6 @@ export const quoteContentSchema = quoteSchema.pick({
 });
 
 export type QuoteContent = z.infer<typeof quoteContentSchema>;
+
+export const sameContent = (a: QuoteContent, b: QuoteContent): boolean =>
+  isEqual(quoteContentSchema.parse(a), quoteContentSchema.parse(b));

@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { AppError } from '@/lib/errors';
 import { formatMoney, toPaise, toRupees } from '@/lib/money';
+import { countOf, dotted } from '@/lib/text';
 
 type Priced = readonly { mrp: number }[];
 
@@ -34,3 +35,10 @@ export function describeTotals(items: Priced, discountPct: number) {
     total: formatMoney(total),
   };
 }
+
+/** In the place of a total that cannot be worked out. */
+export const NO_TOTAL = 'Check the discount';
+
+/** What a total is for: "3 tests · 10% off". */
+export const describeScope = (items: Priced, discountPct: number | null): string =>
+  dotted(countOf(items.length, 'test'), Boolean(discountPct) && `${discountPct}% off`);

@@ -1,20 +1,12 @@
 import { dueAfterHold, dueFrom } from '@/lib/laboratory/due-time';
 import type { LabSettings } from '@/lib/laboratory/settings';
-import { DAY, HOUR } from '@/lib/time';
+import { DAY } from '@/lib/time';
 
 import { isOpen, type OrderedTest } from './ordered-test';
 import type { Sample } from './sample';
 
 const LATE_IN_TRANSIT = DAY;
 const LATE_WITH_UNKNOWN_TURNAROUND = 3 * DAY;
-
-type Timed = { turnaroundHours: number | null };
-
-/** How long the slowest test takes, or null if that is unknown for any of them. */
-export const turnaround = (tests: Timed[]): number | null =>
-  tests.length > 0 && tests.every(test => test.turnaroundHours)
-    ? Math.max(...tests.map(test => test.turnaroundHours ?? 0)) * HOUR
-    : null;
 
 /** A test's clock starts when the laboratory can work on it, and a hold stops it. */
 export function withDueTime(

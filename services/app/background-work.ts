@@ -6,13 +6,14 @@ import { scanLogOf } from '@/services/desk/scan-log';
 import { menuOf } from '@/services/menu/sync';
 import { prefOutbox } from '@/services/people/notify-prefs';
 import { quoteOutbox } from '@/services/quotes/changes';
+import { keepRecentQuotes } from '@/services/quotes/store';
 import { handoverOutbox, handoverRecords } from '@/services/reports/handover-records';
 import { dropStaleReports } from '@/services/reports/saved-reports';
 import { clockOf } from '@/services/session/clock';
 import type { Session } from '@/services/session/session';
 
-/** Late enough not to slow Samples, and soon enough that the menu is there when the network goes. */
-const MENU_DELAY = 15_000;
+/** Late enough not to slow Samples, and soon enough to be there when the network goes. */
+const PREFETCH_DELAY = 15_000;
 
 /** Starts what must not wait for its screen to be opened. It all ends with the session. */
 export function startBackgroundWork(session: Session) {
@@ -30,8 +31,12 @@ export function startBackgroundWork(session: Session) {
   handoverRecords(session);
   prefOutbox(session);
   session.own('saved reports', () => ({ stop: dropStaleReports(session) }));
-  session.own('menu prefetch', () => {
-    const timer = setTimeout(() => menuOf(session), MENU_DELAY);
+  session.own('prefetch', () => {
+    function prefetch() {
+      menuOf(session);
+      keepRecentQuotes(session);
+    }
+    const timer = setTimeout(prefetch, PREFETCH_DELAY);
     return { stop: () => clearTimeout(timer) };
   });
 }

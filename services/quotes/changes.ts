@@ -1,5 +1,5 @@
 import { serverNow } from '@/lib/clock';
-import { quoteSchema, type Quote, type QuoteContent } from '@/lib/quotes/quote';
+import { quoteSchema, sameContent, type Quote, type QuoteContent } from '@/lib/quotes/quote';
 import { quoteChangeSchema, type QuoteChange } from '@/lib/quotes/unsent';
 import { outboxOf } from '@/services/outbox/outbox';
 import type { Session } from '@/services/session/session';
@@ -43,7 +43,8 @@ export function saveQuote(session: Session, content: QuoteContent, saved?: Quote
     createdAt: serverNow(),
     updatedAt: 0,
   };
-  return queueChange(session, 'save', { ...origin, ...content }, saved ?? null);
+  const revision = saved && !sameContent(saved, content) && { revisedAt: serverNow() };
+  return queueChange(session, 'save', { ...origin, ...content, ...revision }, saved ?? null);
 }
 
 export const deleteQuote = (session: Session, quote: Quote) =>

@@ -2,7 +2,7 @@ import { doc, serverTimestamp, type DocumentReference, type Transaction } from '
 
 import { AppError, toAppError } from '@/lib/errors';
 import { describeCap } from '@/lib/quotes/draft';
-import { quoteContentSchema, type Quote } from '@/lib/quotes/quote';
+import { quoteContentSchema, sameContent, type Quote } from '@/lib/quotes/quote';
 import { storedFields } from '@/lib/quotes/stored-fields';
 import { CONFLICTS, mayReplace, quoteChangeSchema, type QuoteChange } from '@/lib/quotes/unsent';
 import { tombstoneId } from '@/lib/stored';
@@ -25,12 +25,21 @@ const create: Write = (tx, ref, quote) =>
       clientAccountId: quote.clientAccountId,
       createdBy: quote.createdBy,
       createdAt: serverTimestamp(),
+      // An earlier version may have been shared before either reached the server.
+      revisedAt: quote.revisedAt ? serverTimestamp() : null,
       updatedAt: serverTimestamp(),
     })
   );
 
 const update: Write = (tx, ref, quote) =>
-  tx.update(ref, withFormat({ ...storedFields(quote), updatedAt: serverTimestamp() }));
+  tx.update(
+    ref,
+    withFormat({
+      ...storedFields(quote),
+      revisedAt: serverTimestamp(),
+      updatedAt: serverTimestamp(),
+    })
+  );
 
 /** Resolves to whether the rules let the write through. */
 const tryTo = (write: Write, session: Session, quote: Quote) =>
@@ -51,7 +60,8 @@ async function tryOverStored(write: Write, session: Session, change: QuoteChange
     const stored = quoteContentSchema.parse((await tx.get(ref)).data());
     found = true;
     if (!mayReplace(change, stored)) throw new AppError('conflict', CONFLICTS.changed);
-    write(tx, ref, quote);
+    // A save that changes nothing, as after a lost answer, is no revision.
+    if (change.action === 'delete' || !sameContent(stored, quote)) write(tx, ref, quote);
   };
   const written = await tryTo(checked, session, change.quote);
   return { written, found };

@@ -12,8 +12,8 @@ import { PORTS } from '@/test/support/lab';
 const demoTest = code => DEMO_MENU.find(it => it.code === code);
 
 /** Taps Share, and resolves to the text of each page of the PDF that the share sheet holds. */
-async function sharedPages(page) {
-  await button(page, 'Share').click();
+async function sharedPages(page, share = 'Share') {
+  await button(page, share).click();
   const sheet = page.getByRole('dialog', { name: 'Share sheet' });
   const [file] = await Promise.all([
     page.waitForEvent('download'),
@@ -22,6 +22,25 @@ async function sharedPages(page) {
   await button(sheet, 'Done').click();
   const { pages } = await surveyReport(await readFile(await file.path()));
   return pages.map(it => it.text.replace(/\s+/g, ' '));
+}
+
+/** Taps Save, and taps the same spot again in the very instant that the saved quote appears. */
+async function saveTwice(page) {
+  await button(page, 'Save').evaluate(save => {
+    const { x, y, width, height } = save.getBoundingClientRect();
+    const watch = new MutationObserver(() => {
+      if (!document.querySelector('[aria-label=Duplicate]')) return;
+      watch.disconnect();
+      // Both ends of the shield, since the middle of Save can lie between two buttons.
+      for (const stray of [-20, 20]) {
+        document.elementFromPoint(x + width / 2 + stray, y + height / 2).click();
+      }
+      window.tappedAgain = true;
+    });
+    watch.observe(document.body, { childList: true, subtree: true });
+  });
+  await button(page, 'Save').click();
+  await page.waitForFunction(() => window.tappedAgain);
 }
 
 test('a quote is totalled, capped, shared, duplicated and deleted @check7', async ({
@@ -46,7 +65,7 @@ test('a quote is totalled, capped, shared, duplicated and deleted @check7', asyn
 
   const pages = await sharedPages(page);
   expect(pages).toHaveLength(1);
-  for (const words of ['<b>A & B</b>', lab.lakeview.name, '₹720.00', 'Serum', 'within 6 h']) {
+  for (const words of ['<b>A & B</b>', lab.lakeview.name, '₹720.00', 'Serum', 'expected by']) {
     expect(pages[0]).toContain(words);
   }
   await expect(text(page, 'Saved')).toBeVisible();
@@ -56,8 +75,13 @@ test('a quote is totalled, capped, shared, duplicated and deleted @check7', asyn
     { ...demoTest('A1C'), active: false },
   ]);
   await expect(text(page, 'No longer offered')).toBeVisible();
+  await button(page, 'Share').click();
+  await expect(text(page, /^The laboratory no longer offers HbA1c/)).toBeVisible();
+  expect((await sharedPages(page, 'Share anyway'))[0]).toContain('No longer offered');
   await button(page, 'Edit').click();
   await button(page, 'Add tests').click();
+  await field(page.getByRole('dialog'), 'Test name, code or alias').fill('esr');
+  await expect(text(page, 'Everyday tests')).toBeHidden();
   await button(page, 'Add ESR').click();
   await button(page, 'Done').click();
   await button(page, 'Back').click();
@@ -93,7 +117,12 @@ test('with no server a quote is saved and shared, and comes back if the cap was 
   await tab(page, 'Quotes').click();
   await button(page, 'New quote').click();
   await field(page, 'Recipient (optional)').fill('In progress');
+  await field(page, 'Discount').fill('4');
+  await button(page, 'Add tests').click();
+  await button(page, 'Add Lipid Profile').click();
+  await button(page, 'Done').click();
   await button(page, 'Back').click();
+  await expect(button(page, /^1 test · 4% off · In progress\s*Total ₹480\.00/)).toBeVisible();
   await field(page, 'Recipient or test').fill('cam');
   await expect(button(page, /^No recipient/)).toBeHidden();
   await button(page, /^Camp/).click();
@@ -107,9 +136,10 @@ test('with no server a quote is saved and shared, and comes back if the cap was 
   const pages = await sharedPages(page);
   await expect(text(page, 'Pending')).toBeVisible();
   expect(pages[0].replaceAll(' ', '')).toContain('Campमीरा');
+  expect(pages[0]).toContain('Revised quote');
   const priced = pages.filter(words => words.includes('₹'));
   expect(priced.length).toBeGreaterThan(1);
-  for (const words of priced) expect(words).toContain('Test Code MRP');
+  for (const words of priced) expect(words).toContain('Test Turnaround MRP');
   expect(priced.at(-1)).toMatch(/ 60 .*Discount \(7\.5%\).*Total/);
 
   await db.doc(`clientAccounts/${lab.lakeview.id}`).update({ maxDiscountPct: 5 });
@@ -126,8 +156,22 @@ test('with no server a quote is saved and shared, and comes back if the cap was 
 
   await button(page, 'Back').click();
   await tab(page, 'Quotes').click();
-  await button(page, 'New quote').click();
+  await button(page, /View quote/).click();
   await expect(field(page, 'Recipient (optional)')).toHaveValue('In progress');
+
+  // Without its last test, nothing of it passes to the next quote.
+  await button(page, 'Remove Lipid Profile').click();
+  await button(page, 'Back').click();
+  await button(page, 'Leave').click();
+  await tab(page, 'Tests').click();
+  await button(page, 'Add HbA1c').click();
+  await button(page, /^1 test\s*Total ₹300\.00/).click();
+  await expect(field(page, 'Recipient (optional)')).toHaveValue('');
+
+  await saveTwice(page);
+  await expect(text(page, 'Saved')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Add HbA1c')).toBeVisible();
 });
 
 test('a refused edit can be discarded, or tried again under a raised cap', async ({

@@ -31,6 +31,7 @@ test('the Tests tab', async ({ lab, phone }) => {
   await button(page, /^Add Glucose/)
     .first()
     .click();
+  await search(page, 'sugar fastng');
   await shoot(page, 'menu-search');
   await button(page, /^Glucose/)
     .first()

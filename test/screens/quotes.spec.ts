@@ -3,6 +3,7 @@ import { seedQuotes } from '@/dev/demo/quotes';
 import { addTests, EVERYDAY_TESTS } from '@/dev/lab/menu';
 import { addQuotes } from '@/dev/lab/quotes';
 import { db } from '@/functions/core/firestore';
+import { readMenuFile } from '@/lib/menu/file';
 import { toItem } from '@/lib/quotes/items';
 import { button, expect, field, tab, test, text } from '@/test/support/e2e';
 import { shoot } from '@/test/support/shoot';
@@ -96,4 +97,32 @@ test('a quote changed on two phones', async ({ lab, phone }) => {
   await button(page, 'Keep this one').click();
   await expect(text(page, 'Saved')).toBeVisible();
   expect((await stored.get()).get('discountPct')).toBe(10);
+});
+
+test('from a real price list to a quote', async ({ lab, phone }) => {
+  const list = `Test name,MRP,Specimen type,Test schedule,TAT
+"Zinc, Serum (ICP-MS)",2000,"2 ml Serum In Metal Free Vacutainer (Royal Blue tube). Patient should avoid fish 3 days prior to specimen collection, use powder less gloves during collection",Tue / Thu / Sat 2 pm,Same Day 6 hrs`;
+  await addTests((await readMenuFile(Buffer.from(list), 'list.csv')).tests);
+  await seedQuotes(lab);
+  const page = await phone(lab.client);
+  await tab(page, 'Tests').click();
+  await button(page, 'Add Lipid Profile').click();
+  await button(page, 'Add HbA1c').click();
+  await field(page, 'Test name, code or alias').fill('zinc');
+  await expect(text(page, '1 of 11 tests')).toBeVisible();
+  await button(page, /^Zinc/).click();
+  await shoot(page, 'real-test');
+  await button(page, 'Add to quote').click();
+  await shoot(page, 'real-menu');
+  await button(page, /View quote/).click();
+  await field(page, 'Recipient (optional)').fill('Farah Siddiqui');
+  await field(page, 'Discount').fill('10');
+  await shoot(page, 'real-builder');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Saved')).toBeVisible();
+  await shoot(page, 'real-quote');
+  await button(page, 'Back').click();
+  await tab(page, 'Quotes').click();
+  await expect(text(page, /^Imran Khan/).first()).toBeVisible();
+  await shoot(page, 'real-quotes');
 });

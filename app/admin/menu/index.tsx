@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { MenuList } from '@/components/menu/MenuList';
 import { MenuTools } from '@/components/menu/MenuTools';
-import { TestCard } from '@/components/menu/TestCard';
 import { TestForm } from '@/components/menu/TestForm';
+import { TestRow } from '@/components/menu/TestRow';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -53,7 +53,7 @@ export default function AdminMenu() {
       <MenuList
         list={list}
         renderTest={listing => (
-          <TestCard listing={listing} onPress={() => setForm({ seen: listing.test })} />
+          <TestRow listing={listing} onPress={() => setForm({ seen: listing.test })} />
         )}
         whenEmpty="Import your price list, or add a test with the plus button."
       />

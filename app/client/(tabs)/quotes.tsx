@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
+import { grouped, RowsSkeleton } from '@/components/lists/GroupedList';
 import { PagedList } from '@/components/lists/PagedList';
 import { SearchField } from '@/components/lists/SearchField';
 import { openBuilder, QuoteBar } from '@/components/quotes/QuoteBar';
-import { QuoteCard } from '@/components/quotes/QuoteCard';
+import { QuoteRow } from '@/components/quotes/QuoteRow';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import type { EmptyProps } from '@/components/ui/States';
@@ -12,7 +13,7 @@ import { useQuoteInProgress } from '@/hooks/quotes/useQuoteInProgress';
 import { useQuotes } from '@/hooks/quotes/useQuotes';
 import type { ShownQuote } from '@/lib/quotes/unsent';
 
-const renderQuote = ({ item }: { item: ShownQuote }) => <QuoteCard quote={item} />;
+const renderQuote = (quote: ShownQuote) => <QuoteRow quote={quote} />;
 
 const NO_QUOTES: EmptyProps = {
   icon: 'receipt-outline',
@@ -29,10 +30,10 @@ const noMatch = (query: string): EmptyProps => ({
 export default function Quotes() {
   const [typed, setTyped] = useState('');
   const { list, quotes, query } = useQuotes(typed);
-  const [{ items }] = useQuoteInProgress();
+  const [draft] = useQuoteInProgress();
   const toBuilder =
-    items.length > 0 ? (
-      <QuoteBar items={items} />
+    draft.items.length > 0 ? (
+      <QuoteBar draft={draft} />
     ) : (
       <Button label="New quote" icon="add" onPress={openBuilder} />
     );
@@ -48,8 +49,8 @@ export default function Quotes() {
       <PagedList
         key={query}
         list={list}
-        data={quotes}
-        renderItem={renderQuote}
+        {...grouped(quotes, renderQuote)}
+        skeleton={<RowsSkeleton />}
         empty={query ? noMatch(query) : NO_QUOTES}
       />
     </Screen>

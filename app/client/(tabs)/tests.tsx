@@ -32,13 +32,20 @@ export default function Tests() {
       title="Test menu"
       subtitle={list.summary}
       tools={<MenuTools list={list} />}
-      footer={draft.items.length > 0 && <QuoteBar items={draft.items} />}
+      footer={draft.items.length > 0 && <QuoteBar draft={draft} />}
     >
       <TestChoices
         list={list}
         purpose="quote"
         {...choosing}
-        whenNoMatch={<Button label="Ask the lab" icon="chatbubbles-outline" onPress={askTheLab} />}
+        whenNoMatch={
+          <Button
+            label="Ask the lab"
+            variant="secondary"
+            icon="chatbubbles-outline"
+            onPress={askTheLab}
+          />
+        }
       />
     </Screen>
   );

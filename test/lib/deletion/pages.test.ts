@@ -43,7 +43,14 @@ test('a receipt gives the dates, the admin and the counts, and not the user', ()
     via: 'phone',
     requestedAt: new Date(2027, 0, 8).getTime(),
     closedAt: new Date(2027, 0, 20, 15, 5).getTime(),
-    dataCounts: { attachments: 23, notifications: 4120, messages: 1, quotes: 0, samples: 9, reports: 2 },
+    dataCounts: {
+      attachments: 23,
+      notifications: 4120,
+      messages: 1,
+      quotes: 0,
+      samples: 9,
+      reports: 2,
+    },
   };
   const page = receiptPage({ name: 'Demo Lab' }, request, 'Rohan Kulkarni');
   for (const fact of [

@@ -31,7 +31,10 @@ test('only an earlier day takes the place of a request that is waiting', () => {
 test('after any corrections the last one stands, unless the user had asked in the app by then', () => {
   fc.assert(
     fc.property(fc.array(fc.integer({ min: 1, max: 19 }), { minLength: 1 }), days => {
-      const after = days.reduce((it, day) => ({ ...it, ...corrected(it, byPhone(day)) }), request());
+      const after = days.reduce(
+        (it, day) => ({ ...it, ...corrected(it, byPhone(day)) }),
+        request()
+      );
       const inApp = { via: 'app', requestedAt: request().requestedAt };
       expect(after).toMatchObject(days.at(-1) < 8 ? byPhone(days.at(-1)) : inApp);
     })
@@ -61,7 +64,11 @@ test('no other request hides a refusal', () => {
 test('a reason stays text in the email that passes it on', () => {
   const reason = 'A & B?&bcc=x@y.test #1';
   const link = new URL(refusalEmail(request({ reason }), 'tara@hill.test'));
-  expect([link.pathname, ...link.searchParams.keys()]).toEqual(['tara@hill.test', 'subject', 'body']);
+  expect([link.pathname, ...link.searchParams.keys()]).toEqual([
+    'tara@hill.test',
+    'subject',
+    'body',
+  ]);
   expect(link.searchParams.get('body')).toContain(reason);
 });
 

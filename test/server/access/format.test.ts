@@ -65,7 +65,8 @@ const update = (path, fields, stamp) =>
 const WRITES = {
   message: stamp => create('messages', plainMessage(lab.client, { body: 'Hello' }), stamp),
   'new quote': stamp => create('quotes', plainQuote(lab.client), stamp),
-  'changed quote': stamp => update(`quotes/${quote.id}`, { recipientName: 'Dev' }, stamp),
+  'changed quote': stamp =>
+    update(`quotes/${quote.id}`, { recipientName: 'Dev', revisedAt: now }, stamp),
   profile: stamp => update(`users/${lab.client.id}`, { pushToken: 'token' }, stamp),
   'read notification': stamp => update('notifications/own', { readAt: now }, stamp),
   'call signal': stamp =>

@@ -34,8 +34,12 @@ const create = ({ db, user }, fields) =>
     plainQuote({ id: user?.id ?? 'nobody', clientAccountId: lab.lakeview.id }, fields)
   );
 const change = async ({ db }, fields) =>
-  updateDoc(await ownersQuote(db), withFormat({ updatedAt: serverTimestamp(), ...fields }));
+  updateDoc(
+    await ownersQuote(db),
+    withFormat({ updatedAt: serverTimestamp(), revisedAt: serverTimestamp(), ...fields })
+  );
 const dearest = count => Array(count).fill({ testCode: 'X', name: 'X', mrp: 99_999_999.99 });
+const withItem = fields => ({ items: [CONTENT.items[0], { ...CONTENT.items[1], ...fields }] });
 
 test('the account reads and makes quotes, and only the creator changes or deletes one', async () => {
   const ofLakeview = where('clientAccountId', '==', lab.lakeview.id);
@@ -57,10 +61,13 @@ test('the account reads and makes quotes, and only the creator changes or delete
   });
 });
 
-test('a change that other phones would not hear of is refused', async () => {
-  const unmarked = async ({ db }) =>
-    updateDoc(await ownersQuote(db), withFormat({ recipientName: 'Dev' }));
-  expect(await whoMay({ owner: callers.owner }, unmarked)).toEqual([]);
+test.each(['updatedAt', 'revisedAt'])('a change that sets only %s is refused', async field => {
+  const halfMarked = async ({ db }) =>
+    updateDoc(
+      await ownersQuote(db),
+      withFormat({ recipientName: 'Dev', [field]: serverTimestamp() })
+    );
+  expect(await whoMay({ owner: callers.owner }, halfMarked)).toEqual([]);
 });
 
 test('nobody raises a discount cap directly', async () => {
@@ -76,6 +83,7 @@ test.each(Object.entries({ create, change }))('what the creator may %s', async (
     aPaisaUnder: { total: 719.99 },
     roundedUp: { subtotal: 103.5, discountPct: 5, total: 98.33 },
     noRecipient: { recipientName: null },
+    mostKeys: { searchKeys: Array(10_000).fill('twelveletter') },
     largest: storedFields({ ...CONTENT, items: dearest(MOST_ITEMS), discountPct: 14.99 }),
   };
   const bad = {
@@ -87,6 +95,15 @@ test.each(Object.entries({ create, change }))('what the creator may %s', async (
     twoPaiseUnder: { total: 719.98 },
     noItems: { items: [] },
     tooManyItems: { items: dearest(MOST_ITEMS + 1) },
+    notAnItem: { items: ['nonsense', ...CONTENT.items] },
+    longName: withItem({ name: 'a'.repeat(301) }),
+    negativePrice: withItem({ mrp: -1 }),
+    extraInItem: withItem({ note: 'a' }),
+    beyondAnyPrice: { subtotal: 1e9, total: 9e8 },
+    tooManyKeys: { searchKeys: Array(10_001).fill('a') },
+    longKey: { searchKeys: ['a'.repeat(240_001)] },
+    keysInWords: { searchKeys: 'a' },
+    revisedLongAgo: { revisedAt: new Date(0) },
     longRecipient: { recipientName: 'a'.repeat(121) },
     otherAccount: { clientAccountId: lab.hospital.id },
     otherCreator: { createdBy: lab.colleague.id },

@@ -72,7 +72,7 @@ test('every change is safe to repeat, and only the user brings a deleted quote b
   const [{ createdAt }] = await stored();
   const { session } = await openApp(lab.client);
   await QUOTE_CHANGES.send(session, { action: 'save', quote, replaces: [null] });
-  expect(await stored()).toMatchObject([{ createdAt }]);
+  expect(await stored()).toMatchObject([{ createdAt, revisedAt: null }]);
   await QUOTE_CHANGES.send(session, { action: 'delete', quote, replaces: [CONTENT] });
   await QUOTE_CHANGES.send(session, { action: 'delete', quote, replaces: [CONTENT] });
   await announceDeletion(quote.id, lab.lakeview.id);
@@ -111,6 +111,47 @@ test.each([
   expect(await stored()).toMatchObject(chosen);
 });
 
+test('a late edit does not bring back a quote that another phone has deleted', async () => {
+  const [old] = await addQuotes(lab.client, [{}]);
+  link.cut();
+  await save({}, old);
+  await db.doc(`quotes/${old.id}`).delete();
+  link.mend();
+  const [waiting] = await settled();
+  expect(waiting.failure).toBe(CONFLICTS.deleted);
+  await quoteOutbox(app.session).discard(waiting.payload);
+  expect([await settled(), await stored()]).toEqual([[], []]);
+});
+
+test('an edit is a revision from the moment it is made, and a save that changes nothing is not', async () => {
+  const november = new Date(2025, 10, 12).getTime();
+  const [old] = await addQuotes(lab.client, [{ ...CONTENT, createdAt: november }]);
+  expect(await save({}, old)).toMatchObject({ revisedAt: null });
+  expect([await settled(), await stored()]).toMatchObject([[], [{ revisedAt: null }]]);
+
+  expect((await save({ discountPct: 5 }, old)).revisedAt).toBeGreaterThan(november);
+  await settled();
+  const [{ createdAt, revisedAt, updatedAt }] = await stored();
+  expect([createdAt.toMillis(), revisedAt]).toEqual([november, updatedAt]);
+});
+
+test('a phone that never opened Quotes has the newest of them offline', async () => {
+  await addQuotes(lab.client, [{ recipientName: 'Newest' }, ...Array(40).fill({})]);
+  const timers = jest.spyOn(globalThis, 'setTimeout');
+  const { session, handset, kill } = await openApp(lab.colleague);
+  const [prefetch] = timers.mock.calls.find(([work]) => work.name === 'prefetch');
+  timers.mockRestore();
+  prefetch();
+  await eventually(async () => expect((await onDisk(quotesOf(session))).rows).toHaveLength(30));
+  await kill();
+
+  handset.network.setConnected(false);
+  const restarted = await openApp(lab.colleague, { handset, link });
+  link.cut();
+  const { rows } = await until(quoteList(restarted), it => it.rows.length > 0);
+  expect(rows[0].recipientName).toBe('Newest');
+});
+
 test('a colleague hears of a new, changed and deleted quote, even with the app closed', async () => {
   const [old] = await addQuotes(lab.client, [{ recipientName: 'Old' }]);
   const colleague = await openApp(lab.colleague);
@@ -139,7 +180,8 @@ test('search reaches the whole history, and odd quotes do not stop the list', as
   }
 
   await addDoc(collection(app.db, 'quotes'), plainQuote(lab.client));
-  await addDoc(collection(app.db, 'quotes'), plainQuote(lab.client, { items: ['nonsense'] }));
+  const items = [CONTENT.items[0], 'nonsense', CONTENT.items[1]];
+  await addDoc(collection(app.db, 'quotes'), plainQuote(lab.client, { items }));
   const { rows } = await until(quoteList(app), ({ loading }) => !loading);
   expect(rows).toHaveLength(30);
   expect(rows.slice(0, 2)).toMatchObject([{ items: [] }, CONTENT]);

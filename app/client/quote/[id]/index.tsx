@@ -8,19 +8,27 @@ import { Refusal } from '@/components/quotes/Refusal';
 import { SaveState } from '@/components/quotes/SaveState';
 import { WithQuote, type QuoteScreenProps } from '@/components/quotes/WithQuote';
 import { Button, ButtonRow } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { goBack } from '@/components/ui/Header';
+import { Headline } from '@/components/ui/Headline';
 import { Screen } from '@/components/ui/Screen';
 import { useSession } from '@/contexts/AppContext';
+import { useMenu } from '@/hooks/menu/useMenu';
 import { useByline } from '@/hooks/quotes/useByline';
 import { useQuoteActions } from '@/hooks/quotes/useQuoteActions';
-import { describeTotals } from '@/lib/quotes/totals';
+import { useReadyWords } from '@/hooks/quotes/useReadyWords';
+import { UPDATING_PRICES } from '@/lib/menu/describe';
+import { changesSince } from '@/lib/quotes/items';
+import { describeScope, describeTotals } from '@/lib/quotes/totals';
 import { isConflict } from '@/lib/quotes/unsent';
-import { dotted } from '@/lib/text';
 
 function SavedQuote({ quote }: QuoteScreenProps) {
   const { id, recipientName, items, discountPct, unsent } = quote;
   const own = useSession().user.id === quote.createdBy;
   const { share, remove } = useQuoteActions(quote, goBack);
+  const { menu, updating } = useMenu();
+  const changes = changesSince(items, menu);
+  const byline = useByline(quote);
   const edit = () => router.push(`/client/quote/${id}/edit`);
   const duplicate = () => router.push(`/client/quote/${id}/duplicate`);
   const inConflict = isConflict(unsent?.failure ?? '');
@@ -30,7 +38,7 @@ function SavedQuote({ quote }: QuoteScreenProps) {
   return (
     <Screen
       title={recipientName ?? 'Quote'}
-      subtitle={dotted(describeTotals(items, discountPct).total, useByline(quote))}
+      subtitle={updating ? UPDATING_PRICES : byline}
       chip={<SaveState unsent={unsent} />}
       footer={
         needsFixing ? (
@@ -44,6 +52,7 @@ function SavedQuote({ quote }: QuoteScreenProps) {
               icon="share-social"
               className="grow"
               busy={share.busy}
+              disabled={updating}
               onPress={share.run}
             />
           </ButtonRow>
@@ -51,6 +60,16 @@ function SavedQuote({ quote }: QuoteScreenProps) {
       }
     >
       {unsent?.failure ? <Failure change={unsent.payload} reason={unsent.failure} /> : null}
+      <Headline
+        above={describeScope(items, discountPct)}
+        title={describeTotals(items, discountPct).total}
+        below={useReadyWords(items)}
+      />
+      {changes.length > 0 && (
+        <Callout tone="warning" title="The menu has changed since">
+          {changes.join('\n')}
+        </Callout>
+      )}
       <QuoteItems items={items} />
       <QuoteTotals items={items} discountPct={discountPct} />
       <CollectionPlan items={items} />

@@ -1,33 +1,36 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { WithPrice } from '@/components/menu/WithPrice';
-import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useByline } from '@/hooks/quotes/useByline';
 import { formatMoney } from '@/lib/money';
-import { quoteTotals } from '@/lib/quotes/totals';
+import { describeScope, quoteTotals } from '@/lib/quotes/totals';
 import type { ShownQuote } from '@/lib/quotes/unsent';
-import { countOf, dotted } from '@/lib/text';
+import { dotted } from '@/lib/text';
 
 import { SaveState } from './SaveState';
 
-export const QuoteCard = memo(function QuoteCard({ quote }: { quote: ShownQuote }) {
+export const QuoteRow = memo(function QuoteRow({ quote }: { quote: ShownQuote }) {
   const { id, recipientName, items, discountPct, unsent } = quote;
   return (
-    <Card className="gap-1" onPress={() => router.push(`/client/quote/${id}`)}>
+    <Pressable
+      role="button"
+      className="gap-0.5 py-1.5 active:opacity-60"
+      onPress={() => router.push(`/client/quote/${id}`)}
+    >
       <WithPrice price={formatMoney(quoteTotals(items, discountPct).total)}>
         <Text variant="heading" color={recipientName ? 'ink' : 'muted'}>
           {recipientName ?? 'No recipient'}
         </Text>
       </WithPrice>
-      <Text variant="caption" numberOfLines={2}>
+      <Text variant="caption" numberOfLines={1}>
         {dotted(...items.map(item => item.name))}
       </Text>
-      <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="label" color="action">
-          {dotted(countOf(items.length, 'test'), discountPct > 0 && `${discountPct}% off`)}
+          {describeScope(items, discountPct)}
         </Text>
         <Text variant="caption">{useByline(quote)}</Text>
       </View>
@@ -36,6 +39,6 @@ export const QuoteCard = memo(function QuoteCard({ quote }: { quote: ShownQuote 
           <SaveState unsent={unsent} />
         </View>
       )}
-    </Card>
+    </Pressable>
   );
 });

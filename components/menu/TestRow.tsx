@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
-import { sampleAndTurnaround } from '@/lib/menu/describe';
 import type { Listing } from '@/lib/menu/lines';
+import { tubeOfTest } from '@/lib/menu/tube';
 import { formatPrice } from '@/lib/money';
 
 import { Highlighted } from './Highlighted';
+import { TestFacts } from './TestFacts';
+import { TubeIcon } from './TubeIcon';
 import { WithPrice } from './WithPrice';
 
 interface Props {
@@ -18,38 +19,36 @@ interface Props {
   end?: ReactNode;
 }
 
-export function TestCard({ listing: { test, nameRanges, codeMatched, via }, onPress, end }: Props) {
+export function TestRow({ listing: { test, nameRanges, codeMatched, via }, onPress, end }: Props) {
   return (
-    <Card className="flex-row items-center gap-3">
+    <View className="flex-row items-center gap-3">
       <Pressable
         role="button"
         onPress={onPress}
-        className="-my-4 -ml-4 flex-1 py-3.5 pl-4 active:opacity-60"
+        className="flex-1 flex-row items-center gap-3 py-1.5 active:opacity-60"
       >
-        <WithPrice price={formatPrice(test.mrp)}>
-          <Text variant="heading">
-            <Highlighted text={test.name} ranges={nameRanges} />
-          </Text>
+        <TubeIcon cap={tubeOfTest(test).cap} />
+        <View className="flex-1">
+          <WithPrice price={formatPrice(test.mrp)}>
+            <Text variant="strong">
+              <Highlighted text={test.name} ranges={nameRanges} />
+            </Text>
+          </WithPrice>
           {via && (
             <Text variant="caption">
               {via.kind === 'alias' ? 'Also called ' : 'Matches '}
               <Highlighted text={via.text} ranges={via.ranges} />
             </Text>
           )}
-          <Text variant="caption">
-            <Text variant="label" color="action">
-              <Highlighted text={test.code} ranges={codeMatched ? [[0, test.code.length]] : []} />
-            </Text>
-            {` · ${sampleAndTurnaround(test)}`}
-          </Text>
+          <TestFacts test={test} codeMatched={codeMatched} />
           {!test.active && (
             <View className="mt-1 self-start">
               <Chip label="Inactive" icon="eye-off" />
             </View>
           )}
-        </WithPrice>
+        </View>
       </Pressable>
       {end}
-    </Card>
+    </View>
   );
 }
