@@ -40,7 +40,7 @@ test('critical results, and the news around them', async ({ lab, phone }) => {
   await snap(client, 'acknowledge', 'Who has this result now?');
 
   await tab(agent, 'Desk').click();
-  await snap(agent, 'desk', /^Ring Lakeview/);
+  await snap(agent, 'desk', /^Ring the client now/);
   await card(agent, 'LV-1').click();
   await typeCritical(agent, 'Complete Blood Count', 'Platelets 9,000 per µL');
   await snap(agent, 'raise', 'With its unit.');

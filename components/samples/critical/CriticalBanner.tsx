@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useAccount, useIsStaff } from '@/hooks/people/usePeople';
+import { useIsStaff } from '@/hooks/people/usePeople';
 import { useMustRing } from '@/hooks/samples/useMustRing';
 import { useSamples } from '@/hooks/samples/useSamples';
 import { useNow } from '@/hooks/useNow';
@@ -41,9 +41,8 @@ function Banner({ sample, detail }: { sample: Sample; detail?: string }) {
 }
 
 function StaffBanner({ sample }: { sample: Sample }) {
-  const client = useAccount(sample.clientAccountId).row?.name ?? 'the client';
   const age = `raised ${formatAgo(sample.criticalAt ?? 0, useNow())}`;
-  const state = useMustRing(sample) ? `Ring ${client} now` : 'Not acknowledged';
+  const state = useMustRing(sample) ? 'Ring the client now' : 'Not acknowledged';
   return <Banner sample={sample} detail={dotted(state, age)} />;
 }
 
@@ -60,7 +59,7 @@ export function PinnedCriticals() {
   if (rows.length === 0) return null;
   const shown = all ? rows : rows.slice(0, SHOWN_AT_FIRST);
   return (
-    <View role="group" aria-label="Critical results" className="mb-2 gap-2">
+    <View role="group" aria-label="Critical results" className="mb-3 gap-2">
       {shown.map(sample => (
         <CriticalBanner key={sample.id} sample={sample} />
       ))}
