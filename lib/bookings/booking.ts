@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { orNull, time } from '@/lib/fields';
+import { storedDetails } from '@/lib/samples/patient-details';
+
+/** A client's requisition. Its creator writes it, until the laboratory makes it a sample. */
+export const bookingSchema = z.object({
+  id: z.string(),
+  clientAccountId: z.string(),
+  createdBy: z.string(),
+  /** What is on the tube. It becomes the sample's code, unless another sample has that. */
+  code: z.string(),
+  ...storedDetails,
+  /** For display. The sample takes each test from the menu, by its code. */
+  tests: z.array(
+    z.object({
+      code: z.string(),
+      name: z.string(),
+      sampleType: z.string(),
+      tube: orNull(z.string()),
+    })
+  ),
+  note: orNull(z.string()),
+  collectedAt: time,
+  /** The sample with rejected tests that this was drawn for. */
+  replacesId: orNull(z.string()),
+  /** Rises with each of its owner's writes. */
+  revision: z.number().int(),
+  state: z.enum(['booked', 'withdrawn', 'accepted']),
+  // Only the server sets these, and the state `accepted`.
+  boxId: orNull(z.string()),
+  /** Its box was closed without it. */
+  missing: z.boolean().default(false),
+  createdAt: time,
+  updatedAt: time,
+});
+
+export type Booking = z.infer<typeof bookingSchema>;
+
+/** Known ahead, so that a booking can become only one sample, which takes its row. */
+export const sampleIdOfBooking = (bookingId: string) => `booked-${bookingId}`;

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+/** Cloud Functions take a request of at most 32 MB. */
+export const MAX_MESSAGE_BYTES = 30_000_000;
+export const MAX_BATCH_ITEMS = 200;
+/** Before base64. A larger item travels alone, as a bare body. */
+export const MAX_BATCH_BYTES = 6_000_000;
+
+export const ITEM_KINDS = ['message', 'report', 'preliminary-report'] as const;
+
+/** POST /batch. A bare body goes to /message, /report or /preliminary-report. */
+export const batchSchema = z.object({
+  items: z
+    .array(
+      z.object({
+        kind: z.enum(ITEM_KINDS),
+        fileName: z.string().max(300).optional(),
+        base64: z.string(),
+      })
+    )
+    .min(1)
+    .max(MAX_BATCH_ITEMS),
+});
+
+/** POST /heartbeat */
+export const heartbeatSchema = z.object({
+  queued: z.number().int().nonnegative(),
+  /** How long the oldest item has waited, so that the connector's clock does not matter. */
+  oldestMs: z.number().nonnegative().nullable(),
+  /** Items that the server refused for good, which the connector keeps aside. */
+  refused: z.number().int().nonnegative(),
+});
+
+/** GET /orders answers `{ orders }`, and offers each again until POST /orders/taken has its id in `{ ids }`. */
+export const orderSchema = z.object({
+  id: z.string(),
+  /** A whole HL7 message, with `id` as its control id. */
+  hl7: z.string(),
+  json: z.record(z.string(), z.unknown()),
+});
