@@ -13,6 +13,7 @@ import { openAccount, openUser } from './links';
 /** Where a subject that is neither an account nor a user is managed. */
 const SCREENS: Partial<Record<AuditEntry['subject'], { title: string; href: Href }>> = {
   menu: { title: 'Test menu', href: '/admin/menu' },
+  laboratory: { title: 'Laboratory hours', href: '/admin/hours' },
   letterhead: { title: 'Letterhead', href: '/admin/letterhead' },
   deletion: { title: 'Deletion requests', href: '/admin/deletions' },
 };
