@@ -191,6 +191,63 @@ service cloud.firestore {
       allow delete: if ownedBy(resource.data);
     }
 
+    match /bookings/{id} {
+      function bookedBy(booking) {
+        return request.auth.uid == booking.createdBy && inAccount(booking.clientAccountId);
+      }
+
+      function ownersFields() {
+        return ['code', 'patientName', 'patientAge', 'patientSex', 'patientMobile',
+          'referringDoctor', 'hospitalNumber', 'ward', 'urgent', 'tests', 'note', 'collectedAt',
+          'replacesId', 'revision', 'state', 'updatedAt'];
+      }
+
+      function validTest(test) {
+        return test.keys().hasOnly(['code', 'name', 'sampleType', 'tube'])
+          && isText(test.code, 60) && isText(test.name, 300) && isTextOrNull(test.tube, 120)
+          && test.sampleType is string && test.sampleType.size() <= 400;
+      }
+
+      function validTests(tests) {
+        return tests is list && tests.size() > 0 && tests.size() <= 60
+          && validTest(tests[0]) && validTest(tests[tests.size() - 1]);
+      }
+
+      function validPatient(booking) {
+        return isText(booking.patientName, 120) && isTextOrNull(booking.patientAge, 40)
+          && booking.patientSex in [null, 'F', 'M', 'O']
+          && (booking.patientMobile == null || booking.patientMobile.matches('[+][0-9]{6,17}'))
+          && isTextOrNull(booking.referringDoctor, 120)
+          && isTextOrNull(booking.hospitalNumber, 40) && isTextOrNull(booking.ward, 60);
+      }
+
+      function validBooking(booking) {
+        return booking.updatedAt == request.time && booking.state in ['booked', 'withdrawn']
+          && booking.code.matches('[A-Z0-9][A-Z0-9/._ -]{0,31}')
+          && booking.urgent is bool && isTextOrNull(booking.note, 1000)
+          && booking.collectedAt < request.time + duration.value(1, 'h')
+          && (booking.replacesId == null || isId(booking.replacesId))
+          && validPatient(booking) && validTests(booking.tests);
+      }
+
+      // The server's fields start empty, so that its queries can ask for them.
+      function isFirstVersion(booking) {
+        return holdsOnly(booking, ownersFields().concat(['clientAccountId', 'createdBy',
+            'createdAt', 'boxId', 'missing']))
+          && booking.revision is int && booking.revision == 1 && booking.createdAt == request.time
+          && booking.boxId == null && booking.missing == false;
+      }
+
+      allow read: if staffOrOwnAccount();
+      // The id leaves room for the prefix that its sample's has.
+      allow create: if bookedBy(request.resource.data) && inFormat() && isId(id) && id.size() <= 100
+        && isFirstVersion(request.resource.data) && validBooking(request.resource.data);
+      allow update: if resource.data.state == 'booked' && changesOnly(ownersFields())
+        && bookedBy(resource.data) && inFormat()
+        && request.resource.data.revision == resource.data.revision + 1
+        && validBooking(request.resource.data);
+    }
+
     match /messages/{id} {
       function fileAt(path) { return record('media', path.split('/')[3]); }
 

@@ -1,3 +1,4 @@
+export * from './bookings';
 export * from './calls';
 export * from './chat';
 export * from './deletion';

@@ -5,6 +5,7 @@ const EVERYONE = ['chat', 'call', 'useFiles', 'manageOwnData', 'resolveRejection
 const CLIENT = [
   ...EVERYONE,
   'readNotifications',
+  'withdrawBookings',
   'acknowledgeCriticals',
   'handOverReports',
   'askForChanges',

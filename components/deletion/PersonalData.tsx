@@ -16,6 +16,7 @@ const ICONS: Record<DataLine['kind'], IconName> = {
   reports: 'document-text-outline',
   messages: 'chatbubbles-outline',
   quotes: 'receipt-outline',
+  bookings: 'clipboard-outline',
 };
 
 function Group({ title, tone, rows }: { title: string; tone: Tone; rows: DataLine[] }) {

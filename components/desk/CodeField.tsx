@@ -1,9 +1,10 @@
+import type { ComponentProps } from 'react';
 import { useFormContext } from 'react-hook-form';
 
 import { TextField } from '@/components/form/TextField';
 import { ScanButton } from '@/components/samples/ScanButton';
 
-export function CodeField() {
+export function CodeField(props: Partial<ComponentProps<typeof TextField>>) {
   const { setValue } = useFormContext();
   return (
     <TextField
@@ -18,6 +19,7 @@ export function CodeField() {
           onCode={code => setValue('code', code, { shouldDirty: true, shouldValidate: true })}
         />
       }
+      {...props}
     />
   );
 }

@@ -18,10 +18,10 @@ const SEX_OPTIONS = SEXES.map(sex => ({ value: sex, label: SEX_LABELS[sex] }));
 const ONE_LINE = 28;
 
 // These are the patient's details, so the phone must not offer the agent's own.
-const NO_AUTOFILL = { autoComplete: 'off', autoCorrect: false } as const;
+export const NO_AUTOFILL = { autoComplete: 'off', autoCorrect: false } as const;
 
 /** Offers each number when several were pasted. */
-function WhichMobile() {
+export function WhichMobile() {
   const { setValue } = useFormContext();
   const numbers = mobilesIn(useWatch({ name: 'patientMobile' }) ?? '');
   if (numbers.length < 2) return null;
@@ -44,6 +44,53 @@ function WhichMobile() {
   );
 }
 
+export function PatientFields() {
+  const nameAtFirst: string = useFormState().defaultValues?.patientName ?? '';
+  return (
+    <>
+      <TextField
+        name="patientName"
+        next="patientAge"
+        label="Patient's name"
+        multiline={nameAtFirst.length > ONE_LINE}
+        autoCapitalize="words"
+        {...NO_AUTOFILL}
+      />
+      <TextField
+        name="patientAge"
+        label="Age"
+        placeholder="34, or 9 months"
+        keyboardType="numbers-and-punctuation"
+        returnKeyType="done"
+        {...NO_AUTOFILL}
+      />
+      <FormChoice name="patientSex" label="Sex" options={SEX_OPTIONS} optional />
+    </>
+  );
+}
+
+export function WardFields() {
+  return (
+    <>
+      <TextField
+        name="hospitalNumber"
+        next="ward"
+        label="Hospital number (optional)"
+        placeholder="UHID or MRN"
+        autoCapitalize="characters"
+        {...NO_AUTOFILL}
+      />
+      <TextField
+        name="ward"
+        label="Ward (optional)"
+        autoCapitalize="words"
+        returnKeyType="done"
+        {...NO_AUTOFILL}
+      />
+    </>
+  );
+}
+
 /** Most samples have none of these, so they wait behind one line until they are wanted. */
 function HospitalFields() {
   const [asked, setAsked] = useState(false);
@@ -61,21 +108,7 @@ function HospitalFields() {
   }
   return (
     <Card>
-      <TextField
-        name="hospitalNumber"
-        next="ward"
-        label="Hospital number (optional)"
-        placeholder="UHID or MRN"
-        autoCapitalize="characters"
-        {...NO_AUTOFILL}
-      />
-      <TextField
-        name="ward"
-        label="Ward (optional)"
-        autoCapitalize="words"
-        returnKeyType="done"
-        {...NO_AUTOFILL}
-      />
+      <WardFields />
       <SwitchRow label="Urgent" on={field.value} onChange={field.onChange} />
     </Card>
   );
@@ -83,27 +116,10 @@ function HospitalFields() {
 
 /** What a requisition says, with all that is required first. */
 export function DetailFields(tests: ComponentProps<typeof TestsField>) {
-  const nameAtFirst: string = useFormState().defaultValues?.patientName ?? '';
   return (
     <>
       <Card>
-        <TextField
-          name="patientName"
-          next="patientAge"
-          label="Patient's name"
-          multiline={nameAtFirst.length > ONE_LINE}
-          autoCapitalize="words"
-          {...NO_AUTOFILL}
-        />
-        <TextField
-          name="patientAge"
-          label="Age"
-          placeholder="34, or 9 months"
-          keyboardType="numbers-and-punctuation"
-          returnKeyType="done"
-          {...NO_AUTOFILL}
-        />
-        <FormChoice name="patientSex" label="Sex" options={SEX_OPTIONS} optional />
+        <PatientFields />
       </Card>
       <TestsField {...tests} />
       <Card>

@@ -10,7 +10,6 @@ import { Rows } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { ErrorState, Skeleton } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
 import type { Box, useManifest } from '@/hooks/desk/useManifest';
 import { useManifestPreview } from '@/hooks/desk/useManifestPreview';
 import type { OpenedTable } from '@/hooks/tables/useTableFile';
@@ -22,14 +21,13 @@ import { countOf } from '@/lib/text';
 import { ManifestChanges } from './ManifestChanges';
 import { ManifestOutcomes } from './ManifestOutcomes';
 import { NewSampleRow } from './ManifestRows';
-import { QuestionCard } from './QuestionCard';
+import { QuestionCards } from './QuestionCard';
 
 interface Props extends ReturnType<typeof useManifest> {
   opened: OpenedTable<ManifestField>;
   box: Box;
 }
 
-const OPEN_AT_ONCE = 5;
 const SAMPLES_SHOWN = 4;
 
 export function ManifestPreview({ file, opened, box, stepBack, answers, answer, finish }: Props) {
@@ -41,7 +39,6 @@ export function ManifestPreview({ file, opened, box, stepBack, answers, answer, 
   const offline = useOffline();
 
   const open = questions.filter(question => !question.answered);
-  const later = new Set(open.slice(OPEN_AT_ONCE));
   const decisions = changed.map(preview.decisionOn);
   const updates = decisions.filter(Boolean).length;
   const verdict = verdictOn({
@@ -89,21 +86,7 @@ export function ManifestPreview({ file, opened, box, stepBack, answers, answer, 
             title={verdict.title}
             below={verdict.summary}
           />
-          {questions
-            .filter(question => !later.has(question))
-            .map(question => (
-              <QuestionCard
-                key={question.kind === 'date' ? question.kind : question.key}
-                question={question}
-                answers={answers}
-                onAnswer={answer}
-              />
-            ))}
-          {later.size > 0 && (
-            <Text variant="caption" className="text-center">
-              {countOf(later.size, 'more question')} will show as you answer these.
-            </Text>
-          )}
+          <QuestionCards questions={questions} answers={answers} onAnswer={answer} />
           {changed.length > 0 && <ManifestChanges changed={changed} {...preview} />}
           <ManifestOutcomes {...checked} />
           <NotRead

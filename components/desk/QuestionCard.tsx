@@ -6,7 +6,8 @@ import { TestPicker } from '@/components/menu/TestPicker';
 import { AccountPicker } from '@/components/people/AccountPicker';
 import { Choices, Question } from '@/components/tables/Question';
 import { Button } from '@/components/ui/Button';
-import { useAccount } from '@/hooks/people/usePeople';
+import { Text } from '@/components/ui/Text';
+import { useAccount, useIsStaff } from '@/hooks/people/usePeople';
 import { serverNow } from '@/lib/clock';
 import {
   DATE_ORDERS,
@@ -80,6 +81,7 @@ function TestChoices({ question, answers, onAnswer }: Props<TestQuestion>) {
 function OtherChoices({ question, answers, onAnswer }: Props<ChoiceQuestion>) {
   const { kind, key, title, options } = question;
   const [searching, setSearching] = useState(false);
+  const isStaff = useIsStaff();
   const chosen = answers.choices?.[key] ?? null;
   const isOffered = options.some(({ value }) => value === chosen);
   const found = useAccount(kind === 'account' && !isOffered ? chosen : null).row;
@@ -95,7 +97,7 @@ function OtherChoices({ question, answers, onAnswer }: Props<ChoiceQuestion>) {
         isChosen={value => value === chosen}
         onChoose={choose}
       />
-      {kind === 'account' && (
+      {isStaff && kind === 'account' && (
         <Button label="Search the accounts" {...SEARCH} onPress={() => setSearching(true)} />
       )}
       {searching && (
@@ -109,8 +111,8 @@ function OtherChoices({ question, answers, onAnswer }: Props<ChoiceQuestion>) {
   );
 }
 
-/** Something in a manifest that can be read in two ways, put to the agent. */
-export function QuestionCard({ question, ...props }: Props<ManifestQuestion>) {
+/** Something in a manifest that can be read in two ways, put to the user. */
+function QuestionCard({ question, ...props }: Props<ManifestQuestion>) {
   const { kind, rows, answered } = question;
   const where =
     rows.length === 1 ? `Row ${rows[0]}` : `${countOf(rows.length, 'row')}, from row ${rows[0]}`;
@@ -124,5 +126,31 @@ export function QuestionCard({ question, ...props }: Props<ManifestQuestion>) {
       {question.kind === 'test' && <TestChoices question={question} {...props} />}
       {'options' in question && <OtherChoices question={question} {...props} />}
     </Question>
+  );
+}
+
+const OPEN_AT_ONCE = 5;
+
+type ListProps = Omit<Props<unknown>, 'question'> & { questions: ManifestQuestion[] };
+
+export function QuestionCards({ questions, ...props }: ListProps) {
+  const later = new Set(questions.filter(question => !question.answered).slice(OPEN_AT_ONCE));
+  return (
+    <>
+      {questions
+        .filter(question => !later.has(question))
+        .map(question => (
+          <QuestionCard
+            key={question.kind === 'date' ? question.kind : question.key}
+            question={question}
+            {...props}
+          />
+        ))}
+      {later.size > 0 && (
+        <Text variant="caption" className="text-center">
+          {countOf(later.size, 'more question')} will show as you answer these.
+        </Text>
+      )}
+    </>
   );
 }

@@ -7,6 +7,7 @@ import { useNow } from '@/hooks/useNow';
 import { useOffline } from '@/hooks/useOffline';
 import type { DayHeading } from '@/lib/day-groups';
 import { formatCount } from '@/lib/money';
+import { filterExpected, type Expected } from '@/lib/samples/expected';
 import { days, type SampleFilter } from '@/lib/samples/filter';
 import type { SampleViewName } from '@/lib/samples/views';
 import { countOf } from '@/lib/text';
@@ -16,13 +17,16 @@ interface Props {
   heading: DayHeading;
   view: SampleViewName;
   filter: SampleFilter;
+  /** The tubes that this list shows besides its samples. */
+  expected?: Expected[];
   first: boolean;
   aside?: ReactNode;
 }
 
 /** The list holds only the start of this day, so the server counts it. */
-function WholeDay({ heading: { day, count }, view, filter }: Props) {
-  const total = useSampleCount(view, { ...filter, ...days(day) });
+function WholeDay({ heading: { day, count }, view, filter, expected = [] }: Props) {
+  const total =
+    useSampleCount(view, { ...filter, ...days(day) }) + filterExpected(expected, days(day)).length;
   const offline = useOffline();
   return total > count && !offline ? countOf(total, 'sample') : `${formatCount(count)}+ samples`;
 }

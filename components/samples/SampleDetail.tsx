@@ -11,7 +11,6 @@ import { useAnnounce } from '@/hooks/useAnnounce';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useNow } from '@/hooks/useNow';
 import { describeSample } from '@/lib/samples/describe';
-import { namesOf, testsToRedraw } from '@/lib/samples/ordered-test';
 import { currentParts } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
@@ -28,9 +27,6 @@ import { StatusChip } from './StatusChip';
 import { TestsCard } from './TestsCard';
 import { Timeline } from './Timeline';
 import { sampleHeading } from './WithSample';
-
-const newDraw = (sample: Sample) =>
-  `We will draw a new sample for ${namesOf(testsToRedraw(sample))}. When can it be picked up?`;
 
 function ClientButtons({ sample }: { sample: Sample }) {
   usePreparedReport(sample);
@@ -92,15 +88,18 @@ export function SampleDetail({ sample, footer, underTests, onRedraw, children }:
   );
 }
 
-export function ClientSampleDetail({ sample, children }: Pick<Props, 'sample' | 'children'>) {
+export function ClientSampleDetail({ sample, underTests, ...props }: Omit<Props, 'footer'>) {
   return (
     <SampleDetail
       sample={sample}
       footer={<ClientButtons sample={sample} />}
-      underTests={<RequestRows sample={sample} />}
-      onRedraw={() => chatAbout(sample, newDraw(sample))}
-    >
-      {children}
-    </SampleDetail>
+      underTests={
+        <>
+          {underTests}
+          <RequestRows sample={sample} />
+        </>
+      }
+      {...props}
+    />
   );
 }

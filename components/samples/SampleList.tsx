@@ -1,23 +1,35 @@
 import { useMemo, type ReactElement } from 'react';
 
+import { CardRow } from '@/components/lists/GroupedList';
 import { PagedList } from '@/components/lists/PagedList';
 import { Button } from '@/components/ui/Button';
 import type { EmptyProps } from '@/components/ui/States';
 import type { LiveList } from '@/hooks/useLive';
 import { withDayHeadings, type DayHeading } from '@/lib/day-groups';
+import type { Expected } from '@/lib/samples/expected';
 import { isFiltered, type SampleFilter } from '@/lib/samples/filter';
 import type { Sample } from '@/lib/samples/sample';
 
 import { SampleRow } from './SampleRow';
 import { SamplesSkeleton } from './Skeletons';
 
-type Item = Sample | DayHeading;
+/** A tube that is not a sample yet, with the inside of its row. */
+export type ExpectedRow = Expected & { content: ReactElement };
+
+type Item = Sample | ExpectedRow | DayHeading;
 
 /** A day's heading is tall enough to hold a link, so it brings its own space above. */
 const ABOVE_A_DAY = { marginBottom: -12 };
 
 const isHeading = (item: Item) => 'day' in item;
 const kindOf = (item: Item) => (isHeading(item) ? 'day' : 'sample');
+
+const renderRow = (row: Sample | ExpectedRow, place: { first: boolean; last: boolean }) =>
+  'content' in row ? (
+    <CardRow {...place}>{row.content}</CardRow>
+  ) : (
+    <SampleRow sample={row} {...place} />
+  );
 
 /** What a list says when a search or a filter has left it empty, or null if neither is on. */
 export function noMatch(
@@ -41,7 +53,7 @@ export function noMatch(
 }
 
 interface Props {
-  list: LiveList<Sample>;
+  list: LiveList<Sample | ExpectedRow>;
   empty: EmptyProps;
   header?: ReactElement | null;
   /** For a list in order of collection: what stands above each day's samples. */
@@ -67,11 +79,9 @@ export function SampleList({ list, empty, header, renderDay }: Props) {
       skeleton={<SamplesSkeleton />}
       data={items}
       renderItem={({ item, index }) =>
-        isHeading(item) ? (
-          (renderDay?.(item, index === 0) ?? null)
-        ) : (
-          <SampleRow sample={item} first={breaksBefore(index)} last={breaksBefore(index + 1)} />
-        )
+        isHeading(item)
+          ? (renderDay?.(item, index === 0) ?? null)
+          : renderRow(item, { first: breaksBefore(index), last: breaksBefore(index + 1) })
       }
       isHeading={isHeading}
       getItemType={kindOf}

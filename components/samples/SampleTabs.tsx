@@ -32,15 +32,18 @@ export type SampleTab = keyof typeof EMPTY_TABS;
 interface Props {
   value: SampleTab;
   filter: SampleFilter;
+  /** How many tubes are in progress that are not samples yet. */
+  expected: number;
   onChange(tab: SampleTab): void;
 }
 
-export function SampleTabs({ filter, ...props }: Props) {
+export function SampleTabs({ filter, expected, ...props }: Props) {
+  const inProgress = useSampleCount('inProgress', filter) + expected;
   return (
     <FilterTabs<SampleTab>
       options={[
         { value: 'all', label: 'All' },
-        { value: 'inProgress', label: 'In progress', count: useSampleCount('inProgress', filter) },
+        { value: 'inProgress', label: 'In progress', count: inProgress },
         { value: 'ready', label: 'Ready' },
         { value: 'problems', label: 'Problems', count: useSampleCount('openProblems', filter) },
       ]}

@@ -1,15 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import type { HeaderProps } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useSamples } from '@/hooks/samples/useSamples';
+import { useWithExpected } from '@/hooks/samples/useWithExpected';
 import type { DayHeading } from '@/lib/day-groups';
+import { filterExpected } from '@/lib/samples/expected';
 import { isFiltered, type SampleFilter } from '@/lib/samples/filter';
 import type { Sample } from '@/lib/samples/sample';
 
 import { PinnedCriticals } from './critical/CriticalBanner';
 import { DayTitle } from './DayTitle';
-import { noMatch, SampleList } from './SampleList';
+import { noMatch, SampleList, type ExpectedRow } from './SampleList';
 import { SampleSearch } from './SampleSearch';
 import { EMPTY_TABS, SampleTabs, type SampleTab } from './SampleTabs';
 
@@ -20,16 +22,23 @@ interface Props extends HeaderProps {
   above?(shown: { tab: SampleTab; filter: SampleFilter; rows: Sample[] }): ReactElement;
   /** A link beside the first day's heading, while nothing narrows the list. */
   aside?: ReactElement;
+  /** Tubes that are not samples yet. They are listed under All and In progress, and are searched. */
+  expected?: { rows: ExpectedRow[]; loading: boolean };
 }
 
+const NONE = { rows: [], loading: false };
+
 /** One account's samples, with search, filters and tabs. */
-export function SamplesScreen({ client, above, aside, ...header }: Props) {
+export function SamplesScreen({ client, above, aside, expected = NONE, ...header }: Props) {
   const [typed, setTyped] = useState('');
   const [tab, setTab] = useState<SampleTab>('all');
   const [filter, setFilter] = useState<SampleFilter>({});
   const scoped = { ...filter, client };
-  const list = useSamples(tab, typed, scoped);
-  const { query, rows } = list;
+  const samples = useSamples(tab, typed, scoped);
+  const { query, rows } = samples;
+  const fitting = useMemo(() => filterExpected(expected.rows, filter), [expected.rows, filter]);
+  const listed = query || tab === 'all' || tab === 'inProgress' ? fitting : NONE.rows;
+  const list = useWithExpected(samples, listed, expected.loading);
 
   // A search covers every tab, so choosing one ends it.
   const openTab = (next: SampleTab) => {
@@ -43,6 +52,7 @@ export function SamplesScreen({ client, above, aside, ...header }: Props) {
       first={first}
       view={tab}
       filter={scoped}
+      expected={listed}
       aside={first && tab === 'all' && !isFiltered(filter) && aside}
     />
   );
@@ -60,7 +70,12 @@ export function SamplesScreen({ client, above, aside, ...header }: Props) {
             filter={filter}
             onFilter={setFilter}
           />
-          <SampleTabs value={query ? 'all' : tab} filter={scoped} onChange={openTab} />
+          <SampleTabs
+            value={query ? 'all' : tab}
+            filter={scoped}
+            expected={fitting.length}
+            onChange={openTab}
+          />
         </>
       }
     >

@@ -1,3 +1,4 @@
+import { useRefusedBookingToasts } from '@/hooks/bookings/useBookingActions';
 import { useBanners } from '@/hooks/notifications/useBanners';
 import { useLossNotice } from '@/hooks/outbox/useLossNotice';
 import { useRefusedQuoteToasts } from '@/hooks/quotes/useRefusedQuoteToasts';
@@ -7,5 +8,6 @@ export function SessionToasts() {
   useBanners();
   useLossNotice();
   useRefusedQuoteToasts();
+  useRefusedBookingToasts();
   return null;
 }

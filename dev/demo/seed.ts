@@ -5,6 +5,7 @@ import { setLabSettings } from '@/dev/lab/settings';
 import { writeStoredFormat } from '@/functions/core/format';
 import { FORMAT } from '@/lib/format';
 
+import { seedBookings } from './bookings';
 import { seedChats } from './chat';
 import { seedDeletionRequests } from './deletion';
 import { demoHours } from './hours';
@@ -23,6 +24,7 @@ export async function seedDemoLab() {
     addLetterhead(people.admin),
     setLabSettings(demoHours()),
   ]);
+  await seedBookings(people);
   const awaited = await seedSamples(people);
   await Promise.all([seedChats(people), seedQuotes(people), seedDeletionRequests(people)]);
   await seedInbox(people);

@@ -17,7 +17,7 @@ async function inOrder<Row>(
 
 export const copyOwnRecords: Handler<typeof deletionCalls.copyOwnRecords> = async (_, caller) => {
   const data = personalDataOf(caller.id);
-  const [messages, notifications, quotes, calls] = await Promise.all([
+  const [messages, notifications, quotes, bookings, calls] = await Promise.all([
     inOrder(data.messages, 'sentAt', ({ body, sampleCode, attachment }) => ({
       body,
       sampleCode,
@@ -29,8 +29,10 @@ export const copyOwnRecords: Handler<typeof deletionCalls.copyOwnRecords> = asyn
       tests: items.map((item: { name: string }) => item.name),
       total,
     })),
+    // The patient's details are not the user's own.
+    inOrder(data.bookings, 'createdAt', ({ code, state }) => ({ code, state })),
     inOrder(data.calls, 'startedAt', ({ durationSec }) => ({ durationSec })),
   ]);
   const notUnsent = messages.filter(it => it.body ?? it.sampleCode ?? it.file);
-  return { messages: notUnsent, notifications, quotes, calls };
+  return { messages: notUnsent, notifications, quotes, bookings, calls };
 };

@@ -22,6 +22,7 @@ export function personalDataOf(userId: string) {
     threads: own('threads', 'lastSenderId'),
     notifications: own('notifications', 'userId'),
     quotes: own('quotes', 'createdBy'),
+    bookings: own('bookings', 'createdBy'),
     calls: [own('calls', 'startedBy'), own('calls', 'answeredBy')],
     requests: own('deletionRequests', 'userId'),
   };
@@ -43,13 +44,15 @@ export const countPersonalData: Handler<typeof deletionCalls.countPersonalData> 
     clientAccountId
       ? count(db.collection(collection).where('clientAccountId', '==', clientAccountId))
       : null;
-  const [attachments, notifications, messages, quotes, samples, reports] = await Promise.all([
-    count(data.attachments),
-    count(data.notifications),
-    count(data.messages),
-    count(data.quotes),
-    ofAccount('samples'),
-    ofAccount('reports'),
-  ]);
-  return { attachments, notifications, messages, quotes, samples, reports };
+  const [attachments, notifications, messages, quotes, bookings, samples, reports] =
+    await Promise.all([
+      count(data.attachments),
+      count(data.notifications),
+      count(data.messages),
+      count(data.quotes),
+      count(data.bookings),
+      ofAccount('samples'),
+      ofAccount('reports'),
+    ]);
+  return { attachments, notifications, messages, quotes, bookings, samples, reports };
 };

@@ -9,17 +9,12 @@ import { quoteOutbox } from '@/services/quotes/changes';
 export function useRefusedQuoteToasts() {
   const session = useSession();
   const { toast } = useFeedback();
-  useEffect(() => {
-    const outbox = quoteOutbox(session);
-    let before = outbox.get();
-    return outbox.subscribe(() => {
-      const changed = outbox.get().filter(item => !before.includes(item));
-      before = outbox.get();
-      for (const { payload, failure } of changed) {
-        if (!failure) continue;
-        const onPress = () => router.navigate(`/client/quote/${payload.quote.id}`);
+  useEffect(
+    () =>
+      quoteOutbox(session).onRefused(({ quote }, failure) => {
+        const onPress = () => router.navigate(`/client/quote/${quote.id}`);
         toast({ title: 'A quote needs your attention', body: failure, tone: 'bad', onPress });
-      }
-    });
-  }, [session, toast]);
+      }),
+    [session, toast]
+  );
 }

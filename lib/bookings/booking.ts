@@ -1,33 +1,53 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 
 import { orNull, time } from '@/lib/fields';
 import { storedDetails } from '@/lib/samples/patient-details';
+
+export const bookedTestSchema = z.object({
+  code: z.string(),
+  name: z.string(),
+  sampleType: z.string(),
+  tube: orNull(z.string()),
+});
+
+export type BookedTest = z.infer<typeof bookedTestSchema>;
+
+/** The part of a booking that its creator chooses. */
+export const bookingContentSchema = z.object({
+  /** What is on the tube. It becomes the sample's code, unless another sample has that. */
+  code: z.string(),
+  ...storedDetails,
+  /**
+   * For display. The sample takes each test from the menu, by its code. The rules cannot look all
+   * through a list, and a booking with an unsound one must still be there to withdraw.
+   */
+  tests: z.array(bookedTestSchema).catch([]),
+  note: orNull(z.string()),
+  collectedAt: time,
+  /** The sample with rejected tests that this was drawn for. */
+  replacesId: orNull(z.string()),
+});
+
+export type BookingContent = z.infer<typeof bookingContentSchema>;
+
+export const contentOf = (fields: object): BookingContent => bookingContentSchema.parse(fields);
+
+export const sameContent = (a: BookingContent, b: BookingContent): boolean =>
+  isEqual(contentOf(a), contentOf(b));
 
 /** A client's requisition. Its creator writes it, until the laboratory makes it a sample. */
 export const bookingSchema = z.object({
   id: z.string(),
   clientAccountId: z.string(),
   createdBy: z.string(),
-  /** What is on the tube. It becomes the sample's code, unless another sample has that. */
-  code: z.string(),
-  ...storedDetails,
-  /** For display. The sample takes each test from the menu, by its code. */
-  tests: z.array(
-    z.object({
-      code: z.string(),
-      name: z.string(),
-      sampleType: z.string(),
-      tube: orNull(z.string()),
-    })
-  ),
-  note: orNull(z.string()),
-  collectedAt: time,
-  /** The sample with rejected tests that this was drawn for. */
-  replacesId: orNull(z.string()),
+  ...bookingContentSchema.shape,
   /** Rises with each of its owner's writes. */
   revision: z.number().int(),
   state: z.enum(['booked', 'withdrawn', 'accepted']),
   // Only the server sets these, and the state `accepted`.
+  /** The colleague who withdrew it. */
+  withdrawnBy: orNull(z.string()),
   boxId: orNull(z.string()),
   /** Its box was closed without it. */
   missing: z.boolean().default(false),

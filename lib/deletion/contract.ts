@@ -10,6 +10,7 @@ export interface OwnRecords {
   messages: { at: number; body: string | null; sampleCode: string | null; file: string | null }[];
   notifications: { at: number; title: string; sampleCode: string }[];
   quotes: { at: number; recipientName: string | null; tests: string[]; total: number }[];
+  bookings: { at: number; code: string; state: string }[];
   calls: { at: number; durationSec: number }[];
 }
 

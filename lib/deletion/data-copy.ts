@@ -33,6 +33,7 @@ export function dataCopyPage({ lab, profile, account, records, now }: Copy): str
     section('quote', records.quotes, it =>
       dotted(it.recipientName, it.tests.join(', '), formatMoney(it.total))
     ),
+    section('booking', records.bookings, it => dotted(it.code, it.state)),
     section('call', records.calls, it =>
       it.durationSec ? formatSpan(it.durationSec * 1000) : 'Not answered'
     ),

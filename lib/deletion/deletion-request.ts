@@ -8,6 +8,7 @@ const dataCountsSchema = z.object({
   notifications: z.number(),
   messages: z.number(),
   quotes: z.number(),
+  bookings: z.number().default(0),
   /** Those of the user's account. Staff have no account. */
   samples: z.number().nullable(),
   /** Every PDF of those samples. Also null where they were not counted. */

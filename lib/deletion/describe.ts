@@ -31,7 +31,15 @@ export const STEP_LABELS: Record<DeletionStep, string> = {
 };
 
 export interface DataLine {
-  kind: 'profile' | 'files' | 'notifications' | 'samples' | 'reports' | 'messages' | 'quotes';
+  kind:
+    | 'profile'
+    | 'files'
+    | 'notifications'
+    | 'samples'
+    | 'reports'
+    | 'messages'
+    | 'quotes'
+    | 'bookings';
   title: string;
   detail: string;
 }
@@ -80,7 +88,8 @@ function accountRecords(samples: number, reports: number | null): DataLine[] {
   ];
 }
 
-export function retainedData({ samples, reports, messages, quotes }: DataCounts): DataLine[] {
+export function retainedData(counts: DataCounts): DataLine[] {
+  const { samples, reports, messages, quotes, bookings } = counts;
   const chat: DataLine = messages
     ? {
         kind: 'messages',
@@ -94,5 +103,8 @@ export function retainedData({ samples, reports, messages, quotes }: DataCounts)
     ...accountRecords(samples, reports),
     chat,
     quotes ? { kind: 'quotes', title: countOf(quotes, 'quote'), detail } : none('quotes', 'Quotes'),
+    ...(bookings
+      ? [{ kind: 'bookings' as const, title: countOf(bookings, 'booking'), detail }]
+      : []),
   ];
 }

@@ -35,7 +35,7 @@ export function filtered(view: View<Sample>, filter: SampleFilter): View<Sample>
   return { ...view, where: [...(view.where ?? []), ...narrowing] };
 }
 
-export const passesFilter = (sample: Sample, filter: SampleFilter): boolean =>
+export const passesFilter = (sample: Partial<Sample>, filter: SampleFilter): boolean =>
   passesAll(sample, conditions(filter));
 
 const withAnyKey = (keys: string[], where: Filter[]): View<Sample> => ({

@@ -30,22 +30,28 @@ export function reopenRejection(sample: Sample): Change | null {
   return sample.resolved ? { set: { resolved: false }, event: { kind: 'reopen' } } : null;
 }
 
+/** The rejected tests that a redraw with these tests stands in for. It must have at least one. */
+export function redrawnTests(sample: Sample, testCodes: string[]) {
+  const wanted = testsToRedraw(sample);
+  const redrawn = wanted.filter(test => testCodes.includes(test.code));
+  if (redrawn.length === 0) {
+    const message = `A redraw needs at least one of the rejected tests: ${namesOf(wanted)}.`;
+    throw new AppError('invalid', message, 'testCodes');
+  }
+  return redrawn;
+}
+
 export function replaceSample(sample: Sample, replacement: Sample): Change {
   checkNotReplaced(sample);
   if (sample.clientAccountId !== replacement.clientAccountId) {
     throw new AppError('invalid', `${sample.code} belongs to another account.`, 'clientAccountId');
   }
   const { id, code } = replacement;
-  const wanted = testsToRedraw(sample);
-  const redrawn = wanted.filter(test => replacement.testCodes.includes(test.code));
-  if (redrawn.length === 0) {
-    const message = `A redraw needs at least one of the rejected tests: ${namesOf(wanted)}.`;
-    throw new AppError('invalid', message, 'testCodes');
-  }
+  const redrawn = redrawnTests(sample, replacement.testCodes);
   return {
     set: {
       tests: sample.tests.map(it => (redrawn.includes(it) ? { ...it, redrawId: id } : it)),
-      resolved: sample.resolved || redrawn.length === wanted.length,
+      resolved: sample.resolved || redrawn.length === testsToRedraw(sample).length,
       replacedBy: { id, code },
     },
     event: { kind: 'replace', note: code, testCodes: codesOf(redrawn) },

@@ -35,14 +35,17 @@ export function patientKeys(sample: Findable): string[] {
   return IDENTIFIERS.flatMap(({ of }) => (letters && of(sample) ? `${letters}:${of(sample)}` : []));
 }
 
-function bornAt({ patientAge, collectedAt }: Sample): number | null {
+type Visit = Findable &
+  Pick<Sample, 'clientAccountId' | 'patientAge' | 'patientSex' | 'collectedAt'>;
+
+function bornAt({ patientAge, collectedAt }: Visit): number | null {
   const age = ageInDays(patientAge);
   return age === null ? null : collectedAt - age * DAY;
 }
 
 const differ = (a: string | null, b: string | null) => Boolean(a && b && a !== b);
 
-function contradict(a: Sample, b: Sample): boolean {
+function contradict(a: Visit, b: Visit): boolean {
   const [bornA, bornB] = [bornAt(a), bornAt(b)];
   return (
     a.clientAccountId !== b.clientAccountId ||
@@ -56,12 +59,12 @@ function contradict(a: Sample, b: Sample): boolean {
  * Why two samples seem to be one patient's, or null. A family shares a mobile and a hospital number
  * can be mistyped, so the whole name must agree too, and nothing else may disagree.
  */
-export function samePatient(a: Sample, b: Sample): string | null {
+export function samePatient(a: Visit, b: Visit): string | null {
   const shared = IDENTIFIERS.filter(({ of }) => of(a) && of(a) === of(b)).map(it => it.label);
   if (shared.length === 0 || contradict(a, b)) return null;
   if (!patientKeys(a).some(key => patientKeys(b).includes(key))) return null;
 
-  const within = (probe: typeof wholeName, one: Sample, other: Sample) =>
+  const within = (probe: typeof wholeName, one: Visit, other: Visit) =>
     probe(nameOf(one).words).fits({ ...other, patientName: nameOf(other).words.join(' ') });
   const agree = (probe: typeof wholeName) => within(probe, a, b) && within(probe, b, a);
   const numbers = shared.join(' and ');

@@ -5,7 +5,7 @@ import { DAY } from '@/lib/time';
 import { isOpen, type OrderedTest } from './ordered-test';
 import type { Sample } from './sample';
 
-const LATE_IN_TRANSIT = DAY;
+export const LATE_IN_TRANSIT = DAY;
 const LATE_WITH_UNKNOWN_TURNAROUND = 3 * DAY;
 
 /** A test's clock starts when the laboratory can work on it, and a hold stops it. */

@@ -1,4 +1,5 @@
 import { isClient, isStaff } from '@/lib/roles';
+import { bookingOutbox } from '@/services/bookings/deliver';
 import { receiptsOf } from '@/services/chat/receipts';
 import { followRemovals } from '@/services/chat/removals';
 import { messageOutbox } from '@/services/chat/send';
@@ -26,6 +27,7 @@ export function startBackgroundWork(session: Session) {
   if (isStaff(session.user)) scanLogOf(session);
   if (!isClient(session.user)) return;
 
+  bookingOutbox(session);
   quoteOutbox(session);
   handoverOutbox(session);
   handoverRecords(session);

@@ -1,6 +1,6 @@
 import { backoff } from '@/lib/backoff';
 import { toAppError, type ErrorKind } from '@/lib/errors';
-import { createSignal } from '@/lib/signal';
+import { createEmitter, createSignal } from '@/lib/signal';
 import { MINUTE } from '@/lib/time';
 import type { Session } from '@/services/session/session';
 
@@ -37,6 +37,7 @@ function createOutbox<T extends Payload>(session: Session, kind: OutboxKind<T>) 
   const queue = openQueue(session, kind);
   const waiting = createSignal<Queued<T>[]>([]);
   const progress = createSignal<Record<string, number>>({});
+  const refusals = createEmitter<[payload: T, failure: string]>();
   const lanes = new Map<string, { id: string; stopper: AbortController }>();
 
   /** Ends early when the connection comes back. */
@@ -72,7 +73,8 @@ function createOutbox<T extends Payload>(session: Session, kind: OutboxKind<T>) 
         const error = toAppError(thrown);
         const keepTrying = discarded || kind.keepsTrying || WAITED_OUT.includes(error.kind);
         if (!keepTrying && (!error.retryable || ++unexplained === UNEXPLAINED_TRIES)) {
-          return queue.setFailure(id, error.message);
+          await queue.setFailure(id, error.message);
+          return refusals.emit(payload, error.message);
         }
         // One dropped request is common on a weak network, so the first retry does not wait.
         if (failures > 0) await pause(failures - 1, signal);
@@ -111,6 +113,7 @@ function createOutbox<T extends Payload>(session: Session, kind: OutboxKind<T>) 
     subscribe: waiting.subscribe,
     /** Bytes sent so far, by item. */
     progress,
+    onRefused: refusals.subscribe,
 
     /** Resolves once the item is safe on the phone. If it rejects, nothing will be sent. */
     add: (payload: T, files: Uint8Array[] = []) => queue.add(payload, files),

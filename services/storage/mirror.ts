@@ -20,7 +20,7 @@ const REMOVED = '';
 
 const isCache = (name: string) => name.startsWith('cache/');
 /** What the user wrote, which no server could give back. */
-const isUnsent = (name: string) => /^(unsent\/|kept\/draft\/|kept\/quote$)/.test(name);
+const isUnsent = (name: string) => /^(unsent\/|kept\/draft\/|kept\/(quote|bookings)$)/.test(name);
 
 /** One user's data on this phone. Operations run one at a time, in the order asked. */
 export function createMirror(storage: KeyValueStore, userId: string) {

@@ -1,3 +1,7 @@
+import { router } from 'expo-router';
+
+import { BookingAlerts } from '@/components/bookings/BookingAlerts';
+import { useBookedRows } from '@/components/bookings/BookingRow';
 import { LabNotice } from '@/components/laboratory/LabNotice';
 import { Bell } from '@/components/notifications/Bell';
 import { PermissionBanner } from '@/components/notifications/PermissionBanner';
@@ -6,6 +10,7 @@ import { SeveralReportsLink } from '@/components/reports/SeveralReportsLink';
 import { Recalls } from '@/components/samples/Recalls';
 import { SamplesScreen } from '@/components/samples/SamplesScreen';
 import { LateLink, ToDoSummary } from '@/components/samples/ToDoSummary';
+import { Button } from '@/components/ui/Button';
 import { useOwnAccount } from '@/hooks/people/usePeople';
 import { isFiltered } from '@/lib/samples/filter';
 
@@ -16,12 +21,26 @@ export default function Samples() {
         tab
         title="Samples"
         subtitle={useOwnAccount()?.name}
-        end={<Bell />}
+        expected={useBookedRows()}
+        end={
+          <>
+            <Button
+              small
+              label="Book"
+              spoken="Book a patient"
+              icon="add"
+              variant="secondary"
+              onPress={() => router.push('/client/book')}
+            />
+            <Bell />
+          </>
+        }
         aside={<LateLink />}
         above={({ tab, filter, rows }) => (
           <>
             <PermissionBanner />
             <Recalls />
+            <BookingAlerts />
             <LabNotice />
             {tab === 'all' && !isFiltered(filter) && <ToDoSummary />}
             {tab === 'ready' && rows.length > 1 && (

@@ -16,6 +16,7 @@ const copyWith = text =>
       messages: [{ at: 0, body: text, sampleCode: text, file: text }],
       notifications: [{ at: 0, title: text, sampleCode: text }],
       quotes: [{ at: 0, recipientName: text, tests: [text], total: 720 }],
+      bookings: [{ at: 0, code: text, state: 'booked' }],
       calls: [{ at: 0, durationSec: 0 }],
     },
   });

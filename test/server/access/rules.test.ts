@@ -39,6 +39,7 @@ const READERS = {
   menu: [EVERYONE, EVERYONE],
   settings: [EVERYONE, EVERYONE],
   quotes: [ACCOUNT, []],
+  bookings: [BOTH_SIDES, STAFF],
   tombstones: [ACCOUNT, []],
   notifications: [['owner'], []],
   deletionRequests: [['owner', 'admin'], ['admin']],

@@ -1,6 +1,7 @@
 import { getAuth } from 'firebase-admin/auth';
 import { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 
+import { addBookings } from '@/dev/lab/bookings';
 import { addMessages } from '@/dev/lab/chat';
 import { addFile, addFootprint, tracesOf, withoutTriggers } from '@/dev/lab/deletion';
 import { addClient } from '@/dev/lab/people';
@@ -179,6 +180,15 @@ test('a heavy user leaves no trace, though each step fails in turn, and all else
     steps: ['receive', { do: 'publish', actorId: agent.id }, { do: 'send', actorId: client.id }],
   };
   await addSample(sent);
+  await addBookings([
+    { clientAccountId: lakeview.id, createdBy: client.id },
+    {
+      clientAccountId: lakeview.id,
+      createdBy: colleague.id,
+      state: 'withdrawn',
+      withdrawnBy: client.id,
+    },
+  ]);
   await transferSample(agent, await addSample(sent), lab.hospital.id);
   await addQuotes(client, [{ recipientName: 'Mira Rao' }]);
   await addFootprint(colleague, lakeview.id);
@@ -213,6 +223,7 @@ test('a heavy user leaves no trace, though each step fails in turn, and all else
       notifications: 2000,
       messages: 2000,
       quotes: 1,
+      bookings: 1,
       samples: 1,
     },
   });

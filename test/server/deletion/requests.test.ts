@@ -1,4 +1,5 @@
 import { firestorePush } from '@/adapters/firestore-push';
+import { addBookings } from '@/dev/lab/bookings';
 import { addFootprint, tracesOf } from '@/dev/lab/deletion';
 import { addUser } from '@/dev/lab/people';
 import { addSample } from '@/dev/lab/samples';
@@ -145,6 +146,7 @@ test('counts and the copy hold a user’s own records, and no colleague’s', as
     items: [{ name: 'CBC' }],
     total: 300,
   });
+  await addBookings([{ clientAccountId: lab.lakeview.id, createdBy: lab.client.id, code: 'LV-7' }]);
   await db.doc('calls/c').set({ startedBy: lab.client.id, startedAt: at, durationSec: 75 });
   await db
     .doc('calls/d')
@@ -156,6 +158,7 @@ test('counts and the copy hold a user’s own records, and no colleague’s', as
     notifications: 4,
     messages: 2,
     quotes: 1,
+    bookings: 1,
     samples: 2,
     reports: 1,
   };
@@ -170,6 +173,7 @@ test('counts and the copy hold a user’s own records, and no colleague’s', as
     ],
     notifications: Array(4).fill({ title: 'Sample received' }),
     quotes: [{ tests: ['CBC'], total: 300 }],
+    bookings: [{ code: 'LV-7', state: 'booked' }],
     calls: [
       { at: 1, durationSec: 9 },
       { at: at.getTime(), durationSec: 75 },

@@ -70,6 +70,12 @@ function SavedQuote({ quote }: QuoteScreenProps) {
           {changes.join('\n')}
         </Callout>
       )}
+      <Button
+        label="Book these tests"
+        icon="clipboard-outline"
+        variant="secondary"
+        onPress={() => router.push(`/client/quote/${id}/book`)}
+      />
       <QuoteItems items={items} />
       <QuoteTotals items={items} discountPct={discountPct} />
       <CollectionPlan items={items} />

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useSession } from '@/contexts/AppContext';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useAction } from '@/hooks/useAction';
+import { neverArrived } from '@/lib/bookings/describe';
+import type { ShownBooking } from '@/lib/bookings/unsent';
+import { withdrawBooking } from '@/services/bookings/changes';
+import { bookingOutbox } from '@/services/bookings/deliver';
+
+/** `onGone` is called once the booking has left the list. */
+export function useBookingActions({ booking, unsent }: ShownBooking, onGone: () => void) {
+  const session = useSession();
+  const { confirm, toast } = useFeedback();
+  const outbox = bookingOutbox(session);
+  const whose = `${booking.patientName}, ${booking.code},`;
+
+  const withdraw = useAction(async (_: void, requestId) => {
+    const title = 'Withdraw this booking?';
+    const message = `${whose} will not be tested. This cannot be undone.`;
+    if (!(await confirm({ title, message, verb: 'Withdraw', danger: true }))) return;
+    await withdrawBooking(session, booking, requestId);
+    toast(
+      session.connection.offline.get()
+        ? { title: `${booking.code} will be withdrawn when you are online`, tone: 'warning' }
+        : { title: `${booking.code} withdrawn` }
+    );
+    onGone();
+  });
+
+  const discard = useAction(async () => {
+    if (!unsent) return;
+    const whole = neverArrived(unsent.payload, booking);
+    const title = whole ? 'Discard this booking?' : 'Discard your change?';
+    const message = whole
+      ? `${whose} will be erased from this phone.`
+      : 'What the laboratory has stays as it is.';
+    if (!(await confirm({ title, message, verb: 'Discard', danger: true }))) return;
+    await outbox.discard(unsent.payload);
+    if (whole) onGone();
+  });
+
+  return {
+    withdraw,
+    discard,
+    retry: useAction(async () => unsent && outbox.retry(unsent.payload)),
+  };
+}
+
+/** Says so on any screen when a booking or a change to one is refused. */
+export function useRefusedBookingToasts() {
+  const session = useSession();
+  const { toast } = useFeedback();
+  useEffect(
+    () =>
+      bookingOutbox(session).onRefused(({ booking }, failure) =>
+        toast({
+          id: 'refused booking',
+          title: `The booking of ${booking.patientName} needs you`,
+          body: failure,
+          tone: 'bad',
+          onPress: () => router.navigate(`/client/booking/${booking.id}`),
+        })
+      ),
+    [session, toast]
+  );
+}

@@ -1,0 +1,21 @@
+import type { Manifest } from '@/lib/desk/manifest/read-manifest';
+import { inRowOrder } from '@/lib/tables';
+
+import { contentOf } from './booking';
+import type { LabelCheck } from './labels';
+
+export const MOST_BOOKED_AT_ONCE = 500;
+
+/** What a manifest would book. A row whose label is in use is left out, and says who has it. */
+export function planBookings({ samples, problems }: Manifest, labelClash: LabelCheck) {
+  const fresh = samples.filter(({ registration }) => !labelClash(registration.code));
+  const clashes = samples.flatMap(({ row, registration }) => {
+    const message = labelClash(registration.code);
+    return message ? { row, message } : [];
+  });
+  return {
+    fresh,
+    bookings: fresh.map(({ registration, tests }) => contentOf({ ...registration, tests })),
+    problems: inRowOrder([...problems, ...clashes]),
+  };
+}
