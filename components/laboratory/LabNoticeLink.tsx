@@ -1,47 +1,29 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 
+import { Calendar } from '@/components/form/Calendar';
 import { Field } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
 import { FormSheet } from '@/components/modals/FormSheet';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
 import { useLabNotice, useLabNoticeForm } from '@/hooks/laboratory/useLabNotice';
 import { useNow } from '@/hooks/useNow';
-import { MOST_NOTICE_DAYS, type LabNotice } from '@/lib/laboratory/notice';
-import { formatDate, formatDay } from '@/lib/time';
+import type { LabNotice } from '@/lib/laboratory/notice';
+import { formatDate } from '@/lib/time';
 
 function LastDayField() {
   const { field, fieldState } = useController({ name: 'endsAt' });
   const { value: endsAt, onChange } = field;
-  const now = useNow();
-  const daysAhead = differenceInCalendarDays(endsAt, now);
-  const moveBy = (days: number) => onChange(addDays(endsAt, days).getTime());
   return (
-    <Field label="Last day" hint="It goes at midnight." error={fieldState.error?.message}>
-      <View className="flex-row items-center gap-3">
-        <IconButton
-          icon="chevron-back"
-          label="A day earlier"
-          disabled={daysAhead <= 0}
-          onPress={() => moveBy(-1)}
-        />
-        <Text variant="heading" aria-live="polite" className="flex-1 text-center">
-          {`${formatDay(endsAt, now)}, ${format(endsAt, 'EEEE')}`}
-        </Text>
-        <IconButton
-          icon="chevron-forward"
-          label="A day later"
-          disabled={daysAhead >= MOST_NOTICE_DAYS}
-          onPress={() => moveBy(1)}
-        />
-      </View>
+    <Field label="Show it until the end of" error={fieldState.error?.message}>
+      <Calendar
+        ahead
+        first={startOfDay(endsAt).getTime()}
+        onPick={day => onChange(endOfDay(day).getTime())}
+      />
     </Field>
   );
 }

@@ -76,13 +76,12 @@ function createReplying(session: Session, accountId: string) {
 
   function colleaguesPresence(onCall: string | null): Objection[] {
     const known = thread();
-    return [presenceOn(known, onCall, serverNow()), presenceOn(known, null, serverNow())].flatMap(
-      it => {
-        if (!it || it.userId === user.id) return [];
-        const key = `${it.userId}/${it.doing === 'calling' ? it.doing : known?.lapsesAt}`;
-        return { kind: 'present', key, ...it };
-      }
-    );
+    const now = serverNow();
+    return [presenceOn(null, onCall, now), presenceOn(known, null, now)].flatMap(it => {
+      if (!it || it.userId === user.id) return [];
+      const key = `${it.userId}/${it.doing === 'calling' ? it.doing : known?.lapsesAt}`;
+      return { kind: 'present', key, ...it };
+    });
   }
 
   return {

@@ -14,7 +14,7 @@ import { openList } from '@/services/live/live-list';
 import { downloadsOf } from '@/services/media/downloads';
 import { mediaOf, pushOf } from '@/services/session/session';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
-import { picked, say, storedMessages, storedThread } from '@/test/support/chat';
+import { history, picked, say, storedMessages, storedThread } from '@/test/support/chat';
 import { freshLab } from '@/test/support/lab';
 import { chunksOf, KB, kindOf, pdfOfSize } from '@/test/support/media';
 
@@ -32,6 +32,8 @@ const unsend = (app, { id }) => app.call(chatCalls.unsend, { messageId: id });
 const ticks = async () => (await storedMessages(account)).map(it => it.readAt !== null);
 const threadBecomes = fields =>
   eventually(async () => expect(await storedThread(account)).toMatchObject(fields));
+/** A reply answers only what its writer's phone has. */
+const agentHas = count => until(history(agent, account), ({ rows }) => rows.length === count);
 const stored = ({ handset }) => JSON.stringify([...handset.storage.entries]);
 
 test('only the other side’s look ticks a message, and only the ones that it saw', async () => {
@@ -70,6 +72,7 @@ test('a client waits from its first unanswered message, and an unsent reply is n
     { from: lab.client, text: 'Hello?', minutesAgo: 5 },
   ]);
   await threadBecomes({ askedAt: first.sentAt, awaitingReply: true, awaitingRead: false });
+  await agentHas(2);
   const reply = await say(agent, account, 'Yes');
   await threadBecomes({ askedAt: null, awaitingReply: false, unread: { client: { count: 1 } } });
   await unsend(agent, reply);
@@ -86,6 +89,7 @@ test('a message that lost only its file still counts as unread, a question or a 
   const question = await sendAndLoseFile(client);
   await threadBecomes({ awaitingRead: true, awaitingReply: true });
   await read(agent, [question]);
+  await agentHas(1);
   await sendAndLoseFile(agent);
   await threadBecomes({ awaitingRead: false, awaitingReply: false });
 });
