@@ -88,6 +88,8 @@ function createReplying(session: Session, accountId: string) {
     /** The composer was opened or typed in. It costs a request only if that would take the thread. */
     begin() {
       const known = thread();
+      // A network that only looks lost gets one try, and not one for each key.
+      const worthTrying = begunAfter === null || !connection.offline.get();
       if (begunAfter === null) {
         begunAfter = Math.max(
           known ? known.lastAt + 1 : serverNow(),
@@ -95,7 +97,7 @@ function createReplying(session: Session, accountId: string) {
         );
         keeps ||= known !== null && handlerAt(known, serverNow()) === user.id;
       }
-      if (known && !connection.offline.get()) take().catch(() => {});
+      if (known && worthTrying) take().catch(() => {});
     },
 
     /** Why the agent should be asked before this is sent, weightiest first. */
