@@ -69,7 +69,7 @@ export function SavedReplies({ accountId, onInserted }: { accountId: string; onI
         </Text>
       </Pressable>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         label={`Edit ${reply.title}`}
         variant="bare"
         onPress={() => setEditing({ reply })}

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useSession } from '@/contexts/AppContext';
 import { useThread } from '@/hooks/chat/useThreads';
 import { useAccount, useName } from '@/hooks/people/usePeople';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useNow } from '@/hooks/useNow';
 import type { Thread } from '@/lib/chat/thread';
 import { formatAgo } from '@/lib/time';
@@ -30,9 +31,10 @@ function LatestMessage({ thread }: { thread: Thread }) {
   const { preview, lastSenderId, awaitingRead, unread } = thread;
   const name = useName(lastSenderId);
   const sender = lastSenderId === useSession().user.id ? 'You' : name;
+  const lines = useLargeText() ? 3 : 1;
   return (
     <View className="flex-row items-center gap-3">
-      <Text color={awaitingRead ? 'ink' : 'muted'} numberOfLines={1} className="flex-1">
+      <Text color={awaitingRead ? 'ink' : 'muted'} numberOfLines={lines} className="flex-1">
         {sender ? `${sender}: ${preview}` : preview}
       </Text>
       {awaitingRead && <UnreadMark count={unread.support.count} />}
