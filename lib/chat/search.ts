@@ -11,6 +11,8 @@ import { HISTORY } from './views';
 type Searched = Pick<Message, 'body' | 'attachment' | 'sampleCode'>;
 
 const MOST_KEYS_WEIGHED = 6;
+/** A match among the first few terms shows without cutting any. */
+const TERMS_IN_VIEW = 10;
 const TERMS_BEFORE_A_MATCH = 6;
 /** More than three lines hold on a tablet, so that the screen marks the cut. */
 const TERMS_SHOWN = 100;
@@ -64,7 +66,8 @@ export function excerpt(whole: string, query: string) {
   const isMatch = (term: string) =>
     spellingsOf(term).some(word => typed.some(start => word.startsWith(start)));
   const terms: string[] = whole.match(TERM) ?? [];
-  const from = Math.max(0, terms.findIndex(isMatch) - TERMS_BEFORE_A_MATCH);
+  const first = terms.findIndex(isMatch);
+  const from = first < TERMS_IN_VIEW ? 0 : first - TERMS_BEFORE_A_MATCH;
   const text = [...(from > 0 ? ['…'] : []), ...terms.slice(from, from + TERMS_SHOWN)].join(' ');
   const ranges = [...text.matchAll(TERM)]
     .filter(([term]) => isMatch(term))
