@@ -22,8 +22,12 @@ test('a message stays with its patient when the code goes to another', async ({ 
   const bubble = page.getByTestId('bubble');
   await expect(bubble).toContainText('LV-7 (was LV-1)Mira Rao');
 
-  await change(first, { clientAccountId: lab.hospital.id });
-  await expect(bubble).toContainText('LV-1Not a sample of this account');
+  // The page's listener may still be starting, so the move is written until it shows.
+  await expect
+    .poll(() =>
+      change(first, { clientAccountId: lab.hospital.id }).then(() => bubble.textContent())
+    )
+    .toContain('LV-1Not a sample of this account');
   await expect(bubble).not.toContainText(/LV-7|Mira|Omar|Collected/);
 });
 
