@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 
 import { context } from 'esbuild';
+import pLimit from 'p-limit';
 
 import { LOOPBACK, PROJECT_ID, REGION, type LocalPorts } from '@/dev/addresses';
 
@@ -133,9 +134,11 @@ export async function warmFunctions(ports: LocalPorts, host = LOOPBACK) {
     headers: { 'Content-Type': 'application/json' },
     body: '{"data":{}}',
   };
+  // All at once, a slow computer misses the emulator's limit on starting, and never answers.
+  const limit = pLimit(3);
   await Promise.all(
     triggers
       .filter(it => it.httpsTrigger)
-      .map(it => fetch(`${base}/${PROJECT_ID}/${REGION}/${it.name}`, request))
+      .map(it => limit(() => fetch(`${base}/${PROJECT_ID}/${REGION}/${it.name}`, request)))
   );
 }
