@@ -76,19 +76,20 @@ function createReplying(session: Session, accountId: string) {
 
   function colleaguesPresence(onCall: string | null): Objection[] {
     const known = thread();
-    return [presenceOn(known, onCall, serverNow()), presenceOn(known, null, serverNow())].flatMap(
-      it => {
-        if (!it || it.userId === user.id) return [];
-        const key = `${it.userId}/${it.doing === 'calling' ? it.doing : known?.lapsesAt}`;
-        return { kind: 'present', key, ...it };
-      }
-    );
+    const now = serverNow();
+    return [presenceOn(null, onCall, now), presenceOn(known, null, now)].flatMap(it => {
+      if (!it || it.userId === user.id) return [];
+      const key = `${it.userId}/${it.doing === 'calling' ? it.doing : known?.lapsesAt}`;
+      return { kind: 'present', key, ...it };
+    });
   }
 
   return {
     /** The composer was opened or typed in. It costs a request only if that would take the thread. */
     begin() {
       const known = thread();
+      // A network that only looks lost gets one try, and not one for each key.
+      const worthTrying = begunAfter === null || !connection.offline.get();
       if (begunAfter === null) {
         begunAfter = Math.max(
           known ? known.lastAt + 1 : serverNow(),
@@ -96,7 +97,7 @@ function createReplying(session: Session, accountId: string) {
         );
         keeps ||= known !== null && handlerAt(known, serverNow()) === user.id;
       }
-      if (known && !connection.offline.get()) take().catch(() => {});
+      if (known && worthTrying) take().catch(() => {});
     },
 
     /** Why the agent should be asked before this is sent, weightiest first. */
