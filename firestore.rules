@@ -122,6 +122,22 @@ service cloud.firestore {
       allow read: if isStaff();
     }
 
+    match /feedSources/{id} {
+      allow read: if isStaff();
+    }
+
+    match /feedMessages/{id} {
+      allow read: if isStaff();
+    }
+
+    match /feedQuestions/{id} {
+      allow read: if isStaff();
+    }
+
+    match /feedAnswers/{id} {
+      allow read: if isStaff();
+    }
+
     match /notifications/{id} {
       allow read: if isUser(resource.data.userId);
       allow update: if writesAs(resource.data.userId)

@@ -21,6 +21,7 @@ const AGENT = [
   'publishReports',
   'withdrawReports',
   'raiseCriticals',
+  'answerFeed',
   'manageClients',
   'workInbox',
 ] as const;
@@ -32,6 +33,7 @@ const ADMIN = [
   'postNotices',
   'changeLabSettings',
   'changeLetterhead',
+  'connectSystems',
   'processDeletions',
 ] as const;
 

@@ -15,6 +15,7 @@ const ICONS: Record<AuditEntry['subject'], IconName> = {
   menu: 'list-outline',
   laboratory: 'calendar-outline',
   letterhead: 'document-text-outline',
+  feed: 'pulse-outline',
   deletion: 'trash-outline',
 };
 

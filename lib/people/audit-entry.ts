@@ -6,7 +6,16 @@ import { time } from '@/lib/fields';
 export const auditEntrySchema = z.object({
   id: z.string(),
   actorId: z.string(),
-  subject: z.enum(['account', 'user', 'menu', 'laboratory', 'letterhead', 'notice', 'deletion']),
+  subject: z.enum([
+    'account',
+    'user',
+    'menu',
+    'laboratory',
+    'letterhead',
+    'feed',
+    'notice',
+    'deletion',
+  ]),
   /** The account, user or other record that was acted on. */
   targetId: z.string().nullable(),
   /** What was done, in words for the admin: "Changed the letterhead". */

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+import { optionalText, orNull, requiredText, time } from '@/lib/fields';
+import { clockAt, dateOf } from '@/lib/laboratory/time-zone';
+import { countOf } from '@/lib/text';
+import { formatSpan, MINUTE } from '@/lib/time';
+
+/** What an admin sets for a source. */
+export const sourceSettingsSchema = z.object({
+  name: requiredText(60, 'Give it a name.'),
+  /** Its messages are stored with what would happen, and change nothing, then or later. */
+  trial: z.boolean(),
+  /** A test system. Its training and debugging messages are applied like any other. */
+  takesTraining: z.boolean(),
+  /** The `field` of one of a message's `idFields`. Plain JSON and bare PDFs need none. */
+  codeField: optionalText(200),
+  /** The `field` of one of its `clientFields`. Without one, HL7 and FHIR register nothing. */
+  clientField: optionalText(200),
+});
+
+export type SourceSettings = z.output<typeof sourceSettingsSchema>;
+
+const count = z.number().default(0);
+const countsSchema = z.object({ received: count, asked: count, setAside: count });
+
+/** `feedSources`: a system that sends messages. Staff read it, and it is never deleted. */
+export const sourceSchema = sourceSettingsSchema.extend({
+  id: z.string(),
+  /** The last four characters of its key. Null if it has none yet, or that was revoked. */
+  keyEnd: orNull(z.string()),
+  keyIssuedAt: orNull(time),
+  lastMessageAt: orNull(time),
+  /** The connector's last sign of life. Null for a system that posts by itself. */
+  heartbeat: orNull(
+    z.object({ at: time, queued: z.number(), oldestMs: z.number().nullable(), refused: z.number() })
+  ),
+  /** By the laboratory's date. Only the latest day is kept. Read it with `countsToday`. */
+  days: z.record(z.string(), countsSchema).default({}),
+  /** The messages of the present minute, for the limit on their rate. */
+  minute: z.object({ startedAt: time, count }).default({ startedAt: 0, count: 0 }),
+  createdAt: time,
+  updatedAt: time,
+});
+
+export type Source = z.infer<typeof sourceSchema>;
+
+export const dateIn = (timeZone: string, now: number) => dateOf(clockAt(now, timeZone).day);
+
+/** `unaided` went through by themselves. Those that wait now are counted on the open questions. */
+export function countsToday({ days }: Source, now: number, timeZone: string) {
+  const counts = countsSchema.parse(days[dateIn(timeZone, now)] ?? {});
+  return { ...counts, unaided: Math.max(0, counts.received - counts.asked - counts.setAside) };
+}
+
+/** A connector reports at least once a minute. */
+const PATIENCE = 3 * MINUTE;
+
+/** What staff must be told about a source's connector, or null if all is well. */
+export function troubleOf({ heartbeat, keyEnd }: Source, now: number): string | null {
+  if (!heartbeat || !keyEnd) return null;
+  const { at, queued, oldestMs, refused } = heartbeat;
+  if (now - at > PATIENCE) return `The connector has been silent for ${formatSpan(now - at)}.`;
+  if (oldestMs !== null && oldestMs > PATIENCE) {
+    return `The connector holds ${countOf(queued, 'message')}, the oldest for ${formatSpan(oldestMs)}.`;
+  }
+  return refused > 0 ? `The connector has kept ${countOf(refused, 'refused file')} aside.` : null;
+}
