@@ -114,6 +114,10 @@ service cloud.firestore {
       allow read: if staffOrOwnAccount();
     }
 
+    match /boxes/{id} {
+      allow read: if staffOrOwnAccount();
+    }
+
     match /reports/{id} {
       allow read: if staffOrOwnAccount();
     }

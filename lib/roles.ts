@@ -8,12 +8,14 @@ const CLIENT = [
   'withdrawBookings',
   'acknowledgeCriticals',
   'handOverReports',
+  'handOverBoxes',
   'askForChanges',
 ] as const;
 const AGENT = [
   ...EVERYONE,
   'registerSamples',
   'moveSamples',
+  'receiveBoxes',
   'correctSamples',
   'changeOrders',
   'transferSamples',

@@ -9,7 +9,7 @@ import type { Sample } from '@/lib/samples/sample';
 
 import { ProblemSheet, type PendingMove } from './ProblemSheet';
 
-const LOOK = {
+export const PROBLEM_LOOK = {
   hold: { icon: 'pause-circle-outline', variant: 'secondary' },
   reject: { icon: 'close-circle-outline', variant: 'caution' },
 } as const;
@@ -32,7 +32,7 @@ export function ProblemButtons({ samples, onMoved }: { samples: Sample[]; onMove
               key={move}
               small
               label={MOVES[move].verb}
-              {...LOOK[move]}
+              {...PROBLEM_LOOK[move]}
               className="grow"
               disabled={disabled}
               onPress={() => ask(move)}

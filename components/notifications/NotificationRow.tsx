@@ -20,7 +20,9 @@ export function NotificationRow({ notification }: { notification: Notification }
   const patient = dotted(useSample(sampleId).row?.patientName, sampleCode);
   return (
     <ListRow
-      icon={(eventKind ? eventLook(eventKind) : STATUS_LOOK[kind]).icon}
+      icon={
+        notification.boxId ? 'cube' : (eventKind ? eventLook(eventKind) : STATUS_LOOK[kind]).icon
+      }
       tone={notificationTone(notification)}
       title={title}
       detail={`${patient}\n${formatMoment(createdAt, useNow())}`}

@@ -9,7 +9,7 @@ import type { SampleWords } from '@/lib/samples/describe';
 import type { Sample } from '@/lib/samples/sample';
 import type { ProgressStep } from '@/lib/samples/words/steps';
 
-function Stage({ label, detail, done }: ProgressStep) {
+export function Stage({ label, detail, done }: ProgressStep) {
   return (
     <View accessible className="flex-1">
       <View className="mb-1.5 h-1.5 overflow-hidden rounded-full bg-on-deep/30">

@@ -6,6 +6,7 @@ import { writeStoredFormat } from '@/functions/core/format';
 import { FORMAT } from '@/lib/format';
 
 import { seedBookings } from './bookings';
+import { seedBoxes } from './boxes';
 import { seedChats } from './chat';
 import { seedDeletionRequests } from './deletion';
 import { demoHours } from './hours';
@@ -28,6 +29,7 @@ export async function seedDemoLab() {
   const awaited = await seedSamples(people);
   await Promise.all([seedChats(people), seedQuotes(people), seedDeletionRequests(people)]);
   await seedInbox(people);
+  await seedBoxes(people);
   const { code, testCodes } = awaited;
   return {
     [`${code}-blood-count.pdf`]: await reportFor(awaited, testCodes.slice(0, 1)),

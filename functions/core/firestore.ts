@@ -6,6 +6,7 @@ import {
   type DocumentData,
   type DocumentReference,
   type DocumentSnapshot,
+  type Transaction,
 } from 'firebase-admin/firestore';
 
 import { isTimeField, tombstoneId } from '@/lib/stored';
@@ -24,6 +25,10 @@ export interface Reader {
 /** Reads documents in one round trip, in the order asked. */
 export const readPaths = async (reader: Reader, paths: string[]) =>
   paths.length > 0 ? reader.getAll(...paths.map(path => db.doc(path))) : [];
+
+/** Several reads of one moment, which lock nothing. */
+export const readTogether = <T>(work: (tx: Transaction) => Promise<T>) =>
+  db.runTransaction(work, { readOnly: true });
 
 /** What a transaction, a batch and a bulk writer have in common. */
 export interface Writer {

@@ -7,9 +7,11 @@ import { AppError } from '@/lib/errors';
 import type { LabSettings } from '@/lib/laboratory/settings';
 import type { Profile } from '@/lib/people/profile';
 import { applyChange, sampleAfter, type Change, type Changed } from '@/lib/samples/change';
+import { isAwaited } from '@/lib/samples/moves';
 import type { Sample } from '@/lib/samples/sample';
 import type { SampleEvent } from '@/lib/samples/sample-event';
 
+import { followBoxes, type BoxChange } from './box-count';
 import { notify, readAudience } from './notify';
 import { parseRequestReads, requestPaths, writeChange } from './records';
 import { planRejectedSample } from './redraws';
@@ -55,6 +57,7 @@ async function changeGroup(tx: Transaction, ids: string[], read: DocumentSnapsho
   const act = { id: plan.requestId, actorId: plan.actor.id, at: Date.now() };
   const results = new Map<string, Result | AppError>();
   const changes: Changed[] = [];
+  const inBoxes: BoxChange[] = [];
 
   function stepsOf(before: Sample, change: Change, count = 0): Changed[] {
     const id = count > 0 ? `${act.id}-${count}` : act.id;
@@ -68,6 +71,8 @@ async function changeGroup(tx: Transaction, ids: string[], read: DocumentSnapsho
       const sample = samples.get(id);
       if (!sample || !plan.actor.reaches(sample.clientAccountId)) throw sampleNotFound();
       const repeat = handled.has(id);
+      // The earlier try may have ended before it came to the box.
+      if (repeat) inBoxes.push(sample);
       const change = repeat ? null : await plan.decide(sample, act.at, tx, lab);
       if (!change) {
         results.set(id, { sample, changed: repeat, told: 0 });
@@ -92,8 +97,10 @@ async function changeGroup(tx: Transaction, ids: string[], read: DocumentSnapsho
     updateReportAccess(tx, before, sample);
     plan.alsoWrite?.(tx, before, sample, event);
     results.set(sample.id, { sample, changed: true, told: notify(tx, changed, audience) });
+    if (before.boxId !== sample.boxId) inBoxes.push({ boxId: before.boxId });
+    else if (isAwaited(before) !== isAwaited(sample)) inBoxes.push(sample);
   }
-  return results;
+  return { results, inBoxes };
 }
 
 /**
@@ -105,7 +112,8 @@ export async function changeSamples(ids: string[], plan: Plan) {
   for (const group of commitsOf(ids)) {
     const paths = requestPaths(group, plan.requestId);
     const done = await plan.actor.transact(paths, (tx, read) => changeGroup(tx, group, read, plan));
-    done.forEach((result, id) => results.set(id, result));
+    done.results.forEach((result, id) => results.set(id, result));
+    await followBoxes(plan.actor, done.inBoxes);
   }
   return results;
 }

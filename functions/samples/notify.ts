@@ -4,9 +4,10 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { db, MOST_IN_VALUES, serverTime, type Writer } from '@/functions/core/firestore';
 import { users } from '@/functions/core/records';
-import { PREF_OF_KIND, routineOf } from '@/lib/notifications/notification';
+import { PREF_OF_KIND, routineOf, type Notification } from '@/lib/notifications/notification';
 import { isLockedOut, userRecordSchema, type Profile } from '@/lib/people/profile';
 import type { Change, Changed } from '@/lib/samples/change';
+import type { News } from '@/lib/samples/news';
 import type { Sample } from '@/lib/samples/sample';
 import { readStored } from '@/lib/stored';
 
@@ -24,22 +25,27 @@ interface Announcement extends Pick<Change, 'event' | 'news'> {
   sample: Pick<Sample, 'id' | 'code' | 'clientAccountId'>;
 }
 
-/** Notifies those of the audience who are on the sample's account and want this kind of news. */
-export function notify(writer: Writer, { sample, event, news }: Announcement, audience: Profile[]) {
-  if (!news) return 0;
+type Subject = Pick<Notification, 'sampleId' | 'sampleCode' | 'eventKind' | 'boxId'> &
+  Pick<Sample, 'clientAccountId'>;
+
+/** Notifies those of the audience who are on the subject's account and want this kind of news. */
+export function tell(
+  writer: Writer,
+  { clientAccountId, ...subject }: Subject,
+  news: News,
+  audience: Profile[]
+) {
   const told = audience.filter(
     user =>
-      user.clientAccountId === sample.clientAccountId &&
+      user.clientAccountId === clientAccountId &&
       !isLockedOut(user) &&
       (news.always || user.notifyPrefs[PREF_OF_KIND[news.kind]])
   );
   for (const user of told) {
     writer.create(db.collection('notifications').doc(), {
       userId: user.id,
-      sampleId: sample.id,
-      sampleCode: sample.code,
-      eventKind: event.kind,
-      routine: routineOf(event.kind),
+      ...subject,
+      routine: routineOf(subject.eventKind),
       kind: news.kind,
       title: news.title,
       ...(news.tone && { tone: news.tone }),
@@ -49,4 +55,10 @@ export function notify(writer: Writer, { sample, event, news }: Announcement, au
     });
   }
   return told.length;
+}
+
+export function notify(writer: Writer, { sample, event, news }: Announcement, audience: Profile[]) {
+  const { id: sampleId, code: sampleCode, clientAccountId } = sample;
+  const subject = { clientAccountId, sampleId, sampleCode, eventKind: event.kind };
+  return news ? tell(writer, subject, news, audience) : 0;
 }

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit/array/uniq';
 
-import { db } from '@/functions/core/firestore';
+import { db, readPaths } from '@/functions/core/firestore';
 import type { CheckedActor } from '@/functions/core/operation';
 import { accounts } from '@/functions/core/records';
 import { testRef } from '@/functions/menu/write-tests';
@@ -10,8 +10,8 @@ import { orderTest, type OrderedTest } from '@/lib/samples/ordered-test';
 
 /** Reads these tests from the menu, and gives a function that turns codes into a sample's tests. */
 export async function readMenu(codes: string[]) {
-  const refs = uniq(codes).map(testRef);
-  const offered = (await db.getAll(...refs))
+  const paths = uniq(codes).map(code => testRef(code).path);
+  const offered = (await readPaths(db, paths))
     .filter(document => document.get('active') === true)
     .map(document => labTestSchema.parse(document.data()));
 
@@ -28,7 +28,8 @@ export async function readMenu(codes: string[]) {
 
 /** Reads these accounts, and gives a function that refuses one that cannot take samples. */
 export async function readAccounts(ids: string[], actor: CheckedActor) {
-  const found = await db.getAll(...uniq(ids).map(id => accounts.doc(id)));
+  const paths = uniq(ids).map(id => accounts.doc(id).path);
+  const found = await readPaths(db, paths);
   return (id: string) => {
     const account = found.find(it => it.id === id && actor.reaches(id));
     if (account?.get('active') === true) return;

@@ -6,7 +6,7 @@ import type { Work } from '@/functions/core/operation';
 import { cleanSampleCode, looseCode, looseReadings } from '@/lib/codes';
 import { AppError } from '@/lib/errors';
 import type { sampleCalls } from '@/lib/samples/contract';
-import { recordArrival } from '@/lib/samples/moves';
+import { recordArrivalAt } from '@/lib/samples/moves';
 import { sampleCodeSchema, sampleSchema } from '@/lib/samples/sample';
 import { scanOutcome, tubeOf, type Scanned } from '@/lib/samples/scanned';
 import { readKnown } from '@/lib/stored';
@@ -14,7 +14,7 @@ import { readKnown } from '@/lib/stored';
 import { changeSamples } from './change-samples';
 import { lookUpCodes } from './records';
 
-async function samplesLike(codes: string[]) {
+export async function samplesLike(codes: string[]) {
   const pages = await Promise.all(
     chunk(uniq(codes.flatMap(looseReadings)), MOST_IN_VALUES).map(group =>
       db.collection('samples').where('looseCode', 'in', group).get()
@@ -33,7 +33,10 @@ export const receiveByCode: Work<typeof sampleCalls.receiveByCode> = async (inpu
     changeSamples([...ids.values()], {
       requestId: input.requestId,
       actor,
-      decide: (sample, now) => (codes.includes(sample.code) ? recordArrival(sample, now) : null),
+      decide(sample, now) {
+        const position = codes.indexOf(sample.code);
+        return position < 0 ? null : recordArrivalAt(sample, input.times?.[position], now);
+      },
     }),
     samplesLike(codes.filter(code => !ids.has(code))),
   ]);

@@ -1,19 +1,21 @@
 import { chunk } from 'es-toolkit/array/chunk';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import { db } from '@/functions/core/firestore';
 import type { Work } from '@/functions/core/operation';
+import { withItsBooking } from '@/lib/bookings/boxes/registration';
 import { toRefusal } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
-import { applyChange, registerSample, sampleAfter } from '@/lib/samples/change';
 import { codeClash } from '@/lib/samples/code-clash';
 import type { Registered, sampleCalls } from '@/lib/samples/contract';
-import { replaceSample } from '@/lib/samples/follow-ups';
 import type { Registration, Sample } from '@/lib/samples/sample';
 
-import { sampleNotFound, SAMPLES_PER_COMMIT } from './change-samples';
-import { readAccounts, readMenu } from './order';
-import { lookUpCodes, readForRequest, readSamples, writeChange } from './records';
+import { bookingPath, bookingsIn, bookingsWithLabels } from './booked';
+import { followBoxes, type BoxChange } from './box-count';
+import { SAMPLES_PER_COMMIT } from './change-samples';
+import { planManifestBoxes } from './manifest-boxes';
+import { lookUpCodes, readSamples } from './records';
+import { openRegistrar } from './registrar';
 
 function answerForTakenCode(holder: Sample, entry: Registration, repeat: boolean): Registered {
   const clash = codeClash(holder, entry);
@@ -32,64 +34,61 @@ export const checkCodes: Work<typeof sampleCalls.checkCodes> = async ({ codes },
 };
 
 export const register: Work<typeof sampleCalls.register> = async (input, actor) => {
-  const { requestId, samples: entries } = input;
-  const [orderTests, checkAccount] = await Promise.all([
-    readMenu(entries.flatMap(entry => entry.testCodes)),
-    readAccounts(
-      entries.map(entry => entry.clientAccountId),
-      actor
-    ),
-  ]);
+  const { requestId, samples: entries, isManifest } = input;
 
-  async function registerGroup(tx: Transaction, group: Registration[]) {
-    const taken = await lookUpCodes(
+  async function registerGroup(tx: Transaction, group: Registration[], booked: DocumentSnapshot[]) {
+    const bookings = bookingsIn(booked);
+    const matched = group.map(typed => ({ typed, ...withItsBooking(typed, bookings) }));
+    const registrar = await openRegistrar(
       tx,
-      group.map(entry => entry.code)
+      matched.map(it => it.entry),
+      requestId,
+      actor
     );
-    const replacedIds = group.flatMap(entry => entry.replacesId ?? []);
-    const ids = [...taken.values(), ...replacedIds];
-    const { samples: known, handled, lab } = await readForRequest(tx, ids, requestId);
-    const act = { id: requestId, actorId: actor.id, at: Date.now() };
+    const manifest = isManifest ? await planManifestBoxes(tx, group, registrar.act) : null;
+    const inBoxes: BoxChange[] = [];
 
-    function registerOne(entry: Registration): Registered {
-      if (entries.find(other => other.code === entry.code) !== entry) {
+    function registerOne({ typed, entry, clash }: (typeof matched)[number]): Registered {
+      if (entries.find(other => other.code === entry.code) !== typed) {
         throw new AppError('invalid', `${entry.code} is listed twice.`, 'code');
       }
-      const holder = known.get(taken.get(entry.code) ?? '');
+      const holder = registrar.holderOf(entry.code);
       if (holder && !actor.reaches(holder.clientAccountId)) {
         throw new AppError('conflict', `${entry.code} is already registered.`, 'code');
       }
-      if (holder) return answerForTakenCode(holder, entry, handled.has(holder.id));
+      if (holder) {
+        const repeat = registrar.handled.has(holder.id);
+        if (repeat) inBoxes.push({ boxId: holder.boxId });
+        return answerForTakenCode(holder, typed, repeat);
+      }
+      if (clash) throw new AppError('conflict', clash, 'code');
 
-      checkAccount(entry.clientAccountId);
-      const replaces = entry.replacesId ? known.get(entry.replacesId) : null;
-      if (replaces === undefined || (replaces && !actor.reaches(replaces.clientAccountId))) {
-        throw sampleNotFound();
-      }
-      const { id } = db.collection('samples').doc();
-      const created = registerSample({ ...entry, id, replaces }, orderTests(entry.testCodes), act);
-      if (replaces) {
-        const steps = applyChange(replaces, replaceSample(replaces, created.sample), act, lab);
-        known.set(replaces.id, sampleAfter(steps));
-        steps.forEach(step => writeChange(tx, step));
-      }
-      writeChange(tx, created);
-      return { outcome: 'registered', sampleId: id };
+      const boxId = entry.boxId ?? manifest?.idFor(entry) ?? null;
+      const { sample, steps } = registrar.plan({ ...entry, boxId });
+      registrar.write(steps);
+      inBoxes.push(sample);
+      return { outcome: 'registered', sampleId: sample.id };
     }
 
-    return group.map((entry): Registered => {
+    const answers = matched.map((it): Registered => {
       try {
-        return registerOne(entry);
+        return registerOne(it);
       } catch (error) {
         if (!(error instanceof AppError)) throw error;
         return { outcome: 'refused', refusal: toRefusal(error) };
       }
     });
+    manifest?.createFor(inBoxes);
+    return { answers, inBoxes };
   }
 
   const answers: Registered[] = [];
   for (const group of chunk(entries, SAMPLES_PER_COMMIT)) {
-    answers.push(...(await actor.transact([], tx => registerGroup(tx, group))));
+    const booked = await bookingsWithLabels(group.map(entry => entry.code));
+    const paths = booked.filter(it => it.state === 'booked').map(it => bookingPath(it.id));
+    const done = await actor.transact(paths, (tx, read) => registerGroup(tx, group, read));
+    answers.push(...done.answers);
+    await followBoxes(actor, done.inBoxes);
   }
   return answers;
 };

@@ -1,6 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { db, leaveTombstone } from '@/functions/core/firestore';
+import { db, leaveTombstone, serverTime } from '@/functions/core/firestore';
 import type { Work } from '@/functions/core/operation';
 import type { sampleCalls } from '@/lib/samples/contract';
 import { leftBehind, newsOfLeaving } from '@/lib/samples/moved-sample';
@@ -9,6 +9,7 @@ import { timelineEventSchema } from '@/lib/samples/sample-event';
 import { transferSample } from '@/lib/samples/transfer';
 import { readKnown } from '@/lib/stored';
 
+import { bookings } from './booked';
 import { changeSample } from './change-samples';
 import { readMovedSample, writeMovedSample } from './moved-samples';
 import { notify, readUsers } from './notify';
@@ -34,6 +35,9 @@ async function planTransfer(tx: Transaction, sample: Sample, clientAccountId: st
 
   function leave() {
     leaveTombstone(tx, sampleRef(sample.id), from);
+    if (sample.bookingId && sample.boxId) {
+      tx.update(bookings.doc(sample.bookingId), { boxId: null, updatedAt: serverTime() });
+    }
     for (const event of events.docs.filter(it => !it.get('formerAccountId'))) {
       tx.update(event.ref, { formerAccountId: from });
     }

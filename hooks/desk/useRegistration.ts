@@ -11,8 +11,8 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { collectedJustNow, detailsOf, registrationFormSchema } from '@/lib/desk/registration-form';
 import { codesOf, testsToRedraw } from '@/lib/samples/ordered-test';
 import type { Sample } from '@/lib/samples/sample';
+import { scanLogOf } from '@/services/bookings/boxes/scan-log';
 import { registerOne } from '@/services/desk/registration';
-import { scanLogOf } from '@/services/desk/scan-log';
 
 const closeForm = () => (router.canGoBack() ? router.back() : router.replace('/staff/desk'));
 

@@ -9,7 +9,12 @@ import { dayAround, receiptsIn, unreadIn } from '@/lib/notifications/views';
 import { can } from '@/lib/roles';
 import type { Sample } from '@/lib/samples/sample';
 import { openNewsList } from '@/services/notifications/news-list';
-import { markNewsRead, notificationsOf, markAllRead } from '@/services/notifications/store';
+import {
+  markNewsRead,
+  notificationsOf,
+  markAllRead,
+  type Subject,
+} from '@/services/notifications/store';
 
 export function useNotificationList() {
   const store = notificationsOf(useSession());
@@ -46,13 +51,16 @@ export function useMarkAllRead() {
   return useAction(() => markAllRead(session));
 }
 
-/** Looking at a sample reads its news. More comes only with a change to the sample. */
-export function useMarkNewsRead({ id, updatedAt }: Pick<Sample, 'id' | 'updatedAt'>) {
+/** Looking at a sample or a box reads its news. More comes only with a change to it. */
+export function useMarkNewsRead(
+  { id, updatedAt }: Pick<Sample, 'id' | 'updatedAt'>,
+  about?: Subject
+) {
   const session = useSession();
   const offline = useOffline();
   const reading = useInView() && can(session.user, 'readNotifications');
   useEffect(() => {
     // If this never arrives, the notifications only stay unread.
-    if (reading && !offline) markNewsRead(session, id).catch(() => {});
-  }, [session, id, updatedAt, reading, offline]);
+    if (reading && !offline) markNewsRead(session, id, about).catch(() => {});
+  }, [session, id, about, updatedAt, reading, offline]);
 }

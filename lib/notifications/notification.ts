@@ -23,6 +23,8 @@ export const notificationSchema = z.object({
   userId: z.string(),
   sampleId: z.string(),
   sampleCode: z.string().default(''),
+  /** On news of a whole box. Its `sampleId` is then empty, and `sampleCode` names the box. */
+  boxId: z.string().optional(),
   kind: z.enum(NOTIFICATION_KINDS),
   title: z.string(),
   /** Finer than `kind`: a released hold and a new one share a toggle, but are different news. */

@@ -29,7 +29,9 @@ export const notificationTone = ({ kind, eventKind, tone }: Notification): Tone 
 const isCritical = ({ tone }: Notification) => tone === 'critical';
 
 export const notificationLink = (news: Notification) =>
-  `/${isCritical(news) ? 'critical' : 'sample'}/${news.sampleId}` as const;
+  news.boxId
+    ? (`/box/${news.boxId}` as const)
+    : (`/${isCritical(news) ? 'critical' : 'sample'}/${news.sampleId}` as const);
 
 /** Only routine news is grouped; a problem or a correction stands alone. */
 const GROUPS: Record<string, { noun: string; state: string; tone: Tone }> = {

@@ -59,8 +59,15 @@ export function applyChange(before: Sample, change: Change, act: Act, lab: LabSe
 /** The sample after these steps, which `applyChange` never leaves empty. */
 export const sampleAfter = (steps: Changed[]): Sample => (steps.at(-1) as Changed).sample;
 
+/** A registration, with what only the server can add to it. */
+export interface Entry
+  extends Registration, Partial<Pick<Sample, 'bookingId' | 'boxId' | 'tubeLabel'>> {
+  /** For its first event. */
+  note?: string | null;
+}
+
 export function registerSample(
-  fields: Registration & Pick<Sample, 'id'> & Partial<Pick<Sample, 'replaces'>>,
+  { note = null, ...fields }: Entry & Pick<Sample, 'id'> & Partial<Pick<Sample, 'replaces'>>,
   tests: MenuFacts[],
   act: Act
 ): Changed {
@@ -72,5 +79,5 @@ export function registerSample(
     createdAt: act.at,
     updatedAt: act.at,
   });
-  return record(sample, sample, { event: { kind: 'register', at: sample.collectedAt } }, act);
+  return record(sample, sample, { event: { kind: 'register', at: sample.collectedAt, note } }, act);
 }

@@ -2,7 +2,7 @@ import { searchWords } from '@/lib/text';
 
 import type { Registration, Sample } from './sample';
 
-const differ = (one: string, other: string) =>
+export const differ = (one: string, other: string) =>
   searchWords(one).join('') !== searchWords(other).join('');
 
 /** Why an entry is not the sample that holds its code, or null if it is that sample again. */

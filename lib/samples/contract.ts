@@ -13,8 +13,9 @@ import { statusSchema } from './sample-event';
 import type { Scanned } from './scanned';
 
 export const MAX_BATCH = 500;
+export const LONGEST_SCAN = 200;
 
-const batchOf = <Item extends z.ZodType>(item: Item) =>
+export const batchOf = <Item extends z.ZodType>(item: Item) =>
   z.array(item).min(1).max(MAX_BATCH, `Take at most ${MAX_BATCH} samples at a time.`);
 
 /** Repeating a request under the same id changes nothing more. */
@@ -46,7 +47,11 @@ export type CodeHolder = Sample | 'taken' | null;
 export const sampleCalls = defineCalls('samples', {
   register: action(
     'registerSamples',
-    request.extend({ samples: batchOf(registrationSchema) })
+    request.extend({
+      samples: batchOf(registrationSchema),
+      /** Each account's samples under this request id are then counted as one box. */
+      isManifest: z.boolean().optional(),
+    })
   ).returns<Registered[]>(),
 
   /** What registering would meet under each of these codes. It changes nothing. */
@@ -84,7 +89,11 @@ export const sampleCalls = defineCalls('samples', {
 
   receiveByCode: action(
     'moveSamples',
-    request.extend({ codes: batchOf(z.string().max(200)) })
+    request.extend({
+      codes: batchOf(z.string().max(LONGEST_SCAN)),
+      /** When each was scanned, if that was not just now. */
+      times: batchOf(time).optional(),
+    })
   ).returns<Scanned[]>(),
 
   /** With `needsReportCheck`, nothing was written, and the request is one for `editReported`. */

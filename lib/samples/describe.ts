@@ -41,6 +41,8 @@ export const doneBy = (what: string, name: string): string => (name ? `${what} b
 /** "Thyroid Profile · Vitamin D · +2". Dropped tests are left out, unless there is no other. */
 export function testSummary(sample: Sample, shown = 2): string {
   const tests = [testsInPlay(sample), sample.tests].find(list => list.length > 0);
-  const names = tests?.map(test => test.name) ?? sample.testCodes;
-  return dotted(...names.slice(0, shown), names.length > shown && `+${names.length - shown}`);
+  return firstFew(tests?.map(test => test.name) ?? sample.testCodes, shown);
 }
+
+export const firstFew = (names: string[], shown = 2): string =>
+  dotted(...names.slice(0, shown), names.length > shown && `+${names.length - shown}`);

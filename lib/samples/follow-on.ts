@@ -15,11 +15,13 @@ const MOST_FOLLOW_ONS = 20;
 
 const labelOf = (sample: Sample) => sample.tubeLabel ?? sample.code;
 
+/** A code made from a label. A long label loses its start, so that the code fits. */
+export const withSuffix = (label: string, suffix: string): string =>
+  `${label}-${suffix}`.slice(-MAX_CODE_LENGTH).replace(/^[^A-Z0-9]/, '');
+
 /** The codes that a tube's follow-ons can take, in turn: "LV-240185-A1" and up. */
 export const followOnCodes = (sample: Sample): string[] =>
-  range(1, MOST_FOLLOW_ONS + 1).map(n =>
-    `${labelOf(sample)}-A${n}`.slice(-MAX_CODE_LENGTH).replace(/^[^A-Z0-9]/, '')
-  );
+  range(1, MOST_FOLLOW_ONS + 1).map(n => withSuffix(labelOf(sample), `A${n}`));
 
 /** The ids of the other samples on this one's tube. `first` is the one that the tube came as. */
 export const idsOnSameTube = (sample: Sample, first: Sample): string[] =>

@@ -138,6 +138,19 @@ export function recordArrival(sample: Sample, now: number): Change | null {
   return { set: { receivedAt: now, arrivedOnHold: true }, event: { kind: 'arrive' } };
 }
 
+/** The same for a scan that was sent later. Its time is kept between the collection and now. */
+export function recordArrivalAt(sample: Sample, scannedAt: number | undefined, now: number) {
+  const at = Math.min(now, Math.max(scannedAt ?? now, sample.collectedAt));
+  const change = recordArrival(sample, at);
+  return change && { ...change, event: { ...change.event, at } };
+}
+
+export const AWAITED_STATUSES: Status[] = ['collected', 'on_hold'];
+
+/** The laboratory still expects its tube. */
+export const isAwaited = ({ status, receivedAt }: Sample) =>
+  receivedAt === null && AWAITED_STATUSES.includes(status);
+
 /** The move that a sample makes by itself, since its status only sums up its tube and its tests. */
 export function nextMove(sample: Sample, now: number): Change | null {
   const { status, tests } = sample;

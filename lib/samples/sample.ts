@@ -46,7 +46,11 @@ export const sampleSchema = z.object({
   replaces: orNull(sampleLink),
   /** Its latest redraw. Each rejected test names its own. */
   replacedBy: orNull(sampleLink),
-  /** On a follow-on, which holds tests that were added after a report: the code on its tube. */
+  /** The booking that it was made from. */
+  bookingId: orNull(z.string()),
+  /** The box that lists it. */
+  boxId: orNull(z.string()),
+  /** The code on its tube, where another sample has that: on a follow-on, or a label used twice. */
   tubeLabel: orNull(z.string()),
   /** On a follow-on: the sample that its tube came as, which lists them all in `followOnIds`. */
   followsId: orNull(z.string()),

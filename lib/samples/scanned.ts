@@ -3,47 +3,60 @@ import { z } from 'zod';
 import { DAY } from '@/lib/time';
 
 import { testSummary } from './describe';
-import { isCancelled } from './ordered-test';
+import { isCancelled, isOpen, orderedTestSchema } from './ordered-test';
 import { ageAndSex } from './patient';
 import type { Sample } from './sample';
 
+const specimenSchema = orderedTestSchema.pick({
+  code: true,
+  name: true,
+  sampleType: true,
+  tube: true,
+});
+
 /** What an agent compares with the tube in their hand. */
-const tubeSchema = z.object({
+export const tubeSchema = z.object({
   sampleId: z.string(),
+  clientAccountId: z.string(),
+  boxId: z.string().nullable(),
   code: z.string(),
   patientName: z.string(),
   ageAndSex: z.string(),
+  urgent: z.boolean(),
   tests: z.string(),
+  openTests: z.array(specimenSchema),
   receivedAt: z.number().nullable(),
 });
 
-/** The server's answer to one scanned code. */
-export const scannedSchema = z.discriminatedUnion('outcome', [
-  z.object({ outcome: z.literal('unknown') }),
-  /** No sample has the code, but these have one like it. Nothing was received. */
-  z.object({ outcome: z.literal('similar'), offers: z.array(tubeSchema) }),
-  tubeSchema.extend({
-    outcome: z.enum([
-      'received',
-      'already',
-      'long_ago',
-      'reported',
-      'on_hold',
-      'rejected',
-      'cancelled',
-    ]),
-  }),
-]);
+export const SCAN_OUTCOMES = [
+  'received',
+  'already',
+  'long_ago',
+  'reported',
+  'on_hold',
+  'rejected',
+  'cancelled',
+] as const;
 
 export type Tube = z.infer<typeof tubeSchema>;
-export type Scanned = z.infer<typeof scannedSchema>;
+
+/** The server's answer to one scanned code. */
+export type Scanned =
+  | { outcome: 'unknown' }
+  /** No sample has the code, but these have one like it. Nothing was received. */
+  | { outcome: 'similar'; offers: Tube[] }
+  | (Tube & { outcome: (typeof SCAN_OUTCOMES)[number] });
 
 export const tubeOf = (sample: Sample): Tube => ({
   sampleId: sample.id,
+  clientAccountId: sample.clientAccountId,
+  boxId: sample.boxId,
   code: sample.code,
   patientName: sample.patientName,
   ageAndSex: ageAndSex(sample),
+  urgent: sample.urgent,
   tests: testSummary(sample),
+  openTests: sample.tests.filter(isOpen).map(test => specimenSchema.parse(test)),
   receivedAt: sample.receivedAt,
 });
 

@@ -47,6 +47,7 @@ export function transferSample(sample: Sample, events: TimelineEvent[], to: Dest
       parts,
       criticals,
       transferred: true,
+      boxId: null,
       ...redrawLinks({ ...sample, tests: view.tests, resolved }, redraws),
       requests: kept?.requests ?? [],
       remindedAt: null,

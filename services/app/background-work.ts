@@ -1,9 +1,10 @@
 import { isClient, isStaff } from '@/lib/roles';
+import { receivingOf } from '@/services/bookings/boxes/receiving';
+import { recountAfterWithdrawals } from '@/services/bookings/boxes/withdrawals';
 import { bookingOutbox } from '@/services/bookings/deliver';
 import { receiptsOf } from '@/services/chat/receipts';
 import { followRemovals } from '@/services/chat/removals';
 import { messageOutbox } from '@/services/chat/send';
-import { scanLogOf } from '@/services/desk/scan-log';
 import { menuOf } from '@/services/menu/sync';
 import { prefOutbox } from '@/services/people/notify-prefs';
 import { quoteOutbox } from '@/services/quotes/changes';
@@ -24,11 +25,12 @@ export function startBackgroundWork(session: Session) {
   messageOutbox(session);
   receiptsOf(session);
   followRemovals(session);
-  if (isStaff(session.user)) scanLogOf(session);
+  if (isStaff(session.user)) receivingOf(session);
   if (!isClient(session.user)) return;
 
   bookingOutbox(session);
   quoteOutbox(session);
+  recountAfterWithdrawals(session);
   handoverOutbox(session);
   handoverRecords(session);
   prefOutbox(session);

@@ -63,7 +63,7 @@ export async function applyManifest(
   const report = (done: number) => onProgress(done / (fresh.length + updates.length));
 
   const entries = fresh.map(it => it.registration);
-  const answers = await registerMany(session, entries, requestId, report);
+  const answers = await registerMany(session, entries, requestId, report, true);
   for (const [{ row, registration }, answer] of zip(fresh, answers)) {
     if (answer.outcome === 'refused') problems.push({ row, message: answer.refusal.message });
     else if (answer.outcome === 'already') problems.push(overtaken(row, registration.code));

@@ -22,11 +22,12 @@ export async function registerMany(
   { call }: Session,
   entries: Registration[],
   requestId: string,
-  onProgress: (done: number) => void
+  onProgress: (done: number) => void,
+  isManifest = false
 ) {
   const answers: Registered[] = [];
   for (const samples of chunk(entries, SAMPLES_PER_CALL)) {
-    answers.push(...(await call(sampleCalls.register, { requestId, samples })));
+    answers.push(...(await call(sampleCalls.register, { requestId, samples, isManifest })));
     onProgress(answers.length);
   }
   return answers;

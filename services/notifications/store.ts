@@ -34,8 +34,10 @@ const ownUnread = ({ user }: Session): Filter[] => [
 export const markAllRead = ({ call }: Session, receipts?: Period) =>
   call(notificationCalls.markAllRead, receipts ? { receipts } : {});
 
-export async function markNewsRead(session: Session, sampleId: string) {
-  const where: Filter[] = [...ownUnread(session), ['sampleId', '==', sampleId]];
+export type Subject = 'sampleId' | 'boxId';
+
+export async function markNewsRead(session: Session, id: string, about: Subject = 'sampleId') {
+  const where: Filter[] = [...ownUnread(session), [about, '==', id]];
   const { docs } = await getDocsFromServer(
     buildQuery(session.db, { collection: 'notifications', where })
   );

@@ -68,7 +68,7 @@ test('a morning at the lab, with a client watching', async ({ lab, phone }) => {
     await expect(scanOf(agent, CODES[0])).toContainText('Received');
     await field(agent, 'Sample codes').fill(['XX-1', ...CODES].join(', '));
     await agent.keyboard.press('Enter');
-    await expect(text(agent, '60 in the lab')).toBeVisible();
+    await expect(text(agent, '60 of 60')).toBeVisible();
     await expect(text(agent, '1 to set aside')).toBeVisible();
     await expect(scanOf(agent, CODES[0])).toContainText('Already received');
     await expect

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { BookingAlerts } from '@/components/bookings/BookingAlerts';
 import { useBookedRows } from '@/components/bookings/BookingRow';
+import { BoxLinks } from '@/components/bookings/boxes/BoxLinks';
 import { LabNotice } from '@/components/laboratory/LabNotice';
 import { Bell } from '@/components/notifications/Bell';
 import { PermissionBanner } from '@/components/notifications/PermissionBanner';
@@ -43,6 +44,7 @@ export default function Samples() {
             <BookingAlerts />
             <LabNotice />
             {tab === 'all' && !isFiltered(filter) && <ToDoSummary />}
+            {tab === 'all' && !isFiltered(filter) && <BoxLinks />}
             {tab === 'ready' && rows.length > 1 && (
               <SeveralReportsLink list="ready" filter={filter} />
             )}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { BoxesToReceive } from '@/components/bookings/boxes/BoxesToReceive';
 import { useChooseSeveral } from '@/components/desk/ChooseSeveral';
 import { DeskRow } from '@/components/desk/DeskRow';
 import { DeskTabs, EMPTY_QUEUES, type DeskTab } from '@/components/desk/DeskTabs';
@@ -92,6 +93,7 @@ export default function Desk() {
             <>
               <PinnedCriticals />
               {!query && <QuickTools />}
+              {!query && <BoxesToReceive most={2} />}
             </>
           }
           renderRow={(sample, index) => (

@@ -11,7 +11,7 @@ export interface ProgressStep {
   done: number;
 }
 
-const past = (time: number, now: number) =>
+export const past = (time: number, now: number) =>
   isSameDay(time, now) ? formatClock(time) : formatDay(time, now);
 
 function reportDetail({ sample, ready, withdrawn, late, allBy, now }: Standing): string {

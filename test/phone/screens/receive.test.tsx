@@ -2,7 +2,7 @@ import './native-parts';
 
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { scanLogOf } from '@/services/desk/scan-log';
+import { scanLogOf } from '@/services/bookings/boxes/scan-log';
 import { newHandset } from '@/test/support/handset';
 
 import { launch, settle } from './launch';
@@ -14,13 +14,13 @@ test('a label that the camera cannot place is received only when the agent taps 
   const scanned = () =>
     scanLogOf(sessions.state.get().session)
       .get()
-      .value?.scans.map(it => it.id);
+      .scans.map(it => it.id);
   const sees = code => fireEvent(screen.UNSAFE_getByType('Scanner'), 'unplaced', code);
 
   ['LV-12', 'LV-13'].forEach(sees);
   await settle();
   expect(screen.getByRole('button', { name: 'Use LV-12' })).toBeOnTheScreen();
-  expect(scanned()).toBeUndefined();
+  expect(scanned()).toEqual([]);
 
   await act(() => jest.advanceTimersByTimeAsync(2000));
   sees('LV-13');

@@ -1,7 +1,7 @@
 import { addSample } from '@/dev/lab/samples';
 import { codeRef } from '@/functions/samples/records';
 import { sampleCalls } from '@/lib/samples/contract';
-import { scanLogOf } from '@/services/desk/scan-log';
+import { scanLogOf } from '@/services/bookings/boxes/scan-log';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
 import { openLink } from '@/test/support/link';
@@ -17,7 +17,7 @@ afterAll(closeApps);
 const sample = (code, fields) => addSample({ clientAccountId: lab.lakeview.id, code, ...fields });
 const scan = (...codes) => agent.call(sampleCalls.receiveByCode, request({ codes }));
 const statusOf = async ({ id }) => (await storedSample(id)).status;
-const listOf = log => log.get().value?.scans.map(it => `${it.id} ${it.answer.outcome}`);
+const listOf = log => log.get().scans.map(it => `${it.id} ${it.answer.outcome}`);
 
 test('the release of a scanned tube makes two moves, once, each with its event and news', async () => {
   const held = await sample('HD-1', { steps: ['hold'] });
@@ -107,11 +107,11 @@ test('a box survives a restart with its unanswered scans, until it is finished',
   await log.add(['KP-3'], 'KP3');
   expect(listOf(log)).toEqual(['KP-3 received', 'KP-2 received', 'ES 000001 received']);
 
-  await log.finish();
+  await log.finish(null, log.get().scans);
   await eventually(() =>
-    expect([...handset.storage.entries.values()].join()).not.toMatch('"scans"')
+    expect([...handset.storage.entries.keys()].join()).not.toMatch('open-box')
   );
   await restarted.kill();
   const { session } = await openApp(lab.admin, { handset });
-  expect((await until(scanLogOf(session), it => it.loaded)).value).toBeNull();
+  expect((await until(scanLogOf(session), it => it.loaded)).scans).toEqual([]);
 });

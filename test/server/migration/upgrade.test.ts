@@ -28,8 +28,8 @@ import { sampleSchema } from '@/lib/samples/sample';
 import { sampleEventSchema } from '@/lib/samples/sample-event';
 import { SAMPLE_VIEWS } from '@/lib/samples/views';
 import { readStored } from '@/lib/stored';
+import { scanLogOf } from '@/services/bookings/boxes/scan-log';
 import { messageOutbox } from '@/services/chat/send';
-import { scanLogOf } from '@/services/desk/scan-log';
 import { openList } from '@/services/live/live-list';
 import { downloadsOf } from '@/services/media/downloads';
 import { handoverRecords } from '@/services/reports/handover-records';
@@ -268,8 +268,8 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
       const { entries } = handset.storage;
       for (const key of entries.keys()) if (!key.includes(agent.id)) entries.delete(key);
       const log = scanLogOf((await openApp(agent, { handset })).session);
-      const { value } = await until(log, box => box.value && log.unsentCount() === 0);
-      expect(idsOf(value.scans)).toEqual(['LV-1001', 'LV-1002']);
+      const { scans } = await until(log, box => box.loaded && log.unsentCount() === 0);
+      expect(idsOf(scans)).toEqual(['LV-1001', 'LV-1002']);
       const scanned = await db.doc(`samples/${frozen.samples.collected}`).get();
       expect(scanned.get('status')).toBe('received');
     });
@@ -358,7 +358,7 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
   test('an old sample is offered for a code that is nearly its own', async () => {
     const log = scanLogOf((await openApp(frozen.people.admin)).session);
     await log.add(['LV01003']);
-    expect(log.get().value.scans).toMatchObject([{ answer: { offers: [{ code: 'LV-1003' }] } }]);
+    expect(log.get().scans).toMatchObject([{ answer: { offers: [{ code: 'LV-1003' }] } }]);
   });
 
   test("a deletion request's counts have their new name", () => {
