@@ -18,3 +18,10 @@ export const unlessAborted = <T>(signal: AbortSignal, work: Promise<T>): Promise
     signal.addEventListener('abort', giveUp);
     work.then(resolve, reject).finally(() => signal.removeEventListener('abort', giveUp));
   });
+
+/** Stops waiting after so many milliseconds. A stalled link would hold a request for minutes. */
+export const withinTime = <T>(patience: number, work: Promise<T>): Promise<T> =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new AppError('offline')), patience);
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });

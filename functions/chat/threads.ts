@@ -1,12 +1,13 @@
+import { compact } from 'es-toolkit/array/compact';
 import type { DocumentSnapshot, Query, Timestamp } from 'firebase-admin/firestore';
 
 import { db } from '@/functions/core/firestore';
 import { threads, writeThread } from '@/functions/core/threads';
 import { messageSchema, type Side } from '@/lib/chat/message';
 import { previewOf } from '@/lib/chat/preview';
-import { unreadBy } from '@/lib/chat/sides';
+import { answersUpTo, unreadBy } from '@/lib/chat/sides';
 import { threadSchema, type Thread } from '@/lib/chat/thread';
-import { readStored } from '@/lib/stored';
+import { readKnown, readStored } from '@/lib/stored';
 
 export const messageRef = (id: string) => db.collection('messages').doc(id);
 
@@ -28,12 +29,6 @@ export async function unreadOf(accountId: string, reader: Side) {
   return { count: first ? (await unread.count().get()).data().count : 0, firstAt: sentAt(first) };
 }
 
-/** A reply answers what its writer's phone had. One from an app that did not say answers all before it. */
-function answersUpTo(reply?: DocumentSnapshot): number {
-  const at = sentAt(reply) ?? 0;
-  return Math.min(reply?.get('seenUpTo') ?? at, at);
-}
-
 async function repliesTo(messages: Query, doneUpTo: number) {
   const from = (side: Side) => messages.where('side', '==', side);
   // A reply that was written offline can be the newest, and have seen the least.
@@ -42,7 +37,8 @@ async function repliesTo(messages: Query, doneUpTo: number) {
     firstOf(from('support'), 'desc', 'seenUpTo'),
     firstOf(from('support').where('seenUpTo', '==', null), 'desc'),
   ]);
-  const settled = Math.floor(Math.max(doneUpTo, ...replies.map(answersUpTo)));
+  const answered = readKnown(messageSchema, compact(replies)).map(answersUpTo);
+  const settled = Math.floor(Math.max(doneUpTo, ...answered));
   const unanswered = from('client').where('sentAt', '>=', new Date(settled + 1));
   return { repliedAt: sentAt(replies[0]), question: await firstOf(unanswered, 'asc') };
 }

@@ -4,10 +4,14 @@ import { useCallback } from 'react';
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback, type Question } from '@/contexts/FeedbackContext';
 import { useIsStaff } from '@/hooks/people/usePeople';
+import { useCovered } from '@/hooks/useCovered';
+import { useSnapshot } from '@/hooks/useSnapshot';
 import { describePresence } from '@/lib/chat/handler';
 import { AppError } from '@/lib/errors';
+import type { PreparedFile } from '@/services/chat/attachments';
 import { draftOf } from '@/services/chat/draft';
 import { replyingTo, type Objection } from '@/services/chat/replying';
+import { heardUpTo } from '@/services/chat/send';
 import { readRow } from '@/services/live/read-row';
 import { namesOf } from '@/services/people/names';
 import type { Session } from '@/services/session/session';
@@ -40,6 +44,8 @@ export function useTeamDraft(accountId: string) {
   const { confirm } = useFeedback();
   const onCall = useStaffOnCall(accountId);
   const replying = useIsStaff() ? replyingTo(session, accountId) : null;
+  const covered = useCovered();
+  const heardBeforeCover = useSnapshot(heardUpTo(session, accountId), covered);
 
   useFocusEffect(
     useCallback(() => {
@@ -49,13 +55,15 @@ export function useTeamDraft(accountId: string) {
   );
 
   /** Resolves to false if the agent holds back. */
-  async function sendInTurn(send: () => Promise<void>) {
+  async function sendInTurn(file?: PreparedFile, moreFiles?: boolean) {
+    // A question that came under the sheet of files, or after Send was pressed, is not answered.
+    const seenUpTo = covered ? heardBeforeCover : heardUpTo(session, accountId);
     const objections = (await replying?.objections(onCall)) ?? [];
     if (objections[0]) {
       if (!(await confirm(await questionFor(session, objections[0])))) return false;
       await replying?.overrule(objections);
     }
-    await send();
+    await draft.send(file, moreFiles, seenUpTo);
     replying?.sent();
     return true;
   }
@@ -67,8 +75,8 @@ export function useTeamDraft(accountId: string) {
       draft.change(fields);
     },
     // Files stay in their preview only if this fails.
-    async send(...files) {
-      if (await sendInTurn(() => draft.send(...files))) return;
+    async send(file, moreFiles) {
+      if (await sendInTurn(file, moreFiles)) return;
       throw new AppError('conflict', 'Not sent. What you chose is still here.');
     },
   };
@@ -76,6 +84,6 @@ export function useTeamDraft(accountId: string) {
   return {
     ...guarded,
     onOpen: () => replying?.begin(),
-    sendText: async () => void (await sendInTurn(() => draft.send())),
+    sendText: async () => void (await sendInTurn()),
   };
 }

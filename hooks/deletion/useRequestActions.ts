@@ -1,7 +1,6 @@
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useName } from '@/hooks/people/usePeople';
-import { useRefreshUsers } from '@/hooks/people/useUsers';
 import { useAction } from '@/hooks/useAction';
 import { useInFront } from '@/hooks/useInFront';
 import { serverNow } from '@/lib/clock';
@@ -15,7 +14,6 @@ export function useRequestActions(request: DeletionRequest) {
   const { id, userId, via, startedAt, closedBy } = request;
   const session = useSession();
   const { toast, confirm } = useFeedback();
-  const refresh = useRefreshUsers();
   const admin = useName(closedBy);
   const inFront = useInFront();
   const question = {
@@ -27,7 +25,7 @@ export function useRequestActions(request: DeletionRequest) {
   return {
     erase: useAction(async () => {
       if (startedAt === null && !(await confirm(question))) return;
-      await runDeletion(session, id).finally(refresh);
+      await runDeletion(session, id);
       toast({ title: 'Data deleted' });
     }),
     redate: useAction(async (requestedAt: number) => {

@@ -83,8 +83,3 @@ export function useUserSearch(typed: string): LiveList<Profile> {
     refresh: async () => void (await (plan.data ? found : plan).refetch({ throwOnError: true })),
   };
 }
-
-export function useRefreshUsers() {
-  const queries = useQueryClient();
-  return () => queries.invalidateQueries({ queryKey: [USERS] });
-}

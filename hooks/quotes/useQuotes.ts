@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { useDebounced } from '@/hooks/useDebounced';
@@ -7,7 +7,8 @@ import { useSignal } from '@/hooks/useSignal';
 import { quotesMatching } from '@/lib/quotes/search';
 import { withUnsent } from '@/lib/quotes/unsent';
 import { quoteOutbox } from '@/services/quotes/changes';
-import { quotesOf } from '@/services/quotes/store';
+import { keepRecentQuotes, quotesOf } from '@/services/quotes/store';
+import { samplesOf } from '@/services/samples/store';
 
 const useUnsent = () => useSignal(quoteOutbox(useSession()));
 
@@ -31,3 +32,13 @@ export function useQuote(id: string) {
 }
 
 export const useRefusedQuoteCount = () => useUnsent().filter(item => item.failure).length;
+
+/** Fetches the newest quotes for use offline, as soon as Samples has heard from the server. */
+export function useKeepRecentQuotes() {
+  const session = useSession();
+  const samples = samplesOf(session);
+  const samplesAreIn = useSyncExternalStore(samples.updated.subscribe, () => samples.caughtUp);
+  useEffect(() => {
+    if (samplesAreIn) keepRecentQuotes(session);
+  }, [session, samplesAreIn]);
+}

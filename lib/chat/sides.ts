@@ -21,3 +21,14 @@ export const unreadBy = (reader: Side): Filter[] => [
   ['side', '==', otherSide(reader)],
   ['readAt', '==', null],
 ];
+
+/**
+ * A reply answers what its writer had before them. One that an earlier release left in the outbox
+ * does not say what that was, and answers what had been sent when it was written.
+ */
+export const answersUpTo = ({
+  seenUpTo,
+  writtenAt,
+  sentAt,
+}: Pick<Message, 'seenUpTo' | 'writtenAt' | 'sentAt'>): number =>
+  Math.min(seenUpTo ?? writtenAt ?? sentAt, sentAt);

@@ -6,7 +6,6 @@ import { scanLogOf } from '@/services/desk/scan-log';
 import { menuOf } from '@/services/menu/sync';
 import { prefOutbox } from '@/services/people/notify-prefs';
 import { quoteOutbox } from '@/services/quotes/changes';
-import { keepRecentQuotes } from '@/services/quotes/store';
 import { handoverOutbox, handoverRecords } from '@/services/reports/handover-records';
 import { dropStaleReports } from '@/services/reports/saved-reports';
 import { clockOf } from '@/services/session/clock';
@@ -32,11 +31,7 @@ export function startBackgroundWork(session: Session) {
   prefOutbox(session);
   session.own('saved reports', () => ({ stop: dropStaleReports(session) }));
   session.own('prefetch', () => {
-    function prefetch() {
-      menuOf(session);
-      keepRecentQuotes(session);
-    }
-    const timer = setTimeout(prefetch, PREFETCH_DELAY);
+    const timer = setTimeout(() => menuOf(session), PREFETCH_DELAY);
     return { stop: () => clearTimeout(timer) };
   });
 }

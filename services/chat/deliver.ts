@@ -5,10 +5,11 @@ import { withKeys } from '@/lib/chat/search';
 import { serverNow } from '@/lib/clock';
 import { AppError, toAppError } from '@/lib/errors';
 import { MIME } from '@/lib/media/file-types';
+import { isStaff } from '@/lib/roles';
 import { downloadsOf } from '@/services/media/downloads';
 import type { Attempt, OutboxKind } from '@/services/outbox/outbox';
 import { tryOnce } from '@/services/outbox/try-once';
-import { withFormat } from '@/services/session/format';
+import { isRefusal, withFormat } from '@/services/session/format';
 import { mediaOf, type Session } from '@/services/session/session';
 
 import { unsendMessage } from './messages';
@@ -45,8 +46,17 @@ function showAsSent(session: Session, message: Message) {
 const isStored = ({ db }: Session, { id }: Message) =>
   getDocFromServer(doc(db, 'messages', id)).then(
     record => record.exists(),
-    error => (toAppError(error).kind === 'forbidden' ? false : Promise.reject(error))
+    error => (isRefusal(error) ? false : Promise.reject(error))
   );
+
+/** Rules give no reason, and the usual words for a refusal would blame the sender's own account. */
+async function explainFailure({ db, user }: Session, message: Message, error: unknown) {
+  if (!isStaff(user) || !isRefusal(error)) return error;
+  const account = await getDocFromServer(doc(db, 'clientAccounts', message.clientAccountId));
+  return account.get('active') === false
+    ? new AppError('conflict', 'The client’s account was disabled. Retry once it is enabled.')
+    : error;
+}
 
 export const MESSAGES: OutboxKind<Message> = {
   name: 'messages',
@@ -61,7 +71,8 @@ export const MESSAGES: OutboxKind<Message> = {
       await create(session, message);
       showAsSent(session, message);
     } catch (error) {
-      if (toAppError(error).retryable || !(await isStored(session, message))) throw error;
+      if (toAppError(error).retryable) throw error;
+      if (!(await isStored(session, message))) throw await explainFailure(session, message, error);
     }
   },
 

@@ -47,9 +47,9 @@ export const draftOf = (session: Session, accountId: string) =>
        * Empties the draft only once its message is safe, and keeps what was typed meanwhile. While
        * `moreFiles` follow, the sample stays, so that each of them carries it.
        */
-      async send(file?: PreparedFile, moreFiles = false) {
+      async send(file?: PreparedFile, moreFiles = false, seenUpTo?: number) {
         const sent = current();
-        await sendMessage(session, accountId, sent, file);
+        await sendMessage(session, accountId, sent, file, seenUpTo);
         const text = current().text.replace(sent.text, '');
         change({ text, replyToId: null, ...(!moreFiles && NO_SAMPLE) }).catch(() => {});
       },

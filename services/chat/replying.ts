@@ -11,7 +11,7 @@ import {
 import { previewOf } from '@/lib/chat/preview';
 import type { Thread } from '@/lib/chat/thread';
 import { serverNow } from '@/lib/clock';
-import { unlessAborted } from '@/lib/promises';
+import { withinTime } from '@/lib/promises';
 import type { Session } from '@/services/session/session';
 
 import { handleThread, receivedMessages, receivedUpTo } from './inbox';
@@ -57,11 +57,7 @@ function createReplying(session: Session, accountId: string) {
   /** Whether the server answered. Offline it is not asked, and the screen says so already. */
   async function reaches(request: () => Promise<unknown>) {
     if (connection.offline.get()) return true;
-    const patience = new AbortController();
-    const timer = setTimeout(() => patience.abort(), PATIENCE);
-    return unlessAborted(patience.signal, request())
-      .then(() => true, connection.offline.get)
-      .finally(() => clearTimeout(timer));
+    return withinTime(PATIENCE, request()).then(() => true, connection.offline.get);
   }
 
   function colleaguesAnswer(): Objection[] {

@@ -38,12 +38,17 @@ function attachmentFields(file: PreparedFile | undefined, newPath: () => string)
   } as const;
 }
 
+/** When the other side's newest message on this phone was sent. */
+export const heardUpTo = (session: Session, accountId: string) =>
+  lastHeardAt(sideOf(session.user), messagesOf(session, accountId).rows.all());
+
 /** Puts a message in the outbox. It needs no network, and resolves once the message is safe. */
 export async function sendMessage(
   session: Session,
   clientAccountId: string,
   { text, sampleId = null, sampleCode = null, replyToId = null }: Partial<Draft>,
-  file?: PreparedFile
+  file?: PreparedFile,
+  seenUpTo = heardUpTo(session, clientAccountId)
 ): Promise<Message> {
   const { user, ports } = session;
   const sample = sampleId ? samplesOf(session).rows.get(sampleId) : null;
@@ -58,7 +63,7 @@ export async function sendMessage(
     sampleCode: sample?.clientAccountId === clientAccountId ? sample.code : sampleCode,
     ...attachmentFields(file, () => newMediaPath(session, 'chat', clientAccountId)),
     replyToId,
-    seenUpTo: lastHeardAt(sideOf(user), messagesOf(session, clientAccountId).rows.all()),
+    seenUpTo,
     removed: null,
     sentAt: serverNow(),
     readAt: null,

@@ -11,5 +11,6 @@ export const refusalNotices = ({ user }: Session): NoticeSource<DeletionRequest>
   ],
   schema: deletionRequestSchema,
   timeField: 'closedAt',
+  fromTheStart: true,
   toNotices: fresh => fresh.filter(isUnreadRefusal).map(refusalNotice),
 });

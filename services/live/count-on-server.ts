@@ -1,6 +1,6 @@
 import { getCountFromServer, type Firestore } from 'firebase/firestore';
 
-import { AppError } from '@/lib/errors';
+import { withinTime } from '@/lib/promises';
 
 import { buildQuery, type QuerySpec } from './build-query';
 
@@ -8,9 +8,5 @@ import { buildQuery, type QuerySpec } from './build-query';
 const PATIENCE = 15_000;
 
 /** Firestore counts on the server, and bills one read for each thousand rows. */
-export const countOnServer = (db: Firestore, spec: QuerySpec) =>
-  new Promise<number>((resolve, reject) => {
-    const counting = getCountFromServer(buildQuery(db, spec));
-    const timer = setTimeout(() => reject(new AppError('offline')), PATIENCE);
-    counting.then(it => resolve(it.data().count), reject).finally(() => clearTimeout(timer));
-  });
+export const countOnServer = async (db: Firestore, spec: QuerySpec) =>
+  (await withinTime(PATIENCE, getCountFromServer(buildQuery(db, spec)))).data().count;

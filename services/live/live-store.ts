@@ -129,7 +129,8 @@ export class LiveStore<T extends Row> {
   private advance = (which: keyof Cursors) => (cursor: number) => {
     const isFirst = this.cursors[which] === null;
     const catchesUp = which === 'changes' && !this.caughtUp;
-    // What was fetched before the first cursor may have changed in between, unheard.
+    // What was fetched before the first cursor may have changed in between, unheard. A fetch that
+    // is still on its way shares the listener's stream, so its answer cannot be the older.
     if (isFirst && !this.rows.isBlank()) this.markGap();
     this.cursors[which] = cursor;
     this.caughtUp ||= catchesUp;

@@ -58,7 +58,8 @@ export function openAnnouncer(
     const found = await mirror.readAll(entry, announcedSchema).catch(() => null);
     // With the record lost, all that is unread is news: a problem is better told twice than never.
     const lost = !found || found.damaged.length > 0;
-    announced = lost ? announcedUpTo(0) : (found.entries.get(entry) ?? null);
+    announced =
+      found?.entries.get(entry) ?? (lost || source.fromTheStart ? announcedUpTo(0) : null);
     if (!announced?.unshown.length) return;
     const listed = await session.ports.tray.listed().catch(() => []);
     const isMissing = ({ id, title }: Notice) =>

@@ -9,6 +9,8 @@ export interface NoticeSource<T = unknown> {
   where: Filter[];
   schema: z.ZodType<T>;
   timeField: string;
+  /** Rows from before this sign-in are news too. */
+  fromTheStart?: true;
   /** After an absence, which values of a field are only counted. Without this, all are read. */
   backlog?: { field: string; counted: string[]; read: string[] };
   /** Gets each piece of news once, oldest first. */

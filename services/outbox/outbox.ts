@@ -26,8 +26,8 @@ export interface OutboxKind<T> extends QueueKind<T> {
   takeBack?(session: Session, payload: T): Promise<unknown>;
 }
 
-/** A weak network can also fail to renew the token. A real sign-out stops the outbox anyway. */
-const WAITED_OUT: ErrorKind[] = ['offline', 'signed_out', 'wrong_format'];
+/** A weak network can also fail to renew the token. A real sign-out or lock-out stops the outbox. */
+const WAITED_OUT: ErrorKind[] = ['offline', 'signed_out', 'locked', 'wrong_format'];
 const UNEXPLAINED_TRIES = 5;
 /** A try can read and hash a 20 MB file, and a reconnect ends the wait anyway. */
 const OFFLINE_WAIT = 10 * MINUTE;

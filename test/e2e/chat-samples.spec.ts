@@ -22,7 +22,7 @@ test('a message stays with its patient when the code goes to another', async ({ 
   const bubble = page.getByTestId('bubble');
   await expect(bubble).toContainText('LV-7 (was LV-1)Mira Rao');
 
-  // The page's listener may still be starting, so the move is written until it shows.
+  // The emulator can miss a write made just as a listener starts, so this one is repeated.
   await expect
     .poll(() =>
       change(first, { clientAccountId: lab.hospital.id }).then(() => bubble.textContent())

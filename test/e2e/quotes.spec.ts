@@ -181,6 +181,10 @@ test('a refused edit can be discarded, or tried again under a raised cap', async
   const setCap = cap => db.doc(`clientAccounts/${lab.lakeview.id}`).update({ maxDiscountPct: cap });
   await addQuotes(lab.client, [{ recipientName: 'Dev' }, { recipientName: 'Mira' }]);
   const page = await phone(lab.client);
+  // Recent quotes reach the phone before their tab has ever been opened.
+  await page.waitForFunction(() =>
+    Object.keys(localStorage).some(key => /cache\/quotes\/\d/.test(key))
+  );
   await tab(page, 'Quotes').click();
   await expect(button(page, /^Dev/)).toBeVisible();
   await page.context().setOffline(true);

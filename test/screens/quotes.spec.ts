@@ -14,7 +14,12 @@ test('a first quote', async ({ lab, phone }) => {
   const page = await phone(lab.client);
   await expect(text(page, lab.lakeview.name)).toBeVisible();
   await page.route(/Listen/, () => {});
-  await tab(page, 'Quotes').click();
+  await page.addInitScript(() => {
+    const saved = Object.keys(localStorage).filter(key => key.includes('cache/quotes/'));
+    saved.forEach(key => localStorage.removeItem(key));
+  });
+  await page.goto('/client/quotes');
+  await expect(tab(page, 'Quotes')).toBeVisible();
   await shoot(page, 'quotes-loading');
   await expect(text(page, 'No connection').last()).toBeVisible();
   await shoot(page, 'quotes-error');

@@ -9,6 +9,7 @@ import {
   moveHandler,
   presenceOn,
 } from '@/lib/chat/handler';
+import { answersUpTo } from '@/lib/chat/sides';
 import { markedDoneBy, threadSchema } from '@/lib/chat/thread';
 import { noticeAt } from '@/lib/laboratory/notice';
 import { HOUR, MINUTE } from '@/lib/time';
@@ -99,4 +100,13 @@ test('the laboratory’s notice shows until its end', () => {
   const notice = { text: 'Closed on Monday', endsAt: 10 };
   expect([9, 10].map(now => noticeAt(notice, now))).toEqual([notice, null]);
   expect(noticeAt({ ...notice, text: '' }, 9)).toBeNull();
+});
+
+test.each([
+  ['what its writer had seen', { seenUpTo: 10, writtenAt: 20 }, 10],
+  ['nothing, if its writer had seen nothing', { seenUpTo: 0, writtenAt: 20 }, 0],
+  ['what came before it was written, if 1.1.0 left it unsent', { writtenAt: 20 }, 20],
+  ['nothing after it, though the phone’s clock ran ahead', { writtenAt: 99 }, 30],
+])('a reply answers %s', (_, fields, upTo) => {
+  expect(answersUpTo({ seenUpTo: null, sentAt: 30, ...fields })).toBe(upTo);
 });

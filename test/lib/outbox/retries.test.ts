@@ -42,7 +42,7 @@ async function failingWith(kind, takeBack) {
   return { outbox, kill, send, offline, handset };
 }
 
-test.each(['offline', 'signed_out'])(
+test.each(['offline', 'signed_out', 'locked'])(
   '%s is waited out, and a reconnect ends the wait',
   async kind => {
     const { outbox, send, offline } = await failingWith(kind);

@@ -191,7 +191,8 @@ test('a disabled account’s thread stops waiting, and a message to it is held u
   expect(await storedThread(account)).toMatchObject({ awaitingRead: false, awaitingReply: false });
   const message = await sendMessage(agent.session, account, { text: 'It is cancelled' });
   const outbox = messageOutbox(agent.session);
-  await until(outbox, ([item]) => item?.failure);
+  const [{ failure }] = await until(outbox, ([item]) => item?.failure);
+  expect(failure).toContain('The client’s account was disabled');
   expect(await storedMessages(account)).toHaveLength(2);
 
   await setAccountActive(admin.session, account, true);

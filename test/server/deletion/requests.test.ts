@@ -121,6 +121,17 @@ test.each(['client', 'agent'])('a refusal dated back is announced to its %s', as
   expect((await stored({ id })).readAt.isEqual(readAt)).toBe(true);
 });
 
+test('a refusal made while its user was signed out is announced once, until it is read', async () => {
+  const { id } = await record(lab.colleague, Date.now());
+  await admin.call(refuseDeletion, { id, reason: 'An open dispute' });
+  for (const notices of [[{ id: `refusal-${id}` }], []]) {
+    const { session, handset, call } = await openApp(lab.colleague);
+    for (let looks = 0; looks < 2; looks++) await firestorePush(session).catchUp();
+    expect(handset.tray.shown).toMatchObject(notices);
+    await call(deletionCalls.markRefusalRead, { id });
+  }
+});
+
 test('the last admin is not deleted, even when two process each other at once', async () => {
   const own = await admin.call(requestDeletion, {});
   await expect(runDeletion(admin, own.id)).rejects.toThrow('must keep an admin');

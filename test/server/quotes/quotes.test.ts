@@ -6,7 +6,7 @@ import { announceDeletion } from '@/functions/quotes/announce-deletion';
 import { CONFLICTS } from '@/lib/quotes/unsent';
 import { deleteQuote, queueChange, quoteOutbox, saveQuote } from '@/services/quotes/changes';
 import { QUOTE_CHANGES } from '@/services/quotes/deliver';
-import { quotesOf } from '@/services/quotes/store';
+import { keepRecentQuotes, quotesOf } from '@/services/quotes/store';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
 import { openLink } from '@/test/support/link';
@@ -137,11 +137,8 @@ test('an edit is a revision from the moment it is made, and a save that changes 
 
 test('a phone that never opened Quotes has the newest of them offline', async () => {
   await addQuotes(lab.client, [{ recipientName: 'Newest' }, ...Array(40).fill({})]);
-  const timers = jest.spyOn(globalThis, 'setTimeout');
   const { session, handset, kill } = await openApp(lab.colleague);
-  const [prefetch] = timers.mock.calls.find(([work]) => work.name === 'prefetch');
-  timers.mockRestore();
-  prefetch();
+  keepRecentQuotes(session);
   await eventually(async () => expect((await onDisk(quotesOf(session))).rows).toHaveLength(30));
   await kill();
 
