@@ -25,6 +25,11 @@ export interface UpdatedTest {
   at: number | null;
 }
 
+export type ReportState = Extract<
+  UpdatedTest['state'],
+  'preliminary' | 'final' | 'corrected' | 'retracted'
+>;
+
 /** What one message says about one sample, whatever its format. */
 export interface LabUpdate {
   /** For staff: "HL7 ORU^R01", "FHIR DiagnosticReport", "JSON". */
@@ -63,6 +68,8 @@ export interface LabUpdate {
   /** `testCode` is one of `tests`. The value has its unit, and its analyte if that is another name. */
   critical: { testCode: string; value: string }[];
   pdfs: Uint8Array[];
+  /** What it says of the report as a whole. Only a message that names no test has this. */
+  report?: ReportState;
   /** Why a report that it carried cannot be used, such as a link or a file that was cut off. */
   pdfProblems: string[];
 }

@@ -1,21 +1,13 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { uniq } from 'es-toolkit/array/uniq';
 
-import { ageInDays, parseAge } from '@/lib/samples/patient';
+import { ageAt } from '@/lib/samples/age-at';
+import { ageInDays } from '@/lib/samples/patient';
 import { quoted } from '@/lib/tables';
 import { formatDate } from '@/lib/time';
 
 import { DATE_ORDERS, provenOrder, readBirthDate } from './dates';
 import type { Entry } from './entries';
 import type { Questions } from './questions';
-
-/** As a requisition would give it: days for a newborn, then months, and from five only years. */
-function ageAt(moment: number, birth: number): string | null {
-  const months = differenceInMonths(moment, birth);
-  if (months < 1) return parseAge(`${differenceInCalendarDays(moment, birth)} d`);
-  return parseAge(`${Math.floor(months / 12)} y ${months < 60 ? months % 12 : 0} mo`);
-}
 
 /** People round their age, or give the year that they are in. */
 const ROUNDING_DAYS = 2 * 366;
