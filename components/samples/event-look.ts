@@ -26,6 +26,8 @@ const EVENTS: Record<string, Look> = {
   accept: { title: 'Request accepted', icon: 'checkmark', tone: 'info' },
   decline: { title: 'Request declined', icon: 'remove', tone: 'warning' },
   lapse: { title: 'Request can no longer be met', icon: 'remove', tone: 'warning' },
+  result: { title: 'Tested, report to follow', icon: 'hourglass', tone: 'info' },
+  retract_result: { title: 'Result taken back', icon: 'arrow-undo', tone: 'warning' },
   publish_preliminary: { title: 'Preliminary report', icon: 'document-text', tone: 'info' },
   publish_part: { title: 'Part report ready', icon: 'document-text', tone: 'good' },
   publish: { title: 'Report ready', icon: 'document-text', tone: 'good' },

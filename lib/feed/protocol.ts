@@ -1,10 +1,17 @@
 import { z } from 'zod';
 
+import { id } from '@/lib/fields';
+
 /** Cloud Functions take a request of at most 32 MB. */
 export const MAX_MESSAGE_BYTES = 30_000_000;
 export const MAX_BATCH_ITEMS = 200;
 /** Before base64. A larger item travels alone, as a bare body. */
 export const MAX_BATCH_BYTES = 6_000_000;
+
+/** Counting each message of an HL7 batch. */
+export const MAX_MESSAGES_A_REQUEST = 5000;
+/** For each source. The request that passes it is taken whole, and the next is asked to wait. */
+export const MAX_MESSAGES_A_MINUTE = 20_000;
 
 export const ITEM_KINDS = ['message', 'report', 'preliminary-report'] as const;
 
@@ -38,3 +45,5 @@ export const orderSchema = z.object({
   hl7: z.string(),
   json: z.record(z.string(), z.unknown()),
 });
+
+export const takenSchema = z.object({ ids: z.array(id).max(500) });

@@ -9,6 +9,7 @@ import { inOrder, TIMELINE_LENGTH, type TimelineEvent } from './sample-event';
 const LABORATORY_STEPS = [
   ...['register', 'arrive', 'receive', 'hold', 'release', 'reject', 'edit'],
   ...['reject_tests', 'cancel', 'cancel_tests', 'add_tests', 'follow_on', 'mark_urgent'],
+  ...['result', 'retract_result'],
   ...['publish_preliminary', 'publish_part', 'publish', 'correct_report', 'withdraw_report'],
 ];
 

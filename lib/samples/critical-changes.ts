@@ -10,6 +10,11 @@ import type { Sample } from './sample';
 
 const plain = (value: string) => value.toLowerCase().replace(/\s/g, '');
 
+type Result = Pick<Critical, 'testCode' | 'value'>;
+
+export const isSameResult = (a: Result, b: Result) =>
+  a.testCode === b.testCode && plain(a.value) === plain(b.value);
+
 export function raiseCritical(
   sample: Sample,
   { testCode, value, note }: Pick<Critical, 'testCode' | 'value' | 'note'>,
@@ -22,8 +27,7 @@ export function raiseCritical(
   if (sample.receivedAt === null) {
     throw new AppError('invalid', `${sample.code} has not been received.`);
   }
-  const isSame = (it: Critical) => it.testCode === testCode && plain(it.value) === plain(value);
-  if (sample.criticals.filter(stands).some(isSame)) return null;
+  if (sample.criticals.some(it => stands(it) && isSameResult(it, { testCode, value }))) return null;
   if (sample.criticals.length >= MAX_CRITICALS) {
     throw new AppError('invalid', `A sample takes at most ${MAX_CRITICALS} critical results.`);
   }

@@ -24,6 +24,8 @@ export const orderedTestSchema = menuFactsSchema.extend({
   /** Both are null until the laboratory has the sample. */
   startsAt: orNull(time),
   dueAt: orNull(time),
+  /** When the lab system said that it has the final result. Its PDF may come later. */
+  resultAt: orNull(time),
   /** When its first final result was published. */
   readyAt: orNull(time),
   /** When and why it was rejected or cancelled. */

@@ -45,6 +45,8 @@ export const sampleEventSchema = z.object({
     'accept',
     'decline',
     'lapse',
+    'result',
+    'retract_result',
     'publish_preliminary',
     'publish_part',
     'publish',

@@ -1,5 +1,6 @@
 import { deliveries } from '@/lib/samples/handovers';
 import { isCancelled } from '@/lib/samples/ordered-test';
+import { REPORT_TO_FOLLOW } from '@/lib/samples/results';
 import { estimatedAt } from '@/lib/samples/turnaround';
 import { countOf, dotted } from '@/lib/text';
 import { formatDue } from '@/lib/time';
@@ -41,6 +42,7 @@ function estimate({ sample, now, lab }: Standing): string | null {
 function whileTesting(standing: Standing): Answer {
   const { next, togetherBy, ready, inPlay, running, now } = standing;
   const late = lateness(standing);
+  if (standing.allTested) return [REPORT_TO_FOLLOW, late ? `${late}.` : 'Testing is finished.'];
   if (late) return [late, next && `${next.name} is due by ${formatDue(next.dueAt, now)}.`];
   const untimed = running.filter(test => test.dueAt === null);
   const noTime = untimed.length > 0 && `The laboratory has given no time for ${inBrief(untimed)}.`;

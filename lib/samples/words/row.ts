@@ -4,6 +4,7 @@ import { uniq } from 'es-toolkit/array/uniq';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { isCancelled, type OrderedTest } from '@/lib/samples/ordered-test';
+import { REPORT_TO_FOLLOW } from '@/lib/samples/results';
 import { dotted } from '@/lib/text';
 import { formatDue, formatDueDay } from '@/lib/time';
 import type { Tone } from '@/lib/tone';
@@ -75,6 +76,7 @@ function progress(standing: Standing, outlook: Outlook): Point {
   if (sample.status === 'report_ready') return delivery(sample);
   if (sample.status === 'collected') return { text: 'On its way to the lab', tone: 'neutral' };
   const brief = readyCount(standing);
+  if (standing.allTested) return always(dotted(brief, REPORT_TO_FOLLOW), 'info');
   if (!brief) return { text: next ? outlook(standing, next) : 'Being tested', tone: 'info' };
   return { text: dotted(brief, next && `next ${roughly(next.dueAt, now)}`), brief, tone: 'info' };
 }

@@ -8,6 +8,7 @@ import {
   testsToRedraw,
   type OrderedTest,
 } from '@/lib/samples/ordered-test';
+import { reportFollows } from '@/lib/samples/results';
 import type { Sample } from '@/lib/samples/sample';
 import { STATUS_LABELS } from '@/lib/samples/sample-event';
 import { expectedAt, testLateAt } from '@/lib/samples/turnaround';
@@ -56,6 +57,8 @@ export function standingOf(sample: Sample, now: number, lab?: LabSettings) {
     rejected: thatAre('rejected'),
     toRedraw: openRejections(sample),
     running,
+    /** Testing is over, and only PDFs are awaited. */
+    allTested: running.length > 0 && running.every(reportFollows),
     /** The most overdue first. */
     late,
     /** The first test that is promised and not yet late. */

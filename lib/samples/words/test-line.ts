@@ -6,6 +6,7 @@ import { openCriticals } from '@/lib/samples/critical';
 import { deliveryOf, HANDOVER_LABELS, partsToSend } from '@/lib/samples/handovers';
 import { isDropped, type OrderedTest } from '@/lib/samples/ordered-test';
 import { partOfTest, type ReportPart } from '@/lib/samples/report-part';
+import { REPORT_TO_FOLLOW, reportFollows } from '@/lib/samples/results';
 import type { Sample } from '@/lib/samples/sample';
 import { estimateFor } from '@/lib/samples/turnaround';
 import { dotted } from '@/lib/text';
@@ -62,6 +63,12 @@ function lineOf(test: OrderedTest, part: ReportPart | null, standing: Standing):
     }
   }
   const when = outlook(test, standing);
+  if (reportFollows(test) && sample.status === 'received') {
+    const isLate = late.includes(test);
+    const what =
+      test.state === 'preliminary' ? 'Preliminary out · final report to follow' : REPORT_TO_FOLLOW;
+    return { text: dotted(what, isLate && when), tone: isLate ? 'warning' : 'info' };
+  }
   const text =
     test.state === 'preliminary'
       ? `Preliminary out · final ${when}`
