@@ -9,6 +9,7 @@ import { seedBookings } from './bookings';
 import { seedBoxes } from './boxes';
 import { seedChats } from './chat';
 import { seedDeletionRequests } from './deletion';
+import { seedFeed } from './feed';
 import { demoHours } from './hours';
 import { seedInbox } from './inbox';
 import { DEMO_MENU } from './menu';
@@ -30,6 +31,7 @@ export async function seedDemoLab() {
   await Promise.all([seedChats(people), seedQuotes(people), seedDeletionRequests(people)]);
   await seedInbox(people);
   await seedBoxes(people);
+  await seedFeed(people, awaited);
   const { code, testCodes } = awaited;
   return {
     [`${code}-blood-count.pdf`]: await reportFor(awaited, testCodes.slice(0, 1)),

@@ -4,13 +4,17 @@ import { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 import { addBookings } from '@/dev/lab/bookings';
 import { addMessages } from '@/dev/lab/chat';
 import { addFile, addFootprint, tracesOf, withoutTriggers } from '@/dev/lab/deletion';
-import { addClient } from '@/dev/lab/people';
+import { addSource } from '@/dev/lab/feed';
+import { addClient, addUser } from '@/dev/lab/people';
 import { addQuotes } from '@/dev/lab/quotes';
 import { addSample, transferSample } from '@/dev/lab/samples';
 import { app, db, toStored } from '@/functions/core/firestore';
 import { processDeletion } from '@/functions/deletion/process';
 import { openRequest, refuseDeletion } from '@/functions/deletion/requests';
 import { STEPS } from '@/functions/deletion/steps';
+import { answer } from '@/functions/feed/answers';
+import { takeIn } from '@/functions/feed/intake';
+import { runFor } from '@/functions/feed/run';
 import { readBytes, readyFile } from '@/functions/media/files';
 import { newCall } from '@/lib/calls/moves';
 import { DELETION_STEPS } from '@/lib/deletion/deletion-request';
@@ -112,6 +116,21 @@ test('a file’s name goes from the reply that quotes it, and from the keys that
   await processDeletion(await ask(client), admin);
   expect(tracesIn(await everything(), client)).toEqual([]);
   expect((await db.doc(`messages/${id}`).get()).get('searchKeys')).toEqual(['h', 'hi']);
+});
+
+test('a lab system keeps its key and its answers when the admin who set it up is deleted', async () => {
+  const leaver = await addUser('admin', { displayName: 'Zubin Wadia' });
+  const { id } = await addSource({}, leaver);
+  const bytes = Buffer.from(JSON.stringify({ code: 'LV-1', tests: ['FEE'] }));
+  await takeIn(await runFor(id), [{ kind: 'message', bytes }]);
+  const [{ id: questionId }] = await db.collection('feedQuestions').listDocuments();
+  await answer({ requestId: 'first', questionId, reply: { kind: 'ignore' } }, leaver);
+  const ofFeed = swept => [...swept].filter(([path]) => path.startsWith('feed'));
+  const before = ofFeed(await everything());
+
+  await processDeletion(await ask(leaver), lab.admin);
+  const after = await everything();
+  expect([tracesIn(after, leaver), ofFeed(after)]).toEqual([[], before]);
 });
 
 test('a call that runs out of time says so, and leaves the request pending', async () => {

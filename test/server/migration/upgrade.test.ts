@@ -12,6 +12,9 @@ import { filesOf, messageSchema } from '@/lib/chat/message';
 import { savedReplySchema } from '@/lib/chat/saved-reply';
 import { threadSchema } from '@/lib/chat/thread';
 import { deletionRequestSchema } from '@/lib/deletion/deletion-request';
+import { feedMessageSchema } from '@/lib/feed/message';
+import { feedQuestionSchema, rememberedSchema } from '@/lib/feed/question';
+import { sourceSchema } from '@/lib/feed/source';
 import { STORED_FORMAT_PATH } from '@/lib/format';
 import { labNoticeSchema } from '@/lib/laboratory/notice';
 import { labSettingsSchema } from '@/lib/laboratory/settings';
@@ -46,6 +49,10 @@ const SCHEMAS = {
   clientAccounts: accountSchema,
   deletionRequests: deletionRequestSchema,
   events: sampleEventSchema,
+  feedAnswers: rememberedSchema,
+  feedMessages: feedMessageSchema,
+  feedQuestions: feedQuestionSchema,
+  feedSources: sourceSchema,
   labNotices: labNoticeSchema,
   letterheads: letterheadSchema,
   messages: messageSchema,
@@ -63,6 +70,7 @@ const SCHEMAS = {
 };
 const NOT_RECORDS = [
   'chunks',
+  ...['feedBodies', 'feedCursors', 'feedKeys', 'feedLinks', 'feedOrders', 'feedTubes'],
   'format',
   'formerUsers',
   'media',
