@@ -2,6 +2,7 @@ export * from './bookings';
 export * from './calls';
 export * from './chat';
 export * from './deletion';
+export * from './feed';
 export { labNotice } from './laboratory/notice';
 export * from './media';
 export * from './menu';

@@ -75,11 +75,16 @@ export async function openSource(settings = {}, admin?) {
       }));
       return (await ask('batch', { items })).messages;
     },
-    heartbeat: (fields = {}) => ask('heartbeat', { queued: 0, oldestMs: null, refused: 0, ...fields }),
+    heartbeat: (fields = {}) =>
+      ask('heartbeat', { queued: 0, oldestMs: null, refused: 0, ...fields }),
     stored: async () => readStored(sourceSchema, await db.doc(`feedSources/${source.id}`).get()),
-    message: async ({ id }) => readStored(feedMessageSchema, await db.doc(`feedMessages/${id}`).get()),
+    message: async ({ id }) =>
+      readStored(feedMessageSchema, await db.doc(`feedMessages/${id}`).get()),
     async questions() {
-      const { docs } = await own('feedQuestions').where('open', '==', true).orderBy('askedAt').get();
+      const { docs } = await own('feedQuestions')
+        .where('open', '==', true)
+        .orderBy('askedAt')
+        .get();
       return docs.map(it => readStored(feedQuestionSchema, it));
     },
   };

@@ -55,7 +55,11 @@ test('an unknown test is asked once, released in order, remembered, and can be c
   await agent.call(feedCalls.changeAnswer, { answerId, reply: { kind: 'ignore' } });
   await feed.send(orderOf('Q-4', { tests }));
   const codesOf = async code => (await sampleCoded(code)).testCodes.join();
-  expect(await Promise.all(['Q-2', 'Q-3', 'Q-4'].map(codesOf))).toEqual(['LIP,VITD', 'LIP,VITD', 'LIP']);
+  expect(await Promise.all(['Q-2', 'Q-3', 'Q-4'].map(codesOf))).toEqual([
+    'LIP,VITD',
+    'LIP,VITD',
+    'LIP',
+  ]);
 });
 
 test('a code that the menu has under another name is asked about', async () => {
@@ -82,7 +86,9 @@ test('another patient under the same code publishes nothing, and the answer is n
   const sent = await feed.send(orderOf('Q-9', { patient, tests, pdf: await encodedPdf('Q-9') }));
   const question = await theQuestion({
     kind: 'patient',
-    detail: expect.stringContaining('Q-9 is Mira Rao, 34 F here. The message is for Dev Malhotra, 52 M.'),
+    detail: expect.stringContaining(
+      'Q-9 is Mira Rao, 34 F here. The message is for Dev Malhotra, 52 M.'
+    ),
     critical: true,
     criticals: ['Q-9 · Dev Malhotra · A1C 15 %'],
   });
@@ -149,17 +155,23 @@ test('a PDF in the final folder is asked about if it is provisional, or replaces
 
   await feed.drop(await reportPdf('Q-15'));
   await feed.drop(await reportPdf('Q-15', { remark: 'Amended' }));
-  const question = await theQuestion({ detail: expect.stringContaining('would replace the final') });
+  const question = await theQuestion({
+    detail: expect.stringContaining('would replace the final'),
+  });
   await expect(answer(agent, question, reply)).rejects.toThrow('cannot replace the final');
   await answer(agent, question, { ...reply, preliminary: false, reason: 'Wrong unit' });
-  expect((await sampleCoded('Q-15')).parts).toMatchObject([{ version: 3, correctedReason: 'Wrong unit' }]);
+  expect((await sampleCoded('Q-15')).parts).toMatchObject([
+    { version: 3, correctedReason: 'Wrong unit' },
+  ]);
 });
 
 test('a PDF with no code takes the sample that staff choose, and is still checked', async () => {
   await sampleWith('Q-16', 'receive');
   await feed.drop(await reportPdf('the patient'));
   const question = await theQuestion({ kind: 'sample' });
-  await expect(answer(agent, question, { kind: 'sample', code: 'Q-999' })).rejects.toThrow('not registered');
+  await expect(answer(agent, question, { kind: 'sample', code: 'Q-999' })).rejects.toThrow(
+    'not registered'
+  );
   await answer(agent, question, { kind: 'sample', code: 'q-16' });
   await answer(agent, await theQuestion({ kind: 'patient' }), { kind: 'same_patient' });
   expect((await sampleCoded('Q-16')).status).toBe('report_ready');

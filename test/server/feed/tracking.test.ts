@@ -103,7 +103,9 @@ test('a test never goes backwards, and a correction beats a final of the same ti
   }
   const { parts } = await sampleCoded('FD-4');
   expect(parts).toMatchObject([{ version: 1, withdrawnReason: null }]);
-  expect((await readBytes(await readyFile(parts[0].plainPath))).toString('base64')).toBe(correction.pdf);
+  expect((await readBytes(await readyFile(parts[0].plainPath))).toString('base64')).toBe(
+    correction.pdf
+  );
 });
 
 test('a correction replaces the report, or withdraws it until its PDF comes', async () => {
@@ -153,7 +155,11 @@ test('a test added after the report goes on a follow-on, whose PDF is no correct
 
 test('a folder publishes preliminary and part reports, and receives a tube that was not scanned', async () => {
   await received('FD-9', { steps: [] });
-  await feed.drop(await reportPdf('FD-9', { remark: 'Provisional' }), 'a.pdf', 'preliminary-report');
+  await feed.drop(
+    await reportPdf('FD-9', { remark: 'Provisional' }),
+    'a.pdf',
+    'preliminary-report'
+  );
   await feed.drop(await reportPdf('FD-9', { tests: ['HbA1c'] }), 'a.pdf');
   expect(await statesOf('FD-9')).toEqual(['preliminary', 'ready']);
   await feed.drop(await reportPdf('FD-9', { tests: ['Lipid Profile'] }), 'a.pdf');

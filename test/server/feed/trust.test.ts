@@ -1,5 +1,6 @@
 import { collection, getDocs, orderBy, query, where } from 'firebase/firestore';
 
+import { setLabSettings } from '@/dev/lab/settings';
 import { actorOf } from '@/functions/core/actor';
 import { db } from '@/functions/core/firestore';
 import { writeStoredFormat } from '@/functions/core/format';
@@ -17,10 +18,16 @@ import { HOUR, MINUTE } from '@/lib/time';
 import { closeApps, openApp } from '@/test/support/app';
 import { everyCaller, STAFF, whoMayCall } from '@/test/support/callers';
 import { freshLab } from '@/test/support/lab';
-import { answer, encodedPdf, openSource, orderOf, sampleCoded, storyOf } from '@/test/support/lab-feed';
+import {
+  answer,
+  encodedPdf,
+  openSource,
+  orderOf,
+  sampleCoded,
+  storyOf,
+} from '@/test/support/lab-feed';
 import { everything } from '@/test/support/sweep';
 import { request } from '@/test/support/tracking';
-import { setLabSettings } from '@/dev/lab/settings';
 
 let lab, admin, feed;
 beforeAll(async () => {
@@ -37,7 +44,10 @@ const statusOf = async (...sent) => (await feed.post(...sent)).status;
 const itemOf = message => ({ kind: 'message', bytes: Buffer.from(JSON.stringify(message)) });
 const change = ({ id }, fields) => db.doc(`feedMessages/${id}`).update(fields);
 const save = async fields =>
-  admin.call(feedCalls.saveSource, { sourceId: feed.id, settings: { ...(await feed.stored()), ...fields } });
+  admin.call(feedCalls.saveSource, {
+    sourceId: feed.id,
+    settings: { ...(await feed.stored()), ...fields },
+  });
 const hl7Order = (code, mode = 'P') =>
   [
     `MSH|^~\\&|LIS|LAB|||||ORM^O01|1|${mode}|2.3`,
@@ -46,8 +56,13 @@ const hl7Order = (code, mode = 'P') =>
     `OBR|1||${code}|A1C`,
   ].join('\r');
 const latest = async () =>
-  (await db.collection('feedMessages').where('sourceId', '==', feed.id).orderBy('order', 'desc').get())
-    .docs[0];
+  (
+    await db
+      .collection('feedMessages')
+      .where('sourceId', '==', feed.id)
+      .orderBy('order', 'desc')
+      .get()
+  ).docs[0];
 
 test('a key is stored only as its hash, and stops when it is replaced or revoked', async () => {
   const withKey = key => statusOf('orders', undefined, { Authorization: `Bearer ${key}` });
@@ -68,7 +83,10 @@ test('a key is stored only as its hash, and stops when it is replaced or revoked
 
 test('what is unreadable, too large, too fast or of another format is refused with its cause', async () => {
   const unreadable = await feed.post('message', { code: 'T-3', state: 'received' });
-  expect([unreadable.status, (await unreadable.json()).error]).toEqual([400, '“state” is not a field.']);
+  expect([unreadable.status, (await unreadable.json()).error]).toEqual([
+    400,
+    '“state” is not a field.',
+  ]);
   expect((await latest()).get('state')).toBe('set_aside');
   const base64 = Buffer.alloc(MAX_BATCH_BYTES + 1).toString('base64');
   expect([
@@ -92,10 +110,17 @@ test('what is unreadable, too large, too fast or of another format is refused wi
 
 test('a trial says what would happen and changes nothing, and follows the choice of fields', async () => {
   await save({ trial: true });
-  const message = orderOf('T-4', { collectedAt: new Date().toISOString(), pdf: await encodedPdf('T-4') });
+  const message = orderOf('T-4', {
+    collectedAt: new Date().toISOString(),
+    pdf: await encodedPdf('T-4'),
+  });
   expect(await feed.send(message)).toMatchObject({
     state: 'tried',
-    outcome: ['Would register T-4', 'Would receive T-4', 'Would publish the report of Lipid Profile · HbA1c'],
+    outcome: [
+      'Would register T-4',
+      'Would receive T-4',
+      'Would publish the report of Lipid Profile · HbA1c',
+    ],
   });
   await feed.post('message', hl7Order('T-5'));
   expect((await latest()).data()).toMatchObject({
@@ -106,7 +131,11 @@ test('a trial says what would happen and changes nothing, and follows the choice
   expect((await latest()).get('outcome')).toEqual([expect.stringContaining('Would register T-5')]);
 
   await save({ trial: false });
-  expect([await sampleCoded('T-4'), await sampleCoded('T-5'), await feed.questions()]).toEqual([null, null, []]);
+  expect([await sampleCoded('T-4'), await sampleCoded('T-5'), await feed.questions()]).toEqual([
+    null,
+    null,
+    [],
+  ]);
   await feed.send(message);
   expect((await sampleCoded('T-4')).status).toBe('report_ready');
 });
@@ -138,17 +167,25 @@ describe('a function that dies', () => {
     expect(await storyOf('T-8')).toEqual(['register', 'receive']);
 
     // Too large to be kept beside its record.
-    const large = await storeOnly([orderOf('T-9'), ...Array(40).fill({ code: 'T-9', id: 'x'.repeat(999) })]);
+    const large = await storeOnly([
+      orderOf('T-9'),
+      ...Array(40).fill({ code: 'T-9', id: 'x'.repeat(999) }),
+    ]);
     await change(large, { dueAt: new Date(0) });
     await feed.heartbeat();
-    expect(await feed.message(large)).toMatchObject({ state: 'applied', bodyPath: expect.any(String) });
+    expect(await feed.message(large)).toMatchObject({
+      state: 'applied',
+      bodyPath: expect.any(String),
+    });
     expect(await storyOf('T-9')).toEqual(['register']);
   });
 
   test('half-way through a message repeats none of it, even a hold that staff have released', async () => {
     await feed.heartbeat();
     await feed.send(orderOf('T-10', { status: 'received' }));
-    await db.doc(`feedSources/${feed.id}`).update({ 'minute.startedAt': new Date(Date.now() + HOUR) });
+    await db
+      .doc(`feedSources/${feed.id}`)
+      .update({ 'minute.startedAt': new Date(Date.now() + HOUR) });
     jest.spyOn(sampleOperations.addTests, 'run').mockRejectedValue(new Error('died'));
     const message = { code: 'T-10', status: 'held', tests: ['ESR'] };
     const [stored] = await takeIn(await runFor(feed.id), [itemOf(message)]);
@@ -164,7 +201,10 @@ describe('a function that dies', () => {
     await change(await storeOnly(orderOf('T-11')), { dueAt: new Date(0), tries: 5 });
     await feed.heartbeat();
     const [question] = await feed.questions();
-    expect([question.title, await sampleCoded('T-11')]).toEqual(['A message could not be worked through', null]);
+    expect([question.title, await sampleCoded('T-11')]).toEqual([
+      'A message could not be worked through',
+      null,
+    ]);
     await answer(admin, question, { kind: 'retry' });
     expect(await storyOf('T-11')).toEqual(['register']);
   });
@@ -172,9 +212,14 @@ describe('a function that dies', () => {
 
 test('a finished message expires with its files, but its report and a waiting message stay', async () => {
   const published = await feed.send(orderOf('T-12', { pdf: await encodedPdf('T-12') }));
-  const unused = await feed.send(orderOf('T-12', { status: 'preliminary', pdf: await encodedPdf('T-12') }));
+  const unused = await feed.send(
+    orderOf('T-12', { status: 'preliminary', pdf: await encodedPdf('T-12') })
+  );
   const waiting = await feed.send({ code: 'T-13', status: 'received' });
-  const [[report], [spare]] = [(await feed.message(published)).files, (await feed.message(unused)).files];
+  const [[report], [spare]] = [
+    (await feed.message(published)).files,
+    (await feed.message(unused)).files,
+  ];
   for (const message of [published, unused]) {
     expect((await feed.message(message)).expiresAt).not.toBeNull();
     await change(message, { expiresAt: new Date(0) });
@@ -191,11 +236,20 @@ test('staff see the day’s counts, an ageing queue and a silent connector', asy
   const hour = new Date().getUTCHours();
   const timeZone = hour > 2 && hour < 21 ? 'UTC' : 'Asia/Tokyo';
   await setLabSettings({ timeZone });
-  await feed.sendBatch([orderOf('T-14'), orderOf('T-15', { client: 'X' }), orderOf('T-16', { training: true })]);
+  await feed.sendBatch([
+    orderOf('T-14'),
+    orderOf('T-15', { client: 'X' }),
+    orderOf('T-16', { training: true }),
+  ]);
   await feed.heartbeat();
   const source = await feed.stored();
   const { at } = source.heartbeat;
-  expect(countsToday(source, at, timeZone)).toEqual({ received: 3, unaided: 1, asked: 1, setAside: 1 });
+  expect(countsToday(source, at, timeZone)).toEqual({
+    received: 3,
+    unaided: 1,
+    asked: 1,
+    setAside: 1,
+  });
   expect(countsToday(source, at + 24 * HOUR, timeZone).received).toBe(0);
   expect(troubleOf(source, at + 2 * MINUTE)).toBeNull();
   expect(troubleOf(source, at + 4 * MINUTE)).toContain('silent');
@@ -216,7 +270,10 @@ test('staff can ask for each list', async () => {
     ['feedMessages', views.messagesWaitingOn(id)],
     ['feedAnswers', views.answersOf(feed.id)],
   ]) {
-    const terms = [...(view.where ?? []).map(it => where(...it)), ...view.orderBy.map(it => orderBy(...it))];
+    const terms = [
+      ...(view.where ?? []).map(it => where(...it)),
+      ...view.orderBy.map(it => orderBy(...it)),
+    ];
     expect((await getDocs(query(collection(admin.db, name), ...terms))).empty).toBe(false);
   }
 });
