@@ -21,11 +21,9 @@ export function useBookingActions({ booking, unsent }: ShownBooking, onGone: () 
     const message = `${whose} will not be tested. This cannot be undone.`;
     if (!(await confirm({ title, message, verb: 'Withdraw', danger: true }))) return;
     await withdrawBooking(session, booking, requestId);
-    toast(
-      session.connection.offline.get()
-        ? { title: `${booking.code} will be withdrawn when you are online`, tone: 'warning' }
-        : { title: `${booking.code} withdrawn` }
-    );
+    const own = booking.createdBy === session.user.id;
+    const body = session.connection.offline.get() ? 'The laboratory is told when you are online.' : undefined;
+    toast({ title: `${booking.code} ${own ? 'is being withdrawn' : 'withdrawn'}`, body });
     onGone();
   });
 

@@ -1,7 +1,7 @@
 import { useSession } from '@/contexts/AppContext';
 import { useLiveRow } from '@/hooks/useLive';
 import { useSignal } from '@/hooks/useSignal';
-import { withChange, type ShownBooking } from '@/lib/bookings/unsent';
+import { unlessArrived, withChange, type ShownBooking } from '@/lib/bookings/unsent';
 import type { Sample } from '@/lib/samples/sample';
 import { bookingOutbox } from '@/services/bookings/deliver';
 import { openBookingsOf } from '@/services/bookings/open-bookings';
@@ -17,7 +17,7 @@ export const useUnsentBookings = () => useSignal(bookingOutbox(useSession()));
 
 export function useBooking(id: string) {
   const { row, ...state } = useLiveRow(bookingsOf(useSession()), useStoredId(id));
-  const unsent = useUnsentChange(id);
+  const unsent = unlessArrived(row, useUnsentChange(id));
   const clash = useOpenBookings().rows.find(it => it.booking.id === id)?.clash;
   const booking = unsent ? withChange(row, unsent) : row;
   const shown: ShownBooking | null = booking && { booking, unsent, clash };

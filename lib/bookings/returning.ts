@@ -27,7 +27,8 @@ export function agedSince(age: string | null, givenAt: number, now: number): str
   const whole = (days: number) => Math.ceil((then + passed + 1) / days) - 1;
   if (step === YEAR_DAYS) return parseAge(`${whole(step)} y`);
   const months = whole(MONTH_DAYS);
-  if (smallest && months < 3) return parseAge(`${whole(step)} ${smallest.suffix}`);
+  const inOwnUnit = smallest && (months < 3 || passed < MONTH_DAYS);
+  if (inOwnUnit) return parseAge(`${whole(step)} ${smallest.suffix}`) ?? age;
   return parseAge(`${Math.floor(months / 12)} y ${months % 12} mo`);
 }
 

@@ -82,6 +82,10 @@ const OVERTAKEN: Record<Booking['state'], string> = {
 export const hasArrived = ({ booking }: BookingChange, stored: Booking): boolean =>
   booking.state === 'withdrawn' ? stored.state === 'withdrawn' : sameContent(booking, stored);
 
+/** A listener can bring a change before its answer comes, and it then no longer shows as unsent. */
+export const unlessArrived = (stored: Booking | null | undefined, unsent?: UnsentChange) =>
+  stored && unsent && !unsent.failure && hasArrived(unsent.payload, stored) ? undefined : unsent;
+
 /** Why a change cannot go over the stored booking, with what did not arrive, or null if it can. */
 export function whyOvertaken({ booking, replaces }: BookingChange, stored: Booking): string | null {
   if (booking.state === 'withdrawn') {

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { sampleIdOfBooking, type Booking } from '@/lib/bookings/booking';
 import { labelsInUse } from '@/lib/bookings/labels';
-import { withChange, type ShownBooking } from '@/lib/bookings/unsent';
+import { unlessArrived, withChange, type ShownBooking } from '@/lib/bookings/unsent';
 import type { View } from '@/lib/live/view';
 import { newest } from '@/lib/samples/views';
 import { createSignal } from '@/lib/signal';
@@ -61,7 +61,8 @@ function followOpenBookings(session: Session) {
       .sort((a, b) => b.collectedAt - a.collectedAt || (a.code < b.code ? 1 : -1))
       .map(booking => {
         const { id, code } = booking;
-        const row = { booking, unsent: unsent.get(id), clash: clashOf(code, id) };
+        const change = unlessArrived(bookings.rows.get(id), unsent.get(id));
+        const row = { booking, unsent: change, clash: clashOf(code, id) };
         const before = shown.get(id);
         return before && isEqual(before, row) ? before : row;
       });

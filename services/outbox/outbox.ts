@@ -104,8 +104,9 @@ function createOutbox<T extends Payload>(session: Session, kind: OutboxKind<T>) 
     }
   }
   queue.items.subscribe(() => {
-    fillLanes();
+    // First, since an item that is being sent may look at the others.
     waiting.set(queue.items.get().filter(item => !item.discarded));
+    fillLanes();
   });
 
   return {

@@ -105,9 +105,12 @@ test('a rejection shows just its note, and a redraw names just its tests', async
   await card(page, part.code).click();
   await expect(testRow(page, 'HbA1c')).toContainText(/Ready.*Lavender top.*View/);
   await button(page, 'Redraw Lipid Profile').click();
-  await expect(field(page, 'Message')).toHaveValue(
-    /^We will draw a new sample for Lipid Profile\./
-  );
+  await expect(page.getByRole('checkbox')).toHaveText([/Lipid Profile/]);
+  await field(page, 'Tube label').fill('RD-1');
+  await button(page, 'Book').click();
+  await expect(button(page, /^Redraw RD-1/)).toBeVisible();
+  await button(page, 'Redraw Lipid Profile').click();
+  await expect(button(page, /The rejected sample that this one replaces/)).toContainText(part.code);
 });
 
 test('a report is published, shown both ways, downloaded and sent @check5 @check6', async ({

@@ -10,6 +10,7 @@ import {
 } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 
+import { addBookings } from '@/dev/lab/bookings';
 import { addQuotes } from '@/dev/lab/quotes';
 import { db as server } from '@/functions/core/firestore';
 import { writeStoredFormat } from '@/functions/core/format';
@@ -18,6 +19,7 @@ import { FORMAT, rulesProbePath, STORED_FORMAT_PATH } from '@/lib/format';
 import { sampleCalls } from '@/lib/samples/contract';
 import { withFormat } from '@/services/session/format';
 import { closeApps } from '@/test/support/app';
+import { plainBooking } from '@/test/support/bookings';
 import { everyCaller, whoMay } from '@/test/support/callers';
 import { plainMessage } from '@/test/support/chat';
 import { freshLab } from '@/test/support/lab';
@@ -67,6 +69,11 @@ const WRITES = {
   'new quote': stamp => create('quotes', plainQuote(lab.client), stamp),
   'changed quote': stamp =>
     update(`quotes/${quote.id}`, { recipientName: 'Dev', revisedAt: now }, stamp),
+  'new booking': stamp => create('bookings', plainBooking(lab.client), stamp),
+  async 'changed booking'(stamp) {
+    const [{ id }] = await addBookings([{ clientAccountId: lab.lakeview.id, createdBy: lab.client.id }]);
+    await update(`bookings/${id}`, { urgent: true, revision: 2 }, stamp);
+  },
   profile: stamp => update(`users/${lab.client.id}`, { pushToken: 'token' }, stamp),
   'read notification': stamp => update('notifications/own', { readAt: now }, stamp),
   'call signal': stamp =>

@@ -7,6 +7,7 @@ import pLimit from 'p-limit';
 import { db } from '@/functions/core/firestore';
 import { sha256Of } from '@/functions/media/files';
 import { migrate } from '@/functions/migration/migrate';
+import { bookingSchema } from '@/lib/bookings/booking';
 import { callSchema } from '@/lib/calls/call';
 import { filesOf, messageSchema } from '@/lib/chat/message';
 import { savedReplySchema } from '@/lib/chat/saved-reply';
@@ -45,6 +46,7 @@ import { quoteList } from '@/test/support/quotes';
 
 const SCHEMAS = {
   auditLog: auditEntrySchema,
+  bookings: bookingSchema,
   calls: callSchema,
   clientAccounts: accountSchema,
   deletionRequests: deletionRequestSchema,
@@ -262,6 +264,7 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
       ]);
       const quotes = rowsIn(await allDocuments(), 'quotes').map(it => it.recipientName);
       expect(quotes.sort()).toEqual(['Edited offline', 'Mira Rao', 'Written offline']);
+      expect(await added('bookings')).toMatchObject(format === 1 ? [] : [{ patientName: 'Booked offline', revision: 1 }]);
       expect(handoverRecords(app.session).unconfirmed.get()).toMatchObject(
         format === 1 ? [] : [{ kind: 'send', sampleId: frozen.samples.downloaded }]
       );
