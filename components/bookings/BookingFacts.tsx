@@ -13,7 +13,7 @@ import { formatMobile } from '@/lib/samples/patient';
 
 /** A booking's tests with their tubes, and all else that it says. */
 export function BookingFacts({ booking }: { booking: Booking }) {
-  const { tests, patientMobile: mobile } = booking;
+  const { tests, boxId, patientMobile: mobile } = booking;
   const rejected = useSample(booking.replacesId).row;
   const facts = [
     { icon: 'call-outline', title: mobile && formatMobile(mobile), detail: 'Patient’s mobile' },
@@ -43,6 +43,14 @@ export function BookingFacts({ booking }: { booking: Booking }) {
         <Rows>
           {facts.flatMap(({ title, ...row }) =>
             title ? <ListRow key={row.detail} title={title} {...row} /> : []
+          )}
+          {boxId !== null && (
+            <ListRow
+              icon="cube-outline"
+              title="Its box"
+              detail="When it left, and what has arrived"
+              onPress={() => router.push(`/box/${boxId}`)}
+            />
           )}
           {rejected && (
             <ListRow

@@ -69,7 +69,7 @@ export function BookingForm({ form, submit, busy, verb, bookingId, children, ...
         <CollectCard bookingId={bookingId} />
         {more ? (
           <Card>
-            {!hasWards && <WardFields />}
+            {!hasWards && <WardFields dense />}
             <TextField name="note" label="Note to the laboratory (optional)" multiline />
           </Card>
         ) : (

@@ -15,6 +15,7 @@ import { formatPrice } from '@/lib/money';
 import { collectionPlan } from '@/lib/quotes/collection';
 import { quoteTotals } from '@/lib/quotes/totals';
 import { sampleCodeSchema } from '@/lib/samples/sample';
+import { dotted } from '@/lib/text';
 
 function Tubes() {
   const { menu } = useMenu();
@@ -47,9 +48,12 @@ function Tubes() {
           >
             <TubeIcon cap={cap} />
             <View className="flex-1">
-              <Text variant="strong">{tube ?? sampleType}</Text>
+              <Text variant="strong">{cap ? `${cap} top` : (tube ?? sampleType)}</Text>
               <Text variant="caption">
-                {needs.instructions ?? (tube ? sampleType : needs.tests)}
+                {dotted(
+                  needs.instructions ?? (cap || tube ? sampleType : needs.tests),
+                  cap && tube?.replace(new RegExp(`^${cap} top[, ]*`, 'i'), '')
+                )}
               </Text>
               {needs.preparations.map(line => (
                 <Text key={line} variant="label" color="warning">

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
@@ -72,7 +73,7 @@ export function PatientCard({ chosen, onChoose, hasWards }: Props) {
   const known = useReturningPatients(mobile ?? '').slice(0, MOST_OFFERED);
   const [correcting, setCorrecting] = useState(false);
   // The pill stands for the fields only while it is on screen and says all that they would.
-  const offered = known.find(({ id }) => id === chosen?.id);
+  const offered = known.find(({ details }) => isEqual(details, chosen?.details));
   const folded = Boolean(offered?.details.patientAge && offered.details.patientSex) && !correcting;
 
   function choose(patient: ReturningPatient | null) {
@@ -104,9 +105,9 @@ export function PatientCard({ chosen, onChoose, hasWards }: Props) {
             aria-label="Patient"
             className="flex-1 flex-row flex-wrap gap-x-1.5"
           >
-            {known.map(patient => (
+            {known.map((patient, place) => (
               <Pill
-                key={patient.id}
+                key={`${place} ${labelOf(patient)}`}
                 role="radio"
                 label={labelOf(patient)}
                 chosen={patient === offered}
@@ -130,9 +131,9 @@ export function PatientCard({ chosen, onChoose, hasWards }: Props) {
           )}
         </View>
       )}
-      {!folded && <PatientFields />}
+      {!folded && <PatientFields dense />}
       <DoctorAndTime />
-      {hasWards && <WardFields />}
+      {hasWards && <WardFields dense />}
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
+import { useLargeText } from '@/hooks/useLargeText';
 import { formatMobile, mobilesIn, SEX_LABELS, SEXES } from '@/lib/samples/patient';
 
 import { TestsField } from './TestsField';
@@ -44,8 +45,18 @@ export function WhichMobile() {
   );
 }
 
-export function PatientFields() {
+/** With `dense`, two fields share a line where both fit. */
+function usePairs(dense?: boolean) {
+  const paired = !useLargeText() && dense;
+  return {
+    line: paired ? 'flex-row flex-wrap gap-x-2 gap-y-3' : 'gap-3',
+    field: paired ? 'w-20 grow' : '',
+  };
+}
+
+export function PatientFields({ dense }: { dense?: boolean }) {
   const nameAtFirst: string = useFormState().defaultValues?.patientName ?? '';
+  const { line, field } = usePairs(dense);
   return (
     <>
       <TextField
@@ -56,38 +67,46 @@ export function PatientFields() {
         autoCapitalize="words"
         {...NO_AUTOFILL}
       />
-      <TextField
-        name="patientAge"
-        label="Age"
-        placeholder="34, or 9 months"
-        keyboardType="numbers-and-punctuation"
-        returnKeyType="done"
-        {...NO_AUTOFILL}
-      />
-      <FormChoice name="patientSex" label="Sex" options={SEX_OPTIONS} optional />
+      <View className={line}>
+        <TextField
+          name="patientAge"
+          label="Age"
+          placeholder={dense ? '34, 9 mo' : '34, or 9 months'}
+          keyboardType="numbers-and-punctuation"
+          returnKeyType="done"
+          className={field}
+          {...NO_AUTOFILL}
+        />
+        <FormChoice name="patientSex" label="Sex" options={SEX_OPTIONS} optional />
+      </View>
     </>
   );
 }
 
-export function WardFields() {
+export function WardFields({ dense }: { dense?: boolean }) {
+  const { line, field } = usePairs(dense);
+  const optional = dense ? '' : ' (optional)';
   return (
-    <>
+    <View className={line}>
       <TextField
         name="hospitalNumber"
         next="ward"
-        label="Hospital number (optional)"
-        placeholder="UHID or MRN"
+        label={`Hospital number${optional}`}
+        placeholder={dense ? 'Optional' : 'UHID or MRN'}
         autoCapitalize="characters"
+        className={field}
         {...NO_AUTOFILL}
       />
       <TextField
         name="ward"
-        label="Ward (optional)"
+        label={`Ward${optional}`}
+        placeholder={dense ? 'Optional' : undefined}
         autoCapitalize="words"
         returnKeyType="done"
+        className={field}
         {...NO_AUTOFILL}
       />
-    </>
+    </View>
   );
 }
 

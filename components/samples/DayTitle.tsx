@@ -34,7 +34,9 @@ function WholeDay({ heading: { day, count }, view, filter, expected = [] }: Prop
 export function DayTitle(props: Props) {
   const { heading, first, aside } = props;
   return (
-    <View className={`min-h-11 flex-row flex-wrap items-center gap-x-2.5 ${first ? '' : 'mt-1'}`}>
+    <View
+      className={`min-h-11 flex-row flex-wrap content-center items-center gap-x-2.5 ${first ? '' : 'mt-1'}`}
+    >
       <Text capped variant="heading" role="heading">
         {formatDay(heading.day, useNow())}
       </Text>

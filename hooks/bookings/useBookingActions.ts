@@ -22,7 +22,9 @@ export function useBookingActions({ booking, unsent }: ShownBooking, onGone: () 
     if (!(await confirm({ title, message, verb: 'Withdraw', danger: true }))) return;
     await withdrawBooking(session, booking, requestId);
     const own = booking.createdBy === session.user.id;
-    const body = session.connection.offline.get() ? 'The laboratory is told when you are online.' : undefined;
+    const body = session.connection.offline.get()
+      ? 'The laboratory is told when you are online.'
+      : undefined;
     toast({ title: `${booking.code} ${own ? 'is being withdrawn' : 'withdrawn'}`, body });
     onGone();
   });

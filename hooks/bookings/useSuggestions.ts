@@ -16,7 +16,7 @@ import { samplesOf } from '@/services/samples/store';
 
 import { useOpenBookings } from './useBookings';
 
-const TESTS_OFFERED = 5;
+const TESTS_OFFERED = 4;
 const RECENT = SAMPLE_VIEWS.all();
 
 /** The account's earlier patients on a mobile, from one page of its samples and its open bookings. */

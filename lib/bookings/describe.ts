@@ -35,7 +35,11 @@ export function describeBooking({ booking, unsent, clash }: ShownBooking, now: n
   }
   if (unsent && neverArrived(unsent.payload, booking)) {
     return unsent.failure
-      ? standing('The laboratory does not have it', 'bad', 'Change it, or discard it.')
+      ? standing(
+          'Only on this phone',
+          'bad',
+          'The laboratory does not have it. Change it, or discard it.'
+        )
       : standing('Waiting to be sent', 'neutral', 'It is saved on this phone, and goes by itself.');
   }
   if (clash) return standing('Label used twice', 'bad', `${clash} Change or withdraw one.`);

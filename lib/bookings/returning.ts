@@ -43,9 +43,7 @@ export const returningPatients = (visits: (Sample | Booking)[], now: number) =>
   uniqWith(
     [...visits].sort((a, b) => b.collectedAt - a.collectedAt),
     (a, b) => compact(a.patientName) === compact(b.patientName) && samePatient(a, b) !== null
-  ).map(({ code, patientName, patientAge, patientSex, hospitalNumber, collectedAt, tests }) => ({
-    /** The label of that visit, which stays the same when its booking becomes a sample. */
-    id: code,
+  ).map(({ patientName, patientAge, patientSex, hospitalNumber, collectedAt, tests }) => ({
     details: {
       patientName,
       patientAge: agedSince(patientAge, collectedAt, now),

@@ -12,7 +12,10 @@ const stored = async code =>
   (await db.collection('bookings').where('code', '==', code).get()).docs.map(it => it.data());
 const chip = (page, name) => page.getByRole('checkbox', { name, exact: true });
 
-test('a returning patient takes six taps and a scan, and the next is booked offline', async ({ lab, phone }) => {
+test('a returning patient takes six taps and a scan, and the next is booked offline', async ({
+  lab,
+  phone,
+}) => {
   const visit = { clientAccountId: lab.lakeview.id, collectedAt: Date.now() - 400 * DAY };
   await addSamples([
     { ...visit, code: 'LV-1' },
@@ -32,7 +35,7 @@ test('a returning patient takes six taps and a scan, and the next is booked offl
   await chip(page, 'HbA1c').click();
   await expect(text(page, 'MRP ₹800')).toBeVisible();
   await expect(text(page, /^Lavender/)).toBeVisible();
-  await expect(field(page, 'Ward (optional)')).toBeHidden();
+  await expect(field(page, 'Ward')).toBeHidden();
   await button(page, 'Scan a label').click();
   await field(page, 'Code in view').fill('LV-3');
   await field(page, 'Code in view').press('Enter');
@@ -41,7 +44,9 @@ test('a returning patient takes six taps and a scan, and the next is booked offl
   expect(await page.evaluate(() => window.taps)).toBe(6);
   await expect
     .poll(() => stored('LV-3'))
-    .toMatchObject([{ patientName: 'Mira Rao', patientAge: '35', tests: [{ code: 'LIP' }, { code: 'A1C' }] }]);
+    .toMatchObject([
+      { patientName: 'Mira Rao', patientAge: '35', tests: [{ code: 'LIP' }, { code: 'A1C' }] },
+    ]);
 
   await expect(field(page, 'Tube label')).toHaveValue('');
   await field(page, 'Doctor').fill('Dr Bhat');
@@ -70,7 +75,10 @@ test('a returning patient takes six taps and a scan, and the next is booked offl
   await expect.poll(() => stored('LV-4')).toMatchObject([{ urgent: true, revision: 2 }]);
 });
 
-test('a quote and a spreadsheet are booked, and a colleague’s late booking is withdrawn', async ({ lab, phone }) => {
+test('a quote and a spreadsheet are booked, and a colleague’s late booking is withdrawn', async ({
+  lab,
+  phone,
+}) => {
   const late = { code: 'LV-1', patientName: 'Om Das', collectedAt: Date.now() - 3 * DAY };
   await addBookings([{ clientAccountId: lab.lakeview.id, createdBy: lab.colleague.id, ...late }]);
   await addQuotes(lab.client, [{ recipientName: 'Tara Shah' }]);
@@ -90,13 +98,16 @@ test('a quote and a spreadsheet are booked, and a colleague’s late booking is 
   await field(page, 'Tube label').fill('LV-2');
   await button(page, 'Book').click();
   await expect(button(page, 'Duplicate')).toBeVisible();
-  await expect.poll(() => stored('LV-2')).toMatchObject([{ patientName: 'Tara Shah', tests: [{}, {}, {}] }]);
+  await expect
+    .poll(() => stored('LV-2'))
+    .toMatchObject([{ patientName: 'Tara Shah', tests: [{}, {}, {}] }]);
 
   await button(page, 'Back').click();
   await tab(page, 'Samples').click();
   await button(page, 'Book a patient').click();
   await button(page, 'Book from a spreadsheet').click();
-  const bytes = 'Barcode;Patient;Tests\nLV-2;Uma Pai;CBC\nLV-3;Bala Naidu;CBC, LIP\nLV-1;Om Das;TFT';
+  const bytes =
+    'Barcode;Patient;Tests\nLV-2;Uma Pai;CBC\nLV-3;Bala Naidu;CBC, LIP\nLV-1;Om Das;TFT';
   await pick(button(page, 'Choose file'), { name: 'Camp.csv', mime: MIME.csv, bytes });
   await button(page, 'Preview').click();
   await expect(button(page, /^1 problem/)).toBeVisible();
@@ -104,5 +115,7 @@ test('a quote and a spreadsheet are booked, and a colleague’s late booking is 
   await button(page, 'Done').click();
   await expect(card(page, 'LV-\\d')).toHaveCount(3);
   await expect(tab(page, 'In progress 3')).toBeVisible();
-  await expect.poll(() => stored('LV-3')).toMatchObject([{ tests: [{ code: 'CBC' }, { code: 'LIP' }] }]);
+  await expect
+    .poll(() => stored('LV-3'))
+    .toMatchObject([{ tests: [{ code: 'CBC' }, { code: 'LIP' }] }]);
 });

@@ -11,7 +11,13 @@ test('booking a patient, and a booking that is refused', async ({ lab, phone }) 
   const clientAccountId = lab.lakeview.id;
   await addSamples([
     { clientAccountId, code: 'LV-240184', steps: ['receive'] },
-    { clientAccountId, code: 'LV-240183', patientName: 'Dev Rao', patientAge: '6', patientSex: 'M' },
+    {
+      clientAccountId,
+      code: 'LV-240183',
+      patientName: 'Dev Rao',
+      patientAge: '6',
+      patientSex: 'M',
+    },
   ]);
   await seedBookings(lab);
   const page = await phone(lab.client);
@@ -22,7 +28,10 @@ test('booking a patient, and a booking that is refused', async ({ lab, phone }) 
   await shoot(page, 'book-empty');
 
   await page.context().setOffline(true);
-  await bookPatient(page, { name: 'Venkata Lakshmi Narasimha Subrahmanyam Chakravarthy', code: 'LV-7' });
+  await bookPatient(page, {
+    name: 'Venkata Lakshmi Narasimha Subrahmanyam Chakravarthy',
+    code: 'LV-7',
+  });
   await field(page, 'Mobile').fill('98765 43210');
   await page.getByRole('radio', { name: /^Mira/ }).click();
   for (const name of ['Lipid Profile', 'HbA1c']) await page.getByRole('checkbox', { name }).click();
@@ -48,13 +57,14 @@ test('booking a patient, and a booking that is refused', async ({ lab, phone }) 
 test('a hospital’s form, and its spreadsheet', async ({ lab, phone }) => {
   const page = await phone(lab.hospitalClient);
   await button(page, 'Book a patient').click();
-  await expect(field(page, 'Ward (optional)')).toBeVisible();
+  await expect(field(page, 'Ward')).toBeVisible();
   await button(page, 'Collected: Now').click();
   await button(page, 'Book and next').click();
   await expect(text(page, 'Choose at least one test.')).toBeVisible();
   await shoot(page, 'book-errors');
   await button(page, 'Book from a spreadsheet').click();
-  const bytes = 'Barcode,Patient,Age,Tests\nCH-1,Uma Pai,61,CBC\nCH-2,Bala Naidu,48,KFT\nCH-3,,4,TFT';
+  const bytes =
+    'Barcode,Patient,Age,Tests\nCH-1,Uma Pai,61,CBC\nCH-2,Bala Naidu,48,KFT\nCH-3,,4,TFT';
   await pick(button(page, 'Choose file'), { name: 'Ward round.csv', mime: MIME.csv, bytes });
   await button(page, 'Preview').click();
   await expect(text(page, '3 rows in the file')).toBeVisible();

@@ -35,7 +35,12 @@ const booking = fields =>
 const codes = rows => rows.map(row => row.code);
 
 describe('the form', () => {
-  const filled = { ...EMPTY_BOOKING, patientName: ' Mira  Rao', tests: [testOf('A')], code: '*lv-1*' };
+  const filled = {
+    ...EMPTY_BOOKING,
+    patientName: ' Mira  Rao',
+    tests: [testOf('A')],
+    code: '*lv-1*',
+  };
   const problems = draft => bookingFormSchema.safeParse(draft).error.issues.map(it => it.path[0]);
 
   test('reads what is typed as a registration does, and Now is the minute of booking', () => {
@@ -131,7 +136,9 @@ describe('a returning patient', () => {
       ],
       NOW
     );
-    expect(family.map(it => [it.details.patientName, it.details.patientAge, ...it.testCodes])).toEqual([
+    expect(
+      family.map(it => [it.details.patientName, it.details.patientAge, ...it.testCodes])
+    ).toEqual([
       ['Mira Rao', '71', 'D1'],
       ['Ria Rao', '6', 'D2'],
       ['Riya Rao', '6', 'D3'],
@@ -143,13 +150,17 @@ describe('a returning patient', () => {
 describe('labels', () => {
   const clashOf = labelsInUse(
     [newSample({ id: sampleIdOfBooking('b9'), code: 'LV-9', patientName: 'Om Das' })],
-    [booking(), booking({ id: 'b2', code: 'LV-2', state: 'withdrawn' })],
+    [booking(), booking({ id: 'b2', code: 'LV-2', state: 'withdrawn' })]
   );
 
   test('one is taken by a sample or a booking, but not by its own or a withdrawn one', () => {
     expect(clashOf('LV-1')).toBe('LV-1 is already booked for Mira Rao.');
     expect(clashOf('LV-9', 'b1')).toBe('LV-9 is already registered for Om Das.');
-    expect([clashOf('LV-1', 'b1'), clashOf('LV-9', 'b9'), clashOf('LV-2')]).toEqual([null, null, null]);
+    expect([clashOf('LV-1', 'b1'), clashOf('LV-9', 'b9'), clashOf('LV-2')]).toEqual([
+      null,
+      null,
+      null,
+    ]);
   });
 
   test('a spreadsheet’s row with a used one is left out, among the file’s own problems', () => {
@@ -181,7 +192,10 @@ describe('a change', () => {
   test('is known when it meets itself, even as a sample, and no longer shows as unsent', () => {
     const unsent = { payload: change, failure: null };
     expect(hasArrived(change, { ...wanted, state: 'accepted', revision: 2 })).toBe(true);
-    expect([unlessArrived(wanted, unsent), unlessArrived(booking(), unsent)]).toEqual([undefined, unsent]);
+    expect([unlessArrived(wanted, unsent), unlessArrived(booking(), unsent)]).toEqual([
+      undefined,
+      unsent,
+    ]);
   });
 
   test('shows at once over the server’s fields, until it is refused', () => {
@@ -193,7 +207,8 @@ describe('a change', () => {
 });
 
 test('a booking is late from a day after its draw, until it is withdrawn', () => {
-  const says = (later, fields) => describeBooking({ booking: booking(fields) }, MORNING + later).text;
+  const says = (later, fields) =>
+    describeBooking({ booking: booking(fields) }, MORNING + later).text;
   expect([says(DAY - 1), says(DAY), says(400 * DAY), says(DAY, { state: 'withdrawn' })]).toEqual([
     'For the next box',
     'Late: not accepted yet',
@@ -210,7 +225,13 @@ describe('among samples', () => {
   ];
   const booked = [
     booking({ id: 'x', code: 'B-0', patientName: 'Meera Das', referringDoctor: 'Dr. Bhat' }),
-    booking({ code: 'B-2', patientName: 'Miraj Ali', referringDoctor: 'Bhat', ward: '4', ...at(2) }),
+    booking({
+      code: 'B-2',
+      patientName: 'Miraj Ali',
+      referringDoctor: 'Bhat',
+      ward: '4',
+      ...at(2),
+    }),
     booking({ code: 'B-30', patientName: 'Mira Shah', patientMobile: '+919876543210', ...at(30) }),
   ];
 

@@ -47,7 +47,9 @@ test('the account makes bookings, only the creator changes one, and nobody delet
   const withCode = where('code', '==', 'LV-1');
   expect({
     get: await who(async ({ db }) => getDoc(await ownersBooking(db))),
-    askForCode: await who(({ db }) => getCountFromServer(query(collection(db, 'bookings'), withCode))),
+    askForCode: await who(({ db }) =>
+      getCountFromServer(query(collection(db, 'bookings'), withCode))
+    ),
     create: await who(caller => create(caller)),
     createAsOwner: await who(caller => create(caller, { createdBy: lab.client.id })),
     change: await who(caller => change(caller, { patientName: 'Dev' })),

@@ -71,7 +71,9 @@ const WRITES = {
     update(`quotes/${quote.id}`, { recipientName: 'Dev', revisedAt: now }, stamp),
   'new booking': stamp => create('bookings', plainBooking(lab.client), stamp),
   async 'changed booking'(stamp) {
-    const [{ id }] = await addBookings([{ clientAccountId: lab.lakeview.id, createdBy: lab.client.id }]);
+    const [{ id }] = await addBookings([
+      { clientAccountId: lab.lakeview.id, createdBy: lab.client.id },
+    ]);
     await update(`bookings/${id}`, { urgent: true, revision: 2 }, stamp);
   },
   profile: stamp => update(`users/${lab.client.id}`, { pushToken: 'token' }, stamp),

@@ -1,8 +1,10 @@
 import { addBookings, bookedTests } from '@/dev/lab/bookings';
 import { addSample } from '@/dev/lab/samples';
+import { boxOperations } from '@/functions/bookings/boxes/operations';
+import { actorOf } from '@/functions/core/actor';
 import { db, serverTime } from '@/functions/core/firestore';
 import { bookingSchema, sampleIdOfBooking } from '@/lib/bookings/booking';
-import { EMPTY_BOOKING } from '@/lib/bookings/form';
+import { bookingFormSchema, draftOfRedraw, EMPTY_BOOKING } from '@/lib/bookings/form';
 import { samplesOnMobile } from '@/lib/bookings/returning';
 import { readStored } from '@/lib/stored';
 import { DAY } from '@/lib/time';
@@ -19,6 +21,7 @@ import { bookingFor, bookingsSettled as settled } from '@/test/support/bookings'
 import { freshLab } from '@/test/support/lab';
 import { openLink } from '@/test/support/link';
 import { newSample } from '@/test/support/sample';
+import { request, storedSample } from '@/test/support/tracking';
 
 let lab, link, app;
 beforeAll(async () => {
@@ -32,12 +35,16 @@ afterEach(async () => {
 
 const book = (code, fields) => saveBooking(app.session, bookingFor(code, fields));
 const edit = (seen, fields) => saveBooking(app.session, { ...seen, ...fields }, seen);
-const withdraw = (booking, { session } = app) => withdrawBooking(session, booking, crypto.randomUUID());
+const withdraw = (booking, { session } = app) =>
+  withdrawBooking(session, booking, crypto.randomUUID());
 const by = ({ id, clientAccountId }, fields) => ({ createdBy: id, clientAccountId, ...fields });
 const ref = ({ id }) => db.doc(`bookings/${id}`);
 const stored = async booking => readStored(bookingSchema, await ref(booking).get());
 const accept = booking => ref(booking).update({ state: 'accepted', updatedAt: serverTime() });
-const rowsOf = ({ id }) => openBookingsOf(app.session).get().rows.filter(it => it.booking.id === id);
+const rowsOf = ({ id }) =>
+  openBookingsOf(app.session)
+    .get()
+    .rows.filter(it => it.booking.id === id);
 
 async function openOffline() {
   link = await openLink();
@@ -135,7 +142,10 @@ test('two labels can be swapped offline', async () => {
   await edit(parked, { code: 'C-2' });
   await restart();
   expect(await settled(app)).toEqual([]);
-  expect(await Promise.all([one, other].map(stored))).toMatchObject([{ code: 'C-2' }, { code: 'C-1' }]);
+  expect(await Promise.all([one, other].map(stored))).toMatchObject([
+    { code: 'C-2' },
+    { code: 'C-1' },
+  ]);
 });
 
 test('two phones that take one label at the same moment both see it marked', async () => {
@@ -204,7 +214,9 @@ test('a booking keeps its row from the tap until the server’s copy is heard', 
   openBookingsOf(app.session).subscribe(() => counts.add(rowsOf(booking).length));
   await settled(app);
   const heard = await stored(booking);
-  await eventually(() => expect(rowsOf(booking)[0].booking.createdAt).toBeCloseTo(heard.createdAt, -1));
+  await eventually(() =>
+    expect(rowsOf(booking)[0].booking.createdAt).toBeCloseTo(heard.createdAt, -1)
+  );
   expect([...counts]).toEqual([1]);
 });
 
@@ -229,6 +241,28 @@ test.each([
   }
 });
 
+test('a redraw that is accepted is linked to its rejection, and its sample takes its row', async () => {
+  const steps = ['receive', { do: 'reject', testCodes: ['LIP'] }];
+  const rejected = await addSample({ clientAccountId: lab.lakeview.id, steps });
+  app = await openApp(lab.client);
+  await listen();
+  const typed = { ...draftOfRedraw(rejected, [], Date.now()), code: 'G-1' };
+  const booking = await saveBooking(app.session, bookingFormSchema.parse(typed));
+  await settled(app);
+  await boxOperations.acceptBookings.run(
+    actorOf(lab.agent),
+    request({ bookings: [{ id: booking.id }] })
+  );
+
+  const id = sampleIdOfBooking(booking.id);
+  await eventually(() => expect(rowsOf(booking)).toEqual([]));
+  expect(samplesOf(app.session).rows.get(id)).toMatchObject({
+    testCodes: ['LIP'],
+    replaces: { id: rejected.id },
+  });
+  expect((await storedSample(rejected.id)).replacedBy).toEqual({ id, code: 'G-1' });
+});
+
 test('an accepted booking whose sample is not the account’s leaves the list', async () => {
   app = await openApp(lab.client);
   const [booking] = await addBookings([by(lab.client)]);
@@ -246,7 +280,11 @@ test('the list holds an old booking and none of the history, until a colleague w
   ]);
   await listen();
   expect(rowsOf(old)).toHaveLength(1);
-  expect(bookingsOf(app.session).rows.all().filter(it => it.state !== 'booked')).toEqual([]);
+  expect(
+    bookingsOf(app.session)
+      .rows.all()
+      .filter(it => it.state !== 'booked')
+  ).toEqual([]);
 
   const stranger = await openApp(lab.hospitalClient);
   for (const booking of [old, { id: 'none' }]) {

@@ -264,7 +264,9 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
       ]);
       const quotes = rowsIn(await allDocuments(), 'quotes').map(it => it.recipientName);
       expect(quotes.sort()).toEqual(['Edited offline', 'Mira Rao', 'Written offline']);
-      expect(await added('bookings')).toMatchObject(format === 1 ? [] : [{ patientName: 'Booked offline', revision: 1 }]);
+      expect(await added('bookings')).toMatchObject(
+        format === 1 ? [] : [{ patientName: 'Booked offline', revision: 1 }]
+      );
       expect(handoverRecords(app.session).unconfirmed.get()).toMatchObject(
         format === 1 ? [] : [{ kind: 'send', sampleId: frozen.samples.downloaded }]
       );
