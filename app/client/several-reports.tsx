@@ -36,7 +36,10 @@ export default function SeveralReports() {
   const [typed, setTyped] = useState('');
   const [sharing, setSharing] = useState<Sample[] | null>(null);
   const list = useSamples(toSend ? 'toSend' : 'ready', typed, filter);
-  const selection = useSampleSelection(sample => currentParts(sample).length > 0);
+  // A hold may be about who the patient is, and only the viewer shows its reason.
+  const selection = useSampleSelection(
+    sample => sample.status !== 'on_hold' && currentParts(sample).length > 0
+  );
   const { chosen } = selection;
   const tooMany = chosen.length > MAX_REPORTS_AT_ONCE;
   const files = chosen.flatMap(currentParts).length;

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { ReasonSheet } from '@/components/modals/ReasonSheet';
 import { RequestNote } from '@/components/samples/requests/RequestNote';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { useAnswerRequest } from '@/hooks/desk/useOrderChanges';
@@ -9,6 +8,8 @@ import { describeRequest, type ClientRequest } from '@/lib/samples/client-reques
 import { DECLINE_REASONS } from '@/lib/samples/reasons';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
+
+import { DeclineSheet } from './DeclineSheet';
 
 /** A client's request, with Accept and Decline while it is open. */
 export function RequestAnswer({ sample, request }: { sample: Sample; request: ClientRequest }) {
@@ -38,11 +39,8 @@ export function RequestAnswer({ sample, request }: { sample: Sample; request: Cl
         </ButtonRow>
       )}
       {declining && (
-        <ReasonSheet
-          takesNote
-          title="Decline the request"
+        <DeclineSheet
           subtitle={dotted(sample.code, what)}
-          verb="Decline"
           reasons={DECLINE_REASONS[request.kind]}
           onGiven={decline}
           onClose={() => setDeclining(false)}

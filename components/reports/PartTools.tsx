@@ -76,7 +76,7 @@ function WithdrawSheet({ sample, part, onClose }: Props & { onClose(): void }) {
       subtitle="The client loses it at once, and reads your reason and that a corrected report is coming."
       verb="Withdraw"
       reasons={WITHDRAWAL_REASONS}
-      onGiven={({ reason }, requestId) => withdraw(part.version, reason, requestId)}
+      onGiven={({ reason }, requestId) => withdraw(part, reason, requestId)}
       onClose={onClose}
     >
       {testCodes.length > 0 && (

@@ -12,9 +12,8 @@ import { Text } from '@/components/ui/Text';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { tubeOfTest } from '@/lib/menu/tube';
 import { planOf, type Choice } from '@/lib/reports/choice';
-import { testsLeft } from '@/lib/reports/coverage';
 import { partName } from '@/lib/reports/part-names';
-import { codesOf, type OrderedTest } from '@/lib/samples/ordered-test';
+import { codesOf, testsLeft, type OrderedTest } from '@/lib/samples/ordered-test';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
 

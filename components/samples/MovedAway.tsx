@@ -13,6 +13,7 @@ import { useMarkRecall } from '@/hooks/samples/useMovedSamples';
 import { useNow } from '@/hooks/useNow';
 import { useOffline } from '@/hooks/useOffline';
 import { useOpenLink } from '@/hooks/useOpenLink';
+import { dialLink } from '@/lib/phone';
 import { doneBy } from '@/lib/samples/describe';
 import { mobilesSentTo } from '@/lib/samples/handovers';
 import type { MovedSample } from '@/lib/samples/moved-sample';
@@ -60,7 +61,7 @@ function Recall({ moved }: { moved: MovedSample }) {
               icon="call-outline"
               title={formatMobile(mobile)}
               detail="The number on record when it was sent"
-              onPress={() => open(`tel:${mobile}`)}
+              onPress={() => open(dialLink(mobile))}
             />
           ))}
         </Rows>
@@ -107,7 +108,7 @@ export function MovedAway({ moved }: { moved: MovedSample }) {
         <EmptyState
           icon="swap-horizontal"
           title="Moved to another account"
-          message="The laboratory found that this sample is not yours. If it is, tell them in chat."
+          message="The laboratory found that this sample is not yours, so do not act on its results. If it is yours, tell them in chat."
         />
       )}
     </Screen>

@@ -4,6 +4,7 @@ import {
   deliveries,
   reachesPatient,
   sentToOtherMobiles,
+  voidParts,
   weightiest,
 } from '@/lib/samples/handovers';
 import { namesOf } from '@/lib/samples/ordered-test';
@@ -14,7 +15,6 @@ import { inBrief } from '@/lib/samples/words/line';
 import {
   isWholeReport,
   recalledTests,
-  voidParts,
   whatLeft,
   type Delivered,
 } from '@/lib/samples/words/report-lines';

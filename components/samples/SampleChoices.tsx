@@ -1,5 +1,5 @@
 import { differenceBy } from 'es-toolkit/array/differenceBy';
-import { memo, type ComponentProps } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { GroupedList } from '@/components/lists/GroupedList';
@@ -57,6 +57,7 @@ interface Props {
   list: LiveList<Sample>;
   selection: Selection<Sample>;
   empty: EmptyProps;
+  header?: ReactElement;
 }
 
 /** What is ticked but not in the list on screen, as after another search. */
@@ -90,7 +91,7 @@ function AlsoChosen({ samples, onToggle }: { samples: Sample[]; onToggle(id: str
   );
 }
 
-export function SampleChoices({ list, selection, empty }: Props) {
+export function SampleChoices({ list, selection, empty, header }: Props) {
   const { chosen, lapsed, qualifies, toggle } = selection;
   const unlisted = differenceBy(chosen, list.rows, sample => sample.id).reverse();
   return (
@@ -99,6 +100,7 @@ export function SampleChoices({ list, selection, empty }: Props) {
         list={list}
         empty={empty}
         skeleton={<SamplesSkeleton />}
+        ListHeaderComponent={header}
         renderRow={item => (
           <SampleChoice
             sample={item}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useLabSettings } from '@/hooks/laboratory/useLabSettings';
+import { useKnownLabSettings } from '@/hooks/laboratory/useLabSettings';
 import { useMarkNewsRead } from '@/hooks/notifications/useNotificationList';
 import { usePreparedReport } from '@/hooks/reports/useReports';
 import { useAnnounce } from '@/hooks/useAnnounce';
@@ -66,7 +66,7 @@ interface Props {
 }
 
 export function SampleDetail({ sample, footer, underTests, onRedraw, children }: Props) {
-  const words = describeSample(sample, useNow(), useLabSettings());
+  const words = describeSample(sample, useNow(), useKnownLabSettings());
   useAnnounce(`${sample.code}: ${words.label}. ${words.answer.above}`);
   const { title, subtitle } = sampleHeading(sample);
   return (

@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { useLinkedSamples } from '@/hooks/samples/useLinkedSamples';
 import { useOpenLink } from '@/hooks/useOpenLink';
+import { dialLink } from '@/lib/phone';
 import { formatMobile } from '@/lib/samples/patient';
 import type { Sample } from '@/lib/samples/sample';
 
@@ -23,7 +24,7 @@ export function SampleFacts({ sample }: { sample: Sample }) {
           icon="call-outline"
           title={patientMobile ? formatMobile(patientMobile) : 'Not recorded'}
           detail="Patient’s mobile"
-          onPress={patientMobile ? () => open(`tel:${patientMobile}`) : undefined}
+          onPress={patientMobile ? () => open(dialLink(patientMobile)) : undefined}
         />
         {facts.map(
           ({ title, ...row }) =>

@@ -1,10 +1,7 @@
-import { db } from '@/functions/core/firestore';
 import type { Work } from '@/functions/core/operation';
 import { readBytes, readyFile } from '@/functions/media/files';
 import { readReport } from '@/functions/pdf/read-report';
-import { sampleNotFound } from '@/functions/samples/change-samples';
-import { editSample } from '@/functions/samples/edit';
-import { readSamples } from '@/functions/samples/records';
+import { editSample, readTube } from '@/functions/samples/edit';
 import { AppError } from '@/lib/errors';
 import type { reportCalls } from '@/lib/reports/contract';
 import type { Question } from '@/lib/reports/patient-check/doubt';
@@ -23,15 +20,14 @@ export async function evidenceInPublished(path: string) {
 export const editReported: Work<typeof reportCalls.editReported> = async (input, actor) => {
   const { sampleId, answer, earlierAnswers = [] } = input;
   const answers = answer ? [answer, ...earlierAnswers] : [];
-  const before = (await readSamples(db, [sampleId])).get(sampleId);
-  if (!before || !actor.reaches(before.clientAccountId)) throw sampleNotFound();
-  const [first] = before.parts;
-  if (!first) throw new AppError('invalid', `${before.code} has no report.`);
-  const paths = currentParts(before).map(part => part.plainPath);
+  const tube = await readTube(sampleId, actor);
+  const [first] = tube.flatMap(sample => sample.parts);
+  if (!first) throw new AppError('invalid', `${tube[0]?.code} has no report.`);
+  const paths = tube.flatMap(currentParts).map(part => part.plainPath);
   const evidences = await Promise.all(paths.map(evidenceInPublished));
 
   const doubts = new Map<string, Question>();
-  const { sample, undecided } = await editSample(input, actor, (edited, { plainPath }) => {
+  const undecided = await editSample(input, actor, tube, (edited, { plainPath }) => {
     const evidence = evidences[paths.indexOf(plainPath)];
     if (!evidence) throw new AppError('conflict');
     const doubt = questionAbout(plainPath, evidence, edited);
@@ -42,6 +38,8 @@ export const editReported: Work<typeof reportCalls.editReported> = async (input,
   const path = (undecided ?? first).plainPath;
   const withdrawn =
     answers.some(it => it.choice === 'withdraw') &&
-    sample.parts.some(part => part.withdrawnReason === NO_LONGER_MATCHES);
+    (await readTube(sampleId, actor))
+      .flatMap(sample => sample.parts)
+      .some(part => part.withdrawnReason === NO_LONGER_MATCHES);
   return { path, doubt: (undecided && doubts.get(path)) ?? null, withdrawn };
 };

@@ -110,8 +110,12 @@ export async function changeSamples(ids: string[], plan: Plan) {
   return results;
 }
 
-export async function changeSample(id: string, plan: Plan): Promise<Result> {
-  const result = (await changeSamples([id], plan)).get(id) ?? sampleNotFound();
+/** Any samples `alongside` are decided after it, in the same transaction. */
+export async function changeSample(
+  id: string,
+  { alongside = [], ...plan }: Plan & { alongside?: string[] }
+): Promise<Result> {
+  const result = (await changeSamples([id, ...alongside], plan)).get(id) ?? sampleNotFound();
   if (result instanceof AppError) throw result;
   return result;
 }

@@ -3,9 +3,10 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { db, serverTime, toStored } from '@/functions/core/firestore';
 import { users } from '@/functions/core/records';
 import { AppError } from '@/lib/errors';
+import { withLinksCorrected } from '@/lib/samples/edit-same-tube';
 import { versionOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
-import { LINKING_KINDS, withCodeCorrected } from '@/lib/samples/sample-event';
+import { LINKING_KINDS } from '@/lib/samples/sample-event';
 
 import { codeRef, readSameTube, readSamples, sampleRef } from './records';
 import { readRedraws } from './redraws';
@@ -30,7 +31,8 @@ const planRegistry: Planner = async (tx, before, after) => {
 };
 
 /** The code is also on the sample that this one replaces, its redraws and those on its tube. */
-const planLinkedSamples: Planner = async (tx, before, { id, code }) => {
+const planLinkedSamples: Planner = async (tx, before, after) => {
+  const { id, code } = after;
   const linked = [
     ...(await readSamples(tx, before.replaces ? [before.replaces.id] : [])).values(),
     ...(await readRedraws(tx, id)),
@@ -40,12 +42,8 @@ const planLinkedSamples: Planner = async (tx, before, { id, code }) => {
   const naming = events.flat().filter(it => it.get('note') === before.code);
   return () => {
     for (const other of linked) {
-      const timeline = withCodeCorrected(other.timeline, before.code, code);
       tx.update(sampleRef(other.id), {
-        ...toStored({ id: other.id, timeline }),
-        ...(other.replaces?.id === id && { replaces: { id, code } }),
-        ...(other.replacedBy?.id === id && { replacedBy: { id, code } }),
-        ...(other.followsId === id && { tubeLabel: code }),
+        ...toStored({ id: other.id, ...withLinksCorrected(other, before, after) }),
         updatedAt: serverTime(),
       });
     }

@@ -1,74 +1,116 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
+import { db } from '@/functions/core/firestore';
 import type { CheckedActor, Work } from '@/functions/core/operation';
 import { AppError } from '@/lib/errors';
 import { withdrawReport } from '@/lib/reports/changes';
 import { identityOf } from '@/lib/reports/patient-check/identity';
+import type { Change } from '@/lib/samples/change';
 import type { sampleCalls } from '@/lib/samples/contract';
 import { editDetails, newsOfEdit } from '@/lib/samples/edit-details';
+import { editSameTube } from '@/lib/samples/edit-same-tube';
+import { isFinished } from '@/lib/samples/moves';
 import { NO_LONGER_MATCHES } from '@/lib/samples/reasons';
 import { currentParts, type ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
-import { changeSample } from './change-samples';
+import { changeSample, sampleNotFound } from './change-samples';
 import { planCopies } from './edit-copies';
 import { readMenu } from './order';
+import { readSameTube, readSamples } from './records';
 
 /** What becomes of a published part whose patient or code is corrected. */
 type ReportFate = 'fits' | 'keep' | 'withdraw' | 'undecided';
+type Judge = (edited: Sample, part: ReportPart) => ReportFate;
 
-/** Corrects a sample and settles every part in one transaction. If one is undecided, nothing changes. */
+/** The sample, and then the others on its tube, which a correction reaches too. */
+export async function readTube(sampleId: string, actor: CheckedActor): Promise<Sample[]> {
+  const sample = (await readSamples(db, [sampleId])).get(sampleId);
+  if (!sample || !actor.reaches(sample.clientAccountId)) throw sampleNotFound();
+  return [sample, ...(await readSameTube(db, sample))];
+}
+
+/** One sample's share of a correction. */
+async function planEdit(tx: Transaction, sample: Sample, change: Change, judge: Judge) {
+  const edited = { ...sample, ...change.set };
+  const updateCopies = await planCopies(tx, sample, edited);
+  const atStake = identityOf(edited) === identityOf(sample) ? [] : currentParts(sample);
+  const fates = atStake.map(part => judge(edited, part));
+  const partsTo = (fate: ReportFate) => atStake.filter((_, n) => fates[n] === fate);
+  const leaving = partsTo('withdraw');
+  // Its news must not ask for another send of a part that is about to be withdrawn.
+  const parts = sample.parts.map(part =>
+    leaving.includes(part) ? { ...part, withdrawnReason: NO_LONGER_MATCHES } : part
+  );
+  const news = newsOfEdit({ ...sample, parts }, { ...edited, parts });
+  const event = { ...change.event, ...(fates.includes('keep') && { confirmedByAgent: true }) };
+  return {
+    id: sample.id,
+    change: { ...change, event, news },
+    leaving: leaving.map(part => part.version),
+    undecided: partsTo('undecided'),
+    updateCopies,
+  };
+}
+
+/**
+ * Corrects a sample and the others on its tube, and settles all their parts, in one transaction.
+ * Gives the first part that is undecided, if one is, and then nothing has changed.
+ */
 export async function editSample(
   input: z.output<typeof sampleCalls.edit.input>,
   actor: CheckedActor,
-  fateOfPart: (edited: Sample, part: ReportPart) => ReportFate
-) {
+  tube: Sample[],
+  judge: Judge
+): Promise<ReportPart | undefined> {
   const { requestId, sampleId, details, code, collectedAt, seenVersion } = input;
   const orderTests = await readMenu(details.testCodes);
-  const plan = { fates: new Map<number, ReportFate>(), updateCopies: () => {} };
-  const partsTo = (fate: ReportFate, of: Sample) =>
-    currentParts(of).filter(part => plan.fates.get(part.version) === fate);
-  const { sample, changed } = await changeSample(sampleId, {
+  const alongside = tube.map(it => it.id);
+  let plans: Awaited<ReturnType<typeof planEdit>>[] = [];
+  const planOf = ({ id }: Sample) => plans.find(plan => plan.id === id);
+  const undecided = () => plans.flatMap(plan => plan.undecided)[0];
+
+  async function planTube(tx: Transaction, sample: Sample) {
+    if (input.onlyIfOpen && isFinished(sample)) throw new AppError('conflict');
+    if (sample.detailsVersion !== seenVersion) throw new AppError('conflict');
+    const tests = orderTests(details.testCodes, sample.tests);
+    const change = editDetails(sample, { ...details, code, collectedAt }, tests);
+    if (!change) return [];
+    const planned = [await planEdit(tx, sample, change, judge)];
+    for (const other of await readSameTube(tx, sample)) {
+      if (!alongside.includes(other.id)) throw new AppError('conflict');
+      const carried = editSameTube(other, sample, { ...sample, ...change.set });
+      if (carried) planned.push(await planEdit(tx, other, carried, judge));
+    }
+    return planned;
+  }
+
+  const { changed } = await changeSample(sampleId, {
     requestId,
     actor,
-    async decide(current, _now, tx) {
-      const finished = current.status === 'report_ready' || current.status === 'rejected';
-      if (input.onlyIfOpen && finished) throw new AppError('conflict');
-      if (current.detailsVersion !== seenVersion) throw new AppError('conflict');
-      const tests = orderTests(details.testCodes, current.tests);
-      const change = editDetails(current, { ...details, code, collectedAt }, tests);
-      const edited = { ...current, ...change?.set };
-      const atStake = identityOf(edited) === identityOf(current) ? [] : currentParts(current);
-      plan.updateCopies = await planCopies(tx, current, edited);
-      plan.fates = new Map(atStake.map(part => [part.version, fateOfPart(edited, part)]));
-      if (!change || partsTo('undecided', current).length > 0) return null;
-      // Its news must not ask for another send of a part that is about to be withdrawn.
-      const leaving = partsTo('withdraw', current);
-      const parts = current.parts.map(part =>
-        leaving.includes(part) ? { ...part, withdrawnReason: NO_LONGER_MATCHES } : part
-      );
-      const vouched = partsTo('keep', current).length > 0 && { confirmedByAgent: true };
-      return {
-        ...change,
-        event: { ...change.event, ...vouched },
-        ...(leaving.length > 0 && {
-          news: newsOfEdit({ ...current, parts }, { ...edited, parts }),
-        }),
-      };
+    alongside,
+    async decide(sample, _now, tx) {
+      if (sample.id === sampleId) {
+        // A refusal must not leave the others with an earlier try's plans.
+        plans = [];
+        plans = await planTube(tx, sample);
+      }
+      return undecided() ? null : (planOf(sample)?.change ?? null);
     },
     andThen(edited) {
-      const [part] = partsTo('withdraw', edited);
+      const part = currentParts(edited).find(it => planOf(edited)?.leaving.includes(it.version));
       return part ? withdrawReport(edited, part.version, NO_LONGER_MATCHES) : null;
     },
-    alsoWrite(_tx, before, after) {
-      if (before.detailsVersion !== after.detailsVersion) plan.updateCopies();
+    alsoWrite(_tx, before, _after, event) {
+      if (event.kind === 'edit') planOf(before)?.updateCopies();
     },
   });
-  return { sample, undecided: changed ? undefined : partsTo('undecided', sample)[0] };
+  return changed ? undefined : undecided();
 }
 
 /** This function cannot read a PDF, so it leaves a correction that needs one read to `editReported`. */
 export const edit: Work<typeof sampleCalls.edit> = async (input, actor) => {
-  const { undecided } = await editSample(input, actor, () => 'undecided');
-  return { needsReportCheck: Boolean(undecided) };
+  const tube = await readTube(input.sampleId, actor);
+  return { needsReportCheck: Boolean(await editSample(input, actor, tube, () => 'undecided')) };
 };

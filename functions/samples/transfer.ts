@@ -45,7 +45,11 @@ async function planTransfer(tx: Transaction, sample: Sample, clientAccountId: st
     }
     const moved = leftBehind(sample, now);
     writeMovedSample(tx, moved);
-    notify(tx, { sample, event: change.event, news: newsOfLeaving(moved) }, users);
+    notify(
+      tx,
+      { sample, event: change.event, news: newsOfLeaving(moved, sample.criticals) },
+      users
+    );
   }
 
   function arrive() {

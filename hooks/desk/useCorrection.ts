@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { isSameMinute } from 'date-fns/isSameMinute';
-import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -14,7 +13,7 @@ import { correctionFormSchema, correctionOf, keepTyped } from '@/lib/desk/correc
 import { isWhole, partName } from '@/lib/reports/part-names';
 import { editsBetween } from '@/lib/samples/edit-details';
 import type { Sample } from '@/lib/samples/sample';
-import { correctSameTube } from '@/services/desk/correct-same-tube';
+import { dotted } from '@/lib/text';
 import { correctDetails, ReportInDoubt, type Correction } from '@/services/desk/sample-changes';
 
 export function useCorrection(sample: Sample, onSaved: () => void) {
@@ -40,27 +39,17 @@ export function useCorrection(sample: Sample, onSaved: () => void) {
     shown.current = sample;
   }, [form, sample]);
 
-  const sameTube = useSameTube(sample);
-  async function carryOver(correction: Correction, before: Sample) {
-    for (const { id, code } of await correctSameTube(session, sameTube, correction, before)) {
-      toast({
-        tone: 'bad',
-        title: `Correct ${code} too`,
-        body: 'It is on the same tube, and still has the old details.',
-        onPress: () => router.push(`/staff/edit/${id}`),
-      });
-    }
-  }
+  const published = [sample, ...useSameTube(sample)].flatMap(owner =>
+    owner.parts.map(part => ({ owner, part }))
+  );
 
   async function send(correction: Correction) {
-    const before = shown.current;
     try {
       const { withdrawn } = await correctDetails(session, correction);
-      const what = sample.parts.length > 1 ? 'what did not fit' : 'the report';
+      const what = published.length > 1 ? 'what did not fit' : 'the report';
       toast({
         title: withdrawn ? `Details corrected, and ${what} withdrawn` : 'Details corrected',
       });
-      await carryOver(correction, before);
       leave(onSaved);
     } catch (error) {
       if (!(error instanceof ReportInDoubt)) throw error;
@@ -91,8 +80,13 @@ export function useCorrection(sample: Sample, onSaved: () => void) {
 
   const busy = save.busy || answer.busy;
   const stillAsked = busy || asked?.correction.seenVersion === sample.detailsVersion;
-  const part = sample.parts.find(it => it.plainPath === asked?.report.path);
-  const tests = part && !isWhole(sample, part) ? partName(sample, part) : null;
+  const doubted = published.find(it => it.part.plainPath === asked?.report.path);
+  const tests =
+    doubted &&
+    dotted(
+      doubted.owner !== sample && doubted.owner.code,
+      !isWhole(doubted.owner, doubted.part) && partName(doubted.owner, doubted.part)
+    );
   return {
     form,
     save,

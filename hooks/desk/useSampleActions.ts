@@ -4,9 +4,11 @@ import { useSameTube } from '@/hooks/samples/useLinkedSamples';
 import { useAction } from '@/hooks/useAction';
 import { keepsResults } from '@/lib/desk/rejection';
 import type { Account } from '@/lib/people/account';
+import { isWhole, partName } from '@/lib/reports/part-names';
 import { openProblems } from '@/lib/samples/follow-ups';
 import { testsToReject } from '@/lib/samples/moves';
 import { canCancelSample } from '@/lib/samples/order-changes';
+import type { ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { countOf } from '@/lib/text';
 import {
@@ -80,11 +82,16 @@ export function useTransfer(sample: Sample) {
   });
 }
 
-export function useWithdrawReport({ id: sampleId, code }: Sample) {
+export function useWithdrawReport(sample: Sample) {
+  const { id: sampleId, code } = sample;
   const session = useSession();
   const { toast } = useFeedback();
-  return async (version: number, reason: string, requestId: string) => {
-    await withdrawReport(session, { requestId, sampleId, version, reason });
-    toast({ title: `Report for ${code} withdrawn` });
+  return async (part: ReportPart, reason: string, requestId: string) => {
+    await withdrawReport(session, { requestId, sampleId, version: part.version, reason });
+    toast(
+      isWhole(sample, part)
+        ? { title: `Report for ${code} withdrawn` }
+        : { title: `Part report for ${code} withdrawn`, body: partName(sample, part) }
+    );
   };
 }

@@ -12,7 +12,7 @@ import {
   raisingSchema,
   readBackSchema,
 } from '@/lib/samples/critical-contract';
-import { isDropped } from '@/lib/samples/ordered-test';
+import { testsLeft } from '@/lib/samples/ordered-test';
 import type { Sample } from '@/lib/samples/sample';
 import { criticalsOf } from '@/services/samples/criticals';
 
@@ -24,7 +24,7 @@ const onScreen = (sample: Sample) => ({
 export function useRaiseForm(sample: Sample, onRaised: () => void) {
   const { raise } = criticalsOf(useSession());
   const { toast } = useFeedback();
-  const tests = sample.tests.filter(test => !isDropped(test));
+  const tests = testsLeft(sample);
   const form = useForm({
     resolver: zodResolver(raisingSchema),
     defaultValues: { testCode: tests.length === 1 ? tests[0]?.code : '', value: '', note: '' },

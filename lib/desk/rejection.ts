@@ -1,8 +1,10 @@
 import { compact } from 'es-toolkit/array/compact';
 
+import { stands } from '@/lib/samples/critical';
 import { legalMoves } from '@/lib/samples/moves';
-import { isOpen, namesOf, type OrderedTest } from '@/lib/samples/ordered-test';
+import { codesOf, isOpen, namesOf, type OrderedTest } from '@/lib/samples/ordered-test';
 import type { ProblemMove } from '@/lib/samples/reasons';
+import { partsShowing, testsOfPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
 export const allowsMove = ({ status, tests }: Sample, move: ProblemMove) =>
@@ -14,15 +16,19 @@ const isReady = (test: OrderedTest) => test.state === 'ready';
 export const keepsResults = ({ tests }: Sample) => tests.some(isReady);
 
 /** What an agent should know before rejecting the tests with these codes. */
-export function rejectionNotes({ tests }: Sample, codes: string[]): string[] {
+export function rejectionNotes(sample: Sample, codes: string[]): string[] {
+  const { tests } = sample;
+  const withdrawn = codesOf(partsShowing(sample, codes).flatMap(part => testsOfPart(sample, part)));
+  const critical = sample.criticals.filter(stands).map(it => it.testCode);
   const about = (words: string, fits: (test: OrderedTest) => boolean) =>
     tests.some(fits) && `${words}: ${namesOf(tests.filter(fits))}`;
   return compact([
     about('These go on', test => isOpen(test) && !codes.includes(test.code)),
-    about('These have results, and stay', isReady),
+    about('These have results, and stay', test => isReady(test) && !withdrawn.includes(test.code)),
+    about('The report on these is withdrawn too', test => withdrawn.includes(test.code)),
     about(
-      'The preliminary report is withdrawn too',
-      test => test.state === 'preliminary' && codes.includes(test.code)
+      'The critical result stands until you retract it',
+      test => codes.includes(test.code) && critical.includes(test.code)
     ),
   ]);
 }

@@ -7,7 +7,8 @@ import { HOUR } from '@/lib/time';
 
 export interface Outlook {
   now: number;
-  settings: LabSettings;
+  /** Nothing is promised while they are not known. */
+  settings: LabSettings | undefined;
   /** How a time is written after "by". */
   write(time: number, now: number): string;
 }
@@ -19,6 +20,7 @@ const slowest = (dues: Due[]) => maxBy(dues, due => due.dueAt ?? 0);
  * for which nobody knows. They must arrive by the next full hour, or in time for the slowest one's run.
  */
 export function readiness<Test extends Timing>(tests: Test[], { now, settings, write }: Outlook) {
+  if (!settings) return { when: null, untimed: tests };
   const dues = (from: number) => tests.map(test => dueFrom(test, from, settings));
   const soon = startOfHour(now + HOUR).getTime();
   const ifSoon = dues(soon);

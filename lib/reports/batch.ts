@@ -1,13 +1,13 @@
 import { intersection } from 'es-toolkit/array/intersection';
 import { isSubset } from 'es-toolkit/array/isSubset';
 
-import { codesOf, isCancelled } from '@/lib/samples/ordered-test';
+import { codesOf, testsLeft } from '@/lib/samples/ordered-test';
 import { versionOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
-import { STATUS_LABELS } from '@/lib/samples/sample-event';
+import { statusLabel } from '@/lib/samples/sample-event';
 
 import { firstChoice, planOf, type Choice } from './choice';
-import { isOvertaken, testsLeft } from './coverage';
+import { isOvertaken } from './coverage';
 import type { Question } from './patient-check/doubt';
 import { questionOfTests, type Reading } from './reading';
 
@@ -55,8 +55,7 @@ export const answerFor = (
 export function whyClosed(sample: Sample): string | null {
   const { code, status } = sample;
   if (status === 'received' || status === 'report_ready') return null;
-  const label = isCancelled(sample) ? 'Cancelled' : STATUS_LABELS[status];
-  return `${code} is “${label}”, so it cannot take a report.`;
+  return `${code} is “${statusLabel(sample)}”, so it cannot take a report.`;
 }
 
 /** Why this sample is not waiting for a report, if it is not. */

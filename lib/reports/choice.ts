@@ -1,8 +1,8 @@
-import { codesOf, isDropped, namesOf } from '@/lib/samples/ordered-test';
+import { codesOf, isDropped, namesOf, testsLeft } from '@/lib/samples/ordered-test';
 import type { Sample } from '@/lib/samples/sample';
 import { countOf } from '@/lib/text';
 
-import { coverageOf, hadFinal, mustCorrect, overlapFor, testsLeft } from './coverage';
+import { coverageOf, hadFinal, mustCorrect, overlapFor } from './coverage';
 import { expectedTests, expectsCorrection, sharesTube, testsRead, type Reading } from './reading';
 
 /** What the agent says of a PDF. `Publication` explains each, and null is a question still open. */

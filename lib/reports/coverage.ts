@@ -1,9 +1,6 @@
-import { isDropped, isOpen, testsWithCodes, type OrderedTest } from '@/lib/samples/ordered-test';
+import { isOpen, testsLeft, testsWithCodes, type OrderedTest } from '@/lib/samples/ordered-test';
 import { holdsVersion, partOfTest, testsOfPart, versionOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
-
-/** The tests that were neither rejected nor cancelled. */
-export const testsLeft = ({ tests }: Sample) => tests.filter(test => !isDropped(test));
 
 /** Whether the test has had its final result, even one that was withdrawn. */
 export const hadFinal = (sample: Sample, { code }: OrderedTest) =>

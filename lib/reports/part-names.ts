@@ -1,9 +1,7 @@
-import { namesOf } from '@/lib/samples/ordered-test';
+import { namesOf, testsLeft } from '@/lib/samples/ordered-test';
 import { currentParts, type ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { safeFileName } from '@/lib/text';
-
-import { testsLeft } from './coverage';
 
 type Covering = Pick<ReportPart, 'testCodes'>;
 

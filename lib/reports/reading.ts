@@ -1,8 +1,15 @@
-import { codesOf, isDropped, isOpen, namesOf, type OrderedTest } from '@/lib/samples/ordered-test';
+import {
+  codesOf,
+  isDropped,
+  isOpen,
+  namesOf,
+  testsLeft,
+  type OrderedTest,
+} from '@/lib/samples/ordered-test';
 import { partHolding, testsOfPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
-import { coverageOf, hadFinal, testsLeft } from './coverage';
+import { coverageOf, hadFinal } from './coverage';
 
 /** What a PDF's own text says of one sample's tests. */
 export interface Reading {

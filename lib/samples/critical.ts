@@ -45,6 +45,10 @@ export function describeClosing({ how, words, passedTo }: Closing): string {
   return `Acknowledged by ${words}${passedTo ? `, and passed on to ${passedTo}` : ''}`;
 }
 
+/** Whoever has a result that stands must be told of it afresh. */
+export const reopened = (criticals: Critical[]): Critical[] =>
+  criticals.map(it => (stands(it) ? { ...it, triedAt: null, closing: null } : it));
+
 /** An account that a sample moves to has not heard of its results, whoever else acknowledged them. */
 export const criticalsForNewAccount = (criticals: Critical[]): Critical[] =>
-  criticals.filter(stands).map(it => ({ ...it, note: null, triedAt: null, closing: null }));
+  reopened(criticals.filter(stands)).map(it => ({ ...it, note: null }));

@@ -1,12 +1,12 @@
 import type { LabSettings } from '@/lib/laboratory/settings';
 import { dotted } from '@/lib/text';
 
-import { testsToRedraw } from './ordered-test';
+import { testsLeft, testsToRedraw } from './ordered-test';
 import type { Sample } from './sample';
 import { answerOf } from './words/answer';
 import type { Line } from './words/line';
 import { deskRowOf, rowOf } from './words/row';
-import { labelOf, standingOf, testsInPlay } from './words/standing';
+import { labelOf, standingOf } from './words/standing';
 import { stepsOf } from './words/steps';
 import { describeTest } from './words/test-line';
 
@@ -40,7 +40,7 @@ export const doneBy = (what: string, name: string): string => (name ? `${what} b
 
 /** "Thyroid Profile · Vitamin D · +2". Dropped tests are left out, unless there is no other. */
 export function testSummary(sample: Sample, shown = 2): string {
-  const tests = [testsInPlay(sample), sample.tests].find(list => list.length > 0);
+  const tests = [testsLeft(sample), sample.tests].find(list => list.length > 0);
   const names = tests?.map(test => test.name) ?? sample.testCodes;
   return dotted(...names.slice(0, shown), names.length > shown && `+${names.length - shown}`);
 }

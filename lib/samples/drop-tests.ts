@@ -4,6 +4,7 @@ import { countOf } from '@/lib/text';
 import type { Change } from './change';
 import { stands } from './critical';
 import { codesOf, isDropped, isOpen, type OrderedTest } from './ordered-test';
+import { partsShowing } from './report-part';
 import type { Sample } from './sample';
 
 export interface Grounds {
@@ -48,10 +49,9 @@ export function dropTests(
   const tests = sample.tests.map(test =>
     dropped.includes(test) ? { ...test, state, reason, note, droppedAt: now } : test
   );
+  const showing = partsShowing(sample, codesOf(dropped));
   const parts = sample.parts.map(part =>
-    !part.withdrawnReason && dropped.some(test => part.testCodes.includes(test.code))
-      ? { ...part, withdrawnReason: reason }
-      : part
+    showing.includes(part) ? { ...part, withdrawnReason: reason } : part
   );
   const noneLeft = tests.every(isDropped);
   // A rejection that came before the last cancellation is what the client still has to act on.
@@ -59,7 +59,7 @@ export function dropTests(
   const ending = rejection || { reason, note };
   const whole = noneLeft && !rejection;
   const { tone, ...kinds } = KINDS[state];
-  const always = state === 'cancelled' || parts.some(part => !sample.parts.includes(part));
+  const always = state === 'cancelled' || showing.length > 0;
   return {
     set: {
       tests,

@@ -1,11 +1,14 @@
+import { compact } from 'es-toolkit/array/compact';
+
 import { AppError } from '@/lib/errors';
 import { formatMoment } from '@/lib/time';
 
 import type { Change } from './change';
+import { codeClash } from './code-clash';
+import { reopened, stands } from './critical';
 import { hasResult } from './drop-tests';
-import { reportAttention } from './handovers';
 import { isFinished } from './moves';
-import type { News } from './news';
+import { CRITICAL_NEWS, type News } from './news';
 import { isDropped, type OrderedTest } from './ordered-test';
 import { patientInWords } from './patient-details';
 import { recallNews } from './recall-news';
@@ -38,18 +41,26 @@ export function describeEdit({ label, from, to }: Edit, now: number): string {
   return `${show(to)} (was ${show(from)})`;
 }
 
+/** A critical result that was taken under the old details may have gone to the wrong bedside. */
+const misdirectsCritical = (before: Sample, after: Sample) =>
+  before.criticals.some(stands) && codeClash(before, after) !== null;
+
 /** A client knows a sample by its code and its time, so a change to either is news. */
 export function newsOfEdit(before: Sample, after: Sample): News | undefined {
   const title =
     before.code !== after.code
       ? `Code corrected from ${before.code}`
       : before.collectedAt !== after.collectedAt && 'Collection time corrected';
-  // One change has one notification, and a corrected mobile's recall must not be lost to this.
-  const recall = recallNews(before, { ...after, attention: reportAttention(after) });
-  if (!title) return recall;
-  return recall
-    ? { ...recall, title: `${recall.title}. ${title}` }
-    : { kind: 'received', title, tone: 'warning', always: true };
+  // One change has one notification, so it says all of these, and is as loud as the first.
+  const all = compact<News | false | '' | undefined>([
+    misdirectsCritical(before, after) && {
+      ...CRITICAL_NEWS,
+      title: 'Critical result: check the patient',
+    },
+    recallNews(before, after),
+    title && { kind: 'received', title, tone: 'warning', always: true },
+  ]);
+  return all[0] && { ...all[0], title: all.map(it => it.title).join('. ') };
 }
 
 /** Why a correction cannot take this test away, or null. It is only for one that was mistyped. */
@@ -95,7 +106,13 @@ export function editDetails(
   };
   const after = { ...sample, ...set };
   const edits = editsBetween(sample, after);
-  return edits.length > 0
-    ? { set, event: { kind: 'edit', edits }, news: newsOfEdit(sample, after) }
-    : null;
+  if (edits.length === 0) return null;
+  const criticals = misdirectsCritical(sample, after)
+    ? reopened(sample.criticals)
+    : sample.criticals;
+  return {
+    set: { ...set, criticals },
+    event: { kind: 'edit', edits },
+    news: newsOfEdit(sample, after),
+  };
 }

@@ -77,6 +77,16 @@ export const partsToSend = (sample: Reported): ReportPart[] =>
 export const recallsOf = (sample: Reported) =>
   deliveries(sample).filter(it => ['recalled', 'outdated', 'wrong_mobile'].includes(it.state));
 
+/** Parts that left the app before their tests were rejected. No correction will follow. */
+export const voidParts = (sample: Reported): ReportPart[] =>
+  sample.parts.filter(
+    part =>
+      part.withdrawnReason &&
+      part.handovers.length > 0 &&
+      testsOfPart(sample, part).length === 0 &&
+      sample.tests.some(test => test.state === 'rejected' && part.testCodes.includes(test.code))
+  );
+
 /** `resend` means that something wrong is out there, which the client must put right. */
 export function reportAttention(sample: Reported): 'resend' | 'to_send' | null {
   if (recallsOf(sample).length > 0) return 'resend';

@@ -4,8 +4,9 @@ import { z } from 'zod';
 
 import { time } from '@/lib/fields';
 
+import { stands, type Critical } from './critical';
 import { weightiest } from './handovers';
-import type { News } from './news';
+import { CRITICAL_NEWS, type News } from './news';
 import { handoverSchema, holdsVersion, type ReportPart } from './report-part';
 import { sampleSchema, type Sample } from './sample';
 
@@ -59,7 +60,12 @@ export const leftBehind = (sample: Sample, now: number): MovedSample =>
 export const recalledHandover = (moved: MovedSample) => weightiest(moved.handovers);
 
 /** What the account that lost the sample is told, whatever its users' toggles. */
-export const newsOfLeaving = ({ recall }: MovedSample): News =>
-  recall === 'open'
+export function newsOfLeaving({ recall }: MovedSample, criticals: Critical[] = []): News {
+  if (criticals.some(stands)) {
+    const what = recall === 'open' ? 'Critical result and report' : 'Critical result';
+    return { ...CRITICAL_NEWS, title: `${what} recalled: not your sample` };
+  }
+  return recall === 'open'
     ? { kind: 'report_ready', title: 'Report recalled: not your sample', tone: 'bad', always: true }
     : { kind: 'received', title: 'Moved to another account', tone: 'warning', always: true };
+}

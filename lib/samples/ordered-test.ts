@@ -65,5 +65,9 @@ export function testsWithCodes({ code, tests }: Ordered, codes: string[]): Order
 export const isCancelled = ({ tests }: Pick<Ordered, 'tests'>) =>
   tests.length > 0 && tests.every(test => test.state === 'cancelled');
 
+/** The tests that were neither rejected nor cancelled. */
+export const testsLeft = ({ tests }: Pick<Ordered, 'tests'>) =>
+  tests.filter(test => !isDropped(test));
+
 export const testsToRedraw = ({ tests }: Pick<Ordered, 'tests'>) =>
   tests.filter(test => test.state === 'rejected' && !test.redrawId);

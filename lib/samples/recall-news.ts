@@ -1,4 +1,4 @@
-import { recallsOf, sentToOtherMobiles } from './handovers';
+import { recallsOf, sentToOtherMobiles, voidParts } from './handovers';
 import type { News } from './news';
 import { holdsVersion } from './report-part';
 import type { Sample } from './sample';
@@ -23,6 +23,9 @@ export function recallNews(before: Sample, after: Sample): News | undefined {
   if (fresh.includes('wrong_mobile') || sentToOtherMobiles(after).some(it => !known.includes(it))) {
     const mustResend = recalls.some(it => it.state !== 'recalled');
     return recall(`Mobile corrected${mustResend ? ': send the report again' : ' after sending'}`);
+  }
+  if (voidParts(after).length > voidParts(before).length) {
+    return recall('Report recalled: its test was rejected');
   }
   if (fresh.includes('recalled')) return recall('Report recalled: it was withdrawn');
   return fresh.length > 0 ? recall('Report recalled: send the corrected one') : undefined;

@@ -70,6 +70,10 @@ export const testsOfPart = (sample: Reported, { version }: ReportPart): OrderedT
 export const currentParts = ({ parts }: Pick<Reported, 'parts'>) =>
   parts.filter(part => !part.withdrawnReason);
 
+/** Those of them that show a result of any of these tests. */
+export const partsShowing = (sample: Pick<Reported, 'parts'>, codes: string[]) =>
+  currentParts(sample).filter(part => part.testCodes.some(code => codes.includes(code)));
+
 export const holdsVersion = (part: ReportPart, version: number) =>
   [part, ...part.earlier].some(it => it.version === version);
 

@@ -121,8 +121,7 @@ test('requests are answered from their queue, and one tube is rejected and redra
   await expect(button(agent, 'Accept: Make it urgent')).toBeHidden();
   await button(agent, 'Decline: Add Vitamin D').click();
   const sheet = agent.getByRole('dialog');
-  await sheet.getByRole('radio', { name: 'Not enough sample left' }).click();
-  await button(sheet, 'Decline').click();
+  await button(sheet, 'Not enough sample left').click();
   await expect(text(agent, 'No requests')).toBeVisible();
   await expect(client.getByTestId('request')).toHaveText([/Vitamin D.*Declined: Not enough/]);
 

@@ -81,7 +81,12 @@ export default function Desk() {
       }
     >
       {several.active ? (
-        <SampleChoices list={list} selection={several.selection} empty={empty} />
+        <SampleChoices
+          list={list}
+          selection={several.selection}
+          empty={empty}
+          header={<PinnedCriticals />}
+        />
       ) : (
         <GroupedList
           key={query ? 'search' : tab}

@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { useCorrection } from '@/hooks/desk/useCorrection';
 import { useNow } from '@/hooks/useNow';
 import { currentReportPaths } from '@/lib/reports/changes';
+import { sharesTube } from '@/lib/reports/reading';
 import { describeEdit } from '@/lib/samples/edit-details';
 import type { Sample } from '@/lib/samples/sample';
 
@@ -60,6 +61,7 @@ function CorrectDetails({ sample }: { sample: Sample }) {
         <DetailFields ordered={sample.tests} correcting={sample} />
         <Text variant="caption" className="text-center">
           The client sees the old and new values in the timeline.
+          {sharesTube(sample) && ' The other samples on this tube get the same patient and time.'}
           {currentReportPaths(sample).length > 0 &&
             ' The published report is checked against a new name, age, sex or code.'}
         </Text>

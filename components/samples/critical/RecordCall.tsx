@@ -16,8 +16,8 @@ import { useMustRing } from '@/hooks/samples/useMustRing';
 import { useNow } from '@/hooks/useNow';
 import { useOffline } from '@/hooks/useOffline';
 import { useOpenLink } from '@/hooks/useOpenLink';
+import { dialLink, formatPhone } from '@/lib/phone';
 import { criticalResult, openCriticals, stands, type Critical } from '@/lib/samples/critical';
-import { formatMobile } from '@/lib/samples/patient';
 import type { Sample } from '@/lib/samples/sample';
 import { formatAgo } from '@/lib/time';
 
@@ -30,11 +30,11 @@ function Client({ sample: { clientAccountId } }: { sample: Sample }) {
   const inApp = usePlaceCall(clientAccountId);
   const open = useOpenLink();
   const phone = account?.phone;
-  const way = phone ? { onPress: () => open(`tel:${phone}`) } : inApp;
+  const way = phone ? { onPress: () => open(dialLink(phone)) } : inApp;
   return (
     <ListRow
       title={account?.name ?? 'The client'}
-      detail={phone ? formatMobile(phone) : account && 'No phone number, so this rings in the app'}
+      detail={phone ? formatPhone(phone) : account && 'No phone number, so this rings in the app'}
       end={<IconButton icon="call" label="Ring the client" {...way} />}
     />
   );

@@ -1,12 +1,12 @@
 import { uniq } from 'es-toolkit/array/uniq';
 
 import { deliveries, HANDOVER_LABELS, reachesPatient } from '@/lib/samples/handovers';
+import { testsLeft } from '@/lib/samples/ordered-test';
 import { testsOfPart, type Handover, type ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
 
 import { because, inBrief, type Point } from './line';
-import { testsInPlay } from './standing';
 
 export type Delivered = ReturnType<typeof deliveries>[number];
 
@@ -16,7 +16,7 @@ export const whatLeft = ({ version, kind }: Handover, what = `Version ${version}
 
 /** Such a part is simply "the report", and needs no test named. */
 export const isWholeReport = (sample: Sample, part: ReportPart): boolean =>
-  !part.preliminary && testsOfPart(sample, part).length === testsInPlay(sample).length;
+  !part.preliminary && testsOfPart(sample, part).length === testsLeft(sample).length;
 
 /** The tests that a recall is about. A corrected PDF may since have been joined to others. */
 export function recalledTests(sample: Sample, { part, state, handover }: Delivered) {
@@ -25,16 +25,6 @@ export function recalledTests(sample: Sample, { part, state, handover }: Deliver
     ? sample.tests.filter(test => wrong.testCodes.includes(test.code))
     : testsOfPart(sample, part);
 }
-
-/** Parts that left the app before their tests were rejected. No correction will follow. */
-export const voidParts = (sample: Sample): ReportPart[] =>
-  sample.parts.filter(
-    part =>
-      part.withdrawnReason &&
-      part.handovers.length > 0 &&
-      testsOfPart(sample, part).length === 0 &&
-      sample.tests.some(test => test.state === 'rejected' && part.testCodes.includes(test.code))
-  );
 
 function recallOf(sample: Sample, delivered: Delivered): Point {
   const { part, state, handover } = delivered;

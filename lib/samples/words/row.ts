@@ -3,13 +3,14 @@ import { compact } from 'es-toolkit/array/compact';
 import { uniq } from 'es-toolkit/array/uniq';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
+import { voidParts } from '@/lib/samples/handovers';
 import { isCancelled, type OrderedTest } from '@/lib/samples/ordered-test';
 import { dotted } from '@/lib/text';
 import { formatDue, formatDueDay } from '@/lib/time';
 import type { Tone } from '@/lib/tone';
 
 import { because, inBrief, type Line, type Point } from './line';
-import { delivery, recalls, voidParts } from './report-lines';
+import { delivery, recalls } from './report-lines';
 import { lateness, type Standing } from './standing';
 
 const always = (text: string, tone: Tone): Point => ({ text, tone, brief: text });

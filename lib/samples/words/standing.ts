@@ -4,7 +4,7 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 import type { LabSettings } from '@/lib/laboratory/settings';
 import {
   isCancelled,
-  isDropped,
+  testsLeft,
   testsToRedraw,
   type OrderedTest,
 } from '@/lib/samples/ordered-test';
@@ -15,8 +15,6 @@ import { formatSpan, HOUR } from '@/lib/time';
 
 /** Routine tests that are due this close together are awaited as one report. */
 const ONE_REPORT = 4 * HOUR;
-
-export const testsInPlay = ({ tests }: Sample) => tests.filter(test => !isDropped(test));
 
 /** The rejected tests that nobody has dealt with. */
 export function openRejections(sample: Sample): OrderedTest[] {
@@ -49,7 +47,7 @@ export function standingOf(sample: Sample, now: number, lab?: LabSettings) {
     sample,
     now,
     lab,
-    inPlay: testsInPlay(sample),
+    inPlay: testsLeft(sample),
     ready: thatAre('ready'),
     preliminary: thatAre('preliminary'),
     withdrawn: thatAre('withdrawn'),
