@@ -17,8 +17,8 @@ import type { Pass, PassContext } from './pass';
 export interface SweepOptions {
   dryRun?: boolean;
   pageSize?: number;
-  /** Called after each page, with how many of the collection's documents have been read. */
-  onPage?(collection: string, read: number): unknown;
+  /** Called after each page, with how many of the collection's documents were read and changed. */
+  onPage?(collection: string, read: number, changed: number): unknown;
 }
 
 /** A page of the longest samples still fits Firestore's 10 MiB for one commit. */
@@ -97,7 +97,7 @@ export async function sweep(collection: string, passes: Pass[], options: SweepOp
     for (const pass of plans.flatMap(plan => plan.changedBy)) {
       byPass.set(pass, (byPass.get(pass) ?? 0) + 1);
     }
-    await onPage?.(collection, tally.read);
+    await onPage?.(collection, tally.read, tally.changed);
     if (docs.length < pageSize) return tally;
     page = first.startAfter(docs.at(-1));
   }

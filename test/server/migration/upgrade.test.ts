@@ -12,7 +12,7 @@ import { filesOf, messageSchema } from '@/lib/chat/message';
 import { savedReplySchema } from '@/lib/chat/saved-reply';
 import { threadSchema } from '@/lib/chat/thread';
 import { deletionRequestSchema } from '@/lib/deletion/deletion-request';
-import { STORED_FORMAT_PATH } from '@/lib/format';
+import { FORMAT, STORED_FORMAT_PATH } from '@/lib/format';
 import { labNoticeSchema } from '@/lib/laboratory/notice';
 import { labSettingsSchema } from '@/lib/laboratory/settings';
 import { labTestSchema } from '@/lib/menu/lab-test';
@@ -95,13 +95,12 @@ function valuesIn(value) {
 }
 
 describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
-  let frozen, migrated, pages;
+  let frozen, migrated;
   afterEach(closeApps);
 
   beforeAll(async () => {
     frozen = await frozenLab(format);
-    pages = 0;
-    await migrate({ pageSize: 10, onPage: () => pages++ });
+    await migrate();
     migrated = await allDocuments();
   });
 
@@ -123,14 +122,18 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
   });
 
   test('cut off after any page and run again, it ends the same', async () => {
-    for (let last = 1; last <= pages; last++) {
-      await unmigrate();
-      let page = 0;
-      const onPage = () => ++page === last && Promise.reject(new Error('Cut off'));
-      await expect(migrate({ pageSize: 10, onPage })).rejects.toThrow('Cut off');
-      await migrate();
-      expect(await allDocuments()).toEqual(migrated);
-    }
+    await unmigrate();
+    // Each run is cut off at its first commit, so in turn every commit is some run's last.
+    const onPage = (_collection, _read, changed) => changed > 0 && Promise.reject('Cut off');
+    const isCutOff = () =>
+      migrate({ pageSize: 15, onPage }).then(
+        () => false,
+        error => error === 'Cut off' || Promise.reject(error)
+      );
+    let cuts = 0;
+    while (await isCutOff()) cuts++;
+    expect(cuts > 5).toBe(format < FORMAT);
+    expect(await allDocuments()).toEqual(migrated);
   }, 240_000);
 
   test('no document or value is lost, and no row looks newly changed', () => {
