@@ -13,7 +13,7 @@ import { useOffline } from '@/hooks/useOffline';
 import { whyClosed } from '@/lib/reports/batch';
 import { isWhole, partName } from '@/lib/reports/part-names';
 import { WITHDRAWAL_REASONS } from '@/lib/samples/reasons';
-import { currentParts, testsOfPart, type ReportPart } from '@/lib/samples/report-part';
+import { currentParts, testsOfPart, withOverlapping, type ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
 import { formatWhen } from '@/lib/time';
@@ -66,9 +66,7 @@ function PartRow({ sample, part, onWithdraw }: Props & { onWithdraw(): void }) {
 
 function WithdrawSheet({ sample, part, onClose }: Props & { onClose(): void }) {
   const withdraw = useWithdrawReport(sample);
-  const testCodes = currentParts(sample)
-    .filter(other => other.version !== part.version)
-    .flatMap(other => other.testCodes.filter(code => part.testCodes.includes(code)));
+  const [, ...others] = withOverlapping(sample, part);
   return (
     <ReasonSheet
       danger
@@ -79,12 +77,13 @@ function WithdrawSheet({ sample, part, onClose }: Props & { onClose(): void }) {
       onGiven={({ reason }, requestId) => withdraw(part, reason, requestId)}
       onClose={onClose}
     >
-      {testCodes.length > 0 && (
+      {others.map(other => (
         <Callout
+          key={other.version}
           tone="warning"
-          title={`Another PDF also holds ${partName(sample, { testCodes })}, and stays in use.`}
+          title={`The PDF of ${partName(sample, other)} shares a result, so it is withdrawn too.`}
         />
-      )}
+      ))}
     </ReasonSheet>
   );
 }

@@ -8,7 +8,7 @@ import { isWhole, partName } from '@/lib/reports/part-names';
 import { openProblems } from '@/lib/samples/follow-ups';
 import { testsToReject } from '@/lib/samples/moves';
 import { canCancelSample } from '@/lib/samples/order-changes';
-import type { ReportPart } from '@/lib/samples/report-part';
+import { withOverlapping, type ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { countOf } from '@/lib/text';
 import {
@@ -88,10 +88,11 @@ export function useWithdrawReport(sample: Sample) {
   const { toast } = useFeedback();
   return async (part: ReportPart, reason: string, requestId: string) => {
     await withdrawReport(session, { requestId, sampleId, version: part.version, reason });
+    const gone = { testCodes: withOverlapping(sample, part).flatMap(it => it.testCodes) };
     toast(
-      isWhole(sample, part)
+      isWhole(sample, gone)
         ? { title: `Report for ${code} withdrawn` }
-        : { title: `Part report for ${code} withdrawn`, body: partName(sample, part) }
+        : { title: `Part report for ${code} withdrawn`, body: partName(sample, gone) }
     );
   };
 }

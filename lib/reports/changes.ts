@@ -1,7 +1,10 @@
+import { uniq } from 'es-toolkit/array/uniq';
+
 import { AppError } from '@/lib/errors';
 import type { Change } from '@/lib/samples/change';
 import { withHandover } from '@/lib/samples/handovers';
-import { currentParts, partHolding, withPart, type Handover } from '@/lib/samples/report-part';
+import { NO_LONGER_MATCHES } from '@/lib/samples/reasons';
+import { currentParts, partHolding, withOverlapping, withPart, type Handover } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
 import { isWhole } from './part-names';
@@ -11,10 +14,13 @@ export function withdrawReport(sample: Sample, version: number, reason: string):
   const part = sample.parts.find(it => it.version === version);
   if (!part) throw hasMovedOn(sample);
   if (part.withdrawnReason) return null;
-  const title = isWhole(sample, part) ? 'Report withdrawn' : 'Part report withdrawn';
+  // Corrected details cast no doubt on a result, and each PDF is checked against them by itself.
+  const going = reason === NO_LONGER_MATCHES ? [part] : withOverlapping(sample, part);
+  const testCodes = uniq(going.flatMap(it => it.testCodes));
+  const title = isWhole(sample, { testCodes }) ? 'Report withdrawn' : 'Part report withdrawn';
   return {
-    set: { parts: withPart(sample.parts, { ...part, withdrawnReason: reason }) },
-    event: { kind: 'withdraw_report', version, reason, testCodes: part.testCodes },
+    set: { parts: going.map(it => ({ ...it, withdrawnReason: reason })).reduce(withPart, sample.parts) },
+    event: { kind: 'withdraw_report', version, reason, testCodes },
     news: { kind: 'report_ready', title, always: true },
   };
 }

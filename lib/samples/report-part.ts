@@ -1,3 +1,4 @@
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { z } from 'zod';
 
 import { time } from '@/lib/fields';
@@ -73,6 +74,19 @@ export const currentParts = ({ parts }: Pick<Reported, 'parts'>) =>
 /** Those of them that show a result of any of these tests. */
 export const partsShowing = (sample: Pick<Reported, 'parts'>, codes: string[]) =>
   currentParts(sample).filter(part => part.testCodes.some(code => codes.includes(code)));
+
+/**
+ * This part, and every other in use that would go on showing a result that is withdrawn with it.
+ * A final result stands by itself, so it outlives a preliminary one.
+ */
+export function withOverlapping(sample: Pick<Reported, 'parts'>, part: ReportPart): ReportPart[] {
+  const found = [part];
+  for (const { testCodes, preliminary } of found) {
+    const others = partsShowing(sample, testCodes).filter(it => it.preliminary || !preliminary);
+    found.push(...differenceBy(others, found, it => it.version));
+  }
+  return found;
+}
 
 export const holdsVersion = (part: ReportPart, version: number) =>
   [part, ...part.earlier].some(it => it.version === version);

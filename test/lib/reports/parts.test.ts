@@ -3,6 +3,7 @@ import { dropTests } from '@/lib/samples/drop-tests';
 import { editDetails } from '@/lib/samples/edit-details';
 import { moveSample } from '@/lib/samples/moves';
 import { isCancelled, testsToRedraw } from '@/lib/samples/ordered-test';
+import { NO_LONGER_MATCHES } from '@/lib/samples/reasons';
 import { recallNews } from '@/lib/samples/recall-news';
 import { HOUR } from '@/lib/time';
 import { changed, MORNING, moved, newSample, published } from '@/test/support/sample';
@@ -73,6 +74,22 @@ test('a partial overlap is put to the agent, and a corrected result never stays 
     'ready',
     'ready',
   ]);
+});
+
+describe('withdrawing one of two overlapping PDFs', () => {
+  const both = preliminary =>
+    part(part(received(), ['T0', 'T1'], { preliminary }), ['T1', 'T2'], { unchanged: true, overlap: 'keep' });
+  const openAfter = (sample, version, reason = 'Wrong result') =>
+    currentReportPaths(changed(sample, withdrawReport(sample, version, reason)));
+
+  test('closes the shared result in both', () => {
+    expect([openAfter(both(false), 1), openAfter(both(false), 2), openAfter(both(true), 2)]).toEqual([[], [], []]);
+  });
+
+  test('leaves a final that followed a preliminary, and one that fits corrected details', () => {
+    expect(openAfter(both(true), 1)).toEqual(['plain-2', 'stamped-2']);
+    expect(openAfter(both(false), 1, NO_LONGER_MATCHES)).toEqual(['plain-2', 'stamped-2']);
+  });
 });
 
 test('a withdrawn part keeps the sample open, and cannot come back as unchanged', () => {
