@@ -1,19 +1,16 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { Text } from '@/components/ui/Text';
 import { useIsStaff } from '@/hooks/people/usePeople';
-import { useResolveRejection } from '@/hooks/samples/useResolveRejection';
-import { useOffline } from '@/hooks/useOffline';
 import { namesOf, testsToRedraw, type OrderedTest } from '@/lib/samples/ordered-test';
 import { adviceFor } from '@/lib/samples/reasons';
 import type { Sample } from '@/lib/samples/sample';
 import { inBrief } from '@/lib/samples/words/line';
 import { openRejections } from '@/lib/samples/words/standing';
 
+import { DealtWithButton } from './DealtWithButton';
 import { ReportCallout } from './ReportCallout';
 
 /** What the laboratory is waiting for, and how to answer. */
@@ -55,8 +52,6 @@ function Grounds(props: { tests: OrderedTest[]; named: boolean; advised: boolean
 /** Why tests were rejected and how to draw them better, until they have been drawn again. */
 export function RejectionCallout({ sample }: { sample: Sample }) {
   const { resolved } = sample;
-  const resolve = useResolveRejection(sample);
-  const offline = useOffline();
   const tests = resolved ? testsToRedraw(sample) : openRejections(sample);
   if (tests.length === 0) return null;
   const groups = Object.entries(groupBy(tests, test => `${test.reason} ${test.note}`));
@@ -69,17 +64,7 @@ export function RejectionCallout({ sample }: { sample: Sample }) {
       {groups.map(([key, group]) => (
         <Grounds key={key} tests={group} named={groups.length > 1} advised={!resolved} />
       ))}
-      <SecondTapGuard arrangement={String(resolved)} className="mt-1">
-        <Button
-          small
-          label={resolved ? 'Undo' : 'Mark as dealt with'}
-          icon={resolved ? 'arrow-undo' : 'checkmark'}
-          variant="secondary"
-          disabled={offline}
-          busy={resolve.busy}
-          onPress={() => resolve.run(!resolved)}
-        />
-      </SecondTapGuard>
+      <DealtWithButton sample={sample} done={resolved} />
     </Callout>
   );
 }

@@ -5,9 +5,10 @@ import {
   reachesPatient,
   sentToOtherMobiles,
   voidParts,
+  voidRecalls,
   weightiest,
 } from '@/lib/samples/handovers';
-import { namesOf } from '@/lib/samples/ordered-test';
+import { namesOf, testsToRedraw } from '@/lib/samples/ordered-test';
 import { formatMobile } from '@/lib/samples/patient';
 import type { Handover, ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
@@ -18,6 +19,8 @@ import {
   whatLeft,
   type Delivered,
 } from '@/lib/samples/words/report-lines';
+
+import { DealtWithButton } from './DealtWithButton';
 
 const takeBack = (handover: Handover, what?: string) =>
   `${whatLeft(handover, what)}: ${reachesPatient(handover) ? 'tell the patient not to use it' : 'make sure that nobody uses it'}.`;
@@ -57,15 +60,19 @@ function PartCallout({ sample, delivered }: { sample: Sample; delivered: Deliver
 function VoidCallout({ sample, part }: { sample: Sample; part: ReportPart }) {
   const handover = weightiest(part.handovers);
   const tests = sample.tests.filter(test => part.testCodes.includes(test.code));
+  const open = voidRecalls(sample).includes(part);
+  // Otherwise the rejection's own button serves for both.
+  const standsAlone = sample.resolved && (open || testsToRedraw(sample).length === 0);
   return (
     <Callout
-      tone={sample.resolved ? 'neutral' : 'bad'}
+      tone={open ? 'bad' : 'neutral'}
       icon="arrow-undo-circle"
       title={`The ${part.preliminary ? 'preliminary ' : ''}report on ${inBrief(tests)} is void`}
     >
       <Text color="muted">
         It came from a sample that has since been rejected. {handover && takeBack(handover, 'It')}
       </Text>
+      {standsAlone && <DealtWithButton sample={sample} done={!open} />}
     </Callout>
   );
 }

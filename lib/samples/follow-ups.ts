@@ -3,6 +3,7 @@ import { countOf } from '@/lib/text';
 import { MINUTE } from '@/lib/time';
 
 import type { Change } from './change';
+import { voidParts, voidRecalls, withVoidMarked } from './handovers';
 import type { NotificationKind } from './news';
 import { codesOf, namesOf, testsToRedraw } from './ordered-test';
 import type { Sample } from './sample';
@@ -22,10 +23,17 @@ function checkNotReplaced(sample: Sample) {
 
 export function resolveRejection(sample: Sample): Change | null {
   checkRejected(sample);
-  return sample.resolved ? null : { set: { resolved: true }, event: { kind: 'resolve' } };
+  if (sample.resolved && voidRecalls(sample).length === 0) return null;
+  const parts = withVoidMarked(sample, true);
+  return { set: { resolved: true, parts }, event: { kind: 'resolve' } };
 }
 
 export function reopenRejection(sample: Sample): Change | null {
+  if (voidRecalls(sample).length < voidParts(sample).length) {
+    // Once every test has been drawn again, only the recall can come back.
+    const resolved = sample.resolved && testsToRedraw(sample).length === 0;
+    return { set: { resolved, parts: withVoidMarked(sample, false) }, event: { kind: 'reopen' } };
+  }
   checkNotReplaced(sample);
   return sample.resolved ? { set: { resolved: false }, event: { kind: 'reopen' } } : null;
 }

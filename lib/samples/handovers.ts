@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniq } from 'es-toolkit/array/uniq';
 
-import { testsOfPart, type Handover, type HandoverKind, type ReportPart } from './report-part';
+import { testsOfPart, withPart, type Handover, type HandoverKind, type ReportPart } from './report-part';
 import type { Sample } from './sample';
 
 export const HANDOVER_LABELS: Record<HandoverKind, string> = {
@@ -86,6 +86,16 @@ export const voidParts = (sample: Reported): ReportPart[] =>
       testsOfPart(sample, part).length === 0 &&
       sample.tests.some(test => test.state === 'rejected' && part.testCodes.includes(test.code))
   );
+
+/** Those of them that nobody has taken back. A redraw does not: the patient still has the PDF. */
+export const voidRecalls = (sample: Reported): ReportPart[] =>
+  voidParts(sample).filter(part => part.handovers.some(it => !it.takenBack));
+
+/** The sample's parts, with every copy of a void one marked or unmarked. */
+export const withVoidMarked = (sample: Reported, takenBack: boolean): ReportPart[] =>
+  voidParts(sample)
+    .map(part => ({ ...part, handovers: part.handovers.map(it => ({ ...it, takenBack })) }))
+    .reduce(withPart, sample.parts);
 
 /** `resend` means that something wrong is out there, which the client must put right. */
 export function reportAttention(sample: Reported): 'resend' | 'to_send' | null {

@@ -1,4 +1,4 @@
-import { recallsOf, sentToOtherMobiles, voidParts } from './handovers';
+import { recallsOf, sentToOtherMobiles, voidRecalls } from './handovers';
 import type { News } from './news';
 import { holdsVersion } from './report-part';
 import type { Sample } from './sample';
@@ -24,7 +24,7 @@ export function recallNews(before: Sample, after: Sample): News | undefined {
     const mustResend = recalls.some(it => it.state !== 'recalled');
     return recall(`Mobile corrected${mustResend ? ': send the report again' : ' after sending'}`);
   }
-  if (voidParts(after).length > voidParts(before).length) {
+  if (voidRecalls(after).length > voidRecalls(before).length) {
     return recall('Report recalled: its test was rejected');
   }
   if (fresh.includes('recalled')) return recall('Report recalled: it was withdrawn');

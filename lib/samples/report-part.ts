@@ -21,6 +21,8 @@ export const handoverSchema = z.object({
   mobile: z.string().nullable(),
   /** No further send of this version is asked for. Only a migration sets it. */
   settled: z.boolean().optional(),
+  /** Its report is void, and someone has marked the recall of this copy as dealt with. */
+  takenBack: z.boolean().optional(),
 });
 
 export type Handover = z.infer<typeof handoverSchema>;

@@ -1,6 +1,6 @@
 import { openRequests } from './client-request';
 import { openCriticals } from './critical';
-import { partsToSend, reportAttention } from './handovers';
+import { partsToSend, reportAttention, voidRecalls } from './handovers';
 import type { Sample } from './sample';
 import { lateAt } from './turnaround';
 
@@ -10,7 +10,8 @@ const hasRejection = ({ tests }: Sample) => tests.some(test => test.state === 'r
 function attentionOf(sample: Sample): Sample['attention'] {
   if (sample.status === 'on_hold' && !sample.holdAnswered) return 'on_hold';
   const report = reportAttention(sample);
-  return report !== 'resend' && hasRejection(sample) && !sample.resolved ? 'rejected' : report;
+  if (report !== 'resend' && hasRejection(sample) && !sample.resolved) return 'rejected';
+  return voidRecalls(sample).length > 0 ? 'resend' : report;
 }
 
 /** What lists and counts ask a sample for. Whoever changes a sample must store these again. */

@@ -1,4 +1,4 @@
-import { deliveries } from '@/lib/samples/handovers';
+import { deliveries, recallsOf } from '@/lib/samples/handovers';
 import { isCancelled } from '@/lib/samples/ordered-test';
 import { estimatedAt } from '@/lib/samples/turnaround';
 import { countOf, dotted } from '@/lib/text';
@@ -53,7 +53,8 @@ function whileTesting(standing: Standing): Answer {
 function onceReported({ sample, withdrawn, toRedraw }: Standing): Answer {
   if (withdrawn.length > 0) return [CORRECTION];
   if (deliveries(sample).some(it => it.state === 'outdated')) return ['A correction to send'];
-  if (sample.attention === 'resend') return ['To send again'];
+  if (recallsOf(sample).length > 0) return ['To send again'];
+  if (sample.attention === 'resend') return ['A report to recall'];
   if (sample.toSend) return ['Ready to send'];
   if (toRedraw.length > 0) return [NEW_SAMPLE];
   const { text } = delivery(sample);

@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit/array/compact';
 import { uniq } from 'es-toolkit/array/uniq';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
-import { voidParts } from '@/lib/samples/handovers';
+import { voidRecalls } from '@/lib/samples/handovers';
 import { isCancelled, type OrderedTest } from '@/lib/samples/ordered-test';
 import { dotted } from '@/lib/text';
 import { formatDue, formatDueDay } from '@/lib/time';
@@ -45,12 +45,11 @@ function stop({ sample, rejected }: Standing): Point | null {
 }
 
 function openRejection({ sample, toRedraw }: Standing): Point[] {
-  if (toRedraw.length === 0) return [];
   const brief = `${inBrief(toRedraw)} rejected`;
   const part: Point = { text: because(brief, reasonsFor(toRedraw)), brief, tone: 'bad' };
   return compact([
-    sample.status !== 'rejected' && part,
-    voidParts(sample).length > 0 && always('Recall the earlier report', 'bad'),
+    toRedraw.length > 0 && sample.status !== 'rejected' && part,
+    voidRecalls(sample).length > 0 && always('Recall the earlier report', 'bad'),
   ]);
 }
 

@@ -6,6 +6,7 @@ import { closeCriticals, raiseCritical, retractCritical } from '@/lib/samples/cr
 import { editDetails } from '@/lib/samples/edit-details';
 import { editSameTube } from '@/lib/samples/edit-same-tube';
 import { addFollowOn } from '@/lib/samples/follow-on';
+import { reopenRejection, replaceSample, resolveRejection } from '@/lib/samples/follow-ups';
 import { leftBehind, newsOfLeaving } from '@/lib/samples/moved-sample';
 import { moveSample } from '@/lib/samples/moves';
 import { orderTest } from '@/lib/samples/ordered-test';
@@ -93,6 +94,16 @@ describe('a preliminary report on a test that is rejected', () => {
     expect(rejectionNotes(early(['T0', 'T1']), ['T1'])).toContain(
       'The report on these is withdrawn too: Test 0 · Test 1'
     );
+  });
+
+  test('stays recalled after the redraw, until that is marked as dealt with', () => {
+    const rejected = moved(sent(early(['T1'])), 'reject');
+    const redrawn = changed(rejected, replaceSample(rejected, { ...received, id: 's2' }));
+    expect(redrawn).toMatchObject({ resolved: true, attention: 'resend' });
+    const done = changed(redrawn, resolveRejection(redrawn));
+    expect([done.attention, resolveRejection(done)]).toEqual([null, null]);
+    expect(changed(done, reopenRejection(done))).toMatchObject({ resolved: true, attention: 'resend' });
+    expect(changed(rejected, resolveRejection(rejected)).attention).toBeNull();
   });
 
   test('is recalled when the record of its send comes late', () => {
