@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useSession } from '@/contexts/AppContext';
@@ -59,6 +60,9 @@ export function useCallRecord(sample: Sample) {
     resolver: zodResolver(readBackSchema),
     defaultValues: { name: '', readBack: false },
   });
+  // What was read back says nothing of a result, or a patient's name, that has come since.
+  const shown = onScreen(sample).criticalIds.join();
+  useEffect(() => form.setValue('readBack', false), [form, shown]);
   const submitting = useSubmit(form, async (values, requestId) => {
     await recordReadBack({ ...values, ...onScreen(sample), requestId });
     form.reset();

@@ -42,13 +42,16 @@ const changing = ({ criticals }: Sample, some: Critical[], fields: Partial<Criti
   criticals: criticals.map(it => (some.includes(it) ? { ...it, ...fields } : it)),
 });
 
+const raisedAfresh = () =>
+  new AppError('conflict', 'This sample has just been corrected. Check the patient, and try again.');
+
 /** Refuses if someone else has closed them all, since the record would then not be this user's. */
 function stillOpen({ criticals }: Sample, ids: string[]): Critical[] {
   const seen = criticals.filter(it => ids.includes(it.id));
   const open = seen.filter(it => !it.closing);
   if (open.length > 0) return open;
   const closing = seen[0]?.closing;
-  if (!closing) throw new AppError('not_found');
+  if (!closing) throw raisedAfresh();
   throw new AppError('conflict', `Someone else got there first. ${describeClosing(closing)}.`);
 }
 
@@ -77,7 +80,7 @@ export function retractCritical(
   act: Act
 ): Change | null {
   const critical = sample.criticals.find(it => it.id === id);
-  if (!critical) throw new AppError('not_found');
+  if (!critical) throw raisedAfresh();
   if (!stands(critical)) return null;
   const { actorId, at } = act;
   return {

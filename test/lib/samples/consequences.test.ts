@@ -51,6 +51,16 @@ describe('a critical result that was acknowledged', () => {
     }
   );
 
+  test('is not closed by a signature for the name before each correction', () => {
+    let now = sample;
+    for (const patientName of ['Sunita Rao', 'Mira Rao', 'Sunita Rao']) {
+      const seen = [now.criticals[0].id];
+      now = changed(now, edit(now, { patientName }));
+      expect(() => closeCriticals(now, seen, SIGNED)).toThrow('just been corrected');
+    }
+    expect(changed(now, closeCriticals(now, ['c-again3'], SIGNED)).criticalAt).toBeNull();
+  });
+
   test('stays closed while the patient is plainly the same, and once it was retracted', () => {
     const retracted = changed(sample, retractCritical(sample, 'c', 'Wrong value', ACT));
     for (const [before, fields] of [
