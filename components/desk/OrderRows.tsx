@@ -11,6 +11,7 @@ import { useOrderChanges } from '@/hooks/desk/useOrderChanges';
 import { useTestTicks } from '@/hooks/desk/useTestTicks';
 import { describeRequest } from '@/lib/samples/client-request';
 import { cancellableTests } from '@/lib/samples/order-changes';
+import { testsLeft } from '@/lib/samples/ordered-test';
 import { standingRequests } from '@/lib/samples/overtaken-requests';
 import { CANCEL_REASONS } from '@/lib/samples/reasons';
 import type { Sample } from '@/lib/samples/sample';
@@ -64,7 +65,7 @@ export function OrderRows({ sample }: { sample: Sample }) {
             label: 'Cancel a test',
             onPress: () => setOpen('cancel'),
           },
-          canAdd &&
+          testsLeft(sample).length > 0 &&
             sample.receivedAt !== null && {
               icon: 'warning-outline',
               label: 'Raise a critical result',

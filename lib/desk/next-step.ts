@@ -1,4 +1,4 @@
-import { testsToRedraw } from '@/lib/samples/ordered-test';
+import { isVoided, testsToRedraw } from '@/lib/samples/ordered-test';
 import { testsOfPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
@@ -15,7 +15,7 @@ export function nextStep(sample: Sample): NextStep | null {
   const { status } = sample;
   if (status === 'collected') return 'receive';
   if (status === 'on_hold') return 'release';
-  if (status === 'rejected') return testsToRedraw(sample).length > 0 ? 'redraw' : null;
+  if (status === 'rejected' || isVoided(sample)) return testsToRedraw(sample).length > 0 ? 'redraw' : null;
   if (partToCorrect(sample)) return 'correct';
   return status === 'received' ? 'publish' : 'view';
 }

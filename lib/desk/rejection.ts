@@ -1,14 +1,14 @@
 import { compact } from 'es-toolkit/array/compact';
 
 import { stands } from '@/lib/samples/critical';
-import { legalMoves } from '@/lib/samples/moves';
+import { canMove } from '@/lib/samples/moves';
 import { codesOf, isOpen, namesOf, type OrderedTest } from '@/lib/samples/ordered-test';
 import type { ProblemMove } from '@/lib/samples/reasons';
 import { partsShowing, testsOfPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
-export const allowsMove = ({ status, tests }: Sample, move: ProblemMove) =>
-  legalMoves(status).includes(move) && (move === 'hold' || tests.some(isOpen));
+export const allowsMove = (sample: Sample, move: ProblemMove) =>
+  canMove(sample, move) && (move === 'hold' || sample.tests.some(isOpen));
 
 const isReady = (test: OrderedTest) => test.state === 'ready';
 

@@ -1,7 +1,7 @@
 import { intersection } from 'es-toolkit/array/intersection';
 import { isSubset } from 'es-toolkit/array/isSubset';
 
-import { codesOf, testsLeft } from '@/lib/samples/ordered-test';
+import { codesOf, isVoided, testsLeft } from '@/lib/samples/ordered-test';
 import { versionOf } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { statusLabel } from '@/lib/samples/sample-event';
@@ -54,13 +54,14 @@ export const answerFor = (
 /** Why this sample can take no PDF at all, if it cannot. */
 export function whyClosed(sample: Sample): string | null {
   const { code, status } = sample;
+  if (isVoided(sample)) return `Every test of ${code} was rejected, so it cannot take a report.`;
   if (status === 'received' || status === 'report_ready') return null;
   return `${code} is “${statusLabel(sample)}”, so it cannot take a report.`;
 }
 
 /** Why this sample is not waiting for a report, if it is not. */
 export const whyUnpublishable = (sample: Sample): string | null =>
-  sample.status === 'report_ready' && !sample.awaitsCorrection
+  sample.status === 'report_ready' && !sample.awaitsCorrection && !isVoided(sample)
     ? `${sample.code} already has a report. Correct it from the sample.`
     : whyClosed(sample);
 

@@ -30,7 +30,8 @@ function whyKept(sample: Sample, test: OrderedTest, state: keyof typeof KINDS): 
 
 /**
  * Rejects or cancels these tests, and the rest go on. With no test left, the sample is stored as
- * rejected. Every report that still shows a rejected test is withdrawn with it.
+ * rejected, unless it was reported, which is final. Every report that still shows a rejected test is
+ * withdrawn with it.
  */
 export function dropTests(
   sample: Sample,
@@ -53,19 +54,20 @@ export function dropTests(
   const parts = sample.parts.map(part =>
     showing.includes(part) ? { ...part, withdrawnReason: reason } : part
   );
-  const noneLeft = tests.every(isDropped);
+  const ends = sample.status !== 'report_ready' && tests.every(isDropped);
   // A rejection that came before the last cancellation is what the client still has to act on.
   const rejection = state === 'cancelled' && tests.find(test => test.state === 'rejected');
   const ending = rejection || { reason, note };
-  const whole = noneLeft && !rejection;
+  const whole = ends && !rejection;
   const { tone, ...kinds } = KINDS[state];
-  const always = state === 'cancelled' || showing.length > 0;
+  // Whoever was promised a correction must hear that none is coming.
+  const always = state === 'cancelled' || showing.length > 0 || dropped.some(it => it.state === 'withdrawn');
   return {
     set: {
       tests,
       parts,
       ...(state === 'rejected' && { resolved: false, remindedAt: null }),
-      ...(noneLeft && {
+      ...(ends && {
         status: 'rejected',
         statusReason: ending.reason,
         statusNote: ending.note,

@@ -75,6 +75,10 @@ export const legalMoves = (status: Status): Move[] =>
 /** Report ready and Rejected are final. */
 export const isFinished = ({ status }: Pick<Sample, 'status'>) => legalMoves(status).length === 0;
 
+/** A withdrawn test can be rejected even after the report, since that moves no status. */
+export const canMove = ({ status, tests }: Sample, move: Move) =>
+  MOVES[move].from.includes(status) || (move === 'reject' && status === 'report_ready' && tests.some(isOpen));
+
 const statusWords = (sample: Sample) => `“${statusLabel(sample)}”`;
 
 type SeenTest = Pick<OrderedTest, 'code' | 'state'>;
@@ -104,7 +108,7 @@ export function moveSample(sample: Sample, request: MoveRequest, now: number): C
     const message = `Someone else got there first: ${sample.code} is now ${statusWords(sample)}.`;
     throw new AppError('conflict', message);
   }
-  if (!rule.from.includes(sample.status)) {
+  if (!canMove(sample, move)) {
     const message = `“${rule.verb}” is not possible while ${sample.code} is ${statusWords(sample)}.`;
     throw new AppError('invalid', message);
   }

@@ -65,6 +65,10 @@ export function testsWithCodes({ code, tests }: Ordered, codes: string[]): Order
 export const isCancelled = ({ tests }: Pick<Ordered, 'tests'>) =>
   tests.length > 0 && tests.every(test => test.state === 'cancelled');
 
+/** Its whole report was withdrawn, and then its tests rejected. Report ready is final, so it stays. */
+export const isVoided = ({ status, tests }: Pick<Ordered, 'tests'> & { status: string }) =>
+  status === 'report_ready' && tests.length > 0 && tests.every(isDropped);
+
 /** The tests that were neither rejected nor cancelled. */
 export const testsLeft = ({ tests }: Pick<Ordered, 'tests'>) =>
   tests.filter(test => !isDropped(test));

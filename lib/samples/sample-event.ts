@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { time } from '@/lib/fields';
 
-import { isCancelled, type OrderedTest } from './ordered-test';
+import { isCancelled, isVoided, type OrderedTest } from './ordered-test';
 import { HANDOVER_KINDS } from './report-part';
 
 export const STATUSES = ['collected', 'received', 'report_ready', 'rejected', 'on_hold'] as const;
@@ -19,7 +19,7 @@ export const STATUS_LABELS: Record<Status, string> = {
 };
 
 export const statusLabel = (sample: { status: Status; tests: OrderedTest[] }): string =>
-  isCancelled(sample) ? 'Cancelled' : STATUS_LABELS[sample.status];
+  isCancelled(sample) ? 'Cancelled' : isVoided(sample) ? 'Withdrawn' : STATUS_LABELS[sample.status];
 
 export const sampleEventSchema = z.object({
   /** The id of the request that caused it, so that a repeat is recognised. */

@@ -155,7 +155,8 @@ export function faultsOf(sample) {
     'a reported sample owes only corrections':
       status !== 'report_ready' ||
       tests.every(it => !['pending', 'preliminary'].includes(it.state)),
-    'it is rejected just when no test is left': (status === 'rejected') === tests.every(isDropped),
+    'until it is reported, it is rejected just when no test is left':
+      status === 'report_ready' || (status === 'rejected') === tests.every(isDropped),
     'each result is in a current part': tests
       .filter(it => it.state === 'ready' || it.state === 'preliminary')
       .every(it => current.some(part => part.testCodes.includes(it.code))),

@@ -3,13 +3,13 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { LabSettings } from '@/lib/laboratory/settings';
 import {
-  isCancelled,
+  isVoided,
   testsLeft,
   testsToRedraw,
   type OrderedTest,
 } from '@/lib/samples/ordered-test';
 import type { Sample } from '@/lib/samples/sample';
-import { STATUS_LABELS } from '@/lib/samples/sample-event';
+import { statusLabel } from '@/lib/samples/sample-event';
 import { expectedAt, testLateAt } from '@/lib/samples/turnaround';
 import { formatSpan, HOUR } from '@/lib/time';
 
@@ -27,14 +27,15 @@ export function openRejections(sample: Sample): OrderedTest[] {
 /** Its status, unless that would mislead: a cancellation, an answer and a withdrawal have none. */
 export function labelOf(sample: Sample): string {
   const { status, awaitsCorrection, tests } = sample;
-  if (isCancelled(sample)) return 'Cancelled';
   if (sample.holdAnswered) return 'Answered';
-  if (status !== 'report_ready' || !awaitsCorrection) return STATUS_LABELS[status];
+  if (status !== 'report_ready' || !awaitsCorrection) return statusLabel(sample);
   return tests.some(test => test.state === 'ready') ? 'Part withdrawn' : 'Withdrawn';
 }
 
 /** Where a sample's tests stand at this moment. All its words are made from this. */
-export function standingOf(sample: Sample, now: number, lab?: LabSettings) {
+export function standingOf(stored: Sample, now: number, lab?: LabSettings) {
+  // With no report left to come, it reads as a rejected sample does.
+  const sample: Sample = isVoided(stored) ? { ...stored, status: 'rejected' } : stored;
   const thatAre = (...states: OrderedTest['state'][]) =>
     sample.tests.filter(test => states.includes(test.state));
   const lateFrom = (test: OrderedTest) => testLateAt(test) ?? Infinity;

@@ -1,8 +1,10 @@
+import { nextStep } from '@/lib/desk/next-step';
 import { rejectionNotes } from '@/lib/desk/rejection';
 import { DEFAULT_LAB_SETTINGS } from '@/lib/laboratory/settings';
-import { recordHandover } from '@/lib/reports/changes';
+import { recordHandover, withdrawReport } from '@/lib/reports/changes';
 import { sampleAfter } from '@/lib/samples/change';
 import { closeCriticals, raiseCritical, retractCritical } from '@/lib/samples/critical-changes';
+import { describeSample } from '@/lib/samples/describe';
 import { editDetails } from '@/lib/samples/edit-details';
 import { editSameTube } from '@/lib/samples/edit-same-tube';
 import { addFollowOn } from '@/lib/samples/follow-on';
@@ -158,5 +160,33 @@ describe('a correction of one sample on a tube', () => {
     });
     expect(change.news.title).toBe('Mobile corrected: send the report again');
     expect(change.set.timeline.find(it => it.kind === 'follow_on').note).toBe('LV-14');
+  });
+});
+
+describe('a withdrawn test that cannot be run again', () => {
+  const withdrawn = sample => changed(sample, withdrawReport(sample, 1, 'Wrong result'));
+  const ENDED = { status: 'report_ready', awaitsCorrection: false, attention: 'rejected' };
+
+  test('is rejected, while the status and the other results stay', () => {
+    const first = published(received, null, { testCodes: ['T0'] });
+    const sample = moved(withdrawn(published(first, null, { testCodes: ['T1', 'T2'] })), 'reject');
+    expect(sample).toMatchObject({ ...ENDED, toSend: true });
+    expect(sample.tests.map(it => it.state)).toEqual(['rejected', 'ready', 'ready']);
+  });
+
+  test('leaves a sample that claims no report, if it was the last', () => {
+    const before = withdrawn(sent(published(received)));
+    const change = moveSample(before, { move: 'reject', seen: 'report_ready', reason: 'Too old' }, MORNING);
+    expect(change.news).toMatchObject({ title: '3 tests rejected', always: true });
+    const sample = changed(before, change);
+    expect(sample).toMatchObject({ ...ENDED, toSend: false });
+    expect(describeSample(sample, MORNING)).toMatchObject({
+      label: 'Withdrawn',
+      answer: { title: 'A new sample is needed' },
+      row: { line: { text: 'Too old' }, also: [{ text: 'Recall the earlier report' }] },
+      steps: [],
+    });
+    expect(nextStep(sample)).toBe('redraw');
+    expect(() => moved(sample, 'reject')).toThrow('not possible');
   });
 });
