@@ -17,7 +17,8 @@ export const clientRequestSchema = z.object({
   note: orNull(z.string()),
   askedBy: z.string(),
   askedAt: time,
-  state: z.enum(['open', 'declined']),
+  /** Staff decline a request. One lapses by itself when events overtake it. */
+  state: z.enum(['open', 'declined', 'lapsed']),
   /** Why it was declined, or could no longer be met. */
   reason: orNull(z.string()),
 });

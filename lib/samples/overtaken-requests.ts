@@ -1,8 +1,8 @@
 import type { Change } from './change';
-import { openRequests, type ClientRequest } from './client-request';
+import { describeRequest, openRequests, type ClientRequest } from './client-request';
 import { hasResult } from './drop-tests';
 import { orderNews } from './order-changes';
-import { closeAsMet, decline } from './requests';
+import { closeAsMet, withUnmet } from './requests';
 import type { Sample } from './sample';
 import { statusLabel } from './sample-event';
 
@@ -35,17 +35,16 @@ export function closeOvertaken(sample: Sample): Change | null {
     if (!fate) continue;
     const closed = { ...request, tests: request.tests.filter((_, n) => fates[n] === fate) };
     if (fate === MET) return closeAsMet(sample, closed);
-    const { set, event } = decline(sample, closed, { reason: fate, note: null });
     return {
-      set,
-      event: { ...event, kind: 'lapse' },
+      set: { requests: withUnmet(sample, { ...closed, state: 'lapsed', reason: fate }) },
+      event: { kind: 'lapse', about: describeRequest(closed), reason: fate },
       news: { ...orderNews('Request can no longer be met'), tone: 'warning' },
     };
   }
   return null;
 }
 
-/** The requests to show: the open ones, and what was declined and has not been done since. */
+/** The requests to show: the open ones, and what was not met and has not been done since. */
 export const standingRequests = (sample: Sample): ClientRequest[] =>
   sample.requests.flatMap(request => {
     const unmet = fatesOf(sample, request).map(fate => fate !== MET);

@@ -23,7 +23,7 @@ import { AT_CLIENTS_REQUEST } from './reasons';
 import type { Sample } from './sample';
 
 const MOST_OPEN = 10;
-const DECLINED_KEPT = 5;
+const UNMET_KEPT = 5;
 
 type Asked = Omit<ClientRequest, 'state' | 'reason'>;
 
@@ -82,15 +82,17 @@ export const takeBack = (sample: Sample, request: ClientRequest): Change => ({
   event: { kind: 'take_back', about: describeRequest(request) },
 });
 
+/** The sample's requests, once this one has been declined or has lapsed. */
+export function withUnmet({ requests }: Sample, unmet: ClientRequest): ClientRequest[] {
+  const all = [...withoutWish(requests, unmet), unmet];
+  const forgotten = all.filter(it => it.state !== 'open').slice(0, -UNMET_KEPT);
+  return all.filter(it => !forgotten.includes(it));
+}
+
 export function decline(sample: Sample, request: ClientRequest, why: Grounds): Change {
   const { reason, note } = why;
-  const all: ClientRequest[] = [
-    ...withoutWish(sample.requests, request),
-    { ...request, state: 'declined', reason },
-  ];
-  const forgotten = all.filter(it => it.state === 'declined').slice(0, -DECLINED_KEPT);
   return {
-    set: { requests: all.filter(it => !forgotten.includes(it)) },
+    set: { requests: withUnmet(sample, { ...request, state: 'declined', reason }) },
     event: { kind: 'decline', about: describeRequest(request), reason, note },
     news: { ...orderNews('Request declined'), tone: 'warning' },
   };

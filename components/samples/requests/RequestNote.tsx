@@ -22,7 +22,9 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A request that is open or was declined, as both sides read it. */
+const UNMET = { declined: 'Declined', lapsed: 'No longer possible' };
+
+/** A request that is open or was not met, as both sides read it. */
 export function RequestNote({ sample, request, aside, children }: Props) {
   const { kind, tests, state, reason, note, askedBy, askedAt } = request;
   const asked = dotted(doneBy('Asked', useName(askedBy)), formatAgo(askedAt, useNow()));
@@ -38,7 +40,7 @@ export function RequestNote({ sample, request, aside, children }: Props) {
       <WithAside aside={aside}>
         <Text variant="strong">{describeRequest(request)}</Text>
         <Text variant="label" color={open ? 'info' : 'warning'}>
-          {open ? 'Waiting for an answer' : `Declined: ${reason}`}
+          {open ? 'Waiting for an answer' : `${UNMET[state]}: ${reason}`}
         </Text>
         <Text variant="caption" color="neutral">
           {asked}

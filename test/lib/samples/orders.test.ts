@@ -156,6 +156,12 @@ describe('a request', () => {
     ]);
   });
 
+  test('that lapses is not said to be declined', () => {
+    const sample = asked(received, 'urgent');
+    const ends = [published(sample), after(sample, decline, sample.requests[0], WHY)];
+    expect(ends.map(it => it.requests[0].state)).toEqual(['lapsed', 'declined']);
+  });
+
   test('to add outlives the report, but not a rejection', () => {
     const sample = asked(asked(received, 'add', [EXTRA]), 'urgent');
     expect(requestsOf(published(sample))).toEqual([
