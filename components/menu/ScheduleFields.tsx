@@ -3,17 +3,17 @@ import { useWatch } from 'react-hook-form';
 import { TextField } from '@/components/form/TextField';
 import { WeekdaysField } from '@/components/laboratory/WeekdaysField';
 import { Callout } from '@/components/ui/Callout';
-import { useLabSettings } from '@/hooks/laboratory/useLabSettings';
+import { useKnownLabSettings } from '@/hooks/laboratory/useLabSettings';
 import { useNow } from '@/hooks/useNow';
 import { formatLabTime } from '@/lib/laboratory/describe';
 import { dueFrom } from '@/lib/laboratory/due-time';
 import { timingFormSchema } from '@/lib/menu/test-form';
 
 function Promised() {
-  const lab = useLabSettings();
+  const lab = useKnownLabSettings();
   const now = useNow();
   const timing = timingFormSchema.safeParse(useWatch()).data;
-  if (!timing?.turnaroundHours) return null;
+  if (!lab || !timing?.turnaroundHours) return null;
   const { dueAt } = dueFrom(timing, now, lab);
   return dueAt ? (
     <Callout

@@ -1,6 +1,6 @@
 import { usePorts } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
-import { useLabSettings } from '@/hooks/laboratory/useLabSettings';
+import { useKnownLabSettings } from '@/hooks/laboratory/useLabSettings';
 import { useMenu } from '@/hooks/menu/useMenu';
 import { useOwnAccount } from '@/hooks/people/usePeople';
 import { useInFront } from '@/hooks/useInFront';
@@ -26,7 +26,7 @@ export function useShareQuote() {
   const { device, lab } = usePorts();
   const account = useOwnAccount();
   const { menu, loading, error } = useMenu();
-  const settings = useLabSettings();
+  const settings = useKnownLabSettings();
   const { confirm } = useFeedback();
   const inFront = useInFront();
   return async (quote: Quote) => {

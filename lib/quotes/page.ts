@@ -2,9 +2,9 @@ import { format } from 'date-fns/format';
 
 import { PALETTES } from '@/constants/colors';
 import { factTable, html, htmlPage, printedTime, type Lab } from '@/lib/html';
-import type { LabSettings } from '@/lib/laboratory/settings';
 import { describeTiming, shownCode } from '@/lib/menu/describe';
 import type { Menu } from '@/lib/menu/menu';
+import type { Outlook } from '@/lib/menu/ready';
 import { formatMoney } from '@/lib/money';
 import { safeFileName } from '@/lib/text';
 
@@ -71,12 +71,10 @@ function priceTable({ items, discountPct }: Quote, menu: Menu) {
   </table>`;
 }
 
-interface Context {
+interface Context extends Omit<Outlook, 'write'> {
   lab: Lab;
   accountName: string;
   menu: Menu;
-  settings: LabSettings;
-  now: number;
 }
 
 const write = (time: number) => format(time, 'EEE d MMM yyyy, h:mm aaa');

@@ -99,6 +99,11 @@ describe('when results would be ready', () => {
     );
   });
 
+  test('is not promised before the hours are known', () => {
+    const outlook = { ...OUTLOOK, settings: undefined, write: printedTime };
+    expect(describeReady(ITEMS, MENU, outlook)).toMatch(/^Ask the laboratory when/);
+  });
+
   test('is not promised for a test whose sample or turnaround is unknown', () => {
     const unknown = { sampleType: 'Ask the laboratory', tests: 'Zinc' };
     expect(collectionPlan(ITEMS, menuOf(LIPID, URINE))[1]).toMatchObject(unknown);
