@@ -2,6 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { db, leaveTombstone } from '@/functions/core/firestore';
 import type { Work } from '@/functions/core/operation';
+import { AppError } from '@/lib/errors';
 import type { sampleCalls } from '@/lib/samples/contract';
 import { leftBehind, newsOfLeaving } from '@/lib/samples/moved-sample';
 import type { Sample } from '@/lib/samples/sample';
@@ -10,6 +11,7 @@ import { transferSample } from '@/lib/samples/transfer';
 import { readKnown } from '@/lib/stored';
 
 import { changeSample } from './change-samples';
+import { readTube } from './edit';
 import { readMovedSample, writeMovedSample } from './moved-samples';
 import { notify, readUsers } from './notify';
 import { readAccounts } from './order';
@@ -75,23 +77,34 @@ export const transfer: Work<typeof sampleCalls.transfer> = async (input, actor) 
   const checkAccount = await readAccounts([clientAccountId], actor);
   checkAccount(clientAccountId);
 
-  function moveTo(accountId: string, id: string) {
-    let plan: Awaited<ReturnType<typeof planTransfer>>;
-    return changeSample(id, {
-      requestId,
-      actor,
-      async decide(sample, now, tx) {
-        if (sample.clientAccountId === accountId) return null;
-        plan = await planTransfer(tx, sample, accountId, now);
-        return plan.change;
-      },
-      alsoWrite(_tx, _before, _after, event) {
-        if (event.kind === 'transfer') plan.write();
-      },
-    });
+  // One tube is one patient's, so its samples move together or not at all.
+  const alongside = (await readTube(sampleId, actor)).map(it => it.id);
+  let plans = new Map<string, Awaited<ReturnType<typeof planTransfer>>>();
+
+  async function planTube(tx: Transaction, sample: Sample, now: number) {
+    const planned: typeof plans = new Map();
+    for (const it of [sample, ...(await readSameTube(tx, sample))]) {
+      if (!alongside.includes(it.id)) throw new AppError('conflict');
+      if (it.clientAccountId === clientAccountId) continue;
+      planned.set(it.id, await planTransfer(tx, it, clientAccountId, now));
+    }
+    return planned;
   }
 
-  const { sample } = await moveTo(clientAccountId, sampleId);
-  // One tube is one patient's, so its other samples go wherever this one is now.
-  for (const { id } of await readSameTube(db, sample)) await moveTo(sample.clientAccountId, id);
+  await changeSample(sampleId, {
+    requestId,
+    actor,
+    alongside,
+    async decide(sample, now, tx) {
+      if (sample.id === sampleId) {
+        // A refusal must not leave the others with an earlier try's plans.
+        plans.clear();
+        plans = await planTube(tx, sample, now);
+      }
+      return plans.get(sample.id)?.change ?? null;
+    },
+    alsoWrite(_tx, before, _after, event) {
+      if (event.kind === 'transfer') plans.get(before.id)?.write();
+    },
+  });
 };
