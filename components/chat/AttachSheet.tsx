@@ -79,7 +79,8 @@ export function AttachSheet({ menu, draft, onClose }: Props) {
     setSending(true);
     try {
       for (const file of files) {
-        await draft.send(file, file !== files.at(-1));
+        const written = file === files[0] ? {} : { text: '' };
+        await draft.send(file, file !== files.at(-1), { written });
         remove(file);
       }
     } finally {

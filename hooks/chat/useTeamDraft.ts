@@ -11,7 +11,7 @@ import { AppError } from '@/lib/errors';
 import type { PreparedFile } from '@/services/chat/attachments';
 import { draftOf } from '@/services/chat/draft';
 import { replyingTo, type Objection } from '@/services/chat/replying';
-import { heardUpTo } from '@/services/chat/send';
+import { heardUpTo, type Draft } from '@/services/chat/send';
 import { readRow } from '@/services/live/read-row';
 import { namesOf } from '@/services/people/names';
 import type { Session } from '@/services/session/session';
@@ -55,7 +55,9 @@ export function useTeamDraft(accountId: string) {
   );
 
   /** Resolves to false if the agent holds back. */
-  async function sendInTurn(file?: PreparedFile, moreFiles?: boolean) {
+  async function sendInTurn(file?: PreparedFile, moreFiles?: boolean, given?: Partial<Draft>) {
+    // Words that are typed while the server is asked belong to the next message.
+    const written = { ...draftOf(session, accountId).get().value, ...given };
     // A question that came under the sheet of files, or after Send was pressed, is not answered.
     const seenUpTo = covered ? heardBeforeCover : heardUpTo(session, accountId);
     const objections = (await replying?.objections(onCall)) ?? [];
@@ -63,7 +65,7 @@ export function useTeamDraft(accountId: string) {
       if (!(await confirm(await questionFor(session, objections[0])))) return false;
       await replying?.overrule(objections);
     }
-    await draft.send(file, moreFiles, seenUpTo);
+    await draft.send(file, moreFiles, { written, seenUpTo });
     replying?.sent();
     return true;
   }
@@ -75,8 +77,8 @@ export function useTeamDraft(accountId: string) {
       draft.change(fields);
     },
     // Files stay in their preview only if this fails.
-    async send(file, moreFiles) {
-      if (await sendInTurn(file, moreFiles)) return;
+    async send(file, moreFiles, atPress) {
+      if (await sendInTurn(file, moreFiles, atPress?.written)) return;
       throw new AppError('conflict', 'Not sent. What you chose is still here.');
     },
   };

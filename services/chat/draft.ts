@@ -8,6 +8,12 @@ import type { PreparedFile } from './attachments';
 import { draftSchema, sendMessage, type Draft } from './send';
 import { messagesOf } from './stores';
 
+/** How things stood when Send was pressed, for a message that has had to wait since. */
+interface AtPress {
+  written?: Partial<Draft>;
+  seenUpTo?: number;
+}
+
 /** What the user has written in a thread and not yet sent. It survives a restart. */
 export const draftOf = (session: Session, accountId: string) =>
   session.own(`draft/${accountId}`, () => {
@@ -47,11 +53,15 @@ export const draftOf = (session: Session, accountId: string) =>
        * Empties the draft only once its message is safe, and keeps what was typed meanwhile. While
        * `moreFiles` follow, the sample stays, so that each of them carries it.
        */
-      async send(file?: PreparedFile, moreFiles = false, seenUpTo?: number) {
-        const sent = current();
+      async send(file?: PreparedFile, moreFiles = false, { written, seenUpTo }: AtPress = {}) {
+        const sent = { ...current(), ...written };
         await sendMessage(session, accountId, sent, file, seenUpTo);
-        const text = current().text.replace(sent.text, '');
-        change({ text, replyToId: null, ...(!moreFiles && NO_SAMPLE) }).catch(() => {});
+        const { text, replyToId, sampleId } = current();
+        change({
+          text: text.replace(sent.text, ''),
+          ...(replyToId === sent.replyToId && { replyToId: null }),
+          ...(sampleId === sent.sampleId && !moreFiles && NO_SAMPLE),
+        }).catch(() => {});
       },
     };
   });
