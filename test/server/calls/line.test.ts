@@ -9,7 +9,7 @@ import { db, toStored } from '@/functions/core/firestore';
 import { processDeletion } from '@/functions/deletion/process';
 import { openRequest } from '@/functions/deletion/requests';
 import { voiceCalls } from '@/lib/calls/contract';
-import { newCall, RING_TIME, ROLL_CALL } from '@/lib/calls/moves';
+import { closeIfDeclined, newCall, RING_TIME, ROLL_CALL, rollCallEnd } from '@/lib/calls/moves';
 import { chatCalls } from '@/lib/chat/contract';
 import { AppError } from '@/lib/errors';
 import { lineOf } from '@/services/calls/line';
@@ -179,9 +179,12 @@ test('with 20 agents, the first Decline ends nothing, and ringing leaves the cal
   await rungAre(...agents);
   expect((await callRef(callId).get()).updateTime).toEqual(updateTime);
 
-  await endRollCall();
   const last = slower.pop();
   for (const agent of slower) await sendEvent({ callId, event: 'decline' }, agent);
+  // Ending the roll call on the server would start the clock, so its rule is asked directly.
+  const call = await lastCall();
+  expect(call.declinedBy).toHaveLength(19);
+  expect(closeIfDeclined(call, await whoWasRung(), rollCallEnd(call)).state).toBe('ringing');
   await accept({ callId, answer }, last);
   await callIs({ state: 'active', answeredBy: last.id });
 });
