@@ -85,13 +85,18 @@ export function parseSchedule(text: string): StatedSchedule | null {
   const tokens = (plain.match(TOKEN) ?? []).map(readToken);
   const shape = shapeOf(tokens);
   if (!/^(?=.*[adt])[-adt]*(?:xd[-dt]*)?$/.test(shape)) return null;
+  // "From 9 am" alone says when runs begin, which is no cut-off.
+  if (/\bfrom\s+\d/i.test(text) && !/t.*t/.test(shape)) return null;
   const times = timesIn(tokens);
   if (!times || !/[ad]/.test(shape)) return times;
 
   const except = shape.includes('x') ? shape.indexOf('x') : tokens.length;
   const [named, excepted] = [daysIn(tokens.slice(0, except)), daysIn(tokens.slice(except))];
+  // Beside "daily", a day or two are exceptions, as in "Daily 4 pm, Sat 12 noon".
+  const hasOddDays = shape.includes('a') && named.length > 0 && named.length <= 2;
+  if (hasOddDays && !/a-?t.*d.*t/.test(shape)) return null;
   const days = WEEK.filter(
-    day => (named.length === 0 || named.includes(day)) && !excepted.includes(day)
+    day => (named.length === 0 || hasOddDays || named.includes(day)) && !excepted.includes(day)
   );
   return days.length > 0 ? { ...times, days } : null;
 }
