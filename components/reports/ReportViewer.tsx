@@ -15,6 +15,7 @@ import { useReportFile } from '@/hooks/reports/useReports';
 import { useViewedParts, type ViewedParts } from '@/hooks/reports/useViewedParts';
 import { useNow } from '@/hooks/useNow';
 import { isWhole, partName } from '@/lib/reports/part-names';
+import { isVoided } from '@/lib/samples/ordered-test';
 import { testsOfPart, type ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
@@ -118,7 +119,7 @@ export function ReportViewer({ sample }: { sample: Sample }) {
       <EmptyState
         icon="document-text-outline"
         title="No report to show"
-        message="It will open here as soon as the laboratory publishes it."
+        message={sample.status === 'rejected' || isVoided(sample) ? 'No report will come from this sample.' : 'It will open here as soon as the laboratory publishes it.'}
       />
     </Screen>
   );

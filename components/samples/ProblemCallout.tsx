@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { useIsStaff } from '@/hooks/people/usePeople';
-import { namesOf, testsToRedraw, type OrderedTest } from '@/lib/samples/ordered-test';
+import { isVoided, namesOf, testsToRedraw, type OrderedTest } from '@/lib/samples/ordered-test';
 import { adviceFor } from '@/lib/samples/reasons';
 import type { Sample } from '@/lib/samples/sample';
 import { inBrief } from '@/lib/samples/words/line';
@@ -75,7 +75,7 @@ export function ProblemCallout({ sample }: { sample: Sample }) {
     <>
       <HoldCallout sample={sample} />
       <ReportCallout sample={sample} />
-      {sample.status === 'rejected' && <RejectionCallout sample={sample} />}
+      {(sample.status === 'rejected' || isVoided(sample)) && <RejectionCallout sample={sample} />}
     </>
   );
 }

@@ -11,7 +11,7 @@ import { useAnnounce } from '@/hooks/useAnnounce';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useNow } from '@/hooks/useNow';
 import { describeSample } from '@/lib/samples/describe';
-import { namesOf, testsToRedraw } from '@/lib/samples/ordered-test';
+import { isVoided, namesOf, testsToRedraw } from '@/lib/samples/ordered-test';
 import { currentParts } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
@@ -82,7 +82,7 @@ export function SampleDetail({ sample, footer, underTests, onRedraw, children }:
       <TestsCard sample={sample} words={words} onRedraw={onRedraw}>
         {underTests}
       </TestsCard>
-      {sample.status !== 'rejected' && <RejectionCallout sample={sample} />}
+      {sample.status !== 'rejected' && !isVoided(sample) && <RejectionCallout sample={sample} />}
       <ClosedCriticals criticals={sample.criticals} onPress={() => openCritical(sample)} />
       <Timeline sample={sample} />
       <SampleFacts sample={sample} />

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/Icon';
-import { isCancelled } from '@/lib/samples/ordered-test';
+import { isCancelled, isVoided } from '@/lib/samples/ordered-test';
 import type { Sample } from '@/lib/samples/sample';
 import type { Status } from '@/lib/samples/sample-event';
 import { labelOf } from '@/lib/samples/words/standing';
@@ -18,7 +18,7 @@ const ANSWERED = { tone: 'info', icon: 'chatbubble' } as const;
 const CANCELLED = { tone: 'neutral', icon: 'ban' } as const;
 
 export function lookOf(sample: Sample) {
-  const withdrawn = sample.status === 'report_ready' && sample.awaitsCorrection;
+  const withdrawn = isVoided(sample) || (sample.status === 'report_ready' && sample.awaitsCorrection);
   const look = isCancelled(sample) ? CANCELLED : withdrawn ? WITHDRAWN : STATUS_LOOK[sample.status];
   return { label: labelOf(sample), ...(sample.holdAnswered ? ANSWERED : look) };
 }
