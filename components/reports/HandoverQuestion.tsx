@@ -9,9 +9,9 @@ import { ListRow, Rows } from '@/components/ui/ListRow';
 import { useUnconfirmed } from '@/hooks/reports/useHandover';
 import { useSample } from '@/hooks/samples/useSamples';
 import { useNow } from '@/hooks/useNow';
+import { formatPhone } from '@/lib/phone';
 import type { HandedReport } from '@/lib/reports/handed-report';
 import { isWhole, partName } from '@/lib/reports/part-names';
-import { formatMobile } from '@/lib/samples/patient';
 import type { HandoverKind } from '@/lib/samples/report-part';
 import { dotted } from '@/lib/text';
 import { formatWhen } from '@/lib/time';
@@ -34,7 +34,7 @@ function ReportRow({ report, ticked }: { report: HandedReport; ticked?: boolean 
   return (
     <ListRow
       title={dotted(row?.patientName, code)}
-      detail={dotted(tests, mobile && formatMobile(mobile), formatWhen(at, useNow()))}
+      detail={dotted(tests, mobile && formatPhone(mobile), formatWhen(at, useNow()))}
       end={ticked !== undefined && <Icon name={ticked ? 'checkbox' : 'square-outline'} size={24} />}
     />
   );

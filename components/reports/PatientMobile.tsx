@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useCopiedMobile } from '@/hooks/reports/useCopiedMobile';
 import { useAction } from '@/hooks/useAction';
-import { formatMobile } from '@/lib/samples/patient';
+import { formatPhone } from '@/lib/phone';
 
 /** The number that a report is meant for, with Copy for the other app's search. */
 export function PatientMobile({ mobile, note }: { mobile: string | null; note?: string }) {
@@ -31,7 +31,7 @@ export function PatientMobile({ mobile, note }: { mobile: string | null; note?: 
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
         <Text capped variant="heading">
-          {formatMobile(mobile)}
+          {formatPhone(mobile)}
         </Text>
         {note ? (
           <Text capped variant="caption">

@@ -11,10 +11,11 @@ import { useDelivery } from '@/hooks/reports/useDelivery';
 import { useUnconfirmed } from '@/hooks/reports/useHandover';
 import { useHeadline } from '@/hooks/samples/useHeadline';
 import { useSample } from '@/hooks/samples/useSamples';
+import { formatPhone } from '@/lib/phone';
 import { partName } from '@/lib/reports/part-names';
 import type { Turn } from '@/lib/reports/send-queue';
 import { isOpen } from '@/lib/samples/ordered-test';
-import { ageAndSex, formatMobile } from '@/lib/samples/patient';
+import { ageAndSex } from '@/lib/samples/patient';
 import { versionOf, type ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { countOf, dotted } from '@/lib/text';
@@ -157,7 +158,7 @@ export function PreviousTurn({ turn, onNotSent }: { turn: Turn; onNotSent(): voi
           Before this: {patientName}
         </Text>
         <Text capped variant="caption">
-          {dotted(patientMobile && formatMobile(patientMobile), 'Confirm at the end')}
+          {dotted(patientMobile && formatPhone(patientMobile), 'Confirm at the end')}
         </Text>
       </View>
       <Button

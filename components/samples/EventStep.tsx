@@ -3,10 +3,10 @@ import { Text } from '@/components/ui/Text';
 import { useIsStaff, useName } from '@/hooks/people/usePeople';
 import { useNow } from '@/hooks/useNow';
 import { isSystemId } from '@/lib/people/profile';
+import { formatPhone } from '@/lib/phone';
 import { doneBy } from '@/lib/samples/describe';
 import { describeEdit } from '@/lib/samples/edit-details';
 import { namesOf } from '@/lib/samples/ordered-test';
-import { formatMobile } from '@/lib/samples/patient';
 import { HANDOVER_KINDS, holdsVersion, isHandover } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import type { TimelineEvent } from '@/lib/samples/sample-event';
@@ -61,7 +61,7 @@ export function EventStep({
     formatMoment(at, now),
     since !== null && `${formatSpan(at - since)} later`,
     version !== undefined && wasCorrected(sample, version) && `Version ${version}`,
-    event.mobile && `For ${formatMobile(event.mobile)}`,
+    event.mobile && `For ${formatPhone(event.mobile)}`,
     !isHandover(kind) && name,
     isStaff && event.confirmedByAgent && 'Patient confirmed by the agent'
   );

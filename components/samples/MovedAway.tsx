@@ -14,10 +14,10 @@ import { useNow } from '@/hooks/useNow';
 import { useOffline } from '@/hooks/useOffline';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { dialLink } from '@/lib/phone';
+import { formatPhone } from '@/lib/phone';
 import { doneBy } from '@/lib/samples/describe';
 import { mobilesSentTo } from '@/lib/samples/handovers';
 import type { MovedSample } from '@/lib/samples/moved-sample';
-import { formatMobile } from '@/lib/samples/patient';
 import type { Handover } from '@/lib/samples/report-part';
 import { formatMoment, formatWhen } from '@/lib/time';
 
@@ -59,7 +59,7 @@ function Recall({ moved }: { moved: MovedSample }) {
             <ListRow
               key={mobile}
               icon="call-outline"
-              title={formatMobile(mobile)}
+              title={formatPhone(mobile)}
               detail="The number on record when it was sent"
               onPress={() => open(dialLink(mobile))}
             />

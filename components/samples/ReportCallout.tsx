@@ -1,5 +1,6 @@
 import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
+import { formatPhone } from '@/lib/phone';
 import {
   deliveries,
   reachesPatient,
@@ -9,7 +10,6 @@ import {
   weightiest,
 } from '@/lib/samples/handovers';
 import { namesOf, testsToRedraw } from '@/lib/samples/ordered-test';
-import { formatMobile } from '@/lib/samples/patient';
 import type { Handover, ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { inBrief } from '@/lib/samples/words/line';
@@ -25,7 +25,7 @@ import { DealtWithButton } from './DealtWithButton';
 const takeBack = (handover: Handover, what?: string) =>
   `${whatLeft(handover, what)}: ${reachesPatient(handover) ? 'tell the patient not to use it' : 'make sure that nobody uses it'}.`;
 
-const onOneLine = (mobile: string) => formatMobile(mobile).replace(/ /g, '\u00a0');
+const onOneLine = (mobile: string) => formatPhone(mobile).replace(/ /g, '\u00a0');
 
 function PartCallout({ sample, delivered }: { sample: Sample; delivered: Delivered }) {
   const { part, state, handover } = delivered;

@@ -5,7 +5,7 @@ import { ListRow, Rows } from '@/components/ui/ListRow';
 import { useLinkedSamples } from '@/hooks/samples/useLinkedSamples';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { dialLink } from '@/lib/phone';
-import { formatMobile } from '@/lib/samples/patient';
+import { formatPhone } from '@/lib/phone';
 import type { Sample } from '@/lib/samples/sample';
 
 export function SampleFacts({ sample }: { sample: Sample }) {
@@ -22,7 +22,7 @@ export function SampleFacts({ sample }: { sample: Sample }) {
       <Rows>
         <ListRow
           icon="call-outline"
-          title={patientMobile ? formatMobile(patientMobile) : 'Not recorded'}
+          title={patientMobile ? formatPhone(patientMobile) : 'Not recorded'}
           detail="Patient’s mobile"
           onPress={patientMobile ? () => open(dialLink(patientMobile)) : undefined}
         />

@@ -2,9 +2,10 @@ import { mapValues } from 'es-toolkit/object/mapValues';
 import { z } from 'zod';
 
 import { optionalText, orNull, requiredText } from '@/lib/fields';
+import { formatPhone } from '@/lib/phone';
 import { withoutInvisible } from '@/lib/text';
 
-import { formatMobile, mobilesIn, parseAge, saysNoMobile, SEX_LABELS, SEXES } from './patient';
+import { mobilesIn, parseAge, saysNoMobile, SEX_LABELS, SEXES } from './patient';
 
 interface Detail {
   /** Its name in the record of a correction. */
@@ -70,7 +71,7 @@ const DETAILS = {
     stored: orNull(z.string()),
     entered: enteredMobile,
     blank: '',
-    show: formatMobile,
+    show: formatPhone,
   },
   referringDoctor: freeText('Doctor', 120),
   hospitalNumber: freeText('Hospital number', 40),

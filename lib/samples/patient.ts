@@ -114,8 +114,7 @@ export function mobilesIn(typed: string): string[] {
   return numbers.every(number => number !== null) ? uniq(numbers) : [];
 }
 
-export const formatMobile = (mobile: string): string =>
-  parsePhoneNumberFromString(mobile, 'IN')?.formatInternational() ?? mobile;
+export { formatPhone as formatMobile } from '@/lib/phone';
 
 /** "34 F": what tells namesakes apart. */
 export function ageAndSex(patient: { patientAge: string | null; patientSex: Sex | null }): string {

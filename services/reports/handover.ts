@@ -4,11 +4,11 @@ import pLimit from 'p-limit';
 import { serverNow } from '@/lib/clock';
 import { AppError, toAppError } from '@/lib/errors';
 import { MIME } from '@/lib/media/file-types';
+import { formatPhone } from '@/lib/phone';
 import { whatIsChecked, type HandedReport } from '@/lib/reports/handed-report';
 import { reportFileName } from '@/lib/reports/part-names';
 import { can } from '@/lib/roles';
 import { partsToSend } from '@/lib/samples/handovers';
-import { formatMobile } from '@/lib/samples/patient';
 import { currentParts, type HandoverKind, type ReportPart } from '@/lib/samples/report-part';
 import { sampleSchema, type Sample } from '@/lib/samples/sample';
 import { readStored } from '@/lib/stored';
@@ -145,7 +145,7 @@ export function sendToPatient(session: Session, request: HandoverRequest, app?: 
   return handOver(session, going, { kind: 'send', mobile }, files =>
     app && mobile
       ? sharing.shareToChat(files[0], mobile, app)
-      : sharing.share(files, mobile ? formatMobile(mobile) : undefined)
+      : sharing.share(files, mobile ? formatPhone(mobile) : undefined)
   );
 }
 
