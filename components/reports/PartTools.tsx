@@ -13,7 +13,12 @@ import { useOffline } from '@/hooks/useOffline';
 import { whyClosed } from '@/lib/reports/batch';
 import { isWhole, partName } from '@/lib/reports/part-names';
 import { WITHDRAWAL_REASONS } from '@/lib/samples/reasons';
-import { currentParts, testsOfPart, withOverlapping, type ReportPart } from '@/lib/samples/report-part';
+import {
+  currentParts,
+  testsOfPart,
+  withOverlapping,
+  type ReportPart,
+} from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
 import { formatWhen } from '@/lib/time';

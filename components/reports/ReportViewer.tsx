@@ -119,7 +119,11 @@ export function ReportViewer({ sample }: { sample: Sample }) {
       <EmptyState
         icon="document-text-outline"
         title="No report to show"
-        message={sample.status === 'rejected' || isVoided(sample) ? 'No report will come from this sample.' : 'It will open here as soon as the laboratory publishes it.'}
+        message={
+          sample.status === 'rejected' || isVoided(sample)
+            ? 'No report will come from this sample.'
+            : 'It will open here as soon as the laboratory publishes it.'
+        }
       />
     </Screen>
   );

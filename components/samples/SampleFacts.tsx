@@ -4,8 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { useLinkedSamples } from '@/hooks/samples/useLinkedSamples';
 import { useOpenLink } from '@/hooks/useOpenLink';
-import { dialLink } from '@/lib/phone';
-import { formatPhone } from '@/lib/phone';
+import { dialLink, formatPhone } from '@/lib/phone';
 import type { Sample } from '@/lib/samples/sample';
 
 export function SampleFacts({ sample }: { sample: Sample }) {

@@ -18,7 +18,8 @@ const ANSWERED = { tone: 'info', icon: 'chatbubble' } as const;
 const CANCELLED = { tone: 'neutral', icon: 'ban' } as const;
 
 export function lookOf(sample: Sample) {
-  const withdrawn = isVoided(sample) || (sample.status === 'report_ready' && sample.awaitsCorrection);
+  const withdrawn =
+    isVoided(sample) || (sample.status === 'report_ready' && sample.awaitsCorrection);
   const look = isCancelled(sample) ? CANCELLED : withdrawn ? WITHDRAWN : STATUS_LOOK[sample.status];
   return { label: labelOf(sample), ...(sample.holdAnswered ? ANSWERED : look) };
 }

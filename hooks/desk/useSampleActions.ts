@@ -34,7 +34,9 @@ export function useMoveSamples(samples: Sample[]) {
     if (moved.length > 0) {
       const which = moved.length === 1 ? moved[0]?.code : countOf(moved.length, 'sample');
       const { move, testCodes } = input;
-      const inPart = move === 'reject' && (testCodes || moved.some(it => keepsResults(it) || it.status === 'report_ready'));
+      const inPart =
+        move === 'reject' &&
+        (testCodes || moved.some(it => keepsResults(it) || it.status === 'report_ready'));
       const tests = moved.flatMap(sample => testsToReject(sample, testCodes));
       const what = inPart ? `${countOf(tests.length, 'test')} of ${which}` : which;
       toast({ id: 'moved', title: `${what} ${DONE[move]}` });

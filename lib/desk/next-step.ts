@@ -15,7 +15,8 @@ export function nextStep(sample: Sample): NextStep | null {
   const { status } = sample;
   if (status === 'collected') return 'receive';
   if (status === 'on_hold') return 'release';
-  if (status === 'rejected' || isVoided(sample)) return testsToRedraw(sample).length > 0 ? 'redraw' : null;
+  if (status === 'rejected' || isVoided(sample))
+    return testsToRedraw(sample).length > 0 ? 'redraw' : null;
   if (partToCorrect(sample)) return 'correct';
   return status === 'received' ? 'publish' : 'view';
 }

@@ -4,7 +4,13 @@ import { AppError } from '@/lib/errors';
 import type { Change } from '@/lib/samples/change';
 import { withHandover } from '@/lib/samples/handovers';
 import { NO_LONGER_MATCHES } from '@/lib/samples/reasons';
-import { currentParts, partHolding, withOverlapping, withPart, type Handover } from '@/lib/samples/report-part';
+import {
+  currentParts,
+  partHolding,
+  withOverlapping,
+  withPart,
+  type Handover,
+} from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 
 import { isWhole } from './part-names';
@@ -19,7 +25,9 @@ export function withdrawReport(sample: Sample, version: number, reason: string):
   const testCodes = uniq(going.flatMap(it => it.testCodes));
   const title = isWhole(sample, { testCodes }) ? 'Report withdrawn' : 'Part report withdrawn';
   return {
-    set: { parts: going.map(it => ({ ...it, withdrawnReason: reason })).reduce(withPart, sample.parts) },
+    set: {
+      parts: going.map(it => ({ ...it, withdrawnReason: reason })).reduce(withPart, sample.parts),
+    },
     event: { kind: 'withdraw_report', version, reason, testCodes },
     news: { kind: 'report_ready', title, always: true },
   };

@@ -43,7 +43,10 @@ const changing = ({ criticals }: Sample, some: Critical[], fields: Partial<Criti
 });
 
 const raisedAfresh = () =>
-  new AppError('conflict', 'This sample has just been corrected. Check the patient, and try again.');
+  new AppError(
+    'conflict',
+    'This sample has just been corrected. Check the patient, and try again.'
+  );
 
 /** Refuses if someone else has closed them all, since the record would then not be this user's. */
 function stillOpen({ criticals }: Sample, ids: string[]): Critical[] {

@@ -45,14 +45,17 @@ export function describeClosing({ how, words, passedTo }: Closing): string {
   return `Acknowledged by ${words}${passedTo ? `, and passed on to ${passedTo}` : ''}`;
 }
 
-const nextId = (id: string) => id.replace(/(?:-again(\d+))?$/, (_, n = 0) => `-again${Number(n) + 1}`);
+const nextId = (id: string) =>
+  id.replace(/(?:-again(\d+))?$/, (_, n = 0) => `-again${Number(n) + 1}`);
 
 /**
  * Whoever has a result that stands must be told of it afresh. It takes a new id, so that a
  * signature that is already on its way does not close it.
  */
 export const reopened = (criticals: Critical[]): Critical[] =>
-  criticals.map(it => (stands(it) ? { ...it, id: nextId(it.id), triedAt: null, closing: null } : it));
+  criticals.map(it =>
+    stands(it) ? { ...it, id: nextId(it.id), triedAt: null, closing: null } : it
+  );
 
 /** An account that a sample moves to has not heard of its results, whoever else acknowledged them. */
 export const criticalsForNewAccount = (criticals: Critical[]): Critical[] =>

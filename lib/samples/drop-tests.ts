@@ -61,7 +61,8 @@ export function dropTests(
   const whole = ends && !rejection;
   const { tone, ...kinds } = KINDS[state];
   // Whoever was promised a correction must hear that none is coming.
-  const always = state === 'cancelled' || showing.length > 0 || dropped.some(it => it.state === 'withdrawn');
+  const always =
+    state === 'cancelled' || showing.length > 0 || dropped.some(it => it.state === 'withdrawn');
   return {
     set: {
       tests,

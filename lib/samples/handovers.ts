@@ -1,7 +1,13 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniq } from 'es-toolkit/array/uniq';
 
-import { testsOfPart, withPart, type Handover, type HandoverKind, type ReportPart } from './report-part';
+import {
+  testsOfPart,
+  withPart,
+  type Handover,
+  type HandoverKind,
+  type ReportPart,
+} from './report-part';
 import type { Sample } from './sample';
 
 export const HANDOVER_LABELS: Record<HandoverKind, string> = {

@@ -77,7 +77,8 @@ export const isFinished = ({ status }: Pick<Sample, 'status'>) => legalMoves(sta
 
 /** A withdrawn test can be rejected even after the report, since that moves no status. */
 export const canMove = ({ status, tests }: Sample, move: Move) =>
-  MOVES[move].from.includes(status) || (move === 'reject' && status === 'report_ready' && tests.some(it => it.state === 'withdrawn'));
+  MOVES[move].from.includes(status) ||
+  (move === 'reject' && status === 'report_ready' && tests.some(it => it.state === 'withdrawn'));
 
 const statusWords = (sample: Sample) => `“${statusLabel(sample)}”`;
 

@@ -2,12 +2,7 @@ import { partition } from 'es-toolkit/array/partition';
 import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { LabSettings } from '@/lib/laboratory/settings';
-import {
-  isVoided,
-  testsLeft,
-  testsToRedraw,
-  type OrderedTest,
-} from '@/lib/samples/ordered-test';
+import { isVoided, testsLeft, testsToRedraw, type OrderedTest } from '@/lib/samples/ordered-test';
 import type { Sample } from '@/lib/samples/sample';
 import { statusLabel } from '@/lib/samples/sample-event';
 import { expectedAt, testLateAt } from '@/lib/samples/turnaround';

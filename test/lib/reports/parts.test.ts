@@ -78,12 +78,19 @@ test('a partial overlap is put to the agent, and a corrected result never stays 
 
 describe('withdrawing one of two overlapping PDFs', () => {
   const both = preliminary =>
-    part(part(received(), ['T0', 'T1'], { preliminary }), ['T1', 'T2'], { unchanged: true, overlap: 'keep' });
+    part(part(received(), ['T0', 'T1'], { preliminary }), ['T1', 'T2'], {
+      unchanged: true,
+      overlap: 'keep',
+    });
   const openAfter = (sample, version, reason = 'Wrong result') =>
     currentReportPaths(changed(sample, withdrawReport(sample, version, reason)));
 
   test('closes the shared result in both', () => {
-    expect([openAfter(both(false), 1), openAfter(both(false), 2), openAfter(both(true), 2)]).toEqual([[], [], []]);
+    expect([
+      openAfter(both(false), 1),
+      openAfter(both(false), 2),
+      openAfter(both(true), 2),
+    ]).toEqual([[], [], []]);
   });
 
   test('leaves a final that followed a preliminary, and one that fits corrected details', () => {

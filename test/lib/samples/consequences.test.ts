@@ -114,7 +114,10 @@ describe('a preliminary report on a test that is rejected', () => {
     expect(redrawn).toMatchObject({ resolved: true, attention: 'resend' });
     const done = changed(redrawn, resolveRejection(redrawn));
     expect([done.attention, resolveRejection(done)]).toEqual([null, null]);
-    expect(changed(done, reopenRejection(done))).toMatchObject({ resolved: true, attention: 'resend' });
+    expect(changed(done, reopenRejection(done))).toMatchObject({
+      resolved: true,
+      attention: 'resend',
+    });
     expect(changed(rejected, resolveRejection(rejected)).attention).toBeNull();
   });
 
@@ -176,7 +179,11 @@ describe('a withdrawn test that cannot be run again', () => {
 
   test('leaves a sample that claims no report, if it was the last', () => {
     const before = withdrawn(sent(published(received)));
-    const change = moveSample(before, { move: 'reject', seen: 'report_ready', reason: 'Too old' }, MORNING);
+    const change = moveSample(
+      before,
+      { move: 'reject', seen: 'report_ready', reason: 'Too old' },
+      MORNING
+    );
     expect(change.news).toMatchObject({ title: '3 tests rejected', always: true });
     const sample = changed(before, change);
     expect(sample).toMatchObject({ ...ENDED, toSend: false });
