@@ -4,13 +4,14 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useLabSettings } from '@/hooks/laboratory/useLabSettings';
+import { useKnownLabSettings } from '@/hooks/laboratory/useLabSettings';
 import { useMarkNewsRead } from '@/hooks/notifications/useNotificationList';
 import { usePreparedReport } from '@/hooks/reports/useReports';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useNow } from '@/hooks/useNow';
 import { describeSample } from '@/lib/samples/describe';
+import { isVoided } from '@/lib/samples/ordered-test';
 import { currentParts } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { dotted } from '@/lib/text';
@@ -62,7 +63,7 @@ interface Props {
 }
 
 export function SampleDetail({ sample, footer, underTests, onRedraw, children }: Props) {
-  const words = describeSample(sample, useNow(), useLabSettings());
+  const words = describeSample(sample, useNow(), useKnownLabSettings());
   useAnnounce(`${sample.code}: ${words.label}. ${words.answer.above}`);
   const { title, subtitle } = sampleHeading(sample);
   return (
@@ -78,7 +79,7 @@ export function SampleDetail({ sample, footer, underTests, onRedraw, children }:
       <TestsCard sample={sample} words={words} onRedraw={onRedraw}>
         {underTests}
       </TestsCard>
-      {sample.status !== 'rejected' && <RejectionCallout sample={sample} />}
+      {sample.status !== 'rejected' && !isVoided(sample) && <RejectionCallout sample={sample} />}
       <ClosedCriticals criticals={sample.criticals} onPress={() => openCritical(sample)} />
       <Timeline sample={sample} />
       <SampleFacts sample={sample} />

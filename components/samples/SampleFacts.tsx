@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { useLinkedSamples } from '@/hooks/samples/useLinkedSamples';
 import { useOpenLink } from '@/hooks/useOpenLink';
-import { formatMobile } from '@/lib/samples/patient';
+import { dialLink, formatPhone } from '@/lib/phone';
 import type { Sample } from '@/lib/samples/sample';
 
 export function SampleFacts({ sample }: { sample: Sample }) {
@@ -21,9 +21,9 @@ export function SampleFacts({ sample }: { sample: Sample }) {
       <Rows>
         <ListRow
           icon="call-outline"
-          title={patientMobile ? formatMobile(patientMobile) : 'Not recorded'}
+          title={patientMobile ? formatPhone(patientMobile) : 'Not recorded'}
           detail="Patient’s mobile"
-          onPress={patientMobile ? () => open(`tel:${patientMobile}`) : undefined}
+          onPress={patientMobile ? () => open(dialLink(patientMobile)) : undefined}
         />
         {facts.map(
           ({ title, ...row }) =>

@@ -4,9 +4,11 @@ import { useSameTube } from '@/hooks/samples/useLinkedSamples';
 import { useAction } from '@/hooks/useAction';
 import { keepsResults } from '@/lib/desk/rejection';
 import type { Account } from '@/lib/people/account';
+import { isWhole, partName } from '@/lib/reports/part-names';
 import { openProblems } from '@/lib/samples/follow-ups';
 import { testsToReject } from '@/lib/samples/moves';
 import { canCancelSample } from '@/lib/samples/order-changes';
+import { withOverlapping, type ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
 import { countOf } from '@/lib/text';
 import {
@@ -32,7 +34,9 @@ export function useMoveSamples(samples: Sample[]) {
     if (moved.length > 0) {
       const which = moved.length === 1 ? moved[0]?.code : countOf(moved.length, 'sample');
       const { move, testCodes } = input;
-      const inPart = move === 'reject' && (testCodes || moved.some(keepsResults));
+      const inPart =
+        move === 'reject' &&
+        (testCodes || moved.some(it => keepsResults(it) || it.status === 'report_ready'));
       const tests = moved.flatMap(sample => testsToReject(sample, testCodes));
       const what = inPart ? `${countOf(tests.length, 'test')} of ${which}` : which;
       toast({ id: 'moved', title: `${what} ${DONE[move]}` });
@@ -80,11 +84,17 @@ export function useTransfer(sample: Sample) {
   });
 }
 
-export function useWithdrawReport({ id: sampleId, code }: Sample) {
+export function useWithdrawReport(sample: Sample) {
+  const { id: sampleId, code } = sample;
   const session = useSession();
   const { toast } = useFeedback();
-  return async (version: number, reason: string, requestId: string) => {
-    await withdrawReport(session, { requestId, sampleId, version, reason });
-    toast({ title: `Report for ${code} withdrawn` });
+  return async (part: ReportPart, reason: string, requestId: string) => {
+    await withdrawReport(session, { requestId, sampleId, version: part.version, reason });
+    const gone = { testCodes: withOverlapping(sample, part).flatMap(it => it.testCodes) };
+    toast(
+      isWhole(sample, gone)
+        ? { title: `Report for ${code} withdrawn` }
+        : { title: `Part report for ${code} withdrawn`, body: partName(sample, gone) }
+    );
   };
 }

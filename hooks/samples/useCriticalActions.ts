@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useSession } from '@/contexts/AppContext';
@@ -12,7 +13,7 @@ import {
   raisingSchema,
   readBackSchema,
 } from '@/lib/samples/critical-contract';
-import { isDropped } from '@/lib/samples/ordered-test';
+import { testsLeft } from '@/lib/samples/ordered-test';
 import type { Sample } from '@/lib/samples/sample';
 import { criticalsOf } from '@/services/samples/criticals';
 
@@ -24,7 +25,7 @@ const onScreen = (sample: Sample) => ({
 export function useRaiseForm(sample: Sample, onRaised: () => void) {
   const { raise } = criticalsOf(useSession());
   const { toast } = useFeedback();
-  const tests = sample.tests.filter(test => !isDropped(test));
+  const tests = testsLeft(sample);
   const form = useForm({
     resolver: zodResolver(raisingSchema),
     defaultValues: { testCode: tests.length === 1 ? tests[0]?.code : '', value: '', note: '' },
@@ -59,6 +60,9 @@ export function useCallRecord(sample: Sample) {
     resolver: zodResolver(readBackSchema),
     defaultValues: { name: '', readBack: false },
   });
+  // What was read back says nothing of a result, or a patient's name, that has come since.
+  const shown = onScreen(sample).criticalIds.join();
+  useEffect(() => form.setValue('readBack', false), [form, shown]);
   const submitting = useSubmit(form, async (values, requestId) => {
     await recordReadBack({ ...values, ...onScreen(sample), requestId });
     form.reset();

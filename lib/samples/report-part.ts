@@ -1,3 +1,4 @@
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { z } from 'zod';
 
 import { time } from '@/lib/fields';
@@ -20,6 +21,8 @@ export const handoverSchema = z.object({
   mobile: z.string().nullable(),
   /** No further send of this version is asked for. Only a migration sets it. */
   settled: z.boolean().optional(),
+  /** Its report is void, and someone has marked the recall of this copy as dealt with. */
+  takenBack: z.boolean().optional(),
 });
 
 export type Handover = z.infer<typeof handoverSchema>;
@@ -69,6 +72,23 @@ export const testsOfPart = (sample: Reported, { version }: ReportPart): OrderedT
 /** The parts that the sample's account may open. */
 export const currentParts = ({ parts }: Pick<Reported, 'parts'>) =>
   parts.filter(part => !part.withdrawnReason);
+
+/** Those of them that show a result of any of these tests. */
+export const partsShowing = (sample: Pick<Reported, 'parts'>, codes: string[]) =>
+  currentParts(sample).filter(part => part.testCodes.some(code => codes.includes(code)));
+
+/**
+ * This part, and every other in use that would go on showing a result that is withdrawn with it.
+ * A final result stands by itself, so it outlives a preliminary one.
+ */
+export function withOverlapping(sample: Pick<Reported, 'parts'>, part: ReportPart): ReportPart[] {
+  const found = [part];
+  for (const { testCodes, preliminary } of found) {
+    const others = partsShowing(sample, testCodes).filter(it => it.preliminary || !preliminary);
+    found.push(...differenceBy(others, found, it => it.version));
+  }
+  return found;
+}
 
 export const holdsVersion = (part: ReportPart, version: number) =>
   [part, ...part.earlier].some(it => it.version === version);

@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit/array/compact';
 import { uniq } from 'es-toolkit/array/uniq';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
+import { voidRecalls } from '@/lib/samples/handovers';
 import { isCancelled, type OrderedTest } from '@/lib/samples/ordered-test';
 import { REPORT_TO_FOLLOW } from '@/lib/samples/results';
 import { dotted } from '@/lib/text';
@@ -10,7 +11,7 @@ import { formatDue, formatDueDay } from '@/lib/time';
 import type { Tone } from '@/lib/tone';
 
 import { because, inBrief, type Line, type Point } from './line';
-import { delivery, recalls, voidParts } from './report-lines';
+import { delivery, recalls } from './report-lines';
 import { lateness, type Standing } from './standing';
 
 const always = (text: string, tone: Tone): Point => ({ text, tone, brief: text });
@@ -45,12 +46,11 @@ function stop({ sample, rejected }: Standing): Point | null {
 }
 
 function openRejection({ sample, toRedraw }: Standing): Point[] {
-  if (toRedraw.length === 0) return [];
   const brief = `${inBrief(toRedraw)} rejected`;
   const part: Point = { text: because(brief, reasonsFor(toRedraw)), brief, tone: 'bad' };
   return compact([
-    sample.status !== 'rejected' && part,
-    voidParts(sample).length > 0 && always('Recall the earlier report', 'bad'),
+    toRedraw.length > 0 && sample.status !== 'rejected' && part,
+    voidRecalls(sample).length > 0 && always('Recall the earlier report', 'bad'),
   ]);
 }
 
