@@ -5,8 +5,8 @@ import { normalizeCode } from '@/lib/codes';
 import type { UpdatedTest } from '@/lib/feed/update';
 import type { LabTest } from '@/lib/menu/lab-test';
 import { nameSameTest } from '@/lib/menu/search';
-import { testsLeft } from '@/lib/reports/coverage';
 import type { MenuFacts } from '@/lib/samples/ordered-test';
+import { testsLeft } from '@/lib/samples/ordered-test';
 import { testsOfPart } from '@/lib/samples/report-part';
 
 import { stampFor, type Facts } from './facts';

@@ -1,8 +1,9 @@
 import type { Ask } from '@/lib/feed/question';
 import { whyClosed } from '@/lib/reports/batch';
 import { planOf } from '@/lib/reports/choice';
-import { hadFinal, testsLeft } from '@/lib/reports/coverage';
+import { hadFinal } from '@/lib/reports/coverage';
 import type { Reading } from '@/lib/reports/reading';
+import { testsLeft } from '@/lib/samples/ordered-test';
 import type { Sample } from '@/lib/samples/sample';
 
 import { takesNoResult } from './asks';
