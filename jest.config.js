@@ -50,7 +50,7 @@ const onPhone = platform => ({
 
 module.exports = {
   projects: [
-    ...['lib', 'release', 'indexes'].map(name => onNode(name)),
+    ...['lib', 'connector', 'release', 'indexes'].map(name => onNode(name)),
     onNode('server', '<rootDir>/test/support/tidy-streams.ts'),
     ...['ios', 'android'].map(onPhone),
   ],

@@ -23,12 +23,18 @@ const FOLDERS = [
 const betweenLayers = [
   ...LAYERS.map((layer, depth) => ({
     target: layer,
-    from: [...LAYERS.slice(0, depth), 'adapters', 'functions', ...NOT_SHIPPED],
+    from: [...LAYERS.slice(0, depth), 'adapters', 'functions', 'connector', ...NOT_SHIPPED],
   })),
-  { target: 'functions', from: [...LAYERS.slice(0, -1), 'adapters', ...NOT_SHIPPED] },
+  { target: 'functions', from: [...LAYERS.slice(0, -1), 'adapters', 'connector', ...NOT_SHIPPED] },
+  {
+    target: 'connector',
+    from: '.',
+    except: ['connector', 'lib', 'node_modules'],
+    message: 'The connector runs by itself, and imports only lib.',
+  },
   {
     target: ['adapters', 'config', 'constants', 'index.tsx', 'start.tsx'],
-    from: ['functions', ...NOT_SHIPPED],
+    from: ['functions', 'connector', ...NOT_SHIPPED],
   },
 ];
 

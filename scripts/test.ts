@@ -25,7 +25,7 @@ async function testTheRest(webApp: Promise<void>) {
   // The bundler's runs share NativeWind's cache.
   await webApp;
   await jest('release');
-  await jest('lib', 'ios', 'android');
+  await jest('lib', 'connector', 'ios', 'android');
 }
 
 main(async () => {
