@@ -66,7 +66,10 @@ function phoneSteps() {
 main(async () => {
   await startEmulators(ports, { host, watch: true });
   copyPdfViewer();
-  await servePrinting(ports);
+  await servePrinting(ports, {
+    'POST /lab-system': async response =>
+      (await import('@/dev/lab-system/button')).workPretendSample(response),
+  });
   console.log('Seeding the demo lab and bundling the app…');
   const serving = serveApp();
   await Promise.race([serving, Promise.all([seed(), warmFunctions(ports, host), firstBundle()])]);

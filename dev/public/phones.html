@@ -34,6 +34,26 @@
       margin: 0 0 8px;
       font-size: 14px;
     }
+    button {
+      width: 100%;
+      min-height: 44px;
+      border: 0;
+      border-radius: 12px;
+      font: inherit;
+      font-weight: 600;
+      color: light-dark(#fff, #0f172a);
+      background: light-dark(#0f172a, #e2e8f0);
+      cursor: pointer;
+    }
+    button:disabled {
+      opacity: 0.6;
+      cursor: progress;
+    }
+    output {
+      display: block;
+      min-height: 3em;
+      margin: 8px 0 16px;
+    }
     section h2 {
       text-align: center;
     }
@@ -46,6 +66,8 @@
   </style>
   <aside>
     <h1>Vialine</h1>
+    <button>Start a pretend lab system</button>
+    <output>It takes a sample to its report, with no tap on the staff phone.</output>
     <h2>A report in parts</h2>
     <ol>
       <li>On the staff phone, open <b>Desk</b>, find <b>LV-240180</b> and open it.</li>
@@ -85,4 +107,24 @@
     <h2>Laboratory staff</h2>
     <iframe name="admin" title="A staff phone" src="/" allow="microphone; autoplay"></iframe>
   </section>
+  <script type="module">
+    const button = document.querySelector('button');
+    const output = document.querySelector('output');
+    // The tools port of dev/addresses.ts.
+    const address = `http://127.0.0.1:${Number(location.port) + 4}/lab-system`;
+
+    button.onclick = async () => {
+      button.disabled = true;
+      output.value = 'Starting. Watch Samples on the client’s phone.';
+      try {
+        const { body } = await fetch(address, { method: 'POST' });
+        const write = lines => void (output.value = lines.trim().split('\n').at(-1));
+        await body.pipeThrough(new TextDecoderStream()).pipeTo(new WritableStream({ write }));
+        button.textContent = 'Send another sample';
+      } catch {
+        output.value = 'There was no answer. Is npm run dev still running?';
+      }
+      button.disabled = false;
+    };
+  </script>
 </html>

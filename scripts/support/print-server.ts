@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 
 import { chromium } from '@playwright/test';
@@ -19,15 +19,20 @@ async function printToPdf(html: string): Promise<Buffer> {
   }
 }
 
+type Routes = Record<string, (response: ServerResponse) => Promise<void>>;
+
 /** Does for a browser what a phone does by itself: printing a page to a PDF. */
-export async function servePrinting(ports: LocalPorts) {
+export async function servePrinting(ports: LocalPorts, otherRoutes: Routes = {}) {
   const server = createServer(async (request, response) => {
     response.setHeader('Access-Control-Allow-Origin', '*');
-    if (request.url !== '/print') return response.writeHead(404).end();
+    const other = otherRoutes[`${request.method} ${request.url}`];
+    if (!other && request.url !== '/print') return response.writeHead(404).end();
     try {
-      response.end(await printToPdf(await text(request)));
+      if (other) await other(response);
+      else response.end(await printToPdf(await text(request)));
     } catch (error) {
-      response.writeHead(500).end(String(error));
+      response.statusCode = 500;
+      response.end(String(error));
     }
   });
   await once(server.listen(ports.tools, LOOPBACK), 'listening');
