@@ -1,5 +1,5 @@
 import { EventEmitter, once } from 'node:events';
-import { readdir, readFile, rename, rm, stat } from 'node:fs/promises';
+import { readdir, readFile, rename, rm, stat, unlink } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import pLimit from 'p-limit';
@@ -102,12 +102,13 @@ export async function openSpool(dataFolder: string, log: (line: string) => void)
       return items as [QueuedItem, ...QueuedItem[]];
     },
 
-    async remove(items: QueuedItem[]) {
-      for (const { number } of items) {
-        await rm(pathOf(number), { force: true });
-        forget(number);
-      }
-    },
+    remove: (items: QueuedItem[]) =>
+      Promise.all(
+        items.map(async ({ number }) => {
+          await unlink(pathOf(number)).catch(unlessMissing);
+          forget(number);
+        })
+      ),
 
     setAside,
 
