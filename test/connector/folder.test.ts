@@ -233,7 +233,9 @@ test('each folder reaches the server as its kind, and a PDF that is too large is
 test('heartbeats say so for as long as a folder cannot be read', async () => {
   const feed = await newFeed();
   const { log } = await openConnector(feed, { REPORTS_FOLDER: at('share') });
-  await eventually(() => expect(feed.heartbeats.at(-1).failing).toEqual(['Reading REPORTS_FOLDER']));
+  await eventually(() =>
+    expect(feed.heartbeats.at(-1).failing).toEqual(['Reading REPORTS_FOLDER'])
+  );
   expect(log()).toContain('the file or folder is not there');
   mkdirSync(at('share'));
   await eventually(() => expect(feed.heartbeats.at(-1).failing).toEqual([]));
