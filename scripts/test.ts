@@ -7,8 +7,15 @@ import { main, run } from './support/processes';
 import { buildWebApp, serveWebApp } from './support/web-app';
 
 const ports = localPorts(TEST_PORT);
+/** One file at a time, in a worker that is replaced before it runs out of memory. */
 const jest = (...projects: string[]) =>
-  run('jest', ['--forceExit', '--runInBand', '--selectProjects', ...projects]);
+  run('jest', [
+    '--forceExit',
+    '--maxWorkers=1',
+    '--workerIdleMemoryLimit=1GB',
+    '--selectProjects',
+    ...projects,
+  ]);
 
 /** In turn, since they share one set of emulators. */
 async function testOnEmulators(webApp: Promise<void>) {

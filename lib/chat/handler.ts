@@ -17,7 +17,7 @@ export const handlerAt = ({ handlerId, lapsesAt }: Thread, now: number) =>
   now < lapsesAt ? handlerId : null;
 
 /** The reply itself ends this, which so costs no write. */
-export const isReplying = ({ replyingAt, repliedAt }: Thread, now: number) =>
+const isReplying = ({ replyingAt, repliedAt }: Thread, now: number) =>
   replyingAt !== null && (repliedAt ?? 0) < replyingAt && now < replyingAt + LAPSE;
 
 /** What a move changes, or null if it is repeated or not this user's to make. */

@@ -201,7 +201,7 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
           it => it.clientAccountId === user.clientAccountId
         );
       for (const [collection, list] of Object.entries({
-        samples: openList(samplesOf(app.session), SAMPLE_VIEWS.all()),
+        samples: openList(samplesOf(app.session), { ...SAMPLE_VIEWS.all(), pageSize: 100 }),
         messages: history(app, user.clientAccountId),
         quotes: quoteList(app),
       })) {
