@@ -28,7 +28,8 @@ const buzz = (isWell: boolean) => (isWell ? lightTap() : warningBuzz());
 function useSubtitle({ open, scans }: ScanLog) {
   const now = useNow();
   const account = useAccount(open?.box?.clientAccountId ?? null).row;
-  if (open) return dotted(account?.name, open.box && formatWhen(open.box.handedOverAt, now));
+  const left = open?.box && formatWhen(open.box.handedOverAt, now).replace(/ (?=[ap]m)/, '\u00A0');
+  if (open) return dotted(account?.name, left);
   const first = scans.at(-1);
   return first ? `Started ${formatWhen(first.at, now)}` : 'Scan its sheet, or any tube';
 }

@@ -42,7 +42,10 @@ function LineRow({ line: { id, label, tube, sample, state } }: { line: Line }) {
     return (
       <TubeRow
         tube={tube}
-        detail={dotted(label !== tube.code && `labelled ${label}`, tube.tests)}
+        detail={dotted(
+          label !== tube.code && `labelled ${label}`,
+          state !== 'arrived' && tube.tests
+        )}
         aside={sample.status !== 'collected' && <StatusChip sample={sample} />}
         onPress={() => router.push(`/sample/${id}`)}
       />

@@ -36,7 +36,7 @@ export function BoxLinks() {
         />
       )}
       {waiting + sent.length > 0 && (
-        <View className="-mx-3 -mt-2 mb-0.5 flex-row flex-wrap justify-between">
+        <View className="-mx-3 -mt-2 mb-3 flex-row flex-wrap justify-between">
           {waiting > 0 && (
             <Button
               small

@@ -45,7 +45,9 @@ export function progressOf(boxId: string, lines: Line[], scans: Scan[]) {
     toGo,
     strangers: scans.filter(isStranger),
     /** These tubes are here, so closing now would wrongly call them missing. */
-    undecided: scans.filter(scan => asksAgent(scan) && awaitedLabels.has(scan.id)),
+    undecided: scans.filter(
+      scan => asksAgent(scan) && awaitedLabels.has(scan.id) && !isStranger(scan)
+    ),
   };
 }
 

@@ -28,6 +28,7 @@ const READERS = {
   samples: [BOTH_SIDES, STAFF],
   events: [BOTH_SIDES, BOTH_SIDES],
   movedSamples: [BOTH_SIDES, STAFF],
+  boxes: [BOTH_SIDES, STAFF],
   reports: [BOTH_SIDES, STAFF],
   messages: [BOTH_SIDES, STAFF],
   threads: [BOTH_SIDES, STAFF],

@@ -2,6 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 
 import { addBookings } from '@/dev/lab/bookings';
+import { addBox } from '@/dev/lab/boxes';
 import { addMessages } from '@/dev/lab/chat';
 import { addFile, addFootprint, tracesOf, withoutTriggers } from '@/dev/lab/deletion';
 import { addSource } from '@/dev/lab/feed';
@@ -18,6 +19,7 @@ import { runFor } from '@/functions/feed/run';
 import { readBytes, readyFile } from '@/functions/media/files';
 import { newCall } from '@/lib/calls/moves';
 import { DELETION_STEPS } from '@/lib/deletion/deletion-request';
+import { runAs, storedBox } from '@/test/support/boxes';
 import { freshLab, PORTS } from '@/test/support/lab';
 import { everything, tracesIn } from '@/test/support/sweep';
 
@@ -131,6 +133,17 @@ test('a lab system keeps its key and its answers when the admin who set it up is
   await processDeletion(await ask(leaver), lab.admin);
   const after = await everything();
   expect([tracesIn(after, leaver), ofFeed(after)]).toEqual([[], before]);
+});
+
+test('a box stays whole, and names neither who handed it over nor who closed it', async () => {
+  const { client, agent, admin } = lab;
+  const { id } = await addBox(client, [{}]);
+  await runAs(agent, 'closeBox', { boxId: id, strangers: [] });
+  const box = await storedBox(id);
+  for (const user of [client, agent]) await processDeletion(await ask(user), admin);
+  const swept = await everything();
+  expect([client, agent].flatMap(user => tracesIn(swept, user))).toEqual([]);
+  expect(await storedBox(id)).toEqual(box);
 });
 
 test('a call that runs out of time says so, and leaves the request pending', async () => {

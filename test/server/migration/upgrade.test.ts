@@ -8,6 +8,7 @@ import { db } from '@/functions/core/firestore';
 import { sha256Of } from '@/functions/media/files';
 import { migrate } from '@/functions/migration/migrate';
 import { bookingSchema } from '@/lib/bookings/booking';
+import { boxSchema } from '@/lib/bookings/boxes/box';
 import { callSchema } from '@/lib/calls/call';
 import { filesOf, messageSchema } from '@/lib/chat/message';
 import { savedReplySchema } from '@/lib/chat/saved-reply';
@@ -47,6 +48,7 @@ import { quoteList } from '@/test/support/quotes';
 const SCHEMAS = {
   auditLog: auditEntrySchema,
   bookings: bookingSchema,
+  boxes: boxSchema,
   calls: callSchema,
   clientAccounts: accountSchema,
   deletionRequests: deletionRequestSchema,
