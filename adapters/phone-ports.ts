@@ -17,8 +17,9 @@ import { createPhoneTray } from './phone-tray';
 import { askServerTime } from './server-time';
 import { sendSignInReport } from './sign-in-report';
 
-export const phonePorts = ({ lab, firebase, mediaUrl, updateUrls }: Settings): Ports => ({
+export const phonePorts = ({ lab, firebase, mediaUrl, feedUrl, updateUrls }: Settings): Ports => ({
   lab,
+  feedUrl,
   updateUrl: Platform.select(updateUrls),
   firebase: openFirebase(firebase, getReactNativePersistence(AsyncStorage)),
   storage: AsyncStorage,

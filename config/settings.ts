@@ -39,6 +39,7 @@ export function readSettings(environment: Environment) {
       projectId,
       region,
     },
+    feedUrl: `https://${region}-${projectId}.cloudfunctions.net/feed`,
     mediaUrl:
       data.EXPO_PUBLIC_MEDIA_URL ?? `https://${region}-${projectId}.cloudfunctions.net/media`,
     updateUrls: {

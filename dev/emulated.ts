@@ -10,6 +10,7 @@ import { PROJECT_ID, REGION, type LocalPorts } from './addresses';
 export const emulatedSettings = (host: string, ports: LocalPorts): Settings => ({
   firebase: { apiKey: 'demo-key', appId: 'demo-app', projectId: PROJECT_ID, region: REGION },
   mediaUrl: `http://${host}:${ports.functions}/${PROJECT_ID}/${REGION}/media`,
+  feedUrl: `http://${host}:${ports.functions}/${PROJECT_ID}/${REGION}/feed`,
   updateUrls: { android: undefined, ios: undefined },
   lab: {
     name: 'Demo Pathology Laboratory',

@@ -5,8 +5,9 @@ import { sendSignInReport } from '@/adapters/sign-in-report';
 import type { Settings } from '@/config/settings';
 
 /** The ports that a browser and Node can both build from standard web APIs. */
-export const webPorts = ({ lab, mediaUrl }: Settings) => ({
+export const webPorts = ({ lab, mediaUrl, feedUrl }: Settings) => ({
   lab,
+  feedUrl,
   newId: () => crypto.randomUUID(),
   media: functionMediaStore({
     url: mediaUrl,

@@ -19,6 +19,7 @@ const SUBJECTS: Option<Subject>[] = [
   { value: 'notice', label: 'Notices' },
   { value: 'menu', label: 'Menu' },
   { value: 'laboratory', label: 'Hours' },
+  { value: 'feed', label: 'Lab system' },
   { value: 'letterhead', label: 'Letterhead' },
 ];
 

@@ -15,6 +15,7 @@ const SCREENS: Partial<Record<AuditEntry['subject'], { title: string; href: Href
   menu: { title: 'Test menu', href: '/admin/menu' },
   laboratory: { title: 'Laboratory hours', href: '/admin/hours' },
   letterhead: { title: 'Letterhead', href: '/admin/letterhead' },
+  feed: { title: 'Lab system', href: '/staff/lab-system' },
   deletion: { title: 'Deletion requests', href: '/admin/deletions' },
 };
 

@@ -23,9 +23,20 @@ function Mark({ registered, printed, differs }: Compared) {
   );
 }
 
-function SideBySide({ pages, details, registeredAs }: Comparison & { registeredAs: string }) {
+interface Headings {
+  registeredAs: string;
+  /** For a comparison that has no pages. */
+  printedIn?: string;
+}
+
+export function SideBySide({
+  pages,
+  details,
+  registeredAs,
+  printedIn = 'PDF',
+}: Comparison & Headings) {
   const labelWidth = useLargeText() ? 'w-full' : 'w-10';
-  const source = pages.length > 0 ? `PDF, ${pagesInWords(pages)}` : 'PDF';
+  const source = pages.length > 0 ? `PDF, ${pagesInWords(pages)}` : printedIn;
   return (
     <View className="overflow-hidden rounded-xl border border-hairline bg-surface">
       <View className={ROW}>

@@ -23,7 +23,7 @@ const SO_FAR: Partial<Record<OrderedTest['state'], string>> = {
   withdrawn: 'Withdrawn',
 };
 
-const UNCHANGED = [
+export const UNCHANGED = [
   { value: true, label: 'Unchanged' },
   { value: false, label: 'Corrected' },
 ];

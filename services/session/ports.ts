@@ -18,6 +18,8 @@ export interface Ports {
   lab: Lab;
   /** Where this kind of device gets the newest app, if the laboratory has said. */
   updateUrl?: string;
+  /** Where the laboratory's own system sends its messages. The app only shows it. */
+  feedUrl: string;
   firebase: { auth: Auth; db: Firestore; functions: Functions };
   storage: KeyValueStore;
   network: Network;

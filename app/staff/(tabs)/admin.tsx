@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { FirstSteps } from '@/components/admin/FirstSteps';
 import { LetterheadLink, MenuLink } from '@/components/admin/LabLinks';
 import { QueueLink } from '@/components/deletion/QueueLink';
+import { LabSystemLink } from '@/components/feed/LabSystemLink';
 import { HoursLink } from '@/components/laboratory/HoursLink';
 import { LabNoticeLink } from '@/components/laboratory/LabNoticeLink';
 import { Card } from '@/components/ui/Card';
@@ -31,6 +32,7 @@ export default function Admin() {
           <MenuLink />
           <HoursLink />
           <LetterheadLink />
+          <LabSystemLink />
           <ListRow
             icon="time-outline"
             title="Audit log"

@@ -5,6 +5,7 @@ import { useChooseSeveral } from '@/components/desk/ChooseSeveral';
 import { DeskRow } from '@/components/desk/DeskRow';
 import { DeskTabs, EMPTY_QUEUES, type DeskTab } from '@/components/desk/DeskTabs';
 import { DeskTools, QuickTools } from '@/components/desk/DeskTools';
+import { LabSystemNews, StuckCriticals } from '@/components/feed/AtTheDesk';
 import { GroupedList } from '@/components/lists/GroupedList';
 import { PinnedCriticals } from '@/components/samples/critical/CriticalBanner';
 import { SampleChoices } from '@/components/samples/SampleChoices';
@@ -97,6 +98,8 @@ export default function Desk() {
           ListHeaderComponent={
             <>
               <PinnedCriticals />
+              <StuckCriticals />
+              {!query && <LabSystemNews />}
               {!query && <QuickTools />}
               {!query && <BoxesToReceive most={2} />}
             </>

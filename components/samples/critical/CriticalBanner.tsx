@@ -17,17 +17,23 @@ const SHOWN_AT_FIRST = 3;
 
 export const openCritical = ({ id }: Sample) => router.push(`/critical/${id}`);
 
-function Banner({ sample, detail }: { sample: Sample; detail?: string }) {
+interface RedProps {
+  title: string;
+  detail?: string;
+  onPress(): void;
+}
+
+export function RedBanner({ title, detail, onPress }: RedProps) {
   return (
     <Pressable
       role="button"
-      onPress={() => openCritical(sample)}
+      onPress={() => onPress()}
       className="min-h-11 flex-row items-center gap-2.5 rounded-2xl bg-alert px-4 py-2 active:opacity-70"
     >
       <Icon name="warning" color="on-deep" size={20} />
       <View className="flex-1">
         <Text variant="strong" color="on-deep">
-          Critical result for {sample.patientName}
+          {title}
         </Text>
         {detail ? (
           <Text variant="label" color="on-deep">
@@ -38,6 +44,11 @@ function Banner({ sample, detail }: { sample: Sample; detail?: string }) {
       <Icon name="chevron-forward" color="on-deep" size={18} />
     </Pressable>
   );
+}
+
+function Banner({ sample, detail }: { sample: Sample; detail?: string }) {
+  const title = `Critical result for ${sample.patientName}`;
+  return <RedBanner title={title} detail={detail} onPress={() => openCritical(sample)} />;
 }
 
 function StaffBanner({ sample }: { sample: Sample }) {

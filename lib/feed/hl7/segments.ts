@@ -14,6 +14,11 @@ const MAX_PARTS = 60;
 /** Enough for the largest PDF, with a repetition for each line. */
 const MAX_REPETITIONS = 500_000;
 
+/** The end of an MLLP frame or of a DOS file, and what fills a field of fixed width. */
+const PADDING = ['\x1c', '\x1a', '\0'];
+/** Taken for part of the line above, it would give its results to another order or patient. */
+const DAMAGED_SEGMENT = /[\r\n][^\w\s+/].{0,15}?(PID|ORC|OBR|OBX|SPM)[^\w\s+/=]/;
+
 interface Syntax {
   marks: Marks;
   unescape(text: string): string;
@@ -88,11 +93,10 @@ export function readSegments(bytes: Uint8Array, header: string): Segment[] {
   const between = new RegExp(
     `[\\r\\n][ \\t]{0,16}(?=[A-Z][A-Z\\d]{2}(?:${escapeRegExp(marks.F)}|[\\r\\n]|$))`
   );
-  const lines = decode(bytes)
-    .replaceAll('\x1c', '')
-    .replaceAll('\x1a', '')
-    .trim()
-    .split(between, MAX_SEGMENTS + 1);
+  const text = PADDING.reduce((rest, mark) => rest.replaceAll(mark, ''), decode(bytes)).trim();
+  const damaged = DAMAGED_SEGMENT.exec(text)?.[1];
+  if (damaged) throw new Unreadable(`One of its ${damaged} segments has stray marks before it.`);
+  const lines = text.split(between, MAX_SEGMENTS + 1);
   if (lines.length > MAX_SEGMENTS) {
     throw new Unreadable(`It has more than ${formatCount(MAX_SEGMENTS)} segments.`);
   }

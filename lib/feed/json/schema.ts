@@ -55,7 +55,7 @@ const text = z
       error: ({ input }) => (input === undefined ? 'is missing' : 'must be text'),
     }
   )
-  .transform(value => withoutInvisible(String(value)).trim())
+  .transform(value => withoutInvisible(String(value)).replaceAll('\0', '').trim())
   .pipe(z.string().min(1, 'is missing').max(1000, 'is too long'));
 
 /** Text that `read` understands, or that says that there is nothing to give. */

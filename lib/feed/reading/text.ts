@@ -20,7 +20,7 @@ export function decodeText(bytes: Uint8Array, otherwise = () => 'windows-1252'):
 export function shortened(text: string, max: number): string {
   const line = text
     .slice(0, 10 * max)
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
   return line.length > max ? `${line.slice(0, max - 1)}…` : line;
 }

@@ -76,7 +76,7 @@ describe.each(['hl7', 'json'])('an order as %s', format => {
       'a b'
     );
     const typed = fc.string({ unit: piece, minLength: 1, maxLength: 6 });
-    const oneLine = text => text.replace(/\s+/g, ' ');
+    const oneLine = text => text.replace(/[\s\p{Cc}]+/gu, ' ');
     return fc.assert(
       fc.asyncProperty(typed, typed, typed, async (patientName, ward, client) => {
         const update = await readBack({ ...newSample(), patientName, ward }, client);

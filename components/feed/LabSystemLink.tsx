@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { useSources } from '@/hooks/feed/useFeed';
+import { dotted } from '@/lib/text';
+
+export function LabSystemLink() {
+  const { rows } = useSources();
+  return (
+    <ListRow
+      icon="pulse-outline"
+      title="Lab system"
+      detail={dotted(...rows.map(it => it.name)) || 'Connect it, so that nobody retypes'}
+      onPress={() => router.push('/staff/lab-system')}
+    />
+  );
+}
