@@ -6,6 +6,7 @@ import { MORNING } from '@/test/support/sample';
 const { problems, overdue, receivedToday } = SAMPLE_VIEWS;
 const [collected, received, rejected] = ['collected', 'received', 'rejected'].map(status => ({
   status,
+  hasProblem: status === 'rejected',
 }));
 
 function counted(view, value) {
