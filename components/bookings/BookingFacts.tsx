@@ -9,14 +9,14 @@ import { useName } from '@/hooks/people/usePeople';
 import { useSample } from '@/hooks/samples/useSamples';
 import type { Booking } from '@/lib/bookings/booking';
 import { describeSpecimen, tubeOfTest } from '@/lib/menu/tube';
-import { formatMobile } from '@/lib/samples/patient';
+import { formatPhone } from '@/lib/phone';
 
 /** A booking's tests with their tubes, and all else that it says. */
 export function BookingFacts({ booking }: { booking: Booking }) {
   const { tests, boxId, patientMobile: mobile } = booking;
   const rejected = useSample(booking.replacesId).row;
   const facts = [
-    { icon: 'call-outline', title: mobile && formatMobile(mobile), detail: 'Patient’s mobile' },
+    { icon: 'call-outline', title: mobile && formatPhone(mobile), detail: 'Patient’s mobile' },
     { icon: 'medkit-outline', title: booking.referringDoctor, detail: 'Referring doctor' },
     { icon: 'id-card-outline', title: booking.hospitalNumber, detail: 'Hospital number' },
     { icon: 'bed-outline', title: booking.ward, detail: 'Ward' },

@@ -9,7 +9,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { useLargeText } from '@/hooks/useLargeText';
-import { formatMobile, mobilesIn, SEX_LABELS, SEXES } from '@/lib/samples/patient';
+import { formatPhone } from '@/lib/phone';
+import { mobilesIn, SEX_LABELS, SEXES } from '@/lib/samples/patient';
 
 import { TestsField } from './TestsField';
 
@@ -36,9 +37,9 @@ export function WhichMobile() {
         <Pill
           key={number}
           role="radio"
-          label={`Use ${formatMobile(number)}`}
+          label={`Use ${formatPhone(number)}`}
           chosen={false}
-          onPress={() => setValue('patientMobile', formatMobile(number), { shouldValidate: true })}
+          onPress={() => setValue('patientMobile', formatPhone(number), { shouldValidate: true })}
         />
       ))}
     </View>

@@ -5,7 +5,8 @@ import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { serverNow } from '@/lib/clock';
 import type { KnownSample, ManifestSample } from '@/lib/desk/manifest';
-import { ageAndSex, formatMobile } from '@/lib/samples/patient';
+import { formatPhone } from '@/lib/phone';
+import { ageAndSex } from '@/lib/samples/patient';
 import type { Registration } from '@/lib/samples/sample';
 import { statusLabel } from '@/lib/samples/sample-event';
 import { dotted } from '@/lib/text';
@@ -41,7 +42,7 @@ function PatientRow({ patient, detail, children }: Props) {
 /** All that a row of a manifest would register. */
 export function NewSampleRow({ registration, tests }: ManifestSample) {
   const { collectedAt, patientMobile, hospitalNumber, ward, referringDoctor } = registration;
-  const mobile = patientMobile && formatMobile(patientMobile);
+  const mobile = patientMobile && formatPhone(patientMobile);
   return (
     <PatientRow patient={registration} detail={dotted(...tests.map(test => test.name))}>
       <Text variant="caption">

@@ -114,8 +114,6 @@ export function mobilesIn(typed: string): string[] {
   return numbers.every(number => number !== null) ? uniq(numbers) : [];
 }
 
-export { formatPhone as formatMobile } from '@/lib/phone';
-
 /** "34 F": what tells namesakes apart. */
 export function ageAndSex(patient: { patientAge: string | null; patientSex: Sex | null }): string {
   const { patientAge, patientSex } = patient;

@@ -1,7 +1,8 @@
 // Cells that can mean two things whatever the rest of the file says. Each reader gives undefined
 // while its cell is being asked about.
 
-import { formatMobile, mobilesIn } from '@/lib/samples/patient';
+import { formatPhone } from '@/lib/phone';
+import { mobilesIn } from '@/lib/samples/patient';
 import { quoted } from '@/lib/tables';
 
 import type { Entry } from './entries';
@@ -14,7 +15,7 @@ export function settleMobile({ row, values }: Entry, questions: Questions): stri
     kind: 'detail',
     key: `mobile ${numbers.join()}`,
     title: `Which number gets the report for ${quoted(values.patientName)}?`,
-    options: numbers.map(value => ({ value, label: formatMobile(value) })),
+    options: numbers.map(value => ({ value, label: formatPhone(value) })),
   });
 }
 
