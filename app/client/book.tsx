@@ -5,11 +5,8 @@ import { NewBooking } from '@/components/bookings/NewBooking';
 import { IconButton } from '@/components/ui/IconButton';
 import { useOpenBookings } from '@/hooks/bookings/useBookings';
 import { EMPTY_BOOKING } from '@/lib/bookings/form';
-import type { ShownBooking } from '@/lib/bookings/unsent';
+import { awaitsBox } from '@/lib/bookings/unsent';
 import { formatCount } from '@/lib/money';
-
-const awaitsBox = ({ booking, unsent }: ShownBooking) =>
-  booking.state === 'booked' && !booking.boxId && (booking.revision > 0 || !unsent?.failure);
 
 export default function BookPatient() {
   const [next, setNext] = useState({ after: '', start: EMPTY_BOOKING });

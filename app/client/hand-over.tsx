@@ -40,24 +40,39 @@ function Choice({ booking, on, onPress }: { booking: Booking; on: boolean; onPre
   );
 }
 
-function Unsent({ bookings }: { bookings: Booking[] }) {
+const LEFT_OFF = {
+  unsent: {
+    tone: 'warning',
+    state: 'not sent yet',
+    advice: 'A booking joins this list once the laboratory has it.',
+  },
+  refused: {
+    tone: 'bad',
+    state: 'only on this phone',
+    advice: 'A refused booking must be put right on Samples.',
+  },
+} as const;
+
+function LeftOff({ bookings, why }: { bookings: Booking[]; why: keyof typeof LEFT_OFF }) {
   if (bookings.length === 0) return null;
+  const { tone, state, advice } = LEFT_OFF[why];
   const codes = firstFew(
     bookings.map(it => it.code),
     5
   );
   return (
     <Callout
-      tone="warning"
-      title={`${countOf(bookings.length, 'booking is', 'bookings are')} not sent yet`}
+      tone={tone}
+      title={`${countOf(bookings.length, 'booking is', 'bookings are')} ${state}`}
     >
-      {`${codes}\nA booking joins this list once the laboratory has it. Until then it cannot go on a box’s sheet.`}
+      {`${codes}\n${advice} Until then it cannot go on a box’s sheet.`}
     </Callout>
   );
 }
 
 export default function HandOver() {
-  const { list, bookings, unsent, chosen, toggle, tickAll, form, submit, busy } = useHandOver();
+  const { list, bookings, unsent, refused, chosen, toggle, tickAll, form, submit, busy } =
+    useHandOver();
   const any = bookings.length > 0;
   return (
     <Screen
@@ -93,7 +108,8 @@ export default function HandOver() {
         ))}
         ListHeaderComponent={
           <View className="gap-2">
-            <Unsent bookings={unsent} />
+            <LeftOff bookings={refused} why="refused" />
+            <LeftOff bookings={unsent} why="unsent" />
             {bookings.length > MOST_IN_A_BOX && (
               <Callout
                 tone="info"
@@ -131,7 +147,7 @@ export default function HandOver() {
           </View>
         }
         ListEmptyComponent={
-          unsent.length > 0 ? null : (
+          unsent.length + refused.length > 0 ? null : (
             <Missing
               state={list}
               icon="cube-outline"

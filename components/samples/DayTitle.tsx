@@ -6,8 +6,7 @@ import { useSampleCount } from '@/hooks/samples/useSamples';
 import { useNow } from '@/hooks/useNow';
 import { useOffline } from '@/hooks/useOffline';
 import type { DayHeading } from '@/lib/day-groups';
-import { formatCount } from '@/lib/money';
-import { filterExpected, type Expected } from '@/lib/samples/expected';
+import { countWholeDay, type Expected } from '@/lib/samples/expected';
 import { days, type SampleFilter } from '@/lib/samples/filter';
 import type { SampleViewName } from '@/lib/samples/views';
 import { countOf } from '@/lib/text';
@@ -24,11 +23,9 @@ interface Props {
 }
 
 /** The list holds only the start of this day, so the server counts it. */
-function WholeDay({ heading: { day, count }, view, filter, expected = [] }: Props) {
-  const total =
-    useSampleCount(view, { ...filter, ...days(day) }) + filterExpected(expected, days(day)).length;
-  const offline = useOffline();
-  return total > count && !offline ? countOf(total, 'sample') : `${formatCount(count)}+ samples`;
+function WholeDay({ heading, view, filter, expected = [] }: Props) {
+  const samples = useSampleCount(view, { ...filter, ...days(heading.day) });
+  return countWholeDay(heading, useOffline() ? null : samples, expected);
 }
 
 export function DayTitle(props: Props) {

@@ -8,7 +8,7 @@ import { useOwnAccount } from '@/hooks/people/usePeople';
 import { useTableFile } from '@/hooks/tables/useTableFile';
 import { useAction } from '@/hooks/useAction';
 import { useSubmit } from '@/hooks/useSubmit';
-import { MOST_BOOKED_AT_ONCE, planBookings } from '@/lib/bookings/spreadsheet';
+import { isTooLong, planBookings } from '@/lib/bookings/spreadsheet';
 import {
   createMenuLookup,
   MANIFEST_LAYOUT,
@@ -76,7 +76,7 @@ export function useBookingPlan(
   }, [table, id, name, collectedAt, menu, answers]);
 
   const codes = manifest?.codes ?? [];
-  const tooMany = codes.length > MOST_BOOKED_AT_ONCE;
+  const tooMany = manifest ? isTooLong(manifest) : false;
   const labels = useLabelCheck(tooMany ? [] : codes);
   // Its own bookings take their labels as it goes, and what is shown must stay what is written.
   const [running, setRunning] = useState<{ plan: BookingPlan; done: number } | null>(null);

@@ -4,11 +4,12 @@ import { z } from 'zod';
 import { orNull, time } from '@/lib/fields';
 import { storedDetails } from '@/lib/samples/patient-details';
 
+/** The lengths are the menu's. The rules hold only a list's first and last test to them. */
 export const bookedTestSchema = z.object({
-  code: z.string(),
-  name: z.string(),
-  sampleType: z.string(),
-  tube: orNull(z.string()),
+  code: z.string().max(60),
+  name: z.string().max(300),
+  sampleType: z.string().max(400),
+  tube: orNull(z.string().max(120)),
 });
 
 export type BookedTest = z.infer<typeof bookedTestSchema>;

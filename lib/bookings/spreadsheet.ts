@@ -6,6 +6,9 @@ import type { LabelCheck } from './labels';
 
 export const MOST_BOOKED_AT_ONCE = 500;
 
+/** Every label counts, since each is checked with the server, also on a row with a problem. */
+export const isTooLong = ({ codes }: Manifest): boolean => codes.length > MOST_BOOKED_AT_ONCE;
+
 /** What a manifest would book. A row whose label is in use is left out, and says who has it. */
 export function planBookings({ samples, problems }: Manifest, labelClash: LabelCheck) {
   const fresh = samples.filter(({ registration }) => !labelClash(registration.code));

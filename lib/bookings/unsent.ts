@@ -38,6 +38,13 @@ export interface ShownBooking {
   clash?: string | null;
 }
 
+/** It was refused before the laboratory had any version of it, and will not go by itself. */
+export const wasNeverBooked = ({ booking, unsent }: ShownBooking): boolean =>
+  booking.revision === 0 && Boolean(unsent?.failure);
+
+export const awaitsBox = (shown: ShownBooking): boolean =>
+  shown.booking.state === 'booked' && shown.booking.boxId === null && !wasNeverBooked(shown);
+
 /** The server has never confirmed any version of it. */
 export const isNewBooking = ({ replaces }: BookingChange) => replaces.includes(null);
 

@@ -60,8 +60,7 @@ export function applyChange(before: Sample, change: Change, act: Act, lab: LabSe
 export const sampleAfter = (steps: Changed[]): Sample => (steps.at(-1) as Changed).sample;
 
 /** A registration, with what only the server can add to it. */
-export interface Entry
-  extends Registration, Partial<Pick<Sample, 'bookingId' | 'boxId' | 'tubeLabel'>> {
+export interface Entry extends Registration, Partial<Pick<Sample, 'bookingId' | 'boxId'>> {
   /** For its first event. */
   note?: string | null;
 }

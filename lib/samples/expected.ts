@@ -1,9 +1,12 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
 
+import type { DayHeading } from '@/lib/day-groups';
 import { comparePositions, positionOf } from '@/lib/live/query';
 import type { Row } from '@/lib/live/view';
+import { formatCount } from '@/lib/money';
+import { countOf } from '@/lib/text';
 
-import { isFiltered, type SampleFilter } from './filter';
+import { days, isFiltered, type SampleFilter } from './filter';
 import { passesFilter } from './find-views';
 import { referrerKey } from './referrers';
 import type { Sample } from './sample';
@@ -33,6 +36,16 @@ export function listWithExpected<E extends Expected>(
     comparePositions(positionOf(a, orderBy), positionOf(b, orderBy), orderBy);
   const last = atEnd ? undefined : samples.at(-1);
   return [...samples, ...expected.filter(row => !last || compare(row, last) < 0)].sort(compare);
+}
+
+/** For a day that is listed only in part. `samples` is the server's count, or null without a network. */
+export function countWholeDay(
+  { day, count }: DayHeading,
+  samples: number | null,
+  expected: Expected[]
+): string {
+  const total = samples === null ? 0 : samples + filterExpected(expected, days(day)).length;
+  return total > count ? countOf(total, 'sample') : `${formatCount(count)}+ samples`;
 }
 
 const SIMILAR = 2;

@@ -50,7 +50,7 @@ export const sampleSchema = z.object({
   bookingId: orNull(z.string()),
   /** The box that lists it. */
   boxId: orNull(z.string()),
-  /** The code on its tube, where another sample has that: on a follow-on, or a label used twice. */
+  /** On a follow-on: the code on its tube. */
   tubeLabel: orNull(z.string()),
   /** On a follow-on: the sample that its tube came as, which lists them all in `followOnIds`. */
   followsId: orNull(z.string()),

@@ -25,14 +25,14 @@ const MICROSECOND = 0.001;
 /** A spreadsheet's hundreds go a few at a time. */
 const LANES = 4;
 
-const storedFields = (booking: Booking) =>
-  withFormat({
-    ...contentOf(booking),
-    collectedAt: Timestamp.fromMillis(booking.collectedAt),
-    state: booking.state,
-    revision: booking.revision,
-    updatedAt: serverTimestamp(),
-  });
+const versionFields = ({ state, revision }: Booking) =>
+  withFormat({ state, revision, updatedAt: serverTimestamp() });
+
+const storedFields = (booking: Booking) => ({
+  ...contentOf(booking),
+  collectedAt: Timestamp.fromMillis(booking.collectedAt),
+  ...versionFields(booking),
+});
 
 /** A booking's first version, as its creator writes it. */
 export const firstVersion = (booking: Booking) => ({
@@ -87,7 +87,8 @@ async function store(session: Session, change: BookingChange): Promise<Booking> 
       revision: stored.revision + 1,
       updatedAt: stored.updatedAt + MICROSECOND,
     };
-    tx.update(ref, storedFields(next));
+    // Tests that could not be read would be written back as none, which the rules refuse.
+    tx.update(ref, next.state === 'booked' ? storedFields(next) : versionFields(next));
     return next;
   }
 

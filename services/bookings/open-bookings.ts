@@ -2,7 +2,12 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { sampleIdOfBooking, type Booking } from '@/lib/bookings/booking';
 import { labelsInUse } from '@/lib/bookings/labels';
-import { unlessArrived, withChange, type ShownBooking } from '@/lib/bookings/unsent';
+import {
+  unlessArrived,
+  wasNeverBooked,
+  withChange,
+  type ShownBooking,
+} from '@/lib/bookings/unsent';
 import type { View } from '@/lib/live/view';
 import { newest } from '@/lib/samples/views';
 import { createSignal } from '@/lib/signal';
@@ -55,7 +60,9 @@ function followOpenBookings(session: Session) {
     const open = [...known.values()].filter(lacksSample);
     if (open.length === 0) return [];
     // One that was refused for its label is no fault of the booking that has it.
-    const taken = open.filter(({ id, revision }) => revision > 0 || !unsent.get(id)?.failure);
+    const taken = open.filter(
+      booking => !wasNeverBooked({ booking, unsent: unsent.get(booking.id) })
+    );
     const clashOf = labelsInUse(samples.rows.all(), taken);
     return open
       .sort((a, b) => b.collectedAt - a.collectedAt || (a.code < b.code ? 1 : -1))

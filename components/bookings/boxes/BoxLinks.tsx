@@ -7,6 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { useBoxes } from '@/hooks/bookings/boxes/useBoxes';
 import { useOpenBookings } from '@/hooks/bookings/useBookings';
 import type { Box } from '@/lib/bookings/boxes/box';
+import { onTheirWay } from '@/lib/bookings/boxes/describe';
+import { awaitsBox } from '@/lib/bookings/unsent';
 import { formatCount } from '@/lib/money';
 import { countOf } from '@/lib/text';
 
@@ -14,14 +16,9 @@ function show([first, second]: Box[], list: 'toReceive' | 'short') {
   router.push(first && !second ? `/box/${first.id}` : `/boxes?show=${list}`);
 }
 
-const onTheirWay = (boxes: Box[]) =>
-  boxes.every(box => box.state === 'open')
-    ? `${countOf(boxes.length, 'box', 'boxes')} being counted`
-    : countOf(boxes.length, 'box on its way', 'boxes on their way');
-
 /** For Samples: the next box, those on their way, and tubes that were not in theirs. */
 export function BoxLinks() {
-  const waiting = useOpenBookings().rows.filter(({ booking }) => booking.boxId === null).length;
+  const waiting = useOpenBookings().rows.filter(awaitsBox).length;
   const [short, sent] = partition(useBoxes('unsettled').rows, box => box.state === 'short');
   const missing = sumBy(short, box => box.missing);
   return (

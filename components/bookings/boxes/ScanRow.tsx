@@ -10,6 +10,7 @@ import { TONE_BOX } from '@/components/ui/tones';
 import { WithAside } from '@/components/ui/WithAside';
 import { useScanActions } from '@/hooks/bookings/boxes/useScanActions';
 import type { BoxTube } from '@/lib/bookings/boxes/answer';
+import { remarksOn } from '@/lib/bookings/boxes/remarks';
 import { tubeOfScan, type Outcome, type Scan } from '@/lib/bookings/boxes/scan-list';
 import { serverNow } from '@/lib/clock';
 import { formatDate } from '@/lib/time';
@@ -47,16 +48,6 @@ function detailOf({ answer: { outcome } }: Scan, { receivedAt, tests }: BoxTube)
   if (outcome === 'on_hold') return 'Arrival recorded';
   const old = outcome === 'reported' || outcome === 'long_ago';
   return old && receivedAt ? `Received on ${formatDate(receivedAt, serverNow())}` : tests;
-}
-
-/** What the agent has to know beyond the answer. */
-function remarksOn({ id, problem, answer }: Scan, isStranger?: boolean) {
-  const verb = problem?.move === 'hold' ? 'held' : 'rejected';
-  return [
-    isStranger && 'Not on this box’s list',
-    'code' in answer && answer.code !== id && `Label the tube with its new code, ${answer.code}`,
-    problem && `To be ${verb} once received: ${problem.reason}`,
-  ].filter(remark => typeof remark === 'string');
 }
 
 interface Props {

@@ -14,10 +14,10 @@ import { openRegistrar } from '@/functions/samples/registrar';
 import { sampleIdOfBooking, type Booking } from '@/lib/bookings/booking';
 import { tubeOfBooking, type Answer } from '@/lib/bookings/boxes/answer';
 import type { Acceptance, boxCalls } from '@/lib/bookings/boxes/contract';
+import { newCodeFor } from '@/lib/bookings/boxes/new-code';
 import { entryOfBooking } from '@/lib/bookings/boxes/registration';
 import { AppError } from '@/lib/errors';
 import { sampleAfter } from '@/lib/samples/change';
-import { withSuffix } from '@/lib/samples/follow-on';
 import { recordArrivalAt } from '@/lib/samples/moves';
 import type { Sample } from '@/lib/samples/sample';
 import { scanOutcome, tubeOf } from '@/lib/samples/scanned';
@@ -33,9 +33,8 @@ const NOT_FOUND: Answer = {
   tube: null,
 };
 
-/** "LV-240185-B1" and up, for a tube whose label another sample has. */
 async function freeCodes(tx: Transaction, label: string, from = 1): Promise<string[]> {
-  const codes = range(from, from + CODES_AT_A_TIME).map(n => withSuffix(label, `B${n}`));
+  const codes = range(from, from + CODES_AT_A_TIME).map(n => newCodeFor(label, n));
   const taken = await lookUpCodes(tx, codes);
   const free = codes.filter(code => !taken.has(code));
   return free.length > 0 ? free : freeCodes(tx, label, from + CODES_AT_A_TIME);

@@ -14,8 +14,9 @@ import { countOf } from '@/lib/text';
 const into = (boxId: string | null) => ({ boxId, missing: false, updatedAt: serverTime() });
 
 export const handOver: Work<typeof boxCalls.handOver> = async (input, actor) => {
-  const id = boxIdFor(actor.id, input.requestId);
-  const paths = uniq(input.bookingIds).map(bookingPath);
+  const paths = uniq(input.bookingIds).sort().map(bookingPath);
+  // After a lost answer, the form asks again with whichever bookings are left. That is another box.
+  const id = boxIdFor(actor.id, [input.requestId, ...paths].join());
   await actor.transact([boxPath(id), ...paths], async (tx, [earlier, ...documents]) => {
     if (earlier?.exists) return;
     const packed = bookingsIn(documents).filter(

@@ -8,8 +8,9 @@ import { lookUpCodes, readSamples, sampleRef } from '@/functions/samples/records
 import { sampleIdOfBooking } from '@/lib/bookings/booking';
 import { tubeOfBooking, type BoxTube } from '@/lib/bookings/boxes/answer';
 import type { SentScan } from '@/lib/bookings/boxes/contract';
+import { labelOnArrival } from '@/lib/bookings/boxes/new-code';
 import { isSameOrder } from '@/lib/bookings/boxes/registration';
-import { sampleCodeSchema } from '@/lib/samples/sample';
+import { sampleCodeSchema, type Sample } from '@/lib/samples/sample';
 import { tubeOf } from '@/lib/samples/scanned';
 
 export const isSampleCode = (code: string) => sampleCodeSchema.safeParse(code).data === code;
@@ -34,15 +35,13 @@ export async function readLabels(scans: SentScan[], actor: CheckedActor) {
   const waiting = booked.filter(
     it => it.state !== 'accepted' && !samples.has(sampleIdOfBooking(it.id))
   );
+  const bookingOf = (sample: Sample) => booked.find(it => it.id === sample.bookingId);
 
   return ({ code, seen }: SentScan): BoxTube[] =>
     [
       ...[...samples.values()]
-        .filter(it => it.code === code || it.tubeLabel === code)
-        .map(it => ({
-          ...tubeOf(it),
-          note: booked.find(({ id }) => id === it.bookingId)?.note ?? null,
-        })),
+        .filter(it => it.code === code || labelOnArrival(it.code, bookingOf(it)?.code) === code)
+        .map(it => ({ ...tubeOf(it), note: bookingOf(it)?.note ?? null })),
       ...waiting.filter(it => it.code === code || it.id === seen?.booking?.id).map(tubeOfBooking),
     ].filter(tube => actor.reaches(tube.clientAccountId));
 }

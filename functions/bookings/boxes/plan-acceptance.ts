@@ -3,7 +3,7 @@ import type { Registrar } from '@/functions/samples/registrar';
 import type { Booking } from '@/lib/bookings/booking';
 import { testsOn, tubeOfBooking, type Obstacle } from '@/lib/bookings/boxes/answer';
 import type { Acceptance } from '@/lib/bookings/boxes/contract';
-import { isSameOrder } from '@/lib/bookings/boxes/registration';
+import { isSameOrder, lostToSample } from '@/lib/bookings/boxes/registration';
 import { AppError } from '@/lib/errors';
 import {
   applyChange,
@@ -62,8 +62,9 @@ export function planAcceptance(
     const code = spareCodes.find(it => !registrar.holderOf(it));
     const whose = actor.reaches(holder.clientAccountId) ? ` for ${holder.patientName}` : '';
     const message = `${entry.code} is already registered${whose}.`;
-    if (!code) return stop(isSameOrder(holder, booking) ? 'registered' : 'label', message);
-    entry = { ...entry, code, tubeLabel: entry.code };
+    if (!code && !isSameOrder(holder, booking)) return stop('label', message);
+    if (!code) return stop('registered', [message, ...lostToSample(holder, booking)].join('\n'));
+    entry = { ...entry, code };
   }
 
   const gone = testsOn(tubeOfBooking(booking)).filter(test =>

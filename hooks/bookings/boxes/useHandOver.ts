@@ -10,6 +10,7 @@ import { useSignal } from '@/hooks/useSignal';
 import { useSubmit } from '@/hooks/useSubmit';
 import { MOST_IN_A_BOX } from '@/lib/bookings/boxes/box';
 import { handOverFormSchema } from '@/lib/bookings/boxes/contract';
+import { awaitsBox, wasNeverBooked } from '@/lib/bookings/unsent';
 import { handOverBox } from '@/services/bookings/boxes/store';
 import { openBookingsOf } from '@/services/bookings/open-bookings';
 
@@ -17,10 +18,7 @@ export function useHandOver() {
   const session = useSession();
   const open = openBookingsOf(session);
   const { rows, ...state } = useSignal(open);
-  const [unsent, sent] = partition(
-    rows.filter(({ booking }) => booking.state === 'booked' && booking.boxId === null),
-    ({ booking }) => booking.revision === 0
-  );
+  const [unsent, sent] = partition(rows.filter(awaitsBox), ({ booking }) => booking.revision === 0);
   const bookings = sent.map(row => row.booking).reverse();
 
   // Each is ticked until the user says otherwise, as far as one box goes, and the oldest go first.
@@ -47,6 +45,7 @@ export function useHandOver() {
     list: { ...state, retry: open.retry, loadMore: open.loadMore },
     bookings,
     unsent: unsent.map(row => row.booking),
+    refused: rows.filter(wasNeverBooked).map(row => row.booking),
     chosen,
     toggle: (id: string) => setTicks({ usual, own: new Map(own).set(id, !chosen.has(id)) }),
     tickAll: (on: boolean) => setTicks({ usual: on, own: new Map() }),

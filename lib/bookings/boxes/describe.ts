@@ -23,6 +23,14 @@ export const discrepancies = ({ missing, strangers }: Box): string =>
     .filter(Boolean)
     .join(', ');
 
+/** For the boxes that are not closed. One that the laboratory has opened is no longer on its way. */
+export function onTheirWay(boxes: Box[]): string {
+  const travelling = boxes.filter(box => box.state === 'on_its_way').length;
+  return travelling > 0
+    ? countOf(travelling, 'box on its way', 'boxes on their way')
+    : `${countOf(boxes.length, 'box', 'boxes')} being counted`;
+}
+
 export function boxChip(box: Box, now: number): { label: string; tone: Tone } {
   if (isLate(box, now)) return { label: 'Late', tone: 'warning' };
   if (box.state === 'on_its_way') return { label: 'On its way', tone: 'neutral' };

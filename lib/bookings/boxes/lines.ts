@@ -6,6 +6,7 @@ import type { Sample } from '@/lib/samples/sample';
 import { tubeOf } from '@/lib/samples/scanned';
 
 import { tubeOfBooking, type BoxTube } from './answer';
+import { labelOnArrival } from './new-code';
 
 /** One patient on a box's list: a booking at first, and then its sample. */
 export interface Line {
@@ -31,9 +32,9 @@ const lineOfBooking = (booking: Booking): Line => ({
   sample: null,
 });
 
-const lineOfSample = (sample: Sample, note?: string | null): Line => ({
+const lineOfSample = (sample: Sample, label: string, note?: string | null): Line => ({
   id: sample.id,
-  label: sample.tubeLabel ?? sample.code,
+  label,
   state: isAwaited(sample) ? 'awaited' : sample.receivedAt === null ? 'off' : 'arrived',
   tube: { ...tubeOf(sample), note },
   testNames: sample.tests.map(test => test.name),
@@ -56,11 +57,11 @@ export function linesOf(bookings: Booking[], samples: Sample[]): Line[] {
     lines.set(line.id, line);
   }
   for (const sample of samples) {
-    const note = lines.get(sample.id)?.tube.note;
-    lines.set(
-      sample.id,
-      note ? lineOfSample(sample, note) : once(sample, () => lineOfSample(sample))
-    );
+    const booked = lines.get(sample.id)?.tube;
+    const label = labelOnArrival(sample.code, booked?.code);
+    const make = () => lineOfSample(sample, label, booked?.note);
+    const addsToSample = booked?.note || label !== sample.code;
+    lines.set(sample.id, addsToSample ? make() : once(sample, make));
   }
   return sortBy([...lines.values()], ['label', 'id']);
 }

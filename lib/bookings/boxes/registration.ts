@@ -6,7 +6,7 @@ import { id } from '@/lib/fields';
 import type { Entry } from '@/lib/samples/change';
 import { codeClash, differ } from '@/lib/samples/code-clash';
 import { codesOf, namesOf } from '@/lib/samples/ordered-test';
-import { enteredDetails } from '@/lib/samples/patient-details';
+import { enteredDetails, patientInWords } from '@/lib/samples/patient-details';
 import { registrationSchema, type Registration, type Sample } from '@/lib/samples/sample';
 
 const linksOf = (booking: Booking) => ({
@@ -33,6 +33,16 @@ export const isSameOrder = (sample: Sample, booking: Booking): boolean =>
   sample.bookingId === null &&
   codeClash(sample, { ...booking, testCodes: [] }) === null &&
   testsLeftOut(booking, sample).length === 0;
+
+/** Lines that name what the booking says and that sample does not, since the sample stays as it is. */
+export function lostToSample(sample: Sample, booking: Booking): string[] {
+  const has = patientInWords(sample);
+  const wanted = patientInWords({ ...booking, urgent: booking.urgent || sample.urgent });
+  const lost = Object.entries({ ...wanted, Note: booking.note })
+    .filter(([label, words]) => words && label !== 'Name' && words !== has[label])
+    .map(([label, words]) => `${label}: ${words}`);
+  return lost.length > 0 ? ['That sample does not get these from the booking:', ...lost] : [];
+}
 
 const WAY_ON = 'scan the tube in Receive a box to accept the booking.';
 

@@ -43,15 +43,18 @@ function createReceiving(session: Session) {
   function onlyBooking(code: string) {
     const { rows, complete } = expected.get();
     const [only, another] = rows.filter(booking => booking.code === code);
-    return complete && only && !another ? tubeOfBooking(only) : null;
+    return complete && only && !another ? only : null;
   }
 
   function scanTubes(codes: string[], instead?: string) {
-    const opener = openBox.get() ? null : codes.map(onlyBooking).find(tube => tube?.boxId);
+    const booked = openBox.get() ? [] : codes.flatMap(code => onlyBooking(code) ?? []);
+    // A tube that turns up late must not open its closed box for the scans that follow.
+    const opener = booked.find(booking => booking.boxId && !booking.missing);
+    const tubes = new Map(booked.map(booking => [booking.code, tubeOfBooking(booking)]));
     if (opener) log.open(opener.boxId);
     const lines = openBox.get()?.lines;
     return log.add(codes, instead, code => ({
-      seen: lines ? (lineWithLabel(lines, code)?.tube ?? null) : onlyBooking(code),
+      seen: (lines ? lineWithLabel(lines, code)?.tube : tubes.get(code)) ?? null,
       opener: code === opener?.code,
     }));
   }

@@ -12,9 +12,21 @@ import {
 } from '@/lib/bookings/form';
 import { labelsInUse } from '@/lib/bookings/labels';
 import { agedSince, returningPatients } from '@/lib/bookings/returning';
-import { planBookings } from '@/lib/bookings/spreadsheet';
-import { hasArrived, unlessArrived, whyOvertaken, withChange } from '@/lib/bookings/unsent';
-import { filterExpected, listWithExpected, searchWithExpected } from '@/lib/samples/expected';
+import { isTooLong, planBookings } from '@/lib/bookings/spreadsheet';
+import {
+  awaitsBox,
+  hasArrived,
+  unlessArrived,
+  whyOvertaken,
+  withChange,
+} from '@/lib/bookings/unsent';
+import { withDayHeadings } from '@/lib/day-groups';
+import {
+  countWholeDay,
+  filterExpected,
+  listWithExpected,
+  searchWithExpected,
+} from '@/lib/samples/expected';
 import { days } from '@/lib/samples/filter';
 import { ageInDays, parseAge } from '@/lib/samples/patient';
 import { DAY, HOUR } from '@/lib/time';
@@ -176,6 +188,26 @@ describe('labels', () => {
   });
 });
 
+test('a spreadsheet books 500 patients, and no more', () => {
+  expect([500, 501].map(n => isTooLong({ codes: Array(n).fill('LV-1') }))).toEqual([false, true]);
+});
+
+test('a booking waits for a box unless it is in one, withdrawn, or was refused from the start', () => {
+  const waits = (fields, failure) => awaitsBox({ booking: booking(fields), unsent: { failure } });
+  expect([waits(), waits({ revision: 0 }), waits({}, 'No')]).toEqual([true, true, true]);
+  expect([
+    waits({ revision: 0 }, 'No'),
+    waits({ boxId: 'box' }),
+    waits({ state: 'withdrawn' }),
+  ]).toEqual([false, false, false]);
+});
+
+test('a booking with a test that the rules could not check is still read, with no tests', () => {
+  for (const unsound of [7, { ...testOf('B'), name: 'a'.repeat(301) }]) {
+    expect(booking({ tests: [testOf('A'), unsound, testOf('C')] }).tests).toEqual([]);
+  }
+});
+
 describe('a change', () => {
   const wanted = booking({ patientAge: '43', tests: [testOf('B')] });
   const change = { booking: wanted, replaces: [contentOf(booking())] };
@@ -238,6 +270,16 @@ describe('among samples', () => {
   test('bookings stand in order of collection, and never below a page that is unread', () => {
     expect(codes(listWithExpected(samples, booked, false))).toEqual(['B-0', 'S-1', 'B-2', 'S-3']);
     expect(codes(listWithExpected(samples, booked, true)).at(-1)).toBe('B-30');
+  });
+
+  test('a day’s count has that day’s bookings, and claims no total that it does not know', () => {
+    const rows = listWithExpected(samples, booked, false);
+    const [heading] = withDayHeadings(rows, row => row.collectedAt, false);
+    expect([40, 2, null].map(counted => countWholeDay(heading, counted, booked))).toEqual([
+      '42 samples',
+      '4+ samples',
+      '4+ samples',
+    ]);
   });
 
   test('a search ranks them as it ranks samples, and names a mere likeness', () => {

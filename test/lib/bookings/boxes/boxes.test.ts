@@ -3,10 +3,13 @@ import fc from 'fast-check';
 import { bookingSchema } from '@/lib/bookings/booking';
 import { tubeOfBooking } from '@/lib/bookings/boxes/answer';
 import { counted, isBoxId, newBox } from '@/lib/bookings/boxes/box';
-import { boxChip, boxSummary, describeBox } from '@/lib/bookings/boxes/describe';
+import { boxChip, boxSummary, describeBox, onTheirWay } from '@/lib/bookings/boxes/describe';
 import { linesOf } from '@/lib/bookings/boxes/lines';
 import { matchScan } from '@/lib/bookings/boxes/match';
+import { labelOnArrival, newCodeFor } from '@/lib/bookings/boxes/new-code';
 import { lineWithLabel, progressOf, withLinesOffered } from '@/lib/bookings/boxes/progress';
+import { lostToSample } from '@/lib/bookings/boxes/registration';
+import { remarksOn } from '@/lib/bookings/boxes/remarks';
 import { withAnswers, withScans } from '@/lib/bookings/boxes/scan-list';
 import { boxSheet } from '@/lib/bookings/boxes/sheet';
 import { splitSampleCodes } from '@/lib/codes';
@@ -63,6 +66,38 @@ test('a sample takes its booking’s line, and one rejected unseen has not arriv
   );
   expect(lines.map(it => it.state)).toEqual(['arrived', 'awaited', 'off', 'off', 'awaited']);
   expect(lines[0].tube.note).toBe('Fasting');
+});
+
+test('a box that has been opened is not said to be on its way', () => {
+  const open = { ...BOX, state: 'open' };
+  expect([[BOX, open], [open]].map(onTheirWay)).toEqual([
+    '1 box on its way',
+    '1 box being counted',
+  ]);
+});
+
+test('a tube with a new code is still found by its label, but one with a corrected code is not', () => {
+  const labelOf = code => linesOf([booking('1')], [newSample({ id: 'booked-1', code })])[0].label;
+  expect(['LV-1-B12', 'LV-7', 'LV-7-B1'].map(labelOf)).toEqual(['LV-1', 'LV-7', 'LV-7-B1']);
+  const longest = '1234'.repeat(8);
+  expect(labelOnArrival(newCodeFor(longest, 1), longest)).toBe(longest);
+});
+
+test('the agent is told when the booking no longer has the label that they scanned', () => {
+  const remarks = code =>
+    remarksOn({ id: 'LV-1', answer: { outcome: 'refused', tube: tube('1', { code }) } });
+  expect(remarks('LV-1')).toEqual([]);
+  expect(remarks('LV-2')).toEqual(['You scanned LV-1, but this patient’s label is now LV-2']);
+});
+
+test('before a booking gives way to a typed sample, what would be lost is named', () => {
+  expect(lostToSample(newSample({ urgent: true }), booking('1'))).toEqual([]);
+  const fuller = booking('1', { ward: 'ICU', urgent: true, note: 'Fasting' });
+  expect(lostToSample(newSample(), fuller).slice(1)).toEqual([
+    'Ward: ICU',
+    'Priority: Urgent',
+    'Note: Fasting',
+  ]);
 });
 
 test('the sheet has the box’s barcode and a line for each tube, and users’ text stays text', () => {

@@ -49,6 +49,10 @@ test('a colleague hands over a box once, whole or not at all', async () => {
       kind: 'not_found',
     });
   }
+
+  const next = await runAs(lab.colleague, 'handOver', { ...input, bookingIds: [spare.id] });
+  expect(next.boxId).not.toBe(boxId);
+  expect(await storedBooking(spare)).toMatchObject(next);
 });
 
 test('two agents scan one box without writing it, until its last tube closes it', async () => {
