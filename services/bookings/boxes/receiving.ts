@@ -14,7 +14,7 @@ import type { Session } from '@/services/session/session';
 import { openBoxContents, type BoxContents } from './contents';
 import { scanLogOf } from './scan-log';
 
-export interface OpenBox extends BoxContents {
+interface OpenBox extends BoxContents {
   id: string;
   retry(): void;
 }
