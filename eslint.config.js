@@ -78,7 +78,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { paths, patterns: waysToTheServer }] },
   },
   {
-    files: ['functions/{bookings,samples,reports}/**'],
+    files: ['functions/feed/{operations,perform}.ts', 'functions/{bookings,samples,reports}/**'],
     ignores: ['functions/*/index.ts'],
     rules: {
       'no-restricted-imports': ['error', { paths, patterns: [doors] }],

@@ -10,7 +10,7 @@ import { holdStamps, testSteps, tubeSteps } from './order-steps';
 import { doubtAbout } from './patient';
 import { notPublished } from './publishing';
 import { criticalSteps, noteSteps, strayResults, withdrawalSteps } from './result-steps';
-import { isResult, unheard } from './stamps';
+import { isResult, unheard, voids } from './stamps';
 
 function* pdfSteps(facts: Facts, news: TestNews[]): Steps {
   const { update, pdfs, label, samples } = facts;
@@ -40,11 +40,18 @@ function* stepsFor(facts: Facts): Steps {
   const doubt = owner && doubtAbout(owner, facts);
   if (doubt)
     return yield { do: 'ask', ask: { ...doubt, pdfPath: pdfs[0]?.path ?? null }, critical };
-  const unknown = update.tests.find(test => !menu.has(test.code));
-  if (unknown) return yield { do: 'ask', ask: whichTest(unknown), critical };
 
   const news = newsOfTests(facts);
   const stamps = unheard(heard, [...holdStamps(facts), ...news.map(it => it.stamp)]);
+  const unknown = update.tests.find(test => !menu.has(test.code));
+  if (unknown) {
+    // A report that is known to be wrong comes down without waiting for the answer.
+    if (samples.length > 0 && stamps.some(voids))
+      yield { do: 'remember', stamps: stamps.filter(voids) };
+    yield* withdrawalSteps(facts, news, heard);
+    return yield { do: 'ask', ask: whichTest(unknown), critical };
+  }
+
   const [orders, events] = partition(stamps, it => it.state === 'ordered');
   // These are kept before anything is done. Of two messages that are worked on at the same moment,
   // one is then sure to see the other.
@@ -65,6 +72,9 @@ function* stepsFor(facts: Facts): Steps {
   // A correction's PDF has by now taken the wrong one's place, unless it could not be published.
   yield* withdrawalSteps(facts, news, heard);
   yield* noteSteps(facts, news);
+  const leftOut = update.tests.filter(it => !menu.get(it.code)).map(it => it.code);
+  if (leftOut.length > 0)
+    yield { do: 'pass', why: `Left out ${clip(leftOut.join(', '))}, as staff chose` };
   if (orders.length > 0) yield { do: 'remember', stamps: orders };
 }
 

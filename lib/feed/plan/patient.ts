@@ -9,15 +9,20 @@ import { sameName } from '@/lib/reports/patient-check/names';
 import { ageAndSex, SEX_LABELS } from '@/lib/samples/patient';
 import type { Sample } from '@/lib/samples/sample';
 import { searchWords } from '@/lib/text';
+import { DAY } from '@/lib/time';
 
 import { clip, whichSample } from './asks';
 import { replyTo, type Client, type Facts } from './facts';
 
 type Owner = Sample | Booking;
 type Patient = Pick<Sample, 'patientAge' | 'patientSex' | 'hospitalNumber'> &
-  Pick<LabUpdate, 'patientName'>;
+  Pick<LabUpdate, 'patientName'> & {
+    /** When the patient had this age, if that may be later than the collection. */
+    agedAt?: number | null;
+  };
 
-const patientIn = ({ patientName, patient }: LabUpdate): Patient => ({
+const patientIn = ({ patientName, patient, ...update }: LabUpdate): Patient => ({
+  agedAt: update.collectedAt === null ? (update.receivedAt ?? update.sentAt) : null,
   patientName: patientName && clip(patientName),
   patientAge: patient.patientAge ? clip(patient.patientAge) : null,
   patientSex: patient.patientSex ?? null,
@@ -34,6 +39,8 @@ function namesAgree(ours: Owner, { patientName, hospitalNumber }: Patient): bool
 
 function compare(ours: Owner, theirs: Patient): Compared[] {
   const [ourAge, theirAge] = [ours, theirs].map(it => ageSpan(it.patientAge ?? ''));
+  // A newborn is twice as old by the time that a culture has grown.
+  const days = Math.abs((theirs.agedAt ?? ours.collectedAt) - ours.collectedAt) / DAY;
   const sexOf = ({ patientSex }: Patient) => patientSex && SEX_LABELS[patientSex];
   return [
     {
@@ -46,7 +53,7 @@ function compare(ours: Owner, theirs: Patient): Compared[] {
       label: 'Age',
       registered: ours.patientAge,
       printed: theirs.patientAge,
-      differs: Boolean(ourAge && theirAge && !agesAgree(ourAge, theirAge)),
+      differs: Boolean(ourAge && theirAge && !agesAgree([ourAge[0], ourAge[1] + days], theirAge)),
     },
     {
       label: 'Sex',

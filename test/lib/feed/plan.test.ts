@@ -206,6 +206,14 @@ test('a final with no time, after a retraction, is asked about', async () => {
   expect(ending(await play(updates))).toEqual(['T0 open', 'Should this PDF of LV-12 go out?']);
 });
 
+test('a correction takes its report down even while another of its tests is unknown', async () => {
+  const updates = [
+    withPdf('wrong', 1, { T0: 'final' }),
+    withPdf('right', 2, { T0: 'corrected', NEW: 'final' }),
+  ];
+  expect(ending(await play(updates))).toEqual(['T0 open', 'Which test is “NEW”?']);
+});
+
 test('a test that staff cancelled stays so, and a result for it is asked about', async () => {
   const sample = moved(newSample(), 'receive');
   const cancelled = changed(
@@ -261,6 +269,15 @@ test.each([
     [sample]
   );
   expect(words).toEqual(isSame ? ['Received LV-12'] : []);
+});
+
+test('a baby may have grown older by the time of a message that gives no collection', async () => {
+  const sample = newSample({ patientAge: '2 d', collectedAt: START });
+  const later = news(14 * 24 * 60, {}, { sample: 'received', patient: { patientAge: '16 d' } });
+  expect((await play([later], [sample])).words).toEqual([]);
+  expect((await play([{ ...later, collectedAt: null }], [sample])).words).toEqual([
+    'Received LV-12',
+  ]);
 });
 
 describe('finding the tube', () => {
