@@ -86,8 +86,7 @@ export function openFeed({ url, key }: Settings['feed'], stopping: AbortSignal) 
       const answer = await (items.length > 1 ? sendTogether(items) : sendAlone(items[0]));
       if (!answer.trim()) throw new Problem(NOT_THE_FEED);
     },
-    heartbeat: (standing: z.input<typeof heartbeatSchema> & { failing: string[] }) =>
-      post('heartbeat', standing),
+    heartbeat: (standing: z.input<typeof heartbeatSchema>) => post('heartbeat', standing),
     async orders(): Promise<Order[]> {
       const answer = parseJson(z.object({ orders: z.array(orderSchema) }), await request('orders'));
       if (!answer) throw new Problem(NOT_THE_FEED);

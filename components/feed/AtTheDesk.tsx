@@ -6,7 +6,13 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TONE_BOX } from '@/components/ui/tones';
-import { useQuestions, useSources, useStanding, useStuckCriticals } from '@/hooks/feed/useFeed';
+import {
+  useNudge,
+  useQuestions,
+  useSources,
+  useStanding,
+  useStuckCriticals,
+} from '@/hooks/feed/useFeed';
 import { useNow } from '@/hooks/useNow';
 import { lastHeard } from '@/lib/feed/describe';
 import type { Source } from '@/lib/feed/source';
@@ -49,6 +55,7 @@ function SourceNews({ source, name }: { source: Source; name: string }) {
   const { standing, trouble } = useStanding(source);
   const { rows, complete } = useQuestions(source.id);
   const now = useNow();
+  useNudge(source, rows.length > 0);
   const asks =
     rows.length > 0 && `has ${complete ? '' : 'at least '}${countOf(rows.length, 'question')}`;
   if (standing === 'no_key' && !asks) return null;

@@ -11,6 +11,7 @@ import { testRef } from '@/functions/menu/write-tests';
 import { lookUpCodes, readSamples } from '@/functions/samples/records';
 import { AppError } from '@/lib/errors';
 import type { feedCalls } from '@/lib/feed/contract';
+import { messagesAsking } from '@/lib/feed/describe';
 import { feedMessageSchema, type FeedMessage } from '@/lib/feed/message';
 import {
   feedQuestionSchema,
@@ -22,7 +23,6 @@ import {
 } from '@/lib/feed/question';
 import { planOf } from '@/lib/reports/choice';
 import { readKnown } from '@/lib/stored';
-import { countOf } from '@/lib/text';
 
 import { drain } from './catch-up';
 import { recountQuestion, waitingOn } from './questions';
@@ -126,7 +126,7 @@ export const answer: Handler<typeof feedCalls.answer> = async (input, { id: acto
       await remember(tx, subject, reply, actorId);
     }
     const decision = DECISIONS[reply.kind];
-    const summary = `${decision} ${countOf(question.waiting, 'message')} from ${run.source.name}`;
+    const summary = `${decision} ${messagesAsking(question)} from ${run.source.name}`;
     if (decision) audit(tx, { actorId, subject: 'feed', targetId, summary });
     tx.update(ref, { requestId });
     return question;

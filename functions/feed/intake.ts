@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { toSafeError } from '@/functions/core/failures';
+import { causeForSender } from '@/lib/feed/describe';
 import { feedMessageSchema } from '@/lib/feed/message';
 import { readKnown } from '@/lib/stored';
 
@@ -59,7 +60,7 @@ export async function takeIn(run: Run, items: Item[]) {
       id,
       state,
       outcome,
-      cause,
+      cause: unreadable ? cause : causeForSender(cause),
       seenBefore: known.has(id),
       unreadable: unreadable !== null,
     };

@@ -74,7 +74,7 @@ async function placeOfPdf(message: FeedMessage, { path }: Pdf): Promise<Place> {
     if (!(error instanceof AppError) || error.retryable) throw error;
     // A second request for the same file has published it meanwhile.
     if (error.kind === 'conflict') return ends({});
-    return ends({ waitsOn: stuck(`Vialine cannot use ${file}`, error.message) });
+    return ends({ waitsOn: stuck(`Vialine cannot use ${file}`, error.message), critical: true });
   }
 }
 

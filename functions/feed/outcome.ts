@@ -4,30 +4,22 @@ import { uniq } from 'es-toolkit/array/uniq';
 import type { FeedMessage } from '@/lib/feed/message';
 import { clip, stuck } from '@/lib/feed/plan/asks';
 import type { Followed } from '@/lib/feed/plan/follow';
-import { describeAct } from '@/lib/feed/plan/words';
+import { criticalsIn, describeAct } from '@/lib/feed/plan/words';
 import type { Ask } from '@/lib/feed/question';
-import type { LabUpdate } from '@/lib/feed/update';
-import { criticalResult } from '@/lib/samples/critical';
 import { dotted } from '@/lib/text';
 import { MINUTE } from '@/lib/time';
 
 import { finishedAs, idFrom } from './records';
-import { MOST_WAIT_KEYS } from './store';
+import { MOST_CRITICALS, MOST_WAIT_KEYS } from './store';
 import type { Turn } from './turn';
 
-const [MOST_LINES, MOST_CRITICALS] = [100, 10];
+const MOST_LINES = 100;
 
 /** A message as a turn leaves it, with the question that it raised. */
 export interface Outcome {
   message: FeedMessage;
   ask?: Ask;
 }
-
-const criticalsIn = ({ critical, tests, patientName, ids }: LabUpdate, label: string | null) =>
-  critical.map(({ testCode, value }) => {
-    const testName = tests.find(it => it.code === testCode)?.name ?? testCode;
-    return clip(dotted(label ?? ids[0], patientName, criticalResult({ testName, value })));
-  });
 
 const waitingOn = (ask: Ask, { sourceId }: FeedMessage) => ({
   state: 'waiting' as const,
@@ -105,5 +97,6 @@ export function givenUp(message: FeedMessage): Outcome {
     'A message could not be worked through',
     'Vialine failed on it several times. Look it up in the lab system, in case it holds a critical result.'
   );
-  return { message: { ...message, ...waitingOn(ask, message), waitKeys: [], dueAt: null }, ask };
+  const left = { critical: message.criticals.length > 0, waitKeys: [], dueAt: null };
+  return { message: { ...message, ...waitingOn(ask, message), ...left }, ask };
 }

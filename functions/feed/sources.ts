@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { z } from 'zod';
 
 import { audit } from '@/functions/core/audit';
@@ -71,7 +72,10 @@ export async function saveSource(
 
 export async function noteHeartbeat(run: Run, beat: z.output<typeof heartbeatSchema>) {
   const { id, heartbeat: last } = run.source;
-  const isSame = last?.queued === beat.queued && last.refused === beat.refused;
+  const isSame =
+    last?.queued === beat.queued &&
+    last.refused === beat.refused &&
+    isEqual(last.failing, beat.failing);
   if (!last || !isSame || Date.now() - last.at > QUIET) {
     const heartbeat = { ...beat, at: serverTime() };
     await sources.doc(id).update({ heartbeat, updatedAt: serverTime() });

@@ -7,7 +7,9 @@ import { db, serverTime, toStored } from '@/functions/core/firestore';
 import { sha256Of } from '@/functions/media/files';
 import { feedMessageSchema } from '@/lib/feed/message';
 import { clip } from '@/lib/feed/plan/asks';
+import { ownCodes } from '@/lib/feed/plan/label';
 import { orderAt } from '@/lib/feed/plan/stamps';
+import { criticalsIn } from '@/lib/feed/plan/words';
 import type { ITEM_KINDS } from '@/lib/feed/protocol';
 import { dateIn } from '@/lib/feed/source';
 import type { LabUpdate } from '@/lib/feed/update';
@@ -23,6 +25,7 @@ import type { Run } from './run';
 /** If a message is not finished this long after work on it began, that work has died. */
 export const LEASE = 2 * MINUTE;
 export const MOST_WAIT_KEYS = 500;
+export const MOST_CRITICALS = 10;
 
 /** A commit takes 10 MB. */
 const [SMALL_BYTES, PER_COMMIT] = [32_000, 200];
@@ -60,6 +63,10 @@ export async function arrivalOf(run: Run, item: Item, now: number, position: num
 
   const first = content.parts[0]?.update;
   const waitKeys = content.parts.flatMap(it => keysOf(source, it.update));
+  // Noted now, so that they are pinned at the Desk even if work on the message never ends.
+  const criticals = content.parts.flatMap(({ update }) =>
+    criticalsIn(update, ownCodes(update, source)[0])
+  );
   const message = feedMessageSchema.parse({
     ...{ id, sourceId: source.id, item: kind, trial: source.trial, state: 'pending', bodyPath },
     ...{ receivedAt: now, order: orderAt(now, position), updatedAt: now, dueAt: now + LEASE },
@@ -70,6 +77,7 @@ export async function arrivalOf(run: Run, item: Item, now: number, position: num
     idFields: examples(first?.idFields),
     clientFields: examples(first?.clientFields),
     files: distinct.map(it => it.path),
+    criticals: source.trial ? [] : criticals.slice(0, MOST_CRITICALS),
     waitKeys: source.trial ? [] : waitKeys.slice(0, MOST_WAIT_KEYS),
   });
   return { message, content, bytes, files: distinct } satisfies Arrival;

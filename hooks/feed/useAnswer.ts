@@ -5,9 +5,9 @@ import { type Question, useFeedback } from '@/contexts/FeedbackContext';
 import { useMenuSearch } from '@/hooks/menu/useMenu';
 import { useAccountSearch } from '@/hooks/people/usePeople';
 import { useAction } from '@/hooks/useAction';
+import { messagesAsking } from '@/lib/feed/describe';
 import type { FeedQuestion, Remembered, Reply } from '@/lib/feed/question';
 import { accountQuery, suggestAccount, suggestTest } from '@/lib/feed/suggest';
-import { countOf } from '@/lib/text';
 import { answerQuestion, changeAnswer } from '@/services/feed/requests';
 
 type Sent = NonNullable<FeedQuestion['sent']>;
@@ -20,14 +20,18 @@ const leavingOut = (code: string): Question => ({
   danger: true,
 });
 
-const settingAside = ({ waiting, critical }: FeedQuestion): Question => ({
-  title: `Set ${countOf(waiting, 'message')} aside?`,
-  message: critical
+function settingAside(question: FeedQuestion): Question {
+  const { waiting, critical, sent } = question;
+  const loss = critical
     ? 'The client will not be told of the critical result, so ring them yourself.'
-    : `Nothing in ${waiting === 1 ? 'it' : 'them'} that still waits will reach a client.`,
-  verb: 'Set aside',
-  danger: true,
-});
+    : `Nothing in ${waiting === 1 ? 'it' : 'them'} that still waits will reach a client.`;
+  return {
+    title: `Set ${messagesAsking(question)} aside?`,
+    message: sent && waiting > 1 ? `${loss} Other messages about the same tubes go on.` : loss,
+    verb: 'Set aside',
+    danger: true,
+  };
+}
 
 /** Sends a reply, after asking about one that drops something. */
 export function useAnswer(question: FeedQuestion, onDone: () => void) {

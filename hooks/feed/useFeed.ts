@@ -5,7 +5,7 @@ import { useLiveList, useLiveRow } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
 import { useOffline } from '@/hooks/useOffline';
 import { standingOf } from '@/lib/feed/describe';
-import { type Source, troubleOf } from '@/lib/feed/source';
+import { needsNudge, type Source, troubleOf } from '@/lib/feed/source';
 import {
   ALL_SOURCES,
   answersOf,
@@ -14,6 +14,7 @@ import {
   messagesWaitingOn,
   openQuestions,
 } from '@/lib/feed/views';
+import { MINUTE } from '@/lib/time';
 import { catchUp } from '@/services/feed/requests';
 import {
   feedAnswersOf,
@@ -71,4 +72,16 @@ export function useCatchUp(sourceId: string) {
   useEffect(() => {
     if (!offline) catchUp(session, sourceId).catch(() => {});
   }, [session, sourceId, offline]);
+}
+
+/** Stands in for the heartbeat of a source that has no connector. */
+export function useNudge(source: Source, hasQuestions: boolean) {
+  const session = useSession();
+  const [offline, now] = [useOffline(), useNow()];
+  const isNeeded = !offline && needsNudge(source, hasQuestions, now);
+  useEffect(() => {
+    if (!isNeeded) return;
+    const timer = setInterval(() => catchUp(session, source.id).catch(() => {}), MINUTE);
+    return () => clearInterval(timer);
+  }, [session, source.id, isNeeded]);
 }

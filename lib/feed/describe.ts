@@ -5,7 +5,7 @@ import { countOf } from '@/lib/text';
 import { formatAgo } from '@/lib/time';
 
 import type { FeedQuestion } from './question';
-import { countsToday, type Source, troubleOf } from './source';
+import { countsToday, isSilent, type Source, troubleOf } from './source';
 
 export type Standing = 'no_key' | 'unknown' | 'silent' | 'troubled' | 'trial' | 'ready' | 'live';
 
@@ -14,10 +14,7 @@ export function standingOf(source: Source, now: number, inTouch: boolean): Stand
   const { keyEnd, heartbeat, trial, lastMessageAt } = source;
   if (!keyEnd) return 'no_key';
   if (!inTouch) return trial ? 'trial' : 'unknown';
-  if (heartbeat && troubleOf(source, now)) {
-    const withEmptyQueue = { ...source, heartbeat: { ...heartbeat, oldestMs: null, refused: 0 } };
-    return troubleOf(withEmptyQueue, now) ? 'silent' : 'troubled';
-  }
+  if (troubleOf(source, now)) return isSilent(source, now) ? 'silent' : 'troubled';
   if (trial) return 'trial';
   return (heartbeat ?? lastMessageAt) ? 'live' : 'ready';
 }
@@ -26,6 +23,13 @@ export const lastHeard = ({ lastMessageAt }: Source, now: number) =>
   lastMessageAt ? `Last message ${formatAgo(lastMessageAt, now)}` : 'No message has come yet';
 
 export const messagesWait = (count: number) => countOf(count, 'message waits', 'messages wait');
+
+/** What a decision applies to. Behind a test or a client, other messages only wait their turn. */
+export const messagesAsking = ({ waiting, sent }: FeedQuestion) =>
+  sent && waiting > 1 ? `the messages with “${sent.code}”` : countOf(waiting, 'message');
+
+/** A key gets a question's title alone, since its detail can name another patient. */
+export const causeForSender = (cause: string | null) => cause?.split(' · ')[0] ?? null;
 
 /** The answer that a source's page opens with. */
 export function sourceHeadline(

@@ -36,6 +36,8 @@ export const heartbeatSchema = z.object({
   oldestMs: z.number().nonnegative().nullable(),
   /** Items that the server refused for good, which the connector keeps aside. */
   refused: z.number().int().nonnegative(),
+  /** Its jobs that have been failing for a while, such as "Reading REPORTS_FOLDER". */
+  failing: z.array(z.string().max(60)).max(10).default([]),
 });
 
 /** GET /orders answers `{ orders }`, and offers each again until POST /orders/taken has its id in `{ ids }`. */

@@ -32,7 +32,13 @@ export const sourceSchema = sourceSettingsSchema.extend({
   lastMessageAt: orNull(time),
   /** The connector's last sign of life. Null for a system that posts by itself. */
   heartbeat: orNull(
-    z.object({ at: time, queued: z.number(), oldestMs: z.number().nullable(), refused: z.number() })
+    z.object({
+      at: time,
+      queued: z.number(),
+      oldestMs: z.number().nullable(),
+      refused: z.number(),
+      failing: z.array(z.string()).default([]),
+    })
   ),
   /** By the laboratory's date. Only the latest day is kept. Read it with `countsToday`. */
   days: z.record(z.string(), countsSchema).default({}),
@@ -55,13 +61,29 @@ export function countsToday({ days }: Source, now: number, timeZone: string) {
 /** A connector reports at least once a minute. */
 const PATIENCE = 3 * MINUTE;
 
+export const isSilent = ({ heartbeat }: Source, now: number) =>
+  heartbeat !== null && now - heartbeat.at > PATIENCE;
+
 /** What staff must be told about a source's connector, or null if all is well. */
-export function troubleOf({ heartbeat, keyEnd }: Source, now: number): string | null {
+export function troubleOf(source: Source, now: number): string | null {
+  const { heartbeat, keyEnd } = source;
   if (!heartbeat || !keyEnd) return null;
-  const { at, queued, oldestMs, refused } = heartbeat;
-  if (now - at > PATIENCE) return `The connector has been silent for ${formatSpan(now - at)}.`;
+  const { at, queued, oldestMs, refused, failing } = heartbeat;
+  if (isSilent(source, now)) return `The connector has been silent for ${formatSpan(now - at)}.`;
   if (oldestMs !== null && oldestMs > PATIENCE) {
     return `The connector holds ${countOf(queued, 'message')}, the oldest for ${formatSpan(oldestMs)}.`;
   }
+  if (failing.length > 0) return `The connector keeps failing at “${failing.join('” and “')}”.`;
   return refused > 0 ? `The connector has kept ${countOf(refused, 'refused file')} aside.` : null;
+}
+
+/** Long enough for every try at a message whose work was cut short. */
+const TRIES_TAKE = 20 * MINUTE;
+
+/** Whether stored messages may be left undone, with no heartbeat or new message to take them up. */
+export function needsNudge(source: Source, hasQuestions: boolean, now: number): boolean {
+  const { heartbeat, keyEnd, trial, lastMessageAt } = source;
+  if (heartbeat || !keyEnd || trial || lastMessageAt === null) return false;
+  const quiet = now - lastMessageAt;
+  return quiet > MINUTE && (hasQuestions || quiet < TRIES_TAKE);
 }

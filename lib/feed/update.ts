@@ -20,6 +20,8 @@ export interface UpdatedTest {
     | 'retracted'
     | 'rejected'
     | 'cancelled';
+  /** It is preliminary, and yet corrects a result that was given earlier. */
+  amends?: boolean;
   reason: string | null;
   /** When it reached that state, if the message says. */
   at: number | null;

@@ -14,7 +14,7 @@ import { documentsIn } from './documents';
 import { firstNamed, named, type Order } from './groups';
 import { doctorIn } from './patient';
 import type { Segment } from './segments';
-import { holdOf, isOrderMessage, type MessageType, rejectionOf, stateOf } from './states';
+import { amends, holdOf, isOrderMessage, type MessageType, rejectionOf, stateOf } from './states';
 
 /** LOINC's code for an age that is sent in place of a date of birth. */
 export const AGE_CODE = '30525-0';
@@ -36,19 +36,20 @@ function valueOf(obx: Segment): string {
   return (/^C[WN]?E$/.test(type) && (parts[8] || parts[1])) || parts[0] || '';
 }
 
-function criticalsIn(results: Segment[], test: UpdatedTest) {
-  return results
-    .filter(obx => obx.repetitions(8, 10).some(([flag]) => isCriticalFlag(flag)))
-    .filter(obx => !['W', 'D', 'X'].includes(obx.get(11).toUpperCase()))
-    .map(obx => {
-      const [code = '', name, , , , , , , printed] = obx.components(3);
-      const isTheTest = [test.code, ...test.otherCodes].includes(code) || name === test.name;
-      const analyte = !isTheTest && (printed || name || code);
-      // A unit such as 10^3/uL is often sent with its mark unescaped.
-      const [unit, power] = obx.components(6);
-      const wholeUnit = /^x?10$/i.test(unit ?? '') && power ? `${unit}^${power}` : unit || power;
-      return { testCode: test.code, value: spaced(analyte, valueOf(obx), wholeUnit) };
-    });
+const isCritical = (obx: Segment) =>
+  obx.repetitions(8, 10).some(([flag]) => isCriticalFlag(flag)) &&
+  !['W', 'D', 'X'].includes(obx.get(11).toUpperCase());
+
+function criticalsIn(flagged: Segment[], test: UpdatedTest) {
+  return flagged.map(obx => {
+    const [code = '', name, , , , , , , printed] = obx.components(3);
+    const isTheTest = [test.code, ...test.otherCodes].includes(code) || name === test.name;
+    const analyte = !isTheTest && (printed || name || code);
+    // A unit such as 10^3/uL is often sent with its mark unescaped.
+    const [unit, power] = obx.components(6);
+    const wholeUnit = /^x?10$/i.test(unit ?? '') && power ? `${unit}^${power}` : unit || power;
+    return { testCode: test.code, value: spaced(analyte, valueOf(obx), wholeUnit) };
+  });
 }
 
 function detailsOf({ orc, obr, others }: Order): Statement['patient'] {
@@ -84,10 +85,15 @@ export function readOrder(order: Order, message: MessageType, timeZone: string):
 
   // A PDF that comes with an order is its requisition.
   const documents = isOrderMessage(message) && !isReportState(state) ? [] : documentsIn(results);
-  const [mainCode, name, , otherCode = '', otherName] = obr.components(4);
+  const flagged = results.filter(isCritical);
+  // A critical result needs a test, so its analyte stands in where the order names none.
+  const [mainCode, name, , otherCode = '', otherName] =
+    [obr.components(4), ...flagged.map(obx => obx.components(3))].find(it => it.some(Boolean)) ??
+    [];
   const code = mainCode || otherCode || name;
   // Some systems send the report under an order of its own, which is no test.
-  const onlyCarriesReport = documents.length > 0 && /pdf/i.test(spaced(code, name));
+  const onlyCarriesReport =
+    documents.length > 0 && flagged.length === 0 && /pdf/i.test(spaced(code, name));
   const test: UpdatedTest | null =
     code && !onlyCarriesReport
       ? {
@@ -95,6 +101,7 @@ export function readOrder(order: Order, message: MessageType, timeZone: string):
           name: name || otherName || null,
           otherCodes: otherCode ? [otherCode] : [],
           state: state ?? (isOrderMessage(message) ? 'ordered' : 'in_progress'),
+          ...(state === 'preliminary' && amends(order, message) && { amends: true }),
           reason,
           at: firstTime(obr.get(22), orc.get(9)),
         }
@@ -130,7 +137,7 @@ export function readOrder(order: Order, message: MessageType, timeZone: string):
     sample: !test && isDropped ? state : (hold ?? (isOnInstrument ? 'received' : null)),
     reason,
     tests: test ? [test] : [],
-    critical: test && state !== 'retracted' ? criticalsIn(results, test) : [],
+    critical: test && state !== 'retracted' ? criticalsIn(flagged, test) : [],
     documents,
     ...(!test && isReportState(state) && { report: state }),
   };

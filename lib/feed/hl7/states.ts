@@ -59,7 +59,7 @@ export function holdOf({ orc }: Order) {
 function withAnalytes(stated: State | undefined, statuses: string[]): State | undefined {
   const some = (...codes: string[]) => statuses.some(it => codes.includes(it));
   const only = (...codes: string[]) => some(...codes) && statuses.every(it => codes.includes(it));
-  if (some('W') && only('W', 'D', 'X')) return 'retracted';
+  if (some('W') && only('W', 'D', 'X', 'I', 'N')) return 'retracted';
   if (stated && stated !== 'final') return stated;
   if (some('C', 'W', 'D')) return 'corrected';
   if (some('P', 'S') || (some('F') && some('I', 'R'))) return 'preliminary';
@@ -81,14 +81,21 @@ function stateOfDocument({ others }: Order, event: string, stated?: State): Stat
 
 export const isOrderMessage = ({ type }: MessageType) => type === 'ORM' || type === 'OML';
 
-export function stateOf(order: Order, message: MessageType): State | undefined {
-  const { orc, obr, tubes, others } = order;
-  // In an order, and where OBX-29 says so, an OBX is an answer from the requisition.
-  const statuses = (isOrderMessage(message) || message.type === 'SSU' ? [] : named(others, 'OBX'))
+/** OBX-11. In an order, and where OBX-29 says so, an OBX is an answer from the requisition. */
+const analyteStatuses = ({ others }: Order, message: MessageType) =>
+  (isOrderMessage(message) || message.type === 'SSU' ? [] : named(others, 'OBX'))
     .filter(obx => obx.get(29) !== 'QST')
     .map(obx => obx.get(11).toUpperCase())
     .filter(Boolean);
-  const ofResults = withAnalytes(resultStatus(obr.get(25)), statuses);
+
+/** Whether an order takes back any result that was given earlier. */
+export const amends = (order: Order, message: MessageType) =>
+  order.obr.get(25).toUpperCase() === 'M' ||
+  analyteStatuses(order, message).some(it => ['C', 'W', 'D'].includes(it));
+
+export function stateOf(order: Order, message: MessageType): State | undefined {
+  const { orc, obr, tubes } = order;
+  const ofResults = withAnalytes(resultStatus(obr.get(25)), analyteStatuses(order, message));
   const state =
     message.type === 'MDM' ? stateOfDocument(order, message.event, ofResults) : ofResults;
   if (state === 'retracted') return state;

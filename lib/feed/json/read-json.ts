@@ -59,9 +59,9 @@ export function readJson(json: unknown, timeZone: string): LabUpdate[] {
       reason: test.reason ?? reason,
       at: readTime(test.at, timeZone) ?? sentAt,
     })),
-    critical: tests.flatMap(({ code, critical = [] }) =>
-      critical.map(value => ({ testCode: code, value }))
-    ),
+    critical: tests
+      .filter(test => (test.status ?? usual) !== 'retracted')
+      .flatMap(({ code, critical = [] }) => critical.map(value => ({ testCode: code, value }))),
     documents: pdf ? [pdf] : [],
     ...(isAboutAll && isReportState(usual) && { report: usual }),
   };

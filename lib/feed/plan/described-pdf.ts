@@ -1,3 +1,5 @@
+import { union } from 'es-toolkit/array/union';
+
 import { hadFinal } from '@/lib/reports/coverage';
 import { isDropped, namesOf } from '@/lib/samples/ordered-test';
 import { partOfTest } from '@/lib/samples/report-part';
@@ -39,27 +41,35 @@ function* stepsOn(facts: Facts, sample: Sample, pdf: Pdf, results: TestNews[]): 
     return yield { do: 'pass', why: notPublished('a fuller one has the same results') };
   }
 
-  const takenBack = claims
+  const claimedBack = claims
     .filter(
       it => isRetracted(facts.heard, it.test.code) || (it.test.state === 'withdrawn' && !it.isNewer)
     )
     .map(it => it.test);
-  yield* publishingSteps(facts, sample, pdf, reading => ({
-    testCodes: claims.map(it => it.test.code),
-    preliminary: preliminary || reading.preliminary,
-    reason: correction ? reasonOr(correction.reason, CORRECTED) : null,
-    question:
-      [
-        reading.preliminary &&
-          !preliminary &&
-          'The results are final, but the PDF says that it is not.',
-        addsNothing && 'It would replace a final report, and the message corrects nothing new.',
-        takenBack.length > 0 &&
-          `It may hold the result of ${namesOf(takenBack)} that was taken back.`,
-      ]
-        .filter(Boolean)
-        .join(' ') || null,
-  }));
+  const retracted = sample.tests.filter(it => isRetracted(facts.heard, it.code));
+  yield* publishingSteps(facts, sample, pdf, reading => {
+    // A PDF often repeats the results of tests that its message does not list.
+    const takenBack = union(
+      claimedBack,
+      retracted.filter(it => reading.testCodes.includes(it.code))
+    );
+    return {
+      testCodes: claims.map(it => it.test.code),
+      preliminary: preliminary || reading.preliminary,
+      reason: correction ? reasonOr(correction.reason, CORRECTED) : null,
+      question:
+        [
+          reading.preliminary &&
+            !preliminary &&
+            'The results are final, but the PDF says that it is not.',
+          addsNothing && 'It would replace a final report, and the message corrects nothing new.',
+          takenBack.length > 0 &&
+            `It may hold the result of ${namesOf(takenBack)} that was taken back.`,
+        ]
+          .filter(Boolean)
+          .join(' ') || null,
+    };
+  });
 }
 
 /** For a PDF whose message says which results it holds. */

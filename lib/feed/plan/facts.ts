@@ -103,5 +103,5 @@ export const reasonOr = (given: string | null | undefined, otherwise: string) =>
 
 export const stampFor = (
   { message, pdfs }: Facts,
-  about: Pick<Stamp, 'testCode' | 'state' | 'time'>
+  about: Pick<Stamp, 'testCode' | 'state' | 'amends' | 'time'>
 ): Stamp => ({ ...about, order: message.order, messageId: message.id, hasPdf: pdfs.length > 0 });

@@ -10,7 +10,7 @@ import { testsLeft } from '@/lib/samples/ordered-test';
 import { testsOfPart } from '@/lib/samples/report-part';
 
 import { stampFor, type Facts } from './facts';
-import { isResult, type Stamp } from './stamps';
+import { isResult, voids, type Stamp } from './stamps';
 
 /** The menu's test that has one of these codes. "PT" can mean two tests, so any name must agree. */
 export function surelyMeant(sent: UpdatedTest, withItsCodes: LabTest[]): LabTest | undefined {
@@ -75,9 +75,10 @@ export function newsOfTests(facts: Facts): TestNews[] {
   // The prefix keeps numeric codes in the message's order.
   return Object.values(groupBy(known, it => `#${it.test.code}`)).map(group => {
     const state = stateOfAll(group);
-    const alike = group.filter(it => it.state === state);
+    const alike = group.filter(it => it.state === state || (state === 'preliminary' && voids(it)));
     const { test, at, reason } = maxBy(alike, it => it.at ?? 0) ?? group[0]!;
-    const stamp = stampFor(facts, { testCode: test.code, state, time: at ?? time });
+    const amending = state === 'preliminary' && group.some(voids) && { amends: true };
+    const stamp = stampFor(facts, { testCode: test.code, state, time: at ?? time, ...amending });
     return { test, stamp, reason: reason ?? update.reason };
   });
 }

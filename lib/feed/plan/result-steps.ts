@@ -50,31 +50,40 @@ const isSettled = (critical: Critical) =>
 
 export function* criticalSteps(facts: Facts, news: TestNews[]): Steps {
   const { update, menu, heard, samples, label } = facts;
-  for (const sent of update.critical) {
-    const testCode = menu.get(sent.testCode)?.code ?? '';
-    const value = sent.value.trim().slice(0, LONGEST_VALUE).trim() || 'No value was given';
+  const flagged = update.critical.map(sent => ({
+    sentCode: sent.testCode,
+    testCode: menu.get(sent.testCode)?.code ?? '',
+    value: sent.value.trim().slice(0, LONGEST_VALUE).trim() || 'No value was given',
+  }));
+  for (const { sentCode, testCode, value } of flagged) {
     const stamp = news.find(it => it.test.code === testCode)?.stamp;
-    if (stamp && (stamp.state === 'retracted' || since(heard, stamp).some(voids))) {
-      yield { do: 'pass', why: `Did not raise ${value}, which was corrected or retracted` };
-      continue;
-    }
+    const later = stamp ? since(heard, stamp) : [];
     const { sample, test } = findTest(facts, testCode) ?? {};
     const result = { testCode, value };
     if (sample?.criticals.some(it => isSameResult(it, result) && isSettled(it))) continue;
-    if (sample && whyClosed(sample)) {
+    const title = `A critical result came for ${label}`;
+    if (later.some(it => it.state === 'retracted')) {
+      yield { do: 'pass', why: `Did not raise ${value}, which was retracted` };
+    } else if (stamp?.state === 'retracted' || later.some(voids)) {
+      // What was taken back may be another analyte of the same test.
+      const why =
+        'A result of its test was corrected or retracted. If this one stands, raise it on the sample.';
+      yield { do: 'ask', ask: stuck(title, why, sample), critical: true };
+    } else if (sample && whyClosed(sample)) {
       yield { do: 'ask', ask: takesNoResult(sample), critical: true };
     } else if (!sample || !test || isDropped(test)) {
-      const why = `It is for ${test?.name ?? clip(sent.testCode)}, which is not on order here.`;
-      const ask = stuck(`A critical result came for ${label}`, why, samples[0]);
-      yield { do: 'ask', ask, critical: true };
+      const why = `It is for ${test?.name ?? clip(sentCode)}, which is not on order here.`;
+      yield { do: 'ask', ask: stuck(title, why, samples[0]), critical: true };
     } else yield { do: 'raise', sample, ...result };
   }
 
   for (const { test, stamp, reason } of news) {
     const sample = findTest(facts, test.code)?.sample;
     if (!sample || stamp.state !== 'retracted' || since(heard, stamp).some(isResult)) continue;
-    for (const { id: criticalId, testCode, raisedBy } of sample.criticals.filter(stands)) {
+    for (const critical of sample.criticals.filter(stands)) {
+      const { id: criticalId, testCode, raisedBy } = critical;
       if (testCode !== test.code || !isSystemId(raisedBy)) continue;
+      if (flagged.some(it => isSameResult(it, critical))) continue;
       yield { do: 'retract', sample, criticalId, reason: reasonOr(reason, RETRACTED) };
     }
   }

@@ -21,6 +21,8 @@ export const stampSchema = z.object({
   /** Empty for a hold or a release. */
   testCode: z.string(),
   state: z.enum(STATES),
+  /** A preliminary result that corrects an earlier one. */
+  amends: z.boolean().optional(),
   /** By the lab system's clock, if the message gave a time. */
   time: z.number().nullable(),
   /** The message's place in the order of arrival. */
@@ -30,7 +32,7 @@ export const stampSchema = z.object({
 });
 
 export type Stamp = z.infer<typeof stampSchema>;
-type Stated = Pick<Stamp, 'state'>;
+type Stated = Pick<Stamp, 'state' | 'amends'>;
 
 /** A place in the order of arrival, for the message at this position in a request. */
 export const orderAt = (time: number, position = 0) => time * 1000 + position;
@@ -38,12 +40,15 @@ export const orderAt = (time: number, position = 0) => time * 1000 + position;
 export const isFinal = ({ state }: Stated) => state === 'final' || state === 'corrected';
 export const isResult = (it: Stated) => isFinal(it) || it.state === 'preliminary';
 /** It says that the results before it were wrong. */
-export const voids = ({ state }: Stated) => state === 'corrected' || state === 'retracted';
+export const voids = ({ state, amends = false }: Stated) =>
+  amends || state === 'corrected' || state === 'retracted';
 
 export function isLater(a: Stamp, b: Stamp): boolean {
-  const ahead = STATES.indexOf(a.state) - STATES.indexOf(b.state);
-  // A test never goes back from final to preliminary, whatever the clocks say.
-  if (isResult(a) && isResult(b) && isFinal(a) !== isFinal(b)) return ahead > 0;
+  const rank = ({ state, amends }: Stamp) => STATES.indexOf(state) + (amends ? 0.5 : 0);
+  const ahead = rank(a) - rank(b);
+  // Only a correction takes a test back from final to preliminary, whatever the clocks say.
+  const isPlainResult = (it: Stamp) => isResult(it) && !it.amends;
+  if (isPlainResult(a) && isPlainResult(b) && isFinal(a) !== isFinal(b)) return ahead > 0;
   return a.time === null || b.time === null ? a.order > b.order : (a.time - b.time || ahead) > 0;
 }
 
@@ -70,11 +75,12 @@ export const stampOfPart = (heard: Stamp[], part: ReportPart | null, testCode: s
 /** Those that say something new. Many systems repeat every earlier result in each message. */
 export const unheard = (heard: Stamp[], stamps: Stamp[]) =>
   stamps.filter(
-    ({ testCode, state, time, messageId, hasPdf }) =>
+    ({ testCode, state, amends, time, messageId, hasPdf }) =>
       state !== 'in_progress' &&
       !stampsOf(heard, testCode).some(
         it =>
           it.state === state &&
+          it.amends === amends &&
           (it.messageId === messageId || (!hasPdf && time !== null && it.time === time))
       )
   );

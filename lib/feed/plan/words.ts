@@ -1,6 +1,10 @@
+import type { LabUpdate } from '@/lib/feed/update';
+import { criticalResult } from '@/lib/samples/critical';
 import { namesOf } from '@/lib/samples/ordered-test';
 import type { Sample } from '@/lib/samples/sample';
+import { dotted } from '@/lib/text';
 
+import { clip } from './asks';
 import type { Act } from './facts';
 
 const named = ({ tests }: Sample, codes: string[]) =>
@@ -49,3 +53,13 @@ export function describeAct(act: Act, trial: boolean): string {
   const [did, would, what] = wordsFor(act);
   return `${trial ? `Would ${would}` : did} ${what}`;
 }
+
+/** "LV-240184 · Mira Rao · Potassium 7.1 mmol/L", for each critical result of an update. */
+export const criticalsIn = (
+  { critical, tests, patientName, ids }: LabUpdate,
+  label?: string | null
+) =>
+  critical.map(({ testCode, value }) => {
+    const testName = tests.find(it => it.code === testCode)?.name ?? testCode;
+    return clip(dotted(label ?? ids[0], patientName, criticalResult({ testName, value })));
+  });

@@ -55,7 +55,7 @@ async function play(updates, samples = []) {
       examine: async ({ path }) =>
         acts.some(it => it.path === path)
           ? null
-          : { doubt: null, reading: { testCodes: [], preliminary: false } },
+          : { doubt: null, reading: { testCodes: update.printed ?? [], preliminary: false } },
     });
     if (followed.waitsOn) waiting.push({ update, message, ...followed });
   }
@@ -225,6 +225,31 @@ test('a test that staff cancelled stays so, and a result for it is asked about',
     'T0 open',
     'A result came for LV-12',
   ]);
+});
+
+test('a correction that is not final yet takes the report down, in either order', async () => {
+  const wrong = withPdf('wrong', 1, { T0: 'final' });
+  const partly = news(2, { T0: 'corrected', 'PART-OF-T0': 'in_progress' });
+  const right = withPdf('right', 3, { T0: 'final' });
+  expect(ending(await play([wrong, partly]))).toEqual(['T0 open']);
+  expect(ending(await play([partly, wrong]))).toEqual(['T0 open']);
+  expect(ending(await play([wrong, partly, right]))).toEqual(['T0 right']);
+  expect(ending(await play([right, partly, wrong]))).toEqual(['T0 right']);
+});
+
+test('a critical result is not lost to what is taken back of another analyte', async () => {
+  const high = news(1, { T0: 'final' }, HIGH);
+  const beside = news(2, { T0: 'final', 'PART-OF-T0': 'retracted' }, HIGH);
+  expect(ending(await play([high, beside]))).toEqual(['T0 open', 'critical 7.1']);
+  for (const updates of [[beside], [news(2, { T0: 'corrected' }), high]]) {
+    expect((await play(updates)).waiting).toMatchObject([{ critical: true }]);
+  }
+});
+
+test('a PDF that still shows a retracted test is asked about', async () => {
+  const both = withPdf('both', 2, { T1: 'final' }, { printed: ['T0', 'T1'] });
+  const { waiting } = await play([ORDER, news(1, { T0: 'retracted' }), both]);
+  expect(waiting[0].waitsOn.detail).toBe('It may hold the result of T0 that was taken back.');
 });
 
 test('what the Desk would refuse is asked about, in the Desk’s words', async () => {

@@ -1,14 +1,16 @@
 import { DEMO_MENU } from '@/dev/demo/menu';
-import { sourceHeadline, standingOf } from '@/lib/feed/describe';
+import { causeForSender, messagesAsking, sourceHeadline, standingOf } from '@/lib/feed/describe';
 import { fieldChoices } from '@/lib/feed/field-choices';
+import { needsNudge, troubleOf } from '@/lib/feed/source';
 import { suggestAccount, suggestTest } from '@/lib/feed/suggest';
 import { createMenuSearch } from '@/lib/menu/search';
+import { dotted } from '@/lib/text';
 import { MINUTE } from '@/lib/time';
 
 const now = Date.parse('2027-01-08T10:00Z');
 const source = { keyEnd: 'abcd', trial: false, heartbeat: null, lastMessageAt: now, days: {} };
-const beat = (minutesAgo, oldestMs = null) => ({
-  heartbeat: { at: now - minutesAgo * MINUTE, queued: 3, oldestMs, refused: 0 },
+const beat = (minutesAgo, oldestMs = null, failing = []) => ({
+  heartbeat: { at: now - minutesAgo * MINUTE, queued: 3, oldestMs, refused: 0, failing },
 });
 
 test.each([
@@ -21,6 +23,39 @@ test.each([
   [{ lastMessageAt: null }, true, 'ready'],
 ])('a source with %j, seen in touch (%s), is %s', (fields, inTouch, standing) => {
   expect(standingOf({ ...source, ...fields }, now, inTouch)).toBe(standing);
+});
+
+test('a connector that cannot read its folder is not called live', () => {
+  const blind = { ...source, ...beat(0, null, ['Reading REPORTS_FOLDER']) };
+  expect([standingOf(blind, now, true), troubleOf(blind, now)]).toEqual([
+    'troubled',
+    'The connector keeps failing at “Reading REPORTS_FOLDER”.',
+  ]);
+});
+
+test.each([
+  [0, false, {}, false],
+  [5, false, {}, true],
+  [60, false, {}, false],
+  [60, true, {}, true],
+  [5, true, beat(0), false],
+  [5, true, { keyEnd: null }, false],
+])(
+  'quiet for %i minutes, with questions (%s) and %j, needs a nudge: %s',
+  (minutes, asks, fields, needs) => {
+    const quiet = { ...source, ...fields, lastMessageAt: now - minutes * MINUTE };
+    expect(needsNudge(quiet, asks, now)).toBe(needs);
+  }
+);
+
+test('a key is not told whose sample it has named', () => {
+  const cause = dotted('The patient does not match', 'LV-12 is Mira Rao, 34 F here.');
+  expect([cause, null].map(causeForSender)).toEqual(['The patient does not match', null]);
+});
+
+test('messages that only wait their turn are not said to be set aside', () => {
+  expect(messagesAsking({ waiting: 3, sent: null })).toBe('3 messages');
+  expect(messagesAsking({ waiting: 3, sent: { code: 'K' } })).toBe('the messages with “K”');
 });
 
 test('the headline counts today by the laboratory’s calendar, and all that still waits', () => {

@@ -77,6 +77,7 @@ test.each([
   ['F', 'F C', 'corrected'],
   ['C', 'W W', 'retracted'],
   ['X', 'W X', 'retracted'],
+  ['I', 'W I', 'retracted'],
   ['X', 'X', 'cancelled'],
   // One analyte is not its whole test.
   ['F', 'F X', 'final'],
@@ -89,6 +90,25 @@ test.each([
 ])('OBR-25 "%s" with analytes "%s" is %s', async (status, analytes, state) => {
   const results = analytes.split(' ').map(it => obx({ 11: it }));
   expect(statesOf(await read(result(obr({ 25: status }), ...results)))).toBe(`LYTES ${state}`);
+});
+
+test.each([
+  ['M', 'P', true],
+  ['P', 'P C', true],
+  ['A', 'F W', true],
+  ['P', 'P', undefined],
+])(
+  'OBR-25 "%s" with analytes "%s" amends an earlier result: %s',
+  async (status, analytes, amends) => {
+    const results = analytes.split(' ').map(it => obx({ 11: it }));
+    const { tests } = await read(result(obr({ 25: status }), ...results));
+    expect([tests[0].state, tests[0].amends]).toEqual(['preliminary', amends]);
+  }
+);
+
+test('a critical result is kept though its order names no test', async () => {
+  const update = await read(result(obr({ 4: '' }), obx({ 5: '7.1', 8: 'HH' })));
+  expect(update.critical).toEqual([{ testCode: 'K', value: '7.1 mmol/L' }]);
 });
 
 test('a rejection or a cancellation is of the tests that it names, with the reason', async () => {
