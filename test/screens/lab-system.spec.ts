@@ -64,7 +64,7 @@ test('a lab system’s questions and messages', async ({ lab, phone }) => {
   await tab(agent, 'Desk').click();
   await snap(agent, 'desk', /^Lab system has/);
   await button(agent, /Lab system has/).click();
-  await snap(agent, 'questions', '6 updates today');
+  await snap(agent, 'questions', 'Vitamin D');
 
   await button(agent, 'Compare').click();
   await snap(agent, 'compare', 'Page 1 of 1');

@@ -1,4 +1,5 @@
 import { Button } from '@/components/ui/Button';
+import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { type Answering, useSuggestedAccount, useSuggestedTest } from '@/hooks/feed/useAnswer';
 import type { FeedQuestion, Reply } from '@/lib/feed/question';
 
@@ -18,7 +19,12 @@ interface OfferProps extends Props {
 function Offer({ what, offer, answer, onChoose }: OfferProps) {
   return (
     <>
-      {offer && <ReplyButton small answer={answer} {...offer} />}
+      {offer && (
+        // It can come after the card, in the place of the button that was about to be tapped.
+        <SecondTapGuard live arrangement={offer.label} className="max-w-full">
+          <ReplyButton small answer={answer} {...offer} />
+        </SecondTapGuard>
+      )}
       <Button
         small
         variant="secondary"
