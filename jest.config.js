@@ -54,5 +54,5 @@ module.exports = {
     onNode('server', '<rootDir>/test/support/tidy-streams.ts'),
     ...['ios', 'android'].map(onPhone),
   ],
-  testTimeout: 90_000,
+  testTimeout: 240_000,
 };

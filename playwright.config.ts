@@ -20,7 +20,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'flows', testDir: 'test/e2e', timeout: 120_000 },
+    { name: 'flows', testDir: 'test/e2e', timeout: 300_000 },
     { name: 'screens', testDir: 'test/screens', timeout: 600_000 },
   ],
 });

@@ -12,7 +12,6 @@ test('an order is followed test by test, and both phones say what is true @parts
   lab,
   phone,
 }) => {
-  test.setTimeout(300_000);
   await addTests(DEMO_MENU.filter(it => ORDER.includes(it.code)));
   const { id } = await addSample({
     clientAccountId: lab.lakeview.id,

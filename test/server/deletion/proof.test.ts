@@ -23,8 +23,6 @@ import { runAs, storedBox } from '@/test/support/boxes';
 import { freshLab, PORTS } from '@/test/support/lab';
 import { everything, tracesIn } from '@/test/support/sweep';
 
-jest.setTimeout(240_000);
-
 // Deletion needs no trigger, and switching them back on is slow, so they are off for the whole file.
 let finish, triggersBack;
 beforeAll(

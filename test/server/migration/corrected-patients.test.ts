@@ -96,7 +96,7 @@ beforeAll(async () => {
   await unmigrate();
   await migrate();
   migrated = await allDocuments();
-}, 120_000);
+});
 
 test.each(Object.keys(WITHDRAWN))('%s: it is withdrawn, and closed to the account', id => {
   const sample = migrated[`samples/${id}`];

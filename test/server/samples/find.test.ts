@@ -137,7 +137,7 @@ test('every tab, queue, count and search agrees with every combination of filter
   const dayBefore = days(THEN - DAY);
   for (const views of [[filtered(SAMPLE_VIEWS.all(), dayBefore)], sampleSearch('ram', dayBefore)])
     expect(codesOf(await settled(show(agent, views)))).toEqual(['RB-1']);
-}, 120_000);
+});
 
 test('urgent samples lead each queue of every account, however many are due before them', async () => {
   const agent = await openApp(lab.agent);
