@@ -11,7 +11,7 @@ import { useSession } from '@/contexts/AppContext';
 import { useBookingActions } from '@/hooks/bookings/useBookingActions';
 import { useNow } from '@/hooks/useNow';
 import { useOffline } from '@/hooks/useOffline';
-import { sampleIdOfBooking } from '@/lib/bookings/booking';
+import { sampleInPlaceOf, stateForClient } from '@/lib/bookings/booking';
 import { describeBooking, neverArrived, notDone } from '@/lib/bookings/describe';
 import type { ShownBooking } from '@/lib/bookings/unsent';
 import { ageAndSex } from '@/lib/samples/patient';
@@ -23,7 +23,7 @@ import { BookingChip } from './BookingRow';
 
 export function BookingDetail(shown: ShownBooking) {
   const { booking, unsent } = shown;
-  const { id, state } = booking;
+  const state = stateForClient(booking);
   const own = useSession().user.id === booking.createdBy;
   const offline = useOffline();
   const now = useNow();
@@ -54,13 +54,13 @@ export function BookingDetail(shown: ShownBooking) {
             label="Change"
             icon="create-outline"
             className="grow-[3]"
-            onPress={() => router.push(`/client/booking/${id}/edit`)}
+            onPress={() => router.push(`/client/booking/${booking.id}/edit`)}
           />
         )}
       </ButtonRow>
     </>
   );
-  const openSample = () => router.push(`/sample/${sampleIdOfBooking(id)}`);
+  const openSample = () => router.push(`/sample/${sampleInPlaceOf(booking)}`);
 
   return (
     <Screen

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useOpenBookings } from '@/hooks/bookings/useBookings';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useNow } from '@/hooks/useNow';
-import { sampleIdOfBooking } from '@/lib/bookings/booking';
+import { sampleIdOfBooking, stateForClient } from '@/lib/bookings/booking';
 import { describeBooking, neverArrived, notDone } from '@/lib/bookings/describe';
 import type { ShownBooking } from '@/lib/bookings/unsent';
 import { namesOf } from '@/lib/samples/ordered-test';
@@ -23,7 +23,7 @@ const LOOKS = {
 } as const;
 
 export function BookingChip({ booking, unsent }: ShownBooking) {
-  if (!unsent?.failure) return <Chip {...LOOKS[booking.state]} />;
+  if (!unsent?.failure) return <Chip {...LOOKS[stateForClient(booking)]} />;
   return <Chip label={notDone(unsent.payload, booking)} tone="bad" icon="alert-circle" />;
 }
 

@@ -9,11 +9,17 @@ import { AWAITED_STATUSES } from '@/lib/samples/moves';
 import { readKnown } from '@/lib/stored';
 
 import { bookings } from './booked';
+import { readSamples } from './records';
 
 export const boxPath = (id: string) => `boxes/${id}`;
 
 export const writeBox = (writer: Writer, box: Box) =>
-  writer.set(db.doc(boxPath(box.id)), { ...toStored(box), updatedAt: serverTime() });
+  writer.set(db.doc(boxPath(box.id)), {
+    ...toStored(box),
+    // A correction or a transfer finds the box by these.
+    strangerIds: box.strangers.flatMap(it => it.sampleId ?? []),
+    updatedAt: serverTime(),
+  });
 
 export function contentsOf(boxId: string) {
   const samples = db.collection('samples').where('boxId', '==', boxId);
@@ -27,17 +33,19 @@ export function contentsOf(boxId: string) {
 }
 
 /** Whoever writes a box holds it while they count, so the last to write has counted last. */
-export const tallyBox = (boxId: string): Promise<Tally> =>
+export const tallyBox = ({ id: boxId, strayIds }: Box): Promise<Tally> =>
   readTogether(async tx => {
     const count = async (query: Query) => (await tx.get(query.count())).data().count;
     const all = contentsOf(boxId);
-    const [booked, samples, notArrived, awaited] = await Promise.all([
+    const [booked, samples, notArrived, awaited, strays] = await Promise.all([
       count(all.booked),
       count(all.samples),
       count(all.notArrived),
       count(all.awaited),
+      readSamples(tx, strayIds),
     ]);
-    return { arrived: samples - notArrived, awaited: booked + awaited };
+    const strayed = [...strays.values()].filter(it => it.boxId === boxId && it.receivedAt !== null);
+    return { arrived: samples - notArrived, awaited: booked + awaited, strayed: strayed.length };
   });
 
 /** A tube of this box arrived or, with no time, joined or left its list. */
@@ -65,7 +73,7 @@ export async function followBoxes(actor: CheckedActor, changes: BoxChange[]) {
     await actor.transact([boxPath(id)], async (tx, documents) => {
       const [box] = readKnown(boxSchema, documents);
       const now = Date.now();
-      const next = box && counted(box, await tallyBox(id), now, Math.min(now, ...arrivals));
+      const next = box && counted(box, await tallyBox(box), now, Math.min(now, ...arrivals));
       if (next && !isEqual(next, box)) writeBox(tx, next);
     });
   }

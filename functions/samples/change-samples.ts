@@ -11,6 +11,7 @@ import { isAwaited } from '@/lib/samples/moves';
 import type { Sample } from '@/lib/samples/sample';
 import type { SampleEvent } from '@/lib/samples/sample-event';
 
+import { planBookedCopies } from './booked-copies';
 import { followBoxes, type BoxChange } from './box-count';
 import { notify, readAudience } from './notify';
 import { parseRequestReads, requestPaths, writeChange } from './records';
@@ -91,6 +92,8 @@ async function changeGroup(tx: Transaction, ids: string[], read: DocumentSnapsho
   }
 
   const audience = (await readAudience(tx, changes)).filter(user => plan.tells?.(user) ?? true);
+  const updateBookedCopies = await planBookedCopies(tx, changes);
+  updateBookedCopies();
   for (const changed of changes) {
     const { before, sample, event } = changed;
     writeChange(tx, changed);

@@ -49,6 +49,8 @@ export const bookingSchema = z.object({
   // Only the server sets these, and the state `accepted`.
   /** The colleague who withdrew it. */
   withdrawnBy: orNull(z.string()),
+  /** The sample that staff had already typed in for this order. The booking is then `withdrawn`. */
+  gaveWayTo: orNull(z.string()),
   boxId: orNull(z.string()),
   /** Its box was closed without it. */
   missing: z.boolean().default(false),
@@ -60,3 +62,11 @@ export type Booking = z.infer<typeof bookingSchema>;
 
 /** Known ahead, so that a booking can become only one sample, which takes its row. */
 export const sampleIdOfBooking = (bookingId: string) => `booked-${bookingId}`;
+
+/** The sample that has taken a booking's place, if one has. */
+export const sampleInPlaceOf = ({ id, state, gaveWayTo }: Booking): string | null =>
+  state === 'accepted' ? sampleIdOfBooking(id) : gaveWayTo;
+
+/** To its client, a booking that gave way to a typed sample was accepted: its tests go on. */
+export const stateForClient = (booking: Booking): Booking['state'] =>
+  sampleInPlaceOf(booking) ? 'accepted' : booking.state;

@@ -1,7 +1,7 @@
 import { LATE_IN_TRANSIT } from '@/lib/samples/turnaround';
 import type { Tone } from '@/lib/tone';
 
-import type { Booking } from './booking';
+import { stateForClient, type Booking } from './booking';
 import { isNewBooking, type BookingChange, type ShownBooking } from './unsent';
 
 export const isLate = ({ state, collectedAt }: Booking, now: number): boolean =>
@@ -27,11 +27,11 @@ const standing = (text: string, tone: Tone, advice: string): Standing => ({ text
 
 /** Where a booking stands, for its row and its page. */
 export function describeBooking({ booking, unsent, clash }: ShownBooking, now: number): Standing {
-  if (booking.state === 'accepted') {
+  if (stateForClient(booking) === 'accepted') {
     return standing('At the laboratory', 'neutral', 'It is a sample now.');
   }
   if (booking.state === 'withdrawn') {
-    return standing('Withdrawn', 'neutral', 'Its label can be used again.');
+    return standing('Withdrawn', 'neutral', 'It no longer holds its label.');
   }
   if (unsent && neverArrived(unsent.payload, booking)) {
     return unsent.failure

@@ -10,6 +10,7 @@ import {
   bookingSchema,
   contentOf,
   sameContent,
+  stateForClient,
   type Booking,
   type BookingContent,
 } from './booking';
@@ -87,7 +88,9 @@ const OVERTAKEN: Record<Booking['state'], string> = {
 
 /** Whether the server has this change already, as after a lost answer. */
 export const hasArrived = ({ booking }: BookingChange, stored: Booking): boolean =>
-  booking.state === 'withdrawn' ? stored.state === 'withdrawn' : sameContent(booking, stored);
+  booking.state === 'withdrawn'
+    ? stateForClient(stored) === 'withdrawn'
+    : sameContent(booking, stored);
 
 /** A listener can bring a change before its answer comes, and it then no longer shows as unsent. */
 export const unlessArrived = (stored: Booking | null | undefined, unsent?: UnsentChange) =>
@@ -96,11 +99,11 @@ export const unlessArrived = (stored: Booking | null | undefined, unsent?: Unsen
 /** Why a change cannot go over the stored booking, with what did not arrive, or null if it can. */
 export function whyOvertaken({ booking, replaces }: BookingChange, stored: Booking): string | null {
   if (booking.state === 'withdrawn') {
-    return stored.state === 'accepted'
+    return stateForClient(stored) === 'accepted'
       ? `${OVERTAKEN.accepted} To stop its tests, open the sample and ask to cancel them.`
       : null;
   }
   if (stored.state === 'booked' && replaces.some(it => it && sameContent(it, stored))) return null;
   const lines = differences(stored, booking);
-  return [`${OVERTAKEN[stored.state]} This did not arrive:`, ...lines].join('\n');
+  return [`${OVERTAKEN[stateForClient(stored)]} This did not arrive:`, ...lines].join('\n');
 }

@@ -16,7 +16,7 @@ const MOST_FOLLOW_ONS = 20;
 const labelOf = (sample: Sample) => sample.tubeLabel ?? sample.code;
 
 /** A code made from a label. A long label loses its start, so that the code fits. */
-export const withSuffix = (label: string, suffix: string): string =>
+const withSuffix = (label: string, suffix: string): string =>
   `${label}-${suffix}`.slice(-MAX_CODE_LENGTH).replace(/^[^A-Z0-9]/, '');
 
 /** The codes that a tube's follow-ons can take, in turn: "LV-240185-A1" and up. */

@@ -1,4 +1,5 @@
 import { boxOperations } from '@/functions/bookings/boxes/operations';
+import { bookingOperations } from '@/functions/bookings/withdraw';
 import { actorOf } from '@/functions/core/actor';
 import { db } from '@/functions/core/firestore';
 import { sampleOperations } from '@/functions/samples/operations';
@@ -13,9 +14,12 @@ import { request, storedSample } from './tracking';
 export const labelled = (prefix, count) =>
   Array.from({ length: count }, (_, n) => ({ code: `${prefix}-${n + 1}` }));
 
-/** Runs an operation on boxes or samples as this user. */
+/** Runs an operation on bookings, boxes or samples as this user. */
 export const runAs = (user, name, input) =>
-  ({ ...sampleOperations, ...boxOperations })[name].run(actorOf(user), request(input));
+  ({ ...sampleOperations, ...bookingOperations, ...boxOperations })[name].run(
+    actorOf(user),
+    request(input)
+  );
 
 export const storedBox = async id => readStored(boxSchema, await db.doc(`boxes/${id}`).get());
 export const storedBooking = async ({ id }) =>

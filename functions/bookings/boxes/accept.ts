@@ -14,7 +14,7 @@ import { openRegistrar } from '@/functions/samples/registrar';
 import { sampleIdOfBooking, type Booking } from '@/lib/bookings/booking';
 import { tubeOfBooking, type Answer } from '@/lib/bookings/boxes/answer';
 import type { Acceptance, boxCalls } from '@/lib/bookings/boxes/contract';
-import { newCodeFor } from '@/lib/bookings/boxes/new-code';
+import { newLabNumber } from '@/lib/bookings/boxes/new-code';
 import { entryOfBooking } from '@/lib/bookings/boxes/registration';
 import { AppError } from '@/lib/errors';
 import { sampleAfter } from '@/lib/samples/change';
@@ -24,7 +24,7 @@ import { scanOutcome, tubeOf } from '@/lib/samples/scanned';
 
 import { planAcceptance, type Candidate } from './plan-acceptance';
 
-const CODES_AT_A_TIME = 10;
+const CODES_AT_A_TIME = 3;
 
 const NOT_FOUND: Answer = {
   outcome: 'refused',
@@ -33,11 +33,11 @@ const NOT_FOUND: Answer = {
   tube: null,
 };
 
-async function freeCodes(tx: Transaction, label: string, from = 1): Promise<string[]> {
-  const codes = range(from, from + CODES_AT_A_TIME).map(n => newCodeFor(label, n));
+async function freeCodes(tx: Transaction): Promise<string[]> {
+  const codes = range(CODES_AT_A_TIME).map(newLabNumber);
   const taken = await lookUpCodes(tx, codes);
   const free = codes.filter(code => !taken.has(code));
-  return free.length > 0 ? free : freeCodes(tx, label, from + CODES_AT_A_TIME);
+  return free.length > 0 ? free : freeCodes(tx);
 }
 
 const answerFor = (sample: Sample, { note }: Booking, byThisRequest: boolean): Answer => ({
@@ -57,7 +57,7 @@ export const acceptBookings: Work<typeof boxCalls.acceptBookings> = async (input
       if (!booking) continue;
       const entry = entryOfBooking(booking, Date.now());
       const wantsCode = typeof entry !== 'string' && asked.despite.includes('label');
-      const spareCodes = wantsCode ? await freeCodes(tx, entry.code) : [];
+      const spareCodes = wantsCode ? await freeCodes(tx) : [];
       candidates.push({ asked, booking, entry, spareCodes });
     }
     const entries = candidates.flatMap(({ entry }) => (typeof entry === 'string' ? [] : entry));

@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { db, readPaths, serverTime } from '@/functions/core/firestore';
 import type { Work } from '@/functions/core/operation';
@@ -8,7 +9,7 @@ import { boxPath, contentsOf, tallyBox, writeBox } from '@/functions/samples/box
 import { readUsers, tell } from '@/functions/samples/notify';
 import { samplesLike } from '@/functions/samples/receive';
 import { lookUpCodes, readSamples } from '@/functions/samples/records';
-import { boxSchema, counted, type Stranger } from '@/lib/bookings/boxes/box';
+import { boxSchema, counted, strangerOf, type Stranger } from '@/lib/bookings/boxes/box';
 import type { boxCalls, Found } from '@/lib/bookings/boxes/contract';
 import { discrepancies } from '@/lib/bookings/boxes/describe';
 import { looseCode, looseReadings } from '@/lib/codes';
@@ -27,23 +28,22 @@ async function readStrangers(found: Found[]) {
     samplesLike(codes),
   ]);
   const ids = [...found.flatMap(it => it.sampleId ?? []), ...holders.values()];
-  const samples = await readSamples(db, ids);
 
-  return (accountId: string) =>
-    found.map(({ key, code, sampleId }): Stranger => {
+  return async (tx: Transaction, accountId: string) => {
+    // Held, so that a correction or a transfer lands either before this or after the box names them.
+    const samples = await readSamples(tx, ids);
+    return found.map(({ key, code, sampleId }): Stranger => {
       const sample = samples.get(sampleId ?? holders.get(code) ?? '');
-      if (sample?.clientAccountId === accountId) {
-        return { key, code: sample.code, patientName: sample.patientName, sampleId: sample.id };
-      }
+      if (sample) return strangerOf(key, sample, accountId);
       const claims = [
         ...booked.filter(it => it.code === code),
         ...alike.filter(it => looseReadings(code).includes(looseCode(it.code))),
       ];
       // What is no code at all, such as the text of a QR code, could name anybody.
-      const mayShow =
-        !sample && codes.includes(code) && claims.every(it => it.clientAccountId === accountId);
+      const mayShow = codes.includes(code) && claims.every(it => it.clientAccountId === accountId);
       return { key, code: mayShow ? code : null, patientName: null, sampleId: null };
     });
+  };
 }
 
 export const closeBox: Work<typeof boxCalls.closeBox> = async (input, actor) => {
@@ -64,12 +64,10 @@ export const closeBox: Work<typeof boxCalls.closeBox> = async (input, actor) => 
     const { clientAccountId } = box;
     // Holding these makes a colleague's scan land either before the count or after the closing.
     const held = await readPaths(tx, paths);
-    const [audience, tally] = await Promise.all([
-      readUsers(tx, [clientAccountId]),
-      tallyBox(boxId),
-    ]);
+    const found = await strangersFor(tx, clientAccountId);
+    const [audience, tally] = await Promise.all([readUsers(tx, [clientAccountId]), tallyBox(box)]);
     const strangers = uniqBy(
-      [...box.strangers, ...strangersFor(clientAccountId)],
+      uniqBy([...box.strangers, ...found], it => it.key),
       it => it.code ?? it.key
     );
     const closedBy = box.closedBy ?? actor.id;

@@ -13,6 +13,8 @@ import { isSameOrder } from '@/lib/bookings/boxes/registration';
 import { sampleCodeSchema, type Sample } from '@/lib/samples/sample';
 import { tubeOf } from '@/lib/samples/scanned';
 
+import { noteStrays } from './strays';
+
 export const isSampleCode = (code: string) => sampleCodeSchema.safeParse(code).data === code;
 
 /**
@@ -50,7 +52,11 @@ export async function readLabels(scans: SentScan[], actor: CheckedActor) {
  * Withdraws a booking whose order staff had already typed in. That sample takes its place in the
  * box. Resolves to the sample's id, or to null if the two are not the same order.
  */
-export async function yieldToSample(bookingId: string, actor: CheckedActor) {
+export async function yieldToSample(
+  bookingId: string,
+  scannedIn: string | null,
+  actor: CheckedActor
+) {
   const pair = await actor.transact([bookingPath(bookingId)], async (tx, documents) => {
     const [booking] = bookingsIn(documents);
     if (!booking || !actor.reaches(booking.clientAccountId)) return null;
@@ -60,11 +66,12 @@ export async function yieldToSample(bookingId: string, actor: CheckedActor) {
 
     const updatedAt = serverTime();
     const gone = { state: 'withdrawn', boxId: null, missing: false, updatedAt };
-    tx.update(bookings.doc(bookingId), gone);
+    tx.update(bookings.doc(bookingId), { ...gone, gaveWayTo: sample.id });
     if (booking.boxId) tx.update(sampleRef(sample.id), { boxId: booking.boxId, updatedAt });
     return { booking, sample };
   });
   if (!pair) return null;
+  await noteStrays([{ sampleId: pair.sample.id, listedIn: pair.booking.boxId, scannedIn }], actor);
   await followBoxes(actor, [{ boxId: pair.booking.boxId }, { boxId: pair.sample.boxId }]);
   return pair.sample.id;
 }

@@ -7,6 +7,7 @@ import type { CheckedActor, Work } from '@/functions/core/operation';
 import { boxPath } from '@/functions/samples/box-count';
 import { changeSample } from '@/functions/samples/change-samples';
 import { receiveByCode } from '@/functions/samples/receive';
+import { lookUpCodes, readSamples } from '@/functions/samples/records';
 import { tubeIn, type Answer, type BoxTube } from '@/lib/bookings/boxes/answer';
 import { boxSchema, opensOnScan } from '@/lib/bookings/boxes/box';
 import type { Acceptance, boxCalls, SentScan } from '@/lib/bookings/boxes/contract';
@@ -18,7 +19,8 @@ import { scanOutcome, tubeOf } from '@/lib/samples/scanned';
 import { readKnown } from '@/lib/stored';
 
 import { acceptBookings } from './accept';
-import { readLabels, yieldToSample } from './labels';
+import { isSampleCode, readLabels, yieldToSample } from './labels';
+import { noteStrays } from './strays';
 
 const readBoxes = async (ids: (string | null | undefined)[]) =>
   readKnown(boxSchema, await readPaths(db, uniq(compact(ids)).map(boxPath)));
@@ -27,8 +29,20 @@ const readBoxes = async (ids: (string | null | undefined)[]) =>
 async function prepare(sent: SentScan, actor: CheckedActor): Promise<SentScan> {
   const scan = { ...sent, code: cleanSampleCode(sent.code) };
   const twin = scan.despite.includes('registered') && scan.seen?.booking;
-  const sampleId = twin && (await yieldToSample(twin.id, actor));
+  const sampleId = twin && (await yieldToSample(twin.id, scan.boxId, actor));
   return sampleId ? { ...scan, seen: { sampleId }, chosen: true } : scan;
+}
+
+/** Where each tube that was scanned in a box is listed. One that was never booked is looked up. */
+async function sightingsOf(scans: SentScan[], matched: Map<SentScan, BoxTube>) {
+  const inBoxes = scans.filter(it => it.boxId !== null);
+  const unbooked = inBoxes.filter(it => !matched.has(it)).map(it => it.code);
+  const ids = await lookUpCodes(db, unbooked.filter(isSampleCode));
+  const tubes = [...(await readSamples(db, [...ids.values()])).values()].map(tubeOf);
+  return inBoxes.flatMap(one => {
+    const tube = matched.get(one) ?? tubes.find(it => it.code === one.code);
+    return tube ? { sampleId: tube.sampleId, listedIn: tube.boxId, scannedIn: one.boxId } : [];
+  });
 }
 
 /** Holds or rejects the sample that a scan has found, if the agent asked for that. */
@@ -64,6 +78,7 @@ export const scan: Work<typeof boxCalls.scan> = async ({ requestId, scans: sent 
   ]);
 
   const found = new Map<SentScan, Answer>();
+  const matched = new Map<SentScan, BoxTube>();
   const toAccept = new Map<SentScan, Acceptance>();
   const toReceive = new Map<SentScan, Pick<BoxTube, 'code' | 'note'>>();
   for (const one of scans) {
@@ -73,11 +88,16 @@ export const scan: Work<typeof boxCalls.scan> = async ({ requestId, scans: sent 
     if (Array.isArray(match)) {
       if (match.length > 0) found.set(one, { outcome: 'choose', offers: match });
       else toReceive.set(one, one);
-    } else if (match.booking) {
+      continue;
+    }
+    matched.set(one, match);
+    if (match.booking) {
       const { id, revision } = match.booking;
       toAccept.set(one, { id, revision: seen?.booking?.revision ?? revision, at, despite });
     } else toReceive.set(one, match);
   }
+
+  await noteStrays(await sightingsOf([...toAccept.keys(), ...toReceive.keys()], matched), actor);
 
   const accepted = await acceptBookings({ requestId, bookings: [...toAccept.values()] }, actor);
   for (const [one, answer] of zip([...toAccept.keys()], accepted)) found.set(one, answer);

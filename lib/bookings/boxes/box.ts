@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { orNull, time } from '@/lib/fields';
+import type { Sample } from '@/lib/samples/sample';
 import { HOUR } from '@/lib/time';
 
 export const MOST_IN_A_BOX = 500;
@@ -30,6 +31,8 @@ export const boxSchema = z.object({
   /** How many bookings were taken out for a later box. */
   moved: z.number().default(0),
   strangers: z.array(strangerSchema).default([]),
+  /** The samples on its list that were scanned in another box before this one was opened. */
+  strayIds: z.array(z.string()).default([]),
   handedOverAt: time,
   openedAt: orNull(time),
   closedAt: orNull(time),
@@ -40,6 +43,12 @@ export const boxSchema = z.object({
 
 export type Box = z.infer<typeof boxSchema>;
 export type Stranger = z.infer<typeof strangerSchema>;
+
+/** As much of a sample as the account whose box it came in may know. */
+export const strangerOf = (key: string, sample: Sample, accountId: string): Stranger =>
+  sample.clientAccountId === accountId
+    ? { key, code: sample.code, patientName: sample.patientName, sampleId: sample.id }
+    : { key, code: null, patientName: null, sampleId: null };
 
 export const newBox = (
   fields: Pick<Box, 'id' | 'clientAccountId' | 'source' | 'createdBy' | 'courier' | 'count'>,
@@ -65,11 +74,14 @@ export const opensOnScan = ({ closedBy, closedAt }: Box, now: number): boolean =
 export interface Tally {
   arrived: number;
   awaited: number;
+  /** Those of the arrived that came in another box, and so say nothing of where this one is. */
+  strayed?: number;
 }
 
 /** The box as this tally leaves it. `arrivedAt` is when the tube that prompted the count came. */
-export function counted(box: Box, { arrived, awaited }: Tally, now: number, arrivedAt = now): Box {
-  const openedAt = box.openedAt ?? (arrived > 0 ? arrivedAt : null);
+export function counted(box: Box, tally: Tally, now: number, arrivedAt = now): Box {
+  const { arrived, awaited, strayed = 0 } = tally;
+  const openedAt = box.openedAt ?? (arrived > strayed ? arrivedAt : null);
   const tallied = { ...box, count: arrived + awaited, openedAt };
   if (box.closedBy === null && awaited > 0) {
     return { ...tallied, state: openedAt ? 'open' : 'on_its_way', closedAt: null, missing: 0 };

@@ -1,13 +1,14 @@
-import { withSuffix } from '@/lib/samples/follow-on';
+import { randomInt } from 'es-toolkit/math/randomInt';
 
-/** "LV-240185-B1" and up, for a booked tube whose label another sample has. */
-export const newCodeFor = (label: string, n: number): string => withSuffix(label, `B${n}`);
+/**
+ * "LAB-48201937", for a booked tube whose label another sample has. The client sees it, so it is
+ * drawn at random: neither the label nor a count of clashes can be read from it.
+ */
+export const newLabNumber = (): string => `LAB-${randomInt(10_000_000, 100_000_000)}`;
 
 /**
  * The label that a sample's tube came under: the booked one if the sample got a new code for it. It
  * is another patient's code, so the sample does not keep it, and no report or order goes by it.
  */
-export function labelOnArrival(code: string, booked: string | undefined): string {
-  const n = /-B(\d+)$/.exec(code)?.[1];
-  return booked && n && newCodeFor(booked, Number(n)) === code ? booked : code;
-}
+export const labelOnArrival = (code: string, booked: string | undefined): string =>
+  booked && /^LAB-\d{8}$/.test(code) ? booked : code;

@@ -24,8 +24,8 @@ function watchWithdrawals(session: Session) {
 
   function look() {
     if (!boxes.opened) return;
-    for (const { id, state, boxId, updatedAt } of bookings.rows.all()) {
-      if (state !== 'withdrawn' || !boxId || asked.has(id)) continue;
+    for (const { id, state, boxId, withdrawnBy, updatedAt } of bookings.rows.all()) {
+      if (state !== 'withdrawn' || withdrawnBy || !boxId || asked.has(id)) continue;
       if ((boxes.rows.get(boxId)?.updatedAt ?? 0) > updatedAt) continue;
       asked.add(id);
       recount(boxId);
@@ -41,6 +41,6 @@ function watchWithdrawals(session: Session) {
   };
 }
 
-/** Has a box counted again whenever this phone learns that one of its bookings was withdrawn since. */
+/** Has a box counted again after a creator's own withdrawal, which no function hears of. */
 export const recountAfterWithdrawals = (session: Session) =>
   session.own('withdrawals from boxes', () => watchWithdrawals(session));

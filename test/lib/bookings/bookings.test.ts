@@ -159,6 +159,17 @@ describe('a returning patient', () => {
   });
 });
 
+test('a booking that gave way to a typed sample is at the laboratory, and too late to withdraw', () => {
+  const stored = booking({ state: 'withdrawn', gaveWayTo: 's1' });
+  expect(describeBooking({ booking: stored }, NOW)).toMatchObject({
+    text: 'At the laboratory',
+    advice: 'It is a sample now.',
+  });
+  const withdrawal = { booking: booking({ state: 'withdrawn' }), replaces: [booking()] };
+  expect(hasArrived(withdrawal, stored)).toBe(false);
+  expect(whyOvertaken(withdrawal, stored)).toMatch('ask to cancel');
+});
+
 describe('labels', () => {
   const clashOf = labelsInUse(
     [newSample({ id: sampleIdOfBooking('b9'), code: 'LV-9', patientName: 'Om Das' })],

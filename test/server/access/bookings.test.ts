@@ -112,6 +112,7 @@ test.each(Object.entries({ create, change }))('what the creator may %s', async (
     boxed: { boxId: 'box' },
     missing: { missing: true },
     withdrawnBy: { withdrawnBy: lab.colleague.id },
+    gaveWayTo: { gaveWayTo: 'sample' },
     skippedRevision: { revision: 3 },
     otherAccount: { clientAccountId: lab.hospital.id },
     otherCreator: { createdBy: lab.colleague.id },

@@ -8,6 +8,7 @@ import { goBack } from '@/components/ui/Header';
 import { useSession } from '@/contexts/AppContext';
 import { useBookingForm } from '@/hooks/bookings/useBookingForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { stateForClient } from '@/lib/bookings/booking';
 import { draftOfBooking } from '@/lib/bookings/form';
 import type { ShownBooking } from '@/lib/bookings/unsent';
 
@@ -28,7 +29,7 @@ function ChangeBooking({ booking, unsent }: ShownBooking) {
       {booking.state !== 'booked' && (
         <Callout
           tone="bad"
-          title={`It has been ${booking.state}, so it can no longer be changed`}
+          title={`It has been ${stateForClient(booking)}, so it can no longer be changed`}
         />
       )}
     </BookingForm>

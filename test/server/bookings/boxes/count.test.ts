@@ -2,6 +2,7 @@ import { addBookings } from '@/dev/lab/bookings';
 import { addBox } from '@/dev/lab/boxes';
 import { addSample, transferSample } from '@/dev/lab/samples';
 import { MOST_IN_A_BOX } from '@/lib/bookings/boxes/box';
+import { labelsInUse } from '@/lib/bookings/labels';
 import { labelled, runAs, sampleOf, storedBooking, storedBox } from '@/test/support/boxes';
 import { freshLab } from '@/test/support/lab';
 import { entryFor, notificationsFor, request, storedSample } from '@/test/support/tracking';
@@ -119,6 +120,80 @@ test('a stranger that is, or may be, another account’s shows nothing', async (
     { ...nothing, key: 'k1', code: 'NOBODY-1' },
     ...[2, 3, 4, 5, 6].map(n => ({ ...nothing, key: `k${n}` })),
   ]);
+});
+
+test('a tube that came in another box does not open its own, even at a recount', async () => {
+  const { id: here } = await addBox(lab.client, [{}]);
+  const { id, bookings } = await addBox(lab.client, labelled('STRAY', 4));
+  const samples = ['STRAY-8', 'STRAY-9'].map(code => entryFor(lab.lakeview, code));
+  const [{ sampleId }] = await runAs(lab.agent, 'register', { samples, isManifest: true });
+  const { answers } = await scan(here, [bookings[0], samples[0]]);
+  expect(answers.map(it => it.outcome)).toEqual(['received', 'received']);
+  await runAs(lab.client, 'recountBox', { boxId: id });
+  for (const boxId of [id, (await storedSample(sampleId)).boxId]) {
+    expect(await storedBox(boxId)).toMatchObject({ state: 'on_its_way', openedAt: null });
+  }
+
+  await scan(id, [bookings[1]]);
+  const { receivedAt } = await sampleOf(bookings[1]);
+  expect(await storedBox(id)).toMatchObject({ state: 'open', openedAt: receivedAt });
+  expect(await close(id)).toMatchObject({ count: 4, missing: 2 });
+});
+
+test('the server counts a colleague’s withdrawal, with no phone open', async () => {
+  const { id, bookings } = await addBox(lab.client, [{}, {}]);
+  await scan(id, [bookings[0]]);
+  await close(id);
+  await runAs(lab.colleague, 'withdraw', { bookingId: bookings[1].id });
+  expect(await storedBox(id)).toMatchObject({ state: 'closed', count: 1, missing: 0 });
+});
+
+async function correct({ id }, { code, ...details }) {
+  const sample = await storedSample(id);
+  await runAs(lab.agent, 'edit', {
+    sampleId: id,
+    seenVersion: sample.detailsVersion,
+    code,
+    collectedAt: sample.collectedAt,
+    details: { ...sample, ...details },
+  });
+  return storedSample(id);
+}
+
+test('a corrected code frees the booked label, unless the sample has left the account', async () => {
+  const [booking] = await book(lab.client, { code: 'FIX-1' });
+  await scan(null, [booking]);
+  const sample = await correct(await sampleOf(booking), { code: 'FIX-2' });
+  const clashOf = labelsInUse([sample], [await storedBooking(booking)]);
+  expect([clashOf('FIX-1'), clashOf('FIX-2')]).toEqual([
+    null,
+    'FIX-2 is already registered for Mira Rao.',
+  ]);
+  const again = await book(lab.client, { code: 'FIX-1', patientName: 'Dev Shah' });
+  expect((await scan(null, again)).answers).toMatchObject([
+    { outcome: 'received', code: 'FIX-1', patientName: 'Dev Shah' },
+  ]);
+
+  await transferSample(lab.agent, sample, lab.hospital.id);
+  const moved = await correct(sample, { code: 'FIX-3' });
+  expect((await storedBooking(booking)).code).toBe('FIX-2');
+  await transferSample(lab.agent, moved, lab.lakeview.id);
+  expect((await storedBooking(booking)).code).toBe('FIX-3');
+});
+
+test('a stranger follows its sample’s correction, and shows nothing after a transfer', async () => {
+  const { id } = await addBox(lab.client, [{}]);
+  const sample = await addSample({ clientAccountId: lab.lakeview.id, code: 'ODD-1' });
+  const found = { key: 'k1', code: 'ODD-1', sampleId: sample.id };
+  await close(id, found);
+  const corrected = { code: 'ODD-2', patientName: 'Meera Rao' };
+  await correct(sample, corrected);
+  expect((await storedBox(id)).strangers).toEqual([{ ...found, ...corrected }]);
+
+  await transferSample(lab.agent, sample, lab.hospital.id);
+  const hidden = [{ key: 'k1', code: null, patientName: null, sampleId: null }];
+  expect((await storedBox(id)).strangers).toEqual(hidden);
+  expect((await close(id, found)).strangers).toEqual(hidden);
 });
 
 test('a manifest is a box for each account, counted however its samples are received', async () => {
