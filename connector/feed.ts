@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { orderSchema, type batchSchema, type heartbeatSchema } from '@/lib/feed/protocol';
+import {
+  orderSchema,
+  SLOWEST_BYTES_A_MS,
+  type batchSchema,
+  type heartbeatSchema,
+} from '@/lib/feed/protocol';
 import { parseJson } from '@/lib/json';
 
 import { Problem } from './problem';
@@ -24,8 +29,10 @@ const MEANINGS: Record<number, string> = {
 const NOT_THE_FEED = 'what answers at FEED_URL is not the feed';
 const LONGEST_PAUSE_MS = 300_000;
 
-/** Longer than the function may run, plus the time that the body takes at 256 kbit/s. */
-const patienceMs = (bytes: number) => 130_000 + Math.round(bytes / 32);
+/** Longer than the function may run, plus the time that the body takes on a weak link. */
+const patienceMs = (bytes: number) => 130_000 + Math.round(bytes / SLOWEST_BYTES_A_MS);
+
+const ageOf = (originAt = Date.now()) => Math.max(0, Math.round(Date.now() - originAt));
 
 function failureOf({ status, headers }: Response): Problem {
   const message = `${MEANINGS[status] ?? 'the server did not take it'} (HTTP ${status})`;
@@ -65,17 +72,19 @@ export function openFeed({ url, key }: Settings['feed'], stopping: AbortSignal) 
   const post = (path: string, json: object) =>
     request(path, JSON.stringify(json), { 'Content-Type': 'application/json' });
 
-  const sendAlone = ({ kind, fileName, bytes }: Item) =>
+  const sendAlone = ({ kind, fileName, originAt, bytes }: Item) =>
     request(kind, bytes, {
       'Content-Type': 'application/octet-stream',
+      'X-Age-Ms': String(ageOf(originAt)),
       ...(fileName && { 'X-File-Name': encodeURIComponent(fileName) }),
     });
 
   const sendTogether = (items: Item[]) =>
     post('batch', {
-      items: items.map(({ kind, fileName, bytes }) => ({
+      items: items.map(({ kind, fileName, originAt, bytes }) => ({
         kind,
         fileName,
+        ageMs: ageOf(originAt),
         base64: bytes.toString('base64'),
       })),
     } satisfies z.input<typeof batchSchema>);

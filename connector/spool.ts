@@ -15,6 +15,8 @@ import { unlessMissing } from './problem';
 const headingSchema = z.object({
   kind: z.enum(ITEM_KINDS),
   fileName: z.string().optional(),
+  /** When a PDF was written, or a message came. */
+  originAt: z.number().optional(),
   size: z.number(),
 });
 
@@ -67,6 +69,7 @@ export async function openSpool(dataFolder: string, log: (line: string) => void)
         number,
         kind: heading.kind,
         fileName: heading.fileName,
+        originAt: heading.originAt,
         bytes: file.subarray(start),
       };
     }
@@ -76,10 +79,10 @@ export async function openSpool(dataFolder: string, log: (line: string) => void)
 
   return {
     /** Resolves once the item is safely on disk. */
-    add: ({ bytes, ...heading }: Item) =>
+    add: ({ bytes, originAt = Date.now(), ...heading }: Item) =>
       inTurn(async () => {
         const number = ++last;
-        const firstLine = `${JSON.stringify({ ...heading, size: bytes.length })}\n`;
+        const firstLine = `${JSON.stringify({ ...heading, originAt, size: bytes.length })}\n`;
         await writeSafely(pathOf(number), firstLine, bytes);
         waiting.push(number);
         events.emit('added');

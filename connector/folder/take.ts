@@ -36,7 +36,9 @@ export async function takeFile(
       if (stillForMs < timings.abandoned) return;
       log('A PDF was never finished. It goes to the server as it is, so that staff hear of it.');
     }
-    await spool.add({ kind: folder.kind, fileName: basename(look.name), bytes });
+    // A share's clock can run ahead, but no file was written after it was seen.
+    const originAt = Math.min(look.mtimeMs, Date.now() - stillForMs);
+    await spool.add({ kind: folder.kind, fileName: basename(look.name), originAt, bytes });
   }
   await note(hash);
 }

@@ -13,6 +13,7 @@ import { AppError } from '@/lib/errors';
 import type { feedCalls } from '@/lib/feed/contract';
 import { messagesAsking } from '@/lib/feed/describe';
 import { feedMessageSchema, type FeedMessage } from '@/lib/feed/message';
+import { replyTo } from '@/lib/feed/plan/facts';
 import {
   feedQuestionSchema,
   rememberedSchema,
@@ -103,6 +104,7 @@ const DECISIONS: Partial<Record<Reply['kind'], string>> = {
   sample: 'Chose the sample for',
   same_patient: 'Confirmed the patient of',
   publish: 'Published the PDF of',
+  still_stands: 'Let a critical result stand after',
   set_aside: 'Set aside',
 };
 
@@ -133,7 +135,9 @@ export const answer: Handler<typeof feedCalls.answer> = async (input, { id: acto
   });
 
   await release(run, waitingOn(questionId), message => {
-    if (message.waitsFor === 'turn' || !DECISIONS[reply.kind]) return released(message);
+    const isKept =
+      DECISIONS[reply.kind] || (reply.kind === 'retry' && !replyTo(message, key, 'retry'));
+    if (message.waitsFor === 'turn' || !isKept) return released(message);
     return reply.kind === 'set_aside'
       ? finishedAs('set_aside', `Set aside by staff. ${message.cause}`)
       : { ...released(message), replies: [...message.replies, { key, reply }] };

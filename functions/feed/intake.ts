@@ -10,7 +10,7 @@ import { gather } from './gather';
 import { createLocator } from './locate';
 import { messages } from './records';
 import type { Run } from './run';
-import { arrivalOf, startsMinute, store, type Item } from './store';
+import { arrivalOf, revived, startsMinute, store, type Arrival, type Item } from './store';
 import { workOn } from './work';
 
 /** Starts the reads that a message will need, and changes nothing. */
@@ -29,26 +29,38 @@ export async function readAhead(run: Run, item: Item) {
   ]);
 }
 
-/** Stores these messages and applies them. If it resolves, every one of them is stored for good. */
-export async function takeIn(run: Run, items: Item[]) {
+/**
+ * Stores these messages and applies them. If it resolves, every one of them is stored for good.
+ * `canRefuse`: the sender will be told if none of them can be read.
+ */
+export async function takeIn(run: Run, items: Item[], canRefuse = false) {
   const now = Date.now();
   const all = await Promise.all(items.map((item, n) => arrivalOf(run, item, now, n)));
-  const arrivals = uniqBy(all, it => it.message.id);
+  const refused = canRefuse && all.every(it => it.content.unreadable);
+  const arrivals = uniqBy(all, it => it.message.id).map(it => ({
+    ...it,
+    message: { ...it.message, refused },
+  }));
   const records = await Promise.all(
     arrivals.map(it => run.reads.document(messages.doc(it.message.id)))
   );
   const known = new Map(readKnown(feedMessageSchema, records).map(it => [it.id, it]));
-  const fresh = arrivals.filter(it => !known.has(it.message.id));
+  const fresh = arrivals.flatMap((arrival): Arrival[] => {
+    const earlier = known.get(arrival.message.id);
+    if (!earlier) return [arrival];
+    return earlier.state === 'set_aside' ? [revived(arrival, earlier)] : [];
+  });
 
   // Only the acknowledgement must wait for this. A PDF is needed sooner, to be published.
   const stored = store(run, fresh);
   stored.catch(() => {});
   if (fresh.some(it => it.files.length > 0)) await stored;
 
-  const jobs = arrivals
-    .map(({ message, content }) => ({ message: known.get(message.id) ?? message, content }))
-    .filter(it => it.message.state === 'pending');
-  const results = await workOn(run, jobs, stored);
+  const undone = arrivals.flatMap(({ message: { id }, content }) => {
+    const message = known.get(id);
+    return message?.state === 'pending' ? { message, content } : [];
+  });
+  const results = await workOn(run, [...fresh, ...undone], stored);
   await stored;
   if (startsMinute(run) && fresh.length > 0) {
     await catchUp(run).catch(error => toSafeError(error, { sourceId: run.source.id }));

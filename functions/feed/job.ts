@@ -48,20 +48,30 @@ function excessIn(updates: LabUpdate[]): string | undefined {
 /** A reader names the type of a sound message that it sets aside, as in "HL7 ADT^A40". */
 const isUnreadable = ({ setAside, kind }: LabUpdate) => setAside && !/^(HL7|FHIR) /.test(kind);
 
+/** Why the whole of a message, or one update in its list, could not be read. */
+export const whyUnread = ({ unreadable, parts }: Content) =>
+  unreadable ?? parts.find(it => isUnreadable(it.update))?.update.setAside;
+
+/** Another choice of fields can part a stored message differently. Its PDFs stay where they are. */
+function asStored(pdf: Pdf, files: string[]): Pdf {
+  const path = files.includes(pdf.path) ? pdf.path : files.find(it => it.includes(pdf.hash));
+  return { ...pdf, path: path ?? pdf.path };
+}
+
 export async function readContent(
-  { lab: { timeZone } }: Run,
-  { id, item }: Pick<FeedMessage, 'id' | 'item'>,
+  { lab: { timeZone }, source: { codeField } }: Run,
+  { id, item, files }: Pick<FeedMessage, 'id' | 'item' | 'files'>,
   bytes: Uint8Array
 ): Promise<Content> {
   const updates =
     item === 'message'
-      ? await readLabMessages(bytes, { timeZone })
+      ? await readLabMessages(bytes, { timeZone, codeField })
       : [{ ...BARE_PDF, pdfs: [bytes] }];
   const excess = excessIn(updates);
   if (excess) return { parts: [], unreadable: excess };
   const parts = updates.map((update, position) => ({
     update,
-    pdfs: update.pdfs.map(pdf => placeFor(id, pdf, position)),
+    pdfs: update.pdfs.map(pdf => asStored(placeFor(id, pdf, position), files)),
   }));
   return { parts, unreadable: (updates.every(isUnreadable) && updates[0]?.setAside) || null };
 }

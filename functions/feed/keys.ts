@@ -11,8 +11,9 @@ import { formatGap, STORED_FORMAT_PATH, storedFormatSchema } from '@/lib/format'
 import { LAB_SETTINGS_PATH, labSettingsSchema } from '@/lib/laboratory/settings';
 import type { User } from '@/lib/people/profile';
 
-import { keys, sources } from './records';
-import { createReads, startRun, type Run } from './run';
+import { release } from './answers';
+import { keys, messages, sources } from './records';
+import { createReads, runFor, startRun, type Run } from './run';
 
 /** A key has 256 random bits, so a slow hash would add nothing. */
 const hashOf = (key: string) => sha256Of(Buffer.from(key));
@@ -26,7 +27,7 @@ const setKey = (sourceId: string, key: string | null, { id: actorId }: Pick<User
     tx.update(sources.doc(sourceId), {
       keyEnd: key && key.slice(-4),
       keyIssuedAt: key && serverTime(),
-      ...(!key && { heartbeat: null }),
+      ...(!key && { heartbeat: null, keyRevokedAt: serverTime() }),
       updatedAt: serverTime(),
     });
     const did = !key ? 'Revoked the' : keyEnd ? 'Replaced the' : 'Made a';
@@ -39,8 +40,13 @@ export async function issueKey({ sourceId }: { sourceId: string }, caller: Pick<
   return { key };
 }
 
-export const revokeKey = ({ sourceId }: { sourceId: string }, caller: Pick<User, 'id'>) =>
-  setKey(sourceId, null, caller);
+export async function revokeKey({ sourceId }: { sourceId: string }, caller: Pick<User, 'id'>) {
+  await setKey(sourceId, null, caller);
+  const run = await runFor(sourceId);
+  // Taken up again, they all come to wait on the one question about their key.
+  const waiting = messages.where('sourceId', '==', sourceId).where('state', '==', 'waiting');
+  if (!run.source.trial) await release(run, waiting);
+}
 
 /** For each source, the last key that this instance let in. It only decides who is read ahead for. */
 const lastAdmitted = new Map<string, Pick<Run, 'source' | 'lab'> & { hash: string }>();

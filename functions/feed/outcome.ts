@@ -2,13 +2,14 @@ import { compact } from 'es-toolkit/array/compact';
 import { uniq } from 'es-toolkit/array/uniq';
 
 import type { FeedMessage } from '@/lib/feed/message';
-import { clip, stuck } from '@/lib/feed/plan/asks';
+import { clip, NOT_READ, stuck } from '@/lib/feed/plan/asks';
 import type { Followed } from '@/lib/feed/plan/follow';
 import { criticalsIn, describeAct } from '@/lib/feed/plan/words';
 import type { Ask } from '@/lib/feed/question';
 import { dotted } from '@/lib/text';
 import { MINUTE } from '@/lib/time';
 
+import { whyUnread } from './job';
 import { finishedAs, idFrom } from './records';
 import { MOST_CRITICALS, MOST_WAIT_KEYS } from './store';
 import type { Turn } from './turn';
@@ -28,6 +29,12 @@ const waitingOn = (ask: Ask, { sourceId }: FeedMessage) => ({
   cause: dotted(ask.title, ask.detail),
   tries: 0,
 });
+
+/** Nothing but an answer takes this message up again. */
+export function leftToStaff(message: FeedMessage, ask: Ask): Outcome {
+  const left = { critical: message.criticals.length > 0, waitKeys: [], dueAt: null };
+  return { message: { ...message, ...waitingOn(ask, message), ...left }, ask };
+}
 
 /** `ahead` is an earlier message about the same tube, which is waiting for an answer. */
 export function outcomeOf(turn: Turn, followed: Followed[], ahead?: FeedMessage): Outcome {
@@ -67,6 +74,10 @@ export function outcomeOf(turn: Turn, followed: Followed[], ahead?: FeedMessage)
     return { message: waiting, ask };
   }
 
+  // Its sender believes that it was taken, so nobody else will look into it.
+  const unread = !trial && !before.refused && content && whyUnread(content);
+  if (unread) return leftToStaff({ ...message, criticals: [] }, stuck(NOT_READ, unread));
+
   const causes = uniq(compact(followed.map(it => it.setAside))).map(clip);
   if (followed.every(it => it.setAside) && done.length === 0) {
     const cause = content?.unreadable ?? causes[0] ?? 'It says nothing about any sample.';
@@ -91,12 +102,11 @@ export const failed = (message: FeedMessage): Outcome => ({
   message: { ...message, dueAt: Date.now() },
 });
 
-/** Nothing but staff takes it up again, since it may be what stops the function. */
+/** For a message that may be what stops the function. */
 export function givenUp(message: FeedMessage): Outcome {
   const ask = stuck(
     'A message could not be worked through',
     'Vialine failed on it several times. Look it up in the lab system, in case it holds a critical result.'
   );
-  const left = { critical: message.criticals.length > 0, waitKeys: [], dueAt: null };
-  return { message: { ...message, ...waitingOn(ask, message), ...left }, ask };
+  return leftToStaff(message, ask);
 }

@@ -7,7 +7,9 @@ import { toSafeError } from '@/functions/core/failures';
 import { parseInput } from '@/lib/contract';
 import { AppError, type ErrorKind } from '@/lib/errors';
 import { acknowledge } from '@/lib/feed/hl7/acknowledge';
+import { originOf } from '@/lib/feed/origin';
 import {
+  ageSchema,
   batchSchema,
   heartbeatSchema,
   ITEM_KINDS,
@@ -59,7 +61,7 @@ function fileNameOf(request: Request): string | undefined {
   }
 }
 
-function takeItems(run: Run, items: Item[]) {
+function takeItems(run: Run, items: Item[], canRefuse = false) {
   const singles = items.flatMap(item => {
     const parts = item.kind === 'message' ? splitMessages(item.bytes) : [];
     return parts.length > 0 ? parts.map(bytes => ({ ...item, bytes })) : item;
@@ -67,12 +69,13 @@ function takeItems(run: Run, items: Item[]) {
   if (singles.length > MAX_MESSAGES_A_REQUEST) {
     throw tooLarge(countOf(MAX_MESSAGES_A_REQUEST, 'message'));
   }
-  return takeIn(run, singles);
+  return takeIn(run, singles, canRefuse);
 }
 
-async function takeBatch(run: Run, body: Buffer) {
+async function takeBatch(run: Run, body: Buffer, at: number) {
   const items = parseInput(batchSchema, jsonIn(body)).items.map(({ base64, ...item }) => ({
     ...item,
+    originAt: originOf(item, { at, bytes: body.length }),
     bytes: Buffer.from(base64, 'base64'),
   }));
   if (sumBy(items, it => it.bytes.length) > MAX_BATCH_BYTES) {
@@ -85,7 +88,7 @@ async function takeBare(run: Run, item: Item & { bytes: Buffer }, response: Resp
   if (item.bytes.length === 0) {
     throw new AppError('invalid', 'The body is empty, or came without a Content-Type.');
   }
-  const messages = await takeItems(run, [item]);
+  const messages = await takeItems(run, [item], true);
   // It is stored all the same, so that staff can see what the lab system is sending.
   const error = (messages.every(it => it.unreadable) && messages[0]?.cause) || undefined;
   response.status(error ? 400 : 200);
@@ -96,6 +99,7 @@ async function takeBare(run: Run, item: Item & { bytes: Buffer }, response: Resp
 }
 
 async function route(request: Request, response: Response) {
+  const at = Date.now();
   const asked = `${request.method} ${request.path.replace(/\/$/, '')}`;
   const bytes = request.rawBody ?? Buffer.of();
   const isSmall = asked === 'POST /message' && bytes.length < READ_AHEAD_BYTES;
@@ -122,10 +126,13 @@ async function route(request: Request, response: Response) {
     const error = `A source may send ${countOf(MAX_MESSAGES_A_MINUTE, 'message')} a minute.`;
     return response.status(429).set('Retry-After', String(seconds)).json({ error });
   }
-  if (asked === 'POST /batch') return response.json(await takeBatch(run, bytes));
+  if (asked === 'POST /batch') return response.json(await takeBatch(run, bytes, at));
   const kind = ITEM_KINDS.find(it => asked === `POST /${it}`);
   if (!kind) throw new AppError('not_found', 'POST to /message, /report or /preliminary-report.');
-  return takeBare(run, { kind, bytes, fileName: fileNameOf(request) }, response);
+  const age = request.get('X-Age-Ms');
+  const { ageMs } = parseInput(ageSchema, age ? { ageMs: Number(age) } : {});
+  const originAt = originOf({ kind, ageMs }, { at, bytes: bytes.length });
+  return takeBare(run, { kind, bytes, originAt, fileName: fileNameOf(request) }, response);
 }
 
 /** The door for a lab system or its connector. */

@@ -1,11 +1,12 @@
 import { chunk } from 'es-toolkit/array/chunk';
+import { union } from 'es-toolkit/array/union';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 
 import { db, serverTime, toStored } from '@/functions/core/firestore';
 import { sha256Of } from '@/functions/media/files';
-import { feedMessageSchema } from '@/lib/feed/message';
+import { feedMessageSchema, type FeedMessage } from '@/lib/feed/message';
 import { clip } from '@/lib/feed/plan/asks';
 import { ownCodes } from '@/lib/feed/plan/label';
 import { orderAt } from '@/lib/feed/plan/stamps';
@@ -34,6 +35,7 @@ const MOST_FIELDS = 30;
 export interface Item {
   kind: (typeof ITEM_KINDS)[number];
   fileName?: string | undefined;
+  originAt?: number | null;
   bytes: Uint8Array;
 }
 
@@ -41,6 +43,8 @@ export interface Item {
 export interface Arrival extends Required<Job> {
   bytes: Uint8Array;
   files: { path: string; bytes: Uint8Array; mime: string }[];
+  /** It takes the place of a copy that was set aside. */
+  revives?: boolean;
 }
 
 const examples = (fields: LabUpdate['idFields'] = []) =>
@@ -50,9 +54,9 @@ const examples = (fields: LabUpdate['idFields'] = []) =>
 
 export async function arrivalOf(run: Run, item: Item, now: number, position: number) {
   const { source } = run;
-  const { kind, bytes, fileName } = item;
+  const { kind, bytes, fileName, originAt } = item;
   const id = idFrom(source.id, source.trial, kind, sha256Of(bytes));
-  const content = await readContent(run, { id, item: kind }, bytes);
+  const content = await readContent(run, { id, item: kind, files: [] }, bytes);
   const files: Arrival['files'] = content.parts.flatMap(({ update, pdfs }) =>
     pdfs.map(({ path }, n) => ({ path, bytes: update.pdfs[n]!, mime: MIME.pdf }))
   );
@@ -70,6 +74,7 @@ export async function arrivalOf(run: Run, item: Item, now: number, position: num
   const message = feedMessageSchema.parse({
     ...{ id, sourceId: source.id, item: kind, trial: source.trial, state: 'pending', bodyPath },
     ...{ receivedAt: now, order: orderAt(now, position), updatedAt: now, dueAt: now + LEASE },
+    originAt,
     kind: clip(first?.kind ?? 'Unknown'),
     fileName: fileName && clip(fileName),
     controlId: first?.controlId && clip(first.controlId),
@@ -81,6 +86,15 @@ export async function arrivalOf(run: Run, item: Item, now: number, position: num
     waitKeys: source.trial ? [] : waitKeys.slice(0, MOST_WAIT_KEYS),
   });
   return { message, content, bytes, files: distinct } satisfies Arrival;
+}
+
+/** A message that was set aside and has come again. It is no newer for that, so it keeps its place. */
+export function revived(
+  arrival: Arrival,
+  { order, originAt, outcome, files }: FeedMessage
+): Arrival {
+  const kept = { order, originAt, outcome, files: union(files, arrival.message.files) };
+  return { ...arrival, message: { ...arrival.message, ...kept }, revives: true };
 }
 
 export const startsMinute = ({ source }: Run) => Date.now() - source.minute.startedAt >= MINUTE;
@@ -102,8 +116,10 @@ function tally(run: Run, count: number, isFirst: boolean) {
 async function commit(run: Run, arrivals: Arrival[], unpublished: Set<string>, isFirst: boolean) {
   if (arrivals.length === 0) return;
   const batch = db.batch();
-  for (const { message, bytes } of arrivals) {
-    batch.create(messages.doc(message.id), { ...toStored(message), updatedAt: serverTime() });
+  for (const { message, bytes, revives } of arrivals) {
+    const record = { ...toStored(message), updatedAt: serverTime() };
+    if (revives) batch.set(messages.doc(message.id), record);
+    else batch.create(messages.doc(message.id), record);
     if (!message.bodyPath) batch.set(bodies.doc(message.id), { bytes: Buffer.from(bytes) });
     for (const path of message.files) if (unpublished.has(path)) keepFile(batch, path);
   }
@@ -114,7 +130,7 @@ async function commit(run: Run, arrivals: Arrival[], unpublished: Set<string>, i
     if ((error as { code?: GrpcStatus }).code !== GrpcStatus.ALREADY_EXISTS) throw error;
     // Another request has brought some of the same messages meanwhile.
     const stored = await db.getAll(...arrivals.map(it => messages.doc(it.message.id)));
-    const rest = arrivals.filter((_, n) => !stored[n]?.exists);
+    const rest = arrivals.filter((it, n) => it.revives || !stored[n]?.exists);
     await commit(run, rest, unpublished, isFirst);
   }
 }

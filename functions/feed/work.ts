@@ -4,10 +4,11 @@ import { uniq } from 'es-toolkit/array/uniq';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { FeedMessage } from '@/lib/feed/message';
+import { doubtAboutKey } from '@/lib/feed/plan/revoked';
 
 import type { Job } from './job';
 import { createLocator } from './locate';
-import { failed, outcomeOf, putOff, type Outcome } from './outcome';
+import { failed, leftToStaff, outcomeOf, putOff, type Outcome } from './outcome';
 import { isUnfinished } from './records';
 import type { Run } from './run';
 import { settle } from './settle';
@@ -36,6 +37,8 @@ async function workOnGroup(run: Run, jobs: Job[], stored: Promise<void>) {
 
   async function take(turn: Turn) {
     const { message } = turn;
+    const doubt = doubtAboutKey(run.source, message);
+    if (doubt) return leftToStaff(message, doubt);
     const keys = keysOf(turn);
     const earlier = everyJob
       .map(asItIsNow)

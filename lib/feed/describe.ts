@@ -4,6 +4,7 @@ import { formatCount } from '@/lib/money';
 import { countOf } from '@/lib/text';
 import { formatAgo } from '@/lib/time';
 
+import { NOT_READ } from './plan/asks';
 import type { FeedQuestion } from './question';
 import { countsToday, isSilent, type Source, troubleOf } from './source';
 
@@ -28,8 +29,9 @@ export const messagesWait = (count: number) => countOf(count, 'message waits', '
 export const messagesAsking = ({ waiting, sent }: FeedQuestion) =>
   sent && waiting > 1 ? `the messages with “${sent.code}”` : countOf(waiting, 'message');
 
-/** A key gets a question's title alone, since its detail can name another patient. */
-export const causeForSender = (cause: string | null) => cause?.split(' · ')[0] ?? null;
+/** A key gets a question's title alone, wherever its detail could name another patient. */
+export const causeForSender = (cause: string | null) =>
+  cause?.startsWith(`${NOT_READ} · `) ? cause : (cause?.split(' · ')[0] ?? null);
 
 /** The answer that a source's page opens with. */
 export function sourceHeadline(

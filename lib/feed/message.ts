@@ -45,6 +45,10 @@ export const feedMessageSchema = z.object({
   updatedAt: time,
 
   // The rest is the server's own.
+  /** When a folder's PDF was written, or a message reached the connector. */
+  originAt: orNull(time),
+  /** It is unreadable, and its sender was told so. */
+  refused: z.boolean().default(false),
   /** The media path of its bytes, if they are too many for `feedBodies`. */
   bodyPath: orNull(z.string()),
   /** Every media path that it holds. */

@@ -15,11 +15,20 @@ export const MAX_MESSAGES_A_MINUTE = 20_000;
 
 export const ITEM_KINDS = ['message', 'report', 'preliminary-report'] as const;
 
+/**
+ * How long before its request a PDF was written, or a message reached the connector. It is an age so
+ * that the connector's clock does not matter. A bare body has it in X-Age-Ms.
+ */
+export const ageSchema = z.object({ ageMs: z.number().int().nonnegative().optional() });
+
+/** 256 kbit/s, the weakest link that is allowed for. */
+export const SLOWEST_BYTES_A_MS = 32;
+
 /** POST /batch. A bare body goes to /message, /report or /preliminary-report. */
 export const batchSchema = z.object({
   items: z
     .array(
-      z.object({
+      ageSchema.extend({
         kind: z.enum(ITEM_KINDS),
         fileName: z.string().max(300).optional(),
         base64: z.string(),

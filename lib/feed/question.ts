@@ -19,6 +19,7 @@ export const replySchema = z.discriminatedUnion('kind', [
     /** What it corrects. Null says that any final results which it repeats are unchanged. */
     reason: optionalText(MAX_REASON),
   }),
+  z.object({ kind: z.literal('still_stands') }),
   z.object({ kind: z.literal('retry') }),
   z.object({ kind: z.literal('set_aside') }),
 ]);
@@ -33,6 +34,7 @@ export const questionKindSchema = z.enum([
   'sample',
   'patient',
   'report',
+  'critical',
   'stuck',
 ]);
 
@@ -50,6 +52,8 @@ export const REPLIES: Record<z.infer<typeof questionKindSchema>, Reply['kind'][]
   patient: ['same_patient'],
   /** What does the PDF cover? See `report`. */
   report: ['publish'],
+  /** Does a critical result outlast its test's correction? Retracting it closes the question. */
+  critical: ['still_stands'],
   /** Something must be put right elsewhere first, such as a hold or a damaged PDF. */
   stuck: [],
 };

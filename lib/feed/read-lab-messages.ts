@@ -10,7 +10,7 @@ import { firstHeader } from './hl7/segments';
 import { readJson } from './json/read-json';
 import { MAX_MESSAGE_BYTES } from './protocol';
 import { setAside } from './reading/build-updates';
-import { MAX_MESSAGES, Unreadable } from './reading/statement';
+import { MAX_MESSAGES, type ReadingOptions, Unreadable } from './reading/statement';
 import { decodeText, withoutUtf16 } from './reading/text';
 import { splitMessages } from './split-messages';
 import type { LabUpdate } from './update';
@@ -53,14 +53,14 @@ function jsonItems(bytes: Uint8Array): unknown[] {
   return items;
 }
 
-function readMessage(bytes: Uint8Array, timeZone: string): LabUpdate[] {
+function readMessage(bytes: Uint8Array, options: ReadingOptions): LabUpdate[] {
   const header = firstHeader(bytes);
-  if (header) return orSetAside(() => readHl7(bytes, header, timeZone), 'HL7');
+  if (header) return orSetAside(() => readHl7(bytes, header, options), 'HL7');
   return orSetAside(() =>
     jsonItems(bytes).flatMap(item =>
       isPlainObject(item) && 'resourceType' in item
-        ? orSetAside(() => readFhir(item, timeZone), 'FHIR')
-        : readJson(item, timeZone)
+        ? orSetAside(() => readFhir(item, options), 'FHIR')
+        : readJson(item, options.timeZone)
     )
   );
 }
@@ -68,14 +68,16 @@ function readMessage(bytes: Uint8Array, timeZone: string): LabUpdate[] {
 /**
  * Reads HL7 v2, FHIR R4 or Vialine's own JSON, single or in a batch, into an update for each sample.
  * There is always at least one: what cannot be used comes back set aside, with its cause.
- * `timeZone` is for times that have no offset. Nothing is ever fetched.
+ * Nothing is ever fetched.
  */
 export async function readLabMessages(
   bytes: Uint8Array,
-  { timeZone = DEFAULT_LAB_SETTINGS.timeZone }: { timeZone?: string } = {}
+  { timeZone = DEFAULT_LAB_SETTINGS.timeZone, codeField }: Partial<ReadingOptions> = {}
 ): Promise<LabUpdate[]> {
   if (bytes.length > MAX_MESSAGE_BYTES) {
     return [setAside(`It is larger than ${MAX_MESSAGE_BYTES / 1e6} MB.`)];
   }
-  return splitMessages(withoutUtf16(bytes)).flatMap(message => readMessage(message, timeZone));
+  return splitMessages(withoutUtf16(bytes)).flatMap(message =>
+    readMessage(message, { timeZone, codeField })
+  );
 }

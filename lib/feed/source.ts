@@ -29,6 +29,8 @@ export const sourceSchema = sourceSettingsSchema.extend({
   /** The last four characters of its key. Null if it has none yet, or that was revoked. */
   keyEnd: orNull(z.string()),
   keyIssuedAt: orNull(time),
+  /** The last time, which a new key does not undo. */
+  keyRevokedAt: orNull(time),
   lastMessageAt: orNull(time),
   /** The connector's last sign of life. Null for a system that posts by itself. */
   heartbeat: orNull(

@@ -22,6 +22,8 @@ export interface UpdatedTest {
     | 'cancelled';
   /** It is preliminary, and yet corrects a result that was given earlier. */
   amends?: boolean;
+  /** What it says of its results. This is only ever compared with another message's. */
+  content?: string;
   reason: string | null;
   /** When it reached that state, if the message says. */
   at: number | null;

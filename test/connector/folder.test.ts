@@ -18,7 +18,7 @@ import { scanning } from '@/connector/folder/scan';
 import { checkSettings } from '@/connector/settings/settings';
 import { openSpool } from '@/connector/spool';
 import { MAX_MESSAGE_BYTES } from '@/lib/feed/protocol';
-import { DAY } from '@/lib/time';
+import { DAY, HOUR } from '@/lib/time';
 import { eventually } from '@/test/support/app';
 import {
   closeConnectors,
@@ -228,6 +228,15 @@ test('each folder reaches the server as its kind, and a PDF that is too large is
     ]);
   });
   expect(log()).not.toContain('Iyer');
+});
+
+test.each([[[3]], [[3, 2]]])('PDFs from %j hours ago go with their ages', async hours => {
+  const scan = await watch();
+  for (const age of hours) print(`${age}.pdf`, pdf(age), new Date(Date.now() - age * HOUR));
+  await scan();
+  const feed = await newFeed();
+  await openConnector(feed, { home });
+  await eventually(() => expect(feed.items.map(it => Math.round(it.ageMs / HOUR))).toEqual(hours));
 });
 
 test('heartbeats say so for as long as a folder cannot be read', async () => {

@@ -11,7 +11,8 @@ function itemsOf(path, headers, body) {
     return items.map(({ base64, ...item }) => ({ ...item, bytes: Buffer.from(base64, 'base64') }));
   }
   const fileName = headers['x-file-name'] && decodeURIComponent(headers['x-file-name']);
-  return ITEM_KINDS.includes(path) ? [{ kind: path, fileName, bytes: body }] : [];
+  const ageMs = Number(headers['x-age-ms']);
+  return ITEM_KINDS.includes(path) ? [{ kind: path, fileName, ageMs, bytes: body }] : [];
 }
 
 /**

@@ -46,6 +46,7 @@ export function QuestionCard({ source, question }: { source: Source; question: F
   const isAdmin = can(useSession().user, 'connectSystems');
 
   const isAboutCode = kind === 'test' || kind === 'client';
+  const isMendedElsewhere = kind === 'stuck' || kind === 'critical';
   const count = (isAboutCode || waiting > 1) && messagesWait(waiting);
   const caption = detail?.endsWith('.') && count ? `${detail} ${count}.` : dotted(detail, count);
   const opens = (label: string, onPress = () => setOpen(true)) => (
@@ -71,13 +72,21 @@ export function QuestionCard({ source, question }: { source: Source; question: F
           {kind === 'sample' && opens('Choose the sample')}
           {kind === 'patient' && opens('Compare')}
           {kind === 'report' && opens('Look at the PDF')}
-          {kind === 'stuck' &&
+          {isMendedElsewhere &&
             sampleId &&
             opens('Open the sample', () => router.push(`/sample/${sampleId}`))}
-          {kind === 'stuck' && (
+          {kind === 'critical' && (
+            <ReplyButton
+              small
+              label="It still stands"
+              answer={answer}
+              reply={{ kind: 'still_stands' }}
+            />
+          )}
+          {isMendedElsewhere && (
             <ReplyButton small label="Try again" answer={answer} reply={{ kind: 'retry' }} />
           )}
-          {!isAboutCode && <SetAside small answer={answer} />}
+          {!isAboutCode && kind !== 'critical' && <SetAside small answer={answer} />}
         </ButtonRow>
       </Card>
       {open && isAboutCode && (

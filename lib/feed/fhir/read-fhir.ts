@@ -2,7 +2,7 @@ import { append } from '@/lib/multimap';
 
 import { buildUpdates, setAside } from '../reading/build-updates';
 import { checkOrderCount } from '../reading/by-sample';
-import type { Envelope, Statement } from '../reading/statement';
+import type { Envelope, ReadingOptions, Statement } from '../reading/statement';
 import { readTime } from '../reading/times';
 import type { LabUpdate } from '../update';
 
@@ -54,7 +54,8 @@ function statementsOf(bundle: Bundle, resources: Resource<Read>[], timeZone: str
 }
 
 /** Reads a FHIR R4 resource, or a bundle of any type. */
-export function readFhir(json: unknown, timeZone: string): LabUpdate[] {
+export function readFhir(json: unknown, options: ReadingOptions): LabUpdate[] {
+  const { timeZone } = options;
   const { resourceType, id, meta } = parseFhir(anyResource, json, 'Resource');
   const head = resourceType === 'Bundle' ? parseFhir(bundleSchema, json, 'Bundle') : null;
   const bundle = openBundle(json);
@@ -88,7 +89,7 @@ export function readFhir(json: unknown, timeZone: string): LabUpdate[] {
       ...it,
       clientFields: [...(it.clientFields ?? []), ...managedBy],
     }));
-    return statements.length > 0 ? buildUpdates(envelope, person, statements, timeZone) : [];
+    return statements.length > 0 ? buildUpdates(envelope, person, statements, options) : [];
   });
   return updates.length > 0 ? updates : [setAside('It holds no order, tube or report.', envelope)];
 }

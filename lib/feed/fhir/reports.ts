@@ -39,6 +39,9 @@ function valueOf({ valueQuantity: amount, valueString, valueInteger, ...finding 
   return spaced(`${amount.comparator ?? ''}${amount.value ?? ''}`, amount.unit ?? amount.code);
 }
 
+const isStruckOut = ({ status }: Resource<'Observation'>) =>
+  status === 'cancelled' || status === 'entered-in-error';
+
 function criticalsIn(bundle: Bundle, report: Resource<'DiagnosticReport'>, tests: UpdatedTest[]) {
   const testCoded = (codes: string[]) =>
     tests.find(test => [test.code, ...test.otherCodes].some(code => codes.includes(code)));
@@ -48,7 +51,7 @@ function criticalsIn(bundle: Bundle, report: Resource<'DiagnosticReport'>, tests
   );
   const critical = [];
   for (const [observation, ofPanel] of found) {
-    if (/^(cancelled|entered-in-error)$/.test(observation.status ?? '')) continue;
+    if (isStruckOut(observation)) continue;
     const orders = bundle.findAll('ServiceRequest', observation, observation.basedOn);
     const test = testCoded([observation, ...orders].flatMap(it => codesOf(it.code))) ?? ofPanel;
     for (const member of bundle.findAll('Observation', observation, observation.hasMember)) {
@@ -65,6 +68,17 @@ function criticalsIn(bundle: Bundle, report: Resource<'DiagnosticReport'>, tests
   return critical;
 }
 
+function contentOf(bundle: Bundle, report: Resource<'DiagnosticReport'>): string {
+  const found = new Set(bundle.findAll('Observation', report, report.result));
+  for (const panel of found) {
+    for (const member of bundle.findAll('Observation', panel, panel.hasMember)) found.add(member);
+  }
+  return [...found]
+    .flatMap(it => (isStruckOut(it) ? [] : [it, ...it.component]))
+    .map(it => [codesOf(it.code), valueOf(it), it.interpretation.map(codesOf)])
+    .join('\n');
+}
+
 const identifiersIn = (references: Reference[]) => references.flatMap(it => it.identifier ?? []);
 
 /** `requests` are the orders that this report alone answers. */
@@ -78,7 +92,12 @@ export function readReport(
   const stated = STATES.get(report.status) ?? 'in_progress';
   const reason = isReportState(stated) ? null : rejectionOf(specimens);
   const state = reason ? 'rejected' : stated;
-  const facts = { state, reason, at: readTime(report.issued, timeZone) };
+  const facts = {
+    state,
+    reason,
+    content: contentOf(bundle, report),
+    at: readTime(report.issued, timeZone),
+  };
 
   const ordered = requests.flatMap(request => testsNamed(request.code, facts));
   const own = testsNamed(report.code, facts).map(test => ({

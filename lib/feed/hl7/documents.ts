@@ -9,9 +9,13 @@ function partsOf(components: string[]) {
   return { header: components.slice(0, at).join(' ').trim(), data: components[at] ?? '' };
 }
 
-/** The reports in an order's OBX segments, whatever their type, each joined from its pieces. */
-export function documentsIn(results: Segment[]): string[] {
+/**
+ * The reports in an order's OBX segments, whatever their type, each joined from its pieces.
+ * `findings` are the segments that hold something else.
+ */
+export function documentsIn(results: Segment[]) {
   const documents: string[][] = [];
+  const findings = new Set<Segment>();
   let open: { header: string; code: string; pieces: string[] } | null = null;
 
   for (const obx of results) {
@@ -37,8 +41,11 @@ export function documentsIn(results: Segment[]): string[] {
         open = { header, code, pieces: [data] };
         documents.push(open.pieces);
       } else if (continues) open?.pieces.push(data);
-      else open = null;
+      else {
+        open = null;
+        findings.add(obx);
+      }
     }
   }
-  return documents.map(pieces => pieces.join(''));
+  return { documents: documents.map(pieces => pieces.join('')), findings: [...findings] };
 }

@@ -1,7 +1,7 @@
 import { formatCount } from '@/lib/money';
 
 import { buildUpdates, setAside } from '../reading/build-updates';
-import { type Envelope, MAX_MESSAGES, Unreadable } from '../reading/statement';
+import { type Envelope, MAX_MESSAGES, type ReadingOptions, Unreadable } from '../reading/statement';
 import { shortened } from '../reading/text';
 import { readTime } from '../reading/times';
 import type { LabUpdate } from '../update';
@@ -14,7 +14,8 @@ import { readSegments } from './segments';
 const ABOUT_SAMPLES = ['ORM', 'OML', 'ORU', 'OUL', 'SSU', 'MDM'];
 
 /** Reads one HL7 v2 message, which may speak of several patients and samples. */
-export function readHl7(bytes: Uint8Array, header: string, timeZone: string): LabUpdate[] {
+export function readHl7(bytes: Uint8Array, header: string, options: ReadingOptions): LabUpdate[] {
+  const { timeZone } = options;
   const segments = readSegments(bytes, header);
   const [msh, another] = named(segments, 'MSH');
   if (!msh) throw new Unreadable('It is a batch with no messages.');
@@ -52,7 +53,7 @@ export function readHl7(bytes: Uint8Array, header: string, timeZone: string): La
       .filter(it => it.idFields.length > 0 || it.tests?.length || it.documents?.length)
       .map(it => ({ ...it, clientFields: [...(it.clientFields ?? []), ...clientFields] }));
     return statements.length > 0
-      ? buildUpdates(envelope, person, statements, timeZone)
+      ? buildUpdates(envelope, person, statements, options)
       : aside('It names no order, tube or report.');
   });
 }

@@ -36,9 +36,24 @@ function valueOf(obx: Segment): string {
   return (/^C[WN]?E$/.test(type) && (parts[8] || parts[1])) || parts[0] || '';
 }
 
+const isStruckOut = (obx: Segment) => ['W', 'D', 'X'].includes(obx.get(11).toUpperCase());
+
 const isCritical = (obx: Segment) =>
-  obx.repetitions(8, 10).some(([flag]) => isCriticalFlag(flag)) &&
-  !['W', 'D', 'X'].includes(obx.get(11).toUpperCase());
+  obx.repetitions(8, 10).some(([flag]) => isCriticalFlag(flag)) && !isStruckOut(obx);
+
+/** An order's values and notes, without the numbering and statuses that can change in a repeat. */
+const contentOf = ({ obr, others }: Order, findings: Segment[]) =>
+  [
+    ...findings.map(obx => [
+      obx.get(3),
+      obx.repetitions(5),
+      obx.get(6),
+      obx.get(7),
+      obx.get(8),
+      isStruckOut(obx),
+    ]),
+    ...named(others.slice(others.indexOf(obr) + 1), 'NTE').map(nte => nte.repetitions(3)),
+  ].join('\n');
 
 function criticalsIn(flagged: Segment[], test: UpdatedTest) {
   return flagged.map(obx => {
@@ -83,8 +98,9 @@ export function readOrder(order: Order, message: MessageType, timeZone: string):
     isDropped || hold === 'held' || state === 'retracted' || state === 'corrected';
   const reason = (needsReason && reasons.find(Boolean)) || null;
 
+  const { documents: carried, findings } = documentsIn(results);
   // A PDF that comes with an order is its requisition.
-  const documents = isOrderMessage(message) && !isReportState(state) ? [] : documentsIn(results);
+  const documents = isOrderMessage(message) && !isReportState(state) ? [] : carried;
   const flagged = results.filter(isCritical);
   // A critical result needs a test, so its analyte stands in where the order names none.
   const [mainCode, name, , otherCode = '', otherName] =
@@ -102,6 +118,7 @@ export function readOrder(order: Order, message: MessageType, timeZone: string):
           otherCodes: otherCode ? [otherCode] : [],
           state: state ?? (isOrderMessage(message) ? 'ordered' : 'in_progress'),
           ...(state === 'preliminary' && amends(order, message) && { amends: true }),
+          content: contentOf(order, findings),
           reason,
           at: firstTime(obr.get(22), orc.get(9)),
         }
@@ -122,6 +139,8 @@ export function readOrder(order: Order, message: MessageType, timeZone: string):
       ...(message.type === 'MDM' ? valuesAt(txa, '14', '15') : []),
     ],
     tubes: tubeIds.map(it => it.value),
+    // A reflex test or a susceptibility panel is on its parent's tube, unless it names its own.
+    links: tubeIds.length > 0 ? [] : obr.components(29).filter(Boolean),
     accessioned: Boolean(test && (obr.get(3) || orc.get(3))),
     clientFields: [
       ...valuesAt(orc, '21', '21.3', '21.10', '17', '13', '13.4', '2.2', '12'),

@@ -56,6 +56,7 @@ export function readJson(json: unknown, timeZone: string): LabUpdate[] {
       name: test.name ?? null,
       otherCodes: [],
       state: test.status ?? (usual === 'ordered' && test.critical?.length ? 'in_progress' : usual),
+      content: JSON.stringify([test.reason ?? reason, test.critical ?? []]),
       reason: test.reason ?? reason,
       at: readTime(test.at, timeZone) ?? sentAt,
     })),
@@ -77,5 +78,5 @@ export function readJson(json: unknown, timeZone: string): LabUpdate[] {
     },
   };
   const envelope = { kind: KIND, controlId: sent.id ?? null, sentAt, training: !!sent.training };
-  return buildUpdates(envelope, person, [statement], timeZone);
+  return buildUpdates(envelope, person, [statement], { timeZone });
 }

@@ -1,6 +1,7 @@
 import { normalizeCode } from '@/lib/codes';
 import type { Ask } from '@/lib/feed/question';
 import type { UpdatedTest } from '@/lib/feed/update';
+import { criticalResult, type Critical } from '@/lib/samples/critical';
 import type { Sample } from '@/lib/samples/sample';
 import { statusLabel } from '@/lib/samples/sample-event';
 
@@ -58,3 +59,13 @@ export const takesNoResult = (sample: Sample): Ask =>
     `${sample.code} is “${statusLabel(sample)}”, so nothing was published.`,
     sample
   );
+
+export const stillCritical = (sample: Sample, critical: Critical): Ask => ({
+  kind: 'critical',
+  key: `critical ${sample.id} ${critical.id}`,
+  title: `Does the critical result of ${sample.code} still stand?`,
+  detail: `The client was alerted to ${criticalResult(critical)}, and a correction no longer flags that. If it was wrong, retract it on the sample.`,
+  sampleId: sample.id,
+});
+
+export const NOT_READ = 'A message could not be read';

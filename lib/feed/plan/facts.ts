@@ -25,7 +25,7 @@ export type Client = { id: string } | 'unnamed' | 'unknown' | 'ignored';
 export interface Facts {
   update: LabUpdate;
   pdfs: Pdf[];
-  message: Pick<FeedMessage, 'id' | 'item' | 'order' | 'receivedAt' | 'replies'>;
+  message: Pick<FeedMessage, 'id' | 'item' | 'order' | 'originAt' | 'receivedAt' | 'replies'>;
   source: SourceSettings;
   /** The code on its tube. */
   label: string;
@@ -102,6 +102,11 @@ export const reasonOr = (given: string | null | undefined, otherwise: string) =>
   given?.trim().slice(0, MAX_REASON) || otherwise;
 
 export const stampFor = (
-  { message, pdfs }: Facts,
-  about: Pick<Stamp, 'testCode' | 'state' | 'amends' | 'time'>
-): Stamp => ({ ...about, order: message.order, messageId: message.id, hasPdf: pdfs.length > 0 });
+  { message: { id, item, order, originAt }, pdfs }: Facts,
+  about: Pick<Stamp, 'testCode' | 'state' | 'amends' | 'time' | 'digest'>
+): Stamp => ({
+  ...about,
+  ...{ order, messageId: id, hasPdf: pdfs.length > 0 },
+  ...(originAt !== null &&
+    (item === 'message' ? { reachedAt: originAt } : { writtenAt: originAt })),
+});

@@ -3,6 +3,7 @@ import { maxBy } from 'es-toolkit/array/maxBy';
 
 import { normalizeCode } from '@/lib/codes';
 import type { UpdatedTest } from '@/lib/feed/update';
+import { fnv1a } from '@/lib/fnv';
 import type { LabTest } from '@/lib/menu/lab-test';
 import { nameSameTest } from '@/lib/menu/search';
 import type { MenuFacts } from '@/lib/samples/ordered-test';
@@ -63,8 +64,9 @@ export function newsOfTests(facts: Facts): TestNews[] {
   const { update, menu } = facts;
   const { report, sentAt: time } = update;
   if (report) {
+    const said = report === 'corrected' && update.reason && { digest: fnv1a(update.reason) };
     return testsOfReport(facts).map(test => {
-      const stamp = stampFor(facts, { testCode: test.code, state: report, time });
+      const stamp = stampFor(facts, { testCode: test.code, state: report, time, ...said });
       return { test, stamp, reason: update.reason };
     });
   }
@@ -78,7 +80,10 @@ export function newsOfTests(facts: Facts): TestNews[] {
     const alike = group.filter(it => it.state === state || (state === 'preliminary' && voids(it)));
     const { test, at, reason } = maxBy(alike, it => it.at ?? 0) ?? group[0]!;
     const amending = state === 'preliminary' && group.some(voids) && { amends: true };
-    const stamp = stampFor(facts, { testCode: test.code, state, time: at ?? time, ...amending });
+    const content = alike.flatMap(it => (voids(it) && it.at === at && it.content) || []);
+    const said = content.length > 0 && { digest: fnv1a(content.sort().join('\n')) };
+    const about = { testCode: test.code, state, time: at ?? time };
+    const stamp = stampFor(facts, { ...about, ...amending, ...said });
     return { test, stamp, reason: reason ?? update.reason };
   });
 }

@@ -5,8 +5,8 @@ import { isSameResult } from '@/lib/samples/critical-changes';
 import { codesOf, isDropped, isOpen } from '@/lib/samples/ordered-test';
 import { currentParts, testsOfPart } from '@/lib/samples/report-part';
 
-import { clip, stuck, takesNoResult } from './asks';
-import { findTest, reasonOr, type Facts, type Steps } from './facts';
+import { clip, stillCritical, stuck, takesNoResult } from './asks';
+import { findTest, reasonOr, replyTo, type Facts, type Steps } from './facts';
 import type { TestNews } from './mapping';
 import {
   isFinal,
@@ -48,6 +48,24 @@ export function* withdrawalSteps(facts: Facts, news: TestNews[], stamps: Stamp[]
 const isSettled = (critical: Critical) =>
   stands(critical) || !isSystemId(critical.closing?.actorId ?? '');
 
+/** A correction may list only the analytes that changed, so its silence is for staff to judge. */
+function* outdatedCriticals(
+  facts: Facts,
+  stamp: Stamp,
+  flagged: Pick<Critical, 'testCode' | 'value'>[]
+): Steps {
+  const { heard, message } = facts;
+  const { testCode } = stamp;
+  const sample = findTest(facts, testCode)?.sample;
+  const isNews = stampsOf(heard, testCode).some(it => it.messageId === message.id);
+  if (!sample || !isNews || since(heard, stamp).some(voids)) return;
+  for (const critical of sample.criticals.filter(it => stands(it) && it.testCode === testCode)) {
+    if (flagged.some(it => isSameResult(it, critical))) continue;
+    const ask = stillCritical(sample, critical);
+    if (!replyTo(message, ask.key, 'still_stands')) yield { do: 'ask', ask };
+  }
+}
+
 export function* criticalSteps(facts: Facts, news: TestNews[]): Steps {
   const { update, menu, heard, samples, label } = facts;
   const flagged = update.critical.map(sent => ({
@@ -87,6 +105,8 @@ export function* criticalSteps(facts: Facts, news: TestNews[]): Steps {
       yield { do: 'retract', sample, criticalId, reason: reasonOr(reason, RETRACTED) };
     }
   }
+
+  for (const { stamp } of news) if (voids(stamp)) yield* outdatedCriticals(facts, stamp, flagged);
 }
 
 /** Asks about each result that has no place: its sample is held or rejected, or its test dropped. */

@@ -10,7 +10,7 @@ import type { FieldValue, LabUpdate, UpdatedTest } from '../update';
 
 import { bySample } from './by-sample';
 import { readPdfs } from './pdf';
-import type { Envelope, Person, Statement } from './statement';
+import type { Envelope, Person, ReadingOptions, Statement } from './statement';
 import { shortened } from './text';
 import { ageFromBirthDate } from './times';
 
@@ -64,6 +64,7 @@ function eachOnce(tests: UpdatedTest[]): UpdatedTest[] {
       name: shortened(test.name ?? '', MAX_NAME) || null,
       otherCodes: uniq(test.otherCodes).filter(code => code && code !== test.code),
       reason: shortened(test.reason ?? '', MAX_REASON) || null,
+      content: same.flatMap(it => it.content || []).join('\n'),
       at: maxBy(same, it => it.at ?? 0)!.at,
     };
   });
@@ -103,9 +104,9 @@ export const buildUpdates = (
   envelope: Envelope,
   person: Person,
   all: Statement[],
-  timeZone: string
+  { timeZone, codeField }: ReadingOptions
 ): LabUpdate[] =>
-  bySample(all).map(statements => {
+  bySample(all, codeField).map(statements => {
     const idFields = distinct(statements.flatMap(it => it.idFields));
     const tests = eachOnce(statements.flatMap(it => it.tests ?? []));
     const report = statements.find(it => it.report)?.report;

@@ -2,7 +2,12 @@ import { partition } from 'es-toolkit/array/partition';
 
 import { formatCount } from '@/lib/money';
 
+import type { FieldValue } from '../update';
+
 import { MAX_STATEMENTS, type Statement, Unreadable } from './statement';
+
+/** One requisition can be accessioned as several samples. */
+const REQUISITION_FIELDS = ['ORC-4', 'ServiceRequest.requisition'];
 
 export function checkOrderCount(count: number) {
   if (count > MAX_STATEMENTS) {
@@ -13,11 +18,11 @@ export function checkOrderCount(count: number) {
 }
 
 /** Statements that share an id or a tube, directly or through others. */
-function linked(statements: Statement[]): Statement[][] {
+function linked(statements: Statement[], counts: (id: FieldValue) => boolean): Statement[][] {
   let groups: { keys: Set<string>; members: Statement[] }[] = [];
   for (const statement of statements) {
     const { idFields, tubes = [], links = [] } = statement;
-    const keys = [...idFields.map(it => it.value), ...tubes, ...links];
+    const keys = [...idFields.filter(counts).map(it => it.value), ...tubes, ...links];
     const [joined, apart] = partition(groups, group => keys.some(key => group.keys.has(key)));
     groups = [
       ...apart,
@@ -30,17 +35,29 @@ function linked(statements: Statement[]): Statement[][] {
   return groups.map(({ members }) => statements.filter(it => members.includes(it)));
 }
 
+const hasTube = (group: Statement[]) => group.some(it => it.tubes?.length);
+const isNumbered = (group: Statement[]) => hasTube(group) || group.some(it => it.accessioned);
+const severalHave = (groups: Statement[][], wanted: (id: FieldValue) => boolean) =>
+  groups.filter(group => group.some(it => it.idFields.some(wanted))).length > 1;
+
 /**
  * Parts one patient's statements by sample. A client numbers each test of a requisition, so they are
  * different samples only if the laboratory's own numbers or the tubes say so.
  */
-export function bySample(statements: Statement[]): Statement[][] {
-  const groups = linked(statements);
-  const hasTube = (group: Statement[]) => group.some(it => it.tubes?.length);
+export function bySample(statements: Statement[], codeField?: string | null): Statement[][] {
+  const isOfSample = ({ field }: FieldValue) =>
+    field === codeField || !REQUISITION_FIELDS.includes(field);
+  const accessions = linked(statements, isOfSample).filter(isNumbered);
   const [numbered, rest] = partition(
-    groups,
-    group => hasTube(group) || group.some(it => it.accessioned)
+    linked(
+      statements,
+      id => isOfSample(id) || !severalHave(accessions, it => it.value === id.value)
+    ),
+    isNumbered
   );
-  if (numbered.length < 2 || groups.filter(hasTube).length === 1) return [statements];
+  // A tube that is given only once is every order's, unless they have codes of their own.
+  const shareTube =
+    numbered.filter(hasTube).length === 1 && !severalHave(numbered, it => it.field === codeField);
+  if (numbered.length < 2 || shareTube) return [statements];
   return rest.length > 0 ? [...numbered, rest.flat()] : numbered;
 }

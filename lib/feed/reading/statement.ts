@@ -8,6 +8,13 @@ export const MAX_MESSAGES = 20_000;
 /** What a message says about itself. */
 export type Envelope = Pick<LabUpdate, 'kind' | 'controlId' | 'sentAt' | 'training'>;
 
+export interface ReadingOptions {
+  /** For times that have no offset. */
+  timeZone: string;
+  /** The field that holds the code on the tube, once that is known. */
+  codeField?: string | null;
+}
+
 export interface Person {
   name: string | null;
   /** As sent. */

@@ -1,20 +1,15 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
 import { normalizeCode } from '@/lib/codes';
+import { fnv1a } from '@/lib/fnv';
 import type { LabTest } from '@/lib/menu/lab-test';
 
 const PLAIN_NAME = /^[A-Z0-9 ]{1,18}$/;
 const STEM_LENGTH = 12;
 const SUFFIX_LENGTH = 5;
 
-/** FNV-1a. Stored codes depend on it, so it must never change. */
-function fingerprint(text: string): string {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index++) {
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
-  }
-  return (hash >>> 0).toString(36).padStart(SUFFIX_LENGTH, '0').slice(-SUFFIX_LENGTH);
-}
+const fingerprint = (text: string) =>
+  fnv1a(text).toString(36).padStart(SUFFIX_LENGTH, '0').slice(-SUFFIX_LENGTH);
 
 const keyOf = (name: string) => normalizeCode(name).replace(/ ?([^A-Z0-9 ]) ?/g, '$1');
 const stemOf = (key: string) =>

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { originOf } from '@/lib/feed/origin';
 import { follow } from '@/lib/feed/plan/follow';
 import { findLabel } from '@/lib/feed/plan/label';
 import { rehearse } from '@/lib/feed/plan/rehearse';
@@ -65,7 +66,9 @@ async function play(updates, samples = []) {
       item: 'message',
       order: 9e15 + n,
       receivedAt: START,
+      originAt: null,
       replies: [],
+      ...update.message,
     };
     const earlier = waiting;
     waiting = [];
@@ -244,6 +247,55 @@ test('a critical result is not lost to what is taken back of another analyte', a
   for (const updates of [[beside], [news(2, { T0: 'corrected' }), high]]) {
     expect((await play(updates)).waiting).toMatchObject([{ critical: true }]);
   }
+});
+
+describe('a folder’s PDF that a correction overtook', () => {
+  const request = { at: START, bytes: 64_000 };
+  const aged = (item, ageMs) => ({ item, originAt: originOf({ kind: item, ageMs }, request) });
+  const correction = news(2, { T0: 'corrected' }, { message: aged('message', 60_000) });
+  const printed = (name, ageMs) =>
+    withPdf(name, 0, {}, { sentAt: null, printed: ['T0'], message: aged('report', ageMs) });
+
+  // The second may only look newer because its request was slow.
+  test.each([3_600_000, 54_000])(
+    'is asked about at an age of %i ms, and the next goes out',
+    async age => {
+      const updates = [ORDER, correction, printed('stale', age)];
+      const asked = 'Should this PDF of LV-12 go out?';
+      expect(ending(await play(updates))).toEqual(['T0 open', 'T1 open', asked]);
+      expect(ending(await play([...updates, printed('right', 0)]))).toEqual([
+        'T0 right',
+        'T1 open',
+        asked,
+      ]);
+    }
+  );
+});
+
+test('corrections with one time are told apart by what they say', async () => {
+  function saying(content, pdfs = []) {
+    const update = news(1, { T0: 'corrected' }, { pdfs });
+    return { ...update, tests: [{ ...update.tests[0], content }] };
+  }
+  const printed = withPdf('second', 0, {}, { sentAt: null, printed: ['T0'] });
+  const twice = [saying('5.1', ['first']), saying('4.1')];
+  expect(ending(await play([twice[0], saying('5.1')]))).toEqual(['T0 first']);
+  expect(ending(await play(twice))).toEqual(['T0 open']);
+  expect(ending(await play([...twice, printed, saying('4.1')]))).toEqual(['T0 second']);
+  expect(ending(await play([...twice, printed, saying('5.1')]))).toEqual(['T0 open']);
+});
+
+test('a correction that no longer flags a critical result goes out, and staff are asked once', async () => {
+  const high = withPdf('wrong', 1, { T0: 'final' }, HIGH);
+  const normal = withPdf('right', 2, { T0: 'corrected' });
+  const left = ['T0 right', 'critical 7.1'];
+  const asked = await play([high, normal]);
+  expect(ending(asked)).toEqual([...left, 'Does the critical result of LV-12 still stand?']);
+  expect(ending(await play([high, { ...normal, ...HIGH }]))).toEqual(left);
+
+  const replies = [{ key: asked.waiting[0].waitsOn.key, reply: { kind: 'still_stands' } }];
+  const repeat = news(2, { T0: 'corrected' });
+  expect(ending(await play([high, { ...normal, message: { replies } }, repeat]))).toEqual(left);
 });
 
 test('a PDF that still shows a retracted test is asked about', async () => {

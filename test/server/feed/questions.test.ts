@@ -2,6 +2,8 @@ import { addSample } from '@/dev/lab/samples';
 import { db } from '@/functions/core/firestore';
 import { feedCalls } from '@/lib/feed/contract';
 import { mediaCalls } from '@/lib/media/contract';
+import { criticalCalls } from '@/lib/samples/critical-contract';
+import { HOUR } from '@/lib/time';
 import { closeApps, openApp } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
 import {
@@ -187,4 +189,56 @@ test('a six-byte or cut-off PDF, or a link in place of one, is a question', asyn
   expect(answers.map(it => it.state)).toEqual(Array(3).fill('waiting'));
   expect((await feed.questions()).map(it => it.kind)).toEqual(Array(3).fill('stuck'));
   expect((await sampleCoded('Q-17')).parts).toEqual([]);
+});
+
+test('a PDF that was written before a correction came is asked about, and a later one goes out', async () => {
+  await sampleWith('Q-18', 'receive');
+  const aged = hours => ({ 'X-Age-Ms': String(hours * HOUR) });
+  await feed.ask('message', { code: 'Q-18', status: 'corrected' }, aged(2));
+  const base64 = await encodedPdf('Q-18');
+  await feed.ask('batch', { items: [{ kind: 'report', base64, ageMs: 3 * HOUR }] });
+  expect((await sampleCoded('Q-18')).parts).toEqual([]);
+  await feed.ask('report', await reportPdf('Q-18', { remark: 'Amended' }), aged(1));
+  expect(await statesOf('Q-18')).toEqual(['ready', 'ready']);
+  await theQuestion({ kind: 'report', detail: expect.stringContaining('taken back') });
+});
+
+test('a critical result that a correction drops is kept or retracted by staff', async () => {
+  await feed.send(orderOf('Q-19', { status: 'final', tests: [{ code: 'A1C', critical: '15 %' }] }));
+  const correction = { code: 'Q-19', status: 'corrected', tests: ['A1C'] };
+  await feed.send(correction);
+  await answer(agent, await theQuestion({ kind: 'critical' }), { kind: 'still_stands' });
+  expect(await feed.questions()).toEqual([]);
+
+  await feed.send({ ...correction, reason: 'Wrong unit' });
+  const question = await theQuestion({ kind: 'critical' });
+  const { id: sampleId, criticals } = await sampleCoded('Q-19');
+  const retraction = { sampleId, criticalId: criticals[0].id, reason: 'Corrected' };
+  await agent.call(criticalCalls.retractCritical, request(retraction));
+  await answer(agent, question, { kind: 'retry' });
+  expect(await feed.questions()).toEqual([]);
+});
+
+test('what is unreadable within a batch or a list is a question, and the rest is applied', async () => {
+  await feed.sendBatch([orderOf('Q-20'), 'code,status']);
+  const title = 'A message could not be read';
+  const question = await theQuestion({ title, detail: 'It is not HL7 v2, FHIR or JSON.' });
+  await answer(agent, question, { kind: 'set_aside' });
+
+  const list = await feed.send([
+    { code: 'Q-20', status: 'received' },
+    { code: 'Q-20', state: 'held' },
+  ]);
+  expect(list.cause).toContain('“state” is not a field.');
+  await theQuestion({ title });
+  expect(await storyOf('Q-20')).toEqual(['register', 'receive']);
+});
+
+test('a message that was set aside is taken up when it is sent again', async () => {
+  const pdf = await reportPdf('Q-21');
+  await feed.drop(pdf);
+  await answer(agent, await theQuestion({ kind: 'sample' }), { kind: 'set_aside' });
+  await sampleWith('Q-21', 'receive');
+  expect(await feed.drop(pdf)).toMatchObject({ state: 'applied', seenBefore: true });
+  expect(await statesOf('Q-21')).toEqual(['ready', 'ready']);
 });

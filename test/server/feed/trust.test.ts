@@ -81,6 +81,20 @@ test('a key is stored only as its hash, and stops when it is replaced or revoked
   ]);
 });
 
+test('what waits when a key is revoked goes on only when staff say so, even with a new key', async () => {
+  await feed.send({ code: 'T-18', status: 'received' });
+  const source = { sourceId: feed.id };
+  await admin.call(feedCalls.revokeKey, source);
+  const { key } = await admin.call(feedCalls.issueKey, source);
+  await feed.ask('message', orderOf('T-18'), { Authorization: `Bearer ${key}` });
+  await admin.call(feedCalls.catchUp, source);
+  const questions = await feed.questions();
+  expect(questions).toMatchObject([{ title: 'Sent with a key that was revoked', waiting: 1 }]);
+  expect(await storyOf('T-18')).toEqual(['register']);
+  await answer(admin, questions[0], { kind: 'retry' });
+  expect(await storyOf('T-18')).toEqual(['register', 'receive']);
+});
+
 test('what is unreadable, too large, too fast or of another format is refused with its cause', async () => {
   const unreadable = await feed.post('message', { code: 'T-3', state: 'received' });
   expect([unreadable.status, (await unreadable.json()).error]).toEqual([

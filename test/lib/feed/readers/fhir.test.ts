@@ -126,3 +126,11 @@ test.each([
 ])('what cannot be used is set aside: %#', async (resource, cause) => {
   expect((await read(resource)).setAside).toBe(cause);
 });
+
+test('a test’s content follows its observations', async () => {
+  const corrected = report({ status: 'corrected', result: [to('Observation/1')] });
+  const contentOf = async fields =>
+    (await read(bundle(patient(), corrected, observation(fields)))).tests[0].content;
+  expect(await contentOf({ status: 'corrected' })).toBe(await contentOf({}));
+  expect(await contentOf({ valueQuantity: { value: 4.1 } })).not.toBe(await contentOf({}));
+});

@@ -179,6 +179,32 @@ test('each patient and each sample of a message keeps its own results', async ()
   ]);
 });
 
+describe('two accessions of one requisition', () => {
+  const first = orc({ 4: 'G-1' }) + obr();
+  const second = (fields = {}) =>
+    orc({ 3: 'LV-13', 4: 'G-1' }) + obr({ 3: 'LV-13', 4: 'TSH', ...fields });
+  const [apart, together] = [['LYTES final', 'TSH final'], ['LYTES final, TSH final']];
+
+  test.each([
+    ['are two samples', [first, second()], undefined, apart],
+    ['are two though only one gives its tube', [first, spm(), second()], 'OBR-3', apart],
+    ['are one where the requisition’s number is on the tube', [first, second()], 'ORC-4', together],
+    ['are one if they share a tube', [first, spm(), second(), spm()], 'OBR-3', together],
+    ['are one if they are parent and child', [first, second({ 29: '^LV-12' })], 'OBR-3', together],
+  ])('%s', async (_, segments, codeField, expected) => {
+    expect((await readAll(result(...segments), { codeField })).map(statesOf)).toEqual(expected);
+  });
+});
+
+test('a test’s content changes with its values and notes, and not with its PDF or numbering', async () => {
+  const contentOf = async (...segments) =>
+    (await read(result(obr({ 25: 'C' }), ...segments))).tests[0].content;
+  const content = await contentOf(obx({ 11: 'C' }), report(BASE64));
+  expect(await contentOf(obx({ 1: '7' }))).toBe(content);
+  expect(await contentOf(obx({ 5: '5.1' }))).not.toBe(content);
+  expect(await contentOf(obx(), 'NTE|1||Haemolysed')).not.toBe(content);
+});
+
 test('in an OUL the tube comes first, and the ORC after its OBR', async () => {
   const first = [spm(), obr(), orc(), obr({ 4: 'TSH', 25: '' }), orc({ 1: 'OC' })];
   const updates = await readAll(
