@@ -5,7 +5,7 @@ const FILLER = [0x00, 0x09, 0x0a, 0x0d, 0x20];
 /** Enough of a message to answer it. */
 const HEAD_BYTES = 4096;
 
-export type Framed =
+type Framed =
   | { is: 'message'; bytes: Buffer }
   /** Given as soon as the limit is passed. The rest of that frame is dropped as it comes. */
   | { is: 'too-large'; head: Buffer }
