@@ -12,7 +12,7 @@ import { MAX_TESTS, registrationSchema, sampleDetailsSchema, type Sample } from 
 import { statusSchema } from './sample-event';
 import type { Scanned } from './scanned';
 
-export const MAX_BATCH = 500;
+const MAX_BATCH = 500;
 export const LONGEST_SCAN = 200;
 
 export const batchOf = <Item extends z.ZodType>(item: Item) =>

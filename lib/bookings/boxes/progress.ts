@@ -50,5 +50,3 @@ export function progressOf(boxId: string, lines: Line[], scans: Scan[]) {
     ),
   };
 }
-
-export type Progress = ReturnType<typeof progressOf>;
