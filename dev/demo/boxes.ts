@@ -17,7 +17,7 @@ export const seedBoxes = ({ client }: DemoPeople) =>
       ...demoPatient(301 + n),
       code: `LV-${260801 + n}`,
       tests: bookedTests(...demoPatient(301 + n).testCodes),
-      collectedAt: minutesAgo(230 - 9 * n),
+      collectedAt: minutesAgo(380 - 9 * n),
       ...(n === 0 && { urgent: true, note: 'Fasting since 9 pm. The doctor is waiting.' }),
     })),
     minutesAgo(70)

@@ -1,9 +1,5 @@
-import { endOfDay } from 'date-fns/endOfDay';
-
 import { handOn } from '@/functions/chat/inbox';
 import { saveReply } from '@/functions/chat/saved-replies';
-import { postNotice } from '@/functions/laboratory/notice';
-import { DAY } from '@/lib/time';
 
 import type { DemoPeople } from './people';
 
@@ -13,10 +9,8 @@ const REPLIES = {
   Pickup: 'Our rider will collect between 2 and 3 pm. Please keep the tubes at 2 to 8 °C.',
 };
 
-/** Saved replies, a chat that the admin has handed to the agent, and a notice to clients. */
+/** Saved replies, and a chat that the admin has handed to the agent. */
 export async function seedInbox({ hospital, agent, admin }: DemoPeople) {
-  const endsAt = endOfDay(Date.now() + DAY).getTime();
-  await postNotice({ text: 'No evening pickup tomorrow.', endsAt }, admin);
   await handOn({ clientAccountId: hospital.id, userId: agent.id }, admin);
   for (const [index, [title, text]] of Object.entries(REPLIES).entries()) {
     await saveReply({ replyId: `demo-${index}`, title, text }, admin);

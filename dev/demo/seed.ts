@@ -26,7 +26,7 @@ export async function seedDemoLab() {
     addLetterhead(people.admin),
     setLabSettings(demoHours()),
   ]);
-  await seedBookings(people);
+  await seedBookings(people, people.labClient);
   const awaited = await seedSamples(people);
   await Promise.all([seedChats(people), seedQuotes(people), seedDeletionRequests(people)]);
   await seedInbox(people);

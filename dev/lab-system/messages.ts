@@ -17,7 +17,7 @@ export const pretendSample = (n: number, client: string) => ({
   ...demoPatient(n),
   code: `LV-${250_000 + n}`,
   client,
-  collectedAt: Date.now() - 20 * MINUTE,
+  collectedAt: Date.now() - 5 * MINUTE,
   tests: ['CBC', 'LIP'].flatMap(code => DEMO_MENU.filter(test => test.code === code)),
 });
 

@@ -4,6 +4,8 @@ import { addMessages } from '@/dev/lab/chat';
 import { addAccount, addUser } from '@/dev/lab/people';
 import { accept, sendEvent } from '@/functions/calls/move';
 import { handle } from '@/functions/chat/inbox';
+import { postNotice } from '@/functions/laboratory/notice';
+import { DAY } from '@/lib/time';
 import { lastCall } from '@/test/support/calls';
 import { button, expect, field, tab, test, text } from '@/test/support/e2e';
 import { shoot } from '@/test/support/shoot';
@@ -20,6 +22,7 @@ test('a team’s Inbox', async ({ lab, phone }) => {
   await handle({ clientAccountId: long.id, move: 'reply' }, colleague);
   await seedChats(lab);
   await seedInbox(lab);
+  await postNotice({ text: 'No evening pickup tomorrow.', endsAt: Date.now() + DAY }, lab.admin);
 
   const page = await phone(lab.agent);
   await expect(text(page, /Chandrasekharan is replying/)).toBeVisible();

@@ -183,9 +183,9 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
   });
 
   test('every record is read through the rules and its schema', async () => {
-    const { admin, client, colleague, hospitalClient } = frozen.people;
+    const { admin, client, colleague, hospitalClient, labClient } = frozen.people;
     const apps = {};
-    for (const user of [admin, client, colleague, hospitalClient])
+    for (const user of [admin, client, colleague, hospitalClient, labClient])
       apps[user.id] = await openApp(user);
     const records = Object.keys(migrated).filter(path => !NOT_RECORDS.includes(collectionOf(path)));
     async function problemWith(path) {
