@@ -1,29 +1,50 @@
+import { readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { TEST_PORT } from '@/dev/addresses';
 
 import { localPorts } from './support/emulator-env';
 import { ensureEmulators } from './support/emulators';
 import { chromiumOptions } from './support/machine';
-import { main, run } from './support/processes';
+import { main, ROOT, run } from './support/processes';
 import { buildWebApp, serveWebApp } from './support/web-app';
 
 const ports = localPorts(TEST_PORT);
 /** One file at a time, in a worker that is replaced before it runs out of memory. */
-const jest = (...projects: string[]) =>
+const jest = (...projectsAndOptions: string[]) =>
   run('jest', [
     '--forceExit',
     '--maxWorkers=1',
     '--workerIdleMemoryLimit=1GB',
     '--selectProjects',
-    ...projects,
+    ...projectsAndOptions,
   ]);
 
-/** In turn, since they share one set of emulators. */
+/** Runs each file that fails once more, whole, since its tests share one laboratory. */
+async function testServer() {
+  const report = join(ROOT, '.work/server-tests.json');
+  rmSync(report, { force: true });
+  await jest('server', '--json', `--outputFile=${report}`).catch(error => {
+    const files: { name: string; status: string }[] = JSON.parse(
+      readFileSync(report, 'utf8')
+    ).testResults;
+    const failed = files.filter(it => it.status === 'failed').map(it => it.name);
+    if (failed.length === 0) throw error;
+    console.warn(`Running these once more:\n${failed.join('\n')}`);
+    return jest('server', '--runTestsByPath', ...failed);
+  });
+}
+
+/**
+ * In turn, since they share one set of emulators. Firestore's can lose a write that lands just as a
+ * listener starts, so what runs on it gets a second try.
+ */
 async function testOnEmulators(webApp: Promise<void>) {
   await ensureEmulators(ports);
-  await jest('server');
+  await testServer();
   await webApp;
   await serveWebApp(ports);
-  await run('playwright', ['test', '--project=flows']);
+  await run('playwright', ['test', '--project=flows', '--retries=1']);
   // Last, since it looks at every query that the others made.
   await jest('indexes');
 }

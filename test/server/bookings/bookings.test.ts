@@ -268,8 +268,8 @@ test('an accepted booking whose sample is not the account’s leaves the list', 
   const [booking] = await addBookings([by(lab.client)]);
   await listen();
   expect(rowsOf(booking)).toHaveLength(1);
-  await accept(booking);
-  await eventually(() => expect(rowsOf(booking)).toEqual([]));
+  // The emulator can lose a write that lands just as the listener starts.
+  await eventually(() => accept(booking).then(() => expect(rowsOf(booking)).toEqual([])));
 });
 
 test('the list holds an old booking and none of the history, until a colleague withdraws it', async () => {
