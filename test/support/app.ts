@@ -17,8 +17,11 @@ import { PORTS } from './lab';
 setLogLevel('silent');
 
 export const SETTINGS = emulatedSettings(LOOPBACK, PORTS);
-/** Only a link can stall. Without one, a busy emulator must not be taken for a lost connection. */
-const NEVER_STALLS = { patience: 60_000, heartbeatPatience: 60_000 };
+/**
+ * For an app with no link. A busy emulator must not pass for a lost connection, but a stream that
+ * the emulator leaves hanging must still be restarted before a test gives up.
+ */
+const PATIENT = { patience: 12_000, heartbeatPatience: 12_000, firstRestart: 8000 };
 const closers = new Set<() => Promise<void>>();
 
 export function newFirebase(local = PORTS) {
@@ -38,7 +41,7 @@ export async function openApp(user, { handset = newHandset(), link, ...overrides
     ...webPorts(emulatedSettings(LOOPBACK, local)),
     ...handset,
     firebase,
-    ...(!link && { connectionTimings: NEVER_STALLS }),
+    ...(!link && { connectionTimings: PATIENT }),
     ...overrides,
   };
   const restarting = [...handset.storage.entries].some(

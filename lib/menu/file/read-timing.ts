@@ -46,7 +46,8 @@ export function readTiming(cells: Cells, turnaroundHeading: string) {
 
   // Without its days, a test that is run twice a month would be promised as if it were run daily.
   const daysUnknown = Boolean(nameOrBlank(cells.runDays)) && !run;
-  if (daysUnknown && turnaround) notes.push(`So its turnaround ${quoted(text)} is not used either.`);
+  if (daysUnknown && turnaround)
+    notes.push(`So its turnaround ${quoted(text)} is not used either.`);
 
   const timing: Timing = { turnaroundHours: null, ...(!daysUnknown && turnaround), ...scheduled };
   return { timing, statesDays: days !== undefined, notes };

@@ -58,7 +58,14 @@ test.each([
   expect([describeTiming(test), notes]).toEqual([said, [expect.stringMatching(note)]]);
 });
 
-test.each(['2nd and 4th Monday', 'Alternate days', 'Wed 2:30', 'T, F', 'Daily (Sat upto 12 noon)', 'Daily from 9 am'])('%j is not understood, so no time is promised', async schedule => {
+test.each([
+  '2nd and 4th Monday',
+  'Alternate days',
+  'Wed 2:30',
+  'T, F',
+  'Daily (Sat upto 12 noon)',
+  'Daily from 9 am',
+])('%j is not understood, so no time is promised', async schedule => {
   const { test, notes } = await rowOf(schedule, '1 day');
   expect(dueFrom(test, 0, DEFAULT_LAB_SETTINGS).dueAt).toBeNull();
   expect(notes).toEqual([
