@@ -135,21 +135,6 @@ test('an edit is a revision from the moment it is made, and a save that changes 
   expect([createdAt.toMillis(), revisedAt]).toEqual([november, updatedAt]);
 });
 
-test('a phone that never opened Quotes has the newest of them offline', async () => {
-  // Few, since emptying the lab fires a trigger for each, and the next test's waits behind them.
-  await addQuotes(lab.client, [{ recipientName: 'Newest' }, {}]);
-  const { session, handset, kill } = await openApp(lab.colleague);
-  keepRecentQuotes(session);
-  await eventually(async () => expect((await onDisk(quotesOf(session))).rows).toHaveLength(2));
-  await kill();
-
-  handset.network.setConnected(false);
-  const restarted = await openApp(lab.colleague, { handset, link });
-  link.cut();
-  const { rows } = await until(quoteList(restarted), it => it.rows.length > 0);
-  expect(rows[0].recipientName).toBe('Newest');
-});
-
 test('a colleague hears of a new, changed and deleted quote, even with the app closed', async () => {
   const [old] = await addQuotes(lab.client, [{ recipientName: 'Old' }]);
   const colleague = await openApp(lab.colleague);
@@ -183,4 +168,19 @@ test('search reaches the whole history, and odd quotes do not stop the list', as
   const { rows } = await until(quoteList(app), ({ loading }) => !loading);
   expect(rows).toHaveLength(30);
   expect(rows.slice(0, 2)).toMatchObject([{ items: [] }, CONTENT]);
+});
+
+// Last, since it leaves the link cut, and gRPC then refuses that port for a while.
+test('a phone that never opened Quotes has the newest of them offline', async () => {
+  await addQuotes(lab.client, [{ recipientName: 'Newest' }, {}]);
+  const { session, handset, kill } = await openApp(lab.colleague);
+  keepRecentQuotes(session);
+  await eventually(async () => expect((await onDisk(quotesOf(session))).rows).toHaveLength(2));
+  await kill();
+
+  handset.network.setConnected(false);
+  const restarted = await openApp(lab.colleague, { handset, link });
+  link.cut();
+  const { rows } = await until(quoteList(restarted), it => it.rows.length > 0);
+  expect(rows[0].recipientName).toBe('Newest');
 });
