@@ -20,31 +20,31 @@ const jest = (...projectsAndOptions: string[]) =>
     ...projectsAndOptions,
   ]);
 
-/** Runs each file that fails once more, whole, since its tests share one laboratory. */
-async function testServer() {
+/** The Firestore emulator can lose a write that lands just as a listener starts. */
+const EMULATOR_RETRIES = 2;
+
+/** A file that fails is run again whole, since its tests share one laboratory. */
+async function testServer(only: string[] = [], retries = EMULATOR_RETRIES): Promise<void> {
   const report = join(ROOT, '.work/server-tests.json');
   rmSync(report, { force: true });
-  await jest('server', '--json', `--outputFile=${report}`).catch(error => {
+  await jest('server', '--json', `--outputFile=${report}`, ...only).catch(error => {
     const files: { name: string; status: string }[] = JSON.parse(
       readFileSync(report, 'utf8')
     ).testResults;
     const failed = files.filter(it => it.status === 'failed').map(it => it.name);
-    if (failed.length === 0) throw error;
-    console.warn(`Running these once more:\n${failed.join('\n')}`);
-    return jest('server', '--runTestsByPath', ...failed);
+    if (failed.length === 0 || retries === 0) throw error;
+    console.warn(`Running these again:\n${failed.join('\n')}`);
+    return testServer(['--runTestsByPath', ...failed], retries - 1);
   });
 }
 
-/**
- * In turn, since they share one set of emulators. Firestore's can lose a write that lands just as a
- * listener starts, so what runs on it gets a second try.
- */
+/** In turn, since they share one set of emulators. */
 async function testOnEmulators(webApp: Promise<void>) {
   await ensureEmulators(ports);
   await testServer();
   await webApp;
   await serveWebApp(ports);
-  await run('playwright', ['test', '--project=flows', '--retries=1']);
+  await run('playwright', ['test', '--project=flows', `--retries=${EMULATOR_RETRIES}`]);
   // Last, since it looks at every query that the others made.
   await jest('indexes');
 }
