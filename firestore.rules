@@ -36,7 +36,7 @@ service cloud.firestore {
     function staffOrOwnAccount() { return isStaff() || inAccount(resource.data.clientAccountId); }
 
     // The same number as in lib/format.ts.
-    function format() { return 2; }
+    function format() { return 3; }
 
     // The app, these rules and the stored data are of one format. A stamp that an earlier write
     // left on the document has an earlier time, so it lets no other app's update through.

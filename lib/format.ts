@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** The shape of all that this release stores, on the server and on a phone. The rules repeat it. */
-export const FORMAT = 2;
+export const FORMAT = 3;
 
 /** Every release reads this document, so its path and these fields never change. */
 export const STORED_FORMAT_PATH = 'format/stored';

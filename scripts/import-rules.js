@@ -15,7 +15,7 @@ const FOLDERS = [
   ...['media', 'tables', 'pdf'],
   // The features.
   ...['people', 'laboratory', 'menu', 'samples', 'notifications', 'reports', 'desk'],
-  ...['quotes', 'bookings', 'feed', 'calls', 'chat', 'deletion'],
+  ...['quotes', 'bookings', 'feed', 'calls', 'chat', 'deletion', 'month'],
   // What puts the features together.
   ...['profile', 'admin', 'migration', 'shell', 'app'],
 ];

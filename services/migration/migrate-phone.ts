@@ -8,8 +8,9 @@ import { entryKeyOf, parseKey, rootOf, toRows } from '@/services/storage/layout'
 
 import type { Entry, PhoneStep } from './step';
 import { TO_FORMAT_2 } from './to-format-2';
+import { TO_FORMAT_3 } from './to-format-3';
 
-const STEPS = [TO_FORMAT_2];
+const STEPS = [TO_FORMAT_2, TO_FORMAT_3];
 
 /** An entry's key, and the keys of its rows. */
 type Stored = [key: string, keys: string[]];

@@ -42,12 +42,11 @@ export function toRows(key: string, text: string): [key: string, value: string][
   ]);
 }
 
-/** The text that `toRows` stored, or null if it is not all there. */
-export function fromRows(key: string, rows: Map<string, string | null>): string | null {
-  const first = rows.get(key) ?? '';
-  const text = rowKeys(key, first)
-    .map(partKey => rows.get(partKey))
-    .join('')
-    .replace(HEADER, '');
-  return first.startsWith(`${text.length}:`) ? text : null;
+/** The text that `toRows` stored in these rows, or null if it is not all there. */
+export function joinRows(rows: (string | null | undefined)[]): string | null {
+  const text = rows.join('').replace(HEADER, '');
+  return rows[0]?.startsWith(`${text.length}:`) ? text : null;
 }
+
+export const fromRows = (key: string, rows: Map<string, string | null>) =>
+  joinRows(rowKeys(key, rows.get(key) ?? '').map(partKey => rows.get(partKey)));

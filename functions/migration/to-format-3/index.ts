@@ -1,0 +1,4 @@
+import type { Pass } from '@/functions/migration/pass';
+
+/** A collection's passes run in this order, and collections in the order of their first pass. */
+export const TO_FORMAT_3: Pass[] = [];
