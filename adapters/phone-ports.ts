@@ -12,6 +12,7 @@ import { phoneDevice } from './device';
 import { openFirebase } from './firebase';
 import { firestorePush } from './firestore-push';
 import { functionMediaStore } from './function-media-store';
+import { keepAwake } from './keep-awake';
 import { phoneNetwork } from './phone-network';
 import { createPhoneTray } from './phone-tray';
 import { askServerTime } from './server-time';
@@ -26,6 +27,7 @@ export const phonePorts = ({ lab, firebase, mediaUrl, feedUrl, updateUrls }: Set
   network: phoneNetwork,
   device: phoneDevice,
   tray: createPhoneTray(),
+  keepAwake,
   newId: randomUUID,
   media: functionMediaStore({
     url: mediaUrl,

@@ -15,6 +15,8 @@ export const webPorts = ({ lab, mediaUrl, feedUrl }: Settings) => ({
     sha256: bytes => crypto.subtle.digest('SHA-256', bytes),
   }),
   serverTime: askServerTime,
+  // A browser goes on working behind a locked screen.
+  keepAwake: () => () => {},
   reportSignIn: sendSignInReport,
   push: firestorePush,
 });

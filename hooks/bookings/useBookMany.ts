@@ -7,6 +7,7 @@ import { useMenu, useMenuSearch } from '@/hooks/menu/useMenu';
 import { useOwnAccount } from '@/hooks/people/usePeople';
 import { useTableFile } from '@/hooks/tables/useTableFile';
 import { useAction } from '@/hooks/useAction';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useSubmit } from '@/hooks/useSubmit';
 import { isTooLong, planBookings } from '@/lib/bookings/spreadsheet';
 import {
@@ -95,6 +96,7 @@ export function useBookingPlan(
       setRunning(null);
     }
   });
+  useKeepAwake(apply.busy);
 
   return {
     checked: manifest && plan && { ...manifest, ...plan },

@@ -5,6 +5,7 @@ import { useSession } from '@/contexts/AppContext';
 import { useMenu, useMenuSearch } from '@/hooks/menu/useMenu';
 import { queryState } from '@/hooks/query-state';
 import { useAction } from '@/hooks/useAction';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 import {
   createMenuLookup,
   mayNameClients,
@@ -76,6 +77,7 @@ export function useManifestPreview(
     setProgress(0);
     onDone(await applyManifest(session, work, requestId, setProgress));
   });
+  useKeepAwake(apply.busy);
 
   return {
     /** Null until the server has said what it holds. */

@@ -4,6 +4,7 @@ import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import type { OpenedTable } from '@/hooks/tables/useTableFile';
 import { useAction } from '@/hooks/useAction';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 import type { AppError } from '@/lib/errors';
 import {
   mayImport,
@@ -63,6 +64,7 @@ export function useMenuImport({ file, table }: OpenedTable<MenuField>, onDone: (
       setFailure(error);
     }
   );
+  useKeepAwake(apply.busy);
 
   return {
     questions,

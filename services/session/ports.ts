@@ -27,6 +27,8 @@ export interface Ports {
   connectionTimings?: ConnectionTimings;
   device: Device;
   tray: Tray;
+  /** Keeps the screen from locking until the returned function is called. Holds may overlap. */
+  keepAwake(): () => void;
   /** A random UUID. */
   newId(): string;
   serverTime(session: Session): Promise<number>;

@@ -95,5 +95,6 @@ export const newHandset = () => ({
   network: manualNetwork(),
   // The emulator would start a process for each app that asks at the same moment.
   serverTime: async () => Date.now(),
+  keepAwake: () => () => {},
   reportSignIn: async () => {},
 });
