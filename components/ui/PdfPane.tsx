@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { usePorts } from '@/contexts/AppContext';
 import { AppError } from '@/lib/errors';
@@ -56,41 +56,19 @@ function BlankPage() {
   );
 }
 
-const TIME_TO_DRAW = 2000;
-const MOST_VIEWS = 4;
-
-/** Android's viewer can crash the app if it is closed while it draws, so a replaced one lingers. */
-function useMountedFiles(uri: string | null): string[] {
-  const [known, setKnown] = useState<string[]>([]);
-  const lingers = Platform.OS === 'android';
-  // Their order never changes, since moving a view closes it too.
-  if (lingers && uri && !known.includes(uri)) setKnown([...known, uri].slice(-MOST_VIEWS));
-  const hasReplaced = known.some(it => it !== uri);
-  useEffect(() => {
-    if (!hasReplaced) return;
-    const timer = setTimeout(() => setKnown(uri ? [uri] : []), TIME_TO_DRAW);
-    return () => clearTimeout(timer);
-  }, [uri, hasReplaced]);
-  return lingers || !uri ? known : [uri];
-}
-
 /** A zoomable PDF that fills its parent. Each file has its own view, so no page of another shows. */
 export function PdfPane({ uri, error, retry }: Props) {
   const failure = error && retry && <ErrorPane error={error} onRetry={retry} />;
-  const shown = failure ? null : uri;
   return (
     <View className={`flex-1 overflow-hidden ${failure ? '' : 'bg-well'}`}>
-      {useMountedFiles(shown).map(file => (
-        <View
-          key={file}
-          collapsable={false}
-          aria-hidden={file !== shown}
-          className={`absolute inset-0 ${file === shown ? '' : 'pointer-events-none opacity-0'}`}
-        >
-          <Document uri={file} />
-        </View>
-      ))}
-      {failure || (!uri && <BlankPage />)}
+      {failure ||
+        (uri ? (
+          <View key={uri} className="absolute inset-0">
+            <Document uri={uri} />
+          </View>
+        ) : (
+          <BlankPage />
+        ))}
     </View>
   );
 }
