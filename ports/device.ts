@@ -45,6 +45,7 @@ export interface Files {
  * or share sheet while a modal is closing: iOS shows it on that modal, and it vanishes with it.
  */
 export interface Picker {
+  /** Check each file's size before reading it: one that is too large to pick may not be readable. */
   documents(options: { mimes: string[]; multiple: boolean }): Promise<LocalFile[]>;
   photos(options: { limit: number }): Promise<LocalImage[]>;
   camera(): Promise<LocalImage[]>;

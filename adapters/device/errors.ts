@@ -20,5 +20,13 @@ export function storageError(error: unknown, otherwise: ErrorKind): AppError {
 export const unreadableImage = (name: string): AppError =>
   new AppError('invalid', `${name} is not a picture that this phone can open. Try a JPEG or PNG.`);
 
+export const unreadableDocument = (name: string, error: unknown): AppError =>
+  FULL_DISK.test(String(error))
+    ? storageError(error, 'unexpected')
+    : new AppError(
+        'invalid',
+        `${name} could not be opened. If it is in a cloud drive, check your connection and choose it again.`
+      );
+
 export const denied = (permission: string, purpose: string): AppError =>
   new AppError('denied', `Vialine needs ${permission} to ${purpose}. Allow it in Settings.`);

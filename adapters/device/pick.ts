@@ -1,4 +1,4 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
 import {
   type ImagePickerAsset,
   launchCameraAsync,
@@ -6,11 +6,16 @@ import {
   requestCameraPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 
-import type { LocalImage, Picker } from '@/ports/device';
+import { isTooLargeToPick } from '@/lib/media/file-types';
+import type { LocalFile, LocalImage, Picker } from '@/ports/device';
 
-import { denied } from './errors';
-import { localFile } from './local-file';
+import { denied, unreadableDocument } from './errors';
+import { localFile, UNKNOWN_TYPE } from './local-file';
+import { discard, draftFile } from './temporary';
+import { pathOf } from './uris';
 
 const UNNAMED_PHOTO = 'Photo.jpg';
 
@@ -18,15 +23,35 @@ function localImage({ uri, mimeType, width, height }: ImagePickerAsset, name: st
   return { ...localFile(uri, name, mimeType), width, height };
 }
 
+/**
+ * Turns Android's content:// address into a file that every library can read. The picker would do that
+ * on the UI thread, whatever the size, and expo-file-system would hold up every other Expo call.
+ */
+async function copyFromProvider(asset: DocumentPickerAsset): Promise<LocalFile> {
+  const { uri, name, mimeType, size } = asset;
+  const stated = { uri, name, mime: mimeType ?? UNKNOWN_TYPE, size: size ?? 0 };
+  if (isTooLargeToPick(stated)) return stated;
+  const copy = draftFile();
+  await BlobUtil.fs.cp(uri, pathOf(copy.uri)).catch(error => {
+    discard(copy);
+    throw unreadableDocument(name, error);
+  });
+  return localFile(copy.uri, name, mimeType);
+}
+
 export const pick: Picker = {
   async documents({ mimes, multiple }) {
-    // The copy turns Android's content:// address into a file that every library can read.
-    const { assets } = await getDocumentAsync({
-      type: mimes,
-      multiple,
-      copyToCacheDirectory: true,
-    });
-    return (assets ?? []).map(({ uri, name, mimeType }) => localFile(uri, name, mimeType));
+    // iOS has fetched the file by the time that its picker closes, and copies it by cloning.
+    const copyToCacheDirectory = Platform.OS === 'ios';
+    const { assets } = await getDocumentAsync({ type: mimes, multiple, copyToCacheDirectory });
+    const files: LocalFile[] = [];
+    for (const asset of assets ?? []) {
+      const { uri, name, mimeType } = asset;
+      files.push(
+        copyToCacheDirectory ? localFile(uri, name, mimeType) : await copyFromProvider(asset)
+      );
+    }
+    return files;
   },
 
   // The system's photo picker hands over only what is chosen, and so needs no permission.

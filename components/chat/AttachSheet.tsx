@@ -7,7 +7,7 @@ import { Skeleton } from '@/components/ui/States';
 import type { DraftControl } from '@/hooks/chat/useDraft';
 import { usePickedFiles, type FileSource } from '@/hooks/chat/usePickedFiles';
 import type { SampleMention } from '@/lib/chat/message';
-import { MAX_DOCUMENT_BYTES, MAX_IMAGE_BYTES } from '@/lib/media/file-types';
+import { MAX_DOCUMENT_BYTES, MAX_ORIGINAL_BYTES } from '@/lib/media/file-types';
 import { countOf, formatBytes } from '@/lib/text';
 
 import { DraftField } from './DraftField';
@@ -34,7 +34,7 @@ const PHOTOS: Choice[] = [
     source: 'photos',
     icon: 'images-outline',
     title: 'Choose photos',
-    detail: `Several at once, up to ${formatBytes(MAX_IMAGE_BYTES)} each`,
+    detail: `Several at once, up to ${formatBytes(MAX_ORIGINAL_BYTES)} each`,
   },
 ];
 

@@ -20,8 +20,10 @@ type Extension = keyof typeof MIME;
 const EXTENSIONS = Object.keys(MIME) as Extension[];
 
 const MB = 1024 * 1024;
-export const MAX_IMAGE_BYTES = 10 * MB;
+const MAX_IMAGE_BYTES = 10 * MB;
 export const MAX_DOCUMENT_BYTES = 20 * MB;
+/** A photo before it is shrunk. A phone's own camera can give more than may be sent. */
+export const MAX_ORIGINAL_BYTES = 50 * MB;
 
 const ACCEPTED: Record<Purpose, { types: Extension[]; inWords: string }> = {
   report: { types: ['pdf'], inWords: 'a PDF' },
@@ -32,11 +34,17 @@ const ACCEPTED: Record<Purpose, { types: Extension[]; inWords: string }> = {
 export const isImage = (mime: string) => mime.startsWith('image/');
 export const extensionOf = (mime: string) => EXTENSIONS.find(it => MIME[it] === mime);
 
-export function checkSize({ size, mime }: { size: number; mime: string }, name = 'This file') {
+/** Whether every use of a picked file refuses it by its size alone. */
+export const isTooLargeToPick = ({ size, mime }: { size: number; mime: string }) =>
+  size > (isImage(mime) ? MAX_ORIGINAL_BYTES : MAX_DOCUMENT_BYTES);
+
+export function checkSize(
+  { size, mime }: { size: number; mime: string },
+  name = 'This file',
+  imageLimit = MAX_IMAGE_BYTES
+) {
   if (size === 0) throw new AppError('invalid', `${name} is empty.`);
-  const [kind, limit] = isImage(mime)
-    ? ['Images', MAX_IMAGE_BYTES]
-    : ['Documents', MAX_DOCUMENT_BYTES];
+  const [kind, limit] = isImage(mime) ? ['Images', imageLimit] : ['Documents', MAX_DOCUMENT_BYTES];
   if (size > limit) {
     const message = `${name} is ${formatBytes(size)}. ${kind} can be up to ${formatBytes(limit)}.`;
     throw new AppError('too_large', message);

@@ -1,5 +1,5 @@
 import { attachmentName, checkIsTable } from '@/lib/chat/attachment-name';
-import { checkSize, isImage, MIME } from '@/lib/media/file-types';
+import { checkSize, isImage, MAX_ORIGINAL_BYTES, MIME } from '@/lib/media/file-types';
 import type { LocalFile, LocalImage } from '@/ports/device';
 import { readChecked } from '@/services/media/uploads';
 import type { Session } from '@/services/session/session';
@@ -21,7 +21,7 @@ async function preparePhoto({ ports }: Session, picked: LocalFile): Promise<Prep
 /** Checks a file. A picture is redrawn, whichever picker it came from, so that it has no location. */
 export async function prepareFile(session: Session, picked: LocalFile): Promise<PreparedFile> {
   if (isImage(picked.mime)) {
-    checkSize(picked, picked.name);
+    checkSize(picked, picked.name, MAX_ORIGINAL_BYTES);
     return preparePhoto(session, picked);
   }
   const { bytes, mime } = await readChecked(session, 'chat', picked);

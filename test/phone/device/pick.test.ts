@@ -1,14 +1,22 @@
+import { writeFileSync } from 'node:fs';
+
 import { getDocumentAsync } from 'expo-document-picker';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 
 import { pick } from '@/adapters/device/pick';
+import { prepareFile } from '@/services/chat/attachments';
 
-import { put, startEachTestEmpty } from './file-system';
+import { everyFile, put, startEachTestEmpty, textAt } from './file-system';
 
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-image', () => ({}));
+jest.mock('react-native-blob-util', () => ({ fs: { cp: jest.fn() } }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => jest.requireActual('./file-system'));
 jest.mock('expo-image-picker', () => ({
@@ -18,6 +26,7 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
 }));
 
+const MB = 1024 * 1024;
 const CANCELLED = { canceled: true, assets: null };
 const chosen = (...assets) => ({ canceled: false, assets });
 const photo = fileName => ({
@@ -43,17 +52,59 @@ test('a cancelled picker gives no files', async () => {
   expect(await pick.camera()).toEqual([]);
 });
 
-test('a document is copied and measured, even if its provider tells neither size nor type', async () => {
-  const uri = put('cache/DocumentPicker/1.csv', 'code,mrp');
-  getDocumentAsync.mockResolvedValue(chosen({ uri, name: 'दरें.csv', size: null, mimeType: null }));
+const onAndroid = Platform.OS === 'android';
+const pickDocuments = (...assets) => {
+  getDocumentAsync.mockResolvedValue(chosen(...assets));
+  return pick.documents({ mimes: ['text/csv'], multiple: true });
+};
 
-  expect(await pick.documents({ mimes: ['text/csv'], multiple: true })).toEqual([
-    { uri, name: 'दरें.csv', mime: 'application/octet-stream', size: 8 },
-  ]);
+test('a document is copied and measured, even if its provider tells neither size nor type', async () => {
+  const uri = onAndroid ? 'content://drive/1' : put('cache/DocumentPicker/1.csv', 'code,mrp');
+  BlobUtil.fs.cp.mockImplementation(async (_, path) => writeFileSync(path, 'code,mrp'));
+
+  const [file] = await pickDocuments({ uri, name: 'दरें.csv', size: null, mimeType: null });
+  expect(file).toMatchObject({ name: 'दरें.csv', mime: 'application/octet-stream', size: 8 });
+  expect(textAt(file.uri)).toBe('code,mrp');
+  expect(BlobUtil.fs.cp.mock.calls.map(([from]) => from)).toEqual(onAndroid ? [uri] : []);
   expect(getDocumentAsync).toHaveBeenCalledWith({
     type: ['text/csv'],
     multiple: true,
-    copyToCacheDirectory: true,
+    copyToCacheDirectory: !onAndroid,
+  });
+});
+
+if (onAndroid) {
+  test.each([
+    ['Tour.mp4', 'video/mp4', 'Tour.mp4 is 900 MB. Documents can be up to 20 MB.'],
+    ['Slide.png', 'image/png', 'Slide.png is 900 MB. Images can be up to 50 MB.'],
+  ])('%s is refused by its size, and never copied', async (name, mimeType, message) => {
+    const [file] = await pickDocuments({ uri: 'content://sd/1', name, mimeType, size: 900 * MB });
+    await expect(prepareFile({ ports: {} }, file)).rejects.toThrow(message);
+    expect(BlobUtil.fs.cp).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['StorageFileLoadException', /^Rates.csv could not be opened/],
+    ['write failed: ENOSPC', /out of storage/],
+  ])('a copy that ends in "%s" is explained, and leaves nothing', async (reason, message) => {
+    BlobUtil.fs.cp.mockImplementation(async (_, path) => {
+      writeFileSync(path, 'code,');
+      throw new Error(reason);
+    });
+    const asset = { uri: 'content://drive/1', name: 'Rates.csv', size: 8 };
+    await expect(pickDocuments(asset)).rejects.toThrow(message);
+    expect(everyFile()).toEqual([]);
+  });
+}
+
+test("a camera's photo that is larger than may be sent is shrunk, and not refused", async () => {
+  const uri = put('cache/ImagePicker/1.jpg', Buffer.alloc(14 * MB));
+  launchCameraAsync.mockResolvedValue(chosen({ uri, mimeType: 'image/jpeg' }));
+  const images = { shrink: async (image, { longEdge }) => ({ ...image, size: longEdge }) };
+  const [taken] = await pick.camera();
+  expect(await prepareFile({ ports: { device: { images } } }, taken)).toMatchObject({
+    size: 2048,
+    thumbnail: { size: 480 },
   });
 });
 
