@@ -1,3 +1,4 @@
+import { debounce } from 'es-toolkit/function/debounce';
 import { openSettings } from 'expo-linking';
 import { useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -7,15 +8,30 @@ import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { PALETTES } from '@/constants/colors';
 import { usePorts } from '@/contexts/AppContext';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
+import { MINUTE } from '@/lib/time';
 
 const FRAME_MARGIN = 36;
 /** How long a code is still offered after the camera last read it. */
 const OFFER_LASTS = 2000;
 
+/** Scanning a box takes no touch. Each call of the returned function keeps the screen on a minute more. */
+function useAwakeWhileScanning() {
+  const [scanning, setScanning] = useState(false);
+  const [rest] = useState(() => debounce(() => setScanning(false), MINUTE));
+  useEffect(() => rest.cancel, [rest]);
+  useKeepAwake(scanning);
+  return () => {
+    setScanning(true);
+    rest();
+  };
+}
+
 /** The camera. It passes on a label inside its frame, and asks about one that it cannot place. */
 export function Viewfinder({ onCode }: { onCode(code: string): void }) {
   const { Scanner } = usePorts().device;
   const height = Math.min(Math.max(useWindowDimensions().height * 0.3, 200), 320);
+  const stayAwake = useAwakeWhileScanning();
   const [denied, setDenied] = useState(false);
   const [offer, setOffer] = useState<{ code: string; taken?: true } | null>(null);
   useEffect(() => {
@@ -42,7 +58,10 @@ export function Viewfinder({ onCode }: { onCode(code: string): void }) {
     <View className="overflow-hidden rounded-2xl bg-scrim" style={{ height }}>
       <Scanner
         margin={FRAME_MARGIN}
-        onCode={onCode}
+        onCode={code => {
+          stayAwake();
+          onCode(code);
+        }}
         onUnplaced={propose}
         onDenied={() => setDenied(true)}
       />

@@ -8,6 +8,7 @@ import { corrected, describeArrival } from '@/lib/deletion/arrival';
 import type { DeletionRequest } from '@/lib/deletion/deletion-request';
 import { shareReceipt } from '@/services/deletion/documents';
 import { correctDeletion, refuseDeletion, runDeletion } from '@/services/deletion/requests';
+import { whileAwake } from '@/services/session/while-awake';
 
 /** What an admin can do with a request. */
 export function useRequestActions(request: DeletionRequest) {
@@ -25,7 +26,7 @@ export function useRequestActions(request: DeletionRequest) {
   return {
     erase: useAction(async () => {
       if (startedAt === null && !(await confirm(question))) return;
-      await runDeletion(session, id);
+      await whileAwake(session.ports, runDeletion(session, id));
       toast({ title: 'Data deleted' });
     }),
     redate: useAction(async (requestedAt: number) => {

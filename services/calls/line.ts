@@ -50,11 +50,13 @@ function createLine(session: Session) {
     const stillRinging = () => incoming.get()?.id === call.id;
     setup = withRetries(() => fetchSetup(call), stillRinging).catch(() => null);
     const stopTone = ports.ring();
+    const letSleep = ports.keepAwake();
     // In case the server has not ended it, or cannot be heard. Any event closes an expired call.
     const limit = setTimeout(() => silence(call, 'alive'), RING_TIME);
     return () => {
       clearTimeout(limit);
       stopTone();
+      letSleep();
     };
   }
 

@@ -21,6 +21,7 @@ interface Download {
 /** One attempt to copy a stored file to the phone. Once it has failed, it writes nothing. */
 export async function downloadFile(session: Session, { path, to, link, stopper }: Download) {
   const { signal } = stopper;
+  const letSleep = session.ports.keepAwake();
   let stalled = false;
   let watchdog: ReturnType<typeof setTimeout> | undefined;
 
@@ -50,6 +51,7 @@ export async function downloadFile(session: Session, { path, to, link, stopper }
     if (stalled) throw STALLED;
     throw signal.aborted ? new AppError('not_found', 'This file is no longer available.') : error;
   } finally {
+    letSleep();
     clearTimeout(watchdog);
   }
 }

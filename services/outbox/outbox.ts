@@ -3,6 +3,7 @@ import { toAppError, type ErrorKind } from '@/lib/errors';
 import { createEmitter, createSignal } from '@/lib/signal';
 import { MINUTE } from '@/lib/time';
 import type { Session } from '@/services/session/session';
+import { whileAwake } from '@/services/session/while-awake';
 
 import { openQueue, type Payload, type Queued, type QueueKind } from './queue';
 
@@ -64,9 +65,10 @@ function createOutbox<T extends Payload>(session: Session, kind: OutboxKind<T>) 
     };
     for (let failures = 0, unexplained = 0; !signal.aborted; failures++) {
       try {
-        await (discarded
-          ? kind.takeBack?.(session, payload)
-          : kind.send(session, payload, attempt));
+        if (discarded) await kind.takeBack?.(session, payload);
+        // Only a first try keeps the screen on: retries could stop the phone from ever locking.
+        else if (failures > 0) await kind.send(session, payload, attempt);
+        else await whileAwake(session.ports, kind.send(session, payload, attempt));
         return await queue.markDone(item);
       } catch (thrown) {
         if (signal.aborted) return;

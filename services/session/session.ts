@@ -4,11 +4,13 @@ import type { Call } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
 import type { Profile, User } from '@/lib/people/profile';
 import { createSignal } from '@/lib/signal';
+import type { MediaStore } from '@/ports/media-store';
 import { createMirror, type Mirror } from '@/services/storage/mirror';
 
 import { createCall } from './call-function';
 import { createConnection, type Connection } from './connection';
 import type { Ports } from './ports';
+import { whileAwake } from './while-awake';
 
 /** What a service may do when its session ends, or before the user chooses to end it. */
 interface Service {
@@ -73,5 +75,8 @@ export function createSession(ports: Ports, profile: Profile): Session {
 }
 
 export const mediaOf = (session: Session) =>
-  session.own('media', () => session.ports.media(session));
+  session.own<MediaStore>('media', () => {
+    const store = session.ports.media(session);
+    return { ...store, put: (...upload) => whileAwake(session.ports, store.put(...upload)) };
+  });
 export const pushOf = (session: Session) => session.own('push', () => session.ports.push(session));

@@ -146,3 +146,14 @@ test('an item discarded while it is being sent is taken back after that try', as
   await jest.advanceTimersByTimeAsync(HOUR);
   expect(takeBack).toHaveBeenCalledTimes(1);
 });
+
+test('only the first try keeps the screen on', async () => {
+  const letSleep = jest.fn();
+  const handset = { ...newHandset(), keepAwake: jest.fn(() => letSleep) };
+  const send = jest.fn().mockRejectedValue(new AppError('offline'));
+  await start(handset, createSignal(true), { send }).outbox.add({ id: 'a' });
+  await jest.advanceTimersByTimeAsync(HOUR);
+  expect(send.mock.calls.length).toBeGreaterThan(2);
+  expect(handset.keepAwake).toHaveBeenCalledTimes(1);
+  expect(letSleep).toHaveBeenCalledTimes(1);
+});

@@ -1,6 +1,6 @@
 // InCallManager's own JavaScript runs here, so these are the calls that reach its native side.
 import { delay } from 'es-toolkit/promise/delay';
-import { NativeModules, Platform } from 'react-native';
+import { AppState, NativeModules, Platform } from 'react-native';
 
 import { phoneCallAudio, ringPhone } from '@/adapters/calls';
 import { createEmitter } from '@/lib/signal';
@@ -139,4 +139,28 @@ test('the ringtone stops, even if told to before its library has loaded', async 
       : ['startRingtoneWithVibration', '_DEFAULT_', 45, expect.any(Array)],
     ['stopRingtone'],
   ]);
+});
+
+test('a ring waits for the screen, and locking the phone silences it for good', async () => {
+  const changes = createEmitter();
+  AppState.addEventListener = (_, listener) => ({ remove: changes.subscribe(listener) });
+  async function move(state) {
+    AppState.currentState = state;
+    changes.emit(state);
+    await delay(0);
+    return taken().map(([method]) => method.replace('WithVibration', ''));
+  }
+  await move('background');
+  const stop = ringPhone();
+  expect(await move('background')).toEqual([]);
+  expect(await move('active')).toEqual(['startRingtone']);
+  expect(await move('inactive')).toEqual([]);
+  expect(await move('background')).toEqual(['stopRingtone']);
+  expect(await move('active')).toEqual([]);
+
+  // A second stop could silence the next call.
+  stop();
+  expect(await move('background')).toEqual([]);
+  ringPhone()();
+  expect(await move('active')).toEqual([]);
 });

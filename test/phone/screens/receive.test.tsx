@@ -30,3 +30,20 @@ test('a label that the camera cannot place is received only when the agent taps 
   expect(scanned()).toEqual(['LV-13']);
   expect(screen.queryByRole('button', { name: /^Use/ })).toBeNull();
 });
+
+test('the screen stays on while labels are being scanned, and for a minute after', async () => {
+  let holds = 0;
+  const keepAwake = () => (holds++, () => holds--);
+  const device = { ...newHandset().device, Scanner: 'Scanner' };
+  await launch(PEOPLE.agent, { link: '/staff/receive', device, keepAwake });
+  const wait = seconds => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+  expect(holds).toBe(0);
+
+  for (const code of ['LV-12', 'LV-13']) {
+    fireEvent(screen.UNSAFE_getByType('Scanner'), 'code', code);
+    await wait(40);
+    expect(holds).toBe(1);
+  }
+  await wait(21);
+  expect(holds).toBe(0);
+});
