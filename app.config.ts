@@ -82,6 +82,19 @@ const config: ExpoConfig = {
     './plugins/without-remote-push.ts',
     './plugins/without-device-transfer.ts',
     './plugins/with-call-service.ts',
+    './plugins/with-http-timeouts.ts',
+    './plugins/with-xcode-check.ts',
+    [
+      './plugins/with-config-changes.ts',
+      // Not 'density': React Native leaves what it has already drawn at the old display size.
+      [
+        // A keyboard-type scanner counts as a keyboard with arrow keys.
+        ...['keyboard', 'keyboardHidden', 'navigation', 'touchscreen'],
+        ...['fontScale', 'fontWeightAdjustment', 'locale', 'layoutDirection'],
+        // A change of SIM, of screen, or of the wallpaper's colours.
+        ...['mcc', 'mnc', 'colorMode', 'assetsPaths'],
+      ],
+    ],
     ['./plugins/with-async-storage-size.ts', { megabytes: 64 }],
     [
       './plugins/with-old-android-permissions.ts',

@@ -1,6 +1,7 @@
 import { Bytes } from 'firebase/firestore';
 import pLimit from 'p-limit';
 
+import { UPLOAD_PART_SECONDS } from '@/constants/http';
 import { AppError, toAppError } from '@/lib/errors';
 import { mediaCalls } from '@/lib/media/contract';
 import { checkSize } from '@/lib/media/file-types';
@@ -24,8 +25,6 @@ export interface MediaTransport {
 }
 
 const PARTS_AT_ONCE = 3;
-/** Long enough for a lone part on a 2G link; a dead connection never answers at all. */
-const PART_TIMEOUT = 300_000;
 
 const toHex = (digest: ArrayBuffer) =>
   Array.from(new Uint8Array(digest), byte => byte.toString(16).padStart(2, '0')).join('');
@@ -38,7 +37,7 @@ async function sendPart(
 ) {
   const request = new AbortController();
   const abort = () => request.abort();
-  const timeout = setTimeout(abort, PART_TIMEOUT);
+  const timeout = setTimeout(abort, UPLOAD_PART_SECONDS * 1000);
   signal?.addEventListener('abort', abort);
   const headers = { 'Content-Type': 'application/octet-stream' };
   const response = await transport
@@ -56,14 +55,18 @@ async function sendPart(
 export const functionMediaStore =
   (transport: MediaTransport) =>
   ({ call }: Pick<Session, 'call'>): MediaStore => {
-    /** Uploads that have failed. Parts that share a slow link can all time out, so these go singly. */
+    /**
+     * Uploads that have failed. Parts that share a slow link can all time out, so these go singly.
+     * A small file then goes as a part too, which is given far longer than a call.
+     */
     const struggling = new Set<string>();
     return {
       async put(path, bytes, mime, { onProgress, signal } = {}) {
         const size = bytes.length;
         checkSize({ size, mime });
         const sha256 = toHex(await transport.sha256(bytes as Uint8Array<ArrayBuffer>));
-        const base64 = size <= INLINE_BYTES ? Bytes.fromUint8Array(bytes).toBase64() : null;
+        const inline = size <= INLINE_BYTES && !struggling.has(path);
+        const base64 = inline ? Bytes.fromUint8Array(bytes).toBase64() : null;
         const partOf = (part: number) => bytes.subarray(...partRange(size, part));
 
         // What the server had before this round. A round that adds nothing ends the upload.
@@ -75,6 +78,9 @@ export const functionMediaStore =
             sha256,
             mime,
             base64,
+          }).catch(error => {
+            if (inline) struggling.add(path);
+            throw error;
           });
           let sent = missing.reduce((left, part) => left - partOf(part).length, size);
           onProgress?.(sent);

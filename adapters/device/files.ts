@@ -44,7 +44,9 @@ async function keep(path: string, fill: (draft: File) => void | Promise<void>): 
  */
 async function downloadTo(draft: File, url: string, { signal, onProgress }: DownloadWatch) {
   const sessionType = FileSystemSessionType.FOREGROUND;
-  const task = createDownloadResumable(url, draft.uri, { sessionType }, onProgress);
+  // Android's client would keep a cancelled download's dead connection, and send Retry down it.
+  const headers = Platform.select({ android: { Connection: 'close' } });
+  const task = createDownloadResumable(url, draft.uri, { sessionType, headers }, onProgress);
   const result = await unlessAborted(signal, task.downloadAsync())
     .catch(error => {
       throw storageError(error, 'offline');

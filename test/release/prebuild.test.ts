@@ -1,13 +1,14 @@
 // Generates both native projects in a temporary folder and reads what a build would be given.
-import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { execFileSync, spawnSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import plist from '@expo/plist';
-import { XML } from 'expo/config-plugins';
+import { IOSConfig, XML } from 'expo/config-plugins';
 
 import { PALETTES } from '@/constants/colors';
+import { UPLOAD_PART_SECONDS } from '@/constants/http';
 import { dependencies } from '@/package.json';
 import { EXPO_ENV, ROOT } from '@/scripts/support/processes';
 
@@ -17,6 +18,8 @@ const MANIFEST = 'src/main/AndroidManifest.xml';
 let copy, manifest, application, info;
 
 const read = path => readFileSync(join(copy, path), 'utf8');
+const reactNative = path =>
+  read(`node_modules/react-native/ReactAndroid/src/main/java/com/facebook/react/${path}`);
 const resource = path => `android/app/src/main/res/${path}`;
 const pngWidth = path => readFileSync(join(copy, path)).readUInt32BE(16);
 const manifestAt = async path =>
@@ -137,6 +140,67 @@ describe('Android', () => {
     expect(application['android:usesCleartextTraffic']).toBe('false');
   });
 
+  test('keeps its screens when a scanner connects or the text size changes', () => {
+    const { $ } = manifest.application[0].activity.find(
+      it => it.$['android:name'] === '.MainActivity'
+    );
+    const changes = $['android:configChanges'].split('|');
+    const forScanner = ['keyboard', 'keyboardHidden', 'navigation'];
+    const forText = ['fontScale', 'fontWeightAdjustment'];
+    expect(changes).toEqual(
+      expect.arrayContaining([...forScanner, ...forText, 'orientation', 'uiMode'])
+    );
+    // With no restart, it falls to React Native to measure the text again.
+    expect(reactNative('internal/featureflags/ReactNativeFeatureFlagsDefaults.kt')).toContain(
+      'enableFontScaleChangesUpdatingLayout(): Boolean = true'
+    );
+  });
+
+  test("pings Firebase's connections and not an upload's, and outwaits whatever is only slow", () => {
+    const source = read(`android/app/src/main/java/org/example/lab/MainApplication.kt`);
+    const onCreate = source.slice(
+      source.indexOf('super.onCreate()'),
+      source.indexOf('loadReactNative(this)')
+    );
+    const [, uploads, firebase] = onCreate.split(/setOkHttpClientFactory|setCustomClientBuilder/);
+    const limitsIn = code =>
+      Object.fromEntries(
+        [...code.matchAll(/\.(\w+)\((\d+), TimeUnit.SECONDS\)/g)].map(([, name, n]) => [name, +n])
+      );
+    expect(limitsIn(uploads)).toEqual({ connectTimeout: 30, readTimeout: 280, writeTimeout: 280 });
+    expect(limitsIn(uploads).readTimeout).toBeLessThan(UPLOAD_PART_SECONDS);
+    expect(uploads).toContain('.connectionPool(ConnectionPool(0,');
+    expect(limitsIn(firebase)).toEqual({ pingInterval: 30, readTimeout: 90, writeTimeout: 90 });
+    expect(firebase).toContain('.connectionPool(pingedConnections)');
+    for (const name of ['NetworkingModule', 'OkHttpClientProvider', 'TimeUnit', 'ConnectionPool']) {
+      expect(source).toMatch(new RegExp(`^import [\\w.]+\\.${name}$`, 'm'));
+    }
+  });
+
+  test('sets those limits where its libraries still look for them', () => {
+    const network = name => reactNative(`modules/network/${name}.kt`);
+    expect(network('OkHttpClientProvider')).toContain('public fun setOkHttpClientFactory(');
+    expect(network('OkHttpClientProvider')).toContain('public fun createClientBuilder():');
+    expect(network('OkHttpClientFactory')).toContain('public fun interface');
+    expect(network('NetworkingModule')).toContain('public fun setCustomClientBuilder(');
+    expect(network('CustomClientBuilder')).toContain('public fun interface');
+    expect(
+      read('node_modules/expo/android/src/main/java/expo/modules/fetch/ExpoFetchModule.kt')
+    ).toContain('OkHttpClientProvider.createClient(');
+    // If Expo's fetch became the global one, calls to functions would go without pings.
+    expect(read('node_modules/expo/src/winter/runtime.native.ts')).not.toMatch(/\bfetch\b/);
+  });
+
+  test('has the version of the PDF viewer whose drawing its patch waits for', () => {
+    expect(read('node_modules/react-native-pdf/android/build.gradle')).toContain(
+      'zacharee:AndroidPdfViewer:4.0.1'
+    );
+    const patch = `patches/react-native-pdf+${dependencies['react-native-pdf']}.patch`;
+    expect(readFileSync(join(ROOT, patch), 'utf8')).toMatch(
+      /recycle\(\) {\n\+ +Drawing.finish\(this\);\n\+ +super.recycle\(\);/
+    );
+  });
+
   test('has room for the offline mirror', () => {
     expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=64$/m);
   });
@@ -159,6 +223,25 @@ describe('iOS', () => {
     const images = 'ios/Vialine/Images.xcassets';
     expect(pngWidth(`${images}/AppIcon.appiconset/App-Icon-1024x1024@1x.png`)).toBe(1024);
     expect(pngWidth(`${images}/SplashScreenLogo.imageset/image@3x.png`)).toBe(336);
+  });
+
+  test('stops a build under Xcode 27 before anything else, and names Xcode 26', () => {
+    const project = IOSConfig.XcodeUtils.getPbxproj(copy);
+    const [first] = project.getFirstTarget().firstTarget.buildPhases;
+    const { shellPath, shellScript } =
+      project.hash.project.objects.PBXShellScriptBuildPhase[first.value];
+    const buildWith = XCODE_VERSION_MAJOR =>
+      spawnSync(shellPath, ['-c', JSON.parse(shellScript)], {
+        env: { XCODE_VERSION_MAJOR },
+        encoding: 'utf8',
+      });
+    expect(buildWith('2600')).toMatchObject({ status: 0, stdout: '', stderr: '' });
+    for (const version of ['2700', '2800']) {
+      expect(buildWith(version)).toMatchObject({
+        status: 1,
+        stdout: expect.stringMatching(/^error: Build Vialine with Xcode 26\./),
+      });
+    }
   });
 
   test('gives its own reason for each permission, and has no others', () => {
@@ -191,4 +274,10 @@ describe('iOS', () => {
       NSAllowsLocalNetworking: true,
     });
   });
+});
+
+test.each(readdirSync(join(ROOT, 'patches')))('%s says why it exists and when it can go', name => {
+  expect(readFileSync(join(ROOT, 'patches', name), 'utf8')).toMatch(
+    /^# Why: .+\n(# .+\n)*# Upstream: .+\n# Remove: .+\ndiff /
+  );
 });

@@ -115,6 +115,7 @@ describe('download', () => {
       expect.any(String),
       {
         sessionType: FileSystemSessionType.FOREGROUND,
+        headers: Platform.OS === 'android' ? { Connection: 'close' } : undefined,
       },
       WATCH.onProgress
     );
