@@ -6,6 +6,7 @@ export * from './feed';
 export { labNotice } from './laboratory/notice';
 export * from './media';
 export * from './menu';
+export * from './month';
 export * from './notifications';
 export * from './people';
 export * from './quotes';

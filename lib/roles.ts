@@ -1,7 +1,14 @@
 export const ROLES = ['client', 'agent', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
 
-const EVERYONE = ['chat', 'call', 'useFiles', 'manageOwnData', 'resolveRejections'] as const;
+const EVERYONE = [
+  'chat',
+  'call',
+  'useFiles',
+  'manageOwnData',
+  'resolveRejections',
+  'readFigures',
+] as const;
 const CLIENT = [
   ...EVERYONE,
   'readNotifications',

@@ -5,17 +5,20 @@ import { chunk } from 'es-toolkit/array/chunk';
 import { DEMO_MENU } from '@/dev/demo/menu';
 import { demoReport } from '@/dev/demo/report-pdf';
 import { actorOf } from '@/functions/core/actor';
+import { newIncrements } from '@/functions/core/counters';
 import { db } from '@/functions/core/firestore';
 import { readLabSettings } from '@/functions/laboratory/settings';
 import { storeFile } from '@/functions/media/files';
 import { stampLetterhead } from '@/functions/pdf/stamp-letterhead';
 import { activeLetterheadPath, letterheadAt } from '@/functions/reports/letterhead';
 import { writeReport } from '@/functions/reports/publish';
+import { countSample } from '@/functions/samples/month-counts';
 import { sampleOperations } from '@/functions/samples/operations';
 import { codeRef, sampleRef, storedSample, writeEvent } from '@/functions/samples/records';
 import { updateReportAccess } from '@/functions/samples/report-access';
 import type { LabSettings } from '@/lib/laboratory/settings';
 import { MIME } from '@/lib/media/file-types';
+import { monthKeysOf } from '@/lib/month/tally';
 import type { Profile } from '@/lib/people/profile';
 import { recordHandover, withdrawReport } from '@/lib/reports/changes';
 import { publishReport } from '@/lib/reports/publish';
@@ -129,11 +132,12 @@ async function tell({ steps = [], ...fields }: Story, letterhead: Buffer | null,
     DEMO_MENU.filter(test => test.code === code)
   );
   let at = registration.collectedAt;
-  let { sample } = registerSample(registration, tests, {
-    id: randomUUID(),
-    actorId: SEED_ACTOR,
-    at,
-  });
+  let { sample } = registerSample(
+    registration,
+    tests,
+    { id: randomUUID(), actorId: SEED_ACTOR, at },
+    lab
+  );
   const history: Changed[] = [];
   for (const step of steps.map((it): Step => (typeof it === 'string' ? { do: it } : it))) {
     at = Math.min(Date.now(), at + (step.after ?? 5) * MINUTE);
@@ -156,6 +160,7 @@ export async function addSamples(stories: Story[]): Promise<Sample[]> {
   const added: Sample[] = [];
   for (const group of chunk(stories, 50)) {
     const batch = db.batch();
+    const increments = newIncrements();
     const told = await Promise.all(group.map(story => tell(story, letterhead, lab)));
     for (const { sample, history } of told) {
       const ref = sampleRef(sample.id);
@@ -166,8 +171,11 @@ export async function addSamples(stories: Story[]): Promise<Sample[]> {
         if (versionOf(after) > versionOf(before)) writeReport(batch, after);
         updateReportAccess(batch, before, after);
       }
-      added.push({ ...sample, referrerKeys: storedKeys(sample).referrerKeys });
+      countSample(increments, sample);
+      const { referrerKeys } = storedKeys(sample);
+      added.push({ ...sample, referrerKeys, monthKeys: monthKeysOf(sample) });
     }
+    increments.writeTo(batch);
     await batch.commit();
   }
   return added;

@@ -7,6 +7,7 @@ import { AppError } from '@/lib/errors';
 import type { Right } from '@/lib/roles';
 
 import { reaches, type Actor } from './actor';
+import { withIncrements } from './counters';
 import { db, readPaths } from './firestore';
 
 type InTransaction<T> = (tx: Transaction, documents: DocumentSnapshot[]) => Promise<T>;
@@ -17,7 +18,8 @@ function openTransaction(paths: string[]) {
   const given = new Promise<InTransaction<unknown>>(resolve => (give = resolve));
   const done = db.runTransaction(async tx => {
     const documents = await readPaths(tx, paths);
-    return (await given)(tx, documents);
+    const work = await given;
+    return withIncrements(tx, () => work(tx, documents));
   });
   // The read can fail before anyone is waiting. Whoever finishes the transaction hears of it.
   done.catch(() => {});

@@ -1,11 +1,15 @@
 import type { DocumentData, DocumentReference } from 'firebase-admin/firestore';
 
+import type { Increments } from '@/functions/core/counters';
+
 export interface PassContext {
   ref: DocumentReference;
   /** Changes another document in the same commit, provided that this one changes. */
   alsoUpdate(ref: DocumentReference, fields: DocumentData): void;
   /** The same, for a whole document that may not exist yet. */
   alsoSet(ref: DocumentReference, fields: DocumentData): void;
+  /** The same, for a counter. */
+  alsoCount: Increments['add'];
 }
 
 /** One change to the documents of one collection. It may read anything, and writes nothing. */

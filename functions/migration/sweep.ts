@@ -10,6 +10,7 @@ import {
   type WriteBatch,
 } from 'firebase-admin/firestore';
 
+import { newIncrements, type Increments } from '@/functions/core/counters';
 import { db } from '@/functions/core/firestore';
 
 import type { Pass, PassContext } from './pass';
@@ -31,11 +32,12 @@ const changedFields = (before: DocumentData, after: DocumentData) =>
 
 async function planFor(document: QueryDocumentSnapshot, passes: Pass[]) {
   const stored = document.data();
-  const others: ((batch: WriteBatch) => unknown)[] = [];
+  const others: ((batch: WriteBatch, increments: Increments) => unknown)[] = [];
   const context: PassContext = {
     ref: document.ref,
     alsoUpdate: (ref, fields) => void others.push(batch => batch.update(ref, fields)),
     alsoSet: (ref, fields) => void others.push(batch => batch.set(ref, fields)),
+    alsoCount: (...counted) => void others.push((_, increments) => increments.add(...counted)),
   };
   const changedBy: Pass[] = [];
   let fields = stored;
@@ -68,10 +70,13 @@ async function migratePage(page: Query, passes: Pass[], dryRun = false) {
     );
     const plans = (await Promise.all(planned)).flat();
     const batch = db.batch();
+    const increments = newIncrements();
     for (const { document, update, others } of plans) {
       batch.update(document.ref, update, { lastUpdateTime: document.updateTime });
-      for (const write of others) write(batch);
+      for (const write of others) write(batch, increments);
     }
+    // Always the same shard, so that every run ends the same.
+    increments.writeTo(batch, 0);
     try {
       if (!dryRun && plans.length > 0) await batch.commit();
       return { docs, plans, failures };

@@ -1,7 +1,8 @@
 import { partition } from 'es-toolkit/array/partition';
 import { uniq } from 'es-toolkit/array/uniq';
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
+import { incrementsOf } from '@/functions/core/counters';
 import {
   db,
   readPaths,
@@ -12,12 +13,15 @@ import {
 } from '@/functions/core/firestore';
 import { codeKey } from '@/lib/codes';
 import { LAB_SETTINGS_PATH, labSettingsSchema } from '@/lib/laboratory/settings';
+import { monthKeysOf } from '@/lib/month/tally';
 import type { Changed } from '@/lib/samples/change';
 import { idsOnSameTube } from '@/lib/samples/follow-on';
 import { sampleSchema, type Sample } from '@/lib/samples/sample';
 import type { TimelineEvent } from '@/lib/samples/sample-event';
 import { storedKeys } from '@/lib/samples/stored-keys';
 import { fieldsOf, readStored } from '@/lib/stored';
+
+import { countSample } from './month-counts';
 
 const samplePath = (id: string) => `samples/${id}`;
 const eventPath = (sampleId: string, id: string) => `${samplePath(sampleId)}/events/${id}`;
@@ -71,14 +75,17 @@ export async function lookUpCodes(reader: Reader, codes: string[]): Promise<Map<
 export const storedSample = (sample: Sample) => ({
   ...toStored(sample),
   ...storedKeys(sample),
+  monthKeys: monthKeysOf(sample),
 });
 
-export function writeChange(writer: Writer, { sample, event }: Changed) {
+export function writeChange(tx: Transaction, { before, sample, event }: Changed) {
   const ref = sampleRef(sample.id);
   const created = event.kind === 'register' && { createdAt: serverTime() };
-  writer.set(ref, { ...storedSample(sample), ...created, updatedAt: serverTime() });
-  writeEvent(writer, sample.id, event);
-  if (created) writer.create(codeRef(sample.code), { sampleId: sample.id });
+  tx.set(ref, { ...storedSample(sample), ...created, updatedAt: serverTime() });
+  writeEvent(tx, sample.id, event);
+  if (created) tx.create(codeRef(sample.code), { sampleId: sample.id });
+  else countSample(incrementsOf(tx), before, -1);
+  countSample(incrementsOf(tx), sample);
 }
 
 export function writeEvent(writer: Writer, sampleId: string, event: TimelineEvent) {

@@ -55,7 +55,7 @@ export async function openRegistrar(
       const { bookingId, testCodes } = entry;
       const id = bookingId ? sampleIdOfBooking(bookingId) : db.collection('samples').doc().id;
       const tests = orderTests(testCodes, offMenu);
-      const created = registerSample({ ...entry, id, replaces }, tests, act);
+      const created = registerSample({ ...entry, id, replaces }, tests, act, lab);
       const { sample } = created;
       const linked = replaces && applyChange(replaces, replaceSample(replaces, sample), act, lab);
       return { sample, steps: [...(linked ?? []), created] };

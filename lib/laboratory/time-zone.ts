@@ -62,3 +62,8 @@ export const weekdayOf = (day: number) => new Date(day * DAY).getUTCDay();
 
 /** "2027-01-26" */
 export const dateOf = (day: number) => new Date(day * DAY).toISOString().slice(0, 10);
+
+/** The reverse of `dateOf`. */
+export const dayOf = (date: string) => Date.parse(date) / DAY;
+
+export const dateAt = (time: number, zone: string) => dateOf(clockAt(time, zone).day);

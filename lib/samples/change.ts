@@ -1,4 +1,5 @@
 import type { LabSettings } from '@/lib/laboratory/settings';
+import { dateAt } from '@/lib/laboratory/time-zone';
 
 import { nextMove } from './moves';
 import type { News } from './news';
@@ -35,6 +36,12 @@ function withResult(test: OrderedTest, sample: Sample): OrderedTest {
   return { ...test, state, readyAt: test.readyAt ?? (part.preliminary ? null : part.publishedAt) };
 }
 
+/** What a sample remembers of these events. */
+export const reportHistory = (events: { kind: string }[], before?: Sample) => ({
+  wasCorrected: before?.wasCorrected || events.some(it => it.kind === 'correct_report'),
+  wasWithdrawn: before?.wasWithdrawn || events.some(it => it.kind === 'withdraw_report'),
+});
+
 function record(before: Sample, after: Sample, change: Omit<Change, 'set'>, act: Act): Changed {
   const event = { reason: null, note: null, status: after.status, ...act, ...change.event };
   const timeline = [...after.timeline, event].slice(-TIMELINE_LENGTH);
@@ -50,7 +57,13 @@ function record(before: Sample, after: Sample, change: Omit<Change, 'set'>, act:
 export function applyChange(before: Sample, change: Change, act: Act, lab: LabSettings): Changed[] {
   const set = { ...before, ...change.set };
   const tests = set.tests.map(it => withDueTime(withResult(it, set), [before, set], act.at, lab));
-  const changed = record(before, { ...set, tests, testCodes: codesOf(tests) }, change, act);
+  const collectedOn =
+    set.collectedAt === before.collectedAt
+      ? before.collectedOn
+      : dateAt(set.collectedAt, lab.timeZone);
+  const derived = { tests, testCodes: codesOf(tests), collectedOn };
+  const after = { ...set, ...derived, ...reportHistory([change.event], before) };
+  const changed = record(before, after, change, act);
   const next = nextMove(changed.sample, act.at) ?? closeOvertaken(changed.sample);
   const then = { ...act, id: `${act.id}-then` };
   return [changed, ...(next ? applyChange(changed.sample, next, then, lab) : [])];
@@ -68,13 +81,15 @@ export interface Entry extends Registration, Partial<Pick<Sample, 'bookingId' | 
 export function registerSample(
   { note = null, ...fields }: Entry & Pick<Sample, 'id'> & Partial<Pick<Sample, 'replaces'>>,
   tests: MenuFacts[],
-  act: Act
+  act: Act,
+  lab: LabSettings
 ): Changed {
   const sample = sampleSchema.parse({
     ...fields,
     tests: tests.map(orderTest),
     testCodes: codesOf(tests),
     status: 'collected',
+    collectedOn: dateAt(fields.collectedAt, lab.timeZone),
     createdAt: act.at,
     updatedAt: act.at,
   });

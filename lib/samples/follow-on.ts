@@ -41,7 +41,8 @@ export function addFollowOn(
   const registered = registerSample(
     { ...patientOf(sample), id, code, clientAccountId, collectedAt, testCodes: codesOf(tests) },
     tests,
-    act
+    act,
+    lab
   );
   const { set, event } = moveSample(
     registered.sample,

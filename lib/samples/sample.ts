@@ -27,6 +27,8 @@ export const sampleSchema = z.object({
   statusReason: orNull(z.string()),
   statusNote: orNull(z.string()),
   collectedAt: time,
+  /** The laboratory's date then, which is the day that the month's figures count it under. */
+  collectedOn: z.string().default(''),
   receivedAt: orNull(time),
   heldAt: orNull(time),
   /** The client has written about it since the present hold began, and since `askedAgainAt`. */
@@ -38,6 +40,9 @@ export const sampleSchema = z.object({
   pausedMs: z.number().default(0),
   /** Its report. Empty until one is published. */
   parts: z.array(reportPartSchema).default([]),
+  /** Whether a report of it was ever corrected, or ever withdrawn. */
+  wasCorrected: z.boolean().default(false),
+  wasWithdrawn: z.boolean().default(false),
   criticals: z.array(criticalSchema).default([]),
   requests: z.array(clientRequestSchema).default([]),
   /** Every rejection so far was re-collected or otherwise dealt with. */
@@ -69,6 +74,8 @@ export const sampleSchema = z.object({
   askedAt: orNull(time),
   /** Its doctor and ward, as a filter asks for them. They are worked out at each write. */
   referrerKeys: z.array(z.string()).optional(),
+  /** The month's figures that it is behind. These too are worked out at each write. */
+  monthKeys: z.array(z.string()).optional(),
   createdAt: time.optional(),
   updatedAt: time,
 });

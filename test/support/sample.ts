@@ -25,7 +25,8 @@ export const newSample = (fields = {}, turnarounds = [6, 4]) =>
       sampleType: 'Serum',
       turnaroundHours,
     })),
-    act(MORNING)
+    act(MORNING),
+    DEFAULT_LAB_SETTINGS
   ).sample;
 
 export const changed = (sample, change, at = MORNING) =>

@@ -60,13 +60,13 @@ export function rehearse(act: Act, facts: Facts, request: Request, lab: LabSetti
   if (act.do === 'register') {
     const known = [...menu.values()];
     const tests = act.entry.testCodes.flatMap(code => known.find(it => it?.code === code) ?? []);
-    return [registerSample({ ...act.entry, id: request.id }, tests, request).sample];
+    return [registerSample({ ...act.entry, id: request.id }, tests, request, lab).sample];
   }
   if (act.do === 'accept') {
     const { booking } = act;
     const tests = booking.tests.map(test => ({ ...test, turnaroundHours: null }));
     const entry = { ...booking, id: sampleIdOfBooking(booking.id), testCodes: codesOf(tests) };
-    return [registerSample(entry, tests, request).sample];
+    return [registerSample(entry, tests, request, lab).sample];
   }
   const { sample } = act;
   const after = (change: Change | null) =>

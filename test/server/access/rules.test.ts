@@ -59,6 +59,7 @@ const READERS = {
   media: [[], []],
   chunks: [[], []],
   sampleCodes: [[], []],
+  monthFigures: [[], []],
   format: [[], []],
   anythingElse: [[], []],
 };

@@ -2,7 +2,7 @@ import { db, leaveTombstone, toStored } from '@/functions/core/firestore';
 import { blobs } from '@/functions/media/blob-store';
 import { claimFile, fileRef, storeFile } from '@/functions/media/files';
 import { migrate } from '@/functions/migration/migrate';
-import { TO_FORMAT_2 } from '@/functions/migration/to-format-2';
+import { STEPS } from '@/functions/migration/steps';
 import { correctedPatients } from '@/functions/migration/to-format-2/corrected-patients';
 import { codeRef, sampleRef, writeEvent } from '@/functions/samples/records';
 import { MIME } from '@/lib/media/file-types';
@@ -91,7 +91,10 @@ beforeAll(async () => {
     Object.entries(STORIES).map(([id, story], n) => storeStory(id, `LV-${2001 + n}`, story))
   );
   old = await allDocuments();
-  await migrate({}, [{ format: 2, passes: TO_FORMAT_2.filter(it => it !== correctedPatients) }]);
+  await migrate(
+    {},
+    STEPS.map(step => ({ ...step, passes: step.passes.filter(it => it !== correctedPatients) }))
+  );
   withoutThePass = await allDocuments();
   await unmigrate();
   await migrate();
@@ -115,7 +118,7 @@ test.each(Object.keys(WITHDRAWN))('%s: it is withdrawn, and closed to the accoun
 test('every other sample, event and file is as it would be without the check', () => {
   const touched = Object.keys(WITHDRAWN).flatMap(id => [sampleRef(id), ...filesOf(id)]);
   for (const [path, fields] of Object.entries(withoutThePass)) {
-    if (touched.some(it => it.path === path)) continue;
+    if (touched.some(it => it.path === path) || path.startsWith('monthFigures/')) continue;
     expect([path, migrated[path]]).toEqual([path, fields]);
   }
   expect(migrated['movedSamples/moved_b'].recall).toBe('open');

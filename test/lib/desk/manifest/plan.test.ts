@@ -1,4 +1,5 @@
 import { planManifest, verdictOn } from '@/lib/desk/manifest';
+import { DEFAULT_LAB_SETTINGS } from '@/lib/laboratory/settings';
 import { registerSample } from '@/lib/samples/change';
 
 import { like, messages, read } from './reading';
@@ -8,11 +9,16 @@ const FIRST = 'S1,Asha Rao,CBC;ESR,9876543210,UH1,Urgent,19 Mar 9:00 am';
 
 async function planAfterFirst(row, since) {
   const [{ registration, tests }] = (await read([HEADINGS, FIRST])).samples;
-  const { sample } = registerSample({ ...registration, id: 's' }, tests, {
-    id: 'r',
-    actorId: 'a',
-    at: 1,
-  });
+  const { sample } = registerSample(
+    { ...registration, id: 's' },
+    tests,
+    {
+      id: 'r',
+      actorId: 'a',
+      at: 1,
+    },
+    DEFAULT_LAB_SETTINGS
+  );
   return planManifest(
     await read([HEADINGS, row]),
     new Map([['S1', { ...sample, ...(typeof since === 'function' ? since(sample) : since) }]])
