@@ -8,13 +8,19 @@ const shared = {
 /** Packages that ship as ES modules alone, which Jest must compile. */
 const ES_MODULES = '@exodus/bytes|@nkzw';
 
-const FOR_NODE = [
-  'babel-jest',
+/** SWC, which is many times faster than Babel. */
+const swc = (parser, transform) => [
+  '@swc/jest',
   {
-    configFile: false,
-    presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'],
+    swcrc: false,
+    isModule: parser.syntax === 'typescript' || 'unknown',
+    sourceMaps: true,
+    jsc: { parser, transform },
   },
 ];
+
+/** Jest's sandbox makes every use of a global slow, unless it is handed to each module. */
+const BUSY_GLOBALS = 'Array JSON Map Math Number Object Set String Symbol'.split(' ');
 
 const onNode = (name, ...setUp) => ({
   ...shared,
@@ -23,35 +29,47 @@ const onNode = (name, ...setUp) => ({
   testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
   setupFiles: ['<rootDir>/test/support/point-at-emulators.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/support/seeded-properties.ts', ...setUp],
-  transform: { '\\.[jt]sx?$': FOR_NODE },
+  sandboxInjectedGlobals: BUSY_GLOBALS,
+  transform: { '\\.[jt]s$': swc({ syntax: 'typescript' }) },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
 });
 
-const onPhone = platform => ({
-  ...shared,
-  displayName: platform,
-  preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
-  transform: {
-    // Large, and plain JavaScript, which the app's own presets take far longer over.
-    '/node_modules/@?firebase/.+js$': FOR_NODE,
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        caller: { name: 'metro', bundler: 'metro', platform },
-        plugins: ['@babel/plugin-transform-dynamic-import'],
-      },
-    ],
-  },
-  transformIgnorePatterns: expoPreset.transformIgnorePatterns.map(pattern =>
-    pattern.replace('(?!(', `(?!(${ES_MODULES}|@?firebase|`)
-  ),
-});
+function onPhone(platform) {
+  const babel = [
+    'babel-jest',
+    {
+      caller: { name: 'metro', bundler: 'metro', platform },
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    },
+  ];
+  const asExpoDoes = {
+    react: { runtime: 'automatic', importSource: 'react-native-css-interop' },
+    optimizer: { simplify: false, globals: { vars: { 'process.env.EXPO_OS': `'${platform}'` } } },
+    useDefineForClassFields: false,
+  };
+  return {
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
+    // The first match wins. React Native is written in Flow, and screens need the app's own presets.
+    transform: {
+      '/node_modules/@?react-native/.+\\.js$': babel,
+      '/node_modules/.+\\.tsx$': swc({ syntax: 'typescript', tsx: true }, asExpoDoes),
+      '\\.m?js$': swc({ syntax: 'ecmascript', jsx: true }, asExpoDoes),
+      '\\.ts$': swc({ syntax: 'typescript' }, asExpoDoes),
+      '\\.tsx$': babel,
+    },
+    transformIgnorePatterns: expoPreset.transformIgnorePatterns.map(pattern =>
+      pattern.replace('(?!(', `(?!(${ES_MODULES}|@?firebase|`)
+    ),
+  };
+}
 
 module.exports = {
   projects: [
     ...['lib', 'connector', 'release', 'indexes'].map(name => onNode(name)),
-    onNode('server', '<rootDir>/test/support/tidy-streams.ts'),
+    onNode('server', '<rootDir>/test/support/tidy-streams.ts', '<rootDir>/test/support/own-frames.ts'),
     ...['ios', 'android'].map(onPhone),
   ],
   // The first test of a screen also compiles the app, which takes minutes on a slow computer.

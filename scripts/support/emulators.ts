@@ -98,6 +98,8 @@ export async function startEmulators(ports: LocalPorts, options: Options = {}) {
         TMPDIR,
         NO_UPDATE_NOTIFIER: '1',
         FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+        // Java's optimising compiler takes more processor time than it saves in a run of tests.
+        JAVA_TOOL_OPTIONS: `-XX:TieredStopAtLevel=1 ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
       },
     }
   );

@@ -22,6 +22,22 @@ export const checkPortFree = (host: string, port: number) =>
     });
   });
 
+const DISABLED_FEATURES = [
+  // Hides the loopback address from a call.
+  'WebRtcHideLocalIpsWithMdns',
+  // The address bar is itself a web page, which costs every new window a second.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  // Playwright turns these off too, but only the last such list counts.
+  'AimEnabled',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export function chromiumOptions() {
   const folders = process.env.PATH?.split(delimiter) ?? [];
   const executablePath = [
@@ -43,7 +59,7 @@ export function chromiumOptions() {
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
       '--allow-loopback-in-peer-connection',
-      '--disable-features=WebRtcHideLocalIpsWithMdns',
+      `--disable-features=${DISABLED_FEATURES}`,
     ],
   };
 }

@@ -23,7 +23,9 @@ export function launch(
   options: Omit<SpawnOptions, 'env'> & { env?: Record<string, string> } = {}
 ) {
   const PATH = [join(ROOT, 'node_modules/.bin'), process.env.PATH].join(delimiter);
-  const env = { ...process.env, PATH, ...options.env };
+  // With this much room for young objects, Node spends far less time collecting them.
+  const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+  const env = { ...process.env, PATH, NODE_OPTIONS, ...options.env };
   // In a group of its own, so that Ctrl-C reaches it once, from here, and it can stop in order.
   const child = spawn(command, args, {
     cwd: ROOT,
