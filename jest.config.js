@@ -69,7 +69,11 @@ function onPhone(platform) {
 module.exports = {
   projects: [
     ...['lib', 'connector', 'release', 'indexes'].map(name => onNode(name)),
-    onNode('server', '<rootDir>/test/support/tidy-streams.ts', '<rootDir>/test/support/own-frames.ts'),
+    onNode(
+      'server',
+      '<rootDir>/test/support/tidy-streams.ts',
+      '<rootDir>/test/support/own-frames.ts'
+    ),
     ...['ios', 'android'].map(onPhone),
   ],
   // The first test of a screen also compiles the app, which takes minutes on a slow computer.

@@ -1,24 +1,31 @@
 import { readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { TEST_PORT } from '@/dev/addresses';
+import { portsFrom, TEST_PORT, type LocalPorts } from '@/dev/addresses';
 
-import { localPorts } from './support/emulator-env';
+import { emulatorEnv, localPorts } from './support/emulator-env';
 import { ensureEmulators } from './support/emulators';
 import { chromiumOptions } from './support/machine';
 import { main, ROOT, run } from './support/processes';
 import { buildWebApp, serveWebApp } from './support/web-app';
 
-const ports = localPorts(TEST_PORT);
+// Every test empties its laboratory, so the two layers that run side by side need one each.
+const serverLab = localPorts(TEST_PORT);
+const browserLab = portsFrom(serverLab.app + 40);
+
 /** One file at a time, in a worker that is replaced before it runs out of memory. */
-const jest = (...projectsAndOptions: string[]) =>
-  run('jest', [
-    '--forceExit',
-    '--maxWorkers=1',
-    '--workerIdleMemoryLimit=1GB',
-    '--selectProjects',
-    ...projectsAndOptions,
-  ]);
+const jest = (lab: LocalPorts, ...projectsAndOptions: string[]) =>
+  run(
+    'jest',
+    [
+      '--forceExit',
+      '--maxWorkers=1',
+      '--workerIdleMemoryLimit=1GB',
+      '--selectProjects',
+      ...projectsAndOptions,
+    ],
+    { env: emulatorEnv(lab) }
+  );
 
 /** The Firestore emulator can lose a write that lands just as a listener starts. */
 const EMULATOR_RETRIES = 2;
@@ -27,7 +34,7 @@ const EMULATOR_RETRIES = 2;
 async function testServer(only: string[] = [], retries = EMULATOR_RETRIES): Promise<void> {
   const report = join(ROOT, '.work/server-tests.json');
   rmSync(report, { force: true });
-  await jest('server', '--json', `--outputFile=${report}`, ...only).catch(error => {
+  await jest(serverLab, 'server', '--json', `--outputFile=${report}`, ...only).catch(error => {
     const files: { name: string; status: string }[] = JSON.parse(
       readFileSync(report, 'utf8')
     ).testResults;
@@ -38,26 +45,30 @@ async function testServer(only: string[] = [], retries = EMULATOR_RETRIES): Prom
   });
 }
 
-/** In turn, since they share one set of emulators. */
-async function testOnEmulators(webApp: Promise<void>) {
-  await ensureEmulators(ports);
-  await testServer();
-  await webApp;
-  await serveWebApp(ports);
-  await run('playwright', ['test', '--project=flows', `--retries=${EMULATOR_RETRIES}`]);
-  // Last, since it looks at every query that the others made.
-  await jest('indexes');
+async function testFlows() {
+  await serveWebApp(browserLab);
+  await run('playwright', ['test', '--project=flows', `--retries=${EMULATOR_RETRIES}`], {
+    env: emulatorEnv(browserLab),
+  });
 }
 
-async function testTheRest(webApp: Promise<void>) {
-  // The bundler's runs share NativeWind's cache.
-  await webApp;
-  await jest('release');
-  await jest('lib', 'connector', 'ios', 'android');
+/** Last on its emulators, since it looks at every query that was made there. */
+const testIndexes = (lab: LocalPorts) => () => jest(lab, 'indexes');
+
+async function testTheRest() {
+  await jest(serverLab, 'lib', 'connector', 'ios', 'android');
+  await jest(serverLab, 'release');
 }
 
 main(async () => {
   chromiumOptions();
   const webApp = buildWebApp();
-  await Promise.all([testOnEmulators(webApp), testTheRest(webApp)]);
+  // Both start before either is used, since they share the functions' build and secrets.
+  const labs = Promise.all([ensureEmulators(serverLab), ensureEmulators(browserLab)]);
+  await Promise.all([
+    labs.then(() => testServer()).then(testIndexes(serverLab)),
+    Promise.all([labs, webApp]).then(testFlows).then(testIndexes(browserLab)),
+    // The release's exports share NativeWind's cache with the browser's build.
+    webApp.then(testTheRest),
+  ]);
 });

@@ -8,7 +8,7 @@ import pLimit from 'p-limit';
 
 import { LOOPBACK, PROJECT_ID, REGION, type LocalPorts } from '@/dev/addresses';
 
-import { pointAtEmulators } from './emulator-env';
+import { emulatorEnv, pointAtEmulators } from './emulator-env';
 import { FUNCTIONS_BUILD } from './functions-build';
 import { checkJava, checkPortFree } from './machine';
 import { launch, ROOT, SetupError } from './processes';
@@ -94,6 +94,7 @@ export async function startEmulators(ports: LocalPorts, options: Options = {}) {
     {
       stdio: ['ignore', 'pipe', 'pipe'],
       env: {
+        ...emulatorEnv(ports, host),
         PATH: pathPreferringSystem(),
         TMPDIR,
         NO_UPDATE_NOTIFIER: '1',

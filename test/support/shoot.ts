@@ -1,5 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
-import { expect } from '@playwright/test';
+import { expectAccessible } from './accessibility';
 
 const OTHER_SIZES = { small: { width: 320, height: 568 }, tablet: { width: 820, height: 1180 } };
 
@@ -15,25 +14,6 @@ const LARGE_TEXT = [
   ...[1.1, 1.2, 1.4].map(limit => `[data-testid="grows-to-${limit}"] { --text: ${limit} }`),
 ].join('\n');
 
-async function seriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html.slice(0, 200)}`);
-}
-
-/** Leaves out a message's time, whose whole bubble takes the tap. */
-const smallControls = page =>
-  page
-    .locator('button, input, textarea, [role=tab], [role=radio], [role=switch], [role=checkbox]')
-    .filter({ visible: true })
-    .evaluateAll(controls =>
-      controls
-        .filter(it => it.isConnected && Math.min(it.offsetWidth, it.offsetHeight) < 44)
-        .map(it => it.ariaLabel ?? it.innerText)
-        .filter(label => !label.endsWith('message options'))
-    );
-
 /**
  * Saves screens/NAME.VARIANT.png in both themes, with doubled text, at 320 wide and on a tablet.
  * It fails on a serious accessibility violation, or a control too small for a thumb.
@@ -44,12 +24,7 @@ export async function shoot(page, name) {
     await page.screenshot({ path: `screens/${name}.${variant}.png` });
   };
 
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    await save(colorScheme);
-    expect.soft(await seriousViolations(page), `axe on ${name}.${colorScheme}`).toEqual([]);
-  }
-  expect.soft(await smallControls(page), `controls under 44 points in ${name}`).toEqual([]);
+  await expectAccessible(page, name, save);
 
   const style = await page.addStyleTag({ content: LARGE_TEXT });
   await page.evaluate(() => visualViewport.dispatchEvent(new Event('resize')));
