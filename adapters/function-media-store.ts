@@ -5,6 +5,7 @@ import { UPLOAD_PART_SECONDS } from '@/constants/http';
 import { AppError, toAppError } from '@/lib/errors';
 import { mediaCalls } from '@/lib/media/contract';
 import { checkSize } from '@/lib/media/file-types';
+import { linkTo, requestFor } from '@/lib/media/links';
 import { INLINE_BYTES, partRange } from '@/lib/media/parts';
 import type { MediaStore } from '@/ports/media-store';
 import type { Session } from '@/services/session/session';
@@ -31,7 +32,7 @@ const toHex = (digest: ArrayBuffer) =>
 
 async function sendPart(
   transport: MediaTransport,
-  query: string,
+  link: string,
   body: Uint8Array<ArrayBuffer>,
   signal?: AbortSignal
 ) {
@@ -39,9 +40,10 @@ async function sendPart(
   const abort = () => request.abort();
   const timeout = setTimeout(abort, UPLOAD_PART_SECONDS * 1000);
   signal?.addEventListener('abort', abort);
-  const headers = { 'Content-Type': 'application/octet-stream' };
+  const { url, headers: ticket } = requestFor(link);
+  const headers = { ...ticket, 'Content-Type': 'application/octet-stream' };
   const response = await transport
-    .fetch(`${transport.url}?${query}`, { method: 'PUT', headers, body, signal: request.signal })
+    .fetch(url, { method: 'PUT', headers, body, signal: request.signal })
     .catch(() => Promise.reject(new AppError('offline')))
     .finally(() => {
       clearTimeout(timeout);
@@ -94,7 +96,7 @@ export const functionMediaStore =
             if (failures.length > 0 || signal?.aborted) return;
             await sendPart(
               transport,
-              `${ticket}&part=${part}`,
+              linkTo(transport.url, path, ticket, part),
               new Uint8Array(partOf(part)),
               signal
             );
@@ -114,7 +116,7 @@ export const functionMediaStore =
         throw new AppError('offline', 'The upload was stopped.');
       },
 
-      getUrl: async path => `${transport.url}?${(await call(mediaCalls.link, { path })).ticket}`,
+      getUrl: async path => linkTo(transport.url, path, (await call(mediaCalls.link, { path })).ticket),
       remove: path => call(mediaCalls.remove, { path }),
     };
   };

@@ -31,7 +31,7 @@ export interface Files {
   /** The uri of the file at this path, or null. Keep paths, not uris: iOS moves the folder. */
   find(path: string): Promise<string | null>;
   /** Like `write`. A refused link rejects as `forbidden`, a broken connection as `offline`. */
-  download(url: string, path: string, watch: DownloadWatch): Promise<string>;
+  download(link: string, path: string, watch: DownloadWatch): Promise<string>;
   /** The names inside a folder; none if it does not exist. */
   list(folder: string): Promise<string[]>;
   /** Removes a whole folder, or a file with the copies that `Sharing` made of it, if it exists. */

@@ -3,6 +3,7 @@ import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
+import { requestFor } from '@/lib/media/links';
 import { unlessAborted } from '@/lib/promises';
 import type { DownloadWatch, Files } from '@/ports/device';
 
@@ -42,10 +43,11 @@ async function keep(path: string, fill: (draft: File) => void | Promise<void>): 
  * Not `File.downloadFileAsync`: on Android it gives up after ten silent seconds, and holds up every
  * other Expo call until it ends. Not a background session: on iOS that waits for a network forever.
  */
-async function downloadTo(draft: File, url: string, { signal, onProgress }: DownloadWatch) {
+async function downloadTo(draft: File, link: string, { signal, onProgress }: DownloadWatch) {
+  const { url, headers: ticket } = requestFor(link);
   const sessionType = FileSystemSessionType.FOREGROUND;
   // Android's client would keep a cancelled download's dead connection, and send Retry down it.
-  const headers = Platform.select({ android: { Connection: 'close' } });
+  const headers = { ...ticket, ...Platform.select({ android: { Connection: 'close' } }) };
   const task = createDownloadResumable(url, draft.uri, { sessionType, headers }, onProgress);
   const result = await unlessAborted(signal, task.downloadAsync())
     .catch(error => {
@@ -66,7 +68,7 @@ export const files: Files = {
     return file.exists ? file.uri : null;
   },
 
-  download: (url, path, watch) => keep(path, draft => downloadTo(draft, url, watch)),
+  download: (link, path, watch) => keep(path, draft => downloadTo(draft, link, watch)),
 
   async list(path) {
     const folder = folderAt(path);

@@ -5,6 +5,7 @@ import { serve, toHttpsError } from '@/functions/core/serve';
 import { mediaSigningKey, region } from '@/functions/core/settings';
 import { AppError } from '@/lib/errors';
 import { mediaCalls } from '@/lib/media/contract';
+import { TICKET_HEADER } from '@/lib/media/links';
 import { parseMediaPath } from '@/lib/media/paths';
 
 import { fileGone, fileRef, readBytes, readyFile, removeFile } from './files';
@@ -36,7 +37,7 @@ export const media = onRequest(
     if (request.method === 'POST') return actions(request, response);
     response.set({ 'Cache-Control': 'private, no-store', 'X-Content-Type-Options': 'nosniff' });
     try {
-      const grant = readTicket(request.query.ticket, request.method);
+      const grant = readTicket(request.get(TICKET_HEADER), request.method);
       if (grant.method === 'PUT') {
         await checkCaller(grant.user);
         await receivePart(grant, Number(request.query.part), request.rawBody ?? Buffer.of());

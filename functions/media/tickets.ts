@@ -29,7 +29,7 @@ export function issueTicket({ user, ...allowed }: Grant, now = Date.now()): stri
     expiresAt: now + TICKET_LIFE,
   };
   const payload = Buffer.from(JSON.stringify(grant)).toString('base64url');
-  return `ticket=${payload}.${sign(payload)}`;
+  return `${payload}.${sign(payload)}`;
 }
 
 export function readTicket(ticket: unknown, method: string): Grant {

@@ -7,7 +7,7 @@ import { mediaPathSchema } from './paths';
 
 const file = z.object({ path: mediaPathSchema });
 
-/** A ticket is a signed query string for the media function's own address. */
+/** A ticket is the signed part of a link to the media function's own address. */
 export const mediaCalls = defineCalls('media', {
   /** Starts, resumes and finishes an upload: the file is stored once no part is missing. */
   upload: action(

@@ -1,6 +1,7 @@
 import { randomFillSync } from 'node:crypto';
 
 import { blobs } from '@/functions/media/blob-store';
+import { requestFor } from '@/lib/media/links';
 import { parseMediaPath } from '@/lib/media/paths';
 
 export const KB = 1024;
@@ -20,3 +21,8 @@ export const kindOf = work =>
     () => 'done',
     error => error.kind
   );
+
+export function fetchLink(link, request = {}) {
+  const { url, headers } = requestFor(link);
+  return fetch(url, { ...request, headers: { ...request.headers, ...headers } });
+}

@@ -17,7 +17,7 @@ jest.mock('expo-file-system/legacy', () => ({
 jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn() } }));
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
 
-const LINK = 'https://lab.example/media?token=1';
+const LINK = 'https://lab.example/media?file=1#signed';
 const WATCH = { signal: new AbortController().signal, onProgress() {} };
 const cancelAsync = jest.fn(async () => {});
 const bytes = text => new Uint8Array(Buffer.from(text));
@@ -111,11 +111,11 @@ describe('download', () => {
     expect(textAt(uri)).toBe('result');
     expect(everyFile()).toEqual(['files/vialine/uid/reports/1']);
     expect(createDownloadResumable).toHaveBeenCalledWith(
-      LINK,
+      'https://lab.example/media?file=1',
       expect.any(String),
       {
         sessionType: FileSystemSessionType.FOREGROUND,
-        headers: Platform.OS === 'android' ? { Connection: 'close' } : undefined,
+        headers: { 'X-Ticket': 'signed', ...(Platform.OS === 'android' && { Connection: 'close' }) },
       },
       WATCH.onProgress
     );

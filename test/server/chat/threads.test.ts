@@ -16,7 +16,7 @@ import { mediaOf, pushOf } from '@/services/session/session';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import { history, picked, say, storedMessages, storedThread } from '@/test/support/chat';
 import { freshLab } from '@/test/support/lab';
-import { chunksOf, KB, kindOf, pdfOfSize } from '@/test/support/media';
+import { chunksOf, KB, kindOf, pdfOfSize, fetchLink } from '@/test/support/media';
 
 let lab, account, client, agent;
 beforeEach(async () => {
@@ -155,7 +155,7 @@ test('an unsend takes the words and the file from the server and from other phon
   expect(JSON.stringify((await messageRef(message.id).get()).data())).not.toContain('Wrong');
   await threadBecomes({ preview: 'Message unsent', awaitingRead: false, awaitingReply: false });
   expect(await chunksOf(attachmentPath)).toEqual([]);
-  expect((await fetch(url)).status).toBe(404);
+  expect((await fetchLink(url)).status).toBe(404);
 
   followRemovals((await openApp(lab.agent, { handset: agent.handset })).session);
   await eventually(() => expect(agent.handset.device.files.contents.size).toBe(0));

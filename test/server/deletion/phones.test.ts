@@ -19,7 +19,7 @@ import { lastCall, signalCount } from '@/test/support/calls';
 import { picked } from '@/test/support/chat';
 import { freshLab } from '@/test/support/lab';
 import { openLink } from '@/test/support/link';
-import { KB, pdfOfSize } from '@/test/support/media';
+import { KB, pdfOfSize, fetchLink } from '@/test/support/media';
 import { everything, tracesIn } from '@/test/support/sweep';
 
 const callPorts = audio => ({ callAudio: () => audio, ring: () => () => {} });
@@ -69,7 +69,7 @@ test('the user’s phone wipes itself, links stop, and a colleague’s phone dro
   await deleteClient();
 
   await expectWiped(app);
-  expect((await fetch(link)).status).toBe(404);
+  expect((await fetchLink(link)).status).toBe(404);
   await eventually(() => expect(handset.device.files.contents.size).toBe(0));
   await until(name, ({ row }) => row.displayName === 'Former user');
 });

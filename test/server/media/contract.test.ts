@@ -5,7 +5,7 @@ import { newMediaPath } from '@/services/media/uploads';
 import { mediaOf } from '@/services/session/session';
 import { closeApps, openApp } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
-import { KB, kindOf, MB, pdfOfSize } from '@/test/support/media';
+import { KB, kindOf, MB, pdfOfSize, fetchLink } from '@/test/support/media';
 
 let lab, app;
 beforeAll(async () => {
@@ -17,7 +17,7 @@ afterAll(closeApps);
 const STORES = {
   shipped: () => ({
     ...mediaOf(app.session),
-    read: async url => new Uint8Array(await (await fetch(url)).arrayBuffer()),
+    read: async url => new Uint8Array(await (await fetchLink(url)).arrayBuffer()),
   }),
   local: ({ files } = app.handset.device) => ({ ...localMediaStore(files), read: files.read }),
 };

@@ -9,7 +9,7 @@ import { newMediaPath } from '@/services/media/uploads';
 import { mediaOf } from '@/services/session/session';
 import { closeApps, openApp, SETTINGS } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
-import { chunksOf, KB, kindOf, MB, pdfOfSize } from '@/test/support/media';
+import { chunksOf, KB, kindOf, MB, pdfOfSize, fetchLink } from '@/test/support/media';
 
 let lab, app, media, path;
 const newPath = () => newMediaPath(app.session, 'chat', lab.lakeview.id);
@@ -78,7 +78,7 @@ describe('an upload', () => {
 
   test('gets a new ticket when its own runs out', async () => {
     const lapsing = storeWith((count, url, request) =>
-      count === 5 ? fetch(url.replace('&part', 'x&part'), request) : null
+      count === 5 ? fetchLink(`${url}#lapsed`, request) : null
     );
     await lapsing.put(path, bytes, MIME.pdf);
     expect(await downloaded()).toBe(sha256Of(bytes));
@@ -172,21 +172,37 @@ describe('access', () => {
 
   test('a link serves the real type privately, and dies with the file', async () => {
     const url = await media.getUrl(path);
-    expect(Object.fromEntries((await fetch(url)).headers)).toMatchObject({
+    expect(Object.fromEntries((await fetchLink(url)).headers)).toMatchObject({
       'content-type': MIME.pdf,
       'content-disposition': 'attachment',
       'cache-control': 'private, no-store',
       'x-content-type-options': 'nosniff',
     });
     await media.remove(path);
-    expect((await fetch(url)).status).toBe(404);
+    expect((await fetchLink(url)).status).toBe(404);
+  });
+
+  test('no address that is asked for holds a ticket, or opens the file by itself', async () => {
+    path = newPath();
+    const requests = jest.spyOn(globalThis, 'fetch');
+    await media.put(path, pdfOfSize(300 * KB), MIME.pdf);
+    await downloaded();
+    const asked = requests.mock.calls.map(([url]) => String(url)).filter(url => url.includes('?'));
+    requests.mockRestore();
+    const address = `${SETTINGS.mediaUrl}?file=${fileRef(path).id}`;
+    expect(asked.sort()).toEqual([address, `${address}&part=0`, `${address}&part=1`]);
+
+    const [, ticket] = (await media.getUrl(path)).split('#');
+    for (const url of [address, `${address}&ticket=${ticket}`]) {
+      expect((await fetch(url)).status).toBe(403);
+    }
   });
 
   test('a link dies when its user is disabled', async () => {
     const user = await addClient(lab.lakeview);
     const url = await mediaOf((await openApp(user)).session).getUrl(path);
     await db.doc(`users/${user.id}`).update({ disabled: true });
-    expect((await fetch(url)).status).toBe(403);
+    expect((await fetchLink(url)).status).toBe(403);
   });
 
   test('a download renews a lapsed link unseen, and happens once', async () => {

@@ -10,6 +10,7 @@ import { lastRevocation } from '@/functions/people/sign-ins';
 import { toAppError } from '@/lib/errors';
 import { mediaCalls } from '@/lib/media/contract';
 import { MIME } from '@/lib/media/file-types';
+import { linkTo } from '@/lib/media/links';
 import { mediaPath } from '@/lib/media/paths';
 import { peopleCalls } from '@/lib/people/contract';
 import { toAuthTime } from '@/lib/people/revocation';
@@ -26,6 +27,7 @@ import { plainMessage, storedTexts } from '@/test/support/chat';
 import { newHandset } from '@/test/support/handset';
 import { freshLab } from '@/test/support/lab';
 import { openLink } from '@/test/support/link';
+import { fetchLink } from '@/test/support/media';
 
 const { setUserDisabled, setAccountActive, signOutUser } = peopleCalls;
 const WORKS = { read: 'ok', write: 'ok', call: 'ok', download: 200, upload: 204 };
@@ -63,7 +65,8 @@ async function lostPhone() {
   await media.put(path, body, MIME.csv);
   const download = await media.getUrl(path);
   const file = { size: body.length, sha256: 'a'.repeat(64), mime: MIME.csv, base64: null };
-  const { ticket } = await call(mediaCalls.upload, { ...file, path: newPath() });
+  const unsent = newPath();
+  const { ticket } = await call(mediaCalls.upload, { ...file, path: unsent });
   const part = { method: 'PUT', body, headers: { 'Content-Type': 'application/octet-stream' } };
   // Firebase's own revocation spares the tokens of its second.
   await eventually(() => expect(toAuthTime(Date.now())).toBeGreaterThan(authTime));
@@ -73,8 +76,8 @@ async function lostPhone() {
       addDoc(collection(firebase.db, 'messages'), plainMessage(user, { body: 'Hello' }))
     ),
     call: await outcome(media.getUrl(path)),
-    download: (await fetch(download)).status,
-    upload: (await fetch(`${SETTINGS.mediaUrl}?${ticket}&part=0`, part)).status,
+    download: (await fetchLink(download)).status,
+    upload: (await fetchLink(linkTo(SETTINGS.mediaUrl, unsent, ticket, 0), part)).status,
   });
   return { authTime, access };
 }

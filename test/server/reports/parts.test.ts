@@ -6,6 +6,7 @@ import { printReport, sendToPatient } from '@/services/reports/handover';
 import { mediaOf } from '@/services/session/session';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
+import { fetchLink } from '@/test/support/media';
 import { reportText, textPdf } from '@/test/support/pdfs';
 import { deskOf, request, storedSample } from '@/test/support/tracking';
 
@@ -82,7 +83,7 @@ test('while the sample is received, only its own account opens its parts, and on
         mediaOf(session)
           .getUrl(plainPath)
           .then(
-            async link => (await fetch(link)).ok,
+            async link => (await fetchLink(link)).ok,
             () => false
           )
       )

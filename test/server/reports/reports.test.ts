@@ -19,6 +19,7 @@ import { samplesOf } from '@/services/samples/store';
 import { mediaOf } from '@/services/session/session';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
+import { fetchLink } from '@/test/support/media';
 import { lockedPdf, photo, reportText, textPdf } from '@/test/support/pdfs';
 import { deskOf, eventsOf, notificationsFor, request, storedSample } from '@/test/support/tracking';
 
@@ -32,7 +33,7 @@ afterAll(closeApps);
 
 const received = code => addSample({ clientAccountId: lab.lakeview.id, code, steps: ['receive'] });
 const linkFor = ({ session }, path) => mediaOf(session).getUrl(path);
-const bytesAt = async link => Buffer.from(await (await fetch(await link)).arrayBuffer());
+const bytesAt = async link => Buffer.from(await (await fetchLink(await link)).arrayBuffer());
 
 async function ready(code) {
   const sample = await received(code);
@@ -209,7 +210,7 @@ test('a correction needs a reason, is always announced, and leaves version 1 to 
 
   expect((await reportVersions(agent.session, sample.id)).map(it => it.version)).toEqual([2, 1]);
   expect((await fetch(oldLink)).status).toBe(404);
-  expect((await fetch(await linkFor(agent, sample.parts[0].plainPath))).status).toBe(200);
+  expect((await fetchLink(await linkFor(agent, sample.parts[0].plainPath))).status).toBe(200);
   const told = (await notificationsFor(lab.colleague)).filter(it => it.sampleId === sample.id);
   expect(told).toMatchObject([{ kind: 'report_ready', title: 'Report corrected' }]);
   await expect(desk.publish(sample, await textPdf('C-1'), { reason: 'Late' })).rejects.toThrow(
@@ -246,7 +247,7 @@ test('a withdrawn report cannot be opened or shared, and leaves the phone', asyn
     sampleCalls.withdrawReport,
     request({ sampleId: sample.id, version: 1, reason: 'Wrong patient' })
   );
-  expect((await fetch(link)).status).toBe(404);
+  expect((await fetchLink(link)).status).toBe(404);
   await expect(sendToPatient(session, handing)).rejects.toThrow(/has just changed|no longer/);
   await eventually(async () => expect(await downloadsOf(session).paths()).toEqual([]));
   expect([share.mock.calls.length, handset.device.files.contents.size]).toEqual([1, 0]);
@@ -263,12 +264,12 @@ test("a sample moved to another account leaves the first one's phones, links and
     request({ sampleId: sample.id, clientAccountId: lab.hospital.id })
   );
   await until(onPhone, state => !state.row && !state.loading);
-  expect((await fetch(link)).status).toBe(404);
+  expect((await fetchLink(link)).status).toBe(404);
   expect(
     (await notificationsFor(lab.client)).filter(it => it.sampleId === sample.id)
   ).toMatchObject([{ title: 'Moved to another account' }]);
   expect(
-    (await fetch(await linkFor(await openApp(lab.hospitalClient), sample.parts[0].plainPath)))
+    (await fetchLink(await linkFor(await openApp(lab.hospitalClient), sample.parts[0].plainPath)))
       .status
   ).toBe(200);
 });

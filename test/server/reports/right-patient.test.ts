@@ -11,6 +11,7 @@ import { mediaOf } from '@/services/session/session';
 import { closeApps, openApp, until } from '@/test/support/app';
 import { frozenLab } from '@/test/support/frozen-lab';
 import { freshLab } from '@/test/support/lab';
+import { fetchLink } from '@/test/support/media';
 import { reportText, textPdf } from '@/test/support/pdfs';
 import {
   deskOf,
@@ -155,7 +156,7 @@ describe('correcting the patient of a published report', () => {
         .sort()
     ).toEqual(['edit', 'withdraw_report']);
     expect(await newsOf(sample)).toMatchObject([{ title: 'Report withdrawn' }]);
-    expect((await fetch(link)).status).toBe(404);
+    expect((await fetchLink(link)).status).toBe(404);
   });
 
   test('does not ask for the withdrawn report to be sent to a number corrected with it', async () => {
