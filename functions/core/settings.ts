@@ -1,4 +1,9 @@
+import { setGlobalOptions } from 'firebase-functions/options';
 import { defineSecret, defineString } from 'firebase-functions/params';
+
+// Bounds what a flood of requests can cost. Every function takes its region from this file, so
+// this runs before any is defined.
+setGlobalOptions({ maxInstances: 10 });
 
 export const region = defineString('REGION', {
   default: 'asia-south1',

@@ -22,6 +22,6 @@ const staffCalls = serve(feedCalls, {
 
 /** Staff call the function's own address, and a lab system the paths below it. Both publish PDFs. */
 export const feed = onRequest(
-  { region, memory: '2GiB', concurrency: 4, timeoutSeconds: 120, maxInstances: 10 },
+  { region, memory: '2GiB', concurrency: 4, timeoutSeconds: 120 },
   (request, response) => (request.path === '/' ? staffCalls : answerSystem)(request, response)
 );

@@ -32,7 +32,15 @@ const actions = serve(mediaCalls, {
 
 /** Calls and signed links share one function, so that opening a file meets one cold start. */
 export const media = onRequest(
-  { region, secrets: [mediaSigningKey], cors: true, memory: '1GiB', concurrency: 16 },
+  // A slow phone holds its place for as long as its file takes, so this has more instances.
+  {
+    region,
+    secrets: [mediaSigningKey],
+    cors: true,
+    memory: '1GiB',
+    concurrency: 16,
+    maxInstances: 30,
+  },
   async (request, response) => {
     if (request.method === 'POST') return actions(request, response);
     response.set({ 'Cache-Control': 'private, no-store', 'X-Content-Type-Options': 'nosniff' });
