@@ -72,7 +72,8 @@ module.exports = {
     onNode(
       'server',
       '<rootDir>/test/support/tidy-streams.ts',
-      '<rootDir>/test/support/own-frames.ts'
+      '<rootDir>/test/support/own-frames.ts',
+      '<rootDir>/test/support/quiet-sign-ins.ts'
     ),
     ...['ios', 'android'].map(onPhone),
   ],

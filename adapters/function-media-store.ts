@@ -116,7 +116,8 @@ export const functionMediaStore =
         throw new AppError('offline', 'The upload was stopped.');
       },
 
-      getUrl: async path => linkTo(transport.url, path, (await call(mediaCalls.link, { path })).ticket),
+      getUrl: async path =>
+        linkTo(transport.url, path, (await call(mediaCalls.link, { path })).ticket),
       remove: path => call(mediaCalls.remove, { path }),
     };
   };

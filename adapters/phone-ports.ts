@@ -16,7 +16,6 @@ import { keepAwake } from './keep-awake';
 import { phoneNetwork } from './phone-network';
 import { createPhoneTray } from './phone-tray';
 import { askServerTime } from './server-time';
-import { sendSignInReport } from './sign-in-report';
 
 export const phonePorts = ({ lab, firebase, mediaUrl, feedUrl, updateUrls }: Settings): Ports => ({
   lab,
@@ -35,7 +34,6 @@ export const phonePorts = ({ lab, firebase, mediaUrl, feedUrl, updateUrls }: Set
     sha256: bytes => digest(CryptoDigestAlgorithm.SHA256, bytes),
   }),
   serverTime: askServerTime,
-  reportSignIn: sendSignInReport,
   push: firestorePush,
   callAudio: phoneCallAudio,
   ring: ringPhone,

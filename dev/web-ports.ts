@@ -1,7 +1,6 @@
 import { firestorePush } from '@/adapters/firestore-push';
 import { functionMediaStore } from '@/adapters/function-media-store';
 import { askServerTime } from '@/adapters/server-time';
-import { sendSignInReport } from '@/adapters/sign-in-report';
 import type { Settings } from '@/config/settings';
 
 /** The ports that a browser and Node can both build from standard web APIs. */
@@ -17,6 +16,5 @@ export const webPorts = ({ lab, mediaUrl, feedUrl }: Settings) => ({
   serverTime: askServerTime,
   // A browser goes on working behind a locked screen.
   keepAwake: () => () => {},
-  reportSignIn: sendSignInReport,
   push: firestorePush,
 });

@@ -32,8 +32,6 @@ export interface Ports {
   /** A random UUID. */
   newId(): string;
   serverTime(session: Session): Promise<number>;
-  /** Tells the server that this session's sign-in is new. */
-  reportSignIn(session: Session): Promise<void>;
   media(session: Session): MediaStore;
   push(session: Session): PushService;
   /** A new one for each call, so that nothing carries over from the last. */

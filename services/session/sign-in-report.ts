@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { backoff } from '@/lib/backoff';
+import { peopleCalls } from '@/lib/people/contract';
 
 import type { Session } from './session';
 
@@ -12,13 +13,13 @@ const OWED = 'kept/sign-in-unreported';
  */
 export const reportSignIn = (session: Session, isNew: boolean) =>
   session.own('sign-in report', () => {
-    const { mirror, ports } = session;
+    const { mirror, call } = session;
     let retry: ReturnType<typeof setTimeout> | undefined;
 
     async function report(failures: number) {
       try {
         if (!isNew && !(await mirror.read(OWED, z.boolean()))) return;
-        await ports.reportSignIn(session);
+        await call(peopleCalls.reportSignIn, {});
         await mirror.remove(OWED);
       } catch {
         if (!session.ended) retry = setTimeout(() => report(failures + 1), backoff(failures));

@@ -96,5 +96,4 @@ export const newHandset = () => ({
   // The emulator would start a process for each app that asks at the same moment.
   serverTime: async () => Date.now(),
   keepAwake: () => () => {},
-  reportSignIn: async () => {},
 });

@@ -24,10 +24,10 @@ test('a revocation ends every sign-in up to its moment, and none from a second l
 
 test('a sign-in is reported until the server has heard, also after a restart', async () => {
   const send = jest.fn().mockRejectedValue(new AppError('offline'));
-  const ports = { storage: memoryStorage(), reportSignIn: send };
+  const ports = { storage: memoryStorage() };
   async function triesInARun(isNew) {
     send.mockClear();
-    const { stop } = reportSignIn(bareSession(ports, { id: 'priya' }), isNew);
+    const { stop } = reportSignIn({ ...bareSession(ports, { id: 'priya' }), call: send }, isNew);
     await jest.advanceTimersByTimeAsync(5000);
     stop();
     return send.mock.calls.length;

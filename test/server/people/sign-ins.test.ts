@@ -1,7 +1,6 @@
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { addDoc, collection, getDocsFromServer } from 'firebase/firestore';
 
-import { sendSignInReport } from '@/adapters/sign-in-report';
 import { addAccount, addClient, setPasswordFromEmail } from '@/dev/lab/people';
 import { PASSWORD } from '@/dev/logins';
 import { webPorts } from '@/dev/web-ports';
@@ -21,6 +20,7 @@ import { signOutOtherPhones } from '@/services/people/own-profile';
 import { createCall } from '@/services/session/call-function';
 import { createSession } from '@/services/session/session';
 import { authenticate, claimsOf, emailPasswordLink } from '@/services/session/sign-in';
+import { reportSignIn } from '@/services/session/sign-in-report';
 import { standingOf } from '@/services/session/standing';
 import { closeApps, eventually, newFirebase, openApp, SETTINGS, until } from '@/test/support/app';
 import { plainMessage, storedTexts } from '@/test/support/chat';
@@ -108,7 +108,10 @@ test('the first use of a new password ends the sign-ins of the old, and no other
 
   await emailPasswordLink(agent.ports.firebase, user.email);
   await setPasswordFromEmail(user.email);
-  const fresh = await openApp(user, { reportSignIn: sendSignInReport });
+  reportSignIn.mockImplementationOnce(
+    jest.requireActual('@/services/session/sign-in-report').reportSignIn
+  );
+  const fresh = await openApp(user);
   await endsAs('revoked', old);
   expect(await lost.access()).toEqual(ENDED);
   expect(await outcome(fresh.call(peopleCalls.reportSignIn, {}))).toBe('ok');
