@@ -8,10 +8,21 @@ import pLimit from 'p-limit';
 import { db } from '@/functions/core/firestore';
 import { sweepAbandonedFiles } from '@/functions/media/files';
 import type { FeedMessage } from '@/lib/feed/message';
+import { DAY } from '@/lib/time';
 
 import { dropFile } from './files';
 import { givenUp } from './outcome';
-import { bodies, cursors, links, messages, questions, readMessages, tubes } from './records';
+import {
+  bodies,
+  cursors,
+  finishedAs,
+  links,
+  messages,
+  questions,
+  readMessages,
+  REMEMBERED_FOR,
+  tubes,
+} from './records';
 import type { Run } from './run';
 import { settle } from './settle';
 import { LEASE } from './store';
@@ -81,6 +92,29 @@ export async function drain(run: Run) {
   }
 }
 
+/**
+ * Once the feed has forgotten what it knew of a tube, it can no longer tell whether a message about
+ * it is stale. An untold critical result still waits for a person.
+ */
+async function setAsideUnanswered(run: Run) {
+  const unanswered = await readMessages(
+    messages
+      .where('sourceId', '==', run.source.id)
+      .where('state', '==', 'waiting')
+      .where('critical', '==', false)
+      .where('receivedAt', '<', new Date(Date.now() - REMEMBERED_FOR))
+      .limit(PAGE)
+  );
+  const why = `Nobody answered in ${REMEMBERED_FOR / DAY} days.`;
+  await settle(
+    run,
+    unanswered.map(before => ({
+      before,
+      message: { ...before, ...finishedAs('set_aside', `${why} ${before.cause}`) },
+    }))
+  );
+}
+
 /** Erases a page of what has expired. A message has no expiry until it is finished. */
 async function sweep() {
   const expiredIn = async (collection: CollectionReference) =>
@@ -97,6 +131,7 @@ async function sweep() {
 
 /** There is no scheduler, so heartbeats, messages and staff all bring this about in passing. */
 export async function catchUp(run: Run) {
+  await setAsideUnanswered(run);
   await drain(run);
   if (!run.source.trial) await takeUp(run, await wokenBySamples(run));
   await sweep();

@@ -3,7 +3,7 @@ import { db } from '@/functions/core/firestore';
 import { feedCalls } from '@/lib/feed/contract';
 import { mediaCalls } from '@/lib/media/contract';
 import { criticalCalls } from '@/lib/samples/critical-contract';
-import { HOUR } from '@/lib/time';
+import { DAY, HOUR } from '@/lib/time';
 import { closeApps, openApp } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
 import {
@@ -62,6 +62,28 @@ test('an unknown test is asked once, released in order, remembered, and can be c
     'LIP,VITD',
     'LIP',
   ]);
+});
+
+test('a message that nobody answers for 120 days is set aside, unless it is critical', async () => {
+  const sent = await feed.sendBatch(
+    ['W-1', 'W-2', 'W-3'].map(code => orderOf(code, { tests: ['ODD'] }))
+  );
+  const age = ({ id }, days, critical = false) =>
+    db
+      .doc(`feedMessages/${id}`)
+      .update({ receivedAt: new Date(Date.now() - days * DAY), critical });
+  await Promise.all([age(sent[0], 121), age(sent[1], 121, true), age(sent[2], 119)]);
+  await feed.heartbeat();
+  expect(await Promise.all(sent.map(feed.message))).toMatchObject([
+    {
+      state: 'set_aside',
+      cause: expect.stringMatching(/^Nobody answered in 120 days.*ODD/),
+      expiresAt: expect.any(Number),
+    },
+    { state: 'waiting', expiresAt: null },
+    { state: 'waiting', expiresAt: null },
+  ]);
+  await theQuestion({ waiting: 2 });
 });
 
 test('a code that the menu has under another name is asked about', async () => {
