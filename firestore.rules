@@ -66,6 +66,18 @@ service cloud.firestore {
 
     function isTextOrNull(value, longest) { return value == null || isText(value, longest); }
 
+    // Each key is an index entry.
+    function validKeys(keys) {
+      return keys is list && keys.size() <= 10000 && keys.join('').size() <= 240000;
+    }
+
+    // Rules have no loops, so they go through a list of up to five entries, as lib/checked-lists.ts
+    // knows. A longer one must be the very list that a function has passed for this user and record.
+    // An entry's texts are checked by pattern, which uses less of a request's 1,000 expressions.
+    function wasChecked(list, id) {
+      return list == record('checkedLists', id + '.' + request.auth.uid).list;
+    }
+
     // `stored` holds the format number. No document has a number for its id: being allowed to ask
     // for one tells an app or the migration which format these rules are for.
     match /format/{id} {
@@ -166,22 +178,21 @@ service cloud.firestore {
     }
 
     match /quotes/{id} {
-      function ownedBy(quote) { return inAccount(quote.clientAccountId) && isUser(quote.createdBy); }
+      function ownedBy(quote) {
+        return inAccount(quote.clientAccountId) && request.auth.uid == quote.createdBy;
+      }
 
       function validItem(item) {
-        return item.keys().hasOnly(['testCode', 'name', 'mrp'])
-          && isText(item.testCode, 60) && isText(item.name, 300)
-          && item.mrp is number && item.mrp >= 0 && item.mrp <= 99999999.99;
+        return item.size() == 3
+          && item.testCode.matches('(?s).{1,60}') && item.name.matches('(?s).{1,300}')
+          && item.mrp >= 0 && item.mrp <= 99999999.99;
       }
 
-      // Rules have no loops, so they look at the two ends. A reader drops a list that is unsound.
       function validItems(items) {
-        return items is list && items.size() > 0 && items.size() <= 200
-          && validItem(items[0]) && validItem(items[items.size() - 1]);
-      }
-
-      function validKeys(keys) {
-        return keys is list && keys.size() <= 10000 && keys.join('').size() <= 240000;
+        let n = items.size();
+        return n > 5 ? wasChecked(items, id) : items is list && validItem(items[0])
+          && (n < 2 || validItem(items[1])) && (n < 3 || validItem(items[2]))
+          && (n < 4 || validItem(items[3])) && (n < 5 || validItem(items[4]));
       }
 
       function validQuote(quote) {
@@ -195,7 +206,7 @@ service cloud.firestore {
       }
 
       allow read: if inAccount(resource.data.clientAccountId);
-      allow create: if ownedBy(request.resource.data) && inFormat()
+      allow create: if ownedBy(request.resource.data) && inFormat() && isId(id)
         && holdsOnly(request.resource.data, ['clientAccountId', 'createdBy', 'recipientName',
           'items', 'discountPct', 'subtotal', 'total', 'searchKeys', 'createdAt', 'revisedAt',
           'updatedAt'])
@@ -223,14 +234,17 @@ service cloud.firestore {
       }
 
       function validTest(test) {
-        return test.keys().hasOnly(['code', 'name', 'sampleType', 'tube'])
-          && isText(test.code, 60) && isText(test.name, 300) && isTextOrNull(test.tube, 120)
-          && test.sampleType is string && test.sampleType.size() <= 400;
+        return test.size() == 4
+          && test.code.matches('(?s).{1,60}') && test.name.matches('(?s).{1,300}')
+          && test.sampleType.matches('(?s).{0,400}')
+          && (test.tube == null || test.tube.matches('(?s).{1,120}'));
       }
 
       function validTests(tests) {
-        return tests is list && tests.size() > 0 && tests.size() <= 60
-          && validTest(tests[0]) && validTest(tests[tests.size() - 1]);
+        let n = tests.size();
+        return n > 5 ? wasChecked(tests, id) : tests is list && validTest(tests[0])
+          && (n < 2 || validTest(tests[1])) && (n < 3 || validTest(tests[2]))
+          && (n < 4 || validTest(tests[3])) && (n < 5 || validTest(tests[4]));
       }
 
       function validPatient(booking) {
@@ -247,7 +261,7 @@ service cloud.firestore {
           && booking.urgent is bool && isTextOrNull(booking.note, 1000)
           && booking.collectedAt < request.time + duration.value(1, 'h')
           && (booking.replacesId == null || isId(booking.replacesId))
-          && validPatient(booking) && validTests(booking.tests);
+          && validPatient(booking);
       }
 
       // The server's fields start empty, so that its queries can ask for them.
@@ -261,11 +275,14 @@ service cloud.firestore {
       allow read: if staffOrOwnAccount();
       // The id leaves room for the prefix that its sample's has.
       allow create: if bookedBy(request.resource.data) && inFormat() && isId(id) && id.size() <= 100
-        && isFirstVersion(request.resource.data) && validBooking(request.resource.data);
+        && isFirstVersion(request.resource.data) && validBooking(request.resource.data)
+        && validTests(request.resource.data.tests);
       allow update: if resource.data.state == 'booked' && changesOnly(ownersFields())
         && bookedBy(resource.data) && inFormat()
         && request.resource.data.revision == resource.data.revision + 1
-        && validBooking(request.resource.data);
+        && validBooking(request.resource.data)
+        && (request.resource.data.tests == resource.data.tests
+          || validTests(request.resource.data.tests));
     }
 
     match /messages/{id} {
@@ -314,7 +331,7 @@ service cloud.firestore {
           && message.writtenAt is timestamp
           && validSeenUpTo(message.seenUpTo)
           && quotesOwnThread(message)
-          && message.searchKeys is list && message.searchKeys.join('').size() <= 200000
+          && validKeys(message.searchKeys)
           && message.sentAt == request.time
           && message.updatedAt == request.time
           && message.side == (hasStaffRole() ? 'support' : 'client')
@@ -371,7 +388,8 @@ service cloud.firestore {
         function validHandshake(handshake) {
           return holdsOnly(handshake, ['sdp', 'candidates'])
             && isText(handshake.sdp, 20000)
-            && handshake.candidates is list && handshake.candidates.size() <= 100;
+            && handshake.candidates is list && handshake.candidates.size() <= 100
+            && handshake.candidates.join('').size() <= 100000;
         }
 
         allow get: if signedIn() && request.auth.uid in authors(record('calls', id)).values();

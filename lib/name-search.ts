@@ -9,6 +9,8 @@ const LONGEST_KEY = 12;
 /** How many letters of two words make their key. Each length that is added costs a key a pair. */
 const PAIR_STEMS = [2];
 const MOST_WORDS = 12;
+/** As in firestore.rules. It is more than 200 ordinary tests or the longest message need. */
+export const MOST_KEYS = 10_000;
 
 const prefixes = (word: string): string[] =>
   [...word].map((_, end, letters) => letters.slice(0, end + 1).join(''));

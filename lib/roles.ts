@@ -12,6 +12,7 @@ const EVERYONE = [
 const CLIENT = [
   ...EVERYONE,
   'readNotifications',
+  'listTests',
   'withdrawBookings',
   'acknowledgeCriticals',
   'handOverReports',

@@ -9,6 +9,7 @@ import {
 } from '@/hooks/notifications/useNotificationList';
 import { useOffline } from '@/hooks/useOffline';
 import { formatCount } from '@/lib/money';
+import { DAYS_KEPT } from '@/lib/notifications/expiry';
 
 export default function Notifications() {
   const list = useNotificationList();
@@ -46,9 +47,8 @@ export default function Notifications() {
         }
         empty={{
           icon: 'notifications-outline',
-          title: 'No notifications yet',
-          message:
-            'You will hear when a sample is received, held or rejected, and when its report is ready.',
+          title: 'No notifications',
+          message: `You will hear when a sample is received, held or rejected, and when its report is ready. Each notification stays here for ${DAYS_KEPT} days.`,
         }}
       />
     </Screen>

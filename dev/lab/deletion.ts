@@ -6,6 +6,7 @@ import { chunk } from 'es-toolkit/array/chunk';
 import { LOOPBACK, type LocalPorts } from '@/dev/addresses';
 import { messageRef, refreshThread } from '@/functions/chat/threads';
 import { db, toStored } from '@/functions/core/firestore';
+import { allowanceRef } from '@/functions/media/allowance';
 import { fileRef, newFile, sha256Of, writeBytes, type StoredFile } from '@/functions/media/files';
 import { NO_FILE, type Message } from '@/lib/chat/message';
 import { withKeys } from '@/lib/chat/search';
@@ -65,6 +66,7 @@ export async function addFootprint(
   const now = Date.now();
   await db.doc(`users/${user.id}`).update({ pushToken: tracesOf(user).pushToken });
   await addFile(user, clientAccountId, 'chat', { state: 'uploading' });
+  await allowanceRef(user.id).set({ day: 0, bytes: 1 });
 
   for (const ages of chunk(upTo(Math.max(messages, notifications)), 200)) {
     const batch = db.batch();

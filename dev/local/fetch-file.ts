@@ -8,9 +8,14 @@ function offline(): never {
 }
 
 /** The network half of `Files.download`, for a browser and for tests. */
-export async function fetchFile(link: string, { signal, onProgress }: DownloadWatch): Promise<Blob> {
+export async function fetchFile(
+  link: string,
+  { signal, onProgress }: DownloadWatch
+): Promise<Blob> {
   const { url, headers: ticket } = requestFor(link);
-  const { ok, status, body, headers } = await fetch(url, { headers: ticket, signal }).catch(offline);
+  const { ok, status, body, headers } = await fetch(url, { headers: ticket, signal }).catch(
+    offline
+  );
   if (!ok) throw downloadError(status);
   const counted = new TransformStream({
     transform(bytes, stream) {

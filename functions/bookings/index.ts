@@ -1,12 +1,14 @@
+import { passList } from '@/functions/core/checked-lists';
 import { serve } from '@/functions/core/serve';
 import { boxCalls } from '@/lib/bookings/boxes/contract';
 import { bookingCalls } from '@/lib/bookings/contract';
+import { quoteCalls } from '@/lib/quotes/contract';
 
 import { boxOperations } from './boxes/operations';
 import { bookingOperations } from './withdraw';
 
 export const bookings = serve(
-  { ...bookingCalls, ...boxCalls },
-  { ...bookingOperations, ...boxOperations },
+  { ...bookingCalls, ...boxCalls, ...quoteCalls },
+  { ...bookingOperations, ...boxOperations, checkTests: passList, checkItems: passList },
   { memory: '512MiB', timeoutSeconds: 120 }
 );

@@ -3,16 +3,32 @@ import type { DocumentData, Query } from 'firebase-admin/firestore';
 import type { Handler } from '@/functions/core/serve';
 import type { deletionCalls } from '@/lib/deletion/contract';
 
-import { personalDataOf, readAll } from './personal-data';
+import { personalDataOf } from './personal-data';
+
+/** A busy account's user has tens of thousands of notifications, too many to hold as documents. */
+const PAGE = 500;
+
+async function* inPages(query: Query) {
+  for (let page = query.limit(PAGE); ;) {
+    const { docs } = await page.get();
+    yield* docs;
+    if (docs.length < PAGE) return;
+    page = page.startAfter(docs.at(-1));
+  }
+}
 
 async function inOrder<Row>(
   rows: Query | Query[],
   timeField: string,
   pick: (stored: DocumentData) => Row
 ) {
-  return (await readAll([rows].flat()))
-    .map(row => ({ ...pick(row.data()), at: Number(row.get(timeField).toMillis()) }))
-    .sort((a, b) => a.at - b.at);
+  const picked: (Row & { at: number })[] = [];
+  for (const query of [rows].flat()) {
+    for await (const row of inPages(query)) {
+      picked.push({ ...pick(row.data()), at: row.get(timeField).toMillis() });
+    }
+  }
+  return picked.sort((a, b) => a.at - b.at);
 }
 
 export const copyOwnRecords: Handler<typeof deletionCalls.copyOwnRecords> = async (_, caller) => {

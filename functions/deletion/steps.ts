@@ -8,6 +8,7 @@ import { refreshThread } from '@/functions/chat/threads';
 import { db, serverTime } from '@/functions/core/firestore';
 import { names, users } from '@/functions/core/records';
 import { freeThreadsOf } from '@/functions/core/threads';
+import { allowanceRef } from '@/functions/media/allowance';
 import { removeFile, sweepAbandonedFiles } from '@/functions/media/files';
 import { findSignIn, removeSignIn } from '@/functions/people/sign-ins';
 import { expire, OPEN_STATES } from '@/lib/calls/moves';
@@ -108,7 +109,8 @@ export const STEPS: Record<DeletionStep, (userId: string) => Promise<number>> = 
     if (!record.exists) return 0;
     const team = teamOf(readStored(userRecordSchema, record));
     const former = { displayName: FORMER_USER, team, former: true, updatedAt: serverTime() };
-    await db.batch().delete(record.ref).set(names.doc(userId), former).commit();
+    const batch = db.batch().delete(record.ref).delete(allowanceRef(userId));
+    await batch.set(names.doc(userId), former).commit();
     return 1;
   },
 };

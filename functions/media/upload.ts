@@ -9,6 +9,7 @@ import { parseMediaPath } from '@/lib/media/paths';
 import type { Profile } from '@/lib/people/profile';
 import { can } from '@/lib/roles';
 
+import { spendAllowance } from './allowance';
 import { blobs } from './blob-store';
 import { createOnce } from './create-once';
 import {
@@ -40,14 +41,26 @@ async function discard(file: StoredFile) {
   await fileRef(file.path).delete();
 }
 
-async function begin(fresh: StoredFile): Promise<StoredFile> {
+/** Resolves to false if another request got there first. Reports never wait on an allowance. */
+function create(file: StoredFile, uploader: Profile): Promise<boolean> {
+  const ref = fileRef(file.path);
+  if (file.purpose !== 'chat') return createOnce(ref, toStored(file));
+  return db.runTransaction(async tx => {
+    if ((await tx.get(ref)).exists) return false;
+    await spendAllowance(tx, uploader, file.size);
+    tx.create(ref, toStored(file));
+    return true;
+  });
+}
+
+async function begin(fresh: StoredFile, uploader: Profile): Promise<StoredFile> {
   const known = await findFile(fresh.path);
   if (known && (known.expiresAt ?? Infinity) > Date.now()) {
     if (known.sha256 === fresh.sha256 && known.size === fresh.size) return known;
     throw new AppError('conflict', 'Another file is already stored in this place.');
   }
   if (known) await discard(known);
-  return (await createOnce(fileRef(fresh.path), toStored(fresh))) ? fresh : begin(fresh);
+  return (await create(fresh, uploader)) ? fresh : begin(fresh, uploader);
 }
 
 async function finish(file: StoredFile, inline: Buffer | null) {
@@ -85,7 +98,7 @@ export const upload: Handler<typeof mediaCalls.upload> = async (input, caller) =
   checkUploader(path, caller);
   checkSize(input);
   const fresh = newFile(path, input);
-  const file = await begin(fresh);
+  const file = await begin(fresh, caller);
   if (file === fresh) {
     // A deletion that locked the user out meanwhile may already have looked for their files.
     await Promise.all([file.purpose === 'chat' && checkCaller(caller), sweepAbandonedFiles()]);

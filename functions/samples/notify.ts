@@ -4,6 +4,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { db, MOST_IN_VALUES, serverTime, type Writer } from '@/functions/core/firestore';
 import { users } from '@/functions/core/records';
+import { expiryOf } from '@/lib/notifications/expiry';
 import { PREF_OF_KIND, routineOf, type Notification } from '@/lib/notifications/notification';
 import { isLockedOut, userRecordSchema, type Profile } from '@/lib/people/profile';
 import type { Change, Changed } from '@/lib/samples/change';
@@ -52,6 +53,7 @@ export function tell(
       readAt: null,
       createdAt: serverTime(),
       updatedAt: serverTime(),
+      expiresAt: expiryOf(Date.now()),
     });
   }
   return told.length;

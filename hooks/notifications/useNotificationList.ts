@@ -4,8 +4,10 @@ import { useSession } from '@/contexts/AppContext';
 import { useAction } from '@/hooks/useAction';
 import { useInView } from '@/hooks/useInView';
 import { useLiveCount, useLiveList, useOpenList } from '@/hooks/useLive';
+import { useNow } from '@/hooks/useNow';
 import { useOffline } from '@/hooks/useOffline';
-import { dayAround, receiptsIn, unreadIn } from '@/lib/notifications/views';
+import { keptSince } from '@/lib/notifications/expiry';
+import { dayAround, newsSince, receiptsIn, unreadIn } from '@/lib/notifications/views';
 import { can } from '@/lib/roles';
 import type { Sample } from '@/lib/samples/sample';
 import { openNewsList } from '@/services/notifications/news-list';
@@ -18,10 +20,12 @@ import {
 
 export function useNotificationList() {
   const store = notificationsOf(useSession());
-  return useOpenList(useMemo(() => openNewsList(store), [store]));
+  const since = keptSince(useNow());
+  return useOpenList(useMemo(() => openNewsList(store, since), [store, since]));
 }
 
-export const useUnreadNotifications = () => useLiveCount(notificationsOf(useSession()), unreadIn());
+export const useUnreadNotifications = () =>
+  useLiveCount(notificationsOf(useSession()), unreadIn(newsSince(keptSince(useNow()))));
 
 /** How many receipts the day of this time has, and how many of them are unread. */
 export function useReceiptCounts(time: number) {

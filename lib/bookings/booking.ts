@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { orNull, time } from '@/lib/fields';
 import { storedDetails } from '@/lib/samples/patient-details';
 
-/** The lengths are the menu's. The rules hold only a list's first and last test to them. */
+/** The lengths are the menu's. */
 export const bookedTestSchema = z.object({
   code: z.string().max(60),
   name: z.string().max(300),
@@ -20,8 +20,8 @@ export const bookingContentSchema = z.object({
   code: z.string(),
   ...storedDetails,
   /**
-   * For display. The sample takes each test from the menu, by its code. The rules cannot look all
-   * through a list, and a booking with an unsound one must still be there to withdraw.
+   * For display. The sample takes each test from the menu, by its code. A booking with an
+   * unsound list must still be there to withdraw.
    */
   tests: z.array(bookedTestSchema).catch([]),
   note: orNull(z.string()),

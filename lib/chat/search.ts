@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit/array/uniq';
 
 import type { Filter } from '@/lib/live/query';
 import type { View } from '@/lib/live/view';
-import { nameKeyFor, nameKeys } from '@/lib/name-search';
+import { MOST_KEYS, nameKeyFor, nameKeys } from '@/lib/name-search';
 import { compact, wordsOf } from '@/lib/samples/search-words';
 
 import type { Message } from './message';
@@ -31,7 +31,7 @@ const wordsIn = ({ body, attachment, sampleCode }: Searched): string[] =>
 
 /** Every start of every word. Changing how keys are made needs a migration. */
 export const messageKeys = (message: Searched): string[] =>
-  nameKeys(wordsIn(message).join(' '), []);
+  nameKeys(wordsIn(message).join(' '), []).slice(0, MOST_KEYS);
 
 export const withKeys = <T extends Searched>(message: T) => ({
   ...message,

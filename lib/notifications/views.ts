@@ -35,4 +35,7 @@ export const latestReceipts = (before: number | null): View<Notification> => ({
 export const receiptsIn = ({ from, before }: Period) =>
   newest(RECEIPTS, ['createdAt', '>=', from], ['createdAt', '<', before]);
 
-export const unreadIn = ({ where = [] } = newest()) => newest(...where, ['readAt', '==', null]);
+export const newsSince = (time: number) => newest(['createdAt', '>=', time]);
+
+export const unreadIn = ({ where = [] }: View<Notification>) =>
+  newest(...where, ['readAt', '==', null]);

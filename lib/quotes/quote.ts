@@ -15,7 +15,7 @@ export const quoteSchema = z.object({
   clientAccountId: z.string(),
   createdBy: z.string(),
   recipientName: z.string().nullable(),
-  // Nor can they look all through the list, and one bad quote must not stop a colleague's whole tab.
+  // Earlier releases' rules let an unsound list in, and one bad quote must not stop a colleague's whole tab.
   items: z.array(quoteItemSchema).catch([]),
   discountPct: z.number(),
   createdAt: time,

@@ -1,12 +1,9 @@
 import { uniq } from 'es-toolkit/array/uniq';
 
 import type { View } from '@/lib/live/row-set';
-import { nameKeyFor, nameKeys, nameMatches, spellings } from '@/lib/name-search';
+import { MOST_KEYS, nameKeyFor, nameKeys, nameMatches, spellings } from '@/lib/name-search';
 
 import type { Quote, QuoteContent } from './quote';
-
-/** More than 200 ordinary tests need, and well within Firestore's index entries for a document. */
-const MOST_KEYS = 10_000;
 
 const NEWEST_FIRST: View<Quote> = { orderBy: [['createdAt', 'desc']] };
 

@@ -1,6 +1,7 @@
 import { doc, serverTimestamp, Timestamp, type Transaction } from 'firebase/firestore';
 
 import { bookingSchema, contentOf, type Booking } from '@/lib/bookings/booking';
+import { bookingCalls } from '@/lib/bookings/contract';
 import { labelsInUse } from '@/lib/bookings/labels';
 import {
   bookingChangeSchema,
@@ -11,6 +12,7 @@ import {
   type BookingChange,
   type UnsentChange,
 } from '@/lib/bookings/unsent';
+import { CHECKED_BY_RULES } from '@/lib/checked-lists';
 import { AppError } from '@/lib/errors';
 import { readStored } from '@/lib/stored';
 import { outboxOf, type OutboxKind } from '@/services/outbox/outbox';
@@ -61,11 +63,15 @@ async function labelClash(session: Session, { booking, replaces }: BookingChange
   return labelsInUse(samples, changed)(code, id);
 }
 
+async function checkTests({ call }: Session, { id, tests }: Booking) {
+  if (tests.length > CHECKED_BY_RULES) await call(bookingCalls.checkTests, { id, list: tests });
+}
+
 /** Resolves to the booking as the server now has it, just new enough to show until it is heard. */
 async function store(session: Session, change: BookingChange): Promise<Booking> {
   const { booking } = change;
   const ref = doc(session.db, 'bookings', booking.id);
-  const clash = await labelClash(session, change);
+  const [clash] = await Promise.all([labelClash(session, change), checkTests(session, booking)]);
 
   async function create(tx: Transaction) {
     tx.set(ref, firstVersion(booking));

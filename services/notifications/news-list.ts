@@ -11,9 +11,9 @@ const DAYS_A_PAGE = 5;
 
 /**
  * A user's notifications, newest first, in which a day's last receipt stands for all of that day's.
- * It skips from day to day, so a box of 200 costs no more reads than a box of two.
+ * It skips from day to day, so a box of 200 costs no more reads than a box of two. It ends at `since`.
  */
-export function openNewsList(store: LiveStore<Notification>) {
+export function openNewsList(store: LiveStore<Notification>, since: number) {
   const others = openList(store, ALL_BUT_RECEIPTS);
   const receiptsBefore = memoize((time: number | null) => openList(store, latestReceipts(time)));
   let daysWanted = DAYS_A_PAGE;
@@ -21,7 +21,8 @@ export function openNewsList(store: LiveStore<Notification>) {
   function days(before: number | null = null, left = daysWanted): (typeof others)[] {
     const list = receiptsBefore(before);
     const [last] = list.get().rows;
-    return last && left > 1 ? [list, ...days(dayAround(last.createdAt).from, left - 1)] : [list];
+    const goesOn = last && last.createdAt >= since && left > 1;
+    return goesOn ? [list, ...days(dayAround(last.createdAt).from, left - 1)] : [list];
   }
 
   /** The times back to which the other news, and the receipts, are known without a hole. */
@@ -44,7 +45,8 @@ export function openNewsList(store: LiveStore<Notification>) {
       const { all, ofOthers, ofReceipts } = reach();
       const known = Math.max(ofOthers, ofReceipts);
       const stuck = states.some(state => state.error);
-      return { rows: stuck ? all : all.filter(it => it.createdAt >= known), complete: known === 0 };
+      const from = stuck ? since : Math.max(since, known);
+      return { rows: all.filter(it => it.createdAt >= from), complete: known < since };
     }
   );
 
@@ -52,6 +54,7 @@ export function openNewsList(store: LiveStore<Notification>) {
     ...joined,
     loadMore() {
       const { ofOthers, ofReceipts } = reach();
+      if (Math.max(ofOthers, ofReceipts) < since) return;
       if (ofOthers > ofReceipts) others.loadMore();
       else daysWanted = days().length + DAYS_A_PAGE;
       joined.update();

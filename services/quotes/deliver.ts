@@ -1,6 +1,8 @@
 import { doc, serverTimestamp, type DocumentReference, type Transaction } from 'firebase/firestore';
 
+import { CHECKED_BY_RULES } from '@/lib/checked-lists';
 import { AppError, toAppError } from '@/lib/errors';
+import { quoteCalls } from '@/lib/quotes/contract';
 import { describeCap } from '@/lib/quotes/draft';
 import { quoteContentSchema, sameContent, type Quote } from '@/lib/quotes/quote';
 import { storedFields } from '@/lib/quotes/stored-fields';
@@ -80,6 +82,9 @@ async function isNew(session: Session, change: QuoteChange) {
 
 async function store(session: Session, change: QuoteChange) {
   const { quote } = change;
+  if (quote.items.length > CHECKED_BY_RULES) {
+    await session.call(quoteCalls.checkItems, { id: quote.id, list: quote.items });
+  }
   const mayCreate = await isNew(session, change);
   if (mayCreate && (await tryTo(create, session, quote))) return;
   // Also for a new quote, which is there already if an answer was lost.

@@ -29,7 +29,7 @@ test('Sign-in, and Samples before it has any', async ({ lab, phone }) => {
   await shown(page, 'No samples yet');
   await shoot(page, 'samples-empty');
   await button(page, 'Notifications').click();
-  await shown(page, 'No notifications yet');
+  await shown(page, 'No notifications');
   await shoot(page, 'notifications-empty');
   await button(page, 'Back').click();
   link.roundTrip = 20_000;

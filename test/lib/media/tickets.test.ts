@@ -2,8 +2,7 @@ import { issueTicket, readTicket } from '@/functions/media/tickets';
 import { MINUTE } from '@/lib/time';
 
 const GRANT = { method: 'GET', path: 'a-file', size: 1, user: { id: 'priya' } };
-const issued = (minutesAgo, grant = GRANT) =>
-  issueTicket(grant, Date.now() - minutesAgo * MINUTE);
+const issued = (minutesAgo, grant = GRANT) => issueTicket(grant, Date.now() - minutesAgo * MINUTE);
 
 beforeEach(() => void (process.env.MEDIA_SIGNING_KEY = 'a'.repeat(32)));
 

@@ -1,5 +1,8 @@
+import fc from 'fast-check';
+
+import { expiryOf, keptSince } from '@/lib/notifications/expiry';
 import { createBanners, createSampleNotices } from '@/lib/notifications/sample-notices';
-import { MINUTE } from '@/lib/time';
+import { MINUTE, DAY } from '@/lib/time';
 
 const news = (n, eventKind = 'receive', createdAt = n * 1000) => ({
   id: `n${n}`,
@@ -100,4 +103,13 @@ test('a critical result stands alone and first, however much else there is', () 
       { title: 'Problems or corrections on 50 samples' },
     ]);
   }
+});
+
+test('a phone stops showing a notification at least a day before the server may delete it', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: Date.UTC(2026, 0), max: Date.UTC(2030, 0) }), createdAt => {
+      expect(keptSince(createdAt + 89 * DAY)).toBeLessThanOrEqual(createdAt);
+      expect(keptSince(expiryOf(createdAt).getTime() - DAY)).toBeGreaterThan(createdAt);
+    })
+  );
 });

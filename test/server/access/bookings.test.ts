@@ -13,7 +13,7 @@ import {
 
 import { addBookings, bookedTests } from '@/dev/lab/bookings';
 import { bookingCalls } from '@/lib/bookings/contract';
-import { MAX_TESTS } from '@/lib/samples/sample';
+import { CHECKED_BY_RULES } from '@/lib/checked-lists';
 import { withFormat } from '@/services/session/format';
 import { closeApps } from '@/test/support/app';
 import { plainBooking } from '@/test/support/bookings';
@@ -91,7 +91,7 @@ test.each(Object.entries({ create, change }))('what the creator may %s', async (
     largest: {
       ...Object.fromEntries(texts(0)),
       ...{ code: `ES ${'1'.repeat(29)}`, patientSex: 'O', patientMobile: '+919876543210' },
-      ...{ replacesId: 'booked-1', tests: Array(MAX_TESTS).fill(longest) },
+      ...{ replacesId: 'booked-1', tests: Array(CHECKED_BY_RULES).fill(longest) },
     },
   };
   const bad = {
@@ -103,8 +103,13 @@ test.each(Object.entries({ create, change }))('what the creator may %s', async (
     notAMobile: { patientMobile: 'call me' },
     urgentInWords: { urgent: 'yes' },
     noTests: { tests: [] },
-    tooManyTests: { tests: Array(MAX_TESTS + 1).fill(test) },
-    pricedTest: { tests: [{ ...test, mrp: 1 }] },
+    uncheckedTests: { tests: Array(CHECKED_BY_RULES + 1).fill(test) },
+    ...Object.fromEntries(
+      good.largest.tests.map((_, at, tests) => [
+        `pricedTest${at}`,
+        { tests: tests.with(at, { ...test, mrp: 1 }) },
+      ])
+    ),
     notATime: { collectedAt: 5 },
     future: { collectedAt: new Date(2099, 0) },
     pathForId: { replacesId: 'a/b' },
@@ -125,5 +130,8 @@ test.each(Object.entries({ create, change }))('what the creator may %s', async (
 });
 
 test('who may call bookings', async () => {
-  expect(await whoMayCall(callers, bookingCalls)).toEqual({ withdraw: CLIENTS });
+  expect(await whoMayCall(callers, bookingCalls)).toEqual({
+    withdraw: CLIENTS,
+    checkTests: CLIENTS,
+  });
 });

@@ -66,6 +66,7 @@ test('signalling is read by the two people on the call, and each writes their ow
     noDescription: { sdp: null },
     longDescription: { sdp: 'x'.repeat(20_001) },
     manyAddresses: { candidates: Array(101).fill('x') },
+    longAddress: { candidates: ['x'.repeat(100_001)] },
   };
   const write = fields =>
     setDoc(signal(callers.owner.db, 'offer'), withFormat({ ...HANDSHAKE, ...fields }));

@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { omit } from 'es-toolkit/object/omit';
 import {
+  Bytes,
   collection,
   deleteDoc,
   doc,
@@ -122,7 +123,10 @@ test('a message quotes only its own thread, and cannot have seen the future', as
     farSighted: { seenUpTo: 1e15 },
     wordForTime: { seenUpTo: 'all' },
     wordForKeys: { searchKeys: 'hello' },
-    hugeKeys: { searchKeys: ['a'.repeat(200_001)] },
+    hugeKeys: { searchKeys: ['a'.repeat(240_001)] },
+    manyKeys: { searchKeys: Array(10_001).fill('a') },
+    hugeThingForKey: { searchKeys: [{ a: 'a'.repeat(240_001) }] },
+    hugeBytesForKey: { searchKeys: [Bytes.fromUint8Array(new Uint8Array(300_000))] },
   };
   expect(await accepted(messages)).toEqual(['reply']);
   expect(await accepted(messages, callers.agent)).toEqual(['reply']);
@@ -151,6 +155,15 @@ test('a message points only at a file that its sender uploaded for that account'
     await accepted({
       bare: await bare(),
       described: await described(),
+      fullest: {
+        ...(await described()),
+        ...{
+          sampleId: 's1',
+          sampleCode: 'LV-1',
+          replyToId: paths.messages.split('/')[1],
+          seenUpTo: 1,
+        },
+      },
       colleagues: await described({}, {}, { user: lab.colleague }),
       otherAccounts: await described({}, {}, { account: lab.hospital }),
       unfinished: await described({}, {}, { state: 'uploading' }),
@@ -161,5 +174,5 @@ test('a message points only at a file that its sender uploaded for that account'
       wrongType: await described({ mime: 'text/html' }),
       colleaguesThumbnail: await described({}, { user: lab.colleague }),
     })
-  ).toEqual(['described']);
+  ).toEqual(['described', 'fullest']);
 });

@@ -7,16 +7,19 @@ import {
   getDocs,
   query,
   serverTimestamp,
+  setDoc,
   updateDoc,
   where,
 } from 'firebase/firestore';
 
 import { addQuotes } from '@/dev/lab/quotes';
+import { CHECKED_BY_RULES } from '@/lib/checked-lists';
+import { quoteCalls } from '@/lib/quotes/contract';
 import { MOST_ITEMS } from '@/lib/quotes/items';
 import { storedFields } from '@/lib/quotes/stored-fields';
 import { withFormat } from '@/services/session/format';
-import { closeApps } from '@/test/support/app';
-import { ACCOUNT, everyCaller, whoMay } from '@/test/support/callers';
+import { closeApps, openApp } from '@/test/support/app';
+import { ACCOUNT, CLIENTS, everyCaller, whoMay, whoMayCall } from '@/test/support/callers';
 import { freshLab } from '@/test/support/lab';
 import { CONTENT, plainQuote } from '@/test/support/quotes';
 
@@ -84,7 +87,7 @@ test.each(Object.entries({ create, change }))('what the creator may %s', async (
     roundedUp: { subtotal: 103.5, discountPct: 5, total: 98.33 },
     noRecipient: { recipientName: null },
     mostKeys: { searchKeys: Array(10_000).fill('twelveletter') },
-    largest: storedFields({ ...CONTENT, items: dearest(MOST_ITEMS), discountPct: 14.99 }),
+    largest: storedFields({ ...CONTENT, items: dearest(CHECKED_BY_RULES), discountPct: 14.99 }),
   };
   const bad = {
     overTheCap: { discountPct: 15.01, total: 679.92 },
@@ -94,9 +97,16 @@ test.each(Object.entries({ create, change }))('what the creator may %s', async (
     twoPaiseOver: { total: 720.02 },
     twoPaiseUnder: { total: 719.98 },
     noItems: { items: [] },
-    tooManyItems: { items: dearest(MOST_ITEMS + 1) },
-    notAnItem: { items: ['nonsense', ...CONTENT.items] },
+    uncheckedItems: { items: dearest(CHECKED_BY_RULES + 1) },
+    ...Object.fromEntries(
+      dearest(CHECKED_BY_RULES).map((_, at, items) => [
+        `notAnItem${at}`,
+        { items: items.with(at, 'nonsense') },
+      ])
+    ),
     longName: withItem({ name: 'a'.repeat(301) }),
+    listForName: withItem({ name: ['a'] }),
+    priceInWords: withItem({ mrp: '1' }),
     negativePrice: withItem({ mrp: -1 }),
     extraInItem: withItem({ note: 'a' }),
     beyondAnyPrice: { subtotal: 1e9, total: 9e8 },
@@ -113,4 +123,31 @@ test.each(Object.entries({ create, change }))('what the creator may %s', async (
   };
   const accepted = await whoMay({ ...good, ...bad }, fields => write(callers.owner, fields));
   expect(accepted).toEqual(Object.keys(good));
+});
+
+test('a long list is written only as a function passed it, for that user and that quote', async () => {
+  const { owner, colleague } = callers;
+  const longest = { testCode: 'X'.repeat(60), name: 'अ'.repeat(300), mrp: 99_999_999.99 };
+  const items = Array(MOST_ITEMS).fill(longest);
+  const { call } = await openApp(lab.client);
+  const check = list => call(quoteCalls.checkItems, { id: 'long', list });
+  await check(items);
+
+  const writes = {
+    otherQuote: [owner, 'other', items],
+    otherUser: [colleague, 'long', items],
+    padded: [owner, 'long', items.with(99, { ...longest, padding: 'a' })],
+    longer: [owner, 'long', [...items, longest]],
+    passed: [owner, 'long', items],
+  };
+  const write = ([{ db, user }, id, list]) =>
+    setDoc(doc(db, 'quotes', id), plainQuote(user, { items: list }));
+  const { passed, ...others } = writes;
+  expect(await whoMay(others, write)).toEqual([]);
+  await write(passed);
+
+  for (const list of [writes.longer[2], items.with(99, { ...longest, name: 'a'.repeat(301) })]) {
+    await expect(check(list)).rejects.toMatchObject({ kind: 'invalid' });
+  }
+  expect(await whoMayCall(callers, quoteCalls)).toEqual({ checkItems: CLIENTS });
 });

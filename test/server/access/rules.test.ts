@@ -58,6 +58,8 @@ const READERS = {
   auditLog: [['admin'], ['admin']],
   media: [[], []],
   chunks: [[], []],
+  uploadAllowances: [[], []],
+  checkedLists: [[], []],
   sampleCodes: [[], []],
   monthFigures: [[], []],
   format: [[], []],

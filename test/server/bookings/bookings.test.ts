@@ -6,6 +6,7 @@ import { db, serverTime } from '@/functions/core/firestore';
 import { bookingSchema, sampleIdOfBooking } from '@/lib/bookings/booking';
 import { bookingFormSchema, draftOfRedraw, EMPTY_BOOKING } from '@/lib/bookings/form';
 import { samplesOnMobile } from '@/lib/bookings/returning';
+import { MAX_TESTS } from '@/lib/samples/sample';
 import { readStored } from '@/lib/stored';
 import { DAY } from '@/lib/time';
 import { saveBooking, withdrawBooking } from '@/services/bookings/changes';
@@ -67,6 +68,20 @@ async function listen() {
   const stores = [bookingsOf(app.session), samplesOf(app.session)];
   await eventually(() => expect(stores.every(it => it.caughtUp) && open.get().complete).toBe(true));
 }
+
+test('a booking of the most tests is made, changed and withdrawn', async () => {
+  app = await openApp(lab.client);
+  const [first] = bookedTests('CBC');
+  const tests = Array.from({ length: MAX_TESTS }, (_, n) => ({ ...first, code: `T${n}` }));
+  const booking = await book('L-1', { tests });
+  expect(await settled(app)).toEqual([]);
+  await edit(await stored(booking), { tests: tests.slice(1) });
+  expect(await settled(app)).toEqual([]);
+  await withdraw(await stored(booking));
+  expect(await settled(app)).toEqual([]);
+  expect(await stored(booking)).toMatchObject({ state: 'withdrawn', tests: tests.slice(1) });
+  await ref(booking).delete();
+});
 
 test('booked, changed and withdrawn offline: each shows at once, and arrives after a kill', async () => {
   await openOffline();

@@ -10,6 +10,7 @@ import { addClient, addUser } from '@/dev/lab/people';
 import { addQuotes } from '@/dev/lab/quotes';
 import { addSample, transferSample } from '@/dev/lab/samples';
 import { app, db, toStored } from '@/functions/core/firestore';
+import { copyOwnRecords } from '@/functions/deletion/own-records';
 import { processDeletion } from '@/functions/deletion/process';
 import { openRequest, refuseDeletion } from '@/functions/deletion/requests';
 import { STEPS } from '@/functions/deletion/steps';
@@ -144,6 +145,12 @@ test('a box stays whole, and names neither who handed it over nor who closed it'
   expect(await storedBox(id)).toEqual(box);
 });
 
+test('a user’s copy has each of more notifications than are read at once', async () => {
+  await addFootprint(lab.client, lab.lakeview.id, { messages: 0, notifications: 501 });
+  const { notifications } = await copyOwnRecords({}, lab.client);
+  expect([notifications.length, new Set(notifications.map(it => it.at)).size]).toEqual([501, 501]);
+});
+
 test('a call that runs out of time says so, and leaves the request pending', async () => {
   const request = await ask(lab.client);
   jest.spyOn(Date, 'now').mockReturnValueOnce(0);
@@ -195,6 +202,7 @@ test('a deletion that dies after any one of its writes is finished by the next r
     const { preview } = (await db.doc(`threads/${lab.lakeview.id}`).get()).data();
     expect(preview).toContain('Attachment removed');
     expect((await db.collectionGroup('chunks').get()).size).toBe(0);
+    expect((await db.collection('uploadAllowances').get()).size).toBe(0);
     deleted.push(user);
   }
   const swept = await everything();
@@ -275,6 +283,7 @@ test('a heavy user leaves no trace, though each step fails in turn, and all else
   expect(tally).toEqual({
     'auth gone': 1,
     'users gone': 1,
+    'uploadAllowances gone': 1,
     'notifications gone': 2000,
     'chunks gone': 211,
     'media changed': 211,

@@ -1,13 +1,18 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import { functionMediaStore } from '@/adapters/function-media-store';
 import { addClient } from '@/dev/lab/people';
 import { db } from '@/functions/core/firestore';
+import { allowanceRef } from '@/functions/media/allowance';
 import { claimFile, fileRef, sha256Of } from '@/functions/media/files';
 import { mediaCalls } from '@/lib/media/contract';
 import { MIME } from '@/lib/media/file-types';
+import { messageOutbox, sendMessage } from '@/services/chat/send';
 import { downloadsOf } from '@/services/media/downloads';
 import { newMediaPath } from '@/services/media/uploads';
 import { mediaOf } from '@/services/session/session';
-import { closeApps, openApp, SETTINGS } from '@/test/support/app';
+import { closeApps, openApp, SETTINGS, until } from '@/test/support/app';
+import { drained, picked, storedTexts } from '@/test/support/chat';
 import { freshLab } from '@/test/support/lab';
 import { chunksOf, KB, kindOf, MB, pdfOfSize, fetchLink } from '@/test/support/media';
 
@@ -211,5 +216,57 @@ describe('access', () => {
     const hashes = await Promise.all([downloaded(other), downloaded(other)]);
     expect([...hashes, await downloaded(other)]).toEqual(Array(3).fill(sha256Of(bytes)));
     expect(getUrl).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('the daily allowance', () => {
+  const spent = async user => (await allowanceRef(user.id).get()).get('bytes');
+  async function leave(bytes, { session }, ofMegabytes = 200) {
+    const first = newMediaPath(session, 'chat', lab.lakeview.id);
+    await mediaOf(session).put(first, pdfOfSize(KB), MIME.pdf);
+    await allowanceRef(session.user.id).update({ bytes: ofMegabytes * MB - bytes });
+  }
+
+  test('counts a file once however often it is resumed, and also after its removal', async () => {
+    await leave(MB, app);
+    const bytes = pdfOfSize(600 * KB);
+    await kindOf(cutAfter(1).put(path, bytes, MIME.pdf));
+    await media.put(path, bytes, MIME.pdf);
+    await media.remove(path);
+    expect(await spent(lab.client)).toBe(199 * MB + 600 * KB);
+    expect(await kindOf(media.put(newPath(), bytes, MIME.pdf))).toBe('too_large');
+  });
+
+  test('holds a file in the outbox until the next day, and lets words go past it', async () => {
+    const sender = await openApp(lab.colleague);
+    await leave(0, sender);
+    const outbox = messageOutbox(sender.session);
+    const file = await picked(sender, 'Scan.pdf', pdfOfSize(KB));
+    const message = await sendMessage(sender.session, lab.lakeview.id, { text: 'Scan' }, file);
+    await sendMessage(sender.session, lab.lakeview.id, { text: 'Words' });
+    const [{ failure }] = await until(outbox, items => items.length === 1 && items[0].failure);
+    expect(failure).toContain('200 MB of files a day. Retry it tomorrow.');
+    expect(await storedTexts(lab.lakeview.id)).toEqual(['Words']);
+
+    await allowanceRef(lab.colleague.id).update({ day: FieldValue.increment(-1) });
+    await outbox.retry(message);
+    await drained(sender);
+    expect(await storedTexts(lab.lakeview.id)).toEqual(['Words', 'Scan']);
+    expect(await spent(lab.colleague)).toBe(50 * KB);
+  });
+
+  test('is larger for staff, and never stops a report', async () => {
+    const agent = await openApp(lab.agent);
+    await leave(50 * KB, agent, 1000);
+    const put = (...place) =>
+      kindOf(
+        mediaOf(agent.session).put(newMediaPath(agent.session, ...place), pdfOfSize(KB), MIME.pdf)
+      );
+    const chat = () => put('chat', lab.lakeview.id);
+    expect([await chat(), await chat(), await put('report')]).toEqual([
+      'done',
+      'too_large',
+      'done',
+    ]);
   });
 });

@@ -73,6 +73,7 @@ const SCHEMAS = {
   users: userRecordSchema,
 };
 const NOT_RECORDS = [
+  'checkedLists',
   'chunks',
   ...['feedBodies', 'feedCursors', 'feedKeys', 'feedLinks', 'feedOrders', 'feedTubes'],
   'format',
@@ -83,6 +84,7 @@ const NOT_RECORDS = [
   'rung',
   'sampleCodes',
   'tombstones',
+  'uploadAllowances',
 ];
 
 /** The server works these out from other fields, so a step may replace them. */
@@ -156,6 +158,12 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
       expect([path, valuesIn(before).filter(value => !kept.has(value))]).toEqual([path, []]);
       expect(migrated[path]).toMatchObject(before.updatedAt ? { updatedAt: before.updatedAt } : {});
     }
+  });
+
+  test('every notification expires 92 days after it was made', async () => {
+    const { docs } = await db.collection('notifications').get();
+    const days = docs.map(it => Math.round((it.get('expiresAt') - it.get('createdAt')) / 86_400));
+    expect(new Set(days)).toEqual(new Set([92]));
   });
 
   test('every sample has a priority, and a place for a hospital number and a ward', () => {

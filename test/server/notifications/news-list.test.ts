@@ -1,6 +1,7 @@
 import { db, toStored } from '@/functions/core/firestore';
+import { keptSince } from '@/lib/notifications/expiry';
 import { routineOf } from '@/lib/notifications/notification';
-import { dayAround, receiptsIn, unreadIn } from '@/lib/notifications/views';
+import { dayAround, newsSince, receiptsIn, unreadIn } from '@/lib/notifications/views';
 import { DAY, HOUR } from '@/lib/time';
 import { openCount } from '@/services/live/live-count';
 import { openNewsList } from '@/services/notifications/news-list';
@@ -33,7 +34,7 @@ beforeAll(async () => {
 afterAll(closeApps);
 
 test('a box of 197 receipts is one row, and its tubes are not read', async () => {
-  const list = openNewsList(store);
+  const list = openNewsList(store, keptSince(noon(0)));
   list.subscribe(() => {});
   const titles = async length =>
     (await until(list, it => !it.loading && it.rows.length === length)).rows.map(it => it.title);
@@ -43,6 +44,13 @@ test('a box of 197 receipts is one row, and its tubes are not read', async () =>
   list.loadMore();
   expect(await titles(10)).toEqual(['receive', 'reject', ...Array(7).fill('receive'), 'hold']);
   expect(list.get().complete).toBe(true);
+});
+
+test('news that is too old leaves the list and the count together, also if the phone has it', async () => {
+  const since = keptSince(noon(-87));
+  const { rows } = await until(openNewsList(store, since), it => it.complete);
+  expect(rows.map(it => it.createdAt)).toEqual([noon(0) + 196, noon(0) - 1, noon(1), noon(2)]);
+  await until(openCount(store, unreadIn(newsSince(since))), count => count === 200);
 });
 
 test("opening a day's receipts reads those, and nothing else", async () => {

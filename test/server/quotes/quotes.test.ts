@@ -3,6 +3,7 @@ import { addDoc, collection } from 'firebase/firestore';
 import { addQuotes, demoItems } from '@/dev/lab/quotes';
 import { db } from '@/functions/core/firestore';
 import { announceDeletion } from '@/functions/quotes/announce-deletion';
+import { MOST_ITEMS } from '@/lib/quotes/items';
 import { CONFLICTS } from '@/lib/quotes/unsent';
 import { deleteQuote, queueChange, quoteOutbox, saveQuote } from '@/services/quotes/changes';
 import { QUOTE_CHANGES } from '@/services/quotes/deliver';
@@ -48,6 +49,19 @@ test('saved, edited and deleted offline, then killed: the last word on each arri
   expect(await stored()).toMatchObject([
     { recipientName: 'Dev', items: CONTENT.items, subtotal: 800, total: 760 },
   ]);
+});
+
+test('the longest quote is saved, and then edited', async () => {
+  const items = Array.from({ length: MOST_ITEMS }, (_, n) => ({
+    testCode: `T${n}`,
+    name: `Test ${n}`,
+    mrp: n + 0.5,
+  }));
+  const quote = await save({ items });
+  expect(await settled()).toEqual([]);
+  await save({ items: items.slice(1) }, quote);
+  expect(await settled()).toEqual([]);
+  expect(await stored()).toMatchObject([{ items: items.slice(1) }]);
 });
 
 test('a cap lowered meanwhile sends the quote back to be fixed, and holds up no other', async () => {
@@ -163,8 +177,8 @@ test('search reaches the whole history, and odd quotes do not stop the list', as
   }
 
   await addDoc(collection(app.db, 'quotes'), plainQuote(lab.client));
-  const items = [CONTENT.items[0], 'nonsense', CONTENT.items[1]];
-  await addDoc(collection(app.db, 'quotes'), plainQuote(lab.client, { items }));
+  const odd = await addDoc(collection(app.db, 'quotes'), plainQuote(lab.client));
+  await db.doc(odd.path).update({ items: [CONTENT.items[0], 'nonsense', CONTENT.items[1]] });
   const { rows } = await until(quoteList(app), ({ loading }) => !loading);
   expect(rows).toHaveLength(30);
   expect(rows.slice(0, 2)).toMatchObject([{ items: [] }, CONTENT]);

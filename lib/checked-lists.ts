@@ -1,0 +1,9 @@
+/**
+ * How many entries of a list firestore.rules can look at, since rules have no loops and little room.
+ * A longer list goes to a function first, and the rules let its owner write just what that passed.
+ */
+export const CHECKED_BY_RULES = 5;
+
+/** As in firestore.rules. No record's id holds a dot. */
+export const checkedListPath = (userId: string, recordId: string) =>
+  `checkedLists/${recordId}.${userId}`;
