@@ -115,7 +115,10 @@ describe('download', () => {
       expect.any(String),
       {
         sessionType: FileSystemSessionType.FOREGROUND,
-        headers: { 'X-Ticket': 'signed', ...(Platform.OS === 'android' && { Connection: 'close' }) },
+        headers: {
+          'X-Ticket': 'signed',
+          ...(Platform.OS === 'android' && { Connection: 'close' }),
+        },
       },
       WATCH.onProgress
     );

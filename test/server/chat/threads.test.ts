@@ -16,7 +16,7 @@ import { mediaOf, pushOf } from '@/services/session/session';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import { history, picked, say, storedMessages, storedThread } from '@/test/support/chat';
 import { freshLab } from '@/test/support/lab';
-import { chunksOf, KB, kindOf, pdfOfSize, fetchLink } from '@/test/support/media';
+import { chunksOf, fetchLink, KB, kindOf, pdfOfSize } from '@/test/support/media';
 
 let lab, account, client, agent;
 beforeEach(async () => {

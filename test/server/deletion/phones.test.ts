@@ -19,7 +19,7 @@ import { lastCall, signalCount } from '@/test/support/calls';
 import { picked } from '@/test/support/chat';
 import { freshLab } from '@/test/support/lab';
 import { openLink } from '@/test/support/link';
-import { KB, pdfOfSize, fetchLink } from '@/test/support/media';
+import { fetchLink, KB, pdfOfSize } from '@/test/support/media';
 import { everything, tracesIn } from '@/test/support/sweep';
 
 const callPorts = audio => ({ callAudio: () => audio, ring: () => () => {} });

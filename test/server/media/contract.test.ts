@@ -5,7 +5,7 @@ import { newMediaPath } from '@/services/media/uploads';
 import { mediaOf } from '@/services/session/session';
 import { closeApps, openApp } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
-import { KB, kindOf, MB, pdfOfSize, fetchLink } from '@/test/support/media';
+import { fetchLink, KB, kindOf, MB, pdfOfSize } from '@/test/support/media';
 
 let lab, app;
 beforeAll(async () => {

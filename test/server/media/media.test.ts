@@ -14,7 +14,7 @@ import { mediaOf } from '@/services/session/session';
 import { closeApps, openApp, SETTINGS, until } from '@/test/support/app';
 import { drained, picked, storedTexts } from '@/test/support/chat';
 import { freshLab } from '@/test/support/lab';
-import { chunksOf, KB, kindOf, MB, pdfOfSize, fetchLink } from '@/test/support/media';
+import { chunksOf, fetchLink, KB, kindOf, MB, pdfOfSize } from '@/test/support/media';
 
 let lab, app, media, path;
 const newPath = () => newMediaPath(app.session, 'chat', lab.lakeview.id);
