@@ -6,7 +6,7 @@ import { portsFrom, TEST_PORT, type LocalPorts } from '@/dev/addresses';
 import { emulatorEnv, localPorts } from './support/emulator-env';
 import { ensureEmulators } from './support/emulators';
 import { chromiumOptions } from './support/machine';
-import { main, ROOT, run } from './support/processes';
+import { main, ROOMY_NODE, ROOT, run } from './support/processes';
 import { buildWebApp, serveWebApp } from './support/web-app';
 
 // Every test empties its laboratory, so the two layers that run side by side need one each.
@@ -24,7 +24,7 @@ const jest = (lab: LocalPorts, ...projectsAndOptions: string[]) =>
       '--selectProjects',
       ...projectsAndOptions,
     ],
-    { env: emulatorEnv(lab) }
+    { env: { ...emulatorEnv(lab), ...ROOMY_NODE } }
   );
 
 /** The Firestore emulator can lose a write that lands just as a listener starts. */

@@ -15,6 +15,8 @@ import { MIME } from '@/lib/media/file-types';
 import { mediaPath, type Purpose } from '@/lib/media/paths';
 import type { Profile } from '@/lib/people/profile';
 
+import { triggers } from './triggers';
+
 /** A word that only this user's file names have. Names hold it in capitals, and search keys do not. */
 const wordOf = (userId: string) => `zz${sha256Of(Buffer.from(userId)).slice(0, 10)}`;
 
@@ -103,5 +105,11 @@ export async function addFootprint(
 }
 
 /** For thousands of old messages, each of which would otherwise be taken in as new. */
-export const withoutTriggers = <T>({ hub }: LocalPorts, seed: () => Promise<T>) =>
-  withFunctionTriggersDisabled({ host: LOOPBACK, port: hub }, seed);
+export async function withoutTriggers<T>({ hub }: LocalPorts, seed: () => Promise<T>) {
+  triggers.on = false;
+  try {
+    return await withFunctionTriggersDisabled({ host: LOOPBACK, port: hub }, seed);
+  } finally {
+    triggers.on = true;
+  }
+}

@@ -21,6 +21,11 @@ interface Options {
   functionsEntry?: string;
 }
 
+/** In a short run, Java's optimising compiler and parallel collector cost more than they save. */
+const FRUGAL_JAVA = {
+  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+};
+
 function writeVariables(file: string, variables: Record<string, string>) {
   const lines = Object.entries(variables).map(([name, value]) => `${name}=${value}\n`);
   writeFileSync(join(ROOT, 'functions', file), lines.join(''));
@@ -99,8 +104,8 @@ export async function startEmulators(ports: LocalPorts, options: Options = {}) {
         TMPDIR,
         NO_UPDATE_NOTIFIER: '1',
         FUNCTIONS_DISCOVERY_TIMEOUT: '60',
-        // Java's optimising compiler takes more processor time than it saves in a run of tests.
-        JAVA_TOOL_OPTIONS: `-XX:TieredStopAtLevel=1 ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
+        // Benchmarks, which bring their own functions, get Java at its full speed.
+        ...(!options.functionsEntry && FRUGAL_JAVA),
       },
     }
   );

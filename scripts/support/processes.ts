@@ -16,6 +16,11 @@ export const EXPO_ENV = {
   EXPO_NO_TYPESCRIPT_SETUP: '1',
 };
 
+/** With this much room for young objects, a compiler spends far less time collecting them. */
+export const ROOMY_NODE = {
+  NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`,
+};
+
 /** Starts a program that is stopped when this script ends. */
 export function launch(
   command: string,
@@ -23,9 +28,7 @@ export function launch(
   options: Omit<SpawnOptions, 'env'> & { env?: Record<string, string> } = {}
 ) {
   const PATH = [join(ROOT, 'node_modules/.bin'), process.env.PATH].join(delimiter);
-  // With this much room for young objects, Node spends far less time collecting them.
-  const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
-  const env = { ...process.env, PATH, NODE_OPTIONS, ...options.env };
+  const env = { ...process.env, PATH, ...options.env };
   // In a group of its own, so that Ctrl-C reaches it once, from here, and it can stop in order.
   const child = spawn(command, args, {
     cwd: ROOT,

@@ -8,7 +8,7 @@ import sirv from 'sirv';
 import { LOOPBACK, type LocalPorts } from '@/dev/addresses';
 
 import { servePrinting } from './print-server';
-import { EXPO_ENV, ROOT, run } from './processes';
+import { EXPO_ENV, ROOMY_NODE, ROOT, run } from './processes';
 
 const BUILD = join(ROOT, 'dev/dist');
 
@@ -29,7 +29,7 @@ export async function buildWebApp() {
   console.log('Building the app for the browser…');
   copyPdfViewer();
   await run('expo', ['export', '--platform', 'web', '--output-dir', 'dist', 'dev'], {
-    env: EXPO_ENV,
+    env: { ...EXPO_ENV, ...ROOMY_NODE },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }
