@@ -6,7 +6,7 @@ const shared = {
 };
 
 /** Packages that ship as ES modules alone, which Jest must compile. */
-const ES_MODULES = '@exodus/bytes|@nkzw';
+const ES_MODULES = '@exodus/bytes|@nkzw|saxen';
 
 /** SWC, which is many times faster than Babel. */
 const swc = (parser, transform) => [

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { NewSampleRow } from '@/components/desk/ManifestRows';
@@ -16,8 +15,7 @@ import { ErrorState, Skeleton } from '@/components/ui/States';
 import { useBookingPlan, type useBookMany } from '@/hooks/bookings/useBookMany';
 import type { OpenedTable } from '@/hooks/tables/useTableFile';
 import { MOST_BOOKED_AT_ONCE } from '@/lib/bookings/spreadsheet';
-import { MANIFEST_LAYOUT, verdictOn, type ManifestField } from '@/lib/desk/manifest';
-import { setAsideRows } from '@/lib/tables';
+import { verdictOn, type ManifestField } from '@/lib/desk/manifest';
 import { countOf } from '@/lib/text';
 
 interface Props extends ReturnType<typeof useBookMany> {
@@ -31,7 +29,7 @@ export function BookingsPreview({ file, opened, collectedAt, answers, ...steps }
   const { table } = opened;
   const { checked, apply, ...preview } = useBookingPlan(table, collectedAt, answers, steps.finish);
   const { fresh = [], problems = [], questions = [] } = checked ?? {};
-  const setAside = useMemo(() => setAsideRows(table, MANIFEST_LAYOUT), [table]);
+  const { setAside } = preview;
   const unanswered = questions.filter(question => !question.answered).length;
   const verdict = verdictOn({
     fresh: fresh.length,
@@ -63,8 +61,9 @@ export function BookingsPreview({ file, opened, collectedAt, answers, ...steps }
           {apply.busy && <ProgressBar label="Bookings saved" fraction={preview.progress} />}
           <PreviewFooter
             label={unanswered > 0 ? verdict.button : book}
-            disabled={!verdict.canApply}
+            disabled={preview.outdated || !verdict.canApply}
             busy={apply.busy}
+            checking={preview.checking}
             onPress={apply.run}
             onPrevious={steps.stepBack}
           />

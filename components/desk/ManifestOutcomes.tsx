@@ -1,4 +1,5 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { Outcome, Problems } from '@/components/tables/Outcome';
 import { Card } from '@/components/ui/Card';
@@ -16,7 +17,10 @@ function NewForAccount({ accountId, samples }: { accountId: string; samples: Man
     <Outcome
       icon="add"
       tone="info"
-      title={`${formatCount(samples.length)} new, with ${countOf(samples.flatMap(it => it.tests).length, 'test')}`}
+      title={`${formatCount(samples.length)} new, with ${countOf(
+        sumBy(samples, it => it.tests.length),
+        'test'
+      )}`}
       detail={account?.name ?? ''}
       items={samples}
       renderItem={sample => <NewSampleRow {...sample} />}

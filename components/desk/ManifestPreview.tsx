@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { NotRead } from '@/components/tables/NotRead';
@@ -14,8 +13,7 @@ import type { Box, useManifest } from '@/hooks/desk/useManifest';
 import { useManifestPreview } from '@/hooks/desk/useManifestPreview';
 import type { OpenedTable } from '@/hooks/tables/useTableFile';
 import { useOffline } from '@/hooks/useOffline';
-import { MANIFEST_LAYOUT, verdictOn, type ManifestField } from '@/lib/desk/manifest';
-import { setAsideRows } from '@/lib/tables';
+import { verdictOn, type ManifestField } from '@/lib/desk/manifest';
 import { countOf } from '@/lib/text';
 
 import { ManifestChanges } from './ManifestChanges';
@@ -33,9 +31,8 @@ const SAMPLES_SHOWN = 4;
 export function ManifestPreview({ file, opened, box, stepBack, answers, answer, finish }: Props) {
   const { table } = opened;
   const preview = useManifestPreview(table, box, answers, finish);
-  const { checked, failure, applying } = preview;
+  const { checked, setAside, failure, applying } = preview;
   const { fresh = [], changed = [], kept = [], problems = [], questions = [] } = checked ?? {};
-  const setAside = useMemo(() => setAsideRows(table, MANIFEST_LAYOUT), [table]);
   const offline = useOffline();
 
   const open = questions.filter(question => !question.answered);
@@ -59,8 +56,9 @@ export function ManifestPreview({ file, opened, box, stepBack, answers, answer, 
           {applying && <ProgressBar label="Samples saved" fraction={preview.progress} />}
           <PreviewFooter
             label={checked ? verdict.button : 'Register'}
-            disabled={offline || !verdict.canApply}
+            disabled={offline || preview.outdated || !verdict.canApply}
             busy={applying}
+            checking={preview.checking}
             onPress={preview.apply}
             onPrevious={stepBack}
           />

@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { NotRead } from '@/components/tables/NotRead';
 import { PreviewFooter } from '@/components/tables/PreviewFooter';
 import { Callout } from '@/components/ui/Callout';
@@ -9,7 +7,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { useMenuImport } from '@/hooks/menu/useMenuImport';
 import type { OpenedTable } from '@/hooks/tables/useTableFile';
 import { MENU_LAYOUT, type MenuField } from '@/lib/menu/file';
-import { setAsideRows, unreadColumns } from '@/lib/tables';
+import { unreadColumns } from '@/lib/tables';
 import { countOf } from '@/lib/text';
 
 import { ImportQuestions } from './ImportQuestions';
@@ -32,11 +30,10 @@ const IF_ABSENT = [
 
 export function ImportPreview({ opened, onPutBack, onPrevious, onDone }: Props) {
   const importing = useMenuImport(opened, onDone);
-  const { questions, answers, settled, plan, changeCount, apply, progress, failure } = importing;
+  const { questions, answers, plan, setAside, changeCount, apply, progress, failure } = importing;
   const { choices, choose, undecided } = importing;
   const { table } = opened;
-  const setAside = useMemo(() => setAsideRows(table, MENU_LAYOUT), [table]);
-  const unread = useMemo(() => unreadColumns(table, MENU_LAYOUT), [table]);
+  const unread = unreadColumns(table, MENU_LAYOUT);
   const verb = changeCount ? `Apply ${countOf(changeCount, 'change')}` : 'Nothing to apply';
   return (
     <Screen
@@ -47,6 +44,7 @@ export function ImportPreview({ opened, onPutBack, onPrevious, onDone }: Props) 
           label={(plan && !undecided) || progress ? verb : 'Apply'}
           disabled={!importing.canApply && !apply.busy}
           busy={apply.busy}
+          checking={importing.checking}
           onPress={apply.run}
           onPrevious={onPrevious}
         />
@@ -61,7 +59,7 @@ export function ImportPreview({ opened, onPutBack, onPrevious, onDone }: Props) 
       {!progress && (
         <ImportQuestions questions={questions} answers={answers} onAnswer={importing.setAnswers} />
       )}
-      {!progress && settled && !plan && <MenuLoading />}
+      {importing.awaited && <MenuLoading />}
       {plan && <PlanQuestions plan={plan} choices={choices} onChoose={choose} />}
       {plan && (
         <PlanSummary

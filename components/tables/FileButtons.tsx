@@ -1,8 +1,10 @@
-import { useTransition } from 'react';
+import { startTransition } from 'react';
 
 import { Button, ButtonRow } from '@/components/ui/Button';
 import type { TableFile } from '@/hooks/tables/useTableFile';
 import { missingColumns } from '@/lib/tables';
+
+import { WorkProgress } from './WorkProgress';
 
 interface Props<Field extends string> {
   file: TableFile<Field>;
@@ -10,9 +12,15 @@ interface Props<Field extends string> {
 }
 
 export function FileButtons<Field extends string>({ file, onPreview }: Props<Field>) {
-  const { layout, opened, choose, reopen } = file;
-  // Working out a preview of 20,000 rows takes long enough to need a busy button.
-  const [planning, startPlanning] = useTransition();
+  const { layout, opened, reading, choose, reopen } = file;
+  if (reading) {
+    return (
+      <>
+        <WorkProgress label={`Reading ${reading.name}`} progress={reading.progress} />
+        <Button label="Cancel" variant="secondary" onPress={reading.cancel} />
+      </>
+    );
+  }
   return (
     <ButtonRow>
       <Button
@@ -28,8 +36,8 @@ export function FileButtons<Field extends string>({ file, onPreview }: Props<Fie
           label="Preview"
           className="grow"
           disabled={missingColumns(opened.table.columns, layout).length > 0}
-          busy={planning || reopen.busy}
-          onPress={() => startPlanning(onPreview)}
+          busy={reopen.busy}
+          onPress={() => startTransition(onPreview)}
         />
       )}
     </ButtonRow>

@@ -27,7 +27,10 @@ interface Props<Item> {
 /** One line of an import's preview. It opens the rows that it counts. */
 export function Outcome<Item>({ items, renderItem, subtitle, action, ...row }: Props<Item>) {
   const [open, setOpen] = useState(false);
-  const rows = useMemo(() => items.map((item, index) => ({ id: String(index), item })), [items]);
+  const rows = useMemo(
+    () => (open ? items.map((item, index) => ({ id: String(index), item })) : []),
+    [open, items]
+  );
   if (items.length === 0) return <ListRow {...row} tone="neutral" />;
   return (
     <>

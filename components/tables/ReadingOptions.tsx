@@ -1,11 +1,9 @@
-import { useMemo } from 'react';
-
 import { FilterTabs } from '@/components/lists/FilterTabs';
 import { Card } from '@/components/ui/Card';
 import { Segmented, type Option } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import type { OpenedTable } from '@/hooks/tables/useTableFile';
-import { hasGarbledText, type TableOptions } from '@/lib/tables';
+import type { TableOptions } from '@/lib/tables';
 
 interface Props {
   opened: OpenedTable<string>;
@@ -19,7 +17,7 @@ const ENCODINGS: Option<TableOptions['encoding']>[] = [
 
 /** A workbook's sheet or a text file's encoding, asked about only where there is doubt. */
 export function ReadingOptions({ opened: { table, options }, onChange }: Props) {
-  const garbled = useMemo(() => !table.sheet && hasGarbledText(table), [table]);
+  const { garbled } = table;
   if (table.sheets.length > 1) {
     return (
       <Card title="Sheet">

@@ -3,20 +3,16 @@ import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useSession } from '@/contexts/AppContext';
+import { useManifestReading } from '@/hooks/desk/useManifestReading';
 import { useMenu, useMenuSearch } from '@/hooks/menu/useMenu';
 import { useOwnAccount } from '@/hooks/people/usePeople';
 import { useTableFile } from '@/hooks/tables/useTableFile';
+import { useProgress } from '@/hooks/tables/useWork';
 import { useAction } from '@/hooks/useAction';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useSubmit } from '@/hooks/useSubmit';
 import { isTooLong, planBookings } from '@/lib/bookings/spreadsheet';
-import {
-  createMenuLookup,
-  MANIFEST_LAYOUT,
-  readManifest,
-  type ManifestAnswers,
-  type ManifestField,
-} from '@/lib/desk/manifest';
+import { MANIFEST_LAYOUT, type ManifestAnswers, type ManifestField } from '@/lib/desk/manifest';
 import { collectedJustNow, registrationFormSchema } from '@/lib/desk/registration-form';
 import type { Table } from '@/lib/tables';
 import { saveBooking } from '@/services/bookings/changes';
@@ -65,16 +61,13 @@ export function useBookingPlan(
   const session = useSession();
   const id = session.user.clientAccountId ?? '';
   const name = useOwnAccount()?.name ?? 'This account';
-  const search = useMenuSearch();
-  const { menu: tests, error, retry } = useMenu();
-  const menu = useMemo(
-    () => search && createMenuLookup([...tests.values()], search),
-    [tests, search]
+  const { error, retry } = useMenu();
+  const checking = useProgress();
+  const context = useMemo(
+    () => ({ clientAccountId: id, accounts: [{ id, name }], collectedAt }),
+    [id, name, collectedAt]
   );
-  const manifest = useMemo(() => {
-    const box = { clientAccountId: id, accounts: [{ id, name }], collectedAt };
-    return menu && readManifest(table, { ...box, menu }, answers);
-  }, [table, id, name, collectedAt, menu, answers]);
+  const { manifest, setAside, busy } = useManifestReading(table, context, answers, checking);
 
   const codes = manifest?.codes ?? [];
   const tooMany = manifest ? isTooLong(manifest) : false;
@@ -100,6 +93,10 @@ export function useBookingPlan(
 
   return {
     checked: manifest && plan && { ...manifest, ...plan },
+    /** What is shown does not yet follow the last answer, so it must not be booked. */
+    outdated: busy,
+    checking,
+    setAside,
     tooMany,
     thorough: labels.thorough,
     menuFailure: error && { error, onRetry: retry },

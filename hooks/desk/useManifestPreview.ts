@@ -1,20 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
-import { useMenu, useMenuSearch } from '@/hooks/menu/useMenu';
+import { useMenu } from '@/hooks/menu/useMenu';
 import { queryState } from '@/hooks/query-state';
+import { useProgress, useWork, whileShowing } from '@/hooks/tables/useWork';
 import { useAction } from '@/hooks/useAction';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import {
-  createMenuLookup,
   mayNameClients,
   planManifest,
-  readManifest,
   type KnownSample,
+  type Manifest,
   type ManifestAnswers,
   type ManifestField,
 } from '@/lib/desk/manifest';
+import type { CodeHolder } from '@/lib/samples/contract';
 import type { Table } from '@/lib/tables';
 import {
   applyManifest,
@@ -25,9 +26,18 @@ import {
 } from '@/services/desk/manifest';
 
 import type { Box } from './useManifest';
+import { useManifestReading } from './useManifestReading';
 
 /** Each preview asks the server afresh. */
 const NOT_KEPT = { gcTime: 0, structuralSharing: false };
+
+/** The shares of the time by which the rows are read, and the server has said what it holds. */
+const [READ, COMPARED] = [0.6, 0.95];
+
+function* compare(manifest: Manifest, holders: Map<string, CodeHolder>) {
+  const { questions, unreadColumns } = manifest;
+  return { questions, unreadColumns, ...(yield* planManifest(manifest, holders)) };
+}
 
 /** A decision is about these very changes. If an answer alters them, it is asked for again. */
 const keyOf = ({ sample, changes }: KnownSample) => [sample.id, ...changes].join();
@@ -40,36 +50,43 @@ export function useManifestPreview(
   onDone: (tally: Tally) => void
 ) {
   const session = useSession();
-  const search = useMenuSearch();
   const { menu: tests, ...menuState } = useMenu();
-  const menu = useMemo(
-    () => search && createMenuLookup([...tests.values()], search),
-    [tests, search]
-  );
+  const checking = useProgress();
 
-  const namesClients = useMemo(() => mayNameClients(table), [table]);
+  const namesClients = useWork(useCallback(() => mayNameClients(table), [table])).result;
   const accounts = useQuery({
     ...NOT_KEPT,
+    enabled: namesClients !== undefined,
     queryKey: ['manifest accounts', namesClients],
     queryFn: () => (namesClients ? fetchActiveAccounts(session) : []),
   });
-  const manifest = useMemo(
-    () =>
-      menu &&
-      accounts.data &&
-      readManifest(table, { ...box, menu, accounts: accounts.data }, answers),
-    [table, box, menu, accounts.data, answers]
+  const context = useMemo(
+    () => accounts.data && { ...box, accounts: accounts.data },
+    [box, accounts.data]
   );
+  const { manifest, setAside, busy } = useManifestReading(table, context, answers, checking, [
+    0,
+    READ,
+  ]);
+
+  // A key is hashed at every render, which is slow for a long list and quick for one text.
+  const codes = useMemo(() => manifest?.codes.join('\n'), [manifest]);
   const holders = useQuery({
     ...NOT_KEPT,
     enabled: Boolean(manifest),
-    queryKey: ['manifest codes', manifest?.codes],
-    queryFn: () => checkCodes(session, manifest?.codes ?? []),
+    queryKey: ['manifest codes', codes],
+    queryFn: ({ signal }) =>
+      whileShowing(checking, [READ, COMPARED], onProgress =>
+        checkCodes(session, manifest?.codes ?? [], { signal, onProgress })
+      ),
   });
-  const plan = useMemo(
-    () => manifest && holders.data && planManifest(manifest, holders.data),
-    [manifest, holders.data]
+  const known = holders.data;
+  const planning = useWork(
+    useMemo(() => manifest && known && (() => compare(manifest, known)), [manifest, known]),
+    checking,
+    [COMPARED, 1]
   );
+  const plan = planning.result;
 
   const [decisions, setDecisions] = useState<Record<string, boolean>>({});
   const [progress, setProgress] = useState(0);
@@ -80,17 +97,23 @@ export function useManifestPreview(
   useKeepAwake(apply.busy);
 
   return {
-    /** Null until the server has said what it holds. */
-    checked: manifest && plan ? { ...manifest, ...plan } : null,
+    /** Undefined until the server has said what it holds. */
+    checked: plan,
+    /** What is shown does not yet follow the last answer, so it must not be applied. */
+    outdated: busy || planning.busy,
+    checking,
+    setAside,
     failure: [menuState, queryState(accounts), queryState(holders)].find(({ error }) => error),
     noMenu: !menuState.loading && tests.size === 0,
     /** Whether to apply a sample's changes, or undefined until the agent has said. */
     decisionOn: (known: KnownSample) => decisions[keyOf(known)],
     /** Applies these samples' changes, and keeps every other as it is registered. */
-    accept: (accepted: KnownSample[]) =>
+    accept(accepted: KnownSample[]) {
+      const chosen = new Set(accepted);
       setDecisions(
-        Object.fromEntries((plan?.changed ?? []).map(it => [keyOf(it), accepted.includes(it)]))
-      ),
+        Object.fromEntries((plan?.changed ?? []).map(it => [keyOf(it), chosen.has(it)]))
+      );
+    },
     apply: () =>
       plan && apply.run({ plan, updates: plan.changed.filter(it => decisions[keyOf(it)]) }),
     applying: apply.busy,

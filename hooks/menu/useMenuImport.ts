@@ -1,13 +1,16 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
+import { useSetAsideRows } from '@/hooks/tables/useSetAsideRows';
 import type { OpenedTable } from '@/hooks/tables/useTableFile';
+import { useProgress, useWork } from '@/hooks/tables/useWork';
 import { useAction } from '@/hooks/useAction';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import type { AppError } from '@/lib/errors';
 import {
   mayImport,
+  MENU_LAYOUT,
   menuQuestions,
   planMenuImport,
   readMenuTable,
@@ -38,17 +41,35 @@ export function useMenuImport({ file, table }: OpenedTable<MenuField>, onDone: (
   const [failure, setFailure] = useState<AppError | null>(null);
   const [answers, setAnswers] = useState<MenuAnswers>({});
 
-  const questions = useMemo(() => menuQuestions(table), [table]);
-  const settled = mayImport(questions, answers);
-  const read = useMemo(
-    () => (settled ? readMenuTable(table, answers) : null),
-    [settled, table, answers]
+  const checking = useProgress();
+  const asked = useWork(
+    useCallback(() => menuQuestions(table), [table]),
+    checking,
+    [0, 0.1]
   );
-  const plan = useMemo(
-    () => (loading || progress || !read ? null : planMenuImport([...menu.values()], read, ifClash)),
-    [loading, progress, menu, read, ifClash]
+  const questions = asked.result ?? [];
+  const settled = asked.result !== undefined && mayImport(questions, answers);
+  const setAside = useSetAsideRows(table, MENU_LAYOUT);
+  const reading = useWork(
+    useMemo(
+      () => (settled ? () => readMenuTable(table, answers) : null),
+      [settled, table, answers]
+    ),
+    checking,
+    [0.1, 0.7]
   );
-  const changes = plan ? testsToWrite(plan, choices) : [];
+  const read = settled && !loading && !progress ? reading.result : undefined;
+  const planning = useWork(
+    useMemo(
+      () => read && (() => planMenuImport([...menu.values()], read, ifClash)),
+      [menu, read, ifClash]
+    ),
+    checking,
+    [0.7, 1]
+  );
+  const plan = planning.result;
+  const busy = [asked, setAside, reading, planning].some(work => work.busy);
+  const changes = useMemo(() => (plan ? testsToWrite(plan, choices) : []), [plan, choices]);
   const undecided = Boolean(plan?.inactive.length) && choices.reactivate === undefined;
 
   const apply = useAction(
@@ -70,15 +91,18 @@ export function useMenuImport({ file, table }: OpenedTable<MenuField>, onDone: (
     questions,
     answers,
     setAnswers,
-    settled,
+    /** There is no plan to show yet, though nothing waits for an answer. */
+    awaited: !plan && !progress && (settled || asked.busy),
+    checking,
     plan,
+    setAside: setAside.result ?? [],
     choices,
     choose: (choice: Partial<ImportChoices>) => setChoices({ ...choices, ...choice }),
     /** The admin has yet to say whether the list's inactive tests come back. */
     undecided,
     changeCount: progress?.total ?? changes.length,
     /** A plan against an older menu could undo someone's edit. */
-    canApply: current && !undecided && changes.length > 0,
+    canApply: current && !busy && !undecided && changes.length > 0,
     apply,
     progress,
     failure,

@@ -2,7 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 
 import { usePorts } from '@/contexts/AppContext';
 import { useAction } from '@/hooks/useAction';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 import type { AppError } from '@/lib/errors';
+import { createSignal, type Signal } from '@/lib/signal';
 import {
   checkTableSize,
   openTable,
@@ -19,6 +21,13 @@ export interface OpenedTable<Field extends string> {
   table: Table<Field>;
 }
 
+/** A file that is taking a while to read. */
+interface Reading {
+  name: string;
+  progress: Signal<number>;
+  cancel(): void;
+}
+
 /** A spreadsheet that the user picks or has `brought` along, and their corrections to how it is read. */
 export function useTableFile<Field extends string>(
   layout: Layout<Field>,
@@ -27,12 +36,33 @@ export function useTableFile<Field extends string>(
   const { files, pick } = usePorts().device;
   const [opened, setOpened] = useState<OpenedTable<Field> | null>(null);
   const [refusal, setRefusal] = useState<AppError | null>(null);
+  const [reading, setReading] = useState<Reading | null>(null);
+  useKeepAwake(reading !== null);
+  const running = useRef<AbortController>(undefined);
+  useEffect(() => () => running.current?.abort(), []);
 
   async function open(file: LocalFile, options: TableOptions) {
     checkTableSize(file.size);
-    const table = await openTable(await files.read(file.uri), file.name, layout, options);
-    setOpened({ file, options, table });
-    setRefusal(null);
+    running.current?.abort();
+    const stop = (running.current = new AbortController());
+    const progress = createSignal(0);
+    const shown = { name: file.name, progress, cancel: () => stop.abort() };
+    // A small file is read in one slice, and never shows a bar.
+    function onProgress(fraction: number) {
+      progress.set(fraction);
+      setReading(shown);
+    }
+    try {
+      const bytes = await files.read(file.uri);
+      const sliced = { ...options, signal: stop.signal, onProgress };
+      const table = await openTable(bytes, file.name, layout, sliced);
+      setOpened({ file, options, table });
+      setRefusal(null);
+    } catch (error) {
+      if (!stop.signal.aborted) throw error;
+    } finally {
+      setReading(now => (now === shown ? null : now));
+    }
   }
 
   // Phones disagree on a CSV file's type, so its content decides.
@@ -59,7 +89,7 @@ export function useTableFile<Field extends string>(
   const setPutBack = (rows: number[]) => amend({ putBack: new Set(rows) });
 
   const summary = opened && dotted(opened.file.name, countOf(opened.table.rows.length, 'row'));
-  return { layout, opened, summary, refusal, choose, reopen, setColumn, setPutBack };
+  return { layout, opened, reading, summary, refusal, choose, reopen, setColumn, setPutBack };
 }
 
 export type TableFile<Field extends string> = ReturnType<typeof useTableFile<Field>>;

@@ -1,4 +1,4 @@
-import type { Manifest } from '@/lib/desk/manifest/read-manifest';
+import type { Manifest } from '@/lib/desk/manifest';
 import { inRowOrder } from '@/lib/tables';
 
 import { contentOf } from './booking';

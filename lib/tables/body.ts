@@ -1,3 +1,5 @@
+import { filterInSteps, type Work } from '@/lib/slices';
+
 import { isAmount } from './cells';
 import { fieldsOf, guessColumns, headingWords, requiredFields } from './columns';
 import { type Header, keyColumn, readHeader } from './header';
@@ -64,18 +66,19 @@ function changedColumns<Field extends string>(
  * A sheet's rows without its titles, headings and totals. Printed lists repeat their headings on
  * each page, and some go on to another table, whose rows are marked.
  */
-export function bodyOf<Field extends string>(
+export function* bodyOf<Field extends string>(
   rows: Row[],
   main: Header<Field>,
   layout: Layout<Field>
-): Row[] {
-  const filled = rows.filter(row => !isTotal(row));
+): Work<Row[]> {
+  const filled = yield* filterInSteps(rows, row => !isTotal(row));
   if (!main.row) return filled;
   const isHeader = createHeaderTest((main.upper ?? main.row).cells, main.columns, layout);
 
   const body: Row[] = [];
   let above: Row['otherHeadings'];
   for (const [at, row] of filled.entries()) {
+    yield at / filled.length;
     if (row.number === main.row.number) {
       above = { row: row.number, changed: [] };
     } else if (isHeader(row)) {

@@ -24,8 +24,11 @@ export const headingOf = <Field extends string>(table: Table<Field>, field: Fiel
 
 function cellsSuit({ suits }: ColumnRule, rows: Row[], index: number): boolean {
   if (!suits) return true;
-  const filled = rows.filter(({ cells }) => cells[index]).slice(0, CELLS_LOOKED_AT);
-  const starts = filled.map(({ cells }) => cells[index]?.slice(0, LONGEST_HEADING) ?? '');
+  const starts: string[] = [];
+  for (const { cells } of rows) {
+    const start = cells[index]?.slice(0, LONGEST_HEADING);
+    if (start && starts.push(start) === CELLS_LOOKED_AT) break;
+  }
   return starts.length === 0 || suits(starts);
 }
 
@@ -95,7 +98,7 @@ export const readColumns = <Field extends string>(table: Table<Field>, layout: L
   fieldsOf(layout).flatMap(field => sourcesOf(field, table, layout));
 
 /** A column's first value, to know it by. */
-export function exampleIn({ rows }: Table<string>, at: number): string {
-  const cell = rows.find(({ cells }) => cells[at])?.cells[at];
+export function exampleIn({ firstValues }: Table<string>, at: number): string {
+  const cell = firstValues[at];
   return cell ? quoted(cell) : 'Empty';
 }

@@ -1,3 +1,5 @@
+import { type Work } from '@/lib/slices';
+
 import { isAmount } from './cells';
 import { guessColumns, requiredFields } from './columns';
 import { HEADER_SEARCH_ROWS } from './limits';
@@ -52,13 +54,15 @@ export function readHeader<Field extends string>(
 }
 
 /** The row near the top with the most known headings, or else the first of the widest. */
-export function findHeader<Field extends string>(
+export function* findHeader<Field extends string>(
   rows: Row[],
   layout: Layout<Field>
-): Header<Field> {
-  const top = rows
-    .slice(0, HEADER_SEARCH_ROWS)
-    .map((row, at) => readHeader(row, rows[at + 1], layout));
+): Work<Header<Field>> {
+  const top: (Header<Field> & { row: Row })[] = [];
+  for (const [at, row] of rows.slice(0, HEADER_SEARCH_ROWS).entries()) {
+    top.push(readHeader(row, rows[at + 1], layout));
+    yield;
+  }
 
   // One known word is not enough: a title says "Price list", and a test is "Widal test".
   const [known] = top.filter(({ score }) => score > 1).sort((a, b) => b.score - a.score);

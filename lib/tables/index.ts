@@ -12,6 +12,6 @@ export { type SetAsideRow, setAsideRows, unreadColumns } from './left-out';
 export { checkTableSize, MAX_TABLE_BYTES, MAX_TABLE_ROWS } from './limits';
 export { openTable } from './open-table';
 export { inRowOrder, listProblems } from './problems';
-export { hasGarbledText, readRecords, type TableRecord } from './records';
+export { readRecords, type TableRecord } from './records';
 export type { Layout, Problem, Table, TableOptions } from './types';
 export { writeTable } from './write-table';

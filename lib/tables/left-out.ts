@@ -1,5 +1,7 @@
 // What of a table is not read. Every preview shows it.
 
+import { flatMapInSteps } from '@/lib/slices';
+
 import { quoted } from './cells';
 import { readColumns } from './columns';
 import type { Layout, Row, Table } from './types';
@@ -17,7 +19,7 @@ export function whySetAside({ hidden, struckColumns = [], cells }: Row, read: nu
 /** The hidden, filtered and struck-out rows, including those that the user has put back. */
 export function setAsideRows<Field extends string>(table: Table<Field>, layout: Layout<Field>) {
   const read = readColumns(table, layout);
-  return table.rows.flatMap(row => {
+  return flatMapInSteps<Row, SetAsideRow>(table.rows, row => {
     const why = whySetAside(row, read);
     if (!why) return [];
     const cells = row.cells.filter((cell, at) => cell && read.includes(at));
@@ -25,12 +27,15 @@ export function setAsideRows<Field extends string>(table: Table<Field>, layout: 
   });
 }
 
-export type SetAsideRow = ReturnType<typeof setAsideRows>[number];
+export interface SetAsideRow {
+  row: number;
+  why: string;
+  cells: string[];
+  putBack: boolean;
+}
 
 /** The columns that hold something and that no field is read from. */
 export function unreadColumns<Field extends string>(table: Table<Field>, layout: Layout<Field>) {
   const read = readColumns(table, layout);
-  return [...table.headings.keys()].filter(
-    at => !read.includes(at) && table.rows.some(({ cells }) => cells[at])
-  );
+  return [...table.headings.keys()].filter(at => !read.includes(at) && table.firstValues[at]);
 }

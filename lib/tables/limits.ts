@@ -11,6 +11,8 @@ const MAX_UNPACKED_BYTES = 40 * MB;
 const MAX_SHEETS = 400;
 const MAX_GRID_CELLS = 4_000_000;
 const MAX_STYLE_BYTES = 10 * MB;
+/** No spreadsheet is larger, even counting its empty cells. */
+export const GRID = { rows: 1_048_576, columns: 16_384 };
 /** More than any field takes, and few enough that no parser is slow on it. */
 export const MAX_CELL_LENGTH = 4000;
 /** How many filled rows are searched for the headings. */

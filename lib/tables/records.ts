@@ -1,4 +1,5 @@
 import { AppError } from '@/lib/errors';
+import { mapInSteps, type Work } from '@/lib/slices';
 
 import { DITTO, isGarbled, quoted } from './cells';
 import { fieldsOf, missingColumns, sourcesOf } from './columns';
@@ -34,16 +35,10 @@ function checkColumns<Field extends string>(table: Table<Field>, layout: Layout<
 }
 
 /** Replaces each ditto with the cell straight above it. */
-function withoutDittos(rows: Row[]): Row[] {
-  const written: Row[] = [];
-  for (const row of rows) {
-    const above = written.at(-1);
-    if (above?.number === row.number - 1 && row.cells.includes(DITTO)) {
-      const cells = row.cells.map((cell, at) => (cell === DITTO ? (above.cells[at] ?? '') : cell));
-      written.push({ ...row, cells });
-    } else written.push(row);
-  }
-  return written;
+function withoutDittos(row: Row, above: Row | undefined): Row {
+  if (above?.number !== row.number - 1 || !row.cells.includes(DITTO)) return row;
+  const cells = row.cells.map((cell, at) => (cell === DITTO ? (above.cells[at] ?? '') : cell));
+  return { ...row, cells };
 }
 
 const headingsFault = (other: Row['otherHeadings'], read: number[]) =>
@@ -62,17 +57,19 @@ function textFault(cells: string[]): string | null {
 }
 
 /** Each row's values by field. Throws an AppError if a required field has no column. */
-export function readRecords<Field extends string>(
+export function* readRecords<Field extends string>(
   table: Table<Field>,
   layout: Layout<Field>
-): TableRecord<Field>[] {
+): Work<TableRecord<Field>[]> {
   checkColumns(table, layout);
   const sources = fieldsOf(layout).map(field => ({
     field,
     indexes: sourcesOf(field, table, layout),
   }));
   const read = sources.flatMap(({ indexes }) => indexes);
-  return withoutDittos(table.rows).map(row => {
+  let above: Row | undefined;
+  return yield* mapInSteps(table.rows, written => {
+    const row = (above = withoutDittos(written, above));
     const { number, cells, failedColumns = [] } = row;
     const values = {} as Record<Field, string>;
     for (const { field, indexes } of sources) {
@@ -89,7 +86,3 @@ export function readRecords<Field extends string>(
     return { row: number, values, fault, setAside, cells, failedColumns };
   });
 }
-
-/** Whether to offer the user another encoding. */
-export const hasGarbledText = (table: Table<string>): boolean =>
-  table.rows.some(({ cells }) => cells.some(isGarbled));

@@ -52,6 +52,10 @@ export interface Table<Field extends string> {
   /** What the table is called: the rows above its headings, then its sheet's and file's names. */
   titles: string[];
   headings: string[];
+  /** The first value in each column, or nothing if the column is empty. */
+  firstValues: string[];
+  /** It is a text file that may read better in another encoding. */
+  garbled: boolean;
   /** The guess. To correct it, pass on a copy of the table with other columns. */
   columns: Columns<Field>;
   /** The rows below the headings. */

@@ -6,7 +6,8 @@ import pLimit from 'p-limit';
 import type { KnownSample, ManifestPlan } from '@/lib/desk/manifest';
 import { toAppError } from '@/lib/errors';
 import { accountSchema } from '@/lib/people/account';
-import { sampleCalls } from '@/lib/samples/contract';
+import { type CodeHolder, sampleCalls } from '@/lib/samples/contract';
+import { type SliceOptions } from '@/lib/slices';
 import { readKnown } from '@/lib/stored';
 import { inRowOrder, type Problem } from '@/lib/tables';
 import { buildQuery } from '@/services/live/build-query';
@@ -15,14 +16,25 @@ import type { Session } from '@/services/session/session';
 import { registerMany, SAMPLES_PER_CALL } from './registration';
 import { correctDetails } from './sample-changes';
 
-const UPDATES_AT_ONCE = 4;
+const CALLS_AT_ONCE = 4;
 
 /** What the server holds under each of these codes. */
-export async function checkCodes({ call }: Session, codes: string[]) {
-  const answers = await Promise.all(
-    chunk(codes, SAMPLES_PER_CALL).map(some => call(sampleCalls.checkCodes, { codes: some }))
-  );
-  return new Map(zip(codes, answers.flat()));
+export async function checkCodes(
+  { call }: Session,
+  codes: string[],
+  { signal, onProgress }: Pick<SliceOptions, 'signal' | 'onProgress'> = {}
+) {
+  const holders = new Map<string, CodeHolder>();
+  const limit = pLimit(CALLS_AT_ONCE);
+  async function check(some: string[]) {
+    if (signal?.aborted) throw new Error('The check was stopped.');
+    const answers = await call(sampleCalls.checkCodes, { codes: some });
+    for (const [code, holder] of zip(some, answers)) holders.set(code, holder);
+    if (holders.size < codes.length) onProgress?.(holders.size / codes.length);
+  }
+  const checks = chunk(codes, SAMPLES_PER_CALL).map(some => limit(check, some));
+  await Promise.all(checks).finally(limit.clearQueue);
+  return holders;
 }
 
 /** Every account that can take samples, for a manifest that names its clients. */
@@ -70,7 +82,7 @@ export async function applyManifest(
     else registered += 1;
   }
 
-  const limit = pLimit(UPDATES_AT_ONCE);
+  const limit = pLimit(CALLS_AT_ONCE);
   async function update({ row, sample, details }: KnownSample) {
     const { id: sampleId, detailsVersion: seenVersion } = sample;
     try {

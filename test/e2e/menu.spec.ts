@@ -5,6 +5,7 @@ import { addTests } from '@/dev/lab/menu';
 import { db } from '@/functions/core/firestore';
 import { MENU_SUMMARY } from '@/lib/menu/menu';
 import { button, expect, field, pick, tab, test, text } from '@/test/support/e2e';
+import { holdWorkAt, largePriceList } from '@/test/support/held-work';
 
 const demoTest = code => DEMO_MENU.find(it => it.code === code);
 const RFT = { ...demoTest('RFT'), mrp: 500 };
@@ -178,4 +179,29 @@ test('an admin corrects, previews and applies an import, and its export changes 
   await button(page, 'Preview').click();
   await expect(text(page, '11 unchanged')).toBeVisible();
   await expect(button(page, 'Nothing to apply')).toBeDisabled();
+});
+
+test('a large price list shows its progress, and can be cancelled and chosen again', async ({
+  lab,
+  phone,
+}) => {
+  const page = await phone(lab.admin);
+  await page.goto('/admin/menu/import');
+  await button(page, 'Choose file').waitFor();
+  let letGo = await holdWorkAt(page, 0);
+  await pick(button(page, 'Choose file'), largePriceList);
+  await expect(page.getByRole('progressbar', { name: 'Reading Rate card 2027.csv' })).toBeVisible();
+  await button(page, 'Cancel').click();
+  await letGo();
+  await expect(text(page, 'This could not be read')).toHaveCount(0);
+
+  await pick(button(page, 'Choose file'), largePriceList);
+  await button(page, 'Preview').waitFor();
+  letGo = await holdWorkAt(page, 0);
+  await button(page, 'Preview').click();
+  await expect(page.getByRole('progressbar', { name: 'Checking the rows' })).toBeVisible();
+  await expect(button(page, 'Apply')).toBeDisabled();
+  await letGo();
+  await expect(button(page, 'Apply 20,000 changes')).toBeEnabled();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
 });

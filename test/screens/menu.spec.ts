@@ -2,6 +2,7 @@ import { DEMO_MENU } from '@/dev/demo/menu';
 import { addTests } from '@/dev/lab/menu';
 import { db } from '@/functions/core/firestore';
 import { button, expect, field, pick, tab, test, text } from '@/test/support/e2e';
+import { holdWorkAt, largePriceList } from '@/test/support/held-work';
 import { shoot } from '@/test/support/shoot';
 
 const LONG_NAME = 'Anti-Neutrophil Cytoplasmic Antibodies by Immunofluorescence';
@@ -133,4 +134,21 @@ test('a price list in doubt', async ({ lab, phone }) => {
   await expect
     .poll(async () => (await db.doc('tests/SE1').get()).data())
     .toMatchObject({ mrp: 900, turnaroundHours: 96 });
+});
+
+test('a large price list while it is read and checked', async ({ lab, phone }) => {
+  const page = await phone(lab.admin);
+  await page.goto('/admin/menu/import');
+  await button(page, 'Choose file').waitFor();
+  let letGo = await holdWorkAt(page, 30);
+  await pick(button(page, 'Choose file'), largePriceList);
+  await button(page, 'Cancel').waitFor();
+  await shoot(page, 'menu-import-reading');
+  await letGo();
+  await button(page, 'Preview').waitFor();
+  letGo = await holdWorkAt(page, 30);
+  await button(page, 'Preview').click();
+  await text(page, 'Checking the rows').waitFor();
+  await shoot(page, 'menu-import-checking');
+  await letGo();
 });

@@ -1,4 +1,5 @@
 import { parseAge, parseSex, saysNotStated, type Sex } from '@/lib/samples/patient';
+import { someInSteps } from '@/lib/slices';
 import { headingOf, quoted, type Table } from '@/lib/tables';
 
 import { createAgeCompleter, unitIn } from './age-columns';
@@ -44,7 +45,7 @@ const mayBeAMan = (cell: string) => Number(NUMBER_AND_M.exec(cell)?.[1]) > INFAN
  * Returns a reader of an entry's sex, and of its age as text. The age goes on in `ageColumns`.
  * The reader gives undefined while it is asking what "22 M" means.
  */
-export function createAgeAndSexReader(
+export function* createAgeAndSexReader(
   table: Table<ManifestField>,
   ageColumns: number[],
   entries: Entry[],
@@ -53,14 +54,17 @@ export function createAgeAndSexReader(
   const heading = headingOf(table, 'patientAge');
   const complete = createAgeCompleter(table, ageColumns);
   const unit = unitIn(heading);
-  const someShowSex = entries.map(ageCell).some(showsSex);
+  const someShowSex = yield* someInSteps(entries, entry => showsSex(ageCell(entry)));
   const holdsSex =
     /\b(sex|gender)\b/.test(heading) ||
     (entries.every(({ values }) => !values.patientSex) && someShowSex);
   // A sheet that repeats the sex after one age may do so after every age.
   const mayRepeatSex =
     someShowSex ||
-    entries.some(entry => parseSex(entry.values.patientSex) === 'M' && mayBeAMan(ageCell(entry)));
+    (yield* someInSteps(
+      entries,
+      entry => parseSex(entry.values.patientSex) === 'M' && mayBeAMan(ageCell(entry))
+    ));
 
   function endsInSex(entry: Entry, cell: string): boolean | undefined {
     if (!parseAge(cell)) return true;

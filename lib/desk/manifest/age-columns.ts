@@ -4,12 +4,13 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniq } from 'es-toolkit/array/uniq';
 
 import { ageInDays, ageUnit, type AgeUnit, parseAge, saysNotStated } from '@/lib/samples/patient';
+import { filterInSteps, flatMapInSteps, someInSteps, type Work } from '@/lib/slices';
 import { headingWords, quoted, sourcesOf, type Table } from '@/lib/tables';
 
 import type { Entry } from './entries';
 import { MANIFEST_LAYOUT, type ManifestField } from './layout';
 import type { Questions } from './questions';
-import { type Column, settleColumns } from './spare-columns';
+import { type Column, type Fit, settleColumns } from './spare-columns';
 
 /** The unit of every age under a heading that says no more than "Age (Mths)/Sex" does. */
 export function unitIn(heading: string): string | undefined {
@@ -39,11 +40,12 @@ export function settleAgeColumns(
   const isMonthsAfterAge = (at: number) =>
     own.includes(at - 1) && /^(months|mths)$/.test(wordsAt(at));
 
-  function fits({ at, cells: all }: Column) {
+  function* fits({ at, cells: all }: Column): Work<Fit> {
     const heading = wordsAt(at);
-    const cells = all.filter(isStated);
-    const parts = cells.flatMap(cell => partIn(cell, heading) ?? []);
-    if (own.length === 0 || parts.length === 0 || ANOTHERS_AGE.test(heading)) return 'no';
+    if (own.length === 0 || ANOTHERS_AGE.test(heading)) return 'no';
+    const cells = yield* filterInSteps(all, isStated);
+    const parts = yield* flatMapInSteps(cells, cell => partIn(cell, heading) ?? []);
+    if (parts.length === 0) return 'no';
 
     const follows = own.includes(at - 1);
     const saysAge = /\bage\b/.test(heading);
@@ -54,7 +56,7 @@ export function settleAgeColumns(
       return saysAge || follows ? 'maybe' : 'no';
     }
 
-    const isSpelt = cells.some(cell => cell.length > 2 && ageUnit(cell));
+    const isSpelt = yield* someInSteps(cells, cell => cell.length > 2 && ageUnit(cell));
     if (isSpelt && parts.length === cells.length && (follows || saysAge)) return 'surely';
     // A lone letter is as often "yes" or "married", and years are what an age is in anyway.
     const matters = unitIn(heading) || parts.some(({ unit }) => unit.suffix !== 'y');

@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit/array/uniq';
 
 import { ageAt } from '@/lib/samples/age-at';
 import { ageInDays } from '@/lib/samples/patient';
+import { flatMapInSteps } from '@/lib/slices';
 import { quoted } from '@/lib/tables';
 import { formatDate } from '@/lib/time';
 
@@ -16,8 +17,11 @@ const ROUNDING_DAYS = 2 * 366;
  * Returns a function that gives an entry's age at collection: the written one, checked against the
  * date of birth, or else worked out from it. The age is undefined while that is being asked.
  */
-export function createBirthDateReader(entries: Entry[], usual: number, questions: Questions) {
-  const proven = provenOrder(entries.map(({ values }) => readBirthDate(values.birthDate, usual)));
+export function* createBirthDateReader(entries: Entry[], usual: number, questions: Questions) {
+  const born = yield* flatMapInSteps(entries, ({ values: { birthDate } }) =>
+    birthDate ? readBirthDate(birthDate, usual) : []
+  );
+  const proven = yield* provenOrder(born);
 
   return (
     entry: Entry,

@@ -3,6 +3,7 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { memoize } from 'es-toolkit/function/memoize';
 
+import { mapInSteps, someInSteps, type Work } from '@/lib/slices';
 import {
   headingWords,
   type Table,
@@ -12,10 +13,10 @@ import {
 } from '@/lib/tables';
 import { searchWords } from '@/lib/text';
 
-import { type NamedAccount, spelling } from './clients';
+import { type NamedAccount, spelledOut, spelling } from './clients';
 import { MANIFEST_LAYOUT, type ManifestField } from './layout';
 import type { Questions } from './questions';
-import { type Column, settleColumns } from './spare-columns';
+import { type Column, type Fit, settleColumns } from './spare-columns';
 
 const A_SENDER = /\b(hosp\w*|lab\w*|clinic|cent(re|er)|client|branch|source|from|sender|party)\b/;
 const SHORTEST_WORD = 4;
@@ -25,25 +26,25 @@ export const referrerColumns = ({ columns }: Table<ManifestField>) =>
   [columns.referringDoctor, columns.ward].filter(at => at !== undefined);
 
 /** Whether reading this table needs the list of accounts. */
-export const mayNameClients = (table: Table<ManifestField>) =>
-  table.columns.client !== undefined ||
-  [...unreadColumns(table, MANIFEST_LAYOUT), ...referrerColumns(table)].some(at =>
-    table.rows.some(({ cells }) => /\p{L}{2}/u.test(cells[at] ?? ''))
+export function* mayNameClients(table: Table<ManifestField>): Work<boolean> {
+  if (table.columns.client !== undefined) return true;
+  const columns = [...unreadColumns(table, MANIFEST_LAYOUT), ...referrerColumns(table)];
+  return yield* someInSteps(table.rows, ({ cells }) =>
+    columns.some(at => /\p{L}{2}/u.test(cells[at] ?? ''))
   );
+}
 
 /** Returns the accounts whose name a cell starts with, and those that it shortens, as "City Hosp." */
-function createAccountFinder(accounts: NamedAccount[]) {
-  const named = accounts.map(({ id, name }) => ({
-    id,
-    name: spelling(name),
-    own: searchWords(name),
-  }));
+function* createAccountFinder(accounts: NamedAccount[]) {
+  const named = yield* mapInSteps(accounts, spelledOut);
   const byStart = groupBy(named, ({ name }) => name.slice(0, 2));
   return memoize((cell: string) => {
-    const words = searchWords(cell);
     const typed = spelling(cell);
+    const near = byStart[typed.slice(0, 2)];
+    if (!near) return [];
+    const words = searchWords(cell);
     const starts = words.map((_, last) => spelling(words.slice(0, last + 1).join(' ')));
-    return (byStart[typed.slice(0, 2)] ?? []).flatMap(({ id, name, own }) => {
+    return near.flatMap(({ id, name, own }) => {
       const inFull = starts.includes(name);
       const shortened =
         typed.length >= SHORTEST_WORD &&
@@ -55,13 +56,13 @@ function createAccountFinder(accounts: NamedAccount[]) {
 }
 
 /** A hospital may be the sender or only where the patient lies, so the agent is asked. */
-export function settleClientColumns(
+export function* settleClientColumns(
   table: Table<ManifestField>,
   columns: Column[],
   { accounts, clientAccountId: boxId }: { accounts: NamedAccount[]; clientAccountId: string },
   questions: Questions
 ) {
-  const find = createAccountFinder(accounts);
+  const find = yield* createAccountFinder(accounts);
 
   function changesNothing(cell: string, client: string) {
     if (!valueOrBlank(cell)) return true;
@@ -70,10 +71,14 @@ export function settleClientColumns(
     return only?.id === boxId && !rival;
   }
 
-  function fits({ at, heading, filled, cells }: Column) {
-    const naming = cells.map(cell => find(cell)).filter(found => found.length > 0);
+  function* fits({ at, heading, filled, cells }: Column): Work<Fit> {
+    const naming = (yield* mapInSteps(cells, cell => find(cell))).filter(it => it.length > 0);
     if (naming.length === 0) return 'no';
-    if (filled.every(it => changesNothing(it.cells[at] ?? '', it.values.client))) return 'surely';
+    const changes = yield* someInSteps(
+      filled,
+      it => !changesNothing(it.cells[at] ?? '', it.values.client)
+    );
+    if (!changes) return 'surely';
     if (referrerColumns(table).includes(at))
       return naming.flat().some(({ id, inFull }) => inFull && id !== boxId) ? 'maybe' : 'no';
     // One word of an account's name is often a place, and so turns up among addresses.
@@ -85,7 +90,7 @@ export function settleClientColumns(
   }
 
   const wording = { does: 'name each sample’s client', yes: 'Yes, use those accounts', no: 'No' };
-  return settleColumns(columns, { key: 'client column', ...wording, fits }, questions);
+  return yield* settleColumns(columns, { key: 'client column', ...wording, fits }, questions);
 }
 
 /** The row, with the client that the first of these columns to be filled names. */

@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit/array/uniq';
 import { memoize } from 'es-toolkit/function/memoize';
 
 import type { Account } from '@/lib/people/account';
+import { mapInSteps, type Work } from '@/lib/slices';
 import { quoted } from '@/lib/tables';
 import { searchWords } from '@/lib/text';
 
@@ -16,26 +17,37 @@ export const NO_ACCOUNT = '-';
 const MOST_OFFERED = 4;
 export const spelling = (name: string) => searchWords(name).join('').replace('center', 'centre');
 
+/** An account's name in the two forms that cells are compared with. */
+export const spelledOut = ({ id, name }: NamedAccount) => ({
+  id,
+  name: spelling(name),
+  own: searchWords(name),
+});
+
 /**
  * Each entry's account, or undefined while that is being asked. The wrong account would see another's
  * patient, so a name is sure only if it is one account's in full, or fits the box's and no other.
  */
-export function settleAccounts(
+export function* settleAccounts(
   entries: Entry[],
   { accounts, clientAccountId: boxId }: { accounts: NamedAccount[]; clientAccountId: string },
   questions: Questions
-): (string | undefined)[] {
-  const names = uniq(entries.map(({ values }) => spelling(values.client)).filter(Boolean));
+): Work<(string | undefined)[]> {
+  const written = uniq(entries.map(({ values }) => values.client));
+  const names = uniq(yield* mapInSteps(written, spelling)).filter(Boolean);
   const oneClient = boxId !== '' && names.length === 1;
+
+  const named = yield* mapInSteps(accounts, spelledOut);
 
   const match = memoize((typed: string) => {
     const words = searchWords(typed);
-    const shared = accounts.map(({ id, name }) => {
-      const own = searchWords(name);
-      return { id, count: words.filter(word => own.some(it => it.startsWith(word))).length };
-    });
+    const shared = named.map(({ id, own }) => ({
+      id,
+      count: words.filter(word => own.some(it => it.startsWith(word))).length,
+    }));
     const near = shared.filter(it => it.count > 0).sort((a, b) => b.count - a.count);
-    const exact = accounts.filter(({ name }) => spelling(name) === spelling(typed));
+    const spelt = spelling(typed);
+    const exact = named.filter(({ name }) => name === spelt);
     const [only, rival] = exact.length > 0 ? exact : near.filter(it => it.count === words.length);
     // A file of one client's may carry its code from another system, such as C104.
     const isOwnCode = oneClient && !only && /^[a-z]{0,4}[-/ ]?\d+$/i.test(typed);
@@ -60,7 +72,7 @@ export function settleAccounts(
     });
 
   let above: { typed: string; id: string | undefined } | undefined;
-  return entries.map(({ row, values: { client: typed } }) => {
+  function accountOf({ row, values: { client: typed } }: Entry) {
     if (spelling(typed)) {
       const { sure, offered } = match(typed);
       const title = `Which client is ${quoted(typed)}?`;
@@ -71,5 +83,12 @@ export function settleAccounts(
     if (boxId && (!above || match(above.typed).sure === boxId)) return boxId;
     const title = `Whose are the rows with no client${above ? ` below ${quoted(above.typed)}` : ''}?`;
     return ask(row, `below ${spelling(above?.typed ?? '')}`, title, [above?.id]);
-  });
+  }
+
+  const ids: (string | undefined)[] = [];
+  for (const entry of entries) {
+    ids.push(accountOf(entry));
+    yield;
+  }
+  return ids;
 }

@@ -1,5 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
+import { mapInSteps, type Work } from '@/lib/slices';
 import { quoted } from '@/lib/tables';
 
 import { readCollected, type Readings } from './dates';
@@ -19,9 +20,9 @@ function emptyDateFaults(entry: DatedEntry, above: DatedEntry): Entry['faults'] 
 }
 
 /** Reads when each sample was collected. `usual` is the agent's date and time for the box. */
-export function withDates(entries: Entry[], usual: number): DatedEntry[] {
+export function withDates(entries: Entry[], usual: number): Work<DatedEntry[]> {
   let lastDated: DatedEntry | undefined;
-  return entries.map(entry => {
+  return mapInSteps(entries, entry => {
     const { date, time, patientName } = entry.values;
     const dated = { ...entry, readings: readCollected(date, time, usual) };
     if (date) lastDated = dated;

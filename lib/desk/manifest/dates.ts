@@ -1,5 +1,6 @@
 import { isExists } from 'date-fns/isExists';
 
+import { filterInSteps, type Work } from '@/lib/slices';
 import { oneLine } from '@/lib/tables';
 import { DAY, MINUTE, parseClock } from '@/lib/time';
 
@@ -159,8 +160,8 @@ export const readsTwoWays = (readings: Readings): readings is Record<DateOrder, 
   readings['day-first'] !== readings['month-first'];
 
 /** The order that a file's own dates prove, as 25/03/2026 does, unless they contradict it too. */
-export function provenOrder(dates: Readings[]): DateOrder | undefined {
-  const real = dates.filter(readings => DATE_ORDERS.some(order => readings[order] !== null));
+export function* provenOrder(dates: Readings[]): Work<DateOrder | undefined> {
+  const real = yield* filterInSteps(dates, it => DATE_ORDERS.some(order => it[order] !== null));
   const possible = DATE_ORDERS.filter(order => real.every(readings => readings[order] !== null));
   return possible.length === 1 ? possible[0] : undefined;
 }

@@ -1,5 +1,6 @@
 import { normalizeCode } from '@/lib/codes';
 import { sampleCodeSchema } from '@/lib/samples/sample';
+import { type Work } from '@/lib/slices';
 import {
   fieldsOf,
   headingWords,
@@ -94,11 +95,11 @@ function createContinuationTest(headings: string[], testColumns: number[]) {
     cells.every((cell, at) => !cell || mayBeFilled[at]);
 }
 
-export function gatherEntries(
+export function* gatherEntries(
   table: Table<ManifestField>,
   records: FileRow[],
   further: FurtherColumns
-): Entry[] {
+): Work<Entry[]> {
   const { headings } = table;
   const testColumns = [...further.tests, ...further.maybeTests];
   const read = [...readColumns(table, MANIFEST_LAYOUT), ...further.read, ...further.undecided];
@@ -107,7 +108,8 @@ export function gatherEntries(
   const byCode = new Map<string, Entry>();
   const byRow = new Map<number, Entry | undefined>();
 
-  for (const record of records) {
+  for (const [place, record] of records.entries()) {
+    yield place / records.length;
     const { row, cells, failedColumns } = record;
     const above = continuesAbove(record) ? byRow.get(row - 1) : undefined;
     if (record.setAside) {

@@ -1,3 +1,4 @@
+import { type ResultOf, type Work } from '@/lib/slices';
 import { sourcesOf, type Table, type TableRecord, unreadColumns } from '@/lib/tables';
 
 import { settleAgeColumns } from './age-columns';
@@ -6,18 +7,22 @@ import type { NamedAccount } from './clients';
 import { MANIFEST_LAYOUT, type ManifestField } from './layout';
 import type { MenuLookup } from './menu-lookup';
 import type { Questions } from './questions';
-import { columnOf } from './spare-columns';
+import { type Column, columnOf } from './spare-columns';
 import { settleTestColumns } from './test-columns';
 
 /** What the columns that no heading claims are read as. Each has one open question at most. */
-export function settleFurtherColumns(
+export function* settleFurtherColumns(
   table: Table<ManifestField>,
   records: TableRecord<ManifestField>[],
   context: { accounts: NamedAccount[]; clientAccountId: string; menu: MenuLookup },
   questions: Questions
 ) {
-  const describe = (at: number) => columnOf(table, records, at);
-  let spare = unreadColumns(table, MANIFEST_LAYOUT).map(describe);
+  function* describe(places: number[]): Work<Column[]> {
+    const columns: Column[] = [];
+    for (const at of places) columns.push(yield* columnOf(table, records, at));
+    return columns;
+  }
+  let spare = yield* describe(unreadColumns(table, MANIFEST_LAYOUT));
   const read: number[] = [];
   const undecided: number[] = [];
   function claim<Settled extends { read: number[]; undecided: number[] }>(settled: Settled) {
@@ -27,10 +32,10 @@ export function settleFurtherColumns(
     return settled;
   }
 
-  const ages = claim(settleAgeColumns(table, spare, questions));
-  const senders = [...spare, ...referrerColumns(table).map(describe)];
-  const clients = claim(settleClientColumns(table, senders, context, questions));
-  const tests = claim(settleTestColumns(spare, context.menu, questions));
+  const ages = claim(yield* settleAgeColumns(table, spare, questions));
+  const senders = [...spare, ...(yield* describe(referrerColumns(table)))];
+  const clients = claim(yield* settleClientColumns(table, senders, context, questions));
+  const tests = claim(yield* settleTestColumns(spare, context.menu, questions));
   return {
     ages: ages.read,
     clients: clients.chosen,
@@ -45,4 +50,4 @@ export function settleFurtherColumns(
   };
 }
 
-export type FurtherColumns = ReturnType<typeof settleFurtherColumns>;
+export type FurtherColumns = ResultOf<typeof settleFurtherColumns>;

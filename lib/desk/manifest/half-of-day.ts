@@ -1,6 +1,8 @@
 import { addHours } from 'date-fns/addHours';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { serverNow } from '@/lib/clock';
+import { filterInSteps, flatMapInSteps, someInSteps } from '@/lib/slices';
 import { quoted } from '@/lib/tables';
 import { formatClock } from '@/lib/time';
 
@@ -21,12 +23,17 @@ const saysHalf = ({ typed }: { typed: string }) => /[ap]/.test(typed);
  * Returns a function that takes an entry's time as read on a 24-hour clock, and settles whether a
  * bare "2:30" is after noon. It gives undefined while that is being asked.
  */
-export function createHalfOfDayReader(entries: Entry[], inWorkbook: boolean, questions: Questions) {
+export function* createHalfOfDayReader(
+  entries: Entry[],
+  inWorkbook: boolean,
+  questions: Questions
+) {
   const clockOf = ({ values }: Entry) => writtenClock(values.date, values.time);
-  const clocks = entries.flatMap(entry => clockOf(entry) ?? []);
-  const stated = clocks.filter(saysHalf).map(({ hours }) => hours);
+  const clocks = yield* flatMapInSteps(entries, entry => clockOf(entry) ?? []);
+  const stated = uniq((yield* filterInSteps(clocks, saysHalf)).map(({ hours }) => hours));
   const counts24 = stated.length === 0 && clocks.some(({ hours }) => hours > 12);
-  const padsHours = stated.length === 0 && clocks.some(({ typed }) => /^0[6-9]/.test(typed));
+  const padsHours =
+    stated.length === 0 && (yield* someInSteps(clocks, ({ typed }) => /^0[6-9]/.test(typed)));
   const amongStated = (hour: number) =>
     stated.some(it => it <= hour + 1) && stated.some(it => it >= hour - 1);
 

@@ -11,6 +11,6 @@ export type {
   TestQuestion,
 } from './questions';
 export type { ManifestSample } from './read-entry';
-export { readManifest } from './read-manifest';
+export { type Manifest, type ManifestContext, readManifest } from './read-manifest';
 export { manifestTemplate } from './template';
 export { verdictOn } from './verdict';

@@ -3,6 +3,7 @@ import { memoize } from 'es-toolkit/function/memoize';
 import { normalizeCode } from '@/lib/codes';
 import type { LabTest } from '@/lib/menu/lab-test';
 import type { MenuHit, MenuSearch } from '@/lib/menu/search';
+import { mapInSteps, type ResultOf } from '@/lib/slices';
 
 import { createTestListReader } from './test-list';
 
@@ -15,8 +16,9 @@ const isVague = ({ test, nameRanges }: MenuHit) =>
   );
 
 /** What a manifest asks of the menu. It remembers, because the file is read again at each answer. */
-export function createMenuLookup(tests: LabTest[], search: MenuSearch) {
-  const names = new Set(tests.flatMap(namesOf).map(normalizeCode));
+export function* createMenuLookup(tests: LabTest[], search: MenuSearch) {
+  const names = new Set<string>();
+  yield* mapInSteps(tests, test => namesOf(test).forEach(name => names.add(normalizeCode(name))));
   const bestHit = memoize((text: string) => search(text, { limit: 1 }).find(hit => !isVague(hit)));
   return {
     readList: createTestListReader(search.resolve),
@@ -33,4 +35,4 @@ export function createMenuLookup(tests: LabTest[], search: MenuSearch) {
   };
 }
 
-export type MenuLookup = ReturnType<typeof createMenuLookup>;
+export type MenuLookup = ResultOf<typeof createMenuLookup>;

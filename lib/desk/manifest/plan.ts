@@ -6,6 +6,7 @@ import type { CodeHolder } from '@/lib/samples/contract';
 import { isCancelled, isDropped } from '@/lib/samples/ordered-test';
 import { patientInWords, patientOf } from '@/lib/samples/patient-details';
 import type { Sample, SampleDetails } from '@/lib/samples/sample';
+import { type Work } from '@/lib/slices';
 import { inRowOrder, type Problem } from '@/lib/tables';
 import { formatClock, formatDate } from '@/lib/time';
 
@@ -92,9 +93,13 @@ function clashWith({ registration, states }: ManifestSample, { sample, changes }
 }
 
 /** What a manifest would do, given what the server holds under its codes. */
-export function planManifest(manifest: Manifest, holders: Map<string, CodeHolder>): ManifestPlan {
+export function* planManifest(
+  manifest: Manifest,
+  holders: Map<string, CodeHolder>
+): Work<ManifestPlan> {
   const plan: ManifestPlan = { fresh: [], same: [], changed: [], kept: [], problems: [] };
-  for (const read of manifest.samples) {
+  for (const [at, read] of manifest.samples.entries()) {
+    yield at / manifest.samples.length;
     const { row, registration } = read;
     const holder = holders.get(registration.code);
     if (!holder) plan.fresh.push(read);

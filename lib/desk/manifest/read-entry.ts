@@ -3,6 +3,7 @@ import type { z } from 'zod';
 
 import type { LabTest } from '@/lib/menu/lab-test';
 import { type Registration, registrationSchema } from '@/lib/samples/sample';
+import { mapInSteps, type Work } from '@/lib/slices';
 import { oneLine, quoted, type Table } from '@/lib/tables';
 
 import { createAgeAndSexReader } from './age-and-sex';
@@ -48,18 +49,18 @@ interface File {
 }
 
 /** Returns a reader of one entry. An entry that waits for an answer has no sample and no problem. */
-export function createEntryReader(file: File, questions: Questions) {
+export function* createEntryReader(file: File, questions: Questions) {
   const { table, entries, collectedAt: usual } = file;
-  const order = provenOrder(entries.map(({ readings }) => readings));
+  const order = yield* provenOrder(entries.map(({ readings }) => readings));
   const readTests = createTestsReader(table.headings, file.columns, file.menu);
-  const settleHalfOfDay = createHalfOfDayReader(entries, table.sheet !== '', questions);
-  const readAgeAndSex = createAgeAndSexReader(table, file.columns.ages, entries, questions);
-  const settleAge = createBirthDateReader(entries, usual, questions);
+  const settleHalfOfDay = yield* createHalfOfDayReader(entries, table.sheet !== '', questions);
+  const readAgeAndSex = yield* createAgeAndSexReader(table, file.columns.ages, entries, questions);
+  const settleAge = yield* createBirthDateReader(entries, usual, questions);
 
-  return (
+  return function* readEntry(
     entry: DatedEntry,
     clientAccountId: string | undefined
-  ): { sample?: ManifestSample; problems: string[] } => {
+  ): Work<{ sample?: ManifestSample; problems: string[] }> {
     const { row, values, readings } = entry;
     const moment = questions.settleDate(
       row,
@@ -68,9 +69,8 @@ export function createEntryReader(file: File, questions: Questions) {
       order
     );
     const collectedAt = moment && settleHalfOfDay(entry, moment);
-    const chosen = readTests(entry.rows.map(({ cells }) => cells)).map(listed =>
-      questions.settleTest(row, listed)
-    );
+    const listed = yield* readTests(entry.rows.map(({ cells }) => cells));
+    const chosen = yield* mapInSteps(listed, test => questions.settleTest(row, test));
     const tests = uniqBy(
       chosen.flatMap(answer => answer ?? []),
       ({ code }) => code

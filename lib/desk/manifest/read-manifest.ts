@@ -1,10 +1,11 @@
 import { uniq } from 'es-toolkit/array/uniq';
 
+import { asPart, flatMapInSteps, mapInSteps, type Work } from '@/lib/slices';
 import { listProblems, type Problem, readRecords, type Table } from '@/lib/tables';
 
 import { withClientFrom } from './client-columns';
 import { type NamedAccount, NO_ACCOUNT, settleAccounts } from './clients';
-import { withDates } from './dated-entries';
+import { type DatedEntry, withDates } from './dated-entries';
 import { type Entry, gatherEntries, storedCode } from './entries';
 import { settleFurtherColumns } from './further-columns';
 import { MANIFEST_LAYOUT, type ManifestField } from './layout';
@@ -35,8 +36,10 @@ export interface Manifest {
 /** A problem withholds its whole sample, so the first one names the sample's other rows. */
 function withOtherRows({ rows }: Entry, problems: Problem[]): Problem[] {
   const [first, ...rest] = problems;
-  const others = rows.map(({ row }) => row).filter(row => !problems.some(it => it.row === row));
-  if (!first || others.length === 0) return problems;
+  if (!first) return problems;
+  const reported = new Set(problems.map(({ row }) => row));
+  const others = rows.map(({ row }) => row).filter(row => !reported.has(row));
+  if (others.length === 0) return problems;
   const subject = others.length === 1 ? `Row ${others[0]} is` : `Rows ${others.join(', ')} are`;
   return [{ ...first, message: `${first.message} ${subject} left out with it.` }, ...rest];
 }
@@ -45,39 +48,45 @@ function withOtherRows({ rows }: Entry, problems: Problem[]): Problem[] {
  * Reads a table opened with `MANIFEST_LAYOUT`, again with each answer. Throws an AppError if the
  * sample code, the patient's name or the tests have no column.
  */
-export function readManifest(
+export function* readManifest(
   table: Table<ManifestField>,
   context: ManifestContext,
   answers: ManifestAnswers = {}
-): Manifest {
+): Work<Manifest> {
   const questions = new Questions(answers);
-  const records = readRecords(table, MANIFEST_LAYOUT);
-  const columns = settleFurtherColumns(table, records, context, questions);
-  const withClients = records.map(record => withClientFrom(columns.clients, record));
-  const entries = withDates(gatherEntries(table, withClients, columns), context.collectedAt);
-  const accountIds = settleAccounts(entries, context, questions);
+  const records = yield* readRecords(table, MANIFEST_LAYOUT);
+  yield 0.1;
+  const columns = yield* settleFurtherColumns(table, records, context, questions);
+  const withClients = yield* mapInSteps(records, record => withClientFrom(columns.clients, record));
+  const gathered = yield* asPart(0.15, 0.3, gatherEntries(table, withClients, columns));
+  const entries = yield* withDates(gathered, context.collectedAt);
+  yield 0.4;
+  const accountIds = yield* settleAccounts(entries, context, questions);
   const sound = entries.filter(({ faults }) => faults.length === 0);
-  const readEntry = createEntryReader({ ...context, table, columns, entries: sound }, questions);
+  const file = { ...context, table, columns, entries: sound };
+  const readEntry = yield* createEntryReader(file, questions);
 
   const samples: ManifestSample[] = [];
-  function problemsOf(entry: (typeof entries)[number], accountId: string | undefined): Problem[] {
+  function* problemsOf(entry: DatedEntry, accountId: string | undefined): Work<Problem[]> {
     const { row, rows, faults } = entry;
     if (faults.length > 0) return faults;
     if (accountId === NO_ACCOUNT) return [{ row, message: 'You chose no account for this row.' }];
-    const { sample, problems } = readEntry(entry, accountId);
+    const { sample, problems } = yield* readEntry(entry, accountId);
     if (rows.some(({ cells }) => columns.undecided.some(at => cells[at]))) return [];
     if (sample) samples.push(sample);
     return problems.map(message => ({ row, message }));
   }
-  const problems = entries.flatMap((entry, at) =>
-    withOtherRows(entry, problemsOf(entry, accountIds[at]))
-  );
+  const problems: Problem[][] = [];
+  for (const [at, entry] of entries.entries()) {
+    problems.push(withOtherRows(entry, yield* problemsOf(entry, accountIds[at])));
+    yield 0.5 + (0.5 * at) / entries.length;
+  }
 
   return {
     samples,
-    problems: listProblems(table, problems),
+    problems: listProblems(table, problems.flat()),
     questions: questions.list(),
-    codes: uniq(records.flatMap(({ values }) => storedCode(values.code) ?? [])),
+    codes: uniq(yield* flatMapInSteps(records, ({ values }) => storedCode(values.code) ?? [])),
     unreadColumns: columns.unread,
   };
 }

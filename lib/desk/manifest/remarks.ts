@@ -35,7 +35,7 @@ const runsOf = (words: string[]) =>
  * any words beside "add", and otherwise a whole clause. A lone word that nothing asks for must
  * name the test, since a search finds something for "VIP" or "new" too.
  */
-export function ordersIn(cell: string, isRemark: boolean, menu: MenuLookup) {
+export function* ordersIn(cell: string, isRemark: boolean, menu: MenuLookup) {
   const clauses = cell
     .replace(/\+(?=\s*\p{L})(?!ve\b)/giu, ', add ')
     .split(CLAUSE_END)
@@ -45,12 +45,19 @@ export function ordersIn(cell: string, isRemark: boolean, menu: MenuLookup) {
   const asks = adds || has(ORDERS);
   if (!asks && !isRemark) return { adds, wordings: [] };
 
-  const wordings = clauses.flatMap(clause => {
+  const wordings: string[] = [];
+  for (const clause of clauses) {
     const words = clause.filter(word => ![ADDS, ORDERS, FILLER].some(it => it.test(word)));
-    if (!asks && words.filter(saysSomething).every(word => CONDITION.test(word))) return [];
+    if (!asks && words.filter(saysSomething).every(word => CONDITION.test(word))) continue;
     const matches = asks || words.length > 1 ? menu.finds : menu.findsByName;
     const tried = (adds ? runsOf(words) : [words]).filter(run => run.some(saysSomething));
-    return tried.map(run => run.join(' ')).find(text => matches(text)) ?? [];
-  });
+    for (const text of tried.map(run => run.join(' '))) {
+      // Each of these may be a search.
+      yield;
+      if (!matches(text)) continue;
+      wordings.push(text);
+      break;
+    }
+  }
   return { adds, wordings };
 }

@@ -3,6 +3,7 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { zip } from 'es-toolkit/array/zip';
 
 import type { LabTest } from '@/lib/menu/lab-test';
+import { type Work } from '@/lib/slices';
 import { headingWords, quoted } from '@/lib/tables';
 import { searchWords } from '@/lib/text';
 
@@ -75,7 +76,8 @@ export function createTestsReader(
   { tests: columns, remarks }: FurtherColumns,
   menu: MenuLookup
 ) {
-  const words = (at: number) => headingWords(headings[at] ?? '');
+  const inWords = headings.map(headingWords);
+  const words = (at: number) => inWords[at] ?? '';
   const [codeColumns, unpaired] = partition(columns, at => /codes? ?\d*$|\bid\b/.test(words(at)));
   const pairs = codeColumns.map(code => {
     const name = unpaired.findIndex(at => pairKey(words(at)) === pairKey(words(code)));
@@ -85,38 +87,45 @@ export function createTestsReader(
 
   // A sheet may have a column for each test, with ticks under its name.
   const ticked = columns.filter(at => !MANIFEST_LAYOUT.testCodes.continuedIn?.test(words(at)));
-  function readCell(cells: string[], at: number) {
+  function* readCell(cells: string[], at: number | undefined): Work<ListedTest[]> {
+    if (at === undefined) return [];
     const cell = cells[at] ?? '';
-    if (ticked.includes(at) && TICK.test(cell)) return menu.readList(headings[at] ?? '');
-    return NO_TICK.test(cell) && !menu.names(cell) ? [] : menu.readList(cell);
+    if (ticked.includes(at) && TICK.test(cell)) return yield* menu.readList(headings[at] ?? '');
+    return NO_TICK.test(cell) && !menu.names(cell) ? [] : yield* menu.readList(cell);
   }
 
-  const readRow = (cells: string[]) =>
-    groups.map(group => {
-      const [codes = [], names = []] = group.map(at => readCell(cells, at));
-      return reconcile(codes, names, menu);
-    });
-
   /** A remark is never sure, and one that only speaks of an ordered test is no order. */
-  const readRemarks = (cells: string[], ordered: LabTest[]) =>
-    remarks.flatMap(at => {
-      const cell = cells[at] ?? '';
-      const { adds, wordings } = ordersIn(cell, REMARKS.test(words(at)), menu);
-      return wordings
-        .flatMap(menu.readList)
-        .filter(it => (adds && !it.sure) || !candidatesOf(it).some(test => ordered.includes(test)))
-        .map(it => doubted(`The column ${quoted(headings[at] ?? '')} has ${quoted(cell)}.`, it));
-    });
+  function* readRemark(cell: string, at: number, ordered: Set<LabTest>): Work<ListedTest[]> {
+    const { adds, wordings } = yield* ordersIn(cell, REMARKS.test(words(at)), menu);
+    const listed: ListedTest[] = [];
+    for (const wording of wordings) listed.push(...(yield* menu.readList(wording)));
+    return listed
+      .filter(it => (adds && !it.sure) || !candidatesOf(it).some(test => ordered.has(test)))
+      .map(it => doubted(`The column ${quoted(headings[at] ?? '')} has ${quoted(cell)}.`, it));
+  }
 
-  return (rows: string[][]): ListedTest[] => {
-    const lists = rows.flatMap(readRow).filter(list => list.length > 0);
+  return function* readTests(rows: string[][]): Work<ListedTest[]> {
+    const lists: ListedTest[][] = [];
+    for (const cells of rows) {
+      for (const [codes, names] of groups) {
+        const list = reconcile(yield* readCell(cells, codes), yield* readCell(cells, names), menu);
+        if (list.length > 0) lists.push(list);
+      }
+      yield;
+    }
     // Alone in a cell beside other tests, "NA" is sodium or no test at all.
     const listed = lists.flatMap(list =>
       lists.length > 1 && list.every(({ typed }) => typed === 'NA')
         ? doubted('It may mean no test.', ...list)
         : list
     );
-    const ordered = listed.flatMap(it => (it.sure ? it.test : []));
-    return [...listed, ...rows.flatMap(cells => readRemarks(cells, ordered))];
+    const ordered = new Set(listed.flatMap(it => (it.sure ? it.test : [])));
+    for (const cells of rows) {
+      for (const at of remarks) {
+        if (cells[at]) listed.push(...(yield* readRemark(cells[at], at, ordered)));
+      }
+      yield;
+    }
+    return listed;
   };
 }

@@ -1,7 +1,6 @@
 // Columns whose headings do not say what they are, so that their cells have to.
 
-import { uniq } from 'es-toolkit/array/uniq';
-
+import { filterInSteps, mapInSteps, type Work } from '@/lib/slices';
 import { quoted, type Table, type TableRecord } from '@/lib/tables';
 
 import type { ManifestField } from './layout';
@@ -16,15 +15,18 @@ export interface Column {
   cells: string[];
 }
 
-export function columnOf(
+export function* columnOf(
   { headings }: Table<ManifestField>,
   records: TableRecord<ManifestField>[],
   at: number
-): Column {
-  const filled = records.filter(({ cells, setAside }) => cells[at] && !setAside);
-  const cells = uniq(filled.map(record => record.cells[at] ?? ''));
-  return { at, heading: headings[at] ?? '', filled, cells };
+): Work<Column> {
+  const cells = new Set<string>();
+  const filled = yield* filterInSteps(records, record => record.cells[at] && !record.setAside);
+  yield* mapInSteps(filled, record => cells.add(record.cells[at] ?? ''));
+  return { at, heading: headings[at] ?? '', filled, cells: [...cells] };
 }
+
+export type Fit = 'surely' | 'maybe' | 'no';
 
 interface Purpose {
   /** Starts the key of each question. */
@@ -33,12 +35,12 @@ interface Purpose {
   does: string;
   yes: string;
   no: string;
-  fits(column: Column): 'surely' | 'maybe' | 'no';
+  fits(column: Column): Work<Fit>;
 }
 
 /** Sorts columns by whether they serve a purpose, and asks the agent about each that may. */
-export function settleColumns(columns: Column[], purpose: Purpose, questions: Questions) {
-  function ask({ at, heading, filled, cells }: Column) {
+export function* settleColumns(columns: Column[], purpose: Purpose, questions: Questions) {
+  function* ask({ at, heading, filled, cells }: Column) {
     const doubt = {
       kind: 'column' as const,
       key: `${purpose.key} ${at}`,
@@ -49,12 +51,13 @@ export function settleColumns(columns: Column[], purpose: Purpose, questions: Qu
         { value: 'skip', label: purpose.no },
       ],
     };
-    return filled.map(({ row }) => questions.choose(row, doubt))[0];
+    return (yield* mapInSteps(filled, ({ row }) => questions.choose(row, doubt)))[0];
   }
-  const verdicts = columns.map(column => {
-    const fit = purpose.fits(column);
-    return fit === 'maybe' ? ask(column) : fit;
-  });
+  const verdicts: (string | undefined)[] = [];
+  for (const column of columns) {
+    const fit = yield* purpose.fits(column);
+    verdicts.push(fit === 'maybe' ? yield* ask(column) : fit);
+  }
   const those = (...wanted: (string | undefined)[]) =>
     columns.filter((_, place) => wanted.includes(verdicts[place])).map(({ at }) => at);
   return {

@@ -1,5 +1,4 @@
-import { uniq } from 'es-toolkit/array/uniq';
-
+import { filterInSteps, mapInSteps, someInSteps, type Work } from '@/lib/slices';
 import { headingWords, nameOrBlank, oneLine } from '@/lib/tables';
 
 import { ABOUT_A_TEST, REMARKS, TEST_WORD } from './layout';
@@ -18,20 +17,29 @@ const ABOUT_THE_VISIT = /\b(title|salutation|prefix|payment|paid|mode|(patient|v
 const isWording = (text: string) =>
   /\p{L}.|.\p{L}/u.test(nameOrBlank(text)) && !/^(yes|no)$/i.test(text);
 
-function mayHoldTests({ heading, cells }: Column, menu: MenuLookup): boolean {
+function* mayHoldTests({ heading, cells }: Column, menu: MenuLookup): Work<boolean> {
   const words = headingWords(heading);
-  const split = (at: RegExp) =>
-    uniq(cells.flatMap(cell => cell.split(at)).map(oneLine)).filter(isWording);
-  const wordings = split(/[,;|+&\n]/);
-  const inRemarks = REMARKS.test(words) ? split(/[^\p{L}\p{N}]+/u) : [];
-  if ([heading, ...cells, ...wordings, ...inRemarks].filter(isWording).some(menu.names))
-    return true;
+  function* split(at: RegExp): Work<string[]> {
+    const parts = new Set<string>();
+    yield* mapInSteps(cells, cell => cell.split(at).forEach(part => parts.add(oneLine(part))));
+    return yield* filterInSteps([...parts], isWording);
+  }
+  const wordings = yield* split(/[,;|+&\n]/);
+  const inRemarks = REMARKS.test(words) ? yield* split(/[^\p{L}\p{N}]+/u) : [];
+  const texts = [heading].concat(cells, wordings, inRemarks);
+  if (yield* someInSteps(texts, text => menu.names(text) && isWording(text))) return true;
   // A search finds tests by their sample type or department too.
   if (ABOUT_A_TEST.test(words) || ABOUT_THE_VISIT.test(words)) return false;
-  const searched = wordings.filter(it => !QUALIFIER.test(it)).slice(0, WORDINGS_SEARCHED);
-  return (
-    TEST_WORD.test(words) || searched.filter(it => menu.finds(it)).length > searched.length / 3
-  );
+  if (TEST_WORD.test(words)) return true;
+
+  const plain = yield* filterInSteps(wordings, it => !QUALIFIER.test(it));
+  const searched = plain.slice(0, WORDINGS_SEARCHED);
+  let found = 0;
+  for (const wording of searched) {
+    if (menu.finds(wording)) found += 1;
+    yield;
+  }
+  return found > searched.length / 3;
 }
 
 /** A column that may hold tests under some other heading is put to the agent. */
@@ -43,7 +51,9 @@ export const settleTestColumns = (spare: Column[], menu: MenuLookup, questions: 
       does: 'order tests',
       yes: 'Yes, add them',
       no: 'No, leave it out',
-      fits: column => (mayHoldTests(column, menu) ? 'maybe' : 'no'),
+      *fits(column) {
+        return (yield* mayHoldTests(column, menu)) ? 'maybe' : 'no';
+      },
     },
     questions
   );

@@ -1,6 +1,5 @@
-import { memoize } from 'es-toolkit/function/memoize';
-
 import type { Resolution } from '@/lib/menu/search';
+import { type Work } from '@/lib/slices';
 import { oneLine } from '@/lib/tables';
 
 type ResolveTest = (typed: string) => Resolution;
@@ -22,35 +21,50 @@ function commaParts(text: string): string[] {
 }
 
 /** Returns a reader of cells that list tests. It looks each wording up only once. */
-export function createTestListReader(resolve: ResolveTest): (cell: string) => ListedTest[] {
-  const lookUp = memoize((typed: string): ListedTest => ({ ...resolve(typed), typed }));
+export function createTestListReader(resolve: ResolveTest) {
+  const lookedUp = new Map<string, ListedTest>();
+  /** One cell can take dozens of searches, so there is a pause after each. */
+  function* lookUp(typed: string): Work<ListedTest> {
+    const known = lookedUp.get(typed);
+    if (known) return known;
+    const found = { ...resolve(typed), typed };
+    lookedUp.set(typed, found);
+    yield;
+    return found;
+  }
 
   /** "CBC + ESR" is two tests, but "HIV 1 & 2" and "Urine C/S" are not. */
-  function readJoined(typed: string): ListedTest[] {
-    const whole = lookUp(typed);
+  function* readJoined(typed: string): Work<ListedTest[]> {
+    const whole = yield* lookUp(typed);
     if (whole.sure) return [whole];
-    const sides = typed.split(/[+&/]| and /i).map(oneLine);
-    const separate = sides.every(side => side && !QUALIFIER.test(side) && lookUp(side).sure);
-    return separate ? sides.map(lookUp) : [whole];
+    const sides: ListedTest[] = [];
+    for (const side of typed.split(/[+&/]| and /i).map(oneLine)) {
+      const found = side && !QUALIFIER.test(side) ? yield* lookUp(side) : undefined;
+      if (!found?.sure) return [whole];
+      sides.push(found);
+    }
+    return sides;
   }
 
   /** Names hold commas too, so the longest run of parts that names one test wins. */
-  function readCommaList(text: string): ListedTest[] {
-    if (lookUp(text).sure) return [lookUp(text)];
+  function* readCommaList(text: string): Work<ListedTest[]> {
+    const whole = yield* lookUp(text);
+    if (whole.sure) return [whole];
     const parts = commaParts(text);
     const listed: ListedTest[] = [];
     while (parts.length > 0) {
       let run = Math.min(parts.length, LONGEST_NAME);
-      while (run > 1 && !lookUp(parts.slice(0, run).join(', ')).sure) run -= 1;
-      listed.push(...readJoined(parts.splice(0, run).join(', ')));
+      while (run > 1 && !(yield* lookUp(parts.slice(0, run).join(', '))).sure) run -= 1;
+      listed.push(...(yield* readJoined(parts.splice(0, run).join(', '))));
     }
     return listed;
   }
 
-  return cell =>
-    cell
-      .split(/[;|\n]/)
-      .map(oneLine)
-      .filter(text => /[^-–—. ]/.test(text))
-      .flatMap(readCommaList);
+  return function* readList(cell: string): Work<ListedTest[]> {
+    const listed: ListedTest[] = [];
+    for (const text of cell.split(/[;|\n]/).map(oneLine)) {
+      if (/[^-–—. ]/.test(text)) listed.push(...(yield* readCommaList(text)));
+    }
+    return listed;
+  };
 }

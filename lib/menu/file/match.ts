@@ -1,6 +1,7 @@
 import type { LabTest } from '@/lib/menu/lab-test';
 import { nameSameTest, sampleKind } from '@/lib/menu/search';
 import { append } from '@/lib/multimap';
+import { mapInSteps } from '@/lib/slices';
 import { quoted } from '@/lib/tables';
 
 import { deriveCode, hasDerivedCode } from './derived-code';
@@ -24,13 +25,15 @@ const isCalled = (test: LabTest, name: string) =>
   );
 
 /** Finds the stored tests that a file's rows are about. */
-export function createMatcher(stored: LabTest[], rows: MenuRow[]) {
-  const byCode = new Map(stored.map(test => [test.code, test]));
-  const claimed = new Set(rows.filter(row => row.states.code).map(row => row.test.code));
-  const listed = new Set(rows.filter(row => !row.states.code).map(row => row.test.code));
+export function* createMatcher(stored: LabTest[], rows: MenuRow[]) {
+  const byCode = new Map<string, LabTest>();
+  const [claimed, listed] = [new Set<string>(), new Set<string>()];
+  yield* mapInSteps(stored, test => byCode.set(test.code, test));
+  yield* mapInSteps(rows, ({ test, states }) => (states.code ? claimed : listed).add(test.code));
   const byName = new Map<string, LabTest[]>();
   const byFormerName = new Map<string, LabTest[]>();
   for (const test of stored.filter(({ code }) => !claimed.has(code))) {
+    yield;
     const key = deriveCode(test.name);
     append(byName, key, test);
     if (listed.has(key)) continue;

@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { LabTest } from '@/lib/menu/lab-test';
+import { flatMapInSteps, mapInSteps, type Work } from '@/lib/slices';
 import { inRowOrder, type Problem, quoted } from '@/lib/tables';
 
 import { createMatcher } from './match';
@@ -39,25 +40,32 @@ const about = ({ row, test }: MenuRow, message: string): Problem => ({
 });
 
 /** What importing a file would do to the stored menu, inactive tests included. */
-export function planMenuImport(
+export function* planMenuImport(
   stored: LabTest[],
   file: MenuFile,
   ifClash: IfCodeClashes = 'leave'
-): MenuPlan {
-  const { namesakes, match, withDerivedCode } = createMatcher(stored, file.rows);
+): Work<MenuPlan> {
+  const { namesakes, match, withDerivedCode } = yield* createMatcher(stored, file.rows);
   const uncoded = file.rows.filter(row => !row.states.code).map(row => row.test);
   const leftOut = [...file.problems, ...file.setAside];
-  const byName = [...uncoded, ...leftOut].flatMap(({ code = '' }) => namesakes(code));
-  const matches = file.rows.map(row => ({ row, ...match(row) }));
+  const byName = yield* flatMapInSteps([...uncoded, ...leftOut], ({ code = '' }) =>
+    namesakes(code)
+  );
+  const matches = yield* mapInSteps(file.rows, row => ({ row, ...match(row) }));
+  yield 0.3;
   const matched = matches.flatMap(({ before }) => before ?? []);
-  const mentioned = new Set([...file.tests, ...leftOut, ...byName, ...matched].map(it => it.code));
+  const mentioned = new Set<string | undefined>();
+  for (const tests of [file.tests, leftOut, byName, matched]) {
+    yield* mapInSteps<{ code?: string }, unknown>(tests, ({ code }) => mentioned.add(code));
+  }
 
   const added: LabTest[] = [];
   const updates: Omit<MenuChange, 'fields'>[] = [];
   const inactive = new Set<LabTest>();
   const problems: Problem[] = [...file.problems];
   const notes: Problem[] = [];
-  for (const { row, doubt, clash, before = clash, keepsName } of matches) {
+  for (const [at, { row, doubt, clash, before = clash, keepsName }] of matches.entries()) {
+    yield 0.3 + (0.5 * at) / matches.length;
     if (doubt && (!clash || ifClash === 'leave')) {
       problems.push(about(row, doubt));
       continue;
@@ -81,7 +89,10 @@ export function planMenuImport(
     }
   }
 
-  const compared = updates.map(it => ({ ...it, fields: differences(it.before, it.after) }));
+  const compared = yield* mapInSteps(updates, it => ({
+    ...it,
+    fields: differences(it.before, it.after),
+  }));
   const same = compared.filter(({ fields, after }) => fields.length === 0 && !inactive.has(after));
   return {
     added,

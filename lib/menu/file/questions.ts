@@ -1,3 +1,4 @@
+import { filterInSteps, type Work } from '@/lib/slices';
 import { headingOf, headingWords, quoted, readRecords, type Table } from '@/lib/tables';
 
 import { MENU_LAYOUT, NAMES_PATIENT_PRICE, NAMES_TRADE_PRICE, type MenuField } from './layout';
@@ -33,12 +34,13 @@ function askWhoPays(table: Table<MenuField>): MenuQuestion | null {
   };
 }
 
-function askUnit(table: Table<MenuField>): MenuQuestion | null {
+function* askUnit(table: Table<MenuField>): Work<MenuQuestion | null> {
   const heading = headingOf(table, 'turnaround');
-  const cells = [...readRecords(table, MENU_LAYOUT)].flatMap(({ values, setAside }) =>
+  const cells = (yield* readRecords(table, MENU_LAYOUT)).flatMap(({ values, setAside }) =>
     setAside ? [] : values.turnaround
   );
-  const bare = [...new Set(cells)].filter(
+  const bare = yield* filterInSteps(
+    [...new Set(cells)],
     text => !parseTurnaround(text, heading) && parseTurnaround(text, 'hours')
   );
   if (bare.length === 0) return null;
@@ -56,8 +58,9 @@ function askUnit(table: Table<MenuField>): MenuQuestion | null {
   };
 }
 
-export const menuQuestions = (table: Table<MenuField>): MenuQuestion[] =>
-  [askWhoPays, askUnit].flatMap(ask => ask(table) ?? []);
+export function* menuQuestions(table: Table<MenuField>): Work<MenuQuestion[]> {
+  return [askWhoPays(table), yield* askUnit(table)].filter(question => question !== null);
+}
 
 /** Whether the answers let the list be imported. A client's prices never are. */
 export const mayImport = (questions: MenuQuestion[], answers: MenuAnswers): boolean =>

@@ -1,6 +1,7 @@
 import { normalizeCode } from '@/lib/codes';
 import type { LabTest } from '@/lib/menu/lab-test';
 import { formatPrice } from '@/lib/money';
+import { flatMapInSteps, inSlices, mapInSteps, type Work } from '@/lib/slices';
 import {
   headingOf,
   listProblems,
@@ -37,11 +38,11 @@ function clashWith({ row, test: first }: MenuRow, later: LabTest): string | null
 }
 
 /** A test may be listed under several departments, but a code has one price, name and sample. */
-function settleRepeats(first: MenuRow, repeats: MenuRow[]) {
+function* settleRepeats(first: MenuRow, repeats: MenuRow[]) {
   const { code, mrp } = first.test;
   const rival = repeats.find(({ test }) => test.mrp !== mrp);
   if (rival) {
-    const problems = [first, ...repeats].map(({ row, test }) => {
+    const problems = yield* mapInSteps([first, ...repeats], ({ row, test }) => {
       const other = test.mrp === mrp ? rival : first;
       const prices = `${formatPrice(test.mrp)} here and ${formatPrice(other.test.mrp)} in row ${other.row}`;
       return {
@@ -52,7 +53,7 @@ function settleRepeats(first: MenuRow, repeats: MenuRow[]) {
     });
     return { kept: null, problems };
   }
-  const problems = repeats.flatMap(({ row, test }) => {
+  const problems = yield* flatMapInSteps(repeats, ({ row, test }) => {
     const clash = clashWith(first, test);
     return clash ? { row, code, message: `${quoted(test.name)}: ${clash}` } : [];
   });
@@ -60,7 +61,10 @@ function settleRepeats(first: MenuRow, repeats: MenuRow[]) {
 }
 
 /** Reads a table opened with `MENU_LAYOUT`. Throws an AppError if the name or MRP has no column. */
-export function readMenuTable(table: Table<MenuField>, { unit }: MenuAnswers = {}): MenuFile {
+export function* readMenuTable(
+  table: Table<MenuField>,
+  { unit }: MenuAnswers = {}
+): Work<MenuFile> {
   const headings = {
     sampleType: headingOf(table, 'sampleType'),
     turnaround: unit ?? headingOf(table, 'turnaround'),
@@ -70,7 +74,9 @@ export function readMenuTable(table: Table<MenuField>, { unit }: MenuAnswers = {
   const setAside: MenuFile['setAside'] = [];
   const byCode = new Map<string, { first: MenuRow; repeats: MenuRow[] }>();
 
-  for (const record of readRecords(table, MENU_LAYOUT)) {
+  const records = yield* readRecords(table, MENU_LAYOUT);
+  for (const [at, record] of records.entries()) {
+    yield at / records.length;
     const { code, name, mrp } = record.values;
     // A department's heading or a page number, in a column of its own.
     if (!code && !name && !mrp) continue;
@@ -81,13 +87,18 @@ export function readMenuTable(table: Table<MenuField>, { unit }: MenuAnswers = {
     else byCode.set(read.test.code, { first: read, repeats: [] });
   }
 
-  const settled = [...byCode.values()].map(({ first, repeats }) => settleRepeats(first, repeats));
-  const rows = settled.flatMap(({ kept }) => kept ?? []);
+  const rows: MenuRow[] = [];
+  for (const { first, repeats } of byCode.values()) {
+    const settled = yield* settleRepeats(first, repeats);
+    if (settled.kept) rows.push(settled.kept);
+    for (const problem of settled.problems) problems.push(problem);
+    yield;
+  }
   return {
     tests: rows.map(({ test }) => test),
     rows,
     setAside,
-    problems: listProblems(table, problems.concat(settled.flatMap(code => code.problems))),
+    problems: listProblems(table, problems),
   };
 }
 
@@ -97,5 +108,5 @@ export async function readMenuFile(
   fileName: string,
   options?: TableOptions
 ): Promise<MenuFile> {
-  return readMenuTable(await openTable(bytes, fileName, MENU_LAYOUT, options));
+  return inSlices(readMenuTable(await openTable(bytes, fileName, MENU_LAYOUT, options)));
 }

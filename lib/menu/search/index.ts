@@ -1,5 +1,5 @@
-import { stopwatch } from '@/lib/clock';
 import type { LabTest } from '@/lib/menu/lab-test';
+import { atOnce, inSlices, type SliceOptions, type Work } from '@/lib/slices';
 
 import { find, type FindOptions } from './find';
 import type { MenuHit } from './hit';
@@ -28,37 +28,23 @@ const searchOver = (index: MenuIndex): MenuSearch =>
     resolve: (typed: string) => resolve(index, typed),
   });
 
-export function createMenuSearch(tests: readonly LabTest[]): MenuSearch {
+function* buildSearch(tests: readonly LabTest[]): Work<MenuSearch> {
   const index = new MenuIndex();
-  Array.from(index.fill(tests));
+  yield* index.fill(tests);
   return searchOver(index);
 }
+
+export const createMenuSearch = (tests: readonly LabTest[]) => atOnce(buildSearch(tests));
 
 /** Half a frame at 60 Hz. */
 const SLICE_MS = 8;
 
-const nextTurn = () => new Promise<void>(done => setTimeout(done, 0));
-
-export interface SliceOptions {
-  /** Stops a build whose menu has changed. The promise then resolves to null. */
-  signal?: AbortSignal;
-  /** Awaited between slices. */
-  pause?: () => Promise<void>;
-}
-
-/** The same search, built a few milliseconds at a time so that typing and scrolling go on. */
-export async function createMenuSearchInSlices(
-  tests: readonly LabTest[],
-  { signal, pause = nextTurn }: SliceOptions = {}
-): Promise<MenuSearch | null> {
-  const index = new MenuIndex();
-  const steps = index.fill(tests);
-  while (!signal?.aborted) {
-    const deadline = stopwatch() + SLICE_MS;
-    do {
-      if (steps.next().done) return searchOver(index);
-    } while (stopwatch() < deadline);
-    await pause();
-  }
-  return null;
-}
+/**
+ * The same search, built a few milliseconds at a time so that typing and scrolling go on. It
+ * resolves to null if the signal stops it.
+ */
+export const createMenuSearchInSlices = (tests: readonly LabTest[], options: SliceOptions = {}) =>
+  inSlices(buildSearch(tests), { sliceMs: SLICE_MS, ...options }).catch(error => {
+    if (options.signal?.aborted) return null;
+    throw error;
+  });

@@ -8,8 +8,7 @@ export const lines = (...rows) => strToU8(rows.join('\n'));
 /** A workbook from `{ sheetName: rows }`. */
 export async function workbook(sheets) {
   const list = Object.entries(sheets).map(([sheet, data]) => ({ sheet, data }));
-  const blob = await writeXlsxFile(list).toBlob();
-  return new Uint8Array(await blob.arrayBuffer());
+  return new Uint8Array(await writeXlsxFile(list, { worker: false }).toArrayBuffer());
 }
 
 /** The workbook with the XML of its first sheet rewritten. */
@@ -27,3 +26,12 @@ export const withHiddenRows = (bytes, ...rows) =>
   );
 
 export const struck = value => ({ value, textDecoration: { strikethrough: true } });
+
+export const HEADINGS = ['Test name', 'MRP'];
+export const small = () => workbook({ Prices: [HEADINGS, ['Urea', 120]] });
+export const valueAt = (column, row) =>
+  `<row r="${row}"><c r="${column}${row}"><v>${row}</v></c></row>`;
+
+/** The small workbook, with this XML after its rows. */
+export const withRows = async rows =>
+  withSheetXml(await small(), xml => xml.replace('</sheetData>', `${rows}$&`));

@@ -1,6 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { MENU_LAYOUT, planMenuImport, readMenuTable } from '@/lib/menu/file';
+import { atOnce } from '@/lib/slices';
 import { openTable, setAsideRows, unreadColumns } from '@/lib/tables';
 
 import { struck, withHiddenRows, workbook } from './files';
@@ -13,7 +14,7 @@ const List = [
   ['Lipase', struck(500)],
 ];
 const open = bytes => openTable(bytes, 'list.xlsx', MENU_LAYOUT);
-const namesIn = table => readMenuTable(table).tests.map(test => test.name);
+const namesIn = table => atOnce(readMenuTable(table)).tests.map(test => test.name);
 
 function rewritten(bytes, path, from, to) {
   const parts = unzipSync(bytes);
@@ -23,7 +24,7 @@ function rewritten(bytes, path, from, to) {
 test('hidden and struck-out rows are left out and listed, until they are put back', async () => {
   const table = await open(withHiddenRows(await workbook({ List }), 3));
   expect(namesIn(table)).toEqual(['Urea']);
-  expect(setAsideRows(table, MENU_LAYOUT)).toMatchObject([
+  expect(atOnce(setAsideRows(table, MENU_LAYOUT))).toMatchObject([
     { row: 3, why: 'Hidden or filtered out' },
     { row: 4, why: 'Struck out' },
     { row: 5, why: 'Struck out in “500”' },
@@ -32,7 +33,9 @@ test('hidden and struck-out rows are left out and listed, until they are put bac
 
   const fuller = { ...table, putBack: new Set([3, 5]) };
   expect(namesIn(fuller)).toEqual(['Urea', 'Ferritin', 'Lipase']);
-  expect(planMenuImport(readMenuTable(fuller).tests, readMenuTable(table)).absent).toEqual([]);
+  expect(
+    atOnce(planMenuImport(atOnce(readMenuTable(fuller)).tests, atOnce(readMenuTable(table)))).absent
+  ).toEqual([]);
 });
 
 test.each([

@@ -3,6 +3,7 @@ import { addSamples } from '@/dev/lab/samples';
 import { createMenuLookup, MANIFEST_LAYOUT, planManifest, readManifest } from '@/lib/desk/manifest';
 import { createMenuSearch } from '@/lib/menu/search';
 import { sampleCalls } from '@/lib/samples/contract';
+import { atOnce } from '@/lib/slices';
 import { openTable } from '@/lib/tables';
 import { applyManifest, checkCodes, fetchActiveAccounts } from '@/services/desk/manifest';
 import { lines } from '@/test/lib/tables/files';
@@ -25,13 +26,15 @@ test('a manifest does what its preview showed, once, and reports what has change
     `${lab.lakeview.name},M-4,Mira Rao,CBC,,,`,
     `${lab.hospital.name},M-5,Uma Das,CBC,,UH9,STAT`
   );
-  const manifest = readManifest(await openTable(file, 'box.csv', MANIFEST_LAYOUT), {
-    clientAccountId: '',
-    collectedAt: Date.now(),
-    accounts: await fetchActiveAccounts(agent),
-    menu: createMenuLookup(DEMO_MENU, createMenuSearch(DEMO_MENU)),
-  });
-  const plan = planManifest(manifest, await checkCodes(agent, manifest.codes));
+  const manifest = atOnce(
+    readManifest(await openTable(file, 'box.csv', MANIFEST_LAYOUT), {
+      clientAccountId: '',
+      collectedAt: Date.now(),
+      accounts: await fetchActiveAccounts(agent),
+      menu: atOnce(createMenuLookup(DEMO_MENU, createMenuSearch(DEMO_MENU))),
+    })
+  );
+  const plan = atOnce(planManifest(manifest, await checkCodes(agent, manifest.codes)));
   expect(plan).toMatchObject({
     changed: [{ row: 2 }, { row: 3 }],
     problems: [{ row: 4, message: 'M-3 is already registered for Mira Rao.' }],

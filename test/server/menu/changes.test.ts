@@ -4,6 +4,7 @@ import { AppError } from '@/lib/errors';
 import { IMPORT_BATCH, menuCalls } from '@/lib/menu/contract';
 import { planMenuImport, readMenuFile, testsToWrite, writeMenuFile } from '@/lib/menu/file';
 import { labTestSchema } from '@/lib/menu/lab-test';
+import { atOnce } from '@/lib/slices';
 import { readStored } from '@/lib/stored';
 import { importTests } from '@/services/menu/import-tests';
 import { closeApps, openApp } from '@/test/support/app';
@@ -76,7 +77,7 @@ test('writes at the same moment get a revision each', async () => {
 test('an import that is interrupted and repeated ends in the menu of the file', async () => {
   const file = await readMenuFile(writeMenuFile(grownTo(IMPORT_BATCH + 60)), 'rates.csv');
   const changes = async () =>
-    testsToWrite(planMenuImport(await storedTests(), file), { deactivateAbsent: true });
+    testsToWrite(atOnce(planMenuImport(await storedTests(), file)), { deactivateAbsent: true });
   const apply = async session => importTests(session, 'rates.csv', await changes(), () => {});
   const losingAnswers = (...call) =>
     app.call(...call).then(() => Promise.reject(new AppError('offline')));

@@ -1,6 +1,7 @@
 import { DEMO_MENU } from '@/dev/demo/menu';
 import { createMenuLookup, MANIFEST_LAYOUT, mayNameClients } from '@/lib/desk/manifest';
 import { createMenuSearch } from '@/lib/menu/search';
+import { atOnce } from '@/lib/slices';
 import { openTable } from '@/lib/tables';
 import { lines } from '@/test/lib/tables/files';
 
@@ -107,12 +108,12 @@ describe('a column of accounts', () => {
     ['Sr No', '1', false],
   ])('under %s, of %s, needs the accounts: %s', async (heading, cell, needs) => {
     const table = await openTable(lines(...sheet(heading, cell)), 'box', MANIFEST_LAYOUT);
-    expect(mayNameClients(table)).toBe(needs);
+    expect(atOnce(mayNameClients(table))).toBe(needs);
   });
 });
 
 describe('among ordinary remarks', () => {
-  const menu = createMenuLookup(DEMO_MENU, createMenuSearch(DEMO_MENU));
+  const menu = atOnce(createMenuLookup(DEMO_MENU, createMenuSearch(DEMO_MENU)));
   const ORDINARY = `checked|urgent|call before sending|paid by card|home collection|fasting sample
     |old patient|staff discount|send hard copy also|do not call|add to bill|report by evening|fever
     |known diabetic|on thyroid medication|difficult vein|second sample|repeat sample|low volume

@@ -1,6 +1,7 @@
 import { planManifest, verdictOn } from '@/lib/desk/manifest';
 import { DEFAULT_LAB_SETTINGS } from '@/lib/laboratory/settings';
 import { registerSample } from '@/lib/samples/change';
+import { atOnce } from '@/lib/slices';
 
 import { like, messages, read } from './reading';
 
@@ -19,9 +20,11 @@ async function planAfterFirst(row, since) {
     },
     DEFAULT_LAB_SETTINGS
   );
-  return planManifest(
-    await read([HEADINGS, row]),
-    new Map([['S1', { ...sample, ...(typeof since === 'function' ? since(sample) : since) }]])
+  return atOnce(
+    planManifest(
+      await read([HEADINGS, row]),
+      new Map([['S1', { ...sample, ...(typeof since === 'function' ? since(sample) : since) }]])
+    )
   );
 }
 

@@ -1,4 +1,5 @@
 import { MANIFEST_LAYOUT, manifestTemplate, readManifest } from '@/lib/desk/manifest';
+import { atOnce } from '@/lib/slices';
 import { openTable } from '@/lib/tables';
 import { lines, withSheetXml, workbook } from '@/test/lib/tables/files';
 
@@ -323,9 +324,11 @@ describe('a date that reads two ways', () => {
   });
 
   it('may be one that an American spreadsheet stored with its day and month swapped', async () => {
-    const { questions } = readManifest(
-      await openTable(lines(...dated('2026-01-03')), 'box', MANIFEST_LAYOUT),
-      { ...CONTEXT, collectedAt: at('2026-03-02T08:00') }
+    const { questions } = atOnce(
+      readManifest(await openTable(lines(...dated('2026-01-03')), 'box', MANIFEST_LAYOUT), {
+        ...CONTEXT,
+        collectedAt: at('2026-03-02T08:00'),
+      })
     );
     expect(questions).toMatchObject([
       { readings: { 'day-first': at('2026-03-01T08:00'), 'month-first': at('2026-01-03T08:00') } },

@@ -1,5 +1,6 @@
 import { createMenuLookup, MANIFEST_LAYOUT, readManifest } from '@/lib/desk/manifest';
 import { createMenuSearch } from '@/lib/menu/search';
+import { atOnce } from '@/lib/slices';
 import { openTable } from '@/lib/tables';
 import { lines } from '@/test/lib/tables/files';
 
@@ -37,11 +38,17 @@ export const CONTEXT = {
     { id: 'north', name: 'Northside Diagnostics' },
     { id: 'north2', name: 'Northside Clinic' },
   ],
-  menu: createMenuLookup(MENU, createMenuSearch(MENU)),
+  menu: atOnce(createMenuLookup(MENU, createMenuSearch(MENU))),
 };
 
 export const readBytes = async (bytes, answers, context) =>
-  readManifest(await openTable(bytes, 'box', MANIFEST_LAYOUT), { ...CONTEXT, ...context }, answers);
+  atOnce(
+    readManifest(
+      await openTable(bytes, 'box', MANIFEST_LAYOUT),
+      { ...CONTEXT, ...context },
+      answers
+    )
+  );
 export const read = (rows, ...rest) => readBytes(lines(...rows), ...rest);
 export const registered = ({ samples }, field) =>
   samples.map(({ registration }) => registration[field]);

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { createMenuLookup } from '@/lib/desk/manifest';
 import { createMenuSearch } from '@/lib/menu/search';
+import { atOnce } from '@/lib/slices';
 import { struck, withHiddenRows, workbook } from '@/test/lib/tables/files';
 
 import { like, MENU, messages, read, readBytes, registered } from './reading';
@@ -182,7 +183,7 @@ test('500 rows cost a few searches, and reading them again costs none', async ()
   const real = createMenuSearch(MENU);
   const search = Object.assign(jest.fn(real), { resolve: jest.fn(real.resolve) });
   const searches = () => search.mock.calls.length + search.resolve.mock.calls.length;
-  const menu = createMenuLookup(MENU, search);
+  const menu = atOnce(createMenuLookup(MENU, search));
   const rows = [
     'Code,Name,Tests,Address',
     ...Array.from({ length: 500 }, (_, n) => `S${n},Asha,CBC;ESR,${n} Lake Road`),

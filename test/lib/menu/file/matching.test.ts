@@ -3,6 +3,7 @@ import { shownCode } from '@/lib/menu/describe';
 import { planMenuImport, readMenuFile, testsToWrite } from '@/lib/menu/file';
 import { deriveCode } from '@/lib/menu/file/derived-code';
 import { formerNamesAfter } from '@/lib/menu/lab-test';
+import { atOnce } from '@/lib/slices';
 import { lines } from '@/test/lib/tables/files';
 
 const read = (...rows) => readMenuFile(lines(...rows), 'menu.csv');
@@ -13,7 +14,7 @@ test('after a mistaken Deactivate, the full list offers to bring its tests back'
   const [urea, ...others] = await menuOf('Test,MRP', 'Urea,90', 'Iron,300', 'Zinc,900', 'Lead,800');
   const stored = [urea, ...others.map(test => ({ ...test, active: false }))];
   const file = await read('Test,MRP,Active', 'Urea,90,', 'Iron,300,', 'Zinc,950,', 'Lead,800,No');
-  const plan = planMenuImport(stored, file);
+  const plan = atOnce(planMenuImport(stored, file));
   expect(plan).toMatchObject({
     inactive: [{ name: 'Iron' }, { name: 'Zinc' }],
     unchanged: [{ name: 'Urea' }, { name: 'Lead' }],
@@ -44,9 +45,11 @@ describe('the column of names', () => {
 
 describe('a stored code under another name', () => {
   const planOf = async (was, is) =>
-    planMenuImport(
-      await menuOf('Code;Test;MRP', `T1;${was};100`),
-      await read('Code;Test;MRP', `T1;${is};200`)
+    atOnce(
+      planMenuImport(
+        await menuOf('Code;Test;MRP', `T1;${was};100`),
+        await read('Code;Test;MRP', `T1;${is};200`)
+      )
     );
 
   it.each([
@@ -85,7 +88,7 @@ describe('a stored code under another name', () => {
   it('keeps the old details only if the admin says that it is the same test', async () => {
     const stored = await menuOf('Code,Test,MRP,TAT', 'T1,Stool Routine,100,4 h');
     const file = await read('Code,Test,MRP', 'T1,STOOL C/S,600');
-    const after = choice => planMenuImport(stored, file, choice).changed[0].after;
+    const after = choice => atOnce(planMenuImport(stored, file, choice)).changed[0].after;
     expect(after('rename')).toMatchObject({ name: 'STOOL C/S', turnaroundHours: 4 });
     expect(after('replace')).toStrictEqual(file.tests[0]);
   });
@@ -102,14 +105,16 @@ describe('a list with no codes that still has a typo', () => {
     ['renamed twice', '', test => renamed(renamed(test, MENDED), 'Bone and liver enzyme')],
   ])('updates the price of a test that was %s, and keeps its name', async (_how, code, mend) => {
     const stored = (await menuOf('Code;Test;MRP', `${code};${TYPO};100`)).map(mend);
-    const plan = planMenuImport(stored, await read('Test;MRP', `${TYPO};150`));
+    const plan = atOnce(planMenuImport(stored, await read('Test;MRP', `${TYPO};150`)));
     expect(plan).toMatchObject({ added: [], absent: [], problems: [], notes: [{ row: 2 }] });
     expect(plan.changed[0].after).toStrictEqual({ ...stored[0], mrp: 150 });
   });
 
   it('does not give one test the prices of two rows', async () => {
     const stored = (await menuOf('Test;MRP', `${TYPO};100`)).map(test => renamed(test, MENDED));
-    const plan = planMenuImport(stored, await read('Test;MRP', `${TYPO};150`, `${MENDED};170`));
+    const plan = atOnce(
+      planMenuImport(stored, await read('Test;MRP', `${TYPO};150`, `${MENDED};170`))
+    );
     expect(plan).toMatchObject({ changed: [{ after: { mrp: 170 } }], problems: [{ row: 2 }] });
   });
 });

@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 import { planMenuImport, readMenuFile, testsToWrite, writeMenuFile } from '@/lib/menu/file';
 import { differences } from '@/lib/menu/file/merge';
 import { labTestSchema } from '@/lib/menu/lab-test';
+import { atOnce } from '@/lib/slices';
 import { lines } from '@/test/lib/tables/files';
 
 const labTest = (code, name, more) => ({
@@ -17,7 +18,7 @@ const labTest = (code, name, more) => ({
   ...more,
 });
 const planOf = async (stored, ...rows) =>
-  planMenuImport(stored, await readMenuFile(lines(...rows), 'menu.csv'));
+  atOnce(planMenuImport(stored, await readMenuFile(lines(...rows), 'menu.csv')));
 const write = (stored, tests) => [
   ...new Map([...stored, ...tests].map(test => [test.code, test])).values(),
 ];
@@ -208,7 +209,8 @@ describe('the plan of an import', () => {
         async (stored, tests, cut, deactivateAbsent, uncoded) => {
           const listed = tests.map(it => (uncoded.includes(it.code) ? { ...it, code: '' } : it));
           const file = await readMenuFile(writeMenuFile(listed), 'menu.csv');
-          const writes = menu => testsToWrite(planMenuImport(menu, file), { deactivateAbsent });
+          const writes = menu =>
+            testsToWrite(atOnce(planMenuImport(menu, file)), { deactivateAbsent });
           const whole = write(stored, writes(stored));
           const partial = write(stored, writes(stored).slice(0, cut));
           expect(write(partial, writes(partial))).toEqual(whole);
@@ -229,7 +231,7 @@ describe('an exported menu', () => {
 
         const file = await readMenuFile(bytes, 'menu.csv');
         expect(file.problems).toEqual([]);
-        expect(planMenuImport(menu, file).unchanged).toEqual(menu);
+        expect(atOnce(planMenuImport(menu, file)).unchanged).toEqual(menu);
         // A plan would pass a value lost on the way as unknown.
         expect(menu.flatMap((test, at) => differences(test, file.tests[at]))).toEqual([]);
       })

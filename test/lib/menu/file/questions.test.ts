@@ -1,9 +1,11 @@
 import { mayImport, MENU_LAYOUT, menuQuestions, readMenuTable } from '@/lib/menu/file';
+import { atOnce } from '@/lib/slices';
 import { openTable } from '@/lib/tables';
 import { lines } from '@/test/lib/tables/files';
 
 const open = (rows, name = 'menu.csv') => openTable(lines(...rows), name, MENU_LAYOUT);
-const asked = async (rows, name) => menuQuestions(await open(rows, name)).map(({ key }) => key);
+const asked = async (rows, name) =>
+  atOnce(menuQuestions(await open(rows, name))).map(({ key }) => key);
 
 describe('whose price it is', () => {
   it.each([
@@ -29,7 +31,7 @@ describe('whose price it is', () => {
   });
 
   it('must be the patient’s for the import to go ahead', async () => {
-    const questions = menuQuestions(await open(['B2B RATE LIST', 'Test,Rate', 'Urea,60']));
+    const questions = atOnce(menuQuestions(await open(['B2B RATE LIST', 'Test,Rate', 'Urea,60'])));
     const answers = [{}, { payer: 'client' }, { payer: 'patient' }];
     expect(answers.map(it => mayImport(questions, it))).toEqual([false, false, true]);
   });
@@ -44,8 +46,10 @@ describe('a turnaround with no unit', () => {
     ['unknown', [null, null, 48]],
   ])('is asked about once, and read as %s', async (unit, hours) => {
     const table = await open(['Test,MRP,TAT', ...rows]);
-    expect(menuQuestions(table)).toMatchObject([{ key: 'unit' }]);
-    expect(readMenuTable(table, { unit }).tests.map(it => it.turnaroundHours)).toEqual(hours);
+    expect(atOnce(menuQuestions(table))).toMatchObject([{ key: 'unit' }]);
+    expect(atOnce(readMenuTable(table, { unit })).tests.map(it => it.turnaroundHours)).toEqual(
+      hours
+    );
   });
 
   it('is not asked about when the heading has one', async () => {

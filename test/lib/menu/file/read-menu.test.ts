@@ -1,4 +1,5 @@
 import { MENU_LAYOUT, readMenuFile, readMenuTable } from '@/lib/menu/file';
+import { atOnce } from '@/lib/slices';
 import { openTable } from '@/lib/tables';
 import { lines, workbook } from '@/test/lib/tables/files';
 
@@ -172,8 +173,8 @@ describe('a laboratory’s own price list', () => {
       'menu.csv',
       MENU_LAYOUT
     );
-    expect(() => readMenuTable(table)).toThrow(/which column is “MRP”/);
-    const { tests } = readMenuTable({ ...table, columns: { ...table.columns, mrp: 2 } });
+    expect(() => atOnce(readMenuTable(table))).toThrow(/which column is “MRP”/);
+    const { tests } = atOnce(readMenuTable({ ...table, columns: { ...table.columns, mrp: 2 } }));
     expect(tests[0].mrp).toBe(60);
   });
 

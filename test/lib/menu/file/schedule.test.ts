@@ -5,6 +5,7 @@ import { clockAt, dateOf } from '@/lib/laboratory/time-zone';
 import { describeChanges, describeTiming } from '@/lib/menu/describe';
 import { planMenuImport, readMenuFile, writeMenuFile } from '@/lib/menu/file';
 import { testFormSchema, toTestForm } from '@/lib/menu/test-form';
+import { atOnce } from '@/lib/slices';
 import { lines } from '@/test/lib/tables/files';
 
 const read = (...rows) => readMenuFile(lines(...rows), 'menu.tsv');
@@ -104,7 +105,7 @@ test('columns are told by their cells, and working days by a heading', async () 
 test('a later list changes only the timing that it states', async () => {
   const { test } = await rowOf('Mon, Thu 2 pm', 'Next working day 7 pm');
   const changes = async (...rows) =>
-    planMenuImport([test], await read(...rows)).changed.flatMap(it =>
+    atOnce(planMenuImport([test], await read(...rows))).changed.flatMap(it =>
       describeChanges(it.before, it.after)
     );
   expect(await changes('Test,MRP', 'ANA,900')).toEqual([]);
