@@ -58,6 +58,7 @@ const testIndexes = (lab: LocalPorts) => () => jest(lab, 'indexes');
 async function testTheRest() {
   await jest(serverLab, 'lib', 'connector', 'ios', 'android');
   await jest(serverLab, 'release');
+  await run('tsx', ['test/hermes/run.ts']);
 }
 
 main(async () => {

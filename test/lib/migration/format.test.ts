@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
 
 import { range } from 'es-toolkit/math/range';
+import { Timestamp } from 'firebase/firestore';
 
 import { STEPS } from '@/functions/migration/steps';
+import { quoteTimes } from '@/functions/migration/to-format-2/quote-times';
 import { FORMAT, formatGap } from '@/lib/format';
 import { FROZEN_FORMATS } from '@/test/support/frozen';
 
@@ -27,4 +29,10 @@ test('every rule that allows a create or an update checks the format', () => {
   const writes = rules.match(/allow [^:]*(create|update|write)[^;]*;/g);
   expect(writes.filter(rule => !/inFormat\(|writesAs\(/.test(rule))).toEqual([]);
   expect(rules).toContain(`function format() { return ${FORMAT}; }`);
+});
+
+test('the upgrade marks the quotes that 1.1.0 had edited', () => {
+  const [createdAt, later] = [1, 2].map(Timestamp.fromMillis);
+  expect(quoteTimes.update({ createdAt, updatedAt: later }).revisedAt).toBe(later);
+  expect(quoteTimes.update({ createdAt })).toStrictEqual({ updatedAt: createdAt });
 });

@@ -1,7 +1,5 @@
 import fc from 'fast-check';
-import { Timestamp } from 'firebase/firestore';
 
-import { quoteTimes } from '@/functions/migration/to-format-2/quote-times';
 import { printedTime } from '@/lib/html';
 import { dueFrom } from '@/lib/laboratory/due-time';
 import { DEFAULT_LAB_SETTINGS } from '@/lib/laboratory/settings';
@@ -176,12 +174,6 @@ test('a November quote that was edited in January is marked as revised, in a fil
     'Quote Mira Rao 2026-11-12.pdf',
     'Quote Mira Rao revised 2027-01-09 15-20-00.pdf',
   ]);
-});
-
-test('the upgrade marks the quotes that 1.1.0 had edited', () => {
-  const [createdAt, later] = [1, 2].map(Timestamp.fromMillis);
-  expect(quoteTimes.update({ createdAt, updatedAt: later }).revisedAt).toBe(later);
-  expect(quoteTimes.update({ createdAt })).toStrictEqual({ updatedAt: createdAt });
 });
 
 test('an imported test prints its run days and its whole instructions, and no made-up code', async () => {
