@@ -24,7 +24,7 @@ const address = `http://${host}:${ports.app}`;
 async function seed() {
   // Loaded only now, since the Admin SDK reads the emulators' addresses as it starts.
   const { seedDemoLab } = await import('@/dev/demo/seed');
-  const reports = await seedDemoLab();
+  const reports = await seedDemoLab({ withMonths: true });
   mkdirSync(join(ROOT, 'dev/public/demo'), { recursive: true });
   for (const [name, pdf] of Object.entries(reports))
     writeFileSync(join(ROOT, 'dev/public/demo', name), pdf);

@@ -104,6 +104,12 @@ export function AccountDetail({ account }: { account: Account }) {
             onPress={() => router.push(`/staff/samples/${id}`)}
           />
           <ListRow
+            icon="bar-chart-outline"
+            title="The month"
+            detail="Its figures and statements"
+            onPress={() => router.push(`/month?client=${id}`)}
+          />
+          <ListRow
             icon="chatbubble-ellipses-outline"
             title="Chat or call"
             detail="Its conversation with support"

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 
+import { MonthLink } from '@/components/month/MonthLink';
 import { RequestChip } from '@/components/deletion/RequestChip';
 import { NotificationSettings } from '@/components/notifications/NotificationSettings';
 import { EditName } from '@/components/people/EditName';
@@ -26,6 +27,9 @@ export function OwnProfile() {
   return (
     <Screen tab title="Profile" subtitle={lab.name} end={<EditName />}>
       <PersonCard user={useProfile()} account={useOwnAccount()} />
+      <Card className="py-2">
+        <MonthLink />
+      </Card>
       <NotificationSettings />
       <Card title="Privacy and security">
         <Rows>

@@ -10,16 +10,24 @@ import {
   days,
   periodOf,
   periodPresets,
-  presetOf,
   type SampleFilter,
 } from '@/lib/samples/filter';
 
 type Period = Pick<SampleFilter, 'from' | 'to'>;
 
-export function PeriodField({ value, onChange }: { value: Period; onChange(to: Period): void }) {
+interface Props {
+  value: Period;
+  /** What is offered beside the calendar, in place of the usual periods. */
+  presets?: (Period & { label: string })[];
+  onChange(to: Period): void;
+}
+
+export function PeriodField({ value, onChange, ...props }: Props) {
   const now = useNow();
+  const presets = props.presets ?? [{ label: 'Any date', ...ANY_DAY }, ...periodPresets(now)];
   const period = periodOf(value);
-  const [byCalendar, setByCalendar] = useState(period !== null && !presetOf(value, now));
+  const isChosen = ({ from, to }: Period) => from === value.from && to === value.to;
+  const [byCalendar, setByCalendar] = useState(!presets.some(isChosen));
 
   const choose = (next: Period, calendar: boolean) => {
     setByCalendar(calendar);
@@ -33,12 +41,12 @@ export function PeriodField({ value, onChange }: { value: Period; onChange(to: P
   return (
     <Field label="Collected" hint={byCalendar ? 'Tap a day, or two for a range.' : undefined}>
       <View role="radiogroup" aria-label="Collected" className="flex-row flex-wrap gap-x-1.5">
-        {[{ label: 'Any date', ...ANY_DAY }, ...periodPresets(now)].map(({ label, from, to }) => (
+        {presets.map(({ label, from, to }) => (
           <Pill
             key={label}
             role="radio"
             label={label}
-            chosen={!byCalendar && from === value.from && to === value.to}
+            chosen={!byCalendar && isChosen({ from, to })}
             onPress={() => choose({ from, to }, false)}
           />
         ))}

@@ -9,6 +9,7 @@ import { REASONS } from '@/lib/samples/reasons';
 
 import { demoAdmission, demoPatient } from './patients';
 import type { DemoPeople } from './people';
+import { hoursOld, sendersOf, type Sender } from './senders';
 import { hoursAgo, stages } from './stages';
 
 function stepsAtAge(hours: number, n: number, client: Profile): Step[] {
@@ -29,20 +30,21 @@ function stepsAtAge(hours: number, n: number, client: Profile): Step[] {
   return [...published, { do: handover, after: 35, actorId: client.id }];
 }
 
-const history = (client: Profile, prefix: string, lastNumber: number, count: number): Story[] =>
-  Array.from({ length: count }, (_, n) => ({
+const history = ({ user: client, prefix, lastNumber, recent }: Sender): Story[] =>
+  Array.from({ length: recent.count }, (_, n) => ({
     ...demoPatient(lastNumber - n),
+    ...(prefix === 'CH-' && demoAdmission(n)),
     clientAccountId: client.clientAccountId ?? '',
     code: `${prefix}${lastNumber - n}`,
-    collectedAt: hoursAgo(6 + n * 2.1),
-    steps: stepsAtAge(6 + n * 2.1, n, client),
+    collectedAt: hoursAgo(hoursOld(n, recent)),
+    steps: stepsAtAge(hoursOld(n, recent), n, client),
   }));
 
 /** Mira Rao has been before, once under another spelling. */
 const earlierVisits = (client: Profile): Story[] =>
   ['Mira Rao', 'Meera Rao'].map((patientName, n) => ({
     clientAccountId: client.clientAccountId ?? '',
-    code: `LV-${239_410 - n * 655}`,
+    code: `LV-${238_910 - n * 655}`,
     patientName,
     collectedAt: hoursAgo((n + 1) * 2000),
     steps: stepsAtAge(2000, n, client),
@@ -86,13 +88,11 @@ async function seedCritical({ hospital, agent }: DemoPeople) {
 
 /** Ten days of work. Resolves to a sample that is still on its way, for a newcomer to move. */
 export async function seedSamples(people: DemoPeople) {
-  const { lakeview, client, hospitalClient, labClient, agent } = people;
+  const { lakeview, client, agent } = people;
   await seedRecalls(people);
   await seedCritical(people);
   await addSamples([
-    ...history(client, 'LV-', 240179, 110),
-    ...history(hospitalClient, 'CH-', 77412, 70).map((it, n) => ({ ...it, ...demoAdmission(n) })),
-    ...history(labClient, 'ND/27/', 1340, 36),
+    ...sendersOf(people).flatMap(history),
     ...earlierVisits(client),
     ...stages(client),
   ]);

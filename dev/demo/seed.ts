@@ -13,19 +13,19 @@ import { seedFeed } from './feed';
 import { demoHours } from './hours';
 import { seedInbox } from './inbox';
 import { DEMO_MENU } from './menu';
+import { seedMonths } from './months';
 import { seedPeople } from './people';
 import { seedQuotes } from './quotes';
 import { seedSamples } from './samples';
 
 /** Fills the emulators with a demo laboratory, and makes the two parts of a report to publish. */
-export async function seedDemoLab() {
+export async function seedDemoLab({ withMonths = false } = {}) {
   await writeStoredFormat(FORMAT);
   const people = await seedPeople();
-  await Promise.all([
-    addTests(DEMO_MENU),
-    addLetterhead(people.admin),
-    setLabSettings(demoHours()),
-  ]);
+  await Promise.all([addTests(DEMO_MENU), setLabSettings(demoHours())]);
+  // Before the letterhead, since stamping a thousand reports would be most of the wait.
+  if (withMonths) await seedMonths(people);
+  await addLetterhead(people.admin);
   await seedBookings(people, people.labClient);
   const awaited = await seedSamples(people);
   await Promise.all([seedChats(people), seedQuotes(people), seedDeletionRequests(people)]);

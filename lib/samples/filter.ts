@@ -45,7 +45,7 @@ export const periodPresets = (now: number) => [
   { label: 'Last month', ...days(startOfMonth(subMonths(now, 1)), endOfMonth(subMonths(now, 1))) },
 ];
 
-export const presetOf = ({ from, to }: SampleFilter, now: number) =>
+const presetOf = ({ from, to }: SampleFilter, now: number) =>
   periodPresets(now).find(preset => preset.from === from && preset.to === to)?.label;
 
 /** "Today", "3 Jan to 8 Jan" */

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { StatementLink } from '@/components/month/MonthLink';
 import { BookingAlerts } from '@/components/bookings/BookingAlerts';
 import { useBookedRows } from '@/components/bookings/BookingRow';
 import { BoxLinks } from '@/components/bookings/boxes/BoxLinks';
@@ -45,6 +46,7 @@ export default function Samples() {
             <LabNotice />
             {tab === 'all' && !isFiltered(filter) && <ToDoSummary />}
             {tab === 'all' && !isFiltered(filter) && <BoxLinks />}
+            {tab === 'all' && <StatementLink filter={filter} />}
             {tab === 'ready' && rows.length > 1 && (
               <SeveralReportsLink list="ready" filter={filter} />
             )}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { MonthLink } from '@/components/month/MonthLink';
 import { FirstSteps } from '@/components/admin/FirstSteps';
 import { LetterheadLink, MenuLink } from '@/components/admin/LabLinks';
 import { QueueLink } from '@/components/deletion/QueueLink';
@@ -28,6 +29,7 @@ export default function Admin() {
       </Card>
       <Card title="Laboratory">
         <Rows>
+          <MonthLink />
           <LabNoticeLink />
           <MenuLink />
           <HoursLink />
