@@ -40,8 +40,17 @@ export default function Month() {
       subtitle={whose}
       end={
         <>
-          <IconButton icon="chevron-back" label="Month before" onPress={() => setMonth(monthAfter(month, -1))} />
-          <IconButton icon="chevron-forward" label="Month after" disabled={month >= thisMonth} onPress={() => setMonth(monthAfter(month))} />
+          <IconButton
+            icon="chevron-back"
+            label="Month before"
+            onPress={() => setMonth(monthAfter(month, -1))}
+          />
+          <IconButton
+            icon="chevron-forward"
+            label="Month after"
+            disabled={month >= thisMonth}
+            onPress={() => setMonth(monthAfter(month))}
+          />
         </>
       }
       tools={isStaff && <ClientChoice value={id} onChange={setClient} />}
@@ -68,7 +77,11 @@ export default function Month() {
     >
       <MonthFigures state={state} onMonth={setMonth} />
       {statementOf && whose ? (
-        <StatementSheet client={id === null ? null : { id, name: whose }} offered={statementOf} onClose={() => setStatementOf(null)} />
+        <StatementSheet
+          client={id === null ? null : { id, name: whose }}
+          offered={statementOf}
+          onClose={() => setStatementOf(null)}
+        />
       ) : null}
     </Screen>
   );

@@ -13,9 +13,16 @@ interface Props {
 /** Bars from zero. A bar is too thin to tap, so whoever shows this also offers them as a list. */
 export function BarChart({ title, bars, endsNow }: Props) {
   const most = tallest(bars);
-  const summary = most ? `The most was ${most.text}, for ${most.label}.` : 'There is nothing to show.';
+  const summary = most
+    ? `The most was ${most.text}, for ${most.label}.`
+    : 'There is nothing to show.';
   return (
-    <View accessible role="img" aria-label={`${title}, as a bar chart. ${summary}`} className="gap-1.5">
+    <View
+      accessible
+      role="img"
+      aria-label={`${title}, as a bar chart. ${summary}`}
+      className="gap-1.5"
+    >
       <View className={`h-24 flex-row items-end ${bars.length > 12 ? 'gap-[3px]' : 'gap-2'}`}>
         {bars.map(({ id, value }, n) => {
           const isPast = endsNow && n < bars.length - 1;

@@ -24,7 +24,13 @@ export function ChartCard({ title, rows, children }: Props) {
         <Text variant="heading" role="heading" className="flex-1">
           {title}
         </Text>
-        <Button small variant="quiet" label="List" spoken={`${title}, as a list`} onPress={() => setListed(true)} />
+        <Button
+          small
+          variant="quiet"
+          label="List"
+          spoken={`${title}, as a list`}
+          onPress={() => setListed(true)}
+        />
       </View>
       {children}
       {listed && (

@@ -5,7 +5,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { monthName } from '@/lib/month/calendar';
 import type { Figures } from '@/lib/month/figures';
-import { dayBars, TREND_NAMES, trendBars, TRENDS, twelveMonths, type Trend } from '@/lib/month/words';
+import {
+  dayBars,
+  TREND_NAMES,
+  trendBars,
+  TRENDS,
+  twelveMonths,
+  type Trend,
+} from '@/lib/month/words';
 import { dotted } from '@/lib/text';
 
 import { BarChart } from './BarChart';
@@ -24,7 +31,9 @@ export function DaysChart({ figures, open }: { figures: Figures; open: OpenFigur
           close();
           open({ figure: 'day', detail: id });
         };
-        return <FigureRow key={id} label={label} value={text} onPress={value ? openDay : undefined} />;
+        return (
+          <FigureRow key={id} label={label} value={text} onPress={value ? openDay : undefined} />
+        );
       });
   return (
     <ChartCard title={title} rows={rows}>
@@ -33,7 +42,13 @@ export function DaysChart({ figures, open }: { figures: Figures; open: OpenFigur
   );
 }
 
-export function TrendChart({ figures, onMonth }: { figures: Figures; onMonth(month: string): void }) {
+export function TrendChart({
+  figures,
+  onMonth,
+}: {
+  figures: Figures;
+  onMonth(month: string): void;
+}) {
   const [trend, setTrend] = useState<Trend>('Samples');
   const rows = (close: () => void) =>
     twelveMonths(figures)
@@ -42,7 +57,11 @@ export function TrendChart({ figures, onMonth }: { figures: Figures; onMonth(mon
         <ListRow
           key={it.month}
           title={monthName(it.month)}
-          detail={it.samples > 0 ? dotted(...TREND_NAMES.map(name => `${name}: ${TRENDS[name](it).text}`)) : 'No samples'}
+          detail={
+            it.samples > 0
+              ? dotted(...TREND_NAMES.map(name => `${name}: ${TRENDS[name](it).text}`))
+              : 'No samples'
+          }
           onPress={() => {
             close();
             onMonth(it.month);
@@ -51,9 +70,19 @@ export function TrendChart({ figures, onMonth }: { figures: Figures; onMonth(mon
       ));
   return (
     <ChartCard title="Twelve months" rows={rows}>
-      <View role="radiogroup" aria-label="Figure to chart" className="-my-1 flex-row flex-wrap gap-x-1.5">
+      <View
+        role="radiogroup"
+        aria-label="Figure to chart"
+        className="-my-1 flex-row flex-wrap gap-x-1.5"
+      >
         {TREND_NAMES.map(name => (
-          <Pill key={name} role="radio" label={name} chosen={name === trend} onPress={() => setTrend(name)} />
+          <Pill
+            key={name}
+            role="radio"
+            label={name}
+            chosen={name === trend}
+            onPress={() => setTrend(name)}
+          />
         ))}
       </View>
       <BarChart endsNow title={`${trend}, month by month`} bars={trendBars(figures, trend)} />

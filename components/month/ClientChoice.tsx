@@ -21,12 +21,31 @@ export function ClientChoice({ value, onChange }: Props) {
   };
   return (
     <>
-      <View role="radiogroup" aria-label="Whose month" className="-my-1 flex-row flex-wrap gap-x-1.5">
-        <Pill role="radio" label={ALL_CLIENTS} chosen={value === null} onPress={() => onChange(null)} />
-        <Pill role="radio" icon="search" label="One client" chosen={value !== null} onPress={() => setPicking(true)} />
+      <View
+        role="radiogroup"
+        aria-label="Whose month"
+        className="-my-1 flex-row flex-wrap gap-x-1.5"
+      >
+        <Pill
+          role="radio"
+          label={ALL_CLIENTS}
+          chosen={value === null}
+          onPress={() => onChange(null)}
+        />
+        <Pill
+          role="radio"
+          icon="search"
+          label="One client"
+          chosen={value !== null}
+          onPress={() => setPicking(true)}
+        />
       </View>
       {picking && (
-        <SearchSheet title="Choose a client" searchBy="Account name" onClose={() => setPicking(false)}>
+        <SearchSheet
+          title="Choose a client"
+          searchBy="Account name"
+          onClose={() => setPicking(false)}
+        >
           {typed => (
             <AccountList
               typed={typed}

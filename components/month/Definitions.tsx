@@ -14,7 +14,12 @@ export function Definitions() {
   const definitions = definitionsFor(useIsStaff());
   return (
     <>
-      <Button variant="quiet" icon="help-circle-outline" label={TITLE} onPress={() => setOpen(true)} />
+      <Button
+        variant="quiet"
+        icon="help-circle-outline"
+        label={TITLE}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <Sheet title={TITLE} onClose={() => setOpen(false)}>
           {definitions.map(([term, meaning]) => (

@@ -21,7 +21,11 @@ export function FigureRow({ label, note, value, onPress }: Props) {
       detail={note}
       onPress={onPress}
       chip={<Text variant="heading">{value}</Text>}
-      end={<View className="-ml-1.5 w-[18px]">{onPress && <Icon name="chevron-forward" color="muted" size={18} />}</View>}
+      end={
+        <View className="-ml-1.5 w-[18px]">
+          {onPress && <Icon name="chevron-forward" color="muted" size={18} />}
+        </View>
+      }
     />
   );
 }

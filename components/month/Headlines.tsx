@@ -19,11 +19,18 @@ export function Headlines({ figures, open }: { figures: Figures; open: OpenFigur
             <Text variant={value.length > 5 ? 'title' : 'lead'} className="py-px">
               {value}
             </Text>
-            <Text variant="caption" className="mt-auto">{note}</Text>
+            <Text variant="caption" className="mt-auto">
+              {note}
+            </Text>
           </>
         );
         return figure ? (
-          <Pressable key={label} role="button" onPress={() => open({ figure })} className={`${TILE} active:bg-tint`}>
+          <Pressable
+            key={label}
+            role="button"
+            onPress={() => open({ figure })}
+            className={`${TILE} active:bg-tint`}
+          >
             {words}
           </Pressable>
         ) : (

@@ -20,11 +20,18 @@ function Ranking({ title, none, rows, noun, onPick }: RankingProps) {
   return (
     <Card title={title}>
       {rows.length === 0 ? (
-        <Text variant="caption" className="-mt-1.5">{none}</Text>
+        <Text variant="caption" className="-mt-1.5">
+          {none}
+        </Text>
       ) : (
         <Rows>
           {rows.map(row => (
-            <ListRow key={row.id} title={row.name} detail={outOf(row.count, row.of, noun)} onPress={() => onPick(row)} />
+            <ListRow
+              key={row.id}
+              title={row.name}
+              detail={outOf(row.count, row.of, noun)}
+              onPress={() => onPick(row)}
+            />
           ))}
         </Rows>
       )}

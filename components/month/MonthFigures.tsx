@@ -67,7 +67,11 @@ export function MonthFigures({ state: { figures, updating, error, retry }, onMon
           <Button small label="Retry" variant="secondary" className="self-start" onPress={retry} />
         </Callout>
       ) : (
-        (offline || now - asOf > 10 * MINUTE) && <Text variant="caption">{age}.{updating && ' Updating…'}</Text>
+        (offline || now - asOf > 10 * MINUTE) && (
+          <Text variant="caption">
+            {age}.{updating && ' Updating…'}
+          </Text>
+        )
       )}
       {isEmpty(figures) ? (
         <EmptyState

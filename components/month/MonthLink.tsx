@@ -16,7 +16,13 @@ export function MonthLink() {
 }
 
 /** Above a list that is narrowed to some days. A statement cannot be narrowed to a doctor or a ward. */
-export function StatementLink({ filter: { from, to = from, doctor, ward }, client }: { filter: SampleFilter; client?: string }) {
+export function StatementLink({
+  filter: { from, to = from, doctor, ward },
+  client,
+}: {
+  filter: SampleFilter;
+  client?: string;
+}) {
   if (!from || doctor || ward) return null;
   return (
     <Button

@@ -29,7 +29,10 @@ export function Rejections({ figures, open }: { figures: Figures; open: OpenFigu
           >
             <Text className={largeText ? 'w-full' : 'w-2/5'}>{name}</Text>
             <View className="flex-1">
-              <View className="h-2.5 min-w-2.5 rounded-full bg-action" style={{ width: `${(100 * count) / most}%` }} />
+              <View
+                className="h-2.5 min-w-2.5 rounded-full bg-action"
+                style={{ width: `${(100 * count) / most}%` }}
+              />
             </View>
             <Text variant="strong" className={`text-right ${most < 100 ? 'min-w-5' : 'min-w-10'}`}>
               {formatCount(count)}

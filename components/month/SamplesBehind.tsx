@@ -37,11 +37,19 @@ export function SamplesBehind({ link }: { link: FigureLink }) {
   const { list, count } = useSamplesBehind(link);
   const account = useAccount(link.client ?? null).row;
   return (
-    <Screen fill title={listTitle(link)} subtitle={dotted(account?.name, monthName(link.month), count > 0 && countOf(count, 'sample'))}>
+    <Screen
+      fill
+      title={listTitle(link)}
+      subtitle={dotted(account?.name, monthName(link.month), count > 0 && countOf(count, 'sample'))}
+    >
       <GroupedList
         list={list}
         skeleton={<SamplesSkeleton />}
-        empty={{ icon: 'flask-outline', title: 'No samples here now', message: 'They have changed since the figure was fetched. Go back to see the new one.' }}
+        empty={{
+          icon: 'flask-outline',
+          title: 'No samples here now',
+          message: 'They have changed since the figure was fetched. Go back to see the new one.',
+        }}
         renderRow={sample => <Row sample={sample} link={link} />}
       />
     </Screen>

@@ -51,8 +51,21 @@ function HandOut({ made, onAgain }: { made: MadeStatement; onAgain(): void }) {
   return (
     <>
       <ButtonRow>
-        <Button label="Save" icon="download-outline" variant="secondary" className="grow" busy={busy && input === 'save'} onPress={() => run('save')} />
-        <Button label="Share" icon="share-social" className="grow" busy={busy && input === 'share'} onPress={() => run('share')} />
+        <Button
+          label="Save"
+          icon="download-outline"
+          variant="secondary"
+          className="grow"
+          busy={busy && input === 'save'}
+          onPress={() => run('save')}
+        />
+        <Button
+          label="Share"
+          icon="share-social"
+          className="grow"
+          busy={busy && input === 'share'}
+          onPress={() => run('share')}
+        />
       </ButtonRow>
       <Button label="Make another" variant="quiet" onPress={onAgain} />
     </>
@@ -72,7 +85,11 @@ export function StatementSheet({ client, offered, onClose }: Props) {
   const { make, cancel, reset, progress, made, error } = useStatement();
   const offline = useOffline();
   const period = from && to ? { from, to } : null;
-  const sheet = { title: 'Statement', subtitle: dotted(client?.name ?? ALL_CLIENTS, period && periodName(period)), onClose };
+  const sheet = {
+    title: 'Statement',
+    subtitle: dotted(client?.name ?? ALL_CLIENTS, period && periodName(period)),
+    onClose,
+  };
 
   if (progress) {
     return (
@@ -95,7 +112,11 @@ export function StatementSheet({ client, offered, onClose }: Props) {
     <Sheet
       {...sheet}
       footer={
-        <Button label="Make statement" disabled={!period || offline} onPress={() => period && make({ ...period, client, format })} />
+        <Button
+          label="Make statement"
+          disabled={!period || offline}
+          onPress={() => period && make({ ...period, client, format })}
+        />
       }
     >
       {offline && <Callout tone="warning" title="A statement needs a connection." />}

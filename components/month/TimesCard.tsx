@@ -8,7 +8,15 @@ import { describeTimes, TIMES, type TimeName } from '@/lib/month/words';
 
 import type { OpenFigure } from './links';
 
-export function TimesCard({ name, figures, open }: { name: TimeName; figures: Figures; open: OpenFigure }) {
+export function TimesCard({
+  name,
+  figures,
+  open,
+}: {
+  name: TimeName;
+  figures: Figures;
+  open: OpenFigure;
+}) {
   const { title, leadsTo: figure } = TIMES[name];
   const { times, note, any } = describeTimes(name, figures);
   return (

@@ -7,7 +7,8 @@ import type { FigureLink } from '@/lib/month/views';
 export const openMonth = (params: { client?: string } & Partial<Period> = {}) =>
   router.push({ pathname: '/month', params });
 
-export const openSamplesBehind = (params: FigureLink) => router.push({ pathname: '/month-samples', params });
+export const openSamplesBehind = (params: FigureLink) =>
+  router.push({ pathname: '/month-samples', params });
 
 /** Opens the samples behind one figure of the month that is shown. */
 export type OpenFigure = (link: Omit<FigureLink, 'month'>) => void;

@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 
-import { MonthLink } from '@/components/month/MonthLink';
 import { RequestChip } from '@/components/deletion/RequestChip';
+import { MonthLink } from '@/components/month/MonthLink';
 import { NotificationSettings } from '@/components/notifications/NotificationSettings';
 import { EditName } from '@/components/people/EditName';
 import { PersonCard } from '@/components/people/PersonCard';

@@ -5,13 +5,7 @@ import { Calendar } from '@/components/form/Calendar';
 import { Field } from '@/components/form/Field';
 import { Pill } from '@/components/ui/Pill';
 import { useNow } from '@/hooks/useNow';
-import {
-  ANY_DAY,
-  days,
-  periodOf,
-  periodPresets,
-  type SampleFilter,
-} from '@/lib/samples/filter';
+import { ANY_DAY, days, periodOf, periodPresets, type SampleFilter } from '@/lib/samples/filter';
 
 type Period = Pick<SampleFilter, 'from' | 'to'>;
 

@@ -28,7 +28,8 @@ function criticalSteps(n: number, { id: actorId, displayName: words }: Profile):
     {
       actorId,
       after: 3 + roll(22, n, 'answer'),
-      do: (sample, at) => closeCriticals(sample, [id], { how: 'acknowledged', words, passedTo: null, actorId, at }),
+      do: (sample, at) =>
+        closeCriticals(sample, [id], { how: 'acknowledged', words, passedTo: null, actorId, at }),
     },
   ];
 }
@@ -51,7 +52,9 @@ function stepsOf(n: number, { user, minutesAway, rejectsOneIn, reasons }: Sender
     ...(isCritical ? criticalSteps(n, user) : []),
     { do: 'publish', after: took },
     ...(oneIn(150, 'withdraw') ? [{ do: 'withdraw' as const, after: 15 }] : []),
-    ...(oneIn(150, 'withdraw') || oneIn(90, 'correct') ? [{ do: 'correct' as const, after: 30 }] : []),
+    ...(oneIn(150, 'withdraw') || oneIn(90, 'correct')
+      ? [{ do: 'correct' as const, after: 30 }]
+      : []),
     { do: 'send', after: 35, actorId: user.id },
   ];
 }
@@ -62,7 +65,9 @@ function collectionTimes({ prefix, perDay, recent }: Sender): number[] {
   const today = clockAt(Date.now(), timeZone).day;
   return range(dayOf(`${monthOf(dateOf(today - DAYS_BACK))}-01`), today)
     .flatMap(day => {
-      const count = Math.round(perDay * (weekdayOf(day) === 0 ? 0.25 : 0.7 + roll(60, prefix, day) / 100));
+      const count = Math.round(
+        perDay * (weekdayOf(day) === 0 ? 0.25 : 0.7 + roll(60, prefix, day) / 100)
+      );
       return range(count).map(n => timeOn(day, 7 * 60 + roll(300, prefix, day, n), timeZone));
     })
     .filter(time => time < hoursAgo(hoursOld(recent.count, recent)))

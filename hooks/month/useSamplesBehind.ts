@@ -7,6 +7,9 @@ import { samplesOf } from '@/services/samples/store';
 
 export function useSamplesBehind({ month, client, figure, detail }: FigureLink) {
   const store = samplesOf(useSession());
-  const view = useMemo(() => samplesBehind({ month, client, figure, detail }), [month, client, figure, detail]);
+  const view = useMemo(
+    () => samplesBehind({ month, client, figure, detail }),
+    [month, client, figure, detail]
+  );
   return { list: useLiveList(store, view), count: useLiveCount(store, view) };
 }

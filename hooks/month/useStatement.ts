@@ -7,7 +7,12 @@ import { useAction } from '@/hooks/useAction';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import type { AppError } from '@/lib/errors';
 import type { NamedFile } from '@/ports/device';
-import { makeStatement, type MadeStatement, type Progress, type StatementRequest } from '@/services/month/statement';
+import {
+  makeStatement,
+  type MadeStatement,
+  type Progress,
+  type StatementRequest,
+} from '@/services/month/statement';
 
 const STARTING: Progress = { words: 'Finding the samples', fraction: 0 };
 
@@ -31,7 +36,8 @@ export function useStatement() {
     async (request: StatementRequest) => {
       const { signal } = (job.current = new AbortController());
       reset();
-      const onProgress = (next: Progress) => setProgress(last => (isEqual(last, next) ? last : next));
+      const onProgress = (next: Progress) =>
+        setProgress(last => (isEqual(last, next) ? last : next));
       const result = await makeStatement(session, request, { signal, onProgress });
       if (!signal.aborted) setMade(result);
     },

@@ -7,7 +7,14 @@ import { dotted } from '@/lib/text';
 import { formatSpan } from '@/lib/time';
 
 import { shortDate } from './calendar';
-import { lateBy, rejectionReasons, standingCriticals, timeInTransit, timeToAcknowledge, timeToReport } from './measures';
+import {
+  lateBy,
+  rejectionReasons,
+  standingCriticals,
+  timeInTransit,
+  timeToAcknowledge,
+  timeToReport,
+} from './measures';
 import type { Listed } from './tally';
 import type { FigureLink } from './views';
 
@@ -29,16 +36,21 @@ export const listTitle = ({ figure, detail = '', name = detail }: FigureLink): s
     criticals: 'Critical results',
   })[figure];
 
-const spanOr = (span: number | null, otherwise: string) => (span === null ? otherwise : formatSpan(span));
+const spanOr = (span: number | null, otherwise: string) =>
+  span === null ? otherwise : formatSpan(span);
 
 const WHY_LISTED: Partial<Record<Listed, (sample: Sample) => string>> = {
   rejected: sample => dotted(...rejectionReasons(sample)),
   received: sample => `${spanOr(timeInTransit(sample), 'Still')} in transit`,
   open: sample => `Waiting for ${namesOf(sample.tests.filter(isOpen))}`,
   reported: sample =>
-    dotted(...testsLeft(sample).map(it => `${it.name} ${spanOr(timeToReport(sample, it), 'not yet')}`)),
+    dotted(
+      ...testsLeft(sample).map(it => `${it.name} ${spanOr(timeToReport(sample, it), 'not yet')}`)
+    ),
   late: ({ tests }) =>
-    dotted(...tests.map(it => Number(lateBy(it)) > 0 && `${it.name} ${spanOr(lateBy(it), '')} late`)),
+    dotted(
+      ...tests.map(it => Number(lateBy(it)) > 0 && `${it.name} ${spanOr(lateBy(it), '')} late`)
+    ),
   criticals: sample =>
     dotted(
       ...standingCriticals(sample).map(it => {

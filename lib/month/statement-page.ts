@@ -3,8 +3,16 @@ import { factTable, html, htmlPage, type Lab, type Markup } from '@/lib/html';
 import { formatCount, formatMoney } from '@/lib/money';
 
 import {
-  aboutStatement, aboutUnpriced, ALL_CLIENTS, formatLabClock, formatTotal, PRICE_NOT_KEPT, statementTitle,
-  type Heading, type StatementRow, type Totals,
+  aboutStatement,
+  aboutUnpriced,
+  ALL_CLIENTS,
+  formatLabClock,
+  formatTotal,
+  PRICE_NOT_KEPT,
+  statementTitle,
+  type Heading,
+  type StatementRow,
+  type Totals,
 } from './statement';
 
 const { muted } = PALETTES.light;
@@ -18,7 +26,16 @@ const STYLE = `
   .rows tr > :last-child { padding-right: 0; text-align: right; }
   small { display: block; font-size: inherit; color: ${muted}; }`;
 
-const COLUMNS = { Sample: 14, Patient: 17, Test: 17, Collected: 10, Received: 10, Reported: 10, Outcome: 12, MRP: 10 };
+const COLUMNS = {
+  Sample: 14,
+  Patient: 17,
+  Test: 17,
+  Collected: 10,
+  Received: 10,
+  Reported: 10,
+  Outcome: 12,
+  MRP: 10,
+};
 
 const below = (text: string | null) => text && html`<small>${text}</small>`;
 
@@ -37,7 +54,9 @@ export function printedRow({ sample, test }: StatementRow): Markup {
     test.outcome,
     test.counts ? price : html`<s>${price}</s>${below('Not totalled')}`,
   ];
-  return html`<tr>${cells.map(cell => html`<td>${cell}</td>`)}</tr>`;
+  return html`<tr>
+    ${cells.map(cell => html`<td>${cell}</td>`)}
+  </tr>`;
 }
 
 interface Volume {
@@ -52,8 +71,7 @@ interface Volume {
 
 export function statementPage({ lab, heading, totals, rows, part }: Volume): string {
   const ofAll = part ? ', in all parts' : '';
-  const body = html`
-    ${aboutStatement(heading).map(line => html`<p>${line}</p>`)}
+  const body = html` ${aboutStatement(heading).map(line => html`<p>${line}</p>`)}
     ${factTable([
       ['Client', heading.client ?? ALL_CLIENTS],
       ['Part', part],
@@ -62,8 +80,14 @@ export function statementPage({ lab, heading, totals, rows, part }: Volume): str
       [`Total at MRP${ofAll}`, html`<b>${formatTotal(totals)}</b>${below(aboutUnpriced(totals))}`],
     ])}
     <table class="rows">
-      <thead><tr>${Object.entries(COLUMNS).map(([name, width]) => html`<th style="width: ${width}%">${name}</th>`)}</tr></thead>
-      <tbody>${rows}</tbody>
+      <thead>
+        <tr>
+          ${Object.entries(COLUMNS).map(([name, width]) => html`<th style="width: ${width}%">${name}</th>`)}
+        </tr>
+      </thead>
+      <tbody>
+        ${rows}
+      </tbody>
     </table>`;
   return htmlPage({ lab, title: statementTitle(heading), body, style: STYLE });
 }

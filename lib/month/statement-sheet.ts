@@ -1,8 +1,15 @@
 import { toRupees } from '@/lib/money';
 
 import {
-  aboutStatement, aboutUnpriced, ALL_CLIENTS, formatTotal, PRICE_NOT_KEPT, statementTitle,
-  type Heading, type StatementRow, type Totals,
+  aboutStatement,
+  aboutUnpriced,
+  ALL_CLIENTS,
+  formatTotal,
+  PRICE_NOT_KEPT,
+  statementTitle,
+  type Heading,
+  type StatementRow,
+  type Totals,
 } from './statement';
 import { openWorkbook, type Cell } from './workbook';
 
@@ -22,13 +29,20 @@ const COLUMNS: [name: string, width: number, cell: (row: StatementRow) => Cell][
   ['Outcome', 26, ({ test }) => test.outcome],
   ['MRP (₹)', 14, ({ test }) => (test.mrp === null ? PRICE_NOT_KEPT : { money: test.mrp })],
   // A column of its own, so that whoever adds it up gets the total.
-  ['Totalled (₹)', 14, ({ test }) => (test.counts && test.mrp !== null ? { money: test.mrp } : null)],
+  [
+    'Totalled (₹)',
+    14,
+    ({ test }) => (test.counts && test.mrp !== null ? { money: test.mrp } : null),
+  ],
 ];
 
 /** A statement as a spreadsheet. Its totals stand above its rows, where a phone shows them first. */
 export function openStatementSheet(labName: string, heading: Heading, totals: Totals) {
   const columns = COLUMNS.filter(([name]) => name !== 'Client' || heading.client === null);
-  const workbook = openWorkbook('Statement', columns.map(([, width]) => width));
+  const workbook = openWorkbook(
+    'Statement',
+    columns.map(([, width]) => width)
+  );
   const isPriced = totals.tests === 0 || totals.tests > totals.unpriced;
   workbook.add([
     [{ bold: `${labName}: ${statementTitle(heading)}` }],
@@ -37,12 +51,17 @@ export function openStatementSheet(labName: string, heading: Heading, totals: To
     [],
     [{ bold: 'Samples' }, totals.samples],
     [{ bold: 'Tests' }, totals.tests],
-    [{ bold: 'Total at MRP (₹)' }, isPriced ? { money: toRupees(totals.paise) } : formatTotal(totals), aboutUnpriced(totals)],
+    [
+      { bold: 'Total at MRP (₹)' },
+      isPriced ? { money: toRupees(totals.paise) } : formatTotal(totals),
+      aboutUnpriced(totals),
+    ],
     [],
     columns.map(([name]) => ({ bold: name })),
   ]);
   return {
-    add: (rows: StatementRow[]) => workbook.add(rows.map(row => columns.map(([, , cell]) => cell(row)))),
+    add: (rows: StatementRow[]) =>
+      workbook.add(rows.map(row => columns.map(([, , cell]) => cell(row)))),
     finish: workbook.finish,
   };
 }

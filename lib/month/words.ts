@@ -37,7 +37,8 @@ export function formatRoughSpan(span: number): string {
   return rounded >= DAY && rounded < 3 * DAY ? `${rounded / HOUR} h` : formatSpan(rounded);
 }
 
-export const isEmpty = ({ samples, tests, cancelled }: Figures) => samples + tests + cancelled === 0;
+export const isEmpty = ({ samples, tests, cancelled }: Figures) =>
+  samples + tests + cancelled === 0;
 export const isRunning = ({ month, today }: Figures) => month === monthOf(today);
 
 /** A figure, and the list of samples that it leads to, if there are any. */
@@ -54,7 +55,9 @@ function sinceLastMonth(figures: Figures): string {
   if (!before || before.samples < FEWEST) return 'collected';
   const change = Math.round(100 * (figures.samples / before.samples - 1));
   const name = shortMonth(before.month);
-  return change === 0 ? `about as in ${name}` : `${change > 0 ? '+' : '−'}${Math.abs(change)}% on ${name}`;
+  return change === 0
+    ? `about as in ${name}`
+    : `${change > 0 ? '+' : '−'}${Math.abs(change)}% on ${name}`;
 }
 
 export function headlinesOf(figures: Figures): Stated[] {
@@ -70,7 +73,11 @@ export function headlinesOf(figures: Figures): Stated[] {
     {
       label: 'On time',
       value: onTime ?? TOO_FEW,
-      note: onTime ? `of ${countOf(promised, 'test')}` : promised > 0 ? outOf(promised - late, promised, 'test') : 'none to judge',
+      note: onTime
+        ? `of ${countOf(promised, 'test')}`
+        : promised > 0
+          ? outOf(promised - late, promised, 'test')
+          : 'none to judge',
       leadsTo: late > 0 ? 'late' : promised > 0 ? 'reported' : null,
     },
     {
@@ -92,7 +99,12 @@ const counted = (label: string, count: number, figure: Listed, note?: string): S
 /** What the statement's totals must agree with. */
 export const testsOf = (figures: Figures): Stated[] => [
   counted('Tests', figures.tests, 'tests', 'Not rejected or cancelled'),
-  { label: 'Total at MRP', value: formatTotal(figures), note: 'Not an invoice', leadsTo: figures.tests > 0 ? 'tests' : null },
+  {
+    label: 'Total at MRP',
+    value: formatTotal(figures),
+    note: 'Not an invoice',
+    leadsTo: figures.tests > 0 ? 'tests' : null,
+  },
   ...[
     counted('Price not kept', figures.unpriced, 'unpriced', 'Left out of the total'),
     counted('Not reported yet', figures.open, 'open', 'Not in On time, even if overdue'),
@@ -106,8 +118,18 @@ export const reportsOf = ({ corrected, withdrawn }: Figures): Stated[] => [
 ];
 
 export const TIMES = {
-  toReport: { title: 'Receipt to report', noun: 'test', leadsTo: 'reported', none: 'No test has been reported.' },
-  toLab: { title: 'Time in transit', noun: 'sample', leadsTo: 'received', none: 'No sample has been received.' },
+  toReport: {
+    title: 'Receipt to report',
+    noun: 'test',
+    leadsTo: 'reported',
+    none: 'No test has been reported.',
+  },
+  toLab: {
+    title: 'Time in transit',
+    noun: 'sample',
+    leadsTo: 'received',
+    none: 'No sample has been received.',
+  },
   toAcknowledge: {
     title: 'Time to acknowledge a critical result',
     noun: 'result',
@@ -129,7 +151,9 @@ export function describeTimes(name: TimeName, figures: Figures) {
   ].flatMap(({ label, span }) => (span === null ? [] : { label, value: formatRoughSpan(span) }));
   const notes = [
     count === 0 && none,
-    count > 1 && count < FEWEST && `Only ${countOf(count, noun)}, which is too few for nine in ten.`,
+    count > 1 &&
+      count < FEWEST &&
+      `Only ${countOf(count, noun)}, which is too few for nine in ten.`,
     waiting > 0 && `${countOf(waiting, 'result is', 'results are')} still not acknowledged.`,
   ];
   return { times, note: notes.filter(Boolean).join(' '), any: count + waiting > 0 };
@@ -152,7 +176,12 @@ export interface Bar {
 export const dayBars = ({ month, days, today }: Figures): Bar[] =>
   datesIn(month).map((id, n) => {
     const count = days[n] ?? 0;
-    return { id, label: shortDate(id), value: id > today && count === 0 ? null : count, text: formatCount(count) };
+    return {
+      id,
+      label: shortDate(id),
+      value: id > today && count === 0 ? null : count,
+      text: formatCount(count),
+    };
   });
 
 const shareBar = (count: number, of: number) => {
@@ -172,25 +201,62 @@ export const TREND_NAMES = Object.keys(TRENDS) as Trend[];
 export const twelveMonths = (figures: Figures): Headline[] => [...figures.earlier, figures];
 
 export const trendBars = (figures: Figures, trend: Trend): Bar[] =>
-  twelveMonths(figures).map(it => ({ id: it.month, label: monthName(it.month), ...TRENDS[trend](it) }));
+  twelveMonths(figures).map(it => ({
+    id: it.month,
+    label: monthName(it.month),
+    ...TRENDS[trend](it),
+  }));
 
 export const tallest = (bars: Bar[]): Bar | undefined =>
-  bars.reduce<Bar | undefined>((most, bar) => (Number(bar.value) > (most?.value ?? 0) ? bar : most), undefined);
+  bars.reduce<Bar | undefined>(
+    (most, bar) => (Number(bar.value) > (most?.value ?? 0) ? bar : most),
+    undefined
+  );
 
 const DEFINITIONS: [term: string, meaning: string][] = [
-  ['The month', 'A sample belongs to the day on which it was collected, by the laboratory’s clock, and to the client that has it now. All that happens to it later counts in that same month.'],
-  ['Samples', 'Every sample that was registered, including those rejected. A cancelled sample is left out. Tests that were added to a reported sample count as tests, and not as another sample.'],
-  ['Tests and MRP', 'Every test that was not rejected or cancelled, at its MRP when it was ordered. A test from before prices were kept is counted, and adds nothing to the total.'],
-  ['On time', 'Of the reported tests that had a promised time, those whose first final report came by then. A hold moves the promise. A test that is unreported, or whose report is withdrawn, is not counted until it has a report.'],
-  ['Receipt to report', 'From receiving the sample, or from adding the test if that was later, to the test’s first final report. Nights and holds are included.'],
-  ['Rejected', 'Samples with at least one rejected test, as a share of all samples. A sample that was rejected for two reasons counts under each.'],
-  ['Half, and nine in ten', `The median and the 90th percentile. Each is within 2.5% of the exact time before it is rounded. Nine in ten, like any percentage, needs at least ${FEWEST} to count from.`],
+  [
+    'The month',
+    'A sample belongs to the day on which it was collected, by the laboratory’s clock, and to the client that has it now. All that happens to it later counts in that same month.',
+  ],
+  [
+    'Samples',
+    'Every sample that was registered, including those rejected. A cancelled sample is left out. Tests that were added to a reported sample count as tests, and not as another sample.',
+  ],
+  [
+    'Tests and MRP',
+    'Every test that was not rejected or cancelled, at its MRP when it was ordered. A test from before prices were kept is counted, and adds nothing to the total.',
+  ],
+  [
+    'On time',
+    'Of the reported tests that had a promised time, those whose first final report came by then. A hold moves the promise. A test that is unreported, or whose report is withdrawn, is not counted until it has a report.',
+  ],
+  [
+    'Receipt to report',
+    'From receiving the sample, or from adding the test if that was later, to the test’s first final report. Nights and holds are included.',
+  ],
+  [
+    'Rejected',
+    'Samples with at least one rejected test, as a share of all samples. A sample that was rejected for two reasons counts under each.',
+  ],
+  [
+    'Half, and nine in ten',
+    `The median and the 90th percentile. Each is within 2.5% of the exact time before it is rounded. Nine in ten, like any percentage, needs at least ${FEWEST} to count from.`,
+  ],
 ];
 
 const LAB_DEFINITIONS: typeof DEFINITIONS = [
   ['Time in transit', 'From collection to receipt at the laboratory.'],
-  ['Corrected and withdrawn', 'Samples that have ever had a report corrected, or withdrawn. One that was withdrawn and then corrected counts as both.'],
-  ['Time to acknowledge', 'From raising a critical result until the client acknowledged it in the app or read it back by phone. Retracted results are left out.'],
+  [
+    'Corrected and withdrawn',
+    'Samples that have ever had a report corrected, or withdrawn. One that was withdrawn and then corrected counts as both.',
+  ],
+  [
+    'Time to acknowledge',
+    'From raising a critical result until the client acknowledged it in the app or read it back by phone. Retracted results are left out.',
+  ],
 ];
 
-export const definitionsFor = (forLab: boolean) => [...DEFINITIONS, ...(forLab ? LAB_DEFINITIONS : [])];
+export const definitionsFor = (forLab: boolean) => [
+  ...DEFINITIONS,
+  ...(forLab ? LAB_DEFINITIONS : []),
+];

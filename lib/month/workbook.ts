@@ -20,7 +20,10 @@ const PROLOGUE = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
 
 const relations = (targets: Record<string, string>) =>
   `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${Object.entries(targets)
-    .map(([type, target]) => `<Relationship Id="${type}" Type="${RELATIONS}/${type}" Target="${target}"/>`)
+    .map(
+      ([type, target]) =>
+        `<Relationship Id="${type}" Type="${RELATIONS}/${type}" Target="${target}"/>`
+    )
     .join('')}</Relationships>`;
 
 const fixedParts = (sheetName: string) => ({
@@ -30,7 +33,10 @@ const fixedParts = (sheetName: string) => ({
     <Override PartName="/xl/worksheets/sheet1.xml" ContentType="${TYPE}.worksheet+xml"/>
     <Override PartName="/xl/styles.xml" ContentType="${TYPE}.styles+xml"/></Types>`,
   '_rels/.rels': relations({ officeDocument: 'xl/workbook.xml' }),
-  'xl/_rels/workbook.xml.rels': relations({ worksheet: 'worksheets/sheet1.xml', styles: 'styles.xml' }),
+  'xl/_rels/workbook.xml.rels': relations({
+    worksheet: 'worksheets/sheet1.xml',
+    styles: 'styles.xml',
+  }),
   'xl/workbook.xml': `<workbook ${MAIN} xmlns:r="${RELATIONS}">
     <sheets><sheet name="${sheetName}" sheetId="1" r:id="worksheet"/></sheets></workbook>`,
   'xl/styles.xml': `<styleSheet ${MAIN}>
@@ -78,7 +84,9 @@ export function openWorkbook(sheetName: string, widths: number[]) {
   for (const [path, xml] of Object.entries(fixedParts(sheetName))) openPart(path)(xml, true);
 
   const write = openPart('xl/worksheets/sheet1.xml');
-  const columns = widths.map((width, n) => `<col min="${n + 1}" max="${n + 1}" width="${width}" customWidth="1"/>`);
+  const columns = widths.map(
+    (width, n) => `<col min="${n + 1}" max="${n + 1}" width="${width}" customWidth="1"/>`
+  );
   write(`<worksheet ${MAIN}><cols>${columns.join('')}</cols><sheetData>`);
   let written = 0;
   function rowXml(cells: Cell[]) {

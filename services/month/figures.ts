@@ -9,8 +9,10 @@ const MONTHS_SAVED = 36;
 
 export type Scope = Pick<Figures, 'month' | 'clientAccountId'>;
 
-export const isAbout = ({ month, clientAccountId }: Scope) => (figures: Figures) =>
-  figures.month === month && figures.clientAccountId === clientAccountId;
+export const isAbout =
+  ({ month, clientAccountId }: Scope) =>
+  (figures: Figures) =>
+    figures.month === month && figures.clientAccountId === clientAccountId;
 
 /** The months that were opened last, which open again at once and offline. */
 export const savedMonthsOf = (session: Session) =>

@@ -9,7 +9,15 @@ import { MIME } from '@/lib/media/file-types';
 import { formatCount } from '@/lib/money';
 import { periodName, type Period } from '@/lib/month/calendar';
 import { monthCalls, type StatementPage } from '@/lib/month/contract';
-import { ALL_CLIENTS, NO_TOTALS, rowsOf, withTotals, type Heading, type StatementRow, type Totals } from '@/lib/month/statement';
+import {
+  ALL_CLIENTS,
+  NO_TOTALS,
+  rowsOf,
+  withTotals,
+  type Heading,
+  type StatementRow,
+  type Totals,
+} from '@/lib/month/statement';
 import { printedRow, statementPage } from '@/lib/month/statement-page';
 import { openStatementSheet } from '@/lib/month/statement-sheet';
 import { unlessAborted } from '@/lib/promises';
@@ -50,7 +58,11 @@ interface Statement {
 }
 
 /** One dropped request must not cost all the pages before it. */
-async function readPage(session: Session, input: InputOf<typeof monthCalls.statement>, signal: AbortSignal) {
+async function readPage(
+  session: Session,
+  input: InputOf<typeof monthCalls.statement>,
+  signal: AbortSignal
+) {
   for (let tries = 1; ; tries++) {
     await unlessAborted(signal, delay(tries > 1 ? backoff(tries - 2) : 0));
     try {
@@ -61,7 +73,11 @@ async function readPage(session: Session, input: InputOf<typeof monthCalls.state
   }
 }
 
-async function readStatement(session: Session, request: StatementRequest, { signal, onProgress }: Watch): Promise<Statement> {
+async function readStatement(
+  session: Session,
+  request: StatementRequest,
+  { signal, onProgress }: Watch
+): Promise<Statement> {
   const { from, to, client } = request;
   const read = (after: StatementPage['next']) =>
     readPage(session, { from, to, clientAccountId: client?.id ?? null, after }, signal);
@@ -72,18 +88,29 @@ async function readStatement(session: Session, request: StatementRequest, { sign
     const message = `These days have ${countOf(size, 'sample')}, and a statement takes up to ${formatCount(MOST_SAMPLES)}. Choose fewer days.`;
     throw new AppError('too_large', message);
   }
-  const statement: Statement = { heading: { from, to, client: client?.name ?? null, ...made }, totals: NO_TOTALS, rows: [] };
+  const statement: Statement = {
+    heading: { from, to, client: client?.name ?? null, ...made },
+    totals: NO_TOTALS,
+    rows: [],
+  };
   for (let done = 0; ; page = await read(page.next)) {
     statement.totals = withTotals(statement.totals, page.samples);
     statement.rows = statement.rows.concat(rowsOf(page.samples));
     if (!page.next) return statement;
     done += page.samples.length;
-    onProgress({ words: `Fetched ${formatCount(done)} of ${countOf(size, 'sample')}`, fraction: (READING * done) / size });
+    onProgress({
+      words: `Fetched ${formatCount(done)} of ${countOf(size, 'sample')}`,
+      fraction: (READING * done) / size,
+    });
   }
 }
 
 /** Hands over the rows a few at a time, and lets the screen draw and the user cancel in between. */
-async function inSlices(rows: StatementRow[], signal: AbortSignal, take: (some: StatementRow[], share: number) => void) {
+async function inSlices(
+  rows: StatementRow[],
+  signal: AbortSignal,
+  take: (some: StatementRow[], share: number) => void
+) {
   for (const [n, some] of chunk(rows, ROWS_AT_A_TIME).entries()) {
     await unlessAborted(signal, delay(0));
     take(some, (n * ROWS_AT_A_TIME) / rows.length);
@@ -99,7 +126,11 @@ const writing = (words: string, share: number): Progress => ({
   fraction: READING + ((1 - READING) * Math.floor(share * 20)) / 20,
 });
 
-async function writeSheet({ ports, user }: Session, { heading, totals, rows }: Statement, { signal, onProgress }: Watch) {
+async function writeSheet(
+  { ports, user }: Session,
+  { heading, totals, rows }: Statement,
+  { signal, onProgress }: Watch
+) {
   const sheet = openStatementSheet(ports.lab.name, heading, totals);
   await inSlices(rows, signal, (some, share) => {
     onProgress(writing('Writing the spreadsheet', share));
@@ -109,7 +140,11 @@ async function writeSheet({ ports, user }: Session, { heading, totals, rows }: S
   return [{ uri, name: `${nameOf(heading)}.xlsx`, mime: MIME.xlsx }];
 }
 
-async function printPdfs({ ports }: Session, { heading, totals, rows }: Statement, { signal, onProgress }: Watch) {
+async function printPdfs(
+  { ports }: Session,
+  { heading, totals, rows }: Statement,
+  { signal, onProgress }: Watch
+) {
   const volumes = chunk(rows, ROWS_PER_PDF);
   const files: NamedFile[] = [];
   for (const [n, volume] of volumes.entries()) {
@@ -128,7 +163,8 @@ async function printPdfs({ ports }: Session, { heading, totals, rows }: Statemen
 export async function makeStatement(session: Session, request: StatementRequest, watch: Watch) {
   const statement = await readStatement(session, request, watch);
   const write = request.format === 'xlsx' ? writeSheet : printPdfs;
-  const files: NamedFile[] = statement.rows.length > 0 ? await write(session, statement, watch) : [];
+  const files: NamedFile[] =
+    statement.rows.length > 0 ? await write(session, statement, watch) : [];
   return { totals: statement.totals, files };
 }
 

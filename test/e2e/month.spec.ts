@@ -8,7 +8,10 @@ import { HOUR } from '@/lib/time';
 import { button, expect, test, text } from '@/test/support/e2e';
 import { makeStatement, openMonth, sharedFile } from '@/test/support/month-steps';
 
-test("a client checks last month's figures against its statement, and reopens them offline", async ({ lab, phone }) => {
+test("a client checks last month's figures against its statement, and reopens them offline", async ({
+  lab,
+  phone,
+}) => {
   const lastMonth = monthAfter(monthOf(dateAt(Date.now(), 'Asia/Kolkata')), -1);
   await addSamples(
     Array.from({ length: 12 }, (_, n) => ({
@@ -35,9 +38,13 @@ test("a client checks last month's figures against its statement, and reopens th
   const beside = label => rows.find(row => row[0] === label)[1];
   expect([beside('Samples'), beside('Tests')]).toEqual([11, 20]);
   await expect(button(page, /^Tests/)).toContainText('20');
-  await expect(button(page, /^Total at MRP/)).toContainText(formatMoney(beside('Total at MRP (₹)')));
+  await expect(button(page, /^Total at MRP/)).toContainText(
+    formatMoney(beside('Total at MRP (₹)'))
+  );
 
-  await page.route(/\/month$/, route => (route.request().isNavigationRequest() ? route.continue() : route.abort()));
+  await page.route(/\/month$/, route =>
+    route.request().isNavigationRequest() ? route.continue() : route.abort()
+  );
   await page.reload();
   await button(page, 'Month before').click();
   await expect(button(page, /^Samples\s*11/)).toBeVisible();

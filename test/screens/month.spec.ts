@@ -7,7 +7,8 @@ import { button, expect, test, text } from '@/test/support/e2e';
 import { makeStatement, openMonth, sharedFile } from '@/test/support/month-steps';
 import { shoot } from '@/test/support/shoot';
 
-const scrollTo = (page, words) => text(page, words).evaluate(it => it.scrollIntoView({ block: 'start' }));
+const scrollTo = (page, words) =>
+  text(page, words).evaluate(it => it.scrollIntoView({ block: 'start' }));
 const isCall = url => url.pathname.endsWith('/month') && url.pathname.includes('demo-');
 
 test('the month', async ({ lab, phone }) => {
@@ -62,7 +63,9 @@ test('the month', async ({ lab, phone }) => {
 
 test('a month with little, nothing or no answer', async ({ lab, phone }) => {
   const story = { clientAccountId: lab.lakeview.id, collectedAt: Date.now() };
-  await addSamples([['receive', 'publish'], ['receive', 'reject'], []].map(steps => ({ ...story, steps })));
+  await addSamples(
+    [['receive', 'publish'], ['receive', 'reject'], []].map(steps => ({ ...story, steps }))
+  );
   const page = await phone(lab.client);
   await openMonth(page);
   await expect(text(page, 'Too few').first()).toBeVisible();

@@ -19,7 +19,10 @@ export async function makeStatement(page, format) {
 export async function sharedFile(page, name) {
   await button(page, name).click();
   const sheet = page.locator('dialog.share-sheet');
-  const [download] = await Promise.all([page.waitForEvent('download'), sheet.getByRole('link').first().click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    sheet.getByRole('link').first().click(),
+  ]);
   await button(sheet, 'Done').click();
   return download;
 }

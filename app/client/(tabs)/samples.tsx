@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
-import { StatementLink } from '@/components/month/MonthLink';
 import { BookingAlerts } from '@/components/bookings/BookingAlerts';
 import { useBookedRows } from '@/components/bookings/BookingRow';
 import { BoxLinks } from '@/components/bookings/boxes/BoxLinks';
 import { LabNotice } from '@/components/laboratory/LabNotice';
+import { StatementLink } from '@/components/month/MonthLink';
 import { Bell } from '@/components/notifications/Bell';
 import { PermissionBanner } from '@/components/notifications/PermissionBanner';
 import { HandoverQuestion } from '@/components/reports/HandoverQuestion';

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
-import { MonthLink } from '@/components/month/MonthLink';
 import { FirstSteps } from '@/components/admin/FirstSteps';
 import { LetterheadLink, MenuLink } from '@/components/admin/LabLinks';
 import { QueueLink } from '@/components/deletion/QueueLink';
 import { LabSystemLink } from '@/components/feed/LabSystemLink';
 import { HoursLink } from '@/components/laboratory/HoursLink';
 import { LabNoticeLink } from '@/components/laboratory/LabNoticeLink';
+import { MonthLink } from '@/components/month/MonthLink';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';

@@ -5,7 +5,15 @@ import { figuresOf } from '@/lib/month/figures';
 import { monthPage } from '@/lib/month/month-page';
 import { bucketOf, percentile } from '@/lib/month/spans';
 import { tallyOf } from '@/lib/month/tally';
-import { adviceOf, dayBars, describeTimes, formatRoughSpan, formatShare, headlinesOf, testsOf } from '@/lib/month/words';
+import {
+  adviceOf,
+  dayBars,
+  describeTimes,
+  formatRoughSpan,
+  formatShare,
+  headlinesOf,
+  testsOf,
+} from '@/lib/month/words';
 import { DAY, HOUR, MINUTE } from '@/lib/time';
 import { moved, newSample, published } from '@/test/support/sample';
 
@@ -20,10 +28,9 @@ const shown = rows => rows.map(it => [it.value, it.note]);
 test('months have their own lengths, and follow each other over a new year', () => {
   expect(['2026-12', '2027-02', '2028-02'].map(it => datesIn(it).length)).toEqual([31, 28, 29]);
   expect([monthAfter('2026-12'), monthAfter('2027-01', -13)]).toEqual(['2027-01', '2025-12']);
-  expect([wholeMonth('2026-12'), { from: '2026-12-01', to: '2027-01-04' }].map(periodName)).toEqual([
-    'December 2026',
-    '1 Dec 2026 to 4 Jan 2027',
-  ]);
+  expect([wholeMonth('2026-12'), { from: '2026-12-01', to: '2027-01-04' }].map(periodName)).toEqual(
+    ['December 2026', '1 Dec 2026 to 4 Jan 2027']
+  );
 });
 
 test('a percentile from buckets is within 2.5% of the exact one', () => {
@@ -31,7 +38,10 @@ test('a percentile from buckets is within 2.5% of the exact one', () => {
   fc.assert(
     fc.property(spans, fc.constantFrom(50, 90), (all, percent) => {
       const exact = [...all].sort((a, b) => a - b)[Math.ceil((all.length * percent) / 100) - 1];
-      const found = percentile(all.map(it => [bucketOf(it), 1]), percent);
+      const found = percentile(
+        all.map(it => [bucketOf(it), 1]),
+        percent
+      );
       expect(Math.abs(found / exact - 1)).toBeLessThanOrEqual(0.025);
     })
   );
@@ -70,7 +80,13 @@ test('a whole month is compared with the one before, and a running one is not', 
 });
 
 test('a thin month gives counts, and says that they are too few', () => {
-  const thin = figures({ samples: 4, promised: 3, late: 1, rejected: 1, [`toReport ${bucketOf(HOUR)}`]: 3 });
+  const thin = figures({
+    samples: 4,
+    promised: 3,
+    late: 1,
+    rejected: 1,
+    [`toReport ${bucketOf(HOUR)}`]: 3,
+  });
   expect(shown(headlinesOf(thin)).slice(1)).toEqual([
     ['Too few', '2 of 3 tests'],
     ['Too few', '1 of 4 samples'],
@@ -91,8 +107,16 @@ test('a test from before prices were kept is counted, and is not worth nothing',
 });
 
 test('the advice is for the commonest listed reason', () => {
-  const tally = { rejected: 9, 'reason Other reasons': 5, 'reason Clotted': 3, 'reason Too old': 1 };
-  expect(adviceOf(figures(tally))).toEqual({ reason: 'Clotted', advice: expect.stringContaining('8 to 10') });
+  const tally = {
+    rejected: 9,
+    'reason Other reasons': 5,
+    'reason Clotted': 3,
+    'reason Too old': 1,
+  };
+  expect(adviceOf(figures(tally))).toEqual({
+    reason: 'Clotted',
+    advice: expect.stringContaining('8 to 10'),
+  });
 });
 
 test("the PDF defines its figures, keeps names as text, and gives a client none of staff's", () => {

@@ -10,12 +10,21 @@ import { memoryFiles } from '@/test/support/handset';
 import { moved, newSample, published } from '@/test/support/sample';
 
 const COLLECTED = Date.parse('2026-12-04T20:00Z');
-const priced = (sample, ...prices) => ({ ...sample, tests: sample.tests.map((it, n) => ({ ...it, mrp: prices[n] })) });
+const priced = (sample, ...prices) => ({
+  ...sample,
+  tests: sample.tests.map((it, n) => ({ ...it, mrp: prices[n] })),
+});
 const stated = sample => statementSample(sample, null, 'Asia/Kolkata');
 const received = fields => moved(newSample({ collectedAt: COLLECTED, ...fields }), 'receive');
 
 const SAMPLES = [
-  priced(published(received({ code: '0850076', patientName: '=HYPERLINK("x") <b>', referringDoctor: 'डॉ. भट' })), 450.1, 300.2),
+  priced(
+    published(
+      received({ code: '0850076', patientName: '=HYPERLINK("x") <b>', referringDoctor: 'डॉ. भट' })
+    ),
+    450.1,
+    300.2
+  ),
   priced(moved(received({ code: '12-345' }), 'reject'), 100, 200),
   received({ code: 'OLD-1' }),
 ].map(stated);
@@ -25,11 +34,18 @@ function phoneWith(pages, size = pages.flat().length) {
   const [left, printed, files] = [[...pages], [], memoryFiles()];
   const session = {
     user: { id: 'u' },
-    ports: { lab: { name: 'Lab' }, device: { files, printToPdf: async (page, name) => (printed.push(page), { name }) } },
+    ports: {
+      lab: { name: 'Lab' },
+      device: { files, printToPdf: async (page, name) => (printed.push(page), { name }) },
+    },
     async call(_, { after }) {
       const samples = left.shift();
       if (samples instanceof Error) throw samples;
-      return { samples, next: left.length > 0 ? {} : null, start: after ? null : { size, madeAt: COLLECTED, timeZone: 'Asia/Kolkata' } };
+      return {
+        samples,
+        next: left.length > 0 ? {} : null,
+        start: after ? null : { size, madeAt: COLLECTED, timeZone: 'Asia/Kolkata' },
+      };
     },
   };
   const make = (format, watch = {}) =>
@@ -66,7 +82,21 @@ test('the spreadsheet lists every test, and totals those that were not rejected'
 });
 
 test('any text is stored as that text', () => {
-  const unit = fc.constantFrom('<', '&', '_x0041_', '_', 'x', '\0', '\r', '\n', ' ', '=', '🧪', '\uffff', ']]>');
+  const unit = fc.constantFrom(
+    '<',
+    '&',
+    '_x0041_',
+    '_',
+    'x',
+    '\0',
+    '\r',
+    '\n',
+    ' ',
+    '=',
+    '🧪',
+    '\uffff',
+    ']]>'
+  );
   fc.assert(
     fc.property(fc.string({ unit, minLength: 1 }), text => {
       const workbook = openWorkbook('Sheet', [10]);
@@ -91,7 +121,9 @@ test('a long PDF comes in parts, which hold every row once and each give the tot
 test('a cancelled statement fetches no more, and writes no file', async () => {
   const phone = phoneWith([SAMPLES, SAMPLES, SAMPLES]);
   const job = new AbortController();
-  await expect(phone.make('xlsx', { signal: job.signal, onProgress: () => job.abort() })).rejects.toThrow();
+  await expect(
+    phone.make('xlsx', { signal: job.signal, onProgress: () => job.abort() })
+  ).rejects.toThrow();
   expect([phone.left.length, phone.files.contents.size]).toEqual([2, 0]);
 });
 
