@@ -33,7 +33,7 @@ export function TimeZoneField() {
         label="Time zone"
         placeholder="Choose a time zone"
         value={zoneLabel(value)}
-        hint={`It is ${timeIn(value)} there. Hours, run days and cut-offs go by this clock.`}
+        hint={`It is ${timeIn(value)} there. Hours, run days, cut-offs and new samples’ days go by this clock.`}
       />
       {open && (
         <SearchSheet title="Time zone" searchBy="Country or zone" onClose={close}>

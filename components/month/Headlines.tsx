@@ -16,10 +16,10 @@ export function Headlines({ figures, open }: { figures: Figures; open: OpenFigur
         const words = (
           <>
             <Text variant="caption">{label}</Text>
-            <Text variant={value.length > 5 ? 'title' : 'lead'} className="py-px">
+            <Text variant={value.length > 5 ? 'title' : 'lead'} className={value.length > 5 ? 'py-1' : 'py-px'}>
               {value}
             </Text>
-            <Text variant="caption" className="mt-auto">
+            <Text variant="caption">
               {note}
             </Text>
           </>

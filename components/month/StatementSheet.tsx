@@ -6,7 +6,7 @@ import { Sheet } from '@/components/modals/Sheet';
 import { PeriodField } from '@/components/samples/PeriodField';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { Rows } from '@/components/ui/ListRow';
+import { ListRow, Rows } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
@@ -18,8 +18,6 @@ import { aboutUnpriced, ALL_CLIENTS, formatTotal } from '@/lib/month/statement';
 import { countOf, dotted } from '@/lib/text';
 import type { MadeStatement, StatementRequest } from '@/services/month/statement';
 
-import { FigureRow } from './FigureRow';
-
 const FORMATS = [
   { value: 'xlsx' as const, label: 'Spreadsheet' },
   { value: 'pdf' as const, label: 'PDF' },
@@ -27,6 +25,7 @@ const FORMATS = [
 
 function Totals({ made: { totals, files } }: { made: MadeStatement }) {
   const dropped = totals.rows - totals.tests;
+  const shown = { Samples: formatCount(totals.samples), Tests: formatCount(totals.tests), 'Total at MRP': formatTotal(totals) };
   const notes = [
     dropped > 0 && `It also lists ${countOf(dropped, 'rejected or cancelled test')}, not totalled.`,
     aboutUnpriced(totals),
@@ -37,10 +36,7 @@ function Totals({ made: { totals, files } }: { made: MadeStatement }) {
     <>
       <Callout tone="good" title="The statement is ready" />
       <Rows>
-        <FigureRow label="Samples" value={formatCount(totals.samples)} />
-        <FigureRow label="Tests" value={formatCount(totals.tests)} />
-        <FigureRow label="Total at MRP" value={formatTotal(totals)} />
-      </Rows>
+        {Object.entries(shown).map(([label, value]) => (<ListRow key={label} title={label} chip={<Text variant="heading">{value}</Text>} />))}</Rows>
       <Text variant="caption">{notes.filter(Boolean).join(' ')}</Text>
     </>
   );

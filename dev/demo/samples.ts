@@ -5,7 +5,6 @@ import { actorOf } from '@/functions/core/actor';
 import { criticalOperations } from '@/functions/samples/criticals';
 import { sampleOperations } from '@/functions/samples/operations';
 import type { Profile } from '@/lib/people/profile';
-import { REASONS } from '@/lib/samples/reasons';
 
 import { demoAdmission, demoPatient } from './patients';
 import type { DemoPeople } from './people';
@@ -14,17 +13,16 @@ import { hoursAgo, stages } from './stages';
 
 function stepsAtAge(hours: number, n: number, client: Profile): Step[] {
   const receive: Step = { do: 'receive', after: 100 + ((n * 13) % 90) };
-  const reasonFrom = (reasons: object) => Object.keys(reasons)[n % Object.keys(reasons).length];
   if (n % 23 === 7) {
-    const reject: Step = { do: 'reject', after: 20, reason: reasonFrom(REASONS.reject) };
+    const reject: Step = { do: 'reject', after: 20, reason: n % 2 ? 'Haemolysed' : 'Clotted' };
     return hours < 48
       ? [receive, reject]
       : [receive, reject, { do: 'resolve', actorId: client.id }];
   }
   if (hours < 7 || n === 10) return [];
-  if (n === 4) return [receive, { do: 'hold', after: 15, reason: reasonFrom(REASONS.hold) }];
+  if (n === 4) return [receive, { do: 'hold', after: 15, reason: "Client's request" }];
   if (hours < 9) return [receive];
-  const published: Step[] = [receive, { do: 'publish', after: 200 + ((n * 29) % 150) }];
+  const published: Step[] = [receive, { do: 'publish', after: n % 19 === 3 ? 420 : 90 + ((n * 29) % 130) }];
   if (hours < 12) return published;
   const handover = hours < 13 ? 'download' : n % 6 === 0 ? 'by_hand' : 'send';
   return [...published, { do: handover, after: 35, actorId: client.id }];

@@ -3,11 +3,11 @@
 import { criticalResult } from '@/lib/samples/critical';
 import { isOpen, namesOf, testsLeft } from '@/lib/samples/ordered-test';
 import type { Sample } from '@/lib/samples/sample';
-import { dotted } from '@/lib/text';
 import { formatSpan } from '@/lib/time';
 
 import { shortDate } from './calendar';
 import {
+  isLate,
   lateBy,
   rejectionReasons,
   standingCriticals,
@@ -39,26 +39,20 @@ export const listTitle = ({ figure, detail = '', name = detail }: FigureLink): s
 const spanOr = (span: number | null, otherwise: string) =>
   span === null ? otherwise : formatSpan(span);
 
-const WHY_LISTED: Partial<Record<Listed, (sample: Sample) => string>> = {
-  rejected: sample => dotted(...rejectionReasons(sample)),
-  received: sample => `${spanOr(timeInTransit(sample), 'Still')} in transit`,
-  open: sample => `Waiting for ${namesOf(sample.tests.filter(isOpen))}`,
+const WHY_LISTED: Partial<Record<Listed, (sample: Sample) => string[]>> = {
+  rejected: rejectionReasons,
+  received: sample => [`${spanOr(timeInTransit(sample), 'Still')} in transit`],
+  open: sample => [`Waiting for ${namesOf(sample.tests.filter(isOpen))}`],
   reported: sample =>
-    dotted(
-      ...testsLeft(sample).map(it => `${it.name} ${spanOr(timeToReport(sample, it), 'not yet')}`)
-    ),
+    testsLeft(sample).map(it => `${it.name}: ${spanOr(timeToReport(sample, it), 'not yet')}`),
   late: ({ tests }) =>
-    dotted(
-      ...tests.map(it => Number(lateBy(it)) > 0 && `${it.name} ${spanOr(lateBy(it), '')} late`)
-    ),
+    tests.filter(isLate).map(it => `${it.name}: ${spanOr(lateBy(it), '')} late`),
   criticals: sample =>
-    dotted(
-      ...standingCriticals(sample).map(it => {
-        const took = timeToAcknowledge(it);
-        return `${criticalResult(it)}, ${took === null ? 'not acknowledged' : `acknowledged in ${formatSpan(took)}`}`;
-      })
-    ),
+    standingCriticals(sample).map(it => {
+      const took = timeToAcknowledge(it);
+      return `${criticalResult(it)}, ${took === null ? 'not acknowledged' : `acknowledged in ${formatSpan(took)}`}`;
+    }),
 };
 
-/** What this sample added to the figure, where its usual row does not show that. */
-export const whyListed = (sample: Sample, figure: Listed) => WHY_LISTED[figure]?.(sample);
+/** What this sample added to the figure, a line for each, where its usual row does not show that. */
+export const whyListed = (sample: Sample, figure: Listed) => WHY_LISTED[figure]?.(sample).join('\n');

@@ -38,6 +38,8 @@ export function lateBy(test: OrderedTest): number | null {
   return at === null || test.dueAt === null ? null : at - test.dueAt;
 }
 
+export const isLate = (test: OrderedTest) => Number(lateBy(test)) > 0;
+
 export const standingCriticals = ({ criticals }: Sample) => criticals.filter(stands);
 
 export const timeToAcknowledge = ({ raisedAt, closing }: Critical) =>

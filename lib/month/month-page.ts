@@ -30,6 +30,9 @@ const { action, muted, edge } = PALETTES.light;
 const STYLE = `
   body { font-size: 10pt; }
   section { break-inside: avoid; }
+  section:last-child { font-size: 8.5pt; }
+  section:last-child th { width: 24%; }
+  th, td { padding: 3.5pt 8pt 3.5pt 0; }
   p { margin: 4pt 0; }
   small { color: ${muted}; }
   .tiles { display: flex; gap: 8pt; margin-top: 12pt; }

@@ -7,7 +7,7 @@ import { countOf } from '@/lib/text';
 import { DAY, MINUTE } from '@/lib/time';
 
 import { fullDate, periodName, type Period } from './calendar';
-import { isSent, lateBy, reportedAt } from './measures';
+import { isLate, isSent, reportedAt } from './measures';
 
 /** All that a statement reads of a sample. */
 export const statedSchema = sampleSchema.pick({
@@ -41,7 +41,7 @@ function outcomeOf(test: OrderedTest): string {
   return {
     pending: 'Not reported yet',
     preliminary: 'Preliminary report',
-    ready: Number(lateBy(test)) > 0 ? 'Reported late' : 'Reported',
+    ready: isLate(test) ? 'Reported late' : 'Reported',
     withdrawn: 'Report withdrawn',
     rejected: `Rejected${because}`,
     cancelled: `Cancelled${because}`,

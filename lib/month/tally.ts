@@ -4,6 +4,7 @@ import type { Sample } from '@/lib/samples/sample';
 
 import { monthOf } from './calendar';
 import {
+  isLate,
   isSent,
   lateBy,
   rejectionReasons,
@@ -61,7 +62,7 @@ export function tallyOf(sample: Sample): Tally {
   } else if (isCancelled(sample) && sample.followsId === null) add('cancelled');
 
   for (const test of testsLeft(sample)) {
-    const [took, late] = [timeToReport(sample, test), lateBy(test)];
+    const took = timeToReport(sample, test);
     add('tests');
     if (test.mrp === null) add('unpriced');
     else add('paise', undefined, toPaise(test.mrp));
@@ -70,9 +71,9 @@ export function tallyOf(sample: Sample): Tally {
       add('reported');
       add('toReport', bucketOf(took));
     }
-    for (const code of late === null ? [] : [undefined, test.code]) {
+    for (const code of lateBy(test) === null ? [] : [undefined, test.code]) {
       add('promised', code);
-      if (Number(late) > 0) add('late', code);
+      if (isLate(test)) add('late', code);
     }
   }
 

@@ -186,7 +186,7 @@ export const dayBars = ({ month, days, today }: Figures): Bar[] =>
 
 const shareBar = (count: number, of: number) => {
   const text = formatShare(count, of);
-  return { value: text ? count / of : null, text: text ?? (of > 0 ? TOO_FEW : 'None') };
+  return { value: text ? count / of : null, text: text ?? (of > 0 ? TOO_FEW : '–') };
 };
 
 export const TRENDS = {

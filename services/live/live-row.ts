@@ -26,6 +26,7 @@ export function openRow<T extends Row>(store: LiveStore<T>, id: string | null) {
   const needsFetch = () => !rows.checked(rowId) && !isMissing() && !rows.isUnreadable(rowId);
 
   return createReader<T, RowState<T>>(store, {
+    idle: !rowId,
     open: () => rows.pin(rowId),
     needsFetch,
     async fetch() {

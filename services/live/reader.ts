@@ -7,6 +7,8 @@ import { countOf } from '@/lib/text';
 import type { LiveStore } from './live-store';
 
 interface Reading<State> {
+  /** It asks for nothing, so it does not start the store, which its user may not be allowed to follow. */
+  idle?: boolean;
   /** Has the store keep what this reads, until the returned function is called. */
   open?(): () => void;
   /** Whether the store lacks something that only the server has. */
@@ -86,7 +88,7 @@ export function createReader<T extends Row, State>(store: LiveStore<T>, reading:
       watchers++;
       const stops = [
         reading.open?.(),
-        store.hold(),
+        reading.idle ? undefined : store.hold(),
         store.updated.subscribe(() => update()),
         offline.subscribe(() => tryAgain()),
         state.subscribe(listener),

@@ -27,7 +27,7 @@ import type { Session } from '@/services/session/session';
 
 /** A phone holds a whole statement in memory. */
 const MOST_SAMPLES = 25_000;
-/** About 150 pages. A phone lays a PDF out in one piece, which can be neither followed nor stopped. */
+/** About 200 pages. A phone lays a PDF out in one piece, which can be neither followed nor stopped. */
 const ROWS_PER_PDF = 5000;
 /** Few enough that the screen never waits for them. */
 const ROWS_AT_A_TIME = 100;

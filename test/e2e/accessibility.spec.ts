@@ -42,6 +42,8 @@ test('the main screens pass axe in both themes, with controls of 44 points @acce
   await checkTab('Quotes', text(page, 'Dr Kavya Iyer'));
   await checkTab('Chat', page.getByTestId('bubble').filter({ visible: true }));
   await checkTab('Profile', button(page, /^Your data/));
+  await button(page, /^The month/).click();
+  await check('The month', text(page, 'Twelve months'));
   await page.goto('/client/book');
   await check('Book', field(page, 'Tube label'));
   await page.close();

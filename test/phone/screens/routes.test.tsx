@@ -4,6 +4,10 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
+import { dateAt } from '@/lib/laboratory/time-zone';
+import { monthOf } from '@/lib/month/calendar';
+import { figuresOf } from '@/lib/month/figures';
+import { savedMonthsOf } from '@/services/month/figures';
 import { AppError } from '@/lib/errors';
 import { FORMAT } from '@/lib/format';
 import { ownAccountOf } from '@/services/people/accounts';
@@ -92,6 +96,21 @@ test("a client's samples, menu and chat open from the mirror", async () => {
   expect(screen.getByText('Thyroid Stimulating Hormone')).toBeOnTheScreen();
   await press('Chat', 'tab');
   expect(screen.getByText('Is fasting needed?')).toBeOnTheScreen();
+});
+
+test('a month that was seen opens offline, and another says that it needs the network', async () => {
+  const { sessions } = await launch(client);
+  const today = dateAt(Date.now(), 'Asia/Kolkata');
+  const seen = { clientAccountId: client.clientAccountId, asOf: Date.now(), today, earlier: [] };
+  const figures = figuresOf(monthOf(today), { samples: 40, rejected: 2, 'reason Clotted': 2 });
+  act(() => router.push('/month'));
+  await settle();
+  await act(() => savedMonthsOf(sessions.state.get().session).set([{ ...figures, ...seen }]));
+  expect(screen.getByText('5%')).toBeOnTheScreen();
+  expect(screen.getByText(/^These figures are from/)).toBeOnTheScreen();
+  await pause();
+  await press('Month before');
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
 });
 
 test('a change to one test renders one row again', async () => {
