@@ -16,12 +16,13 @@ export function Headlines({ figures, open }: { figures: Figures; open: OpenFigur
         const words = (
           <>
             <Text variant="caption">{label}</Text>
-            <Text variant={value.length > 5 ? 'title' : 'lead'} className={value.length > 5 ? 'py-1' : 'py-px'}>
+            <Text
+              variant={value.length > 5 ? 'title' : 'lead'}
+              className={value.length > 5 ? 'py-1' : 'py-px'}
+            >
               {value}
             </Text>
-            <Text variant="caption">
-              {note}
-            </Text>
+            <Text variant="caption">{note}</Text>
           </>
         );
         return figure ? (

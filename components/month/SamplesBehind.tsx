@@ -25,7 +25,11 @@ function Row({ sample, link }: { sample: Sample; link: FigureLink }) {
         onPress={() => router.push(`/sample/${sample.id}`)}
       />
       {why ? (
-        <Text variant="label" color={link.figure === 'late' ? 'warning' : 'ink'} className="-mt-1 pb-1">
+        <Text
+          variant="label"
+          color={link.figure === 'late' ? 'warning' : 'ink'}
+          className="-mt-1 pb-1"
+        >
           {why}
         </Text>
       ) : null}

@@ -25,7 +25,11 @@ const FORMATS = [
 
 function Totals({ made: { totals, files } }: { made: MadeStatement }) {
   const dropped = totals.rows - totals.tests;
-  const shown = { Samples: formatCount(totals.samples), Tests: formatCount(totals.tests), 'Total at MRP': formatTotal(totals) };
+  const shown = {
+    Samples: formatCount(totals.samples),
+    Tests: formatCount(totals.tests),
+    'Total at MRP': formatTotal(totals),
+  };
   const notes = [
     dropped > 0 && `It also lists ${countOf(dropped, 'rejected or cancelled test')}, not totalled.`,
     aboutUnpriced(totals),
@@ -36,7 +40,10 @@ function Totals({ made: { totals, files } }: { made: MadeStatement }) {
     <>
       <Callout tone="good" title="The statement is ready" />
       <Rows>
-        {Object.entries(shown).map(([label, value]) => (<ListRow key={label} title={label} chip={<Text variant="heading">{value}</Text>} />))}</Rows>
+        {Object.entries(shown).map(([label, value]) => (
+          <ListRow key={label} title={label} chip={<Text variant="heading">{value}</Text>} />
+        ))}
+      </Rows>
       <Text variant="caption">{notes.filter(Boolean).join(' ')}</Text>
     </>
   );

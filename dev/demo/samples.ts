@@ -22,7 +22,10 @@ function stepsAtAge(hours: number, n: number, client: Profile): Step[] {
   if (hours < 7 || n === 10) return [];
   if (n === 4) return [receive, { do: 'hold', after: 15, reason: "Client's request" }];
   if (hours < 9) return [receive];
-  const published: Step[] = [receive, { do: 'publish', after: n % 19 === 3 ? 420 : 90 + ((n * 29) % 130) }];
+  const published: Step[] = [
+    receive,
+    { do: 'publish', after: n % 19 === 3 ? 420 : 90 + ((n * 29) % 130) },
+  ];
   if (hours < 12) return published;
   const handover = hours < 13 ? 'download' : n % 6 === 0 ? 'by_hand' : 'send';
   return [...published, { do: handover, after: 35, actorId: client.id }];

@@ -45,8 +45,7 @@ const WHY_LISTED: Partial<Record<Listed, (sample: Sample) => string[]>> = {
   open: sample => [`Waiting for ${namesOf(sample.tests.filter(isOpen))}`],
   reported: sample =>
     testsLeft(sample).map(it => `${it.name}: ${spanOr(timeToReport(sample, it), 'not yet')}`),
-  late: ({ tests }) =>
-    tests.filter(isLate).map(it => `${it.name}: ${spanOr(lateBy(it), '')} late`),
+  late: ({ tests }) => tests.filter(isLate).map(it => `${it.name}: ${spanOr(lateBy(it), '')} late`),
   criticals: sample =>
     standingCriticals(sample).map(it => {
       const took = timeToAcknowledge(it);
@@ -55,4 +54,5 @@ const WHY_LISTED: Partial<Record<Listed, (sample: Sample) => string[]>> = {
 };
 
 /** What this sample added to the figure, a line for each, where its usual row does not show that. */
-export const whyListed = (sample: Sample, figure: Listed) => WHY_LISTED[figure]?.(sample).join('\n');
+export const whyListed = (sample: Sample, figure: Listed) =>
+  WHY_LISTED[figure]?.(sample).join('\n');

@@ -4,12 +4,12 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
+import { AppError } from '@/lib/errors';
+import { FORMAT } from '@/lib/format';
 import { dateAt } from '@/lib/laboratory/time-zone';
 import { monthOf } from '@/lib/month/calendar';
 import { figuresOf } from '@/lib/month/figures';
 import { savedMonthsOf } from '@/services/month/figures';
-import { AppError } from '@/lib/errors';
-import { FORMAT } from '@/lib/format';
 import { ownAccountOf } from '@/services/people/accounts';
 import { samplesOf } from '@/services/samples/store';
 import { memoryFiles, memoryTray } from '@/test/support/handset';
