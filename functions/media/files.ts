@@ -1,5 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { db, toStored, type Writer } from '@/functions/core/firestore';
@@ -56,17 +57,39 @@ export function newFile(
   };
 }
 
+/**
+ * Claims a chat file if a message carries it, and says whether one does. A phone writes its message
+ * itself, so the claim follows by a trigger, and a trigger can be late or dead.
+ */
+export async function claimIfSent(file: DocumentSnapshot): Promise<boolean> {
+  if (file.get('purpose') !== 'chat' || file.get('state') !== 'ready') return false;
+  const path: string = file.get('path');
+  return db.runTransaction(async tx => {
+    for (const field of ['attachmentPath', 'attachment.thumbnail.path']) {
+      const carrying = db.collection('messages').where(field, '==', path).limit(1);
+      const [message] = (await tx.get(carrying)).docs;
+      if (!message) continue;
+      claimFile(tx, path, message.get('clientAccountId'));
+      return true;
+    }
+    return false;
+  });
+}
+
+const hasExpired = ({ expiresAt }: StoredFile) => (expiresAt ?? Infinity) < Date.now();
+
 /** The record at a path, or null if the path is unused. A removed file's path stays used. */
 export async function findFile(path: string): Promise<StoredFile | null> {
   const record = await fileRef(path).get();
   if (!record.exists) return null;
   if (record.get('path') !== path || record.get('state') === 'removed') throw fileGone();
-  return readStored(fileSchema, record);
+  const file = readStored(fileSchema, record);
+  return hasExpired(file) && (await claimIfSent(record)) ? { ...file, expiresAt: null } : file;
 }
 
 export async function readyFile(path: string): Promise<StoredFile> {
   const file = await findFile(path);
-  if (file?.state !== 'ready' || (file.expiresAt ?? Infinity) < Date.now()) throw fileGone();
+  if (file?.state !== 'ready' || hasExpired(file)) throw fileGone();
   return file;
 }
 
@@ -121,6 +144,7 @@ export async function removeFile(path: string) {
 export async function sweepAbandonedFiles() {
   const expired = db.collection('media').where('expiresAt', '<', new Date()).limit(SWEPT_AT_ONCE);
   for (const record of (await expired.get()).docs) {
+    if (await claimIfSent(record)) continue;
     await blobs.remove(record.id);
     // An abandoned path is freed, so that a phone that was away for long can send its file again.
     await (record.get('state') === 'removed'

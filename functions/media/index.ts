@@ -8,7 +8,7 @@ import { mediaCalls } from '@/lib/media/contract';
 import { TICKET_HEADER } from '@/lib/media/links';
 import { parseMediaPath } from '@/lib/media/paths';
 
-import { fileGone, fileRef, readBytes, readyFile, removeFile } from './files';
+import { claimIfSent, fileGone, fileRef, readBytes, readyFile, removeFile } from './files';
 import { issueTicket, readTicket } from './tickets';
 import { receivePart, upload } from './upload';
 
@@ -25,7 +25,8 @@ const actions = serve(mediaCalls, {
     if (parseMediaPath(path).uploaderId !== caller.id) throw new AppError('forbidden');
     const record = await fileRef(path).get();
     if (record.get('path') !== path) return;
-    if (record.get('expiresAt') === null) throw new AppError('forbidden');
+    if (record.get('expiresAt') === null || (await claimIfSent(record)))
+      throw new AppError('forbidden');
     await removeFile(path);
   },
 });

@@ -8,7 +8,9 @@ test('every query that the tests made has its composite index', async () => {
 });
 
 test('no query needs a single-field index that is missing or turned off', async () => {
-  const exempt = declared.fieldOverrides.map(it => `${it.collectionGroup}.${it.fieldPath}`);
+  const exempt = declared.fieldOverrides
+    .filter(it => it.indexes.length === 0)
+    .map(it => `${it.collectionGroup}.${it.fieldPath}`);
   const unserved = (await indexesUsed()).filter(
     ({ collectionGroup, queryScope, fields }) =>
       fields.length === 1 &&

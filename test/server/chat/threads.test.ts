@@ -1,10 +1,14 @@
+import sharp from 'sharp';
+
 import { addMessages } from '@/dev/lab/chat';
+import { withoutTriggers } from '@/dev/lab/deletion';
 import { processNewMessage } from '@/functions/chat/new-message';
 import { removeFrom } from '@/functions/chat/remove';
 import { messageRef, refreshThread } from '@/functions/chat/threads';
 import { db, serverTime } from '@/functions/core/firestore';
-import { fileRef } from '@/functions/media/files';
+import { fileRef, readyFile, sweepAbandonedFiles } from '@/functions/media/files';
 import { chatCalls } from '@/lib/chat/contract';
+import { filesOf } from '@/lib/chat/message';
 import { FILES, INBOX_VIEWS } from '@/lib/chat/views';
 import { threadsInView } from '@/services/chat/notices';
 import { followRemovals } from '@/services/chat/removals';
@@ -15,7 +19,7 @@ import { downloadsOf } from '@/services/media/downloads';
 import { mediaOf, pushOf } from '@/services/session/session';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import { history, picked, say, storedMessages, storedThread } from '@/test/support/chat';
-import { freshLab } from '@/test/support/lab';
+import { freshLab, PORTS } from '@/test/support/lab';
 import { chunksOf, fetchLink, KB, kindOf, pdfOfSize } from '@/test/support/media';
 
 let lab, account, client, agent;
@@ -126,6 +130,25 @@ test('a message’s file is kept for good, and the message is written only once'
   expect((await fileRef(attachmentPath).get()).get('expiresAt')).toBeNull();
   const { createTime, updateTime } = await messageRef(id).get();
   expect(updateTime).toEqual(createTime);
+});
+
+test('a sent file outlives its expiry, though the trigger never ran', async () => {
+  const blank = { width: 40, height: 40, channels: 3, background: 'white' };
+  const bytes = await sharp({ create: blank }).jpeg().toBuffer();
+  const photo = { from: lab.client, file: { name: 'Tube.jpg', bytes } };
+  const form = { from: lab.client, file: { name: 'Form.pdf', bytes: pdfOfSize(KB) } };
+  const messages = await withoutTriggers(PORTS, () => addMessages(account, [photo, form, form]));
+  const paths = messages.flatMap(filesOf);
+  const [, , opened, removed] = paths;
+  await Promise.all(paths.map(path => fileRef(path).update({ expiresAt: new Date(1) })));
+
+  await readyFile(opened);
+  expect(await kindOf(mediaOf(client.session).remove(removed))).toBe('forbidden');
+  await sweepAbandonedFiles();
+  for (const path of paths) {
+    expect(await readyFile(path)).toMatchObject({ expiresAt: null, clientAccountId: account });
+    expect(await chunksOf(path)).toHaveLength(1);
+  }
 });
 
 test('an unsend takes the link to the sample', async () => {
