@@ -38,12 +38,14 @@ service cloud.firestore {
     // The same number as in lib/format.ts.
     function format() { return 3; }
 
-    // The app, these rules and the stored data are of one format. A stamp that an earlier write
-    // left on the document has an earlier time, so it lets no other app's update through.
+    // The app, these rules and the stored data are of one format, and no restore is running. A stamp
+    // that an earlier write left on the document has an earlier time, so it lets no other app's
+    // update through.
     function inFormat() {
       let stored = record('format', 'stored');
       return request.resource.data.formatStamp == {'format': format(), 'at': request.time}
-        && stored.format == format() && stored.migratingTo == null;
+        && stored.format == format() && stored.migratingTo == null
+        && stored.get('restoring', null) == null;
     }
 
     function writesAs(id) { return isUser(id) && inFormat(); }

@@ -17,7 +17,7 @@ const FOLDERS = [
   ...['people', 'laboratory', 'menu', 'samples', 'notifications', 'reports', 'desk'],
   ...['quotes', 'bookings', 'feed', 'calls', 'chat', 'deletion', 'month'],
   // What puts the features together.
-  ...['profile', 'admin', 'migration', 'shell', 'app'],
+  ...['profile', 'admin', 'migration', 'restore', 'shell', 'app'],
 ];
 
 const betweenLayers = [

@@ -6,7 +6,7 @@ import { hasRulesFor } from '@/functions/migration/deployed-rules';
 import { FORMAT } from '@/lib/format';
 
 import { main, SetupError } from './support/processes';
-import { onProject } from './support/project';
+import { isDryRun, onProject } from './support/project';
 
 const OPTIONS = { project: { type: 'string' }, 'dry-run': { type: 'boolean' } } as const;
 
@@ -22,13 +22,12 @@ main(async () => {
   if (!given?.project) {
     throw new SetupError('Usage: npm run migrate -- --project PROJECT_ID [--dry-run]');
   }
-  // npm keeps for itself a --dry-run that comes before the "--".
-  const dryRun = given['dry-run'] || process.env.npm_config_dry_run === 'true';
-  // The old release's server would go on storing the old shapes in a migrated project.
-  if (!dryRun && !(await hasRulesFor(given.project, FORMAT))) {
-    throw new SetupError(`${given.project} does not run this release. Deploy it, then migrate.`);
-  }
-  await onProject(given.project, async () => {
+  const dryRun = isDryRun(given);
+  await onProject(given.project, async ({ id }) => {
+    // The old release's server would go on storing the old shapes in a migrated project.
+    if (!dryRun && !(await hasRulesFor(id, FORMAT))) {
+      throw new SetupError(`${id} does not run this release. Deploy it, then migrate.`);
+    }
     const { migrate } = await import('@/functions/migration/migrate');
     await migrate({
       dryRun,

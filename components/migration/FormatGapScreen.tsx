@@ -16,6 +16,11 @@ const WORDING: Record<FormatGap, { title: string; reason: string }> = {
     title: 'Update Vialine',
     reason: 'The laboratory has moved to a newer version. Update to see samples and reports again.',
   },
+  restoring: {
+    title: 'Restore in progress',
+    reason:
+      'The laboratory is restoring its records from a backup. Afterwards, check that your latest bookings and messages are there.',
+  },
   migrating: {
     title: 'Upgrade in progress',
     reason: 'The laboratory is moving its records to a new version of Vialine.',

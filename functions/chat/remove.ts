@@ -1,7 +1,6 @@
+import { logActs } from '@/functions/core/act-log';
 import { db, serverTime, type Writer } from '@/functions/core/firestore';
-import type { Handler } from '@/functions/core/serve';
 import { removeFile, withdrawFile } from '@/functions/media/files';
-import type { chatCalls } from '@/lib/chat/contract';
 import {
   filesOf,
   messageSchema,
@@ -12,6 +11,7 @@ import {
 } from '@/lib/chat/message';
 import { messageKeys } from '@/lib/chat/search';
 import { AppError } from '@/lib/errors';
+import type { User } from '@/lib/people/profile';
 import { isClient } from '@/lib/roles';
 import { readStored } from '@/lib/stored';
 
@@ -38,7 +38,10 @@ export function removeFrom(writer: Writer, message: Message, removed: Removal) {
   });
 }
 
-export const unsend: Handler<typeof chatCalls.unsend> = async ({ messageId }, caller) => {
+export async function unsend(
+  { messageId }: { messageId: string },
+  caller: Pick<User, 'id' | 'role'>
+) {
   const unsent = await db.runTransaction(async tx => {
     const record = await tx.get(messageRef(messageId));
     // A phone that cancels a message cannot know whether it had arrived.
@@ -49,9 +52,10 @@ export const unsend: Handler<typeof chatCalls.unsend> = async ({ messageId }, ca
     return message;
   });
   if (!unsent) return;
+  logActs([{ kind: 'unsend', id: messageId }]);
   await Promise.all([
     refreshThread(unsent.clientAccountId),
     isClient(caller) && takeBackHoldAnswer(unsent),
     ...filesOf(unsent).map(removeFile),
   ]);
-};
+}

@@ -4,6 +4,7 @@ import {
   formatGap,
   STORED_FORMAT_PATH,
   storedFormatSchema,
+  type RestoreStage,
   type StoredFormat,
 } from '@/lib/format';
 
@@ -15,7 +16,11 @@ export const readStoredFormat = async () =>
   storedFormatSchema.parse((await formatRef.get()).data());
 
 export const writeStoredFormat = (format: number, migratingTo: number | null = null) =>
-  formatRef.set({ format, migratingTo } satisfies StoredFormat);
+  formatRef.set({ format, migratingTo } satisfies StoredFormat, { merge: true });
+
+/** With no stage, the restore is over and the laboratory opens. */
+export const writeRestoreStage = async (restoreId: number, restoring: RestoreStage | null) =>
+  formatRef.set({ ...(await readStoredFormat()), restoreId, restoring } satisfies StoredFormat);
 
 const UPDATE = 'Update Vialine to do this.';
 

@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { db, serverTime } from '@/functions/core/firestore';
+import { logActs } from '@/functions/core/act-log';
+import { db, serverTime, type Writer } from '@/functions/core/firestore';
 import { users } from '@/functions/core/records';
 import type { Handler } from '@/functions/core/serve';
 import { checkAnAdminRemains, readUser } from '@/functions/people/records';
@@ -15,6 +16,13 @@ import { STEPS } from './steps';
 /** Well inside the 70 seconds that a phone waits for an answer. */
 const TIME_FOR_ONE_CALL = 40_000;
 
+/** From this commit on, the user is locked out and their phones erase themselves. */
+export function markDeleted(writer: Writer, userId: string, { hasProfile = true } = {}) {
+  if (hasProfile)
+    writer.update(users.doc(userId), { lockedBy: 'deletion', updatedAt: serverTime() });
+  writer.set(db.collection('formerUsers').doc(userId), {});
+}
+
 const lockOut = (id: string, caller: Profile) =>
   db.runTransaction(async tx => {
     const request = await readRequest(tx, id);
@@ -24,14 +32,13 @@ const lockOut = (id: string, caller: Profile) =>
     await checkAnAdminRemains(tx, await readUser(tx, userId), caller);
     const dataCounts = await countPersonalData({ userId }, caller);
 
-    tx.update(users.doc(userId), { lockedBy: 'deletion', updatedAt: serverTime() });
-    tx.set(db.collection('formerUsers').doc(userId), {});
+    markDeleted(tx, userId);
     tx.update(requests.doc(id), { dataCounts, startedAt: serverTime(), updatedAt: serverTime() });
     auditDeletion(tx, caller, userId, 'Started a deletion');
     return userId;
   });
 
-const finish = (id: string, caller: Profile) =>
+export const finishDeletion = (id: string, caller: Pick<Profile, 'id'>) =>
   db.runTransaction(async tx => {
     const { status, userId } = await readRequest(tx, id);
     if (status === 'done') return;
@@ -40,27 +47,34 @@ const finish = (id: string, caller: Profile) =>
   });
 
 /**
- * No run trusts what an earlier one did: each step looks for what is still there. The request is
- * done only after a whole pass over every step has found nothing.
+ * Removes a user's data, and reports each portion. No run trusts what an earlier one did: each step
+ * looks for what is still there, until a whole pass over every step has found nothing.
  */
+export async function* clearData(userId: string) {
+  for (let clean = false; !clean;) {
+    clean = true;
+    for (const step of DELETION_STEPS) {
+      for (let found; (found = await STEPS[step](userId)) > 0;) {
+        clean = false;
+        yield { step, found };
+      }
+    }
+  }
+}
+
 export const processDeletion: Handler<typeof deletionCalls.processDeletion> = async (
   { id },
   caller
 ) => {
   const deadline = Date.now() + TIME_FOR_ONE_CALL;
   const userId = await lockOut(id, caller);
+  logActs([{ kind: 'deletion', id: userId }]);
 
-  for (let clean = false; !clean;) {
-    clean = true;
-    for (const step of DELETION_STEPS) {
-      for (let found; (found = await STEPS[step](userId)) > 0;) {
-        clean = false;
-        const cleared = FieldValue.increment(found);
-        await requests.doc(id).update({ step, cleared, updatedAt: serverTime() });
-        if (Date.now() > deadline) return { done: false };
-      }
-    }
+  for await (const { step, found } of clearData(userId)) {
+    const cleared = FieldValue.increment(found);
+    await requests.doc(id).update({ step, cleared, updatedAt: serverTime() });
+    if (Date.now() > deadline) return { done: false };
   }
-  await finish(id, caller);
+  await finishDeletion(id, caller);
   return { done: true };
 };

@@ -23,10 +23,14 @@ export const requests = db.collection('deletionRequests');
 export const readRequest = async (tx: Transaction, id: string) =>
   existing(deletionRequestSchema, await tx.get(requests.doc(id)));
 
-export const auditDeletion = (tx: Transaction, caller: Profile, userId: string, summary: string) =>
-  audit(tx, { actorId: caller.id, subject: 'deletion', targetId: userId, summary });
+export const auditDeletion = (
+  tx: Transaction,
+  caller: Pick<Profile, 'id'>,
+  userId: string,
+  summary: string
+) => audit(tx, { actorId: caller.id, subject: 'deletion', targetId: userId, summary });
 
-export const closedBy = (caller: Profile) => ({
+export const closedBy = (caller: Pick<Profile, 'id'>) => ({
   closedBy: caller.id,
   closedAt: serverTime(),
   updatedAt: serverTime(),

@@ -1,5 +1,6 @@
 import { randomBytes, timingSafeEqual } from 'node:crypto';
 
+import { logActs } from '@/functions/core/act-log';
 import { audit } from '@/functions/core/audit';
 import { db, serverTime } from '@/functions/core/firestore';
 import { existing } from '@/functions/core/records';
@@ -18,8 +19,11 @@ import { createReads, runFor, startRun, type Run } from './run';
 /** A key has 256 random bits, so a slow hash would add nothing. */
 const hashOf = (key: string) => sha256Of(Buffer.from(key));
 
-const setKey = (sourceId: string, key: string | null, { id: actorId }: Pick<User, 'id'>) =>
-  db.runTransaction(async tx => {
+/** Tells one key from another, and is of no use for finding either. */
+export const keyIdOf = (hash?: string | null) => hash?.slice(0, 12) ?? null;
+
+async function setKey(sourceId: string, key: string | null, { id: actorId }: Pick<User, 'id'>) {
+  await db.runTransaction(async tx => {
     const { name, keyEnd } = existing(sourceSchema, await tx.get(sources.doc(sourceId)));
     if (!key && !keyEnd) return;
     if (key) tx.set(keys.doc(sourceId), { hash: hashOf(key) });
@@ -33,6 +37,8 @@ const setKey = (sourceId: string, key: string | null, { id: actorId }: Pick<User
     const did = !key ? 'Revoked the' : keyEnd ? 'Replaced the' : 'Made a';
     audit(tx, { actorId, subject: 'feed', targetId: sourceId, summary: `${did} key for ${name}` });
   });
+  logActs([{ kind: 'key', id: sourceId, keyId: keyIdOf(key && hashOf(key)) }]);
+}
 
 export async function issueKey({ sourceId }: { sourceId: string }, caller: Pick<User, 'id'>) {
   const key = `${sourceId}.${randomBytes(32).toString('hex')}`;

@@ -1,6 +1,7 @@
 import { chunk } from 'es-toolkit/array/chunk';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { logActs } from '@/functions/core/act-log';
 import { audit } from '@/functions/core/audit';
 import { db, serverTime } from '@/functions/core/firestore';
 import { accounts, users } from '@/functions/core/records';
@@ -26,7 +27,7 @@ const REVOKED_AT_ONCE = 20;
 /** Runs a change, which returns its acts for the audit log. */
 const changeAccount = (
   accountId: string,
-  caller: Profile,
+  caller: Pick<Profile, 'id'>,
   change: (tx: Transaction) => Promise<(string | false)[]>
 ) =>
   db.runTransaction(async tx => {
@@ -86,10 +87,10 @@ export const editAccount: Handler<Calls['editAccount']> = ({ accountId, ...given
     ];
   });
 
-export const setAccountActive: Handler<Calls['setAccountActive']> = async (
-  { accountId, active },
-  caller
-) => {
+export async function setAccountActive(
+  { accountId, active }: { accountId: string; active: boolean },
+  caller: Pick<Profile, 'id'>
+) {
   const team = users.where('clientAccountId', '==', accountId);
   await changeAccount(accountId, caller, async tx => {
     const account = await readAccount(tx, accountId);
@@ -106,8 +107,9 @@ export const setAccountActive: Handler<Calls['setAccountActive']> = async (
     }
     return [active ? 'Enabled an account' : 'Disabled an account'];
   });
+  logActs([{ kind: 'account', id: accountId, active }]);
   await relistThread(accountId);
   const members = readKnown(userRecordSchema, (await team.get()).docs);
   for (const some of chunk(members, REVOKED_AT_ONCE))
     await Promise.all(some.map(revokeEndedTokens));
-};
+}

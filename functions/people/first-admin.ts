@@ -31,7 +31,9 @@ async function correct(id: string, fields: Pick<Profile, 'email' | 'displayName'
 /** A project with no users has stored nothing, so it starts at this release's format. */
 async function ensureFormat() {
   if ((await users.limit(1).get()).empty) await writeStoredFormat(FORMAT);
-  if (formatGap(await readStoredFormat())) {
+  const gap = formatGap(await readStoredFormat());
+  if (gap === 'restoring') throw new AppError('conflict', 'Finish the restore first.');
+  if (gap) {
     throw new AppError('conflict', 'This project is at another format. See docs/upgrading.md.');
   }
 }

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { getAuth, type UserIdentifier } from 'firebase-admin/auth';
+import { getAuth, type UserIdentifier, type UserRecord } from 'firebase-admin/auth';
 
 import { app } from '@/functions/core/firestore';
 import { users } from '@/functions/core/records';
@@ -16,13 +16,19 @@ export const emailTaken = () =>
 
 export const findSignIn = async (by: UserIdentifier) => (await auth.getUsers([by])).users[0];
 
+export async function allSignIns(pageToken?: string): Promise<UserRecord[]> {
+  const page = await auth.listUsers(1000, pageToken);
+  return [...page.users, ...(page.pageToken ? await allSignIns(page.pageToken) : [])];
+}
+
 /** The second in which Auth last revoked a user's tokens, as it does for a new password, or 0. */
-export async function lastRevocation(uid: string): Promise<number> {
-  const signIn = await findSignIn({ uid });
+export function revokedIn(signIn?: UserRecord): number {
   if (!signIn?.tokensValidAfterTime) return 0;
   const validFrom = Date.parse(signIn.tokensValidAfterTime);
   return validFrom > Date.parse(signIn.metadata.creationTime) ? toAuthTime(validFrom) : 0;
 }
+
+export const lastRevocation = async (uid: string) => revokedIn(await findSignIn({ uid }));
 
 function unlessGone(error: { code?: string }) {
   if (error.code !== 'auth/user-not-found') throw error;

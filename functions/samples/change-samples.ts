@@ -2,11 +2,13 @@ import { chunk } from 'es-toolkit/array/chunk';
 import { uniq } from 'es-toolkit/array/uniq';
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
+import { logActs } from '@/functions/core/act-log';
 import type { CheckedActor } from '@/functions/core/operation';
 import { AppError } from '@/lib/errors';
 import type { LabSettings } from '@/lib/laboratory/settings';
 import type { Profile } from '@/lib/people/profile';
 import { applyChange, sampleAfter, type Change, type Changed } from '@/lib/samples/change';
+import { actsBetween } from '@/lib/samples/lasting-acts';
 import { isAwaited } from '@/lib/samples/moves';
 import type { Sample } from '@/lib/samples/sample';
 import type { SampleEvent } from '@/lib/samples/sample-event';
@@ -103,7 +105,7 @@ async function changeGroup(tx: Transaction, ids: string[], read: DocumentSnapsho
     if (before.boxId !== sample.boxId) inBoxes.push({ boxId: before.boxId });
     else if (isAwaited(before) !== isAwaited(sample)) inBoxes.push(sample);
   }
-  return { results, inBoxes };
+  return { results, inBoxes, changes };
 }
 
 /**
@@ -115,6 +117,7 @@ export async function changeSamples(ids: string[], plan: Plan) {
   for (const group of commitsOf(ids)) {
     const paths = requestPaths(group, plan.requestId);
     const done = await plan.actor.transact(paths, (tx, read) => changeGroup(tx, group, read, plan));
+    logActs(done.changes.flatMap(({ before, sample }) => actsBetween(before, sample)));
     done.results.forEach((result, id) => results.set(id, result));
     await followBoxes(plan.actor, done.inBoxes);
   }

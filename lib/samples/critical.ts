@@ -45,8 +45,11 @@ export function describeClosing({ how, words, passedTo }: Closing): string {
   return `Acknowledged by ${words}${passedTo ? `, and passed on to ${passedTo}` : ''}`;
 }
 
-const nextId = (id: string) =>
-  id.replace(/(?:-again(\d+))?$/, (_, n = 0) => `-again${Number(n) + 1}`);
+const AGAIN = /(?:-again(\d+))?$/;
+const nextId = (id: string) => id.replace(AGAIN, (_, n = 0) => `-again${Number(n) + 1}`);
+
+/** The id that it was raised under, however often it has been reopened since. */
+export const firstIdOf = ({ id }: Critical) => id.replace(AGAIN, '');
 
 /**
  * Whoever has a result that stands must be told of it afresh. It takes a new id, so that a

@@ -41,6 +41,8 @@ export const DECLINE_REASONS = {
 
 export const NO_LONGER_MATCHES = "It does not match the patient's corrected details";
 
+export const RESTORED_WRONG = 'It came back with a backup, and may be out of date';
+
 /** Whether these are the app's own words, which nobody typed. */
 export const isListedReason = (reason: string): boolean =>
   [
@@ -48,6 +50,7 @@ export const isListedReason = (reason: string): boolean =>
     ...WITHDRAWAL_REASONS,
     ...Object.values(CANCEL_REASONS).flat(),
     NO_LONGER_MATCHES,
+    RESTORED_WRONG,
   ].includes(reason);
 
 export type ProblemMove = keyof typeof REASONS;

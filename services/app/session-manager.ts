@@ -133,7 +133,7 @@ export function createSessionManager(ports: Ports) {
     session.end();
     state.set({ status: 'restoring', session: null });
     // A migration leaves `updatedAt` alone, so a row cached before it would never be fetched again.
-    wiping = session.mirror.dropCache().catch(() => {});
+    wiping = session.mirror.dropFetched().catch(() => {});
   });
 
   network.watch(connected => connected && eraseDeletedUsers());

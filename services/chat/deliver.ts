@@ -43,7 +43,7 @@ function showAsSent(session: Session, message: Message) {
 }
 
 /** The rules refuse a second create as they do a bad one, and a read of what is not there. */
-const isStored = ({ db }: Session, { id }: Message) =>
+const isStored = ({ db }: Session, id: string) =>
   getDocFromServer(doc(db, 'messages', id)).then(
     record => record.exists(),
     error => (isRefusal(error) ? false : Promise.reject(error))
@@ -72,7 +72,12 @@ export const MESSAGES: OutboxKind<Message> = {
       showAsSent(session, message);
     } catch (error) {
       if (toAppError(error).retryable) throw error;
-      if (!(await isStored(session, message))) throw await explainFailure(session, message, error);
+      if (await isStored(session, message.id)) return;
+      // A restore can take away the message that this one quotes.
+      if (isRefusal(error) && message.replyToId && !(await isStored(session, message.replyToId))) {
+        return MESSAGES.send(session, { ...message, replyToId: null }, attempt);
+      }
+      throw await explainFailure(session, message, error);
     }
   },
 

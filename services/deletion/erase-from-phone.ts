@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit/array/uniq';
-import { doc, getDocFromServer } from 'firebase/firestore';
 
 import type { Ports } from '@/services/session/ports';
+import { wasDeleted } from '@/services/session/standing';
 import { parseKey } from '@/services/storage/layout';
 
 /** Whoever is signed in, and the users whose unsent items are waiting for them. */
@@ -10,7 +10,7 @@ export const usersOnPhone = async ({ storage }: Ports): Promise<string[]> =>
 
 /** Needs no sign-in, since a deleted user has none. Resolves to whether they were deleted. */
 export async function eraseIfDeleted({ firebase, storage, device }: Ports, userId: string) {
-  if (!(await getDocFromServer(doc(firebase.db, 'formerUsers', userId))).exists()) return false;
+  if (!(await wasDeleted(firebase.db, userId))) return false;
   await device.files.remove(userId);
   // Last, because its entries are how an erasure that was cut short is found again.
   const keys = (await storage.getAllKeys()).filter(key => parseKey(key).userId === userId);

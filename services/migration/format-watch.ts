@@ -1,4 +1,5 @@
 import { doc, onSnapshot } from 'firebase/firestore';
+import pLimit from 'p-limit';
 
 import { backoff } from '@/lib/backoff';
 import { AppError } from '@/lib/errors';
@@ -16,15 +17,43 @@ import { restartNetwork } from '@/services/session/connection';
 import { fetchStoredFormat, isRefusal } from '@/services/session/format';
 import type { Ports } from '@/services/session/ports';
 
-/** Outside any format's keys: it is about the laboratory, and outlasts sign-outs. */
+import { forgetFetched } from './forget-fetched';
+
+// Outside any format's keys: these are about the laboratory, and outlast sign-outs.
 const NEWER_FORMAT_KEY = 'vialine/newer-format';
+const LAST_RESTORE_KEY = 'vialine/last-restore';
+
+/** It changes when a restore begins and when it ends, so a phone that missed both still sees it. */
+const restoreMarkOf = ({ restoreId, restoring }: StoredFormat) =>
+  restoreId ? `${restoreId} ${restoring ? 'begun' : 'ended'}` : '';
 
 /** Whether this release can work on the laboratory's data. It outlives sessions. */
-export function createFormatWatch({ firebase: { db }, storage, network }: Ports) {
+export function createFormatWatch(ports: Ports) {
+  const { storage, network } = ports;
+  const { db } = ports.firebase;
   const gap = createSignal<FormatGap | null>(null);
+  const inTurn = pLimit(1);
+  /** The mark under which this phone fetched what it holds. */
+  let restoreMark = '';
+  /** The id of the restore that keeps the laboratory closed, or 0. */
+  let closedFor = 0;
 
-  function note(stored: StoredFormat) {
+  async function take(stored: StoredFormat, inSession: boolean) {
+    const { restoreId = 0 } = stored;
+    // A backup brings back the open laboratory of its own day, until the restore closes that too.
+    if (restoreId < closedFor) return;
     const found = formatGap(stored);
+    closedFor = found === 'restoring' ? restoreId : 0;
+
+    const mark = restoreMarkOf(stored);
+    if (mark !== restoreMark) {
+      // This ends the session, which would otherwise save its rows again.
+      if (inSession) gap.set(found ?? 'restoring');
+      await forgetFetched(ports);
+      restoreMark = mark;
+      await storage.multiSet([[LAST_RESTORE_KEY, mark]]).catch(() => {});
+    }
+
     // Only this gap is kept for an offline start. The others may have closed by then.
     if (found === 'app_behind') {
       storage.multiSet([[NEWER_FORMAT_KEY, JSON.stringify(stored)]]).catch(() => {});
@@ -33,6 +62,8 @@ export function createFormatWatch({ firebase: { db }, storage, network }: Ports)
     }
     gap.set(found);
   }
+  // If storage fails, the gap stays, and the next reconnection brings the document again.
+  const note = (stored: StoredFormat) => void inTurn(take, stored, true).catch(() => {});
 
   /** Keeps `gap` true until the returned function is called. */
   function follow() {
@@ -73,9 +104,11 @@ export function createFormatWatch({ firebase: { db }, storage, network }: Ports)
     gap,
     follow,
 
-    restored: storage.multiGet([NEWER_FORMAT_KEY]).then(
-      ([entry]) => {
-        const seen = entry?.[1] && parseJson(storedFormatSchema, entry[1]);
+    restored: storage.multiGet([NEWER_FORMAT_KEY, LAST_RESTORE_KEY]).then(
+      rows => {
+        const saved = new Map(rows);
+        restoreMark = saved.get(LAST_RESTORE_KEY) ?? '';
+        const seen = parseJson(storedFormatSchema, saved.get(NEWER_FORMAT_KEY));
         if (seen && formatGap(seen) === 'app_behind') gap.set('app_behind');
       },
       () => {}
@@ -83,7 +116,7 @@ export function createFormatWatch({ firebase: { db }, storage, network }: Ports)
 
     /** Asks the server, and rejects if there is a gap. */
     async check() {
-      note(await fetchStoredFormat(db));
+      await inTurn(take, await fetchStoredFormat(db), false);
       if (gap.get()) throw new AppError('wrong_format');
     },
   };

@@ -1,4 +1,10 @@
-import { doc, runTransaction, type DocumentSnapshot } from 'firebase/firestore';
+import {
+  doc,
+  getDocFromServer,
+  runTransaction,
+  type DocumentSnapshot,
+  type Firestore,
+} from 'firebase/firestore';
 
 import { AppError } from '@/lib/errors';
 import { isLockedOut, sameAccess, type Profile } from '@/lib/people/profile';
@@ -12,8 +18,8 @@ import { claimsOf, profileIn } from './sign-in';
 /** Why the server no longer accepts a session. */
 export type LockOut = 'deleted' | 'locked' | 'changed' | 'revoked';
 
-function lockOutIn(latest: Profile | null, known: Profile): LockOut | null {
-  if (!latest || latest.lockedBy === 'deletion') return 'deleted';
+function lockOutIn(latest: Profile, known: Profile): LockOut | null {
+  if (latest.lockedBy === 'deletion') return 'deleted';
   if (isLockedOut(latest)) return 'locked';
   return sameAccess(known, latest) && latest.email === known.email ? null : 'changed';
 }
@@ -25,6 +31,9 @@ const fetchProfile = ({ db, user }: Session) =>
     runTransaction(db, tx => tx.get(own).then(resolve), { maxAttempts: 1 }).catch(reject);
   }).then(profileIn);
 
+export const wasDeleted = async (db: Firestore, userId: string) =>
+  (await getDocFromServer(doc(db, 'formerUsers', userId))).exists();
+
 /** Whether the server still accepts this session, judged by the user's profile. */
 export const standingOf = (session: Session) =>
   session.own('standing', () => {
@@ -32,9 +41,12 @@ export const standingOf = (session: Session) =>
     const note = (found: LockOut | null) => lockOut.set(lockOut.get() ?? found);
 
     async function judge(latest: Profile | null) {
+      // A backup can be older than its user, who must not lose their unsent items for that.
+      if (!latest)
+        return note((await wasDeleted(session.db, session.user.id)) ? 'deleted' : 'changed');
       note(lockOutIn(latest, session.profile.get()));
       const { currentUser } = session.ports.firebase.auth;
-      if (!latest?.minAuthTime || !currentUser) return;
+      if (!latest.minAuthTime || !currentUser) return;
       if (isRevoked(latest, (await claimsOf(currentUser)).authTime)) note('revoked');
     }
 

@@ -19,6 +19,8 @@ type Change = [name: EntryName, text: string];
 const REMOVED = '';
 
 const isCache = (name: string) => name.startsWith('cache/');
+/** The menu is a copy of the server's too, but it does not give way. */
+const isFetched = (name: string) => isCache(name) || /^kept\/menu($|[/#])/.test(name);
 /** What the user wrote, which no server could give back. */
 const isUnsent = (name: string) => /^(unsent\/|kept\/draft\/|kept\/(quote|bookings)$)/.test(name);
 
@@ -30,7 +32,7 @@ export function createMirror(storage: KeyValueStore, userId: string) {
   /** The keys of long entries' later rows, so that a write need not read what it replaces. */
   let laterRows: string[] | undefined;
   let wiped = false;
-  let cacheGaveWay = false;
+  let isDropped = (_name: string) => false;
 
   const keysUnder = async (prefix = '') =>
     (await storage.getAllKeys()).filter(key => key.startsWith(root + prefix));
@@ -43,13 +45,14 @@ export function createMirror(storage: KeyValueStore, userId: string) {
   }
 
   /** Until the next start: a change saved after this would pass for a whole cache. */
-  function dropCache() {
-    cacheGaveWay = true;
-    return removeWhere(isCache);
+  function drop(matches: typeof isDropped) {
+    const earlier = isDropped;
+    isDropped = name => earlier(name) || matches(name);
+    return removeWhere(matches);
   }
 
   async function store(asked: Change[]) {
-    const changes = asked.filter(([name]) => !(cacheGaveWay && isCache(name)));
+    const changes = asked.filter(([name]) => !isDropped(name));
     if (wiped || changes.length === 0) return;
     const isLaterRow = (key: string) => key !== entryKeyOf(key);
     laterRows ??= (await keysUnder()).filter(isLaterRow);
@@ -74,7 +77,7 @@ export function createMirror(storage: KeyValueStore, userId: string) {
     return inTurn(() =>
       store(changes)
         .catch(async () => {
-          await dropCache();
+          await drop(isCache);
           await store(changes);
         })
         .catch(() => {
@@ -113,7 +116,8 @@ export function createMirror(storage: KeyValueStore, userId: string) {
     writeMany,
     write: (name: EntryName, value: unknown) => writeMany([[name, value]]),
     remove: (name: EntryName) => writeMany([[name, null]]),
-    dropCache: () => inTurn(dropCache),
+    /** Drops every copy of the server's records. */
+    dropFetched: () => inTurn(() => drop(isFetched)),
 
     /** Nothing is written after this, so that a late save cannot bring data back. */
     wipe: ({ keepUnsent }: { keepUnsent: boolean }) =>

@@ -1,5 +1,5 @@
 import { addSample } from '@/dev/lab/samples';
-import { writeStoredFormat } from '@/functions/core/format';
+import { writeRestoreStage, writeStoredFormat } from '@/functions/core/format';
 import { FORMAT } from '@/lib/format';
 import { button, expect, signIn, test, text } from '@/test/support/e2e';
 import { shoot } from '@/test/support/shoot';
@@ -26,4 +26,10 @@ test('format gaps', async ({ lab, phone }) => {
   await writeStoredFormat(FORMAT);
   await expect(text(page, /Mira Rao/)).toBeVisible();
   await expect(button(signedOut, 'Sign in')).toBeVisible();
+
+  await writeRestoreStage(1, 'closed');
+  await expect(text(page, 'Restore in progress')).toBeVisible();
+  await shoot(page, 'format-restoring');
+  await writeRestoreStage(1, null);
+  await expect(text(page, /Mira Rao/)).toBeVisible();
 });

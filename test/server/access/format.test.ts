@@ -13,7 +13,7 @@ import { httpsCallable } from 'firebase/functions';
 import { addBookings } from '@/dev/lab/bookings';
 import { addQuotes } from '@/dev/lab/quotes';
 import { db as server } from '@/functions/core/firestore';
-import { writeStoredFormat } from '@/functions/core/format';
+import { writeRestoreStage, writeStoredFormat } from '@/functions/core/format';
 import { toAppError } from '@/lib/errors';
 import { FORMAT, rulesProbePath, STORED_FORMAT_PATH } from '@/lib/format';
 import { sampleCalls } from '@/lib/samples/contract';
@@ -51,6 +51,7 @@ const STAMPS = {
 };
 
 const CLOSED_LABS = {
+  restoring: () => writeRestoreStage(1, 'restored'),
   unmigrated: () => server.doc(STORED_FORMAT_PATH).delete(),
   behind: () => writeStoredFormat(FORMAT - 1),
   migratingHere: () => writeStoredFormat(FORMAT - 1, FORMAT),
