@@ -209,7 +209,7 @@ test('a correction needs a reason, is always announced, and leaves version 1 to 
   await desk.publish(sample, path, { reason: 'Unit was wrong' });
 
   expect((await reportVersions(agent.session, sample.id)).map(it => it.version)).toEqual([2, 1]);
-  expect((await fetch(oldLink)).status).toBe(404);
+  expect((await fetchLink(oldLink)).status).toBe(404);
   expect((await fetchLink(await linkFor(agent, sample.parts[0].plainPath))).status).toBe(200);
   const told = (await notificationsFor(lab.colleague)).filter(it => it.sampleId === sample.id);
   expect(told).toMatchObject([{ kind: 'report_ready', title: 'Report corrected' }]);
