@@ -1,5 +1,6 @@
 import { chunk } from 'es-toolkit/array/chunk';
 import { getDocsFromServer } from 'firebase/firestore';
+import pLimit from 'p-limit';
 
 import type { Filter } from '@/lib/live/query';
 import type { Row } from '@/lib/live/view';
@@ -16,6 +17,8 @@ import { bookingsOf } from './store';
 
 /** As many values as an `in` filter takes. */
 const CODES_A_QUERY = 30;
+/** Starting all of a spreadsheet's queries together would hold up the screen. */
+const QUERIES_AT_ONCE = 3;
 
 async function withCodes<T extends Row>({ session, source }: LiveStore<T>, codes: string[]) {
   async function read(some: string[]) {
@@ -25,7 +28,9 @@ async function withCodes<T extends Row>({ session, source }: LiveStore<T>, codes
     if ((await countOnServer(session.db, query)) === 0) return [];
     return readKnown(source.schema, (await getDocsFromServer(buildQuery(session.db, query))).docs);
   }
-  return (await Promise.all(chunk(codes, CODES_A_QUERY).map(read))).flat();
+  const limit = pLimit(QUERIES_AT_ONCE);
+  const reads = chunk(codes, CODES_A_QUERY).map(some => limit(read, some));
+  return (await Promise.all(reads).finally(limit.clearQueue)).flat();
 }
 
 /** What has these labels in the account's whole history. No other account is asked about. */
