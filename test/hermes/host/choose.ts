@@ -15,7 +15,7 @@ function whyNot(path: string, imports: string[]): string | undefined {
   if (path === TOO_LARGE) return 'are too large';
   if (SERVER_ONLY.test(path)) return 'check server code';
   if (imports.some(name => /^@?firebase/.test(name))) return 'need Firebase';
-  if (imports.some(isBuiltin)) return 'need Node';
+  if (imports.some(name => isBuiltin(name) || name.endsWith('/node'))) return 'need Node';
   const replaces = /\bjest\.(?:mock|resetModules)\(/;
   if (path.startsWith('test/') && replaces.test(readFileSync(join(ROOT, path), 'utf8'))) {
     return 'replace modules';

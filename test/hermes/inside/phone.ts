@@ -98,7 +98,10 @@ if (!globalThis.setInterval) {
     nativeLoggingHook: text => print(text),
   });
 }
-add(globalThis, { AbortController, AbortSignal });
+function Blob() {
+  throw new Error("React Native's Blob cannot be made from bytes.");
+}
+add(globalThis, { AbortController, AbortSignal, Blob });
 
 // From Expo: src/winter/runtime.native.ts.
 
