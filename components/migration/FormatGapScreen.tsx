@@ -19,7 +19,7 @@ const WORDING: Record<FormatGap, { title: string; reason: string }> = {
   restoring: {
     title: 'Restore in progress',
     reason:
-      'The laboratory is restoring its records from a backup. Afterwards, check that your latest bookings and messages are there.',
+      'The laboratory is restoring its records from a backup. Check your latest work afterwards.',
   },
   migrating: {
     title: 'Upgrade in progress',
