@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { portsFrom, TEST_PORT, type LocalPorts } from '@/dev/addresses';
 
 import { emulatorEnv, localPorts } from './support/emulator-env';
-import { ensureEmulators } from './support/emulators';
+import { ensureEmulators, warmFunctions } from './support/emulators';
 import { chromiumOptions } from './support/machine';
 import { main, ROOMY_NODE, ROOT, run } from './support/processes';
 import { buildWebApp, serveWebApp } from './support/web-app';
@@ -58,7 +58,7 @@ const testIndexes = (lab: LocalPorts) => () => jest(lab, 'indexes');
 async function testTheRest() {
   await jest(serverLab, 'lib', 'connector', 'ios', 'android');
   await jest(serverLab, 'release');
-  await run('tsx', ['test/hermes/run.ts']);
+  await run('tsx', ['test/hermes/run.ts'], { env: ROOMY_NODE });
 }
 
 main(async () => {
@@ -68,7 +68,9 @@ main(async () => {
   const labs = Promise.all([ensureEmulators(serverLab), ensureEmulators(browserLab)]);
   await Promise.all([
     labs.then(() => testServer()).then(testIndexes(serverLab)),
-    Promise.all([labs, webApp]).then(testFlows).then(testIndexes(browserLab)),
+    Promise.all([labs.then(() => warmFunctions(browserLab)), webApp])
+      .then(testFlows)
+      .then(testIndexes(browserLab)),
     // The release's exports share NativeWind's cache with the browser's build.
     webApp.then(testTheRest),
   ]);

@@ -1,9 +1,12 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-async function seriousViolations(page) {
+/** A theme changes only colours, so the other rules are run in just one. */
+const RULES = { dark: { runOnly: ['color-contrast', 'link-in-text-block'] }, light: {} };
+
+async function seriousViolations(page, colorScheme) {
   const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
+    .options({ resultTypes: ['violations'], ...RULES[colorScheme] })
     .setLegacyMode()
     .analyze();
   return violations
@@ -32,7 +35,9 @@ export async function expectAccessible(page, name, onceInTheme = async _colorSch
       () => new Promise(drawn => requestAnimationFrame(() => requestAnimationFrame(drawn)))
     );
     await onceInTheme(colorScheme);
-    expect.soft(await seriousViolations(page), `axe on ${name}.${colorScheme}`).toEqual([]);
+    expect
+      .soft(await seriousViolations(page, colorScheme), `axe on ${name}.${colorScheme}`)
+      .toEqual([]);
   }
   expect.soft(await smallControls(page), `controls under 44 points in ${name}`).toEqual([]);
 }
