@@ -26,7 +26,8 @@ test('an upload keeps the screen on, and a small file that has failed goes again
     ...bareSession({ ...newHandset(), media, keepAwake }, { id: 'priya' }),
     call,
   });
-  const put = () => store.put('chat/lakeview/priya/photo', new Uint8Array(40_000), MIME.jpg);
+  const put = () =>
+    store.put('chat/lakeview/priya/photo-0123456789', new Uint8Array(40_000), MIME.jpg);
 
   await expect(put()).rejects.toMatchObject({ kind: 'offline' });
   expect(holds).toBe(0);
