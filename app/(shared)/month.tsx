@@ -80,6 +80,7 @@ export default function Month() {
         <StatementSheet
           client={id === null ? null : { id, name: whose }}
           offered={statementOf}
+          onMake={state.retry}
           onClose={() => setStatementOf(null)}
         />
       ) : null}

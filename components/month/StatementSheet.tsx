@@ -79,10 +79,12 @@ interface Props {
   client: StatementRequest['client'];
   /** The period that it starts with. */
   offered: Period;
+  /** A statement is read afresh, so the figures behind it must be too. */
+  onMake(): void;
   onClose(): void;
 }
 
-export function StatementSheet({ client, offered, onClose }: Props) {
+export function StatementSheet({ client, offered, onMake, onClose }: Props) {
   const [{ from, to }, setDays] = useState<Partial<Period>>(offered);
   const [format, setFormat] = useState<StatementRequest['format']>('xlsx');
   const { make, cancel, reset, progress, made, error } = useStatement();
@@ -118,7 +120,10 @@ export function StatementSheet({ client, offered, onClose }: Props) {
         <Button
           label="Make statement"
           disabled={!period || offline}
-          onPress={() => period && make({ ...period, client, format })}
+          onPress={() => {
+            onMake();
+            if (period) make({ ...period, client, format });
+          }}
         />
       }
     >

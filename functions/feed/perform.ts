@@ -26,11 +26,11 @@ const register = batched(
   SAMPLES_PER_COMMIT
 );
 const receive = batched(
-  (samples: Sample[]) =>
+  (samples: { id: string; receivedAt?: number }[]) =>
     sampleOperations.move.run(actor, {
       requestId: randomUUID(),
       move: 'receive',
-      samples: samples.map(({ id }) => ({ id, seen: 'collected' })),
+      samples: samples.map(sample => ({ ...sample, seen: 'collected' })),
     }),
   SAMPLES_PER_COMMIT
 );
@@ -40,12 +40,20 @@ function check(refusal: Refusal | null | undefined) {
   if (refusal) throw fromRefusal(refusal);
 }
 
-async function changeOne(act: Extract<Act, { sample: Sample }>, requestId: string) {
+async function changeOne(
+  act: Extract<Act, { sample: Sample }>,
+  requestId: string,
+  receivedAt?: number
+) {
   const { sample } = act;
   const about = { requestId, sampleId: sample.id };
   switch (act.do) {
     case 'receive':
-      return sampleOperations.receiveByCode.run(actor, { requestId, codes: [sample.code] });
+      return sampleOperations.receiveByCode.run(actor, {
+        requestId,
+        codes: [sample.code],
+        times: receivedAt ? [receivedAt] : [],
+      });
     case 'hold':
     case 'release':
     case 'reject': {
@@ -76,6 +84,8 @@ async function changeOne(act: Extract<Act, { sample: Sample }>, requestId: strin
 
 /** Does an act through the Desk's own operation. It throws an AppError if that refuses. */
 export async function perform(act: Act, { update }: Facts, requestId: string): Promise<void> {
+  // A message can come hours after the tube did, and the promise and the month go by the tube.
+  const receivedAt = update.receivedAt ?? undefined;
   if (act.do === 'register') {
     const answer = await register(act.entry);
     if (answer.outcome === 'refused') check(answer.refusal);
@@ -86,10 +96,10 @@ export async function perform(act: Act, { update }: Facts, requestId: string): P
     if (update.tests.length > 0) await withholdOrder(id);
     const [answer] = await boxOperations.acceptBookings.run(actor, {
       requestId,
-      bookings: [{ id }],
+      bookings: [{ id, at: receivedAt }],
     });
     if (answer?.outcome === 'refused') throw new AppError('conflict', answer.message);
   } else if (act.do === 'receive' && act.sample.status === 'collected') {
-    check(await receive(act.sample));
-  } else await fewAtOnce(changeOne, act, requestId);
+    check(await receive({ id: act.sample.id, receivedAt }));
+  } else await fewAtOnce(changeOne, act, requestId, receivedAt);
 }

@@ -2,7 +2,7 @@ import type { Work } from '@/functions/core/operation';
 import { toRefusal } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
 import type { sampleCalls } from '@/lib/samples/contract';
-import { moveSample } from '@/lib/samples/moves';
+import { moveSample, recordArrivalAt } from '@/lib/samples/moves';
 
 import { changeSamples } from './change-samples';
 
@@ -11,8 +11,11 @@ export const move: Work<typeof sampleCalls.move> = async (input, actor) => {
   const results = await changeSamples([...asked.keys()], {
     requestId: input.requestId,
     actor,
-    decide: (sample, now) =>
-      moveSample(sample, { ...input, seen: sample.status, ...asked.get(sample.id) }, now),
+    decide(sample, now) {
+      const request = { ...input, seen: sample.status, ...asked.get(sample.id) };
+      const change = moveSample(sample, request, now);
+      return input.move === 'receive' ? recordArrivalAt(sample, request.receivedAt, now) : change;
+    },
   });
   return input.samples.map(({ id }) => {
     const result = results.get(id);

@@ -25,6 +25,7 @@ export const listTitle = ({ figure, detail = '', name = detail }: FigureLink): s
     cancelled: 'Cancelled samples',
     rejected: 'Rejected samples',
     reason: `Rejected: ${detail}`,
+    rejectedLater: 'Added tests rejected',
     received: 'Received samples',
     tests: 'Samples with tests',
     unpriced: 'Price not kept',
@@ -41,10 +42,11 @@ const spanOr = (span: number | null, otherwise: string) =>
 
 const WHY_LISTED: Partial<Record<Listed, (sample: Sample) => string[]>> = {
   rejected: rejectionReasons,
+  rejectedLater: rejectionReasons,
   received: sample => [`${spanOr(timeInTransit(sample), 'Still')} in transit`],
   open: sample => [`Waiting for ${namesOf(sample.tests.filter(isOpen))}`],
   reported: sample =>
-    testsLeft(sample).map(it => `${it.name}: ${spanOr(timeToReport(sample, it), 'not yet')}`),
+    testsLeft(sample).map(it => `${it.name}: ${spanOr(timeToReport(sample, it), 'no time')}`),
   late: ({ tests }) => tests.filter(isLate).map(it => `${it.name}: ${spanOr(lateBy(it), '')} late`),
   criticals: sample =>
     standingCriticals(sample).map(it => {

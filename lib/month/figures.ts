@@ -34,6 +34,8 @@ export const figuresSchema = headlineSchema.extend({
   /** Samples, for each day of the month. */
   days: z.array(count),
   cancelled: count,
+  /** Follow-ons with a rejected test. */
+  rejectedLater: count,
   tests: count,
   paise: count,
   unpriced: count,
@@ -95,6 +97,7 @@ export function figuresOf(month: string, tally: Tally) {
     ...headlineOf(month, tally),
     days: datesIn(month).map(date => total('day', date)),
     cancelled: total('cancelled'),
+    rejectedLater: total('rejectedLater'),
     tests: total('tests'),
     paise: total('paise'),
     unpriced: total('unpriced'),

@@ -6,6 +6,7 @@ import { stands, type Critical } from '@/lib/samples/critical';
 import { isCancelled, type OrderedTest } from '@/lib/samples/ordered-test';
 import { REASONS } from '@/lib/samples/reasons';
 import type { Sample } from '@/lib/samples/sample';
+import { MINUTE } from '@/lib/time';
 
 export const OTHER_REASON = 'Other reasons';
 
@@ -21,16 +22,18 @@ export const rejectionReasons = ({ tests }: Sample): string[] =>
       .map(({ reason }) => Object.keys(REASONS.reject).find(it => it === reason) ?? OTHER_REASON)
   );
 
+/** Two steps within a minute were only recorded together, which says nothing of the time between them. */
+const timeBetween = (from: number | null, to: number | null) =>
+  from === null || to === null || to - from < MINUTE ? null : to - from;
+
 export const timeInTransit = ({ collectedAt, receivedAt }: Sample) =>
-  receivedAt === null ? null : receivedAt - collectedAt;
+  timeBetween(collectedAt, receivedAt);
 
 /** When a test's first final report came, provided that it has one now. */
 export const reportedAt = ({ state, readyAt }: OrderedTest) => (state === 'ready' ? readyAt : null);
 
-export function timeToReport({ receivedAt }: Sample, test: OrderedTest): number | null {
-  const at = reportedAt(test);
-  return at === null || receivedAt === null ? null : at - Math.max(receivedAt, test.addedAt ?? 0);
-}
+export const timeToReport = ({ receivedAt }: Sample, test: OrderedTest) =>
+  timeBetween(receivedAt && Math.max(receivedAt, test.addedAt ?? 0), reportedAt(test));
 
 /** Above zero for a report that was late. Null for a test that is unreported, or had no promise. */
 export function lateBy(test: OrderedTest): number | null {

@@ -49,7 +49,7 @@ export function printedRow({ sample, test }: StatementRow): Markup {
   const cells = [
     html`${sample.code}${below(sample.client)}`,
     html`${`${sample.patient} ${sample.ageAndSex}`}${below(sample.doctor)}`,
-    test.name,
+    html`${test.name}${below(test.added === null ? null : `Added ${formatLabClock(test.added)}`)}`,
     ...[sample.collected, sample.received, test.reported].map(moment),
     test.outcome,
     test.counts ? price : html`<s>${price}</s>${below('Not totalled')}`,

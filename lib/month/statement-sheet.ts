@@ -1,4 +1,5 @@
 import { toRupees } from '@/lib/money';
+import type { Work } from '@/lib/slices';
 
 import {
   aboutStatement,
@@ -13,6 +14,8 @@ import {
 } from './statement';
 import { openWorkbook, type Cell } from './workbook';
 
+const ROWS_A_STEP = 25;
+
 const time = (shown: number | null) => (shown === null ? null : { time: shown });
 
 const COLUMNS: [name: string, width: number, cell: (row: StatementRow) => Cell][] = [
@@ -25,6 +28,7 @@ const COLUMNS: [name: string, width: number, cell: (row: StatementRow) => Cell][
   ['Test', 32, ({ test }) => test.name],
   ['Collected', 18, ({ sample }) => time(sample.collected)],
   ['Received', 18, ({ sample }) => time(sample.received)],
+  ['Added later', 18, ({ test }) => time(test.added)],
   ['Reported', 18, ({ test }) => time(test.reported)],
   ['Outcome', 26, ({ test }) => test.outcome],
   ['MRP (₹)', 14, ({ test }) => (test.mrp === null ? PRICE_NOT_KEPT : { money: test.mrp })],
@@ -37,7 +41,12 @@ const COLUMNS: [name: string, width: number, cell: (row: StatementRow) => Cell][
 ];
 
 /** A statement as a spreadsheet. Its totals stand above its rows, where a phone shows them first. */
-export function openStatementSheet(labName: string, heading: Heading, totals: Totals) {
+export function* statementSheet(
+  labName: string,
+  heading: Heading,
+  totals: Totals,
+  rows: StatementRow[]
+): Work<Uint8Array> {
   const columns = COLUMNS.filter(([name]) => name !== 'Client' || heading.client === null);
   const workbook = openWorkbook(
     'Statement',
@@ -59,9 +68,10 @@ export function openStatementSheet(labName: string, heading: Heading, totals: To
     [],
     columns.map(([name]) => ({ bold: name })),
   ]);
-  return {
-    add: (rows: StatementRow[]) =>
-      workbook.add(rows.map(row => columns.map(([, , cell]) => cell(row)))),
-    finish: workbook.finish,
-  };
+  for (let done = 0; done < rows.length; done += ROWS_A_STEP) {
+    const some = rows.slice(done, done + ROWS_A_STEP);
+    workbook.add(some.map(row => columns.map(([, , cell]) => cell(row))));
+    yield done / rows.length;
+  }
+  return workbook.finish();
 }

@@ -36,10 +36,10 @@ export function formatLabClock(shown: number): string {
   return `${fullDate(iso)}, ${iso.slice(11, 16)}`;
 }
 
-function outcomeOf(test: OrderedTest): string {
+function outcomeOf(test: OrderedTest, isReceived: boolean): string {
   const because = test.reason ? `: ${test.reason}` : '';
   return {
-    pending: 'Not reported yet',
+    pending: isReceived ? 'Not reported yet' : 'Not received',
     preliminary: 'Preliminary report',
     ready: isLate(test) ? 'Reported late' : 'Reported',
     withdrawn: 'Report withdrawn',
@@ -67,8 +67,9 @@ export function statementSample(
     tests: sample.tests.map(test => ({
       code: test.code,
       name: test.name,
+      added: shown(test.addedAt),
       reported: shown(reportedAt(test)),
-      outcome: outcomeOf(test),
+      outcome: outcomeOf(test, sample.receivedAt !== null),
       mrp: test.mrp,
       counts: !isDropped(test),
     })),
@@ -116,7 +117,7 @@ export const PRICE_NOT_KEPT = 'Price not kept';
 export const statementTitle = (heading: Heading) => `Statement for ${periodName(heading)}`;
 
 export const aboutStatement = ({ madeAt, timeZone }: Heading) => [
-  'This is not an invoice. It lists each test of the samples that were collected in the period.',
+  'This is not an invoice. It lists each test of the samples that were collected in the period, even one added later.',
   'MRP is the price when the test was ordered. Rejected and cancelled tests are not totalled.',
   `Made on ${formatLabClock(madeAt)}. Times are the laboratory’s (${timeZone}).`,
 ];

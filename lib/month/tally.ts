@@ -1,5 +1,5 @@
 import { toPaise } from '@/lib/money';
-import { isCancelled, isOpen, testsLeft } from '@/lib/samples/ordered-test';
+import { isOpen, testsLeft } from '@/lib/samples/ordered-test';
 import type { Sample } from '@/lib/samples/sample';
 
 import { monthOf } from './calendar';
@@ -17,7 +17,7 @@ import { bucketOf } from './spans';
 
 /** The figures that have a list of samples behind them. */
 export const LISTED = [
-  ...['samples', 'day', 'cancelled', 'rejected', 'reason', 'received'],
+  ...['samples', 'day', 'cancelled', 'rejected', 'reason', 'rejectedLater', 'received'],
   ...['tests', 'unpriced', 'open', 'reported', 'late', 'corrected', 'withdrawn', 'criticals'],
 ] as const;
 
@@ -48,8 +48,8 @@ export function tallyOf(sample: Sample): Tally {
     tally[key] = (tally[key] ?? 0) + amount;
   }
 
+  const reasons = rejectionReasons(sample);
   if (isSent(sample)) {
-    const reasons = rejectionReasons(sample);
     const transit = timeInTransit(sample);
     add('samples');
     add('day', sample.collectedOn);
@@ -59,7 +59,8 @@ export function tallyOf(sample: Sample): Tally {
       add('received');
       add('toLab', bucketOf(transit));
     }
-  } else if (isCancelled(sample) && sample.followsId === null) add('cancelled');
+  } else if (sample.followsId === null) add('cancelled');
+  else if (reasons.length > 0) add('rejectedLater');
 
   for (const test of testsLeft(sample)) {
     const took = timeToReport(sample, test);
@@ -71,7 +72,7 @@ export function tallyOf(sample: Sample): Tally {
       add('reported');
       add('toReport', bucketOf(took));
     }
-    for (const code of lateBy(test) === null ? [] : [undefined, test.code]) {
+    for (const code of took === null || lateBy(test) === null ? [] : [undefined, test.code]) {
       add('promised', code);
       if (isLate(test)) add('late', code);
     }

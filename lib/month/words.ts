@@ -61,8 +61,13 @@ function sinceLastMonth(figures: Figures): string {
 }
 
 export function headlinesOf(figures: Figures): Stated[] {
-  const { samples, rejected, promised, late } = figures;
+  const { samples, rejected, promised, late, open } = figures;
   const [onTime, rate] = [formatShare(promised - late, promised), formatShare(rejected, samples)];
+  const judged = onTime
+    ? `of ${countOf(promised, 'test')}`
+    : promised > 0
+      ? outOf(promised - late, promised, 'test')
+      : 'none to judge';
   return [
     {
       label: 'Samples',
@@ -73,11 +78,7 @@ export function headlinesOf(figures: Figures): Stated[] {
     {
       label: 'On time',
       value: onTime ?? TOO_FEW,
-      note: onTime
-        ? `of ${countOf(promised, 'test')}`
-        : promised > 0
-          ? outOf(promised - late, promised, 'test')
-          : 'none to judge',
+      note: [judged, open > 0 && `${formatCount(open)} still open`].filter(Boolean).join(', '),
       leadsTo: late > 0 ? 'late' : promised > 0 ? 'reported' : null,
     },
     {
@@ -108,13 +109,19 @@ export const testsOf = (figures: Figures): Stated[] => [
   ...[
     counted('Price not kept', figures.unpriced, 'unpriced', 'Left out of the total'),
     counted('Not reported yet', figures.open, 'open', 'Not in On time, even if overdue'),
+    counted(
+      'Added tests rejected',
+      figures.rejectedLater,
+      'rejectedLater',
+      'On a sample that was already reported'
+    ),
     counted('Cancelled samples', figures.cancelled, 'cancelled', 'Not in any other figure'),
   ].filter(it => it.leadsTo),
 ];
 
-export const reportsOf = ({ corrected, withdrawn }: Figures): Stated[] => [
-  counted('Corrected', corrected, 'corrected', 'Samples with a corrected report'),
-  counted('Withdrawn', withdrawn, 'withdrawn', 'Samples with a withdrawn report'),
+export const reportsOf = ({ corrected, withdrawn, samples }: Figures): Stated[] => [
+  counted('Corrected', corrected, 'corrected', outOf(corrected, samples, 'sample')),
+  counted('Withdrawn', withdrawn, 'withdrawn', outOf(withdrawn, samples, 'sample')),
 ];
 
 export const TIMES = {
@@ -122,13 +129,13 @@ export const TIMES = {
     title: 'Receipt to report',
     noun: 'test',
     leadsTo: 'reported',
-    none: 'No test has been reported.',
+    none: 'No test has been timed.',
   },
   toLab: {
     title: 'Time in transit',
     noun: 'sample',
     leadsTo: 'received',
-    none: 'No sample has been received.',
+    none: 'No sample has been timed.',
   },
   toAcknowledge: {
     title: 'Time to acknowledge a critical result',
@@ -232,11 +239,11 @@ const DEFINITIONS: [term: string, meaning: string][] = [
   ],
   [
     'Receipt to report',
-    'From receiving the sample, or from adding the test if that was later, to the test’s first final report. Nights and holds are included.',
+    'From receiving the sample, or from adding the test if that was later, to the test’s first final report. Nights and holds are included. A test whose receipt was only recorded with its report, within a minute, is left out of this and of On time.',
   ],
   [
     'Rejected',
-    'Samples with at least one rejected test, as a share of all samples. A sample that was rejected for two reasons counts under each.',
+    'Samples with at least one rejected test, as a share of all samples. A sample that was rejected for two reasons counts under each. The rejection of a test that was added after the report is shown apart.',
   ],
   [
     'Half, and nine in ten',
@@ -245,14 +252,17 @@ const DEFINITIONS: [term: string, meaning: string][] = [
 ];
 
 const LAB_DEFINITIONS: typeof DEFINITIONS = [
-  ['Time in transit', 'From collection to receipt at the laboratory.'],
+  [
+    'Time in transit',
+    'From collection to receipt at the laboratory. A sample is left out if the two are within a minute, as when no time of collection was given.',
+  ],
   [
     'Corrected and withdrawn',
     'Samples that have ever had a report corrected, or withdrawn. One that was withdrawn and then corrected counts as both.',
   ],
   [
     'Time to acknowledge',
-    'From raising a critical result until the client acknowledged it in the app or read it back by phone. Retracted results are left out.',
+    'From raising a critical result until the client acknowledged it in the app or read it back by phone. If the patient or the client had to be corrected, it runs until the right people had it. Retracted results are left out.',
   ],
 ];
 

@@ -36,10 +36,13 @@ function withResult(test: OrderedTest, sample: Sample): OrderedTest {
   return { ...test, state, readyAt: test.readyAt ?? (part.preliminary ? null : part.publishedAt) };
 }
 
-/** What a sample remembers of these events. */
-export const reportHistory = (events: { kind: string }[], before?: Sample) => ({
-  wasCorrected: before?.wasCorrected || events.some(it => it.kind === 'correct_report'),
-  wasWithdrawn: before?.wasWithdrawn || events.some(it => it.kind === 'withdraw_report'),
+/** What a sample remembers after these events. A rejection withdraws a part with no event of its own. */
+export const reportHistory = (sample: Sample, events: { kind: string }[]) => ({
+  wasCorrected: sample.wasCorrected || events.some(it => it.kind === 'correct_report'),
+  wasWithdrawn:
+    sample.wasWithdrawn ||
+    sample.parts.some(part => part.withdrawnReason) ||
+    events.some(it => it.kind === 'withdraw_report'),
 });
 
 function record(before: Sample, after: Sample, change: Omit<Change, 'set'>, act: Act): Changed {
@@ -62,7 +65,7 @@ export function applyChange(before: Sample, change: Change, act: Act, lab: LabSe
       ? before.collectedOn
       : dateAt(set.collectedAt, lab.timeZone);
   const derived = { tests, testCodes: codesOf(tests), collectedOn };
-  const after = { ...set, ...derived, ...reportHistory([change.event], before) };
+  const after = { ...set, ...derived, ...reportHistory(set, [change.event]) };
   const changed = record(before, after, change, act);
   const next = nextMove(changed.sample, act.at) ?? closeOvertaken(changed.sample);
   const then = { ...act, id: `${act.id}-then` };

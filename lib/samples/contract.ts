@@ -69,6 +69,8 @@ export const sampleCalls = defineCalls('samples', {
           z.object({
             id,
             seen: statusSchema,
+            /** For a receipt: when the tube came, if that was not just now. */
+            receivedAt: time.optional(),
             /** For a rejection: which tests. All the open ones, if left out. */
             testCodes: testCodes.optional(),
             /** Those tests as the agent saw them. The rejection is refused if they now differ. */

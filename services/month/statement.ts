@@ -4,7 +4,6 @@ import { delay } from 'es-toolkit/promise/delay';
 import { backoff } from '@/lib/backoff';
 import type { InputOf } from '@/lib/contract';
 import { AppError, toAppError } from '@/lib/errors';
-import type { Markup } from '@/lib/html';
 import { MIME } from '@/lib/media/file-types';
 import { formatCount } from '@/lib/money';
 import { periodName, type Period } from '@/lib/month/calendar';
@@ -19,8 +18,9 @@ import {
   type Totals,
 } from '@/lib/month/statement';
 import { printedRow, statementPage } from '@/lib/month/statement-page';
-import { openStatementSheet } from '@/lib/month/statement-sheet';
+import { statementSheet } from '@/lib/month/statement-sheet';
 import { unlessAborted } from '@/lib/promises';
+import { inSlices, mapInSteps } from '@/lib/slices';
 import { countOf, safeFileName } from '@/lib/text';
 import type { NamedFile } from '@/ports/device';
 import type { Session } from '@/services/session/session';
@@ -29,8 +29,6 @@ import type { Session } from '@/services/session/session';
 const MOST_SAMPLES = 25_000;
 /** About 200 pages. A phone lays a PDF out in one piece, which can be neither followed nor stopped. */
 const ROWS_PER_PDF = 5000;
-/** Few enough that the screen never waits for them. */
-const ROWS_AT_A_TIME = 100;
 const TRIES_PER_PAGE = 3;
 /** How much of the bar is for fetching. */
 const READING = 0.7;
@@ -105,18 +103,6 @@ async function readStatement(
   }
 }
 
-/** Hands over the rows a few at a time, and lets the screen draw and the user cancel in between. */
-async function inSlices(
-  rows: StatementRow[],
-  signal: AbortSignal,
-  take: (some: StatementRow[], share: number) => void
-) {
-  for (const [n, some] of chunk(rows, ROWS_AT_A_TIME).entries()) {
-    await unlessAborted(signal, delay(0));
-    take(some, (n * ROWS_AT_A_TIME) / rows.length);
-  }
-}
-
 const nameOf = (heading: Heading) =>
   `Statement ${safeFileName(heading.client ?? ALL_CLIENTS, 40)} ${periodName(heading)}`;
 
@@ -128,15 +114,15 @@ const writing = (words: string, share: number): Progress => ({
 
 async function writeSheet(
   { ports, user }: Session,
-  { heading, totals, rows }: Statement,
+  statement: Statement,
   { signal, onProgress }: Watch
 ) {
-  const sheet = openStatementSheet(ports.lab.name, heading, totals);
-  await inSlices(rows, signal, (some, share) => {
-    onProgress(writing('Writing the spreadsheet', share));
-    sheet.add(some);
+  const { heading, totals, rows } = statement;
+  const bytes = await inSlices(statementSheet(ports.lab.name, heading, totals, rows), {
+    signal,
+    onProgress: share => onProgress(writing('Writing the spreadsheet', share)),
   });
-  const uri = await ports.device.files.write(`${user.id}/cache/statement.xlsx`, sheet.finish());
+  const uri = await ports.device.files.write(`${user.id}/cache/statement.xlsx`, bytes);
   return [{ uri, name: `${nameOf(heading)}.xlsx`, mime: MIME.xlsx }];
 }
 
@@ -150,8 +136,7 @@ async function printPdfs(
   for (const [n, volume] of volumes.entries()) {
     const part = volumes.length > 1 ? `${n + 1} of ${volumes.length}` : null;
     onProgress(writing(part ? `Laying out PDF ${part}` : 'Laying out the PDF', n / volumes.length));
-    const printed: Markup[] = [];
-    await inSlices(volume, signal, some => printed.push(...some.map(printedRow)));
+    const printed = await inSlices(mapInSteps(volume, printedRow), { signal });
     const page = statementPage({ lab: ports.lab, heading, totals, rows: printed, part });
     const name = `${nameOf(heading)}${part ? ` part ${part}` : ''}.pdf`;
     files.push(await unlessAborted(signal, ports.device.printToPdf(page, name)));

@@ -62,7 +62,7 @@ test('the month', async ({ lab, phone }) => {
 });
 
 test('a month with little, nothing or no answer', async ({ lab, phone }) => {
-  const story = { clientAccountId: lab.lakeview.id, collectedAt: Date.now() };
+  const story = { clientAccountId: lab.lakeview.id, collectedAt: Date.now() - 20 * 60_000 };
   await addSamples(
     [['receive', 'publish'], ['receive', 'reject'], []].map(steps => ({ ...story, steps }))
   );

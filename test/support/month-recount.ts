@@ -76,17 +76,20 @@ function spread(spans) {
 export function recount(samples) {
   const sent = samples.filter(it => it.sent);
   const rejected = sent.filter(it => it.reasons.length > 0);
-  const received = sent.filter(it => it.received);
+  const received = sent.filter(it => it.received - it.collected >= 60_000);
   const tests = samples.flatMap(({ id, tests, received }) =>
     tests.filter(it => ['open', 'ready'].includes(it.state)).map(it => ({ ...it, id, received }))
   );
-  const reported = tests.filter(it => it.state === 'ready');
+  const reported = tests.filter(
+    it => it.state === 'ready' && it.at - Math.max(it.received, it.addedAt ?? 0) >= 60_000
+  );
   const promised = reported.filter(it => it.dueAt);
   const criticals = samples.flatMap(({ id, criticals }) => criticals.map(it => ({ ...it, id })));
   const lists = {
     samples: sent,
     cancelled: samples.filter(it => it.cancelled),
     rejected,
+    rejectedLater: samples.filter(it => !it.sent && it.reasons.length > 0),
     tests,
     unpriced: tests.filter(it => it.mrp === null),
     open: tests.filter(it => it.state === 'open'),

@@ -20,7 +20,10 @@ export const monthFigures: Pass = {
       ? stored.timeline
       : (await ref.collection('events').get()).docs.map(it => ({ kind: it.get('kind') }));
     const { timeZone } = await readLabSettings(db);
-    const added = { collectedOn: dateAt(stored.collectedAt, timeZone), ...reportHistory(events) };
+    const added = {
+      collectedOn: dateAt(stored.collectedAt, timeZone),
+      ...reportHistory(stored, events),
+    };
     const sample = { ...stored, ...added };
     countSample({ add: alsoCount }, sample);
     return { ...added, monthKeys: monthKeysOf(sample) };

@@ -106,6 +106,24 @@ test('a test from before prices were kept is counted, and is not worth nothing',
   ]);
 });
 
+test('steps that were recorded together give no time, and keep no promise', () => {
+  const sample = published(moved(newSample(), 'receive'));
+  expect(Object.keys(tallyOf(sample))).toEqual([
+    'samples',
+    `day ${sample.collectedOn}`,
+    'tests',
+    'unpriced',
+  ]);
+});
+
+test('a rejected follow-on is counted apart, and a report that a rejection took is withdrawn', () => {
+  const inLab = moved(newSample(), 'receive');
+  expect(tallyOf({ ...moved(inLab, 'reject'), followsId: 'first' })).toEqual({ rejectedLater: 1 });
+  const rejected = moved(published(inLab, null, { preliminary: true }), 'reject');
+  expect(tallyOf(rejected)).toMatchObject({ rejected: 1, withdrawn: 1 });
+  expect(headlinesOf(figures({ promised: 20, open: 3 }))[1].note).toBe('of 20 tests, 3 still open');
+});
+
 test('the advice is for the commonest listed reason', () => {
   const tally = {
     rejected: 9,

@@ -7,6 +7,7 @@ import { actorOf } from '@/functions/core/actor';
 import { db } from '@/functions/core/firestore';
 import { readBytes, readyFile } from '@/functions/media/files';
 import { describeSample } from '@/lib/samples/describe';
+import { HOUR } from '@/lib/time';
 import { freshLab } from '@/test/support/lab';
 import {
   encodedPdf,
@@ -60,6 +61,18 @@ test('a sample goes from its order to its report with nobody typing', async () =
   expect(new Set(sample.timeline.map(it => it.actorId))).toEqual(new Set(['system-feed']));
   expect((await db.doc('names/system-feed').get()).get('displayName')).toBe('Lab system');
   expect((await notificationsFor(lab.client)).map(it => it.title)).toContain('Report ready');
+});
+
+test("a tube is received at the lab system's time, however late the message comes", async () => {
+  const [collectedAt, receivedAt] = [5, 3].map(
+    hours => Math.floor(Date.now() / HOUR - hours) * HOUR
+  );
+  await addSample({ clientAccountId: lab.lakeview.id, code: 'FT-1', collectedAt });
+  await addSample({ clientAccountId: lab.lakeview.id, code: 'FT-2', collectedAt, steps: ['hold'] });
+  for (const code of ['FT-1', 'FT-2']) {
+    await feed.send({ code, status: 'received', receivedAt: new Date(receivedAt).toISOString() });
+    expect(await sampleCoded(code)).toMatchObject({ receivedAt });
+  }
 });
 
 test('the same message counts once, and the same id with other content twice', async () => {
