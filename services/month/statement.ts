@@ -20,7 +20,7 @@ import {
 import { printedRow, statementPage } from '@/lib/month/statement-page';
 import { statementSheet } from '@/lib/month/statement-sheet';
 import { unlessAborted } from '@/lib/promises';
-import { inSlices, mapInSteps } from '@/lib/slices';
+import { inSlices, mapInSteps, nextTurn } from '@/lib/slices';
 import { countOf, safeFileName } from '@/lib/text';
 import type { NamedFile } from '@/ports/device';
 import type { Session } from '@/services/session/session';
@@ -137,7 +137,9 @@ async function printPdfs(
     const part = volumes.length > 1 ? `${n + 1} of ${volumes.length}` : null;
     onProgress(writing(part ? `Laying out PDF ${part}` : 'Laying out the PDF', n / volumes.length));
     const printed = await inSlices(mapInSteps(volume, printedRow), { signal });
+    await nextTurn();
     const page = statementPage({ lab: ports.lab, heading, totals, rows: printed, part });
+    await unlessAborted(signal, nextTurn());
     const name = `${nameOf(heading)}${part ? ` part ${part}` : ''}.pdf`;
     files.push(await unlessAborted(signal, ports.device.printToPdf(page, name)));
   }
