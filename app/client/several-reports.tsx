@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { SearchField } from '@/components/lists/SearchField';
+import { SearchBox } from '@/components/lists/SearchField';
 import { DownloadButton } from '@/components/reports/DownloadButton';
 import { HandoverQuestion } from '@/components/reports/HandoverQuestion';
 import { LetterheadToggle } from '@/components/reports/LetterheadToggle';
@@ -17,6 +17,7 @@ import { useSampleSelection } from '@/hooks/samples/useChosenSamples';
 import { useSamples } from '@/hooks/samples/useSamples';
 import { useNow } from '@/hooks/useNow';
 import { useOffline } from '@/hooks/useOffline';
+import { useSearchText } from '@/hooks/useSearchText';
 import { describePeriod, sampleFilterSchema, type SampleFilter } from '@/lib/samples/filter';
 import { currentParts } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
@@ -33,9 +34,9 @@ export default function SeveralReports() {
   const params = useLocalSearchParams();
   const toSend = params.list === 'toSend';
   const [filter, setFilter] = useState<SampleFilter>(() => sampleFilterSchema.parse(params));
-  const [typed, setTyped] = useState('');
+  const [query, search] = useSearchText();
   const [sharing, setSharing] = useState<Sample[] | null>(null);
-  const list = useSamples(toSend ? 'toSend' : 'ready', typed, filter);
+  const list = useSamples(toSend ? 'toSend' : 'ready', query, filter);
   // A hold may be about who the patient is, and only the viewer shows its reason.
   const selection = useSampleSelection(
     sample => sample.status !== 'on_hold' && currentParts(sample).length > 0
@@ -67,7 +68,7 @@ export default function SeveralReports() {
       )}
       tools={
         <>
-          <SearchField label="Find a report" value={typed} onChangeText={setTyped} />
+          <SearchBox label="Find a report" search={search} />
           <LetterheadToggle />
         </>
       }

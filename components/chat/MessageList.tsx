@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { View, type LayoutChangeEvent, type NativeScrollEvent } from 'react-native';
 
+import { DRAW_DISTANCE } from '@/components/lists/List';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSightings } from '@/hooks/chat/useSightings';
@@ -84,6 +85,7 @@ export function MessageList(props: Props) {
         tabIndex={0}
         data={lines}
         keyExtractor={idOf}
+        drawDistance={DRAW_DISTANCE}
         getItemType={kindOf}
         renderItem={renderItem}
         initialScrollIndex={start < 0 ? undefined : start}

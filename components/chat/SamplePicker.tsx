@@ -1,22 +1,22 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { PagedList } from '@/components/lists/PagedList';
-import { SearchField } from '@/components/lists/SearchField';
+import { SearchBox } from '@/components/lists/SearchField';
 import { SampleSummary } from '@/components/samples/SampleSummary';
 import { SamplesSkeleton } from '@/components/samples/Skeletons';
 import { useThreadSamples } from '@/hooks/chat/useThreadSamples';
+import { useSearchText } from '@/hooks/useSearchText';
 import type { SampleMention } from '@/lib/chat/message';
 
 const Hairline = () => <View className="border-t border-hairline" />;
 
 export function SamplePicker({ onPick }: { onPick(sample: SampleMention): void }) {
-  const [typed, setTyped] = useState('');
-  const list = useThreadSamples(typed);
+  const [query, search] = useSearchText();
+  const list = useThreadSamples(query);
   return (
     <>
       <View className="px-4">
-        <SearchField label="Name, code or mobile" value={typed} onChangeText={setTyped} />
+        <SearchBox label="Name, code or mobile" search={search} />
       </View>
       <PagedList
         list={list}

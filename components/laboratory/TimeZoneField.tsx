@@ -36,7 +36,7 @@ export function TimeZoneField() {
         hint={`It is ${timeIn(value)} there. Hours, run days, cut-offs and new samples’ days go by this clock.`}
       />
       {open && (
-        <SearchSheet title="Time zone" searchBy="Country or zone" onClose={close}>
+        <SearchSheet title="Time zone" searchBy="Country or zone" onPhone onClose={close}>
           {typed => (
             <List
               subject={typed}

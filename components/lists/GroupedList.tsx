@@ -6,24 +6,10 @@ import { Bone } from '@/components/ui/States';
 import type { LiveList } from '@/hooks/useLive';
 import type { Row } from '@/lib/live/row-set';
 
+import { CardRow } from './CardRow';
 import { PagedList } from './PagedList';
 
-interface CardRowProps {
-  first: boolean;
-  last: boolean;
-  children: ReactNode;
-}
-
-/** One row's slice of a card. A list draws its rows one by one, so no card can hold them all. */
-export function CardRow({ first, last, children }: CardRowProps) {
-  const top = first ? 'rounded-t-2xl border-t pt-1' : '';
-  const bottom = last ? 'rounded-b-2xl border-b pb-1' : '';
-  return (
-    <View className={`border-x border-hairline bg-surface px-4 ${top} ${bottom}`}>
-      <View className={`border-hairline py-1 ${first ? '' : 'border-t'}`}>{children}</View>
-    </View>
-  );
-}
+export { CardRow };
 
 /** A list's props for showing its rows as one card, or as a card for each group that starts. */
 export const grouped = <Item,>(

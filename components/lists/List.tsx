@@ -8,6 +8,7 @@ import type { ListItem } from '@/lib/lists/new-above';
 import { FrozenWhenHidden } from './FrozenWhenHidden';
 import { createListPlace, type Contents } from './list-place';
 import { NewRowsPill } from './NewRowsPill';
+import { useRowsInSteps } from './useRowsInSteps';
 
 export interface ListProps<Item>
   extends Omit<FlashListProps<Item>, 'data' | 'onScroll'>, Contents<Item> {
@@ -15,7 +16,11 @@ export interface ListProps<Item>
   countsNew?: boolean;
 }
 
+/** What FlashList uses on a phone. In a browser it would draw twice as far ahead. */
+export const DRAW_DISTANCE = 250;
+
 const PADDED = { padding: 16 };
+const STILL_FILLING = { onEndReached: null, ListFooterComponent: null };
 const idOf = (item: ListItem) => item.id;
 const Gap = () => <View className="h-3" />;
 
@@ -27,10 +32,11 @@ function BeforeLayout({ run }: { run(): void }) {
 
 /** Every list that reads from the top. There it shows new rows; further down it keeps its place. */
 export function List<Item extends ListItem>(props: ListProps<Item>) {
-  const { data, subject, isHeading, countsNew, ...rest } = props;
+  const { data: all, subject, isHeading, countsNew, ...rest } = props;
   const [newCount, setNewCount] = useState(0);
   const [place] = useState(() => createListPlace<Item>(setNewCount));
-  const { attach, update, onScroll, toTop } = place;
+  const { attach, update, onScroll, isAtTop, toTop } = place;
+  const data = useRowsInSteps(all, isAtTop);
   useScrollToTop(useRef({ scrollToTop: toTop }));
   return (
     <>
@@ -44,7 +50,9 @@ export function List<Item extends ListItem>(props: ListProps<Item>) {
           ItemSeparatorComponent={Gap}
           keyboardShouldPersistTaps="handled"
           onScroll={onScroll}
+          drawDistance={DRAW_DISTANCE}
           {...rest}
+          {...(data !== all && STILL_FILLING)}
         />
       </FrozenWhenHidden>
       {countsNew && <NewRowsPill count={newCount} onPress={toTop} />}

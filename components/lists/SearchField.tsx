@@ -1,6 +1,8 @@
 import { Input, type InputProps } from '@/components/form/Input';
 import { IconButton } from '@/components/ui/IconButton';
 import { CAPPED } from '@/components/ui/Text';
+import type { SearchText } from '@/hooks/useSearchText';
+import { useSignal } from '@/hooks/useSignal';
 
 interface Props extends InputProps {
   value: string;
@@ -32,4 +34,9 @@ export function SearchField({ end, ...props }: Props) {
       {...props}
     />
   );
+}
+
+/** The field for a screen's `useSearchText`. */
+export function SearchBox({ search, ...props }: InputProps & { search: SearchText }) {
+  return <SearchField {...props} value={useSignal(search.text)} onChangeText={search.type} />;
 }

@@ -24,6 +24,8 @@ export function createListPlace<Item extends ListItem>(onCount: (count: number) 
     onCount(unseen.size);
   }
 
+  const isAtTop = () => !list || list.getAbsoluteLastScrollOffset() <= NEAR_TOP;
+
   function toTop() {
     setUnseen([]);
     // Just after rows arrive, FlashList ignores a plain scroll and would draw nothing at the top.
@@ -31,6 +33,7 @@ export function createListPlace<Item extends ListItem>(onCount: (count: number) 
   }
 
   return {
+    isAtTop,
     toTop,
 
     /** A frozen list gives up its ref, and gets it back only after `update` has needed it. */
@@ -46,7 +49,7 @@ export function createListPlace<Item extends ListItem>(onCount: (count: number) 
       if (sameSubject && next.data === last.data) return;
       if (!list || last.data.length === 0 || next.data.length === 0) return setUnseen([]);
 
-      const atTop = list.getAbsoluteLastScrollOffset() <= NEAR_TOP;
+      const atTop = isAtTop();
       if (!sameSubject && !atTop) return toTop();
       const place = list.getFirstVisibleIndex();
       const news = atTop ? null : newAbove({ before: last.data, after: next.data, place, unseen });

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { memo, useCallback, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CardRow } from '@/components/lists/GroupedList';
@@ -14,6 +15,7 @@ import { MenuLoading } from './MenuLoading';
 
 interface Props {
   list: MenuListState;
+  /** While it keeps its identity, a row is drawn again only when its own line changes. */
   renderTest(listing: Listing): ReactElement;
   /** What to do about a menu with no tests. */
   whenEmpty?: string;
@@ -23,13 +25,46 @@ interface Props {
 
 const startsCard = (line?: MenuLine) => !line || line.heading !== undefined;
 
+interface RowProps extends Pick<Props, 'renderTest'> {
+  line: MenuLine;
+  atTop: boolean;
+  last: boolean;
+}
+
+// Each search makes new lines, many of which say what the last ones did.
+const MenuRow = memo(function MenuRow({ line, atTop, last, renderTest }: RowProps) {
+  return (
+    <>
+      {line.heading ? (
+        <Text variant="heading" role="heading" className={atTop ? 'mb-2' : 'mb-2 mt-4'}>
+          {line.heading}
+        </Text>
+      ) : null}
+      <CardRow first={startsCard(line)} last={last}>
+        {renderTest(line)}
+      </CardRow>
+    </>
+  );
+}, isEqual);
+
 export function MenuList({
   list,
   renderTest,
   whenEmpty = 'Tests appear here once the laboratory adds its menu.',
   whenNoMatch,
 }: Props) {
-  const { query, kind } = list;
+  const { query, kind, lines } = list;
+  const renderItem = useCallback(
+    ({ item, index }: { item: MenuLine; index: number }) => (
+      <MenuRow
+        line={item}
+        atTop={index === 0}
+        last={startsCard(lines[index + 1])}
+        renderTest={renderTest}
+      />
+    ),
+    [lines, renderTest]
+  );
   useAnnounce(list.summary ?? '');
 
   const empty: EmptyProps = query
@@ -52,20 +87,9 @@ export function MenuList({
   return (
     <List
       subject={`${kind} ${query}`}
-      data={list.lines}
+      data={lines}
       ItemSeparatorComponent={null}
-      renderItem={({ item, index }) => (
-        <>
-          {item.heading ? (
-            <Text variant="heading" role="heading" className={index > 0 ? 'mb-2 mt-4' : 'mb-2'}>
-              {item.heading}
-            </Text>
-          ) : null}
-          <CardRow first={startsCard(item)} last={startsCard(list.lines[index + 1])}>
-            {renderTest(item)}
-          </CardRow>
-        </>
-      )}
+      renderItem={renderItem}
       ListEmptyComponent={
         list.waiting ? (
           <MenuLoading />
@@ -74,7 +98,7 @@ export function MenuList({
         )
       }
       ListFooterComponent={
-        list.noMatch && list.lines.length > 0 ? (
+        list.noMatch && lines.length > 0 ? (
           <View className="items-center gap-2 pt-4">{waysForward}</View>
         ) : null
       }

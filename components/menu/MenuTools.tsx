@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { FilterTabs } from '@/components/lists/FilterTabs';
-import { SearchField } from '@/components/lists/SearchField';
+import { SearchBox } from '@/components/lists/SearchField';
 import type { MenuListState } from '@/hooks/menu/useMenuList';
 
 export function MenuTools({ list }: { list: MenuListState }) {
@@ -13,12 +13,7 @@ export function MenuTools({ list }: { list: MenuListState }) {
   }, [list.restarts]);
   return (
     <>
-      <SearchField
-        ref={field}
-        label="Test name, code or alias"
-        value={list.typed}
-        onChangeText={list.setTyped}
-      />
+      <SearchBox ref={field} label="Test name, code or alias" search={list.searchText} />
       {(kinds.length > 1 || list.kind) && (
         <FilterTabs
           options={[{ value: undefined, label: 'All samples' }, ...kinds]}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -7,6 +7,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { useMenu } from '@/hooks/menu/useMenu';
 import type { MenuListState } from '@/hooks/menu/useMenuList';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
+import { useSnapshot } from '@/hooks/useSnapshot';
 import type { LabTest } from '@/lib/menu/lab-test';
 import type { Listing } from '@/lib/menu/lines';
 
@@ -39,27 +41,30 @@ export function TestChoices({ list, chosen, onToggle, purpose, whenNoMatch }: Pr
     onToggle(test);
   }
 
-  function toggleInRow(test: LabTest) {
+  const toggleInRow = useLatestCallback((test: LabTest) => {
     if (!isChosen(test)) list.noteUse(test.code);
     toggle(test);
-  }
+  });
 
   // Looking up a price or a tube is a use too.
-  function open({ code }: LabTest) {
+  const open = useLatestCallback(({ code }: LabTest) => {
     Keyboard.dismiss();
     list.noteUse(code);
     setOpenCode(code);
-  }
+  });
 
-  function renderTest(listing: Listing) {
-    const { test } = listing;
-    const look = isChosen(test)
-      ? ({ icon: 'checkmark', variant: 'filled', label: `Remove ${test.name}` } as const)
-      : ({ icon: 'add', label: `Add ${test.name}` } as const);
-    // The list reuses a row for another test. The key ends any press that began on the last one.
-    const end = <IconButton key={test.code} {...look} onPress={() => toggleInRow(test)} />;
-    return <TestRow listing={listing} onPress={() => open(test)} end={end} />;
-  }
+  const ticked = useSnapshot(chosen, JSON.stringify(chosen));
+  const renderTest = useCallback(
+    (listing: Listing) => {
+      const { test } = listing;
+      const look = ticked.includes(test.code)
+        ? ({ icon: 'checkmark', variant: 'filled', label: `Remove ${test.name}` } as const)
+        : ({ icon: 'add', label: `Add ${test.name}` } as const);
+      const end = <IconButton about={test.code} {...look} onPress={() => toggleInRow(test)} />;
+      return <TestRow listing={listing} onPress={() => open(test)} end={end} />;
+    },
+    [ticked, toggleInRow, open]
+  );
 
   return (
     <>

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { Text } from '@/components/ui/Text';
 import { describeTiming, shownCode } from '@/lib/menu/describe';
 import type { LabTest } from '@/lib/menu/lab-test';
@@ -5,8 +7,13 @@ import { describeSpecimen } from '@/lib/menu/tube';
 
 import { Highlighted } from './Highlighted';
 
+interface Props {
+  test: LabTest;
+  codeMatched?: boolean;
+}
+
 /** The two lines under a test's name, in the menu and in a quote. */
-export function TestFacts({ test, codeMatched }: { test: LabTest; codeMatched?: boolean }) {
+export const TestFacts = memo(function TestFacts({ test, codeMatched }: Props) {
   const code = shownCode(test);
   const timing = describeTiming(test) ?? 'Turnaround unknown';
   return (
@@ -15,11 +22,11 @@ export function TestFacts({ test, codeMatched }: { test: LabTest; codeMatched?: 
       <Text variant="caption">
         {code ? (
           <Text variant="label" color="action">
-            <Highlighted text={code} ranges={codeMatched ? [[0, code.length]] : []} />
+            {codeMatched ? <Highlighted text={code} ranges={[[0, code.length]]} /> : code}
           </Text>
         ) : null}
         {code ? ` · ${timing}` : timing}
       </Text>
     </>
   );
-}
+});

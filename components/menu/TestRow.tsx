@@ -1,7 +1,9 @@
+/** @jsxImportSource react */
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { dimsWhenPressed } from '@/components/ui/plain-styles';
 import { Text } from '@/components/ui/Text';
 import type { Listing } from '@/lib/menu/lines';
 import { tubeOfTest } from '@/lib/menu/tube';
@@ -12,6 +14,14 @@ import { TestFacts } from './TestFacts';
 import { TubeIcon } from './TubeIcon';
 import { WithPrice } from './WithPrice';
 
+const styles = StyleSheet.create({
+  beside: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  rest: { flex: 1 },
+  padded: { paddingVertical: 6 },
+  chip: { marginTop: 4, alignSelf: 'flex-start' },
+});
+const PRESSABLE = dimsWhenPressed([styles.beside, styles.rest, styles.padded]);
+
 interface Props {
   listing: Listing;
   onPress(): void;
@@ -21,14 +31,10 @@ interface Props {
 
 export function TestRow({ listing: { test, nameRanges, codeMatched, via }, onPress, end }: Props) {
   return (
-    <View className="flex-row items-center gap-3">
-      <Pressable
-        role="button"
-        onPress={onPress}
-        className="flex-1 flex-row items-center gap-3 py-1.5 active:opacity-60"
-      >
+    <View style={styles.beside}>
+      <Pressable role="button" onPress={onPress} style={PRESSABLE}>
         <TubeIcon cap={tubeOfTest(test).cap} />
-        <View className="flex-1">
+        <View style={styles.rest}>
           <WithPrice price={formatPrice(test.mrp)}>
             <Text variant="strong">
               <Highlighted text={test.name} ranges={nameRanges} />
@@ -42,7 +48,7 @@ export function TestRow({ listing: { test, nameRanges, codeMatched, via }, onPre
           )}
           <TestFacts test={test} codeMatched={codeMatched} />
           {!test.active && (
-            <View className="mt-1 self-start">
+            <View style={styles.chip}>
               <Chip label="Inactive" icon="eye-off" />
             </View>
           )}

@@ -1,25 +1,28 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SearchField } from '@/components/lists/SearchField';
+import { SearchBox } from '@/components/lists/SearchField';
 import { Sheet } from '@/components/modals/Sheet';
+import { useSearchText } from '@/hooks/useSearchText';
 
 interface Props {
   title: string;
   searchBy: string;
+  /** The list is searched on the phone, so it need not wait for the typing to pause. */
+  onPhone?: boolean;
   onClose(): void;
   children(typed: string): ReactNode;
 }
 
 /** A search field over the list that it narrows. */
-export function SearchPane({ searchBy, children }: Pick<Props, 'searchBy' | 'children'>) {
-  const [typed, setTyped] = useState('');
+export function SearchPane({ searchBy, onPhone, children }: Omit<Props, 'title' | 'onClose'>) {
+  const [query, search] = useSearchText(onPhone ? 0 : undefined);
   return (
     <>
       <View className="border-b border-hairline px-4 pb-3">
-        <SearchField label={searchBy} value={typed} onChangeText={setTyped} />
+        <SearchBox label={searchBy} search={search} />
       </View>
-      <View className="flex-1 bg-page">{children(typed)}</View>
+      <View className="flex-1 bg-page">{children(query)}</View>
     </>
   );
 }

@@ -22,7 +22,8 @@ type Item = Sample | ExpectedRow | DayHeading;
 const ABOVE_A_DAY = { marginBottom: -12 };
 
 const isHeading = (item: Item) => 'day' in item;
-const kindOf = (item: Item) => (isHeading(item) ? 'day' : 'sample');
+const kindOf = (item: Item) =>
+  isHeading(item) ? 'day' : 'content' in item ? 'expected' : 'sample';
 
 const renderRow = (row: Sample | ExpectedRow, place: { first: boolean; last: boolean }) =>
   'content' in row ? (

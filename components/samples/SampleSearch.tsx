@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { SearchField } from '@/components/lists/SearchField';
+import { SearchBox } from '@/components/lists/SearchField';
 import { IconButton } from '@/components/ui/IconButton';
+import type { SearchText } from '@/hooks/useSearchText';
 import { isFiltered, type SampleFilter } from '@/lib/samples/filter';
 
 import { ActiveFilters } from './ActiveFilters';
@@ -12,14 +13,13 @@ import { ScanButton } from './ScanButton';
 interface Props {
   /** For staff, on a screen that is about one account: its id. */
   client?: string;
-  typed: string;
-  onType(text: string): void;
+  search: SearchText;
   filter: SampleFilter;
   onFilter(filter: SampleFilter): void;
 }
 
 /** The search field and the filter button, over what is being filtered by. */
-export function SampleSearch({ client, typed, onType, filter, onFilter }: Props) {
+export function SampleSearch({ client, search, filter, onFilter }: Props) {
   const [filtering, setFiltering] = useState(false);
   const finish = (next: SampleFilter) => {
     setFiltering(false);
@@ -29,11 +29,10 @@ export function SampleSearch({ client, typed, onType, filter, onFilter }: Props)
     <>
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <SearchField
+          <SearchBox
             label="Name, code or mobile"
-            value={typed}
-            onChangeText={onType}
-            end={<ScanButton onCode={onType} />}
+            search={search}
+            end={<ScanButton onCode={search.set} />}
           />
         </View>
         <IconButton

@@ -4,6 +4,7 @@ import type { HeaderProps } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useSamples } from '@/hooks/samples/useSamples';
 import { useWithExpected } from '@/hooks/samples/useWithExpected';
+import { useSearchText } from '@/hooks/useSearchText';
 import type { DayHeading } from '@/lib/day-groups';
 import { filterExpected } from '@/lib/samples/expected';
 import { isFiltered, type SampleFilter } from '@/lib/samples/filter';
@@ -30,19 +31,19 @@ const NONE = { rows: [], loading: false };
 
 /** One account's samples, with search, filters and tabs. */
 export function SamplesScreen({ client, above, aside, expected = NONE, ...header }: Props) {
-  const [typed, setTyped] = useState('');
+  const [query, search] = useSearchText();
   const [tab, setTab] = useState<SampleTab>('all');
   const [filter, setFilter] = useState<SampleFilter>({});
   const scoped = { ...filter, client };
-  const samples = useSamples(tab, typed, scoped);
-  const { query, rows } = samples;
+  const samples = useSamples(tab, query, scoped);
+  const { rows } = samples;
   const fitting = useMemo(() => filterExpected(expected.rows, filter), [expected.rows, filter]);
   const listed = query || tab === 'all' || tab === 'inProgress' ? fitting : NONE.rows;
   const list = useWithExpected(samples, listed, expected.loading);
 
   // A search covers every tab, so choosing one ends it.
   const openTab = (next: SampleTab) => {
-    setTyped('');
+    search.set('');
     setTab(next);
   };
 
@@ -63,13 +64,7 @@ export function SamplesScreen({ client, above, aside, expected = NONE, ...header
       {...header}
       tools={
         <>
-          <SampleSearch
-            client={client}
-            typed={typed}
-            onType={setTyped}
-            filter={filter}
-            onFilter={setFilter}
-          />
+          <SampleSearch client={client} search={search} filter={filter} onFilter={setFilter} />
           <SampleTabs
             value={query ? 'all' : tab}
             filter={scoped}

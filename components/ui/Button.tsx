@@ -5,6 +5,7 @@ import { useColors } from '@/hooks/useColors';
 import { useLargeText } from '@/hooks/useLargeText';
 
 import { Icon, type IconName } from './Icon';
+import { memoControl } from './memo-control';
 import { Text } from './Text';
 
 const VARIANTS = {
@@ -30,7 +31,7 @@ export interface ButtonProps {
   className?: string;
 }
 
-export function Button(props: ButtonProps) {
+export const Button = memoControl(function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', icon, busy, disabled, className = '' } = props;
   const { box, color } = VARIANTS[variant];
   const colors = useColors();
@@ -54,7 +55,7 @@ export function Button(props: ButtonProps) {
       </Text>
     </Pressable>
   );
-}
+});
 
 /** Buttons side by side, each with `grow`. They stack where the words would not fit. */
 export function ButtonRow({ children }: { children: ReactNode }) {

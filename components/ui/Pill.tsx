@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { memoControl } from './memo-control';
 import { Text } from './Text';
 
 interface Props {
@@ -12,7 +13,7 @@ interface Props {
 }
 
 /** It looks 36 high, and takes a tap over 44. */
-export function Pill({ role, label, icon, chosen, onPress }: Props) {
+export const Pill = memoControl(function Pill({ role, label, icon, chosen, onPress }: Props) {
   const state = role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen };
   return (
     <Pressable
@@ -36,4 +37,4 @@ export function Pill({ role, label, icon, chosen, onPress }: Props) {
       </View>
     </Pressable>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, use, useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -36,6 +36,8 @@ export function Screen({ fill, wide, footer, children, ...header }: Props) {
   const [footerHeight, setFooterHeight] = useState(0);
   const Body = wide ? View : Column;
   useShieldOnArrival();
+  // A tab answers its tap with its header. Its content follows, in slices that let taps through.
+  const content = useDeferredValue(true, !header.tab) && children;
 
   const foot = (
     <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
@@ -63,7 +65,7 @@ export function Screen({ fill, wide, footer, children, ...header }: Props) {
           keyboardVerticalOffset={-bottom}
           style={{ flex: 1 }}
         >
-          <Body className="flex-1">{children}</Body>
+          <Body className="flex-1">{content}</Body>
           {foot}
         </KeyboardAvoidingView>
       ) : (
@@ -74,7 +76,7 @@ export function Screen({ fill, wide, footer, children, ...header }: Props) {
             bottomOffset={footerHeight + FIELD_CLEARANCE}
             keyboardShouldPersistTaps="handled"
           >
-            <Column className="gap-3 p-4">{children}</Column>
+            <Column className="gap-3 p-4">{content}</Column>
           </KeyboardAwareScrollView>
           <KeyboardStickyView offset={{ opened: bottom }}>{foot}</KeyboardStickyView>
         </>

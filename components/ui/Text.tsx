@@ -1,30 +1,26 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { useMemo } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-const VARIANTS = {
-  display: 'font-heavy text-[28px] leading-[36px]',
-  lead: 'font-heavy text-[22px] leading-[30px]',
-  title: 'font-heavy text-[18px] leading-[24px]',
-  heading: 'font-heavy text-[15px] leading-[21px]',
-  strong: 'font-strong text-[14px] leading-[20px]',
-  body: 'font-body text-[14px] leading-[20px]',
-  label: 'font-strong text-[12px] leading-[17px]',
-  caption: 'font-body text-[12px] leading-[17px]',
-};
+import { FONTS } from '@/constants/fonts';
+import type { Tone } from '@/lib/tone';
 
-const COLORS = {
-  ink: 'text-ink',
-  muted: 'text-muted',
-  action: 'text-action',
-  'on-action': 'text-on-action',
-  'on-deep': 'text-on-deep',
-  neutral: 'text-neutral',
-  info: 'text-info',
-  good: 'text-good',
-  warning: 'text-warning',
-  bad: 'text-bad',
-};
+import { themedStyles } from './plain-styles';
 
-export type TextColor = keyof typeof COLORS;
+const VARIANTS = StyleSheet.create({
+  display: { fontFamily: FONTS.heavy, fontSize: 28, lineHeight: 36 },
+  lead: { fontFamily: FONTS.heavy, fontSize: 22, lineHeight: 30 },
+  title: { fontFamily: FONTS.heavy, fontSize: 18, lineHeight: 24 },
+  heading: { fontFamily: FONTS.heavy, fontSize: 15, lineHeight: 21 },
+  strong: { fontFamily: FONTS.strong, fontSize: 14, lineHeight: 20 },
+  body: { fontFamily: FONTS.body, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: FONTS.strong, fontSize: 12, lineHeight: 17 },
+  caption: { fontFamily: FONTS.body, fontSize: 12, lineHeight: 17 },
+});
+
+export const useInks = themedStyles(colors => mapValues(colors, color => ({ color })));
+
+export type TextColor = Tone | 'ink' | 'muted' | 'action' | 'on-action' | 'on-deep';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
@@ -41,12 +37,16 @@ export const growsTo = (limit: number) => ({
 
 export const CAPPED = growsTo(1.4);
 
-export function Text({ variant = 'body', color, capped, className = '', ...props }: TextProps) {
-  const ink = COLORS[color ?? (variant === 'caption' ? 'muted' : 'ink')];
+/** `className` is for its place and alignment. Without one, it is spared NativeWind's wrapper. */
+export function Text({ variant = 'body', color, capped, style, ...props }: TextProps) {
+  const ink = useInks()[color ?? (variant === 'caption' ? 'muted' : 'ink')];
+  // NativeWind resolves the classes again whenever the style is a new object.
+  const styles = useMemo(() => [VARIANTS[variant], ink, style], [variant, ink, style]);
   return (
     <NativeText
       {...(capped && CAPPED)}
-      className={`${VARIANTS[variant]} ${ink} ${className}`}
+      {...(props.className === undefined && { cssInterop: false })}
+      style={styles}
       {...props}
     />
   );

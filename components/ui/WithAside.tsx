@@ -1,8 +1,15 @@
+/** @jsxImportSource react */
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 /** Room for a long word at the usual text size. */
 const LEAST_WIDTH = 160;
+
+const styles = StyleSheet.create({
+  both: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, rowGap: 4 },
+  // With `flexShrink`, Yoga would ignore the basis and never wrap.
+  words: { maxWidth: '100%', flexGrow: 1 },
+});
 
 interface Props {
   aside: ReactNode;
@@ -14,11 +21,8 @@ interface Props {
 export function WithAside({ aside, leastWidth = LEAST_WIDTH, children }: Props) {
   const { fontScale } = useWindowDimensions();
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-      {/* With `shrink`, Yoga would ignore the basis and never wrap. */}
-      <View className="max-w-full grow" style={{ flexBasis: leastWidth * fontScale }}>
-        {children}
-      </View>
+    <View style={styles.both}>
+      <View style={[styles.words, { flexBasis: leastWidth * fontScale }]}>{children}</View>
       {aside}
     </View>
   );

@@ -22,9 +22,9 @@ export function useThreadSample({ sampleId, sampleCode }: SampleMention) {
   };
 }
 
-export function useThreadSamples(typed: string) {
+export function useThreadSamples(query: string) {
   const accountId = useThreadId();
-  return useSamples('all', typed, useIsStaff() ? { client: accountId } : {});
+  return useSamples('all', query, useIsStaff() ? { client: accountId } : {});
 }
 
 /** For an answer that does not settle a hold. The sample goes back on the client's list. */

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { useDebounced } from '@/hooks/useDebounced';
+import { useSearchText } from '@/hooks/useSearchText';
 import { UPDATING_PRICES } from '@/lib/menu/describe';
 import { browseLines, searchLines } from '@/lib/menu/lines';
 import { sortAndGroup, type MenuScope } from '@/lib/menu/menu';
@@ -17,11 +17,10 @@ const AT_A_TIME = 50;
 export function useMenuList(scope: MenuScope = 'active') {
   const { menu, loading, updating } = useMenu();
   const search = useMenuSearch(scope);
-  const [typed, setTyped] = useState('');
   const [kind, setKind] = useState<SampleKind>();
   // A slow phone shows each letter first, and then its results. Not `useDeferredValue`: FlashList
   // crashes if a render with new rows is interrupted.
-  const query = useDebounced(typed.trim(), 0);
+  const [query, searchText] = useSearchText(0);
   const [extended, setExtended] = useState({ query, limit: AT_A_TIME });
   const limit = extended.query === query ? extended.limit : AT_A_TIME;
   const { favourites, noteUse } = useTestUsage(query, search, scope);
@@ -42,8 +41,7 @@ export function useMenuList(scope: MenuScope = 'active') {
   const share = shown && (query || kind) ? `${formatCount(shown.count)}${orMore} of ` : '';
   const notice = updating && UPDATING_PRICES;
   return {
-    typed,
-    setTyped,
+    searchText,
     query,
     kind,
     setKind,
@@ -57,8 +55,8 @@ export function useMenuList(scope: MenuScope = 'active') {
     noteUse,
     /** Readies the search for the next test, once one has been added. */
     restart() {
-      if (!typed) return;
-      setTyped('');
+      if (!searchText.text.get()) return;
+      searchText.set('');
       setRestarts(restarts + 1);
     },
     /** How often that has happened. Each time, other rows come under the finger. */

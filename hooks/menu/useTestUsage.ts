@@ -39,9 +39,10 @@ export function useTestUsage(query: string, search: MenuSearch | null, scope: Me
   // The admin's list is for keeping the menu, and not for choosing from it.
   const fillsUp = loaded && scope === 'active' && leavesRoom(usage);
   const usual = useUsualTests(fillsUp);
+  const needsEveryday = fillsUp && usual !== null && leavesRoom(usage, usual);
   const everyday = useMemo(
-    () => (fillsUp && search ? everydayTests(search) : null),
-    [fillsUp, search]
+    () => (needsEveryday && search ? everydayTests(search) : null),
+    [needsEveryday, search]
   );
   const favourites = useMemo(() => {
     if (!loaded) return null;

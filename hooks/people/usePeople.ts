@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
-import { useDebounced } from '@/hooks/useDebounced';
 import { useLiveList, useLiveRow } from '@/hooks/useLive';
 import { useSignal } from '@/hooks/useSignal';
 import type { Account } from '@/lib/people/account';
@@ -25,8 +24,7 @@ export const useOwnAccount = () => useSignal(ownAccountOf(useSession())).value;
 /** Any account, for staff. */
 export const useAccount = (id: string | null) => useLiveRow(accountsOf(useSession()), id);
 
-export function useAccountSearch(typed: string) {
-  const query = useDebounced(typed);
+export function useAccountSearch(query: string) {
   return useLiveList(
     accountsOf(useSession()),
     useMemo(() => accountsByName(query), [query])

@@ -3,7 +3,6 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { queryState } from '@/hooks/query-state';
-import { useDebounced } from '@/hooks/useDebounced';
 import type { LiveList } from '@/hooks/useLive';
 import { userMatches } from '@/lib/people/name-keys';
 import type { Profile } from '@/lib/people/profile';
@@ -57,9 +56,8 @@ export const useTeam = (accountId: string | null) =>
   useUsers({ where: [['clientAccountId', '==', accountId]] });
 
 /** The users whom this one may manage, by any words of the name or the email address. */
-export function useUserSearch(typed: string): LiveList<Profile> {
+export function useUserSearch(query: string): LiveList<Profile> {
   const session = useSession();
-  const query = useDebounced(typed.trim());
   const plan = useQuery({
     queryKey: ['user search', query],
     queryFn: () => planUserSearch(session, query),

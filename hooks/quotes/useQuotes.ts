@@ -1,7 +1,6 @@
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
-import { useDebounced } from '@/hooks/useDebounced';
 import { useLiveList, useLiveRow } from '@/hooks/useLive';
 import { useSignal } from '@/hooks/useSignal';
 import { quotesMatching } from '@/lib/quotes/search';
@@ -13,8 +12,7 @@ import { samplesOf } from '@/services/samples/store';
 const useUnsent = () => useSignal(quoteOutbox(useSession()));
 
 /** The account's quotes that match what is typed, with this phone's unsent changes. */
-export function useQuotes(typed: string) {
-  const query = useDebounced(typed.trim());
+export function useQuotes(query: string) {
   const view = useMemo(() => quotesMatching(query), [query]);
   const list = useLiveList(quotesOf(useSession()), view);
   const unsent = useUnsent();
@@ -22,7 +20,7 @@ export function useQuotes(typed: string) {
     () => withUnsent(list.rows, unsent).filter(quote => view.matches?.(quote) ?? true),
     [list.rows, unsent, view]
   );
-  return { list, quotes, query };
+  return { list, quotes };
 }
 
 export function useQuote(id: string) {

@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { useIsStaff } from '@/hooks/people/usePeople';
-import { useDebounced } from '@/hooks/useDebounced';
 import { useLiveCount, useLiveList, useLiveRow, useRankedList } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
 import { passesAll } from '@/lib/live/query';
@@ -37,19 +36,17 @@ function headingsFor(rows: Sample[], groupOf: (row: Sample) => string | null) {
 }
 
 /**
- * A named list or, once something is typed, a search of the whole history. A filter narrows both.
+ * A named list or, given a query, a search of the whole history. A filter narrows both.
  * `rank` splits the named list into views that show one after another.
  */
 export function useSamples(
   name: SampleViewName,
-  typed = '',
+  query = '',
   filter: SampleFilter = {},
   rank?: (view: View<Sample>) => View<Sample>[]
 ) {
   const store = samplesOf(useSession());
   const now = useNow();
-  const settled = useDebounced(typed.trim());
-  const query = typed.trim() && settled;
   const filterKey = JSON.stringify(filter);
   const search = useMemo(
     () => (query ? sampleSearch(query, JSON.parse(filterKey)) : null),

@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit/array/uniq';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { dotted } from '@/lib/text';
 
@@ -46,8 +47,10 @@ const specimensIn = (text: string) =>
 const namesSeveral = (text: string) =>
   specimensIn(text).length > 1 || /[&+,]\s*(urine|stool|swab|sputum)/i.test(text);
 
-const capsIn = (text: string) =>
-  (Object.keys(CAPS) as Cap[]).filter(cap => CAPS[cap].test(text.toLowerCase()));
+// Thousands of tests share a few dozen wordings, and each row asks several times.
+const capsIn = memoize((text: string) =>
+  (Object.keys(CAPS) as Cap[]).filter(cap => CAPS[cap].test(text.toLowerCase()))
+);
 
 /** A test's tube, as it is drawn and named. */
 export function tubeOfTest({ sampleType, tube }: Specimen): Tube {

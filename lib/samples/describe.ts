@@ -32,8 +32,12 @@ export function describeSample(sample: Sample, now: number, lab?: LabSettings) {
 
 export type SampleWords = ReturnType<typeof describeSample>;
 
+/** Only `describeSample`'s row, for a client or for the Desk. A list draws many. */
+export const describeRow = (sample: Sample, now: number, atDesk = false) =>
+  (atDesk ? deskRowOf : rowOf)(standingOf(sample, now));
+
 /** The one line about a sample that matters most now. */
-export const headline = (sample: Sample, now: number): Line => describeSample(sample, now).row.line;
+export const headline = (sample: Sample, now: number): Line => describeRow(sample, now).line;
 
 /** "Sent by Priya Sharma", or "Sent" while the name loads. */
 export const doneBy = (what: string, name: string): string => (name ? `${what} by ${name}` : what);

@@ -2,17 +2,18 @@ import { expectAccessible } from './accessibility';
 
 const OTHER_SIZES = { small: { width: 320, height: 568 }, tablet: { width: 820, height: 1180 } };
 
-/** A browser has no text size setting, so this doubles every text, up to any limit that it has. */
-const LARGE_TEXT = [
-  ':root { --text: 2 }',
-  ...[12, 14, 15, 18, 22, 28].map(
-    size => `.text-\\[${size}px\\] { font-size: calc(${size}px * var(--text)) !important }`
-  ),
-  ...[17, 20, 21, 24, 30, 36].map(
-    line => `.leading-\\[${line}px\\] { line-height: calc(${line}px * var(--text)) !important }`
-  ),
-  ...[1.1, 1.2, 1.4].map(limit => `[data-testid="grows-to-${limit}"] { --text: ${limit} }`),
-].join('\n');
+/** Runs in a page. A browser has no text size setting, so this doubles every text, up to its limit. */
+function largeText() {
+  const scaled = [...document.styleSheets]
+    .flatMap(sheet => [...sheet.cssRules])
+    .filter(({ style }) => style?.length === 1 && /^[\d.]+px$/.test(style.fontSize || style.lineHeight))
+    .map(({ selectorText, style }) => {
+      const size = style.getPropertyValue(style[0]);
+      return `${selectorText} { ${style[0]}: calc(${size} * var(--text)) !important }`;
+    });
+  const limits = [1.1, 1.2, 1.4].map(it => `[data-testid="grows-to-${it}"] { --text: ${it} }`);
+  return [':root { --text: 2 }', ...scaled, ...limits].join('\n');
+}
 
 /**
  * Saves screens/NAME.VARIANT.png in both themes, with doubled text, at 320 wide and on a tablet.
@@ -26,7 +27,7 @@ export async function shoot(page, name) {
 
   await expectAccessible(page, name, save);
 
-  const style = await page.addStyleTag({ content: LARGE_TEXT });
+  const style = await page.addStyleTag({ content: await page.evaluate(largeText) });
   await page.evaluate(() => visualViewport.dispatchEvent(new Event('resize')));
   await save('large-text');
   await style.evaluate(node => node.remove());

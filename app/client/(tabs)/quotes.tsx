@@ -1,8 +1,6 @@
-import { useState } from 'react';
-
 import { grouped, RowsSkeleton } from '@/components/lists/GroupedList';
 import { PagedList } from '@/components/lists/PagedList';
-import { SearchField } from '@/components/lists/SearchField';
+import { SearchBox } from '@/components/lists/SearchField';
 import { openBuilder, QuoteBar } from '@/components/quotes/QuoteBar';
 import { QuoteRow } from '@/components/quotes/QuoteRow';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +9,7 @@ import type { EmptyProps } from '@/components/ui/States';
 import { useOwnAccount } from '@/hooks/people/usePeople';
 import { useQuoteInProgress } from '@/hooks/quotes/useQuoteInProgress';
 import { useQuotes } from '@/hooks/quotes/useQuotes';
+import { useSearchText } from '@/hooks/useSearchText';
 import type { ShownQuote } from '@/lib/quotes/unsent';
 
 const renderQuote = (quote: ShownQuote) => <QuoteRow quote={quote} />;
@@ -28,8 +27,8 @@ const noMatch = (query: string): EmptyProps => ({
 });
 
 export default function Quotes() {
-  const [typed, setTyped] = useState('');
-  const { list, quotes, query } = useQuotes(typed);
+  const [query, search] = useSearchText();
+  const { list, quotes } = useQuotes(query);
   const [draft] = useQuoteInProgress();
   const toBuilder =
     draft.items.length > 0 ? (
@@ -43,8 +42,8 @@ export default function Quotes() {
       fill
       title="Quotes"
       subtitle={useOwnAccount()?.name}
-      tools={<SearchField label="Recipient or test" value={typed} onChangeText={setTyped} />}
-      footer={!typed && toBuilder}
+      tools={<SearchBox label="Recipient or test" search={search} />}
+      footer={!query && toBuilder}
     >
       <PagedList
         key={query}

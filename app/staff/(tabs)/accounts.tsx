@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { FilterTabs } from '@/components/lists/FilterTabs';
-import { SearchField } from '@/components/lists/SearchField';
+import { SearchBox } from '@/components/lists/SearchField';
 import { AccountList } from '@/components/people/AccountList';
 import { AccountRow } from '@/components/people/AccountRow';
 import { AccountSheet } from '@/components/people/AccountSheet';
@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useOffline } from '@/hooks/useOffline';
+import { useSearchText } from '@/hooks/useSearchText';
 
 const LISTS = [
   { value: 'accounts', label: 'Clients' },
@@ -18,7 +19,7 @@ const LISTS = [
 ];
 
 export default function Accounts() {
-  const [typed, setTyped] = useState('');
+  const [query, search] = useSearchText();
   const [list, setList] = useState('accounts');
   const [issuing, setIssuing] = useState(false);
   const issue = { disabled: useOffline(), onPress: () => setIssuing(true) };
@@ -31,20 +32,16 @@ export default function Accounts() {
       end={<IconButton icon="add" label="New account" variant="filled" {...issue} />}
       tools={
         <>
-          <SearchField
-            label={list === 'users' ? 'Name or email' : 'Account name'}
-            value={typed}
-            onChangeText={setTyped}
-          />
+          <SearchBox label={list === 'users' ? 'Name or email' : 'Account name'} search={search} />
           <FilterTabs options={LISTS} value={list} onChange={setList} />
         </>
       }
     >
       {list === 'users' ? (
-        <UserList typed={typed} onPick={openUser} />
+        <UserList typed={query} onPick={openUser} />
       ) : (
         <AccountList
-          typed={typed}
+          typed={query}
           renderRow={it => <AccountRow dense account={it} onPress={() => openAccount(it.id)} />}
           whenNone={{
             message: 'Each collection centre, hospital or referring lab needs one.',

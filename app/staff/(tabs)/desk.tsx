@@ -15,6 +15,7 @@ import { SamplesSkeleton } from '@/components/samples/Skeletons';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSampleCount, useSamples } from '@/hooks/samples/useSamples';
+import { useSearchText } from '@/hooks/useSearchText';
 import { cleanSampleCode } from '@/lib/codes';
 import { formatCount } from '@/lib/money';
 import { ANY_DAY, isFiltered, periodOf, type SampleFilter } from '@/lib/samples/filter';
@@ -22,23 +23,23 @@ import type { Sample } from '@/lib/samples/sample';
 import { urgentFirst } from '@/lib/samples/views';
 
 export default function Desk() {
-  const [typed, setTyped] = useState('');
+  const [query, search] = useSearchText();
   const [tab, setTab] = useState<DeskTab>('inLab');
   const [filter, setFilter] = useState<SampleFilter>({});
   const isQueue = tab !== 'justHandled';
-  const searching = typed.trim() !== '';
+  const searching = query !== '';
   // A queue is work to do, whenever it was collected.
   const undated = { ...filter, ...ANY_DAY };
   const narrowing = isQueue && !searching ? undated : filter;
   const view = !isQueue && isFiltered(filter) ? 'all' : tab;
-  const list = useSamples(view, typed, narrowing, isQueue ? urgentFirst : undefined);
-  const { query, rows } = list;
+  const list = useSamples(view, query, narrowing, isQueue ? urgentFirst : undefined);
+  const { rows } = list;
   const several = useChooseSeveral();
   const receivedToday = useSampleCount('receivedToday');
   const empty = noMatch(query, narrowing, () => setFilter({})) ?? EMPTY_QUEUES[tab];
 
   function openTab(next: DeskTab) {
-    setTyped('');
+    search.set('');
     setTab(next);
   }
 
@@ -72,7 +73,7 @@ export default function Desk() {
       {...(several.active ? several.screen : otherwise)}
       tools={
         <>
-          <SampleSearch typed={typed} onType={setTyped} filter={filter} onFilter={applyFilter} />
+          <SampleSearch search={search} filter={filter} onFilter={applyFilter} />
           <DeskTabs value={searching ? null : tab} filter={undated} onChange={openTab} />
           {periodOf(filter) && !periodOf(narrowing) && (
             <Text variant="caption" capped>

@@ -5,27 +5,27 @@ import { FirstSteps } from '@/components/admin/FirstSteps';
 import { RefusedMessages } from '@/components/chat/RefusedMessages';
 import { FoundThreads, OwnThreads, Threads } from '@/components/chat/ThreadLists';
 import { FilterTabs } from '@/components/lists/FilterTabs';
-import { SearchField } from '@/components/lists/SearchField';
+import { SearchBox } from '@/components/lists/SearchField';
 import { AccountPicker } from '@/components/people/AccountPicker';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useSession } from '@/contexts/AppContext';
 import { useWithoutChatBanner } from '@/hooks/chat/useInboxNews';
 import { useOwnThreads, useThreadCount } from '@/hooks/chat/useThreads';
+import { useSearchText } from '@/hooks/useSearchText';
 import type { InboxViewName } from '@/lib/chat/views';
 import { countOf } from '@/lib/text';
 
 type InboxTab = InboxViewName | 'mine';
 
 export default function Inbox() {
-  const [typed, setTyped] = useState('');
+  const [query, search] = useSearchText();
   const [view, setView] = useState<InboxTab>('all');
   const [starting, setStarting] = useState(false);
   const unread = useThreadCount('unread');
   const waiting = useThreadCount('awaitingReply');
   const mine = useOwnThreads();
   useWithoutChatBanner();
-  const query = typed.trim();
   // The Inbox is the first thing that a new laboratory's admin sees.
   const firstSteps = useSession().user.role === 'admin' ? <FirstSteps /> : null;
 
@@ -45,7 +45,7 @@ export default function Inbox() {
       }
       tools={
         <>
-          <SearchField label="Search by account" value={typed} onChangeText={setTyped} />
+          <SearchBox label="Search by account" search={search} />
           <FilterTabs<InboxTab>
             options={[
               { value: 'all', label: 'All' },
@@ -55,7 +55,7 @@ export default function Inbox() {
             ]}
             value={query ? 'all' : view}
             onChange={chosen => {
-              setTyped('');
+              search.set('');
               setView(chosen);
             }}
           />

@@ -18,7 +18,7 @@ import { formatDate } from '@/lib/time';
 import { RegisterButton, ScanQuestion } from './ScanQuestion';
 import { CodeLine, TubeIcons, tubeNames, TubeRow } from './TubeRow';
 
-type Look = Required<ComponentProps<typeof Chip>>;
+type Look = Required<Omit<ComponentProps<typeof Chip>, 'about'>>;
 
 const OUTCOMES: Record<Outcome, Look> = {
   checking: { label: 'Checking', tone: 'neutral', icon: 'time' },
@@ -102,7 +102,7 @@ export function ScanRow({ scan, latest, isStranger, children }: Props) {
             <TubeRow
               tube={tube}
               detail={detailOf(scan, tube)}
-              aside={<Chip key={id} {...look} />}
+              aside={<Chip about={id} {...look} />}
               onPress={open}
             />
           </View>

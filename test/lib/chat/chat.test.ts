@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { find } from 'linkifyjs';
 
 import { attachmentName, checkIsTable } from '@/lib/chat/attachment-name';
 import { isInSight } from '@/lib/chat/in-sight';
@@ -30,6 +31,18 @@ describe('links', () => {
         const runs = textRuns(words.join(' '));
         expect(runs.map(run => run.text).join('')).toBe(words.join(' '));
       })
+    );
+  });
+
+  test('no link that linkify knows is passed over', () => {
+    const piece = fc.constantFrom(...'lab 12 . : / @ com भारत http:// mailto: localhost'.split(' '), ' ');
+    fc.assert(
+      fc.property(fc.array(piece), pieces => {
+        const known = find(pieces.join(''), { defaultProtocol: 'https' }).map(link => link.href);
+        const isSafe = href => /^(https?|mailto):/.test(href);
+        expect(linksIn(pieces.join('')).filter(isSafe)).toEqual(known.filter(isSafe));
+      }),
+      { numRuns: 2000 }
     );
   });
 });

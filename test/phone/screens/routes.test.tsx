@@ -38,9 +38,9 @@ jest.mock('@/lib/samples/describe', () => {
   const actual = jest.requireActual('@/lib/samples/describe');
   return {
     ...actual,
-    describeSample(sample, ...rest) {
+    describeRow(sample, ...rest) {
       mockDescribed.push(sample.id);
-      return actual.describeSample(sample, ...rest);
+      return actual.describeRow(sample, ...rest);
     },
   };
 });

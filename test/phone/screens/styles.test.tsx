@@ -1,14 +1,23 @@
 import './native-parts';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { colorScheme } from 'nativewind';
-import { processColor, StyleSheet, View } from 'react-native';
+import { AppState, DeviceEventEmitter, processColor, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { PALETTES } from '@/constants/colors';
 import { FONTS } from '@/constants/fonts';
 
 import { loadStylesheet } from './stylesheet';
+
+jest.mock('react-native/Libraries/Utilities/NativeAppearance', () => ({
+  __esModule: true,
+  default: { getColorScheme: () => 'light', setColorScheme() {}, addListener() {}, removeListeners() {} },
+}));
+
+function setTheme(theme, appState = 'active') {
+  AppState.currentState = appState;
+  act(() => DeviceEventEmitter.emit('appearanceChanged', { colorScheme: theme }));
+}
 
 const styleOf = element => StyleSheet.flatten(element.props.style);
 
@@ -22,13 +31,24 @@ beforeAll(loadStylesheet);
 test("a button has the theme's colours and font, and follows a change of theme", () => {
   render(<Button label="Send" onPress={() => {}} />);
   for (const theme of ['dark', 'light']) {
-    act(() => colorScheme.set(theme));
+    setTheme(theme);
     const [box, words] = [screen.getByRole('button'), screen.getByText('Send')].map(styleOf);
     expect(processColor(box.backgroundColor)).toBe(processColor(PALETTES[theme].action));
     expect(processColor(words.color)).toBe(processColor(PALETTES[theme]['on-action']));
     expect(box.minHeight).toBe(48);
     expect(words).toMatchObject({ fontFamily: FONTS.strong, fontSize: 14, lineHeight: 20 });
   }
+});
+
+test('text keeps to the theme of the classes behind it', () => {
+  render(<Button label="Send" onPress={() => {}} />);
+  setTheme('dark');
+  setTheme('unspecified');
+  setTheme('light', 'background');
+  const [box, words] = [screen.getByRole('button'), screen.getByText('Send')].map(styleOf);
+  expect(processColor(box.backgroundColor)).toBe(processColor(PALETTES.dark.action));
+  expect(processColor(words.color)).toBe(processColor(PALETTES.dark['on-action']));
+  setTheme('light');
 });
 
 test('a button dims while it is pressed', () => {

@@ -1,14 +1,12 @@
-import { useState } from 'react';
-
 import { FileRow } from '@/components/chat/FileRow';
 import { MessageLink } from '@/components/chat/MessageLink';
 import { GroupedList } from '@/components/lists/GroupedList';
-import { SearchField } from '@/components/lists/SearchField';
+import { SearchBox } from '@/components/lists/SearchField';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useMessageSearch } from '@/hooks/chat/useMessageSearch';
 import { useThreadFiles, useThreadId } from '@/hooks/chat/useThreads';
-import { useDebounced } from '@/hooks/useDebounced';
+import { useSearchText } from '@/hooks/useSearchText';
 import { keysFor } from '@/lib/chat/search';
 
 function Files({ accountId }: { accountId: string }) {
@@ -48,16 +46,12 @@ function Matches({ accountId, query }: { accountId: string; query: string }) {
 
 export default function ThreadSearch() {
   const accountId = useThreadId();
-  const [typed, setTyped] = useState('');
-  const settled = useDebounced(typed.trim());
-  const query = typed.trim() && settled;
+  const [query, search] = useSearchText();
   return (
     <Screen
       fill
       title="Search and files"
-      tools={
-        <SearchField label="Words, codes or file names" value={typed} onChangeText={setTyped} />
-      }
+      tools={<SearchBox label="Words, codes or file names" search={search} />}
     >
       {keysFor(query).length > 0 ? (
         <Matches accountId={accountId} query={query} />

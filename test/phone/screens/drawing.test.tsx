@@ -1,0 +1,96 @@
+import './native-parts';
+
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit/math/range';
+import Animated from 'react-native-reanimated';
+
+import { SearchBox } from '@/components/lists/SearchField';
+import { useRowsInSteps } from '@/components/lists/useRowsInSteps';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { useSearchText } from '@/hooks/useSearchText';
+
+jest.useFakeTimers();
+const nextTurn = () => act(() => jest.runOnlyPendingTimers());
+
+describe('a list', () => {
+  const open = (rows, atTop) =>
+    renderHook(shown => useRowsInSteps(shown, () => atTop), { initialProps: rows });
+
+  test('fills a few rows at a time, and ends with them all', () => {
+    const rows = range(100);
+    const { result } = open(rows, true);
+    const lengths = range(6).map(() => [result.current.length, nextTurn()][0]);
+    expect(lengths).toEqual([3, 6, 9, 12, 15, 100]);
+    expect(result.current).toBe(rows);
+  });
+
+  test('that is scrolled is never cut short', () => {
+    const { result, rerender } = open(range(3), false);
+    rerender(range(40));
+    expect(result.current).toHaveLength(40);
+  });
+});
+
+describe('a search', () => {
+  let queries, search;
+  function Searching() {
+    const [query, text] = useSearchText();
+    queries.push(query);
+    search = text;
+    return <SearchBox label="Name" search={text} />;
+  }
+  const type = text => fireEvent.changeText(screen.getByLabelText('Name'), text);
+
+  beforeEach(() => {
+    queries = [];
+    render(<Searching />);
+  });
+
+  test('shows each key at once, and draws its screen when the typing pauses', () => {
+    ['m', 'mi', 'mira '].forEach(type);
+    expect(screen.getByLabelText('Name').props.value).toBe('mira ');
+    expect(queries).toEqual(['']);
+    nextTurn();
+    type('');
+    expect(queries).toEqual(['', 'mira', '']);
+  });
+
+  test('that its screen ends does not start after all', () => {
+    type('mira');
+    act(() => search.set(''));
+    nextTurn();
+    expect(screen.getByLabelText('Name').props.value).toBe('');
+    expect(queries).not.toContain('mira');
+  });
+});
+
+describe('in a reused row', () => {
+  test('a press that began on another test adds nothing', () => {
+    const added = [];
+    const add = code => (
+      <IconButton icon="add" label="Add" about={code} onPress={() => added.push(code)} />
+    );
+    const begin = () => fireEvent(screen.getByRole('button'), 'pressIn');
+    const end = () => fireEvent.press(screen.getByRole('button'));
+    render(add('CBC'));
+    begin();
+    screen.rerender(add('ESR'));
+    end();
+    expect(added).toEqual([]);
+    begin();
+    end();
+    screen.rerender(add('TFT'));
+    end();
+    expect(added).toEqual(['ESR', 'TFT']);
+  });
+
+  test("a chip eases from its own colour, and not from another sample's", () => {
+    const eases = () => screen.UNSAFE_queryByType(Animated.View) !== null;
+    render(<Chip label="Status" about="one" tone="neutral" />);
+    screen.rerender(<Chip label="Status" about="one" tone="info" />);
+    expect(eases()).toBe(true);
+    screen.rerender(<Chip label="Status" about="two" tone="bad" />);
+    expect(eases()).toBe(false);
+  });
+});
