@@ -6,7 +6,9 @@ const OTHER_SIZES = { small: { width: 320, height: 568 }, tablet: { width: 820, 
 function largeText() {
   const scaled = [...document.styleSheets]
     .flatMap(sheet => [...sheet.cssRules])
-    .filter(({ style }) => style?.length === 1 && /^[\d.]+px$/.test(style.fontSize || style.lineHeight))
+    .filter(
+      ({ style }) => style?.length === 1 && /^[\d.]+px$/.test(style.fontSize || style.lineHeight)
+    )
     .map(({ selectorText, style }) => {
       const size = style.getPropertyValue(style[0]);
       return `${selectorText} { ${style[0]}: calc(${size} * var(--text)) !important }`;

@@ -35,7 +35,10 @@ describe('links', () => {
   });
 
   test('no link that linkify knows is passed over', () => {
-    const piece = fc.constantFrom(...'lab 12 . : / @ com भारत http:// mailto: localhost'.split(' '), ' ');
+    const piece = fc.constantFrom(
+      ...'lab 12 . : / @ com भारत http:// mailto: localhost'.split(' '),
+      ' '
+    );
     fc.assert(
       fc.property(fc.array(piece), pieces => {
         const known = find(pieces.join(''), { defaultProtocol: 'https' }).map(link => link.href);

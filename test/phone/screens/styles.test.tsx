@@ -11,7 +11,12 @@ import { loadStylesheet } from './stylesheet';
 
 jest.mock('react-native/Libraries/Utilities/NativeAppearance', () => ({
   __esModule: true,
-  default: { getColorScheme: () => 'light', setColorScheme() {}, addListener() {}, removeListeners() {} },
+  default: {
+    getColorScheme: () => 'light',
+    setColorScheme() {},
+    addListener() {},
+    removeListeners() {},
+  },
 }));
 
 function setTheme(theme, appState = 'active') {
