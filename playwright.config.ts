@@ -22,5 +22,6 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'test/e2e', timeout: 300_000 },
     { name: 'screens', testDir: 'test/screens', timeout: 600_000 },
+    { name: 'pictures', testDir: 'test/pictures', timeout: 600_000 },
   ],
 });
