@@ -7,7 +7,7 @@ import { useLiveCount, useLiveList, useOpenList } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
 import { useOffline } from '@/hooks/useOffline';
 import { keptSince } from '@/lib/notifications/expiry';
-import { dayAround, newsSince, receiptsIn, unreadIn } from '@/lib/notifications/views';
+import { dayAround, receiptsIn, unreadIn, unreadSince } from '@/lib/notifications/views';
 import { can } from '@/lib/roles';
 import type { Sample } from '@/lib/samples/sample';
 import { openNewsList } from '@/services/notifications/news-list';
@@ -25,7 +25,7 @@ export function useNotificationList() {
 }
 
 export const useUnreadNotifications = () =>
-  useLiveCount(notificationsOf(useSession()), unreadIn(newsSince(keptSince(useNow()))));
+  useLiveCount(notificationsOf(useSession()), unreadSince(keptSince(useNow())));
 
 /** How many receipts the day of this time has, and how many of them are unread. */
 export function useReceiptCounts(time: number) {

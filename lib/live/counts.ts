@@ -41,7 +41,7 @@ export class Counts {
     return count !== undefined && count.holds && count.view.upTo === view.upTo;
   }
 
-  /** The server's last figure, plus the known rows that the view's end has passed since. */
+  /** The server's last figure, corrected by the known rows that the view's end has passed since. */
   best(view: CountedView, known: () => Row[]): number {
     const count = this.counts.get(keyOf(view));
     if (count && count.view.upTo === view.upTo) return count.value;

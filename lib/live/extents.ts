@@ -9,7 +9,7 @@ import {
   positionSchema,
   type Position,
 } from './query';
-import type { Row, View, ViewQuery } from './view';
+import { isPastEnd, type Row, type View, type ViewQuery } from './view';
 
 const EXTENTS_SAVED = 20;
 
@@ -72,8 +72,7 @@ export class Extents {
 
   isComplete<T>(view: View<T>): boolean {
     const extent = this.get(view);
-    const passedItsEnd = Number(extent?.last?.[0]) > (view.upTo ?? Infinity);
-    return Boolean(view.empty || extent?.complete) || passedItsEnd;
+    return Boolean(view.empty || extent?.complete) || isPastEnd(view, extent?.last?.[0]);
   }
 
   isRechecking = <T>(view: View<T>): boolean =>

@@ -1,5 +1,5 @@
 import { comparePositions, passesAll, positionOf, type Position } from './query';
-import type { Row, View } from './view';
+import { isPastEnd, type Row, type View } from './view';
 
 /** The known rows of one view, in order. A change finds its place without a look at the rest. */
 export class SortedRows<T extends Row> {
@@ -46,6 +46,6 @@ export class SortedRows<T extends Row> {
   private admits(row: T) {
     const { matches, where, upTo } = this.view;
     if (!(matches ? matches(row) : passesAll(row, where))) return false;
-    return upTo === undefined || Number(this.positionOf(row)[0]) <= upTo;
+    return upTo === undefined || !isPastEnd(this.view, this.positionOf(row)[0]);
   }
 }

@@ -11,7 +11,7 @@ export interface View<T> {
   orderBy: Order[];
   /** For a search: decides on the phone in place of `where`, which then only narrows the fetch. */
   matches?(row: T): boolean;
-  /** Ends an ascending list at this value of its first field. It can move without a new fetch. */
+  /** Ends the list at this value of its first field. It can move without a new fetch. */
   upTo?: number;
   /** Known to have no rows, so the server is not asked. */
   empty?: boolean;
@@ -23,4 +23,10 @@ export type ViewQuery = Pick<View<unknown>, 'where' | 'orderBy'>;
 
 /** Everything that decides whether a row is in a view, for counting it on the server. */
 export const filtersOf = <T>({ where = [], orderBy: [first], upTo }: View<T>): Filter[] =>
-  first && upTo !== undefined ? [...where, [first[0], '<=', upTo]] : where;
+  first && upTo !== undefined
+    ? [...where, [first[0], first[1] === 'asc' ? '<=' : '>=', upTo]]
+    : where;
+
+/** Whether a row with this value in the view's first field lies beyond `upTo`. */
+export const isPastEnd = <T>({ orderBy, upTo }: View<T>, value: unknown): boolean =>
+  upTo !== undefined && (orderBy[0]?.[1] === 'asc' ? Number(value) > upTo : Number(value) < upTo);

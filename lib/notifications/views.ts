@@ -35,7 +35,11 @@ export const latestReceipts = (before: number | null): View<Notification> => ({
 export const receiptsIn = ({ from, before }: Period) =>
   newest(RECEIPTS, ['createdAt', '>=', from], ['createdAt', '<', before]);
 
-export const newsSince = (time: number) => newest(['createdAt', '>=', time]);
-
 export const unreadIn = ({ where = [] }: View<Notification>) =>
   newest(...where, ['readAt', '==', null]);
+
+/** The time is an end and not a filter, so that yesterday's figure still shows offline. */
+export const unreadSince = (time: number): View<Notification> => ({
+  ...unreadIn(newest()),
+  upTo: time,
+});

@@ -1,4 +1,5 @@
 import { Counts } from '@/lib/live/counts';
+import { unreadSince } from '@/lib/notifications/views';
 import { SAMPLE_VIEWS } from '@/lib/samples/views';
 import { DAY } from '@/lib/time';
 import { MORNING } from '@/test/support/sample';
@@ -56,6 +57,14 @@ test('offline, overdue grows by the known samples that have fallen due since it 
   expect([99, 101].map(now => counted(overdue(100), 40).holds(overdue(now)))).toEqual([
     false,
     false,
+  ]);
+});
+
+test("offline on a later day, the bell keeps the server's figure, less the known news that expired", () => {
+  const counts = restarted(counted(unreadSince(100), 520));
+  const known = () => [90, 110, 120, 500].map(createdAt => ({ readAt: null, createdAt }));
+  expect([100, 115, 200].map(time => counts.best(unreadSince(time), known))).toEqual([
+    520, 519, 518,
   ]);
 });
 

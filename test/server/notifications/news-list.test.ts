@@ -1,7 +1,7 @@
 import { db, toStored } from '@/functions/core/firestore';
 import { keptSince } from '@/lib/notifications/expiry';
 import { routineOf } from '@/lib/notifications/notification';
-import { dayAround, newsSince, receiptsIn, unreadIn } from '@/lib/notifications/views';
+import { dayAround, receiptsIn, unreadIn, unreadSince } from '@/lib/notifications/views';
 import { DAY, HOUR } from '@/lib/time';
 import { openCount } from '@/services/live/live-count';
 import { openNewsList } from '@/services/notifications/news-list';
@@ -50,7 +50,7 @@ test('news that is too old leaves the list and the count together, also if the p
   const since = keptSince(noon(-87));
   const { rows } = await until(openNewsList(store, since), it => it.complete);
   expect(rows.map(it => it.createdAt)).toEqual([noon(0) + 196, noon(0) - 1, noon(1), noon(2)]);
-  await until(openCount(store, unreadIn(newsSince(since))), count => count === 200);
+  await until(openCount(store, unreadSince(since)), count => count === 200);
 });
 
 test("opening a day's receipts reads those, and nothing else", async () => {
