@@ -8,21 +8,10 @@ import pLimit from 'p-limit';
 import { db } from '@/functions/core/firestore';
 import { sweepAbandonedFiles } from '@/functions/media/files';
 import type { FeedMessage } from '@/lib/feed/message';
-import { DAY } from '@/lib/time';
 
 import { dropFile } from './files';
-import { givenUp } from './outcome';
-import {
-  bodies,
-  cursors,
-  finishedAs,
-  links,
-  messages,
-  questions,
-  readMessages,
-  REMEMBERED_FOR,
-  tubes,
-} from './records';
+import { givenUp, lapsed, lapsesAt } from './outcome';
+import { bodies, cursors, links, messages, questions, readMessages, tubes } from './records';
 import type { Run } from './run';
 import { settle } from './settle';
 import { LEASE } from './store';
@@ -57,13 +46,17 @@ async function wokenBySamples({ source, reads }: Run): Promise<FeedMessage[]> {
 
 /** Notes each try before it starts, so that a message which kills the function cannot do so for ever. */
 async function takeUp(run: Run, found: FeedMessage[]) {
-  // A trial changes nothing, so what came while the source was live goes on waiting.
-  const allowed = uniqBy(found, it => it.id).filter(it => it.trial || !run.source.trial);
-  const [spent, fresh] = partition(allowed, it => it.tries >= MOST_TRIES);
-  await settle(
-    run,
-    spent.map(before => ({ ...givenUp(before), before }))
+  const [old, current] = partition(
+    uniqBy(found, it => it.id),
+    it => lapsesAt(it) <= Date.now()
   );
+  // A trial changes nothing, so what came while the source was live goes on waiting.
+  const allowed = current.filter(it => it.trial || !run.source.trial);
+  const [spent, fresh] = partition(allowed, it => it.tries >= MOST_TRIES);
+  await settle(run, [
+    ...old.map(before => ({ ...lapsed(before), before })),
+    ...spent.map(before => ({ ...givenUp(before), before })),
+  ]);
   // After a failure they go singly, or the guilty one would take the others with it.
   const [suspects, rest] = partition(fresh, it => it.tries > 1);
   for (const group of [rest, ...suspects.map(it => [it])].filter(it => it.length > 0)) {
@@ -76,7 +69,7 @@ async function takeUp(run: Run, found: FeedMessage[]) {
     await batch.commit();
     await workOn(run, jobs);
   }
-  return allowed.length;
+  return old.length + allowed.length;
 }
 
 /** Works on the messages that are due: released, put off, cut short, or up for another look. */
@@ -90,29 +83,6 @@ export async function drain(run: Run) {
   for (let taken = PAGE; taken === PAGE && Date.now() < run.stopAt;) {
     taken = await takeUp(run, await readMessages(due));
   }
-}
-
-/**
- * Once the feed has forgotten what it knew of a tube, it can no longer tell whether a message about
- * it is stale. An untold critical result still waits for a person.
- */
-async function setAsideUnanswered(run: Run) {
-  const unanswered = await readMessages(
-    messages
-      .where('sourceId', '==', run.source.id)
-      .where('state', '==', 'waiting')
-      .where('critical', '==', false)
-      .where('receivedAt', '<', new Date(Date.now() - REMEMBERED_FOR))
-      .limit(PAGE)
-  );
-  const why = `Nobody answered in ${REMEMBERED_FOR / DAY} days.`;
-  await settle(
-    run,
-    unanswered.map(before => ({
-      before,
-      message: { ...before, ...finishedAs('set_aside', `${why} ${before.cause}`) },
-    }))
-  );
 }
 
 /** Erases a page of what has expired. A message has no expiry until it is finished. */
@@ -131,7 +101,6 @@ async function sweep() {
 
 /** There is no scheduler, so heartbeats, messages and staff all bring this about in passing. */
 export async function catchUp(run: Run) {
-  await setAsideUnanswered(run);
   await drain(run);
   if (!run.source.trial) await takeUp(run, await wokenBySamples(run));
   await sweep();

@@ -7,10 +7,10 @@ import type { Followed } from '@/lib/feed/plan/follow';
 import { criticalsIn, describeAct } from '@/lib/feed/plan/words';
 import type { Ask } from '@/lib/feed/question';
 import { dotted } from '@/lib/text';
-import { MINUTE } from '@/lib/time';
+import { DAY, MINUTE } from '@/lib/time';
 
 import { whyUnread } from './job';
-import { finishedAs, idFrom } from './records';
+import { finishedAs, idFrom, REMEMBERED_FOR } from './records';
 import { MOST_CRITICALS, MOST_WAIT_KEYS } from './store';
 import type { Turn } from './turn';
 
@@ -34,6 +34,18 @@ const waitingOn = (ask: Ask, { sourceId }: FeedMessage) => ({
 export function leftToStaff(message: FeedMessage, ask: Ask): Outcome {
   const left = { critical: message.criticals.length > 0, waitKeys: [], dueAt: null };
   return { message: { ...message, ...waitingOn(ask, message), ...left }, ask };
+}
+
+/**
+ * Once the feed has forgotten what it knew of a tube, it cannot tell whether a waiting message is stale.
+ * An untold critical result still waits for a person. So does what was left to staff, which may hide one.
+ */
+export const lapsesAt = ({ state, critical, dueAt, receivedAt }: FeedMessage): number =>
+  state === 'waiting' && !critical && dueAt !== null ? receivedAt + REMEMBERED_FOR : Infinity;
+
+export function lapsed(message: FeedMessage): Outcome {
+  const cause = `Nobody answered in ${REMEMBERED_FOR / DAY} days. ${message.cause}`;
+  return { message: { ...message, ...finishedAs('set_aside', cause) } };
 }
 
 /** `ahead` is an earlier message about the same tube, which is waiting for an answer. */
@@ -60,6 +72,8 @@ export function outcomeOf(turn: Turn, followed: Followed[], ahead?: FeedMessage)
   if (waitsOn && !trial) {
     const criticals = stopped.flatMap(it => it.criticals).slice(0, MOST_CRITICALS);
     const now = Date.now();
+    // At doubling intervals, for the changes that wake nothing, such as a new test on the menu.
+    const dueAt = now + Math.max(MINUTE, now - message.receivedAt);
     const waiting: FeedMessage = {
       ...message,
       ...{ state: 'waiting', waitsFor: 'turn', questionId: ahead?.questionId ?? null, tries: 0 },
@@ -68,10 +82,9 @@ export function outcomeOf(turn: Turn, followed: Followed[], ahead?: FeedMessage)
       criticals,
       critical: criticals.length > 0,
       waitKeys: uniq(stopped.flatMap(it => it.keys)).slice(0, MOST_WAIT_KEYS),
-      // At doubling intervals, for the changes that wake nothing, such as a new test on the menu.
-      dueAt: now + Math.max(MINUTE, now - message.receivedAt),
+      dueAt,
     };
-    return { message: waiting, ask };
+    return { message: { ...waiting, dueAt: Math.min(dueAt, lapsesAt(waiting)) }, ask };
   }
 
   // Its sender believes that it was taken, so nobody else will look into it.

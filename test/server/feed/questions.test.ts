@@ -64,26 +64,31 @@ test('an unknown test is asked once, released in order, remembered, and can be c
   ]);
 });
 
-test('a message that nobody answers for 120 days is set aside, unless it is critical', async () => {
-  const sent = await feed.sendBatch(
-    ['W-1', 'W-2', 'W-3'].map(code => orderOf(code, { tests: ['ODD'] }))
-  );
-  const age = ({ id }, days, critical = false) =>
-    db
-      .doc(`feedMessages/${id}`)
-      .update({ receivedAt: new Date(Date.now() - days * DAY), critical });
-  await Promise.all([age(sent[0], 121), age(sent[1], 121, true), age(sent[2], 119)]);
+test('a message that nobody answers for 120 days is set aside, unless it may be critical', async () => {
+  const orders = ['W-1', 'W-2', 'W-3'].map(code => orderOf(code, { tests: ['ODD'] }));
+  const sent = await feed.sendBatch([...orders, 'not readable']);
+  const ago = days => new Date(Date.now() - days * DAY);
+  const age = ({ id }, days, fields) =>
+    db.doc(`feedMessages/${id}`).update({ receivedAt: ago(days), ...fields });
+  await Promise.all([
+    age(sent[0], 121, { dueAt: ago(1) }),
+    age(sent[1], 121, { dueAt: ago(1), critical: true }),
+    age(sent[2], 119, { dueAt: ago(1) }),
+    age(sent[3], 121),
+  ]);
   await feed.heartbeat();
-  expect(await Promise.all(sent.map(feed.message))).toMatchObject([
+  const now = await Promise.all(sent.map(feed.message));
+  expect(now).toMatchObject([
     {
       state: 'set_aside',
       cause: expect.stringMatching(/^Nobody answered in 120 days.*ODD/),
       expiresAt: expect.any(Number),
     },
     { state: 'waiting', expiresAt: null },
-    { state: 'waiting', expiresAt: null },
+    { state: 'waiting', expiresAt: null, dueAt: now[2].receivedAt + 120 * DAY },
+    { state: 'waiting', expiresAt: null, cause: expect.stringContaining('could not be read') },
   ]);
-  await theQuestion({ waiting: 2 });
+  expect((await db.doc(`feedQuestions/${now[2].questionId}`).get()).get('waiting')).toBe(2);
 });
 
 test('a code that the menu has under another name is asked about', async () => {
