@@ -63,15 +63,19 @@ async function labelClash(session: Session, { booking, replaces }: BookingChange
   return labelsInUse(samples, changed)(code, id);
 }
 
-async function checkTests({ call }: Session, { id, tests }: Booking) {
-  if (tests.length > CHECKED_BY_RULES) await call(bookingCalls.checkTests, { id, list: tests });
+async function checkTests({ call }: Session, change: BookingChange) {
+  const { id, state, tests } = change.booking;
+  const writesTests = state === 'booked' || isNewBooking(change);
+  if (writesTests && tests.length > CHECKED_BY_RULES) {
+    await call(bookingCalls.checkTests, { id, list: tests });
+  }
 }
 
 /** Resolves to the booking as the server now has it, just new enough to show until it is heard. */
 async function store(session: Session, change: BookingChange): Promise<Booking> {
   const { booking } = change;
   const ref = doc(session.db, 'bookings', booking.id);
-  const [clash] = await Promise.all([labelClash(session, change), checkTests(session, booking)]);
+  const [clash] = await Promise.all([labelClash(session, change), checkTests(session, change)]);
 
   async function create(tx: Transaction) {
     tx.set(ref, firstVersion(booking));
