@@ -55,7 +55,7 @@ export const figuresSchema = headlineSchema.extend({
 export type Figures = z.infer<typeof figuresSchema>;
 
 export const MONTHS_IN_TREND = 12;
-export const MOST_RANKED = 5;
+const MOST_RANKED = 5;
 
 function readerOf(tally: Tally) {
   const total = (measure: Measure, detail?: string) => tally[keyOf(measure, detail)] ?? 0;
