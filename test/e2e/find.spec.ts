@@ -48,6 +48,12 @@ test('the Desk filters by client, and an account leads to its samples', async ({
   await tab(page, 'Awaited 1').click();
   await listed(page, 'CH-1');
 
+  await button(page, /^Remove filter/).click();
+  await field(page, 'Name, code or mobile').fill('city hos');
+  await button(page, /Show this client’s samples/).click();
+  await expect(button(page, `Remove filter: ${lab.hospital.name}`)).toBeVisible();
+  await listed(page, 'CH-1');
+
   await page.goto(`/staff/account/${lab.lakeview.id}`);
   await button(page, /^Samples/).click();
   await filterBy(page, { ward: 'ICU' });

@@ -5,6 +5,7 @@ import { useChooseSeveral } from '@/components/desk/ChooseSeveral';
 import { DeskRow } from '@/components/desk/DeskRow';
 import { DeskTabs, EMPTY_QUEUES, type DeskTab } from '@/components/desk/DeskTabs';
 import { DeskTools, QuickTools } from '@/components/desk/DeskTools';
+import { couldBeClient, MatchingClients } from '@/components/desk/MatchingClients';
 import { LabSystemNews, StuckCriticals } from '@/components/feed/AtTheDesk';
 import { GroupedList } from '@/components/lists/GroupedList';
 import { PinnedCriticals } from '@/components/samples/critical/CriticalBanner';
@@ -46,6 +47,11 @@ export default function Desk() {
   function applyFilter(next: SampleFilter) {
     setFilter(next);
     if (periodOf(next) && !periodOf(filter)) setTab('justHandled');
+  }
+
+  function showClient(client: string) {
+    setFilter({ ...filter, client });
+    openTab('justHandled');
   }
 
   function offerFor({ code }: Sample) {
@@ -100,6 +106,9 @@ export default function Desk() {
             <>
               <PinnedCriticals />
               <StuckCriticals />
+              {!filter.client && couldBeClient(query) && (
+                <MatchingClients query={query} onPick={showClient} />
+              )}
               {!query && <LabSystemNews />}
               {!query && <QuickTools />}
               {!query && <BoxesToReceive most={2} />}
