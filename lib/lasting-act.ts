@@ -16,6 +16,8 @@ const lastingActSchema = z.discriminatedUnion('kind', [
   actOf('correction', { detailsVersion: z.number(), fields: z.array(z.string()) }),
   actOf('move', { accountId: id }),
 
+  // The id of a PDF that was taken back is the SHA-256 of its content.
+  actOf('file', {}),
   actOf('deletion', {}),
   actOf('account', { active: z.boolean() }),
   actOf('key', { keyId: z.string().nullable() }),

@@ -7,10 +7,14 @@ import type { Sample } from '@/lib/samples/sample';
 
 import { changeSamples } from './change-samples';
 import { changeMovedSample } from './moved-samples';
+import { plainPathsOf } from './report-files';
 
 /** An outbox can bring a handover after its sample has left the account. It is then a recall. */
 export const handOver: Work<typeof sampleCalls.recordHandover> = async (input, actor) => {
-  const { requestId, kind, at, samples: handed } = input;
+  const { requestId, kind, at, samples } = input;
+  // A PDF that a restore lost has nothing to be recorded on, even if another now has its version.
+  const stored = await plainPathsOf(samples);
+  const handed = samples.filter(({ path }, n) => stored[n] && (!path || path === stored[n]));
   const decide = (sample: Sample, now: number) =>
     recordHandover(
       sample,

@@ -16,6 +16,8 @@ export const handedReportSchema = z.object({
   mobile: z.string().nullable(),
   /** One for each part. */
   versions: z.array(z.number()),
+  /** Their plain files, in the same order. Releases before 2.0.0 noted none. */
+  paths: z.array(z.string()).optional(),
 });
 
 export type HandedReport = z.infer<typeof handedReportSchema>;

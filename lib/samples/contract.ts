@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { action, defineCalls, type Refusal } from '@/lib/contract';
 import { MAX_NOTE, MAX_REASON, id, optionalText, orNull, requiredText, time } from '@/lib/fields';
+import { mediaPathSchema } from '@/lib/media/paths';
 
 import { REQUEST_KINDS } from './client-request';
 import { MOVES } from './moves';
@@ -160,7 +161,15 @@ export const sampleCalls = defineCalls('samples', {
       /** When it happened, since an outbox may bring it days later. Null means now. */
       at: orNull(time),
       /** One for each part. `mobile` is the number that the phone showed for a send, as stored. */
-      samples: batchOf(z.object({ id, version, mobile: orNull(z.e164()) })),
+      samples: batchOf(
+        z.object({
+          id,
+          version,
+          mobile: orNull(z.e164()),
+          /** The part's plain file. After a restore, another PDF can take its version. */
+          path: mediaPathSchema.optional(),
+        })
+      ),
     })
   ).returns(),
 });

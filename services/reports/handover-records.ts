@@ -37,8 +37,13 @@ export const handoverOutbox = (session: Session) => outboxOf(session, HANDOVERS)
 async function record(session: Session, reports: HandedReport[]) {
   for (const together of Object.values(groupBy(reports, ({ kind, at }) => `${kind} ${at}`))) {
     const { id, kind, at } = together[0] as HandedReport;
-    const samples = together.flatMap(({ sampleId, mobile, versions }) =>
-      versions.map(version => ({ id: sampleId, mobile, version }))
+    const samples = together.flatMap(({ sampleId, mobile, versions, paths }) =>
+      versions.map((version, n) => ({
+        id: sampleId,
+        mobile,
+        version,
+        ...(paths && { path: paths[n] }),
+      }))
     );
     const handover = { id, kind, at, samples };
     // A phone that is too full for the outbox can still reach the server.

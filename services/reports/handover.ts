@@ -99,6 +99,7 @@ const recordsFor = (
     sampleId: sample.id,
     code: sample.code,
     versions: parts.map(part => part.version),
+    paths: parts.map(part => part.plainPath),
   }));
 
 async function handOver(

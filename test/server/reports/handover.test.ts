@@ -1,4 +1,4 @@
-import { addSample } from '@/dev/lab/samples';
+import { addSample, transferSample } from '@/dev/lab/samples';
 import {
   printReport,
   recordGivenByHand,
@@ -42,6 +42,23 @@ test('a send that the phone cannot vouch for is recorded only on the user’s wo
   await settle(unconfirmed.get(), unconfirmed.get().slice(0, 1));
   await recorded(sample, [SEND], null);
   await recorded(other, [], 'to_send');
+});
+
+test('a send of a PDF that a restore lost marks no other, and the rest of it is recorded', async () => {
+  const [other, moved] = [await ready(), await ready()];
+  const lostOn = (it, version) => ({
+    ...it,
+    parts: [{ ...it.parts[0], version, plainPath: `${it.parts[0].plainPath}-lost` }],
+  });
+  await transferSample(lab.agent, moved, lab.northside.id);
+  await recordGivenByHand(session, lostOn(moved, 2));
+  await recordGivenByHand(session, lostOn(sample, 1));
+  await recordGivenByHand(session, {
+    ...other,
+    parts: [...other.parts, ...lostOn(other, 2).parts],
+  });
+  await recorded(other, [{ kind: 'by_hand', version: 1 }], null);
+  await recorded(sample, [], 'to_send');
 });
 
 test('a kill with the share sheet open is asked about at the next start', async () => {
