@@ -39,7 +39,7 @@ export const checkRules: Check = async ({ id, google }) => {
 interface ListedField {
   name: string;
   indexConfig?: { indexes?: { state?: string }[] };
-  ttlConfig?: object;
+  ttlConfig?: { state?: string };
 }
 
 interface Override {
@@ -61,6 +61,7 @@ async function indexStates(id: string, google: GoogleApi): Promise<[string, stri
     const field = fields.find(it => it.name.endsWith(`/${collectionGroup}/fields/${fieldPath}`));
     const found = field?.indexConfig?.indexes ?? [];
     if (!field || found.length !== wanted.length || (ttl && !field.ttlConfig)) return 'MISSING';
+    if (field.ttlConfig?.state === 'NEEDS_REPAIR') return 'NEEDS_REPAIR';
     return found.find(it => it.state !== 'READY')?.state ?? 'READY';
   }
   return [
@@ -95,7 +96,7 @@ export const checkIndexes = onGoogle(async (id, google) => {
       'Wait. Lists that need one stay offline until it is built.',
     ]),
     ...fault(it => it !== 'MISSING' && it !== 'CREATING', 'broken', [
-      'Delete each in the console, under Firestore, Indexes.',
+      'Delete each in the console, under Firestore, Indexes or Time-to-live.',
       deployThem,
     ]),
   ];

@@ -1,14 +1,18 @@
+import { retry } from 'es-toolkit/function/retry';
+
 import { MINUTE } from '@/lib/time';
 
 interface Access {
   originOf(service: string): string;
   token(): Promise<string>;
   quotaProject?: string;
+  /** How long to wait after too many requests. */
+  quotaWait?: number;
 }
 
 /** Reads Google's management APIs. An address is a service and a path, as in `run/v2/projects/…`. */
-export function googleApi({ originOf, token, quotaProject }: Access) {
-  async function send(address: string, body?: object) {
+export function googleApi({ originOf, token, quotaProject, quotaWait = MINUTE / 2 }: Access) {
+  async function sendOnce(address: string, body?: object) {
     const [service = '', ...path] = address.split('/');
     const response = await fetch([originOf(service), ...path].join('/'), {
       ...(body && { method: 'POST', body: JSON.stringify(body) }),
@@ -24,6 +28,14 @@ export function googleApi({ originOf, token, quotaProject }: Access) {
     const message = `${service} answered ${response.status}. ${answer.error?.message ?? ''}`.trim();
     throw Object.assign(new Error(message), { status: response.status });
   }
+
+  // Quotas are by the minute, and a long log takes more pages than a minute allows.
+  const send = (address: string, body?: object) =>
+    retry(() => sendOnce(address, body), {
+      retries: 4,
+      delay: quotaWait,
+      shouldRetry: error => (error as { status?: number }).status === 429,
+    });
 
   return {
     /** With a body, the request is a POST. */

@@ -30,6 +30,7 @@ export async function standInForGoogle() {
       originOf: service => `http://${LOOPBACK}:${server.address().port}/${service}`,
       token: async () => 'token',
       quotaProject: 'quota',
+      quotaWait: 0,
     }),
     close() {
       server.close();

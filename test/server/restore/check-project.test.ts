@@ -50,7 +50,7 @@ function deployWell() {
     name: `${DATABASE}/collectionGroups/${it.collectionGroup}/fields/${it.fieldPath}`,
     indexConfig:
       it.indexes.length > 0 ? { indexes: it.indexes.map(() => ({ state: 'READY' })) } : {},
-    ...(it.ttl && { ttlConfig: {} }),
+    ...(it.ttl && { ttlConfig: { state: 'ACTIVE' } }),
   }));
   answers = standIn.answers = {
     [`cloudfunctions/v2/${PROJECT}/locations/-/functions`]: page =>
@@ -156,6 +156,13 @@ test.each([
   ['Indexes', '2 indexes missing', () => [indexes.pop(), fields.pop()]],
   ['Indexes', '1 index still being built', () => (indexes[0].state = 'CREATING')],
   ['Indexes', '1 index broken', () => (indexes[0].state = 'NEEDS_REPAIR')],
+  [
+    'Indexes',
+    'broken: notifications.expiresAt',
+    () =>
+      (fields.find(it => it.name.endsWith('/notifications/fields/expiresAt')).ttlConfig.state =
+        'NEEDS_REPAIR'),
+  ],
   ['Sign-in settings', 'Anyone can sign up', () => delete answers[AUTH].client],
   [
     'Backups',
@@ -207,7 +214,7 @@ test('a command is wholly on the emulators or wholly off them', () => {
   }
 });
 
-test('the log is read to its last page, and an entry that cannot be read is not passed over', async () => {
+test('the log is read to its last page, past a full quota, and an entry that cannot be read is not passed over', async () => {
   const acts = ['a', 'b'].map(id => ({ kind: 'deletion', id, at: 5 }));
   const asked = jest.fn(page =>
     inPages(
@@ -217,6 +224,7 @@ test('the log is read to its last page, and an entry that cannot be read is not 
   );
   answers['logging/v2/entries:list'] = asked;
   const read = () => readActLog({ id: PROJECT_ID, google: standIn.google }, 0);
+  asked.mockReturnValueOnce({ nextPageToken: 'second' }).mockReturnValueOnce(429);
   expect(await read()).toEqual(acts);
   expect(asked.mock.lastCall[0]).toMatchObject({
     resourceNames: [PROJECT],
