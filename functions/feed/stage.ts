@@ -1,7 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { db } from '@/functions/core/firestore';
-import { evidenceIn, questionAboutUpload } from '@/functions/reports/question';
+import { fileRef } from '@/functions/media/files';
+import { evidenceInUpload, questionAboutUpload } from '@/functions/reports/question';
 import { readingFor } from '@/functions/reports/read-tests';
 import type { FeedMessage } from '@/lib/feed/message';
 import type { Act, Facts } from '@/lib/feed/plan/facts';
@@ -24,9 +25,12 @@ import type { Run } from './run';
 const examine: Stage['examine'] = async ({ sample, path, original }) => {
   if (path !== original) await stageFile(path, await readFile(original), MIME.pdf);
   if (!(await reopenPdf(path))) return null;
-  const pages = await feedOperations.readPdf.run(FEED_ACTOR, { path });
+  const [pages, file] = await Promise.all([
+    feedOperations.readPdf.run(FEED_ACTOR, { path }),
+    fileRef(path).get(),
+  ]);
   const [doubt, reading] = await Promise.all([
-    evidenceIn(pages).then(evidence => questionAboutUpload(path, evidence, sample)),
+    evidenceInUpload(file, pages).then(evidence => questionAboutUpload(path, evidence, sample)),
     readingFor(pages, sample),
   ]);
   return { doubt, reading };

@@ -9,7 +9,7 @@ import type { reportCalls } from '@/lib/reports/contract';
 import type { CodeOwners } from '@/lib/reports/patient-check/check-codes';
 
 import { findUpload, prepareUpload } from './prepare';
-import { evidenceIn, questionAboutUpload } from './question';
+import { evidenceInUpload, questionAboutUpload } from './question';
 import { readingFor } from './read-tests';
 
 const MOST_CANDIDATES = 5;
@@ -26,12 +26,13 @@ async function samplesOnTubes(ids: string[]) {
 }
 
 export const match: Work<typeof reportCalls.match> = async ({ path, fileName }, actor) => {
-  const { pages, keep } = await prepareUpload(await findUpload(path), actor);
+  const upload = await findUpload(path);
+  const { pages, keep } = await prepareUpload(upload, actor);
   // A second copy of a file is called "report (1).pdf".
   const named = codeMentions(fileName.replace(/( ?\(\d{1,2}\))?\.pdf$/i, ''), 1);
   const [ownersOfNamed, evidence] = await Promise.all([
     lookUpCodes(db, named.flat()),
-    evidenceIn(pages),
+    evidenceInUpload(upload.record, pages),
     keep(),
   ]);
   const inName = sampleIdsIn(named, ownersOfNamed);

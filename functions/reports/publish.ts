@@ -8,6 +8,7 @@ import type { Work } from '@/functions/core/operation';
 import { fileGone, fileRef } from '@/functions/media/files';
 import { changeSample, sampleNotFound } from '@/functions/samples/change-samples';
 import { readForRequest } from '@/functions/samples/records';
+import { reportRef } from '@/functions/samples/report-files';
 import { toRefusal, type ResultOf } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
 import { parseMediaPath } from '@/lib/media/paths';
@@ -21,15 +22,15 @@ import type { Sample } from '@/lib/samples/sample';
 
 import { alreadyUsed } from './own-upload';
 import { findUpload, forgetPrepared, prepareUpload } from './prepare';
-import { evidenceIn, questionAboutUpload } from './question';
+import { evidenceInUpload, questionAboutUpload } from './question';
 import { readingFor } from './read-tests';
 
 /** Records the PDF that the sample has just been given. */
 export function writeReport(writer: Writer, sample: Sample) {
   const { id: sampleId, clientAccountId, parts } = sample;
-  const id = `${sampleId}_${versionOf(sample)}`;
-  const record = reportSchema.parse({ ...parts.at(-1), id, sampleId, clientAccountId });
-  writer.create(db.collection('reports').doc(id), toStored(record));
+  const ref = reportRef({ id: sampleId, version: versionOf(sample) });
+  const record = reportSchema.parse({ ...parts.at(-1), id: ref.id, sampleId, clientAccountId });
+  writer.create(ref, toStored(record));
 }
 
 /** Read in the transaction, so that one upload can never become two patients' reports. */
@@ -75,7 +76,10 @@ const tryToPublish: Work<typeof reportCalls.publish> = async (input, actor) => {
     requestId,
     actor,
     async decide(current, now, tx) {
-      const [evidence] = await Promise.all([evidenceIn(pages), checkUnclaimed(tx, path)]);
+      const [evidence] = await Promise.all([
+        evidenceInUpload(upload.record, pages),
+        checkUnclaimed(tx, path),
+      ]);
       checkPublishable(current, draft, now);
       const doubt = await questionAboutUpload(path, evidence, current);
       const testCodes = testsMeant(current, draft, reading);

@@ -1,6 +1,9 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+
 import { db } from '@/functions/core/firestore';
 import { fileRef, sha256Of } from '@/functions/media/files';
 import { lookUpCodes } from '@/functions/samples/records';
+import { wrongFileRef } from '@/functions/samples/report-files';
 import { checkReport, type Evidence } from '@/lib/reports/patient-check/check-report';
 import type { Question } from '@/lib/reports/patient-check/doubt';
 import { identityOf } from '@/lib/reports/patient-check/identity';
@@ -13,6 +16,15 @@ const MOST_CODE_LOOKUPS = 3000;
 export async function evidenceIn(pages: PageReading[]): Promise<Evidence> {
   const codes = possibleCodes(pages);
   return { pages, owners: codes.length > MOST_CODE_LOOKUPS ? null : await lookUpCodes(db, codes) };
+}
+
+/** The same for a file that is yet to be published. */
+export async function evidenceInUpload(file: DocumentSnapshot, pages: PageReading[]) {
+  const [evidence, mark] = await Promise.all([
+    evidenceIn(pages),
+    wrongFileRef(file.get('sha256')).get(),
+  ]);
+  return { ...evidence, wrongBeforeRestore: mark.exists };
 }
 
 /** What an agent must be asked about the file at `path`, or null if it is this sample's. */

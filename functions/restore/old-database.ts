@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import { db } from '@/functions/core/firestore';
 import { keyIdOf } from '@/functions/feed/keys';
 import { keys } from '@/functions/feed/records';
+import { wrongFilesOf } from '@/functions/samples/report-files';
 import { messageSchema } from '@/lib/chat/message';
 import { sourceSchema } from '@/lib/feed/source';
 import type { LastingAct } from '@/lib/lasting-act';
@@ -53,7 +54,9 @@ export async function readOldDatabase(record: RestoreRecord) {
   }
 
   for await (const sample of changed('samples', sampleSchema)) {
-    note(...retractionsOn(sample), ...(sample.transferred ? [moveOf(sample)] : []));
+    const retractions = retractionsOn(sample);
+    note(...retractions, ...(await wrongFilesOf(retractions)));
+    if (sample.transferred) note(moveOf(sample));
     samples.push({
       id: sample.id,
       details: correctableSchema.parse(sample),
@@ -61,6 +64,12 @@ export async function readOldDatabase(record: RestoreRecord) {
       reportPaths: currentParts(sample).map(part => part.plainPath),
       openCriticalIds: openCriticals(sample).map(firstIdOf),
     });
+  }
+  if (samples.length === 0) {
+    todo.push(
+      'No sample had changed since the backup. If work was done, this was already the restored ' +
+        'database, and what was lost cannot be listed.'
+    );
   }
   for await (const account of changed('clientAccounts', accountSchema)) {
     note({ kind: 'account', id: account.id, active: account.active });

@@ -8,6 +8,7 @@ import { FORMAT, type RestoreStage } from '@/lib/format';
 import { systemId } from '@/lib/people/profile';
 
 import { reapplyDeletions } from './deletions';
+import { markWrongFiles } from './files';
 import { reapplyKeys } from './keys';
 import { reapplyUnsends } from './messages';
 import { addMissingAccounts, followSignIns, setAccounts } from './people';
@@ -85,6 +86,7 @@ export async function reapply(options: Options): Promise<string[]> {
   await setAccounts(run, true);
   await followSignIns(run);
   const lostSamples = await reapplyToSamples(run);
+  await markWrongFiles(run);
   await setAccounts(run, false);
   await reapplyKeys(run);
   await reapplyUnsends(run);

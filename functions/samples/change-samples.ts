@@ -3,6 +3,7 @@ import { uniq } from 'es-toolkit/array/uniq';
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import { logActs } from '@/functions/core/act-log';
+import { toSafeError } from '@/functions/core/failures';
 import type { CheckedActor } from '@/functions/core/operation';
 import { AppError } from '@/lib/errors';
 import type { LabSettings } from '@/lib/laboratory/settings';
@@ -19,6 +20,7 @@ import { notify, readAudience } from './notify';
 import { parseRequestReads, requestPaths, writeChange } from './records';
 import { planRejectedSample } from './redraws';
 import { updateReportAccess } from './report-access';
+import { wrongFilesOf } from './report-files';
 
 export const SAMPLES_PER_COMMIT = 100;
 
@@ -117,7 +119,10 @@ export async function changeSamples(ids: string[], plan: Plan) {
   for (const group of commitsOf(ids)) {
     const paths = requestPaths(group, plan.requestId);
     const done = await plan.actor.transact(paths, (tx, read) => changeGroup(tx, group, read, plan));
-    logActs(done.changes.flatMap(({ before, sample }) => actsBetween(before, sample)));
+    const acts = done.changes.flatMap(({ before, sample }) => actsBetween(before, sample));
+    logActs(acts);
+    // The change has landed, so a failure here must not pass for its refusal.
+    await wrongFilesOf(acts).then(logActs, error => toSafeError(error, { actorId: plan.actor.id }));
     done.results.forEach((result, id) => results.set(id, result));
     await followBoxes(plan.actor, done.inBoxes);
   }

@@ -7,6 +7,7 @@ import type { LastingAct } from '@/lib/lasting-act';
 import { firstIdOf, stands } from './critical';
 import { storedDetails } from './patient-details';
 import { isListedReason } from './reasons';
+import type { ReportPart } from './report-part';
 import type { Sample } from './sample';
 
 /** What a correction puts right about a patient and their tube. Urgency belongs to the order. */
@@ -19,6 +20,12 @@ export type Correctable = z.infer<typeof correctableSchema>;
 export const fieldsThatDiffer = (a: Correctable, b: Correctable) =>
   correctableSchema.keyof().options.filter(field => a[field] !== b[field]);
 
+/** A PDF that a wrong one replaced may show the same results, and a backup can have it in use. */
+const faultedBefore = ({ earlier, withdrawnReason }: ReportPart) =>
+  earlier.filter(
+    ({ version }) => withdrawnReason || earlier.some(it => it.wrong && it.version >= version)
+  );
+
 /** Each PDF that was withdrawn or corrected, and each critical result that was retracted. */
 export function retractionsOn({ id, parts, criticals }: Sample): LastingAct[] {
   const report = (version: number, reason: string | null): LastingAct => ({
@@ -28,9 +35,7 @@ export function retractionsOn({ id, parts, criticals }: Sample): LastingAct[] {
   });
   return [
     ...parts.filter(it => it.withdrawnReason).map(it => report(it.version, it.withdrawnReason)),
-    ...parts.flatMap(part =>
-      part.earlier.filter(it => it.wrong).map(it => report(it.version, null))
-    ),
+    ...parts.flatMap(part => faultedBefore(part).map(it => report(it.version, null))),
     ...criticals
       .filter(it => !stands(it))
       .map((it): LastingAct => ({ kind: 'critical', id, criticalId: firstIdOf(it) })),

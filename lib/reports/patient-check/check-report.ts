@@ -16,6 +16,8 @@ export interface Evidence {
   owners: CodeOwners | null;
   /** The very same file was this sample's report before, and was withdrawn or is being replaced. */
   publishedBefore?: boolean;
+  /** The very same file was taken back from some sample, which a restore may have lost. */
+  wrongBeforeRestore?: boolean;
 }
 
 function compareName(page: PageReading, { patientName }: Identified): Compared {
@@ -118,7 +120,7 @@ function aboutPatient(name: string, comparisons: Comparison[]): string | false {
  * no page may give another code, name, age or sex. Null means that it is this sample's.
  */
 export function checkReport(
-  { pages, owners, publishedBefore }: Evidence,
+  { pages, owners, publishedBefore, wrongBeforeRestore }: Evidence,
   sample: Identified
 ): Doubt | null {
   const codes = checkCodes(pages, sample, owners ?? new Map());
@@ -133,7 +135,10 @@ export function checkReport(
   );
   const pictures = pages.flatMap((page, index) => (page.picture ? index + 1 : []));
   const reasons = [
-    publishedBefore && 'This is the very file that was published for this sample before.',
+    publishedBefore
+      ? 'This is the very file that was published for this sample before.'
+      : wrongBeforeRestore &&
+        'This very file was withdrawn or corrected before a backup was restored.',
     ...(pictures.length === pages.length
       ? ['This PDF has no text to check. It may be a scan.']
       : [

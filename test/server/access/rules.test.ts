@@ -60,6 +60,7 @@ const READERS = {
   chunks: [[], []],
   uploadAllowances: [[], []],
   checkedLists: [[], []],
+  wrongFiles: [[], []],
   sampleCodes: [[], []],
   monthFigures: [[], []],
   format: [[], []],

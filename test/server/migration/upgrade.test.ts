@@ -85,6 +85,7 @@ const NOT_RECORDS = [
   'sampleCodes',
   'tombstones',
   'uploadAllowances',
+  'wrongFiles',
 ];
 
 /** The server works these out from other fields, so a step may replace them. */

@@ -4,7 +4,9 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 
+import { countBy } from 'es-toolkit/array/countBy';
 import { getAuth } from 'firebase-admin/auth';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { info } from 'firebase-functions/logger';
 
 import { PROJECT_ID } from '@/dev/addresses';
@@ -15,6 +17,7 @@ import { addAccount, addClient } from '@/dev/lab/people';
 import { addSamples, reportFor, transferSample } from '@/dev/lab/samples';
 import { unsend } from '@/functions/chat/remove';
 import { actorOf } from '@/functions/core/actor';
+import { readCounter } from '@/functions/core/counters';
 import { app, db } from '@/functions/core/firestore';
 import { readStoredFormat, writeStoredFormat } from '@/functions/core/format';
 import { processDeletion } from '@/functions/deletion/process';
@@ -28,9 +31,11 @@ import { closeForRestore, closeOnceRestored } from '@/functions/restore/close';
 import { openAfterRestore, reapply } from '@/functions/restore/reapply';
 import { restoreRecordSchema } from '@/functions/restore/record';
 import { criticalOperations } from '@/functions/samples/criticals';
+import { monthCounter } from '@/functions/samples/month-counts';
 import { sampleOperations } from '@/functions/samples/operations';
 import { FORMAT, formatGap } from '@/lib/format';
 import { datedActSchema } from '@/lib/lasting-act';
+import { monthOf } from '@/lib/month/calendar';
 import { patientOf } from '@/lib/samples/patient-details';
 import { NO_LONGER_MATCHES, RESTORED_WRONG } from '@/lib/samples/reasons';
 import { eventually } from '@/test/support/app';
@@ -38,6 +43,7 @@ import { storedMessages, storedThread } from '@/test/support/chat';
 import { dumpLab, restoreDocuments } from '@/test/support/frozen-lab';
 import { freshLab, PORTS } from '@/test/support/lab';
 import { KB, kindOf, pdfOfSize } from '@/test/support/media';
+import { recount, replayAll } from '@/test/support/month-recount';
 import { entryFor, request, storedSample } from '@/test/support/tracking';
 
 jest.mock('firebase-functions/logger');
@@ -80,14 +86,32 @@ async function run(store, dryRun = false) {
   return { done, left };
 }
 
+async function publish(sample, pdf, fields) {
+  const path = await storeFile('report', lab.agent.id, pdf, 'application/pdf');
+  return reportOperations.publish.run(actorOf(lab.agent), {
+    ...{ sampleId: sample.id, path, seenVersion: sample.parts.length },
+    ...{ testCodes: sample.testCodes, preliminary: false, ...fields },
+  });
+}
+
 async function beforeTheBackup() {
   lab = await freshLab();
-  const stories = ['withdrawn', 'corrected', 'moved', 'renamed', 'aged', 'critical', 'untouched'];
+  const stories = [
+    'withdrawn',
+    'corrected',
+    'moved',
+    'renamed',
+    'aged',
+    'critical',
+    'untouched',
+    'reissued',
+    'late',
+  ];
   const added = await addSamples(
     stories.map(name => ({
       clientAccountId: lab.lakeview.id,
       code: `${name.toUpperCase()}-1`,
-      steps: name === 'critical' ? ['receive'] : REPORTED,
+      steps: ['critical', 'late'].includes(name) ? ['receive'] : REPORTED,
     }))
   );
   samples = Object.fromEntries(stories.map((name, n) => [name, added[n]]));
@@ -119,24 +143,26 @@ async function afterTheBackup() {
       seenVersion: 0,
       details: { ...patientOf(sample), testCodes: sample.testCodes, ...details },
     });
-  const { withdrawn, corrected, moved, renamed, aged, critical } = samples;
+  const { withdrawn, corrected, moved, renamed, aged, critical, reissued, late } = samples;
 
   await sampleOperations.withdrawReport.run(
     agent,
     about(withdrawn, { version: 1, reason: 'Wrong patient' })
   );
-  const pdf = await reportFor({ ...corrected, referringDoctor: 'Dr Sen' });
-  const path = await storeFile('report', agent.id, pdf, 'application/pdf');
-  await reportOperations.publish.run(agent, {
-    ...{
-      sampleId: corrected.id,
-      path,
-      seenVersion: 1,
-      corrects: 1,
-      reason: 'Mira’s unit was wrong',
-    },
-    ...{ testCodes: corrected.testCodes, preliminary: false },
-  });
+  const anew = sample => reportFor({ ...sample, referringDoctor: 'Dr Sen' });
+  await publish(corrected, await anew(corrected), { corrects: 1, reason: 'Mira’s unit was wrong' });
+  await publish(reissued, await anew(reissued), { unchanged: true });
+  later.wrongPdf = await reportFor(late);
+  await publish(late, later.wrongPdf);
+  for (const [sample, version] of [
+    [reissued, 2],
+    [late, 1],
+  ]) {
+    await sampleOperations.withdrawReport.run(
+      agent,
+      about(sample, { version, reason: 'Wrong patient' })
+    );
+  }
   for (const [sample, details, choice] of [
     [renamed, { patientName: 'Kavya Nair', patientMobile: NEW_MOBILE }, 'withdraw'],
     [aged, { patientAge: '61' }, 'keep'],
@@ -195,6 +221,7 @@ async function expectActsToStand() {
   expect(await Promise.all([withdrawn, corrected, moved, untouched].map(readerOf))).toEqual([
     ...[null, null, later.account.id, lab.lakeview.id],
   ]);
+  expect(await reasonOn(samples.reissued)).toBe(RESTORED_WRONG);
   expect((await storedSample(critical.id)).criticals).toMatchObject([
     { closing: { how: 'retracted' } },
   ]);
@@ -221,15 +248,39 @@ async function expectActsToStand() {
   }
 }
 
-test('the log holds each act, and nothing that anyone typed', () => {
-  expect(
-    logged
-      .map(it => it.kind)
-      .sort()
-      .join(' ')
-  ).toBe(
-    'account correction correction critical deletion key key move report report report unsend'
+/** The counters add up to what the events say, and a lost wrong PDF does not go out again unasked. */
+async function expectLaterWorkToBeSound() {
+  const replayed = await replayAll('UTC');
+  const month = monthOf(samples.moved.collectedOn);
+  const inMonth = Object.values(samples).filter(it => monthOf(it.collectedOn) === month);
+  const countsOf = accountId => {
+    const own = replayed.filter(it => [null, it.clientAccountId].includes(accountId));
+    return recount(own.filter(({ id }) => inMonth.some(it => it.id === id))).counts;
+  };
+  expect(countsOf(later.account.id).samples).toBe(1);
+  for (const accountId of [null, lab.lakeview.id, later.account.id]) {
+    const tally = await readCounter(monthCounter(month, accountId));
+    for (const name of ['samples', 'tests', 'paise', 'open', 'withdrawn', 'corrected']) {
+      expect([accountId, name, tally[name] ?? 0]).toEqual([
+        accountId,
+        name,
+        countsOf(accountId)[name],
+      ]);
+    }
+  }
+
+  const { doubt } = await publish(samples.late, later.wrongPdf);
+  expect(doubt.message).toBe(
+    'This very file was withdrawn or corrected before a backup was restored.'
   );
+  expect((await storedSample(samples.late.id)).parts).toEqual([]);
+}
+
+test('the log holds each act, and nothing that anyone typed', () => {
+  expect(countBy(logged, it => it.kind)).toEqual({
+    ...{ account: 1, correction: 2, critical: 1, deletion: 1, file: 6 },
+    ...{ key: 2, move: 1, report: 6, unsend: 1 },
+  });
   expect(JSON.stringify(info.mock.calls)).not.toMatch(/Mira|Kavya|9123456789|Wrong chat/);
 });
 
@@ -285,6 +336,7 @@ test('the old database alone is enough, and each step can be tried first and rep
   expect(await gap()).toBe('restoring');
   await openAfterRestore(store, false, async () => {});
   expect(await gap()).toBeNull();
+  await expectLaterWorkToBeSound();
 });
 
 test('the log alone is enough to make it safe, also if a run is cut off after any step', async () => {
@@ -323,6 +375,46 @@ test('the log alone is enough to make it safe, also if a run is cut off after an
   ]) {
     expect(left.join('\n')).toContain(line);
   }
+  await expectLaterWorkToBeSound();
+});
+
+test('a database that is deleted or not yet back is waited for, and no other failure passes for that', async () => {
+  const store = newStore();
+  const reads = jest.spyOn(db, 'getAll');
+  const failOnce = status =>
+    reads.mockRejectedValueOnce(Object.assign(new Error(status), { code: GrpcStatus[status] }));
+  failOnce('PERMISSION_DENIED');
+  await expect(close(store)).rejects.toThrow('PERMISSION_DENIED');
+  failOnce('FAILED_PRECONDITION');
+  const blind = { readLog: () => Promise.reject(new Error('No access.')) };
+  await expect(close(store, blind)).rejects.toThrow('Nothing else is left');
+  expect(store.read()).toBeNull();
+
+  failOnce('NOT_FOUND');
+  const record = await close(store);
+  expect(record).toMatchObject({
+    acts: logged,
+    samples: [],
+    todo: [expect.stringContaining('was gone')],
+  });
+  expect(await gap()).toBeNull();
+
+  await replaceDatabase(backup);
+  ['NOT_FOUND', 'FAILED_PRECONDITION'].forEach(failOnce);
+  const log = jest.fn();
+  await closeOnceRestored(record, log);
+  reads.mockRestore();
+  expect(log.mock.calls.join()).toMatch(/NOT_FOUND.*FAILED_PRECONDITION/);
+  expect(await readStoredFormat()).toMatchObject({
+    restoreId: record.restoreId,
+    restoring: 'restored',
+  });
+});
+
+test('a restored database that is taken for the old one does not pass for a loss of nothing', async () => {
+  await replaceDatabase(backup);
+  const { todo } = await close(newStore(), { dryRun: true });
+  expect(todo).toContainEqual(expect.stringContaining('already the restored database'));
 });
 
 test('a damaged record is named, and a user who only lacks a sign-in is disabled, not deleted', async () => {
