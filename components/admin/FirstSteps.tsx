@@ -27,7 +27,7 @@ export function FirstSteps() {
     {
       icon: 'document-text-outline',
       title: 'Upload your letterhead',
-      detail: 'It is stamped on every report',
+      detail: 'It is stamped on each report from then on',
       link: '/admin/letterhead',
       done: Boolean(letterhead.data),
     },

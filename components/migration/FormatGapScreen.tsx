@@ -84,7 +84,7 @@ export function FormatGapScreen({ gap }: { gap: FormatGap }) {
           </View>
           <View className="gap-4 rounded-3xl bg-surface p-5">
             <Point icon="shield-checkmark-outline" title="Anything unsent is safe">
-              Messages, files and quotes wait on this phone, and are sent afterwards.
+              Messages, bookings, scans and quotes wait on this phone, and are sent afterwards.
             </Point>
             {gap === 'app_behind' ? (
               <HowToUpdate />

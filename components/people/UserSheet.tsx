@@ -55,7 +55,7 @@ export function UserSheet({ accountId, user, onClose }: Props) {
         <>
           <FormChoice name="role" label="Role" options={STAFF_ROLES} />
           <Text variant="caption">
-            An admin also manages staff, discount caps, the menu, the letterhead and deletions.
+            An admin also manages staff, discount caps, deletions and the laboratory’s settings.
           </Text>
         </>
       )}

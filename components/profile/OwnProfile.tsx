@@ -27,8 +27,16 @@ export function OwnProfile() {
   return (
     <Screen tab title="Profile" subtitle={lab.name} end={<EditName />}>
       <PersonCard user={useProfile()} account={useOwnAccount()} />
-      <Card className="py-2">
-        <MonthLink />
+      <Card>
+        <Rows>
+          <MonthLink />
+          <ListRow
+            icon="cube-outline"
+            title="Boxes"
+            detail="What was in each, and what arrived"
+            onPress={() => router.push('/boxes')}
+          />
+        </Rows>
       </Card>
       <NotificationSettings />
       <Card title="Privacy and security">

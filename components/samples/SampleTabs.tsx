@@ -7,7 +7,7 @@ export const EMPTY_TABS = {
   all: {
     icon: 'flask-outline',
     title: 'No samples yet',
-    message: 'Samples appear once the laboratory registers them from your requisition.',
+    message: 'A sample appears here once it is booked, or the laboratory registers it.',
   },
   inProgress: {
     icon: 'hourglass-outline',

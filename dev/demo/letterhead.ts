@@ -22,7 +22,7 @@ const A4_SHEET = `
   <g font-size="9" fill="${PALE}">
     <text x="107" y="61">Haematology · Biochemistry · Microbiology · Histopathology</text>
     <text x="547" y="44" text-anchor="end" font-weight="700" fill="white">Open every day</text>
-    <text x="547" y="61" text-anchor="end">7 am to 9 pm</text>
+    <text x="547" y="61" text-anchor="end">7 am to 10 pm</text>
   </g>
   <g transform="translate(297.5 440) scale(5.5)">${emblem('#f0f9f7', 'white')}</g>
   <rect y="802" width="595" height="40" fill="${DEEP}"/>
