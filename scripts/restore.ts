@@ -12,7 +12,7 @@ import { readActLog } from './support/act-log';
 import { main, SetupError } from './support/processes';
 import { isDryRun, onProject, type Project } from './support/project';
 
-const USAGE = `Usage, in this order (see docs/restoring.md):
+const USAGE = `Usage, in this order (see docs/reference/restoring.md):
   npm run restore -- close --project PROJECT_ID --backup-time TIME [--already-restored] [--dry-run]
   npm run restore -- reapply --project PROJECT_ID [--dry-run]
   npm run restore -- open --project PROJECT_ID [--unchecked] [--dry-run]`;

@@ -1,6 +1,6 @@
 export const MB = 1024 * 1024;
 
-/** What one report may cost. docs/letterhead.md states these for the laboratory. */
+/** What one report may cost. docs/reference/letterhead.md states these for the laboratory. */
 export const LIMITS = {
   pages: 300,
   /** Any one picture in it. A phone could not show more. */

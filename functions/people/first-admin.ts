@@ -34,7 +34,10 @@ async function ensureFormat() {
   const gap = formatGap(await readStoredFormat());
   if (gap === 'restoring') throw new AppError('conflict', 'Finish the restore first.');
   if (gap) {
-    throw new AppError('conflict', 'This project is at another format. See docs/upgrading.md.');
+    throw new AppError(
+      'conflict',
+      'This project is at another format. See docs/reference/upgrading.md.'
+    );
   }
 }
 

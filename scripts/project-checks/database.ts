@@ -114,7 +114,7 @@ export const checkFormat: Check = async ({ id }) => {
     },
     restoring: {
       wrong: 'The laboratory is closed for a restore.',
-      mend: ['Finish the steps in docs/restoring.md.'],
+      mend: ['Finish the steps in docs/reference/restoring.md.'],
     },
     migrating: {
       wrong: 'A migration has not finished, so the laboratory is closed.',
@@ -138,7 +138,7 @@ export const checkBackups = onGoogle(async (id, google) => {
   if ((await google.list(`${databaseOf(id)}/backupSchedules`, 'backupSchedules')).length > 0)
     return [];
   const mend = [
-    'Turn backups on under Firestore, Disaster recovery, as docs/deploying.md prescribes.',
+    'Turn backups on under Firestore, Disaster recovery, as docs/reference/deploying.md prescribes.',
   ];
   return [{ wrong: 'The database has no backup schedule.', mend }];
 });

@@ -119,8 +119,11 @@ describe('the settings file', () => {
     expect((await readSettings(file, LEAST)).mllp.port).toBe(2600);
   });
 
-  test.each(['connector/example.env', 'docs/connecting.md'])('%s has every setting', file => {
-    const text = readFileSync(join(ROOT, file), 'utf8');
-    expect(NAMES.filter(name => !text.includes(name))).toEqual([]);
-  });
+  test.each(['connector/example.env', 'docs/reference/connecting.md'])(
+    '%s has every setting',
+    file => {
+      const text = readFileSync(join(ROOT, file), 'utf8');
+      expect(NAMES.filter(name => !text.includes(name))).toEqual([]);
+    }
+  );
 });

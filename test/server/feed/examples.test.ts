@@ -14,7 +14,7 @@ const CODE = 'LV-240901';
 test('the curl examples in the docs take a sample from its order to its report', async () => {
   await freshLab();
   const { url, key } = await addSource();
-  const page = await readFile(join(__dirname, '../../../docs/feed-formats.md'), 'utf8');
+  const page = await readFile(join(__dirname, '../../../docs/reference/feed-formats.md'), 'utf8');
   const cwd = await mkdtemp(join(tmpdir(), 'vialine-examples-'));
   const env = { PATH: process.env.PATH, FEED_URL: url, FEED_KEY: key };
   const seen = [];

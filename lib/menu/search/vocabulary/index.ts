@@ -12,7 +12,7 @@ import { TUMOUR_MARKERS } from './tumour-markers';
 
 /**
  * One concept a line: `name | another name < what people ask for | another such`.
- * A leading `*` marks a routine test, which wins a near tie. See docs/test-menu.md.
+ * A leading `*` marks a routine test, which wins a near tie. See docs/reference/test-menu.md.
  */
 export const DEPARTMENTS = [
   BIOCHEMISTRY,
