@@ -1,6 +1,8 @@
 import InCallManager from 'react-native-incall-manager';
 import * as native from 'react-native-webrtc';
 
+import { stayAwakeAfterCall } from '@/adapters/keep-awake';
+
 import { askForHeadsets, keepCallGoing } from './android';
 import type { CallPlatform } from './webrtc-audio';
 
@@ -23,6 +25,7 @@ export const phonePlatform: CallPlatform = {
     return () => {
       InCallManager.stop();
       letGo();
+      stayAwakeAfterCall();
     };
   },
 

@@ -3,6 +3,7 @@ import { delay } from 'es-toolkit/promise/delay';
 import { AppState, NativeModules, Platform } from 'react-native';
 
 import { phoneCallAudio, ringPhone } from '@/adapters/calls';
+import { keepAwake } from '@/adapters/keep-awake';
 import { createEmitter } from '@/lib/signal';
 
 const mockWebRtc = { loaded: false, getUserMedia: jest.fn(), Peer: jest.fn() };
@@ -12,6 +13,12 @@ jest.mock('react-native-webrtc', () => {
 });
 
 jest.mock('react-native-background-actions', () => ({ start: async () => {} }));
+
+const mockAwake = [];
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async () => mockAwake.push('on'),
+  deactivateKeepAwake: async () => mockAwake.push('off'),
+}));
 
 const sent = [];
 const findManager = jest.fn(
@@ -85,6 +92,18 @@ test('a call starts on the earpiece, goes to the loudspeaker and back, and frees
   audio.stop();
   expect(taken()).toEqual([['stop', '']]);
   expect(microphone.release).toHaveBeenCalledTimes(1);
+});
+
+test('a long job takes the screen back after a call, unless it has ended too', async () => {
+  const letSleep = keepAwake();
+  (await calling()).audio.stop();
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(mockAwake.splice(0)).toEqual(['on', 'off', 'on']);
+
+  (await calling()).audio.stop();
+  letSleep();
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(mockAwake).toEqual(['off']);
 });
 
 test('a refused microphone is explained, and leaves the sound alone', async () => {
