@@ -17,7 +17,7 @@ export interface LocalImage extends LocalFile {
 }
 
 export interface DownloadWatch {
-  /** Ends the download at once. Nothing is written after it has rejected. */
+  /** Ends the download at once. Nothing that arrives after it has rejected is kept. */
   signal: AbortSignal;
   /** Called whenever bytes arrive. */
   onProgress(): void;

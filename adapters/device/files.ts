@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit/function/once';
 import { Directory, File, Paths } from 'expo-file-system';
 import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
@@ -48,13 +49,24 @@ async function downloadTo(draft: File, link: string, { signal, onProgress }: Dow
   const sessionType = FileSystemSessionType.FOREGROUND;
   // Android's client would keep a cancelled download's dead connection, and send Retry down it.
   const headers = { ...ticket, ...Platform.select({ android: { Connection: 'close' } }) };
-  const task = createDownloadResumable(url, draft.uri, { sessionType, headers }, onProgress);
-  const result = await unlessAborted(signal, task.downloadAsync())
-    .catch(error => {
-      throw storageError(error, 'offline');
-    })
+  // That header counts only once an answer has begun. Until then only the library's own timeout makes
+  // Android doubt the connection, so the request is left to run until one or the other.
+  let mayCancel = Platform.OS !== 'android';
+  const task = createDownloadResumable(url, draft.uri, { sessionType, headers }, () => {
+    mayCancel = true;
+    if (signal.aborted) cancel();
+    else onProgress();
+  });
+  const cancel = once(() => void task.cancelAsync().catch(() => {}));
+  const download = task.downloadAsync().finally(() => {
     // Also for one that has finished: the library keeps its progress listener until then.
-    .finally(() => void task.cancelAsync().catch(() => {}));
+    cancel();
+    if (signal.aborted) discard(draft);
+  });
+  const result = await unlessAborted(signal, download).catch(error => {
+    if (mayCancel) cancel();
+    throw storageError(error, 'offline');
+  });
   if (result?.status !== 200) throw downloadError(result?.status);
 }
 

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit/promise/delay';
 import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system/legacy';
 import { Image } from 'expo-image';
 import { Platform } from 'react-native';
@@ -24,10 +25,11 @@ const bytes = text => new Uint8Array(Buffer.from(text));
 
 /** The library writes whatever arrives, an error page too, before it reports how things ended. */
 function serve(body, ending) {
-  createDownloadResumable.mockImplementation((url, uri) => ({
+  createDownloadResumable.mockImplementation((url, uri, options, onProgress) => ({
     cancelAsync,
     async downloadAsync() {
       new File(uri).write(body);
+      onProgress();
       if (ending instanceof Error) throw ending;
       return { status: await ending };
     },
@@ -120,7 +122,7 @@ describe('download', () => {
           ...(Platform.OS === 'android' && { Connection: 'close' }),
         },
       },
-      WATCH.onProgress
+      expect.any(Function)
     );
   });
 
@@ -134,6 +136,39 @@ describe('download', () => {
     expect(cancelAsync).toHaveBeenCalledTimes(1);
     expect(everyFile()).toEqual([]);
   });
+
+  test.each(['answers', 'times out'])(
+    'with no answer yet is given up at once, but Android lets its request run until it %s',
+    async ending => {
+      let end;
+      createDownloadResumable.mockImplementation((url, uri, options, onProgress) => ({
+        cancelAsync,
+        downloadAsync: () =>
+          new Promise((resolve, reject) => {
+            end = () => {
+              if (ending === 'times out') return reject(new Error('timeout'));
+              new File(uri).write('late');
+              onProgress();
+              expect(cancelAsync).toHaveBeenCalledTimes(1);
+              resolve(null);
+            };
+            stopper.abort();
+          }),
+      }));
+      const stopper = new AbortController();
+      const watch = { signal: stopper.signal, onProgress: jest.fn() };
+      await expect(files.download(LINK, 'uid/reports/1', watch)).rejects.toMatchObject({
+        kind: 'offline',
+      });
+      expect(cancelAsync).toHaveBeenCalledTimes(Platform.select({ android: 0, ios: 1 }));
+
+      end();
+      await delay(0);
+      expect(cancelAsync).toHaveBeenCalledTimes(1);
+      expect(watch.onProgress).not.toHaveBeenCalled();
+      expect(everyFile()).toEqual([]);
+    }
+  );
 
   test.each([
     [403, 'forbidden'],
