@@ -1,9 +1,8 @@
-import { chunk } from 'es-toolkit/array/chunk';
-
 import { fromRefusal } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
 import { sampleCalls, type Registered } from '@/lib/samples/contract';
 import type { Registration } from '@/lib/samples/sample';
+import { inBatches } from '@/services/session/in-batches';
 import type { Session } from '@/services/session/session';
 
 /** Small enough for a weak network, and for a progress bar that moves. */
@@ -26,9 +25,9 @@ export async function registerMany(
   isManifest = false
 ) {
   const answers: Registered[] = [];
-  for (const samples of chunk(entries, SAMPLES_PER_CALL)) {
+  await inBatches(entries, SAMPLES_PER_CALL, async samples => {
     answers.push(...(await call(sampleCalls.register, { requestId, samples, isManifest })));
     onProgress(answers.length);
-  }
+  });
   return answers;
 }

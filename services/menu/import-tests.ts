@@ -1,7 +1,6 @@
-import { chunk } from 'es-toolkit/array/chunk';
-
 import { IMPORT_BATCH, menuCalls } from '@/lib/menu/contract';
 import type { LabTest } from '@/lib/menu/lab-test';
+import { inBatches } from '@/services/session/in-batches';
 import type { Session } from '@/services/session/session';
 
 /** Stores whole tests a batch at a time, so sending any of them again does no harm. */
@@ -12,10 +11,8 @@ export async function importTests(
   onProgress: (sent: number) => void
 ) {
   const whole = { importId: ports.newId(), fileName, total: tests.length };
-  let sent = 0;
-  for (const batch of chunk(tests, IMPORT_BATCH)) {
+  await inBatches(tests, IMPORT_BATCH, (batch, sent) => {
     onProgress(sent);
-    await call(menuCalls.importTests, { ...whole, sent, tests: batch });
-    sent += batch.length;
-  }
+    return call(menuCalls.importTests, { ...whole, sent, tests: batch });
+  });
 }
