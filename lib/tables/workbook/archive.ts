@@ -3,6 +3,7 @@ import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 import type { Work } from '@/lib/slices';
 
 import { checkSheetCount, checkUnpackedSize } from '../limits';
+import { damagedWorkbook } from '../refusals';
 
 /** A file in the archive, in the chunks in which it was unpacked. */
 export type Part = Uint8Array[];
@@ -24,6 +25,8 @@ export function* unpack(bytes: Uint8Array): Work<Map<string, Part>> {
   let [size, sheets] = [0, 0];
   const archive = new Unzip(file => {
     if (!isNeeded(file.name)) return;
+    // In an archive that gives no sizes ahead, fflate also finds the parts of an embedded workbook.
+    if (parts.has(file.name)) throw damagedWorkbook();
     if (file.name.includes('sheet')) checkSheetCount(++sheets);
     const part: Part = [];
     parts.set(file.name, part);

@@ -25,10 +25,12 @@ export const storedDateText = (stored: string) =>
 export function numberText(stored: string, style: Style | undefined, dayZero: number): string {
   if (Number.isNaN(Number(stored))) return stored;
   if (style?.isDate) return dateText(dayZero + Number(stored) * DAY);
-  // The code 0042 is stored as 42, and only its format shows the zeros.
-  if (/^\d{1,15}$/.test(stored)) return stored.padStart(style?.digits ?? 0, '0');
+  // The code 0042 is stored as 42, or by some programs as 42.0, and only its format shows the zeros.
+  const padded = (digits: string) => digits.padStart(style?.digits ?? 0, '0');
+  if (/^\d{1,15}$/.test(stored)) return padded(stored);
   const number = Number(Number(stored).toPrecision(15));
   // Excel has put zeros for the further digits, so this must not pass for a barcode.
   if (number >= 1e15) return number.toExponential().toUpperCase();
-  return /^\d+$/.test(stored) ? stored : String(number);
+  if (/^\d+$/.test(stored)) return stored;
+  return Number.isInteger(number) && number >= 0 ? padded(String(number)) : String(number);
 }

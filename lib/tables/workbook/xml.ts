@@ -35,12 +35,19 @@ export function* readXml(part: Part, { open, close, text }: XmlReader): Work<voi
   if (close) parser.on('closeTag', name => close(localName(name)));
   if (text) parser.on('text', (written, decode) => text(decode(written))).on('cdata', text);
 
+  let lastTag = '';
   for (const piece of textPieces(part)) {
     if ((run += piece.text.length) > LONGEST_RUN) throw damagedWorkbook();
-    parser.write(piece.text);
+    // The parser would take a ">" in an attribute that is cut off for the end of its tag.
+    const cut = piece.text.lastIndexOf('<');
+    if (cut < 0) lastTag += piece.text;
+    else {
+      parser.write(lastTag + piece.text.slice(0, cut));
+      lastTag = piece.text.slice(cut);
+    }
     yield piece.fraction;
   }
-  parser.end();
+  parser.write(lastTag).end();
 }
 
 export const isOn = (value?: string) => value === '1' || value === 'true';

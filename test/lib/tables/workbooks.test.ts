@@ -1,9 +1,9 @@
-import { strFromU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, unzipSync, Zip, ZipPassThrough, zipSync } from 'fflate';
 
 import { MENU_LAYOUT } from '@/lib/menu/file';
 import { listProblems, openTable } from '@/lib/tables';
 
-import { HEADINGS, lines, small, valueAt, withRows, workbook } from './files';
+import { HEADINGS, lines, small, valueAt, withRows, withSheetXml, workbook } from './files';
 
 const open = (bytes, name = 'list.xlsx', options) => openTable(bytes, name, MENU_LAYOUT, options);
 
@@ -47,6 +47,18 @@ describe('a workbook', () => {
     expect(table.rows[1]).toEqual({ number: 3, cells: [text] });
   });
 
+  it.each(['42.0', '4.2E1'])('pads a code that is stored as %s', async stored => {
+    const bytes = await workbook({ Prices: [HEADINGS, ['Urea', { value: 42, format: '00000' }]] });
+    const table = await open(withSheetXml(bytes, xml => xml.replace('>42<', `>${stored}<`)));
+    expect(table.rows[0].cells[1]).toBe('00042');
+  });
+
+  it('is read when a piece ends inside an attribute that holds a ">"', async () => {
+    const rule = `<cfRule text="a > ${'b'.repeat(9000)}"/>`;
+    const bytes = withSheetXml(await small(), xml => xml.replace('</sheetData>', `$&${rule}`));
+    expect((await open(bytes)).rows).toHaveLength(1);
+  });
+
   it('counts days from 1904 where it says so', async () => {
     const Prices = [HEADINGS, ['Urea', { value: 44633, format: 'd/m/yy' }]];
     const parts = unzipSync(await workbook({ Prices }));
@@ -86,6 +98,20 @@ describe('a workbook is refused', () => {
 
   it('when it is another kind of archive', async () => {
     await expect(open(zipSync({ 'content.xml': lines('<a/>') }))).rejects.toThrow(/not a CSV/);
+  });
+
+  it('rather than read as a workbook that is embedded in it', async () => {
+    const inner = unzipSync(await workbook({ Old: [HEADINGS, ['Zinc', 900]] }));
+    const parts = { ...unzipSync(await small()), 'xl/embeddings/old.xlsx': zipSync(inner) };
+    const chunks = [];
+    const streamed = new Zip((_, chunk) => chunks.push(chunk));
+    for (const [name, bytes] of Object.entries(parts)) {
+      const file = new ZipPassThrough(name);
+      streamed.add(file);
+      file.push(bytes, true);
+    }
+    streamed.end();
+    await expect(open(new Uint8Array(Buffer.concat(chunks)))).rejects.toThrow(/damaged/);
   });
 
   it('when it is cut short', async () => {
