@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useRef } from 'react';
 
 import { usePorts } from '@/contexts/AppContext';
@@ -20,13 +21,13 @@ export function useAction<Input = void>(
   const { dismiss } = useFeedback();
   const running = useRef(false);
   const lastFailure = useRef<string | null>(null);
-  const unanswered = useRef<{ input: string; requestId: string } | null>(null);
+  const unanswered = useRef<{ input: Input; requestId: string } | null>(null);
 
   const { mutateAsync, isPending, variables } = useMutation({
     async mutationFn(input: Input) {
-      const asked = JSON.stringify([input]);
-      if (unanswered.current?.input !== asked)
-        unanswered.current = { input: asked, requestId: newId() };
+      // An input can be a whole manifest. Only a retry looks into it, and skips the parts it shares.
+      if (!unanswered.current || !isEqual(unanswered.current.input, input))
+        unanswered.current = { input, requestId: newId() };
       await work(input, unanswered.current.requestId);
       unanswered.current = null;
     },

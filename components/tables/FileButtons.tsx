@@ -35,7 +35,8 @@ export function FileButtons<Field extends string>({ file, onPreview }: Props<Fie
         <Button
           label="Preview"
           className="grow"
-          disabled={missingColumns(opened.table.columns, layout).length > 0}
+          // A file from a cloud drive can take long to arrive, and would replace the one in preview.
+          disabled={choose.busy || missingColumns(opened.table.columns, layout).length > 0}
           busy={reopen.busy}
           onPress={() => startTransition(onPreview)}
         />

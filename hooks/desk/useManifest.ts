@@ -36,7 +36,8 @@ export function useManifest() {
     defaultValues: { clientAccountId: sent?.account ?? '', collectedAt: collectedJustNow() },
   });
   const checkClock = useDefaultNow(form, 'collectedAt', collectedJustNow);
-  const [box, setBox] = useState<Box | null>(null);
+  // Preview may wait for the server's time, and the agent can choose another file or sheet meanwhile.
+  const [previewed, setPreviewed] = useState<{ about: typeof options; box: Box }>();
   // Answers outlast a step back, but another file or sheet may write its dates the other way round.
   const [given, setGiven] = useState<{ about: typeof options; answers: ManifestAnswers }>();
   const [result, finish] = useState<Tally | null>(null);
@@ -45,9 +46,10 @@ export function useManifest() {
     file,
     form,
     namesClients,
-    box,
-    preview: useSubmit(form, values => checkClock().then(() => setBox(values))).submit,
-    stepBack: () => setBox(null),
+    box: previewed && previewed.about === options ? previewed.box : null,
+    preview: useSubmit(form, box => checkClock().then(() => setPreviewed({ about: options, box })))
+      .submit,
+    stepBack: () => setPreviewed(undefined),
     answers: given && given.about === options ? given.answers : UNANSWERED,
     answer: (next: ManifestAnswers) => setGiven({ about: options, answers: next }),
     finish,

@@ -53,7 +53,8 @@ export function useManifestPreview(
   const { menu: tests, ...menuState } = useMenu();
   const checking = useProgress();
 
-  const namesClients = useWork(useCallback(() => mayNameClients(table), [table])).result;
+  const naming = useWork(useCallback(() => mayNameClients(table), [table]));
+  const namesClients = naming.result;
   const accounts = useQuery({
     ...NOT_KEPT,
     enabled: namesClients !== undefined,
@@ -100,7 +101,7 @@ export function useManifestPreview(
     /** Undefined until the server has said what it holds. */
     checked: plan,
     /** What is shown does not yet follow the last answer, so it must not be applied. */
-    outdated: busy || planning.busy,
+    outdated: naming.busy || busy || planning.busy,
     checking,
     setAside,
     failure: [menuState, queryState(accounts), queryState(holders)].find(({ error }) => error),

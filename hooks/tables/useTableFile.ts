@@ -42,8 +42,8 @@ export function useTableFile<Field extends string>(
   useEffect(() => () => running.current?.abort(), []);
 
   async function open(file: LocalFile, options: TableOptions) {
-    checkTableSize(file.size);
     running.current?.abort();
+    checkTableSize(file.size);
     const stop = (running.current = new AbortController());
     const progress = createSignal(0);
     const shown = { name: file.name, progress, cancel: () => stop.abort() };
@@ -72,6 +72,7 @@ export function useTableFile<Field extends string>(
     const file = await (fetchFile || pickFile)();
     if (!file) return;
     setOpened(null);
+    setRefusal(null);
     await open(file, {});
   }, setRefusal);
 
