@@ -52,6 +52,9 @@ export async function startEngine(): Promise<Engine> {
 const stepContext = createContext();
 const callStep = new Script('step()');
 
+/** Each guarded call starts a thread to watch it, so quick pages share one for this long. */
+const SLICE_MILLISECONDS = 20;
+
 /**
  * Runs the steps of one file's work against a time allowance, and lets other requests through
  * between them. `vm` is here for its timeout, which can stop a busy call into the engine.
@@ -60,7 +63,8 @@ export function timeAllowance(fileSize: number) {
   const { atFirst, perMegabyte, perPage } = LIMITS.milliseconds;
   const most = atFirst + (perMegabyte * fileSize) / MB;
   let left = most;
-  return async <T>(step: () => T): Promise<T> => {
+
+  async function run<T>(step: () => T): Promise<T> {
     await setImmediate();
     const started = performance.now();
     left = clamp(left, 0, most) + perPage;
@@ -74,7 +78,25 @@ export function timeAllowance(fileSize: number) {
       stepContext.step = undefined;
       left -= performance.now() - started;
     }
-  };
+  }
+
+  /** A step for each page, in order. A slow page's result is given before the next is begun. */
+  async function* eachPage<Page, T>(pages: Page[], step: (page: Page, index: number) => T) {
+    let next = 0;
+    while (next < pages.length) {
+      const results = await run(() => {
+        const until = performance.now() + SLICE_MILLISECONDS;
+        const done: T[] = [];
+        do done.push(step(pages[next]!, next));
+        while (++next < pages.length && performance.now() < until);
+        return done;
+      });
+      left += perPage * (results.length - 1);
+      yield* results;
+    }
+  }
+
+  return { run, eachPage };
 }
 
 /** Lends the engine a buffer to fill, and returns a copy of it. */

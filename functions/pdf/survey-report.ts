@@ -28,10 +28,10 @@ export const surveyReport = async (pdf: Uint8Array) =>
   survey(await startEngine(), pdf).catch(refuse);
 
 async function survey(engine: Engine, pdf: Uint8Array): Promise<Survey> {
-  const timed = timeAllowance(pdf.length);
-  const { file, form, pageCount } = await timed(() => openFile(engine, pdf));
-  const fieldsDrawn = await timed(() => drawFields(engine, file, form));
-  const unlocked = await timed(() => saveUnlocked(engine, file, pdf.length));
+  const allowance = timeAllowance(pdf.length);
+  const { file, form, pageCount } = await allowance.run(() => openFile(engine, pdf));
+  const fieldsDrawn = await allowance.run(() => drawFields(engine, file, form));
+  const unlocked = await allowance.run(() => saveUnlocked(engine, file, pdf.length));
   const parsed = await openForEditing(unlocked);
   if (parsed.getPageCount() !== pageCount) throw damaged();
   if (parsed.context.enumerateIndirectObjects().some(([, object]) => isHugePicture(object))) {
@@ -40,9 +40,12 @@ async function survey(engine: Engine, pdf: Uint8Array): Promise<Survey> {
 
   const pages: SurveyedPage[] = [];
   let unpacked = 0;
-  for (const [index, { node }] of parsed.getPages().entries()) {
-    // The engine goes first: what it has unpacked within its cap is safe to unpack here.
-    const facts = await timed(() => surveyPage(engine, file, form, index));
+  const surveyed = allowance.eachPage(parsed.getPages(), ({ node }, index) => ({
+    node,
+    facts: surveyPage(engine, file, form, index),
+  }));
+  // The engine goes first: what it has unpacked within its cap is safe to unpack here.
+  for await (const { node, facts } of surveyed) {
     const content = pageContent(node);
     unpacked += content.length;
     if (unpacked > LIMITS.drawingMegabytes * MB) throw tooComplex();

@@ -53,8 +53,8 @@ function fieldsIn(cell: Cell): Field[] {
         .slice(label?.end ?? 0, end)
         .replace(/_{2,}|\.{3,}/g, ' ')
         .trim();
-      const place = { left: xAt(start), right: xAt(index + end), joined: start > 0 };
-      return label || text ? endedAtCode({ label, text, values: [], ...place }) : [];
+      const [left, right, joined] = [xAt(start), xAt(index + end), start > 0];
+      return label || text ? endedAtCode({ label, text, values: [], left, right, joined }) : [];
     });
   });
 }

@@ -64,8 +64,16 @@ function isQualified(kind: LabelKind, text: string, before: string): boolean {
   return /^name$/i.test(text) && /[\p{L}.] $/u.test(before) && !/(?:male|report) $/i.test(before);
 }
 
+/** `matchAll` would copy the pattern for every cell, and often compile the copy afresh. */
+function knownMatches(cell: string): RegExpExecArray[] {
+  const matches = [];
+  KNOWN.lastIndex = 0;
+  for (let match; (match = KNOWN.exec(cell)); ) matches.push(match);
+  return matches;
+}
+
 function knownLabels(cell: string): Label[] {
-  return [...cell.matchAll(KNOWN)].flatMap((match): Label[] => {
+  return knownMatches(cell).flatMap((match): Label[] => {
     const at = KINDS.findIndex((_, index) => match[index + 1]);
     const [kind, text] = [KINDS[at]!, match[at + 1]!];
     const [start, end] = [match.index, match.index + match[0].length];

@@ -192,11 +192,16 @@ describe('refusals', () => {
 
   test('work that never ends is stopped', async () => {
     const limit = jest.replaceProperty(LIMITS.milliseconds, 'atFirst', 0);
-    const timed = timeAllowance(0);
+    const { run, eachPage } = timeAllowance(0);
     limit.restore();
     const endless = () => {
       for (;;);
     };
-    await expect(timed(endless)).rejects.toMatchObject({ kind: 'too_large' });
+    await expect(run(endless)).rejects.toMatchObject({ kind: 'too_large' });
+    const afterQuickPages = eachPage([Date.now, Date.now, endless], page => page());
+    const readAll = async () => {
+      for await (const _ of afterQuickPages);
+    };
+    await expect(readAll()).rejects.toMatchObject({ kind: 'too_large' });
   });
 });
