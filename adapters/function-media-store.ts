@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { Bytes } from 'firebase/firestore';
 import pLimit from 'p-limit';
 
@@ -30,6 +31,7 @@ const PARTS_AT_ONCE = 3;
 const toHex = (digest: ArrayBuffer) =>
   Array.from(new Uint8Array(digest), byte => byte.toString(16).padStart(2, '0')).join('');
 
+/** Resolves to whether the server now has the whole file. */
 async function sendPart(
   transport: MediaTransport,
   link: string,
@@ -51,6 +53,8 @@ async function sendPart(
     });
   // An answer that is not the function's own came from a gateway that could not reach it.
   if (!response.ok) throw await response.json().then(toAppError, () => new AppError('offline'));
+  // A Wi-Fi sign-in page also answers OK, so only the function's own word counts.
+  return isEqual(await response.json().catch(() => null), { stored: true });
 }
 
 /** The shipped MediaStore: files go to the media function in parts, and resume where they stopped. */
@@ -90,11 +94,12 @@ export const functionMediaStore =
           if (sent <= confirmed) throw new AppError('offline');
           confirmed = sent;
 
+          let isStored = false;
           const failures: AppError[] = [];
           const limit = pLimit(struggling.has(path) ? 1 : PARTS_AT_ONCE);
           const send = async (part: number) => {
             if (failures.length > 0 || signal?.aborted) return;
-            await sendPart(
+            isStored = await sendPart(
               transport,
               linkTo(transport.url, path, ticket, part),
               new Uint8Array(partOf(part)),
@@ -108,6 +113,7 @@ export const functionMediaStore =
               limit(() => send(part).catch(error => failures.push(toAppError(error))))
             )
           );
+          if (isStored) return;
           if (failures.length > 0) struggling.add(path);
           // A slow upload can outlast its ticket, and the next round gets a new one.
           const failure = failures.find(({ kind }) => kind !== 'forbidden');

@@ -49,8 +49,8 @@ export const media = onRequest(
       const grant = readTicket(request.get(TICKET_HEADER), request.method);
       if (grant.method === 'PUT') {
         await checkCaller(grant.user);
-        await receivePart(grant, Number(request.query.part), request.rawBody ?? Buffer.of());
-        response.status(204).end();
+        const bytes = request.rawBody ?? Buffer.of();
+        response.json({ stored: await receivePart(grant, Number(request.query.part), bytes) });
         return;
       }
       // Checked again on each use: the report may have been replaced, or the user locked out.

@@ -1,4 +1,6 @@
-import { checkCaller, canAccessAccount } from '@/functions/core/caller';
+import { difference } from 'es-toolkit/array/difference';
+
+import { checkCaller, canAccessAccount, type Caller } from '@/functions/core/caller';
 import { db, toStored } from '@/functions/core/firestore';
 import type { Handler } from '@/functions/core/serve';
 import { AppError } from '@/lib/errors';
@@ -93,40 +95,62 @@ async function dropLateBytes(fileId: string): Promise<never> {
   throw fileGone();
 }
 
-export const upload: Handler<typeof mediaCalls.upload> = async (input, caller) => {
-  const { path, size, base64 } = input;
-  checkUploader(path, caller);
-  checkSize(input);
-  const fresh = newFile(path, input);
-  const file = await begin(fresh, caller);
-  if (file === fresh) {
-    // A deletion that locked the user out meanwhile may already have looked for their files.
-    await Promise.all([file.purpose === 'chat' && checkCaller(caller), sweepAbandonedFiles()]);
-  }
+/** Finishes a file whose bytes are all at hand, or says which parts to send. */
+async function advance(
+  file: StoredFile,
+  user: Caller,
+  base64: string | null | undefined,
+  storedParts: () => Promise<number[]>
+) {
+  const { path, size } = file;
   if (file.state === 'uploading') {
-    const stored = file === fresh ? [] : await blobs.storedParts(file.id);
-    const missing = base64 ? [] : partNumbers(size).filter(part => !stored.includes(part));
+    const missing = base64 ? [] : difference(partNumbers(size), await storedParts());
     if (missing.length > 0) {
-      return { missing, ticket: issueTicket({ method: 'PUT', path, size, user: caller }) };
+      return { missing, ticket: issueTicket({ method: 'PUT', path, size, user }) };
     }
     await finish(file, base64 ? Buffer.from(base64, 'base64') : null);
   }
   return { missing: [], ticket: '' };
+}
+
+export const upload: Handler<typeof mediaCalls.upload> = async (input, caller) => {
+  const { path, base64 } = input;
+  checkUploader(path, caller);
+  checkSize(input);
+  const fresh = newFile(path, input);
+  const file = await begin(fresh, caller);
+  if (file !== fresh) return advance(file, caller, base64, () => blobs.storedParts(file.id));
+  // A deletion that locked the user out meanwhile may already have looked for their files.
+  if (file.purpose === 'chat') await checkCaller(caller);
+  const [answer] = await Promise.all([
+    advance(file, caller, base64, async () => []),
+    sweepAbandonedFiles(),
+  ]);
+  return answer;
 };
 
+/** Resolves to whether the whole file is now stored. */
 export async function receivePart(
   grant: { path: string; size: number },
   part: number,
   bytes: Buffer
-) {
+): Promise<boolean> {
   const { path, size } = grant;
   const [start, end] = partRange(size, part);
   if (!partNumbers(size).includes(part) || bytes.length !== end - start) {
     throw new AppError('invalid', 'This part does not belong to the file.');
+  }
+  // Most reports are one part, and finishing them here saves the phone a round trip.
+  if (bytes.length === size) {
+    const file = await findFile(path);
+    if (!file) throw fileGone();
+    if (file.state === 'uploading') await finish(file, bytes);
+    return true;
   }
   const ref = fileRef(path);
   await blobs.writePart(ref.id, part, bytes);
   // Checked after the write, so that no removal can slip in between the check and the bytes.
   const record = await ref.get();
   if (!record.exists || record.get('state') === 'removed') await dropLateBytes(ref.id);
+  return false;
 }

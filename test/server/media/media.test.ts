@@ -27,13 +27,13 @@ beforeEach(() => void (path = newPath()));
 afterAll(closeApps);
 
 /** The shipped store, with `send` standing between each part and the server. */
-function storeWith(send) {
+function storeWith(send, session = app.session) {
   let count = 0;
   return functionMediaStore({
     url: SETTINGS.mediaUrl,
     fetch: async (url, request) => send(++count, url, request) ?? fetch(url, request),
     sha256: bytes => crypto.subtle.digest('SHA-256', bytes),
-  })(app.session);
+  })(session);
 }
 const cutAfter = parts => storeWith(count => (count > parts ? Promise.reject() : null));
 const downloaded = async ({ session, handset } = app) =>
@@ -79,6 +79,20 @@ describe('an upload', () => {
     expect(await chunksOf(path)).toEqual([]);
     await media.put(path, bytes, MIME.pdf);
     expect(await downloaded()).toBe(sha256Of(bytes));
+  });
+
+  test('of one part is checked and finished by that part, with no further call', async () => {
+    const small = pdfOfSize(100 * KB);
+    const garbling = storeWith((_, __, { body }) => void (body[99] ^= 1));
+    await expect(garbling.put(path, small, MIME.pdf)).rejects.toThrow('damaged on its way');
+    expect(await chunksOf(path)).toEqual([]);
+    const portal = storeWith(() => new Response('Sign in to Wi-Fi'));
+    expect(await kindOf(portal.put(path, small, MIME.pdf))).toBe('offline');
+
+    const call = jest.fn(app.session.call);
+    await storeWith(() => null, { call }).put(path, small, MIME.pdf);
+    expect(call).toHaveBeenCalledTimes(1);
+    expect(await downloaded()).toBe(sha256Of(small));
   });
 
   test('gets a new ticket when its own runs out', async () => {
