@@ -7,9 +7,9 @@ import { EXPO_ENV, ROOT } from '@/scripts/support/processes';
 
 import { RELEASE_SETTINGS } from './release-settings';
 
-/** Exports an Expo project as a release build would, and describes each platform's bundle. */
-export async function exportApp(platforms, { project = ROOT, settings = {} } = {}) {
-  const out = join(project, '.work/export');
+/** Exports the app as a release build would, and describes each platform's bundle. */
+export async function exportApp(platforms, { settings = {} } = {}) {
+  const out = join(ROOT, '.work/export');
   const args = [
     'export',
     ...platforms.flatMap(it => ['--platform', it]),
@@ -18,7 +18,7 @@ export async function exportApp(platforms, { project = ROOT, settings = {} } = {
     out,
   ];
   await promisify(execFile)(join(ROOT, 'node_modules/.bin/expo'), args, {
-    cwd: project,
+    cwd: ROOT,
     env: {
       ...process.env,
       ...EXPO_ENV,

@@ -68,7 +68,7 @@ function isQualified(kind: LabelKind, text: string, before: string): boolean {
 function knownMatches(cell: string): RegExpExecArray[] {
   const matches = [];
   KNOWN.lastIndex = 0;
-  for (let match; (match = KNOWN.exec(cell)); ) matches.push(match);
+  for (let match; (match = KNOWN.exec(cell));) matches.push(match);
   return matches;
 }
 
