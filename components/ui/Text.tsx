@@ -18,6 +18,7 @@ const VARIANTS = StyleSheet.create({
   caption: { fontFamily: FONTS.body, fontSize: 12, lineHeight: 17 },
 });
 
+/** A text colour for each role. */
 export const useInks = themedStyles(colors => mapValues(colors, color => ({ color })));
 
 export type TextColor = Tone | 'ink' | 'muted' | 'action' | 'on-action' | 'on-deep';
