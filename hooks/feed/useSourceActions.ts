@@ -14,13 +14,15 @@ const AT_FIRST = { trial: true, takesTraining: false, codeField: null, clientFie
 const QUESTIONS = {
   replace: {
     title: 'Replace the key?',
-    message: 'The present key stops at once. Nothing arrives until the lab system has the new one.',
+    message:
+      'The present key stops at once. Nothing arrives until the lab system has the new one. If it may have leaked, revoke it instead.',
     verb: 'Replace',
     danger: true,
   },
   revoke: {
     title: 'Revoke the key?',
-    message: 'Nothing arrives from this system until you make it a new key.',
+    message:
+      'Its waiting messages are held for staff to check, and nothing more arrives until you make it a new key.',
     verb: 'Revoke',
     danger: true,
   },

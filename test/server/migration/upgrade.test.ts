@@ -278,7 +278,12 @@ describe.each(FROZEN_FORMATS)('a laboratory stored at format %s', format => {
         ['send', frozen.samples.published],
       ]);
       const quotes = rowsIn(await allDocuments(), 'quotes').map(it => it.recipientName);
-      expect(quotes.sort()).toEqual(['Edited offline', 'Mira Rao', 'Written offline']);
+      expect(quotes.sort()).toEqual([
+        ...(format > 2 ? ['A long list'] : []),
+        'Edited offline',
+        'Mira Rao',
+        'Written offline',
+      ]);
       expect(await added('bookings')).toMatchObject(
         format === 1 ? [] : [{ patientName: 'Booked offline', revision: 1 }]
       );
