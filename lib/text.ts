@@ -30,3 +30,6 @@ export function formatBytes(bytes: number): string {
   const kilobytes = Math.ceil(bytes / 1024);
   return kilobytes < 1000 ? `${kilobytes} KB` : `${Math.ceil(kilobytes / 102.4) / 10} MB`;
 }
+
+/** Words that a line must not end between, such as "34 F". */
+export const unbroken = (words: string): string => words.replaceAll(' ', '\u00A0');

@@ -79,6 +79,14 @@ export function BookingDetail(shown: ShownBooking) {
         )
       }
     >
+      <Headline
+        above={dotted(
+          booking.urgent && 'Urgent',
+          `Collected ${formatWhen(booking.collectedAt, now)}`
+        )}
+        title={text}
+        below={advice}
+      />
       {unsent?.failure ? (
         <Callout tone="bad" title={notDone(unsent.payload, booking)}>
           <Text>{unsent.failure}</Text>
@@ -105,14 +113,6 @@ export function BookingDetail(shown: ShownBooking) {
         unsent &&
         !onlyHere && <Callout tone="warning" icon="time" title="Your change is not sent yet" />
       )}
-      <Headline
-        above={dotted(
-          booking.urgent && 'Urgent',
-          `Collected ${formatWhen(booking.collectedAt, now)}`
-        )}
-        title={text}
-        below={advice}
-      />
       <BookingFacts booking={booking} />
     </Screen>
   );

@@ -14,6 +14,7 @@ import { describeBooking, neverArrived, notDone } from '@/lib/bookings/describe'
 import type { ShownBooking } from '@/lib/bookings/unsent';
 import { namesOf } from '@/lib/samples/ordered-test';
 import { ageAndSex } from '@/lib/samples/patient';
+import { unbroken } from '@/lib/text';
 import { formatAgo } from '@/lib/time';
 
 const LOOKS = {
@@ -42,7 +43,7 @@ export const BookingRow = memo(function BookingRow({ shown }: { shown: ShownBook
         <Text variant="heading" className="max-w-full grow">
           {booking.patientName}{' '}
           <Text variant="label" color="muted">
-            {ageAndSex(booking)}
+            {unbroken(ageAndSex(booking))}
           </Text>
         </Text>
         <BookingChip key={booking.id} {...shown} />

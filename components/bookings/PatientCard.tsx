@@ -76,6 +76,14 @@ export function PatientCard({ chosen, onChoose, hasWards }: Props) {
   const offered = known.find(({ details }) => isEqual(details, chosen?.details));
   const folded = Boolean(offered?.details.patientAge && offered.details.patientSex) && !correcting;
 
+  // A redraw or a change opens with its patient filled in, who is then not "New".
+  const typed = useWatch<BookingDraft, typeof REMEMBERED>({ name: REMEMBERED });
+  const marked =
+    offered ??
+    known.find(({ details }) =>
+      REMEMBERED.every((name, place) => (details[name] ?? '') === (typed[place] ?? ''))
+    );
+
   function choose(patient: ReturningPatient | null) {
     const options = { shouldDirty: true, shouldValidate: isSubmitted };
     for (const name of REMEMBERED) {
@@ -92,7 +100,7 @@ export function PatientCard({ chosen, onChoose, hasWards }: Props) {
         name="patientMobile"
         next={folded ? undefined : 'patientName'}
         label="Mobile"
-        placeholder="Optional. It finds earlier patients."
+        placeholder={useLargeText() ? 'Optional' : 'Optional. It finds earlier patients.'}
         inputMode="tel"
         autoFocus={!defaultValues?.patientMobile && !defaultValues?.patientName}
         {...NO_AUTOFILL}
@@ -110,15 +118,15 @@ export function PatientCard({ chosen, onChoose, hasWards }: Props) {
                 key={`${place} ${labelOf(patient)}`}
                 role="radio"
                 label={labelOf(patient)}
-                chosen={patient === offered}
+                chosen={patient === marked}
                 onPress={() => choose(patient)}
               />
             ))}
             <Pill
               role="radio"
               label="New"
-              chosen={!offered}
-              onPress={() => chosen && choose(null)}
+              chosen={!marked}
+              onPress={() => (chosen ?? marked) && choose(null)}
             />
           </View>
           {folded && (

@@ -72,7 +72,7 @@ export function PatientFields({ dense }: { dense?: boolean }) {
         <TextField
           name="patientAge"
           label="Age"
-          placeholder={dense ? '34, 9 mo' : '34, or 9 months'}
+          placeholder={dense ? '34 or 9 mo' : '34, or 9 months'}
           keyboardType="numbers-and-punctuation"
           returnKeyType="done"
           className={field}

@@ -9,6 +9,8 @@ import type { ShownBooking } from '@/lib/bookings/unsent';
 import { withdrawBooking } from '@/services/bookings/changes';
 import { bookingOutbox } from '@/services/bookings/deliver';
 
+import { BOOKED_TOAST } from './useBookingForm';
+
 /** `onGone` is called once the booking has left the list. */
 export function useBookingActions({ booking, unsent }: ShownBooking, onGone: () => void) {
   const session = useSession();
@@ -51,18 +53,20 @@ export function useBookingActions({ booking, unsent }: ShownBooking, onGone: () 
 /** Says so on any screen when a booking or a change to one is refused. */
 export function useRefusedBookingToasts() {
   const session = useSession();
-  const { toast } = useFeedback();
+  const { toast, dismiss } = useFeedback();
   useEffect(
     () =>
-      bookingOutbox(session).onRefused(({ booking }, failure) =>
+      bookingOutbox(session).onRefused(({ booking }, failure) => {
+        // It would go on saying "booked" of a booking that was not.
+        dismiss(BOOKED_TOAST);
         toast({
           id: 'refused booking',
           title: `The booking of ${booking.patientName} needs you`,
           body: failure,
           tone: 'bad',
           onPress: () => router.navigate(`/client/booking/${booking.id}`),
-        })
-      ),
-    [session, toast]
+        });
+      }),
+    [session, toast, dismiss]
   );
 }

@@ -22,6 +22,8 @@ import { saveBooking } from '@/services/bookings/changes';
 import { bookingDraftsOf } from '@/services/bookings/drafts';
 import { samplesOf } from '@/services/samples/store';
 
+export const BOOKED_TOAST = 'booked';
+
 /** The form for a new booking, or for a change to the one that the user has `seen`. */
 export function useBookingForm(
   start: BookingDraft,
@@ -72,7 +74,7 @@ export function useNewBooking(
 
   const { form, ...saving } = useBookingForm(resumed ?? start, booking => {
     const body = session.connection.offline.get() ? 'It is sent when you are online.' : undefined;
-    toast({ id: 'booked', title: `${booking.code} booked`, body, news: true });
+    toast({ id: BOOKED_TOAST, title: `${booking.code} booked`, body, news: true });
     end(booking);
   });
 

@@ -31,7 +31,7 @@ export function describeBooking({ booking, unsent, clash }: ShownBooking, now: n
     return standing('At the laboratory', 'neutral', 'It is a sample now.');
   }
   if (booking.state === 'withdrawn') {
-    return standing('Withdrawn', 'neutral', 'It no longer holds its label.');
+    return standing('Withdrawn', 'neutral', 'It will not be tested, and its label is free again.');
   }
   if (unsent && neverArrived(unsent.payload, booking)) {
     return unsent.failure

@@ -52,6 +52,19 @@ test('a client hands over a box, and follows it', async ({ lab, phone }) => {
   await button(page, 'Back').click();
   await expect(button(page, '2 tubes missing from a box')).toBeVisible();
   await shoot(page, 'box-links');
+  await page.goto('/boxes');
+  await expect(page.getByTestId('box')).toBeVisible();
+  await shoot(page, 'boxes');
+});
+
+test('no box, and nothing to hand over', async ({ lab, phone }) => {
+  const page = await phone(lab.client);
+  await page.goto('/client/hand-over');
+  await expect(text(page, 'Nothing to hand over')).toBeVisible();
+  await shoot(page, 'box-hand-over-empty');
+  await button(page, 'Earlier boxes').click();
+  await expect(text(page, 'No boxes yet')).toBeVisible();
+  await shoot(page, 'boxes-empty');
 });
 
 test('an agent receives a box', async ({ lab, phone }) => {

@@ -9,7 +9,6 @@ import { useOpenBookings } from '@/hooks/bookings/useBookings';
 import type { Box } from '@/lib/bookings/boxes/box';
 import { onTheirWay } from '@/lib/bookings/boxes/describe';
 import { awaitsBox } from '@/lib/bookings/unsent';
-import { formatCount } from '@/lib/money';
 import { countOf } from '@/lib/text';
 
 function show([first, second]: Box[], list: 'toReceive' | 'short') {
@@ -39,8 +38,7 @@ export function BoxLinks() {
               small
               variant="quiet"
               icon="cube-outline"
-              label={`Hand over ${formatCount(waiting)}`}
-              spoken={`Hand over ${countOf(waiting, 'booking')}`}
+              label={`Hand over ${countOf(waiting, 'booking')}`}
               onPress={() => router.push('/client/hand-over')}
             />
           )}

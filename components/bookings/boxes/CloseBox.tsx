@@ -64,7 +64,7 @@ export function CloseBox({ open, unsent }: { open: BoxInHand; unsent: number }) 
                 {
                   title: 'Not on the list',
                   warns: true,
-                  note: 'The client is shown nothing of a tube that is another account’s.',
+                  note: 'This client is not shown another account’s code or patient.',
                 },
                 strangers,
                 scan => {

@@ -13,6 +13,7 @@ import type { BoxTube } from '@/lib/bookings/boxes/answer';
 import { remarksOn } from '@/lib/bookings/boxes/remarks';
 import { tubeOfScan, type Outcome, type Scan } from '@/lib/bookings/boxes/scan-list';
 import { serverNow } from '@/lib/clock';
+import { unbroken } from '@/lib/text';
 import { formatDate } from '@/lib/time';
 
 import { RegisterButton, ScanQuestion } from './ScanQuestion';
@@ -89,7 +90,7 @@ export function ScanRow({ scan, latest, isStranger, children }: Props) {
               <Text variant="title" color={look.tone}>
                 {tube.patientName}{' '}
                 <Text variant="label" color="neutral">
-                  {tube.ageAndSex}
+                  {unbroken(tube.ageAndSex)}
                 </Text>
               </Text>
             </WithAside>

@@ -5,7 +5,7 @@ import { TubeIcon } from '@/components/menu/TubeIcon';
 import { Text } from '@/components/ui/Text';
 import { WithAside } from '@/components/ui/WithAside';
 import { tubesToExpect, type BoxTube } from '@/lib/bookings/boxes/answer';
-import { dotted } from '@/lib/text';
+import { dotted, unbroken } from '@/lib/text';
 
 const MOST_ICONS = 4;
 
@@ -35,7 +35,7 @@ export function CodeLine({
   return (
     <Text variant="caption" color="neutral">
       {tube.urgent && (
-        <Text variant="label" color="warning">
+        <Text variant="label" color="bad">
           Urgent ·{' '}
         </Text>
       )}
@@ -63,7 +63,7 @@ export function TubeRow({ tube, detail = tube.tests, aside, action, onPress }: P
   const words = (
     <WithAside aside={aside}>
       <Text variant="strong">
-        {tube.patientName} <Text variant="caption">{tube.ageAndSex}</Text>
+        {tube.patientName} <Text variant="caption">{unbroken(tube.ageAndSex)}</Text>
       </Text>
       <CodeLine tube={tube} detail={detail} />
     </WithAside>
