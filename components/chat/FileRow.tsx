@@ -27,13 +27,12 @@ export function FileRow({ message }: { message: Message }) {
       <View className="flex-1">
         <Text variant="strong">{attachment.name}</Text>
         <Text variant="caption">
-          {fileFacts(attachment)}
           {sampleCode ? (
             <>
-              {' '}
-              · <SampleCode about={message} />
+              <SampleCode about={message} /> ·{' '}
             </>
           ) : null}
+          {fileFacts(attachment)}
         </Text>
         <Text variant="caption">{sentBy}</Text>
       </View>

@@ -8,7 +8,7 @@ import { useThreadSamples } from '@/hooks/chat/useThreadSamples';
 import { useSearchText } from '@/hooks/useSearchText';
 import type { SampleMention } from '@/lib/chat/message';
 
-const Hairline = () => <View className="border-t border-hairline" />;
+const Hairline = () => <View className="my-1.5 border-t border-hairline" />;
 
 export function SamplePicker({ onPick }: { onPick(sample: SampleMention): void }) {
   const [query, search] = useSearchText();

@@ -52,7 +52,7 @@ export function TeamBar({ thread }: { thread: Thread }) {
   useClearUnreadMark(thread);
   useAnnounce(presence && !presence.isOwn ? presence.words : '');
   return (
-    <View className="flex-row items-center gap-1 border-b border-hairline bg-surface px-4 py-1">
+    <View className="-my-1.5 flex-row items-center gap-1">
       <View className="flex-1 pr-2">
         {thread.awaitingReply ? <WaitingFor thread={thread} /> : <Settled thread={thread} />}
         {offline && !presence ? (

@@ -42,9 +42,9 @@ function Thread({ accountId, closed = false, teamBar, ...header }: Props) {
           {!closed && <CallButton accountId={accountId} />}
         </>
       }
+      tools={!closed && teamBar}
       footer={closed ? <ClosedThread accountId={accountId} /> : <Composer accountId={accountId} />}
     >
-      {!closed && teamBar}
       <IsClosed value={closed}>
         <Conversation accountId={accountId} />
       </IsClosed>

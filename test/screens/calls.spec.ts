@@ -28,6 +28,8 @@ test('calls', async ({ lab, phone }) => {
   await shootAt(agent, 'Incoming call', 'call-incoming');
   await age(45);
   await shootAt(client, 'No answer', 'call-unanswered');
+  await button(agent, /^Sri Venkateswara/).click();
+  await shootAt(agent, 'Call back', 'call-missed');
 
   await button(client, 'Call again').click();
   await button(agent, 'Accept').click();
@@ -40,6 +42,6 @@ test('calls', async ({ lab, phone }) => {
   await client.close();
   await shootAt(agent, /^Reconnecting/, 'call-reconnecting');
   await button(agent, 'End').click();
-  await button(agent, /^Sri Venkateswara/).click();
-  await shootAt(agent, 'Call back', 'call-in-thread');
+  await expect(button(agent, 'End')).toBeHidden();
+  await shootAt(agent, 'Reached Anita Desai later', 'call-in-thread');
 });
