@@ -1,6 +1,7 @@
 import { EarlierRefusals } from '@/components/deletion/EarlierRefusals';
 import { CurrentPersonalData } from '@/components/deletion/PersonalData';
 import { RequestChip } from '@/components/deletion/RequestChip';
+import { RequestHeadline } from '@/components/deletion/RequestHeadline';
 import { RequestTimeline } from '@/components/deletion/RequestTimeline';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -42,6 +43,7 @@ export default function YourData() {
         )
       }
     >
+      {request && <RequestHeadline request={request} />}
       {request && <RequestTimeline request={request} />}
       <EarlierRefusals refusals={earlierRefusals} />
       <Card>
@@ -55,7 +57,10 @@ export default function YourData() {
           />
         </Rows>
       </Card>
-      <CurrentPersonalData userId={useSession().user.id} />
+      <CurrentPersonalData
+        userId={useSession().user.id}
+        tense={request?.status === 'refused' ? 'would' : 'will'}
+      />
     </Screen>
   );
 }

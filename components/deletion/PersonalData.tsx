@@ -31,29 +31,27 @@ function Group({ title, tone, rows }: { title: string; tone: Tone; rows: DataLin
   );
 }
 
-export function PersonalDataCards({
-  dataCounts,
-  done,
-}: {
-  dataCounts: DataCounts;
-  done?: boolean;
-}) {
+const TITLES = {
+  will: { removed: 'Will be removed', kept: 'Will be kept' },
+  would: { removed: 'Would be removed', kept: 'Would be kept' },
+  done: { removed: 'Removed', kept: 'Kept' },
+};
+
+type Tense = keyof typeof TITLES;
+
+export function PersonalDataCards({ dataCounts, tense }: { dataCounts: DataCounts; tense: Tense }) {
   return (
     <>
-      <Group
-        title={done ? 'Removed' : 'Will be removed'}
-        tone="bad"
-        rows={removedData(dataCounts)}
-      />
-      <Group title={done ? 'Kept' : 'Will be kept'} tone="info" rows={retainedData(dataCounts)} />
+      <Group title={TITLES[tense].removed} tone="bad" rows={removedData(dataCounts)} />
+      <Group title={TITLES[tense].kept} tone="info" rows={retainedData(dataCounts)} />
     </>
   );
 }
 
 /** What a deletion would do to this user's data as it is now. */
-export function CurrentPersonalData({ userId }: { userId: string }) {
+export function CurrentPersonalData({ userId, tense }: { userId: string; tense: Tense }) {
   const dataCounts = usePersonalDataCounts(userId);
   const { error, retry } = queryState(dataCounts);
-  if (dataCounts.data) return <PersonalDataCards dataCounts={dataCounts.data} />;
+  if (dataCounts.data) return <PersonalDataCards dataCounts={dataCounts.data} tense={tense} />;
   return error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton cards={2} lines={6} />;
 }

@@ -18,6 +18,7 @@ import { CurrentPersonalData, PersonalDataCards } from './PersonalData';
 import { RefusalDelivery, RefuseSheet } from './Refusal';
 import { RequestChip } from './RequestChip';
 import { Requester } from './Requester';
+import { RequestHeadline } from './RequestHeadline';
 import { RequestTimeline } from './RequestTimeline';
 
 export function RequestDetail({ request }: { request: DeletionRequest }) {
@@ -32,7 +33,7 @@ export function RequestDetail({ request }: { request: DeletionRequest }) {
   const eraseButton = (label: string) => (
     <Button
       label={label}
-      variant="danger"
+      variant="caution"
       className="grow"
       disabled={offline || isOwn}
       busy={erase.busy}
@@ -75,6 +76,7 @@ export function RequestDetail({ request }: { request: DeletionRequest }) {
       chip={<RequestChip request={request} />}
       footer={footers[stage]}
     >
+      <RequestHeadline request={request} />
       {isOwn && stage === 'waiting' && <Callout tone="info" title={OWN_REQUEST} />}
       {stage === 'refused' && <RefusalDelivery request={request} />}
       {stage !== 'done' && <Requester userId={userId} />}
@@ -86,8 +88,10 @@ export function RequestDetail({ request }: { request: DeletionRequest }) {
           )
         }
       />
-      {stage === 'waiting' && <CurrentPersonalData userId={userId} />}
-      {dataCounts && <PersonalDataCards dataCounts={dataCounts} done={stage === 'done'} />}
+      {stage === 'waiting' && <CurrentPersonalData userId={userId} tense="will" />}
+      {dataCounts && (
+        <PersonalDataCards dataCounts={dataCounts} tense={stage === 'done' ? 'done' : 'will'} />
+      )}
       {refusing && (
         <RefuseSheet userId={userId} onGiven={refuse} onClose={() => setRefusing(false)} />
       )}

@@ -22,8 +22,8 @@ export function RequestRow({ request }: { request: DeletionRequest }) {
     >
       <WithAside aside={<RequestChip request={request} />}>
         <Text variant="heading">{useName(userId)}</Text>
+        <Text variant="caption">{useTeamName(userId)}</Text>
       </WithAside>
-      <Text variant="caption">{useTeamName(userId)}</Text>
       <Text variant="label" color={urgencyOf(request, now) ? lookOf(request, now).tone : 'muted'}>
         {closedAt ? formatMoment(closedAt, now) : deadline(request, now)}
       </Text>

@@ -2,13 +2,11 @@ import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Step } from '@/components/ui/Step';
-import { Text } from '@/components/ui/Text';
 import { useName } from '@/hooks/people/usePeople';
 import { useNow } from '@/hooks/useNow';
 import { whenRequested } from '@/lib/deletion/arrival';
 import type { DeletionRequest } from '@/lib/deletion/deletion-request';
 import { REQUESTED_VIA } from '@/lib/deletion/describe';
-import { deadline } from '@/lib/deletion/stage';
 import { dotted } from '@/lib/text';
 import { formatMoment } from '@/lib/time';
 
@@ -21,7 +19,7 @@ interface Props {
 }
 
 export function RequestTimeline({ request, underDate }: Props) {
-  const { status, via, startedAt, closedAt, closedBy, reason } = request;
+  const { status, via, startedAt, closedAt, closedBy } = request;
   const now = useNow();
   const closer = useName(closedBy);
   const { label, ...look } = lookOf(request, now);
@@ -48,7 +46,7 @@ export function RequestTimeline({ request, underDate }: Props) {
           last
           {...look}
           title={startedAt ? 'Not finished yet' : 'With the laboratory'}
-          detail={deadline(request, now)}
+          detail={startedAt ? 'An admin must finish it' : 'An admin has yet to decide'}
         />
       ) : (
         <Step
@@ -56,9 +54,7 @@ export function RequestTimeline({ request, underDate }: Props) {
           {...look}
           title={label}
           detail={dotted(closedAt !== null && formatMoment(closedAt, now), closer)}
-        >
-          {reason ? <Text className="mt-1">{reason}</Text> : null}
-        </Step>
+        />
       )}
     </Card>
   );

@@ -44,9 +44,12 @@ export function timeLeft(request: DeletionRequest, now: number): string {
   return days ? `${countOf(days, 'day')} left` : 'Last day';
 }
 
+export const dueBy = (request: DeletionRequest, now: number): string =>
+  `Due by ${formatDate(dueAt(request), now)}`;
+
 /** "Due by 7 Feb · 30 days left" */
 export const deadline = (request: DeletionRequest, now: number): string =>
-  dotted(`Due by ${formatDate(dueAt(request), now)}`, timeLeft(request, now));
+  dotted(dueBy(request, now), timeLeft(request, now));
 
 /** The sign-in, the profile and the final check. */
 const SINGLE_ITEMS = 3;

@@ -20,7 +20,7 @@ async function openYourData(page) {
 async function requestDeletion(page) {
   await button(page, 'Request data deletion').click();
   await button(page, 'Request').click();
-  await expect(text(page, /Due by .* 30 days left/)).toBeVisible();
+  await expect(text(page, '30 days left')).toBeVisible();
 }
 
 async function openQueue(admin) {

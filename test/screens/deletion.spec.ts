@@ -16,9 +16,14 @@ test('deletion', async ({ lab, phone }) => {
   await shoot(admin, 'deletions-empty');
 
   await tab(client, 'Profile').click();
-  await client.context().setOffline(true);
+  const counting = [];
+  await client.route(/deletion$/, route => void counting.push(route));
   await button(client, /^Your data/).click();
+  await expect.poll(() => counting.length).toBe(1);
   await shoot(client, 'your-data-loading');
+  await client.context().setOffline(true);
+  await counting[0].abort();
+  await client.unrouteAll();
   await expect(text(client, 'No connection')).toBeVisible();
   await shoot(client, 'your-data-offline');
   await client.context().setOffline(false);
@@ -28,6 +33,7 @@ test('deletion', async ({ lab, phone }) => {
   await shoot(client, 'your-data-confirm');
   await button(client, 'Request').click();
   await expect(button(client, 'Withdraw request')).toBeVisible();
+  await expect(text(client, '30 days left')).toBeVisible();
   await shoot(client, 'your-data-pending');
 
   await seedDeletionRequests(lab);
@@ -58,6 +64,8 @@ test('deletion', async ({ lab, phone }) => {
   await shoot(admin, 'deletion-refuse');
   await button(admin, 'Refuse request').click();
   await expect(button(client, 'Request data deletion')).toBeVisible();
+  await expect(text(client, 'We could not confirm who asked')).toBeVisible();
+  await expect(text(client, 'Would be removed')).toBeVisible();
   await shoot(client, 'your-data-refused');
 
   await button(admin, 'Back').click();
