@@ -32,6 +32,18 @@ export function NotificationRow({ notification }: { notification: Notification }
   );
 }
 
+/** One of a day's receipts. They all say the same, so the patient comes first. */
+export function ReceiptRow({ notification }: { notification: Notification }) {
+  const { title, sampleId, sampleCode, createdAt } = notification;
+  return (
+    <ListRow
+      title={useSample(sampleId).row?.patientName ?? title}
+      detail={dotted(sampleCode, formatClock(createdAt))}
+      onPress={() => router.push(notificationLink(notification))}
+    />
+  );
+}
+
 /** All of a day's receipts, by the last of them. */
 export function ReceiptsRow({ last }: { last: Notification }) {
   const { createdAt } = last;

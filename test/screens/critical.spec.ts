@@ -37,6 +37,7 @@ test('critical results, and the news around them', async ({ lab, phone }) => {
 
   await snap(client, 'samples', /^Critical result for/);
   await criticalBanner(client).click();
+  await expect(text(client, 'Potassium 7.1 mmol/L')).toBeVisible();
   await snap(client, 'acknowledge', 'Who has this result now?');
 
   await tab(agent, 'Desk').click();

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { GroupedList } from '@/components/lists/GroupedList';
-import { NotificationRow } from '@/components/notifications/NotificationRow';
+import { ReceiptRow } from '@/components/notifications/NotificationRow';
 import { Screen } from '@/components/ui/Screen';
 import { useReceipts } from '@/hooks/notifications/useNotificationList';
 import { useNow } from '@/hooks/useNow';
@@ -15,7 +15,7 @@ export default function Receipts() {
     <Screen fill title="Samples received" subtitle={formatDay(time, now)}>
       <GroupedList
         list={useReceipts(time)}
-        renderRow={news => <NotificationRow notification={news} />}
+        renderRow={news => <ReceiptRow notification={news} />}
         empty={{
           icon: 'cube-outline',
           title: 'No receipts on this day',

@@ -6,8 +6,11 @@ import { ListRow, Rows } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { criticalResult, describeClosing, stands, type Critical } from '@/lib/samples/critical';
-import { dotted } from '@/lib/text';
+import { dotted, unbroken } from '@/lib/text';
 import { formatAgo, formatMoment } from '@/lib/time';
+
+/** A line must not end between a value and its unit. */
+const withUnitsJoined = (result: string) => result.replace(/\d \D/g, unbroken);
 
 export function OpenCritical({ critical }: { critical: Critical }) {
   return (
@@ -19,7 +22,7 @@ export function OpenCritical({ critical }: { critical: Critical }) {
         </Text>
       </View>
       <Text variant="display" color="on-deep" capped>
-        {criticalResult(critical)}
+        {withUnitsJoined(criticalResult(critical))}
       </Text>
       {critical.note ? <Text color="on-deep">{critical.note}</Text> : null}
     </View>
