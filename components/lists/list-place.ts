@@ -1,4 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import { newAbove, type ListItem } from '@/lib/lists/new-above';
 
@@ -18,15 +19,19 @@ export function createListPlace<Item extends ListItem>(onCount: (count: number) 
   let list: FlashListRef<Item> | undefined;
   let shown: Contents<Item> = { data: [] };
   let unseen = new Set<string>();
+  let scrolled = 0;
 
   function setUnseen(items: Item[]) {
     unseen = new Set(items.map(item => item.id));
     onCount(unseen.size);
   }
 
-  const isAtTop = () => !list || list.getAbsoluteLastScrollOffset() <= NEAR_TOP;
+  // FlashList's offset grows with the header, as when a banner arrives, though nothing has scrolled.
+  // Scroll events alone would not do, since it drops those that its own corrections cause.
+  const isAtTop = () => !list || Math.min(scrolled, list.getAbsoluteLastScrollOffset()) <= NEAR_TOP;
 
   function toTop() {
+    scrolled = 0;
     setUnseen([]);
     // Just after rows arrive, FlashList ignores a plain scroll and would draw nothing at the top.
     list?.scrollToIndex({ index: 0, viewOffset: -list.getFirstItemOffset(), animated: false });
@@ -60,7 +65,8 @@ export function createListPlace<Item extends ListItem>(onCount: (count: number) 
     },
 
     /** A row that has come into view is no longer new. */
-    onScroll() {
+    onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+      scrolled = nativeEvent.contentOffset.y;
       if (!list || unseen.size === 0) return;
       const above = shown.data.slice(0, Math.max(0, list.getFirstVisibleIndex()));
       setUnseen(above.filter(item => unseen.has(item.id)));
