@@ -13,7 +13,7 @@ const VARIANTS = {
   secondary: { box: 'border-edge bg-surface', color: 'action' },
   warning: { box: 'border-warning-edge bg-warning-fill', color: 'warning' },
   caution: { box: 'border-bad-edge bg-surface', color: 'bad' },
-  danger: { box: 'border-alert bg-alert', color: 'on-deep' },
+  danger: { box: 'border-bad bg-bad-fill', color: 'bad' },
   quiet: { box: 'border-transparent', color: 'action' },
 } as const;
 
@@ -35,7 +35,8 @@ export const Button = memoControl(function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', icon, busy, disabled, className = '' } = props;
   const { box, color } = VARIANTS[variant];
   const colors = useColors();
-  const largeText = useLargeText();
+  // With no outline and no icon, a button would read as a heading.
+  const showsIcon = !useLargeText() || variant === 'quiet';
   return (
     <Pressable
       role="button"
@@ -48,7 +49,7 @@ export const Button = memoControl(function Button(props: ButtonProps) {
       {busy ? (
         <ActivityIndicator color={colors[color]} aria-hidden />
       ) : (
-        icon && !largeText && <Icon name={icon} color={color} size={18} />
+        icon && showsIcon && <Icon name={icon} color={color} size={18} />
       )}
       <Text variant="strong" color={color} className="shrink text-center">
         {label}

@@ -13,7 +13,7 @@ interface Props {
   tone?: Tone;
   title: string;
   detail?: string | null;
-  /** A status: at the right, or under the words where it would squeeze them. */
+  /** A status or a small button: at the right, or under the words where it would squeeze them. */
   chip?: ReactNode;
   /** What sits at the right. A row that opens something has an arrow by default. */
   end?: ReactNode;

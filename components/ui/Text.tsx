@@ -1,6 +1,11 @@
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { useMemo } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Platform,
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { FONTS } from '@/constants/fonts';
 import type { Tone } from '@/lib/tone';
@@ -47,7 +52,8 @@ export function Text({ variant = 'body', color, capped, style, ...props }: TextP
     <NativeText
       {...(capped && CAPPED)}
       {...(props.className === undefined && { cssInterop: false })}
-      style={styles}
+      // In a browser it adds the classes to the array itself, where earlier ones would stay.
+      style={Platform.OS === 'web' ? [styles] : styles}
       {...props}
     />
   );
