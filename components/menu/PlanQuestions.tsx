@@ -1,4 +1,6 @@
+import { Outcome } from '@/components/tables/Outcome';
 import { Choices, Question } from '@/components/tables/Question';
+import { ListRow, Rows } from '@/components/ui/ListRow';
 import type { Option } from '@/components/ui/Segmented';
 import type { ImportChoices } from '@/hooks/menu/useMenuImport';
 import type { IfCodeClashes, MenuPlan } from '@/lib/menu/file';
@@ -27,6 +29,16 @@ const CLASH_NOTES: Record<IfCodeClashes, string> = {
   replace: 'Each code passes to the file’s test. The old test and its details are gone.',
 };
 
+const renderClash = ({ stored, name }: MenuPlan['clashes'][number]) => (
+  <ListRow
+    key={stored.code}
+    title={stored.code}
+    detail={`On the menu: ${stored.name}\nIn the file: ${name}`}
+  />
+);
+
+const SHOWN = 3;
+
 /** What the admin decides once the file has met the stored menu. */
 export function PlanQuestions({ plan, choices: { reactivate, ifClash }, onChoose }: Props) {
   return (
@@ -45,12 +57,25 @@ export function PlanQuestions({ plan, choices: { reactivate, ifClash }, onChoose
           />
         </Question>
       )}
-      {plan.clashes > 0 && (
+      {plan.clashes.length > 0 && (
         <Question
-          title={`${countOf(plan.clashes, 'code has', 'codes have')} another name on the menu`}
+          title={`${countOf(plan.clashes.length, 'code has', 'codes have')} another name on the menu`}
           note={CLASH_NOTES[ifClash]}
           answered={ifClash !== 'leave'}
         >
+          <Rows>
+            {plan.clashes.slice(0, SHOWN).map(renderClash)}
+            {plan.clashes.length > SHOWN && (
+              <Outcome
+                icon="list-outline"
+                tone="info"
+                title={`All ${countOf(plan.clashes.length, 'code')}`}
+                detail="Each with both its names"
+                items={plan.clashes}
+                renderItem={renderClash}
+              />
+            )}
+          </Rows>
           <Choices
             label="Codes with another name"
             options={IF_CLASH}

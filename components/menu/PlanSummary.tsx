@@ -39,7 +39,7 @@ export function PlanSummary({
       <Rows>
         <Outcome
           icon="add"
-          tone="good"
+          tone="info"
           title={`${formatCount(added.length)} new`}
           detail="Added to the menu"
           items={added}
@@ -56,7 +56,7 @@ export function PlanSummary({
         {inactive.length > 0 && (
           <Outcome
             icon={reactivate ? 'eye-outline' : 'eye-off-outline'}
-            tone={reactivate ? 'good' : 'warning'}
+            tone={reactivate ? 'info' : 'warning'}
             title={`${formatCount(inactive.length)} ${reactivate ? 'brought back' : 'inactive'}`}
             detail={reactivate ? 'Offered to clients again' : 'In the file, but hidden from search'}
             items={inactive}

@@ -76,9 +76,11 @@ SE1,Selenium,2400,Alternate Fridays,5 working days`;
   await expect(text(page, 'This list has 1 inactive test')).toBeVisible();
   await expect(button(page, 'Apply')).toBeDisabled();
   await choose(page, 'Bring back');
+  await expect(text(page, /On the menu: Vitamin D\s+In the file: Vitamin B12/)).toBeVisible();
   await shoot(page, 'menu-import-inactive');
-  await button(page, /^1 cell not used/).click();
+  await button(page, /^2 cells not used/).click();
   await expect(text(page, /“Alternate Fridays” is not understood/)).toBeVisible();
+  await shoot(page, 'menu-import-cells');
   await button(page, 'Close').click();
   await button(page, 'Apply 2 changes').click();
 

@@ -21,14 +21,7 @@ export default function AdminMenu() {
       fill
       title="Test menu"
       subtitle={list.summary}
-      end={
-        <IconButton
-          icon="add"
-          label="New test"
-          variant="filled"
-          onPress={() => setForm({ seen: null })}
-        />
-      }
+      end={<IconButton icon="add" label="New test" onPress={() => setForm({ seen: null })} />}
       tools={<MenuTools list={list} />}
       footer={
         <ButtonRow>

@@ -23,8 +23,8 @@ export interface MenuPlan {
   inactive: LabTest[];
   /** Active tests that the file does not mention, not even in a row that is left out. */
   absent: LabTest[];
-  /** How many rows have a stored code under what seems another test's name. */
-  clashes: number;
+  /** The stored tests whose code a row has under what seems another test's name, with that name. */
+  clashes: { stored: LabTest; name: string }[];
   /** The file's own, and rows left out because it is unclear which test they are. */
   problems: Problem[];
   /** What is not used of the rows that are imported. */
@@ -100,7 +100,9 @@ export function* planMenuImport(
     unchanged: same.map(({ before }) => before),
     inactive: [...inactive],
     absent: stored.filter(test => test.active && !mentioned.has(test.code)),
-    clashes: matches.filter(({ clash }) => clash).length,
+    clashes: matches.flatMap(({ row, clash }) =>
+      clash ? { stored: clash, name: row.test.name } : []
+    ),
     problems: inRowOrder(problems),
     notes,
   };

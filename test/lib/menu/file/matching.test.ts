@@ -66,9 +66,12 @@ describe('a stored code under another name', () => {
     ['HSV 2 IgM', 'HSV 1+2 IgM'],
     ['Rubella IgG', 'Rubeola IgG'],
   ])('is a clash between %j and %j', async (one, other) => {
-    const clash = { changed: [], absent: [], clashes: 1, problems: [{ row: 2 }] };
-    expect(await planOf(one, other)).toMatchObject(clash);
-    expect(await planOf(other, one)).toMatchObject(clash);
+    const clash = { changed: [], absent: [], problems: [{ row: 2 }] };
+    expect(await planOf(one, other)).toMatchObject({
+      ...clash,
+      clashes: [{ stored: { name: one }, name: other }],
+    });
+    expect(await planOf(other, one)).toMatchObject({ ...clash, clashes: [{ name: one }] });
   });
 
   it.each([
