@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { WithAside } from '@/components/ui/WithAside';
 import type { LiveList } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
+import { meaningOf } from '@/lib/feed/field-choices';
 import type { FeedMessage } from '@/lib/feed/message';
 import { dotted } from '@/lib/text';
 import { formatMoment, formatWhen } from '@/lib/time';
@@ -27,12 +28,15 @@ export const NO_MESSAGES: EmptyProps = {
   message: 'Each message and PDF appears here, with what became of it.',
 };
 
-const titleOf = ({ patientName, code, fileName, kind }: FeedMessage) =>
-  dotted(patientName, code) || fileName || kind;
+const titleOf = ({ patientName, code, fileName }: FeedMessage) =>
+  dotted(patientName, code) || fileName || 'Sample not known';
+
+/** A question's own mark is enough to part it from its detail. */
+const causeOf = ({ cause }: FeedMessage) => cause?.replace('? · ', '? ');
 
 export function MessageRow({ message, onPress }: { message: FeedMessage; onPress(): void }) {
-  const { state, kind, outcome, cause, receivedAt } = message;
-  const result = dotted(...outcome, cause);
+  const { state, kind, outcome, receivedAt } = message;
+  const result = dotted(...outcome, causeOf(message));
   return (
     <Pressable
       role="button"
@@ -53,7 +57,7 @@ export function MessageRow({ message, onPress }: { message: FeedMessage; onPress
 }
 
 function MessageSheet({ message, onClose }: { message: FeedMessage; onClose(): void }) {
-  const { kind, outcome, cause, criticals, sampleId, idFields, clientFields } = message;
+  const { kind, outcome, criticals, sampleId, idFields, clientFields } = message;
   const { label, ...look } = MESSAGE_LOOK[message.state];
   const untold = message.critical && `The client has not been told: ${criticals.join(', ')}`;
   const values = [
@@ -80,7 +84,7 @@ function MessageSheet({ message, onClose }: { message: FeedMessage; onClose(): v
       }
     >
       <Callout {...look} title={label}>
-        {[...outcome, cause, untold].filter(Boolean).join('\n') || null}
+        {[...outcome, causeOf(message), untold].filter(Boolean).join('\n') || null}
       </Callout>
       <Rows>
         {values.map(({ field, value }) => (
@@ -89,7 +93,7 @@ function MessageSheet({ message, onClose }: { message: FeedMessage; onClose(): v
             className="flex-row flex-wrap items-center justify-between gap-x-3 py-2"
           >
             <Text variant="caption" className="max-w-full">
-              {field}
+              {dotted(meaningOf(field), field)}
             </Text>
             <Text selectable className="max-w-full">
               {value}

@@ -51,13 +51,13 @@ export function SourcePage({ source, tabs, admin }: Props) {
         )
       }
     >
-      <Headline silent {...headline} />
       {trouble && (
         <Callout tone={look.tone} icon={look.icon} title={trouble}>
           Reports and critical results may not be reaching clients. Have the computer that runs the
           connector looked at.
         </Callout>
       )}
+      <Headline silent {...headline} />
       <Questions source={source} list={questions} />
       {admin && trial && <SetupSteps source={source} messages={messages.rows} />}
       <RecentMessages sourceId={id} list={messages} />

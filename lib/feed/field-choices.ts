@@ -23,6 +23,9 @@ const MEANINGS = {
 
 const EXAMPLES = 2;
 
+export const meaningOf = (field: string) =>
+  Object.entries(MEANINGS).find(([, fields]) => fields.split(' ').includes(field))?.[0];
+
 /** Plain JSON and bare PDFs leave nothing to choose. */
 export const hasFields = ({ kind, idFields }: FeedMessage) =>
   /^(HL7|FHIR)/.test(kind) && idFields.length > 0;
@@ -41,6 +44,6 @@ export function fieldChoices(
   return [...values].map(([field, all]) => ({
     field,
     examples: uniq(all).slice(0, EXAMPLES),
-    meaning: Object.entries(MEANINGS).find(([, fields]) => fields.split(' ').includes(field))?.[0],
+    meaning: meaningOf(field),
   }));
 }

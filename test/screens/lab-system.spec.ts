@@ -6,6 +6,7 @@ import { db } from '@/functions/core/firestore';
 import { MINUTE } from '@/lib/time';
 import { dismissBanners } from '@/test/support/desk-steps';
 import { button, expect, tab, test, text } from '@/test/support/e2e';
+import { orderOf, reportPdf } from '@/test/support/lab-feed';
 import {
   chooseFields,
   copyKey,
@@ -106,4 +107,31 @@ test('a lab system’s questions and messages', async ({ lab, phone }) => {
   });
   await text(agent, '6 updates today').scrollIntoViewIfNeeded();
   await snap(agent, 'silent', 'Silent');
+});
+
+test('the rarer questions, and a network that goes', async ({ lab, phone }) => {
+  const { id, key } = await addSource({ name: 'Main laboratory' });
+  await addSamples([{ clientAccountId: lab.lakeview.id, code: 'LV-7020', steps: ['receive'] }]);
+  const critical = [{ code: 'A1C', critical: '15 %' }];
+  await post(key, orderOf('LV-7021', { status: 'final', tests: critical }));
+  await post(key, { code: 'LV-7021', status: 'corrected', tests: ['A1C'] });
+  await post(key, orderOf('LV-7022', { client: 'LAKE2' }));
+  await post(key, (await reportPdf('LV-7020')).subarray(0, 400), 'report');
+  await post(key, await reportPdf('LV-7020'), 'report');
+  await post(key, await reportPdf('LV-7020', { remark: 'Amended' }), 'report');
+
+  const agent = await phone(lab.agent);
+  await agent.goto(`/staff/lab-system/${id}/answers`);
+  await snap(agent, 'answers-empty', 'No answers yet');
+  await agent.goto('/staff/lab-system');
+  await snap(agent, 'rarer-questions', 'It still stands');
+  await button(agent, 'Another client').click();
+  await snap(agent, 'client', 'Always leave it out');
+  await button(agent, 'Close').click();
+  await button(agent, 'Look at the PDF').click();
+  await snap(agent, 'correction', 'Page 1 of 1');
+  await button(agent, 'Close').click();
+  await agent.context().setOffline(true);
+  await text(agent, /updates today$/).scrollIntoViewIfNeeded();
+  await snap(agent, 'offline', 'Offline');
 });

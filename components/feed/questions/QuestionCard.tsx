@@ -84,7 +84,12 @@ export function QuestionCard({ source, question }: { source: Source; question: F
             />
           )}
           {isMendedElsewhere && (
-            <ReplyButton small label="Try again" answer={answer} reply={{ kind: 'retry' }} />
+            <ReplyButton
+              small
+              label={kind === 'critical' ? 'Check again' : 'Try again'}
+              answer={answer}
+              reply={{ kind: 'retry' }}
+            />
           )}
           {!isAboutCode && kind !== 'critical' && <SetAside small answer={answer} />}
         </ButtonRow>

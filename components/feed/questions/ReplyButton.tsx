@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import type { Answering } from '@/hooks/feed/useAnswer';
+import { useOffline } from '@/hooks/useOffline';
 import type { FeedQuestion, Reply } from '@/lib/feed/question';
 
 /** What every sheet that answers a question takes. */
@@ -18,12 +19,13 @@ interface Props extends Omit<ButtonProps, 'onPress'> {
 
 export function ReplyButton({ answer, reply, ...button }: Props) {
   const isSending = answer.busy && isEqual(answer.input, reply);
+  const offline = useOffline();
   return (
     <Button
       variant="secondary"
       {...button}
       busy={isSending}
-      disabled={answer.busy && !isSending}
+      disabled={(answer.busy || offline) && !isSending}
       onPress={() => answer.run(reply)}
     />
   );

@@ -68,11 +68,11 @@ export function KeySheet({ secret, onClose }: { secret: string; onClose(): void 
       onClose={close}
       footer={<Button label="Done" onPress={close} />}
     >
-      <FeedAddress />
-      <ToCopy label="Key" value={secret} onCopied={() => setCopied(true)} />
       <Callout tone="warning" icon="key" title="The key is shown only now">
         Whoever has it can publish reports, so pass it on as you would a password.
       </Callout>
+      <FeedAddress />
+      <ToCopy label="Key" value={secret} onCopied={() => setCopied(true)} />
     </Sheet>
   );
 }

@@ -42,7 +42,7 @@ export default function RememberedAnswers() {
           <ListRow
             title={`“${it.sentCode}” is ${it.targetName ?? 'left out'}`}
             detail={dotted(KINDS[it.kind], it.sentName && `Sent as “${it.sentName}”`)}
-            end={
+            chip={
               <Button
                 small
                 variant="secondary"
