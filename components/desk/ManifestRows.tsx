@@ -26,7 +26,7 @@ function PatientRow({ patient, detail, children }: Props) {
         <Text variant="strong" className="shrink">
           {patient.patientName} <Text variant="caption">{ageAndSex(patient)}</Text>
         </Text>
-        {patient.urgent && <Chip label="Urgent" tone="warning" icon="flash" />}
+        {patient.urgent && <Chip label="Urgent" tone="bad" icon="flash" />}
       </View>
       <Text variant="caption">
         <Text variant="label" color="action">

@@ -40,7 +40,7 @@ export function RequestAnswer({ sample, request }: { sample: Sample; request: Cl
       )}
       {declining && (
         <DeclineSheet
-          subtitle={dotted(sample.code, what)}
+          subtitle={dotted(sample.code, sample.patientName, what)}
           reasons={DECLINE_REASONS[request.kind]}
           onGiven={decline}
           onClose={() => setDeclining(false)}

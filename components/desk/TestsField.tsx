@@ -4,12 +4,13 @@ import { View } from 'react-native';
 
 import { Field } from '@/components/form/Field';
 import { TestPicker } from '@/components/menu/TestPicker';
+import { TubeIcon } from '@/components/menu/TubeIcon';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { shownCode } from '@/lib/menu/describe';
-import { describeSpecimen } from '@/lib/menu/tube';
+import { describeSpecimen, tubeOfTest } from '@/lib/menu/tube';
 import { whyItStays } from '@/lib/samples/edit-details';
 import { isFinished } from '@/lib/samples/moves';
 import type { MenuFacts } from '@/lib/samples/ordered-test';
@@ -64,22 +65,26 @@ export function TestsField({ ordered = [], correcting }: Props) {
           <View className="py-2">
             <Rows>
               {tests.map(test => (
-                <ListRow
-                  key={test.code}
-                  title={test.name}
-                  detail={dotted(shownCode(test), describeSpecimen(test), stays(test.code))}
-                  end={
-                    !closed &&
-                    !stays(test.code) && (
-                      <IconButton
-                        icon="trash-outline"
-                        label={`Remove ${test.name}`}
-                        variant="bare"
-                        onPress={() => toggle(test)}
-                      />
-                    )
-                  }
-                />
+                <View key={test.code} className="flex-row items-center gap-3">
+                  <TubeIcon cap={tubeOfTest(test).cap} />
+                  <View className="flex-1">
+                    <ListRow
+                      title={test.name}
+                      detail={dotted(shownCode(test), describeSpecimen(test), stays(test.code))}
+                      end={
+                        !closed &&
+                        !stays(test.code) && (
+                          <IconButton
+                            icon="trash-outline"
+                            label={`Remove ${test.name}`}
+                            variant="bare"
+                            onPress={() => toggle(test)}
+                          />
+                        )
+                      }
+                    />
+                  </View>
+                </View>
               ))}
             </Rows>
           </View>

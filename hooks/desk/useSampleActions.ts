@@ -77,11 +77,15 @@ export function useTransfer(sample: Sample) {
   ]
     .filter(Boolean)
     .join('\n\n');
-  return useAction(async ({ id: clientAccountId, name }: Account, requestId) => {
-    if (!(await confirm({ title: `Move ${code} to ${name}?`, message, verb: 'Move' }))) return;
+  const move = useAction(async ({ id: clientAccountId, name }: Account, requestId) => {
     await transferSample(session, { requestId, sampleId, clientAccountId });
     toast({ title: `${code} moved to ${name}` });
   });
+  async function run(account: Account) {
+    const title = `Move ${code} to ${account.name}?`;
+    if (await confirm({ title, message, verb: 'Move' })) await move.run(account);
+  }
+  return { run, busy: move.busy };
 }
 
 export function useWithdrawReport(sample: Sample) {

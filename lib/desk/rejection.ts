@@ -23,8 +23,8 @@ export function rejectionNotes(sample: Sample, codes: string[]): string[] {
   const about = (words: string, fits: (test: OrderedTest) => boolean) =>
     tests.some(fits) && `${words}: ${namesOf(tests.filter(fits))}`;
   return compact([
-    about('These go on', test => isOpen(test) && !codes.includes(test.code)),
-    about('These have results, and stay', test => isReady(test) && !withdrawn.includes(test.code)),
+    about('Not rejected', test => isOpen(test) && !codes.includes(test.code)),
+    about('Already reported, and kept', test => isReady(test) && !withdrawn.includes(test.code)),
     about('The report on these is withdrawn too', test => withdrawn.includes(test.code)),
     about(
       'The critical result stands until you retract it',

@@ -32,6 +32,6 @@ export function tubeWarning(wanted: Specimen, ordered: OrderedTest[]): string | 
   const name = tubeName(wanted);
   if (!name) return 'The menu does not say which tube it needs';
   const sharing = ordered.filter(test => shareTube(test, wanted)).map(test => test.state);
-  if (sharing.length === 0) return `Needs what this sample lacks: ${name}`;
+  if (sharing.length === 0) return `Needs another tube: ${name}`;
   return sharing.includes('rejected') ? `A test from the same tube was rejected: ${name}` : null;
 }

@@ -44,6 +44,8 @@ test("the laboratory's side", async ({ lab, phone }) => {
   await page.goto('/staff/desk');
   await tab(page, 'All').click();
   await snap('desk-all', 'LV-240183');
+  await expect(tab(page, 'All')).toBeInViewport();
+  await expect(text(page, /^Critical result for/)).toBeInViewport();
   await tab(page, 'In lab').click();
   await snap('desk', 'Publish');
   await button(page, 'Choose several').click();
@@ -142,4 +144,16 @@ test('a long name with twelve tests, and a network that goes', async ({ lab, pho
   await button(page, 'Yes, publish it').click();
   await button(page, /^Version 1/).scrollIntoViewIfNeeded();
   await snap('sample-versions', 'Earlier reports');
+});
+
+test('a queue that is slow to come, and then cannot', async ({ lab, phone }) => {
+  const page = await phone(lab.agent);
+  await tab(page, 'Desk').click();
+  await expect(text(page, 'Nothing in the lab')).toBeVisible();
+  await page.route(/Listen/, () => {});
+  await tab(page, 'On hold').click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await shoot(page, 'desk-loading');
+  await page.context().setOffline(true);
+  await cameraOn(page)('desk-error', 'Retry');
 });

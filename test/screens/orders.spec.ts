@@ -51,6 +51,9 @@ test('the queues, and a change of order at the Desk', async ({ lab, phone }) => 
   await button(page, 'Close').click();
   await tab(page, 'Requests').click();
   await snap(page, 'desk-requests', 'Accept');
+  await button(page, /^Decline/).click();
+  await snap(page, 'desk-decline', 'Not enough sample left');
+  await button(page, 'Close').click();
   await field(page, 'Name, code or mobile').fill('LV-240185');
   await snap(page, 'desk-found-one', 'Put on hold');
   await button(page, 'Reject').click();
@@ -60,6 +63,8 @@ test('the queues, and a change of order at the Desk', async ({ lab, phone }) => 
   await card(page, 'LV-240185').click();
   await button(page, 'Cancel a test').scrollIntoViewIfNeeded();
   await snap(page, 'sample-staff-requests', 'Cancel a test');
+  await button(page, 'Cancel a test').click();
+  await shoot(page, 'desk-cancel-tests');
 });
 
 test('a client asks for changes', async ({ lab, phone }) => {

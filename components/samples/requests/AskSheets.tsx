@@ -50,7 +50,7 @@ export function AskToCancel(props: Props) {
     <FormSheet title="Ask to cancel" form={form} {...sheetFor(props)} {...sending}>
       <Field
         label="Which tests?"
-        hint="They go on until the laboratory accepts. One with a result cannot be cancelled."
+        hint="Testing goes on until the laboratory accepts. A test with a result cannot be cancelled."
         error={fieldState.error?.message}
       >
         <TestTicks tests={tests} chosen={chosen} onChange={field.onChange} />

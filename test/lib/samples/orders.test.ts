@@ -121,8 +121,8 @@ describe('a part rejection', () => {
   test('says what stays', () => {
     expect(rejectionNotes(received, ['T0', 'T1', 'T2'])).toEqual([]);
     expect(rejectionNotes(published(received, null, { testCodes: ['T0'] }), ['T1'])).toEqual([
-      'These go on: Test 2',
-      'These have results, and stay: Test 0',
+      'Not rejected: Test 2',
+      'Already reported, and kept: Test 0',
     ]);
   });
 
@@ -182,8 +182,8 @@ describe('a request', () => {
 test.each([
   [{ sampleType: 'Serum', tube: 'Yellow top, 5 mL' }, null],
   [{ sampleType: 'serum' }, null],
-  [{ sampleType: 'Serum', tube: 'Red top' }, 'Needs what this sample lacks: Red top'],
-  [{ sampleType: 'Stool', tube: 'Sterile container' }, 'Needs what this sample lacks: Stool'],
+  [{ sampleType: 'Serum', tube: 'Red top' }, 'Needs another tube: Red top'],
+  [{ sampleType: 'Stool', tube: 'Sterile container' }, 'Needs another tube: Stool'],
   [
     { sampleType: 'Blood', tube: 'Lavender' },
     'A test from the same tube was rejected: Lavender top',
