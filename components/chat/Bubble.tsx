@@ -1,4 +1,5 @@
-import { Pressable, View } from 'react-native';
+/** @jsxImportSource react */
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -9,7 +10,7 @@ import { REMOVAL_LABELS } from '@/lib/chat/preview';
 import { isQueued, type Line } from '@/lib/chat/transcript';
 import { dotted } from '@/lib/text';
 
-import { BUBBLE_LOOK } from './bubble-look';
+import { useBubbleLooks } from './bubble-look';
 import { BubbleFile } from './BubbleFile';
 import { SendFailure, TimeAndDelivery } from './DeliveryState';
 import { HoldButtons } from './HoldButtons';
@@ -17,11 +18,20 @@ import { LinkedText } from './LinkedText';
 import { Quote } from './Quote';
 import { SampleLink } from './SampleTag';
 
+const styles = StyleSheet.create({
+  bubble: { gap: 4, padding: 6 },
+  wide: { width: 288 },
+  pressed: { opacity: 0.8 },
+  words: { paddingHorizontal: 6, paddingTop: 2 },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  shrinks: { flexShrink: 1 },
+});
+
 function Sender({ senderId, side }: Message) {
   const name = useName(senderId);
   // Never empty, so that the bubble keeps its height while the name loads.
   return (
-    <Text variant="label" color="action" numberOfLines={1} className="px-1.5 pt-0.5">
+    <Text variant="label" color="action" numberOfLines={1} style={styles.words}>
       {dotted(name, side === 'support' && 'Support') || ' '}
     </Text>
   );
@@ -32,7 +42,8 @@ export function Bubble({ line, onMenu }: { line: Line; onMenu(): void }) {
   const { sampleCode, attachment, body, removed, replyToId } = message;
   const own = message.senderId === useSession().user.id;
   const unsent = removed === 'message';
-  const look = BUBBLE_LOOK[failure ? 'failed' : own ? 'own' : 'others'];
+  const look = useBubbleLooks()[failure ? 'failed' : own ? 'own' : 'others'];
+  const width = attachment || sampleCode || replyToId ? styles.wide : null;
   return (
     // The whole bubble opens the menu: the stamp, which screen readers use, is small for a thumb.
     <Pressable
@@ -42,7 +53,7 @@ export function Bubble({ line, onMenu }: { line: Line; onMenu(): void }) {
       disabled={unsent}
       onPress={onMenu}
       onLongPress={onMenu}
-      className={`gap-1 p-1.5 active:opacity-80 ${look} ${attachment || sampleCode || replyToId ? 'w-72' : ''}`}
+      style={({ pressed }) => [styles.bubble, look, width, pressed && styles.pressed]}
     >
       {!own && startsRun && <Sender {...message} />}
       {replyToId ? <Quote id={replyToId} onLongPress={onMenu} /> : null}
@@ -57,14 +68,14 @@ export function Bubble({ line, onMenu }: { line: Line; onMenu(): void }) {
         />
       )}
       {removed && (
-        <View className="flex-row items-center gap-1.5 px-1.5 pt-0.5">
+        <View style={[styles.beside, styles.words]}>
           <Icon name="ban-outline" color="muted" size={15} />
-          <Text color="muted" className="shrink">
+          <Text color="muted" style={styles.shrinks}>
             {REMOVAL_LABELS[removed]}
           </Text>
         </View>
       )}
-      {body ? <LinkedText text={body} className="px-1.5 pt-0.5" /> : null}
+      {body ? <LinkedText text={body} style={styles.words} /> : null}
       <TimeAndDelivery
         at={message.sentAt}
         delivery={own && !unsent ? line.delivery : null}

@@ -12,7 +12,7 @@ import { describeCall, isMissed } from '@/lib/calls/describe';
 import { dotted } from '@/lib/text';
 import { formatClock } from '@/lib/time';
 
-import { BUBBLE_LOOK } from './bubble-look';
+import { useBubbleLooks } from './bubble-look';
 import { IsClosed } from './ClosedThread';
 
 interface Props {
@@ -44,8 +44,9 @@ export function CallEntry({ call, accountId, at }: Props) {
   const { followUp, answeredBy } = call;
   const missed = !outgoing && isMissed(call) && !followUp;
   const caller = useName(call.startedBy);
+  const look = useBubbleLooks()[outgoing ? 'own' : 'others'];
   return (
-    <View className={`gap-2 p-2 ${outgoing ? BUBBLE_LOOK.own : BUBBLE_LOOK.others}`}>
+    <View className="gap-2 p-2" style={look}>
       <View className="flex-row items-center gap-3 pr-2">
         <IconTile icon="call" tone={missed ? 'bad' : 'info'} />
         <View className="shrink">

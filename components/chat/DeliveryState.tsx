@@ -1,7 +1,9 @@
-import { Pressable, View } from 'react-native';
+/** @jsxImportSource react */
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { dimsWhenPressed } from '@/components/ui/plain-styles';
 import { Text, type TextColor } from '@/components/ui/Text';
 import { useQueuedMessage } from '@/hooks/chat/useMessageActions';
 import type { Message } from '@/lib/chat/message';
@@ -15,6 +17,20 @@ const LOOKS: Record<Delivery, { word: string; icon: IconName; color: TextColor }
   read: { word: 'Read', icon: 'checkmark-done', color: 'action' },
   failed: { word: 'Not sent', icon: 'alert-circle', color: 'bad' },
 };
+
+const styles = StyleSheet.create({
+  stamp: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    alignSelf: 'flex-end',
+    paddingHorizontal: 6,
+  },
+  shrinks: { flexShrink: 1 },
+  failure: { gap: 8 },
+});
+const STAMP = dimsWhenPressed(styles.stamp);
 
 interface TimeAndDeliveryProps {
   at: number;
@@ -32,9 +48,9 @@ export function TimeAndDelivery({ at, delivery, onPress }: TimeAndDeliveryProps)
       aria-label={`${words}, message options`}
       disabled={!onPress}
       onPress={onPress}
-      className="max-w-full flex-row items-center gap-1 self-end px-1.5 active:opacity-60"
+      style={STAMP}
     >
-      <Text variant="caption" className="shrink">
+      <Text variant="caption" style={styles.shrinks}>
         {words}
       </Text>
       {look && <Icon name={look.icon} color={look.color} size={15} />}
@@ -45,7 +61,7 @@ export function TimeAndDelivery({ at, delivery, onPress }: TimeAndDeliveryProps)
 export function SendFailure({ message, reason }: { message: Message; reason: string }) {
   const { retry, discard } = useQueuedMessage(message);
   return (
-    <View className="gap-2">
+    <View style={styles.failure}>
       <Text role="alert" variant="label" color="bad" className="px-1.5">
         {reason}
       </Text>

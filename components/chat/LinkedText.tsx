@@ -1,11 +1,11 @@
-import { Text } from '@/components/ui/Text';
+import { Text, type TextProps } from '@/components/ui/Text';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { textRuns } from '@/lib/chat/links';
 
-export function LinkedText({ text, className }: { text: string; className?: string }) {
+export function LinkedText({ text, style }: { text: string } & Pick<TextProps, 'style'>) {
   const open = useOpenLink();
   return (
-    <Text className={className}>
+    <Text style={style}>
       {textRuns(text).map(({ text: words, href }, index) =>
         href ? (
           <Text

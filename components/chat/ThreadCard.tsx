@@ -1,8 +1,10 @@
+/** @jsxImportSource react */
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { dimsWhenPressed, themedStyles } from '@/components/ui/plain-styles';
 import { Bone } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/contexts/AppContext';
@@ -15,14 +17,21 @@ import { formatAgo } from '@/lib/time';
 
 import { Standing, WaitingFor, WhoHasIt } from './ThreadStanding';
 
+const useStyles = themedStyles(({ action }) => ({
+  row: { minHeight: 44, gap: 1, paddingVertical: 6 },
+  wraps: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  firstLine: { alignItems: 'center', justifyContent: 'space-between' },
+  name: { flexShrink: 1 },
+  latest: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  rest: { flex: 1 },
+  dot: { margin: 4, height: 12, width: 12, borderRadius: 6, backgroundColor: action },
+}));
+
 function UnreadMark({ count }: { count: number }) {
+  const styles = useStyles();
   return (
     <View role="img" aria-label={count > 0 ? `${count} unread` : 'Marked unread'}>
-      {count > 0 ? (
-        <Badge count={count} />
-      ) : (
-        <View className="m-1 h-3 w-3 rounded-full bg-action" />
-      )}
+      {count > 0 ? <Badge count={count} /> : <View style={styles.dot} />}
     </View>
   );
 }
@@ -32,9 +41,10 @@ function LatestMessage({ thread }: { thread: Thread }) {
   const name = useName(lastSenderId);
   const sender = lastSenderId === useSession().user.id ? 'You' : name;
   const lines = useLargeText() ? 3 : 1;
+  const styles = useStyles();
   return (
-    <View className="flex-row items-center gap-3">
-      <Text color={awaitingRead ? 'ink' : 'muted'} numberOfLines={lines} className="flex-1">
+    <View style={styles.latest}>
+      <Text color={awaitingRead ? 'ink' : 'muted'} numberOfLines={lines} style={styles.rest}>
         {sender ? `${sender}: ${preview}` : preview}
       </Text>
       {awaitingRead && <UnreadMark count={unread.support.count} />}
@@ -47,17 +57,18 @@ export const ThreadCard = memo(function ThreadCard({ accountId }: { accountId: s
   const account = useAccount(accountId);
   const { row: thread, loading, error } = useThread(accountId);
   const now = useNow();
+  const styles = useStyles();
   return (
     <Pressable
       role="button"
       onPress={() => router.push(`/thread/${accountId}`)}
-      className="min-h-11 gap-px py-1.5 active:opacity-60"
+      style={dimsWhenPressed(styles.row)}
     >
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View style={[styles.wraps, styles.firstLine]}>
         {account.loading && !account.row ? (
           <Bone className="my-0.5 h-[17px] w-1/2" />
         ) : (
-          <Text variant="heading" className="shrink">
+          <Text variant="heading" style={styles.name}>
             {account.row?.name ?? 'A client'}
           </Text>
         )}
@@ -68,7 +79,7 @@ export const ThreadCard = memo(function ThreadCard({ accountId }: { accountId: s
       ) : (
         <Text color="muted">{loading || error ? 'Open the chat' : 'No messages yet'}</Text>
       )}
-      <View className="flex-row flex-wrap gap-x-3">
+      <View style={styles.wraps}>
         {account.row?.active === false && <Standing icon="ban" tone="bad" label="Disabled" />}
         {thread && <WaitingFor thread={thread} />}
         {thread && <WhoHasIt thread={thread} />}

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+/** @jsxImportSource react */
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -17,11 +18,16 @@ const ICONS: Record<Presence['doing'], IconName> = {
   handling: 'person',
 };
 
+const styles = StyleSheet.create({
+  beside: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 4 },
+  shrinks: { flexShrink: 1 },
+});
+
 export function Standing({ icon, tone, label }: { icon: IconName; tone: Tone; label: string }) {
   return (
-    <View className="max-w-full flex-row items-center gap-1">
+    <View style={styles.beside}>
       <Icon name={icon} color={tone} size={13} />
-      <Text capped variant="label" color={tone} className="shrink">
+      <Text capped variant="label" color={tone} style={styles.shrinks}>
         {label}
       </Text>
     </View>
