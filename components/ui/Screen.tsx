@@ -36,10 +36,11 @@ export function Screen({ fill, wide, footer, children, ...header }: Props) {
   const [footerHeight, setFooterHeight] = useState(0);
   const Body = wide ? View : Column;
   useShieldOnArrival();
-  // A tab answers its tap with its header. Its content follows, in slices that let taps through.
-  const content = useDeferredValue(true, !header.tab) && children;
+  // A tab answers its tap with its header. The rest follows, in slices that let taps through.
+  const whole = useDeferredValue(true, !header.tab);
+  const content = whole && children;
 
-  const foot = (
+  const foot = whole && (
     <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
       {use(AboveFooter)}
       <View

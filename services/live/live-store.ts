@@ -13,6 +13,8 @@ const SAVE_DELAY = 300;
 const LINGER = 60_000;
 /** Besides those that are open or pinned. */
 const ROWS_IN_MEMORY = 600;
+/** Reading more documents than this, and drawing them too, is too much for one turn. */
+const FEW_DOCUMENTS = 5;
 
 type Cursors = SavedStore<Row>['cursors'];
 
@@ -40,6 +42,8 @@ export class LiveStore<T extends Row> {
   private wasOffline: boolean;
   private holders = 0;
   private listeners: (() => void)[] = [];
+  private documentsRead = 0;
+  private commitTimer?: ReturnType<typeof setTimeout>;
   private saveTimer?: ReturnType<typeof setTimeout>;
   private lingerTimer?: ReturnType<typeof setTimeout>;
 
@@ -85,6 +89,7 @@ export class LiveStore<T extends Row> {
 
   /** Puts a document from the server among the rows. Returns it, or its bare fields if unreadable. */
   putDocument(document: StoredDocument): Row {
+    this.documentsRead++;
     const fields = fieldsOf(document);
     const row = this.source.schema.safeParse(fields).data;
     const bare = { updatedAt: 0, ...fields };
@@ -95,8 +100,17 @@ export class LiveStore<T extends Row> {
 
   /** Tells readers about new rows, and saves them soon. */
   commit() {
+    clearTimeout(this.commitTimer);
+    this.commitTimer = undefined;
+    this.documentsRead = 0;
     this.updated.emit();
     this.saveSoon();
+  }
+
+  /** Commits the server's answer: a short one at once, and a long one at the next turn. */
+  commitAnswer() {
+    if (this.documentsRead <= FEW_DOCUMENTS) this.commit();
+    else this.commitTimer ??= setTimeout(() => this.commit());
   }
 
   saveSoon() {
@@ -116,6 +130,7 @@ export class LiveStore<T extends Row> {
   stop() {
     this.unfollow();
     this.stopWatchingConnection();
+    clearTimeout(this.commitTimer);
     clearTimeout(this.saveTimer);
     clearTimeout(this.lingerTimer);
   }
@@ -134,7 +149,7 @@ export class LiveStore<T extends Row> {
     if (isFirst && !this.rows.isBlank()) this.markGap();
     this.cursors[which] = cursor;
     this.caughtUp ||= catchesUp;
-    if (isFirst || catchesUp) this.commit();
+    if (isFirst || catchesUp) this.commitAnswer();
     else this.saveSoon();
   };
 
@@ -147,7 +162,7 @@ export class LiveStore<T extends Row> {
       const before = copy && copy.updatedAt < after.updatedAt ? copy : undefined;
       this.counts.noteChange(isBrandNew(after) && !copy ? null : before, after);
     }
-    this.commit();
+    this.commitAnswer();
   }
 
   private markGap() {

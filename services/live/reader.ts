@@ -58,7 +58,7 @@ export function createReader<T extends Row, State>(store: LiveStore<T>, reading:
     }
     fetching = false;
     if (error) update();
-    else store.commit();
+    else store.commitAnswer();
   }
 
   function update() {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { positionSchema } from '@/lib/live/query';
 import { labTestSchema, type LabTest } from '@/lib/menu/lab-test';
+import { nextTurn } from '@/lib/slices';
 import type { Mirror } from '@/services/storage/mirror';
 
 import type { Cursor } from './pages';
@@ -26,10 +27,14 @@ export function savedMenu(mirror: Mirror) {
     async load() {
       const head = await mirror.read('kept/menu', headSchema);
       if (!head) return null;
-      const shelves = await Promise.all(
-        Array.from({ length: head.shelves }, (_, at) => mirror.read(`kept/menu/${at}`, shelfSchema))
+      // Checking the shelves shares no turn with the tap that asks for them, or with drawing them.
+      await nextTurn();
+      const { entries } = await mirror.readAll('kept/menu/', shelfSchema);
+      await nextTurn();
+      const shelves = Array.from({ length: head.shelves }, (_, at) =>
+        entries.get(`kept/menu/${at}`)
       );
-      if (!shelves.every(shelf => shelf !== null)) return null;
+      if (!shelves.every(shelf => shelf !== undefined)) return null;
       onDisk = shelves;
       return { cursor: head.cursor, tests: shelves.flat() };
     },

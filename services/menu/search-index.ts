@@ -1,6 +1,7 @@
 import type { Menu, MenuScope } from '@/lib/menu/menu';
 import { createMenuSearchInSlices, type MenuSearch } from '@/lib/menu/search';
 import { createSignal } from '@/lib/signal';
+import { nextTurn } from '@/lib/slices';
 import type { Session } from '@/services/session/session';
 
 /** The search that a session's screens share. The last one answers until the next is built. */
@@ -19,11 +20,14 @@ export const searchIndexOf = (session: Session, scope: MenuScope) =>
         indexed = menu;
         building.abort();
         building = new AbortController();
+        const { signal } = building;
+        // This turn has just drawn the menu.
+        await nextTurn();
         // The search itself leaves out whatever is inactive.
         const tests = [...menu.values()].map(it =>
           scope === 'all' ? { ...it, active: true } : it
         );
-        const built = await createMenuSearchInSlices(tests, { signal: building.signal });
+        const built = await createMenuSearchInSlices(tests, { signal });
         if (built) search.set(built);
       },
     };

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 
 import { AppError } from '@/lib/errors';
 import { parseJson } from '@/lib/json';
+import { inSlices } from '@/lib/slices';
 import type { KeyValueStore } from '@/ports/storage';
 
 import { entryKeyOf, fromRows, rowKeys, toRows, userRoot } from './layout';
@@ -103,13 +104,18 @@ export function createMirror(storage: KeyValueStore, userId: string) {
         const rows = await getRows(keys);
         const entries = new Map<EntryName, T>();
         const damaged: EntryName[] = [];
-        for (const key of new Set(keys.map(entryKeyOf))) {
-          const text = fromRows(key, rows);
-          if (text === REMOVED) continue;
-          const value = parseJson(schema, text);
-          if (value === null) damaged.push(nameOf(key));
-          else entries.set(nameOf(key), value);
+        function* parseEach() {
+          for (const key of new Set(keys.map(entryKeyOf))) {
+            const text = fromRows(key, rows);
+            if (text === REMOVED) continue;
+            const value = parseJson(schema, text);
+            if (value === null) damaged.push(nameOf(key));
+            else entries.set(nameOf(key), value);
+            yield;
+          }
         }
+        // Checking a whole menu or cache in one go would freeze a cheap phone.
+        await inSlices(parseEach());
         return { entries, damaged };
       }),
 

@@ -1,4 +1,9 @@
+import { range } from 'es-toolkit/math/range';
+import { z } from 'zod';
+
+import { nextTurn } from '@/lib/slices';
 import { busyDesk } from '@/test/support/busy-desk';
+import { newSample } from '@/test/support/sample';
 
 /** How many fields of rows are read to show one change, and then to save it. */
 async function workAfter(seen) {
@@ -39,4 +44,25 @@ test('one changed sample writes a small part of the mirror, and no change writes
   const largest = Math.max(...written.mock.calls.map(([pairs]) => sizeOf(pairs)));
   expect(written).toHaveBeenCalledTimes(100);
   expect(largest).toBeLessThan(sizeOf(storage.entries) / 25);
+});
+
+test('a short answer shows at once, and long ones together at the next turn', async () => {
+  const { store, lists } = await busyDesk(0);
+  store.source.schema = z.any();
+  const awaited = () => lists[0].get().rows.length;
+  const answer = (from, to) =>
+    store.applyChanges(
+      range(from, to).map(n => ({ id: `s${n}`, data: () => newSample() })),
+      false
+    );
+
+  answer(0, 1);
+  expect(awaited()).toBe(1);
+  answer(1, 11);
+  answer(11, 12);
+  expect(awaited()).toBe(1);
+  await nextTurn();
+  expect(awaited()).toBe(12);
+  answer(12, 13);
+  expect(awaited()).toBe(13);
 });
