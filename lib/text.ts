@@ -8,6 +8,9 @@ export const countOf = (count: number, one: string, many = `${one}s`): string =>
 export const dotted = (...parts: (string | null | undefined | false)[]): string =>
   parts.filter(Boolean).join(' · ');
 
+/** Keeps each "4:05 pm" in a sentence on one line. */
+export const withWholeTimes = (text: string): string => text.replace(/(\d) (?=[ap]m\b)/g, '$1\u00A0');
+
 /** Drops the marks that pasted text carries unseen. Joiners stay, since Indian scripts spell with them. */
 export const withoutInvisible = (text: string): string =>
   text.replace(/[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, '');

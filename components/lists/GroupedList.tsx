@@ -33,13 +33,13 @@ export const grouped = <Item,>(
 });
 
 /** A card of rows that are on their way. */
-export function RowsSkeleton({ rows = 6 }: { rows?: number }) {
+export function RowsSkeleton({ rows = 6, icons = true }: { rows?: number; icons?: boolean }) {
   return (
     <View accessible role="progressbar" aria-label="Loading">
       <Card className="gap-6">
         {Array.from({ length: rows }, (_, row) => (
           <View key={row} className="flex-row items-center gap-3">
-            <View className="h-11 w-11 rounded-xl bg-well" />
+            {icons && <View className="h-11 w-11 rounded-xl bg-well" />}
             <View className="flex-1 gap-2">
               <Bone className={row % 2 ? 'h-4 w-1/2' : 'h-4 w-2/3'} />
               <Bone className="h-3 w-1/3" />

@@ -2,7 +2,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { ACCOUNT_TYPE_LABELS, type Account } from '@/lib/people/account';
 import { formatPhone } from '@/lib/phone';
-import { dotted } from '@/lib/text';
+import { dotted, unbroken } from '@/lib/text';
 
 import { ACCOUNT_ICONS } from './icons';
 
@@ -20,7 +20,7 @@ export function AccountRow({ account: { name, type, phone, active }, dense, ...p
       icon={dense ? undefined : ACCOUNT_ICONS[type]}
       tone={active ? 'info' : 'neutral'}
       title={name}
-      detail={dotted(ACCOUNT_TYPE_LABELS[type], dense && phone && formatPhone(phone))}
+      detail={dotted(ACCOUNT_TYPE_LABELS[type], dense && phone && unbroken(formatPhone(phone)))}
       chip={!active && <Chip icon="ban-outline" label="Disabled" />}
       {...press}
     />

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useAuditParties } from '@/hooks/people/useAuditLog';
 import { useNow } from '@/hooks/useNow';
 import type { AuditEntry } from '@/lib/people/audit-entry';
-import { dotted } from '@/lib/text';
+import { dotted, unbroken } from '@/lib/text';
 import { formatMoment } from '@/lib/time';
 
 const ICONS: Record<AuditEntry['subject'], IconName> = {
@@ -22,7 +22,7 @@ const ICONS: Record<AuditEntry['subject'], IconName> = {
 export function AuditRow({ entry, onPress }: { entry: AuditEntry; onPress(): void }) {
   const { actor, user, account } = useAuditParties(entry);
   const target = account?.name ?? user?.name;
-  const when = formatMoment(entry.updatedAt, useNow());
+  const when = unbroken(formatMoment(entry.updatedAt, useNow()));
   return (
     <Pressable
       role="button"

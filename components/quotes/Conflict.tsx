@@ -12,7 +12,7 @@ import { dotted } from '@/lib/text';
 const summaryOf = ({ recipientName, items, discountPct }: Quote) =>
   dotted(
     recipientName,
-    items.map(item => item.name).join(', '),
+    ...items.map(item => item.name),
     discountPct > 0 && `${discountPct}% off`,
     describeTotals(items, discountPct).total
   );

@@ -8,9 +8,9 @@ import type { ReportPart } from '@/lib/samples/report-part';
 export function CorrectionNote({ part }: { part: ReportPart }) {
   if (!part.correctedReason) return null;
   return (
-    <View className="flex-row items-center gap-2 border-b border-hairline bg-surface px-4 py-2">
+    <View className="flex-row items-center justify-center gap-2 border-b border-hairline bg-surface px-4 py-2">
       <Icon name="refresh-circle" color="warning" size={18} />
-      <Text capped variant="caption" color="ink" className="flex-1">
+      <Text capped variant="caption" color="ink" className="shrink">
         <Text capped variant="label">
           Corrected:
         </Text>{' '}

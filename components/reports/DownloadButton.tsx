@@ -9,12 +9,14 @@ interface Props {
   /** Of one sample. Every current part, if left out. */
   parts?: ReportPart[];
   disabled: boolean;
+  capped?: boolean;
 }
 
-export function DownloadButton({ samples, parts, disabled }: Props) {
+export function DownloadButton({ samples, parts, disabled, capped }: Props) {
   const save = useSaveReports(samples, parts);
   return (
     <Button
+      capped={capped}
       label="Download"
       icon="download-outline"
       variant="secondary"

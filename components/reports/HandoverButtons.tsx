@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { lightTap } from '@/components/ui/haptics';
@@ -8,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsStaff } from '@/hooks/people/usePeople';
 import { useChatApps, useHandover, type Way } from '@/hooks/reports/useHandover';
 import { useInView } from '@/hooks/useInView';
+import { useNarrow } from '@/hooks/useNarrow';
 import { useOffline } from '@/hooks/useOffline';
 import { whatIsChecked } from '@/lib/reports/handed-report';
 import type { ReportPart } from '@/lib/samples/report-part';
@@ -24,21 +24,20 @@ interface Props {
   children?: ReactNode;
 }
 
-const ROOMY_WIDTH = 360;
-
 /** The ways in which one report reaches its patient. */
 export function HandoverButtons({ sample, parts, onScreen, shown, children }: Props) {
   const handover = useHandover(sample, parts, onScreen);
   const chatApps = useChatApps();
   const isStaff = useIsStaff();
   const blocked = useOffline() || !shown;
-  const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
+  const roomy = !useNarrow();
   const oneAtATime =
     sample.patientMobile && chatApps.length > 0 ? 'WhatsApp and Print take' : 'Print takes';
 
   const buttonFor = (way: Way) => ({
     variant: 'secondary' as const,
     className: 'grow',
+    capped: true,
     disabled: blocked && way !== 'by_hand',
     busy: handover.busy && handover.input === way,
     onPress() {
@@ -72,7 +71,7 @@ export function HandoverButtons({ sample, parts, onScreen, shown, children }: Pr
           ))}
         <Button label="Print" {...buttonFor('print')} />
         {!isStaff && (
-          <Button label={roomy ? 'Given by hand' : 'By hand'} {...buttonFor('by_hand')} />
+          <Button label={roomy ? 'Given by hand' : 'By hand'} spoken="Given by hand" {...buttonFor('by_hand')} />
         )}
       </ButtonRow>
       <ButtonRow>

@@ -7,11 +7,11 @@ import { expectedTests, expectsCorrection } from '@/lib/reports/reading';
 import { namesOf } from '@/lib/samples/ordered-test';
 import type { Sample } from '@/lib/samples/sample';
 
-/** A colleague published while the agent was on the Publish screen. */
+/** The sample has a report that this screen did not open with. The phone cannot tell whose it is. */
 export function OvertakenCallout({ sample, onCarryOn }: { sample: Sample; onCarryOn(): void }) {
   const complete = expectsCorrection(sample);
   return (
-    <Callout tone="warning" title="A colleague has just published a report">
+    <Callout tone="warning" title="Another report has been published">
       <Text>
         {complete
           ? `Every test of ${sample.code} has been reported. Yours can only be a correction.`
@@ -19,7 +19,7 @@ export function OvertakenCallout({ sample, onCarryOn }: { sample: Sample; onCarr
       </Text>
       <ButtonRow>
         <Button
-          label="See theirs"
+          label="See it"
           variant="secondary"
           className="grow"
           onPress={() => router.push(`/report/${sample.id}`)}

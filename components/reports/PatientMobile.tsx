@@ -40,6 +40,7 @@ export function PatientMobile({ mobile, note }: { mobile: string | null; note?: 
         ) : null}
       </View>
       <Button
+        capped
         label={copied === mobile ? 'Copied' : 'Copy'}
         variant="secondary"
         className="min-w-20"

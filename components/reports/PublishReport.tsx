@@ -56,7 +56,7 @@ export function PublishReport({ sample }: { sample: Sample }) {
   const footer = picked ? (
     <FormProvider {...form}>
       {plan.corrects && !(correcting && doubt) && <ReasonField />}
-      {tests && !busy && (
+      {tests && !busy && !clash && (
         <Text capped variant="caption">
           {plan.missing ?? plan.outcome}
         </Text>
@@ -114,9 +114,11 @@ export function PublishReport({ sample }: { sample: Sample }) {
       subtitle={dotted(subtitle, partName(sample, covers.awaited, 2))}
       end={
         picked &&
+        !clash &&
         !tests && (
           <Button
-            label="Tests"
+            capped
+ label="Tests"
             spoken="Choose tests, or mark as preliminary"
             variant="secondary"
             small

@@ -1,8 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { ProblemCallout } from '@/components/samples/ProblemCallout';
 import { sampleHeading } from '@/components/samples/WithSample';
 import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
 import { PdfPane } from '@/components/ui/PdfPane';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
@@ -31,7 +33,7 @@ import { PatientMobile } from './PatientMobile';
 
 function PartChip({ sample, part }: { sample: Sample; part: ReportPart }) {
   if (part.preliminary) return <Chip label="Preliminary" tone="warning" icon="hourglass" />;
-  if (part.correctedReason) return <Chip label={`Version ${part.version}`} tone="warning" />;
+  if (part.correctedReason) return <Chip label={`Version ${part.version}`} tone="warning" icon="refresh-circle" />;
   return isWhole(sample, part) ? (
     <Chip label="Final" tone="good" icon="checkmark-circle" />
   ) : (
@@ -56,6 +58,8 @@ function CurrentReport({ sample, viewed }: { sample: Sample; viewed: ViewedParts
   const file = useReportFile(onScreen);
   const { text, recalled } = useDelivery(sample, onScreen);
   const now = useNow();
+  // On a small phone, or with large text, the controls leave the PDF only a strip.
+  const [enlarged, setEnlarged] = useState(false);
   const stamped = going.some(part => part.letterheadPath !== part.plainPath);
   const scopes = [
     { value: true, label: parts.length > 2 ? `All ${parts.length} parts` : 'Both parts' },
@@ -69,7 +73,7 @@ function CurrentReport({ sample, viewed }: { sample: Sample; viewed: ViewedParts
       subtitle={dotted(sample.code, `Published ${formatWhen(onScreen.publishedAt, now)}`)}
       chip={<PartChip sample={sample} part={onScreen} />}
       tools={
-        <>
+        !enlarged && <>
           {stamped ? (
             <LetterheadToggle />
           ) : (
@@ -82,7 +86,7 @@ function CurrentReport({ sample, viewed }: { sample: Sample; viewed: ViewedParts
         </>
       }
       footer={
-        <>
+        !enlarged && <>
           {parts.length > 1 && (
             <Segmented label="What goes" options={scopes} value={together} onChange={setTogether} />
           )}
@@ -94,7 +98,7 @@ function CurrentReport({ sample, viewed }: { sample: Sample; viewed: ViewedParts
             onScreen={onScreen}
             shown={Boolean(file.uri)}
           >
-            <DownloadButton samples={[sample]} parts={going} disabled={!file.uri} />
+            <DownloadButton capped samples={[sample]} parts={going} disabled={!file.uri} />
           </HandoverButtons>
         </>
       }
@@ -102,7 +106,13 @@ function CurrentReport({ sample, viewed }: { sample: Sample; viewed: ViewedParts
       <Warnings sample={sample} />
       {recalled && text ? <WarningBar icon="alert-circle" title={text} /> : null}
       <CorrectionNote part={onScreen} />
-      <PdfPane {...file} />
+      <PdfPane {...file}>
+        {(enlarged || file.uri) && <IconButton
+          icon={enlarged ? 'contract-outline' : 'expand-outline'}
+          label={enlarged ? 'Show the buttons' : 'Enlarge the report'}
+          onPress={() => setEnlarged(!enlarged)}
+        />}
+      </PdfPane>
       <HandoverQuestion about={it => it.sampleId === sample.id} />
     </Screen>
   );

@@ -18,7 +18,7 @@ import { isOpen } from '@/lib/samples/ordered-test';
 import { ageAndSex } from '@/lib/samples/patient';
 import { versionOf, type ReportPart } from '@/lib/samples/report-part';
 import type { Sample } from '@/lib/samples/sample';
-import { countOf, dotted } from '@/lib/text';
+import { countOf, dotted, unbroken } from '@/lib/text';
 
 import { PatientMobile } from './PatientMobile';
 
@@ -33,7 +33,7 @@ function Patient({ sample, tests }: { sample: Sample; tests: string }) {
         <Text capped variant="title">
           {sample.patientName}{' '}
           <Text capped variant="label" color="muted">
-            {ageAndSex(sample)}
+            {unbroken(ageAndSex(sample))}
           </Text>
         </Text>
         <Text capped variant="caption">
@@ -162,6 +162,7 @@ export function PreviousTurn({ turn, onNotSent }: { turn: Turn; onNotSent(): voi
         </Text>
       </View>
       <Button
+        capped
         label="Not sent?"
         variant="quiet"
         onPress={() => answer.run({ asked, done: [] }).then(onNotSent)}

@@ -20,12 +20,13 @@ import {
   type Delivered,
 } from '@/lib/samples/words/report-lines';
 
+import { unbroken } from '@/lib/text';
 import { DealtWithButton } from './DealtWithButton';
 
 const takeBack = (handover: Handover, what?: string) =>
   `${whatLeft(handover, what)}: ${reachesPatient(handover) ? 'tell the patient not to use it' : 'make sure that nobody uses it'}.`;
 
-const onOneLine = (mobile: string) => formatPhone(mobile).replace(/ /g, '\u00a0');
+const onOneLine = (mobile: string) => unbroken(formatPhone(mobile));
 
 function PartCallout({ sample, delivered }: { sample: Sample; delivered: Delivered }) {
   const { part, state, handover } = delivered;

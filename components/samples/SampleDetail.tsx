@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useKnownLabSettings } from '@/hooks/laboratory/useLabSettings';
 import { useMarkNewsRead } from '@/hooks/notifications/useNotificationList';
 import { usePreparedReport } from '@/hooks/reports/useReports';
 import { useAnnounce } from '@/hooks/useAnnounce';
-import { useLargeText } from '@/hooks/useLargeText';
+import { useNarrow } from '@/hooks/useNarrow';
 import { useNow } from '@/hooks/useNow';
 import { describeSample } from '@/lib/samples/describe';
 import { isVoided } from '@/lib/samples/ordered-test';
@@ -32,13 +31,15 @@ import { sampleHeading } from './WithSample';
 function ClientButtons({ sample }: { sample: Sample }) {
   usePreparedReport(sample);
   useMarkNewsRead(sample);
+  const narrow = useNarrow();
   const ready = sample.status === 'report_ready';
   return (
-    <View className={useLargeText() ? 'gap-2' : 'flex-row gap-1.5'}>
+    <ButtonRow>
       <Button
-        label="Chat about this sample"
+        label={narrow ? 'Chat' : 'Chat about this sample'}
+ spoken="Chat about this sample"
         variant={sample.attention === 'on_hold' ? 'primary' : 'secondary'}
-        className="shrink grow"
+        className="grow"
         onPress={() => chatAbout(sample)}
       />
       <Button
@@ -48,7 +49,7 @@ function ClientButtons({ sample }: { sample: Sample }) {
         className="grow"
         onPress={() => router.push(`/report/${sample.id}`)}
       />
-    </View>
+    </ButtonRow>
   );
 }
 

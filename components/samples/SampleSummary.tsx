@@ -2,6 +2,7 @@
 import { Fragment, memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { unbroken } from '@/lib/text';
 import { dimsWhenPressed } from '@/components/ui/plain-styles';
 import { Text } from '@/components/ui/Text';
 import { useName } from '@/hooks/people/usePeople';
@@ -60,7 +61,7 @@ const Words = memo(function Words({ sample, accountName, start, atDesk, hasActio
         <Text variant="heading" style={styles.name}>
           {sample.patientName}{' '}
           <Text variant="label" color="muted">
-            {ageAndSex(sample)}
+            {unbroken(ageAndSex(sample))}
           </Text>
         </Text>
         {!hasAction && <StatusChip sample={sample} />}

@@ -1,8 +1,11 @@
 import { Text } from '@/components/ui/Text';
+import { withWholeTimes } from '@/lib/text';
 import type { Line } from '@/lib/samples/words/line';
 
 /** News stands out in its colour, and what needs no attention is a plain caption. */
-export function ToneText({ line: { text, tone } }: { line: Line }) {
+export function ToneText({ line }: { line: Line }) {
+  const { tone } = line;
+  const text = withWholeTimes(line.text);
   return tone === 'neutral' ? (
     <Text variant="caption">{text}</Text>
   ) : (

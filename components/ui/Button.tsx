@@ -26,6 +26,8 @@ export interface ButtonProps {
   disabled?: boolean;
   /** For a row's action. */
   small?: boolean;
+  /** In a header, or where it shares the screen with a document. */
+  capped?: boolean;
   /** For screen readers, where the label alone would not say which row is meant. */
   spoken?: string;
   className?: string;
@@ -51,7 +53,7 @@ export const Button = memoControl(function Button(props: ButtonProps) {
       ) : (
         icon && showsIcon && <Icon name={icon} color={color} size={18} />
       )}
-      <Text variant="strong" color={color} className="shrink text-center">
+      <Text capped={props.capped} variant="strong" color={color} className="shrink text-center">
         {label}
       </Text>
     </Pressable>

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { withWholeTimes } from '@/lib/text';
 import { useColors } from '@/hooks/useColors';
 
 import { Text } from './Text';
@@ -33,9 +34,9 @@ export function Headline({ above, title, below, silent, children }: Props) {
           {above}
         </Text>
         <Text variant={title.length > LONG_TITLE ? 'lead' : 'display'} color="on-deep" capped>
-          {title}
+          {withWholeTimes(title)}
         </Text>
-        {below ? <Text color="on-deep">{below}</Text> : null}
+        {below ? <Text color="on-deep">{withWholeTimes(below)}</Text> : null}
       </View>
       {children ? <View className="-mt-1 gap-3 px-4 pb-4">{children}</View> : null}
     </LinearGradient>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { usePorts } from '@/contexts/AppContext';
@@ -12,6 +12,8 @@ interface Props {
   uri: string | null;
   error?: AppError | null;
   retry?(): void;
+  /** A control for its lower left corner. */
+  children?: ReactNode;
 }
 
 const UNREADABLE = new AppError(
@@ -57,7 +59,7 @@ function BlankPage() {
 }
 
 /** A zoomable PDF that fills its parent. Each file has its own view, so no page of another shows. */
-export function PdfPane({ uri, error, retry }: Props) {
+export function PdfPane({ uri, error, retry, children }: Props) {
   const failure = error && retry && <ErrorPane error={error} onRetry={retry} />;
   return (
     <View className={`flex-1 overflow-hidden ${failure ? '' : 'bg-well'}`}>
@@ -69,6 +71,7 @@ export function PdfPane({ uri, error, retry }: Props) {
         ) : (
           <BlankPage />
         ))}
+      {children ? <View className="absolute bottom-2 left-2">{children}</View> : null}
     </View>
   );
 }

@@ -40,7 +40,7 @@ test('a sample is registered and received while the client watches @check3', asy
   await button(agent, 'Register').click();
 
   await expect(card(client, 'LV-240183')).toContainText(
-    /Anne-Marie D'Souza 34 F.*Collected.*Lipid Profile/
+    /Anne-Marie D'Souza 34\sF.*Collected.*Lipid Profile/
   );
   await button(agent, 'Mark received').click();
   await expect(text(agent, 'LV-240183 received')).toBeVisible();

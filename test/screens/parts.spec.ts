@@ -1,6 +1,6 @@
 import { addLetterhead } from '@/dev/lab/letterhead';
 import { addSample, reportFor } from '@/dev/lab/samples';
-import { dismissBanners } from '@/test/support/desk-steps';
+import { card, dismissBanners } from '@/test/support/desk-steps';
 import { button, expect, field, pick, tab, test, text } from '@/test/support/e2e';
 import { handOver } from '@/test/support/send-steps';
 import { shoot } from '@/test/support/shoot';
@@ -32,7 +32,10 @@ test('a report is published in parts', async ({ lab, phone }) => {
   await button(page, 'Publish part').click();
   await expect(text(page, 'Part report published')).toBeVisible();
 
-  await page.goto(`/staff/publish/${sample.id}`);
+  // Without a restart, after which the saved sample could lack the part and be warned about.
+  await tab(page, 'Desk').click();
+  await expect(card(page, sample.code)).toContainText('2 of 4');
+  await button(page, /^Publish(?! many)/).click();
   await pick(button(page, 'Choose PDF'), await pdfOf('CS-P'));
   await button(page, /^Choose tests/).click();
   await page.getByRole('switch', { name: /^Preliminary/ }).click();
@@ -79,6 +82,11 @@ test('parts are viewed and sent', async ({ lab, phone }) => {
   await page.getByRole('radio', { name: 'All 3 parts' }).click();
   await snap(page, 'viewer', 'Haemoglobin');
   expect((await handOver(page, 'Send to patient', 'Cancel')).match(/\.pdf/g)).toHaveLength(3);
+  await button(page, 'Enlarge the report').click();
+  await expect(button(page, 'Send to patient')).toBeHidden();
+  await snap(page, 'enlarged', 'Haemoglobin');
+  await button(page, 'Show the buttons').click();
+  await expect(page.getByRole('radio', { name: 'All 3 parts' })).toBeChecked();
 
   await page.goto('/client/send-reports');
   await snap(page, 'queue', 'Haemoglobin');

@@ -64,7 +64,7 @@ test('questions about whose report it is', async ({ lab, phone }) => {
   });
   await pick(button(page, 'No, change it'), { name: 'hers.pdf', bytes: await reportFor(waiting) });
   await button(colleague, 'Publish').click();
-  await snap('publish-clash', 'A colleague has just published a report');
+  await snap('publish-clash', 'Another report has been published');
   await button(page, 'Correct it').click();
   await field(page, 'What was corrected?').fill('The results were missing');
   await button(page, 'Publish correction').click();

@@ -28,7 +28,8 @@ export default function Samples() {
           <>
             <Button
               small
-              label="Book"
+              capped
+ label="Book"
               spoken="Book a patient"
               icon="add"
               variant="secondary"
