@@ -9,7 +9,8 @@ export const dotted = (...parts: (string | null | undefined | false)[]): string 
   parts.filter(Boolean).join(' · ');
 
 /** Keeps each "4:05 pm" in a sentence on one line. */
-export const withWholeTimes = (text: string): string => text.replace(/(\d) (?=[ap]m\b)/g, '$1\u00A0');
+export const withWholeTimes = (text: string): string =>
+  text.replace(/(\d) (?=[ap]m\b)/g, '$1\u00A0');
 
 /** Drops the marks that pasted text carries unseen. Joiners stay, since Indian scripts spell with them. */
 export const withoutInvisible = (text: string): string =>

@@ -83,7 +83,13 @@ export default function SendReports() {
               onPress={() => router.push('/client/to-do/toSend')}
             />
             <SecondTapGuard arrangement={arrangement}>
-              <Button capped label="Skip" variant="quiet" className="-my-0.5 -mr-3" onPress={skip} />
+              <Button
+                capped
+                label="Skip"
+                variant="quiet"
+                className="-my-0.5 -mr-3"
+                onPress={skip}
+              />
             </SecondTapGuard>
           </>
         )

@@ -71,7 +71,11 @@ export function HandoverButtons({ sample, parts, onScreen, shown, children }: Pr
           ))}
         <Button label="Print" {...buttonFor('print')} />
         {!isStaff && (
-          <Button label={roomy ? 'Given by hand' : 'By hand'} spoken="Given by hand" {...buttonFor('by_hand')} />
+          <Button
+            label={roomy ? 'Given by hand' : 'By hand'}
+            spoken="Given by hand"
+            {...buttonFor('by_hand')}
+          />
         )}
       </ButtonRow>
       <ButtonRow>

@@ -118,7 +118,7 @@ export function PublishReport({ sample }: { sample: Sample }) {
         !tests && (
           <Button
             capped
- label="Tests"
+            label="Tests"
             spoken="Choose tests, or mark as preliminary"
             variant="secondary"
             small

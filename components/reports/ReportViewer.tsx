@@ -33,7 +33,8 @@ import { PatientMobile } from './PatientMobile';
 
 function PartChip({ sample, part }: { sample: Sample; part: ReportPart }) {
   if (part.preliminary) return <Chip label="Preliminary" tone="warning" icon="hourglass" />;
-  if (part.correctedReason) return <Chip label={`Version ${part.version}`} tone="warning" icon="refresh-circle" />;
+  if (part.correctedReason)
+    return <Chip label={`Version ${part.version}`} tone="warning" icon="refresh-circle" />;
   return isWhole(sample, part) ? (
     <Chip label="Final" tone="good" icon="checkmark-circle" />
   ) : (
@@ -73,45 +74,56 @@ function CurrentReport({ sample, viewed }: { sample: Sample; viewed: ViewedParts
       subtitle={dotted(sample.code, `Published ${formatWhen(onScreen.publishedAt, now)}`)}
       chip={<PartChip sample={sample} part={onScreen} />}
       tools={
-        !enlarged && <>
-          {stamped ? (
-            <LetterheadToggle />
-          ) : (
-            <Text capped variant="caption">
-              This report has no letterhead.
-            </Text>
-          )}
-          <PatientMobile mobile={sample.patientMobile} note={recalled ? undefined : text} />
-          <PartTabs sample={sample} parts={parts} onScreen={onScreen} onChange={show} />
-        </>
+        !enlarged && (
+          <>
+            {stamped ? (
+              <LetterheadToggle />
+            ) : (
+              <Text capped variant="caption">
+                This report has no letterhead.
+              </Text>
+            )}
+            <PatientMobile mobile={sample.patientMobile} note={recalled ? undefined : text} />
+            <PartTabs sample={sample} parts={parts} onScreen={onScreen} onChange={show} />
+          </>
+        )
       }
       footer={
-        !enlarged && <>
-          {parts.length > 1 && (
-            <Segmented label="What goes" options={scopes} value={together} onChange={setTogether} />
-          )}
-          {/* Keyed by versions, so that a correction also stops a send that was begun before it. */}
-          <HandoverButtons
-            key={going.map(part => part.version).join()}
-            sample={sample}
-            parts={going}
-            onScreen={onScreen}
-            shown={Boolean(file.uri)}
-          >
-            <DownloadButton capped samples={[sample]} parts={going} disabled={!file.uri} />
-          </HandoverButtons>
-        </>
+        !enlarged && (
+          <>
+            {parts.length > 1 && (
+              <Segmented
+                label="What goes"
+                options={scopes}
+                value={together}
+                onChange={setTogether}
+              />
+            )}
+            {/* Keyed by versions, so that a correction also stops a send that was begun before it. */}
+            <HandoverButtons
+              key={going.map(part => part.version).join()}
+              sample={sample}
+              parts={going}
+              onScreen={onScreen}
+              shown={Boolean(file.uri)}
+            >
+              <DownloadButton capped samples={[sample]} parts={going} disabled={!file.uri} />
+            </HandoverButtons>
+          </>
+        )
       }
     >
       <Warnings sample={sample} />
       {recalled && text ? <WarningBar icon="alert-circle" title={text} /> : null}
       <CorrectionNote part={onScreen} />
       <PdfPane {...file}>
-        {(enlarged || file.uri) && <IconButton
-          icon={enlarged ? 'contract-outline' : 'expand-outline'}
-          label={enlarged ? 'Show the buttons' : 'Enlarge the report'}
-          onPress={() => setEnlarged(!enlarged)}
-        />}
+        {(enlarged || file.uri) && (
+          <IconButton
+            icon={enlarged ? 'contract-outline' : 'expand-outline'}
+            label={enlarged ? 'Show the buttons' : 'Enlarge the report'}
+            onPress={() => setEnlarged(!enlarged)}
+          />
+        )}
       </PdfPane>
       <HandoverQuestion about={it => it.sampleId === sample.id} />
     </Screen>

@@ -19,8 +19,8 @@ import {
   whatLeft,
   type Delivered,
 } from '@/lib/samples/words/report-lines';
-
 import { unbroken } from '@/lib/text';
+
 import { DealtWithButton } from './DealtWithButton';
 
 const takeBack = (handover: Handover, what?: string) =>

@@ -37,7 +37,7 @@ function ClientButtons({ sample }: { sample: Sample }) {
     <ButtonRow>
       <Button
         label={narrow ? 'Chat' : 'Chat about this sample'}
- spoken="Chat about this sample"
+        spoken="Chat about this sample"
         variant={sample.attention === 'on_hold' ? 'primary' : 'secondary'}
         className="grow"
         onPress={() => chatAbout(sample)}

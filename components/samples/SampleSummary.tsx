@@ -2,7 +2,6 @@
 import { Fragment, memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { unbroken } from '@/lib/text';
 import { dimsWhenPressed } from '@/components/ui/plain-styles';
 import { Text } from '@/components/ui/Text';
 import { useName } from '@/hooks/people/usePeople';
@@ -13,6 +12,7 @@ import { ageAndSex } from '@/lib/samples/patient';
 import type { Sample } from '@/lib/samples/sample';
 import type { Line } from '@/lib/samples/words/line';
 import { labelOf } from '@/lib/samples/words/standing';
+import { unbroken } from '@/lib/text';
 import { formatAgo } from '@/lib/time';
 
 import { StatusChip } from './StatusChip';

@@ -1,6 +1,6 @@
 import { Text } from '@/components/ui/Text';
-import { withWholeTimes } from '@/lib/text';
 import type { Line } from '@/lib/samples/words/line';
+import { withWholeTimes } from '@/lib/text';
 
 /** News stands out in its colour, and what needs no attention is a plain caption. */
 export function ToneText({ line }: { line: Line }) {

@@ -2,8 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { withWholeTimes } from '@/lib/text';
 import { useColors } from '@/hooks/useColors';
+import { withWholeTimes } from '@/lib/text';
 
 import { Text } from './Text';
 

@@ -29,7 +29,7 @@ export default function Samples() {
             <Button
               small
               capped
- label="Book"
+              label="Book"
               spoken="Book a patient"
               icon="add"
               variant="secondary"

@@ -45,7 +45,9 @@ export default function Accounts() {
           renderRow={it => <AccountRow dense account={it} onPress={() => openAccount(it.id)} />}
           whenNone={{
             message: 'Each collection centre, hospital or referring lab needs one.',
-            children: <Button label="Issue the first one" icon="add" variant="secondary" {...issue} />,
+            children: (
+              <Button label="Issue the first one" icon="add" variant="secondary" {...issue} />
+            ),
           }}
         />
       )}
