@@ -1,5 +1,6 @@
 import { addSample } from '@/dev/lab/samples';
 import { actorOf } from '@/functions/core/actor';
+import { withIncrements } from '@/functions/core/counters';
 import { db } from '@/functions/core/firestore';
 import { storeFile } from '@/functions/media/files';
 import { reportOperations } from '@/functions/reports/operations';
@@ -25,7 +26,7 @@ const sampleThat = (...steps) => addSample({ clientAccountId: lab.lakeview.id, s
 /** Pushes everything so far out of the copy of recent events on the sample. */
 async function addLaterEvents(id) {
   let sample = await storedSample(id);
-  const batch = db.batch();
+  const changes = [];
   for (let n = 0; n < 100; n++) {
     const act = { id: `later-${n}`, actorId: lab.client.id, at: Date.now() };
     const [changed] = applyChange(
@@ -34,10 +35,12 @@ async function addLaterEvents(id) {
       act,
       DEFAULT_LAB_SETTINGS
     );
-    writeChange(batch, changed);
+    changes.push(changed);
     ({ sample } = changed);
   }
-  await batch.commit();
+  await db.runTransaction(tx =>
+    withIncrements(tx, async () => changes.forEach(it => writeChange(tx, it)))
+  );
   expect(sample.timeline.filter(it => it.kind !== 'download')).toEqual([]);
 }
 
