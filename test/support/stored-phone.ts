@@ -1,4 +1,5 @@
 import { delay } from 'es-toolkit/promise/delay';
+import { z } from 'zod';
 
 import { MESSAGES } from '@/services/chat/deliver';
 import { draftOf } from '@/services/chat/draft';
@@ -20,6 +21,8 @@ export async function openStored(handset, user) {
   const draft = draftOf(session, user.clientAccountId);
   const quote = quoteInProgressOf(session);
   const downloads = await downloadsOf(session).paths();
+  // The mirror works in turn, so this ends after every read above, however many slices those take.
+  await session.mirror.read('kept/nothing', z.unknown());
   await delay(0);
   return {
     session,

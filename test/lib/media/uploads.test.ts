@@ -14,7 +14,7 @@ test('an upload keeps the screen on, and a small file that has failed goes again
     sha256: async () => new ArrayBuffer(32),
     async fetch(_, { body }) {
       parts.push({ bytes: body.length, holds });
-      return { ok: true };
+      return { ok: true, json: async () => ({ stored: true }) };
     },
   });
   // A link so slow that Android's ping gives up on any call that carries a file.
