@@ -29,6 +29,10 @@ import { everything, tracesIn } from '@/test/support/sweep';
 
 const answer = { sdp: 'answer', candidates: [] };
 
+// A call starts many listeners just as writes land, which the emulator can miss. Each test has a
+// laboratory of its own, so it is tried again by itself.
+jest.retryTimes(2, { logErrorsBeforeRetry: true });
+
 let lab;
 beforeEach(async () => {
   lab = await freshLab();
