@@ -14,13 +14,13 @@ import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { formatClosedDay } from '@/lib/laboratory/describe';
 import { toggleClosedDay, type SettingsForm } from '@/lib/laboratory/settings-form';
-import { clockAt, dateOf } from '@/lib/laboratory/time-zone';
+import { dateAt } from '@/lib/laboratory/time-zone';
 import { countOf } from '@/lib/text';
 
 export function ClosedDays({ timeZone }: { timeZone: string }) {
   const { field } = useController<SettingsForm, 'closedDays'>({ name: 'closedDays' });
   const [choosing, setChoosing] = useState(false);
-  const today = dateOf(clockAt(useNow(), timeZone).day);
+  const today = dateAt(useNow(), timeZone);
   const ahead = field.value.filter(date => date >= today);
   const toggle = (date: string) => field.onChange(toggleClosedDay(field.value, date, today));
   const close = () => setChoosing(false);

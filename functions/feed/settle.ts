@@ -6,7 +6,7 @@ import pLimit from 'p-limit';
 
 import { db, serverTime, type Writer } from '@/functions/core/firestore';
 import { feedMessageSchema, type FeedMessage } from '@/lib/feed/message';
-import { dateIn } from '@/lib/feed/source';
+import { dateAt } from '@/lib/laboratory/time-zone';
 import { readKnown } from '@/lib/stored';
 
 import type { Locator } from './locate';
@@ -23,9 +23,9 @@ const write = (writer: Writer, { id, replies: _, ...fields }: FeedMessage) =>
 
 /** Counts today's messages that did not go through by themselves. */
 function count(writer: Writer, { source, lab }: Run, firstEndings: FeedMessage[]) {
-  const today = dateIn(lab.timeZone, Date.now());
+  const today = dateAt(Date.now(), lab.timeZone);
   const ending = (state: FeedMessage['state']) =>
-    firstEndings.filter(it => it.state === state && dateIn(lab.timeZone, it.receivedAt) === today);
+    firstEndings.filter(it => it.state === state && dateAt(it.receivedAt, lab.timeZone) === today);
   const [asked, setAside] = [ending('waiting').length, ending('set_aside').length];
   if (asked + setAside === 0) return;
   writer.update(sources.doc(source.id), {

@@ -12,8 +12,8 @@ import { ownCodes } from '@/lib/feed/plan/label';
 import { orderAt } from '@/lib/feed/plan/stamps';
 import { criticalsIn } from '@/lib/feed/plan/words';
 import type { ITEM_KINDS } from '@/lib/feed/protocol';
-import { dateIn } from '@/lib/feed/source';
 import type { LabUpdate } from '@/lib/feed/update';
+import { dateAt } from '@/lib/laboratory/time-zone';
 import { MIME } from '@/lib/media/file-types';
 import { MINUTE } from '@/lib/time';
 
@@ -100,7 +100,7 @@ export function revived(
 export const startsMinute = ({ source }: Run) => Date.now() - source.minute.startedAt >= MINUTE;
 
 function tally(run: Run, count: number, isFirst: boolean) {
-  const today = dateIn(run.lab.timeZone, Date.now());
+  const today = dateAt(Date.now(), run.lab.timeZone);
   const past = Object.keys(run.source.days).filter(date => date < today);
   return {
     ...Object.fromEntries(past.map(date => [`days.${date}`, FieldValue.delete()])),

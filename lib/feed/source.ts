@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { optionalText, orNull, requiredText, time } from '@/lib/fields';
-import { clockAt, dateOf } from '@/lib/laboratory/time-zone';
+import { dateAt } from '@/lib/laboratory/time-zone';
 import { countOf } from '@/lib/text';
 import { formatSpan, MINUTE } from '@/lib/time';
 
@@ -52,11 +52,9 @@ export const sourceSchema = sourceSettingsSchema.extend({
 
 export type Source = z.infer<typeof sourceSchema>;
 
-export const dateIn = (timeZone: string, now: number) => dateOf(clockAt(now, timeZone).day);
-
 /** `unaided` went through by themselves. Those that wait now are counted on the open questions. */
 export function countsToday({ days }: Source, now: number, timeZone: string) {
-  const counts = countsSchema.parse(days[dateIn(timeZone, now)] ?? {});
+  const counts = countsSchema.parse(days[dateAt(now, timeZone)] ?? {});
   return { ...counts, unaided: Math.max(0, counts.received - counts.asked - counts.setAside) };
 }
 
