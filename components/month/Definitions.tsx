@@ -5,7 +5,7 @@ import { Sheet } from '@/components/modals/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useIsStaff } from '@/hooks/people/usePeople';
-import { definitionsFor } from '@/lib/month/words';
+import { definitionsFor } from '@/lib/month/definitions';
 
 const TITLE = 'How these are counted';
 

@@ -3,12 +3,12 @@ import { factTable, html, htmlPage, type Lab } from '@/lib/html';
 import { dotted } from '@/lib/text';
 
 import { monthName } from './calendar';
+import { definitionsFor } from './definitions';
 import type { Figures, Ranked } from './figures';
 import { formatLabClock, labClock } from './statement';
 import {
   adviceOf,
   dayBars,
-  definitionsFor,
   describeTimes,
   headlinesOf,
   isRunning,
