@@ -35,6 +35,7 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
   const cleanUps = [audio.stop];
   let deadline: ReturnType<typeof setTimeout> | undefined;
   let accepted = false;
+  let lastEvent: CallEvent | undefined;
 
   const show = (change: Partial<CallView>) => view.set({ ...view.get(), ...change });
   const tell = (event: CallEvent) => void sendCallEvent(session, callId, event);
@@ -49,7 +50,8 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
   function end(ending: CallView['ending'], event?: CallEvent) {
     if (isOver()) return;
     // Until the server gives it to this phone, the call may be going on at the user's other one.
-    if (event) tell(accepted || outgoing ? event : 'decline');
+    lastEvent = event && (accepted || outgoing ? event : 'decline');
+    if (lastEvent) tell(lastEvent);
     cleanUps.forEach(cleanUp => cleanUp());
     saveJoinedCall(session, null);
     enter('ended', { ending, endedAt: stopwatch() });
@@ -123,7 +125,8 @@ export function joinCall(session: Session, target: Target, prepare: () => Promis
     enter('connecting');
 
     const { iceServers, offer } = await prepare();
-    if (isOver()) return tell(outgoing ? 'hangUp' : 'decline');
+    // The ending may have reached the server before the call did. Any other word could overtake it.
+    if (isOver()) return lastEvent && tell(lastEvent);
     const send = signalling.sender(sendFirst);
     audio.connect({ outgoing, iceServers, send, onReceive: received.subscribe, onSound });
     if (offer) received.emit(offer);

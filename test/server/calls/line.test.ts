@@ -29,8 +29,8 @@ import { everything, tracesIn } from '@/test/support/sweep';
 
 const answer = { sdp: 'answer', candidates: [] };
 
-// A call starts many listeners just as writes land, which the emulator can miss. Each test has a
-// laboratory of its own, so it is tried again by itself.
+// A call opens and closes many listeners just as writes land, which is where the emulator goes wrong.
+// Each test has a laboratory of its own, so it is tried again by itself.
 jest.retryTimes(2, { logErrorsBeforeRetry: true });
 
 let lab;
@@ -233,8 +233,11 @@ test('someone on a call is not rung on any phone until it is over', async () => 
 
 test('with every app dead, the server fails an unanswered call by itself', async () => {
   const callId = await ringAndDie();
-  await age(45);
-  await callIs({ state: 'failed', outcome: 'unanswered' });
+  // The server's listener is just starting, so the emulator may not tell it of the first write.
+  await eventually(async () => {
+    await age(45);
+    expect(await lastCall()).toMatchObject({ state: 'failed', outcome: 'unanswered' });
+  });
   await threadIs({ preview: 'Missed call', unread: { support: { count: 1 } } });
   const { call } = await openApp(lab.agent);
   await expect(call(voiceCalls.accept, { callId, answer })).rejects.toThrow('no longer ringing');
@@ -315,6 +318,24 @@ test('two people who call each other at once are connected, with no missed call'
     expect((await storedCalls()).map(call => call.state).sort()).toEqual(['active', 'ended'])
   );
   expect((await db.collection('messages').get()).size).toBe(0);
+});
+
+test('giving way before the server has confirmed the call leaves no missed call either', async () => {
+  const [agent] = await phones('agent');
+  await ringAndDie();
+  const theirs = await agent.rings();
+  const events = [];
+  jest.spyOn(agent.session, 'call').mockImplementation(async (action, input) => {
+    // The first is lost, so the server goes by the second.
+    if (action === voiceCalls.sendEvent && input.callId !== theirs.id && events.push(input) === 1)
+      return;
+    const reply = await agent.call(action, input);
+    if (action === voiceCalls.place) await until(agent.current, it => it.callId === theirs.id);
+    return reply;
+  });
+  agent.place(lab.lakeview.id);
+  await callIs({ startedBy: lab.agent.id, outcome: 'crossed' });
+  expect(await storedMessages(lab.lakeview.id)).toEqual([]);
 });
 
 test('Accept gets through a lost request and then a lost reply', async () => {
