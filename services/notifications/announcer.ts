@@ -17,6 +17,7 @@ import { readKnown } from '@/lib/stored';
 import { buildQuery } from '@/services/live/build-query';
 import { listen } from '@/services/live/listen';
 import type { Session } from '@/services/session/session';
+import { endOfSignIn } from '@/services/session/sign-in';
 
 import { findMissedNews, newsRows, type NewsRow } from './missed-news';
 import type { NoticeSource } from './notice-source';
@@ -76,13 +77,18 @@ export function openAnnouncer(
       limit: announced ? WINDOW : 1,
     });
 
+  /** What came after the sign-in is news, however long the first answer took. */
+  function markStart([newest]: NewsRow[]) {
+    const signedInBy = endOfSignIn(session.ports.firebase);
+    if (!announced && !session.ended) save(announcedUpTo(Math.min(newest?.at ?? 0, signedInBy)));
+  }
+
   /** `waitedOut` is a time whose writes are all known to have committed by now. */
   async function take(rows: NewsRow[], waitedOut = 0) {
-    if (session.ended) return;
-    const newest = rows[0]?.at ?? 0;
     const before = announced;
-    if (!before) return save(announcedUpTo(newest));
+    if (session.ended || !before) return;
 
+    const newest = rows[0]?.at ?? 0;
     const hiddenUpTo = rows[WINDOW - 1]?.at ?? 0;
     const mayHideMore = hiddenUpTo > before.since;
     let since = Math.max(before.since, newest - OVERLAP);
@@ -125,7 +131,7 @@ export function openAnnouncer(
     stopListening = listen(session, newestFew(), ({ docs }) => {
       const rows = newsRows(source, docs);
       if (findingStart) {
-        if (!announced) take(rows);
+        markStart(rows);
         return follow();
       }
       latest = rows;
@@ -138,10 +144,9 @@ export function openAnnouncer(
 
     catchUp: () =>
       inTurn(async () => {
-        const findingStart = !announced;
-        const { docs } = await getDocsFromServer(newestFew());
-        // A lone row says nothing of what lies behind it, once the listener has marked the start.
-        if (!findingStart || !announced) await take(newsRows(source, docs));
+        const fetchRows = async () => newsRows(source, (await getDocsFromServer(newestFew())).docs);
+        if (!announced) markStart(await fetchRows());
+        await take(await fetchRows());
       }),
 
     stop() {

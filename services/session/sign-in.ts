@@ -46,6 +46,10 @@ export async function claimsOf(user: User) {
 /** Sign-ins are dated in whole seconds. One that follows this is dated later than all before it. */
 export const nextAuthTime = () => delay(1000);
 
+/** The end of the second in which the user signed in, by the server's clock. */
+export const endOfSignIn = ({ auth }: Ports['firebase']) =>
+  Date.parse(auth.currentUser?.metadata.lastSignInTime ?? '') + 1000 || 0;
+
 /** Signs in, and stays signed in only as a user whom the laboratory has issued and not locked out. */
 export async function authenticate(
   { auth, db }: Ports['firebase'],

@@ -14,6 +14,7 @@ import { openList } from '@/services/live/live-list';
 import { notificationsOf } from '@/services/notifications/store';
 import { samplesOf } from '@/services/samples/store';
 import { pushOf } from '@/services/session/session';
+import { nextAuthTime } from '@/services/session/sign-in';
 import { closeApps, eventually, openApp } from '@/test/support/app';
 import { freshLab } from '@/test/support/lab';
 import { openLink } from '@/test/support/link';
@@ -154,7 +155,8 @@ const spell = fc.record({
 
 test(`through gaps, floods, stalls and restarts, a phone ends equal to the server (seed ${SEED})`, async () => {
   await startPhone();
-  await expectPhoneToAgree();
+  // Until the phone has heard from the server, news from the second of its sign-in counts as old.
+  await Promise.all([expectPhoneToAgree(), nextAuthTime()]);
 
   const spells = fc.sample(fc.noBias(spell), { seed: SEED, numRuns: 14 });
   for (const [index, { trouble, work, endsInFlood, luck }] of spells.entries()) {

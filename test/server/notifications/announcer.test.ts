@@ -4,6 +4,7 @@ import { db, toStored } from '@/functions/core/firestore';
 import { NO_FILE } from '@/lib/chat/message';
 import { routineOf } from '@/lib/notifications/notification';
 import { HOUR, MINUTE } from '@/lib/time';
+import { nextAuthTime } from '@/services/session/sign-in';
 import { closeApps, eventually, openApp } from '@/test/support/app';
 import { documentsRead } from '@/test/support/documents-read';
 import { freshLab } from '@/test/support/lab';
@@ -117,6 +118,19 @@ test.each([
   await start('catchUp');
   expect(titles()).toEqual([]);
 });
+
+test.each(['register', 'catchUp'])(
+  'news begins at the sign-in, however late the phone first hears (%s)',
+  async how => {
+    await tell('hold', 1);
+    const app = await openApp(user);
+    ({ handset } = app);
+    await nextAuthTime();
+    await tell('reject', 1);
+    await firestorePush(app.session)[how]();
+    await announces('Sample rejected');
+  }
+);
 
 test('with its record cut in half, a phone announces what is unread and carries on', async () => {
   await tell('reject', 1, Date.now() - HOUR);
