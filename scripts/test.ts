@@ -27,7 +27,7 @@ const jest = (lab: LocalPorts, ...projectsAndOptions: string[]) =>
     { env: { ...emulatorEnv(lab), ...ROOMY_NODE } }
   );
 
-/** The Firestore emulator can lose a write that lands just as a listener starts. */
+/** The Firestore emulator can lose a write that lands just as a listener starts or stops. */
 const EMULATOR_RETRIES = 2;
 
 /** A file that fails is run again whole, since its tests share one laboratory. */

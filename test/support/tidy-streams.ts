@@ -9,7 +9,10 @@ jest.mock('@grpc/grpc-js', () => {
     let closing = false;
     const endIfIdle = () => closing && onServer.size === 0 && end();
 
-    stream.on('data', ({ targetChange }) => {
+    stream.on('data', ({ targetChange, documentDelete }) => {
+      // The emulator dates "no such document" after a write that is still committing, and the SDK
+      // would then drop that write as stale. With no date, the SDK keeps no note of the absence.
+      if (documentDelete) documentDelete.readTime = null;
       if (targetChange?.targetChangeType !== 'REMOVE') return;
       targetChange.targetIds.forEach(id => onServer.delete(id));
       endIfIdle();
