@@ -8,7 +8,11 @@ import { FORMAT } from '@/lib/format';
 import { main, SetupError } from './support/processes';
 import { isDryRun, onProject } from './support/project';
 
-const OPTIONS = { project: { type: 'string' }, 'dry-run': { type: 'boolean' } } as const;
+const OPTIONS = {
+  project: { type: 'string' },
+  'time-zone': { type: 'string' },
+  'dry-run': { type: 'boolean' },
+} as const;
 
 /** Rewrites the terminal's last line. A log file gets only the totals. */
 function showProgress(text: string) {
@@ -20,7 +24,9 @@ function showProgress(text: string) {
 main(async () => {
   const [, given] = attempt(() => parseArgs({ options: OPTIONS }).values);
   if (!given?.project) {
-    throw new SetupError('Usage: npm run migrate -- --project PROJECT_ID [--dry-run]');
+    throw new SetupError(
+      'Usage: npm run migrate -- --project PROJECT_ID [--time-zone ZONE] [--dry-run]'
+    );
   }
   const dryRun = isDryRun(given);
   await onProject(given.project, async ({ id }) => {
@@ -29,6 +35,8 @@ main(async () => {
       throw new SetupError(`${id} does not run this release. Deploy it, then migrate.`);
     }
     const { migrate } = await import('@/functions/migration/migrate');
+    const { settleTimeZone } = await import('@/functions/migration/time-zone');
+    await settleTimeZone(given['time-zone'], dryRun);
     await migrate({
       dryRun,
       onPage: (collection, read) => showProgress(`  ${collection}: ${read} read`),

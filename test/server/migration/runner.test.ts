@@ -4,8 +4,10 @@ import { promisify } from 'node:util';
 import { PROJECT_ID } from '@/dev/addresses';
 import { db } from '@/functions/core/firestore';
 import { readStoredFormat, writeStoredFormat } from '@/functions/core/format';
+import { readLabSettings } from '@/functions/laboratory/settings';
 import { hasRulesFor } from '@/functions/migration/deployed-rules';
 import { migrate } from '@/functions/migration/migrate';
+import { settleTimeZone } from '@/functions/migration/time-zone';
 import { FORMAT, formatGap } from '@/lib/format';
 import { clearProject } from '@/test/support/lab';
 
@@ -75,6 +77,20 @@ test("a newer release's project is left alone", async () => {
   expect(await gap()).toBe('app_behind');
 });
 
+test('samples get no days until the time zone is named, and a second run cannot change it', async () => {
+  await db.doc('samples/old').set({});
+  for (const dryRun of [true, false]) {
+    await expect(settleTimeZone(undefined, dryRun)).rejects.toThrow('Name it');
+    await expect(settleTimeZone('Nairobi', dryRun)).rejects.toThrow('not a time zone');
+  }
+  await settleTimeZone('Europe/London', true);
+  await settleTimeZone('Africa/Nairobi', false);
+  await settleTimeZone('Africa/Nairobi', false);
+  await settleTimeZone(undefined, false);
+  await expect(settleTimeZone('Europe/London', false)).rejects.toThrow('already Africa/Nairobi');
+  expect((await readLabSettings(db)).timeZone).toBe('Africa/Nairobi');
+});
+
 test('the script gives a new project its format, once its rules are deployed', async () => {
   await clearProject();
   expect(await hasRulesFor(PROJECT_ID, FORMAT + 1)).toBe(false);
@@ -87,6 +103,7 @@ test('the script gives a new project its format, once its rules are deployed', a
     );
   expect((await script('--dry-run')).stdout).toContain('Nothing was written');
   expect(await gap()).toBe('server_behind');
-  expect((await script()).stdout).toContain(`at format ${FORMAT}`);
+  expect((await script('--time-zone', 'Asia/Dubai')).stdout).toContain(`at format ${FORMAT}`);
+  expect((await readLabSettings(db)).timeZone).toBe('Asia/Dubai');
   expect(await gap()).toBeNull();
 });

@@ -11,6 +11,7 @@ import { newIncrements, readCounter, sumOf } from '@/functions/core/counters';
 import { db } from '@/functions/core/firestore';
 import { storeFile } from '@/functions/media/files';
 import { migrate } from '@/functions/migration/migrate';
+import { settleTimeZone } from '@/functions/migration/time-zone';
 import { reportOperations } from '@/functions/reports/operations';
 import { criticalOperations } from '@/functions/samples/criticals';
 import { monthCounter } from '@/functions/samples/month-counts';
@@ -117,7 +118,7 @@ afterEach(closeApps);
 
 test('every figure, list and total is what the events add up to', async () => {
   const { people } = await frozenLab(1);
-  await setLabSettings({ timeZone: ZONE });
+  await settleTimeZone(ZONE, false);
   await migrate({ pageSize: 7 });
   await addTests();
   const accounts = [people.lakeview.id, people.hospital.id];
