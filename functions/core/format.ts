@@ -1,3 +1,5 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+
 import { AppError } from '@/lib/errors';
 import {
   FORMAT,
@@ -10,7 +12,7 @@ import {
 
 import { db } from './firestore';
 
-const formatRef = db.doc(STORED_FORMAT_PATH);
+export const formatRef = db.doc(STORED_FORMAT_PATH);
 
 export const readStoredFormat = async () =>
   storedFormatSchema.parse((await formatRef.get()).data());
@@ -24,16 +26,14 @@ export const writeRestoreStage = async (restoreId: number, restoring: RestoreSta
 
 const UPDATE = 'Update Vialine to do this.';
 
-/**
- * Resolves as `caller` does, if the app, this code and the stored data are all of one format. The
- * two checks run side by side, and this one's refusal comes first: a profile of another format
- * may not parse.
- */
-export async function checkFormat<T>(appFormat: unknown, caller: Promise<T>): Promise<T> {
-  caller.catch(() => {});
+export function checkAppFormat(appFormat: unknown) {
   // An app that states no format knows no such refusal. It shows this one's words, and waits.
   if (typeof appFormat !== 'number') throw new AppError('offline', UPDATE);
   if (appFormat < FORMAT) throw new AppError('wrong_format', UPDATE);
-  if (appFormat > FORMAT || formatGap(await readStoredFormat())) throw new AppError('wrong_format');
-  return caller;
+  if (appFormat > FORMAT) throw new AppError('wrong_format');
+}
+
+/** Refuses unless the document at `formatRef` says that this code may use the data. */
+export function checkStoredFormat(stored: DocumentSnapshot | undefined) {
+  if (formatGap(storedFormatSchema.parse(stored?.data()))) throw new AppError('wrong_format');
 }

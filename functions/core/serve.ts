@@ -11,9 +11,8 @@ import { AppError, type ErrorKind } from '@/lib/errors';
 import { can, type Role } from '@/lib/roles';
 
 import { actorOf } from './actor';
-import { checkCaller, type Caller } from './caller';
+import { checkCallerAndFormat, type Caller } from './caller';
 import { toSafeError } from './failures';
-import { checkFormat } from './format';
 import { Operation } from './operation';
 import { region } from './settings';
 
@@ -70,10 +69,8 @@ export function serve<Calls extends Record<string, Action>>(
     try {
       if (!auth) throw new AppError('signed_out');
       const { role, clientAccountId, email, auth_time: authTime } = auth.token;
-      const caller = checkFormat(
-        data?.format,
-        checkCaller({ id: auth.uid, role, clientAccountId, email, authTime })
-      );
+      const claims = { id: auth.uid, role, clientAccountId, email, authTime };
+      const caller = checkCallerAndFormat(claims, data?.format);
       const [check, answer] = await Promise.allSettled([caller, dispatch(data, role, caller)]);
       // A caller who fails the check learns nothing else.
       if (check.status === 'rejected') throw check.reason;

@@ -3,12 +3,12 @@ import { randomBytes, timingSafeEqual } from 'node:crypto';
 import { logActs } from '@/functions/core/act-log';
 import { audit } from '@/functions/core/audit';
 import { db, serverTime } from '@/functions/core/firestore';
+import { checkStoredFormat, formatRef } from '@/functions/core/format';
 import { existing } from '@/functions/core/records';
 import { sha256Of } from '@/functions/media/files';
 import { AppError } from '@/lib/errors';
 import { sourceSchema } from '@/lib/feed/source';
 import { id } from '@/lib/fields';
-import { formatGap, STORED_FORMAT_PATH, storedFormatSchema } from '@/lib/format';
 import { LAB_SETTINGS_PATH, labSettingsSchema } from '@/lib/laboratory/settings';
 import type { User } from '@/lib/people/profile';
 
@@ -71,14 +71,14 @@ export async function admit(authorization = '', meanwhile?: (run: Run) => Promis
   const [stored, record, format, settings] = await Promise.all([
     reads.document(keys.doc(sourceId)),
     reads.document(sources.doc(sourceId)),
-    reads.document(db.doc(STORED_FORMAT_PATH)),
+    reads.document(formatRef),
     reads.document(db.doc(LAB_SETTINGS_PATH)),
   ]);
   if (!stored.exists || !timingSafeEqual(Buffer.from(hash), Buffer.from(stored.get('hash')))) {
     if (last?.hash === hash) lastAdmitted.delete(sourceId);
     throw refusal;
   }
-  if (formatGap(storedFormatSchema.parse(format.data()))) throw new AppError('wrong_format');
+  checkStoredFormat(format);
   const [source, lab] = [
     existing(sourceSchema, record),
     labSettingsSchema.parse(settings.data() ?? {}),
