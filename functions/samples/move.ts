@@ -2,7 +2,7 @@ import type { Work } from '@/functions/core/operation';
 import { toRefusal } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
 import type { sampleCalls } from '@/lib/samples/contract';
-import { moveSample, recordArrivalAt } from '@/lib/samples/moves';
+import { checkMove, moveSample, recordArrivalAt } from '@/lib/samples/moves';
 
 import { changeSamples } from './change-samples';
 
@@ -13,8 +13,9 @@ export const move: Work<typeof sampleCalls.move> = async (input, actor) => {
     actor,
     decide(sample, now) {
       const request = { ...input, seen: sample.status, ...asked.get(sample.id) };
-      const change = moveSample(sample, request, now);
-      return input.move === 'receive' ? recordArrivalAt(sample, request.receivedAt, now) : change;
+      if (input.move !== 'receive') return moveSample(sample, request, now);
+      checkMove(sample, request);
+      return recordArrivalAt(sample, request.receivedAt, now);
     },
   });
   return input.samples.map(({ id }) => {

@@ -102,17 +102,22 @@ export interface MoveRequest {
   seenTests?: SeenTest[];
 }
 
-export function moveSample(sample: Sample, request: MoveRequest, now: number): Change {
-  const { move, seen, note = null } = request;
-  const rule = MOVES[move];
+/** Refuses a move that the sample's status has overtaken, or does not allow. */
+export function checkMove(sample: Sample, { move, seen }: MoveRequest) {
   if (sample.status !== seen) {
     const message = `Someone else got there first: ${sample.code} is now ${statusWords(sample)}.`;
     throw new AppError('conflict', message);
   }
   if (!canMove(sample, move)) {
-    const message = `“${rule.verb}” is not possible while ${sample.code} is ${statusWords(sample)}.`;
+    const message = `“${MOVES[move].verb}” is not possible while ${sample.code} is ${statusWords(sample)}.`;
     throw new AppError('invalid', message);
   }
+}
+
+export function moveSample(sample: Sample, request: MoveRequest, now: number): Change {
+  checkMove(sample, request);
+  const { move, note = null } = request;
+  const rule = MOVES[move];
   const reason = (rule.needsReason && request.reason?.trim()) || null;
   if (rule.needsReason && !reason) throw new AppError('invalid', 'Give a reason.', 'reason');
   if (move === 'reject' && reason) {
