@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 
 import { boxOperations } from '@/functions/bookings/boxes/operations';
 import { reportOperations } from '@/functions/reports/operations';
-import { SAMPLES_PER_COMMIT } from '@/functions/samples/change-samples';
+import { SAMPLES_PER_COMMIT } from '@/functions/samples/commits';
 import { criticalOperations } from '@/functions/samples/criticals';
 import { sampleOperations } from '@/functions/samples/operations';
 import { fromRefusal, type Refusal } from '@/lib/contract';

@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit/array/chunk';
 import { uniq } from 'es-toolkit/array/uniq';
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
@@ -15,14 +14,13 @@ import type { Sample } from '@/lib/samples/sample';
 import type { SampleEvent } from '@/lib/samples/sample-event';
 
 import { planBookedCopies } from './booked-copies';
-import { followBoxes, type BoxChange } from './box-count';
+import type { BoxChange } from './box-count';
+import { inCommits, SAMPLES_PER_COMMIT } from './commits';
 import { notify, readAudience } from './notify';
 import { parseRequestReads, requestPaths, writeChange } from './records';
 import { planRejectedSample } from './redraws';
 import { updateReportAccess } from './report-access';
 import { wrongFilesOf } from './report-files';
-
-export const SAMPLES_PER_COMMIT = 100;
 
 export interface Plan {
   requestId: string;
@@ -51,11 +49,9 @@ export interface Result {
 
 export const sampleNotFound = () => new AppError('not_found', 'This sample could not be found.');
 
-const commitsOf = (ids: string[]) => chunk(uniq(ids), SAMPLES_PER_COMMIT);
-
 /** The paths that `changeSamples` reads first. */
 export const firstPaths = (ids: string[], requestId: string) =>
-  requestPaths(commitsOf(ids)[0] ?? [], requestId);
+  requestPaths(uniq(ids).slice(0, SAMPLES_PER_COMMIT), requestId);
 
 async function changeGroup(tx: Transaction, ids: string[], read: DocumentSnapshot[], plan: Plan) {
   const { samples, handled, lab } = parseRequestReads(read);
@@ -115,18 +111,16 @@ async function changeGroup(tx: Transaction, ids: string[], read: DocumentSnapsho
  * in one transaction, and a refused sample does not hold back the others.
  */
 export async function changeSamples(ids: string[], plan: Plan) {
-  const results = new Map<string, Result | AppError>();
-  for (const group of commitsOf(ids)) {
+  const commits = await inCommits(plan.actor, uniq(ids), async group => {
     const paths = requestPaths(group, plan.requestId);
     const done = await plan.actor.transact(paths, (tx, read) => changeGroup(tx, group, read, plan));
     const acts = done.changes.flatMap(({ before, sample }) => actsBetween(before, sample));
     logActs(acts);
     // The change has landed, so a failure here must not pass for its refusal.
     await wrongFilesOf(acts).then(logActs, error => toSafeError(error, { actorId: plan.actor.id }));
-    done.results.forEach((result, id) => results.set(id, result));
-    await followBoxes(plan.actor, done.inBoxes);
-  }
-  return results;
+    return done;
+  });
+  return new Map(commits.flatMap(it => [...it.results]));
 }
 
 /** Any samples `alongside` are decided after it, in the same transaction. */

@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit/array/chunk';
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import { db } from '@/functions/core/firestore';
@@ -11,8 +10,8 @@ import type { Registered, sampleCalls } from '@/lib/samples/contract';
 import type { Registration, Sample } from '@/lib/samples/sample';
 
 import { bookingPath, bookingsIn, bookingsWithLabels } from './booked';
-import { followBoxes, type BoxChange } from './box-count';
-import { SAMPLES_PER_COMMIT } from './change-samples';
+import type { BoxChange } from './box-count';
+import { inCommits } from './commits';
 import { planManifestBoxes } from './manifest-boxes';
 import { lookUpCodes, readSamples } from './records';
 import { openRegistrar } from './registrar';
@@ -82,13 +81,13 @@ export const register: Work<typeof sampleCalls.register> = async (input, actor) 
     return { answers, inBoxes };
   }
 
-  const answers: Registered[] = [];
-  for (const group of chunk(entries, SAMPLES_PER_COMMIT)) {
+  async function commit(group: Registration[]) {
     const booked = await bookingsWithLabels(group.map(entry => entry.code));
     const paths = booked.filter(it => it.state === 'booked').map(it => bookingPath(it.id));
-    const done = await actor.transact(paths, (tx, read) => registerGroup(tx, group, read));
-    answers.push(...done.answers);
-    await followBoxes(actor, done.inBoxes);
+    return actor.transact(paths, (tx, read) => registerGroup(tx, group, read));
   }
-  return answers;
+
+  // A manifest has one box for each account.
+  const boxOf = isManifest ? (entry: Registration) => entry.clientAccountId : undefined;
+  return (await inCommits(actor, entries, commit, boxOf)).flatMap(it => it.answers);
 };

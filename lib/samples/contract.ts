@@ -13,7 +13,7 @@ import { MAX_TESTS, registrationSchema, sampleDetailsSchema, type Sample } from 
 import { statusSchema } from './sample-event';
 import type { Scanned } from './scanned';
 
-const MAX_BATCH = 500;
+export const MAX_BATCH = 500;
 export const LONGEST_SCAN = 200;
 
 export const batchOf = <Item extends z.ZodType>(item: Item) =>

@@ -13,7 +13,7 @@ import { inRowOrder, type Problem } from '@/lib/tables';
 import { buildQuery } from '@/services/live/build-query';
 import type { Session } from '@/services/session/session';
 
-import { registerMany, SAMPLES_PER_CALL } from './registration';
+import { registerManifest, SAMPLES_PER_CALL } from './registration';
 import { correctDetails } from './sample-changes';
 
 const CALLS_AT_ONCE = 4;
@@ -75,7 +75,7 @@ export async function applyManifest(
   const report = (done: number) => onProgress(done / (fresh.length + updates.length));
 
   const entries = fresh.map(it => it.registration);
-  const answers = await registerMany(session, entries, requestId, report, true);
+  const answers = await registerManifest(session, entries, requestId, report);
   for (const [{ row, registration }, answer] of zip(fresh, answers)) {
     if (answer.outcome === 'refused') problems.push({ row, message: answer.refusal.message });
     else if (answer.outcome === 'already') problems.push(overtaken(row, registration.code));

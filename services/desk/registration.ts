@@ -1,6 +1,6 @@
 import { fromRefusal } from '@/lib/contract';
 import { AppError } from '@/lib/errors';
-import { sampleCalls, type Registered } from '@/lib/samples/contract';
+import { MAX_BATCH, sampleCalls, type Registered } from '@/lib/samples/contract';
 import type { Registration } from '@/lib/samples/sample';
 import { inBatches } from '@/services/session/in-batches';
 import type { Session } from '@/services/session/session';
@@ -16,17 +16,19 @@ export async function registerOne({ call }: Session, entry: Registration, reques
   throw new AppError('conflict', `${entry.code} is already registered for this patient.`, 'code');
 }
 
-/** Registers any number of samples. Running it again adds only those that are still missing. */
-export async function registerMany(
+/**
+ * Registers any number of samples, as a box for each account. Running it again adds only those that
+ * are still missing. Each call is as large as the server takes, unless the link proves too weak.
+ */
+export async function registerManifest(
   { call }: Session,
   entries: Registration[],
   requestId: string,
-  onProgress: (done: number) => void,
-  isManifest = false
+  onProgress: (done: number) => void
 ) {
   const answers: Registered[] = [];
-  await inBatches(entries, SAMPLES_PER_CALL, async samples => {
-    answers.push(...(await call(sampleCalls.register, { requestId, samples, isManifest })));
+  await inBatches(entries, MAX_BATCH, async samples => {
+    answers.push(...(await call(sampleCalls.register, { requestId, samples, isManifest: true })));
     onProgress(answers.length);
   });
   return answers;

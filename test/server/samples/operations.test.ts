@@ -1,15 +1,22 @@
+import { range } from 'es-toolkit/math/range';
+import { delay } from 'es-toolkit/promise/delay';
 import { doc, getDoc } from 'firebase/firestore';
+import { Transaction } from 'firebase-admin/firestore';
 
 import { addSample } from '@/dev/lab/samples';
 import { actorOf } from '@/functions/core/actor';
+import { readCounter } from '@/functions/core/counters';
 import { db } from '@/functions/core/firestore';
 import { Operation } from '@/functions/core/operation';
 import { storeFile } from '@/functions/media/files';
 import { enrolSystemActor } from '@/functions/people/system-actor';
 import { reportOperations } from '@/functions/reports/operations';
+import { inCommits, SAMPLES_PER_COMMIT } from '@/functions/samples/commits';
+import { monthCounter } from '@/functions/samples/month-counts';
 import { sampleOperations } from '@/functions/samples/operations';
 import { AppError } from '@/lib/errors';
 import { MIME } from '@/lib/media/file-types';
+import { monthOf } from '@/lib/month/calendar';
 import { reportCalls } from '@/lib/reports/contract';
 import { rightsOf } from '@/lib/roles';
 import { sampleCalls } from '@/lib/samples/contract';
@@ -19,7 +26,7 @@ import { reportText, textPdf } from '@/test/support/pdfs';
 import { everything } from '@/test/support/sweep';
 import { entryFor, eventsOf, request, storedSample } from '@/test/support/tracking';
 
-const { register, move } = sampleOperations;
+const { register, move, receiveByCode } = sampleOperations;
 
 let lab, system;
 beforeAll(async () => {
@@ -109,4 +116,58 @@ test('a move opens its one transaction while the actor is still being checked', 
   pass(system);
   expect(await moved).toEqual([null]);
   expect(transactions).toHaveBeenCalledTimes(1);
+});
+
+test('a receipt is refused if the sample is no longer as the agent saw it, or cannot be received', async () => {
+  const { id } = await addSample({ clientAccountId: lab.lakeview.id, steps: ['hold'] });
+  const asHeld = request({ move: 'receive', samples: [{ id, seen: 'on_hold' }] });
+  expect(await move.run(system, receipt({ id }))).toMatchObject([{ kind: 'conflict' }]);
+  expect(await move.run(system, asHeld)).toMatchObject([{ kind: 'invalid' }]);
+  expect((await storedSample(id)).receivedAt).toBeNull();
+});
+
+describe('a request of several commits', () => {
+  test('runs them side by side, each after the one that makes what it shares, and answers in order', async () => {
+    const log = [];
+    async function commit([first]) {
+      const n = first / SAMPLES_PER_COMMIT;
+      log.push(`start ${n}`);
+      await delay(n === 0 ? 20 : 0);
+      log.push(`end ${n}`);
+      return { n, inBoxes: [] };
+    }
+    const sharedBy = item => (Math.floor(item / SAMPLES_PER_COMMIT) === 1 ? 'other' : 'box');
+    const done = await inCommits(system, range(3 * SAMPLES_PER_COMMIT), commit, sharedBy);
+    expect(done.map(it => it.n)).toEqual([0, 1, 2]);
+    expect(log.slice(0, 2)).toEqual(['start 0', 'start 1']);
+    expect(log.indexOf('start 2')).toBeGreaterThan(log.indexOf('end 0'));
+  });
+
+  test('counts what landed when one fails, and its repeat does only the rest', async () => {
+    const count = 2 * SAMPLES_PER_COMMIT + 1;
+    const samples = range(count).map(n => entryFor(lab.lakeview, `MANY-${n}`));
+    const input = request({ samples, isManifest: true });
+    const boxes = async () => (await db.collection('boxes').get()).docs.map(it => it.get('count'));
+    const { create } = Transaction.prototype;
+    const failing = jest.spyOn(Transaction.prototype, 'create');
+    failing.mockImplementation(function (ref, data) {
+      if (ref.id === `MANY-${SAMPLES_PER_COMMIT}`) throw new Error('The second commit failed.');
+      return create.call(this, ref, data);
+    });
+    await expect(register.run(system, input)).rejects.toThrow('second commit');
+    expect(await boxes()).toEqual([SAMPLES_PER_COMMIT + 1]);
+
+    failing.mockRestore();
+    const answers = await register.run(system, input);
+    const ids = answers.map(it => it.sampleId);
+    expect(answers.filter(it => it.outcome !== 'registered')).toEqual([]);
+    expect(await boxes()).toEqual([count]);
+
+    const month = monthOf((await storedSample(ids[0])).collectedOn);
+    const counted = () => readCounter(monthCounter(month, lab.lakeview.id));
+    const before = await counted();
+    const scanned = await receiveByCode.run(system, request({ codes: samples.map(it => it.code) }));
+    expect(scanned.map(it => [it.sampleId, it.outcome])).toEqual(ids.map(id => [id, 'received']));
+    expect((await counted()).received - (before.received ?? 0)).toBe(count);
+  });
 });
