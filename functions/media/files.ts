@@ -78,17 +78,20 @@ export async function claimIfSent(file: DocumentSnapshot): Promise<boolean> {
 
 const hasExpired = ({ expiresAt }: StoredFile) => (expiresAt ?? Infinity) < Date.now();
 
-/** The record at a path, or null if the path is unused. A removed file's path stays used. */
-export async function findFile(path: string): Promise<StoredFile | null> {
-  const record = await fileRef(path).get();
+/**
+ * The record at a path, or null if the path is unused. A removed file's path stays used. Whoever has
+ * just read the document can hand it in.
+ */
+export async function findFile(path: string, read?: DocumentSnapshot): Promise<StoredFile | null> {
+  const record = read ?? (await fileRef(path).get());
   if (!record.exists) return null;
   if (record.get('path') !== path || record.get('state') === 'removed') throw fileGone();
   const file = readStored(fileSchema, record);
   return hasExpired(file) && (await claimIfSent(record)) ? { ...file, expiresAt: null } : file;
 }
 
-export async function readyFile(path: string): Promise<StoredFile> {
-  const file = await findFile(path);
+export async function readyFile(path: string, read?: DocumentSnapshot): Promise<StoredFile> {
+  const file = await findFile(path, read);
   if (file?.state !== 'ready' || hasExpired(file)) throw fileGone();
   return file;
 }

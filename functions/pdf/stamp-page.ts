@@ -1,3 +1,5 @@
+import { deflateSync } from 'node:zlib';
+
 import {
   BlendMode,
   clip,
@@ -25,6 +27,10 @@ const inOwnGraphicsState = (...steps: PDFOperator[]) => [
   ...steps,
   popGraphicsState(),
 ];
+
+/** zlib is several times quicker than the packer that pdf-lib's own content streams use. */
+const packed = (steps: PDFOperator[]) => deflateSync(steps.join('\n'));
+const PACKED = { Filter: 'FlateDecode' };
 
 const draw = (name: string, matrix: Matrix) =>
   inOwnGraphicsState(concatTransformationMatrix(...matrix), drawObject(name));
@@ -59,7 +65,7 @@ export function stampPage(
   const { box, ink, view } = surveyed;
   const move = fitInto(ink ?? box, transformBox(room, view.toPage));
   const report = asDrawing(page, surveyed, carryAnnotations(page, box, move));
-  const steps = context.contentStream([
+  const steps = packed([
     ...inOwnGraphicsState(concatTransformationMatrix(...view.toPage), ...strips.flatMap(drawStrip)),
     ...inOwnGraphicsState(
       setGraphicsState('Ink'),
@@ -70,7 +76,7 @@ export function stampPage(
     XObject: { Letterhead: picture, Report: report },
     ExtGState: { Ink: { BM: BlendMode.Multiply } },
   });
-  page.set(PDFName.Contents, context.register(steps));
+  page.set(PDFName.Contents, context.register(context.stream(steps, PACKED)));
   page.set(PDFName.Resources, resources);
 }
 
@@ -82,7 +88,8 @@ function asDrawing(page: PDFPageLeaf, { box, content }: SurveyedPage, fields: La
   const { context } = page;
   const BBox = [box.x, box.y, box.x + box.width, box.y + box.height];
   const Resources = page.getInheritableAttribute(PDFName.Resources) ?? {};
-  const body = context.stream(content, { Subtype: 'Form', Filter: 'FlateDecode', BBox, Resources });
+  const form = { ...PACKED, Type: 'XObject', Subtype: 'Form', BBox };
+  const body = context.stream(content, { ...form, Resources });
   const layers: Layer[] = [
     { drawing: context.register(body), matrix: [1, 0, 0, 1, 0, 0] },
     ...fields,
@@ -90,10 +97,7 @@ function asDrawing(page: PDFPageLeaf, { box, content }: SurveyedPage, fields: La
   const XObject = Object.fromEntries(
     layers.map(({ drawing }, index) => [`Layer${index}`, drawing])
   );
-  return context.register(
-    context.formXObject(
-      layers.flatMap(({ matrix }, index) => draw(`Layer${index}`, matrix)),
-      { BBox, Group: { S: 'Transparency', I: true }, Resources: { XObject } }
-    )
-  );
+  const steps = packed(layers.flatMap(({ matrix }, index) => draw(`Layer${index}`, matrix)));
+  const Group = { S: 'Transparency', I: true };
+  return context.register(context.stream(steps, { ...form, Group, Resources: { XObject } }));
 }

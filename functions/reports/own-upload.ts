@@ -1,3 +1,5 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+
 import type { CheckedActor } from '@/functions/core/operation';
 import { fileGone, readyFile, type StoredFile } from '@/functions/media/files';
 import { AppError } from '@/lib/errors';
@@ -10,9 +12,10 @@ export const alreadyUsed = () =>
 export async function ownUpload(
   path: string,
   purpose: Purpose,
-  actor: CheckedActor
+  actor: CheckedActor,
+  read?: DocumentSnapshot
 ): Promise<StoredFile> {
-  const file = await readyFile(path);
+  const file = await readyFile(path, read);
   if (file.uploaderId !== actor.id || file.purpose !== purpose) throw fileGone();
   if (file.expiresAt === null) throw alreadyUsed();
   return file;

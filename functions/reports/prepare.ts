@@ -35,9 +35,9 @@ export const fewAtOnce = pLimit(4);
 /** A record holds 1 MiB. A file with more text than this, packed, is read again. */
 const MOST_TEXT_KEPT = 900_000;
 
-async function readAndStamp({ path, imagePath }: Upload, actor: CheckedActor) {
+async function readAndStamp({ path, record, imagePath }: Upload, actor: CheckedActor) {
   const [{ survey, pages }, letterhead] = await Promise.all([
-    ownUpload(path, 'report', actor).then(readBytes).then(readReport),
+    ownUpload(path, 'report', actor, record).then(readBytes).then(readReport),
     imagePath ? letterheadAt(imagePath).then(prepareLetterhead) : null,
   ]);
   const letterheadPath = letterhead

@@ -19,15 +19,16 @@ const UNIT_OR_RANGE = /^[a-zµ^\d ]*(?:\/[a-zµ]|%)|^[\d.,]+ ?[-–] ?[\d.,]+$/i
 
 /** The numbers in unlabelled text that no word before them, and no unit after them, explains. */
 function loneNumbers({ text, before, after, joined }: Field): string {
-  const named = before && !joined && !labelOf(before) && !isWhollyAName(before.text);
-  if (named || UNIT_OR_RANGE.test(after?.text ?? '')) return '';
+  if (UNIT_OR_RANGE.test(after?.text ?? '')) return '';
+  if (before && !joined && !labelOf(before) && !isWhollyAName(before.text)) return '';
   return (text.match(/(?<=^|[(#*]|[,/–-] |\bfor )\d[\d/._-]*(?=$|[)*,]| [/–-] )/g) ?? []).join(' ');
 }
 
 function codesIn(field: Field): PrintedCode[] {
   const label = labelOf(field);
   if (label?.kind === 'other' || !/\d/.test(field.text)) return [];
-  const lettered = codeMentions(field.text)
+  // Most of a report's cells are bare results.
+  const lettered = (/\p{L}/u.test(field.text) ? codeMentions(field.text) : [])
     .map(readings => readings.filter(code => !isNumber(code)))
     .filter(readings => readings.length > 0);
   const unlabelled = (mentions: Mention[]) => mentions.map(readings => ({ readings, label: null }));
