@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { readFileSync, statSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
@@ -32,14 +32,10 @@ export async function exportApp(platforms, { settings = {} } = {}) {
   const read = file => readFileSync(join(out, file));
   const { fileMetadata } = JSON.parse(read('metadata.json'));
   return platforms.map(platform => {
-    const { bundle, assets } = fileMetadata[platform];
+    const { bundle } = fileMetadata[platform];
     return {
       bytecode: read(bundle),
       sources: JSON.parse(read(`${bundle}.map`)).sources,
-      assetBytes: [...new Set(assets.map(it => it.path))].reduce(
-        (sum, path) => sum + statSync(join(out, path)).size,
-        0
-      ),
     };
   });
 }
