@@ -1,8 +1,9 @@
 import { chunk } from 'es-toolkit/array/chunk';
 import { uniq } from 'es-toolkit/array/uniq';
+import type { z } from 'zod';
 
 import { db, MOST_IN_VALUES } from '@/functions/core/firestore';
-import type { Work } from '@/functions/core/operation';
+import type { CheckedActor } from '@/functions/core/operation';
 import { cleanSampleCode, looseCode, looseReadings } from '@/lib/codes';
 import { AppError } from '@/lib/errors';
 import type { sampleCalls } from '@/lib/samples/contract';
@@ -23,12 +24,23 @@ export async function samplesLike(codes: string[]) {
   return pages.flatMap(page => readKnown(sampleSchema, page.docs));
 }
 
-export const receiveByCode: Work<typeof sampleCalls.receiveByCode> = async (input, actor) => {
+/**
+ * `known` has the sample ids of codes that this request has just looked up. One that has gone stale
+ * does no harm, since a sample is received only if it still has the code.
+ */
+export async function receiveByCode(
+  input: z.output<typeof sampleCalls.receiveByCode.input>,
+  actor: CheckedActor,
+  known = new Map<string, string>()
+): Promise<Scanned[]> {
   const codes = input.codes.map(cleanSampleCode);
-  const ids = await lookUpCodes(
-    db,
-    codes.filter(code => sampleCodeSchema.safeParse(code).success)
+  const unknown = codes.filter(
+    code => !known.has(code) && sampleCodeSchema.safeParse(code).success
   );
+  const ids = new Map([
+    ...[...known].filter(([code]) => codes.includes(code)),
+    ...(await lookUpCodes(db, unknown)),
+  ]);
   const [results, similar] = await Promise.all([
     changeSamples([...ids.values()], {
       requestId: input.requestId,
@@ -61,4 +73,4 @@ export const receiveByCode: Work<typeof sampleCalls.receiveByCode> = async (inpu
       outcome: scanOutcome(result.sample, byThisScan, Date.now()),
     };
   });
-};
+}

@@ -18,34 +18,37 @@ import { noteStrays } from './strays';
 export const isSampleCode = (code: string) => sampleCodeSchema.safeParse(code).data === code;
 
 /**
- * Gives a function that lists all that a scan could stand for. For a label that was never booked it
- * reads and lists nothing, since only the sample with that code can have it.
+ * `tubesFor` lists all that a scan could stand for. For a label that was never booked it lists
+ * nothing, since only the sample with that code can have it. `sampleIds` has those, by code.
  */
 export async function readLabels(scans: SentScan[], actor: CheckedActor) {
-  const found = await bookingsWithLabels(scans.map(scan => scan.code));
+  const codes = scans.map(scan => scan.code);
+  const [found, sampleIds] = await Promise.all([
+    bookingsWithLabels(codes),
+    lookUpCodes(db, codes.filter(isSampleCode)),
+  ]);
   // A booking's label can change after the phone has shown it.
   const relabelled = uniq(scans.flatMap(scan => scan.seen?.booking?.id ?? [])).filter(
     id => !found.some(it => it.id === id)
   );
-  const [holders, others] = await Promise.all([
-    lookUpCodes(db, found.map(it => it.code).filter(isSampleCode)),
-    readPaths(db, relabelled.map(bookingPath)),
-  ]);
+  const others = await readPaths(db, relabelled.map(bookingPath));
+  const holders = found.flatMap(it => sampleIds.get(it.code) ?? []);
   const booked = [...found, ...bookingsIn(others)];
   const accepted = booked.filter(it => it.state === 'accepted').map(it => sampleIdOfBooking(it.id));
-  const samples = await readSamples(db, [...holders.values(), ...accepted]);
+  const samples = await readSamples(db, [...holders, ...accepted]);
   const waiting = booked.filter(
     it => it.state !== 'accepted' && !samples.has(sampleIdOfBooking(it.id))
   );
   const bookingOf = (sample: Sample) => booked.find(it => it.id === sample.bookingId);
 
-  return ({ code, seen }: SentScan): BoxTube[] =>
+  const tubesFor = ({ code, seen }: SentScan): BoxTube[] =>
     [
       ...[...samples.values()]
         .filter(it => it.code === code || labelOnArrival(it.code, bookingOf(it)?.code) === code)
         .map(it => ({ ...tubeOf(it), note: bookingOf(it)?.note ?? null })),
       ...waiting.filter(it => it.code === code || it.id === seen?.booking?.id).map(tubeOfBooking),
     ].filter(tube => actor.reaches(tube.clientAccountId));
+  return { tubesFor, sampleIds };
 }
 
 /**

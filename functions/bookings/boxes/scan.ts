@@ -7,7 +7,7 @@ import type { CheckedActor, Work } from '@/functions/core/operation';
 import { boxPath } from '@/functions/samples/box-count';
 import { changeSample } from '@/functions/samples/change-samples';
 import { receiveByCode } from '@/functions/samples/receive';
-import { lookUpCodes, readSamples } from '@/functions/samples/records';
+import { sampleRef } from '@/functions/samples/records';
 import { tubeIn, type Answer, type BoxTube } from '@/lib/bookings/boxes/answer';
 import { boxSchema, opensOnScan } from '@/lib/bookings/boxes/box';
 import type { Acceptance, boxCalls, SentScan } from '@/lib/bookings/boxes/contract';
@@ -19,7 +19,7 @@ import { scanOutcome, tubeOf } from '@/lib/samples/scanned';
 import { readKnown } from '@/lib/stored';
 
 import { acceptBookings } from './accept';
-import { isSampleCode, readLabels, yieldToSample } from './labels';
+import { readLabels, yieldToSample } from './labels';
 import { noteStrays } from './strays';
 
 const readBoxes = async (ids: (string | null | undefined)[]) =>
@@ -34,13 +34,22 @@ async function prepare(sent: SentScan, actor: CheckedActor): Promise<SentScan> {
 }
 
 /** Where each tube that was scanned in a box is listed. One that was never booked is looked up. */
-async function sightingsOf(scans: SentScan[], matched: Map<SentScan, BoxTube>) {
+async function sightingsOf(
+  scans: SentScan[],
+  matched: Map<SentScan, BoxTube>,
+  sampleIds: Map<string, string>
+) {
   const inBoxes = scans.filter(it => it.boxId !== null);
-  const unbooked = inBoxes.filter(it => !matched.has(it)).map(it => it.code);
-  const ids = await lookUpCodes(db, unbooked.filter(isSampleCode));
-  const tubes = [...(await readSamples(db, [...ids.values()])).values()].map(tubeOf);
+  const refs = inBoxes
+    .flatMap(it => (!matched.has(it) && sampleIds.get(it.code)) || [])
+    .map(sampleRef);
+  const unbooked =
+    refs.length > 0 ? await db.getAll(...refs, { fieldMask: ['code', 'boxId'] }) : [];
+  const tubes = new Map<string, Pick<BoxTube, 'sampleId' | 'boxId'>>(
+    unbooked.map(it => [it.get('code'), { sampleId: it.id, boxId: it.get('boxId') ?? null }])
+  );
   return inBoxes.flatMap(one => {
-    const tube = matched.get(one) ?? tubes.find(it => it.code === one.code);
+    const tube = matched.get(one) ?? tubes.get(one.code);
     return tube ? { sampleId: tube.sampleId, listedIn: tube.boxId, scannedIn: one.boxId } : [];
   });
 }
@@ -72,7 +81,7 @@ async function withProblem(answer: Answer, scan: SentScan, actor: CheckedActor):
 export const scan: Work<typeof boxCalls.scan> = async ({ requestId, scans: sent }, actor) => {
   const scans: SentScan[] = [];
   for (const one of sent) scans.push(await prepare(one, actor));
-  const [tubesFor, boxes] = await Promise.all([
+  const [{ tubesFor, sampleIds }, boxes] = await Promise.all([
     readLabels(scans, actor),
     readBoxes(scans.map(it => it.boxId)),
   ]);
@@ -97,14 +106,15 @@ export const scan: Work<typeof boxCalls.scan> = async ({ requestId, scans: sent 
     } else toReceive.set(one, match);
   }
 
-  await noteStrays(await sightingsOf([...toAccept.keys(), ...toReceive.keys()], matched), actor);
+  const arriving = [...toAccept.keys(), ...toReceive.keys()];
+  await noteStrays(await sightingsOf(arriving, matched, sampleIds), actor);
 
   const accepted = await acceptBookings({ requestId, bookings: [...toAccept.values()] }, actor);
   for (const [one, answer] of zip([...toAccept.keys()], accepted)) found.set(one, answer);
 
   const codes = [...toReceive.values()].map(it => it.code);
   const times = [...toReceive.keys()].map(it => it.at);
-  const received = await receiveByCode({ requestId, codes, times }, actor);
+  const received = await receiveByCode({ requestId, codes, times }, actor, sampleIds);
   for (const [[one, { note }], answer] of zip([...toReceive], received)) {
     found.set(one, note && 'sampleId' in answer ? { ...answer, note } : answer);
   }

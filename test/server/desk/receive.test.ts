@@ -1,4 +1,7 @@
 import { addSample } from '@/dev/lab/samples';
+import { actorOf } from '@/functions/core/actor';
+import { Operation } from '@/functions/core/operation';
+import { receiveByCode } from '@/functions/samples/receive';
 import { codeRef } from '@/functions/samples/records';
 import { sampleCalls } from '@/lib/samples/contract';
 import { scanLogOf } from '@/services/bookings/boxes/scan-log';
@@ -75,6 +78,23 @@ test('a code that a sample no longer has only offers that sample', async () => {
   await codeRef('OLD-1').set({ sampleId: corrected.id });
   expect(await scan('OLD-1')).toMatchObject([{ outcome: 'similar', offers: [{ code: 'NEW-7' }] }]);
   expect(await statusOf(corrected)).toBe('collected');
+});
+
+test('a look-up that has gone stale receives no sample, and nor does one for another tube', async () => {
+  const [corrected, unscanned] = await Promise.all(['NEW-8', 'IDLE-1'].map(code => sample(code)));
+  const known = new Map([
+    ['OLD-8', corrected.id],
+    ['IDLE-1', unscanned.id],
+  ]);
+  const receiving = new Operation(sampleCalls.receiveByCode, (input, actor) =>
+    receiveByCode(input, actor, known)
+  );
+  const answers = await receiving.run(actorOf(lab.agent), request({ codes: ['OLD-8'] }));
+  expect(answers).toMatchObject([{ outcome: 'similar', offers: [{ code: 'NEW-8' }] }]);
+  expect([await statusOf(corrected), await statusOf(unscanned)]).toEqual([
+    'collected',
+    'collected',
+  ]);
 });
 
 test('a tube scanned before and after its code is corrected counts once', async () => {
