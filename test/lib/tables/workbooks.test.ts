@@ -114,6 +114,14 @@ describe('a workbook is refused', () => {
     await expect(open(new Uint8Array(Buffer.concat(chunks)))).rejects.toThrow(/damaged/);
   });
 
+  it('when a price has changed since it was saved', async () => {
+    const parts = unzipSync(await workbook({ Prices: [HEADINGS, ['Urea', 120]] }));
+    const bytes = zipSync(parts, { level: 0 });
+    expect((await open(bytes)).rows[0].cells).toEqual(['Urea', '120']);
+    bytes[strFromU8(bytes, true).indexOf('>120<') + 1] ^= 8;
+    await expect(open(bytes)).rejects.toThrow(/damaged/);
+  });
+
   it('when it is cut short', async () => {
     await expect(open((await small()).slice(0, -300))).rejects.toThrow(/damaged or incomplete/);
   });
