@@ -1,18 +1,21 @@
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 
 import { createSignal } from '@/lib/signal';
 
 import { useSignal } from './useSignal';
 
-const covers = createSignal(0);
+/** Topmost last. */
+const covers = createSignal<string[]>([]);
 
-/** For whatever lies over the whole app while it is rendered. */
-export function useCover() {
+/** For whatever lies over the whole app while it is rendered. Says if another lies over it. */
+export function useCover(): boolean {
+  const id = useId();
   useEffect(() => {
-    covers.set(covers.get() + 1);
-    return () => covers.set(covers.get() - 1);
-  }, []);
+    covers.set([...covers.get(), id]);
+    return () => covers.set(covers.get().filter(it => it !== id));
+  }, [id]);
+  return useSignal(covers).slice(0, -1).includes(id);
 }
 
 /** Whether a sheet, a question or a call lies over the screen in front. */
-export const useCovered = (): boolean => useSignal(covers) > 0;
+export const useCovered = (): boolean => useSignal(covers).length > 0;

@@ -25,7 +25,7 @@ function OverTheWindow({ children }: { children: ReactNode }) {
  * leave one stuck when two close together, so there anything above the first is a plain view.
  */
 export function Overlay({ label, onClose, topmost, children }: Props) {
-  useCover();
+  const covered = useCover();
   const stacked = use(InModal) || topmost;
   if (stacked && Platform.OS === 'ios') return <OverTheWindow>{children}</OverTheWindow>;
   return (
@@ -35,6 +35,7 @@ export function Overlay({ label, onClose, topmost, children }: Props) {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
+      aria-hidden={covered}
       onRequestClose={onClose}
     >
       <InModal value>{children}</InModal>
