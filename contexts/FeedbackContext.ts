@@ -10,7 +10,7 @@ export interface Toast {
   title: string;
   body?: string;
   tone?: Tone;
-  /** It came unasked, so it takes a strip of its own and covers nothing. */
+  /** It takes a strip of its own and covers nothing, as whatever comes unasked must. */
   news?: boolean;
   onPress?(): void;
 }
