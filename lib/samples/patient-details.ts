@@ -5,7 +5,7 @@ import { optionalText, orNull, requiredText } from '@/lib/fields';
 import { formatPhone } from '@/lib/phone';
 import { withoutInvisible } from '@/lib/text';
 
-import { mobilesIn, parseAge, saysNoMobile, SEX_LABELS, SEXES } from './patient';
+import { mobilesIn, parseAge, parseMobile, saysNoMobile, SEX_LABELS, SEXES } from './patient';
 
 interface Detail {
   /** Its name in the record of a correction. */
@@ -100,8 +100,12 @@ type FormValues = { [F in Field]: NonNullable<Patient[F]> | Column<'blank'>[F] }
 export const patientOf = (record: Patient) =>
   mapValues(DETAILS, (_, field) => record[field]) as Patient;
 
-export const patientFormValues = (patient?: Patient) =>
-  mapValues(DETAILS, ({ blank }, field) => patient?.[field] ?? blank) as FormValues;
+export function patientFormValues(patient?: Patient): FormValues {
+  const values = mapValues(DETAILS, ({ blank }, field) => patient?.[field] ?? blank) as FormValues;
+  // Spacing would drop whatever else is stored with a number, so only a sound one is spaced.
+  const mobile = parseMobile(values.patientMobile);
+  return mobile ? { ...values, patientMobile: formatPhone(mobile) } : values;
+}
 
 /** Each detail by its label, as people read it. */
 export const patientInWords = (patient: Patient): Record<string, string> =>

@@ -23,6 +23,13 @@ test('a sample that is years old can still be corrected', () => {
   expect(correctionFormSchema.parse(correctionOf(old)).collectedAt).toBe(old.collectedAt);
 });
 
+test.each([
+  ['+919876543210', '+91 98765 43210'],
+  ['9876543210/9123456789', '9876543210/9123456789'],
+])('the stored mobile %s opens as %s', (patientMobile, shown) => {
+  expect(correctionOf({ ...newSample(), patientMobile }).patientMobile).toBe(shown);
+});
+
 test("a corrected time reads in the phone's own zone", () => {
   const [before, after] = [8, 20].map(hour => ({
     ...newSample(),
