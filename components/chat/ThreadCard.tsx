@@ -20,10 +20,11 @@ import { Standing, WaitingFor, WhoHasIt } from './ThreadStanding';
 const useStyles = themedStyles(({ action }) => ({
   row: { minHeight: 44, gap: 1, paddingVertical: 6 },
   wraps: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
-  firstLine: { alignItems: 'center', justifyContent: 'space-between' },
-  name: { flexShrink: 1 },
+  firstLine: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
   latest: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   rest: { flex: 1 },
+  line: { flexDirection: 'row', gap: 4 },
+  sender: { maxWidth: '45%' },
   dot: { margin: 4, height: 12, width: 12, borderRadius: 6, backgroundColor: action },
 }));
 
@@ -36,17 +37,24 @@ function UnreadMark({ count }: { count: number }) {
   );
 }
 
-function LatestMessage({ thread }: { thread: Thread }) {
+function LatestMessage({ thread, stacked }: { thread: Thread; stacked: boolean }) {
   const { preview, lastSenderId, awaitingRead, unread } = thread;
   const name = useName(lastSenderId);
   const sender = lastSenderId === useSession().user.id ? 'You' : name;
-  const lines = useLargeText() ? 3 : 1;
+  const color = awaitingRead ? 'ink' : 'muted';
   const styles = useStyles();
   return (
     <View style={styles.latest}>
-      <Text color={awaitingRead ? 'ink' : 'muted'} numberOfLines={lines} style={styles.rest}>
-        {sender ? `${sender}: ${preview}` : preview}
-      </Text>
+      <View style={[styles.rest, !stacked && styles.line]}>
+        {sender ? (
+          <Text color={color} numberOfLines={1} style={!stacked && styles.sender}>
+            {`${sender}: `}
+          </Text>
+        ) : null}
+        <Text color={color} numberOfLines={stacked ? 2 : 1} style={!stacked && styles.rest}>
+          {preview}
+        </Text>
+      </View>
       {awaitingRead && <UnreadMark count={unread.support.count} />}
     </View>
   );
@@ -57,6 +65,7 @@ export const ThreadCard = memo(function ThreadCard({ accountId }: { accountId: s
   const account = useAccount(accountId);
   const { row: thread, loading, error } = useThread(accountId);
   const now = useNow();
+  const stacked = useLargeText();
   const styles = useStyles();
   return (
     <Pressable
@@ -64,18 +73,18 @@ export const ThreadCard = memo(function ThreadCard({ accountId }: { accountId: s
       onPress={() => router.push(`/thread/${accountId}`)}
       style={dimsWhenPressed(styles.row)}
     >
-      <View style={[styles.wraps, styles.firstLine]}>
+      <View style={!stacked && styles.firstLine}>
         {account.loading && !account.row ? (
-          <Bone className="my-0.5 h-[17px] w-1/2" />
+          <Bone className="my-0.5 mr-auto h-[17px] w-1/2" />
         ) : (
-          <Text variant="heading" style={styles.name}>
+          <Text variant="heading" style={!stacked && styles.rest}>
             {account.row?.name ?? 'A client'}
           </Text>
         )}
         {thread && <Text variant="caption">{formatAgo(thread.lastAt, now)}</Text>}
       </View>
       {thread ? (
-        <LatestMessage thread={thread} />
+        <LatestMessage thread={thread} stacked={stacked} />
       ) : (
         <Text color="muted">{loading || error ? 'Open the chat' : 'No messages yet'}</Text>
       )}
