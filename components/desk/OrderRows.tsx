@@ -57,7 +57,7 @@ export function OrderRows({ sample }: { sample: Sample }) {
         ))}
       </SecondTapGuard>
       <CardActions
-        whenOffline="Changing tests needs the network."
+        whenOffline="These need the network. If a result is critical, ring the client."
         actions={[
           canAdd && { icon: 'add', label: 'Add a test', onPress: () => setOpen('add') },
           canCancel && {

@@ -34,7 +34,7 @@ interface Props {
   onPress?(): void;
 }
 
-/** Those that someone has, or that were retracted. */
+/** Those that someone has, or that were retracted. A wrong value never shows without that word. */
 export function ClosedCriticals({ criticals, onPress }: Props) {
   const now = useNow();
   if (!criticals.some(it => it.closing)) return null;
@@ -48,8 +48,11 @@ export function ClosedCriticals({ criticals, onPress }: Props) {
                 key={it.id}
                 icon={stands(it) ? 'checkmark-circle' : 'arrow-undo-circle'}
                 tone={stands(it) ? 'good' : 'warning'}
-                title={criticalResult(it)}
-                detail={dotted(describeClosing(it.closing), formatMoment(it.closing.at, now))}
+                title={`${stands(it) ? '' : 'Retracted: '}${withUnitsJoined(criticalResult(it))}`}
+                detail={dotted(
+                  stands(it) ? describeClosing(it.closing) : it.closing.words,
+                  formatMoment(it.closing.at, now)
+                )}
                 onPress={onPress}
               />
             )

@@ -19,6 +19,7 @@ import { useOpenLink } from '@/hooks/useOpenLink';
 import { dialLink, formatPhone } from '@/lib/phone';
 import { criticalResult, openCriticals, stands, type Critical } from '@/lib/samples/critical';
 import type { Sample } from '@/lib/samples/sample';
+import { dotted } from '@/lib/text';
 import { formatAgo } from '@/lib/time';
 
 import { CriticalScreen } from './CriticalScreen';
@@ -54,7 +55,7 @@ function Retract({ sample, critical }: { sample: Sample; critical: Critical }) {
       {asking && (
         <ReasonSheet
           title="Retract this critical result"
-          subtitle={criticalResult(critical)}
+          subtitle={dotted(sample.patientName, criticalResult(critical))}
           verb="Retract"
           reasons={RETRACTION_REASONS}
           onGiven={({ reason }, requestId) => retract(critical.id, reason, requestId)}
@@ -105,6 +106,11 @@ export function RecordCall({ sample }: { sample: Sample }) {
               ? `Nobody answered the last call (${formatAgo(triedAt, now)}). Keep trying.`
               : "Give the patient's name and the result, and have them read back."}
           </Text>
+          {offline && (
+            <Text variant="label" color="warning">
+              Ring now, and record the call once you are connected.
+            </Text>
+          )}
           <FormProvider {...form}>
             <TextField
               name="name"
