@@ -32,6 +32,7 @@ function DoneButton({ thread }: { thread: Thread }) {
     <SecondTapGuard live arrangement={`${upTo}/${awaitingReply}`}>
       <Button
         small
+        capped
         variant="secondary"
         label={awaitingReply ? 'Done' : 'Undo'}
         spoken={awaitingReply ? 'Done, no answer needed' : 'Undo Done'}

@@ -60,20 +60,19 @@ export function DueTurn({
 }) {
   const { text, recalled } = useDelivery(sample, onScreen);
   const toCome = sample.tests.filter(isOpen).length;
-  const testCodes = parts.flatMap(part => part.testCodes);
+  // The tabs of several parts name their tests, and on a small phone they need the room.
+  const what = parts.length > 1 ? countOf(parts.length, 'part') : partName(sample, onScreen);
+  const tests = dotted(what, toCome > 0 && `${countOf(toCome, 'test')} to come`);
+  const note = dotted(text, onScreen.preliminary && 'Preliminary');
   return (
-    <Card className="gap-2.5">
-      <Patient sample={sample} tests={partName(sample, { testCodes })} />
-      {text || toCome > 0 ? (
+    <Card className="gap-2 py-3">
+      <Patient sample={sample} tests={tests} />
+      {note ? (
         <Text capped variant="label" color={recalled ? 'warning' : 'muted'}>
-          {dotted(
-            text,
-            onScreen.preliminary && 'Preliminary',
-            toCome > 0 && `${countOf(toCome, 'test')} still to come`
-          )}
+          {note}
         </Text>
       ) : null}
-      <View className="border-t border-hairline pt-2.5">
+      <View className="border-t border-hairline pt-2">
         <PatientMobile mobile={sample.patientMobile} />
       </View>
     </Card>

@@ -23,6 +23,9 @@ interface Props {
 
 const ROW = 'min-h-11 flex-row items-center gap-3 py-2';
 
+/** An icon takes some of the words' room, so that a short chip still fits a width of 320. */
+const BESIDE_ICON = 124;
+
 export function ListRow({ icon, tone, title, detail, chip, end, onPress, disabled }: Props) {
   const words = (
     <>
@@ -33,7 +36,15 @@ export function ListRow({ icon, tone, title, detail, chip, end, onPress, disable
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View className="flex-1">{chip ? <WithAside aside={chip}>{words}</WithAside> : words}</View>
+      <View className="flex-1">
+        {chip ? (
+          <WithAside aside={chip} leastWidth={icon && BESIDE_ICON}>
+            {words}
+          </WithAside>
+        ) : (
+          words
+        )}
+      </View>
       {end ?? (onPress && !chip && <Icon name="chevron-forward" color="muted" size={18} />)}
     </>
   );

@@ -2,8 +2,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-/** Room for a long word at the usual text size. */
-const LEAST_WIDTH = 160;
+/** Room for a long word at the usual text size, and for a chip beside it at a width of 320. */
+const LEAST_WIDTH = 140;
 
 const styles = StyleSheet.create({
   both: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, rowGap: 4 },
