@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { TubeIcons, tubeNames, TubeRow } from '@/components/bookings/boxes/TubeRow';
 import { TextField } from '@/components/form/TextField';
-import { grouped } from '@/components/lists/GroupedList';
+import { grouped, RowsSkeleton } from '@/components/lists/GroupedList';
 import { List } from '@/components/lists/List';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -16,6 +16,7 @@ import { Missing } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { WithAside } from '@/components/ui/WithAside';
 import { useHandOver } from '@/hooks/bookings/boxes/useHandOver';
+import { useOffline } from '@/hooks/useOffline';
 import type { Booking } from '@/lib/bookings/booking';
 import { tubeOfBooking } from '@/lib/bookings/boxes/answer';
 import { MOST_IN_A_BOX } from '@/lib/bookings/boxes/box';
@@ -73,6 +74,7 @@ function LeftOff({ bookings, why }: { bookings: Booking[]; why: keyof typeof LEF
 export default function HandOver() {
   const { list, bookings, unsent, refused, chosen, toggle, tickAll, form, submit, busy } =
     useHandOver();
+  const offline = useOffline();
   const any = bookings.length > 0;
   return (
     <Screen
@@ -88,13 +90,20 @@ export default function HandOver() {
       }
       footer={
         any && (
-          <Button
-            label={`Hand over ${countOf(chosen.size, 'sample')}`}
-            icon="cube"
-            busy={busy}
-            disabled={chosen.size === 0 || list.loading}
-            onPress={submit}
-          />
+          <>
+            {offline && (
+              <Text capped variant="caption" className="text-center">
+                Handing over needs the network.
+              </Text>
+            )}
+            <Button
+              label={`Hand over ${countOf(chosen.size, 'sample')}`}
+              icon="cube"
+              busy={busy}
+              disabled={offline || chosen.size === 0 || list.loading}
+              onPress={submit}
+            />
+          </>
         )
       }
     >
@@ -150,6 +159,7 @@ export default function HandOver() {
           unsent.length + refused.length > 0 ? null : (
             <Missing
               state={list}
+              skeleton={<RowsSkeleton />}
               icon="cube-outline"
               title="Nothing to hand over"
               message="Each patient that you book waits here for the next box."

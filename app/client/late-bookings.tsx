@@ -1,6 +1,7 @@
 import { BookingRow } from '@/components/bookings/BookingRow';
 import { grouped } from '@/components/lists/GroupedList';
 import { List } from '@/components/lists/List';
+import { SamplesSkeleton } from '@/components/samples/Skeletons';
 import { Screen } from '@/components/ui/Screen';
 import { Missing } from '@/components/ui/States';
 import { useOpenBookings } from '@/hooks/bookings/useBookings';
@@ -20,6 +21,7 @@ export default function LateBookings() {
         ListEmptyComponent={
           <Missing
             state={state}
+            skeleton={<SamplesSkeleton />}
             icon="checkmark-done-outline"
             tone="good"
             title="No booking is late"

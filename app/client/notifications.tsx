@@ -1,4 +1,4 @@
-import { GroupedList } from '@/components/lists/GroupedList';
+import { GroupedList, RowsSkeleton } from '@/components/lists/GroupedList';
 import { NotificationRow, ReceiptsRow } from '@/components/notifications/NotificationRow';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -38,6 +38,7 @@ export default function Notifications() {
     >
       <GroupedList
         list={list}
+        skeleton={<RowsSkeleton icons />}
         renderRow={news =>
           news.routine === 'receive' ? (
             <ReceiptsRow last={news} />

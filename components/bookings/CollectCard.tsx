@@ -15,12 +15,11 @@ import { formatPrice } from '@/lib/money';
 import { collectionPlan } from '@/lib/quotes/collection';
 import { quoteTotals } from '@/lib/quotes/totals';
 import { sampleCodeSchema } from '@/lib/samples/sample';
+import { dotted } from '@/lib/text';
 
 /** What the laboratory says of a tube besides its colour: "gel, 3 mL" of "Yellow top (gel), 3 mL". */
-function TubeNotes({ cap, tube }: { cap: string; tube: string }) {
-  const notes = tube.replace(new RegExp(`^${cap} top[, ]*(?:\\(([^()]*)\\))?`, 'i'), '$1');
-  return notes ? <Text variant="caption">{notes}</Text> : null;
-}
+const tubeNotes = (cap: string, tube: string) =>
+  tube.replace(new RegExp(`^${cap} top[, ]*(?:\\(([^()]*)\\))?`, 'i'), '$1');
 
 function Tubes() {
   const { menu } = useMenu();
@@ -55,9 +54,11 @@ function Tubes() {
             <View className="flex-1">
               <Text variant="strong">{cap ? `${cap} top` : (tube ?? sampleType)}</Text>
               <Text variant="caption">
-                {needs.instructions ?? (cap || tube ? sampleType : needs.tests)}
+                {dotted(
+                  needs.instructions ?? (cap || tube ? sampleType : needs.tests),
+                  cap && tube && tubeNotes(cap, tube)
+                )}
               </Text>
-              {cap && tube ? <TubeNotes cap={cap} tube={tube} /> : null}
               {needs.preparations.map(line => (
                 <Text key={line} variant="label" color="warning">
                   {line}

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType } from 'react';
 
+import { DetailSkeleton } from '@/components/lists/DetailSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { Missing } from '@/components/ui/States';
 import { useBooking } from '@/hooks/bookings/useBookings';
@@ -14,6 +15,7 @@ export function WithBooking({ screen: Content }: { screen: ComponentType<ShownBo
     <Screen title="Booking">
       <Missing
         state={state}
+        skeleton={<DetailSkeleton />}
         icon="clipboard-outline"
         title="Booking not found"
         message="Go back to see your account’s bookings on Samples."

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { RowsSkeleton } from '@/components/lists/GroupedList';
 import { Sheet } from '@/components/modals/Sheet';
 import { goBack } from '@/components/ui/Header';
 import { ListRow, Rows } from '@/components/ui/ListRow';
@@ -23,6 +24,7 @@ function Colleagues({ run, busy }: { run(user: Profile): void; busy: boolean }) 
     return (
       <Missing
         state={queryState(staff)}
+        skeleton={<RowsSkeleton icons rows={3} />}
         icon="people-outline"
         title="No other staff"
         message="An admin can add them under Staff."

@@ -34,8 +34,8 @@ export function CancelSampleRow({ sample }: { sample: Sample }) {
           onClose={() => setOpen(false)}
         >
           <Text color="muted">
-            The client reads Cancelled, and is not asked for a new draw. This cannot be undone, and
-            the sample keeps its code.
+            The client sees it as cancelled, and is not asked for a new draw. This cannot be undone,
+            and the sample keeps its code.
           </Text>
         </ReasonSheet>
       )}

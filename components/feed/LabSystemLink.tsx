@@ -5,12 +5,13 @@ import { useSources } from '@/hooks/feed/useFeed';
 import { dotted } from '@/lib/text';
 
 export function LabSystemLink() {
-  const { rows } = useSources();
+  const { rows, complete } = useSources();
+  const otherwise = complete ? 'Connect it, so that nobody retypes' : 'Its messages and questions';
   return (
     <ListRow
       icon="pulse-outline"
       title="Lab system"
-      detail={dotted(...rows.map(it => it.name)) || 'Connect it, so that nobody retypes'}
+      detail={dotted(...rows.map(it => it.name)) || otherwise}
       onPress={() => router.push('/staff/lab-system')}
     />
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { RowsSkeleton } from '@/components/lists/GroupedList';
 import { Sheet } from '@/components/modals/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -120,7 +121,8 @@ export function RecentMessages({
   list: LiveList<FeedMessage>;
 }) {
   const { open, sheet } = useMessageSheet(list.rows);
-  if (list.rows.length === 0) return <Missing state={list} {...NO_MESSAGES} />;
+  if (list.rows.length === 0)
+    return <Missing state={list} skeleton={<RowsSkeleton />} {...NO_MESSAGES} />;
   return (
     <Card title="Recent messages">
       <Rows>

@@ -1,12 +1,13 @@
 import { FormProvider } from 'react-hook-form';
 
 import { TextField } from '@/components/form/TextField';
+import { DetailSkeleton } from '@/components/lists/DetailSkeleton';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { goBack } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { ErrorState, Skeleton } from '@/components/ui/States';
+import { ErrorState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useStoredLabSettings } from '@/hooks/laboratory/useLabSettings';
 import { useSettingsForm } from '@/hooks/laboratory/useSettingsForm';
@@ -96,7 +97,7 @@ export function HoursScreen(props: Props) {
     return <HoursForm {...props} stored={row ?? DEFAULT_LAB_SETTINGS} />;
   return (
     <Screen {...HEADER}>
-      {error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton cards={3} lines={4} />}
+      {error ? <ErrorState error={error} onRetry={retry} /> : <DetailSkeleton />}
     </Screen>
   );
 }

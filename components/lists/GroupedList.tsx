@@ -33,7 +33,7 @@ export const grouped = <Item,>(
 });
 
 /** A card of rows that are on their way. */
-export function RowsSkeleton({ rows = 6, icons = true }: { rows?: number; icons?: boolean }) {
+export function RowsSkeleton({ rows = 6, icons = false }: { rows?: number; icons?: boolean }) {
   return (
     <View accessible role="progressbar" aria-label="Loading">
       <Card className="gap-6">

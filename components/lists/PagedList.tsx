@@ -46,7 +46,6 @@ function More({ list }: { list: LiveList<Row> }) {
 
 /** An empty list says that there is nothing only when it has been read to its end. */
 function NoRows({ list, empty, skeleton }: Pick<Props<Row>, 'list' | 'empty' | 'skeleton'>) {
-  if (skeleton && list.loading && !list.error) return skeleton;
   if (list.error?.kind === 'offline' && list.offlineNote) {
     return (
       <EmptyState
@@ -59,7 +58,7 @@ function NoRows({ list, empty, skeleton }: Pick<Props<Row>, 'list' | 'empty' | '
       </EmptyState>
     );
   }
-  return <Missing state={list} {...(list.complete ? empty : NONE_SO_FAR)} />;
+  return <Missing state={list} skeleton={skeleton} {...(list.complete ? empty : NONE_SO_FAR)} />;
 }
 
 function withHeadings<Item extends { id: string }>(

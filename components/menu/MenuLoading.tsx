@@ -18,7 +18,7 @@ export function MenuLoading() {
           {...progress}
         />
       )}
-      {error ? <ErrorState error={error} onRetry={retry} /> : <RowsSkeleton />}
+      {error ? <ErrorState error={error} onRetry={retry} /> : <RowsSkeleton icons />}
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { useNow } from '@/hooks/useNow';
 import { formatCount } from '@/lib/money';
 import type { Notification } from '@/lib/notifications/notification';
 import { notificationLink, notificationTone } from '@/lib/notifications/sample-notices';
-import { countOf, dotted } from '@/lib/text';
+import { countOf, dotted, unbroken } from '@/lib/text';
 import { formatClock, formatDay, formatMoment } from '@/lib/time';
 
 const newChip = (label: string) => <Chip label={label} tone="info" />;
@@ -55,7 +55,7 @@ export function ReceiptsRow({ last }: { last: Notification }) {
       icon="cube"
       tone="info"
       title={`${countOf(total, 'sample')} received`}
-      detail={`${formatDay(createdAt, now)}, the last at ${formatClock(createdAt)}`}
+      detail={`${formatDay(createdAt, now)}, the last at ${unbroken(formatClock(createdAt))}`}
       chip={unread > 0 && newChip(unread < total ? `${formatCount(unread)} new` : 'New')}
       onPress={() => router.push(`/client/receipts/${Math.floor(createdAt)}`)}
     />

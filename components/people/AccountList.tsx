@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { GroupedList, RowsSkeleton } from '@/components/lists/GroupedList';
+import { GroupedList } from '@/components/lists/GroupedList';
 import type { EmptyProps } from '@/components/ui/States';
 import { useAccountSearch } from '@/hooks/people/usePeople';
 import type { Account } from '@/lib/people/account';
@@ -28,7 +28,6 @@ export function AccountList({ typed, except, renderRow, whenNone }: Props) {
     <GroupedList
       list={{ ...list, rows: list.rows.filter(account => account.id !== except) }}
       renderRow={renderRow}
-      skeleton={<RowsSkeleton icons={false} />}
       empty={query ? noAccountMatches(query) : { icon: 'business-outline', title, ...whenNone }}
     />
   );

@@ -21,7 +21,7 @@ interface Props {
 
 export function Team({ accountId }: Props) {
   const team = useTeam(accountId);
-  if (team.isPending) return <RowsSkeleton rows={3} icons={false} />;
+  if (team.isPending) return <RowsSkeleton rows={3} />;
   if (!team.data?.length) {
     return (
       <Missing

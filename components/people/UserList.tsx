@@ -1,4 +1,4 @@
-import { GroupedList, RowsSkeleton } from '@/components/lists/GroupedList';
+import { GroupedList } from '@/components/lists/GroupedList';
 import type { EmptyProps } from '@/components/ui/States';
 import { useUserSearch } from '@/hooks/people/useUsers';
 
@@ -21,7 +21,6 @@ export function UserList({ typed, onPick }: { typed: string; onPick(userId: stri
     <GroupedList
       list={list}
       renderRow={user => <UserRow withAccount user={user} onPress={() => onPick(user.id)} />}
-      skeleton={<RowsSkeleton icons={false} />}
       empty={typed.trim() ? NO_MATCH : NONE_YET}
     />
   );

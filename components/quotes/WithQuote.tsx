@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType } from 'react';
 
+import { DetailSkeleton } from '@/components/lists/DetailSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { Missing } from '@/components/ui/States';
 import { useQuote } from '@/hooks/quotes/useQuotes';
@@ -18,6 +19,7 @@ export function WithQuote({ screen: Content }: { screen: ComponentType<QuoteScre
     <Screen title="Quote">
       <Missing
         state={state}
+        skeleton={<DetailSkeleton />}
         icon="receipt-outline"
         title="Quote not found"
         message="Whoever made it may have deleted it. Go back to see your account’s quotes."

@@ -7,6 +7,7 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
 import { useWithdrawReport } from '@/hooks/desk/useSampleActions';
 import { useNow } from '@/hooks/useNow';
 import { useOffline } from '@/hooks/useOffline';
@@ -76,12 +77,15 @@ function WithdrawSheet({ sample, part, onClose }: Props & { onClose(): void }) {
     <ReasonSheet
       danger
       title={`Withdraw ${isWhole(sample, part) ? 'the report' : partName(sample, part, 1)}`}
-      subtitle="The client loses it at once, and reads your reason and that a corrected report is coming."
+      subtitle={dotted(sample.code, sample.patientName)}
       verb="Withdraw"
       reasons={WITHDRAWAL_REASONS}
       onGiven={({ reason }, requestId) => withdraw(part, reason, requestId)}
       onClose={onClose}
     >
+      <Text color="muted">
+        The client loses it at once. They see your reason, and that a corrected report is coming.
+      </Text>
       {others.map(other => (
         <Callout
           key={other.version}

@@ -25,6 +25,9 @@ export function SelectAll({
     !allFit && untaken.length > 0 && (untaken.length < unticked.length || chosen.length > 0);
   const batch = (goesOn ? untaken : unticked).slice(0, room);
 
+  // While the list loads, its place is kept.
+  if (list.rows.length + chosen.length === 0 && !list.loading) return null;
+
   function select() {
     selection.add(batch);
     setTaken([...(goesOn ? taken : []), ...batch.map(row => row.id)]);
@@ -35,7 +38,11 @@ export function SelectAll({
     <View className="min-h-12 flex-row flex-wrap px-1">
       {batch.length > 0 && (
         <Button
-          label={allFit ? 'Select all' : `Select the ${goesOn ? 'next' : 'first'} ${batch.length}`}
+          label={
+            allFit
+              ? 'Select all'
+              : `Select the ${goesOn ? 'next' : 'first'} ${batch.length > 1 ? batch.length : 'one'}`
+          }
           variant="quiet"
           onPress={select}
         />

@@ -1,3 +1,4 @@
+import { DetailSkeleton } from '@/components/lists/DetailSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { Missing } from '@/components/ui/States';
 import { useIsStaff } from '@/hooks/people/usePeople';
@@ -5,7 +6,6 @@ import { useMovedSample } from '@/hooks/samples/useMovedSamples';
 import type { useSample } from '@/hooks/samples/useSamples';
 
 import { MovedAway } from './MovedAway';
-import { DetailSkeleton } from './Skeletons';
 
 type State = Omit<ReturnType<typeof useSample>, 'row'>;
 
@@ -13,20 +13,17 @@ export function SampleMissing({ state }: { state: State }) {
   const isStaff = useIsStaff();
   return (
     <Screen title="Sample">
-      {state.loading && !state.error ? (
-        <DetailSkeleton />
-      ) : (
-        <Missing
-          state={state}
-          icon="search-outline"
-          title="Sample not found"
-          message={
-            isStaff
-              ? 'Search for its code at the Desk.'
-              : 'It is not in your account. Search for its code, or ask the laboratory.'
-          }
-        />
-      )}
+      <Missing
+        state={state}
+        skeleton={<DetailSkeleton />}
+        icon="search-outline"
+        title="Sample not found"
+        message={
+          isStaff
+            ? 'Search for its code at the Desk.'
+            : 'It is not in your account. Search for its code, or ask the laboratory.'
+        }
+      />
     </Screen>
   );
 }

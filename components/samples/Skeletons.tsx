@@ -26,12 +26,3 @@ export function SamplesSkeleton() {
     </View>
   );
 }
-
-export function DetailSkeleton() {
-  return (
-    <View accessible role="progressbar" aria-label="Loading">
-      <View className="mb-3 h-36 rounded-2xl bg-well" />
-      <BoneRows count={3} />
-    </View>
-  );
-}

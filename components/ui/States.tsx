@@ -87,10 +87,12 @@ export function Skeleton({ cards = 4, lines = 2 }: { cards?: number; lines?: num
 
 interface MissingProps extends EmptyProps {
   state: { loading: boolean; error: AppError | null; retry(): void };
+  /** What shows while it loads, in the content's shape. */
+  skeleton?: ReactNode;
 }
 
 /** What stands in for content that is not there: it is loading, it failed, or there is none. */
-export function Missing({ state, ...empty }: MissingProps) {
+export function Missing({ state, skeleton = <Skeleton />, ...empty }: MissingProps) {
   if (state.error) return <ErrorState error={state.error} onRetry={state.retry} />;
-  return state.loading ? <Skeleton /> : <EmptyState {...empty} />;
+  return state.loading ? skeleton : <EmptyState {...empty} />;
 }

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { RequestDetail } from '@/components/deletion/RequestDetail';
+import { DetailSkeleton } from '@/components/lists/DetailSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { Missing } from '@/components/ui/States';
 import { useDeletionRequest } from '@/hooks/deletion/useDeletionRequests';
@@ -12,6 +13,7 @@ export default function DeletionRoute() {
     <Screen title="Deletion">
       <Missing
         state={state}
+        skeleton={<DetailSkeleton />}
         icon="search-outline"
         title="Request not found"
         message="Look for it in the queue or its history."

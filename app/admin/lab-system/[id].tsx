@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { SourceSettings } from '@/components/feed/setup/SourceSettings';
 import { Screen } from '@/components/ui/Screen';
-import { Missing } from '@/components/ui/States';
+import { Missing, Skeleton } from '@/components/ui/States';
 import { useSource } from '@/hooks/feed/useFeed';
 
 export default function LabSystemSettings() {
@@ -14,6 +14,7 @@ export default function LabSystemSettings() {
       ) : (
         <Missing
           state={source}
+          skeleton={<Skeleton cards={2} lines={4} />}
           icon="pulse-outline"
           title="No such system"
           message="Go back, and choose one under Lab system."

@@ -49,7 +49,7 @@ export default function Quotes() {
         key={query}
         list={list}
         {...grouped(quotes, renderQuote)}
-        skeleton={<RowsSkeleton icons={false} />}
+        skeleton={<RowsSkeleton />}
         empty={query ? noMatch(query) : NO_QUOTES}
       />
     </Screen>

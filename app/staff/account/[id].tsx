@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { RowsSkeleton } from '@/components/lists/GroupedList';
 import { AccountDetail } from '@/components/people/AccountDetail';
 import { Screen } from '@/components/ui/Screen';
 import { Missing } from '@/components/ui/States';
@@ -12,6 +13,7 @@ export default function AccountRoute() {
     <Screen title="Account">
       <Missing
         state={state}
+        skeleton={<RowsSkeleton icons />}
         icon="business-outline"
         title="Account not found"
         message="Search for it under Accounts."

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { KeySheet } from '@/components/feed/setup/KeySheet';
 import { NameSheet } from '@/components/feed/setup/NameSheet';
 import { SourcePage } from '@/components/feed/SourcePage';
+import { DetailSkeleton } from '@/components/lists/DetailSkeleton';
 import { FilterTabs } from '@/components/lists/FilterTabs';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -47,6 +48,7 @@ export default function LabSystem() {
         <Screen title="Lab system">
           <Missing
             state={sources}
+            skeleton={<DetailSkeleton />}
             icon="pulse-outline"
             title="No system is connected"
             message="Your own system can register samples and publish reports here, with nobody retyping. A folder of PDFs is enough."

@@ -12,16 +12,13 @@ export default function UserRoute() {
   if (user.data) return <UserDetail user={user.data} />;
   return (
     <Screen title="User">
-      {user.isPending ? (
-        <RowsSkeleton rows={2} />
-      ) : (
-        <Missing
-          state={queryState(user)}
-          icon="person-outline"
-          title="User not found"
-          message="Their data may have been deleted."
-        />
-      )}
+      <Missing
+        state={queryState(user)}
+        skeleton={<RowsSkeleton icons rows={2} />}
+        icon="person-outline"
+        title="User not found"
+        message="Their data may have been deleted."
+      />
     </Screen>
   );
 }

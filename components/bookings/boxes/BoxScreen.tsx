@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { DetailSkeleton } from '@/components/lists/DetailSkeleton';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -91,6 +92,7 @@ export function BoxScreen() {
     <Screen title="Box">
       <Missing
         state={contents}
+        skeleton={<DetailSkeleton />}
         icon="cube-outline"
         title="This box could not be found"
         message="Go back, and open it from the list of boxes."

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { AttachmentPane } from '@/components/chat/AttachmentPane';
 import { IconButton } from '@/components/ui/IconButton';
+import { PdfPane } from '@/components/ui/PdfPane';
 import { Screen } from '@/components/ui/Screen';
 import { Missing } from '@/components/ui/States';
 import { usePorts } from '@/contexts/AppContext';
@@ -37,6 +38,13 @@ export default function AttachmentViewer() {
   const message = useMessage(useThreadId(), messageId);
   const { row } = message;
   if (row?.attachment) return <Viewer message={row} attachment={row.attachment} />;
+  if (message.loading && !message.error) {
+    return (
+      <Screen fill wide title="Attachment">
+        <PdfPane uri={null} />
+      </Screen>
+    );
+  }
   return (
     <Screen title="Attachment">
       <Missing

@@ -1,6 +1,6 @@
 import { FileRow } from '@/components/chat/FileRow';
 import { MessageLink } from '@/components/chat/MessageLink';
-import { GroupedList } from '@/components/lists/GroupedList';
+import { GroupedList, RowsSkeleton } from '@/components/lists/GroupedList';
 import { SearchBox } from '@/components/lists/SearchField';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -19,6 +19,7 @@ function Files({ accountId }: { accountId: string }) {
   return (
     <GroupedList
       list={list}
+      skeleton={<RowsSkeleton icons />}
       renderRow={message => <FileRow message={message} />}
       ListHeaderComponent={list.rows.length > 0 ? heading : null}
       empty={{
@@ -38,7 +39,8 @@ function Matches({ accountId, query }: { accountId: string; query: string }) {
       empty={{
         icon: 'search-outline',
         title: 'Nothing matches',
-        message: 'No message or file name has all of these words. Try fewer, or only their starts.',
+        message:
+          'No message or file name has all of these words. Try fewer words, or just their first letters.',
       }}
     />
   );
