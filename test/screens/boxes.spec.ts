@@ -88,6 +88,7 @@ test('an agent receives a box', async ({ lab, phone }) => {
   await button(page, 'Reject').click();
   const sheet = page.getByRole('dialog');
   await sheet.getByRole('radio', { name: 'Clotted' }).click();
+  await shoot(page, 'box-receive-reject');
   await button(sheet, 'Reject').click();
   await expect(text(page, 'To be rejected once received: Clotted')).toBeVisible();
   await shoot(page, 'box-receive-offline');

@@ -53,6 +53,12 @@ test('critical results, and the news around them', async ({ lab, phone }) => {
   await button(agent, 'Record the call').click();
   await snap(client, 'closed', /^Read back by Asha Nair/);
 
+  await button(agent, /^Retract Potassium/).click();
+  await agent.getByRole('radio', { name: 'Wrong value' }).click();
+  await snap(agent, 'retract', 'Retract this critical result');
+  await button(agent, 'Retract').click();
+  await snap(client, 'retracted', /^Retracted: Potassium/);
+
   await button(client, 'Done').click();
   await button(client, /^Notifications/).click();
   await snap(client, 'news', '6 samples received');

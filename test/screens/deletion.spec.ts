@@ -53,7 +53,13 @@ test('deletion', async ({ lab, phone }) => {
   await shoot(admin, 'deletions');
   await button(admin, 'Record a request').click();
   await button(admin, 'Add to the queue').click();
+  await expect(text(admin, 'Check what you entered and try again.')).toBeVisible();
   await shoot(admin, 'deletion-record');
+  await button(admin, /^Who asked/).click();
+  await expect(button(admin, /^Priya Sharma/)).toBeVisible();
+  await shoot(admin, 'deletion-record-who');
+  await button(admin, /^Priya Sharma/).click();
+  await expect(text(admin, 'Check what you entered and try again.')).toBeHidden();
   await button(admin, /^When it came/).click();
   await shoot(admin, 'deletion-record-day');
 
@@ -72,6 +78,9 @@ test('deletion', async ({ lab, phone }) => {
   await button(admin, /^Vikram Sethi/).click();
   await expect(text(admin, 'Will be removed')).toBeVisible();
   await shoot(admin, 'deletion');
+  await button(admin, 'Correct the date').click();
+  await shoot(admin, 'deletion-date');
+  await button(admin, 'Close').click();
   await db.doc(`deletionRequests/${late.id}`).update({
     dataCounts: await countPersonalData({ userId }, lab.admin),
     cleared: 1,

@@ -31,6 +31,9 @@ test('a team’s Inbox', async ({ lab, phone }) => {
   await button(page, 'Saved replies').click();
   await expect(button(page, /^Fasting/)).toBeVisible();
   await shoot(page, 'inbox-saved-replies');
+  await button(page, /^Edit Fasting/).click();
+  await shoot(page, 'inbox-saved-reply');
+  await button(page, 'Close').click();
   await button(page, /^Fasting/).click();
   await addMessages(lab.northside.id, [
     { from: lab.labClient, text: 'Hello', minutesAgo: 0, unread: true },
@@ -39,6 +42,9 @@ test('a team’s Inbox', async ({ lab, phone }) => {
   await shoot(page, 'inbox-thread');
   await button(page, 'Chat options').click();
   await shoot(page, 'inbox-options');
+  await button(page, /^Hand on/).click();
+  await expect(button(page, /^Subrahmanyam/)).toBeVisible();
+  await shoot(page, 'inbox-hand-on');
   await button(page, 'Close').click();
   await button(page, 'Back').click();
   await text(page, 'Hillside Clinic').click();

@@ -53,6 +53,8 @@ test('the queues, and a change of order at the Desk', async ({ lab, phone }) => 
   await snap(page, 'desk-requests', 'Accept');
   await button(page, /^Decline/).click();
   await snap(page, 'desk-decline', 'Not enough sample left');
+  await button(page, 'Write a reason or a note').click();
+  await snap(page, 'desk-decline-note', 'Note to the client (optional)');
   await button(page, 'Close').click();
   await field(page, 'Name, code or mobile').fill('LV-240185');
   await snap(page, 'desk-found-one', 'Put on hold');
@@ -80,4 +82,7 @@ test('a client asks for changes', async ({ lab, phone }) => {
   await button(page, 'Close').click();
   await button(page, 'Ask to cancel').click();
   await snap(page, 'ask-to-cancel', 'Which tests?');
+  await button(page, 'Close').click();
+  await button(page, 'Ask for urgent').click();
+  await shoot(page, 'ask-for-urgent');
 });
