@@ -77,7 +77,6 @@ module.exports = {
     ),
     ...['ios', 'android'].map(onPhone),
   ],
-  testSequencer: '<rootDir>/test/support/sequencer.js',
   // The first test of a screen also compiles the app, which takes minutes on a slow computer.
   testTimeout: 600_000,
 };

@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { withFunctionTriggersDisabled } from '@firebase/rules-unit-testing';
 import { chunk } from 'es-toolkit/array/chunk';
 
-import { LOOPBACK, type LocalPorts } from '@/dev/addresses';
 import { messageRef, refreshThread } from '@/functions/chat/threads';
 import { db, toStored } from '@/functions/core/firestore';
 import { allowanceRef } from '@/functions/media/allowance';
@@ -14,8 +12,6 @@ import { sideOf } from '@/lib/chat/sides';
 import { MIME } from '@/lib/media/file-types';
 import { mediaPath, type Purpose } from '@/lib/media/paths';
 import type { Profile } from '@/lib/people/profile';
-
-import { triggers } from './triggers';
 
 /** A word that only this user's file names have. Names hold it in capitals, and search keys do not. */
 const wordOf = (userId: string) => `zz${sha256Of(Buffer.from(userId)).slice(0, 10)}`;
@@ -102,14 +98,4 @@ export async function addFootprint(
     await batch.commit();
   }
   await refreshThread(clientAccountId);
-}
-
-/** For thousands of old messages, each of which would otherwise be taken in as new. */
-export async function withoutTriggers<T>({ hub }: LocalPorts, seed: () => Promise<T>) {
-  triggers.on = false;
-  try {
-    return await withFunctionTriggersDisabled({ host: LOOPBACK, port: hub }, seed);
-  } finally {
-    triggers.on = true;
-  }
 }

@@ -8,8 +8,10 @@ import pLimit from 'p-limit';
 
 import { LOOPBACK, PROJECT_ID, REGION, type LocalPorts } from '@/dev/addresses';
 
+import { emulatedFunctions } from './emulated-functions';
 import { emulatorEnv, pointAtEmulators } from './emulator-env';
 import { FUNCTIONS_BUILD } from './functions-build';
+import { forgetIndexUsage } from './indexes';
 import { checkJava, checkPortFree } from './machine';
 import { launch, ROOT, SetupError } from './processes';
 
@@ -73,6 +75,7 @@ export async function startEmulators(ports: LocalPorts, options: Options = {}) {
   checkJava();
   for (const port of Object.values(ports)) await checkPortFree(host, port);
   pointAtEmulators(ports, host);
+  forgetIndexUsage();
 
   const builder = await context({ ...FUNCTIONS_BUILD, entryPoints: [functionsEntry] });
   await builder.rebuild();
@@ -135,8 +138,6 @@ export async function ensureEmulators(ports: LocalPorts, options?: Options) {
 /** Each function is a process that takes seconds to start, so each is called once ahead of time. */
 export async function warmFunctions(ports: LocalPorts, host = LOOPBACK) {
   const base = `http://${host}:${ports.functions}`;
-  const { backends } = await (await fetch(`${base}/backends`)).json();
-  const triggers: { name: string; httpsTrigger?: object }[] = backends[0].functionTriggers;
   const request = {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
@@ -145,7 +146,7 @@ export async function warmFunctions(ports: LocalPorts, host = LOOPBACK) {
   // All at once, a slow computer misses the emulator's limit on starting, and never answers.
   const limit = pLimit(3);
   await Promise.all(
-    triggers
+    (await emulatedFunctions(ports, host))
       .filter(it => it.httpsTrigger)
       .map(it => limit(() => fetch(`${base}/${PROJECT_ID}/${REGION}/${it.name}`, request)))
   );

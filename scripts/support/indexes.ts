@@ -1,4 +1,11 @@
+import { appendFileSync, readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { uniq } from 'es-toolkit/array/uniq';
+
 import { PROJECT_ID } from '@/dev/addresses';
+
+import { ROOT } from './processes';
 
 interface Field {
   fieldPath: string;
@@ -24,12 +31,24 @@ export const declaredForm = ({ name, queryScope, fields }: ListedIndex): Index =
   fields: fields.filter(field => field.fieldPath !== '__name__'),
 });
 
-/** The index that each query would use in production. The emulator notes them but needs none. */
-export async function indexesUsed(): Promise<Index[]> {
+const usageFile = () => join(ROOT, `.work/indexes-${process.env.VIALINE_PORT}.jsonl`);
+
+export const forgetIndexUsage = () => rmSync(usageFile(), { force: true });
+
+/** The emulator notes the index that each query would need, but only until it is reset. */
+export async function keepIndexUsage() {
   const project = `projects/${PROJECT_ID}`;
   const url = `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/${project}:indexUsage?database=${project}/databases/(default)`;
   const usage: { reports?: { index: ListedIndex }[] } = await (await fetch(url)).json();
-  return (usage.reports ?? []).map(({ index }) => declaredForm(index));
+  const lines = (usage.reports ?? []).map(it => `${JSON.stringify(declaredForm(it.index))}\n`);
+  appendFileSync(usageFile(), lines.join(''));
+}
+
+/** The index that each query since the emulators started would use in production. */
+export async function indexesUsed(): Promise<Index[]> {
+  await keepIndexUsage();
+  const lines = readFileSync(usageFile(), 'utf8').split('\n');
+  return uniq(lines.filter(Boolean)).map(line => JSON.parse(line));
 }
 
 export function missingIndexes(used: Index[], declared: Index[]): Index[] {

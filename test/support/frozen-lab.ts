@@ -1,15 +1,14 @@
-import { retry } from 'es-toolkit/function/retry';
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { getAuth } from 'firebase-admin/auth';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { withoutTriggers } from '@/dev/lab/deletion';
 import { PASSWORD } from '@/dev/logins';
 import { app, db } from '@/functions/core/firestore';
 
 import { readFrozen } from './frozen';
-import { clearProject, PORTS } from './lab';
+import { clearProject } from './lab';
 import { documentsAtAnyDepth } from './sweep';
+import { withoutTriggers } from './triggers';
 
 /** A value of Firestore's REST API as plain JSON, in which times and bytes are marked. */
 function freeze(value) {
@@ -44,13 +43,9 @@ export async function dumpLab() {
 
 /** Writes a fixture's documents over whatever is at their paths. */
 export async function restoreDocuments(documents) {
-  function commit() {
-    const batch = db.batch();
-    for (const [path, fields] of Object.entries(documents)) batch.set(db.doc(path), thaw(fields));
-    return batch.commit();
-  }
-  // The emulator fails a commit when it finds that an earlier run's listener was cut off.
-  await retry(commit, 10);
+  const batch = db.batch();
+  for (const [path, fields] of Object.entries(documents)) batch.set(db.doc(path), thaw(fields));
+  await batch.commit();
 }
 
 /**
@@ -59,10 +54,8 @@ export async function restoreDocuments(documents) {
  */
 export async function frozenLab(format) {
   const frozen = readFrozen(format, 'server');
-  await withoutTriggers(PORTS, async () => {
-    await clearProject();
-    await restoreDocuments(frozen.documents);
-  });
+  await clearProject();
+  await withoutTriggers(() => restoreDocuments(frozen.documents));
   for (const [uid, { claims, ...signIn }] of Object.entries(frozen.signIns)) {
     await getAuth(app).createUser({ uid, password: PASSWORD, ...signIn });
     await getAuth(app).setCustomUserClaims(uid, claims);

@@ -1,7 +1,6 @@
 import sharp from 'sharp';
 
 import { addMessages } from '@/dev/lab/chat';
-import { withoutTriggers } from '@/dev/lab/deletion';
 import { processNewMessage } from '@/functions/chat/new-message';
 import { removeFrom } from '@/functions/chat/remove';
 import { messageRef, refreshThread } from '@/functions/chat/threads';
@@ -19,8 +18,9 @@ import { downloadsOf } from '@/services/media/downloads';
 import { mediaOf, pushOf } from '@/services/session/session';
 import { closeApps, eventually, openApp, until } from '@/test/support/app';
 import { history, picked, say, storedMessages, storedThread } from '@/test/support/chat';
-import { freshLab, PORTS } from '@/test/support/lab';
+import { freshLab } from '@/test/support/lab';
 import { chunksOf, fetchLink, KB, kindOf, pdfOfSize } from '@/test/support/media';
+import { withoutTriggers } from '@/test/support/triggers';
 
 let lab, account, client, agent;
 beforeEach(async () => {
@@ -137,7 +137,7 @@ test('a sent file outlives its expiry, though the trigger never ran', async () =
   const bytes = await sharp({ create: blank }).jpeg().toBuffer();
   const photo = { from: lab.client, file: { name: 'Tube.jpg', bytes } };
   const form = { from: lab.client, file: { name: 'Form.pdf', bytes: pdfOfSize(KB) } };
-  const messages = await withoutTriggers(PORTS, () => addMessages(account, [photo, form, form]));
+  const messages = await withoutTriggers(() => addMessages(account, [photo, form, form]));
   const paths = messages.flatMap(filesOf);
   const [, , opened, removed] = paths;
   await Promise.all(paths.map(path => fileRef(path).update({ expiresAt: new Date(1) })));

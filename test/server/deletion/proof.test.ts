@@ -4,7 +4,7 @@ import { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 import { addBookings } from '@/dev/lab/bookings';
 import { addBox } from '@/dev/lab/boxes';
 import { addMessages } from '@/dev/lab/chat';
-import { addFile, addFootprint, tracesOf, withoutTriggers } from '@/dev/lab/deletion';
+import { addFile, addFootprint, tracesOf } from '@/dev/lab/deletion';
 import { addSource } from '@/dev/lab/feed';
 import { addClient, addUser } from '@/dev/lab/people';
 import { addQuotes } from '@/dev/lab/quotes';
@@ -21,26 +21,13 @@ import { readBytes, readyFile } from '@/functions/media/files';
 import { newCall } from '@/lib/calls/moves';
 import { DELETION_STEPS } from '@/lib/deletion/deletion-request';
 import { runAs, storedBox } from '@/test/support/boxes';
-import { freshLab, PORTS } from '@/test/support/lab';
+import { clearProject, freshLab } from '@/test/support/lab';
 import { everything, tracesIn } from '@/test/support/sweep';
+import { connectTriggers } from '@/test/support/triggers';
 
-// Deletion needs no trigger, and switching them back on is slow, so they are off for the whole file.
-let finish, triggersBack;
-beforeAll(
-  () =>
-    new Promise((off, failed) => {
-      const finished = new Promise(resolve => (finish = resolve));
-      triggersBack = withoutTriggers(PORTS, () => {
-        off();
-        return finished;
-      });
-      triggersBack.catch(failed);
-    })
-);
-afterAll(() => {
-  finish();
-  return triggersBack;
-});
+// Deletion needs no trigger, and each old message would set one off.
+beforeAll(() => clearProject().then(() => connectTriggers(false)));
+afterAll(() => connectTriggers(true));
 
 let lab;
 beforeEach(async () => {

@@ -4,7 +4,6 @@ import { promisify } from 'node:util';
 
 import { PROJECT_ID } from '@/dev/addresses';
 import { addMessages } from '@/dev/lab/chat';
-import { withoutTriggers } from '@/dev/lab/deletion';
 import declared from '@/firestore.indexes.json';
 import { db } from '@/functions/core/firestore';
 import { writeStoredFormat } from '@/functions/core/format';
@@ -14,7 +13,8 @@ import { ALL_CHECKS, runChecks } from '@/scripts/project-checks';
 import { readActLog } from '@/scripts/support/act-log';
 import { isEmulated } from '@/scripts/support/project';
 import { inPages, standInForGoogle } from '@/test/support/google-stand-in';
-import { clearProject, freshLab, PORTS } from '@/test/support/lab';
+import { clearProject, freshLab } from '@/test/support/lab';
+import { withoutTriggers } from '@/test/support/triggers';
 
 const PROJECT = `projects/${PROJECT_ID}`;
 const PLACE = `${PROJECT}/locations/asia-south1`;
@@ -175,7 +175,7 @@ test.each([
 });
 
 test('the data shows a trigger that does not run, another format and a locked-out admin', async () => {
-  await withoutTriggers(PORTS, () =>
+  await withoutTriggers(() =>
     addMessages(lab.lakeview.id, [{ from: lab.client, text: 'Anyone?', minutesAgo: 10 }])
   );
   expect((await check()).failed).toEqual([]);

@@ -11,7 +11,6 @@ import { info } from 'firebase-functions/logger';
 
 import { PROJECT_ID } from '@/dev/addresses';
 import { addMessages } from '@/dev/lab/chat';
-import { withoutTriggers } from '@/dev/lab/deletion';
 import { addSource } from '@/dev/lab/feed';
 import { addAccount, addClient } from '@/dev/lab/people';
 import { addSamples, reportFor, transferSample } from '@/dev/lab/samples';
@@ -41,10 +40,11 @@ import { NO_LONGER_MATCHES, RESTORED_WRONG } from '@/lib/samples/reasons';
 import { eventually } from '@/test/support/app';
 import { storedMessages, storedThread } from '@/test/support/chat';
 import { dumpLab, restoreDocuments } from '@/test/support/frozen-lab';
-import { freshLab, PORTS } from '@/test/support/lab';
+import { freshLab } from '@/test/support/lab';
 import { KB, kindOf, pdfOfSize } from '@/test/support/media';
 import { recount, replayAll } from '@/test/support/month-recount';
 import { entryFor, request, storedSample } from '@/test/support/tracking';
+import { withoutTriggers } from '@/test/support/triggers';
 
 jest.mock('firebase-functions/logger');
 
@@ -118,7 +118,7 @@ async function beforeTheBackup() {
   const raising = request({ sampleId: samples.critical.id, testCode: 'LIP', value: '9.9' });
   await criticalOperations.raiseCritical.run(actorOf(lab.agent), raising);
   const file = { name: 'Private.pdf', bytes: pdfOfSize(KB) };
-  const [regretted, attached] = await withoutTriggers(PORTS, () =>
+  const [regretted, attached] = await withoutTriggers(() =>
     addMessages(lab.lakeview.id, [
       { from: lab.client, text: 'Wrong chat' },
       { from: lab.colleague, file },
