@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { CallBar } from '@/components/calls/CallBar';
 import { CallLayer } from '@/components/calls/CallLayer';
@@ -30,19 +30,25 @@ const CALL_BAR = <CallBar />;
 const NEWS_STRIP = <NewsStrip />;
 const CALL_MESSAGES = <CallMessages />;
 
-/** One guard for each role's folder. The rules and functions stand behind it. */
+/**
+ * One guard for each role's folders. The rules and functions stand behind it. A start, a sign-in or
+ * a link that is refused opens the first of these that is allowed, so none needs a redirect.
+ */
 function Routes({ role }: { role?: Role }) {
   useNotificationTaps();
+  const client = !!role && isClient({ role });
+  const staff = !!role && isStaff({ role });
   const guards = {
-    'sign-in': !role,
-    client: !!role && isClient({ role }),
-    staff: !!role && isStaff({ role }),
+    index: !role,
+    '(tabs)/client': client,
+    '(tabs)/staff': staff,
+    client,
+    staff,
     admin: role === 'admin',
     '(shared)': Boolean(role),
   };
   return (
     <Stack {...NAVIGATOR_DEFAULTS}>
-      <Stack.Screen name="index" />
       {Object.entries(guards).map(([name, guard]) => (
         <Stack.Protected key={name} guard={guard}>
           <Stack.Screen name={name} />
@@ -55,7 +61,10 @@ function Routes({ role }: { role?: Role }) {
 export default function RootLayout() {
   const { status, session } = useSessionState();
   const formatGap = useSignal(useApp().sessions.formatGap);
-  const ready = useAppFonts() && (formatGap !== null || status !== 'restoring');
+  // The router hears which screen the guards chose only from a navigator that mounts after it has.
+  const [routerIsUp, setRouterIsUp] = useState(false);
+  useEffect(() => setRouterIsUp(true), []);
+  const ready = useAppFonts() && routerIsUp && (formatGap !== null || status !== 'restoring');
   useEffect(() => {
     if (ready) hide();
   }, [ready]);

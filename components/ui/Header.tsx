@@ -26,7 +26,7 @@ export interface HeaderProps {
 const LONG_TITLE = 24;
 
 /** A screen that a notification opened has nothing behind it, so Back leads home. */
-export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/home'));
 
 export function Header({
   title,

@@ -8,7 +8,7 @@ export function useNotificationTaps() {
   const { tray } = usePorts();
   const userId = useSessionState().session?.user.id;
   const [folder]: string[] = useSegments();
-  const atHome = folder !== undefined && folder !== 'sign-in';
+  const atHome = folder !== undefined && folder !== 'home';
   const [tap, setTap] = useState<{ link: string; userId: string } | null>(null);
 
   useEffect(() => tray.onTap(setTap), [tray]);
