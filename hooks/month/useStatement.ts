@@ -1,10 +1,9 @@
-import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useAction } from '@/hooks/useAction';
-import { useKeepAwake } from '@/hooks/useKeepAwake';
+import { useJob } from '@/hooks/useJob';
 import type { AppError } from '@/lib/errors';
 import type { NamedFile } from '@/ports/device';
 import {
@@ -19,32 +18,26 @@ const STARTING: Progress = { words: 'Finding the samples', fraction: 0 };
 /** Makes one statement at a time. Leaving cancels it. */
 export function useStatement() {
   const session = useSession();
-  const [progress, setProgress] = useState(STARTING);
+  const { run, cancel, progress } = useJob<Progress>();
   const [made, setMade] = useState<MadeStatement | null>(null);
   const [error, setError] = useState<AppError | null>(null);
-  const job = useRef<AbortController | null>(null);
-  const cancel = () => job.current?.abort();
-  useEffect(() => () => job.current?.abort(), []);
 
   function reset() {
     setMade(null);
     setError(null);
-    setProgress(STARTING);
   }
 
-  const { run, busy } = useAction(
-    async (request: StatementRequest) => {
-      const { signal } = (job.current = new AbortController());
-      reset();
-      const onProgress = (next: Progress) =>
-        setProgress(last => (isEqual(last, next) ? last : next));
-      const result = await makeStatement(session, request, { signal, onProgress });
-      if (!signal.aborted) setMade(result);
-    },
-    failure => job.current?.signal.aborted || setError(failure)
+  const make = useAction(
+    (request: StatementRequest) =>
+      run(async (signal, onProgress) => {
+        reset();
+        onProgress(STARTING);
+        const result = await makeStatement(session, request, { signal, onProgress });
+        if (!signal.aborted) setMade(result);
+      }),
+    setError
   );
-  useKeepAwake(busy);
-  return { make: run, cancel, reset, progress: busy ? progress : null, made, error };
+  return { make: make.run, cancel, reset, progress, made, error };
 }
 
 export function useHandOut(files: NamedFile[]) {

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { usePorts } from '@/contexts/AppContext';
 import { useAction } from '@/hooks/useAction';
-import { useKeepAwake } from '@/hooks/useKeepAwake';
+import { useJob } from '@/hooks/useJob';
 import type { AppError } from '@/lib/errors';
 import { createSignal, type Signal } from '@/lib/signal';
 import {
@@ -36,34 +36,23 @@ export function useTableFile<Field extends string>(
   const { files, pick } = usePorts().device;
   const [opened, setOpened] = useState<OpenedTable<Field> | null>(null);
   const [refusal, setRefusal] = useState<AppError | null>(null);
-  const [reading, setReading] = useState<Reading | null>(null);
-  useKeepAwake(reading !== null);
-  const running = useRef<AbortController>(undefined);
-  useEffect(() => () => running.current?.abort(), []);
+  const { run, cancel, progress: reading } = useJob<Reading>();
 
-  async function open(file: LocalFile, options: TableOptions) {
-    running.current?.abort();
-    checkTableSize(file.size);
-    const stop = (running.current = new AbortController());
-    const progress = createSignal(0);
-    const shown = { name: file.name, progress, cancel: () => stop.abort() };
-    // A small file is read in one slice, and never shows a bar.
-    function onProgress(fraction: number) {
-      progress.set(fraction);
-      setReading(shown);
-    }
-    try {
+  const open = (file: LocalFile, options: TableOptions) =>
+    run(async (signal, show) => {
+      checkTableSize(file.size);
+      const progress = createSignal(0);
+      const shown = { name: file.name, progress, cancel };
+      // A small file is read in one slice, and never shows a bar.
+      function onProgress(fraction: number) {
+        progress.set(fraction);
+        show(shown);
+      }
       const bytes = await files.read(file.uri);
-      const sliced = { ...options, signal: stop.signal, onProgress };
-      const table = await openTable(bytes, file.name, layout, sliced);
+      const table = await openTable(bytes, file.name, layout, { ...options, signal, onProgress });
       setOpened({ file, options, table });
       setRefusal(null);
-    } catch (error) {
-      if (!stop.signal.aborted) throw error;
-    } finally {
-      setReading(now => (now === shown ? null : now));
-    }
-  }
+    });
 
   // Phones disagree on a CSV file's type, so its content decides.
   const pickFile = async () => (await pick.documents({ mimes: ['*/*'], multiple: false }))[0];
