@@ -19,7 +19,8 @@ function render(content: Content): string {
 
 /** A template whose values stay text, unless they are `html` themselves. Absent ones vanish. */
 export const html = (parts: TemplateStringsArray, ...values: Content[]): Markup =>
-  new Markup(parts.reduce((text, part, index) => text + part + render(values[index]), ''));
+  // Joined, a row is one flat text. Added up, its pieces would all be copied when the page is.
+  new Markup(parts.map((part, index) => part + render(values[index])).join(''));
 
 /** A table of labels and their values. A row with no value is left out. */
 export const factTable = (facts: [label: string, value: Content][]) =>

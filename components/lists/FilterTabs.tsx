@@ -1,8 +1,10 @@
-import { useEffect, useRef } from 'react';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { memo, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Pill } from '@/components/ui/Pill';
 import type { Option } from '@/components/ui/Segmented';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { formatCount } from '@/lib/money';
 
 interface Props<Value> {
@@ -14,7 +16,7 @@ interface Props<Value> {
 /** Enough to show that there is a further tab. */
 const PEEK = 32;
 
-export function FilterTabs<Value>({ options, value, onChange }: Props<Value>) {
+function Tabs<Value>({ options, value, onChange }: Props<Value>) {
   const scroller = useRef<ScrollView>(null);
   const row = useRef<View>(null);
   const chosen = useRef<View>(null);
@@ -66,4 +68,11 @@ export function FilterTabs<Value>({ options, value, onChange }: Props<Value>) {
       </View>
     </ScrollView>
   );
+}
+
+const SameTabs = memo(Tabs, isEqual) as typeof Tabs;
+
+/** They are drawn again only when a label, a count or the choice changes. */
+export function FilterTabs<Value>(props: Props<Value>) {
+  return <SameTabs {...props} onChange={useLatestCallback(props.onChange)} />;
 }

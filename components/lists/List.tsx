@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import type { ListItem } from '@/lib/lists/new-above';
@@ -32,11 +32,20 @@ function BeforeLayout({ run }: { run(): void }) {
 
 /** Every list that reads from the top. There it shows new rows; further down it keeps its place. */
 export function List<Item extends ListItem>(props: ListProps<Item>) {
-  const { data: all, subject, isHeading, countsNew, ...rest } = props;
+  const { data: all, subject, isHeading, countsNew, renderItem, ...rest } = props;
   const [newCount, setNewCount] = useState(0);
   const [place] = useState(() => createListPlace<Item>(setNewCount));
   const { attach, update, onScroll, isAtTop, toTop } = place;
-  const data = useRowsInSteps(all, isAtTop);
+  const data = useRowsInSteps(all, subject, isAtTop);
+  // While rows are held back, the others are told the places that they will have.
+  const renderInPlace = useCallback(
+    (row: ListRenderItemInfo<Item>) => {
+      const isThisRow = (item?: Item) => item?.id === row.item.id;
+      const index = isThisRow(all[row.index]) ? row.index : all.findIndex(isThisRow);
+      return renderItem?.({ ...row, index }) ?? null;
+    },
+    [all, renderItem]
+  );
   useScrollToTop(useRef({ scrollToTop: toTop }));
   return (
     <>
@@ -45,6 +54,7 @@ export function List<Item extends ListItem>(props: ListProps<Item>) {
         <FlashList
           ref={attach}
           data={data}
+          renderItem={renderInPlace}
           keyExtractor={idOf}
           contentContainerStyle={PADDED}
           ItemSeparatorComponent={Gap}

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { Input, type InputProps } from '@/components/form/Input';
 import { IconButton } from '@/components/ui/IconButton';
 import { CAPPED } from '@/components/ui/Text';
@@ -37,6 +39,9 @@ export function SearchField({ end, ...props }: Props) {
 }
 
 /** The field for a screen's `useSearchText`. */
-export function SearchBox({ search, ...props }: InputProps & { search: SearchText }) {
+export const SearchBox = memo(function SearchBox({
+  search,
+  ...props
+}: InputProps & { search: SearchText }) {
   return <SearchField {...props} value={useSignal(search.text)} onChangeText={search.type} />;
-}
+});

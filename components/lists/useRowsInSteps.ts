@@ -1,32 +1,37 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
+
+import type { ListItem } from '@/lib/lists/new-above';
+import { stepTowards } from '@/lib/lists/steps';
 
 const STEP = 3;
-/** FlashList draws about this many rows at most, so further ones cost nothing. */
-const SCREENFUL = 15;
-
-const stepFrom = (held: number) => (held >= SCREENFUL ? Infinity : held + STEP);
 
 /**
- * FlashList draws a screenful in one go, during which a cheap phone takes no tap or key. So a short
- * list that grows is handed a few more rows at each turn. One that is scrolled gets them all, since
- * holding rows back could lose the user's place.
+ * FlashList draws a screenful in one go, during which a cheap phone takes no tap or key. So it is
+ * handed a few new or changed rows at each turn. A list that is scrolled gets them all, since holding
+ * rows back could lose the user's place.
  */
-export function useRowsInSteps<Item>(rows: readonly Item[], isAtTop: () => boolean) {
-  const { length } = rows;
-  const [seen, setSeen] = useState({ length, limit: STEP });
-  let { limit } = seen;
-  if (seen.length !== length) {
-    const held = Math.min(seen.length, limit);
-    limit = held === 0 || isAtTop() ? stepFrom(held) : Infinity;
-    setSeen({ length, limit });
+export function useRowsInSteps<Item extends ListItem>(
+  rows: readonly Item[],
+  subject: unknown,
+  isAtTop: () => boolean
+) {
+  const [last, setLast] = useState(() => ({ rows, subject, shown: stepTowards([], rows, STEP) }));
+  let { shown } = last;
+  if (last.rows !== rows || last.subject !== subject) {
+    // Another subject takes over the rows that are there, which costs less than building them anew.
+    const budget = last.subject === subject ? STEP : shown.length + STEP;
+    shown = shown.length === 0 || isAtTop() ? stepTowards(shown, rows, budget) : rows;
+    setLast({ rows, subject, shown });
   }
 
-  const holdsBack = limit < length;
   useEffect(() => {
-    if (!holdsBack) return;
-    const timer = setTimeout(() => setSeen(it => ({ ...it, limit: stepFrom(it.limit) })));
+    if (shown === rows) return;
+    const timer = setTimeout(() => {
+      const next = isAtTop() ? stepTowards(shown, rows, STEP) : rows;
+      setLast(it => (it.rows === rows ? { ...it, shown: next } : it));
+    });
     return () => clearTimeout(timer);
-  }, [holdsBack, limit]);
+  }, [shown, rows, isAtTop]);
 
-  return useMemo(() => (holdsBack ? rows.slice(0, limit) : rows), [rows, holdsBack, limit]);
+  return shown;
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { SearchBox } from '@/components/lists/SearchField';
@@ -19,7 +19,12 @@ interface Props {
 }
 
 /** The search field and the filter button, over what is being filtered by. */
-export function SampleSearch({ client, search, filter, onFilter }: Props) {
+export const SampleSearch = memo(function SampleSearch({
+  client,
+  search,
+  filter,
+  onFilter,
+}: Props) {
   const [filtering, setFiltering] = useState(false);
   const finish = (next: SampleFilter) => {
     setFiltering(false);
@@ -46,4 +51,4 @@ export function SampleSearch({ client, search, filter, onFilter }: Props) {
       {filtering && <FilterSheet client={client} value={filter} onDone={finish} />}
     </>
   );
-}
+});

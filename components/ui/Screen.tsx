@@ -41,7 +41,7 @@ export function Screen({ fill, wide, footer, children, ...header }: Props) {
   const content = whole && children;
 
   const foot = whole && (
-    <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+    <View onLayout={fill ? undefined : event => setFooterHeight(event.nativeEvent.layout.height)}>
       {use(AboveFooter)}
       <View
         className={footer ? 'border-t border-hairline bg-surface' : ''}

@@ -46,7 +46,6 @@ export default function Quotes() {
       footer={!query && toBuilder}
     >
       <PagedList
-        key={query}
         list={list}
         {...grouped(quotes, renderQuote)}
         skeleton={<RowsSkeleton />}

@@ -16,6 +16,7 @@ import { SamplesSkeleton } from '@/components/samples/Skeletons';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSampleCount, useSamples } from '@/hooks/samples/useSamples';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useSearchText } from '@/hooks/useSearchText';
 import { cleanSampleCode } from '@/lib/codes';
 import { formatCount } from '@/lib/money';
@@ -44,10 +45,10 @@ export default function Desk() {
     setTab(next);
   }
 
-  function applyFilter(next: SampleFilter) {
+  const applyFilter = useLatestCallback((next: SampleFilter) => {
     setFilter(next);
     if (periodOf(next) && !periodOf(filter)) setTab('justHandled');
-  }
+  });
 
   function showClient(client: string) {
     setFilter({ ...filter, client });

@@ -14,20 +14,47 @@ jest.useFakeTimers();
 const nextTurn = () => act(() => jest.runOnlyPendingTimers());
 
 describe('a list', () => {
-  const open = (rows, atTop) =>
-    renderHook(shown => useRowsInSteps(shown, () => atTop), { initialProps: rows });
+  const rowsOf = (ids, updatedAt = 1) => ids.map(id => ({ id: String(id), updatedAt }));
+  const open = (rows, atTop = true) =>
+    renderHook(it => useRowsInSteps(it.rows, it.subject, () => atTop), { initialProps: { rows } });
+  const turns = (count, look) => range(count).map(() => [look(), nextTurn()][0]);
+
+  function filled(rows) {
+    const list = open(rows);
+    range(5).forEach(nextTurn);
+    return list;
+  }
 
   test('fills a few rows at a time, and ends with them all', () => {
-    const rows = range(100);
-    const { result } = open(rows, true);
-    const lengths = range(6).map(() => [result.current.length, nextTurn()][0]);
-    expect(lengths).toEqual([3, 6, 9, 12, 15, 100]);
+    const rows = rowsOf(range(100));
+    const { result } = open(rows);
+    expect(turns(5, () => result.current.length)).toEqual([3, 6, 9, 12, 100]);
+    expect(result.current).toBe(rows);
+  });
+
+  test('takes a flood a few rows at a time, and drops a row that has left at once', () => {
+    const { result, rerender } = filled(rowsOf(range(100)));
+    const rows = [...rowsOf(range(-4, 0), 2), ...rowsOf(range(1, 5), 2), ...rowsOf(range(5, 100))];
+    rerender({ rows });
+    const versions = () => result.current.slice(0, 9).map(row => `${row.id}v${row.updatedAt}`);
+    expect(turns(3, () => versions().join(' '))).toEqual([
+      '-4v2 -3v2 -2v2 1v1 2v1 3v1 4v1 5v1 6v1',
+      '-4v2 -3v2 -2v2 -1v2 1v2 2v2 3v1 4v1 5v1',
+      '-4v2 -3v2 -2v2 -1v2 1v2 2v2 3v2 4v2 5v1',
+    ]);
+    expect(result.current).toBe(rows);
+  });
+
+  test('that is full shows another subject at once', () => {
+    const { result, rerender } = filled(rowsOf(range(100)));
+    const rows = rowsOf(range(100, 200));
+    rerender({ rows, subject: 'a search' });
     expect(result.current).toBe(rows);
   });
 
   test('that is scrolled is never cut short', () => {
-    const { result, rerender } = open(range(3), false);
-    rerender(range(40));
+    const { result, rerender } = open(rowsOf(range(3)), false);
+    rerender({ rows: rowsOf(range(40)) });
     expect(result.current).toHaveLength(40);
   });
 });
