@@ -37,3 +37,6 @@ export function formatBytes(bytes: number): string {
 
 /** Words that a line must not end between, such as "34 F". */
 export const unbroken = (words: string): string => words.replaceAll(' ', '\u00A0');
+
+/** A line must not end between a value and its unit. */
+export const withUnitsJoined = (text: string) => text.replace(/\d \D/g, unbroken);

@@ -15,7 +15,7 @@ import { formatPrice } from '@/lib/money';
 import { collectionPlan } from '@/lib/quotes/collection';
 import { quoteTotals } from '@/lib/quotes/totals';
 import { sampleCodeSchema } from '@/lib/samples/sample';
-import { dotted } from '@/lib/text';
+import { dotted, withUnitsJoined } from '@/lib/text';
 
 /** What the laboratory says of a tube besides its colour: "gel, 3 mL" of "Yellow top (gel), 3 mL". */
 const tubeNotes = (cap: string, tube: string) =>
@@ -56,7 +56,7 @@ function Tubes() {
               <Text variant="caption">
                 {dotted(
                   needs.instructions ?? (cap || tube ? sampleType : needs.tests),
-                  cap && tube && tubeNotes(cap, tube)
+                  cap && tube && withUnitsJoined(tubeNotes(cap, tube))
                 )}
               </Text>
               {needs.preparations.map(line => (

@@ -6,11 +6,8 @@ import { ListRow, Rows } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { criticalResult, describeClosing, stands, type Critical } from '@/lib/samples/critical';
-import { dotted, unbroken } from '@/lib/text';
+import { dotted, withUnitsJoined } from '@/lib/text';
 import { formatAgo, formatMoment } from '@/lib/time';
-
-/** A line must not end between a value and its unit. */
-const withUnitsJoined = (result: string) => result.replace(/\d \D/g, unbroken);
 
 export function OpenCritical({ critical }: { critical: Critical }) {
   return (
