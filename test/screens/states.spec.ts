@@ -251,4 +251,19 @@ test.describe('offline, with what was saved', () => {
     ];
     await visit(await phone(lab.admin), screens, { offline: true });
   });
+
+  test('the laboratory’s lesser screens', async ({ lab, phone }) => {
+    const { received, source } = await addOneOfEach(lab);
+    const screens = [
+      ['boxes-offline', '/boxes', lab.lakeview.name],
+      ['account-samples-offline', `/staff/samples/${lab.lakeview.id}`, 'LV-1'],
+      ['sample-edit-offline', `/staff/edit/${received.id}`, 'Age'],
+      ['publish-many-offline', '/staff/publish-many', /^Choose up to/],
+      ['user-offline', `/staff/user/${lab.client.id}`, 'Disable user'],
+      ['staff-offline', '/admin/staff', lab.agent.displayName],
+      ['audit-offline', '/admin/audit', /Main laboratory/],
+      ['lab-system-settings-offline', `/admin/lab-system/${source.id}`, 'Address and key'],
+    ];
+    await visit(await phone(lab.admin), screens, { offline: true });
+  });
 });
