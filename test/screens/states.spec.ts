@@ -3,15 +3,24 @@ import { seedSamples } from '@/dev/demo/samples';
 import { addBookings } from '@/dev/lab/bookings';
 import { addBox } from '@/dev/lab/boxes';
 import { addSource } from '@/dev/lab/feed';
+import { addLetterhead } from '@/dev/lab/letterhead';
 import { addQuotes } from '@/dev/lab/quotes';
-import { addSample } from '@/dev/lab/samples';
+import { addSample, transferSample } from '@/dev/lab/samples';
+import { actorOf } from '@/functions/core/actor';
+import { db, serverTime } from '@/functions/core/firestore';
 import { openRequest } from '@/functions/deletion/requests';
+import { sampleOperations } from '@/functions/samples/operations';
+import { MIME } from '@/lib/media/file-types';
+import { monthOf } from '@/lib/month/calendar';
 import { raiseCritical } from '@/lib/samples/critical-changes';
 import { DAY } from '@/lib/time';
 import { runAs } from '@/test/support/boxes';
 import { dismissBanners } from '@/test/support/desk-steps';
-import { button, expect, field, tab, test, text } from '@/test/support/e2e';
+import { button, expect, field, pick, tab, test, text } from '@/test/support/e2e';
+import { post, vitaminResult } from '@/test/support/lab-system-steps';
+import { addReportsToSend, handOver } from '@/test/support/send-steps';
 import { shoot } from '@/test/support/shoot';
+import { request } from '@/test/support/tracking';
 
 const MONTH_SAMPLES = '/month-samples?month=2020-01&figure=samples';
 
@@ -32,9 +41,13 @@ async function visit(page, screens, { offline = false } = {}) {
   }
 }
 
-/** Shoots each path with nothing saved, while it loads and once the network has gone. */
-async function waitAndFail(page, paths) {
-  await page.route(/Listen|runAggregationQuery/, () => {});
+/**
+ * Shoots each path, or `[path, …steps]`, with nothing saved, while it loads and once the network
+ * has gone. With `stallsLast`, the server answers until the last step.
+ */
+async function waitAndFail(page, ways, { stallsLast = false } = {}) {
+  let stalled = !stallsLast;
+  await page.route(/Listen|runAggregationQuery/, route => stalled || route.continue());
   await page.clock.install();
   await page.addInitScript(() => {
     const saved = Object.keys(localStorage).filter(key => key.includes('/cache/'));
@@ -44,14 +57,24 @@ async function waitAndFail(page, paths) {
     window.setTimeout = (work, delay, ...rest) =>
       later(work, delay > 2000 && navigator.onLine ? 60_000 : delay, ...rest);
   });
-  for (const [name, path] of Object.entries(paths)) {
+  const shootAt = async (sign, name) => {
+    await expect.soft(sign.last(), name).toBeVisible();
+    await sign.evaluateAll(all => all.at(-1)?.scrollIntoView({ block: 'nearest' }));
+    await shoot(page, name);
+  };
+  for (const [name, way] of Object.entries(ways)) {
+    const [path, ...steps] = [way].flat();
+    stalled = !stallsLast;
     await page.goto(path);
-    await expect.soft(page.getByRole('progressbar', { name: /^Loading/ }), name).toBeVisible();
-    await shoot(page, `${name}-loading`);
+    for (const step of steps) {
+      await button(page, step).first().waitFor();
+      stalled ||= step === steps.at(-1);
+      await button(page, step).first().click();
+    }
+    await shootAt(page.getByRole('progressbar', { name: /^Loading/ }), `${name}-loading`);
     await page.context().setOffline(true);
     await page.clock.fastForward(60_000);
-    await expect.soft(text(page, 'No connection'), name).toBeVisible();
-    await shoot(page, `${name}-error`);
+    await shootAt(text(page, /^The laboratory is unreachable/), `${name}-error`);
     await page.context().setOffline(false);
   }
 }
@@ -99,6 +122,45 @@ test.describe('with nothing saved', () => {
       'lab-system-settings': '/admin/lab-system/any',
     });
   });
+
+  test('the pickers', async ({ lab, phone }) => {
+    await waitAndFail(await phone(lab.admin), {
+      'pick-account': ['/staff/register', /^Account:/],
+      'pick-tests': ['/staff/register', 'Add tests'],
+      'pick-user': ['/admin/record-deletion', /^Who asked/],
+    });
+    await waitAndFail(await phone(lab.client), {
+      'pick-doctor': ['/client/samples', /^Filter/, /^Doctor/],
+    });
+  });
+
+  test('what a screen reads only when it is opened', async ({ lab, phone }) => {
+    const clientAccountId = lab.lakeview.id;
+    await addSample({ clientAccountId, code: 'LV-2', steps: ['receive', 'publish', 'correct'] });
+    const moved = await addSample({ clientAccountId, steps: ['receive'] });
+    await transferSample(lab.agent, moved, lab.hospital.id);
+    await seedChats(lab);
+    const thread = `/thread/${lab.northside.id}`;
+    const ways = {
+      'whole-record': [`/sample/${moved.id}`, /Whole record/],
+      'earlier-reports': [`/staff/samples/${clientAccountId}`, /LV-2/],
+      'hand-on': [thread, 'Chat options', /^Hand on/],
+      'pick-sample': [thread, /^Attach/, /^Sample/],
+    };
+    await waitAndFail(await phone(lab.agent), ways, { stallsLast: true });
+  });
+});
+
+test('failures that are not the network’s', async ({ lab, phone }) => {
+  await db.doc('boxes/garbled').set({ clientAccountId: lab.lakeview.id, updatedAt: serverTime() });
+  const page = await phone(lab.agent);
+  await page.route(/demo-.*\/month$/, route =>
+    route.fulfill({ status: 500, json: { error: { status: 'UNKNOWN' } } })
+  );
+  await visit(page, [
+    ['month-failed', '/month', 'This did not load'],
+    ['box-unreadable', '/box/garbled', 'This did not load'],
+  ]);
 });
 
 test.describe('with nothing to show', () => {
@@ -144,6 +206,23 @@ test.describe('with nothing to show', () => {
     await field(page, 'Search by account').fill('zinc');
     await shown(page, 'No account found');
     await shoot(page, 'inbox-no-match');
+  });
+
+  test('the further tabs', async ({ lab, phone }) => {
+    const page = await phone(lab.admin);
+    for (const [name, path, label, words] of [
+      ['inbox-unread-empty', '/staff/inbox', 'Unread', 'Nothing unread'],
+      ['inbox-mine-empty', '/staff/inbox', 'Mine', 'No chats with you'],
+      ['deletions-history-empty', '/admin/deletions', 'History', 'No history yet'],
+      ['boxes-empty', '/boxes', 'All', 'No boxes yet'],
+      ['boxes-on-their-way-empty', '/boxes', 'On their way', 'No box is on its way'],
+      ['boxes-missing-empty', '/boxes', 'Missing tubes', 'No tube is missing'],
+    ]) {
+      await page.goto(path);
+      await tab(page, label).click();
+      await shown(page, words);
+      await shoot(page, name);
+    }
   });
 });
 
@@ -207,6 +286,16 @@ test.describe('side screens and sheets', () => {
     ]);
   });
 
+  test('the question about one report', async ({ lab, phone }) => {
+    await addReportsToSend(lab, [{ patientName: 'Joseph Mathew' }]);
+    const page = await phone(lab.client);
+    await button(page, 'Send 1 report').click();
+    await shown(page, 'Laboratory report');
+    await handOver(page, 'WhatsApp');
+    await shown(page, 'Was the report sent?');
+    await shoot(page, 'send-question-one');
+  });
+
   test('the choice of a month’s client', async ({ lab, phone }) => {
     const page = await phone(lab.agent);
     await page.goto('/month');
@@ -266,4 +355,80 @@ test.describe('offline, with what was saved', () => {
     ];
     await visit(await phone(lab.admin), screens, { offline: true });
   });
+
+  test('a client’s lists and files', async ({ lab, phone }) => {
+    const clientAccountId = lab.lakeview.id;
+    await Promise.all([
+      seedChats(lab),
+      addBookings([
+        { clientAccountId, createdBy: lab.client.id, code: 'LV-7', collectedAt: Date.now() - 2 * DAY },
+      ]),
+    ]);
+    await addSample({ clientAccountId, code: 'LV-1', collectedAt: Date.now() });
+    await sampleOperations.receiveByCode.run(actorOf(lab.agent), request({ codes: ['LV-1'] }));
+    const page = await phone(lab.client);
+    const month = monthOf(new Date().toISOString());
+    const files = `/thread/${clientAccountId}/search`;
+    const screens = [
+      ['bookings-late-offline', '/client/late-bookings', 'LV-7'],
+      ['month-samples-offline', `/month-samples?month=${month}&figure=samples`, 'LV-1'],
+      ['chat-file-offline', files, 'Open', /^camp-list/],
+      ['chat-files-offline', files, /^camp-list/],
+      ['receipts-offline', '/client/receipts/0', /LV-1/],
+    ];
+    await visit(page, screens, { offline: true });
+  });
+
+  test('a chat’s search, and a photo that was never opened', async ({ lab, phone }) => {
+    await seedChats(lab);
+    const page = await phone(lab.client);
+    await page.goto(`/thread/${lab.lakeview.id}/search`);
+    await shown(page, /^camp-list/);
+    await page.context().setOffline(true);
+    await button(page, /^Requisition/).click();
+    await shown(page, 'Offline');
+    await shoot(page, 'chat-photo-offline');
+    await button(page, 'Back').click();
+    await field(page, 'Words, codes or file names').fill('camp');
+    await shown(page, /^The search covered only/);
+    await shoot(page, 'chat-search-offline');
+    await field(page, 'Words, codes or file names').fill('zinc');
+    await shown(page, 'Not on this phone');
+    await shoot(page, 'chat-search-offline-none');
+  });
+
+  test('an admin’s lesser screens', async ({ lab, phone }) => {
+    const { id, key } = await addSource({ codeField: 'OBR-3', clientField: 'ORC-21' });
+    await Promise.all([addLetterhead(lab.admin), post(key, vitaminResult('LV-7001'))]);
+    const page = await phone(lab.admin);
+    await page.goto('/staff/lab-system');
+    await button(page, 'Lakeview Collection Centre').click();
+    await expect(button(page, 'Lakeview Collection Centre')).toBeHidden();
+    const screens = [
+      ['letterhead-offline', '/admin/letterhead', /^Page 1 of/],
+      ['deletion-record-offline', '/admin/record-deletion', 'Who asked'],
+      ['lab-system-messages-offline', `/staff/lab-system/${id}/messages`, /LV-7001/],
+      ['lab-system-answers-offline', `/staff/lab-system/${id}/answers`, /^“LAKE2” is/],
+    ];
+    await visit(page, screens, { offline: true });
+  });
+
+  for (const [name, who, path, bytes, words] of [
+    ['menu-import', 'admin', '/admin/menu/import', 'Test name,MRP\nGastrin,1500', /^Apply 1/],
+    ['book-many', 'client', '/client/book-many', 'Barcode,Patient,Age,Tests\nLV-1,Uma Pai,61,CBC', /^Book 1/],
+  ]) {
+    test(`a spreadsheet’s preview, ${name}`, async ({ lab, phone }) => {
+      const page = await phone(lab[who]);
+      await page.goto(path);
+      await pick(button(page, 'Choose file'), { name: 'List.csv', mime: MIME.csv, bytes });
+      await button(page, 'Preview').click();
+      await shown(page, words);
+      await button(page, 'Previous').click();
+      await page.context().setOffline(true);
+      await shown(page, 'Offline');
+      await button(page, 'Preview').click();
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
+      await shoot(page, `${name}-offline`);
+    });
+  }
 });
