@@ -23,6 +23,8 @@ const TABS = [
   {
     view: 'short',
     label: 'Missing tubes',
+    icon: 'checkmark-done-outline',
+    tone: 'good',
     title: 'No tube is missing',
     message: 'A box shows here when it is closed without one of its tubes.',
   },
@@ -45,7 +47,7 @@ export default function Boxes() {
     >
       <GroupedList
         list={useBoxes(tab.view)}
-        empty={{ icon: 'cube-outline', title: tab.title, message: tab.message }}
+        empty={{ icon: 'cube-outline', ...tab }}
         renderRow={box => <BoxRow box={box} />}
       />
     </Screen>

@@ -1,40 +1,38 @@
-import { View } from 'react-native';
-
-import { PagedList } from '@/components/lists/PagedList';
-import { SearchBox } from '@/components/lists/SearchField';
+import { GroupedList } from '@/components/lists/GroupedList';
+import { SearchPane } from '@/components/people/SearchSheet';
 import { SampleSummary } from '@/components/samples/SampleSummary';
 import { SamplesSkeleton } from '@/components/samples/Skeletons';
 import { useThreadSamples } from '@/hooks/chat/useThreadSamples';
-import { useSearchText } from '@/hooks/useSearchText';
 import type { SampleMention } from '@/lib/chat/message';
 
-const Hairline = () => <View className="my-1.5 border-t border-hairline" />;
+interface Props {
+  onPick(sample: SampleMention): void;
+}
 
-export function SamplePicker({ onPick }: { onPick(sample: SampleMention): void }) {
-  const [query, search] = useSearchText();
-  const list = useThreadSamples(query);
+function Samples({ typed, onPick }: Props & { typed: string }) {
   return (
-    <>
-      <View className="px-4">
-        <SearchBox label="Name, code or mobile" search={search} />
-      </View>
-      <PagedList
-        list={list}
-        data={list.rows}
-        skeleton={<SamplesSkeleton />}
-        ItemSeparatorComponent={Hairline}
-        renderItem={({ item }) => (
-          <SampleSummary
-            sample={item}
-            onPress={() => onPick({ sampleId: item.id, sampleCode: item.code })}
-          />
-        )}
-        empty={{
-          icon: 'flask-outline',
-          title: 'No sample found',
-          message: 'Only this account’s samples can be attached.',
-        }}
-      />
-    </>
+    <GroupedList
+      list={useThreadSamples(typed)}
+      skeleton={<SamplesSkeleton />}
+      renderRow={sample => (
+        <SampleSummary
+          sample={sample}
+          onPress={() => onPick({ sampleId: sample.id, sampleCode: sample.code })}
+        />
+      )}
+      empty={{
+        icon: 'flask-outline',
+        title: 'No sample found',
+        message: 'Only this account’s samples can be attached.',
+      }}
+    />
+  );
+}
+
+export function SamplePicker({ onPick }: Props) {
+  return (
+    <SearchPane searchBy="Name, code or mobile">
+      {typed => <Samples typed={typed} onPick={onPick} />}
+    </SearchPane>
   );
 }

@@ -45,7 +45,7 @@ export function ManifestOutcomes({ fresh, same, kept, problems }: ManifestPlan) 
             icon="checkmark"
             tone="good"
             title={`${formatCount(same.length)} already registered`}
-            detail="The file adds nothing to these"
+            detail="The file adds nothing new"
             items={same}
             renderItem={renderKnown}
           />

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { RowsSkeleton } from '@/components/lists/GroupedList';
 import { Sheet } from '@/components/modals/Sheet';
 import { openAccount } from '@/components/people/links';
 import { EventStep } from '@/components/samples/EventStep';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ListRow, Rows } from '@/components/ui/ListRow';
-import { ErrorState, Skeleton } from '@/components/ui/States';
+import { ErrorState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/people/usePeople';
 import { useAllEvents } from '@/hooks/samples/useAllEvents';
@@ -58,7 +59,7 @@ function RecordSheet({ sample, onClose }: { sample: Sample; onClose(): void }) {
   const accounts = events.map(event => event.formerAccountId ?? sample.clientAccountId);
   return (
     <Sheet title="Whole record" subtitle={sample.code} onClose={onClose}>
-      {loading && <Skeleton cards={2} />}
+      {loading && <RowsSkeleton bare icons rows={3} />}
       {error && <ErrorState error={error} onRetry={retry} />}
       <View>
         {events.map((event, n) => (

@@ -32,11 +32,12 @@ export const grouped = <Item,>(
   },
 });
 
-/** A card of rows that are on their way. */
-export function RowsSkeleton({ rows = 6, icons = false }: { rows?: number; icons?: boolean }) {
+/** A card of rows that are on their way. `bare` leaves out the card, inside a sheet or a card. */
+export function RowsSkeleton({ rows = 6, icons = false, bare = false }) {
+  const Frame = bare ? View : Card;
   return (
     <View accessible role="progressbar" aria-label="Loading">
-      <Card className="gap-6">
+      <Frame className="gap-6">
         {Array.from({ length: rows }, (_, row) => (
           <View key={row} className="flex-row items-center gap-3">
             {icons && <View className="h-11 w-11 rounded-xl bg-well" />}
@@ -46,7 +47,7 @@ export function RowsSkeleton({ rows = 6, icons = false }: { rows?: number; icons
             </View>
           </View>
         ))}
-      </Card>
+      </Frame>
     </View>
   );
 }

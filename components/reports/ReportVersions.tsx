@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import { RowsSkeleton } from '@/components/lists/GroupedList';
 import { Sheet } from '@/components/modals/Sheet';
 import { Card } from '@/components/ui/Card';
 import { ListRow, Rows } from '@/components/ui/ListRow';
 import { PdfPane } from '@/components/ui/PdfPane';
-import { Skeleton } from '@/components/ui/States';
 import { useMediaFile } from '@/hooks/media/useMediaFile';
 import { queryState } from '@/hooks/query-state';
 import { useReportVersions } from '@/hooks/reports/useReports';
@@ -39,41 +39,44 @@ function fateOf(sample: Sample, { version }: Report): string {
 function EarlierReports({ sample }: { sample: Sample }) {
   const versions = useReportVersions(sample);
   const { data = [] } = versions;
-  const { error, retry } = queryState(versions);
+  const { loading, error, retry } = queryState(versions);
   const [open, setOpen] = useState<Report | null>(null);
   const now = useNow();
   const earlier = data.filter(report => !currentReportPaths(sample).includes(report.plainPath));
-  if (versions.isPending) return <Skeleton cards={1} />;
   return (
     <Card title="Earlier reports">
-      <Rows>
-        {error && (
-          <ListRow
-            icon="refresh"
-            tone="warning"
-            title="Retry"
-            detail={error.message}
-            onPress={retry}
-          />
-        )}
-        {earlier.map(report => (
-          <ListRow
-            key={report.id}
-            icon="document-outline"
-            tone="neutral"
-            title={dotted(
-              `Version ${report.version}`,
-              !isWhole(sample, report) && partName(sample, report)
-            )}
-            detail={dotted(
-              formatMoment(report.publishedAt, now),
-              report.preliminary && 'Preliminary',
-              fateOf(sample, report)
-            )}
-            onPress={() => setOpen(report)}
-          />
-        ))}
-      </Rows>
+      {loading ? (
+        <RowsSkeleton bare icons rows={1} />
+      ) : (
+        <Rows>
+          {error && (
+            <ListRow
+              icon="refresh"
+              tone="warning"
+              title="Retry"
+              detail={error.message}
+              onPress={retry}
+            />
+          )}
+          {earlier.map(report => (
+            <ListRow
+              key={report.id}
+              icon="document-outline"
+              tone="neutral"
+              title={dotted(
+                `Version ${report.version}`,
+                !isWhole(sample, report) && partName(sample, report)
+              )}
+              detail={dotted(
+                formatMoment(report.publishedAt, now),
+                report.preliminary && 'Preliminary',
+                fateOf(sample, report)
+              )}
+              onPress={() => setOpen(report)}
+            />
+          ))}
+        </Rows>
+      )}
       {open && <VersionSheet report={open} onClose={() => setOpen(null)} />}
     </Card>
   );
