@@ -31,14 +31,15 @@ export function BookingsPreview({ file, opened, collectedAt, answers, ...steps }
   const { fresh = [], problems = [], questions = [] } = checked ?? {};
   const { setAside } = preview;
   const unanswered = questions.filter(question => !question.answered).length;
-  const verdict = verdictOn({
+  const counts = {
     fresh: fresh.length,
     updates: 0,
     differing: 0,
     unanswered,
     problems: problems.length,
     rowsLeftOut: setAside.filter(({ putBack }) => !putBack).length,
-  });
+  };
+  const verdict = verdictOn(counts, { thorough: preview.thorough });
   const patients = countOf(fresh.length, 'patient');
   const book = fresh.length > 0 ? `Book ${patients}` : 'Book';
 

@@ -11,12 +11,13 @@ import { useThreadActions } from '@/hooks/chat/useThreadActions';
 import { useTeam } from '@/hooks/people/useUsers';
 import { queryState } from '@/hooks/query-state';
 import { useInFront } from '@/hooks/useInFront';
+import { useOffline } from '@/hooks/useOffline';
 import type { Thread } from '@/lib/chat/thread';
 import { isLockedOut, ROLE_LABELS, type Profile } from '@/lib/people/profile';
 
 import { SavedReplies } from './SavedReplies';
 
-function Colleagues({ run, busy }: { run(user: Profile): void; busy: boolean }) {
+function Colleagues({ run, disabled }: { run(user: Profile): void; disabled: boolean }) {
   const { user } = useSession();
   const staff = useTeam(null);
   const others = staff.data?.filter(it => it.id !== user.id && !isLockedOut(it)) ?? [];
@@ -24,7 +25,7 @@ function Colleagues({ run, busy }: { run(user: Profile): void; busy: boolean }) 
     return (
       <Missing
         state={queryState(staff)}
-        skeleton={<RowsSkeleton icons rows={3} />}
+        skeleton={<RowsSkeleton bare icons rows={3} />}
         icon="people-outline"
         title="No other staff"
         message="An admin can add them under Staff."
@@ -39,7 +40,7 @@ function Colleagues({ run, busy }: { run(user: Profile): void; busy: boolean }) 
           icon="person-outline"
           title={it.displayName}
           detail={ROLE_LABELS[it.role]}
-          disabled={busy}
+          disabled={disabled}
           onPress={() => run(it)}
         />
       ))}
@@ -54,7 +55,8 @@ export function ThreadMenu({ thread, onClose }: { thread: Thread; onClose(): voi
   const inFront = useInFront();
   const leave = () => inFront() && goBack();
   const { handOn, release, markUnread } = useThreadActions(thread.id, onClose, leave);
-  const disabled = handOn.busy || release.busy || markUnread.busy;
+  const offline = useOffline();
+  const disabled = offline || handOn.busy || release.busy || markUnread.busy;
 
   if (step === 'replies') {
     return (
@@ -66,12 +68,13 @@ export function ThreadMenu({ thread, onClose }: { thread: Thread; onClose(): voi
   if (step === 'handOn') {
     return (
       <Sheet title="Hand on to" subtitle="It stays theirs for an hour" onClose={onClose}>
-        <Colleagues {...handOn} />
+        <Colleagues run={handOn.run} disabled={disabled} />
       </Sheet>
     );
   }
+  const nobody = offline ? 'Offline, so a colleague may have it' : 'Nobody has it';
   return (
-    <Sheet title="This chat" subtitle={presence?.words ?? 'Nobody has it'} onClose={onClose}>
+    <Sheet title="This chat" subtitle={presence?.words ?? nobody} onClose={onClose}>
       <Rows>
         <ListRow
           icon={presence?.isOwn ? 'exit-outline' : 'person-add-outline'}

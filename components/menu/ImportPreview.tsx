@@ -6,6 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { useMenuImport } from '@/hooks/menu/useMenuImport';
 import type { OpenedTable } from '@/hooks/tables/useTableFile';
+import { useOffline } from '@/hooks/useOffline';
 import { MENU_LAYOUT, type MenuField } from '@/lib/menu/file';
 import { unreadColumns } from '@/lib/tables';
 import { countOf } from '@/lib/text';
@@ -33,6 +34,7 @@ export function ImportPreview({ opened, onPutBack, onPrevious, onDone }: Props) 
   const { questions, answers, plan, setAside, changeCount, apply, progress, failure } = importing;
   const { choices, choose, undecided } = importing;
   const { table } = opened;
+  const offline = useOffline();
   const unread = unreadColumns(table, MENU_LAYOUT);
   const verb = changeCount ? `Apply ${countOf(changeCount, 'change')}` : 'Nothing to apply';
   return (
@@ -53,6 +55,12 @@ export function ImportPreview({ opened, onPutBack, onPrevious, onDone }: Props) 
       {failure && (
         <Callout tone="bad" title="The import stopped">
           {`${failure.message} What was saved is kept, and what is left is shown below.`}
+        </Callout>
+      )}
+      {offline && plan && !failure && (
+        <Callout tone="warning" title="Applying needs a connection">
+          This preview uses the menu saved on this phone, and is worked out again once you are
+          online.
         </Callout>
       )}
       {progress && <TestProgress title="Importing" note="Keep Vialine open." {...progress} />}

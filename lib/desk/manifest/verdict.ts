@@ -24,7 +24,7 @@ function title({ fresh, updates, unanswered }: Counts): string {
 }
 
 /** What a preview says first, and what its button promises. */
-export function verdictOn(counts: Counts) {
+export function verdictOn(counts: Counts, { thorough = true } = {}) {
   const { fresh, updates, differing, unanswered, problems, rowsLeftOut } = counts;
   const concerns = dotted(
     problems > 0 && countOf(problems, 'problem'),
@@ -36,7 +36,7 @@ export function verdictOn(counts: Counts) {
     summary:
       unanswered > 0
         ? 'Nothing is saved until you have answered.'
-        : concerns || 'No problems found',
+        : concerns || (thorough ? 'No problems found' : 'Not fully checked yet'),
     button: buttonLabel(counts),
     canApply: unanswered === 0 && fresh + updates > 0,
   };

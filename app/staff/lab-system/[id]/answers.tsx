@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { useChangeAnswer } from '@/hooks/feed/useAnswer';
 import { useRememberedAnswers, useSource } from '@/hooks/feed/useFeed';
+import { useOffline } from '@/hooks/useOffline';
 import type { Remembered } from '@/lib/feed/question';
 import { dotted } from '@/lib/text';
 
@@ -29,6 +30,7 @@ function ChangeSheet({ remembered, onClose }: { remembered: Remembered; onClose(
 export default function RememberedAnswers() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const [changing, setChanging] = useState<Remembered | null>(null);
+  const offline = useOffline();
   return (
     <Screen fill title="Remembered answers" subtitle={useSource(id).row?.name}>
       <GroupedList
@@ -48,6 +50,7 @@ export default function RememberedAnswers() {
                 variant="secondary"
                 label="Change"
                 spoken={`Change ${it.sentCode}`}
+                disabled={offline}
                 onPress={() => setChanging(it)}
               />
             }

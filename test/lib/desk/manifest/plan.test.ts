@@ -75,6 +75,7 @@ test.each([
 test('"No problems found" is said only of a file that goes in whole', () => {
   const clean = { fresh: 3, updates: 0, differing: 0, unanswered: 0, problems: 0, rowsLeftOut: 0 };
   expect(verdictOn(clean)).toMatchObject({ summary: 'No problems found', canApply: true });
+  expect(verdictOn(clean, { thorough: false }).summary).toBe('Not fully checked yet');
   for (const concern of ['differing', 'unanswered', 'problems', 'rowsLeftOut']) {
     expect(verdictOn({ ...clean, [concern]: 1 }).summary).not.toMatch('No problems');
   }
