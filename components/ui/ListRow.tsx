@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import { Children, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -5,6 +6,7 @@ import type { Tone } from '@/lib/tone';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { dimsWhenPressed, themedStyles } from './plain-styles';
 import { Text } from './Text';
 import { WithAside } from './WithAside';
 
@@ -21,12 +23,19 @@ interface Props {
   disabled?: boolean;
 }
 
-const ROW = 'min-h-11 flex-row items-center gap-3 py-2';
+const useStyles = themedStyles(({ hairline }) => ({
+  row: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
+  disabled: { opacity: 0.4 },
+  words: { flex: 1 },
+  rows: { marginVertical: -8 },
+  parted: { borderTopWidth: 1, borderColor: hairline },
+}));
 
 /** An icon takes some of the words' room, so that a short chip still fits a width of 320. */
 const BESIDE_ICON = 124;
 
 export function ListRow({ icon, tone, title, detail, chip, end, onPress, disabled }: Props) {
+  const styles = useStyles();
   const words = (
     <>
       <Text variant="strong">{title}</Text>
@@ -36,7 +45,7 @@ export function ListRow({ icon, tone, title, detail, chip, end, onPress, disable
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View className="flex-1">
+      <View style={styles.words}>
         {chip ? (
           <WithAside aside={chip} leastWidth={icon && BESIDE_ICON}>
             {words}
@@ -48,13 +57,13 @@ export function ListRow({ icon, tone, title, detail, chip, end, onPress, disable
       {end ?? (onPress && !chip && <Icon name="chevron-forward" color="muted" size={18} />)}
     </>
   );
-  if (!onPress) return <View className={ROW}>{content}</View>;
+  if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Pressable
       role="button"
       disabled={disabled}
       onPress={() => onPress()}
-      className={`${ROW} active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
+      style={dimsWhenPressed([styles.row, disabled && styles.disabled])}
     >
       {content}
     </Pressable>
@@ -63,10 +72,11 @@ export function ListRow({ icon, tone, title, detail, chip, end, onPress, disable
 
 /** Rows inside a card, with a hairline between them. */
 export function Rows({ children }: { children: ReactNode }) {
+  const styles = useStyles();
   return (
-    <View className="-my-2">
+    <View style={styles.rows}>
       {Children.map(Children.toArray(children), (row, index) => (
-        <View className={index > 0 ? 'border-t border-hairline' : ''}>{row}</View>
+        <View style={index > 0 && styles.parted}>{row}</View>
       ))}
     </View>
   );

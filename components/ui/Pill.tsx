@@ -1,8 +1,30 @@
+/** @jsxImportSource react */
 import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { memoControl } from './memo-control';
+import { dimsWhenPressed, themedStyles } from './plain-styles';
 import { Text } from './Text';
+
+const useStyles = themedStyles(({ action, edge, surface }) => ({
+  target: { maxWidth: '100%', paddingVertical: 4 },
+  pill: {
+    minHeight: 36,
+    minWidth: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    borderRadius: 18,
+    borderWidth: 1,
+    borderColor: edge,
+    backgroundColor: surface,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+  },
+  chosen: { borderColor: action, backgroundColor: action },
+  label: { flexShrink: 1 },
+}));
 
 interface Props {
   role: 'tab' | 'radio' | 'checkbox';
@@ -14,20 +36,14 @@ interface Props {
 
 /** It looks 36 high, and takes a tap over 44. */
 export const Pill = memoControl(function Pill({ role, label, icon, chosen, onPress }: Props) {
+  const styles = useStyles();
   const state = role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen };
   return (
-    <Pressable
-      role={role}
-      {...state}
-      onPress={onPress}
-      className="max-w-full py-1 active:opacity-60"
-    >
-      <View
-        className={`min-h-9 min-w-11 flex-row gap-1 items-center justify-center rounded-[18px] border px-3 py-1 ${chosen ? 'border-action bg-action' : 'border-edge bg-surface'}`}
-      >
+    <Pressable role={role} {...state} onPress={onPress} style={dimsWhenPressed(styles.target)}>
+      <View style={[styles.pill, chosen && styles.chosen]}>
         {icon && <Icon name={icon} color={chosen ? 'on-action' : 'neutral'} size={14} />}
         <Text
-          className="shrink"
+          style={styles.label}
           capped={role === 'tab'}
           variant="label"
           color={chosen ? 'on-action' : 'neutral'}
