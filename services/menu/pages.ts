@@ -2,6 +2,7 @@ import { getDocsFromServer, type Firestore } from 'firebase/firestore';
 
 import type { Position } from '@/lib/live/query';
 import { labTestSchema, type LabTest } from '@/lib/menu/lab-test';
+import { inSlices, mapInSteps, nextTurn } from '@/lib/slices';
 import { readStored } from '@/lib/stored';
 import { buildQuery, type QuerySpec } from '@/services/live/build-query';
 
@@ -26,7 +27,10 @@ interface Page {
 async function read(db: Firestore, spec: Partial<QuerySpec>) {
   const query = buildQuery(db, { ...spec, collection: 'tests', limit: PAGE_SIZE });
   const { docs } = await getDocsFromServer(query);
-  return { tests: docs.map(it => readStored(labTestSchema, it)), lastOfFull: docs[PAGE_SIZE - 1] };
+  // The first copy is made while the user is at other work, and Firestore has just had a long turn.
+  await nextTurn();
+  const tests = await inSlices(mapInSteps(docs, it => readStored(labTestSchema, it)));
+  return { tests, lastOfFull: docs[PAGE_SIZE - 1] };
 }
 
 /** The next page on the way to the `latest` revision: of the first copy, or else of changes. */
