@@ -4,6 +4,8 @@ import type { ListItem } from '@/lib/lists/new-above';
 import { stepTowards } from '@/lib/lists/steps';
 
 const STEP = 3;
+/** A new FlashList lays out two rows at a pass, so a third would cost it another pass. */
+const AT_FIRST = 2;
 
 /**
  * FlashList draws a screenful in one go, during which a cheap phone takes no tap or key. So it is
@@ -15,7 +17,7 @@ export function useRowsInSteps<Item extends ListItem>(
   subject: unknown,
   isAtTop: () => boolean
 ) {
-  const [last, setLast] = useState(() => ({ rows, subject, shown: stepTowards([], rows, STEP) }));
+  const [last, setLast] = useState(() => ({ rows, subject, shown: stepTowards([], rows, AT_FIRST) }));
   let { shown } = last;
   if (last.rows !== rows || last.subject !== subject) {
     // Another subject takes over the rows that are there, which costs less than building them anew.

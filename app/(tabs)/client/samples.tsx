@@ -16,6 +16,22 @@ import { Button } from '@/components/ui/Button';
 import { useOwnAccount } from '@/hooks/people/usePeople';
 import { isFiltered } from '@/lib/samples/filter';
 
+// These follow their own data. Made once, they are not drawn again at each change to the list.
+const ALERTS = (
+  <>
+    <PermissionBanner />
+    <Recalls />
+    <BookingAlerts />
+    <LabNotice />
+  </>
+);
+const JOBS = (
+  <>
+    <ToDoSummary />
+    <BoxLinks />
+  </>
+);
+
 export default function Samples() {
   return (
     <>
@@ -41,12 +57,8 @@ export default function Samples() {
         aside={<LateLink />}
         above={({ tab, filter, rows }) => (
           <>
-            <PermissionBanner />
-            <Recalls />
-            <BookingAlerts />
-            <LabNotice />
-            {tab === 'all' && !isFiltered(filter) && <ToDoSummary />}
-            {tab === 'all' && !isFiltered(filter) && <BoxLinks />}
+            {ALERTS}
+            {tab === 'all' && !isFiltered(filter) && JOBS}
             {tab === 'all' && <StatementLink filter={filter} />}
             {tab === 'ready' && rows.length > 1 && (
               <SeveralReportsLink list="ready" filter={filter} />

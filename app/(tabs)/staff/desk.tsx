@@ -24,6 +24,15 @@ import { ANY_DAY, isFiltered, periodOf, type SampleFilter } from '@/lib/samples/
 import type { Sample } from '@/lib/samples/sample';
 import { urgentFirst } from '@/lib/samples/views';
 
+// These follow their own data. Made once, they are not drawn again at each change to the list.
+const JOBS = (
+  <>
+    <LabSystemNews />
+    <QuickTools />
+    <BoxesToReceive most={2} />
+  </>
+);
+
 export default function Desk() {
   const [query, search] = useSearchText();
   const [tab, setTab] = useState<DeskTab>('inLab');
@@ -110,9 +119,7 @@ export default function Desk() {
               {!filter.client && couldBeClient(query) && (
                 <MatchingClients query={query} onPick={showClient} />
               )}
-              {!query && <LabSystemNews />}
-              {!query && <QuickTools />}
-              {!query && <BoxesToReceive most={2} />}
+              {!query && JOBS}
             </>
           }
           renderRow={(sample, index) => (

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -64,7 +64,7 @@ export function CriticalBanner({ sample }: { sample: Sample }) {
 }
 
 /** Every open critical result, oldest first. No tab, search or filter hides one. */
-export function PinnedCriticals() {
+export const PinnedCriticals = memo(function PinnedCriticals() {
   const { rows, complete, loadMore } = useSamples('critical');
   const [all, setAll] = useState(false);
   if (rows.length === 0) return null;
@@ -84,4 +84,4 @@ export function PinnedCriticals() {
       )}
     </View>
   );
-}
+});
