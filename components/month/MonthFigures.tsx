@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -49,30 +50,18 @@ interface Props {
   onMonth(month: string): void;
 }
 
-export function MonthFigures({ state: { figures, updating, error, retry }, onMonth }: Props) {
-  const forLab = useIsStaff();
-  const offline = useOffline();
-  const now = useNow();
-  if (!figures) return error ? <ErrorState error={error} onRetry={retry} /> : <MonthSkeleton />;
+interface SectionsProps extends Pick<Props, 'onMonth'> {
+  figures: NonNullable<Props['state']['figures']>;
+}
 
-  const { month, clientAccountId, asOf, earlier } = figures;
+/** They are too many to draw again at each minute, or when a sheet opens over them. */
+const Sections = memo(function Sections({ figures, onMonth }: SectionsProps) {
+  const forLab = useIsStaff();
+  const { month, clientAccountId, earlier } = figures;
   const client = (forLab && clientAccountId) || undefined;
   const open: OpenFigure = link => openSamplesBehind({ month, client, ...link });
-  const age = `These figures are from ${formatWhen(asOf, now)}`;
   return (
     <>
-      {error && !offline ? (
-        <Callout tone="warning" title={age}>
-          <Text>{error.message}</Text>
-          <Button small label="Retry" variant="secondary" className="self-start" onPress={retry} />
-        </Callout>
-      ) : (
-        (offline || now - asOf > 10 * MINUTE) && (
-          <Text variant="caption">
-            {age}.{updating && ' Updating…'}
-          </Text>
-        )
-      )}
       {isEmpty(figures) ? (
         <EmptyState
           icon="bar-chart-outline"
@@ -93,6 +82,32 @@ export function MonthFigures({ state: { figures, updating, error, retry }, onMon
       )}
       {earlier.some(it => it.samples > 0) && <TrendChart figures={figures} onMonth={onMonth} />}
       {!isEmpty(figures) && <Definitions />}
+    </>
+  );
+});
+
+export function MonthFigures({ state: { figures, updating, error, retry }, onMonth }: Props) {
+  const offline = useOffline();
+  const now = useNow();
+  if (!figures) return error ? <ErrorState error={error} onRetry={retry} /> : <MonthSkeleton />;
+
+  const { asOf } = figures;
+  const age = `These figures are from ${formatWhen(asOf, now)}`;
+  return (
+    <>
+      {error && !offline ? (
+        <Callout tone="warning" title={age}>
+          <Text>{error.message}</Text>
+          <Button small label="Retry" variant="secondary" className="self-start" onPress={retry} />
+        </Callout>
+      ) : (
+        (offline || now - asOf > 10 * MINUTE) && (
+          <Text variant="caption">
+            {age}.{updating && ' Updating…'}
+          </Text>
+        )
+      )}
+      <Sections figures={figures} onMonth={onMonth} />
     </>
   );
 }
