@@ -19,8 +19,7 @@ function render(content: Content): string {
 
 /** A template whose values stay text, unless they are `html` themselves. Absent ones vanish. */
 export const html = (parts: TemplateStringsArray, ...values: Content[]): Markup =>
-  // Joined, a row is one flat text. Added up, its pieces would all be copied when the page is.
-  new Markup(parts.map((part, index) => part + render(values[index])).join(''));
+  new Markup(parts.reduce((text, part, index) => text + part + render(values[index]), ''));
 
 /** A table of labels and their values. A row with no value is left out. */
 export const factTable = (facts: [label: string, value: Content][]) =>

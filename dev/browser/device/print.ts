@@ -8,7 +8,8 @@ export const printThrough =
   async (html, name) => {
     const response = await fetch(`${toolsUrl}/print`, {
       method: 'POST',
-      body: html,
+      // Given a statement's megabytes as text, fetch would freeze the page while it encoded them.
+      body: new Blob([new TextEncoder().encode(html)]),
     });
     if (!response.ok) throw new Error(`The dev tools could not print: ${await response.text()}`);
     return temporaryFile(new Blob([await response.blob()], { type: 'application/pdf' }), name);
