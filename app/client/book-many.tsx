@@ -13,7 +13,7 @@ import { countOf } from '@/lib/text';
 
 const TITLE = 'Book from a spreadsheet';
 
-function Booked({ bookings, problems }: BookingPlan) {
+function Booked({ fresh, problems }: BookingPlan) {
   return (
     <Screen
       title={TITLE}
@@ -22,7 +22,7 @@ function Booked({ bookings, problems }: BookingPlan) {
       <EmptyState
         icon="checkmark-done-outline"
         tone="good"
-        title={`${countOf(bookings.length, 'patient')} booked`}
+        title={`${countOf(fresh.length, 'patient')} booked`}
         message="They are on Samples, and this phone sends them to the laboratory by itself."
       />
       {problems.length > 0 && (

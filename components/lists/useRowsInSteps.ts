@@ -17,7 +17,11 @@ export function useRowsInSteps<Item extends ListItem>(
   subject: unknown,
   isAtTop: () => boolean
 ) {
-  const [last, setLast] = useState(() => ({ rows, subject, shown: stepTowards([], rows, AT_FIRST) }));
+  const [last, setLast] = useState(() => ({
+    rows,
+    subject,
+    shown: stepTowards([], rows, AT_FIRST),
+  }));
   let { shown } = last;
   if (last.rows !== rows || last.subject !== subject) {
     // Another subject takes over the rows that are there, which costs less than building them anew.

@@ -11,7 +11,7 @@ import { useProgress } from '@/hooks/tables/useWork';
 import { useAction } from '@/hooks/useAction';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useSubmit } from '@/hooks/useSubmit';
-import { isTooLong, planBookings } from '@/lib/bookings/spreadsheet';
+import { isTooLong, planBookings, plannedBookings } from '@/lib/bookings/spreadsheet';
 import { MANIFEST_LAYOUT, type ManifestAnswers, type ManifestField } from '@/lib/desk/manifest';
 import { collectedJustNow, registrationFormSchema } from '@/lib/desk/registration-form';
 import type { Table } from '@/lib/tables';
@@ -80,7 +80,7 @@ export function useBookingPlan(
   const apply = useAction(async () => {
     if (!plan) return;
     try {
-      for (const [done, content] of plan.bookings.entries()) {
+      for (const [done, content] of plannedBookings(plan).entries()) {
         setRunning({ plan, done });
         await saveBooking(session, content);
       }
@@ -101,6 +101,6 @@ export function useBookingPlan(
     thorough: labels.thorough,
     menuFailure: error && { error, onRetry: retry },
     apply,
-    progress: running ? running.done / running.plan.bookings.length : 0,
+    progress: running ? running.done / running.plan.fresh.length : 0,
   };
 }

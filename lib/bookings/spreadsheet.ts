@@ -16,9 +16,9 @@ export function planBookings({ samples, problems }: Manifest, labelClash: LabelC
     const message = labelClash(registration.code);
     return message ? { row, message } : [];
   });
-  return {
-    fresh,
-    bookings: fresh.map(({ registration, tests }) => contentOf({ ...registration, tests })),
-    problems: inRowOrder([...problems, ...clashes]),
-  };
+  return { fresh, problems: inRowOrder([...problems, ...clashes]) };
 }
+
+/** What a plan books. It is too much work for each drawing of the preview. */
+export const plannedBookings = ({ fresh }: ReturnType<typeof planBookings>) =>
+  fresh.map(({ registration, tests }) => contentOf({ ...registration, tests }));

@@ -12,7 +12,7 @@ import {
 } from '@/lib/bookings/form';
 import { labelsInUse } from '@/lib/bookings/labels';
 import { agedSince, returningPatients } from '@/lib/bookings/returning';
-import { isTooLong, planBookings } from '@/lib/bookings/spreadsheet';
+import { isTooLong, planBookings, plannedBookings } from '@/lib/bookings/spreadsheet';
 import {
   awaitsBox,
   hasArrived,
@@ -192,7 +192,7 @@ describe('labels', () => {
       registration: { code, patientName: 'Dev', collectedAt: MORNING },
     }));
     const plan = planBookings({ samples, problems: [{ row: 4, message: 'No name.' }] }, clashOf);
-    expect(plan.bookings).toEqual([
+    expect(plannedBookings(plan)).toEqual([
       contentOf(booking({ code: 'LV-2', patientName: 'Dev', tests: [testOf('B')] })),
     ]);
     expect(plan.problems.map(it => it.row)).toEqual([2, 4]);
