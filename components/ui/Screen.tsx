@@ -1,4 +1,4 @@
-import { createContext, use, useDeferredValue, useState, type ReactNode } from 'react';
+import { createContext, use, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -30,6 +30,10 @@ export const AboveFooter = createContext<ReactNode>(null);
 
 const FIELD_CLEARANCE = 40;
 
+/** The app's first screen answers no tap on a tab, so its rows have no reason to wait. */
+let isStarting = true;
+const noteStarted = () => void (isStarting = false);
+
 export function Screen({ fill, wide, footer, children, ...header }: Props) {
   const insets = useSafeAreaInsets();
   const bottom = header.tab ? 0 : insets.bottom;
@@ -37,7 +41,8 @@ export function Screen({ fill, wide, footer, children, ...header }: Props) {
   const Body = wide ? View : Column;
   useShieldOnArrival();
   // A tab answers its tap with its header. The rest follows, in slices that let taps through.
-  const whole = useDeferredValue(true, !header.tab);
+  const whole = useDeferredValue(true, !header.tab || isStarting);
+  useEffect(noteStarted, []);
   const content = whole && children;
 
   const foot = whole && (
