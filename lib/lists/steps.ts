@@ -1,7 +1,7 @@
 import type { ListItem } from './new-above';
 
 /** FlashList draws about this many rows at most, so further ones cost nothing. */
-export const SCREENFUL = 15;
+const SCREENFUL = 15;
 
 /**
  * The next list on the way from `shown` to `rows`, with at most `budget` rows to draw afresh in its
