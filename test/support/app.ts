@@ -9,6 +9,7 @@ import { connectEmulators, emulatedSettings } from '@/dev/emulated';
 import { PASSWORD } from '@/dev/logins';
 import { webPorts } from '@/dev/web-ports';
 import { createSessionManager } from '@/services/app/session-manager';
+import { restartNetwork } from '@/services/session/connection';
 import { parseKey } from '@/services/storage/layout';
 
 import { newHandset } from './handset';
@@ -23,6 +24,12 @@ export const SETTINGS = emulatedSettings(LOOPBACK, PORTS);
  */
 const PATIENT = { patience: 12_000, heartbeatPatience: 12_000, firstRestart: 8000 };
 const closers = new Set<() => Promise<void>>();
+/** The Firestore of each open app that has no link. One with a link must recover by itself. */
+const direct = new Set();
+
+/** The emulator can miss a write as a listener starts, so a long wait has the apps listen afresh. */
+const listenAfreshLater = () =>
+  setTimeout(() => direct.forEach(db => restartNetwork(db).catch(() => {})), 10_000);
 
 export function newFirebase(local = PORTS) {
   const opened = openFirebase(SETTINGS.firebase, inMemoryPersistence, crypto.randomUUID());
@@ -51,7 +58,9 @@ export async function openApp(user, { handset = newHandset(), link, ...overrides
   if (restarting) await signInWithEmailAndPassword(firebase.auth, user.email, PASSWORD);
 
   const sessions = createSessionManager(ports);
+  if (!link) direct.add(firebase.db);
   const kill = async () => {
+    direct.delete(firebase.db);
     sessions.state.get().session?.end();
     await deleteApp(firebase.db.app).catch(() => {});
   };
@@ -73,10 +82,11 @@ export const until = (signal, check, patience = 30_000) =>
     const look = () => {
       if (!check(signal.get())) return;
       resolve(signal.get());
-      clearTimeout(timer);
+      [timer, nudge].forEach(clearTimeout);
       queueMicrotask(() => stop());
     };
     const timer = setTimeout(() => reject(new Error(`Never happened: ${check}`)), patience);
+    const nudge = listenAfreshLater();
     let unsubscribe = signal.subscribe(look);
     const stop = () => {
       unsubscribe();
@@ -87,11 +97,16 @@ export const until = (signal, check, patience = 30_000) =>
 
 /** Repeats a check that throws, such as an `expect`, until it passes. */
 export async function eventually(check, patience = 30_000) {
-  for (const deadline = Date.now() + patience; ; await delay(25)) {
-    try {
-      return await check();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
+  const nudge = listenAfreshLater();
+  try {
+    for (const deadline = Date.now() + patience; ; await delay(25)) {
+      try {
+        return await check();
+      } catch (error) {
+        if (Date.now() > deadline) throw error;
+      }
     }
+  } finally {
+    clearTimeout(nudge);
   }
 }

@@ -2,7 +2,9 @@
 export async function holdWorkAt(page, percent) {
   await page.evaluate(percent => {
     const [later, held] = [window.setTimeout, []];
-    const shown = () => document.querySelector('[aria-valuenow]')?.getAttribute('aria-valuenow');
+    // An import waits for the menu, which has a bar of its own.
+    const bar = '[aria-valuenow]:not([aria-label^="Saving the menu"])';
+    const shown = () => document.querySelector(bar)?.getAttribute('aria-valuenow');
     // A pause between slices is a promise's own resolver with no delay.
     window.setTimeout = (run, delay, ...rest) =>
       delay === 0 && /native code/.test(run) && Number(shown() ?? -1) >= percent
