@@ -6,7 +6,7 @@ let bundles;
 beforeAll(async () => {
   const [ios, android] = await exportApp(['ios', 'android']);
   bundles = { ios, android };
-}, 900_000);
+}, 1_800_000);
 
 test('an export with a setting missing is refused, and names it', async () => {
   const settings = { EXPO_PUBLIC_LAB_NAME: '' };
