@@ -21,11 +21,11 @@ interface Props {
 
 export function Team({ accountId }: Props) {
   const team = useTeam(accountId);
-  if (team.isPending) return <RowsSkeleton rows={3} />;
   if (!team.data?.length) {
     return (
       <Missing
         state={queryState(team)}
+        skeleton={<RowsSkeleton rows={3} />}
         icon="person-add-outline"
         title="No users yet"
         message="Add one for each person, so that nobody shares a password."
