@@ -76,8 +76,8 @@ service cloud.firestore {
     // Rules have no loops, so they go through a list of up to five entries, as lib/checked-lists.ts
     // knows. A longer one must be the very list that a function has passed for this user and record.
     // An entry's texts are checked by pattern, which uses less of a request's 1,000 expressions.
-    function wasChecked(list, id) {
-      return list == record('checkedLists', id + '.' + request.auth.uid).list;
+    function wasChecked(list, collection, id) {
+      return list == record('checkedLists', collection + '.' + id + '.' + request.auth.uid).list;
     }
 
     // `stored` holds the format number. No document has a number for its id: being allowed to ask
@@ -192,7 +192,7 @@ service cloud.firestore {
 
       function validItems(items) {
         let n = items.size();
-        return n > 5 ? wasChecked(items, id) : items is list && validItem(items[0])
+        return n > 5 ? wasChecked(items, 'quotes', id) : items is list && validItem(items[0])
           && (n < 2 || validItem(items[1])) && (n < 3 || validItem(items[2]))
           && (n < 4 || validItem(items[3])) && (n < 5 || validItem(items[4]));
       }
@@ -244,7 +244,7 @@ service cloud.firestore {
 
       function validTests(tests) {
         let n = tests.size();
-        return n > 5 ? wasChecked(tests, id) : tests is list && validTest(tests[0])
+        return n > 5 ? wasChecked(tests, 'bookings', id) : tests is list && validTest(tests[0])
           && (n < 2 || validTest(tests[1])) && (n < 3 || validTest(tests[2]))
           && (n < 4 || validTest(tests[3])) && (n < 5 || validTest(tests[4]));
       }

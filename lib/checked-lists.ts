@@ -3,7 +3,3 @@
  * A longer list goes to a function first, and the rules let its owner write just what that passed.
  */
 export const CHECKED_BY_RULES = 5;
-
-/** As in firestore.rules. No record's id holds a dot. */
-export const checkedListPath = (userId: string, recordId: string) =>
-  `checkedLists/${recordId}.${userId}`;

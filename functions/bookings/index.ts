@@ -1,4 +1,4 @@
-import { passList } from '@/functions/core/checked-lists';
+import { passListFor } from '@/functions/core/checked-lists';
 import { serve } from '@/functions/core/serve';
 import { boxCalls } from '@/lib/bookings/boxes/contract';
 import { bookingCalls } from '@/lib/bookings/contract';
@@ -9,6 +9,11 @@ import { bookingOperations } from './withdraw';
 
 export const bookings = serve(
   { ...bookingCalls, ...boxCalls, ...quoteCalls },
-  { ...bookingOperations, ...boxOperations, checkTests: passList, checkItems: passList },
+  {
+    ...bookingOperations,
+    ...boxOperations,
+    checkTests: passListFor('bookings'),
+    checkItems: passListFor('quotes'),
+  },
   { memory: '512MiB', timeoutSeconds: 120 }
 );

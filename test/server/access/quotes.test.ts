@@ -12,7 +12,9 @@ import {
   where,
 } from 'firebase/firestore';
 
+import { bookedTests } from '@/dev/lab/bookings';
 import { addQuotes } from '@/dev/lab/quotes';
+import { bookingCalls } from '@/lib/bookings/contract';
 import { CHECKED_BY_RULES } from '@/lib/checked-lists';
 import { quoteCalls } from '@/lib/quotes/contract';
 import { MOST_ITEMS } from '@/lib/quotes/items';
@@ -132,8 +134,11 @@ test('a long list is written only as a function passed it, for that user and tha
   const { call } = await openApp(lab.client);
   const check = list => call(quoteCalls.checkItems, { id: 'long', list });
   await check(items);
+  const tests = Array(CHECKED_BY_RULES + 1).fill(bookedTests('CBC')[0]);
+  await call(bookingCalls.checkTests, { id: 'long', list: tests });
 
   const writes = {
+    bookingsList: [owner, 'long', tests],
     otherQuote: [owner, 'other', items],
     otherUser: [colleague, 'long', items],
     padded: [owner, 'long', items.with(99, { ...longest, padding: 'a' })],
