@@ -5,6 +5,7 @@ import { TextField } from '@/components/form/TextField';
 import { GroupedList } from '@/components/lists/GroupedList';
 import { SearchField } from '@/components/lists/SearchField';
 import { FormSheet } from '@/components/modals/FormSheet';
+import { PickerBody } from '@/components/modals/PickerBody';
 import { Sheet } from '@/components/modals/Sheet';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -78,20 +79,23 @@ export function SavedReplies({ accountId, onInserted }: { accountId: string; onI
   );
 
   return (
-    <>
-      <View className="flex-row items-center gap-2 px-4 pt-1">
-        <View className="flex-1">
-          <SearchField label="Find a reply" value={typed} onChangeText={setTyped} />
+    <PickerBody
+      tools={
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <SearchField label="Find a reply" value={typed} onChangeText={setTyped} />
+          </View>
+          <IconButton
+            icon="add"
+            label="New saved reply"
+            onPress={() => setEditing({ reply: null })}
+          />
         </View>
-        <IconButton
-          icon="add"
-          label="New saved reply"
-          onPress={() => setEditing({ reply: null })}
-        />
-      </View>
+      }
+    >
       <GroupedList list={list} renderRow={renderRow} empty={query ? NO_MATCH : NONE} />
       {editing && <ReplySheet {...editing} onClose={() => setEditing(null)} />}
-    </>
+    </PickerBody>
   );
 }
 

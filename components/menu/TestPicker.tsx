@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-
+import { PickerBody } from '@/components/modals/PickerBody';
 import { Sheet } from '@/components/modals/Sheet';
 import { Button } from '@/components/ui/Button';
 import { useMenuList } from '@/hooks/menu/useMenuList';
@@ -23,12 +22,9 @@ export function TestPicker({ purpose = 'sample', onClose, ...choosing }: Props) 
       onClose={onClose}
       footer={<Button label="Done" onPress={onClose} />}
     >
-      <View className="gap-3 border-b border-hairline px-4 pb-3">
-        <MenuTools list={list} />
-      </View>
-      <View className="flex-1 bg-page">
+      <PickerBody tools={<MenuTools list={list} />}>
         <TestChoices list={list} purpose={purpose} {...choosing} />
-      </View>
+      </PickerBody>
     </Sheet>
   );
 }

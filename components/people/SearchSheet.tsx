@@ -1,7 +1,7 @@
 import { type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { SearchBox } from '@/components/lists/SearchField';
+import { PickerBody } from '@/components/modals/PickerBody';
 import { Sheet } from '@/components/modals/Sheet';
 import { useSearchText } from '@/hooks/useSearchText';
 
@@ -18,12 +18,9 @@ interface Props {
 export function SearchPane({ searchBy, onPhone, children }: Omit<Props, 'title' | 'onClose'>) {
   const [query, search] = useSearchText(onPhone ? 0 : undefined);
   return (
-    <>
-      <View className="border-b border-hairline px-4 pb-3">
-        <SearchBox label={searchBy} search={search} />
-      </View>
-      <View className="flex-1 bg-page">{children(query)}</View>
-    </>
+    <PickerBody tools={<SearchBox label={searchBy} search={search} />}>
+      {children(query)}
+    </PickerBody>
   );
 }
 

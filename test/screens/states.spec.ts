@@ -134,6 +134,18 @@ test.describe('with nothing saved', () => {
     });
   });
 
+  test('the further pickers', async ({ lab, phone }) => {
+    await waitAndFail(await phone(lab.admin), {
+      'pick-chat': ['/staff/inbox', 'Start a chat'],
+      'pick-client': ['/staff/desk', /^Filter/, /^Client/],
+    });
+    await waitAndFail(await phone(lab.client), {
+      'pick-ward': ['/client/samples', /^Filter/, /^Ward/],
+      'pick-booked-tests': ['/client/book', 'Add a test'],
+      'pick-quoted-tests': ['/client/quote', 'Add tests'],
+    });
+  });
+
   test('what a screen reads only when it is opened', async ({ lab, phone }) => {
     const clientAccountId = lab.lakeview.id;
     await addSample({ clientAccountId, code: 'LV-2', steps: ['receive', 'publish', 'correct'] });
@@ -146,6 +158,7 @@ test.describe('with nothing saved', () => {
       'earlier-reports': [`/staff/samples/${clientAccountId}`, /LV-2/],
       'hand-on': [thread, 'Chat options', /^Hand on/],
       'pick-sample': [thread, /^Attach/, /^Sample/],
+      'saved-replies': [thread, 'Saved replies'],
     };
     await waitAndFail(await phone(lab.agent), ways, { stallsLast: true });
   });

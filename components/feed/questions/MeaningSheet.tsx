@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { MenuList } from '@/components/menu/MenuList';
 import { MenuTools } from '@/components/menu/MenuTools';
 import { TestRow } from '@/components/menu/TestRow';
+import { PickerBody } from '@/components/modals/PickerBody';
 import { Sheet } from '@/components/modals/Sheet';
 import { AccountList } from '@/components/people/AccountList';
 import { AccountRow } from '@/components/people/AccountRow';
@@ -17,22 +17,17 @@ import { ReplyButton } from './ReplyButton';
 function Tests({ answer }: { answer: Answering }) {
   const list = useMenuList();
   return (
-    <>
-      <View className="gap-3 border-b border-hairline px-4 pb-3">
-        <MenuTools list={list} />
-      </View>
-      <View className="flex-1 bg-page">
-        <MenuList
-          list={list}
-          renderTest={listing => (
-            <TestRow
-              listing={listing}
-              onPress={() => answer.run({ kind: 'test', testCode: listing.test.code })}
-            />
-          )}
-        />
-      </View>
-    </>
+    <PickerBody tools={<MenuTools list={list} />}>
+      <MenuList
+        list={list}
+        renderTest={listing => (
+          <TestRow
+            listing={listing}
+            onPress={() => answer.run({ kind: 'test', testCode: listing.test.code })}
+          />
+        )}
+      />
+    </PickerBody>
   );
 }
 

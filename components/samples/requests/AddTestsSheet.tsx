@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { xor } from 'es-toolkit/array/xor';
 import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { Field } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
 import { MenuTools } from '@/components/menu/MenuTools';
 import { TestChoices } from '@/components/menu/TestChoices';
+import { PickerBody } from '@/components/modals/PickerBody';
 import { Sheet } from '@/components/modals/Sheet';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
@@ -92,14 +92,9 @@ export function AddTestsSheet({ sample, asking, onChosen, onClose }: Props) {
       }
     >
       {picking ? (
-        <>
-          <View className="gap-3 border-b border-hairline px-4 pb-3">
-            <MenuTools list={list} />
-          </View>
-          <View className="flex-1 bg-page">
-            <TestChoices list={list} purpose="sample" chosen={codes} onToggle={toggle} />
-          </View>
-        </>
+        <PickerBody tools={<MenuTools list={list} />}>
+          <TestChoices list={list} purpose="sample" chosen={codes} onToggle={toggle} />
+        </PickerBody>
       ) : (
         <FormProvider {...form}>
           <Field label="Tests to add" error={form.formState.errors.testCodes?.message}>
