@@ -6,7 +6,8 @@ import { inSlices, mapInSteps, nextTurn } from '@/lib/slices';
 import { readStored } from '@/lib/stored';
 import { buildQuery, type QuerySpec } from '@/services/live/build-query';
 
-export const PAGE_SIZE = 500;
+/** Firestore takes in a page without a pause, so a larger one would stall a cheap phone. */
+export const PAGE_SIZE = 250;
 
 /** How far a phone has read. */
 export interface Cursor {
