@@ -4,8 +4,10 @@ import type { ListItem } from '@/lib/lists/new-above';
 import { stepTowards } from '@/lib/lists/steps';
 
 const STEP = 3;
-/** A new FlashList lays out two rows at a pass, so a third would cost it another pass. */
+/** The first step shares its turn with the screen's own drawing. */
 const AT_FIRST = 2;
+/** About what shows above a keyboard. Taking over a drawn row costs less than building one. */
+const TAKEN_OVER = 5;
 
 /**
  * FlashList draws a screenful in one go, during which a cheap phone takes no tap or key. So it is
@@ -24,8 +26,7 @@ export function useRowsInSteps<Item extends ListItem>(
   }));
   let { shown } = last;
   if (last.rows !== rows || last.subject !== subject) {
-    // Another subject takes over the rows that are there, which costs less than building them anew.
-    const budget = last.subject === subject ? STEP : shown.length + STEP;
+    const budget = last.subject === subject ? AT_FIRST : TAKEN_OVER;
     shown = shown.length === 0 || isAtTop() ? stepTowards(shown, rows, budget) : rows;
     setLast({ rows, subject, shown });
   }

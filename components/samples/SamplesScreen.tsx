@@ -75,7 +75,7 @@ export function SamplesScreen({ client, above, aside, expected = NONE, ...header
       }
     >
       <SampleList
-        key={query ? 'search' : JSON.stringify([tab, filter])}
+        key={JSON.stringify([tab, filter])}
         list={list}
         renderDay={query ? undefined : renderDay}
         empty={noMatch(query, filter, () => setFilter({})) ?? EMPTY_TABS[tab]}

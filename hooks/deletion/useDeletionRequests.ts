@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { useSession } from '@/contexts/AppContext';
 import { useLiveCount, useLiveList, useLiveRow } from '@/hooks/useLive';
-import { useNow } from '@/hooks/useNow';
+import { useFromNow } from '@/hooks/useNow';
 import type { DeletionRequest } from '@/lib/deletion/deletion-request';
 import { ownRequests } from '@/lib/deletion/refusals';
 import { timeLeft, urgencyOf } from '@/lib/deletion/stage';
@@ -35,10 +35,11 @@ export function usePendingDeletions(): number {
 export function useQueueBadge() {
   const [soonest] = useDeletionQueue('pending').rows;
   const unread = usePendingDeletions();
-  const now = useNow();
-  return soonest && urgencyOf(soonest, now)
-    ? { unread, badgeTone: 'warning' as const, badgeNote: timeLeft(soonest, now) }
-    : { unread, badgeTone: 'calm' as const };
+  return useFromNow(now =>
+    soonest && urgencyOf(soonest, now)
+      ? { unread, badgeTone: 'warning' as const, badgeNote: timeLeft(soonest, now) }
+      : { unread, badgeTone: 'calm' as const }
+  );
 }
 
 /** The user's own requests, as they are shown. */

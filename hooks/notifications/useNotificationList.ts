@@ -4,7 +4,7 @@ import { useSession } from '@/contexts/AppContext';
 import { useAction } from '@/hooks/useAction';
 import { useInView } from '@/hooks/useInView';
 import { useLiveCount, useLiveList, useOpenList } from '@/hooks/useLive';
-import { useNow } from '@/hooks/useNow';
+import { useFromNow } from '@/hooks/useNow';
 import { useOffline } from '@/hooks/useOffline';
 import { keptSince } from '@/lib/notifications/expiry';
 import { dayAround, receiptsIn, unreadIn, unreadSince } from '@/lib/notifications/views';
@@ -20,12 +20,12 @@ import {
 
 export function useNotificationList() {
   const store = notificationsOf(useSession());
-  const since = keptSince(useNow());
+  const since = useFromNow(keptSince);
   return useOpenList(useMemo(() => openNewsList(store, since), [store, since]));
 }
 
 export const useUnreadNotifications = () =>
-  useLiveCount(notificationsOf(useSession()), unreadSince(keptSince(useNow())));
+  useLiveCount(notificationsOf(useSession()), unreadSince(useFromNow(keptSince)));
 
 /** How many receipts the day of this time has, and how many of them are unread. */
 export function useReceiptCounts(time: number) {

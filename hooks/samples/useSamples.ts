@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useSession } from '@/contexts/AppContext';
 import { useIsStaff } from '@/hooks/people/usePeople';
 import { useLiveCount, useLiveList, useLiveRow, useRankedList } from '@/hooks/useLive';
-import { useNow } from '@/hooks/useNow';
+import { useFromNow } from '@/hooks/useNow';
 import { passesAll } from '@/lib/live/query';
 import type { View } from '@/lib/live/view';
 import type { SampleFilter } from '@/lib/samples/filter';
@@ -46,16 +46,15 @@ export function useSamples(
   rank?: (view: View<Sample>) => View<Sample>[]
 ) {
   const store = samplesOf(useSession());
-  const now = useNow();
   const filterKey = JSON.stringify(filter);
   const search = useMemo(
     () => (query ? sampleSearch(query, JSON.parse(filterKey)) : null),
     [query, filterKey]
   );
-  const named = useMemo(() => {
-    const view = filtered(SAMPLE_VIEWS[name](now), JSON.parse(filterKey));
+  const named = useFromNow(now => {
+    const view = filtered(SAMPLE_VIEWS[name](now), filter);
     return rank?.(view) ?? [view];
-  }, [name, filterKey, now, rank]);
+  });
   const list = useRankedList(store, search ?? named);
 
   // 12-345 comes before 123-45, however much older it is. Only another account can hide a tube.
@@ -82,11 +81,7 @@ export function useSamples(
 
 /** Lists that have no sample in common, one after another, each under its heading. */
 export function useSampleGroups(groups: readonly { view: SampleViewName; heading: string }[]) {
-  const now = useNow();
-  const views = useMemo(
-    (): View<Sample>[] => groups.map(({ view }) => SAMPLE_VIEWS[view](now)),
-    [groups, now]
-  );
+  const views = useFromNow((now): View<Sample>[] => groups.map(it => SAMPLE_VIEWS[it.view](now)));
   const list = useRankedList(samplesOf(useSession()), views);
   const groupOf = (row: Sample) =>
     groups[views.findIndex(view => passesAll(row, view.where))]?.heading ?? null;
@@ -94,7 +89,10 @@ export function useSampleGroups(groups: readonly { view: SampleViewName; heading
 }
 
 export const useSampleCount = (name: SampleViewName, filter: SampleFilter = {}) =>
-  useLiveCount(samplesOf(useSession()), filtered(SAMPLE_VIEWS[name](useNow()), filter));
+  useLiveCount(
+    samplesOf(useSession()),
+    useFromNow(now => filtered(SAMPLE_VIEWS[name](now), filter))
+  );
 
 export function useEarlierSamples(sample: Sample) {
   const client = useIsStaff() ? sample.clientAccountId : undefined;

@@ -108,7 +108,7 @@ export default function Desk() {
         />
       ) : (
         <GroupedList
-          key={query ? 'search' : tab}
+          key={tab}
           list={list}
           empty={empty}
           skeleton={<SamplesSkeleton />}

@@ -8,7 +8,9 @@ import { SearchBox } from '@/components/lists/SearchField';
 import { useRowsInSteps } from '@/components/lists/useRowsInSteps';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
+import { useFromNow, useNow } from '@/hooks/useNow';
 import { useSearchText } from '@/hooks/useSearchText';
+import { DAY, MINUTE } from '@/lib/time';
 
 jest.useFakeTimers();
 const nextTurn = () => act(() => jest.runOnlyPendingTimers());
@@ -38,17 +40,19 @@ describe('a list', () => {
     rerender({ rows });
     const versions = () => result.current.slice(0, 9).map(row => `${row.id}v${row.updatedAt}`);
     expect(turns(3, () => versions().join(' '))).toEqual([
-      '-4v2 -3v2 -2v2 1v1 2v1 3v1 4v1 5v1 6v1',
-      '-4v2 -3v2 -2v2 -1v2 1v2 2v2 3v1 4v1 5v1',
+      '-4v2 -3v2 1v1 2v1 3v1 4v1 5v1 6v1 7v1',
+      '-4v2 -3v2 -2v2 -1v2 1v2 2v1 3v1 4v1 5v1',
       '-4v2 -3v2 -2v2 -1v2 1v2 2v2 3v2 4v2 5v1',
     ]);
     expect(result.current).toBe(rows);
   });
 
-  test('that is full shows another subject at once', () => {
+  test('shows the top of another subject at once, with no row of the last', () => {
     const { result, rerender } = filled(rowsOf(range(100)));
     const rows = rowsOf(range(100, 200));
     rerender({ rows, subject: 'a search' });
+    expect(result.current).toEqual(rows.slice(0, 5));
+    range(4).forEach(nextTurn);
     expect(result.current).toBe(rows);
   });
 
@@ -56,6 +60,33 @@ describe('a list', () => {
     const { result, rerender } = open(rowsOf(range(3)), false);
     rerender({ rows: rowsOf(range(40)) });
     expect(result.current).toHaveLength(40);
+  });
+});
+
+describe('as a minute passes', () => {
+  beforeEach(() => jest.setSystemTime(10 * DAY));
+  const pass = time => {
+    jest.setSystemTime(Date.now() + time);
+    return act(() => jest.advanceTimersToNextTimer());
+  };
+
+  test('rows hear of it a few at a time, and all of them do', async () => {
+    const rows = range(10).map(() => renderHook(useNow).result);
+    const upToDate = () => rows.filter(row => row.current === 10 * DAY + MINUTE).length;
+    pass(MINUTE);
+    expect(upToDate()).toBe(4);
+    await act(() => jest.advanceTimersByTimeAsync(10));
+    expect(upToDate()).toBe(10);
+  });
+
+  test('what goes by the day is drawn again only on the next', () => {
+    const drawn = [];
+    renderHook(() => drawn.push(useFromNow(now => ({ day: Math.floor(now / DAY) }))));
+    pass(MINUTE);
+    nextTurn();
+    expect(drawn).toEqual([{ day: 10 }]);
+    pass(DAY);
+    expect(drawn).toEqual([{ day: 10 }, { day: 11 }]);
   });
 });
 
