@@ -9,13 +9,14 @@ const shared = {
 const ES_MODULES = '@exodus/bytes|@nkzw|saxen';
 
 /** SWC, which is many times faster than Babel. */
-const swc = (parser, transform) => [
+const swc = (parser, transform, env) => [
   '@swc/jest',
   {
     swcrc: false,
     isModule: parser.syntax === 'typescript' || 'unknown',
     sourceMaps: true,
     jsc: { parser, transform },
+    env,
   },
 ];
 
@@ -34,14 +35,11 @@ const onNode = (name, ...setUp) => ({
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
 });
 
+const FLOW = { syntax: 'flow', jsx: true, all: true, enums: true, components: true };
+/** React Native's mocks read the prototype of each component, which an arrow function lacks. */
+const NO_ARROWS = { targets: 'node 20', include: ['transform-arrow-functions'] };
+
 function onPhone(platform) {
-  const babel = [
-    'babel-jest',
-    {
-      caller: { name: 'metro', bundler: 'metro', platform },
-      plugins: ['@babel/plugin-transform-dynamic-import'],
-    },
-  ];
   const asExpoDoes = {
     react: { runtime: 'automatic', importSource: 'react-native-css-interop' },
     optimizer: { simplify: false, globals: { vars: { 'process.env.EXPO_OS': `'${platform}'` } } },
@@ -52,13 +50,12 @@ function onPhone(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
-    // The first match wins. React Native is written in Flow, and screens need the app's own presets.
+    // The first match wins. React Native itself is written in Flow.
     transform: {
-      '/node_modules/@?react-native/.+\\.js$': babel,
-      '/node_modules/.+\\.tsx$': swc({ syntax: 'typescript', tsx: true }, asExpoDoes),
+      '/node_modules/@?react-native/.+\\.js$': swc(FLOW, asExpoDoes, NO_ARROWS),
       '\\.m?js$': swc({ syntax: 'ecmascript', jsx: true }, asExpoDoes),
       '\\.ts$': swc({ syntax: 'typescript' }, asExpoDoes),
-      '\\.tsx$': babel,
+      '\\.tsx$': swc({ syntax: 'typescript', tsx: true }, asExpoDoes),
     },
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map(pattern =>
       pattern.replace('(?!(', `(?!(${ES_MODULES}|@?firebase|`)
@@ -73,6 +70,7 @@ module.exports = {
       'server',
       '<rootDir>/test/support/tidy-streams.ts',
       '<rootDir>/test/support/own-frames.ts',
+      '<rootDir>/test/support/protocol-once.ts',
       '<rootDir>/test/support/quiet-sign-ins.ts'
     ),
     ...['ios', 'android'].map(onPhone),

@@ -9,10 +9,12 @@ jest.mock('react-native-webrtc', () => ({
   mediaDevices: { getUserMedia: async () => ({ release() {} }) },
 }));
 jest.mock('react-native-incall-manager', () => ({ start() {}, stop() {} }));
+jest.mock('react-native/Libraries/ReactNative/AppRegistry', () => ({
+  AppRegistry: { registerHeadlessTask: jest.fn() },
+}));
 
 const service = { start: jest.fn(), stop: jest.fn(), addListener() {}, removeListeners() {} };
 NativeModules.RNBackgroundActions = service;
-const register = jest.spyOn(AppRegistry, 'registerHeadlessTask');
 const request = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
 const appState = createEmitter();
 AppState.addEventListener = (_, listener) => ({ remove: appState.subscribe(listener) });
@@ -23,7 +25,7 @@ function moveApp(state) {
 }
 
 /** What Android does once the service is in the foreground. */
-const beginTask = () => register.mock.lastCall[1]()();
+const beginTask = () => AppRegistry.registerHeadlessTask.mock.lastCall[1]()();
 
 async function startCall() {
   const audio = phoneCallAudio();
