@@ -1,5 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset');
 
+const { filesOf } = require('./test/support/layer-files');
+
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/.work/'],
@@ -63,16 +65,26 @@ function onPhone(platform) {
   };
 }
 
+const server = onNode(
+  'server',
+  '<rootDir>/test/support/tidy-streams.ts',
+  '<rootDir>/test/support/own-frames.ts',
+  '<rootDir>/test/support/protocol-once.ts',
+  '<rootDir>/test/support/quiet-sign-ins.ts'
+);
+
+/** The same tests, with as many files as can in one sandbox. It is how `npm test` runs them. */
+const together = ({ displayName: layer, ...project }) => ({
+  ...project,
+  displayName: `${layer}-together`,
+  globals: { LAYER: layer },
+  testMatch: ['test/support/together.ts', ...filesOf(layer).alone].map(it => `<rootDir>/${it}`),
+});
+
 module.exports = {
   projects: [
-    ...['lib', 'connector', 'release', 'indexes'].map(name => onNode(name)),
-    onNode(
-      'server',
-      '<rootDir>/test/support/tidy-streams.ts',
-      '<rootDir>/test/support/own-frames.ts',
-      '<rootDir>/test/support/protocol-once.ts',
-      '<rootDir>/test/support/quiet-sign-ins.ts'
-    ),
+    ...[onNode('lib'), server].flatMap(project => [project, together(project)]),
+    ...['connector', 'release', 'indexes'].map(name => onNode(name)),
     ...['ios', 'android'].map(onPhone),
   ],
   // The first test of a screen also compiles the app, which takes minutes on a slow computer.

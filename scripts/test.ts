@@ -1,6 +1,8 @@
 import { readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { uniq } from 'es-toolkit/array/uniq';
+
 import { portsFrom, TEST_PORT, type LocalPorts } from '@/dev/addresses';
 
 import { emulatorEnv, localPorts } from './support/emulator-env';
@@ -30,18 +32,36 @@ const jest = (lab: LocalPorts, ...projectsAndOptions: string[]) =>
 /** The Firestore emulator can lose a write that lands just as a listener starts or stops. */
 const EMULATOR_RETRIES = 2;
 
-/** A file that fails is run again whole, since its tests share one laboratory. */
-async function testServer(only: string[] = [], retries = EMULATOR_RETRIES): Promise<void> {
+interface Report {
+  testResults: {
+    name: string;
+    status: string;
+    assertionResults: { status: string; ancestorTitles: string[] }[];
+  }[];
+}
+
+/** The tests that ran together are grouped under their files' names. */
+function failedFiles({ testResults }: Report): string[] {
+  return testResults
+    .filter(it => it.status === 'failed')
+    .flatMap(({ name, assertionResults }) => {
+      if (name.endsWith('.test.ts')) return name;
+      const failed = assertionResults.filter(it => it.status === 'failed');
+      // An error outside every test may be any file's.
+      if (failed.length === 0) return 'test/server';
+      return uniq(failed.flatMap(it => it.ancestorTitles.slice(0, 1)));
+    });
+}
+
+/** A file that fails is run again whole and by itself, since its tests share one laboratory. */
+async function testServer(what = ['server-together'], retries = EMULATOR_RETRIES): Promise<void> {
   const report = join(ROOT, '.work/server-tests.json');
   rmSync(report, { force: true });
-  await jest(serverLab, 'server', '--json', `--outputFile=${report}`, ...only).catch(error => {
-    const files: { name: string; status: string }[] = JSON.parse(
-      readFileSync(report, 'utf8')
-    ).testResults;
-    const failed = files.filter(it => it.status === 'failed').map(it => it.name);
+  await jest(serverLab, ...what, '--json', `--outputFile=${report}`).catch(error => {
+    const failed = failedFiles(JSON.parse(readFileSync(report, 'utf8')));
     if (failed.length === 0 || retries === 0) throw error;
     console.warn(`Running these again:\n${failed.join('\n')}`);
-    return testServer(['--runTestsByPath', ...failed], retries - 1);
+    return testServer(['server', '--testPathPattern', ...failed], retries - 1);
   });
 }
 
@@ -56,14 +76,14 @@ async function testFlows() {
 const testIndexes = (lab: LocalPorts) => () => jest(lab, 'indexes');
 
 async function testTheRest() {
-  await jest(serverLab, 'lib', 'connector', 'ios', 'android');
-  await jest(serverLab, 'release');
+  await jest(serverLab, 'lib-together', 'connector', 'ios', 'android');
   await run('tsx', ['test/hermes/run.ts'], { env: ROOMY_NODE });
 }
 
 main(async () => {
   chromiumOptions();
-  const webApp = buildWebApp();
+  // Minifying is a third of the build, and a phone's bundle is not minified either.
+  const webApp = buildWebApp('--no-minify');
   // Both start before either is used, since they share the functions' build and secrets.
   const labs = Promise.all([ensureEmulators(serverLab), ensureEmulators(browserLab)]);
   await Promise.all([
@@ -71,7 +91,7 @@ main(async () => {
     Promise.all([labs.then(() => warmFunctions(browserLab)), webApp])
       .then(testFlows)
       .then(testIndexes(browserLab)),
-    // The release's exports share NativeWind's cache with the browser's build.
+    // The flows are the longest line, and would wait longer for a build that shared its core.
     webApp.then(testTheRest),
   ]);
 });

@@ -38,13 +38,14 @@ const DISABLED_FEATURES = [
   'PreconnectToSearch',
 ];
 
+/** The first has no windows to draw, so it opens a page for much less. */
+const BROWSERS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 export function chromiumOptions() {
   const folders = process.env.PATH?.split(delimiter) ?? [];
   const executablePath = [
     process.env.CHROMIUM_PATH ?? '',
-    ...['chromium', 'chromium-browser', 'google-chrome'].flatMap(name =>
-      folders.map(folder => join(folder, name))
-    ),
+    ...BROWSERS.flatMap(name => folders.map(folder => join(folder, name))),
   ].find(existsSync);
   if (!executablePath)
     throw new SetupError('Chromium was not found. Install it, or set CHROMIUM_PATH.');

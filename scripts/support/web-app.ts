@@ -23,12 +23,12 @@ export function copyPdfViewer() {
 }
 
 /** The browser entry as an optimised build, for tests, screenshots and benchmarks. */
-export async function buildWebApp() {
+export async function buildWebApp(...options: string[]) {
   // Set this to run again on the last build, when only a test has changed.
   if (process.env.VIALINE_SKIP_BUILD) return;
   console.log('Building the app for the browser…');
   copyPdfViewer();
-  await run('expo', ['export', '--platform', 'web', '--output-dir', 'dist', 'dev'], {
+  await run('expo', ['export', '--platform', 'web', ...options, '--output-dir', 'dist', 'dev'], {
     env: { ...EXPO_ENV, ...ROOMY_NODE },
     stdio: ['ignore', 'ignore', 'inherit'],
   });

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { EXPO_ENV, ROOT } from '@/scripts/support/processes';
+import { EXPO_ENV, ROOMY_NODE, ROOT } from '@/scripts/support/processes';
 
 import { RELEASE_SETTINGS } from './release-settings';
 
@@ -22,6 +22,7 @@ export async function exportApp(platforms, { settings = {} } = {}) {
     env: {
       ...process.env,
       ...EXPO_ENV,
+      ...ROOMY_NODE,
       ...RELEASE_SETTINGS,
       ...settings,
       NODE_ENV: 'production',

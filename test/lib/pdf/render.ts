@@ -5,7 +5,7 @@ import { Worker } from 'node:worker_threads';
 // pdf.js judges the results, as a viewer that had no part in making them. It is an ES module,
 // which Jest cannot load, so it runs in a worker.
 const worker = new Worker(path.join(__dirname, 'render-worker.mjs'));
-afterAll(() => worker.terminate());
+worker.unref();
 
 /** Each page as a viewer shows it, at one pixel to the point. */
 export async function render(pdf: Uint8Array) {

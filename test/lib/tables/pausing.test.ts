@@ -2,9 +2,11 @@ import { MANIFEST_LAYOUT, readManifest } from '@/lib/desk/manifest';
 import { MENU_LAYOUT, planMenuImport, readMenuTable } from '@/lib/menu/file';
 import { atOnce, inSlices } from '@/lib/slices';
 import { openTable } from '@/lib/tables';
-import { CONTEXT } from '@/test/lib/desk/manifest/reading';
+import { CONTEXT, stopTheClock } from '@/test/lib/desk/manifest/reading';
 
 import { lines, workbook } from './files';
+
+stopTheClock();
 
 const ROWS = 300;
 const rowsOf = (headings, row) => [headings, ...Array.from({ length: ROWS }, (_, n) => row(n))];

@@ -1,6 +1,8 @@
 import { workbook } from '@/test/lib/tables/files';
 
-import { at, like, messages, read, readBytes, registered } from './reading';
+import { at, like, messages, read, readBytes, registered, stopTheClock } from './reading';
+
+stopTheClock();
 
 const sheet = (headings, ...cells) => [
   `Code,Name,Tests,${headings}`,

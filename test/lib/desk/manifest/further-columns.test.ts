@@ -5,7 +5,9 @@ import { atOnce } from '@/lib/slices';
 import { openTable } from '@/lib/tables';
 import { lines } from '@/test/lib/tables/files';
 
-import { like, messages, read, registered } from './reading';
+import { like, messages, read, registered, stopTheClock } from './reading';
+
+stopTheClock();
 
 const sheet = (headings, ...cells) => [
   `Code,Name,Tests,${headings}`,

@@ -3,7 +3,9 @@ import { DEFAULT_LAB_SETTINGS } from '@/lib/laboratory/settings';
 import { registerSample } from '@/lib/samples/change';
 import { atOnce } from '@/lib/slices';
 
-import { like, messages, read } from './reading';
+import { like, messages, read, stopTheClock } from './reading';
+
+stopTheClock();
 
 const HEADINGS = 'Code,Name,Tests,Mobile,UHID,Priority,Date';
 const FIRST = 'S1,Asha Rao,CBC;ESR,9876543210,UH1,Urgent,19 Mar 9:00 am';

@@ -3,7 +3,19 @@ import { atOnce } from '@/lib/slices';
 import { openTable } from '@/lib/tables';
 import { lines, withSheetXml, workbook } from '@/test/lib/tables/files';
 
-import { at, CONTEXT, like, MENU, messages, read, readBytes, registered } from './reading';
+import {
+  at,
+  CONTEXT,
+  like,
+  MENU,
+  messages,
+  read,
+  readBytes,
+  registered,
+  stopTheClock,
+} from './reading';
+
+stopTheClock();
 
 describe('a manifest', () => {
   const expected = {

@@ -55,5 +55,7 @@ export const registered = ({ samples }, field) =>
 export const messages = ({ problems }) => problems.map(({ row, message }) => `${row} ${message}`);
 export const like = (...patterns) => patterns.map(pattern => expect.stringMatching(pattern));
 
-beforeAll(() => jest.spyOn(Date, 'now').mockReturnValue(at('2026-03-20T11:00')));
-afterAll(() => jest.restoreAllMocks());
+export function stopTheClock() {
+  beforeAll(() => jest.spyOn(Date, 'now').mockReturnValue(at('2026-03-20T11:00')));
+  afterAll(() => jest.restoreAllMocks());
+}

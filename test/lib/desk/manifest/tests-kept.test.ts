@@ -5,7 +5,9 @@ import { createMenuSearch } from '@/lib/menu/search';
 import { atOnce } from '@/lib/slices';
 import { struck, withHiddenRows, workbook } from '@/test/lib/tables/files';
 
-import { like, MENU, messages, read, readBytes, registered } from './reading';
+import { like, MENU, messages, read, readBytes, registered, stopTheClock } from './reading';
+
+stopTheClock();
 
 describe('a row with tests and no patient', () => {
   it('is reported if anything stands before them', async () => {
