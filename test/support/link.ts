@@ -9,15 +9,11 @@ import { db } from '@/functions/core/firestore';
 
 import { PORTS } from './lab';
 
-/** Every link has the same ports, and a test that fails leaves its own open. */
-let open;
-
 /**
  * A phone's connection to the emulators, as a relay on loopback to slow, stall or cut. Its
  * ports mirror the lab's, twenty higher, so a browser that opens `ports.app` uses it throughout.
  */
 export async function openLink({ roundTrip = 0, megabits = Infinity } = {}) {
-  await open?.close();
   const [sockets, lingering] = [new Set(), new Set()];
   const busyUntil = new Map();
   let flowing = Promise.resolve();
@@ -45,7 +41,6 @@ export async function openLink({ roundTrip = 0, megabits = Infinity } = {}) {
       release = undefined;
     },
     async close() {
-      if (open === link) open = undefined;
       link.cut();
       await Promise.all(relays.map(relay => new Promise(closed => relay.close(closed))));
       if (lingering.size === 0) return;
@@ -98,5 +93,5 @@ export async function openLink({ roundTrip = 0, megabits = Infinity } = {}) {
 
   const relays = Object.keys(link.sent).map(relayFor);
   await Promise.all(relays.map(relay => once(relay, 'listening')));
-  return (open = link);
+  return link;
 }
