@@ -122,13 +122,17 @@ test('further down, a list keeps its place and counts only what is new', async (
   await expect(card(page, 'LATER-1')).toBeInViewport(WHOLE);
   await expect(pill).toBeHidden();
 
-  // A wider search puts rows above the reader's, but they are not news.
-  await field(page, 'Name, code or mobile').fill('LV-');
-  await expect(card(page, 'LATER-1')).toBeHidden();
+  // A search starts at its top, and a wider one puts rows above the reader's that are not news.
   await scrollTo(card(page, 'LV-15'));
-  await field(page, 'Name, code or mobile').fill('Mira');
-  await expect(card(page, 'LATER-1')).toBeInViewport(WHOLE);
-  await expect(pill).toBeHidden();
+  await field(page, 'Name, code or mobile').fill('LV-');
+  await expect(card(page, 'LV-1')).toBeInViewport(WHOLE);
+  await expect(card(page, 'LATER-1')).toBeHidden();
+  for (const typed of ['Mira', '']) {
+    await scrollTo(card(page, 'LV-15'));
+    await field(page, 'Name, code or mobile').fill(typed);
+    await expect(card(page, 'LATER-1')).toBeInViewport(WHOLE);
+    await expect(pill).toBeHidden();
+  }
 });
 
 test('after a long gap, a client has its place, its problems and its saved reports', async ({
