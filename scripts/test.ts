@@ -1,5 +1,5 @@
 import { readFileSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 
 import { uniq } from 'es-toolkit/array/uniq';
 
@@ -45,7 +45,7 @@ function failedFiles({ testResults }: Report): string[] {
   return testResults
     .filter(it => it.status === 'failed')
     .flatMap(({ name, assertionResults }) => {
-      if (name.endsWith('.test.ts')) return name;
+      if (name.endsWith('.test.ts')) return relative(ROOT, name);
       const failed = assertionResults.filter(it => it.status === 'failed');
       // An error outside every test may be any file's.
       if (failed.length === 0) return 'test/server';
