@@ -18,6 +18,7 @@ import { runAs } from '@/test/support/boxes';
 import { dismissBanners } from '@/test/support/desk-steps';
 import { button, expect, field, pick, tab, test, text } from '@/test/support/e2e';
 import { post, vitaminResult } from '@/test/support/lab-system-steps';
+import { reportText, textPdf } from '@/test/support/pdfs';
 import { addReportsToSend, handOver } from '@/test/support/send-steps';
 import { shoot } from '@/test/support/shoot';
 import { request } from '@/test/support/tracking';
@@ -47,7 +48,7 @@ async function visit(page, screens, { offline = false } = {}) {
  */
 async function waitAndFail(page, ways, { stallsLast = false } = {}) {
   let stalled = !stallsLast;
-  await page.route(/Listen|runAggregationQuery/, route => stalled || route.continue());
+  await page.route(/Listen|runAggregationQuery/, route => stalled || route.fallback());
   await page.clock.install();
   await page.addInitScript(() => {
     const saved = Object.keys(localStorage).filter(key => key.includes('/cache/'));
@@ -67,9 +68,12 @@ async function waitAndFail(page, ways, { stallsLast = false } = {}) {
     stalled = !stallsLast;
     await page.goto(path);
     for (const step of steps) {
-      await button(page, step).first().waitFor();
+      const control = (
+        step.radio ? page.getByRole('radio', step.radio) : button(page, step)
+      ).first();
+      await control.waitFor();
       stalled ||= step === steps.at(-1);
-      await button(page, step).first().click();
+      await control.click();
     }
     await shootAt(page.getByRole('progressbar', { name: /^Loading/ }), `${name}-loading`);
     await page.context().setOffline(true);
@@ -144,6 +148,29 @@ test.describe('with nothing saved', () => {
       'pick-booked-tests': ['/client/book', 'Add a test'],
       'pick-quoted-tests': ['/client/quote', 'Add tests'],
     });
+  });
+
+  test('the pickers over a screen that has loaded', async ({ lab, phone }) => {
+    const { id } = await addSample({ clientAccountId: lab.lakeview.id, steps: ['receive'] });
+    const { key } = await addSource({ codeField: 'OBR-3', clientField: 'ORC-21' });
+    await post(key, vitaminResult('LV-7001'));
+    await post(key, await textPdf(reportText('CH-77420')), 'report');
+    const page = await phone(lab.agent);
+    // The menu's first copy starts with a count, which is never answered.
+    await page.route(/runAggregationQuery/, route => {
+      if (!route.request().postData()?.includes('"tests"')) return route.fallback();
+    });
+    const ways = {
+      'pick-added-test': [`/sample/${id}`, 'Add a test'],
+      'pick-month-client': ['/month', { radio: { name: 'One client' } }],
+      'lab-system-test': ['/staff/lab-system', 'Choose the test'],
+      'lab-system-sample': [
+        '/staff/lab-system',
+        'Choose the sample',
+        { radio: { name: 'Samples' } },
+      ],
+    };
+    await waitAndFail(page, ways, { stallsLast: true });
   });
 
   test('what a screen reads only when it is opened', async ({ lab, phone }) => {
