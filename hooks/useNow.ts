@@ -5,6 +5,8 @@ import { clockOffset, serverNow } from '@/lib/clock';
 import { nextTurn } from '@/lib/slices';
 import { MINUTE } from '@/lib/time';
 
+/** How often the clock is looked at. */
+export const CLOCK_TICK = 5000;
 /** Every row says how old it is. Drawn again all at once, they would stall a cheap phone each minute. */
 const TOLD_AT_ONCE = 4;
 
@@ -23,7 +25,7 @@ function startTicking() {
       await nextTurn();
     }
   }
-  const ticker = setInterval(tell, 5000);
+  const ticker = setInterval(tell, CLOCK_TICK);
   const stopWatchingOffset = clockOffset.subscribe(tell);
   return () => {
     clearInterval(ticker);
